@@ -1,0 +1,105 @@
+import { createId } from '../create-id.ts';
+import {
+  changeSetSchema,
+  type ChangeSet,
+  type ChangeSetSource,
+  type Fields,
+  type FieldsInput,
+  type FieldValues,
+  type Op,
+  type TripRecord,
+  type WritableEntity,
+} from '../schemas/index.ts';
+import { listDates } from '../time/index.ts';
+import {
+  FIELD_GROUPS,
+  listDifferentFields,
+  pickValues,
+  pickWritableValues,
+} from './field-values.ts';
+import { listEventChildren } from './merge-delete.ts';
+import { EMPTY_TRIP_STATE, findBooking, type TripState } from './trip-state.ts';
+
+function getRecord(state: TripState, entity: WritableEntity, id: string): TripRecord {
+  const record = state[entity].get(id);
+  if (!record) {
+    throw new RangeError(`state has no ${entity} with id ${id}`);
+  }
+  return record;
+}
+
+function addDayDate(state: TripState, op: Op): Op {
+  const day = op.entity === 'event' ? state.day.get(op.after?.dayId as string) : undefined;
+  return day ? { ...op, dayDate: day.date } : op;
+}
+
+export function buildCreateOp<E extends WritableEntity>(
+  state: TripState,
+  entity: E,
+  id: string,
+  fields: FieldsInput<E>,
+): Op {
+  return addDayDate(state, {
+    op: 'create',
+    entity,
+    id,
+    before: null,
+    after: pickWritableValues(entity, fields),
+  });
+}
+
+/** Returns one op with the fields of `values` that differ from the record, or no op if none does. */
+export function buildUpdateOps<E extends WritableEntity>(
+  state: TripState,
+  entity: E,
+  id: string,
+  values: Partial<Fields<E>>,
+): Op[] {
+  const record = getRecord(state, entity, id);
+  const writableValues = pickWritableValues(entity, values);
+  const fieldNames = listDifferentFields(record, writableValues);
+  if (fieldNames.length === 0) {
+    return [];
+  }
+  const group: readonly string[] = FIELD_GROUPS[entity] ?? [];
+  if (fieldNames.some((name) => group.includes(name))) {
+    fieldNames.push(...group);
+  }
+  const before = pickValues(record, fieldNames);
+  const after = { ...before, ...pickValues(writableValues, fieldNames) };
+  return [addDayDate(state, { op: 'update', entity, id, before, after })];
+}
+
+export function buildDeleteOp(state: TripState, entity: WritableEntity, id: string): Op {
+  const before: FieldValues = pickWritableValues(entity, getRecord(state, entity, id));
+  if (entity === 'event') {
+    const booking = findBooking(state, id);
+    before.booking = booking ? pickWritableValues('booking', booking) : null;
+    before.childIds = listEventChildren(state, id).map(({ record }) => record.id);
+  }
+  return { op: 'delete', entity, id, before, after: null };
+}
+
+/** Returns the ops of a trip's first change set: the trip and one day per date. */
+export function buildCreateTripOps(tripId: string, fields: FieldsInput<'trip'>): Op[] {
+  const dayOps = listDates(fields.startDate, fields.endDate).map((date, index) =>
+    buildCreateOp(EMPTY_TRIP_STATE, 'day', createId(), { date, index }),
+  );
+  return [buildCreateOp(EMPTY_TRIP_STATE, 'trip', tripId, fields), ...dayOps];
+}
+
+export interface ChangeSetInput {
+  tripId: string;
+  appliedAt: string;
+  ops?: readonly Op[];
+  source?: ChangeSetSource;
+  undoneChangeSetId?: string;
+}
+
+/**
+ * Returns a change set with a new id, defaults filled in and text trimmed, exactly as the server
+ * will read it. Throws a `ZodError` if an op is invalid.
+ */
+export function createChangeSet(input: ChangeSetInput): ChangeSet {
+  return changeSetSchema.parse({ id: createId(), ops: [], ...input });
+}

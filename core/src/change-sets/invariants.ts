@@ -1,0 +1,68 @@
+import { MAX_RECORDS_PER_TRIP } from '../limits.ts';
+import type { Op, Trip } from '../schemas/index.ts';
+import { addDaysToDate, countDaysBetween } from '../time/index.ts';
+import { hasValues } from './field-values.ts';
+import { findDeleteConflicts } from './merge-delete.ts';
+import { ChangeSetRejection, type MergeTransaction } from './merge-transaction.ts';
+import { countRecords, listLiveRecords, type TripState } from './trip-state.ts';
+
+function isDateChange({ op, entity, after }: Op): boolean {
+  return (
+    op === 'update' &&
+    entity === 'trip' &&
+    (after?.startDate !== undefined || after?.endDate !== undefined)
+  );
+}
+
+function isOpOutdated(state: TripState, op: Op): boolean {
+  if (op.op === 'create') {
+    return false;
+  }
+  const storedRecord = state[op.entity].get(op.id);
+  if (!storedRecord || storedRecord.isDeleted) {
+    return true;
+  }
+  return op.op === 'update'
+    ? !hasValues(storedRecord, op.before ?? {})
+    : findDeleteConflicts(state, op, storedRecord).length > 0;
+}
+
+/** A date change cannot be merged per field, so any concurrent edit to its records rejects it. */
+export function assertDateChangeIsCurrent(state: TripState, ops: readonly Op[]): void {
+  if (ops.some(isDateChange) && ops.some((op) => isOpOutdated(state, op))) {
+    throw new ChangeSetRejection('date_change_conflict');
+  }
+}
+
+function hasOneDayPerDate(state: TripState, trip: Trip): boolean {
+  const days = listLiveRecords(state.day).sort((first, second) => first.index - second.index);
+  return (
+    days.length > 0 &&
+    days.length === countDaysBetween(trip.startDate, trip.endDate) + 1 &&
+    days.every(
+      (day, index) => day.index === index && day.date === addDaysToDate(trip.startDate, index),
+    )
+  );
+}
+
+function hasDuplicateBooking(state: TripState): boolean {
+  const eventIds = listLiveRecords(state.booking).map((booking) => booking.eventId);
+  return new Set(eventIds).size < eventIds.length;
+}
+
+export function assertInvariants(transaction: MergeTransaction, trip: Trip): void {
+  const { state } = transaction;
+  if (
+    (transaction.hasWritten('trip') || transaction.hasWritten('day')) &&
+    !hasOneDayPerDate(state, trip)
+  ) {
+    throw new ChangeSetRejection('invalid_days');
+  }
+  if (transaction.hasWritten('booking') && hasDuplicateBooking(state)) {
+    throw new ChangeSetRejection('duplicate_booking');
+  }
+  const hasAddedRecord = transaction.previousRecords.some(({ record }) => record === null);
+  if (hasAddedRecord && countRecords(state) > MAX_RECORDS_PER_TRIP) {
+    throw new ChangeSetRejection('too_many_records');
+  }
+}

@@ -1,0 +1,48 @@
+import type { FieldValues, Op, TripRecord } from '../schemas/index.ts';
+import type { MergeTransaction } from './merge-transaction.ts';
+
+/** Returns the initial values of the fields that no op may write. */
+function getProtectedValues(op: Op, authorId: string): FieldValues {
+  switch (op.entity) {
+    case 'trip':
+      return { ownerId: authorId };
+    case 'comment':
+      return { authorId };
+    case 'photo':
+      return { storageKey: null };
+    case 'attachment':
+      return { authorId, storageKey: null, wasShared: false };
+    default:
+      return {};
+  }
+}
+
+/** The first owner's member id is the trip's id, so an expense can name it before any sync. */
+function createOwnerMember(transaction: MergeTransaction): void {
+  const { tripId, author } = transaction.revision;
+  transaction.putRecord('tripMember', {
+    ...transaction.createMetadata(tripId),
+    userId: author.id,
+    inviteEmail: author.email,
+    displayName: author.displayName,
+    role: 'owner',
+    status: 'active',
+  });
+}
+
+/** Adds the record or restores its tombstone. Does nothing to a live record. */
+export function mergeCreate(transaction: MergeTransaction, op: Op): void {
+  const storedRecord = transaction.state[op.entity].get(op.id);
+  if (storedRecord && !storedRecord.isDeleted) {
+    return;
+  }
+  transaction.putRecord(op.entity, {
+    ...getProtectedValues(op, transaction.revision.author.id),
+    ...storedRecord,
+    ...op.after,
+    ...transaction.createMetadata(op.id),
+  } as TripRecord);
+  if (op.entity === 'trip') {
+    createOwnerMember(transaction);
+  }
+}

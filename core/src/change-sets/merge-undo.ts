@@ -1,0 +1,85 @@
+import type { TripRecord, WritableEntity } from '../schemas/index.ts';
+import { pickWritableValues } from './field-values.ts';
+import { listEventChildren } from './merge-delete.ts';
+import {
+  ChangeSetRejection,
+  type MergeTransaction,
+  type PreviousRecord,
+} from './merge-transaction.ts';
+import type { TripState } from './trip-state.ts';
+
+/** Undoing an event's creation would hide the comments and tickets that were added to it later. */
+function findLaterChild(
+  state: TripState,
+  changeSetId: string,
+  previous: PreviousRecord,
+): TripRecord | undefined {
+  const isEventCreation = previous.entity === 'event' && (previous.record?.isDeleted ?? true);
+  if (!isEventCreation) {
+    return undefined;
+  }
+  const deletedAt = previous.record?.updatedAt ?? '';
+  return listEventChildren(state, previous.id)
+    .map(({ record }) => record)
+    .find((child) => child.revisionId !== changeSetId && child.updatedAt > deletedAt);
+}
+
+export interface UndoBlocker {
+  /** The record of the change set that was edited later. */
+  previous: PreviousRecord;
+  /** The user who made the later edit, if the record still exists. */
+  editorId: string | undefined;
+}
+
+/** Returns the later edit that prevents undoing `changeSetId`, or undefined if there is none. */
+export function findUndoBlocker(
+  state: TripState,
+  changeSetId: string,
+  previousRecords: readonly PreviousRecord[],
+): UndoBlocker | undefined {
+  for (const previous of previousRecords) {
+    const storedRecord = state[previous.entity].get(previous.id);
+    if (storedRecord?.revisionId !== changeSetId) {
+      return { previous, editorId: storedRecord?.updatedBy };
+    }
+    const laterChild = findLaterChild(state, changeSetId, previous);
+    if (laterChild) {
+      return { previous, editorId: laterChild.updatedBy };
+    }
+  }
+  return undefined;
+}
+
+/** Keeps the fields that no op writes, such as `ownerId` and `storageKey`, at their stored values. */
+function restoreRecord(
+  entity: WritableEntity,
+  storedRecord: TripRecord,
+  previousRecord: TripRecord,
+): TripRecord {
+  const { revisionId, isDeleted, createdAt, updatedAt, updatedBy, fieldUpdatedAt } = previousRecord;
+  const metadata = { revisionId, isDeleted, createdAt, updatedAt, updatedBy, fieldUpdatedAt };
+  return { ...storedRecord, ...pickWritableValues(entity, previousRecord), ...metadata };
+}
+
+/** Restores `previousRecords` with their earlier revisions, so the set before can be undone next. */
+export function mergeUndo(
+  transaction: MergeTransaction,
+  undoneChangeSetId: string,
+  previousRecords: readonly PreviousRecord[] | undefined,
+): void {
+  if (!previousRecords || findUndoBlocker(transaction.state, undoneChangeSetId, previousRecords)) {
+    throw new ChangeSetRejection('undo_blocked');
+  }
+  for (const { entity, id, record } of previousRecords) {
+    const storedRecord = transaction.state[entity].get(id);
+    // Only the creation of a trip writes a member, and that set cannot be undone.
+    if (entity === 'tripMember' || !storedRecord) {
+      throw new ChangeSetRejection('undo_blocked');
+    }
+    if (record) {
+      transaction.putRecord(entity, restoreRecord(entity, storedRecord, record));
+    } else {
+      transaction.reviseRecord(entity, storedRecord, { isDeleted: true });
+    }
+  }
+}

@@ -1,0 +1,60 @@
+import type { FieldValues, Op, TripRecord } from '../schemas/index.ts';
+import { FIELD_GROUPS, hasValues, pickValues } from './field-values.ts';
+import type { MergeTransaction } from './merge-transaction.ts';
+
+/** Splits the fields that `op` writes into the units that win or lose together. */
+function listMergeUnits(op: Op): string[][] {
+  const fieldNames = Object.keys(op.after ?? {});
+  const group = FIELD_GROUPS[op.entity] ?? [];
+  const groupedNames = fieldNames.filter((name) => group.includes(name));
+  const singleUnits = fieldNames.filter((name) => !group.includes(name)).map((name) => [name]);
+  return groupedNames.length > 0 ? [groupedNames, ...singleUnits] : singleUnits;
+}
+
+function getLaterTime(firstTime: string, secondTime: string): string {
+  return firstTime > secondTime ? firstTime : secondTime;
+}
+
+function getLastWriteTime(record: TripRecord, fieldNames: string[]): string {
+  return fieldNames
+    .map((name) => record.fieldUpdatedAt[name] ?? record.createdAt)
+    .reduce(getLaterTime);
+}
+
+/** Writes each field unless a later concurrent edit holds it, and reports each such collision. */
+export function mergeUpdate(transaction: MergeTransaction, op: Op, storedRecord: TripRecord): void {
+  const opTime = transaction.revision.time;
+  const acceptedValues: FieldValues = {};
+  const fieldUpdatedAt = { ...storedRecord.fieldUpdatedAt };
+
+  for (const fieldNames of listMergeUnits(op)) {
+    const submittedValues = pickValues(op.after ?? {}, fieldNames);
+    const storedTime = getLastWriteTime(storedRecord, fieldNames);
+    const isConflict =
+      !hasValues(storedRecord, pickValues(op.before ?? {}, fieldNames)) &&
+      !hasValues(storedRecord, submittedValues);
+    const isAccepted = !isConflict || opTime >= storedTime;
+
+    if (isConflict) {
+      const storedValues = pickValues(storedRecord, fieldNames);
+      transaction.conflicts.push({
+        kind: 'overwritten',
+        entity: op.entity,
+        id: op.id,
+        loser: isAccepted ? 'stored' : 'submitted',
+        keptValues: isAccepted ? submittedValues : storedValues,
+        lostValues: isAccepted ? storedValues : submittedValues,
+      });
+    }
+    if (isAccepted) {
+      Object.assign(acceptedValues, submittedValues);
+      for (const name of fieldNames) {
+        fieldUpdatedAt[name] = getLaterTime(opTime, storedTime);
+      }
+    }
+  }
+
+  if (Object.keys(acceptedValues).length > 0) {
+    transaction.reviseRecord(op.entity, storedRecord, { ...acceptedValues, fieldUpdatedAt });
+  }
+}

@@ -1,0 +1,69 @@
+import {
+  ENTITIES,
+  type Booking,
+  type Entity,
+  type MemberRole,
+  type RecordByEntity,
+  type Trip,
+  type TripRecord,
+  type TripRecords,
+} from '../schemas/index.ts';
+
+/**
+ * Every record of one trip by entity and id, tombstones included. It is immutable: a change
+ * replaces only the maps and records that it touches, so identity tells what changed.
+ */
+export type TripState = { readonly [E in Entity]: ReadonlyMap<string, RecordByEntity[E]> };
+
+export const EMPTY_TRIP_STATE: TripState = {
+  trip: new Map(),
+  day: new Map(),
+  place: new Map(),
+  event: new Map(),
+  booking: new Map(),
+  packingItem: new Map(),
+  expense: new Map(),
+  photo: new Map(),
+  comment: new Map(),
+  attachment: new Map(),
+  tripMember: new Map(),
+};
+
+/** Returns `state` with `records` added, each replacing the stored record with its id. */
+export function upsertRecords(state: TripState, records: Partial<TripRecords>): TripState {
+  let nextState = state;
+  for (const entity of ENTITIES) {
+    const entityRecords = records[entity] ?? [];
+    if (entityRecords.length > 0) {
+      const recordsById = new Map<string, TripRecord>(state[entity]);
+      entityRecords.forEach((record) => recordsById.set(record.id, record));
+      nextState = { ...nextState, [entity]: recordsById };
+    }
+  }
+  return nextState;
+}
+
+export function listLiveRecords<R extends TripRecord>(recordsById: ReadonlyMap<string, R>): R[] {
+  return Array.from(recordsById.values()).filter((record) => !record.isDeleted);
+}
+
+/** Returns the trip record, or undefined before the trip is created and after it is deleted. */
+export function findTrip(state: TripState): Trip | undefined {
+  return listLiveRecords(state.trip)[0];
+}
+
+/** Also finds the booking of a deleted event, which is hidden and not deleted. */
+export function findBooking(state: TripState, eventId: string): Booking | undefined {
+  return listLiveRecords(state.booking).find((booking) => booking.eventId === eventId);
+}
+
+/** Returns the role of `userId`, or undefined unless that user is an active member. */
+export function findMemberRole(state: TripState, userId: string): MemberRole | undefined {
+  return listLiveRecords(state.tripMember).find(
+    (member) => member.userId === userId && member.status === 'active',
+  )?.role;
+}
+
+export function countRecords(state: TripState): number {
+  return ENTITIES.reduce((recordCount, entity) => recordCount + state[entity].size, 0);
+}

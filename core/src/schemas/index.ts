@@ -1,0 +1,6 @@
+export * from './change-set.ts';
+export * from './gazetteer.ts';
+export * from './primitives.ts';
+export * from './record-fields.ts';
+export * from './records.ts';
+export * from './sync.ts';

@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { MAX_AMOUNT_MINOR } from '../limits.ts';
+import { isValidTimezone, WEEKDAYS } from '../time/index.ts';
+
+// The messages in the schemas are shown beside form fields, so they are in the user's words.
+
+/** PostgreSQL cannot store NUL or an unpaired surrogate. */
+const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/u;
+
+const TIME_RANGE = String.raw`([01]\d|2[0-3]):[0-5]\d-(([01]\d|2[0-3]):[0-5]\d|24:00)`;
+const DAY_HOURS = new RegExp(`^(closed|${TIME_RANGE}(,${TIME_RANGE}){0,7})$`);
+
+export function createTextSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .max(maxLength, `Use at most ${maxLength} characters`)
+    .refine((text) => !UNSTORABLE_CHARACTER.test(text), "Contains a character that can't be saved");
+}
+
+/** Lower-cased, so that an id equals the value that PostgreSQL returns for it. */
+export const idSchema = z.guid().toLowerCase();
+
+export const dateSchema = z.iso
+  .date({ error: 'Choose a date', abort: true })
+  .refine((date) => date >= '1970' && date < '2200', 'Choose a date between 1970 and 2199');
+
+export const timeSchema = z.iso.time({ precision: -1, error: 'Choose a time' });
+
+/** An instant, normalised to UTC with milliseconds so that the strings sort chronologically. */
+export const timestampSchema = z.iso
+  .datetime({ offset: true })
+  .refine((timestamp) => timestamp >= '1969' && timestamp < '9999', 'Year is out of range')
+  .transform((timestamp) => new Date(timestamp).toISOString());
+
+export const timezoneSchema = z.string().max(64).refine(isValidTimezone, 'Choose a time zone');
+
+export const currencySchema = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(/^[A-Z]{3}$/, 'Choose a currency');
+
+export const amountMinorSchema = z
+  .int()
+  .min(-MAX_AMOUNT_MINOR, 'That amount is too large')
+  .max(MAX_AMOUNT_MINOR, 'That amount is too large');
+
+export const latitudeSchema = z.number().min(-90).max(90);
+export const longitudeSchema = z.number().min(-180).max(180);
+
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
+
+/**
+ * Per weekday, `"10:00-13:00,15:00-19:00"` or `"closed"`. An end at or before its start runs past
+ * midnight. A missing weekday is unknown.
+ */
+export const openingHoursSchema = z.partialRecord(z.enum(WEEKDAYS), z.string().regex(DAY_HOURS));
+export type OpeningHours = z.infer<typeof openingHoursSchema>;

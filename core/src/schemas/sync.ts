@@ -1,0 +1,84 @@
+import { z } from 'zod';
+import { MAX_OPS_PER_SYNC_REQUEST } from '../limits.ts';
+import type { FieldValues } from './change-set.ts';
+import { idSchema, timestampSchema } from './primitives.ts';
+import type { WritableEntity } from './record-fields.ts';
+import type { MemberRole, TripRecords } from './records.ts';
+
+const pendingOpSchema = z.object({
+  id: idSchema,
+  table: z.literal('change_sets'),
+  /** Validated per op, so that one invalid change set cannot block a device's queue. */
+  payload: z.looseObject({ id: idSchema }).describe('A change set'),
+  createdAt: timestampSchema,
+});
+
+export const syncRequestSchema = z.object({
+  tripId: idSchema,
+  sentAt: timestampSchema,
+  ops: z.array(pendingOpSchema).max(MAX_OPS_PER_SYNC_REQUEST),
+});
+
+export interface SyncRequest {
+  tripId: string;
+  /** On the device's clock. The server derives the device's clock offset from it. */
+  sentAt: string;
+  ops: { id: string; table: 'change_sets'; payload: { id: string }; createdAt: string }[];
+}
+
+export type RejectionCode =
+  | 'invalid_change_set'
+  | 'forbidden'
+  | 'unknown_trip'
+  | 'unknown_record'
+  | 'date_change_conflict'
+  | 'invalid_days'
+  | 'duplicate_booking'
+  | 'too_many_records'
+  | 'undo_blocked';
+
+/** Two concurrent writes to one record. `lostValues` is what the banner offers. */
+export interface Conflict {
+  /** `overwritten`: the later edit won. `deleted`: a delete of the record or its event won. */
+  kind: 'overwritten' | 'deleted';
+  entity: WritableEntity;
+  id: string;
+  /** Whether `lostValues` came from the submitted change set or from the stored record. */
+  loser: 'submitted' | 'stored';
+  keptValues: FieldValues | null;
+  lostValues: FieldValues;
+}
+
+export interface SyncResult {
+  /** The id of the pending op. */
+  id: string;
+  status: 'applied' | 'rejected';
+  errorCode?: RejectionCode;
+  conflicts: Conflict[];
+}
+
+export interface SyncResponse {
+  results: SyncResult[];
+}
+
+export const REMOVAL_REASONS = ['trip_deleted', 'member_removed', 'member_left'] as const;
+export type RemovalReason = (typeof REMOVAL_REASONS)[number];
+
+export interface TripListEntry {
+  id: string;
+  version: number;
+  role: MemberRole;
+  isRemoved: boolean;
+  removalReason?: RemovalReason;
+}
+
+export interface TripListResponse {
+  cursor: string;
+  /** Empty while the request's `since` equals `cursor`. */
+  trips: TripListEntry[];
+}
+
+export interface TripPullResponse {
+  version: number;
+  records: TripRecords;
+}

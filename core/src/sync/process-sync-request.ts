@@ -1,0 +1,135 @@
+import {
+  mergeChangeSet,
+  type Author,
+  type PreviousRecord,
+  type TripState,
+} from '../change-sets/index.ts';
+import {
+  changeSetSchema,
+  type ChangeSet,
+  type Conflict,
+  type RejectionCode,
+  type SyncRequest,
+  type SyncResult,
+} from '../schemas/index.ts';
+import type { Instant } from '../time/index.ts';
+
+/** What a server keeps of a change set, to answer a retry and to undo it. */
+export interface ChangeSetOutcome {
+  id: string;
+  status: 'applied' | 'rejected';
+  errorCode: RejectionCode | null;
+  conflicts: Conflict[];
+  previousRecords: PreviousRecord[];
+}
+
+export interface ProcessedChangeSet extends ChangeSetOutcome {
+  /** Null if the payload was not a valid change set. */
+  changeSet: ChangeSet | null;
+}
+
+export interface SyncContext {
+  author: Author;
+  /** When the server received the request. */
+  serverTime: Instant;
+  /** The author's stored outcomes in this trip, for the ids from `listReferencedChangeSetIds`. */
+  storedOutcomes: readonly ChangeSetOutcome[];
+}
+
+export interface ProcessedSyncRequest {
+  state: TripState;
+  results: SyncResult[];
+  /** The sets seen for the first time, to be stored atomically with `state`. */
+  newChangeSets: ProcessedChangeSet[];
+}
+
+export interface ParsedSyncRequest {
+  sentAt: string;
+  ops: { id: string; changeSetId: string; changeSet: ChangeSet | null }[];
+}
+
+/** Validates each payload on its own. A payload that is invalid or for another trip becomes null. */
+export function parseChangeSets({ tripId, sentAt, ops }: SyncRequest): ParsedSyncRequest {
+  return {
+    sentAt,
+    ops: ops.map(({ id, payload }) => {
+      const changeSet = changeSetSchema.safeParse(payload).data;
+      return {
+        id,
+        changeSetId: payload.id,
+        changeSet: changeSet?.tripId === tripId ? changeSet : null,
+      };
+    }),
+  };
+}
+
+/** Returns the ids of the request's change sets and of the sets that they undo. */
+export function listReferencedChangeSetIds(request: ParsedSyncRequest): string[] {
+  return request.ops.flatMap(({ changeSetId, changeSet }) =>
+    changeSet?.undoneChangeSetId ? [changeSetId, changeSet.undoneChangeSetId] : [changeSetId],
+  );
+}
+
+export function isTripCreationRequest(request: ParsedSyncRequest): boolean {
+  return request.ops.some(({ changeSet }) =>
+    changeSet?.ops.some((op) => op.entity === 'trip' && op.op === 'create'),
+  );
+}
+
+/** Converts `appliedAt` from the device's clock to the server's, and caps it at `serverTime`. */
+function correctTime(appliedAt: string, sentAt: string, serverTime: Instant): string {
+  const ageMs = Math.max(Date.parse(sentAt) - Date.parse(appliedAt), 0);
+  return new Date(Math.max(serverTime - ageMs, 0)).toISOString();
+}
+
+function createRejectedOutcome(id: string, errorCode: RejectionCode): ChangeSetOutcome {
+  return { id, status: 'rejected', errorCode, conflicts: [], previousRecords: [] };
+}
+
+function createSyncResult(
+  id: string,
+  { status, errorCode, conflicts }: ChangeSetOutcome,
+): SyncResult {
+  return errorCode === null ? { id, status, conflicts } : { id, status, errorCode, conflicts };
+}
+
+/**
+ * Merges the change sets of a `POST /sync` request in order. A set that was seen before returns its
+ * first result. The caller checks the author's role and stores the outcome.
+ */
+export function processSyncRequest(
+  initialState: TripState,
+  request: ParsedSyncRequest,
+  context: SyncContext,
+): ProcessedSyncRequest {
+  let state = initialState;
+  const outcomeById = new Map(context.storedOutcomes.map((outcome) => [outcome.id, outcome]));
+  const newChangeSets: ProcessedChangeSet[] = [];
+
+  function mergeIntoState(changeSet: ChangeSet): ChangeSetOutcome {
+    const result = mergeChangeSet(state, changeSet, {
+      author: context.author,
+      time: correctTime(changeSet.appliedAt, request.sentAt, context.serverTime),
+      undoneRecords: outcomeById.get(changeSet.undoneChangeSetId ?? '')?.previousRecords,
+    });
+    if (result.status === 'rejected') {
+      return createRejectedOutcome(changeSet.id, result.errorCode);
+    }
+    state = result.state;
+    const { conflicts, previousRecords } = result;
+    return { id: changeSet.id, status: 'applied', errorCode: null, conflicts, previousRecords };
+  }
+
+  const results = request.ops.map(({ id, changeSetId, changeSet }) => {
+    let outcome = outcomeById.get(changeSetId);
+    if (!outcome) {
+      outcome = changeSet
+        ? mergeIntoState(changeSet)
+        : createRejectedOutcome(changeSetId, 'invalid_change_set');
+      outcomeById.set(changeSetId, outcome);
+      newChangeSets.push({ ...outcome, changeSet });
+    }
+    return createSyncResult(id, outcome);
+  });
+  return { state, results, newChangeSets };
+}

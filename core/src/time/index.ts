@@ -1,0 +1,3 @@
+export * from './clock-times.ts';
+export * from './dates.ts';
+export * from './timezones.ts';

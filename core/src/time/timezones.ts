@@ -1,0 +1,97 @@
+import { convertTimeToMinutes, MS_PER_DAY, MS_PER_MINUTE, type LocalTime } from './clock-times.ts';
+import type { LocalDate } from './dates.ts';
+
+/** Milliseconds since the Unix epoch. */
+export type Instant = number;
+
+export interface WallClock {
+  date: LocalDate;
+  time: LocalTime;
+}
+
+interface TimezoneCache {
+  formatter: Intl.DateTimeFormat;
+  offsetMsByEpochDay: Map<number, number>;
+}
+
+/** Exceeds the IANA zone count; bounds memory against variations in letter case. */
+const MAX_CACHED_TIMEZONES = 1_000;
+const cacheByTimezone = new Map<string, TimezoneCache>();
+
+function getTimezoneCache(timezone: string): TimezoneCache {
+  const existingCache = cacheByTimezone.get(timezone);
+  if (existingCache) {
+    return existingCache;
+  }
+  const formatter = new Intl.DateTimeFormat('en-US', {
+    timeZone: timezone,
+    hour12: false,
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: 'numeric',
+  });
+  if (cacheByTimezone.size >= MAX_CACHED_TIMEZONES) {
+    cacheByTimezone.clear();
+  }
+  const cache = { formatter, offsetMsByEpochDay: new Map<number, number>() };
+  cacheByTimezone.set(timezone, cache);
+  return cache;
+}
+
+/** Derives the offset from numeric parts, because Hermes on iOS mislabels `timeZoneName`. */
+function computeOffsetMs(cache: TimezoneCache, instant: Instant): number {
+  const parts = cache.formatter.formatToParts(instant);
+  const { year, month, day, hour, minute } = Object.fromEntries(
+    parts.map((part) => [part.type, Number(part.value)]),
+  );
+  // With `hour12: false`, some engines format midnight as hour 24.
+  const wallClockMs = Date.UTC(year, month - 1, day, hour % 24, minute);
+  return wallClockMs - Math.floor(instant / MS_PER_MINUTE) * MS_PER_MINUTE;
+}
+
+function getOffsetMsAtUtcMidnight(cache: TimezoneCache, epochDay: number): number {
+  let offsetMs = cache.offsetMsByEpochDay.get(epochDay);
+  if (offsetMs === undefined) {
+    offsetMs = computeOffsetMs(cache, epochDay * MS_PER_DAY);
+    cache.offsetMsByEpochDay.set(epochDay, offsetMs);
+  }
+  return offsetMs;
+}
+
+/** Intl is slow on Hermes, so it is called per instant only on a day with an offset change. */
+function getOffsetMs(timezone: string, instant: Instant): number {
+  const cache = getTimezoneCache(timezone);
+  const epochDay = Math.floor(instant / MS_PER_DAY);
+  const offsetMs = getOffsetMsAtUtcMidnight(cache, epochDay);
+  const isConstantAllDay = offsetMs === getOffsetMsAtUtcMidnight(cache, epochDay + 1);
+  return isConstantAllDay ? offsetMs : computeOffsetMs(cache, instant);
+}
+
+/** Accepts IANA names and their aliases. Rejects bare offsets, which Hermes does not support. */
+export function isValidTimezone(timezone: string): boolean {
+  try {
+    getTimezoneCache(timezone);
+    return /^[A-Za-z]/.test(timezone);
+  } catch {
+    return false;
+  }
+}
+
+/** A time that a clock change skips moves forward; a repeated time takes its first occurrence. */
+export function convertToInstant(date: LocalDate, time: LocalTime, timezone: string): Instant {
+  const wallClockMs = Date.parse(date) + convertTimeToMinutes(time) * MS_PER_MINUTE;
+  const earlierOffsetMs = getOffsetMs(timezone, wallClockMs - MS_PER_DAY);
+  if (getOffsetMs(timezone, wallClockMs - earlierOffsetMs) === earlierOffsetMs) {
+    return wallClockMs - earlierOffsetMs;
+  }
+  const laterOffsetMs = getOffsetMs(timezone, wallClockMs + MS_PER_DAY);
+  const isSkippedTime = getOffsetMs(timezone, wallClockMs - laterOffsetMs) !== laterOffsetMs;
+  return wallClockMs - (isSkippedTime ? earlierOffsetMs : laterOffsetMs);
+}
+
+export function convertToWallClock(instant: Instant, timezone: string): WallClock {
+  const isoString = new Date(instant + getOffsetMs(timezone, instant)).toISOString();
+  return { date: isoString.slice(0, 10), time: isoString.slice(11, 16) };
+}
