@@ -1,0 +1,35 @@
+import type { Coordinates, LocalDate } from '@daybyday/core';
+
+export interface MapPin extends Coordinates {
+  id: string;
+  title: string;
+  color: string;
+}
+
+export interface MapRoute {
+  id: string;
+  color: string;
+  points: Coordinates[];
+}
+
+/** The map fills its parent, and fits its camera to `pins` whenever the set of pin ids changes. */
+export interface MapViewProps {
+  pins: MapPin[];
+  routes: MapRoute[];
+  /** Shown while there is no pin. */
+  initialCenter: Coordinates | null;
+  onPinPress?: (pinId: string) => void;
+  onMapPress?: (coordinates: Coordinates) => void;
+}
+
+/** The picker is open while it is mounted. Values are on the wall clock and have no zone. */
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  title: string;
+  /** A `LocalDate` or a `LocalTime`, according to `mode`. */
+  value: string;
+  minimumDate?: LocalDate;
+  maximumDate?: LocalDate;
+  onConfirm: (value: string) => void;
+  onCancel: () => void;
+}

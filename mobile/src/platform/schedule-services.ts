@@ -1,0 +1,54 @@
+import type { Instant, LocalDate } from '@daybyday/core';
+
+export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
+
+export interface NotificationTarget {
+  tripId: string;
+  eventId: string;
+}
+
+export interface ScheduledNotification extends NotificationTarget {
+  id: string;
+  title: string;
+  body: string;
+  fireAt: Instant;
+  /** Whether it uses an exact alarm. See `NotificationService.canScheduleExactly`. */
+  isExact: boolean;
+}
+
+export interface NotificationService {
+  getPermission(): Promise<PermissionStatus>;
+  requestPermission(): Promise<PermissionStatus>;
+  /** False on Android while exact-alarm access is denied; reminders may then be minutes late. */
+  canScheduleExactly(): Promise<boolean>;
+  openExactAlarmSettings(): Promise<void>;
+  listScheduledNotifications(): Promise<ScheduledNotification[]>;
+  /** Replaces a scheduled notification with the same id. Rejects if `fireAt` has passed. */
+  scheduleNotification(notification: ScheduledNotification): Promise<void>;
+  cancelNotification(id: string): Promise<void>;
+  /** Reports taps on notifications, including the tap that launched the app. */
+  subscribeToTaps(listener: (target: NotificationTarget) => void): () => void;
+}
+
+export type CalendarPeriod =
+  | { isAllDay: false; startInstant: Instant; endInstant: Instant; timezone: string }
+  /** `lastDate` is inclusive. */
+  | { isAllDay: true; firstDate: LocalDate; lastDate: LocalDate };
+
+export interface CalendarEntry {
+  title: string;
+  location: string;
+  notes: string;
+  period: CalendarPeriod;
+}
+
+/** Thrown by `CalendarService.saveEntry` when the device has no calendar that accepts entries. */
+export class NoWritableCalendarError extends Error {}
+
+export interface CalendarService {
+  requestPermission(): Promise<PermissionStatus>;
+  /** Updates the entry `existingId` if it still exists, else creates one. Returns the entry's id. */
+  saveEntry(entry: CalendarEntry, existingId: string | null): Promise<string>;
+  /** Does nothing if the entry no longer exists. */
+  removeEntry(id: string): Promise<void>;
+}
