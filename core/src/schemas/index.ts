@@ -1,3 +1,4 @@
+export * from './api-error.ts';
 export * from './change-set.ts';
 export * from './gazetteer.ts';
 export * from './primitives.ts';

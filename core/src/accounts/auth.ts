@@ -1,0 +1,94 @@
+import { z } from 'zod';
+import { createTextSchema } from '../schemas/index.ts';
+
+export const AUTH_PROVIDERS = ['apple', 'google', 'email'] as const;
+export type AuthProvider = (typeof AUTH_PROVIDERS)[number];
+
+export const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_LENGTH = 200;
+
+export interface User {
+  id: string;
+  email: string;
+  displayName: string;
+  provider: AuthProvider;
+  createdAt: string;
+}
+
+export interface AuthResponse {
+  accessToken: string;
+  refreshToken: string;
+  user: User;
+}
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254, 'That address is too long')
+  .regex(z.regexes.html5Email, 'Enter an email address like name@example.com')
+  .regex(/@.+\./, 'Enter an email address like name@example.com');
+
+export const passwordSchema = z
+  .string()
+  .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters`)
+  .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters`);
+
+/** An emailed code. Letter case, spaces and hyphens are ignored. */
+export const codeSchema = z
+  .string()
+  .max(100, 'Enter the code from the email')
+  .overwrite((code) =>
+    code
+      .normalize('NFKC')
+      .replace(/[^a-z\d]/gi, '')
+      .toUpperCase(),
+  )
+  .min(1, 'Enter the code from the email');
+
+const displayNameSchema = createTextSchema(60);
+const tokenSchema = createTextSchema(8_192).min(1);
+
+/** `POST /auth/email`. A missing or empty `displayName` is taken from the address. */
+export const emailAuthSchema = z.object({
+  mode: z.enum(['signIn', 'signUp']),
+  email: emailSchema,
+  password: passwordSchema,
+  displayName: displayNameSchema.optional(),
+});
+export type EmailAuthRequest = z.infer<typeof emailAuthSchema>;
+
+/** `POST /auth/apple`. `nonce` is the raw value; the token holds its SHA-256 hex digest. */
+export const appleAuthSchema = z.object({
+  identityToken: tokenSchema,
+  authorizationCode: tokenSchema,
+  nonce: tokenSchema,
+  displayName: displayNameSchema.optional(),
+});
+export type AppleAuthRequest = z.infer<typeof appleAuthSchema>;
+
+/** `POST /auth/google`. */
+export const googleAuthSchema = z.object({ identityToken: tokenSchema });
+export type GoogleAuthRequest = z.infer<typeof googleAuthSchema>;
+
+/** `POST /auth/refresh` and `POST /auth/sign-out`. */
+export const refreshTokenSchema = z.object({ refreshToken: tokenSchema });
+export type RefreshTokenRequest = z.infer<typeof refreshTokenSchema>;
+
+/** `POST /auth/password-reset/request`. */
+export const resetCodeRequestSchema = z.object({ email: emailSchema });
+export type ResetCodeRequest = z.infer<typeof resetCodeRequestSchema>;
+
+/** `POST /auth/password-reset/confirm`, which signs the user in. */
+export const passwordResetSchema = z.object({
+  email: emailSchema,
+  code: codeSchema,
+  password: passwordSchema,
+});
+export type PasswordResetRequest = z.infer<typeof passwordResetSchema>;
+
+/** `PATCH /users/me`. */
+export const userUpdateSchema = z.object({
+  displayName: displayNameSchema.min(1, 'Enter your name'),
+});
+export type UserUpdateRequest = z.infer<typeof userUpdateSchema>;

@@ -1,0 +1,26 @@
+export type ApiErrorCode =
+  | 'invalid_request'
+  | 'unauthorized'
+  | 'forbidden'
+  | 'not_found'
+  | 'too_large'
+  | 'rate_limited'
+  | 'service_unavailable'
+  | 'internal_error'
+  | 'invalid_credentials'
+  | 'email_taken'
+  | 'invalid_code'
+  | 'provider_unavailable'
+  | 'already_member'
+  | 'too_many_members'
+  | 'mail_failed'
+  | 'unsupported_file'
+  | 'guide_unavailable'
+  | 'guide_quota_exceeded';
+
+/** The body of every error response. `message` is for developers; the app words `errorCode`. */
+export interface ApiErrorBody {
+  statusCode: number;
+  errorCode: ApiErrorCode;
+  message: string;
+}
