@@ -1,0 +1,57 @@
+import { createBufferedEmitter } from '../../src/platform/buffered-emitter';
+import {
+  type IncomingShare,
+  type LocalFile,
+  type PdfService,
+  PermissionDeniedError,
+  type PickerService,
+  type ShareService,
+} from '../../src/platform/file-services';
+import type { FakeFiles } from './fake-files';
+
+export interface FakePickers extends PickerService {
+  /** What the next picker returns. While it is empty, the user cancels. */
+  nextFiles: LocalFile[];
+  isPermissionDenied: boolean;
+}
+
+export function createFakePickers(): FakePickers {
+  async function pickPhotos(maxCount: number): Promise<LocalFile[]> {
+    if (fake.isPermissionDenied) {
+      throw new PermissionDeniedError('Access to the camera or the photo library is denied');
+    }
+    return fake.nextFiles.splice(0, maxCount);
+  }
+
+  const fake: FakePickers = {
+    nextFiles: [],
+    isPermissionDenied: false,
+    pickPhotos,
+    takePhoto: () => pickPhotos(1),
+    pickDocument: async () => fake.nextFiles.splice(0, 1),
+  };
+  return fake;
+}
+
+export interface FakeShares extends ShareService {
+  sharedFiles: (LocalFile & { content: string })[];
+  receiveShare(share: IncomingShare): void;
+}
+
+export function createFakeShares(files: FakeFiles): FakeShares {
+  const incomingShares = createBufferedEmitter<IncomingShare>();
+  const sharedFiles: FakeShares['sharedFiles'] = [];
+  return {
+    sharedFiles,
+    receiveShare: incomingShares.emitValue,
+    subscribeToIncomingShares: incomingShares.addListener,
+    async shareFile(file) {
+      sharedFiles.push({ ...file, content: files.readFile(file.uri) });
+    },
+  };
+}
+
+/** The content of each PDF is its HTML. */
+export function createFakePdf(files: FakeFiles): PdfService {
+  return { createPdf: (html, fileName) => files.writeCacheFile(fileName, html, 'application/pdf') };
+}
