@@ -1,0 +1,26 @@
+import { createBufferedEmitter } from '../../../mobile/src/platform/buffered-emitter';
+import type { IncomingShare, ShareService } from '../../../mobile/src/platform/file-services';
+import { createElement } from './dom';
+import { convertToLocalFile } from './local-files';
+
+/** An outgoing share is a download. A file or text dropped on the page is an incoming share. */
+export function createShareService(): ShareService {
+  const incomingShares = createBufferedEmitter<IncomingShare>();
+
+  window.addEventListener('dragover', (event) => event.preventDefault());
+  window.addEventListener('drop', (event) => {
+    event.preventDefault();
+    const file = event.dataTransfer?.files[0];
+    const text = event.dataTransfer?.getData('text/plain');
+    if (file) {
+      incomingShares.emitValue({ kind: 'file', file: convertToLocalFile(file) });
+    } else if (text) {
+      incomingShares.emitValue({ kind: 'text', text });
+    }
+  });
+
+  return {
+    shareFile: async (file) => createElement('a', { href: file.uri, download: file.name }).click(),
+    subscribeToIncomingShares: incomingShares.addListener,
+  };
+}
