@@ -1,1 +1,2 @@
-export {};
+export * from './find-closure.ts';
+export * from './open-ranges.ts';

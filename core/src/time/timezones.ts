@@ -79,9 +79,13 @@ export function isValidTimezone(timezone: string): boolean {
   }
 }
 
-/** A time that a clock change skips moves forward; a repeated time takes its first occurrence. */
-export function convertToInstant(date: LocalDate, time: LocalTime, timezone: string): Instant {
-  const wallClockMs = Date.parse(date) + convertTimeToMinutes(time) * MS_PER_MINUTE;
+/** Like `convertToInstant`, for wall-clock `minutes` from midnight, which may lie outside `date`. */
+export function convertMinutesToInstant(
+  date: LocalDate,
+  minutes: number,
+  timezone: string,
+): Instant {
+  const wallClockMs = Date.parse(date) + minutes * MS_PER_MINUTE;
   const earlierOffsetMs = getOffsetMs(timezone, wallClockMs - MS_PER_DAY);
   if (getOffsetMs(timezone, wallClockMs - earlierOffsetMs) === earlierOffsetMs) {
     return wallClockMs - earlierOffsetMs;
@@ -89,6 +93,11 @@ export function convertToInstant(date: LocalDate, time: LocalTime, timezone: str
   const laterOffsetMs = getOffsetMs(timezone, wallClockMs + MS_PER_DAY);
   const isSkippedTime = getOffsetMs(timezone, wallClockMs - laterOffsetMs) !== laterOffsetMs;
   return wallClockMs - (isSkippedTime ? earlierOffsetMs : laterOffsetMs);
+}
+
+/** A time that a clock change skips moves forward; a repeated time takes its first occurrence. */
+export function convertToInstant(date: LocalDate, time: LocalTime, timezone: string): Instant {
+  return convertMinutesToInstant(date, convertTimeToMinutes(time), timezone);
 }
 
 export function convertToWallClock(instant: Instant, timezone: string): WallClock {

@@ -1,1 +1,2 @@
-export {};
+export * from './distance.ts';
+export * from './estimate-travel.ts';

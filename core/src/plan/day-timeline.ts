@@ -1,0 +1,125 @@
+import { convertToWallClock, type LocalTime } from '../time/index.ts';
+import { estimateTravelBetweenEvents, isJourney, type TravelEstimate } from '../travel/index.ts';
+import { computePlannedMinutes } from './day-load.ts';
+import { listEventsInDisplayOrder } from './display-order.ts';
+import { getNightCount } from './nights.ts';
+import { getEventEnd, isBlockingEvent } from './plan-queries.ts';
+import {
+  isTimedEvent,
+  type PlanDay,
+  type PlanEvent,
+  type TimedPlanEvent,
+  type TripPlan,
+} from './trip-plan.ts';
+
+/** What an event of another day adds to this day. */
+type CarriedEntry =
+  | { kind: 'arrival'; event: TimedPlanEvent; time: LocalTime }
+  | { kind: 'check_out'; event: PlanEvent; time: LocalTime | null }
+  | { kind: 'stay'; event: PlanEvent; time: null; nightNumber: number };
+
+type UnlinkedEntry = CarriedEntry | { kind: 'event'; event: PlanEvent; time: LocalTime | null };
+
+/** An event has at most one entry per day, so `event.id` is a key within a day. */
+export type TimelineEntry = UnlinkedEntry & {
+  /** From the previous entry. Null without both places, or when they are the same. */
+  travel: TravelEstimate | null;
+};
+
+export interface DayTimeline {
+  day: PlanDay;
+  entries: readonly TimelineEntry[];
+  plannedMinutes: number;
+}
+
+function createStayEntry(stay: PlanEvent, day: PlanDay, dayOffset: number): CarriedEntry {
+  if (dayOffset < getNightCount(stay)) {
+    return { kind: 'stay', event: stay, time: null, nightNumber: dayOffset + 1 };
+  }
+  const checkOutTime = stay.booking?.checkOutTime;
+  const checkOut = checkOutTime
+    ? convertToWallClock(Date.parse(checkOutTime), stay.startZone)
+    : null;
+  return {
+    kind: 'check_out',
+    event: stay,
+    time: checkOut?.date === day.date ? checkOut.time : null,
+  };
+}
+
+function listCarriedEntriesByDayIndex({ days }: TripPlan): CarriedEntry[][] {
+  const entriesByDayIndex = days.map((): CarriedEntry[] => []);
+  for (const { index, events } of days) {
+    for (const event of events) {
+      if (event.type === 'lodging') {
+        for (const day of days.slice(index + 1, index + 1 + getNightCount(event))) {
+          entriesByDayIndex[day.index].push(createStayEntry(event, day, day.index - index));
+        }
+      } else if (isJourney(event) && isTimedEvent(event)) {
+        const { dayOffset, time } = getEventEnd(event);
+        if (dayOffset !== 0) {
+          entriesByDayIndex[index + dayOffset]?.push({ kind: 'arrival', event, time });
+        }
+      }
+    }
+  }
+  return entriesByDayIndex;
+}
+
+/** A check-out opens the day, a continuing stay closes it, and an arrival goes by its instant. */
+function orderEntries(day: PlanDay, carriedEntries: CarriedEntry[]): UnlinkedEntry[] {
+  const entries = listEventsInDisplayOrder(day).map((event): UnlinkedEntry => ({
+    kind: 'event',
+    event,
+    time: event.startTime,
+  }));
+  for (const arrival of carriedEntries.filter((entry) => entry.kind === 'arrival')) {
+    const previousIndex = entries
+      .map(({ event }) => isBlockingEvent(event) && event.startInstant < arrival.event.endInstant)
+      .lastIndexOf(true);
+    entries.splice(previousIndex + 1, 0, arrival);
+  }
+  return [
+    ...carriedEntries.filter((entry) => entry.kind === 'check_out'),
+    ...entries,
+    ...carriedEntries.filter((entry) => entry.kind === 'stay'),
+  ];
+}
+
+function createTimeline(day: PlanDay, carriedEntries: CarriedEntry[]): DayTimeline {
+  const entries = orderEntries(day, carriedEntries).map((entry, index, orderedEntries) => {
+    const travel =
+      index > 0 && entry.kind !== 'arrival'
+        ? estimateTravelBetweenEvents(orderedEntries[index - 1].event, entry.event)
+        : null;
+    return { ...entry, travel: travel?.minutes ? travel : null };
+  });
+  return { day, entries, plannedMinutes: computePlannedMinutes(day) };
+}
+
+const timelineCache = new WeakMap<
+  PlanDay,
+  { carriedEntries: CarriedEntry[]; timeline: DayTimeline }
+>();
+
+function getTimeline(day: PlanDay, carriedEntries: CarriedEntry[]): DayTimeline {
+  const cached = timelineCache.get(day);
+  if (
+    cached?.carriedEntries.length === carriedEntries.length &&
+    cached.carriedEntries.every(({ event }, index) => event === carriedEntries[index].event)
+  ) {
+    return cached.timeline;
+  }
+  const timeline = createTimeline(day, carriedEntries);
+  timelineCache.set(day, { carriedEntries, timeline });
+  return timeline;
+}
+
+/**
+ * Returns one timeline per day. A timeline keeps its identity while its day and the events carried
+ * into it keep theirs, so a memoised component re-renders only the days that an edit touches.
+ */
+export function buildDayTimelines(plan: TripPlan): DayTimeline[] {
+  const carriedEntries = listCarriedEntriesByDayIndex(plan);
+  return plan.days.map((day) => getTimeline(day, carriedEntries[day.index]));
+}
