@@ -1,0 +1,24 @@
+import { Module, type DynamicModule } from '@nestjs/common';
+import { AuthModule } from './auth/auth.module.ts';
+import { APP_CONFIG, type AppConfig } from './config/app-config.ts';
+import { DatabaseModule } from './database/database.module.ts';
+import { HealthModule } from './health/health.module.ts';
+import { PUSH_GATEWAY, type PushGateway } from './push/push-gateway.ts';
+import { SyncModule } from './sync/sync.module.ts';
+import { TripsModule } from './trips/trips.module.ts';
+
+/** The dependencies that an entry point chooses. */
+export interface Adapters {
+  pushGateway: PushGateway;
+}
+
+@Module({ imports: [AuthModule, DatabaseModule, HealthModule, SyncModule, TripsModule] })
+export class AppModule {
+  static forRoot(config: AppConfig, adapters: Adapters): DynamicModule {
+    const providers = [
+      { provide: APP_CONFIG, useValue: config },
+      { provide: PUSH_GATEWAY, useValue: adapters.pushGateway },
+    ];
+    return { module: AppModule, global: true, providers, exports: providers };
+  }
+}

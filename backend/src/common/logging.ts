@@ -1,0 +1,41 @@
+import type { LoggerService } from '@nestjs/common';
+import type { RequestHandler } from 'express';
+import type { Logger } from 'pino';
+import { describeError } from './describe-error.ts';
+
+/** Logs the path without its query string, which can hold search text or an invite code. */
+export function createRequestLogger(logger: Logger): RequestHandler {
+  return ({ method, path }, response, next) => {
+    const startTime = performance.now();
+    response.once('finish', () => {
+      const durationMs = Math.round(performance.now() - startTime);
+      logger.info(
+        { method, path, statusCode: response.statusCode, durationMs },
+        'request completed',
+      );
+    });
+    next();
+  };
+}
+
+/** Sends Nest's `Logger` output to pino. An `Error` argument is logged through `describeError`. */
+export function createNestLogger(logger: Logger): LoggerService {
+  function createLogMethod(level: 'debug' | 'warn' | 'error'): (...values: unknown[]) => void {
+    return (...values) => {
+      const error = values.find((value) => value instanceof Error);
+      const message = values.find((value) => typeof value === 'string');
+      logger[level](
+        {
+          context: values.findLast((value) => typeof value === 'string'),
+          error: error && describeError(error),
+        },
+        message,
+      );
+    };
+  }
+  return {
+    log: createLogMethod('debug'),
+    warn: createLogMethod('warn'),
+    error: createLogMethod('error'),
+  };
+}

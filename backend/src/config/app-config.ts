@@ -1,0 +1,68 @@
+import { z } from 'zod';
+
+const listSchema = z
+  .string()
+  .default('')
+  .transform((list) =>
+    list
+      .split(',')
+      .map((item) => item.trim())
+      .filter(Boolean),
+  );
+
+const httpUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''));
+
+function createCountSchema(defaultCount: number): z.ZodDefault<z.ZodCoercedNumber> {
+  return z.coerce.number().int().min(1).default(defaultCount);
+}
+
+const configSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  DATABASE_POOL_SIZE: createCountSchema(10),
+  JWT_SECRET: z.string().min(32),
+  ACCESS_TOKEN_TTL_SECONDS: createCountSchema(900),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3001),
+  PUBLIC_URL: httpUrlSchema,
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  CORS_ORIGINS: listSchema,
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  MEDIA_DIRECTORY: z.string(),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string(),
+  AUTH_ATTEMPTS_PER_ADDRESS: createCountSchema(100),
+  APPLE_ISSUER_URL: httpUrlSchema.default('https://appleid.apple.com'),
+  APPLE_CLIENT_IDS: listSchema,
+  APPLE_TEAM_ID: z.string().optional(),
+  APPLE_KEY_ID: z.string().optional(),
+  APPLE_PRIVATE_KEY: z.string().optional(),
+  GOOGLE_ISSUER_URL: httpUrlSchema.default('https://accounts.google.com'),
+  GOOGLE_KEYS_URL: httpUrlSchema.default('https://www.googleapis.com/oauth2/v3/certs'),
+  GOOGLE_CLIENT_IDS: listSchema,
+  ANTHROPIC_API_KEY: z.string().optional(),
+  ANTHROPIC_BASE_URL: httpUrlSchema.default('https://api.anthropic.com'),
+  GUIDE_MODEL_ID: z.string().default('claude-sonnet-5-6'),
+  GUIDE_DAILY_QUOTA: createCountSchema(200),
+});
+
+export type AppConfig = z.infer<typeof configSchema>;
+
+/** Injection token of the `AppConfig`. */
+export const APP_CONFIG = Symbol('APP_CONFIG');
+
+export class ConfigError extends Error {}
+
+/** Validates environment variables. An empty value counts as unset. */
+export function parseConfig(environment: Record<string, string | undefined>): AppConfig {
+  const setVariables = Object.entries(environment).filter(([, value]) => value?.trim());
+  const result = configSchema.safeParse(Object.fromEntries(setVariables), {
+    error: (issue) => (issue.input === undefined ? 'is required' : undefined),
+  });
+  if (!result.success) {
+    const problems = result.error.issues.map(
+      (issue) => `${issue.path.join('.')}: ${issue.message}`,
+    );
+    throw new ConfigError(`Invalid configuration. ${problems.join('; ')}`);
+  }
+  return result.data;
+}

@@ -1,0 +1,22 @@
+import { Controller, Get, HttpCode } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
+import { Public } from '../auth/public.decorator.ts';
+import { DatabaseService } from '../database/database.service.ts';
+
+@Public()
+@Controller('health')
+export class HealthController {
+  constructor(private readonly database: DatabaseService) {}
+
+  @Get()
+  @ApiOperation({ summary: 'Readiness: 200 while the database answers, else 503' })
+  async checkReadiness(): Promise<{ status: 'ok' }> {
+    await this.database.pool.query('SELECT 1');
+    return { status: 'ok' };
+  }
+
+  @Get('ping')
+  @HttpCode(204)
+  @ApiOperation({ summary: 'Liveness: 204 while the process answers' })
+  checkLiveness(): void {}
+}

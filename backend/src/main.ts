@@ -1,0 +1,27 @@
+import { pino } from 'pino';
+import { describeError } from './common/describe-error.ts';
+import { ConfigError, parseConfig } from './config/app-config.ts';
+import { loadEnvironment } from './config/load-environment.ts';
+import { createApplication } from './create-application.ts';
+import { prepareDatabase } from './prepare-database.ts';
+import { DisabledPushGateway } from './push/disabled-push-gateway.ts';
+
+async function startServer(): Promise<void> {
+  const config = parseConfig(loadEnvironment());
+  await prepareDatabase(config.DATABASE_URL);
+  const application = await createApplication(config, { pushGateway: new DisabledPushGateway() });
+  application.enableShutdownHooks();
+  await application.listen(config.PORT, config.HOST);
+  pino({ level: config.LOG_LEVEL }).info({ url: await application.getUrl() }, 'server listening');
+}
+
+try {
+  await startServer();
+} catch (error) {
+  if (error instanceof ConfigError) {
+    pino().fatal(error.message);
+  } else {
+    pino().fatal({ error: describeError(error) }, 'server failed to start');
+  }
+  process.exit(1);
+}

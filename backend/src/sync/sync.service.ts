@@ -1,0 +1,87 @@
+import {
+  isTripCreationRequest,
+  listReferencedChangeSetIds,
+  parseChangeSets,
+  processSyncRequest,
+  type Author,
+  type ParsedSyncRequest,
+  type SyncRequest,
+  type SyncResponse,
+} from '@daybyday/core';
+import { Injectable } from '@nestjs/common';
+import { eq } from 'drizzle-orm';
+import { ApiException } from '../common/api-exception.ts';
+import { assertRole, createRoleException } from '../trips/assert-role.ts';
+import { TripDeletionService } from '../trips/trip-deletion.service.ts';
+import { TripStore, type LockedTrip } from '../trips/trip-store.ts';
+import { tripRemovals } from '../trips/trips.table.ts';
+import { users } from '../users/users.table.ts';
+import { insertChangeSets, selectOutcomes } from './change-set-queries.ts';
+
+/** Returns the profile for the owner's member record. A deleted trip's id cannot be used again. */
+async function authorizeTripCreation(
+  { id: tripId, transaction }: LockedTrip,
+  userId: string,
+): Promise<Author> {
+  const { orm } = transaction;
+  if ((await orm.$count(tripRemovals, eq(tripRemovals.tripId, tripId))) > 0) {
+    throw createRoleException('editor');
+  }
+  const [author] = await orm
+    .select({ id: users.id, email: users.email, displayName: users.displayName })
+    .from(users)
+    .where(eq(users.id, userId));
+  if (!author) {
+    throw new ApiException('unauthorized', "The access token's user no longer exists");
+  }
+  return author;
+}
+
+@Injectable()
+export class SyncService {
+  constructor(
+    private readonly tripStore: TripStore,
+    private readonly tripDeletion: TripDeletionService,
+  ) {}
+
+  pushOps(userId: string, request: SyncRequest): Promise<SyncResponse> {
+    const serverTime = Date.now();
+    const parsedRequest = parseChangeSets(request);
+    return this.tripStore.runWithLock(request.tripId, (trip) =>
+      this.mergeRequest(trip, userId, parsedRequest, serverTime),
+    );
+  }
+
+  private async mergeRequest(
+    trip: LockedTrip,
+    userId: string,
+    request: ParsedSyncRequest,
+    serverTime: number,
+  ): Promise<SyncResponse> {
+    const storedOutcomes = await selectOutcomes(trip, userId, listReferencedChangeSetIds(request));
+    const storedIds = new Set(storedOutcomes.map((outcome) => outcome.id));
+    // A retry gets its first results even if the author has lost the right to edit since.
+    const isRetry =
+      request.ops.length > 0 && request.ops.every((op) => storedIds.has(op.changeSetId));
+    const isNewTrip = trip.state.trip.size === 0 && isTripCreationRequest(request);
+
+    let author: Author = { id: userId, email: '', displayName: '' };
+    if (!isRetry && isNewTrip) {
+      author = await authorizeTripCreation(trip, userId);
+    } else if (!isRetry) {
+      assertRole(trip.state, userId, 'editor');
+    }
+
+    const { state, results, newChangeSets } = processSyncRequest(trip.state, request, {
+      author,
+      serverTime,
+      storedOutcomes,
+    });
+    await trip.saveState(state);
+    await insertChangeSets(trip, userId, newChangeSets);
+    if (state.trip.get(trip.id)?.isDeleted) {
+      await this.tripDeletion.eraseTrip(trip);
+    }
+    return { results };
+  }
+}

@@ -1,0 +1,28 @@
+import { listLiveRecords } from '@daybyday/core';
+import { Injectable } from '@nestjs/common';
+import { eq } from 'drizzle-orm';
+import { changeSets } from '../sync/change-sets.table.ts';
+import type { LockedTrip } from './trip-store.ts';
+import { tripRemovals, trips } from './trips.table.ts';
+
+@Injectable()
+export class TripDeletionService {
+  /**
+   * Erases a trip's content. What remains is a removal row per member, and the status of each
+   * change set, which answers a repeated request.
+   */
+  async eraseTrip({ id: tripId, state, transaction }: LockedTrip): Promise<void> {
+    const removals = listLiveRecords(state.tripMember).flatMap(({ userId, role, status }) =>
+      userId && status === 'active'
+        ? [{ userId, tripId, role, reason: 'trip_deleted' as const }]
+        : [],
+    );
+    const { orm } = transaction;
+    await orm.insert(tripRemovals).values(removals);
+    await orm
+      .update(changeSets)
+      .set({ ops: [], conflicts: [], previousRecords: [] })
+      .where(eq(changeSets.tripId, tripId));
+    await orm.delete(trips).where(eq(trips.id, tripId));
+  }
+}

@@ -1,0 +1,218 @@
+import { EVENT_TYPES, MEMBER_STATUSES } from '@daybyday/core';
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  check,
+  date,
+  doublePrecision,
+  foreignKey,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  time,
+  timestamp,
+  uniqueIndex,
+  uuid,
+  type AnyPgColumn,
+  type ForeignKeyBuilder,
+  type PrimaryKeyBuilder,
+} from 'drizzle-orm/pg-core';
+import { memberRole, revisionColumns, trips } from './trips.table.ts';
+
+export const eventType = pgEnum('event_type', EVENT_TYPES);
+export const memberStatus = pgEnum('member_status', MEMBER_STATUSES);
+
+interface RecordKey {
+  tripId: AnyPgColumn;
+  id: AnyPgColumn;
+}
+
+const recordColumns = {
+  tripId: uuid('trip_id')
+    .notNull()
+    .references(() => trips.id, { onDelete: 'cascade' }),
+  id: uuid('id').notNull(),
+  ...revisionColumns,
+};
+
+/** The trip's id is part of every key, so no op can reach a record of another trip. */
+function createRecordKey(table: RecordKey): PrimaryKeyBuilder {
+  return primaryKey({ columns: [table.tripId, table.id] });
+}
+
+function createReference(
+  table: RecordKey,
+  column: AnyPgColumn,
+  target: RecordKey,
+): ForeignKeyBuilder {
+  return foreignKey({
+    columns: [table.tripId, column],
+    foreignColumns: [target.tripId, target.id],
+  });
+}
+
+export const days = pgTable(
+  'days',
+  {
+    ...recordColumns,
+    date: date('date').notNull(),
+    index: integer('index').notNull(),
+    note: text('note').notNull(),
+  },
+  (table) => [
+    createRecordKey(table),
+    check('days_index_range', sql`${table.index} BETWEEN 0 AND 59`),
+  ],
+);
+
+export const tripPlaces = pgTable(
+  'trip_places',
+  {
+    ...recordColumns,
+    providerPlaceId: text('provider_place_id'),
+    name: text('name').notNull(),
+    lat: doublePrecision('lat').notNull(),
+    lng: doublePrecision('lng').notNull(),
+    address: text('address').notNull(),
+    openingHours: jsonb('opening_hours'),
+    savedByUser: boolean('saved_by_user').notNull(),
+    category: text('category'),
+    timezone: text('timezone'),
+  },
+  (table) => [
+    createRecordKey(table),
+    check(
+      'trip_places_coordinate_range',
+      sql`abs(${table.lat}) <= 90 AND abs(${table.lng}) <= 180`,
+    ),
+  ],
+);
+
+export const events = pgTable(
+  'events',
+  {
+    ...recordColumns,
+    dayId: uuid('day_id').notNull(),
+    type: eventType('type').notNull(),
+    title: text('title').notNull(),
+    startTime: time('start_time'),
+    durationMin: integer('duration_min').notNull(),
+    placeId: uuid('place_id'),
+    endPlaceId: uuid('end_place_id'),
+    startTimezone: text('start_timezone'),
+    endTimezone: text('end_timezone'),
+    nightCount: integer('night_count'),
+    note: text('note').notNull(),
+    reminderOffsetMin: integer('reminder_offset_min'),
+    sortOrder: integer('sort_order').notNull(),
+  },
+  (table) => [
+    createRecordKey(table),
+    createReference(table, table.dayId, days),
+    createReference(table, table.placeId, tripPlaces),
+    createReference(table, table.endPlaceId, tripPlaces),
+    check('events_title_length', sql`char_length(${table.title}) BETWEEN 1 AND 120`),
+    check('events_duration_range', sql`${table.durationMin} BETWEEN 0 AND 1440`),
+  ],
+);
+
+export const bookings = pgTable(
+  'bookings',
+  {
+    ...recordColumns,
+    eventId: uuid('event_id').notNull(),
+    provider: text('provider').notNull(),
+    confirmationCode: text('confirmation_code').notNull(),
+    seat: text('seat'),
+    checkInTime: timestamp('check_in_time', { withTimezone: true }),
+    checkOutTime: timestamp('check_out_time', { withTimezone: true }),
+    sourceFileId: uuid('source_file_id'),
+    bookedDate: date('booked_date'),
+  },
+  (table) => [createRecordKey(table), createReference(table, table.eventId, events)],
+);
+
+export const packingItems = pgTable(
+  'packing_items',
+  {
+    ...recordColumns,
+    text: text('text').notNull(),
+    category: text('category').notNull(),
+    checked: boolean('checked').notNull(),
+  },
+  (table) => [createRecordKey(table)],
+);
+
+export const expenses = pgTable(
+  'expenses',
+  {
+    ...recordColumns,
+    amountMinor: bigint('amount_minor', { mode: 'number' }).notNull(),
+    category: text('category').notNull(),
+    dayId: uuid('day_id'),
+    note: text('note').notNull(),
+    originalAmountMinor: bigint('original_amount_minor', { mode: 'number' }),
+    originalCurrency: text('original_currency'),
+    exchangeRate: doublePrecision('exchange_rate'),
+    paidByMemberId: uuid('paid_by_member_id'),
+    splitMemberIds: uuid('split_member_ids').array().notNull(),
+  },
+  (table) => [createRecordKey(table)],
+);
+
+export const photos = pgTable(
+  'photos',
+  { ...recordColumns, caption: text('caption').notNull(), storageKey: text('storage_key') },
+  (table) => [createRecordKey(table)],
+);
+
+export const comments = pgTable(
+  'comments',
+  {
+    ...recordColumns,
+    eventId: uuid('event_id').notNull(),
+    authorId: uuid('author_id').notNull(),
+    text: text('text').notNull(),
+  },
+  (table) => [
+    createRecordKey(table),
+    createReference(table, table.eventId, events),
+    check('comments_text_length', sql`char_length(${table.text}) BETWEEN 1 AND 1000`),
+  ],
+);
+
+export const attachments = pgTable(
+  'attachments',
+  {
+    ...recordColumns,
+    mime: text('mime').notNull(),
+    fileName: text('file_name').notNull(),
+    eventId: uuid('event_id'),
+    authorId: uuid('author_id').notNull(),
+    storageKey: text('storage_key'),
+    wasShared: boolean('was_shared').notNull(),
+  },
+  (table) => [createRecordKey(table), createReference(table, table.eventId, events)],
+);
+
+export const tripMembers = pgTable(
+  'trip_members',
+  {
+    ...recordColumns,
+    userId: uuid('user_id'),
+    inviteEmail: text('invite_email').notNull(),
+    displayName: text('display_name').notNull(),
+    role: memberRole('role').notNull(),
+    status: memberStatus('status').notNull(),
+  },
+  (table) => [
+    createRecordKey(table),
+    uniqueIndex()
+      .on(table.userId, table.tripId)
+      .where(sql`${table.status} = 'active'`),
+  ],
+);

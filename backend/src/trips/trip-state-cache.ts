@@ -1,0 +1,73 @@
+import {
+  countRecords,
+  EMPTY_TRIP_STATE,
+  upsertRecords,
+  type TripPullResponse,
+  type TripState,
+} from '@daybyday/core';
+import { Injectable } from '@nestjs/common';
+import { LRUCache } from 'lru-cache';
+import { readRecordsAsJson, type Queryable } from './read-records.ts';
+
+const MAX_CACHED_RECORDS = 100_000;
+const CACHE_TTL_MS = 10 * 60_000;
+
+/** Identifies a state of a trip. `createdAt` tells apart two trips that were given the same id. */
+export interface TripHead {
+  version: number;
+  createdAt: Date;
+}
+
+export interface VersionedTripState {
+  version: number;
+  state: TripState;
+}
+
+export const UNKNOWN_TRIP: VersionedTripState = { version: 0, state: EMPTY_TRIP_STATE };
+
+/**
+ * Keeps recently used trips in memory. Each use is checked against the trip's row and reads the
+ * records written since, so several processes can share a database.
+ */
+@Injectable()
+export class TripStateCache {
+  private readonly entries = new LRUCache<string, VersionedTripState>({
+    maxSize: MAX_CACHED_RECORDS,
+    sizeCalculation: ({ state }) => countRecords(state),
+    ttl: CACHE_TTL_MS,
+  });
+
+  async loadState(
+    connection: Queryable,
+    tripId: string,
+    head: TripHead,
+  ): Promise<VersionedTripState> {
+    const cachedEntry = this.findUsableEntry(tripId, head) ?? UNKNOWN_TRIP;
+    if (cachedEntry.version === head.version) {
+      return cachedEntry;
+    }
+    const json = await readRecordsAsJson(connection, {
+      tripId,
+      sinceVersion: cachedEntry.version,
+      readerId: null,
+    });
+    if (json === undefined) {
+      return UNKNOWN_TRIP;
+    }
+    const { version, records } = JSON.parse(json) as TripPullResponse;
+    const entry = { version, state: upsertRecords(cachedEntry.state, records) };
+    this.storeState(tripId, entry);
+    return entry;
+  }
+
+  /** `entry` must be committed. */
+  storeState(tripId: string, entry: VersionedTripState): void {
+    this.entries.set(tripId, entry);
+  }
+
+  private findUsableEntry(tripId: string, head: TripHead): VersionedTripState | undefined {
+    const entry = this.entries.get(tripId);
+    const isSameTrip = entry?.state.trip.get(tripId)?.createdAt === head.createdAt.toISOString();
+    return entry && isSameTrip && entry.version <= head.version ? entry : undefined;
+  }
+}

@@ -1,0 +1,13 @@
+import { Module } from '@nestjs/common';
+import { TripDeletionService } from './trip-deletion.service.ts';
+import { TripStateCache } from './trip-state-cache.ts';
+import { TripStore } from './trip-store.ts';
+import { TripsController } from './trips.controller.ts';
+import { TripsService } from './trips.service.ts';
+
+@Module({
+  controllers: [TripsController],
+  providers: [TripDeletionService, TripsService, TripStateCache, TripStore],
+  exports: [TripDeletionService, TripsService, TripStore],
+})
+export class TripsModule {}

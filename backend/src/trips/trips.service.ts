@@ -1,0 +1,47 @@
+import { createHash } from 'node:crypto';
+import type { TripListEntry, TripListResponse } from '@daybyday/core';
+import { Injectable } from '@nestjs/common';
+import { DatabaseService } from '../database/database.service.ts';
+import { createRoleException } from './assert-role.ts';
+import { readRecordsAsJson } from './read-records.ts';
+
+const LIST_SQL = `
+  SELECT coalesce(json_strip_nulls(json_agg(entry ORDER BY id)), '[]')::text AS json
+  FROM (
+    SELECT trips.id, trips.version, role, false AS "isRemoved", NULL AS "removalReason"
+    FROM trip_members JOIN trips ON trips.id = trip_id
+    WHERE user_id = $1 AND status = 'active'
+    UNION ALL
+    SELECT trip_id, 0, role, true, reason FROM trip_removals WHERE user_id = $1
+  ) entry`;
+
+@Injectable()
+export class TripsService {
+  constructor(private readonly database: DatabaseService) {}
+
+  async listTrips(userId: string, previousCursor?: string): Promise<TripListResponse> {
+    const { rows } = await this.database.pool.query<{ json: string }>({
+      name: 'list-trips',
+      text: LIST_SQL,
+      values: [userId],
+    });
+    const cursor = createHash('sha256').update(rows[0].json).digest('base64url');
+    return {
+      cursor,
+      trips: cursor === previousCursor ? [] : (JSON.parse(rows[0].json) as TripListEntry[]),
+    };
+  }
+
+  /** Returns a `TripPullResponse` as JSON text. */
+  async pullTrip(userId: string, tripId: string, sinceVersion = 0): Promise<string> {
+    const json = await readRecordsAsJson(this.database.pool, {
+      tripId,
+      sinceVersion,
+      readerId: userId,
+    });
+    if (json === undefined) {
+      throw createRoleException('viewer');
+    }
+    return json;
+  }
+}

@@ -1,0 +1,34 @@
+import { randomBytes } from 'node:crypto';
+import { userInfo } from 'node:os';
+import { runWithClient } from '../../src/database/run-with-client.ts';
+
+/** Returns the URL of `databaseName` on the server of `DATABASE_URL`, else on the local server. */
+export function getDatabaseUrl(databaseName: string): string {
+  const url = new URL(
+    process.env.DATABASE_URL || `postgres://${userInfo().username}@127.0.0.1:5432`,
+  );
+  url.pathname = databaseName;
+  return url.href;
+}
+
+export interface TestDatabase {
+  url: string;
+  dropDatabase(): Promise<void>;
+}
+
+/** Creates an empty database with a random name. */
+export async function createTestDatabase(): Promise<TestDatabase> {
+  const databaseName = `daybyday_test_${randomBytes(6).toString('hex')}`;
+  const maintenanceUrl = getDatabaseUrl('postgres');
+  await runWithClient(maintenanceUrl, (client) =>
+    client.query(`CREATE DATABASE ${databaseName} TEMPLATE template0 ENCODING 'UTF8'`),
+  );
+  return {
+    url: getDatabaseUrl(databaseName),
+    dropDatabase: async () => {
+      await runWithClient(maintenanceUrl, (client) =>
+        client.query(`DROP DATABASE ${databaseName} WITH (FORCE)`),
+      );
+    },
+  };
+}

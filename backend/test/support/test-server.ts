@@ -1,0 +1,72 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { JwtService } from '@nestjs/jwt';
+import supertest from 'supertest';
+import { inject } from 'vitest';
+import type { Adapters } from '../../src/app.module.ts';
+import { parseConfig } from '../../src/config/app-config.ts';
+import { createApplication } from '../../src/create-application.ts';
+import { DatabaseService } from '../../src/database/database.service.ts';
+import { DisabledPushGateway } from '../../src/push/disabled-push-gateway.ts';
+import { users } from '../../src/users/users.table.ts';
+
+const JWT_SECRET = randomBytes(32).toString('hex');
+
+export interface TestServerOptions {
+  environment?: Record<string, string>;
+  adapters?: Partial<Adapters>;
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+export type TestUser = Awaited<ReturnType<TestServer['createUser']>>;
+
+/** Starts the real application on a free port. */
+export async function startTestServer({ environment, adapters }: TestServerOptions = {}) {
+  const mediaDirectory = await mkdtemp(join(tmpdir(), 'daybyday-media-'));
+  const config = parseConfig({
+    DATABASE_URL: inject('databaseUrl'),
+    JWT_SECRET,
+    PUBLIC_URL: 'https://api.example.com',
+    MEDIA_DIRECTORY: mediaDirectory,
+    // A test that sends mail starts an inbox and passes its address.
+    SMTP_URL: 'smtp://mail.invalid',
+    MAIL_FROM: 'Day By Day Trip <hello@example.com>',
+    AUTH_ATTEMPTS_PER_ADDRESS: '1000000',
+    ...environment,
+  });
+  const logLines: string[] = [];
+  const application = await createApplication(
+    config,
+    { pushGateway: new DisabledPushGateway(), ...adapters },
+    { write: (line) => logLines.push(line) },
+  );
+  await application.listen(0, '127.0.0.1');
+  const url = await application.getUrl();
+
+  /** Inserts an account directly, which is faster than hashing a password. */
+  async function createUser(displayName = 'Alex') {
+    const email = `${randomUUID()}@example.com`;
+    const [{ id }] = await application
+      .get(DatabaseService)
+      .orm.insert(users)
+      .values({ provider: 'email', subject: email, email, displayName })
+      .returning();
+    const accessToken = application.get(JwtService).sign({ sub: id });
+    return {
+      id,
+      email,
+      displayName,
+      accessToken,
+      http: supertest.agent(url).auth(accessToken, { type: 'bearer' }),
+    };
+  }
+
+  async function stopServer() {
+    await application.close();
+    await rm(mediaDirectory, { recursive: true, force: true });
+  }
+
+  return { application, config, url, logLines, http: supertest.agent(url), createUser, stopServer };
+}
