@@ -3,6 +3,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
+import hermesRules from './mobile/eslint-hermes-rules.js';
 
 const TEST_FILES = ['**/*.spec.{ts,tsx}', '**/test/**', 'e2e/**'];
 
@@ -85,6 +86,11 @@ export default defineConfig(
     files: ['mobile/**/*.{ts,tsx}', 'dev/preview/**/*.{ts,tsx}'],
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: ['core/src/**', 'mobile/src/**', 'mobile/index.js'],
+    ignores: TEST_FILES,
+    rules: hermesRules,
   },
   {
     files: ['core/src/**'],
