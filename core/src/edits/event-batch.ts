@@ -1,0 +1,202 @@
+import {
+  buildDeleteOp,
+  listLiveRecords,
+  pickWritableValues,
+  type TripState,
+} from '../change-sets/index.ts';
+import { createId } from '../create-id.ts';
+import { getPlanDay, getTripPlan, type TripPlan } from '../plan/index.ts';
+import { eventFieldsSchema, type Op } from '../schemas/index.ts';
+import { convertToInstant, type LocalTime } from '../time/index.ts';
+import { buildDraftOps, isLiveEvent } from './draft-ops.ts';
+import {
+  createDraft,
+  findInsertionIndex,
+  getEndTimezone,
+  resolveBooking,
+  resolveNightCount,
+  type EventDraft,
+} from './event-draft.ts';
+import type { EventChanges, NewEvent } from './event-input.ts';
+import { PlaceResolver } from './place-resolver.ts';
+import { assignSortOrders } from './sort-order.ts';
+
+/**
+ * Collects event edits for one change set. Each edit sees the ones before it, at a cost that
+ * depends on the size of its day, and each record gets one op with its net change.
+ */
+export class EventBatch {
+  private readonly state: TripState;
+  private readonly plan: TripPlan;
+  private readonly places: PlaceResolver;
+  private readonly draftsByDayId = new Map<string, EventDraft[]>();
+  private readonly editedDraftById = new Map<string, EventDraft>();
+  private readonly deletedEventIds = new Set<string>();
+
+  constructor(state: TripState) {
+    this.state = state;
+    this.plan = getTripPlan(state);
+    this.places = new PlaceResolver(state);
+  }
+
+  hasEvent(eventId: string): boolean {
+    return this.findDraft(eventId) !== undefined;
+  }
+
+  /** Does nothing if the trip already has an event with that id. */
+  addEvent({ id = createId(), ...changes }: NewEvent): this {
+    if (this.hasEvent(id)) {
+      return this;
+    }
+    const { dayId, title, startTime = null } = changes;
+    const draft: EventDraft = {
+      ...eventFieldsSchema.parse({ dayId, title }),
+      id,
+      date: getPlanDay(this.plan, dayId).date,
+      startInstant: null,
+      endPlaceTimezone: null,
+      booking: null,
+    };
+    const startTimezone =
+      changes.startTimezone ??
+      changes.place?.timezone ??
+      this.findInheritedTimezone(dayId, startTime);
+    this.deletedEventIds.delete(id);
+    this.applyChanges(draft, { ...changes, startTimezone });
+    this.insertDraft(draft);
+    return this;
+  }
+
+  updateEvent(eventId: string, changes: EventChanges): this {
+    const draft = this.getDraft(eventId);
+    const { dayId, startInstant } = draft;
+    this.applyChanges(draft, changes);
+    if (draft.dayId !== dayId || draft.startInstant !== startInstant) {
+      const previousIndex = this.removeDraft(draft, dayId);
+      this.insertDraft(draft, draft.dayId === dayId ? previousIndex : undefined);
+    }
+    return this;
+  }
+
+  deleteEvent(eventId: string): this {
+    const draft = this.getDraft(eventId);
+    this.removeDraft(draft, draft.dayId);
+    this.editedDraftById.delete(eventId);
+    if (isLiveEvent(this.state, eventId)) {
+      this.deletedEventIds.add(eventId);
+    }
+    return this;
+  }
+
+  buildOps(): Op[] {
+    const { state } = this;
+    const drafts = Array.from(this.editedDraftById.values());
+    const usedPlaceIds = new Set(drafts.flatMap((draft) => [draft.placeId, draft.endPlaceId]));
+    const bookingByEventId = new Map(
+      listLiveRecords(state.booking).map((booking) => [booking.eventId, booking]),
+    );
+    return [
+      ...this.places.createOps.filter((op) => usedPlaceIds.has(op.id)),
+      ...drafts.flatMap((draft) => buildDraftOps(state, draft, bookingByEventId.get(draft.id))),
+      ...Array.from(this.deletedEventIds, (eventId) => buildDeleteOp(state, 'event', eventId)),
+    ];
+  }
+
+  /**
+   * Returns the zone where the event before `startTime` on that day ends; null is the trip's. Stays
+   * do not count, because a check-in time can precede the journey that leads to it.
+   */
+  findInheritedTimezone(dayId: string, startTime: LocalTime | null): string | null {
+    const listCandidates = (id: string): EventDraft[] =>
+      this.getDayDrafts(id).filter((draft) => draft.type !== 'lodging');
+    const siblings = listCandidates(dayId);
+    const laterIndex = siblings.findIndex(
+      (draft) => startTime !== null && (draft.startTime ?? '') > startTime,
+    );
+    let previousDraft = laterIndex === -1 ? siblings.at(-1) : siblings[laterIndex - 1];
+    for (
+      let index = getPlanDay(this.plan, dayId).index - 1;
+      !previousDraft && index >= 0;
+      index--
+    ) {
+      const { id } = this.plan.days[index];
+      previousDraft = listCandidates(id).at(-1) ?? this.getDayDrafts(id).at(-1);
+    }
+    // Before the trip's first event, the traveller is where that event starts.
+    return previousDraft ? getEndTimezone(previousDraft) : (siblings[0]?.startTimezone ?? null);
+  }
+
+  private getDayDrafts(dayId: string): EventDraft[] {
+    const drafts =
+      this.draftsByDayId.get(dayId) ?? getPlanDay(this.plan, dayId).events.map(createDraft);
+    this.draftsByDayId.set(dayId, drafts);
+    return drafts;
+  }
+
+  private findDraft(eventId: string): EventDraft | undefined {
+    const event = this.state.event.get(eventId);
+    const storedSiblings = event && !event.isDeleted ? this.getDayDrafts(event.dayId) : [];
+    return this.editedDraftById.get(eventId) ?? storedSiblings.find(({ id }) => id === eventId);
+  }
+
+  private getDraft(eventId: string): EventDraft {
+    const draft = this.findDraft(eventId);
+    if (!draft) {
+      throw new RangeError(`batch has no live event with id ${eventId}`);
+    }
+    return draft;
+  }
+
+  private applyPlaceChanges(draft: EventDraft, { place, endPlace }: EventChanges): void {
+    const placeId = this.places.resolvePlaceId(place, draft.placeId);
+    if (placeId !== draft.placeId) {
+      draft.placeId = placeId;
+      draft.startTimezone = place?.timezone ?? draft.startTimezone;
+    }
+    const endPlaceId = this.places.resolvePlaceId(endPlace, draft.endPlaceId);
+    if (endPlaceId !== draft.endPlaceId) {
+      draft.endPlaceId = endPlaceId;
+      draft.endPlaceTimezone = endPlace?.timezone ?? null;
+      draft.endTimezone = draft.endPlaceTimezone ? null : draft.endTimezone;
+    }
+  }
+
+  private applyChanges(draft: EventDraft, changes: EventChanges): void {
+    const previousDate = draft.date;
+    this.applyPlaceChanges(draft, changes);
+    const { placeId, endPlaceId, sortOrder, ...values } = pickWritableValues('event', changes);
+    Object.assign(draft, values);
+
+    const timezone = draft.startTimezone ?? this.plan.timezone;
+    draft.date = getPlanDay(this.plan, draft.dayId).date;
+    draft.startInstant =
+      draft.startTime === null ? null : convertToInstant(draft.date, draft.startTime, timezone);
+    draft.nightCount = resolveNightCount(draft, changes, timezone);
+    draft.booking = resolveBooking(draft, changes, previousDate);
+    this.editedDraftById.set(draft.id, draft);
+  }
+
+  /** Returns the index that `draft` had. */
+  private removeDraft(draft: EventDraft, dayId: string): number {
+    const drafts = this.getDayDrafts(dayId);
+    const index = drafts.indexOf(draft);
+    drafts.splice(index, 1);
+    return index;
+  }
+
+  private insertDraft(draft: EventDraft, preferredIndex?: number): void {
+    const drafts = this.getDayDrafts(draft.dayId);
+    const insertionIndex = findInsertionIndex(drafts, draft, preferredIndex ?? drafts.length);
+    drafts.splice(insertionIndex, 0, draft);
+    const sortOrders = assignSortOrders(
+      drafts.map(({ sortOrder }) => sortOrder),
+      insertionIndex,
+    );
+    drafts.forEach((sibling, index) => {
+      if (sibling.sortOrder !== sortOrders[index]) {
+        sibling.sortOrder = sortOrders[index];
+        this.editedDraftById.set(sibling.id, sibling);
+      }
+    });
+  }
+}

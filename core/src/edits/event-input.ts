@@ -1,0 +1,22 @@
+import type { Fields, FieldsInput } from '../schemas/index.ts';
+
+/** A trip's `Place`, a converted gazetteer place, or one of the user's own with a null provider id. */
+export type PlaceInput = FieldsInput<'place'> & { providerPlaceId: string | null };
+
+export type BookingInput = Partial<Omit<Fields<'booking'>, 'eventId'>>;
+
+/** An absent or undefined field stays as it is; null removes the place or the booking. */
+export interface EventChanges extends Partial<
+  Omit<Fields<'event'>, 'placeId' | 'endPlaceId' | 'sortOrder'>
+> {
+  place?: PlaceInput | null;
+  endPlace?: PlaceInput | null;
+  booking?: BookingInput | null;
+}
+
+export interface NewEvent extends EventChanges {
+  /** A new id by default. */
+  id?: string;
+  dayId: string;
+  title: string;
+}
