@@ -3,6 +3,7 @@ import { AuthModule } from './auth/auth.module.ts';
 import { APP_CONFIG, type AppConfig } from './config/app-config.ts';
 import { DatabaseModule } from './database/database.module.ts';
 import { HealthModule } from './health/health.module.ts';
+import { MediaModule } from './media/media.module.ts';
 import { PUSH_GATEWAY, type PushGateway } from './push/push-gateway.ts';
 import { SyncModule } from './sync/sync.module.ts';
 import { TripsModule } from './trips/trips.module.ts';
@@ -12,7 +13,9 @@ export interface Adapters {
   pushGateway: PushGateway;
 }
 
-@Module({ imports: [AuthModule, DatabaseModule, HealthModule, SyncModule, TripsModule] })
+@Module({
+  imports: [AuthModule, DatabaseModule, HealthModule, MediaModule, SyncModule, TripsModule],
+})
 export class AppModule {
   static forRoot(config: AppConfig, adapters: Adapters): DynamicModule {
     const providers = [

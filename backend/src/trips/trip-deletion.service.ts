@@ -1,12 +1,15 @@
 import { listLiveRecords } from '@daybyday/core';
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
+import { MediaStorage } from '../media/media-storage.ts';
 import { changeSets } from '../sync/change-sets.table.ts';
 import type { LockedTrip } from './trip-store.ts';
 import { tripRemovals, trips } from './trips.table.ts';
 
 @Injectable()
 export class TripDeletionService {
+  constructor(private readonly mediaStorage: MediaStorage) {}
+
   /**
    * Erases a trip's content. What remains is a removal row per member, and the status of each
    * change set, which answers a repeated request.
@@ -24,5 +27,6 @@ export class TripDeletionService {
       .set({ ops: [], conflicts: [], previousRecords: [] })
       .where(eq(changeSets.tripId, tripId));
     await orm.delete(trips).where(eq(trips.id, tripId));
+    transaction.runAfterCommit(() => this.mediaStorage.deleteTripFiles(tripId));
   }
 }

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { MediaStorageModule } from '../media/media-storage.module.ts';
 import { TripDeletionService } from './trip-deletion.service.ts';
 import { TripStateCache } from './trip-state-cache.ts';
 import { TripStore } from './trip-store.ts';
@@ -6,6 +7,7 @@ import { TripsController } from './trips.controller.ts';
 import { TripsService } from './trips.service.ts';
 
 @Module({
+  imports: [MediaStorageModule],
   controllers: [TripsController],
   providers: [TripDeletionService, TripsService, TripStateCache, TripStore],
   exports: [TripDeletionService, TripsService, TripStore],

@@ -1,0 +1,66 @@
+import { EVENT_TYPES, type Trip } from '@daybyday/core';
+import { z } from 'zod';
+
+// The descriptions are sent to the model as part of its output schema.
+const endpointSchema = z.object({
+  date: z.string().optional().describe('YYYY-MM-DD, or MM-DD if the source prints no year for it'),
+  time: z.string().optional().describe('HH:mm on the local 24-hour clock'),
+  locationName: z.string().optional().describe('The city, airport, station or pick-up point'),
+  airportCode: z.string().optional().describe('The three-letter IATA code, for a flight'),
+  timezone: z.string().optional().describe('The IANA time zone of the location'),
+});
+
+export const extractedBookingSchema = z.object({
+  type: z.enum(EVENT_TYPES),
+  isCancelled: z.boolean().optional(),
+  name: z.string().optional().describe('The hotel, restaurant, tour or show; not for a journey'),
+  address: z.string().optional(),
+  provider: z.string().optional().describe('The carrier, or the company that took the booking'),
+  serviceNumber: z.string().optional().describe('A flight, train or bus number, such as "TP 208"'),
+  confirmationCode: z.string().optional(),
+  seats: z.array(z.string()).optional().describe('One per traveller, without coach or section'),
+  start: endpointSchema.describe('Departure, check-in, pick-up or start'),
+  end: endpointSchema.describe('Arrival, check-out, drop-off or end'),
+  isDateOrderAmbiguous: z
+    .boolean()
+    .optional()
+    .describe('True if nothing in the source tells day from month, as in 05/06'),
+});
+
+export interface BookingEndpoint extends z.infer<typeof endpointSchema> {
+  /** The numeric offset that structured data gives with `time`. */
+  utcOffsetMinutes?: number;
+  /** True if structured data marks `date` and `time` as UTC instead of local. */
+  isUtc?: boolean;
+}
+
+/** One leg, stay or reservation as its source states it. No value has been checked yet. */
+export interface ExtractedBooking extends z.infer<typeof extractedBookingSchema> {
+  start: BookingEndpoint;
+  end: BookingEndpoint;
+  /** Doubts about the reading, in the user's words. */
+  warnings?: string[];
+}
+
+/** An image is a JPEG. A PDF's `text` is empty if the PDF is a scan. */
+export type BookingSource =
+  | { kind: 'text'; text: string }
+  | { kind: 'pdf'; bytes: Buffer; text: string }
+  | { kind: 'image'; bytes: Buffer };
+
+export type TripDates = Pick<Trip, 'startDate' | 'endDate'>;
+
+export interface BookingReadRequest {
+  /** The parts of one confirmation, such as an email's body and its PDF. */
+  sources: BookingSource[];
+  signal?: AbortSignal;
+}
+
+/** Reads the confirmations that have no structured data. */
+export interface BookingReader {
+  /** Resolves with an empty list if there is no booking, and rejects if the reader is unavailable. */
+  readBookings(request: BookingReadRequest): Promise<ExtractedBooking[]>;
+}
+
+/** Injection token of the `BookingReader`. */
+export const BOOKING_READER = Symbol('BOOKING_READER');

@@ -1,0 +1,98 @@
+import {
+  countRecords,
+  MAX_RECORDS_PER_TRIP,
+  upsertRecords,
+  type RecordMetadata,
+  type TripState,
+} from '@daybyday/core';
+import { Injectable } from '@nestjs/common';
+import { NIL } from 'uuid';
+import { ApiException } from '../common/api-exception.ts';
+import { assertRole } from '../trips/assert-role.ts';
+import { TripStore } from '../trips/trip-store.ts';
+import { convertPhoto } from './convert-photo.ts';
+import { detectMime } from './detect-mime.ts';
+import { createStorageKey, MediaStorage, type MediaEntity } from './media-storage.ts';
+
+export interface Upload {
+  tripId: string;
+  userId: string;
+  id: string;
+  bytes: Buffer;
+}
+
+export interface UploadResponse {
+  id: string;
+  storageKey: string;
+}
+
+/** For a record whose create op has not arrived. The nil `revisionId` lets that op still apply. */
+function createMetadata(state: TripState, { tripId, userId, id }: Upload): RecordMetadata {
+  if (countRecords(state) >= MAX_RECORDS_PER_TRIP) {
+    throw new ApiException('too_large', `A trip holds at most ${MAX_RECORDS_PER_TRIP} records`);
+  }
+  const time = new Date().toISOString();
+  return {
+    id,
+    tripId,
+    revisionId: NIL,
+    isDeleted: false,
+    createdAt: time,
+    updatedAt: time,
+    updatedBy: userId,
+    fieldUpdatedAt: {},
+  };
+}
+
+@Injectable()
+export class MediaUploadService {
+  constructor(
+    private readonly tripStore: TripStore,
+    private readonly storage: MediaStorage,
+  ) {}
+
+  async storePhoto(upload: Upload): Promise<UploadResponse> {
+    const { full, thumbnail } = await convertPhoto(upload.bytes);
+    return this.storeOnce('photo', upload, async (state, storageKey) => {
+      const photo = state.photo.get(upload.id) ?? { ...createMetadata(state, upload), caption: '' };
+      await this.storage.writeFile(storageKey, 'full', full);
+      await this.storage.writeFile(storageKey, 'thumbnail', thumbnail);
+      return upsertRecords(state, { photo: [{ ...photo, storageKey }] });
+    });
+  }
+
+  async storeAttachment(upload: Upload, fileName: string): Promise<UploadResponse> {
+    const mime = await detectMime(upload.bytes);
+    return this.storeOnce('attachment', upload, async (state, storageKey) => {
+      const attachment = state.attachment.get(upload.id) ?? {
+        ...createMetadata(state, upload),
+        fileName,
+        authorId: upload.userId,
+        eventId: null,
+        wasShared: false,
+      };
+      await this.storage.writeFile(storageKey, 'full', upload.bytes);
+      return upsertRecords(state, { attachment: [{ ...attachment, mime, storageKey }] });
+    });
+  }
+
+  /** Runs `storeFiles` and saves the state that it returns, unless the record has a file already. */
+  private storeOnce(
+    entity: MediaEntity,
+    { tripId, userId, id }: Upload,
+    storeFiles: (state: TripState, storageKey: string) => Promise<TripState>,
+  ): Promise<UploadResponse> {
+    return this.tripStore.runWithLock(tripId, async (trip) => {
+      assertRole(trip.state, userId, 'editor');
+      const record = trip.state[entity].get(id);
+      if (record && 'authorId' in record && record.authorId !== userId) {
+        throw new ApiException('forbidden', `Attachment ${id} belongs to another user`);
+      }
+      const storageKey = createStorageKey(tripId, entity, id);
+      if (!record?.storageKey) {
+        await trip.saveState(await storeFiles(trip.state, storageKey));
+      }
+      return { id, storageKey };
+    });
+  }
+}

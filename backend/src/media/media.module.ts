@@ -1,0 +1,23 @@
+import { MAX_FILE_BYTES } from '@daybyday/core';
+import { Module } from '@nestjs/common';
+import { MulterModule } from '@nestjs/platform-express';
+import { TripsModule } from '../trips/trips.module.ts';
+import { MediaStorageModule } from './media-storage.module.ts';
+import { MediaUploadService } from './media-upload.service.ts';
+import { MediaController } from './media.controller.ts';
+import { MediaService } from './media.service.ts';
+
+@Module({
+  imports: [
+    MediaStorageModule,
+    MulterModule.register({
+      limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 10, fieldSize: 1_000 },
+      defParamCharset: 'utf8',
+    }),
+    TripsModule,
+  ],
+  controllers: [MediaController],
+  providers: [MediaService, MediaUploadService],
+  exports: [MediaService],
+})
+export class MediaModule {}
