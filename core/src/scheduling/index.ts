@@ -1,1 +1,7 @@
-export {};
+export * from './describe-fix.ts';
+export type { EventMove } from './event-moves.ts';
+export * from './event-stop.ts';
+export * from './find-issue-fix.ts';
+export * from './optimize-day.ts';
+export * from './schedule-day.ts';
+export * from './stop.ts';

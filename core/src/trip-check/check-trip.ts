@@ -7,8 +7,7 @@ import { findOverloadedDays } from './find-overloaded-days.ts';
 import { findTravelGaps } from './find-travel-gaps.ts';
 import type { TripIssue } from './trip-issue.ts';
 
-/** Returns the plan's issues: errors, then warnings, then notes, each in the order of the days. */
-export function checkTrip(plan: TripPlan): TripIssue[] {
+function findIssues(plan: TripPlan): TripIssue[] {
   const warnings = [
     ...findOverlaps(plan),
     ...findTravelGaps(plan),
@@ -16,6 +15,15 @@ export function checkTrip(plan: TripPlan): TripIssue[] {
     ...findOverloadedDays(plan),
   ].sort((first, second) => Date.parse(first.date) - Date.parse(second.date));
   return [...findNightsWithoutLodging(plan), ...warnings, ...findDanglingFlights(plan)];
+}
+
+const issuesByPlan = new WeakMap<TripPlan, readonly TripIssue[]>();
+
+/** Returns the plan's issues: errors, then warnings, then notes, each in the order of the days. */
+export function checkTrip(plan: TripPlan): readonly TripIssue[] {
+  const issues = issuesByPlan.get(plan) ?? findIssues(plan);
+  issuesByPlan.set(plan, issues);
+  return issues;
 }
 
 /** Counts errors and warnings only, so that the flight home does not keep the badge lit. */

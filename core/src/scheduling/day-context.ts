@@ -1,0 +1,92 @@
+import {
+  computePlannedMinutes,
+  getEventEnd,
+  isVisit,
+  listBlockingEvents,
+  listNightStays,
+  PACE_LIMIT_MINUTES,
+  type PlanDay,
+  type TimedPlanEvent,
+  type TripPlan,
+} from '../plan/index.ts';
+import type { Coordinates } from '../schemas/index.ts';
+import { isJourney, isSameRegion } from '../travel/index.ts';
+import type { Stop } from './stop.ts';
+
+/** A transport event without both places is taken to leave the region if it lasts this long. */
+const LONG_JOURNEY_MINUTES = 120;
+
+/** What the plan already holds around one day, without the events that the stops replace. */
+export interface DayContext {
+  day: PlanDay;
+  dayCount: number;
+  /** Planned minutes left before the day is overloaded, or more so than it was. */
+  freeMinutes: number;
+  /** The blocking events of all days, in time order. */
+  fixedEvents: TimedPlanEvent[];
+  /** The journeys between regions that depart or arrive on this day. */
+  longJourneys: TimedPlanEvent[];
+  morningLodging: Coordinates | null;
+  nightLodging: Coordinates | null;
+  /** These stand in for the place and the zone of a stop that has none. */
+  defaultLocation: Coordinates | null;
+  defaultTimezone: string;
+}
+
+export function isLongJourney(event: TimedPlanEvent): boolean {
+  if (event.type !== 'transport') {
+    return isJourney(event);
+  }
+  return event.place && event.endPlace
+    ? !isSameRegion(event.place, event.endPlace)
+    : event.durationMin >= LONG_JOURNEY_MINUTES;
+}
+
+function getDestination({
+  destinationLat: lat,
+  destinationLng: lng,
+}: TripPlan): Coordinates | null {
+  return lat === null || lng === null ? null : { lat, lng };
+}
+
+export function createDayContext(
+  plan: TripPlan,
+  dayIndex: number,
+  stops: readonly Stop[],
+): DayContext {
+  if (!plan.days[dayIndex]) {
+    throw new RangeError(
+      `dayIndex must be between 0 and ${plan.days.length - 1}, received ${dayIndex}`,
+    );
+  }
+  const stopIds = new Set(stops.map((stop) => stop.id));
+  const days = plan.days.map((day) => ({
+    ...day,
+    events: day.events.filter((event) => !stopIds.has(event.id)),
+  }));
+  const day = days[dayIndex];
+  const fixedEvents = listBlockingEvents({ ...plan, days });
+  const limitMinutes = Math.max(
+    PACE_LIMIT_MINUTES[plan.pace],
+    computePlannedMinutes(plan.days[dayIndex]),
+  );
+  const stays = listNightStays(plan);
+  const stopPlace = stops.find((stop) => stop.place)?.place;
+  const localEvent =
+    day.events.find((event) => isVisit(event) && event.place) ??
+    stays[dayIndex] ??
+    stays[dayIndex - 1];
+  return {
+    day,
+    dayCount: days.length,
+    freeMinutes: limitMinutes - computePlannedMinutes(day),
+    fixedEvents,
+    longJourneys: fixedEvents
+      .filter(isLongJourney)
+      .filter((journey) => journey.date === day.date || getEventEnd(journey).date === day.date),
+    morningLodging: stays[dayIndex - 1]?.place ?? null,
+    nightLodging: stays[dayIndex]?.place ?? null,
+    defaultLocation: stopPlace ?? localEvent?.place ?? getDestination(plan),
+    defaultTimezone: stopPlace?.timezone ?? localEvent?.startZone ?? plan.timezone,
+  };
+}

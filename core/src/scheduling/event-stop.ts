@@ -1,0 +1,44 @@
+import type { PlanEvent } from '../plan/index.ts';
+import {
+  convertMinutesToTime,
+  convertTimeToMinutes,
+  MINUTES_PER_DAY,
+  type LocalTime,
+} from '../time/index.ts';
+import { MEAL_WINDOWS, type StartLimits, type Stop } from './stop.ts';
+
+const EVENING_START_TIME = '18:00';
+/** How far a meal outside the usual windows, such as afternoon tea, may move. */
+const MEAL_TOLERANCE_MINUTES = 45;
+
+function getMealLimits(startTime: LocalTime): StartLimits {
+  const minute = convertTimeToMinutes(startTime);
+  return (
+    Object.values(MEAL_WINDOWS).find(
+      ({ earliestStart, latestStart }) => earliestStart <= startTime && startTime <= latestStart,
+    ) ?? {
+      earliestStart: convertMinutesToTime(Math.max(minute - MEAL_TOLERANCE_MINUTES, 0)),
+      latestStart: convertMinutesToTime(
+        Math.min(minute + MEAL_TOLERANCE_MINUTES, MINUTES_PER_DAY - 1),
+      ),
+    }
+  );
+}
+
+function getStartLimits({ type, startTime }: PlanEvent): StartLimits {
+  if (startTime === null) {
+    return {};
+  }
+  if (type === 'meal') {
+    return getMealLimits(startTime);
+  }
+  return startTime < EVENING_START_TIME
+    ? { latestStart: EVENING_START_TIME }
+    : { earliestStart: EVENING_START_TIME };
+}
+
+/** Returns the stop that retimes `event`: a meal within its window, another visit by day or evening. */
+export function convertEventToStop(event: PlanEvent): Stop {
+  const { id, durationMin, place, startZone } = event;
+  return { id, durationMin, place, timezone: startZone, ...getStartLimits(event) };
+}

@@ -1,0 +1,100 @@
+import type { TimedPlanEvent } from '../plan/index.ts';
+import type { Coordinates } from '../schemas/index.ts';
+import { convertToInstant, MS_PER_MINUTE } from '../time/index.ts';
+import { isJourney } from '../travel/index.ts';
+import { roundUpStart, type ScheduleItem, type StartWindow } from './compute-start-times.ts';
+import { isLongJourney, type DayContext } from './day-context.ts';
+import { listPresenceWindows } from './presence-windows.ts';
+import { createEventItem } from './shift-events.ts';
+import { intersectWindows, listDateWindows, listOpenWindows } from './start-windows.ts';
+import { MEAL_WINDOWS, type Stop } from './stop.ts';
+
+/** Check-in and security before a flight; passport control and baggage after it. */
+const AIRPORT_BUFFER_MINUTES = { before: 120, after: 45 };
+const STATION_BUFFER_MINUTES = { before: 20, after: 10 };
+/** Stands in for the travel estimate when a long journey has no place at that end. */
+const UNKNOWN_TRANSFER_MINUTES = 45;
+
+function createFixedItem(event: TimedPlanEvent): ScheduleItem {
+  if (!isJourney(event)) {
+    return { ...createEventItem(event), endLocation: event.place ?? 'previous' };
+  }
+  const buffers = event.type === 'flight' ? AIRPORT_BUFFER_MINUTES : STATION_BUFFER_MINUTES;
+  const transferMinutes = isLongJourney(event) ? UNKNOWN_TRANSFER_MINUTES : 0;
+  return {
+    ...createEventItem(event),
+    bufferBeforeMin: buffers.before + (event.place ? 0 : transferMinutes),
+    bufferAfterMin: buffers.after + (event.endPlace ? 0 : transferMinutes),
+  };
+}
+
+/** Returns the day's events, those of other days that touch `span`, and the nearest on each side. */
+export function listFixedItems(
+  { day, fixedEvents }: DayContext,
+  span: StartWindow,
+): ScheduleItem[] {
+  const earlierEvents = fixedEvents.filter((event) => event.endInstant < span.earliest);
+  const previousEvent = earlierEvents.reduce<TimedPlanEvent | undefined>(
+    (latestEvent, event) =>
+      latestEvent && latestEvent.endInstant > event.endInstant ? latestEvent : event,
+    undefined,
+  );
+  const nextEvent = fixedEvents.find((event) => event.startInstant > span.latest);
+  return fixedEvents
+    .filter(
+      (event) =>
+        event === previousEvent ||
+        event === nextEvent ||
+        event.dayId === day.id ||
+        (event.endInstant >= span.earliest && event.startInstant <= span.latest),
+    )
+    .map(createFixedItem);
+}
+
+export function getStopTimezone(context: DayContext, stop: Stop): string {
+  return stop.timezone ?? stop.place?.timezone ?? context.defaultTimezone;
+}
+
+/** Returns the starts on the context's date from which the stop's place is open throughout. */
+export function listStopOpenWindows(context: DayContext, stop: Stop): StartWindow[] {
+  const { date } = context.day;
+  const timezone = getStopTimezone(context, stop);
+  const dateWindows = listDateWindows(date, timezone);
+  const { openingHours, timezone: placeTimezone } = stop.place ?? {};
+  return openingHours
+    ? intersectWindows(
+        dateWindows,
+        listOpenWindows(openingHours, date, placeTimezone ?? timezone, stop.durationMin),
+      )
+    : dateWindows;
+}
+
+/** `span` holds the whole stop, from its start to its end. */
+export function createStopItem(context: DayContext, stop: Stop, span: StartWindow): ScheduleItem {
+  const { date } = context.day;
+  const timezone = getStopTimezone(context, stop);
+  const mealWindow = stop.meal && MEAL_WINDOWS[stop.meal];
+  const earliestStart = stop.earliestStart ?? mealWindow?.earliestStart ?? '00:00';
+  const latestStart = stop.latestStart ?? mealWindow?.latestStart ?? '23:59';
+  const location: Coordinates | null = stop.place ?? context.defaultLocation;
+  const windows = intersectWindows(
+    listStopOpenWindows(context, stop),
+    listPresenceWindows(context, location),
+    [{ earliest: span.earliest, latest: span.latest - stop.durationMin * MS_PER_MINUTE }],
+    [
+      {
+        earliest: convertToInstant(date, earliestStart, timezone),
+        latest: convertToInstant(date, latestStart, timezone),
+      },
+    ],
+  ).map(({ earliest, latest }) => ({ earliest: roundUpStart(earliest), latest }));
+  return {
+    id: stop.id,
+    durationMin: stop.durationMin,
+    timing: { kind: 'free', windows },
+    startLocation: stop.place,
+    endLocation: stop.place ?? 'previous',
+    bufferBeforeMin: 0,
+    bufferAfterMin: 0,
+  };
+}

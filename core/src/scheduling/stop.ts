@@ -1,0 +1,41 @@
+import type { Coordinates, OpeningHours } from '../schemas/index.ts';
+import type { LocalTime } from '../time/index.ts';
+
+export interface StartLimits {
+  earliestStart?: LocalTime;
+  latestStart?: LocalTime;
+}
+
+export const MEALS = ['breakfast', 'lunch', 'dinner'] as const;
+export type Meal = (typeof MEALS)[number];
+
+export const MEAL_WINDOWS: Record<Meal, Required<StartLimits>> = {
+  breakfast: { earliestStart: '07:00', latestStart: '10:00' },
+  lunch: { earliestStart: '12:00', latestStart: '14:30' },
+  dinner: { earliestStart: '19:00', latestStart: '21:30' },
+};
+
+/** A trip's `Place` and a `GazetteerPlace` both fit. */
+export interface StopPlace extends Coordinates {
+  openingHours?: OpeningHours | null;
+  timezone?: string | null;
+}
+
+/** A visit to be timed. Its own start limits replace those of its `meal`. */
+export interface Stop extends StartLimits {
+  /** If the plan has an event with this id, the stop replaces it. */
+  id: string;
+  durationMin: number;
+  /** A stop without a place happens wherever the traveller is. */
+  place: StopPlace | null;
+  meal?: Meal;
+  /** The zone of the resulting start time; by default the place's. */
+  timezone?: string;
+}
+
+export interface DayLimits {
+  /** When the traveller leaves the lodging. */
+  earliestStart?: LocalTime;
+  /** When the traveller is back. At or before `earliestStart`, it is past midnight. */
+  latestEnd?: LocalTime;
+}
