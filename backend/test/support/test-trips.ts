@@ -1,4 +1,5 @@
 import {
+  buildSyncRequest,
   createChangeSet,
   createId,
   EMPTY_TRIP_STATE,
@@ -16,16 +17,7 @@ export function buildChangeSet(tripId: string, ops: Op[]) {
 }
 
 export function pushChangeSets(user: TestUser, changeSets: ChangeSet[]) {
-  return user.http.post('/sync').send({
-    tripId: changeSets[0].tripId,
-    sentAt: new Date().toISOString(),
-    ops: changeSets.map((payload) => ({
-      id: payload.id,
-      table: 'change_sets',
-      payload,
-      createdAt: payload.appliedAt,
-    })),
-  });
+  return user.http.post('/sync').send(buildSyncRequest(changeSets, new Date().toISOString()));
 }
 
 export function pushOps(user: TestUser, tripId: string, ops: Op[]) {

@@ -1,1 +1,2 @@
+export * from './build-sync-request.ts';
 export * from './process-sync-request.ts';

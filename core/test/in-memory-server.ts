@@ -1,0 +1,165 @@
+import {
+  createId,
+  EMPTY_TRIP_STATE,
+  ENTITIES,
+  findMemberRole,
+  findTrip,
+  isTripCreationRequest,
+  listLiveRecords,
+  parseChangeSets,
+  processSyncRequest,
+  syncRequestSchema,
+  upsertRecords,
+  type ApiErrorCode,
+  type Author,
+  type Entity,
+  type MemberRole,
+  type ProcessedChangeSet,
+  type SyncRequest,
+  type SyncResponse,
+  type TripListEntry,
+  type TripListResponse,
+  type TripMember,
+  type TripPullResponse,
+  type TripRecord,
+  type TripRecords,
+  type TripState,
+} from '../src/index.ts';
+
+export class HttpError extends Error {
+  readonly statusCode: number;
+  readonly errorCode: ApiErrorCode;
+
+  constructor(statusCode: number, errorCode: ApiErrorCode) {
+    super(`HTTP ${statusCode} ${errorCode}`);
+    this.statusCode = statusCode;
+    this.errorCode = errorCode;
+  }
+}
+
+interface ServerTrip {
+  state: TripState;
+  version: number;
+  changeSets: readonly (ProcessedChangeSet & { authorId: string })[];
+}
+
+const UNKNOWN_TRIP: ServerTrip = { state: EMPTY_TRIP_STATE, version: 0, changeSets: [] };
+
+function findRole(state: TripState, userId: string) {
+  return findTrip(state) && findMemberRole(state, userId);
+}
+
+function findMember(state: TripState, userId: string) {
+  return listLiveRecords(state.tripMember).find((member) => member.userId === userId);
+}
+
+function isVisibleTo(record: TripRecord, userId: string) {
+  return !('wasShared' in record) || record.wasShared || record.authorId === userId;
+}
+
+/** The three sync routes without a database. It passes the same contract suite as the backend. */
+export class InMemoryServer {
+  readonly tripsById = new Map<string, ServerTrip>();
+  /** Records are immutable, so each object was written at exactly one version. */
+  private readonly versionByRecord = new WeakMap<TripRecord, number>();
+  private readonly getTime: () => number;
+
+  constructor(getTime = () => Date.now()) {
+    this.getTime = getTime;
+  }
+
+  getTrip(tripId: string): ServerTrip {
+    return this.tripsById.get(tripId) ?? UNKNOWN_TRIP;
+  }
+
+  /** `POST /sync` */
+  pushOps(author: Author, body: SyncRequest): SyncResponse {
+    const { data: syncRequest } = syncRequestSchema.safeParse(body);
+    if (!syncRequest) {
+      throw new HttpError(400, 'invalid_request');
+    }
+    const request = parseChangeSets(syncRequest);
+    const trip = this.getTrip(syncRequest.tripId);
+    const storedOutcomes = trip.changeSets.filter(({ authorId }) => authorId === author.id);
+    const processed = processSyncRequest(trip.state, request, {
+      author,
+      serverTime: this.getTime(),
+      storedOutcomes,
+    });
+
+    const isRetry = request.ops.length > 0 && processed.newChangeSets.length === 0;
+    const isNewTrip = trip.state.trip.size === 0 && isTripCreationRequest(request);
+    const canEdit = (findRole(trip.state, author.id) ?? 'viewer') !== 'viewer';
+    if (!isRetry && !isNewTrip && !canEdit) {
+      throw new HttpError(403, 'forbidden');
+    }
+    const newChangeSets = processed.newChangeSets.map((set) => ({ ...set, authorId: author.id }));
+    this.saveTrip(syncRequest.tripId, processed.state, newChangeSets);
+    return { results: processed.results };
+  }
+
+  /** `GET /trips?since=` */
+  listTrips(userId: string, since?: string): TripListResponse {
+    const trips = [...this.tripsById].flatMap(([id, { state, version }]): TripListEntry[] => {
+      const member = findMember(state, userId);
+      if (!member) {
+        return [];
+      }
+      if (findRole(state, userId)) {
+        return [{ id, version, role: member.role, isRemoved: false }];
+      }
+      const removalReason = member.status === 'removed' ? 'member_removed' : 'trip_deleted';
+      return [{ id, version: 0, role: member.role, isRemoved: true, removalReason }];
+    });
+    const cursor = JSON.stringify(trips);
+    return { cursor, trips: cursor === since ? [] : trips };
+  }
+
+  /** `GET /trips/:id?sinceVersion=` */
+  pullTrip(userId: string, tripId: string, sinceVersion = 0): TripPullResponse {
+    const { state, version } = this.getTrip(tripId);
+    if (!findRole(state, userId)) {
+      throw new HttpError(403, 'forbidden');
+    }
+    const listRecords = (entity: Entity) =>
+      [...state[entity].values()].filter(
+        (record) => this.versionByRecord.get(record)! > sinceVersion && isVisibleTo(record, userId),
+      );
+    const records = Object.fromEntries(ENTITIES.map((entity) => [entity, listRecords(entity)]));
+    return { version, records: records as TripRecords };
+  }
+
+  /** Makes `user` an active member with `role`, without an invite. */
+  setMember(tripId: string, user: Author, role: MemberRole): void {
+    this.saveMember(tripId, user, { role, status: 'active' });
+  }
+
+  removeMember(tripId: string, user: Author): void {
+    this.saveMember(tripId, user, { status: 'removed' });
+  }
+
+  private saveMember(tripId: string, user: Author, changes: Partial<TripMember>) {
+    const { state } = this.getTrip(tripId);
+    const member = findMember(state, user.id) ?? {
+      ...state.tripMember.get(tripId)!,
+      id: createId(),
+      userId: user.id,
+      inviteEmail: user.email,
+      displayName: user.displayName,
+    };
+    this.saveTrip(tripId, upsertRecords(state, { tripMember: [{ ...member, ...changes }] }), []);
+  }
+
+  private saveTrip(tripId: string, state: TripState, newChangeSets: ServerTrip['changeSets']) {
+    const trip = this.getTrip(tripId);
+    const version = state === trip.state ? trip.version : trip.version + 1;
+    ENTITIES.flatMap((entity): TripRecord[] => [...state[entity].values()])
+      .filter((record) => !this.versionByRecord.has(record))
+      .forEach((record) => this.versionByRecord.set(record, version));
+    this.tripsById.set(tripId, {
+      state,
+      version,
+      changeSets: [...trip.changeSets, ...newChangeSets],
+    });
+  }
+}

@@ -1,0 +1,54 @@
+import type {
+  AppleAuthRequest,
+  AuthResponse,
+  EmailAuthRequest,
+  GoogleAuthRequest,
+  PasswordResetRequest,
+  RefreshTokenRequest,
+  ResetCodeRequest,
+  User,
+  UserUpdateRequest,
+} from '@daybyday/core';
+import type { AxiosInstance } from 'axios';
+
+/** The request body of each route under `/auth` that issues tokens. */
+export interface TokenRequestByRoute {
+  email: EmailAuthRequest;
+  apple: AppleAuthRequest;
+  google: GoogleAuthRequest;
+  refresh: RefreshTokenRequest;
+  'password-reset/confirm': PasswordResetRequest;
+}
+
+export async function requestTokens<Route extends keyof TokenRequestByRoute>(
+  apiClient: AxiosInstance,
+  route: Route,
+  request: TokenRequestByRoute[Route],
+): Promise<AuthResponse> {
+  return (await apiClient.post<AuthResponse>(`/auth/${route}`, request)).data;
+}
+
+export async function requestResetCode(
+  apiClient: AxiosInstance,
+  request: ResetCodeRequest,
+): Promise<void> {
+  await apiClient.post('/auth/password-reset/request', request);
+}
+
+export async function revokeRefreshToken(
+  apiClient: AxiosInstance,
+  refreshToken: string,
+): Promise<void> {
+  await apiClient.post('/auth/sign-out', { refreshToken });
+}
+
+export async function updateCurrentUser(
+  apiClient: AxiosInstance,
+  request: UserUpdateRequest,
+): Promise<User> {
+  return (await apiClient.patch<User>('/users/me', request)).data;
+}
+
+export async function deleteCurrentUser(apiClient: AxiosInstance): Promise<void> {
+  await apiClient.delete('/users/me');
+}

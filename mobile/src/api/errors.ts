@@ -1,0 +1,108 @@
+import {
+  ChangeSetRejection,
+  type ApiErrorBody,
+  type ApiErrorCode,
+  type RejectionCode,
+} from '@daybyday/core';
+import { isAxiosError } from 'axios';
+import { ZodError } from 'zod';
+
+/** An error whose message is already in the user's words. */
+export class UserFacingError extends Error {
+  readonly cause: unknown;
+
+  constructor(message: string, cause?: unknown) {
+    super(message);
+    this.cause = cause;
+  }
+}
+
+interface ErrorResponse {
+  status: number;
+  data?: Partial<ApiErrorBody> | null;
+}
+
+/** A failed upload or download. `response` is undefined if none arrived. */
+export class TransferError extends Error {
+  readonly response: ErrorResponse | undefined;
+
+  constructor(message: string, response?: ErrorResponse) {
+    super(message);
+    this.response = response;
+  }
+}
+
+const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Try again.';
+const NO_RESPONSE_MESSAGE = "Can't reach the server. Check your connection and try again.";
+
+const API_ERROR_MESSAGES: Record<ApiErrorCode, string> = {
+  invalid_request: "That couldn't be saved. Check what you entered and try again.",
+  unauthorized: 'Sign in again to continue.',
+  forbidden: "You don't have permission to do that.",
+  not_found: 'That no longer exists.',
+  too_large: "That's too large to send. The limit for a file is 10 MB.",
+  rate_limited: 'Too many attempts. Wait a few minutes and try again.',
+  service_unavailable: 'The server is unavailable right now. Try again in a moment.',
+  internal_error: 'Something went wrong on the server. Try again in a moment.',
+  invalid_credentials: "Those sign-in details aren't right. Check them and try again.",
+  email_taken: 'That address already has an account. Sign in instead.',
+  invalid_code: 'That code is wrong or has expired.',
+  provider_unavailable: "That way of signing in isn't available right now. Try again later.",
+  already_member: 'That person is already on this trip.',
+  too_many_members: "This trip can't take any more people.",
+  mail_failed: "The email couldn't be sent. Check the address and try again.",
+  unsupported_file: "That kind of file isn't supported.",
+  guide_unavailable: 'Guide unavailable, try again',
+  guide_quota_exceeded: "You've reached the guide's limit for now. Try again later.",
+};
+
+export const REJECTION_MESSAGES: Record<RejectionCode, string> = {
+  invalid_change_set: "The change contains something that can't be saved.",
+  forbidden: "You don't have permission to make that change.",
+  unknown_trip: 'This trip is no longer available.',
+  unknown_record: 'The change depends on something that is no longer in the trip.',
+  date_change_conflict: 'Someone edited those days while you were changing the dates.',
+  invalid_days: "The change doesn't fit the trip's dates.",
+  duplicate_booking: 'That event already has a booking.',
+  too_many_records: "This trip is full and can't hold anything more.",
+  undo_blocked: "It can't be undone, because a later edit changed the same thing.",
+};
+
+function getErrorResponse(error: unknown): ErrorResponse | undefined {
+  return isAxiosError(error) || error instanceof TransferError ? error.response : undefined;
+}
+
+export function getHttpStatus(error: unknown): number | undefined {
+  return getErrorResponse(error)?.status;
+}
+
+/** Returns undefined unless the backend itself answered; a proxy's error has no code. */
+export function getApiErrorCode(error: unknown): ApiErrorCode | undefined {
+  return getErrorResponse(error)?.data?.errorCode;
+}
+
+function getResponseMessage(response: ErrorResponse | undefined): string {
+  if (!response) {
+    return NO_RESPONSE_MESSAGE;
+  }
+  // A newer backend may send a code that this version of the app does not know.
+  const errorCode = response.data?.errorCode ?? 'service_unavailable';
+  return API_ERROR_MESSAGES[errorCode] ?? UNEXPECTED_ERROR_MESSAGE;
+}
+
+/** Returns what to tell the user about any error. */
+export function getErrorMessage(error: unknown): string {
+  if (error instanceof UserFacingError) {
+    return error.message;
+  }
+  if (error instanceof ChangeSetRejection) {
+    return REJECTION_MESSAGES[error.errorCode];
+  }
+  if (error instanceof ZodError) {
+    return error.issues[0].message;
+  }
+  if (isAxiosError(error) || error instanceof TransferError) {
+    return getResponseMessage(error.response);
+  }
+  return UNEXPECTED_ERROR_MESSAGE;
+}

@@ -1,0 +1,24 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { AppServices } from '../session/app-services';
+import { AppServicesContext } from './AppServicesContext';
+
+export interface AppServicesProviderProps {
+  services: AppServices;
+  children: ReactNode;
+}
+
+/** Provides `services`, and keeps the stored session open while it is mounted. */
+export function AppServicesProvider({
+  services,
+  children,
+}: AppServicesProviderProps): ReactElement {
+  const { session } = services;
+  useEffect(() => {
+    session.restoreSession();
+    return () => {
+      session.suspendSession();
+    };
+  }, [session]);
+
+  return <AppServicesContext.Provider value={services}>{children}</AppServicesContext.Provider>;
+}

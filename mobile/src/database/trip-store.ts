@@ -1,0 +1,167 @@
+import {
+  buildCreateTripOps,
+  buildDeleteOp,
+  ChangeSetRejection,
+  createChangeSet,
+  createId,
+  MAX_OPS_PER_CHANGE_SET,
+  type ChangeSetSource,
+  type FieldsInput,
+  type Op,
+  type TripPlan,
+  type TripState,
+} from '@daybyday/core';
+import type { StoreApi } from 'zustand/vanilla';
+import { UserFacingError } from '../api/errors';
+import { getTimestamp } from '../sync/clock';
+import {
+  buildDeviceWriteStatement,
+  type DeviceValueStore,
+  type DeviceWrite,
+} from './device-values';
+import { TOO_LARGE_MESSAGE } from './json-size';
+import { appendPendingOps } from './trip-replica';
+import { buildHistoryInsert, buildHistorySkip, buildPendingOpInsert } from './trip-statements';
+import type { OpenTrip } from './trip-types';
+import type { TripsState } from './trips-state';
+import { undoChange, type UndoDependencies, type UndoResult } from './undo-change';
+
+interface CommitOptions {
+  /** In the user's words and in the past tense, such as "Moved Tram 28". */
+  description: string;
+  source?: ChangeSetSource;
+  /** Keeps the change out of `lastChange`, so that no Undo bar appears. */
+  isSilent?: boolean;
+  /** True by default. */
+  isUndoable?: boolean;
+  /** Returns device-only values to store in the same batch as the change set. */
+  buildDeviceWrites?: (changeSetId: string) => readonly DeviceWrite[];
+}
+
+export interface CommitRequest extends CommitOptions {
+  /** Receives the trip as it is after every earlier commit. */
+  buildOps: (state: TripState, plan: TripPlan) => readonly Op[];
+}
+
+interface TripStoreDependencies extends UndoDependencies {
+  deviceValues: DeviceValueStore;
+}
+
+/** The one write path. Each method resolves after its change is durable in SQLite. */
+export class TripStore {
+  readonly store: StoreApi<TripsState>;
+  private readonly dependencies: TripStoreDependencies;
+
+  constructor(dependencies: TripStoreDependencies) {
+    this.dependencies = dependencies;
+    this.store = dependencies.replicas.store;
+  }
+
+  /** Returns undefined if the trip is deleted or not on this device. */
+  loadTrip(tripId: string): Promise<OpenTrip | undefined> {
+    const { database, replicas } = this.dependencies;
+    return database.runExclusive(() => replicas.openTrip(tripId));
+  }
+
+  /** Returns the id of the new change set, or null if `buildOps` returns no ops. */
+  commitChangeSet(tripId: string, { buildOps, ...options }: CommitRequest): Promise<string | null> {
+    return this.editTrip(tripId, async ({ state, plan }) => {
+      const ops = buildOps(state, plan);
+      return ops.length === 0 ? null : this.commitOps(tripId, ops, options);
+    });
+  }
+
+  /** Returns the id of the new trip. */
+  async createTrip(fields: FieldsInput<'trip'>): Promise<string> {
+    const tripId = createId();
+    const ops = buildCreateTripOps(tripId, fields);
+    await this.dependencies.database.runExclusive(() =>
+      this.commitOps(tripId, ops, { description: 'Created the trip', isUndoable: false }),
+    );
+    return tripId;
+  }
+
+  async deleteTrip(tripId: string): Promise<void> {
+    await this.commitChangeSet(tripId, {
+      description: 'Deleted the trip',
+      isUndoable: false,
+      buildOps: (state) => [buildDeleteOp(state, 'trip', tripId)],
+    });
+  }
+
+  undoLatestChange(tripId: string): Promise<UndoResult> {
+    return this.editTrip<UndoResult>(tripId, async ({ undoableChange }) =>
+      undoableChange ? undoChange(this.dependencies, tripId, undoableChange) : { status: 'empty' },
+    );
+  }
+
+  /** Leaves a change in effect for good, so that Undo continues with the one before it. */
+  skipChange(tripId: string, changeSetId: string): Promise<void> {
+    const { replicas } = this.dependencies;
+    return this.editTrip(tripId, async () => {
+      const replica = await replicas.readReplica(tripId);
+      const history = replica.history.map((entry) =>
+        entry.id === changeSetId ? { ...entry, isUndoable: false } : entry,
+      );
+      await replicas.saveReplica({ ...replica, history }, [buildHistorySkip(changeSetId)]);
+    });
+  }
+
+  dismissLastChange(): void {
+    this.store.setState({ lastChange: null });
+  }
+
+  private editTrip<Result>(
+    tripId: string,
+    applyEdit: (trip: OpenTrip) => Promise<Result>,
+  ): Promise<Result> {
+    const { database, replicas } = this.dependencies;
+    return database.runExclusive(async () => {
+      const trip = await replicas.openTrip(tripId);
+      if (!trip) {
+        throw new ChangeSetRejection('unknown_trip');
+      }
+      if (trip.role === 'viewer') {
+        throw new UserFacingError("You can view this trip, but you can't edit it.");
+      }
+      return applyEdit(trip);
+    });
+  }
+
+  private async commitOps(
+    tripId: string,
+    ops: readonly Op[],
+    { description, source, isSilent, isUndoable = true, buildDeviceWrites }: CommitOptions,
+  ): Promise<string> {
+    const { replicas, deviceValues, clock, onOpQueued } = this.dependencies;
+    if (ops.length > MAX_OPS_PER_CHANGE_SET) {
+      throw new UserFacingError(TOO_LARGE_MESSAGE);
+    }
+    const changeSet = createChangeSet({ tripId, ops, source, appliedAt: getTimestamp(clock) });
+    const { id } = changeSet;
+    const pendingOp = { changeSet, description };
+    const replica = appendPendingOps(
+      await replicas.readReplica(tripId),
+      [pendingOp],
+      replicas.author,
+    );
+    const errorCode = replica.rejectionsById.get(id);
+    if (errorCode) {
+      throw new ChangeSetRejection(errorCode);
+    }
+
+    const historyEntry = { id, description, isUndoable };
+    const deviceWrites = buildDeviceWrites?.(id) ?? [];
+    await replicas.saveReplica({ ...replica, history: [...replica.history, historyEntry] }, [
+      buildPendingOpInsert(pendingOp),
+      buildHistoryInsert(tripId, historyEntry),
+      ...deviceWrites.map((write) => buildDeviceWriteStatement(tripId, write)),
+    ]);
+    deviceValues.publishWrites(tripId, deviceWrites);
+    if (isUndoable && !isSilent) {
+      this.store.setState({ lastChange: { tripId, id, description } });
+    }
+    onOpQueued(tripId);
+    return id;
+  }
+}

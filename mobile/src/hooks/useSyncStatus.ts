@@ -1,0 +1,38 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import type { TripActivity } from '../sync/sync-engine';
+import { useIsOnline } from './useIsOnline';
+import { useTripStore } from './useTripStore';
+import { useUserData } from './useUserData';
+
+export interface SyncStatus {
+  status: 'synced' | 'syncing' | 'pending' | 'offline' | 'failed';
+  pendingCount: number;
+  /** Why the last sync failed; null if it succeeded. */
+  errorMessage: string | null;
+}
+
+function getOnlineStatus(
+  activity: TripActivity | undefined,
+  pendingCount: number,
+): SyncStatus['status'] {
+  if (activity?.isSyncing) {
+    return 'syncing';
+  }
+  if (activity?.errorMessage) {
+    return 'failed';
+  }
+  return pendingCount > 0 ? 'pending' : 'synced';
+}
+
+export function useSyncStatus(tripId: string): SyncStatus {
+  const isOnline = useIsOnline();
+  const activity = useStore(useUserData().sync.store, (state) => state.activitiesByTripId[tripId]);
+  const pendingCount = useTripStore((state) => state.summariesById.get(tripId)?.pendingCount ?? 0);
+  const status = isOnline ? getOnlineStatus(activity, pendingCount) : 'offline';
+  const errorMessage = activity?.errorMessage ?? null;
+  return useMemo(
+    () => ({ status, pendingCount, errorMessage }),
+    [status, pendingCount, errorMessage],
+  );
+}

@@ -1,0 +1,171 @@
+import type {
+  AppleAuthRequest,
+  EmailAuthRequest,
+  GoogleAuthRequest,
+  PasswordResetRequest,
+  User,
+  UserUpdateRequest,
+} from '@daybyday/core';
+import { createStore } from 'zustand/vanilla';
+import {
+  deleteCurrentUser,
+  requestTokens,
+  revokeRefreshToken,
+  updateCurrentUser,
+  type TokenRequestByRoute,
+} from '../api/auth';
+import { getErrorMessage } from '../api/errors';
+import { TaskQueue } from '../database/task-queue';
+import type { SettingsStore } from './settings-store';
+import type { TokenStore } from './token-store';
+import {
+  deleteUserData,
+  openUserData,
+  type UserData,
+  type UserDataDependencies,
+} from './user-data';
+
+export interface SignedInState {
+  status: 'signedIn';
+  user: User;
+  userData: UserData;
+}
+
+export type SessionState =
+  | { status: 'loading' }
+  /** `isExpired` is true if the server ended the sign-in. */
+  | { status: 'signedOut'; isExpired: boolean }
+  /** The user's database could not be opened. */
+  | { status: 'failed'; errorMessage: string }
+  | SignedInState;
+
+interface SessionDependencies extends UserDataDependencies {
+  tokens: TokenStore;
+  settings: SettingsStore;
+}
+
+export function getSignedInState(state: SessionState): SignedInState {
+  if (state.status !== 'signedIn') {
+    throw new Error(`Session status must be signedIn, received ${state.status}`);
+  }
+  return state;
+}
+
+/** Opens a user's stores on sign-in and closes them on sign-out. Unsynced edits stay stored. */
+export class Session {
+  readonly store = createStore<SessionState>(() => ({ status: 'loading' }));
+  private readonly dependencies: SessionDependencies;
+  private readonly transitionQueue = new TaskQueue();
+
+  constructor(dependencies: SessionDependencies) {
+    this.dependencies = dependencies;
+  }
+
+  /** Needs no connection: a stored sign-in stays valid until the server refuses its refresh. */
+  restoreSession(): Promise<void> {
+    const { tokens, settings } = this.dependencies;
+    return this.transitionQueue.runTask(async () => {
+      const [auth] = await Promise.all([tokens.restoreAuth(), settings.persist.rehydrate()]);
+      if (auth) {
+        await this.enterSignedInState(auth.user);
+      } else {
+        await this.enterState({ status: 'signedOut', isExpired: false });
+      }
+    });
+  }
+
+  /** Closes the stores and keeps the sign-in, for when the app unmounts. */
+  suspendSession(): Promise<void> {
+    return this.transitionQueue.runTask(() => this.enterState({ status: 'loading' }));
+  }
+
+  signInWithEmail(request: EmailAuthRequest): Promise<void> {
+    return this.signIn('email', request);
+  }
+
+  signInWithApple(request: AppleAuthRequest): Promise<void> {
+    return this.signIn('apple', request);
+  }
+
+  signInWithGoogle(request: GoogleAuthRequest): Promise<void> {
+    return this.signIn('google', request);
+  }
+
+  /** Sets the new password and signs in with it. */
+  resetPassword(request: PasswordResetRequest): Promise<void> {
+    return this.signIn('password-reset/confirm', request);
+  }
+
+  async updateUser(request: UserUpdateRequest): Promise<void> {
+    const user = await updateCurrentUser(this.dependencies.apiClient, request);
+    await this.dependencies.tokens.saveUser(user);
+    this.store.setState((state) =>
+      state.status === 'signedIn' && state.user.id === user.id ? { ...state, user } : state,
+    );
+  }
+
+  async signOut(): Promise<void> {
+    const { apiClient, tokens } = this.dependencies;
+    const auth = tokens.getAuth();
+    await this.endSession({ isExpired: false });
+    if (auth) {
+      // Signing out must work offline. An unrevoked token is no longer stored anywhere, and expires.
+      revokeRefreshToken(apiClient, auth.refreshToken).catch(() => {});
+    }
+  }
+
+  /** Deletes the account on the server, then everything that this device holds of it. */
+  async deleteAccount(): Promise<void> {
+    const { apiClient, platform, settings } = this.dependencies;
+    const { user } = getSignedInState(this.store.getState());
+    await deleteCurrentUser(apiClient);
+    await this.endSession({ isExpired: false });
+    settings.getState().setAiConsent(user.id, false);
+    await deleteUserData(platform, user.id);
+  }
+
+  /** Ends the sign-in on this device only. */
+  endSession({ isExpired }: { isExpired: boolean }): Promise<void> {
+    return this.transitionQueue.runTask(async () => {
+      await this.dependencies.tokens.deleteAuth();
+      await this.enterState({ status: 'signedOut', isExpired });
+    });
+  }
+
+  private async signIn<Route extends keyof TokenRequestByRoute>(
+    route: Route,
+    request: TokenRequestByRoute[Route],
+  ): Promise<void> {
+    const auth = await requestTokens(this.dependencies.apiClient, route, request);
+    await this.transitionQueue.runTask(async () => {
+      await this.leaveSignedInState();
+      await this.dependencies.tokens.saveAuth(auth);
+      await this.enterSignedInState(auth.user);
+    });
+  }
+
+  private async leaveSignedInState(): Promise<void> {
+    if (this.store.getState().status === 'signedIn') {
+      await this.enterState({ status: 'loading' });
+    }
+  }
+
+  private async enterSignedInState(user: User): Promise<void> {
+    await this.leaveSignedInState();
+    try {
+      const userData = await openUserData(this.dependencies, user);
+      await this.enterState({ status: 'signedIn', user, userData });
+    } catch (error) {
+      await this.enterState({ status: 'failed', errorMessage: getErrorMessage(error) });
+    }
+  }
+
+  private async enterState(state: SessionState): Promise<void> {
+    const previousState = this.store.getState();
+    this.store.setState(state, true);
+    if (previousState.status === 'signedIn') {
+      // Every write is already committed, so a connection that fails to close loses nothing.
+      await previousState.userData.closeStores().catch(() => {});
+    }
+  }
+}

@@ -1,0 +1,81 @@
+import type { User } from '@daybyday/core';
+import type { AxiosInstance } from 'axios';
+import { createTripsApi } from '../api/trips';
+import { DeviceValueStore } from '../database/device-values';
+import { ReplicaStore } from '../database/replica-store';
+import { readTripSummaries } from '../database/trip-queries';
+import { TripStore } from '../database/trip-store';
+import { getDatabaseFileName, openUserDatabase } from '../database/user-database';
+import type { PlatformServices } from '../platform/platform-services';
+import type { Clock } from '../sync/clock';
+import { readNotices } from '../sync/notice-rows';
+import { NoticeStore } from '../sync/notice-store';
+import { SyncEngine, type AppStateSource } from '../sync/sync-engine';
+import { TripSynchronizer } from '../sync/trip-synchronizer';
+import { getTripDirectory, getUserDirectory } from './user-files';
+
+/** The stores of one signed-in user. Nothing in them is shared with another user. */
+export interface UserData {
+  trips: TripStore;
+  sync: SyncEngine;
+  notices: NoticeStore;
+  deviceValues: DeviceValueStore;
+  /** Stops sync, cancels its requests, and closes the database after the queued writes. */
+  closeStores(): Promise<void>;
+}
+
+export interface UserDataDependencies {
+  platform: Pick<PlatformServices, 'database' | 'files' | 'network'>;
+  apiClient: AxiosInstance;
+  appState: AppStateSource;
+  clock: Clock;
+}
+
+/** Reads the trip summaries and the notices, but no trip's records, and starts sync. */
+export async function openUserData(
+  { platform, apiClient, appState, clock }: UserDataDependencies,
+  user: User,
+): Promise<UserData> {
+  const database = await openUserDatabase(platform.database, user.id);
+  const replicas = new ReplicaStore(database, user, await readTripSummaries(database));
+  const deviceValues = new DeviceValueStore(database, replicas);
+  const storage = { database, replicas, deviceValues, clock };
+  const trips = new TripStore({
+    ...storage,
+    onOpQueued: (tripId) => sync.scheduleTripSync(tripId),
+  });
+  const notices = new NoticeStore(database, trips, await readNotices(database));
+
+  const abortController = new AbortController();
+  const synchronizer = new TripSynchronizer({
+    ...storage,
+    notices,
+    api: createTripsApi(apiClient, abortController.signal),
+    deleteTripFiles: (tripId) => platform.files.deletePath(getTripDirectory(user.id, tripId)),
+  });
+  const sync: SyncEngine = new SyncEngine({
+    synchronizer,
+    network: platform.network,
+    appState,
+    clock,
+  });
+  sync.startSync();
+
+  function closeStores(): Promise<void> {
+    sync.stopSync();
+    abortController.abort();
+    return database.closeConnection();
+  }
+  return { trips, sync, notices, deviceValues, closeStores };
+}
+
+/** Deletes the user's database and files. Their stores must be closed. */
+export async function deleteUserData(
+  platform: UserDataDependencies['platform'],
+  userId: string,
+): Promise<void> {
+  await Promise.all([
+    platform.database.deleteDatabase(getDatabaseFileName(userId)),
+    platform.files.deletePath(getUserDirectory(userId)),
+  ]);
+}

@@ -1,0 +1,75 @@
+import { EMPTY_TRIP_STATE, upsertRecords, type TripPullResponse } from '@daybyday/core';
+import {
+  buildHistoryDeletes,
+  buildPendingOpDelete,
+  buildRecordUpserts,
+  buildTripRowsDelete,
+  buildUndoPatchInserts,
+} from '../database/trip-statements';
+import type { StoredTrip } from '../database/trip-types';
+import { correctUndoPatches } from '../database/undo-patches';
+import type { SqlStatement } from '../platform/storage-services';
+import type { AnsweredOp } from './push-batch';
+
+export interface Pull extends TripPullResponse {
+  /** Whether `records` is the whole trip, and not only what changed. */
+  isSnapshot: boolean;
+}
+
+/** A trip's next state, and the statements that store it. */
+interface TripUpdate {
+  storedTrip: StoredTrip;
+  statements: SqlStatement[];
+}
+
+/** Returns the ids of the sets that the server rejected or undid. */
+function listRevertedIds(answeredOps: readonly AnsweredOp[]): string[] {
+  return answeredOps.flatMap(({ changeSet, result }) =>
+    result.status === 'rejected' ? changeSet.id : (changeSet.undoneChangeSetId ?? []),
+  );
+}
+
+/** Takes `answeredOps` out of the queue, and keeps what an offline undo of each will need. */
+function acknowledgeOps(trip: StoredTrip, answeredOps: readonly AnsweredOp[]): TripUpdate {
+  const resultsById = new Map(answeredOps.map(({ changeSet, result }) => [changeSet.id, result]));
+  const revertedIds = new Set(listRevertedIds(answeredOps));
+  const pendingOps = trip.pendingOps.filter(({ changeSet }) => !resultsById.has(changeSet.id));
+  const history = trip.history.filter(({ id }) => !revertedIds.has(id));
+  const undoPatchesById = new Map(trip.undoPatchesById);
+
+  const patchInserts = history.flatMap(({ id, isUndoable }) => {
+    const result = resultsById.get(id);
+    if (!result || !isUndoable) {
+      return [];
+    }
+    const patches = correctUndoPatches(undoPatchesById.get(id) ?? [], result.conflicts);
+    undoPatchesById.set(id, patches);
+    return buildUndoPatchInserts(trip.tripId, id, patches);
+  });
+  return {
+    storedTrip: { ...trip, pendingOps, history, undoPatchesById },
+    statements: [
+      ...Array.from(resultsById.keys(), buildPendingOpDelete),
+      ...Array.from(revertedIds).flatMap((id) => buildHistoryDeletes(trip.tripId, id)),
+      ...patchInserts,
+    ],
+  };
+}
+
+/** `pull` must have been requested after `answeredOps` were answered, so that it contains them. */
+export function applyPull(
+  trip: StoredTrip,
+  answeredOps: readonly AnsweredOp[],
+  { version, records, isSnapshot }: Pull,
+): TripUpdate {
+  const { storedTrip, statements } = acknowledgeOps(trip, answeredOps);
+  const pulledState = upsertRecords(isSnapshot ? EMPTY_TRIP_STATE : trip.pulledState, records);
+  return {
+    storedTrip: { ...storedTrip, version, pulledState },
+    statements: [
+      ...statements,
+      ...(isSnapshot ? [buildTripRowsDelete('records', trip.tripId)] : []),
+      ...buildRecordUpserts(trip.tripId, records),
+    ],
+  };
+}

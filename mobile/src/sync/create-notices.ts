@@ -1,0 +1,84 @@
+import {
+  createId,
+  type Conflict,
+  type RejectionCode,
+  type RemovalReason,
+  type TripState,
+} from '@daybyday/core';
+import { describeRecord } from '../database/describe-record';
+import type { PendingOp, TripReplica, TripSummary } from '../database/trip-types';
+import { listTypedTexts } from './describe-notice';
+import { findConflictParent } from './lost-values';
+import type { RefusedEdit, SyncNotice } from './notice-types';
+import type { AnsweredOp } from './push-batch';
+
+export function createRefusedEdit({ changeSet, description }: PendingOp): RefusedEdit {
+  const texts = new Set(changeSet.ops.flatMap((op) => listTypedTexts(op.after ?? {})));
+  return { changeSetId: changeSet.id, description, texts: Array.from(texts) };
+}
+
+function describeConflictRecord(state: TripState, conflict: Conflict): string {
+  const event = findConflictParent(state, conflict);
+  return conflict.kind === 'deleted' && event?.isDeleted
+    ? describeRecord(state, 'event', event.id)
+    : describeRecord(state, conflict.entity, conflict.id);
+}
+
+/** Leaves out each set that the user undid and that is indeed not in effect, and its undo. */
+function listReportableOps(replica: TripReplica, answeredOps: readonly AnsweredOp[]): AnsweredOp[] {
+  const appliedIds = new Set(replica.history.map(({ id }) => id));
+  const undoneIds = new Set(
+    answeredOps
+      .flatMap(({ changeSet }) => changeSet.undoneChangeSetId ?? [])
+      .filter((id) => !appliedIds.has(id)),
+  );
+  return answeredOps.filter(
+    ({ changeSet }) => !undoneIds.has(changeSet.undoneChangeSetId ?? changeSet.id),
+  );
+}
+
+/**
+ * Returns one notice per conflict, and one per reason for rejection. `replica` is the trip after
+ * the pull that followed `answeredOps`.
+ */
+export function createResultNotices(
+  replica: TripReplica,
+  answeredOps: readonly AnsweredOp[],
+): SyncNotice[] {
+  const { tripId, pulledState } = replica;
+  const tripFields = { tripId, tripTitle: pulledState.trip.get(tripId)?.title ?? '' };
+  const reportableOps = listReportableOps(replica, answeredOps);
+
+  const conflictNotices = reportableOps
+    .flatMap(({ result }) => result.conflicts)
+    .map((conflict): SyncNotice => {
+      const recordLabel = describeConflictRecord(pulledState, conflict);
+      return { ...tripFields, id: createId(), kind: 'conflict', conflict, recordLabel };
+    });
+
+  const reasons = new Set<RejectionCode>(
+    reportableOps.flatMap(({ result }) => result.errorCode ?? []),
+  );
+  const refusalNotices = Array.from(reasons, (reason): SyncNotice => {
+    const edits = reportableOps
+      .filter(({ result }) => result.errorCode === reason)
+      .map(createRefusedEdit);
+    return { ...tripFields, id: createId(), kind: 'refused', reason, edits };
+  });
+  return [...conflictNotices, ...refusalNotices];
+}
+
+/** Returns no notice if the user left or deleted the trip and no edit of theirs was refused. */
+export function createRemovalNotices(
+  { trip, role }: TripSummary,
+  reason: RemovalReason,
+  edits: RefusedEdit[],
+): SyncNotice[] {
+  const isOwnAction = reason === 'member_left' || (reason === 'trip_deleted' && role === 'owner');
+  if (isOwnAction && edits.length === 0) {
+    return [];
+  }
+  return [
+    { id: createId(), tripId: trip.id, tripTitle: trip.title, kind: 'tripRemoved', reason, edits },
+  ];
+}
