@@ -7,6 +7,7 @@ import { MediaModule } from './media/media.module.ts';
 import { PUSH_GATEWAY, type PushGateway } from './push/push-gateway.ts';
 import { SyncModule } from './sync/sync.module.ts';
 import { TripsModule } from './trips/trips.module.ts';
+import { UsersModule } from './users/users.module.ts';
 
 /** The dependencies that an entry point chooses. */
 export interface Adapters {
@@ -14,7 +15,15 @@ export interface Adapters {
 }
 
 @Module({
-  imports: [AuthModule, DatabaseModule, HealthModule, MediaModule, SyncModule, TripsModule],
+  imports: [
+    AuthModule,
+    DatabaseModule,
+    HealthModule,
+    MediaModule,
+    SyncModule,
+    TripsModule,
+    UsersModule,
+  ],
 })
 export class AppModule {
   static forRoot(config: AppConfig, adapters: Adapters): DynamicModule {

@@ -6,6 +6,7 @@ export type AuthProvider = (typeof AUTH_PROVIDERS)[number];
 
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 200;
+export const MAX_DISPLAY_NAME_LENGTH = 60;
 
 export interface User {
   id: string;
@@ -46,7 +47,7 @@ export const codeSchema = z
   )
   .min(1, 'Enter the code from the email');
 
-const displayNameSchema = createTextSchema(60);
+const displayNameSchema = createTextSchema(MAX_DISPLAY_NAME_LENGTH);
 const tokenSchema = createTextSchema(8_192).min(1);
 
 /** `POST /auth/email`. A missing or empty `displayName` is taken from the address. */
