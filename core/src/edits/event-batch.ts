@@ -8,11 +8,13 @@ import { createId } from '../create-id.ts';
 import { getPlanDay, getTripPlan, type TripPlan } from '../plan/index.ts';
 import { eventFieldsSchema, type Op } from '../schemas/index.ts';
 import { convertToInstant, type LocalTime } from '../time/index.ts';
+import { isJourney } from '../travel/index.ts';
 import { buildDraftOps, isLiveEvent } from './draft-ops.ts';
 import {
   createDraft,
   findInsertionIndex,
   getEndTimezone,
+  listZoneSources,
   resolveBooking,
   resolveNightCount,
   type EventDraft,
@@ -102,25 +104,16 @@ export class EventBatch {
     ];
   }
 
-  /**
-   * Returns the zone where the event before `startTime` on that day ends; null is the trip's. Stays
-   * do not count, because a check-in time can precede the journey that leads to it.
-   */
+  /** Returns the zone where the event before `startTime` on that day ends; null is the trip's. */
   findInheritedTimezone(dayId: string, startTime: LocalTime | null): string | null {
-    const listCandidates = (id: string): EventDraft[] =>
-      this.getDayDrafts(id).filter((draft) => draft.type !== 'lodging');
-    const siblings = listCandidates(dayId);
+    const siblings = listZoneSources(this.getDayDrafts(dayId));
     const laterIndex = siblings.findIndex(
       (draft) => startTime !== null && (draft.startTime ?? '') > startTime,
     );
     let previousDraft = laterIndex === -1 ? siblings.at(-1) : siblings[laterIndex - 1];
-    for (
-      let index = getPlanDay(this.plan, dayId).index - 1;
-      !previousDraft && index >= 0;
-      index--
-    ) {
-      const { id } = this.plan.days[index];
-      previousDraft = listCandidates(id).at(-1) ?? this.getDayDrafts(id).at(-1);
+    const dayIndex = getPlanDay(this.plan, dayId).index;
+    for (let index = dayIndex - 1; !previousDraft && index >= 0; index--) {
+      previousDraft = listZoneSources(this.getDayDrafts(this.plan.days[index].id)).at(-1);
     }
     // Before the trip's first event, the traveller is where that event starts.
     return previousDraft ? getEndTimezone(previousDraft) : (siblings[0]?.startTimezone ?? null);
@@ -163,9 +156,13 @@ export class EventBatch {
 
   private applyChanges(draft: EventDraft, changes: EventChanges): void {
     const previousDate = draft.date;
+    const wasJourney = isJourney(draft);
     this.applyPlaceChanges(draft, changes);
     const { placeId, endPlaceId, sortOrder, ...values } = pickWritableValues('event', changes);
     Object.assign(draft, values);
+    if (wasJourney && !isJourney(draft)) {
+      Object.assign(draft, { endPlaceId: null, endPlaceTimezone: null, endTimezone: null });
+    }
 
     const timezone = draft.startTimezone ?? this.plan.timezone;
     draft.date = getPlanDay(this.plan, draft.dayId).date;

@@ -7,6 +7,7 @@ import {
   type Instant,
   type LocalDate,
 } from '../time/index.ts';
+import { isJourney } from '../travel/index.ts';
 import type { BookingInput, EventChanges } from './event-input.ts';
 
 /** An event as the edits of a batch have left it so far. */
@@ -25,6 +26,11 @@ export function createDraft(event: PlanEvent): EventDraft {
 /** Returns the zone in which `draft` ends; null is the trip's. */
 export function getEndTimezone(draft: EventDraft): string | null {
   return draft.endTimezone ?? draft.endPlaceTimezone ?? draft.startTimezone;
+}
+
+/** Leaves out the stays of a day with a journey, whose check-in time can precede the arrival. */
+export function listZoneSources(dayDrafts: EventDraft[]): EventDraft[] {
+  return dayDrafts.some(isJourney) ? dayDrafts.filter(({ type }) => type !== 'lodging') : dayDrafts;
 }
 
 /**

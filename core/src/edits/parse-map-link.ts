@@ -1,10 +1,11 @@
 const NUMBER = String.raw`([-+]?\d+(?:\.\d+)?)`;
-const PAIR = String.raw`${NUMBER}\s*,\s*${NUMBER}`;
+/** Numbers that a word follows are the start of an address. */
+const PAIR = String.raw`${NUMBER}\+*,\+*${NUMBER}(?![\d.]*\+*[a-z])`;
 
 /** Each captures a latitude and a longitude. A link's pin comes before the centre of its view. */
 const LINK_PATTERNS = [
   String.raw`^[^]*!3d${NUMBER}!4d${NUMBER}`,
-  String.raw`[?&](?:q|query|coordinate|destination|daddr)=(?:loc:)?\s*${PAIR}`,
+  String.raw`[?&](?:q|query|coordinate|destination|daddr)=(?:loc:)?\+*${PAIR}`,
   String.raw`[?&]mlat=${NUMBER}&mlon=${NUMBER}`,
   String.raw`/(?:place|search)/${PAIR}`,
   String.raw`[?&](?:ll|center)=${PAIR}`,
@@ -23,7 +24,8 @@ export function findLinkCoordinates(link: string): { lat: number; lng: number } 
   const decodedLink = link
     .replace(/%2C/gi, ',')
     .replace(/%3A/gi, ':')
-    .replace(/%20|%2B|\+/gi, ' ');
+    .replace(/%20|%2B/gi, '+')
+    .replace(/, /g, ',');
   for (const pattern of LINK_PATTERNS) {
     const match = new RegExp(pattern, 'i').exec(decodedLink);
     if (match) {

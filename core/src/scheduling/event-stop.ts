@@ -34,10 +34,13 @@ function getStartLimits({ type, startTime }: PlanEvent): StartLimits {
   }
   return startTime < EVENING_START_TIME
     ? { latestStart: EVENING_START_TIME }
-    : { earliestStart: EVENING_START_TIME };
+    : { earliestStart: startTime };
 }
 
-/** Returns the stop that retimes `event`: a meal within its window, another visit by day or evening. */
+/**
+ * Returns the stop that retimes `event`. A meal stays in its window, a daytime visit in the daytime,
+ * and an evening event starts no earlier than it does.
+ */
 export function convertEventToStop(event: PlanEvent): Stop {
   const { id, durationMin, place, startZone } = event;
   return { id, durationMin, place, timezone: startZone, ...getStartLimits(event) };

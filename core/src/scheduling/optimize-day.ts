@@ -48,7 +48,7 @@ function listCurrentItems(context: DayContext, dayEvents: TimedPlanEvent[]): Sch
   );
 }
 
-/** Starts the search from the cheaper of the current order and one built by cheapest insertion. */
+/** Searches from the current order, which wins a tie, and from one built by cheapest insertion. */
 function findShortestOrder(
   currentOrder: ScheduleItem[],
   evaluator: RouteEvaluator,
@@ -61,8 +61,10 @@ function findShortestOrder(
   for (const item of currentOrder.filter(({ timing }) => timing.kind === 'free')) {
     order = order && insertItem(order, item, computeCost);
   }
-  const isCheaper = order && computeCost(order, Infinity) < computeCost(currentOrder, Infinity);
-  return improveOrder(order && isCheaper ? order : currentOrder, computeCost);
+  const adjustedOrder = improveOrder(currentOrder, computeCost);
+  const rebuiltOrder = order ? improveOrder(order, computeCost) : adjustedOrder;
+  const isCheaper = computeCost(rebuiltOrder, Infinity) < computeCost(adjustedOrder, Infinity);
+  return isCheaper ? rebuiltOrder : adjustedOrder;
 }
 
 /**

@@ -22,8 +22,8 @@ import type { DayLimits, Stop } from './stop.ts';
 
 const DEFAULT_EARLIEST_START = '09:00';
 const DEFAULT_LATEST_END = '23:00';
-/** Finishing the sightseeing ten minutes sooner is worth one more minute of travel. */
-const FINISH_TIME_WEIGHT = 0.1;
+/** Finishing the sightseeing 20 minutes sooner is worth one more minute of travel. */
+const FINISH_TIME_WEIGHT = 0.05;
 
 export interface ScheduledStop<S extends Stop = Stop> {
   stop: S;
@@ -170,7 +170,7 @@ export function scheduleDay<S extends Stop>(
   };
 }
 
-/** Returns the start for `stop` that adds the least travel and moves nothing, or null. */
+/** Returns the best start for `stop` that moves nothing, by added travel and earliness, or null. */
 export function findFreeSlot<S extends Stop>(
   plan: TripPlan,
   dayIndex: number,

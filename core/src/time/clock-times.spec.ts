@@ -1,0 +1,18 @@
+import { describe, expect, it } from 'vitest';
+import { convertMinutesToTime, convertTimeToMinutes } from './clock-times.ts';
+
+describe('convertTimeToMinutes', () => {
+  it('counts the minutes from midnight', () => {
+    expect(convertTimeToMinutes('23:59')).toBe(1_439);
+  });
+});
+
+describe('convertMinutesToTime', () => {
+  it('pads the hour and the minute', () => {
+    expect(convertMinutesToTime(65)).toBe('01:05');
+  });
+
+  it.each([-1, 1_440, 1.5])('rejects minuteOfDay %d', (minuteOfDay) => {
+    expect(() => convertMinutesToTime(minuteOfDay)).toThrow(RangeError);
+  });
+});
