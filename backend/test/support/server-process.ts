@@ -1,0 +1,59 @@
+import { spawn } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+import type { Readable } from 'node:stream';
+
+const MAIN_PATH = join(import.meta.dirname, '../../dist/main.js');
+
+const DEFAULT_ENVIRONMENT = {
+  NODE_ENV: 'production',
+  HOST: '127.0.0.1',
+  PORT: '0',
+  JWT_SECRET: randomBytes(32).toString('hex'),
+  ACCESS_TOKEN_TTL_SECONDS: '86400',
+  PUBLIC_URL: 'https://api.example.com',
+  SMTP_URL: 'smtp://mail.invalid',
+  MAIL_FROM: 'Day By Day Trip <hello@example.com>',
+  // Set, so that a key in backend/.env is not used.
+  ANTHROPIC_API_KEY: '',
+};
+
+export interface ServerProcess {
+  url: string;
+  pid: number | undefined;
+  stopProcess(signal?: NodeJS.Signals): Promise<void>;
+}
+
+async function readListeningUrl(logStream: Readable): Promise<string> {
+  let lastLine = '';
+  for await (lastLine of createInterface(logStream)) {
+    const { msg, url } = JSON.parse(lastLine) as { msg: string; url: string };
+    if (msg === 'server listening') {
+      return url;
+    }
+  }
+  throw new Error(`The server exited before listening. Last log line: ${lastLine}`);
+}
+
+/** Starts the production build (`npm run build`) as a process of its own. */
+export async function startServerProcess(
+  environment: { DATABASE_URL: string; MEDIA_DIRECTORY: string } & NodeJS.ProcessEnv,
+): Promise<ServerProcess> {
+  const child = spawn(process.execPath, [MAIN_PATH], {
+    env: { ...DEFAULT_ENVIRONMENT, ...environment },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exitPromise = once(child, 'exit');
+  const url = await readListeningUrl(child.stdout);
+  child.stdout.resume();
+  return {
+    url,
+    pid: child.pid,
+    stopProcess: async (signal = 'SIGTERM') => {
+      child.kill(signal);
+      await exitPromise;
+    },
+  };
+}

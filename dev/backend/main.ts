@@ -1,0 +1,3 @@
+import { startDevBackend } from './start-dev-backend.ts';
+
+await startDevBackend(process.env);

@@ -1,0 +1,31 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromiumPath() {
+  const path =
+    process.env.CHROMIUM_PATH ||
+    CHROMIUM_COMMANDS.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!path) {
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+  }
+  return path;
+}
+
+export default defineConfig({
+  globalSetup: './support/global-setup.ts',
+  reporter: 'list',
+  forbidOnly: true,
+  fullyParallel: true,
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  use: {
+    actionTimeout: 20_000,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromiumPath() },
+  },
+});

@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+import { test as baseTest, expect, type Page } from '@playwright/test';
+import { buildTripOps, type TripInput } from '../../core/test/build-trip-ops.ts';
+import { ApiSession } from '../../dev/seed/api-session.ts';
+
+export { expect };
+
+export const PASSWORD = 'correct horse battery';
+
+export function createEmail() {
+  return `${randomUUID()}@example.com`;
+}
+
+/** Creates an account through the API. */
+export function createAccount(displayName = 'Alex') {
+  return ApiSession.authenticateUser(process.env.E2E_API_URL, {
+    mode: 'signUp',
+    email: createEmail(),
+    password: PASSWORD,
+    displayName,
+  });
+}
+
+/** Creates a trip through the API and returns its id. */
+export async function createTrip(owner: ApiSession, input: TripInput = {}) {
+  const { tripId, ops } = buildTripOps(input);
+  await owner.pushOps(tripId, ops);
+  return tripId;
+}
+
+export async function createCompanion(
+  owner: ApiSession,
+  tripId: string,
+  role: 'editor' | 'viewer',
+) {
+  const companion = await createAccount('Sam');
+  await owner.addCompanion(tripId, companion, role, process.env.E2E_INBOX_URL);
+  return companion;
+}
+
+/** Cuts the network. The app's own files still load, as they do on a phone. */
+export async function enableAirplaneMode(page: Page) {
+  await page
+    .context()
+    .route(`${process.env.E2E_PREVIEW_URL}/**`, async (route) =>
+      route.fulfill({ response: await route.fetch() }),
+    );
+  await page.context().setOffline(true);
+}
+
+export async function disableAirplaneMode(page: Page) {
+  await page.context().setOffline(false);
+}
+
+export const test = baseTest.extend<{ secondPage: Page }>({
+  // Playwright reads a fixture's dependencies from this pattern, and this fixture has none.
+  // eslint-disable-next-line no-empty-pattern
+  baseURL: ({}, use) => use(process.env.E2E_PREVIEW_URL),
+
+  /** Fails the test on an uncaught error in the app. */
+  page: async ({ page }, use) => {
+    await use(page);
+    expect(await page.pageErrors()).toEqual([]);
+  },
+
+  /** A second device: a browser profile with storage of its own. */
+  secondPage: async ({ browser }, use) => {
+    const context = await browser.newContext();
+    await use(await context.newPage());
+    await context.close();
+  },
+});
