@@ -1,9 +1,11 @@
 import { Module, type DynamicModule } from '@nestjs/common';
 import { AuthModule } from './auth/auth.module.ts';
+import { ClimateModule } from './climate/climate.module.ts';
 import { APP_CONFIG, type AppConfig } from './config/app-config.ts';
 import { DatabaseModule } from './database/database.module.ts';
 import { HealthModule } from './health/health.module.ts';
 import { MediaModule } from './media/media.module.ts';
+import { PlacesModule } from './places/places.module.ts';
 import { PUSH_GATEWAY, type PushGateway } from './push/push-gateway.ts';
 import { SyncModule } from './sync/sync.module.ts';
 import { TripsModule } from './trips/trips.module.ts';
@@ -17,9 +19,11 @@ export interface Adapters {
 @Module({
   imports: [
     AuthModule,
+    ClimateModule,
     DatabaseModule,
     HealthModule,
     MediaModule,
+    PlacesModule,
     SyncModule,
     TripsModule,
     UsersModule,

@@ -1,6 +1,17 @@
 import { migrateDatabase } from './database/migrate-database.ts';
+import { loadBundledSources } from './places/bundled/load-bundled-sources.ts';
+import {
+  AIRPORTS_SOURCE,
+  CITIES_SOURCE,
+  createDestinationsSource,
+} from './places/bundled/place-sources.ts';
 
 /** Brings the database to the state that this release needs. It is safe to run on every start. */
 export async function prepareDatabase(databaseUrl: string): Promise<void> {
   await migrateDatabase(databaseUrl);
+  await loadBundledSources(databaseUrl, [
+    CITIES_SOURCE,
+    AIRPORTS_SOURCE,
+    createDestinationsSource(),
+  ]);
 }

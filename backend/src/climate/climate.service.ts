@@ -1,0 +1,37 @@
+import type { Coordinates } from '@daybyday/core';
+import { Injectable } from '@nestjs/common';
+import { and, between, lte } from 'drizzle-orm';
+import { DatabaseService } from '../database/database.service.ts';
+import { buildDistanceSql, METRES_PER_DEGREE } from '../places/geography.ts';
+import { climateNormals, type MonthlyClimate } from './climate.table.ts';
+
+const MAX_DISTANCE_M = 150_000;
+
+export interface Climate {
+  name: string;
+  /** Twelve entries, from January. */
+  months: MonthlyClimate[];
+}
+
+@Injectable()
+export class ClimateService {
+  constructor(private readonly database: DatabaseService) {}
+
+  /** Returns the averages of the nearest city within 150 km. */
+  async findClimate(point: Coordinates): Promise<Climate | null> {
+    const latRadius = MAX_DISTANCE_M / METRES_PER_DEGREE;
+    const distance = buildDistanceSql(point);
+    const [climate] = await this.database.orm
+      .select({ name: climateNormals.name, months: climateNormals.months })
+      .from(climateNormals)
+      .where(
+        and(
+          between(climateNormals.lat, point.lat - latRadius, point.lat + latRadius),
+          lte(distance, MAX_DISTANCE_M),
+        ),
+      )
+      .orderBy(distance)
+      .limit(1);
+    return climate ?? null;
+  }
+}

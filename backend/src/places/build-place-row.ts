@@ -1,0 +1,53 @@
+import { CATEGORY_TRAITS } from './category-traits.ts';
+import { getLatitudeBand } from './geography.ts';
+import { buildNameKey } from './names/name-keys.ts';
+import { normalizeNames } from './names/normalize-name.ts';
+import type { PlaceRecord } from './place-record.ts';
+import { buildSearchVector, listIndexWords } from './search/search-terms.ts';
+
+const MIN_MAJOR_CITY_POPULARITY = 35;
+
+interface PlaceRow {
+  /** The values for `gazetteer_places`, by column name. */
+  columns: Record<string, unknown>;
+  /** The values for `gazetteer_words`. */
+  words: string[];
+}
+
+export function buildPlaceRow(record: PlaceRecord, source: string): PlaceRow {
+  const { category, lat, lng, popularity = 0, openingHours } = record;
+  const names = normalizeNames([record.name, ...(record.alternateNames ?? [])]);
+  // Small towns hold most of the alternate names. Theirs are searchable, but are not indexed for
+  // typos or exact look-up, which halves the time of the first load.
+  const isTown = category === 'city' && popularity < MIN_MAJOR_CITY_POPULARITY;
+  const mainNames = isTown ? names.slice(0, 1) : names;
+  const words = listIndexWords(mainNames);
+  const columns = {
+    id: record.id,
+    source,
+    name: record.name,
+    category,
+    lat,
+    lng,
+    latitude_band: getLatitudeBand(lat),
+    address: record.address ?? '',
+    country_code: record.countryCode,
+    timezone: record.timezone,
+    interests: record.interests ?? CATEGORY_TRAITS[category].interests,
+    visit_minutes: record.visitMinutes ?? CATEGORY_TRAITS[category].visitMinutes,
+    popularity,
+    hours_expression: typeof openingHours === 'string' ? openingHours : undefined,
+    weekday_hours: typeof openingHours === 'string' ? undefined : openingHours,
+    search_names: names.join('|'),
+    name_keys: [...new Set(mainNames.map((name) => buildNameKey(name, category)))],
+    search_vector: buildSearchVector({
+      lat,
+      lng,
+      popularity,
+      tierWords: isTown ? listIndexWords(names) : words,
+      cellWords: category === 'city' ? listIndexWords(names.slice(0, 1)) : words,
+      areaWords: listIndexWords(normalizeNames(record.areaNames ?? [])),
+    }),
+  };
+  return { columns, words };
+}

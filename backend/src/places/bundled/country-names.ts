@@ -1,0 +1,28 @@
+const ENGLISH_NAMES = new Intl.DisplayNames('en', { type: 'region' });
+
+const INFORMAL_NAMES: Partial<Record<string, string[]>> = {
+  AE: ['UAE'],
+  CI: ['Ivory Coast'],
+  CZ: ['Czech Republic'],
+  GB: ['UK', 'Great Britain'],
+  NL: ['Holland'],
+  TR: ['Turkey'],
+  US: ['USA', 'United States of America'],
+};
+
+const namesByCountryCode = new Map<string, string[]>();
+
+/** Returns a country's English name, then its name in its own language and its informal names. */
+export function listCountryNames(countryCode: string): string[] {
+  let names = namesByCountryCode.get(countryCode);
+  if (!names) {
+    const { language } = new Intl.Locale('und', { region: countryCode }).maximize();
+    const localNames = new Intl.DisplayNames([language, 'en'], { type: 'region' });
+    names = [
+      ...[ENGLISH_NAMES, localNames].map((source) => source.of(countryCode) ?? countryCode),
+      ...(INFORMAL_NAMES[countryCode] ?? []),
+    ];
+    namesByCountryCode.set(countryCode, names);
+  }
+  return names;
+}

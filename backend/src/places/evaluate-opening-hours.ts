@@ -1,0 +1,127 @@
+import {
+  addDaysToDate,
+  convertMinutesToTime,
+  getWeekday,
+  MINUTES_PER_DAY,
+  MS_PER_MINUTE,
+  openingHoursSchema,
+  WEEKDAYS,
+  type LocalDate,
+  type OpeningHours,
+  type OpenRange,
+} from '@daybyday/core';
+import OsmOpeningHours, { type nominatim_object } from 'opening_hours';
+
+/** Times that follow the sun, which the library would replace with 06:00 and 18:00. */
+const SOLAR_TIME = /sunrise|sunset|dawn|dusk/i;
+const ALWAYS_CLOSED = /^(closed|off)$/i;
+const CLOCK_TIME = /\d[:.h]\d\d|\d\s*[ap]m|24\/7/i;
+
+interface Interval extends OpenRange {
+  isUnknown: boolean;
+}
+
+/** The library works in the process's zone, so it is given local dates. */
+function getLocalMidnight(date: LocalDate, dayOffset: number): Date {
+  return new Date(`${addDaysToDate(date, dayOffset)}T00:00`);
+}
+
+/** Runs `work` in UTC if the process's own zone changes its clocks in the week from `date`. */
+function runWithoutClockChange<Result>(date: LocalDate, work: () => Result): Result {
+  const [before, after] = [-2, 9].map((day) => getLocalMidnight(date, day).getTimezoneOffset());
+  if (before === after) {
+    return work();
+  }
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  process.env.TZ = 'UTC';
+  try {
+    return work();
+  } finally {
+    process.env.TZ = timeZone;
+  }
+}
+
+/** Returns the week's intervals in minutes from `date`'s midnight, or null if they are unknown. */
+function listIntervals(
+  expression: string,
+  date: LocalDate,
+  countryCode: string | null,
+): Interval[] | null {
+  // The library's type requires coordinates, which it needs only for solar times.
+  const location = countryCode && { address: { country_code: countryCode.toLowerCase() } };
+  const weekStart = getLocalMidnight(date, 0);
+  try {
+    const hours = new OsmOpeningHours(expression, location as nominatim_object | null);
+    const intervals = hours.getOpenIntervals(getLocalMidnight(date, -1), getLocalMidnight(date, 8));
+    const isOutdated =
+      intervals.length === 0 &&
+      hours.getOpenIntervals(weekStart, getLocalMidnight(date, 366)).length === 0;
+    if (isOutdated) {
+      return null;
+    }
+    return intervals.map(([start, end, isUnknown]) => ({
+      startMinute: (start.getTime() - weekStart.getTime()) / MS_PER_MINUTE,
+      endMinute: (end.getTime() - weekStart.getTime()) / MS_PER_MINUTE,
+      isUnknown,
+    }));
+  } catch {
+    // The library throws for bad syntax and for holidays that it does not know.
+    return null;
+  }
+}
+
+/** An interval of under a day belongs to the day on which it starts. A longer one is cut at midnight. */
+function clipToDay(interval: Interval, dayIndex: number): Interval[] {
+  const startMinute = interval.startMinute - dayIndex * MINUTES_PER_DAY;
+  const endMinute = interval.endMinute - dayIndex * MINUTES_PER_DAY;
+  const isShort = endMinute - startMinute < MINUTES_PER_DAY;
+  if (startMinute >= MINUTES_PER_DAY || endMinute <= 0 || (isShort && startMinute < 0)) {
+    return [];
+  }
+  return [
+    {
+      startMinute: Math.max(0, startMinute),
+      endMinute: isShort ? endMinute : Math.min(MINUTES_PER_DAY, endMinute),
+      isUnknown: interval.isUnknown,
+    },
+  ];
+}
+
+function formatRange({ startMinute, endMinute }: OpenRange): string {
+  const endTime =
+    endMinute === MINUTES_PER_DAY ? '24:00' : convertMinutesToTime(endMinute % MINUTES_PER_DAY);
+  return `${convertMinutesToTime(startMinute)}-${endTime}`;
+}
+
+function convertToWeekdayHours(intervals: Interval[], date: LocalDate): OpeningHours | null {
+  const hours: OpeningHours = {};
+  for (let dayIndex = 0; dayIndex < WEEKDAYS.length; dayIndex++) {
+    const dayIntervals = intervals.flatMap((interval) => clipToDay(interval, dayIndex));
+    if (!dayIntervals.some((interval) => interval.isUnknown)) {
+      const weekday = getWeekday(addDaysToDate(date, dayIndex));
+      hours[weekday] = dayIntervals.map(formatRange).join(',') || 'closed';
+    }
+  }
+  return Object.keys(hours).length > 0 && openingHoursSchema.safeParse(hours).success
+    ? hours
+    : null;
+}
+
+/**
+ * Evaluates an OpenStreetMap `opening_hours` expression for the seven days from `date`, with the
+ * public holidays of `countryCode`. What is not understood is unknown: a missing weekday, or null.
+ */
+export function evaluateOpeningHours(
+  expression: string,
+  date: LocalDate,
+  countryCode: string | null,
+): OpeningHours | null {
+  if (ALWAYS_CLOSED.test(expression)) {
+    return convertToWeekdayHours([], date);
+  }
+  if (SOLAR_TIME.test(expression) || !CLOCK_TIME.test(expression)) {
+    return null;
+  }
+  const intervals = runWithoutClockChange(date, () => listIntervals(expression, date, countryCode));
+  return intervals && convertToWeekdayHours(intervals, date);
+}

@@ -1,0 +1,37 @@
+/** Normalised abbreviations and translations that stand for each other in names. */
+const SYNONYM_GROUPS = [
+  'st saint sankt street',
+  'ste sainte',
+  'mt mount',
+  'ft fort',
+  'avenue ave av avenida',
+  'square sq',
+  'center centre',
+  'theatre theater teatro',
+  'harbour harbor',
+  'garden gardens jardim jardin',
+  'park parque parc parco',
+  'museum museu museo musee',
+  'castle castelo castillo castello',
+  'palace palacio palais palazzo',
+  'church igreja iglesia eglise chiesa',
+  'cathedral catedral cathedrale cattedrale',
+  'monastery mosteiro monasterio',
+  'market mercado mercat mercato',
+  'national nacional nazionale',
+  'hauptbahnhof hbf',
+].map((group) => group.split(' '));
+
+const SYNONYMS_BY_WORD = new Map(
+  SYNONYM_GROUPS.flatMap((group) => group.map((word) => [word, group] as const)),
+);
+
+/** Articles and linking words, which people add or leave out. */
+export const STOP_WORDS = new Set(
+  'the of and de do da dos das del della di du des la le el il'.split(' '),
+);
+
+/** Returns the words equivalent to `word`, itself included. The first is the canonical one. */
+export function listSynonyms(word: string): string[] {
+  return SYNONYMS_BY_WORD.get(word) ?? [word];
+}

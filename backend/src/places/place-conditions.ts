@@ -1,0 +1,18 @@
+import type { PlaceCategory } from '@daybyday/core';
+import { sql, type SQL } from 'drizzle-orm';
+import { groupCategoriesByNameKey } from './names/name-keys.ts';
+
+export const GROUP_ID_SQL = sql<string>`coalesce(group_id, id)`;
+
+/** A condition for the places of `categories`, or for every place if there are none. */
+export function buildCategorySql(categories: readonly PlaceCategory[] | undefined): SQL {
+  return categories?.length ? sql`category = ANY(${sql.param(categories)})` : sql`true`;
+}
+
+/** An indexed condition for the places that have a name with the same key as `normalizedName`. */
+export function buildSameNameSql(normalizedName: string): SQL {
+  const conditions = [...groupCategoriesByNameKey(normalizedName)].map(
+    ([key, categories]) => sql`(name_keys @> ARRAY[${key}] AND ${buildCategorySql(categories)})`,
+  );
+  return sql`(${sql.join(conditions, sql` OR `)})`;
+}

@@ -1,0 +1,24 @@
+import type { Coordinates, Interest, OpeningHours, PlaceCategory } from '@daybyday/core';
+
+/** The `source` of every row that `gazetteer:import` writes. */
+export const IMPORT_SOURCE = 'import';
+
+/** A place as one source describes it. Missing interests and visit length follow the category. */
+export interface PlaceRecord extends Coordinates {
+  id: string;
+  name: string;
+  category: PlaceCategory;
+  alternateNames?: string[];
+  /** The city, region and country around the place, by which a search can be narrowed. */
+  areaNames?: string[];
+  address?: string;
+  /** ISO 3166-1 alpha-2. */
+  countryCode?: string;
+  timezone?: string;
+  interests?: Interest[];
+  visitMinutes?: number;
+  /** From 0 to 100. */
+  popularity?: number;
+  /** An OpenStreetMap expression, or hours per weekday. */
+  openingHours?: string | OpeningHours;
+}

@@ -1,0 +1,65 @@
+import { PLACE_CATEGORIES, type Interest, type OpeningHours } from '@daybyday/core';
+import { isNotNull } from 'drizzle-orm';
+import {
+  bigint,
+  customType,
+  doublePrecision,
+  index,
+  jsonb,
+  pgTable,
+  smallint,
+  text,
+} from 'drizzle-orm/pg-core';
+
+const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
+/** Compares bytes whatever the database's locale, which is faster and allows prefix ranges. */
+const binaryText = customType<{ data: string }>({ dataType: () => 'text COLLATE "C"' });
+const binaryTextArray = customType<{ data: string[] }>({
+  dataType: () => 'text ARRAY COLLATE "C"',
+});
+
+/** One row per source record. Rows that describe the same place form a group, merged on read. */
+export const gazetteerPlaces = pgTable(
+  'gazetteer_places',
+  {
+    id: binaryText('id').primaryKey(),
+    /** A bundled source's name, or `IMPORT_SOURCE`. */
+    source: text('source').notNull(),
+    /** Rises with each write. A row joins the group of a row that was written before it. */
+    writeOrder: bigint('write_order', { mode: 'number' }).generatedByDefaultAsIdentity(),
+    /** The id of the group's first row; null in that row. */
+    groupId: binaryText('group_id'),
+    name: text('name').notNull(),
+    category: text('category', { enum: PLACE_CATEGORIES }).notNull(),
+    lat: doublePrecision('lat').notNull(),
+    lng: doublePrecision('lng').notNull(),
+    /** See `getLatitudeBand`. */
+    latitudeBand: smallint('latitude_band').notNull(),
+    address: text('address').notNull(),
+    countryCode: text('country_code'),
+    timezone: text('timezone'),
+    interests: text('interests').array().$type<Interest[]>().notNull(),
+    visitMinutes: smallint('visit_minutes').notNull(),
+    popularity: smallint('popularity').notNull(),
+    /** Hours in OpenStreetMap syntax. */
+    hoursExpression: text('hours_expression'),
+    weekdayHours: jsonb('weekday_hours').$type<OpeningHours>(),
+    /** Every normalised name, the main one first, separated by `|`. */
+    searchNames: text('search_names').notNull(),
+    /** See `buildNameKey`. */
+    nameKeys: binaryTextArray('name_keys').notNull(),
+    /** See `buildSearchVector`. */
+    searchVector: tsvector('search_vector').notNull(),
+  },
+  (table) => [
+    index().on(table.groupId).where(isNotNull(table.groupId)),
+    index('gazetteer_places_location_index').on(table.latitudeBand, table.lng, table.category),
+    index().using('gin', table.nameKeys),
+    index().using('gin', table.searchVector),
+  ],
+);
+
+/** The words to which a mistyped word can be corrected. */
+export const gazetteerWords = pgTable('gazetteer_words', {
+  word: binaryText('word').primaryKey(),
+});

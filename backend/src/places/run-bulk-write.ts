@@ -1,0 +1,21 @@
+import type pg from 'pg';
+
+/**
+ * Runs a load or an import as one transaction, after any other has finished. If `work` throws, the
+ * caller closes the connection, which rolls the transaction back.
+ */
+export async function runBulkWrite<Result>(
+  client: pg.Client,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  await client.query(`
+    BEGIN;
+    SELECT pg_advisory_xact_lock(hashtext('gazetteer'));
+    SET LOCAL jit = off;
+    SET LOCAL work_mem = '128MB';
+    SET LOCAL maintenance_work_mem = '256MB';
+    SET LOCAL gin_pending_list_limit = '128MB'`);
+  const result = await work();
+  await client.query('COMMIT');
+  return result;
+}

@@ -1,0 +1,66 @@
+import type { Coordinates, PlaceCategory } from '@daybyday/core';
+import { sql, type SQL } from 'drizzle-orm';
+import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { buildDistanceSql } from '../geography.ts';
+import { buildCategorySql, buildSameNameSql, GROUP_ID_SQL } from '../place-conditions.ts';
+import type { QueryWord } from './query-words.ts';
+import { buildSearchQuery, listCellScopes, TIER_SCOPES } from './search-terms.ts';
+
+const CANDIDATES_PER_SOURCE = 40;
+/** Bounds the rows that are read from one scope for a very common word. */
+const MAX_SCANNED_ROW_COUNT = 3_000;
+
+export interface SearchFilter {
+  near?: Coordinates;
+  categories?: readonly PlaceCategory[];
+}
+
+export type Candidate = {
+  id: string;
+  groupId: string;
+  category: PlaceCategory;
+  lat: number;
+  lng: number;
+  popularity: number;
+  searchNames: string;
+  hasSameName: boolean;
+};
+
+function selectBestRows(condition: SQL, { near, categories }: SearchFilter): SQL {
+  const order = near ? sql`popularity - 8 * ln(2000 + ${buildDistanceSql(near)})` : sql`popularity`;
+  // MATERIALIZED hides the LIMIT from the planner, which would otherwise scan the table for it.
+  return sql`(
+    WITH matches AS MATERIALIZED (
+      SELECT id, ${GROUP_ID_SQL} AS "groupId", category, lat, lng, popularity,
+        search_names AS "searchNames"
+      FROM gazetteer_places WHERE ${condition} AND ${buildCategorySql(categories)})
+    SELECT * FROM (SELECT * FROM matches LIMIT ${MAX_SCANNED_ROW_COUNT}) AS scanned
+    ORDER BY ${order} DESC, id LIMIT ${CANDIDATES_PER_SOURCE})`;
+}
+
+function buildMatchSql(words: QueryWord[], scopes: string[]): SQL {
+  const query = scopes.map((scope) => `(${buildSearchQuery(words, scope)})`).join(' | ');
+  return sql`search_vector @@ ${query}::tsquery`;
+}
+
+/**
+ * Returns the places worth ranking: those with exactly that name, the most popular matches, and the
+ * best matches around `near`. A tier is read only if the tiers before it have too few matches.
+ */
+export async function findCandidates(
+  orm: NodePgDatabase,
+  words: QueryWord[],
+  filter: SearchFilter,
+): Promise<Candidate[]> {
+  const name = words.map((word) => word.text).join(' ');
+  const tiers = TIER_SCOPES.map((scope) => selectBestRows(buildMatchSql(words, [scope]), filter));
+  const wordMatches = [sql`(${sql.join(tiers, sql` UNION ALL `)} LIMIT ${CANDIDATES_PER_SOURCE})`];
+  if (filter.near) {
+    wordMatches.push(selectBestRows(buildMatchSql(words, listCellScopes(filter.near)), filter));
+  }
+  const { rows } = await orm.execute<Candidate>(sql`
+    SELECT *, true AS "hasSameName" FROM ${selectBestRows(buildSameNameSql(name), filter)} AS named
+    UNION ALL
+    SELECT *, false FROM (${sql.join(wordMatches, sql` UNION ALL `)}) AS matched`);
+  return rows;
+}

@@ -1,0 +1,91 @@
+import { computeStraightDistanceM, type Coordinates } from '@daybyday/core';
+import { collapseDoubleLetters } from '../names/normalize-name.ts';
+import { listSynonyms } from '../names/synonyms.ts';
+import type { Candidate } from './find-candidates.ts';
+import type { QueryWord } from './query-words.ts';
+
+// A candidate's score is the sum of up to 60 points each for its name and its popularity, and up to
+// 45 for its proximity.
+const WORD_POINTS = { whole: 35, prefix: 27, typo: 8, absent: 0 };
+const NAME_COVERAGE_POINTS = 20;
+const FIRST_WORD_POINTS = 5;
+const SAME_NAME_POINTS = 50;
+const ALTERNATE_CITY_NAME_PENALTY = 14;
+const POINTS_PER_POPULARITY = 0.6;
+const PROXIMITY_STEPS = [
+  { points: 10, halvingDistanceM: 3_000 },
+  { points: 25, halvingDistanceM: 60_000 },
+  { points: 10, halvingDistanceM: 600_000 },
+];
+
+export interface RankedCandidate extends Candidate {
+  score: number;
+}
+
+function scoreWord(word: QueryWord, nameWord: string, indexWord: string): number {
+  if (listSynonyms(word.text).includes(nameWord)) {
+    return WORD_POINTS.whole;
+  }
+  if (nameWord.startsWith(word.text)) {
+    return WORD_POINTS.prefix;
+  }
+  const isVariant = word.variants.some((variant) =>
+    variant.isPrefix ? indexWord.startsWith(variant.indexWord) : indexWord === variant.indexWord,
+  );
+  return isVariant ? WORD_POINTS.typo : WORD_POINTS.absent;
+}
+
+function scoreName(words: QueryWord[], name: string, indexName: string): number {
+  const nameWords = name.split(' ');
+  const indexWords = indexName.split(' ');
+  let points = 0;
+  let coveredLength = 0;
+  for (const word of words) {
+    const scores = nameWords.map((nameWord, index) => scoreWord(word, nameWord, indexWords[index]));
+    const bestScore = Math.max(...scores);
+    points += bestScore / words.length;
+    coveredLength += bestScore > 0 ? word.text.length + 1 : 0;
+    points += word === words[0] && scores[0] > 0 ? FIRST_WORD_POINTS : 0;
+  }
+  return points + NAME_COVERAGE_POINTS * Math.min(1, coveredLength / (name.length + 1));
+}
+
+function scoreMatch(words: QueryWord[], candidate: Candidate): number {
+  const names = candidate.searchNames.split('|');
+  const indexNames = collapseDoubleLetters(candidate.searchNames).split('|');
+  // A city has names in dozens of languages, most of which the user does not mean.
+  const alternatePenalty = candidate.category === 'city' ? ALTERNATE_CITY_NAME_PENALTY : 0;
+  let bestScore = candidate.hasSameName ? SAME_NAME_POINTS - alternatePenalty : 0;
+  indexNames.forEach((indexName, index) => {
+    if (words[0].variants.some((variant) => indexName.includes(variant.indexWord))) {
+      const penalty = index > 0 ? alternatePenalty : 0;
+      bestScore = Math.max(bestScore, scoreName(words, names[index], indexName) - penalty);
+    }
+  });
+  return bestScore;
+}
+
+function scoreProximity(place: Coordinates, near: Coordinates): number {
+  const distanceM = computeStraightDistanceM(near, place);
+  return PROXIMITY_STEPS.reduce(
+    (sum, step) => sum + step.points * 0.5 ** (distanceM / step.halvingDistanceM),
+    0,
+  );
+}
+
+/** Scores candidates by match, popularity and distance, and returns them best first. */
+export function rankCandidates(
+  candidates: Candidate[],
+  words: QueryWord[],
+  near: Coordinates | undefined,
+): RankedCandidate[] {
+  return candidates
+    .map((candidate) => ({
+      ...candidate,
+      score:
+        scoreMatch(words, candidate) +
+        candidate.popularity * POINTS_PER_POPULARITY +
+        (near ? scoreProximity(candidate, near) : 0),
+    }))
+    .sort((first, second) => second.score - first.score);
+}

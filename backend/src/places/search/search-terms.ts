@@ -1,0 +1,74 @@
+import type { Coordinates } from '@daybyday/core';
+import { collapseDoubleLetters } from '../names/normalize-name.ts';
+import type { QueryWord } from './query-words.ts';
+
+// A term of the full-text index is `<scope>/<word>`. A place's words are indexed in two scopes, its
+// popularity tier and its map cell, so a query reads only the famous or the nearby matches of a
+// common prefix. Normalised words hold only letters and digits, so terms need no escaping.
+
+const POPULARITY_TIERS = [
+  { scope: 'a', minPopularity: 55 },
+  { scope: 'b', minPopularity: 35 },
+  { scope: 'c', minPopularity: 18 },
+  { scope: 'd', minPopularity: 0 },
+];
+const AREA_SCOPE = 'in';
+
+/** From the most popular tier to the least. */
+export const TIER_SCOPES = POPULARITY_TIERS.map((tier) => tier.scope);
+
+function getCellScope(lat: number, lng: number): string {
+  return String(Math.floor(lat + 90) * 360 + (Math.floor(lng + 360) % 360));
+}
+
+/** Returns the four one-degree cells that cover at least half a degree around a point. */
+export function listCellScopes({ lat, lng }: Coordinates): string[] {
+  return [-0.5, 0.5].flatMap((latOffset) =>
+    [-0.5, 0.5].map((lngOffset) => getCellScope(lat + latOffset, lng + lngOffset)),
+  );
+}
+
+/** Returns the distinct words of `normalizedNames`, as the indexes hold them. */
+export function listIndexWords(normalizedNames: string[]): string[] {
+  return [...new Set(collapseDoubleLetters(normalizedNames.join(' ')).split(' '))].filter(Boolean);
+}
+
+interface IndexedPlace extends Coordinates {
+  popularity: number;
+  tierWords: string[];
+  cellWords: string[];
+  areaWords: string[];
+}
+
+/** Returns a place's terms as a `tsvector` literal. */
+export function buildSearchVector(place: IndexedPlace): string {
+  const tierIndex = POPULARITY_TIERS.findIndex((tier) => place.popularity >= tier.minPopularity);
+  const cellScope = getCellScope(place.lat, place.lng);
+  return [
+    ...place.tierWords.map((word) => `${TIER_SCOPES[tierIndex]}/${word}`),
+    ...place.cellWords.map((word) => `${cellScope}/${word}`),
+    ...place.areaWords.map((word) => `${AREA_SCOPE}/${word}`),
+  ].join(' ');
+}
+
+function listQueryTerms(word: QueryWord, scope: string): string[] {
+  return word.variants.map(
+    ({ indexWord, isPrefix }) => `${scope}/${indexWord}${isPrefix ? ':*' : ''}`,
+  );
+}
+
+/** Returns a `tsquery` literal for the places of `scope` that have each word in a name or area. */
+export function buildSearchQuery(words: QueryWord[], scope: string): string {
+  const nameTerms = words.map((word) => listQueryTerms(word, scope));
+  if (words.length === 1) {
+    return nameTerms[0].join(' | ');
+  }
+  // Requiring the first word in a name keeps the matches inside the scope.
+  return words
+    .map((word, index) => [
+      ...nameTerms[index],
+      ...(index > 0 ? listQueryTerms(word, AREA_SCOPE) : []),
+    ])
+    .map((terms) => `(${terms.join(' | ')})`)
+    .join(' & ');
+}

@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto';
+import { inject } from 'vitest';
+import { runWithClient } from '../../src/database/run-with-client.ts';
+import { loadBundledSources } from '../../src/places/bundled/load-bundled-sources.ts';
+import {
+  AIRPORTS_SOURCE,
+  createDestinationsSource,
+} from '../../src/places/bundled/place-sources.ts';
+import type { PlaceRecord } from '../../src/places/place-record.ts';
+import { runBulkWrite } from '../../src/places/run-bulk-write.ts';
+import { writePlaces } from '../../src/places/write-places.ts';
+
+export type TestPlace = Pick<PlaceRecord, 'name' | 'lat' | 'lng'> & Partial<PlaceRecord>;
+
+/** Inserts places, by default sights, into the shared test database and returns their ids. */
+export async function insertTestPlaces(places: TestPlace[]) {
+  const records = places.map((place) => ({
+    id: `test:${randomUUID()}`,
+    category: 'sight' as const,
+    ...place,
+  }));
+  await runWithClient(inject('databaseUrl'), (client) =>
+    runBulkWrite(client, () => writePlaces(client, 'test', records)),
+  );
+  return records.map((record) => record.id);
+}
+
+/** Loads the bundled data, apart from the cities, into the shared test database. */
+export function loadTestGazetteer() {
+  return loadBundledSources(inject('databaseUrl'), [AIRPORTS_SOURCE, createDestinationsSource()]);
+}
