@@ -14,3 +14,4 @@ export const MAX_SYNC_REQUEST_BYTES = 4_000_000;
 export const MAX_FILE_BYTES = 10 * 1024 * 1024;
 export const MAX_GUIDE_MESSAGE_LENGTH = 2_000;
 export const MAX_PROPOSALS_PER_REPLY = 10;
+export const MAX_ATTACHMENTS_PER_MESSAGE = 5;

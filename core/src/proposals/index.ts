@@ -1,1 +1,2 @@
 export * from './proposal.ts';
+export * from './guide-messages.ts';

@@ -44,3 +44,35 @@ export interface ProposalDraft {
   /** Doubts about what was read from a booking's source, in the user's words. */
   sourceWarnings?: string[];
 }
+
+export type ProposedPlace = Omit<Fields<'place'>, 'savedByUser'>;
+
+export interface ProposalPayload {
+  /** The server chooses an addition's id, so a repeated Apply makes no duplicate. */
+  eventId: string;
+  /** The target event's `revisionId` when the proposal was made; null for an addition. */
+  baseRevisionId: string | null;
+  /** Null while the user has to choose among `candidateDates`. */
+  date: LocalDate | null;
+  candidateDates?: LocalDate[];
+  event: ProposedEvent;
+  place: ProposedPlace | null;
+  endPlace: ProposedPlace | null;
+  booking: ProposedBooking | null;
+  /** The name of a place that neither the gazetteer nor the trip has. It prevents approval. */
+  unresolvedPlaceName?: string;
+}
+
+export type ProposalStatus = 'pending' | 'approved' | 'rejected' | 'applied' | 'stale';
+
+export interface Proposal {
+  id: string;
+  messageId: string;
+  action: ProposalAction;
+  payload: ProposalPayload;
+  /** Route distance from the previous stop. */
+  distanceM: number | null;
+  reason: string;
+  warnings: string[];
+  status: ProposalStatus;
+}

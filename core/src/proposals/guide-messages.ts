@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { MAX_ATTACHMENTS_PER_MESSAGE, MAX_GUIDE_MESSAGE_LENGTH, MAX_TRIP_DAYS } from '../limits.ts';
+import { createTextSchema, idSchema } from '../schemas/index.ts';
+import type { Proposal } from './proposal.ts';
+
+/** `POST /guide`. */
+export const guideRequestSchema = z
+  .object({
+    tripId: idSchema,
+    text: createTextSchema(MAX_GUIDE_MESSAGE_LENGTH).default(''),
+    attachmentIds: z.array(idSchema).max(MAX_ATTACHMENTS_PER_MESSAGE).default([]),
+    /** Asks for a draft of whole days, starting with this one. */
+    draftFromDayIndex: z
+      .int()
+      .min(0)
+      .max(MAX_TRIP_DAYS - 1)
+      .optional(),
+  })
+  .refine(
+    ({ text, attachmentIds, draftFromDayIndex }) =>
+      text !== '' || attachmentIds.length > 0 || draftFromDayIndex !== undefined,
+    'Write a message or attach a file',
+  );
+export type GuideRequest = z.infer<typeof guideRequestSchema>;
+
+export interface GuideMessage {
+  id: string;
+  tripId: string;
+  authorId: string;
+  role: 'user' | 'guide';
+  text: string;
+  attachmentIds: string[];
+  createdAt: string;
+}
+
+export interface GuideResponse {
+  message: GuideMessage;
+  proposals: Proposal[];
+  /** The `draftFromDayIndex` that continues this draft, or null if nothing remains. */
+  nextDayIndex: number | null;
+}
