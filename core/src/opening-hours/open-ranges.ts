@@ -41,20 +41,38 @@ function mergeRanges(ranges: OpenRange[]): OpenRange[] {
   return mergedRanges;
 }
 
+const UNKNOWN_DAY_HOURS = '00:00-24:00';
+const MAX_CACHED_RANGE_LISTS = 2_000;
+/** Most places share a few patterns of hours, and parsing them dominates a first trip check. */
+const rangesByHoursKey = new Map<string, readonly OpenRange[]>();
+
+/** `adjacentDayHours` holds the hours of the previous day, the day itself and the next day. */
+function computeOpenRanges(adjacentDayHours: string[]): OpenRange[] {
+  const ranges = adjacentDayHours.flatMap((dayHours, index) => {
+    const offsetMinutes = (index - 1) * MINUTES_PER_DAY;
+    return parseDayHours(dayHours).map(({ startMinute, endMinute }) => ({
+      startMinute: startMinute + offsetMinutes,
+      endMinute: endMinute + offsetMinutes,
+    }));
+  });
+  return mergeRanges(ranges.filter((range) => range.endMinute > 0));
+}
+
 /**
  * Returns the ordered ranges that a visit starting on `date` can use: the previous day's hours past
  * midnight, that day's and the next day's, joined where they touch. An unknown day counts as open.
  */
-export function listOpenRanges(openingHours: OpeningHours, date: LocalDate): OpenRange[] {
-  const weekdayIndex = WEEKDAYS.indexOf(getWeekday(date));
-  const ranges: OpenRange[] = [];
-  for (let dayOffset = -1; dayOffset <= 1; dayOffset++) {
-    const weekday = WEEKDAYS[(weekdayIndex + dayOffset + WEEKDAYS.length) % WEEKDAYS.length];
-    for (const range of parseDayHours(openingHours[weekday] ?? '00:00-24:00')) {
-      range.startMinute += dayOffset * MINUTES_PER_DAY;
-      range.endMinute += dayOffset * MINUTES_PER_DAY;
-      ranges.push(range);
-    }
+export function listOpenRanges(openingHours: OpeningHours, date: LocalDate): readonly OpenRange[] {
+  const weekdayIndex = WEEKDAYS.indexOf(getWeekday(date)) + WEEKDAYS.length;
+  const adjacentDayHours = [-1, 0, 1].map(
+    (dayOffset) =>
+      openingHours[WEEKDAYS[(weekdayIndex + dayOffset) % WEEKDAYS.length]] ?? UNKNOWN_DAY_HOURS,
+  );
+  const key = adjacentDayHours.join(';');
+  const ranges = rangesByHoursKey.get(key) ?? computeOpenRanges(adjacentDayHours);
+  if (rangesByHoursKey.size >= MAX_CACHED_RANGE_LISTS) {
+    rangesByHoursKey.clear();
   }
-  return mergeRanges(ranges.filter((range) => range.endMinute > 0));
+  rangesByHoursKey.set(key, ranges);
+  return ranges;
 }

@@ -13,9 +13,9 @@ import {
 
 const planByState = new WeakMap<TripState, TripPlan>();
 
-/** Returns the plan of `state`, built once per state. */
-export function getTripPlan(state: TripState): TripPlan {
-  const plan = planByState.get(state) ?? buildTripPlan(state);
+/** Returns the plan of `state`, built once per state. `previousPlan` is as in `buildTripPlan`. */
+export function getTripPlan(state: TripState, previousPlan?: TripPlan): TripPlan {
+  const plan = planByState.get(state) ?? buildTripPlan(state, previousPlan);
   planByState.set(state, plan);
   return plan;
 }

@@ -1,7 +1,6 @@
 import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { getISODay } from 'date-fns/getISODay';
 
 /** A calendar date without a zone, as `YYYY-MM-DD`. These strings sort chronologically. */
 export type LocalDate = string;
@@ -25,5 +24,6 @@ export function listDates(startDate: LocalDate, endDate: LocalDate): LocalDate[]
 }
 
 export function getWeekday(date: LocalDate): Weekday {
-  return WEEKDAYS[getISODay(new UTCDateMini(date)) - 1];
+  // `getUTCDay` counts from Sunday.
+  return WEEKDAYS[(new Date(date).getUTCDay() + 6) % WEEKDAYS.length];
 }

@@ -1,4 +1,5 @@
 import type { TripPlan } from '../plan/index.ts';
+import { memoizeByIdentity } from '../plan/memoize-by-identity.ts';
 import { findClosedPlaces } from './find-closed-places.ts';
 import { findDanglingFlights } from './find-dangling-flights.ts';
 import { findNightsWithoutLodging } from './find-nights-without-lodging.ts';
@@ -17,14 +18,8 @@ function findIssues(plan: TripPlan): TripIssue[] {
   return [...findNightsWithoutLodging(plan), ...warnings, ...findDanglingFlights(plan)];
 }
 
-const issuesByPlan = new WeakMap<TripPlan, readonly TripIssue[]>();
-
 /** Returns the plan's issues: errors, then warnings, then notes, each in the order of the days. */
-export function checkTrip(plan: TripPlan): readonly TripIssue[] {
-  const issues = issuesByPlan.get(plan) ?? findIssues(plan);
-  issuesByPlan.set(plan, issues);
-  return issues;
-}
+export const checkTrip: (plan: TripPlan) => readonly TripIssue[] = memoizeByIdentity(findIssues);
 
 /** Counts errors and warnings only, so that the flight home does not keep the badge lit. */
 export function countBadgeIssues(issues: readonly TripIssue[]): number {

@@ -6,6 +6,7 @@ import {
   type PlanEvent,
   type TripPlan,
 } from '../plan/index.ts';
+import { memoizeByIdentity } from '../plan/memoize-by-identity.ts';
 import { convertToWallClock } from '../time/index.ts';
 import type { ClosedPlaceIssue } from './trip-issue.ts';
 
@@ -42,13 +43,9 @@ function checkEvent(event: PlanEvent): ClosedPlaceIssue[] {
 }
 
 /** The result depends on the event alone, so a check after an edit parses only the changed events. */
-const issuesByEvent = new WeakMap<PlanEvent, ClosedPlaceIssue[]>();
+const getEventIssues = memoizeByIdentity(checkEvent);
 
 /** Finds each visit that is not wholly inside its place's opening hours. */
 export function findClosedPlaces(plan: TripPlan): ClosedPlaceIssue[] {
-  return listPlanEvents(plan).flatMap((event) => {
-    const issues = issuesByEvent.get(event) ?? checkEvent(event);
-    issuesByEvent.set(event, issues);
-    return issues;
-  });
+  return listPlanEvents(plan).flatMap(getEventIssues);
 }
