@@ -4,6 +4,10 @@ import { z } from 'zod';
 // The descriptions are sent to the model as part of its output schema.
 const endpointSchema = z.object({
   date: z.string().optional().describe('YYYY-MM-DD, or MM-DD if the source prints no year for it'),
+  isDateOrderAmbiguous: z
+    .boolean()
+    .optional()
+    .describe('True if nothing in the source tells day from month, as in 05/06'),
   time: z.string().optional().describe('HH:mm on the local 24-hour clock'),
   locationName: z.string().optional().describe('The city, airport, station or pick-up point'),
   airportCode: z.string().optional().describe('The three-letter IATA code, for a flight'),
@@ -14,6 +18,7 @@ export const extractedBookingSchema = z.object({
   type: z.enum(EVENT_TYPES),
   isCancelled: z.boolean().optional(),
   name: z.string().optional().describe('The hotel, restaurant, tour or show; not for a journey'),
+  venueName: z.string().optional().describe('Where a show or tour takes place'),
   address: z.string().optional(),
   provider: z.string().optional().describe('The carrier, or the company that took the booking'),
   serviceNumber: z.string().optional().describe('A flight, train or bus number, such as "TP 208"'),
@@ -21,10 +26,6 @@ export const extractedBookingSchema = z.object({
   seats: z.array(z.string()).optional().describe('One per traveller, without coach or section'),
   start: endpointSchema.describe('Departure, check-in, pick-up or start'),
   end: endpointSchema.describe('Arrival, check-out, drop-off or end'),
-  isDateOrderAmbiguous: z
-    .boolean()
-    .optional()
-    .describe('True if nothing in the source tells day from month, as in 05/06'),
 });
 
 export interface BookingEndpoint extends z.infer<typeof endpointSchema> {
@@ -38,6 +39,10 @@ export interface BookingEndpoint extends z.infer<typeof endpointSchema> {
 export interface ExtractedBooking extends z.infer<typeof extractedBookingSchema> {
   start: BookingEndpoint;
   end: BookingEndpoint;
+  /** The text that people see beside structured data. Its times tell whether `isUtc` is true. */
+  printedText?: string;
+  /** True for a format in which local times are often marked as UTC. */
+  isUtcUnreliable?: boolean;
   /** Doubts about the reading, in the user's words. */
   warnings?: string[];
 }

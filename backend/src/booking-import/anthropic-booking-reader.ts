@@ -1,0 +1,63 @@
+import type Anthropic from '@anthropic-ai/sdk';
+import { zodOutputFormat } from '@anthropic-ai/sdk/helpers/zod';
+import { z } from 'zod';
+import { BOOKING_SYSTEM_PROMPT, BOOKING_USER_PROMPT } from './booking-prompt.ts';
+import {
+  extractedBookingSchema,
+  type BookingReader,
+  type BookingReadRequest,
+  type BookingSource,
+  type ExtractedBooking,
+} from './booking-reader.ts';
+
+const MAX_OUTPUT_TOKENS = 8_000;
+const REQUEST_TIMEOUT_MS = 60_000;
+
+const outputSchema = z.object({ bookings: z.array(extractedBookingSchema) });
+
+/** Text is sent as a document too, so that it is never part of an instruction. */
+function createContentBlock(source: BookingSource): Anthropic.ContentBlockParam {
+  if (source.kind === 'text') {
+    return {
+      type: 'document',
+      source: { type: 'text', media_type: 'text/plain', data: source.text },
+    };
+  }
+  const data = source.bytes.toString('base64');
+  return source.kind === 'pdf'
+    ? { type: 'document', source: { type: 'base64', media_type: 'application/pdf', data } }
+    : { type: 'image', source: { type: 'base64', media_type: 'image/jpeg', data } };
+}
+
+export class AnthropicBookingReader implements BookingReader {
+  constructor(
+    private readonly client: Anthropic,
+    private readonly modelId: string,
+  ) {}
+
+  async readBookings({ sources, signal }: BookingReadRequest): Promise<ExtractedBooking[]> {
+    const message = await this.client.messages.create(
+      {
+        model: this.modelId,
+        max_tokens: MAX_OUTPUT_TOKENS,
+        system: BOOKING_SYSTEM_PROMPT,
+        messages: [
+          {
+            role: 'user',
+            content: [
+              ...sources.map(createContentBlock),
+              { type: 'text', text: BOOKING_USER_PROMPT },
+            ],
+          },
+        ],
+        output_config: { format: zodOutputFormat(outputSchema) },
+      },
+      { signal, timeout: REQUEST_TIMEOUT_MS },
+    );
+    if (message.stop_reason !== 'end_turn') {
+      throw new Error(`stop_reason must be end_turn, received ${message.stop_reason}`);
+    }
+    const json = message.content.map((block) => (block.type === 'text' ? block.text : '')).join('');
+    return outputSchema.parse(JSON.parse(json)).bookings;
+  }
+}

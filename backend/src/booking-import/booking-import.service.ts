@@ -1,0 +1,133 @@
+import {
+  getTripPlan,
+  MAX_PROPOSALS_PER_REPLY,
+  type ProposalDraft,
+  type Trip,
+  type TripState,
+} from '@daybyday/core';
+import { Inject, Injectable } from '@nestjs/common';
+import { ApiException } from '../common/api-exception.ts';
+import { MediaService, type MediaFile } from '../media/media.service.ts';
+import { BOOKING_READER, type BookingReader, type ExtractedBooking } from './booking-reader.ts';
+import { BookingResolver } from './drafts/booking-resolver.ts';
+import { buildDrafts } from './drafts/build-drafts.ts';
+import { checkAgainstSources } from './drafts/check-against-sources.ts';
+import { mergeBookings, supplementBookings } from './drafts/merge-bookings.ts';
+import type { ResolvedBooking } from './drafts/resolved-booking.ts';
+import type { Confirmation } from './files/read-document.ts';
+import { unpackFile } from './files/unpack-file.ts';
+import { formatReply, type FileOutcome } from './format-reply.ts';
+import { isConfirmationText } from './is-confirmation-text.ts';
+
+export interface BookingImportRequest {
+  state: TripState;
+  userId: string;
+  attachmentIds: readonly string[];
+  /** The user's message. It is read only if there is no attachment. */
+  text: string;
+  signal?: AbortSignal;
+}
+
+export interface BookingImportResult {
+  text: string;
+  drafts: ProposalDraft[];
+}
+
+interface SourceFile extends MediaFile {
+  id: string | null;
+}
+
+function isComplete({ type, start, confirmationCode, isCancelled }: ResolvedBooking): boolean {
+  return Boolean(isCancelled || (confirmationCode && (start.time || type === 'lodging')));
+}
+
+function compareStartDates(first: ResolvedBooking, second: ResolvedBooking): number {
+  return (first.start.date ?? '').localeCompare(second.start.date ?? '');
+}
+
+@Injectable()
+export class BookingImportService {
+  constructor(
+    @Inject(BOOKING_READER) private readonly reader: BookingReader,
+    private readonly mediaService: MediaService,
+    private readonly resolver: BookingResolver,
+  ) {}
+
+  /** Returns undefined for a message that has no attachment and is not itself a confirmation. */
+  async importBookings(request: BookingImportRequest): Promise<BookingImportResult | undefined> {
+    const plan = getTripPlan(request.state);
+    const bookings: ResolvedBooking[] = [];
+    const outcomes: FileOutcome[] = [];
+    for (const { id, bytes, fileName } of await this.listFiles(request, plan)) {
+      const { confirmations, problems } = await unpackFile(bytes, plan);
+      const results = await Promise.all(
+        confirmations.map((confirmation) =>
+          this.readConfirmation(confirmation, plan, id, request.signal),
+        ),
+      );
+      bookings.push(...results.flat());
+      outcomes.push({ fileName, problems, hasBookings: results.flat().length > 0 });
+    }
+    if (request.attachmentIds.length === 0 && bookings.length === 0) {
+      return undefined;
+    }
+    const result = buildDrafts(mergeBookings(bookings).sort(compareStartDates), plan);
+    return {
+      text: formatReply(result, outcomes, plan),
+      drafts: result.drafts.slice(0, MAX_PROPOSALS_PER_REPLY),
+    };
+  }
+
+  private async listFiles(
+    { state, userId, attachmentIds, text }: BookingImportRequest,
+    trip: Trip,
+  ): Promise<SourceFile[]> {
+    if (attachmentIds.length === 0) {
+      return isConfirmationText(text, trip)
+        ? [{ id: null, bytes: Buffer.from(text), fileName: '' }]
+        : [];
+    }
+    return Promise.all(
+      [...new Set(attachmentIds)].map(async (id) => ({
+        id,
+        ...(await this.mediaService.readAttachment(state, userId, id)),
+      })),
+    );
+  }
+
+  /** Asks the reader only for what the structured data leaves open. */
+  private async readConfirmation(
+    { bookings, sources }: Confirmation,
+    trip: Trip,
+    fileId: string | null,
+    signal: AbortSignal | undefined,
+  ): Promise<ResolvedBooking[]> {
+    const structuredLegs = await this.resolveLegs(bookings, trip, fileId);
+    if (sources.length === 0 || (structuredLegs.length > 0 && structuredLegs.every(isComplete))) {
+      return structuredLegs;
+    }
+    const readBookings = await this.reader.readBookings({ sources, signal }).catch((error) => {
+      if (structuredLegs.length === 0) {
+        throw new ApiException('guide_unavailable', 'The booking reader failed', error);
+      }
+      return [];
+    });
+    const readLegs = await this.resolveLegs(
+      checkAgainstSources(readBookings, sources),
+      trip,
+      fileId,
+    );
+    return supplementBookings(structuredLegs, readLegs);
+  }
+
+  private async resolveLegs(
+    bookings: readonly ExtractedBooking[],
+    trip: Trip,
+    fileId: string | null,
+  ): Promise<ResolvedBooking[]> {
+    const results = await Promise.all(
+      bookings.map((booking) => this.resolver.resolveBooking(booking, trip, fileId)),
+    );
+    return mergeBookings(results.filter((booking) => booking !== undefined));
+  }
+}

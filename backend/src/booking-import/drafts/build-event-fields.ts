@@ -1,0 +1,134 @@
+import {
+  addDaysToDate,
+  convertToInstant,
+  countDaysBetween,
+  eventFieldsSchema,
+  isJourney,
+  MINUTES_PER_DAY,
+  MS_PER_MINUTE,
+  type EventType,
+  type Instant,
+  type ProposedBooking,
+  type ProposedEvent,
+} from '@daybyday/core';
+import { cleanText } from './clean-booking.ts';
+import type { ResolvedBooking } from './resolved-booking.ts';
+
+const DEFAULT_TITLES: Record<EventType, string> = {
+  flight: 'Flight',
+  transport: 'Journey',
+  lodging: 'Stay',
+  meal: 'Restaurant booking',
+  activity: 'Booking',
+  other: 'Booking',
+};
+
+interface Schedule {
+  startTimezone: string;
+  endTimezone: string;
+  startInstant: Instant | undefined;
+  endInstant: Instant | undefined;
+}
+
+/** Returns "from A to B", with which the title of an imported journey ends. */
+export function formatRoute(booking: ResolvedBooking): string | undefined {
+  const [origin, destination] = [booking.start, booking.end].map(
+    ({ airportCode, locationName }) => airportCode ?? locationName,
+  );
+  return isJourney(booking) && origin && destination
+    ? `from ${origin} to ${destination}`
+    : undefined;
+}
+
+export function formatTitle(booking: ResolvedBooking): string {
+  const { type, name, provider, serviceNumber } = booking;
+  const route = formatRoute(booking);
+  const service = [type === 'flight' ? 'Flight' : provider, serviceNumber]
+    .filter(Boolean)
+    .join(' ');
+  const title = route
+    ? `${service || DEFAULT_TITLES[type]} ${route}`
+    : (name ?? booking.venueName ?? service);
+  return cleanText(title) ?? DEFAULT_TITLES[type];
+}
+
+function computeSchedule({ type, start, end }: ResolvedBooking, tripZone: string): Schedule {
+  const startTimezone = start.timezone ?? end.timezone ?? tripZone;
+  const endTimezone = end.timezone ?? startTimezone;
+  const { date: startDate, time: startTime } = start;
+  const { date: endDate, time: endTime } = end;
+  const startInstant =
+    startDate && startTime ? convertToInstant(startDate, startTime, startTimezone) : undefined;
+  let endInstant: Instant | undefined;
+  if (endDate && endTime) {
+    endInstant = convertToInstant(endDate, endTime, endTimezone);
+  } else if (startDate && startInstant && endTime && type !== 'lodging') {
+    // Without a date, the end is the first time after the start that its clock shows `endTime`.
+    endInstant = [-1, 0, 1, 2]
+      .map((dayOffset) =>
+        convertToInstant(addDaysToDate(startDate, dayOffset), endTime, endTimezone),
+      )
+      .find((instant) => instant >= startInstant);
+  }
+  return { startTimezone, endTimezone, startInstant, endInstant };
+}
+
+function countMinutes({ startInstant, endInstant }: Schedule): number {
+  return startInstant && endInstant ? (endInstant - startInstant) / MS_PER_MINUTE : 0;
+}
+
+function countNights({ start, end }: ResolvedBooking): number | undefined {
+  const nightCount = start.date && end.date && countDaysBetween(start.date, end.date);
+  return eventFieldsSchema.shape.nightCount.safeParse(nightCount).data ?? undefined;
+}
+
+function formatNote({ start, venueName, address }: ResolvedBooking): string | undefined {
+  const venue = venueName && address?.includes(venueName) ? undefined : venueName;
+  return start.place ? undefined : [venue, address].filter(Boolean).join(', ') || undefined;
+}
+
+function formatInstant(instant: Instant | undefined): string | undefined {
+  return instant === undefined ? undefined : new Date(instant).toISOString();
+}
+
+/** Returns the fields that `source` states. The others are undefined, so an update keeps them. */
+export function buildEventFields(
+  source: ResolvedBooking,
+  tripZone: string,
+): { event: ProposedEvent; booking: ProposedBooking } {
+  const schedule = computeSchedule(source, tripZone);
+  const minutes = countMinutes(schedule);
+  const isStay = source.type === 'lodging';
+  // An event lasts at most a day, so a longer booking, such as a hire car, keeps its end as a stay does.
+  const isPeriod = isStay || minutes > MINUTES_PER_DAY;
+  const hasInstants = isPeriod && !source.candidateDates;
+  const hasZone = Boolean(source.start.timezone ?? source.end.timezone);
+  return {
+    event: {
+      type: source.type,
+      title: formatTitle(source),
+      startTime: source.start.time,
+      durationMin: !isPeriod && minutes > 0 ? minutes : undefined,
+      note: formatNote(source),
+      startTimezone: hasZone || hasInstants ? schedule.startTimezone : undefined,
+      endTimezone: hasZone && isJourney(source) ? schedule.endTimezone : undefined,
+      nightCount: isStay ? countNights(source) : undefined,
+    },
+    booking: {
+      provider: source.provider,
+      confirmationCode: source.confirmationCode,
+      seat: cleanText([...new Set(source.seats)].join(', ')),
+      checkInTime: hasInstants ? formatInstant(schedule.startInstant) : undefined,
+      checkOutTime: hasInstants ? formatInstant(schedule.endInstant) : undefined,
+      bookedDate: source.candidateDates ? undefined : source.start.date,
+    },
+  };
+}
+
+/** Tells whether the end of `booking` is before its start, so that one of them was misread. */
+export function hasReversedTimes(booking: ResolvedBooking, tripZone: string): boolean {
+  const { start, end } = booking;
+  const isEndDateEarlier =
+    !isJourney(booking) && Boolean(start.date && end.date && end.date < start.date);
+  return isEndDateEarlier || countMinutes(computeSchedule(booking, tripZone)) < 0;
+}

@@ -1,0 +1,62 @@
+import { isValidTimezone, timeSchema } from '@daybyday/core';
+import type { BookingEndpoint, ExtractedBooking } from '../booking-reader.ts';
+import { removeCarrierCode } from '../text/find-codes.ts';
+import { normalizeCharacters } from '../text/normalize-text.ts';
+
+const MAX_VALUE_LENGTH = 120;
+const MAX_ADDRESS_LENGTH = 500;
+
+/** Returns `text` as one storable line, or undefined if it has no letter or digit. */
+export function cleanText(
+  text: string | undefined,
+  maxLength = MAX_VALUE_LENGTH,
+): string | undefined {
+  const line = normalizeCharacters(text ?? '')
+    .replace(/\s+/g, ' ')
+    .trim();
+  // Cutting can leave half of a surrogate pair.
+  return /[\p{L}\p{N}]/u.test(line)
+    ? line
+        .slice(0, maxLength)
+        .replace(/\p{Cs}/u, '')
+        .trim()
+    : undefined;
+}
+
+function cleanEndpoint(endpoint: BookingEndpoint, isFlight: boolean): BookingEndpoint {
+  const { timezone, airportCode = endpoint.locationName } = endpoint;
+  return {
+    ...endpoint,
+    time: timeSchema.safeParse(endpoint.time?.padStart(5, '0')).data,
+    locationName: cleanText(endpoint.locationName ?? airportCode),
+    // Railway stations have three-letter codes too, which name unrelated airports.
+    airportCode: isFlight ? airportCode?.toUpperCase().match(/^[A-Z]{3}$/)?.[0] : undefined,
+    timezone: timezone && isValidTimezone(timezone) ? timezone : undefined,
+  };
+}
+
+/** Writes `tp0208` as `TP 208`, so that every source names a flight alike. */
+function formatFlightNumber(flightNumber: string): string {
+  return flightNumber.toUpperCase().replace(/^([A-Z]{2,3}|[A-Z]\d|\d[A-Z]) ?0*(?=\d)/, '$1 ');
+}
+
+/** Drops the values that a record could not store, and gives the others one spelling. */
+export function cleanBooking(booking: ExtractedBooking): ExtractedBooking {
+  const isFlight = booking.type === 'flight';
+  const code = cleanText(booking.confirmationCode);
+  const serviceNumber = cleanText(booking.serviceNumber);
+  return {
+    ...booking,
+    name: cleanText(booking.name),
+    venueName: cleanText(booking.venueName),
+    address: cleanText(booking.address, MAX_ADDRESS_LENGTH),
+    provider: cleanText(booking.provider),
+    serviceNumber: isFlight && serviceNumber ? formatFlightNumber(serviceNumber) : serviceNumber,
+    confirmationCode: isFlight && code ? removeCarrierCode(code).toUpperCase() : code,
+    seats: booking.seats?.flatMap(
+      (seat) => cleanText(isFlight ? seat.replace(/^0+/, '').toUpperCase() : seat) ?? [],
+    ),
+    start: cleanEndpoint(booking.start, isFlight),
+    end: cleanEndpoint(booking.end, isFlight),
+  };
+}

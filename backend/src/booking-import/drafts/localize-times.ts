@@ -1,0 +1,107 @@
+import {
+  convertTimeToMinutes,
+  convertToInstant,
+  convertToWallClock,
+  MINUTES_PER_DAY,
+  MS_PER_MINUTE,
+  type LocalTime,
+} from '@daybyday/core';
+import type { BookingEndpoint } from '../booking-reader.ts';
+import { findTimes } from '../text/find-times.ts';
+import type { ResolvedBooking, ResolvedEndpoint } from './resolved-booking.ts';
+
+const UTC_WARNING = 'This booking gives its times in UTC. Check the local date and time.';
+const MAX_OFFSET_MINUTES = 13 * 60;
+
+/** To name a zone for a bare offset. The well-known zones come first. */
+const OFFSET_TIMEZONES = [
+  ...['London', 'Paris', 'Athens', 'Istanbul'].map((city) => `Europe/${city}`),
+  ...['New_York', 'Chicago', 'Denver', 'Los_Angeles', 'Sao_Paulo'].map((city) => `America/${city}`),
+  ...['Dubai', 'Kolkata', 'Bangkok', 'Singapore', 'Tokyo'].map((city) => `Asia/${city}`),
+  'Australia/Sydney',
+  'UTC',
+  ...Intl.supportedValuesOf('timeZone'),
+];
+
+function findZoneForOffset(
+  { date, time, utcOffsetMinutes }: BookingEndpoint,
+  tripZone: string,
+): string | undefined {
+  if (!date || !time || utcOffsetMinutes === undefined) {
+    return undefined;
+  }
+  const instant = convertToInstant(date, time, 'UTC') - utcOffsetMinutes * MS_PER_MINUTE;
+  return [tripZone, ...OFFSET_TIMEZONES].find(
+    (zone) => convertToInstant(date, time, zone) === instant,
+  );
+}
+
+/** Returns the one offset at which the text prints both the start and the end, if there is one. */
+function inferOffsetMinutes(
+  utcTimes: readonly LocalTime[],
+  printedTimes: ReadonlySet<LocalTime>,
+): number | undefined {
+  const [startOffsets, endOffsets = []] = utcTimes.map((utcTime) =>
+    [...printedTimes].map((time) => {
+      const minutes =
+        (convertTimeToMinutes(time) - convertTimeToMinutes(utcTime) + MINUTES_PER_DAY) %
+        MINUTES_PER_DAY;
+      return minutes > MAX_OFFSET_MINUTES ? minutes - MINUTES_PER_DAY : minutes;
+    }),
+  );
+  const offsets = startOffsets.filter((offset) => offset % 30 === 0 && endOffsets.includes(offset));
+  return offsets.length === 1 ? offsets[0] : undefined;
+}
+
+function convertFromUtc<Endpoint extends ResolvedEndpoint>(
+  endpoint: Endpoint,
+  fallbackZone: string,
+): Endpoint {
+  const { date, time, isUtc, timezone = fallbackZone } = endpoint;
+  return isUtc && date && time
+    ? {
+        ...endpoint,
+        timezone,
+        ...convertToWallClock(convertToInstant(date, time, 'UTC'), timezone),
+      }
+    : endpoint;
+}
+
+function listTimes({ start, end }: ResolvedBooking): LocalTime[] {
+  return [start.time, end.time].filter((time) => time !== undefined);
+}
+
+/** Many senders put a "Z" after a local time, so the times that the source prints decide. */
+function resolveUtcTimes(booking: ResolvedBooking, tripZone: string): ResolvedBooking {
+  const { start, end } = booking;
+  const printedTimes = new Set(findTimes(booking.printedText ?? '').map(({ time }) => time));
+  const utcOffsetMinutes = inferOffsetMinutes(listTimes(booking), printedTimes);
+  const startZone = start.timezone ?? findZoneForOffset({ ...start, utcOffsetMinutes }, tripZone);
+  const convertedBooking = {
+    ...booking,
+    start: convertFromUtc(start, startZone ?? tripZone),
+    end: convertFromUtc(end, startZone ?? tripZone),
+  };
+  const [writtenCount, convertedCount] = [booking, convertedBooking].map(
+    (reading) => listTimes(reading).filter((time) => printedTimes.has(time)).length,
+  );
+  if (writtenCount > convertedCount || utcOffsetMinutes === 0) {
+    return booking;
+  }
+  const isConfirmed = convertedCount > 0 || (startZone !== undefined && !booking.isUtcUnreliable);
+  return isConfirmed
+    ? convertedBooking
+    : { ...convertedBooking, warnings: [...booking.warnings, UTC_WARNING] };
+}
+
+/** Puts both ends on their local clocks. A time with a numeric offset is local as it is written. */
+export function localizeTimes(booking: ResolvedBooking, tripZone: string): ResolvedBooking {
+  const { start, end } = booking;
+  const zonedBooking = {
+    ...booking,
+    start: { ...start, timezone: start.timezone ?? findZoneForOffset(start, tripZone) },
+    end: { ...end, timezone: end.timezone ?? findZoneForOffset(end, start.timezone ?? tripZone) },
+  };
+  const hasUtcTime = [start, end].some(({ isUtc, time }) => isUtc && time);
+  return hasUtcTime ? resolveUtcTimes(zonedBooking, tripZone) : zonedBooking;
+}

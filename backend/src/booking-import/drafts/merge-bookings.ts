@@ -1,0 +1,85 @@
+import { fillMissing } from '../fill-missing.ts';
+import { createComparisonKey } from '../text/normalize-text.ts';
+import type { ResolvedBooking } from './resolved-booking.ts';
+
+type ValueSelector = (booking: ResolvedBooking) => string | undefined;
+
+/** Tells whether two bookings are one leg, as for two passengers, or in markup and in a barcode. */
+function isSameLeg(first: ResolvedBooking, second: ResolvedBooking): boolean {
+  const listKeys = (selectValue: ValueSelector): string[] =>
+    [first, second].map((booking) => createComparisonKey(selectValue(booking))).filter(Boolean);
+  const isCompatible = (selectValue: ValueSelector): boolean =>
+    new Set(listKeys(selectValue)).size <= 1;
+  const isEqual = (selectValue: ValueSelector): boolean =>
+    listKeys(selectValue).length === 2 && isCompatible(selectValue);
+
+  const requiredValues: ValueSelector[] = [
+    ({ isCancelled }) => String(Boolean(isCancelled)),
+    // A calendar entry is an activity when nothing tells its type.
+    ({ type }) => (type === 'activity' ? undefined : type),
+    ({ confirmationCode }) => confirmationCode,
+    ({ start }) => start.date,
+    ({ start }) => start.time,
+    ({ start }) => start.airportCode,
+    ({ end }) => end.airportCode,
+  ];
+  const identifyingValues: ValueSelector[] = [
+    ({ type, confirmationCode }) => confirmationCode && type + confirmationCode,
+    ({ start }) => start.time,
+    ({ start }) => start.airportCode,
+    ({ serviceNumber }) => serviceNumber,
+    ({ name }) => name,
+  ];
+  return requiredValues.every(isCompatible) && identifyingValues.some(isEqual);
+}
+
+function combineBookings(first: ResolvedBooking, second: ResolvedBooking): ResolvedBooking {
+  return {
+    ...fillMissing(first, second),
+    type: first.type === 'activity' ? second.type : first.type,
+    start: fillMissing(first.start, second.start),
+    end: fillMissing(first.end, second.end),
+    candidateDates: first.candidateDates && second.candidateDates,
+    seats: [...(first.seats ?? []), ...(second.seats ?? [])],
+    warnings: [...new Set([...first.warnings, ...second.warnings])],
+  };
+}
+
+/** Returns one booking per leg. Where two differ, the earlier one's values win. */
+export function mergeBookings(bookings: readonly ResolvedBooking[]): ResolvedBooking[] {
+  const legs: ResolvedBooking[] = [];
+  for (const booking of bookings) {
+    const legIndex = legs.findIndex((leg) => isSameLeg(leg, booking));
+    if (legIndex < 0) {
+      legs.push(booking);
+    } else {
+      legs[legIndex] = combineBookings(legs[legIndex], booking);
+    }
+  }
+  return legs;
+}
+
+/** Fills the gaps of `structuredLegs` from `readLegs`, which cannot contradict or repeat them. */
+export function supplementBookings(
+  structuredLegs: readonly ResolvedBooking[],
+  readLegs: readonly ResolvedBooking[],
+): ResolvedBooking[] {
+  const supplementedLegs = structuredLegs.map((leg) => {
+    // The text may show an agency's number where the data has the carrier's code.
+    const readLeg = readLegs.find((other) =>
+      isSameLeg(leg, { ...other, confirmationCode: leg.confirmationCode }),
+    );
+    return readLeg ? combineBookings(leg, readLeg) : leg;
+  });
+  const isOtherAirport = (first?: string, second?: string): boolean =>
+    Boolean(first && second && first !== second);
+  const otherLegs = readLegs.filter(({ type, start }) =>
+    structuredLegs.every(
+      (leg) =>
+        leg.start.date !== start.date ||
+        (leg.type !== type && leg.type !== 'activity') ||
+        isOtherAirport(leg.start.airportCode, start.airportCode),
+    ),
+  );
+  return [...supplementedLegs, ...otherLegs];
+}

@@ -1,0 +1,17 @@
+import type { GazetteerPlace, LocalDate } from '@daybyday/core';
+import type { BookingEndpoint, ExtractedBooking } from '../booking-reader.ts';
+
+export interface ResolvedEndpoint extends BookingEndpoint {
+  place?: GazetteerPlace;
+}
+
+/** A booking with valid values, complete local dates, and its places and zones where known. */
+export interface ResolvedBooking extends ExtractedBooking {
+  /** Only a cancellation can lack a start date. */
+  start: ResolvedEndpoint;
+  end: ResolvedEndpoint;
+  /** The readings of an ambiguous date. `start` and `end` follow the first. */
+  candidateDates?: LocalDate[];
+  warnings: string[];
+  sourceFileId: string | null;
+}

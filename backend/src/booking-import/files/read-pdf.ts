@@ -1,0 +1,65 @@
+import { execFile } from 'node:child_process';
+import { extname } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import { inflate } from 'node:zlib';
+import {
+  assertUnpackedSize,
+  assertWithinLimit,
+  MAX_PDF_PAGES,
+  MAX_UNPACKED_BYTES,
+  UnreadableFileError,
+} from '../import-limits.ts';
+
+export interface PdfContent {
+  pageCount: number;
+  text: string;
+  barcodes: string[];
+}
+
+const SCRIPT_PATH = fileURLToPath(
+  new URL(`read-pdf.cli${extname(import.meta.url)}`, import.meta.url),
+);
+const MAX_HEAP_MEGABYTES = 512;
+const MAX_STREAM_COUNT = 10_000;
+
+/** Returns 0 for data that is not valid deflate, which is for the PDF library to judge. */
+function measureInflatedSize(bytes: Buffer): Promise<number> {
+  return promisify(inflate)(bytes, { maxOutputLength: MAX_UNPACKED_BYTES }).then(
+    (output) => output.length,
+    (error) => (error instanceof RangeError ? Infinity : 0),
+  );
+}
+
+/** Refuses a PDF whose compressed streams are too large, because pdf.js has no such limit. */
+async function assertStreamSizes(bytes: Buffer): Promise<void> {
+  const streamKeywords = [...bytes.toString('latin1').matchAll(/(?<!end)stream\r?\n/g)];
+  assertWithinLimit(streamKeywords.length, MAX_STREAM_COUNT, 'parts');
+  let byteCount = 0;
+  for (const keyword of streamKeywords) {
+    byteCount += await measureInflatedSize(bytes.subarray(keyword.index + keyword[0].length));
+    assertUnpackedSize(byteCount);
+  }
+}
+
+/** Reads a PDF in a child process, so that a slow or crashing one cannot block the server. */
+export async function readPdf(bytes: Buffer, signal: AbortSignal): Promise<PdfContent> {
+  await assertStreamSizes(bytes);
+  const execution = promisify(execFile)(
+    process.execPath,
+    [`--max-old-space-size=${MAX_HEAP_MEGABYTES}`, SCRIPT_PATH],
+    { signal, env: { NODE_OPTIONS: process.env.NODE_OPTIONS } },
+  );
+  // If the process exits before it has read its input, `execution` reports that.
+  execution.child.stdin?.on('error', () => undefined).end(bytes);
+  const content = JSON.parse((await execution).stdout) as PdfContent | { errorName: string };
+  if ('errorName' in content) {
+    throw new UnreadableFileError(
+      content.errorName === 'PasswordException'
+        ? 'The PDF is protected by a password.'
+        : 'The PDF is damaged.',
+    );
+  }
+  assertWithinLimit(content.pageCount, MAX_PDF_PAGES, 'pages');
+  return content;
+}

@@ -1,0 +1,68 @@
+import { MAX_PROPOSALS_PER_REPLY, type ProposalAction } from '@daybyday/core';
+import type { TripDates } from './booking-reader.ts';
+import type { DraftResult } from './drafts/build-drafts.ts';
+import { countDaysOutside } from './drafts/resolve-dates.ts';
+
+export interface FileOutcome {
+  fileName: string;
+  hasBookings: boolean;
+  problems: string[];
+}
+
+const NOUN_BY_ACTION: [ProposalAction, string][] = [
+  ['add', 'booking'],
+  ['update', 'booking change'],
+  ['remove', 'cancellation'],
+];
+
+function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+function describeFile({ fileName, hasBookings, problems }: FileOutcome, fileCount: number): string {
+  const [problem] = problems;
+  if (hasBookings) {
+    return problem ? `I skipped an attachment. ${problem}` : '';
+  }
+  const name = fileCount > 1 && fileName ? ` (${fileName})` : '';
+  return `Couldn't read this booking${name}. ${problem ?? 'Try the confirmation email or its PDF, or add it yourself.'}`;
+}
+
+function describeDrafts(
+  { drafts, unchangedCount, unknownCancellationCount }: DraftResult,
+  trip: TripDates,
+): (string | false)[] {
+  const counts = NOUN_BY_ACTION.flatMap(([action, noun]) => {
+    const count = drafts.filter((draft) => draft.action === action).length;
+    return count > 0 ? [formatCount(count, noun)] : [];
+  });
+  const unchangedSubject =
+    drafts.length === 0
+      ? 'This booking is'
+      : `${formatCount(unchangedCount, 'other')} ${unchangedCount === 1 ? 'is' : 'are'}`;
+  return [
+    counts.length > 0 && `I found ${new Intl.ListFormat('en-GB').format(counts)}.`,
+    unchangedCount > 0 && `${unchangedSubject} already in your trip.`,
+    unknownCancellationCount > 0 &&
+      "This cancels a booking that isn't in your trip, so there is nothing to remove.",
+    drafts.some(({ candidateDates }) => candidateDates) &&
+      'A date can be read in two ways, so choose the right one.',
+    drafts.some(({ date }) => date && countDaysOutside(date, trip) > 0) &&
+      'A date is outside your trip: extend the trip or choose a day.',
+    drafts.length > MAX_PROPOSALS_PER_REPLY &&
+      `Here are the first ${MAX_PROPOSALS_PER_REPLY}. Apply them, then send the booking again for the rest.`,
+  ];
+}
+
+/** Returns the guide's message for an import. */
+export function formatReply(
+  result: DraftResult,
+  files: readonly FileOutcome[],
+  trip: TripDates,
+): string {
+  const sentences = [
+    ...describeDrafts(result, trip),
+    ...files.map((file) => describeFile(file, files.length)),
+  ];
+  return [...new Set(sentences)].filter(Boolean).join(' ');
+}

@@ -1,0 +1,37 @@
+export const MAX_PDF_PAGES = 30;
+/** Pages of a PDF, from the first, that are rendered and searched for barcodes. */
+export const MAX_BARCODE_PAGES = 8;
+export const MAX_PDF_IMAGE_PIXELS = 36_000_000;
+export const UNPACK_TIMEOUT_MS = 45_000;
+export const MAX_TEXT_LENGTH = 100_000;
+/** Applies to HTML, iCalendar and `pass.json`, whose markup is longer than their text. */
+export const MAX_MARKUP_LENGTH = 2_000_000;
+export const MAX_HTML_TAGS = 50_000;
+export const MAX_MARKUP_DEPTH = 200;
+/** Levels of emails and archives inside each other. */
+export const MAX_NESTING_DEPTH = 5;
+/** These two count everything that is unpacked from one attachment. */
+export const MAX_UNPACKED_FILES = 50;
+export const MAX_UNPACKED_BYTES = 100 * 1024 * 1024;
+const MAX_BOOKINGS_PER_CONFIRMATION = 100;
+/** Each email can cost one model call. */
+export const MAX_EMAILS_PER_FILE = 10;
+export const MAX_SOURCES_PER_CONFIRMATION = 8;
+
+/** A file that is refused for a known reason. `message` is shown to the user. */
+export class UnreadableFileError extends Error {}
+
+/** Throws unless `count <= limit`. `unit` is a plural noun in the user's words. */
+export function assertWithinLimit(count: number, limit: number, unit: string): void {
+  if (count > limit) {
+    throw new UnreadableFileError(`It has more than ${limit.toLocaleString('en-US')} ${unit}.`);
+  }
+}
+
+export function assertUnpackedSize(byteCount: number): void {
+  assertWithinLimit(byteCount / 2 ** 20, MAX_UNPACKED_BYTES / 2 ** 20, 'MB of unpacked content');
+}
+
+export function assertBookingCount(bookingCount: number): void {
+  assertWithinLimit(bookingCount, MAX_BOOKINGS_PER_CONFIRMATION, 'bookings');
+}

@@ -1,0 +1,46 @@
+import type { BookingEndpoint } from '../booking-reader.ts';
+import { findDates, getMatchRange, type TextMatch } from './find-dates.ts';
+import { findTimes } from './find-times.ts';
+
+const CHECK_IN_LABEL = /\bcheck(?:ing)?[ -]?in\b/gi;
+const CHECK_OUT_LABEL = /\bcheck(?:ing)?[ -]?out\b/gi;
+
+const MAX_VALUE_DISTANCE = 60;
+const UNRELATED_TOPIC = /cancel|refund|book|paid|pay|reception|breakfast/i;
+
+/** Returns the first of `values` that follows one of `labels` with no other label between. */
+function findLabelledValue<Value extends TextMatch>(
+  text: string,
+  labels: readonly TextMatch[],
+  otherLabel: RegExp,
+  values: readonly Value[],
+): Value | undefined {
+  return values.find((value) => {
+    const label = labels.findLast(({ endIndex }) => endIndex <= value.index);
+    if (!label || value.index - label.endIndex > MAX_VALUE_DISTANCE) {
+      return false;
+    }
+    const gap = text.slice(label.endIndex, value.index);
+    return gap.search(otherLabel) < 0 && !UNRELATED_TOPIC.test(gap);
+  });
+}
+
+/** Reads the date and the time after each label. Both patterns need the global flag. */
+export function findStay(
+  text: string,
+  startLabel = CHECK_IN_LABEL,
+  endLabel = CHECK_OUT_LABEL,
+): { start: BookingEndpoint; end: BookingEndpoint } {
+  const dates = findDates(text);
+  const times = findTimes(text);
+  const readEndpoint = (label: RegExp, otherLabel: RegExp): BookingEndpoint => {
+    const labels = [...text.matchAll(label)].map(getMatchRange);
+    const dateMatch = findLabelledValue(text, labels, otherLabel, dates);
+    return {
+      date: dateMatch?.date,
+      isDateOrderAmbiguous: dateMatch?.isOrderAmbiguous,
+      time: findLabelledValue(text, labels, otherLabel, times)?.time,
+    };
+  };
+  return { start: readEndpoint(startLabel, endLabel), end: readEndpoint(endLabel, startLabel) };
+}

@@ -1,0 +1,44 @@
+import type { BookingEndpoint } from '@daybyday/backend/booking-import/booking-reader';
+import { formatName } from './format-name.ts';
+
+export interface FlightRoute {
+  start: BookingEndpoint;
+  end: BookingEndpoint;
+  /** Where the text first names the route. */
+  index: number;
+}
+
+const NOT_AN_AIRPORT =
+  'MON|TUE|WED|THU|FRI|SAT|SUN|USD|EUR|GBP|CAD|AUD|VAT|PNR|PDF|UTC|GMT|BST|CET|[ECMP][SD]T|ADT|CHD|INF|THE|YOU|OUR|HOW|DUE|AND|ANY|GET|USE|SEE|PAY|ADD|FLY|WAY|NOT|APP';
+const CODE = `(?!${NOT_AN_AIRPORT})[A-Z]{3}`;
+const SEPARATOR = '(?: TO | {0,2}(?:[-–—>→✈]|->) {0,2})';
+const NAME = String.raw`(?<name>\p{L}{3,}(?: \p{L}+){0,3})`;
+
+/** Each finds one end of a route per match. In order of precedence. */
+const ENDPOINT_PATTERNS = [
+  String.raw`\((?<code>${CODE})\)`,
+  String.raw`\b(?:(?=${CODE}${SEPARATOR}${CODE}\b)|(?<=\b${CODE}${SEPARATOR}))(?<code>${CODE})\b`,
+  String.raw`(?<=(?:^FROM|^TO|\bDEPART(?:S|URE)?|\bARRIV(?:ES?|AL)):? {1,2}|\d:\d\d(?: [AP]M)? {1,2})(?<code>${CODE})\b(?! \p{L}{3}| \d{1,2}\b(?!:))`,
+  String.raw`^(?:FROM|TO|DEPARTURE|ARRIVAL): {1,2}(?!(?:MON|TUE|WED|THU|FRI|SAT|SUN)(?:\w*DAY)?\b)${NAME}`,
+  String.raw`(?:^|(?<=\) TO ))${NAME}(?= \(TERMINAL)`,
+].map((pattern) => new RegExp(pattern, 'gmu'));
+
+function createEndpoint({ groups }: RegExpExecArray): BookingEndpoint {
+  return { airportCode: groups?.code, locationName: formatName(groups?.name) };
+}
+
+/** Pairs the matches in order. A route that a heading or a summary repeats counts once. */
+function pairEndpoints(matches: readonly RegExpExecArray[]): FlightRoute[] {
+  const routeByKey = new Map<string, FlightRoute>();
+  for (let matchIndex = 0; matchIndex + 1 < matches.length; matchIndex += 2) {
+    const [start, end] = matches.slice(matchIndex, matchIndex + 2).map(createEndpoint);
+    const key = JSON.stringify([start, end]);
+    routeByKey.set(key, routeByKey.get(key) ?? { start, end, index: matches[matchIndex].index });
+  }
+  return [...routeByKey.values()];
+}
+
+export function findFlightRoutes(text: string): FlightRoute[] {
+  const readings = ENDPOINT_PATTERNS.map((pattern) => pairEndpoints([...text.matchAll(pattern)]));
+  return readings.find((routes) => routes.length > 0) ?? [];
+}
