@@ -12,7 +12,11 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver.js',
   testMatch: ['<rootDir>/{src,test}/**/*.spec.{ts,tsx}'],
   testTimeout: 60_000,
-  setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/flash-list/jestSetup.js'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup.js',
+    '@shopify/flash-list/jestSetup.js',
+    './jest.setup.js',
+  ],
   transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
 };

@@ -1,0 +1,8 @@
+import { createRoot } from 'react-dom/client';
+import { App } from '../../mobile/src/App';
+import { createBrowserPlatform } from './stand-ins/browser-platform';
+
+const apiUrl = import.meta.env.VITE_API_URL ?? 'http://127.0.0.1:3001';
+const platform = await createBrowserPlatform({ apiUrl });
+
+createRoot(document.getElementById('root') as HTMLElement).render(<App platform={platform} />);

@@ -1,0 +1,55 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { ToastProvider } from './components';
+import { AppServicesProvider } from './context/AppServicesProvider';
+import { PlatformContext } from './context/PlatformContext';
+import { QueryProvider } from './context/QueryProvider';
+import { FormattersProvider } from './format';
+import { RenderFailure } from './navigation/screen-layout';
+import type { PlatformServices } from './platform/platform-services';
+import type { AppServices } from './session/app-services';
+import { useTheme } from './theme';
+
+export interface AppProvidersProps {
+  platform: PlatformServices;
+  services: AppServices;
+  children: ReactNode;
+}
+
+/** The error boundary is innermost, so the session and the sync queue outlive a render error. */
+export function AppProviders({ platform, services, children }: AppProvidersProps): ReactElement {
+  const { isDark, colors } = useTheme();
+  return (
+    <GestureHandlerRootView style={[styles.root, { backgroundColor: colors.background }]}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <PlatformContext value={platform}>
+            <AppServicesProvider services={services}>
+              <QueryProvider>
+                <FormattersProvider>
+                  <ToastProvider>
+                    <ErrorBoundary
+                      FallbackComponent={RenderFailure}
+                      onError={() => platform.device.hideSplashScreen()}
+                    >
+                      {children}
+                    </ErrorBoundary>
+                  </ToastProvider>
+                </FormattersProvider>
+              </QueryProvider>
+            </AppServicesProvider>
+          </PlatformContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

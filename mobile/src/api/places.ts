@@ -1,0 +1,27 @@
+import type { Coordinates, GazetteerPlace, LocalDate, PlaceCategory } from '@daybyday/core';
+import type { AxiosInstance } from 'axios';
+
+const SEARCH_TIMEOUT_MS = 5_000;
+
+export interface PlaceSearch {
+  query: string;
+  /** Ranks places close to these coordinates first. */
+  near?: Coordinates | null;
+  category?: PlaceCategory;
+  /** Returns the opening hours of this date's week. */
+  date?: LocalDate;
+}
+
+export async function searchPlaces(
+  apiClient: AxiosInstance,
+  { query, near, category, date }: PlaceSearch,
+  signal?: AbortSignal,
+): Promise<GazetteerPlace[]> {
+  const params = { q: query, lat: near?.lat, lng: near?.lng, category, date };
+  const response = await apiClient.get<GazetteerPlace[]>('/places', {
+    params,
+    signal,
+    timeout: SEARCH_TIMEOUT_MS,
+  });
+  return response.data;
+}

@@ -1,0 +1,99 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown, useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ANIMATION_DURATION_MS, RADII, SPACING, useTheme } from '../theme';
+import { IconButton } from './IconButton';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+import { IsSwipeableContext } from './Touchable';
+
+export interface BottomSheetProps {
+  isOpen: boolean;
+  title: string;
+  /** `content` is as tall as its children and scrolls them; `full` is for a list that scrolls itself. */
+  height?: 'content' | 'full';
+  /** The user asks to close the sheet. */
+  onClose: () => void;
+  /** iOS only: the sheet has left the screen. */
+  onDismiss?: () => void;
+  /** Mounted only while the sheet is open. */
+  children: ReactNode;
+}
+
+const ENTERING_ANIMATION = FadeInDown.duration(ANIMATION_DURATION_MS);
+
+export function BottomSheet({
+  isOpen,
+  title,
+  height = 'content',
+  onClose,
+  onDismiss,
+  children,
+}: BottomSheetProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const sheetStyle = { backgroundColor: colors.background, paddingBottom: insets.bottom };
+  return (
+    <Modal
+      visible={isOpen}
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      onRequestClose={onClose}
+      onDismiss={onDismiss}
+    >
+      <IsSwipeableContext value={false}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={[
+            styles.backdrop,
+            { backgroundColor: colors.backdrop, paddingTop: insets.top + SPACING.xl },
+          ]}
+        >
+          <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+          <Animated.View
+            entering={ENTERING_ANIMATION}
+            onAccessibilityEscape={onClose}
+            style={[styles.sheet, height === 'full' && styles.fullHeight, sheetStyle]}
+          >
+            <Row style={styles.header}>
+              <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon={X} label="Close" onPress={onClose} />
+            </Row>
+            {height === 'full' ? (
+              <Stack isFlexible style={styles.body}>
+                {children}
+              </Stack>
+            ) : (
+              <ScrollView
+                alwaysBounceVertical={false}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.body}
+              >
+                {children}
+              </ScrollView>
+            )}
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </IsSwipeableContext>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, justifyContent: 'flex-end' },
+  sheet: { flexShrink: 1, borderTopLeftRadius: RADII.lg, borderTopRightRadius: RADII.lg },
+  fullHeight: { flex: 1 },
+  header: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  title: { flex: 1, paddingLeft: SPACING.xs },
+  body: { rowGap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+});

@@ -1,0 +1,52 @@
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type AccessibilityProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { Pressable as GesturePressable } from 'react-native-gesture-handler';
+import { MIN_TOUCH_SIZE } from '../theme';
+
+/** True inside a swipeable row, where a swipe must cancel a press. */
+export const IsSwipeableContext = createContext(false);
+
+export interface TouchableProps extends AccessibilityProps {
+  onPress: () => void;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** The base of every control: a button role, a minimum touch target and pressed feedback. */
+export function Touchable({
+  onPress,
+  isDisabled = false,
+  style,
+  ...props
+}: TouchableProps): ReactElement {
+  const Component = useContext(IsSwipeableContext) ? GesturePressable : Pressable;
+  const isDimmed = isDisabled && !props['aria-busy'];
+  return (
+    <Component
+      role="button"
+      disabled={isDisabled}
+      aria-disabled={isDisabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        isDimmed && styles.dimmed,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE },
+  pressed: { opacity: 0.65 },
+  dimmed: { opacity: 0.45 },
+});

@@ -1,0 +1,29 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../theme';
+import { useScreenContentStyle } from './useScreenContentStyle';
+
+export interface ScreenListProps<Item> extends FlashListProps<Item> {
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+function Separator(): ReactElement {
+  return <View style={styles.separator} />;
+}
+
+/** A `FlashList` with a screen's margins, for a `Screen` whose `body` is `fixed`. */
+export function ScreenList<Item>(props: ScreenListProps<Item>): ReactElement {
+  return (
+    <FlashList
+      contentContainerStyle={useScreenContentStyle()}
+      ItemSeparatorComponent={Separator}
+      keyboardShouldPersistTaps="handled"
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  separator: { height: SPACING.md },
+});

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import Luggage from 'lucide-react-native/icons/luggage';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTrip } from '../../hooks/useTrip';
+import { resetToTabs } from '../../navigation/actions';
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { ErrorState } from '../ErrorState';
+import { LoadingState } from '../LoadingState';
+import { Screen, ScreenBannerContext } from '../screen/Screen';
+import { SyncNoticeBanner } from './SyncNoticeBanner';
+
+export interface TripGateProps {
+  tripId: string;
+  children: ReactNode;
+}
+
+/** Renders a trip's screen once the trip is loaded, and gives it the sync banner. */
+export function TripGate({ tripId, children }: TripGateProps): ReactElement {
+  const navigation = useNavigation();
+  const result = useTrip(tripId);
+  const banner = useMemo(() => <SyncNoticeBanner tripId={tripId} />, [tripId]);
+  if (result.status === 'ready') {
+    return <ScreenBannerContext value={banner}>{children}</ScreenBannerContext>;
+  }
+  return (
+    <Screen title="">
+      {result.status === 'loading' && <LoadingState message="Opening your trip" />}
+      {result.status === 'failed' && (
+        <ErrorState
+          title="Couldn't open this trip"
+          message={result.errorMessage}
+          onRetry={result.retry}
+        />
+      )}
+      {result.status === 'missing' && (
+        <EmptyState
+          icon={Luggage}
+          tone="neutral"
+          title="Trip not available"
+          message="It was deleted, or you aren't one of its travellers."
+        >
+          <Button
+            label="See my trips"
+            size="large"
+            onPress={() => navigation.dispatch(resetToTabs())}
+          />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export * from './create-formatters';
+export * from './text';
+export * from './useFormatters';

@@ -1,0 +1,39 @@
+/** "1 day", "3 days". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** "30m", "7h", "2h50"; for a narrow column. */
+export function formatCompactDuration(totalMinutes: number): string {
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  if (hours === 0) {
+    return `${minutes}m`;
+  }
+  return minutes === 0 ? `${hours}h` : `${hours}h${String(minutes).padStart(2, '0')}`;
+}
+
+/** "New York time" for `America/New_York`. */
+export function formatTimezone(timezone: string): string {
+  const cityName = timezone.slice(timezone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+  return `${cityName} time`;
+}
+
+/** Joins the parts that are present: "3–5 Jun · 2 travellers". */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Splits `text` into lower-case words without accents, for comparing it with typed text. */
+export function listSearchWords(text: string): string[] {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .split(/[\s,.'’/_-]+/)
+    .filter(Boolean);
+}

@@ -1,0 +1,24 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import type { RootParamList } from './routes';
+
+/** Any app can open these links, so no route that acts on its params has a path. */
+export const LINKING: LinkingOptions<RootParamList> = {
+  prefixes: ['daybyday://'],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: { screens: { Trips: 'trips', Today: 'today', Settings: 'settings' } },
+      JoinTrip: 'join/:code?',
+      Itinerary: 'trips/:tripId',
+      EventDetail: 'trips/:tripId/events/:eventId',
+      TripCheck: 'trips/:tripId/check',
+      TripMap: 'trips/:tripId/map',
+      People: 'trips/:tripId/people',
+      Packing: 'trips/:tripId/packing',
+      Budget: 'trips/:tripId/budget',
+      Photos: 'trips/:tripId/photos',
+      SavedPlaces: 'trips/:tripId/places',
+      Export: 'trips/:tripId/export',
+    },
+  },
+};

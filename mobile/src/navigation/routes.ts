@@ -1,0 +1,67 @@
+import type { EventType, LocalTime } from '@daybyday/core';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { IncomingShare } from '../platform/file-services';
+
+export type TabParamList = {
+  Trips: undefined;
+  Today: undefined;
+  Settings: undefined;
+};
+
+/** Initial values of a new event. */
+export interface EventPrefill {
+  type?: EventType;
+  title?: string;
+  startTime?: LocalTime;
+  durationMin?: number;
+  note?: string;
+  /** The name of a place that has no coordinates yet. */
+  placeName?: string;
+  /** One of the trip's places. */
+  placeId?: string;
+}
+
+interface TripParams {
+  tripId: string;
+}
+
+export type RootParamList = {
+  SignIn: undefined;
+  ResetPassword: { email?: string } | undefined;
+  JoinTrip: { code?: string } | undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  NewTrip: undefined;
+  DeleteAccount: undefined;
+  Credits: undefined;
+  ShareTarget: { share: IncomingShare };
+  Itinerary: TripParams & { dayId?: string };
+  EditTrip: TripParams;
+  EventDetail: TripParams & { eventId: string };
+  EventEditor: TripParams & ({ eventId: string } | { dayId: string; prefill?: EventPrefill });
+  TripCheck: TripParams;
+  TripMap: TripParams & { dayId?: string };
+  Guide: TripParams & { shouldDraft?: boolean; initialMessage?: string; share?: IncomingShare };
+  People: TripParams;
+  Packing: TripParams;
+  Budget: TripParams;
+  ExpenseEditor: TripParams & { expenseId?: string; dayId?: string };
+  Photos: TripParams;
+  PhotoViewer: TripParams & { photoId: string };
+  SavedPlaces: TripParams;
+  Export: TripParams;
+};
+
+export type RouteName = keyof RootParamList;
+
+/** The props of the screen that the root stack renders for the route `Name`. */
+export type RouteProps<Name extends RouteName> = NativeStackScreenProps<RootParamList, Name>;
+
+type AppParamList = RootParamList;
+
+/* eslint-disable @typescript-eslint/no-namespace, @typescript-eslint/no-empty-object-type -- This declaration is how React Navigation types `useNavigation`. */
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends AppParamList {}
+  }
+}

@@ -1,0 +1,84 @@
+import { codeSchema } from '@daybyday/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+import { redeemInvite } from '../../api/members';
+import {
+  Button,
+  CODE_INPUT_PROPS,
+  FormTextField,
+  Screen,
+  Text,
+  useFormSubmit,
+  useShowToast,
+  useZodForm,
+} from '../../components';
+import { useAppServices } from '../../context/AppServicesContext';
+import { useSession } from '../../hooks/useSession';
+import { useUser } from '../../hooks/useUser';
+import { useUserData } from '../../hooks/useUserData';
+import { resetToTabs } from '../../navigation/actions';
+import type { RouteProps } from '../../navigation/routes';
+import { SignInScreen } from '../auth/SignInScreen';
+
+const CODE_IN_LINK = /(?:code=|join\/)([\w-]+)/;
+
+/** Accepts the code, or a pasted invite link. */
+const joinFormSchema = z.object({
+  code: z
+    .string()
+    .transform((text) => CODE_IN_LINK.exec(text)?.[1] ?? text)
+    .pipe(codeSchema),
+});
+
+function JoinForm({ initialCode }: { initialCode: string }): ReactElement {
+  const navigation = useNavigation();
+  const { apiClient } = useAppServices();
+  const { sync } = useUserData();
+  const user = useUser();
+  const showToast = useShowToast();
+  const form = useZodForm(joinFormSchema, { code: initialCode });
+
+  const { submitForm, isSubmitting, errorBanner } = useFormSubmit(form, async ({ code }) => {
+    const tripId = await redeemInvite(apiClient, code);
+    try {
+      await sync.syncTrip(tripId);
+      navigation.dispatch(resetToTabs({ name: 'Itinerary', params: { tripId } }));
+    } catch {
+      // The code is spent, so the form must not ask for it again.
+      navigation.dispatch(resetToTabs());
+      showToast({ message: "You've joined. The trip will appear once it has downloaded." });
+    }
+  });
+
+  return (
+    <Screen title="Join a trip" subtitle={`As ${user.displayName}`}>
+      <Text color="textSecondary">
+        {initialCode === ''
+          ? 'Enter the code from your invite email.'
+          : "You've been invited to a trip."}{' '}
+        Everyone on it will see your name and email address.
+      </Text>
+      <FormTextField
+        control={form.control}
+        name="code"
+        label="Invite code"
+        placeholder="ABCDE-FGHJK"
+        enterKeyHint="go"
+        onSubmitEditing={() => submitForm()}
+        {...CODE_INPUT_PROPS}
+      />
+      {errorBanner}
+      <Button label="Join trip" size="large" isBusy={isSubmitting} onPress={submitForm} />
+    </Screen>
+  );
+}
+
+export function JoinTripScreen({ route }: RouteProps<'JoinTrip'>): ReactElement {
+  const code = route.params?.code ?? '';
+  return useSession().status === 'signedIn' ? (
+    <JoinForm key={code} initialCode={code} />
+  ) : (
+    <SignInScreen hasInvite />
+  );
+}

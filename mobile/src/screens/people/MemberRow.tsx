@@ -1,0 +1,63 @@
+import type { TripMember } from '@daybyday/core';
+import { useState, type ReactElement } from 'react';
+import { ActionMenu, Avatar, Badge, ListRow, useBusyAction } from '../../components';
+import { capitalizeText } from '../../format';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useUser } from '../../hooks/useUser';
+import { listMemberCommands, type MemberCommand } from './member-commands';
+import { getMemberName } from './member-text';
+import { useMemberRequest } from './useMemberRequest';
+
+export interface MemberRowProps {
+  member: TripMember;
+  canManageMembers: boolean;
+}
+
+export function MemberRow({ member, canManageMembers }: MemberRowProps): ReactElement {
+  const isCurrentUser = member.userId === useUser().id;
+  const sendMemberRequest = useMemberRequest(member.tripId);
+  const confirmAction = useConfirm();
+  const { runAction, isBusy } = useBusyAction();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const name = getMemberName(member);
+  const isPending = member.status === 'pending';
+  const hasMenu = canManageMembers && !isCurrentUser;
+
+  async function runCommand({
+    confirmation,
+    sendRequest,
+    successMessage,
+  }: MemberCommand): Promise<void> {
+    if (!confirmation || (await confirmAction(confirmation))) {
+      await sendMemberRequest(sendRequest, successMessage);
+    }
+  }
+
+  return (
+    <>
+      <ListRow
+        title={isCurrentUser ? `${name} (you)` : name}
+        subtitle={isPending ? 'Invite pending' : member.inviteEmail}
+        leading={<Avatar name={name} tone={isPending ? 'neutral' : 'accent'} />}
+        trailing={
+          <Badge
+            label={capitalizeText(member.role)}
+            tone={member.role === 'owner' ? 'accent' : 'neutral'}
+          />
+        }
+        hasChevron={hasMenu}
+        isDisabled={isBusy}
+        onPress={hasMenu ? () => setIsMenuOpen(true) : undefined}
+      />
+      <ActionMenu
+        isOpen={isMenuOpen}
+        title={name}
+        actions={listMemberCommands(member).map((command) => ({
+          ...command,
+          onPress: () => runAction(() => runCommand(command)),
+        }))}
+        onClose={() => setIsMenuOpen(false)}
+      />
+    </>
+  );
+}

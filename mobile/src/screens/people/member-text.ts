@@ -1,0 +1,11 @@
+import type { CompanionRole, TripMember } from '@daybyday/core';
+
+export const ROLE_DESCRIPTIONS: Record<CompanionRole, string> = {
+  editor: 'Can change the plan, use the guide, comment and add photos.',
+  viewer: "Can see the plan, map, bookings and comments, but can't change them.",
+};
+
+/** A pending member has only an address. */
+export function getMemberName(member: TripMember): string {
+  return member.displayName || member.inviteEmail;
+}

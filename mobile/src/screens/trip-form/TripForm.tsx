@@ -1,0 +1,53 @@
+import { PACE_LIMIT_MINUTES, PACES } from '@daybyday/core';
+import type { ReactElement } from 'react';
+import { FormField, FormTextField, SegmentedControl, TimezoneField } from '../../components';
+import { capitalizeText } from '../../format';
+import { DestinationField } from './DestinationField';
+import { InterestsField } from './InterestsField';
+import { setFormValues, type TripFormProps } from './trip-form-schema';
+import { TripDateFields } from './TripDateFields';
+
+const PACE_OPTIONS = PACES.map((pace) => ({
+  value: pace,
+  label: capitalizeText(pace),
+  description: `Up to ${PACE_LIMIT_MINUTES[pace] / 60} hours of plans a day`,
+}));
+
+export function TripForm({ form }: TripFormProps): ReactElement {
+  const { control } = form;
+  return (
+    <>
+      <DestinationField form={form} />
+      <FormTextField control={control} name="title" label="Title" placeholder="Name your trip" />
+      <TripDateFields form={form} />
+      <FormField
+        control={control}
+        name="interests"
+        render={(field) => <InterestsField {...field} />}
+      />
+      <FormField
+        control={control}
+        name="pace"
+        render={(field) => <SegmentedControl {...field} label="Pace" options={PACE_OPTIONS} />}
+      />
+      <FormTextField
+        control={control}
+        name="description"
+        label="Anything else?"
+        placeholder="Late starts, seafood, one sunset spot"
+        multiline
+      />
+      <FormField
+        control={control}
+        name="timezone"
+        render={(field) => (
+          <TimezoneField
+            {...field}
+            label="Time zone"
+            onChange={(timezone) => setFormValues(form, { timezone, isTimezoneChosen: true })}
+          />
+        )}
+      />
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import type { GazetteerPlace } from '@daybyday/core';
+import { listSearchWords } from '../../format';
+import type { TripFormValues } from './trip-form-schema';
+
+/** Below this, a town may share its name with the country or region that the user means. */
+const MIN_UNAMBIGUOUS_POPULARITY = 40;
+
+export function formatCity({ name, address }: GazetteerPlace): string {
+  return address === '' ? name : `${name}, ${address}`;
+}
+
+/** "Lisbon" for "Lisbon, Portugal". */
+export function suggestTitle(destination: string): string {
+  return destination.split(',')[0].trim();
+}
+
+/** Returns the form values that follow from choosing `city` as the destination. */
+export function getCityValues(
+  city: GazetteerPlace,
+  isTimezoneChosen = false,
+): Partial<TripFormValues> {
+  return {
+    destination: formatCity(city),
+    destinationLat: city.lat,
+    destinationLng: city.lng,
+    ...(!isTimezoneChosen && { timezone: city.timezone }),
+    ...(city.currency !== null && { currency: city.currency }),
+  };
+}
+
+/** Tells whether `text` is a well-known city's name, alone or with words of its address. */
+export function isUnambiguousMatch(text: string, city: GazetteerPlace): boolean {
+  const typedWords = listSearchWords(text);
+  const cityWords = listSearchWords(formatCity(city));
+  return (
+    city.popularity >= MIN_UNAMBIGUOUS_POPULARITY &&
+    listSearchWords(city.name).every((word) => typedWords.includes(word)) &&
+    typedWords.every((word) => cityWords.includes(word))
+  );
+}

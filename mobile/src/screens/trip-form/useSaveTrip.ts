@@ -1,0 +1,60 @@
+import {
+  buildDateChangeOps,
+  buildUpdateOps,
+  listDifferentFields,
+  pickValues,
+  type Op,
+  type TripPlan,
+  type TripState,
+} from '@daybyday/core';
+import { UserFacingError } from '../../api/errors';
+import { usePlatform } from '../../context/PlatformContext';
+import { useCommitChangeSet } from '../../hooks/useCommitChangeSet';
+import { askDateChange, type DateChangeAnswers } from './ask-date-change';
+import type { TripFormValues } from './trip-form-schema';
+import { useResolveDestination } from './useResolveDestination';
+
+function buildDateOps(state: TripState, { change, removedDayAction }: DateChangeAnswers): Op[] {
+  const result = buildDateChangeOps(state, change, removedDayAction);
+  if (result.status === 'refused') {
+    throw new UserFacingError(result.message);
+  }
+  return result.ops;
+}
+
+/**
+ * Returns a function that commits the fields which differ from `initialValues`, so a companion's
+ * edit to another field survives. It resolves false if the user cancels a question about the dates.
+ */
+export function useSaveTrip(
+  plan: TripPlan,
+  initialValues: TripFormValues,
+): (values: TripFormValues) => Promise<boolean> {
+  const { dialogs } = usePlatform();
+  const commitChangeSet = useCommitChangeSet(plan.id);
+  const resolveDestination = useResolveDestination();
+
+  return async (values) => {
+    const { destination, destinationLat, destinationLng } = initialValues;
+    // The currency is left out, because changing it converts the trip's expenses at a given rate.
+    const { startDate, endDate, currency, isTimezoneChosen, ...details } =
+      values.destination === destination && values.destinationLat === null
+        ? { ...values, destinationLat, destinationLng }
+        : await resolveDestination(values);
+    const changedDetails = pickValues(details, listDifferentFields(initialValues, details));
+
+    const hasNewDates = startDate !== initialValues.startDate || endDate !== initialValues.endDate;
+    const answers = hasNewDates ? await askDateChange(dialogs, plan, { startDate, endDate }) : null;
+    if (hasNewDates && !answers) {
+      return false;
+    }
+    await commitChangeSet({
+      description: hasNewDates ? "Changed the trip's dates" : 'Edited the trip',
+      buildOps: (state) => [
+        ...(answers ? buildDateOps(state, answers) : []),
+        ...buildUpdateOps(state, 'trip', plan.id, changedDetails),
+      ],
+    });
+    return true;
+  };
+}

@@ -1,0 +1,51 @@
+import type { Trip } from '@daybyday/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card, Row, Stack, SyncBadge, Text, Touchable } from '../../components';
+import { formatCount, joinDetails, useFormatters } from '../../format';
+import { SPACING } from '../../theme';
+import type { TripTiming } from './trip-timing';
+import { TripCover } from './TripCover';
+
+export interface TripCardProps {
+  trip: Trip;
+  timing: TripTiming;
+}
+
+export function TripCard({ trip, timing }: TripCardProps): ReactElement {
+  const navigation = useNavigation();
+  const { formatDateRange } = useFormatters();
+  return (
+    <Touchable onPress={() => navigation.navigate('Itinerary', { tripId: trip.id })}>
+      <Card padding="none">
+        <TripCover trip={trip} />
+        <Stack style={styles.details}>
+          <Row align="flex-start">
+            <Text variant="heading" numberOfLines={2} style={styles.title}>
+              {trip.title}
+            </Text>
+            <SyncBadge tripId={trip.id} />
+          </Row>
+          {trip.destination !== '' && trip.destination !== trip.title && (
+            <Text variant="caption" numberOfLines={1}>
+              {trip.destination}
+            </Text>
+          )}
+          <Text variant="meta">
+            {joinDetails(
+              formatDateRange(trip.startDate, trip.endDate, timing),
+              timing.label,
+              formatCount(trip.travellers, 'traveller'),
+            )}
+          </Text>
+        </Stack>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { rowGap: 2, padding: SPACING.lg, paddingTop: SPACING.md },
+  title: { flex: 1 },
+});

@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import Luggage from 'lucide-react-native/icons/luggage';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import {
+  Button,
+  EmptyState,
+  LoadingState,
+  Screen,
+  ScreenBannerContext,
+  ScreenList,
+  SectionHeader,
+  SyncNoticeBanner,
+  useBusyAction,
+} from '../../components';
+import { useIsFirstSyncRunning } from '../../hooks/useIsFirstSyncRunning';
+import { useNow } from '../../hooks/useNow';
+import { useTripSummaries } from '../../hooks/useTripSummaries';
+import { useUserData } from '../../hooks/useUserData';
+import { getTripTiming } from './trip-timing';
+import { TripCard, type TripCardProps } from './TripCard';
+
+/** A string is a section's title. */
+type TripListItem = TripCardProps | string;
+
+function JoinButton(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Button
+      label="I have an invite code"
+      variant="text"
+      size="large"
+      onPress={() => navigation.navigate('JoinTrip')}
+    />
+  );
+}
+
+function NewTripButton({ size }: { size?: 'large' }): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Button
+      label="New trip"
+      icon={Plus}
+      size={size}
+      onPress={() => navigation.navigate('NewTrip')}
+    />
+  );
+}
+
+function EmptyTripList(): ReactElement {
+  return (
+    <Screen title="Trips">
+      {useIsFirstSyncRunning() ? (
+        <LoadingState message="Looking for your trips" />
+      ) : (
+        <EmptyState
+          icon={Luggage}
+          title="No trips yet"
+          message="Say where and when. The guide drafts each day, and you keep what you like."
+        >
+          <NewTripButton size="large" />
+          <JoinButton />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}
+
+function TripList({ cards }: { cards: TripCardProps[] }): ReactElement {
+  const { sync } = useUserData();
+  const { runAction, isBusy: isRefreshing } = useBusyAction();
+  const upcomingCards = cards.filter(({ timing }) => !timing.isPast);
+  const pastCards = cards.filter(({ timing }) => timing.isPast).reverse();
+  const items: TripListItem[] =
+    pastCards.length > 0 ? [...upcomingCards, 'Past', ...pastCards] : upcomingCards;
+  return (
+    <Screen
+      title="Trips"
+      subtitle={`${upcomingCards.length || 'None'} upcoming`}
+      action={<NewTripButton />}
+      body="fixed"
+    >
+      <ScreenList
+        data={items}
+        keyExtractor={(item) => (typeof item === 'string' ? item : item.trip.id)}
+        getItemType={(item) => typeof item}
+        renderItem={({ item }) =>
+          typeof item === 'string' ? <SectionHeader title={item} /> : <TripCard {...item} />
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListFooterComponent={JoinButton}
+        refreshing={isRefreshing}
+        onRefresh={() => runAction(() => sync.syncAllTrips())}
+      />
+    </Screen>
+  );
+}
+
+export function TripsScreen(): ReactElement {
+  const now = useNow();
+  const cards = useTripSummaries().map(({ trip }) => ({ trip, timing: getTripTiming(trip, now) }));
+  return (
+    <ScreenBannerContext value={<SyncNoticeBanner />}>
+      {cards.length === 0 ? <EmptyTripList /> : <TripList cards={cards} />}
+    </ScreenBannerContext>
+  );
+}
