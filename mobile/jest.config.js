@@ -1,6 +1,7 @@
 const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
+  '@invertase',
   '@react-navigation',
   '@shopify/flash-list',
   'lucide-react-native',
