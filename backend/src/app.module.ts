@@ -5,6 +5,7 @@ import { APP_CONFIG, type AppConfig } from './config/app-config.ts';
 import { DatabaseModule } from './database/database.module.ts';
 import { HealthModule } from './health/health.module.ts';
 import { MediaModule } from './media/media.module.ts';
+import { MembersModule } from './members/members.module.ts';
 import { PlacesModule } from './places/places.module.ts';
 import { PUSH_GATEWAY, type PushGateway } from './push/push-gateway.ts';
 import { SyncModule } from './sync/sync.module.ts';
@@ -23,6 +24,7 @@ export interface Adapters {
     DatabaseModule,
     HealthModule,
     MediaModule,
+    MembersModule,
     PlacesModule,
     SyncModule,
     TripsModule,

@@ -44,7 +44,7 @@ function createSmtpServer(messages: InboxMessage[]): SMTPServer {
     disableReverseLookup: true,
     closeTimeout: 100,
     onRcptTo: ({ address }, _session, callback) =>
-      callback(address.endsWith('.invalid') ? new Error('No such mailbox') : undefined),
+      callback(address.endsWith('.invalid') ? new Error(`No mailbox for ${address}`) : undefined),
     onData: (stream, session, callback) => {
       const recipients = session.envelope.rcptTo.map(({ address }) => address);
       parseMessage(stream, recipients).then((message) => {

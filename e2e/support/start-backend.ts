@@ -18,7 +18,7 @@ export async function startBackend({ databaseUrl, mediaDirectory, previewUrl }) 
     CORS_ORIGINS: previewUrl,
     MEDIA_DIRECTORY: mediaDirectory,
     SMTP_URL: inbox.smtpUrl,
-    AUTH_ATTEMPTS_PER_ADDRESS: '100000',
+    AUTH_ATTEMPTS_PER_IP: '100000',
   });
   return {
     apiUrl,

@@ -1,12 +1,19 @@
 import { Module } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
 import { JwtModule } from '@nestjs/jwt';
+import { BackgroundModule } from '../background/background.module.ts';
 import { APP_CONFIG, type AppConfig } from '../config/app-config.ts';
+import { MailModule } from '../mail/mail.module.ts';
 import { RateLimitsModule } from '../rate-limits/rate-limits.module.ts';
 import { AccessTokenGuard } from './access-token.guard.ts';
 import { AccessTokenStrategy } from './access-token.strategy.ts';
 import { EmailAuthController } from './email/email-auth.controller.ts';
 import { EmailAuthService } from './email/email-auth.service.ts';
+import { PasswordResetService } from './email/password-reset.service.ts';
+import { AppleClient } from './providers/apple-client.ts';
+import { AppleTokensService } from './providers/apple-tokens.service.ts';
+import { ProviderAuthController } from './providers/provider-auth.controller.ts';
+import { ProviderAuthService } from './providers/provider-auth.service.ts';
 import { SessionsController } from './sessions/sessions.controller.ts';
 import { SessionsService } from './sessions/sessions.service.ts';
 
@@ -19,14 +26,21 @@ import { SessionsService } from './sessions/sessions.service.ts';
         signOptions: { expiresIn: config.ACCESS_TOKEN_TTL_SECONDS },
       }),
     }),
+    BackgroundModule,
+    MailModule,
     RateLimitsModule,
   ],
-  controllers: [EmailAuthController, SessionsController],
+  controllers: [EmailAuthController, ProviderAuthController, SessionsController],
   providers: [
     AccessTokenStrategy,
+    AppleClient,
+    AppleTokensService,
     EmailAuthService,
+    PasswordResetService,
+    ProviderAuthService,
     SessionsService,
     { provide: APP_GUARD, useClass: AccessTokenGuard },
   ],
+  exports: [AppleTokensService],
 })
 export class AuthModule {}

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { applePrivateKeySchema, checkAppleConfig } from '../auth/providers/apple-config.ts';
 
 const listSchema = z
   .string()
@@ -29,13 +30,17 @@ const configSchema = z.object({
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   MEDIA_DIRECTORY: z.string(),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  SMTP_TIMEOUT_MS: createCountSchema(10_000),
   MAIL_FROM: z.string(),
-  AUTH_ATTEMPTS_PER_ADDRESS: createCountSchema(100),
+  AUTH_ATTEMPTS_PER_IP: createCountSchema(100),
   APPLE_ISSUER_URL: httpUrlSchema.default('https://appleid.apple.com'),
-  APPLE_CLIENT_IDS: listSchema,
+  APPLE_BUNDLE_ID: z.string().optional(),
+  APPLE_SERVICES_ID: z.string().optional(),
+  APPLE_REDIRECT_URI: z.url().optional(),
   APPLE_TEAM_ID: z.string().optional(),
   APPLE_KEY_ID: z.string().optional(),
-  APPLE_PRIVATE_KEY: z.string().optional(),
+  APPLE_PRIVATE_KEY: applePrivateKeySchema.optional(),
+  APPLE_TOKEN_ENCRYPTION_SECRET: z.string().min(32).optional(),
   GOOGLE_ISSUER_URL: httpUrlSchema.default('https://accounts.google.com'),
   GOOGLE_KEYS_URL: httpUrlSchema.default('https://www.googleapis.com/oauth2/v3/certs'),
   GOOGLE_CLIENT_IDS: listSchema,
@@ -55,9 +60,11 @@ export class ConfigError extends Error {}
 /** Validates environment variables. An empty value counts as unset. */
 export function parseConfig(environment: Record<string, string | undefined>): AppConfig {
   const setVariables = Object.entries(environment).filter(([, value]) => value?.trim());
-  const result = configSchema.safeParse(Object.fromEntries(setVariables), {
-    error: (issue) => (issue.input === undefined ? 'is required' : undefined),
-  });
+  const result = configSchema
+    .superRefine(checkAppleConfig)
+    .safeParse(Object.fromEntries(setVariables), {
+      error: (issue) => (issue.input === undefined ? 'is required' : undefined),
+    });
   if (!result.success) {
     const problems = result.error.issues.map(
       (issue) => `${issue.path.join('.')}: ${issue.message}`,

@@ -1,6 +1,7 @@
 import { Inject, Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
 import type { Request } from 'express';
 import { APP_CONFIG, type AppConfig } from '../config/app-config.ts';
+import { getClientNetwork } from './client-network.ts';
 import { RateLimitsService } from './rate-limits.service.ts';
 
 /** Counts a request against its client's IP address. All guarded routes share one allowance. */
@@ -14,8 +15,8 @@ export class IpRateLimitGuard implements CanActivate {
   async canActivate(context: ExecutionContext): Promise<boolean> {
     const { ip = '' } = context.switchToHttp().getRequest<Request>();
     await this.rateLimits.consumeAttempt(
-      { name: 'ip', maxAttempts: this.config.AUTH_ATTEMPTS_PER_ADDRESS, windowMinutes: 15 },
-      ip,
+      { name: 'ip', maxAttempts: this.config.AUTH_ATTEMPTS_PER_IP, windowMinutes: 15 },
+      getClientNetwork(ip),
     );
     return true;
   }

@@ -33,7 +33,7 @@ export async function startTestServer({ environment, adapters }: TestServerOptio
     // A test that sends mail starts an inbox and passes its address.
     SMTP_URL: 'smtp://mail.invalid',
     MAIL_FROM: 'Day By Day Trip <hello@example.com>',
-    AUTH_ATTEMPTS_PER_ADDRESS: '1000000',
+    AUTH_ATTEMPTS_PER_IP: '1000000',
     ...environment,
   });
   const logLines: string[] = [];

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema } from '../schemas/index.ts';
+import { createTextSchema, type TripPullResponse } from '../schemas/index.ts';
 
 export const AUTH_PROVIDERS = ['apple', 'google', 'email'] as const;
 export type AuthProvider = (typeof AUTH_PROVIDERS)[number];
@@ -22,6 +22,12 @@ export interface AuthResponse {
   user: User;
 }
 
+/** `GET /users/me/export`. */
+export interface AccountExport {
+  user: User;
+  trips: TripPullResponse[];
+}
+
 export const emailSchema = z
   .string()
   .trim()
@@ -35,12 +41,12 @@ export const passwordSchema = z
   .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters`)
   .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters`);
 
-/** An emailed code. Letter case, spaces and hyphens are ignored. */
+/** An emailed code, or a pasted invite link. Letter case, spaces and hyphens are ignored. */
 export const codeSchema = z
   .string()
-  .max(100, 'Enter the code from the email')
+  .max(300, 'Enter the code from the email')
   .overwrite((code) =>
-    code
+    (/(?:[?&]code=|\/join\/)([\w-]+)/i.exec(code)?.[1] ?? code)
       .normalize('NFKC')
       .replace(/[^a-z\d]/gi, '')
       .toUpperCase(),

@@ -2,6 +2,10 @@ import { z } from 'zod';
 import { idSchema } from '../schemas/index.ts';
 import { codeSchema, emailSchema } from './auth.ts';
 
+/** Counts the owner and pending invites. */
+export const MAX_TRIP_MEMBERS = 20;
+export const INVITE_TTL_DAYS = 14;
+
 const companionRoleSchema = z.enum(['editor', 'viewer']);
 export type CompanionRole = z.infer<typeof companionRoleSchema>;
 

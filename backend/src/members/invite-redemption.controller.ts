@@ -1,0 +1,48 @@
+import {
+  codeSchema,
+  inviteRedemptionSchema,
+  type InviteRedemptionRequest,
+  type InviteRedemptionResponse,
+} from '@daybyday/core';
+import { Body, Controller, Get, Header, HttpCode, Post, Query, UseGuards } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
+import { z } from 'zod';
+import { Public } from '../auth/public.decorator.ts';
+import { UserId } from '../auth/user-id.decorator.ts';
+import { renderHtml } from '../html/render-document.ts';
+import { IpRateLimitGuard } from '../rate-limits/ip-rate-limit.guard.ts';
+import { INVITE_CODE_LENGTH } from './invite-code-store.ts';
+import { buildInvitePage, INCOMPLETE_LINK_PAGE } from './invite-documents.ts';
+import { InviteRedemptionService } from './invite-redemption.service.ts';
+
+const pageQuerySchema = z.object({ code: codeSchema.catch('') });
+
+@Controller()
+export class InviteRedemptionController {
+  constructor(private readonly redemption: InviteRedemptionService) {}
+
+  @Post('invites/redeem')
+  @HttpCode(200)
+  @UseGuards(IpRateLimitGuard)
+  @ApiOperation({ summary: 'Join a trip with an invite code' })
+  redeemCode(
+    @UserId() userId: string,
+    @Body({ schema: inviteRedemptionSchema }) { code }: InviteRedemptionRequest,
+  ): Promise<InviteRedemptionResponse> {
+    return this.redemption.redeemCode(userId, code);
+  }
+
+  /** Does not look the code up, so the page cannot be used to test codes. */
+  @Public()
+  @Get('invite')
+  @Header('Cache-Control', 'no-store')
+  @Header('X-Robots-Tag', 'noindex')
+  @ApiOperation({ summary: 'Show the web page that opens an invite in the app' })
+  showInvitePage(
+    @Query({ schema: pageQuerySchema }) { code }: z.infer<typeof pageQuerySchema>,
+  ): string {
+    return renderHtml(
+      code.length === INVITE_CODE_LENGTH ? buildInvitePage(code) : INCOMPLETE_LINK_PAGE,
+    );
+  }
+}

@@ -1,0 +1,78 @@
+import {
+  createId,
+  listLiveRecords,
+  upsertRecords,
+  type InviteRequest,
+  type RecordMetadata,
+  type TripMember,
+  type TripState,
+} from '@daybyday/core';
+import { ApiException } from '../common/api-exception.ts';
+import type { LockedTrip } from '../trips/trip-store.ts';
+
+export interface MemberKey {
+  tripId: string;
+  memberId: string;
+}
+
+function createRevision(
+  actorId: string,
+): Pick<RecordMetadata, 'revisionId' | 'updatedAt' | 'updatedBy'> {
+  return { revisionId: createId(), updatedAt: new Date().toISOString(), updatedBy: actorId };
+}
+
+export function buildPendingMember(
+  tripId: string,
+  inviterId: string,
+  { email, role }: InviteRequest,
+): TripMember {
+  const revision = createRevision(inviterId);
+  return {
+    ...revision,
+    id: createId(),
+    tripId,
+    isDeleted: false,
+    createdAt: revision.updatedAt,
+    fieldUpdatedAt: {},
+    userId: null,
+    inviteEmail: email,
+    displayName: '',
+    role,
+    status: 'pending',
+  };
+}
+
+/** Returns the tombstone of a pending member, without the invited address. */
+export function buildInviteTombstone(member: TripMember): TripMember {
+  return { ...member, isDeleted: true, status: 'removed', inviteEmail: '' };
+}
+
+/** Returns the active and the pending members. */
+export function listCurrentMembers(state: TripState): TripMember[] {
+  return listLiveRecords(state.tripMember).filter((member) => member.status !== 'removed');
+}
+
+/** Throws 404 unless the member is active or pending. */
+export function getCurrentMember(state: TripState, memberId: string): TripMember {
+  const member = state.tripMember.get(memberId);
+  if (!member || member.status === 'removed') {
+    throw new ApiException('not_found', `The trip has no member with id ${memberId}`);
+  }
+  return member;
+}
+
+/** A user has at most one record in a trip, active or removed. */
+export function findUserMember(state: TripState, userId: string): TripMember | undefined {
+  return listLiveRecords(state.tripMember).find((member) => member.userId === userId);
+}
+
+/** Stores `members` as a new revision by `actorId`. */
+export function saveMembers(
+  trip: LockedTrip,
+  actorId: string,
+  members: TripMember[],
+): Promise<void> {
+  const revision = createRevision(actorId);
+  const tripMember = members.map((member) => ({ ...member, ...revision }));
+  return trip.saveState(upsertRecords(trip.state, { tripMember }));
+}
