@@ -34,8 +34,23 @@ export interface GuideMessage {
 }
 
 export interface GuideResponse {
+  /** The message that this answers; null for a draft request without text. */
+  userMessage: GuideMessage | null;
   message: GuideMessage;
   proposals: Proposal[];
   /** The `draftFromDayIndex` that continues this draft, or null if nothing remains. */
   nextDayIndex: number | null;
 }
+
+/** `GET /guide/messages`. */
+export interface GuideHistory {
+  /** Oldest first. */
+  replies: GuideResponse[];
+}
+
+export const REPORT_REASONS = ['offensive', 'inaccurate', 'other'] as const;
+export type ReportReason = (typeof REPORT_REASONS)[number];
+
+/** `POST /guide/messages/:id/report`. */
+export const reportRequestSchema = z.object({ reason: z.enum(REPORT_REASONS) });
+export type ReportRequest = z.infer<typeof reportRequestSchema>;

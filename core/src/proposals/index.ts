@@ -1,2 +1,8 @@
-export * from './proposal.ts';
+export * from './apply-cards.ts';
+export { findCardBlocker, getCardDate, type CardBlocker } from './card-blocker.ts';
 export * from './guide-messages.ts';
+export * from './guide-prompts.ts';
+export * from './proposal-reviewer.ts';
+export * from './proposal.ts';
+export { findReferencedTripPlace, getReferenceKey } from './resolve-reference.ts';
+export * from './validate-proposals.ts';

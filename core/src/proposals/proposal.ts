@@ -4,20 +4,20 @@ import type { LocalDate } from '../time/index.ts';
 export const PROPOSAL_ACTIONS = ['add', 'move', 'remove', 'update'] as const;
 export type ProposalAction = (typeof PROPOSAL_ACTIONS)[number];
 
-/** The event fields that a proposal sets. For a move or an update, only those that change. */
-export type ProposedEvent = Partial<
-  Pick<
-    Fields<'event'>,
-    | 'type'
-    | 'title'
-    | 'startTime'
-    | 'durationMin'
-    | 'note'
-    | 'startTimezone'
-    | 'endTimezone'
-    | 'nightCount'
-  >
+type EventDetails = Pick<
+  Fields<'event'>,
+  | 'type'
+  | 'title'
+  | 'startTime'
+  | 'durationMin'
+  | 'note'
+  | 'startTimezone'
+  | 'endTimezone'
+  | 'nightCount'
 >;
+
+/** The event fields that a proposal sets. For a move or an update, only those that change. */
+export type ProposedEvent = Partial<EventDetails>;
 
 export type ProposedBooking = Partial<Omit<Fields<'booking'>, 'eventId'>>;
 
@@ -47,15 +47,26 @@ export interface ProposalDraft {
 
 export type ProposedPlace = Omit<Fields<'place'>, 'savedByUser'>;
 
+/** An event as a card shows it, before or after the change. */
+export interface EventSummary extends EventDetails {
+  date: LocalDate | null;
+  place: ProposedPlace | null;
+  endPlace: ProposedPlace | null;
+  booking: ProposedBooking | null;
+}
+
 export interface ProposalPayload {
   /** The server chooses an addition's id, so a repeated Apply makes no duplicate. */
   eventId: string;
   /** The target event's `revisionId` when the proposal was made; null for an addition. */
   baseRevisionId: string | null;
-  /** Null while the user has to choose among `candidateDates`. */
+  /** The target event when the proposal was made; null for an addition. */
+  before: EventSummary | null;
+  /** Null if the user has to choose the date, among `candidateDates` if there are any. */
   date: LocalDate | null;
   candidateDates?: LocalDate[];
   event: ProposedEvent;
+  /** In `place`, `endPlace` and `booking`, null keeps what the target event has. */
   place: ProposedPlace | null;
   endPlace: ProposedPlace | null;
   booking: ProposedBooking | null;
@@ -68,11 +79,32 @@ export type ProposalStatus = 'pending' | 'approved' | 'rejected' | 'applied' | '
 export interface Proposal {
   id: string;
   messageId: string;
+  /** Shared by the proposals that were planned together: one reply, or all replies of a draft. */
+  groupId: string;
   action: ProposalAction;
   payload: ProposalPayload;
   /** Route distance from the previous stop. */
   distanceM: number | null;
   reason: string;
+  /** Cautions in the user's words that hold whatever else is approved. */
+  notices: string[];
+  /** The notices, what prevents approval, and the issues that approving the whole group creates. */
   warnings: string[];
   status: ProposalStatus;
+}
+
+export interface CardChoices {
+  /** Replaces the proposal's date. */
+  date?: LocalDate;
+  /** Extends the trip to a date outside it. */
+  shouldExtendTrip?: boolean;
+  /** Shares the booking's source file with the trip, as the event's ticket. */
+  shouldKeepTicket?: boolean;
+}
+
+/** A proposal with what the user decided about it. Staleness is computed, never stored. */
+export interface ProposalCard {
+  proposal: Proposal;
+  status: Exclude<ProposalStatus, 'stale'>;
+  choices?: CardChoices;
 }

@@ -1,0 +1,119 @@
+import { describe, expect, it } from 'vitest';
+import { applyCards, buildAddDraft, buildCards } from '../../test/build-proposals.ts';
+import { buildTripState, commitOps, tryUndo } from '../../test/build-trip.ts';
+import { summarizeDay } from '../../test/plan-summary.ts';
+import { buildCreateOp, type TripState } from '../change-sets/index.ts';
+import { createId } from '../create-id.ts';
+import { buildUpdateEventOps } from '../edits/index.ts';
+import { getTripPlan, listPlanEvents } from '../plan/index.ts';
+import { buildApplyOps } from './apply-cards.ts';
+import type { ProposalDraft } from './proposal.ts';
+
+const eventId = createId();
+const state = buildTripState({ events: [{ id: eventId, title: 'Museum', startTime: '14:00' }] });
+const move: ProposalDraft = { action: 'move', eventId, date: '2027-06-04', reason: '' };
+const removal: ProposalDraft = { action: 'remove', eventId, reason: '' };
+
+function summarizeDays(tripState: TripState) {
+  return getTripPlan(tripState).days.map(summarizeDay);
+}
+
+describe('buildApplyOps', () => {
+  it('applies only the approved cards', () => {
+    const cards = [
+      ...buildCards(state, [buildAddDraft()]),
+      ...buildCards(state, [move], 'rejected'),
+      ...buildCards(state, [removal], 'pending'),
+    ];
+
+    expect(summarizeDays(applyCards(state, cards).state)[0]).toEqual([
+      '10:00 Walk',
+      '14:00 Museum',
+    ]);
+  });
+
+  it('builds no op for cards that are already applied', () => {
+    const cards = buildCards(state, [buildAddDraft(), move]);
+
+    expect(buildApplyOps(applyCards(state, cards).state, cards)).toEqual([]);
+  });
+
+  it('applies the same cards again after Undo', () => {
+    const addition = buildAddDraft({}, { place: { name: 'Castle' }, booking: { seat: '4A' } });
+    const cards = buildCards(state, [addition, move]);
+    const commit = applyCards(state, cards);
+    const undo = tryUndo(commit.state, commit);
+    expect.assert(undo.status === 'applied');
+
+    const events = listPlanEvents(getTripPlan(applyCards(undo.state, cards).state));
+
+    expect(events).toMatchObject([
+      { title: 'Walk', place: { name: 'Castle' }, booking: { seat: '4A' } },
+      { title: 'Museum', date: '2027-06-04' },
+    ]);
+  });
+
+  it('skips a stale card', () => {
+    const cards = buildCards(state, [move]);
+    const edit = commitOps(state, buildUpdateEventOps(state, eventId, { note: 'Free entry' }));
+
+    expect(buildApplyOps(edit.state, cards)).toEqual([]);
+  });
+
+  it('skips a card with an unresolved place', () => {
+    const cards = buildCards(state, [buildAddDraft({}, { place: { name: 'Nowhere' } })]);
+
+    expect(buildApplyOps(state, cards)).toEqual([]);
+  });
+
+  it('combines the changes of two replies to one event', () => {
+    const update: ProposalDraft = { ...removal, action: 'update', event: { title: 'Tiles' } };
+    const cards = [...buildCards(state, [move]), ...buildCards(state, [update])];
+
+    expect(summarizeDays(applyCards(state, cards).state)).toEqual([[], ['14:00 Tiles'], []]);
+  });
+
+  it('lets a removal win over a later move of the same event', () => {
+    const cards = [...buildCards(state, [removal]), ...buildCards(state, [move])];
+
+    expect(summarizeDays(applyCards(state, cards).state)).toEqual([[], [], []]);
+  });
+
+  it('puts an event on the chosen day', () => {
+    const draft = buildAddDraft({}, { date: undefined, candidateDates: ['2027-06-05'] });
+    const cards = buildCards(state, [draft], 'approved', { date: '2027-06-05' });
+
+    expect(summarizeDays(applyCards(state, cards).state)[2]).toEqual(['10:00 Walk']);
+  });
+
+  it('extends the trip to an earlier date and keeps the other events on theirs', () => {
+    const draft = buildAddDraft({}, { date: '2027-06-02' });
+    const cards = buildCards(state, [draft], 'approved', { shouldExtendTrip: true });
+
+    const days = summarizeDays(applyCards(state, cards).state);
+
+    expect(days).toEqual([['10:00 Walk'], ['14:00 Museum'], [], []]);
+  });
+
+  describe('with a source file', () => {
+    const sourceFileId = createId();
+    const upload = commitOps(state, [buildCreateOp(state, 'attachment', sourceFileId, {})]);
+    const legs = ['08:00', '18:00'].map((startTime) =>
+      buildAddDraft({ startTime }, { booking: { sourceFileId } }),
+    );
+
+    it('keeps the file private by default', () => {
+      const { attachment } = applyCards(upload.state, buildCards(upload.state, legs)).state;
+
+      expect(attachment.get(sourceFileId)?.eventId).toBeNull();
+    });
+
+    it("makes a kept file the first leg's ticket", () => {
+      const cards = buildCards(upload.state, legs, 'approved', { shouldKeepTicket: true });
+
+      const { attachment } = applyCards(upload.state, cards).state;
+
+      expect(attachment.get(sourceFileId)?.eventId).toBe(cards[0].proposal.payload.eventId);
+    });
+  });
+});

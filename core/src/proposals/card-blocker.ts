@@ -1,0 +1,72 @@
+import type { TripState } from '../change-sets/index.ts';
+import { isLiveEvent } from '../edits/draft-ops.ts';
+import { MAX_TRIP_DAYS } from '../limits.ts';
+import { getTripPlan } from '../plan/index.ts';
+import { countDaysBetween, type LocalDate } from '../time/index.ts';
+import type { ProposalCard, ProposalPayload } from './proposal.ts';
+
+/** Why a card cannot be applied. Only `needs_date` is lifted by the user's choices. */
+export type CardBlocker = 'stale' | 'unresolved' | 'needs_date' | 'already_applied';
+
+export interface DateRange {
+  startDate: LocalDate;
+  endDate: LocalDate;
+}
+
+export function getCardDate({ proposal, choices }: ProposalCard): LocalDate | null {
+  return choices?.date ?? proposal.payload.date;
+}
+
+function includesDate({ startDate, endDate }: DateRange, date: LocalDate): boolean {
+  return startDate <= date && date <= endDate;
+}
+
+export function extendRange({ startDate, endDate }: DateRange, date: LocalDate): DateRange {
+  return {
+    startDate: date < startDate ? date : startDate,
+    endDate: date > endDate ? date : endDate,
+  };
+}
+
+/** Tells whether `date` is outside the trip, and near enough to `range` for one trip to hold both. */
+export function canExtendTripTo(state: TripState, date: LocalDate, range: DateRange): boolean {
+  const { startDate, endDate } = extendRange(range, date);
+  return (
+    !includesDate(getTripPlan(state), date) && countDaysBetween(startDate, endDate) < MAX_TRIP_DAYS
+  );
+}
+
+/** Moving a plan to other dates changes an event's date and keeps its revision. */
+function isStale(state: TripState, { eventId, baseRevisionId, before }: ProposalPayload): boolean {
+  const event = state.event.get(eventId);
+  return (
+    !event ||
+    event.isDeleted ||
+    event.revisionId !== baseRevisionId ||
+    state.day.get(event.dayId)?.date !== before?.date
+  );
+}
+
+/** `range` holds the trip's dates and those to which other cards extend it. */
+export function findCardBlocker(
+  state: TripState,
+  card: ProposalCard,
+  range: DateRange = getTripPlan(state),
+): CardBlocker | null {
+  const { action, payload } = card.proposal;
+  if (action === 'add' && isLiveEvent(state, payload.eventId)) {
+    return 'already_applied';
+  }
+  if (action !== 'add' && isStale(state, payload)) {
+    return 'stale';
+  }
+  if (payload.unresolvedPlaceName !== undefined) {
+    return 'unresolved';
+  }
+  const date = getCardDate(card);
+  const hasDay =
+    date !== null &&
+    (includesDate(getTripPlan(state), date) ||
+      (card.choices?.shouldExtendTrip && canExtendTripTo(state, date, range)));
+  return hasDay ? null : 'needs_date';
+}

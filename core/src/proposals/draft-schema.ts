@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import {
+  bookingFieldsSchema,
+  createTextSchema,
+  dateSchema,
+  eventFieldsSchema,
+  placeFieldsSchema,
+} from '../schemas/index.ts';
+import { PROPOSAL_ACTIONS, type ProposalDraft } from './proposal.ts';
+
+const MAX_REASON_LENGTH = 500;
+
+const event = eventFieldsSchema.shape;
+const booking = bookingFieldsSchema.shape;
+
+// `unwrap` removes a field's default, which would overwrite the value that an update leaves alone.
+const proposedEventSchema = z.object({
+  type: event.type.unwrap(),
+  title: event.title,
+  startTime: event.startTime.unwrap(),
+  durationMin: event.durationMin.unwrap(),
+  note: event.note.unwrap(),
+  startTimezone: event.startTimezone.unwrap(),
+  endTimezone: event.endTimezone.unwrap(),
+  nightCount: event.nightCount.unwrap(),
+});
+
+const proposedBookingSchema = z.object({
+  provider: booking.provider.unwrap(),
+  confirmationCode: booking.confirmationCode.unwrap(),
+  seat: booking.seat.unwrap(),
+  checkInTime: booking.checkInTime.unwrap(),
+  checkOutTime: booking.checkOutTime.unwrap(),
+  sourceFileId: booking.sourceFileId.unwrap(),
+  bookedDate: booking.bookedDate.unwrap(),
+});
+
+const placeReferenceSchema = z.object({
+  id: z.string().optional(),
+  name: placeFieldsSchema.shape.name,
+});
+
+export const proposalDraftSchema: z.ZodType<ProposalDraft> = z.object({
+  action: z.enum(PROPOSAL_ACTIONS),
+  eventId: z.string().optional(),
+  date: dateSchema.optional(),
+  candidateDates: z.array(dateSchema).optional(),
+  event: proposedEventSchema.partial().optional(),
+  place: placeReferenceSchema.optional(),
+  endPlace: placeReferenceSchema.optional(),
+  booking: proposedBookingSchema.partial().optional(),
+  reason: createTextSchema(MAX_REASON_LENGTH).catch(''),
+  sourceWarnings: z.array(z.string()).optional(),
+});

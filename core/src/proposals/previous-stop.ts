@@ -1,0 +1,46 @@
+import {
+  buildDayTimelines,
+  listNightStays,
+  type DayTimeline,
+  type TripPlan,
+} from '../plan/index.ts';
+import { memoizeByIdentity } from '../plan/memoize-by-identity.ts';
+import { estimateTravel, getFinalPlace, isJourney, type TravelEstimate } from '../travel/index.ts';
+import type { EventSummary } from './proposal.ts';
+
+export interface PreviousStop {
+  title: string;
+  travel: TravelEstimate;
+}
+
+const getDayTimelines = memoizeByIdentity(buildDayTimelines);
+const getNightStays = memoizeByIdentity(listNightStays);
+
+/** Returns the index that the event has in the timeline, or would have by its start time. */
+function findEntryIndex({ entries }: DayTimeline, eventId: string, event: EventSummary): number {
+  const ownIndex = entries.findIndex((entry) => entry.event.id === eventId);
+  const laterIndex = entries.findIndex(
+    ({ kind, time }) => kind === 'stay' || (time ?? '') > (event.startTime ?? '24:00'),
+  );
+  return [ownIndex, laterIndex].find((index) => index !== -1) ?? entries.length;
+}
+
+/** Skips stops without a place, such as "Lunch near the castle". A day starts at its lodging. */
+export function findPreviousStop(
+  plan: TripPlan,
+  eventId: string,
+  event: EventSummary,
+): PreviousStop | null {
+  const timeline = getDayTimelines(plan).find(({ day }) => day.date === event.date);
+  if (!timeline || !event.place) {
+    return null;
+  }
+  const previousEntry = timeline.entries
+    .slice(0, findEntryIndex(timeline, eventId, event))
+    .filter((entry) => entry.event.place || isJourney(entry.event))
+    .at(-1);
+  const origin = previousEntry
+    ? getFinalPlace(previousEntry.event)
+    : getNightStays(plan)[timeline.day.index - 1]?.place;
+  return origin ? { title: origin.name, travel: estimateTravel(origin, event.place) } : null;
+}

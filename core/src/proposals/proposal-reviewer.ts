@@ -1,0 +1,97 @@
+import type { TripState } from '../change-sets/index.ts';
+import { getWeekday } from '../time/index.ts';
+import type { TripIssue } from '../trip-check/index.ts';
+import { findSourceFile } from './apply-cards.ts';
+import { canExtendTripTo, findCardBlocker, getCardDate, type CardBlocker } from './card-blocker.ts';
+import { selectApprovedCards, selectUnblockedCards, type CardSelection } from './card-selection.ts';
+import { summarizePayload } from './event-summary.ts';
+import { findPreviousStop, type PreviousStop } from './previous-stop.ts';
+import type { EventSummary, ProposalCard } from './proposal.ts';
+import { buildScenario, type Scenario } from './scenario.ts';
+
+export interface CardReview {
+  blocker: CardBlocker | null;
+  /** Null for an addition. */
+  before: EventSummary | null;
+  /** Null for a removal. */
+  after: EventSummary | null;
+  previousStop: PreviousStop | null;
+  /** The place's hours on the card's date, as `parseDayHours` takes them; null if unknown. */
+  dayHours: string | null;
+  /**
+   * For an approved card, the issues that Apply would create or worsen. For a pending card, those
+   * of also approving the pending cards of its group.
+   */
+  issues: readonly TripIssue[];
+  canExtendTrip: boolean;
+  canKeepTicket: boolean;
+}
+
+function findDayHours({ date, place }: EventSummary): string | null {
+  return (date && place?.openingHours?.[getWeekday(date)]) ?? null;
+}
+
+/** Reviews a conversation's cards against a trip. It checks only the groups that are asked for. */
+export class ProposalReviewer {
+  private readonly state: TripState;
+  private readonly cards: readonly ProposalCard[];
+  private readonly approved: CardSelection;
+  private readonly scenarioByGroupId = new Map<string, Scenario>();
+  private approvedScenario: Scenario | undefined;
+
+  constructor(state: TripState, cards: readonly ProposalCard[]) {
+    this.state = state;
+    this.cards = cards;
+    this.approved = selectApprovedCards(state, cards);
+  }
+
+  /** The cards that Apply commits. */
+  get applicableCards(): readonly ProposalCard[] {
+    return this.approved.cards;
+  }
+
+  reviewCard(card: ProposalCard): CardReview {
+    const { state, approved } = this;
+    const { proposal } = card;
+    const date = getCardDate(card);
+    const after = proposal.action === 'remove' ? null : summarizePayload(proposal.payload, date);
+    const { plan } = this.getGroupScenario(proposal.groupId);
+    return {
+      blocker: findCardBlocker(state, card, approved.range),
+      before: proposal.payload.before,
+      after,
+      previousStop: after && findPreviousStop(plan, proposal.payload.eventId, after),
+      dayHours: after && findDayHours(after),
+      issues: this.listIssues(card),
+      canExtendTrip: date !== null && canExtendTripTo(state, date, approved.range),
+      canKeepTicket: findSourceFile(state, proposal) !== undefined,
+    };
+  }
+
+  private listIssues({ proposal, status }: ProposalCard): readonly TripIssue[] {
+    const scenario =
+      status === 'approved' ? this.getApprovedScenario() : this.getGroupScenario(proposal.groupId);
+    return scenario.issuesByProposalId.get(proposal.id) ?? [];
+  }
+
+  private getApprovedScenario(): Scenario {
+    this.approvedScenario ??= buildScenario(this.state, this.approved);
+    return this.approvedScenario;
+  }
+
+  private getGroupScenario(groupId: string): Scenario {
+    const scenario = this.scenarioByGroupId.get(groupId) ?? this.buildGroupScenario(groupId);
+    this.scenarioByGroupId.set(groupId, scenario);
+    return scenario;
+  }
+
+  private buildGroupScenario(groupId: string): Scenario {
+    const isPendingInGroup = ({ status, proposal }: ProposalCard): boolean =>
+      status === 'pending' && proposal.groupId === groupId;
+    if (!this.cards.some(isPendingInGroup)) {
+      return this.getApprovedScenario();
+    }
+    const cards = this.cards.filter((card) => card.status === 'approved' || isPendingInGroup(card));
+    return buildScenario(this.state, selectUnblockedCards(this.state, cards));
+  }
+}

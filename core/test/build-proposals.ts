@@ -1,0 +1,71 @@
+import {
+  buildApplyOps,
+  createId,
+  getReferenceKey,
+  validateProposals,
+  type CardChoices,
+  type GazetteerPlace,
+  type ProposalCard,
+  type ProposalDraft,
+  type ProposedEvent,
+  type TripState,
+} from '../src/index.ts';
+import { commitOps } from './build-trip.ts';
+import { buildDailyHours, CASTLE, CATHEDRAL, MADRID_AIRPORT, TOWER } from './places.ts';
+
+function buildGazetteerPlace(place: typeof CASTLE, dayHours?: string): GazetteerPlace {
+  return {
+    ...place,
+    id: place.providerPlaceId,
+    address: '',
+    openingHours: dayHours ? buildDailyHours(dayHours) : null,
+    category: 'sight',
+    currency: null,
+    interests: [],
+    visitMinutes: 60,
+    popularity: 50,
+  };
+}
+
+/** The places that a test draft can refer to by name. */
+export const TEST_GAZETTEER = [
+  buildGazetteerPlace(CASTLE, '09:00-18:00'),
+  buildGazetteerPlace(CATHEDRAL),
+  buildGazetteerPlace(TOWER),
+  buildGazetteerPlace(MADRID_AIRPORT),
+];
+
+/** By default an hour at 10:00 on the default trip's first day. */
+export function buildAddDraft(
+  event: ProposedEvent = {},
+  fields: Partial<ProposalDraft> = {},
+): ProposalDraft {
+  return {
+    action: 'add',
+    date: '2027-06-03',
+    event: { title: 'Walk', startTime: '10:00', durationMin: 60, ...event },
+    reason: 'It fits.',
+    ...fields,
+  };
+}
+
+export function validateDrafts(state: TripState, drafts: ProposalDraft[]) {
+  const gazetteerMatches = new Map(
+    TEST_GAZETTEER.map((place) => [getReferenceKey({ name: place.name }), place]),
+  );
+  return validateProposals(drafts, { state, gazetteerMatches, messageId: createId() });
+}
+
+/** Returns the cards of one reply. */
+export function buildCards(
+  state: TripState,
+  drafts: ProposalDraft[],
+  status: ProposalCard['status'] = 'approved',
+  choices?: CardChoices,
+): ProposalCard[] {
+  return validateDrafts(state, drafts).proposals.map((proposal) => ({ proposal, status, choices }));
+}
+
+export function applyCards(state: TripState, cards: ProposalCard[]) {
+  return commitOps(state, buildApplyOps(state, cards));
+}
