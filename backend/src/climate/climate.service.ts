@@ -1,11 +1,13 @@
 import type { Coordinates } from '@daybyday/core';
 import { Injectable } from '@nestjs/common';
-import { and, between, lte } from 'drizzle-orm';
+import { and, between, lte, sql } from 'drizzle-orm';
 import { DatabaseService } from '../database/database.service.ts';
 import { buildDistanceSql, METRES_PER_DEGREE } from '../places/geography.ts';
 import { climateNormals, type MonthlyClimate } from './climate.table.ts';
 
 const MAX_DISTANCE_M = 150_000;
+/** Makes an imported entry win over the bundled entry for the same city. */
+const BUNDLED_PENALTY_M = 10_000;
 
 export interface Climate {
   name: string;
@@ -30,7 +32,7 @@ export class ClimateService {
           lte(distance, MAX_DISTANCE_M),
         ),
       )
-      .orderBy(distance)
+      .orderBy(sql`${distance} + ${climateNormals.isBundled}::int * ${BUNDLED_PENALTY_M}`)
       .limit(1);
     return climate ?? null;
   }

@@ -1,11 +1,18 @@
+import { LRUCache } from 'lru-cache';
 import { CATEGORY_TRAITS } from './category-traits.ts';
 import { getLatitudeBand } from './geography.ts';
 import { buildNameKey } from './names/name-keys.ts';
-import { normalizeNames } from './names/normalize-name.ts';
+import { normalizeName, normalizeNames } from './names/normalize-name.ts';
 import type { PlaceRecord } from './place-record.ts';
 import { buildSearchVector, listIndexWords } from './search/search-terms.ts';
 
 const MIN_MAJOR_CITY_POPULARITY = 35;
+
+/** Thousands of cities share each region and country. */
+const areaWordCache = new LRUCache<string, string[]>({
+  max: 1_000,
+  memoMethod: (areaNames) => listIndexWords([normalizeName(areaNames)]),
+});
 
 interface PlaceRow {
   /** The values for `gazetteer_places`, by column name. */
@@ -18,7 +25,7 @@ export function buildPlaceRow(record: PlaceRecord, source: string): PlaceRow {
   const { category, lat, lng, popularity = 0, openingHours } = record;
   const names = normalizeNames([record.name, ...(record.alternateNames ?? [])]);
   // Small towns hold most of the alternate names. Theirs are searchable, but are not indexed for
-  // typos or exact look-up, which halves the time of the first load.
+  // typos or exact look-up, which shortens the first load.
   const isTown = category === 'city' && popularity < MIN_MAJOR_CITY_POPULARITY;
   const mainNames = isTown ? names.slice(0, 1) : names;
   const words = listIndexWords(mainNames);
@@ -45,8 +52,8 @@ export function buildPlaceRow(record: PlaceRecord, source: string): PlaceRow {
       lng,
       popularity,
       tierWords: isTown ? listIndexWords(names) : words,
-      cellWords: category === 'city' ? listIndexWords(names.slice(0, 1)) : words,
-      areaWords: listIndexWords(normalizeNames(record.areaNames ?? [])),
+      cellWords: category === 'city' ? [] : words,
+      areaWords: areaWordCache.memo(record.areaNames?.join(' ') ?? ''),
     }),
   };
   return { columns, words };

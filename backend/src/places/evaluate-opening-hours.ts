@@ -10,6 +10,7 @@ import {
   type OpeningHours,
   type OpenRange,
 } from '@daybyday/core';
+import { LRUCache } from 'lru-cache';
 import OsmOpeningHours, { type nominatim_object } from 'opening_hours';
 
 /** Times that follow the sun, which the library would replace with 06:00 and 18:00. */
@@ -20,6 +21,9 @@ const CLOCK_TIME = /\d[:.h]\d\d|\d\s*[ap]m|24\/7/i;
 interface Interval extends OpenRange {
   isUnknown: boolean;
 }
+
+/** Parsing is slow, and many places share an expression. */
+const hoursCache = new LRUCache<string, { hours: OpeningHours | null }>({ max: 20_000 });
 
 /** The library works in the process's zone, so it is given local dates. */
 function getLocalMidnight(date: LocalDate, dayOffset: number): Date {
@@ -122,6 +126,14 @@ export function evaluateOpeningHours(
   if (SOLAR_TIME.test(expression) || !CLOCK_TIME.test(expression)) {
     return null;
   }
-  const intervals = runWithoutClockChange(date, () => listIntervals(expression, date, countryCode));
-  return intervals && convertToWeekdayHours(intervals, date);
+  const cacheKey = `${date} ${countryCode} ${expression}`;
+  let entry = hoursCache.get(cacheKey);
+  if (!entry) {
+    const intervals = runWithoutClockChange(date, () =>
+      listIntervals(expression, date, countryCode),
+    );
+    entry = { hours: intervals && convertToWeekdayHours(intervals, date) };
+    hoursCache.set(cacheKey, entry);
+  }
+  return entry.hours;
 }

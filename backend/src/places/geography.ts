@@ -31,3 +31,9 @@ export function buildRadiusSql(origin: Coordinates, radiusM: number): SQL {
     );
   return sql`(${sql.join(boxes, sql` OR `)}) AND ${buildDistanceSql(origin)} <= ${radiusM}`;
 }
+
+/** The distance in metres between the rows of two table aliases that are a few kilometres apart. */
+export function buildRowDistanceSql(first: string, second: string): string {
+  return `(${METRES_PER_DEGREE} * sqrt(
+    (${first}.lat - ${second}.lat) ^ 2 + ((${first}.lng - ${second}.lng) * cosd(${first}.lat)) ^ 2))`;
+}

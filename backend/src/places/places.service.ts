@@ -9,7 +9,6 @@ import {
 import { Injectable } from '@nestjs/common';
 import { and, inArray, sql, type SQL } from 'drizzle-orm';
 import { DatabaseService } from '../database/database.service.ts';
-import { CATEGORY_TRAITS } from './category-traits.ts';
 import { buildDistanceSql, buildRadiusSql } from './geography.ts';
 import { normalizeName } from './names/normalize-name.ts';
 import { buildCategorySql, buildSameNameSql, GROUP_ID_SQL } from './place-conditions.ts';
@@ -27,8 +26,8 @@ const SHARED_INTEREST_POINTS = 20;
 const ROWS_PER_PLACE = 3;
 
 const NEARBY_CATEGORIES = PLACE_CATEGORIES.filter((name) => name !== 'city' && name !== 'other');
-const VISITABLE_CATEGORIES = PLACE_CATEGORIES.filter((name) =>
-  ['attraction', 'business'].includes(CATEGORY_TRAITS[name].family),
+const VISITABLE_CATEGORIES = NEARBY_CATEGORIES.filter(
+  (name) => !['airport', 'station', 'lodging'].includes(name),
 );
 
 interface PlaceQuery {
@@ -148,10 +147,13 @@ export class PlacesService {
 
   private async readGroups(
     rankedGroupIds: string[],
-    { date, limit = DEFAULT_LIMIT }: PlaceQuery,
+    { categories, date, limit = DEFAULT_LIMIT }: PlaceQuery,
   ): Promise<GazetteerPlace[]> {
     const groupIds = [...new Set(rankedGroupIds)].slice(0, limit);
     const places = await readPlaces(this.database.orm, groupIds, date);
-    return groupIds.flatMap((groupId) => places.get(groupId) ?? []);
+    // A group can match through a row whose category differs from the merged place's.
+    return groupIds
+      .flatMap((groupId) => places.get(groupId) ?? [])
+      .filter((place) => !categories?.length || categories.includes(place.category));
   }
 }

@@ -25,9 +25,9 @@ export const gazetteerPlaces = pgTable(
     id: binaryText('id').primaryKey(),
     /** A bundled source's name, or `IMPORT_SOURCE`. */
     source: text('source').notNull(),
-    /** Rises with each write. A row joins the group of a row that was written before it. */
+    /** Rises with each write, which tells a load's rows from earlier ones. */
     writeOrder: bigint('write_order', { mode: 'number' }).generatedByDefaultAsIdentity(),
-    /** The id of the group's first row; null in that row. */
+    /** The id of the group's most trusted row; null in that row. */
     groupId: binaryText('group_id'),
     name: text('name').notNull(),
     category: text('category', { enum: PLACE_CATEGORIES }).notNull(),

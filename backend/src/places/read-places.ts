@@ -9,6 +9,7 @@ import countryToCurrency from 'country-to-currency';
 import { sql } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { evaluateOpeningHours } from './evaluate-opening-hours.ts';
+import { buildPrecedenceSql } from './group-duplicates.ts';
 import { GROUP_ID_SQL } from './place-conditions.ts';
 import { IMPORT_SOURCE } from './place-record.ts';
 import { gazetteerPlaces } from './places.table.ts';
@@ -18,6 +19,7 @@ const CURRENCIES: Partial<Record<string, string>> = countryToCurrency;
 const PLACE_COLUMNS = {
   id: gazetteerPlaces.id,
   groupId: GROUP_ID_SQL,
+  source: gazetteerPlaces.source,
   name: gazetteerPlaces.name,
   category: gazetteerPlaces.category,
   lat: gazetteerPlaces.lat,
@@ -36,13 +38,13 @@ type PlaceRow = Pick<typeof gazetteerPlaces.$inferSelect, keyof typeof PLACE_COL
   groupId: string;
 };
 
-/** Returns the rows of the groups, the most trusted first: bundled, categorised, then popular. */
+/** Returns the rows of the groups, the most trusted first. */
 function selectGroupRows(orm: NodePgDatabase, groupIds: string[]): Promise<PlaceRow[]> {
   return orm
     .select(PLACE_COLUMNS)
     .from(gazetteerPlaces)
     .where(sql`id = ANY(${sql.param(groupIds)}) OR group_id = ANY(${sql.param(groupIds)})`)
-    .orderBy(sql`source = ${IMPORT_SOURCE}, category = 'other', popularity DESC, id`);
+    .orderBy(sql.raw(buildPrecedenceSql('gazetteer_places')));
 }
 
 function getOpeningHours(
@@ -50,7 +52,9 @@ function getOpeningHours(
   timezone: string,
   date: LocalDate | undefined,
 ): OpeningHours | null {
-  for (const { hoursExpression, weekdayHours, countryCode } of rows) {
+  // Imported hours are more recent than bundled ones.
+  const importedRows = rows.filter((row) => row.source === IMPORT_SOURCE);
+  for (const { hoursExpression, weekdayHours, countryCode } of [...importedRows, rows[0]]) {
     const hours = hoursExpression
       ? evaluateOpeningHours(
           hoursExpression,
@@ -65,7 +69,7 @@ function getOpeningHours(
   return null;
 }
 
-/** The first row describes the place, and the others supply the address and hours that it lacks. */
+/** The first row describes the place, and the others can supply its address and hours. */
 function mergeRows(rows: PlaceRow[], date: LocalDate | undefined): GazetteerPlace {
   const { id, name, category, lat, lng, countryCode, interests, visitMinutes, popularity } =
     rows[0];

@@ -12,9 +12,9 @@ export async function runBulkWrite<Result>(
     BEGIN;
     SELECT pg_advisory_xact_lock(hashtext('gazetteer'));
     SET LOCAL jit = off;
+    SET LOCAL default_statistics_target = 20;
     SET LOCAL work_mem = '128MB';
-    SET LOCAL maintenance_work_mem = '256MB';
-    SET LOCAL gin_pending_list_limit = '128MB'`);
+    SET LOCAL maintenance_work_mem = '256MB'`);
   const result = await work();
   await client.query('COMMIT');
   return result;

@@ -1,7 +1,10 @@
 import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import type pg from 'pg';
+import { assignHolidayCountries } from './assign-holiday-countries.ts';
 import { buildPlaceRow } from './build-place-row.ts';
-import type { PlaceRecord } from './place-record.ts';
+import { groupDuplicates } from './group-duplicates.ts';
+import { IMPORT_SOURCE, type PlaceRecord } from './place-record.ts';
 
 const BATCH_SIZE = 2_000;
 
@@ -30,6 +33,8 @@ async function* buildBatches(records: PlaceRecords, source: string): AsyncGenera
     if (recordsById.size === BATCH_SIZE) {
       yield buildBatch(recordsById.values(), source);
       recordsById.clear();
+      // Lets the batch reach PostgreSQL even if `records` never waits for input.
+      await setImmediate();
     }
   }
   if (recordsById.size > 0) {
@@ -37,7 +42,7 @@ async function* buildBatches(records: PlaceRecords, source: string): AsyncGenera
   }
 }
 
-async function upsertBatch(client: pg.ClientBase, batch: Batch): Promise<void> {
+async function upsertBatch(client: pg.Client, batch: Batch): Promise<void> {
   const listColumns = (prefix: string): string =>
     batch.columnNames.map((name) => prefix + name).join(', ');
   await client.query(
@@ -52,14 +57,51 @@ async function upsertBatch(client: pg.ClientBase, batch: Batch): Promise<void> {
   );
 }
 
-/** Inserts `records`, or updates the rows that have their ids. */
-export async function writePlaces(
-  client: pg.ClientBase,
+async function upsertRecords(
+  client: pg.Client,
   source: string,
   records: PlaceRecords,
 ): Promise<void> {
   // The stream builds the next batch while PostgreSQL writes this one.
-  for await (const batch of Readable.from(buildBatches(records, source), { highWaterMark: 2 })) {
+  for await (const batch of Readable.from(buildBatches(records, source), { highWaterMark: 1 })) {
     await upsertBatch(client, batch);
   }
+}
+
+/** Building an index after a load is several times faster than updating it, but locks the table. */
+async function runWithoutIndexes(client: pg.Client, work: () => Promise<void>): Promise<void> {
+  const { rows: indexes } = await client.query<{ name: string; definition: string }>(`
+    SELECT indexrelid::regclass AS name, pg_get_indexdef(indexrelid) AS definition
+    FROM pg_index WHERE indrelid = 'gazetteer_places'::regclass AND NOT indisprimary`);
+  await client.query(`DROP INDEX ${indexes.map((index) => index.name).join(', ')}`);
+  await work();
+  await client.query(indexes.map((index) => index.definition).join('; '));
+}
+
+/** Inserts `records`, or updates the rows that have their ids. Call it inside `runBulkWrite`. */
+export async function writePlaces(
+  client: pg.Client,
+  source: string,
+  records: PlaceRecords,
+): Promise<void> {
+  const { rows } = await client.query<{ lastWriteOrder: string; hasImports: boolean | null }>(
+    `SELECT coalesce(max(write_order), 0) AS "lastWriteOrder", bool_or(source = $1) AS "hasImports"
+     FROM gazetteer_places`,
+    [IMPORT_SOURCE],
+  );
+  const lastWriteOrder = Number(rows[0].lastWriteOrder);
+  if (lastWriteOrder === 0) {
+    await runWithoutIndexes(client, () => upsertRecords(client, source, records));
+  } else {
+    await upsertRecords(client, source, records);
+  }
+  await client.query('ANALYZE gazetteer_places, gazetteer_words');
+  if (source === IMPORT_SOURCE || rows[0].hasImports) {
+    await groupDuplicates(client, lastWriteOrder);
+  }
+  await assignHolidayCountries(client, lastWriteOrder);
+  // Every search would otherwise scan the entries that GIN has not yet moved into its tree.
+  await client.query(`
+    SELECT gin_clean_pending_list('gazetteer_places_search_vector_index'),
+      gin_clean_pending_list('gazetteer_places_name_keys_index')`);
 }

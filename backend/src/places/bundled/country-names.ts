@@ -1,5 +1,8 @@
 const ENGLISH_NAMES = new Intl.DisplayNames('en', { type: 'region' });
 
+/** ICU's names for these are formal, such as "Hong Kong SAR China". */
+const SHORT_NAMES: Partial<Record<string, string>> = { HK: 'Hong Kong', MO: 'Macau' };
+
 const INFORMAL_NAMES: Partial<Record<string, string[]>> = {
   AE: ['UAE'],
   CI: ['Ivory Coast'],
@@ -7,7 +10,7 @@ const INFORMAL_NAMES: Partial<Record<string, string[]>> = {
   GB: ['UK', 'Great Britain'],
   NL: ['Holland'],
   TR: ['Turkey'],
-  US: ['USA', 'United States of America'],
+  US: ['US', 'USA', 'United States of America'],
 };
 
 const namesByCountryCode = new Map<string, string[]>();
@@ -19,7 +22,8 @@ export function listCountryNames(countryCode: string): string[] {
     const { language } = new Intl.Locale('und', { region: countryCode }).maximize();
     const localNames = new Intl.DisplayNames([language, 'en'], { type: 'region' });
     names = [
-      ...[ENGLISH_NAMES, localNames].map((source) => source.of(countryCode) ?? countryCode),
+      SHORT_NAMES[countryCode] ?? ENGLISH_NAMES.of(countryCode) ?? countryCode,
+      localNames.of(countryCode) ?? countryCode,
       ...(INFORMAL_NAMES[countryCode] ?? []),
     ];
     namesByCountryCode.set(countryCode, names);

@@ -8,7 +8,7 @@ import { runWithClient } from '../../database/run-with-client.ts';
 import { bundledSources } from './bundled-sources.table.ts';
 
 /** Raise this when the code derives different rows from the same files, to load them again. */
-const ROW_FORMAT_VERSION = 1;
+const ROW_FORMAT_VERSION = 2;
 
 export interface BundledSource {
   name: string;

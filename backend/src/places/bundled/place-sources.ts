@@ -23,10 +23,6 @@ function createPlaceSource(
     replaceRows: async (client) => {
       await client.query('DELETE FROM gazetteer_places WHERE source = $1', [name]);
       await writePlaces(client, name, readRecords(filePaths));
-      await client.query(`
-        SELECT gin_clean_pending_list('gazetteer_places_search_vector_index'),
-          gin_clean_pending_list('gazetteer_places_name_keys_index');
-        ANALYZE gazetteer_places, gazetteer_words`);
     },
   };
 }

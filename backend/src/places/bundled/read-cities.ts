@@ -1,7 +1,9 @@
-import { open, readFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
+import { readLines } from '../import/read-text.ts';
 import type { PlaceRecord } from '../place-record.ts';
+import { AreaCollector, type City } from './area-collector.ts';
 import { listCountryNames } from './country-names.ts';
 
 const { resolve: resolveModule } = createRequire(import.meta.url);
@@ -29,7 +31,7 @@ function estimatePopularity(population: number, nameCount: number, featureCode: 
   return Math.round(Math.max(0, Math.min(100, points)));
 }
 
-function parseCity(line: string, regionNames: Map<string, string>): PlaceRecord {
+function parseCity(line: string, regionNames: Map<string, string>): City {
   const cells = line.split('\t');
   const [geonameId, name, asciiName, otherNames, lat, lng, , featureCode, countryCode] = cells;
   const [regionCode, , , , population, , , timezone] = cells.slice(10);
@@ -44,21 +46,44 @@ function parseCity(line: string, regionNames: Map<string, string>): PlaceRecord 
     category: 'city',
     lat: Number(lat),
     lng: Number(lng),
-    alternateNames: [asciiName, ...alternateNames],
-    areaNames: [regionName, countryCode, ...countryNames],
-    address: [regionName, countryNames[0]].filter(Boolean).join(', '),
+    alternateNames: [asciiName, ...alternateNames].filter((other) => other !== name),
     countryCode,
+    regionCode,
+    regionName,
+    areaNames: [regionName, countryCode === 'US' ? regionCode : '', ...countryNames],
+    address: countryNames[0],
     timezone,
+    isCapital: featureCode === 'PPLC',
     popularity: estimatePopularity(Number(population), alternateNames.length, featureCode),
   };
 }
 
+/** Counts the cities of each `<country code> <name>`. */
+async function countCityNames(): Promise<Map<string, number>> {
+  const counts = new Map<string, number>();
+  for await (const line of readLines(CITIES_FILE_PATH)) {
+    const [, name, , , , , , , countryCode] = line.split('\t', 9);
+    const key = `${countryCode} ${name}`;
+    counts.set(key, (counts.get(key) ?? 0) + 1);
+  }
+  return counts;
+}
+
+/** Returns the world's cities, then its countries and regions. */
 export async function* readCities(): AsyncGenerator<PlaceRecord> {
   const regions: { code: string; name: string }[] = JSON.parse(
     await readFile(REGIONS_FILE_PATH, 'utf8'),
   );
   const regionNames = new Map(regions.map(({ code, name }) => [code, name]));
-  for await (const line of (await open(CITIES_FILE_PATH)).readLines()) {
-    yield parseCity(line, regionNames);
+  const nameCounts = await countCityNames();
+  const areas = new AreaCollector();
+  for await (const line of readLines(CITIES_FILE_PATH)) {
+    const city = parseCity(line, regionNames);
+    if (city.regionName && nameCounts.get(`${city.countryCode} ${city.name}`) !== 1) {
+      city.address = `${city.regionName}, ${city.address}`;
+    }
+    areas.addCity(city);
+    yield city;
   }
+  yield* areas.listAreas();
 }

@@ -1,7 +1,11 @@
 import type { z } from 'zod';
 
 /** A fault in an input file or a command's arguments. Its message is meant for the operator. */
-export class ImportError extends Error {}
+export class ImportError extends Error {
+  constructor(message: string, cause?: unknown) {
+    super(cause instanceof Error ? `${message}: ${cause.message}` : message, { cause });
+  }
+}
 
 function describeIssue({ path, message, input }: z.core.$ZodIssue): string {
   const received = input === undefined ? '' : ` (found ${JSON.stringify(input).slice(0, 60)})`;
@@ -9,11 +13,11 @@ function describeIssue({ path, message, input }: z.core.$ZodIssue): string {
 }
 
 /** Validates one record of a file, or throws an `ImportError` with its line and each cause. */
-export function parseRecord<Output>(
-  schema: z.ZodType<Output>,
+export function parseRecord<Schema extends z.ZodType>(
+  schema: Schema,
   record: unknown,
   lineNumber: number,
-): Output {
+): z.output<Schema> {
   const result = schema.safeParse(record, {
     reportInput: true,
     error: (issue) => (issue.input === undefined ? 'is required' : undefined),

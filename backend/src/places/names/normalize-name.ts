@@ -1,5 +1,6 @@
 /** Accents, Hebrew and Arabic vowel points, apostrophes and invisible characters. */
 const IGNORED_CHARACTER = /[\u0300-\u036f]|[\u0591-\u05bd]|[\u064b-\u065f]|['`‘’ʻʼʾʿ]|\p{DI}/gu;
+const PLAIN_WORDS = /^[A-Za-z]+( [A-Za-z]+)*$/;
 const WORD_SEPARATOR = /[^\p{L}\p{N}\p{M}]+/gu;
 
 /** The letters that Unicode does not decompose into the letter that people type for them. */
@@ -19,16 +20,20 @@ const PLAIN_LETTERS: Record<string, string> = {
 };
 const SPECIAL_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 
-/** Returns `name` as lower-case words without accents or punctuation, separated by single spaces. */
-export function normalizeName(name: string): string {
-  return name
+function removeAccents(text: string): string {
+  return text
     .replaceAll('´', '')
     .normalize('NFKD')
     .toLowerCase()
     .replace(IGNORED_CHARACTER, '')
-    .replace(SPECIAL_LETTER, (letter) => PLAIN_LETTERS[letter])
-    .replace(WORD_SEPARATOR, ' ')
-    .trim();
+    .replace(SPECIAL_LETTER, (letter) => PLAIN_LETTERS[letter]);
+}
+
+/** Returns `name` as lower-case words without accents or punctuation, separated by single spaces. */
+export function normalizeName(name: string): string {
+  return PLAIN_WORDS.test(name)
+    ? name.toLowerCase()
+    : removeAccents(name).replace(WORD_SEPARATOR, ' ').trim();
 }
 
 /** Returns the distinct, non-empty normalised forms of `names`, in order. */

@@ -28,7 +28,7 @@ const SYNONYMS_BY_WORD = new Map(
 
 /** Articles and linking words, which people add or leave out. */
 export const STOP_WORDS = new Set(
-  'the of and de do da dos das del della di du des la le el il'.split(' '),
+  'the of and in de do da dos das del della di du des la le el il'.split(' '),
 );
 
 /** Returns the words equivalent to `word`, itself included. The first is the canonical one. */

@@ -3,7 +3,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { buildDistanceSql } from '../geography.ts';
 import { buildCategorySql, buildSameNameSql, GROUP_ID_SQL } from '../place-conditions.ts';
-import type { QueryWord } from './query-words.ts';
+import { joinWords, type QueryWord } from './query-words.ts';
 import { buildSearchQuery, listCellScopes, TIER_SCOPES } from './search-terms.ts';
 
 const CANDIDATES_PER_SOURCE = 40;
@@ -16,7 +16,6 @@ export interface SearchFilter {
 }
 
 export type Candidate = {
-  id: string;
   groupId: string;
   category: PlaceCategory;
   lat: number;
@@ -31,11 +30,11 @@ function selectBestRows(condition: SQL, { near, categories }: SearchFilter): SQL
   // MATERIALIZED hides the LIMIT from the planner, which would otherwise scan the table for it.
   return sql`(
     WITH matches AS MATERIALIZED (
-      SELECT id, ${GROUP_ID_SQL} AS "groupId", category, lat, lng, popularity,
+      SELECT ${GROUP_ID_SQL} AS "groupId", category, lat, lng, popularity,
         search_names AS "searchNames"
       FROM gazetteer_places WHERE ${condition} AND ${buildCategorySql(categories)})
     SELECT * FROM (SELECT * FROM matches LIMIT ${MAX_SCANNED_ROW_COUNT}) AS scanned
-    ORDER BY ${order} DESC, id LIMIT ${CANDIDATES_PER_SOURCE})`;
+    ORDER BY ${order} DESC, "groupId" LIMIT ${CANDIDATES_PER_SOURCE})`;
 }
 
 function buildMatchSql(words: QueryWord[], scopes: string[]): SQL {
@@ -52,7 +51,7 @@ export async function findCandidates(
   words: QueryWord[],
   filter: SearchFilter,
 ): Promise<Candidate[]> {
-  const name = words.map((word) => word.text).join(' ');
+  const name = joinWords(words);
   const tiers = TIER_SCOPES.map((scope) => selectBestRows(buildMatchSql(words, [scope]), filter));
   const wordMatches = [sql`(${sql.join(tiers, sql` UNION ALL `)} LIMIT ${CANDIDATES_PER_SOURCE})`];
   if (filter.near) {

@@ -1,7 +1,9 @@
-import { collapseDoubleLetters } from '../names/normalize-name.ts';
-import { listSynonyms } from '../names/synonyms.ts';
+import { collapseDoubleLetters, normalizeName } from '../names/normalize-name.ts';
+import { listSynonyms, STOP_WORDS } from '../names/synonyms.ts';
 
-const MAX_WORD_COUNT = 10;
+const MAX_QUERY_LENGTH = 120;
+const MAX_WORD_COUNT = 12;
+const MIN_ABBREVIATION_LENGTH = 3;
 
 /** One way in which a typed word can match a word of a name. */
 export interface WordVariant {
@@ -15,9 +17,12 @@ export interface QueryWord {
   variants: WordVariant[];
 }
 
-/** Splits a normalised query into words. The last may be unfinished, so it matches as a prefix. */
-export function parseQueryWords(normalizedQuery: string): QueryWord[] {
-  const texts = normalizedQuery.split(' ').slice(0, MAX_WORD_COUNT);
+/** Splits a query into words. The last may be unfinished, so it matches as a prefix. */
+export function parseQueryWords(query: string): QueryWord[] {
+  const texts = normalizeName(query)
+    .slice(0, MAX_QUERY_LENGTH)
+    .split(' ', MAX_WORD_COUNT)
+    .filter(Boolean);
   return texts.map((text, index) => ({
     text,
     variants: listSynonyms(text).map((synonym) => ({
@@ -25,4 +30,20 @@ export function parseQueryWords(normalizedQuery: string): QueryWord[] {
       isPrefix: synonym === text && index === texts.length - 1,
     })),
   }));
+}
+
+/** Drops stop words and lets each word be abbreviated, as in "the jeron monast". */
+export function loosenWords(words: QueryWord[]): QueryWord[] {
+  const distinctiveWords = words.filter(({ text }) => !STOP_WORDS.has(text));
+  return (distinctiveWords.length > 0 ? distinctiveWords : words).map(({ text, variants }) => {
+    const abbreviation = { indexWord: collapseDoubleLetters(text), isPrefix: true };
+    return {
+      text,
+      variants: text.length < MIN_ABBREVIATION_LENGTH ? variants : [...variants, abbreviation],
+    };
+  });
+}
+
+export function joinWords(words: QueryWord[]): string {
+  return words.map((word) => word.text).join(' ');
 }

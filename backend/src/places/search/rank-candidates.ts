@@ -2,15 +2,20 @@ import { computeStraightDistanceM, type Coordinates } from '@daybyday/core';
 import { collapseDoubleLetters } from '../names/normalize-name.ts';
 import { listSynonyms } from '../names/synonyms.ts';
 import type { Candidate } from './find-candidates.ts';
-import type { QueryWord } from './query-words.ts';
+import { joinWords, type QueryWord } from './query-words.ts';
 
-// A candidate's score is the sum of up to 60 points each for its name and its popularity, and up to
-// 45 for its proximity.
-const WORD_POINTS = { whole: 35, prefix: 27, typo: 8, absent: 0 };
+// A candidate's score is the sum of up to 75 points for its name, 60 for its popularity and 45 for
+// its proximity. A word that is `elsewhere` is in the candidate's area or in another of its names.
+const WORD_POINTS = { whole: 35, prefix: 27, typo: 16, elsewhere: 15 };
 const NAME_COVERAGE_POINTS = 20;
 const FIRST_WORD_POINTS = 5;
-const SAME_NAME_POINTS = 50;
-const ALTERNATE_CITY_NAME_PENALTY = 14;
+const TYPO_PENALTY = 25;
+const ALTERNATE_CITY_NAME_PENALTY = 8;
+/** For a name with the query's key, whatever its words score. */
+const SAME_NAME_POINTS = 60;
+const EXACT_NAME_POINTS = 75;
+/** A shorter query is more likely the start of a name than the whole of one. */
+const MIN_WHOLE_NAME_LENGTH = 4;
 const POINTS_PER_POPULARITY = 0.6;
 const PROXIMITY_STEPS = [
   { points: 10, halvingDistanceM: 3_000 },
@@ -32,7 +37,7 @@ function scoreWord(word: QueryWord, nameWord: string, indexWord: string): number
   const isVariant = word.variants.some((variant) =>
     variant.isPrefix ? indexWord.startsWith(variant.indexWord) : indexWord === variant.indexWord,
   );
-  return isVariant ? WORD_POINTS.typo : WORD_POINTS.absent;
+  return isVariant ? WORD_POINTS.typo : WORD_POINTS.elsewhere;
 }
 
 function scoreName(words: QueryWord[], name: string, indexName: string): number {
@@ -44,22 +49,26 @@ function scoreName(words: QueryWord[], name: string, indexName: string): number 
     const scores = nameWords.map((nameWord, index) => scoreWord(word, nameWord, indexWords[index]));
     const bestScore = Math.max(...scores);
     points += bestScore / words.length;
-    coveredLength += bestScore > 0 ? word.text.length + 1 : 0;
-    points += word === words[0] && scores[0] > 0 ? FIRST_WORD_POINTS : 0;
+    points -= bestScore === WORD_POINTS.typo ? TYPO_PENALTY / words.length : 0;
+    points += word === words[0] && scores[0] > WORD_POINTS.elsewhere ? FIRST_WORD_POINTS : 0;
+    coveredLength += bestScore > WORD_POINTS.elsewhere ? word.text.length + 1 : 0;
   }
   return points + NAME_COVERAGE_POINTS * Math.min(1, coveredLength / (name.length + 1));
 }
 
 function scoreMatch(words: QueryWord[], candidate: Candidate): number {
+  const query = joinWords(words);
+  const canBeWholeName = query.length >= MIN_WHOLE_NAME_LENGTH;
   const names = candidate.searchNames.split('|');
   const indexNames = collapseDoubleLetters(candidate.searchNames).split('|');
   // A city has names in dozens of languages, most of which the user does not mean.
   const alternatePenalty = candidate.category === 'city' ? ALTERNATE_CITY_NAME_PENALTY : 0;
-  let bestScore = candidate.hasSameName ? SAME_NAME_POINTS - alternatePenalty : 0;
-  indexNames.forEach((indexName, index) => {
-    if (words[0].variants.some((variant) => indexName.includes(variant.indexWord))) {
-      const penalty = index > 0 ? alternatePenalty : 0;
-      bestScore = Math.max(bestScore, scoreName(words, names[index], indexName) - penalty);
+  let bestScore = canBeWholeName && candidate.hasSameName ? SAME_NAME_POINTS - alternatePenalty : 0;
+  names.forEach((name, index) => {
+    if (words[0].variants.some((variant) => indexNames[index].includes(variant.indexWord))) {
+      const isExact = canBeWholeName && name === query;
+      const score = isExact ? EXACT_NAME_POINTS : scoreName(words, name, indexNames[index]);
+      bestScore = Math.max(bestScore, score - (index > 0 ? alternatePenalty : 0));
     }
   });
   return bestScore;

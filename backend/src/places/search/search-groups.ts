@@ -1,11 +1,52 @@
+import { isSameRegion } from '@daybyday/core';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
-import { normalizeName } from '../names/normalize-name.ts';
 import { correctWords } from './correct-words.ts';
 import { findCandidates, type SearchFilter } from './find-candidates.ts';
-import { parseQueryWords } from './query-words.ts';
-import { rankCandidates } from './rank-candidates.ts';
+import { findNamedCity } from './find-named-city.ts';
+import { loosenWords, parseQueryWords, type QueryWord } from './query-words.ts';
+import { rankCandidates, type RankedCandidate } from './rank-candidates.ts';
 
-const MAX_QUERY_LENGTH = 120;
+/** A word with only a few obscure matches, such as "roem", may still be a typo. */
+function needsCorrection(words: QueryWord[], matches: RankedCandidate[]): boolean {
+  const isObscure = ({ popularity }: RankedCandidate): boolean => popularity < 35;
+  return (
+    matches.length === 0 || (words.length === 1 && matches.length < 10 && matches.every(isObscure))
+  );
+}
+
+async function findMatches(
+  orm: NodePgDatabase,
+  words: QueryWord[],
+  filter: SearchFilter,
+): Promise<RankedCandidate[]> {
+  if (words.length === 0) {
+    return [];
+  }
+  const matches = rankCandidates(await findCandidates(orm, words, filter), words, filter.near);
+  if (!needsCorrection(words, matches)) {
+    return matches;
+  }
+  const looseWords = loosenWords(await correctWords(orm, words));
+  const looseMatches = await findCandidates(orm, looseWords, filter);
+  return rankCandidates([...matches, ...looseMatches], looseWords, filter.near);
+}
+
+/** Reads the query as a place and its city, as in "Hotel Avenida, Lisboa". */
+async function findMatchesInNamedCity(
+  orm: NodePgDatabase,
+  words: QueryWord[],
+  filter: SearchFilter,
+): Promise<RankedCandidate[]> {
+  const city = await findNamedCity(orm, words);
+  if (!city) {
+    return [];
+  }
+  const matches = await findMatches(orm, parseQueryWords(city.remainingQuery), {
+    ...filter,
+    near: city,
+  });
+  return matches.filter((match) => isSameRegion(match, city));
+}
 
 /** Returns the ids of the groups that match `query`, best first. */
 export async function searchGroups(
@@ -13,15 +54,16 @@ export async function searchGroups(
   query: string,
   filter: SearchFilter,
 ): Promise<string[]> {
-  const normalizedQuery = normalizeName(query).slice(0, MAX_QUERY_LENGTH).trim();
-  if (!normalizedQuery) {
-    return [];
+  const words = parseQueryWords(query);
+  let matches = await findMatches(orm, words, filter);
+  if (matches.length === 0) {
+    matches = await findMatchesInNamedCity(orm, words, filter);
   }
-  let words = parseQueryWords(normalizedQuery);
-  let candidates = await findCandidates(orm, words, filter);
-  if (candidates.length === 0) {
-    words = await correctWords(orm, words);
-    candidates = await findCandidates(orm, words, filter);
+  if (matches.length === 0 && query.includes(',')) {
+    // What follows the name is a street address.
+    matches = await findMatches(orm, parseQueryWords(query.split(',')[0]), filter);
   }
-  return rankCandidates(candidates, words, filter.near).map((candidate) => candidate.groupId);
+  // "LIS" is an IATA code, whereas "lis" may be the start of "Lisbon".
+  const codeMatches = matches.filter((match) => match.groupId === `airport:${query.trim()}`);
+  return [...codeMatches, ...matches].map((match) => match.groupId);
 }

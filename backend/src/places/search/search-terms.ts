@@ -13,6 +13,7 @@ const POPULARITY_TIERS = [
   { scope: 'd', minPopularity: 0 },
 ];
 const AREA_SCOPE = 'in';
+const MIN_AREA_PREFIX_LENGTH = 3;
 
 /** From the most popular tier to the least. */
 export const TIER_SCOPES = POPULARITY_TIERS.map((tier) => tier.scope);
@@ -51,24 +52,25 @@ export function buildSearchVector(place: IndexedPlace): string {
   ].join(' ');
 }
 
-function listQueryTerms(word: QueryWord, scope: string): string[] {
-  return word.variants.map(
-    ({ indexWord, isPrefix }) => `${scope}/${indexWord}${isPrefix ? ':*' : ''}`,
-  );
+function formatTerm(scope: string, indexWord: string, isPrefix: boolean): string {
+  return `${scope}/${indexWord}${isPrefix ? ':*' : ''}`;
 }
 
-/** Returns a `tsquery` literal for the places of `scope` that have each word in a name or area. */
+/**
+ * Returns a `tsquery` literal for the places of `scope` that have the first word in a name, and each
+ * other word in a name or in the name of their area, as in "Paris Texas".
+ */
 export function buildSearchQuery(words: QueryWord[], scope: string): string {
-  const nameTerms = words.map((word) => listQueryTerms(word, scope));
-  if (words.length === 1) {
-    return nameTerms[0].join(' | ');
-  }
-  // Requiring the first word in a name keeps the matches inside the scope.
   return words
-    .map((word, index) => [
-      ...nameTerms[index],
-      ...(index > 0 ? listQueryTerms(word, AREA_SCOPE) : []),
-    ])
+    .map((word, wordIndex) =>
+      word.variants.flatMap(({ indexWord, isPrefix }) => {
+        const nameTerm = formatTerm(scope, indexWord, isPrefix);
+        const isAreaPrefix = isPrefix && indexWord.length >= MIN_AREA_PREFIX_LENGTH;
+        return wordIndex === 0
+          ? nameTerm
+          : [nameTerm, formatTerm(AREA_SCOPE, indexWord, isAreaPrefix)];
+      }),
+    )
     .map((terms) => `(${terms.join(' | ')})`)
     .join(' & ');
 }

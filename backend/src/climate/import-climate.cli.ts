@@ -1,0 +1,4 @@
+import { runImportCommand } from '../places/import/run-import-command.ts';
+import { importClimate } from './import-climate.ts';
+
+await runImportCommand('npm run climate:import -- <file.csv[.gz]>...', importClimate);

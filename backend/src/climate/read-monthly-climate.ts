@@ -1,0 +1,92 @@
+import { isDeepStrictEqual } from 'node:util';
+import { createTextSchema, type Coordinates } from '@daybyday/core';
+import { z } from 'zod';
+import {
+  latitudeTextSchema,
+  longitudeTextSchema,
+  numberTextSchema,
+} from '../places/coordinate-schemas.ts';
+import { ImportError } from '../places/import/import-error.ts';
+import { readCsv } from '../places/import/read-csv.ts';
+import type { MonthlyClimate } from './climate.table.ts';
+
+const MONTH_NAMES =
+  'january february march april may june july august september october november december'.split(
+    ' ',
+  );
+
+/** Replaces "Jan" or "January" with "1". */
+function convertMonthName(text: string): string {
+  const index = MONTH_NAMES.findIndex((name) => text.length >= 3 && name.startsWith(text));
+  return index >= 0 ? String(index + 1) : text;
+}
+
+const temperatureSchema = numberTextSchema.pipe(z.number().min(-90).max(60));
+
+const monthRowSchema = z
+  .object({
+    name: createTextSchema(200).normalize().min(1, 'must not be empty'),
+    lat: latitudeTextSchema,
+    lng: longitudeTextSchema,
+    month: z
+      .string()
+      .toLowerCase()
+      .overwrite(convertMonthName)
+      .pipe(numberTextSchema)
+      .pipe(z.int().min(1).max(12)),
+    high_c: temperatureSchema,
+    low_c: temperatureSchema,
+    rain_mm: z
+      .string()
+      .refine((text) => !/^[1-9],\d{3}$/.test(text), 'is ambiguous: write it without a comma')
+      .pipe(numberTextSchema)
+      .pipe(z.number().min(0).max(9_000)),
+  })
+  .refine((row) => row.low_c <= row.high_c, { path: ['low_c'], error: 'must not exceed high_c' });
+
+export interface CityClimate extends Coordinates {
+  name: string;
+  months: MonthlyClimate[];
+}
+
+interface PartialCity extends CityClimate {
+  firstLineNumber: number;
+}
+
+function listMissingMonths({ months }: PartialCity): number[] {
+  return MONTH_NAMES.flatMap((_, index) => (months[index] ? [] : index + 1));
+}
+
+/** Streams the cities of a CSV file that has one row per city and month, in any order. */
+export async function* readMonthlyClimate(filePath: string): AsyncGenerator<CityClimate> {
+  const partialCities = new Map<string, PartialCity>();
+  for await (const { row, lineNumber } of readCsv(filePath, monthRowSchema)) {
+    const { name, lat, lng, month } = row;
+    const key = `${lat} ${lng} ${name}`;
+    const city = partialCities.get(key) ?? {
+      name,
+      lat,
+      lng,
+      months: [],
+      firstLineNumber: lineNumber,
+    };
+    const values = { highC: row.high_c, lowC: row.low_c, rainMm: row.rain_mm };
+    if (!isDeepStrictEqual(city.months[month - 1] ?? values, values)) {
+      throw new ImportError(
+        `line ${lineNumber}: ${name} already has other values for month ${month}`,
+      );
+    }
+    city.months[month - 1] = values;
+    partialCities.set(key, city);
+    if (listMissingMonths(city).length === 0) {
+      partialCities.delete(key);
+      yield { name, lat, lng, months: city.months };
+    }
+  }
+  const [city] = partialCities.values();
+  if (city) {
+    throw new ImportError(
+      `line ${city.firstLineNumber}: ${city.name} at ${city.lat}, ${city.lng} has no row for month ${listMissingMonths(city).join(', ')}`,
+    );
+  }
+}
