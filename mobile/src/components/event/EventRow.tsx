@@ -1,0 +1,88 @@
+import type { TimelineEntry } from '@daybyday/core';
+import Ticket from 'lucide-react-native/icons/ticket';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, type AccessibilityProps } from 'react-native';
+import { formatCompactDuration, joinDetails, useFormatters } from '../../format';
+import { SPACING } from '../../theme';
+import { Badge } from '../Badge';
+import { IconTile } from '../IconTile';
+import { Row, Stack } from '../Stack';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { describeEntry, type EntryText } from './describe-entry';
+import { getEventIcon } from './event-icons';
+
+export interface EventRowProps extends AccessibilityProps {
+  entry: TimelineEntry;
+  tripTimezone: string;
+  onPress: () => void;
+}
+
+/** The advance width of the `mono` text variant in points, rounded up. */
+const MONO_CHARACTER_WIDTH = 8;
+/** With larger text, the time moves from its column to a line above the title. */
+const MAX_COLUMN_FONT_SCALE = 1.3;
+
+function EntryDetails(text: EntryText): ReactElement {
+  const { subtitle, zoneLabel, note, bookingLabel, bookedDateWarning } = text;
+  return (
+    <>
+      {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      {zoneLabel ? <Text variant="meta">{zoneLabel}</Text> : null}
+      {note ? (
+        <Text variant="caption" numberOfLines={2}>
+          {note}
+        </Text>
+      ) : null}
+      {bookingLabel ? (
+        <Row shouldWrap gap="xs" style={styles.badges}>
+          <Badge label={bookingLabel} icon={Ticket} />
+          {bookedDateWarning ? (
+            <Badge label={bookedDateWarning} tone="warning" icon={TriangleAlert} />
+          ) : null}
+        </Row>
+      ) : null}
+    </>
+  );
+}
+
+/** One entry of a day's timeline, for a `Card` whose `padding` is `rows`. */
+export function EventRow({ entry, tripTimezone, ...props }: EventRowProps): ReactElement {
+  const formatters = useFormatters();
+  const { fontScale } = useWindowDimensions();
+  const { event } = entry;
+  const text = describeEntry(entry, tripTimezone, formatters);
+  const time = entry.time && formatters.formatTime(entry.time);
+  const hasDuration = entry.kind === 'event' && event.type !== 'lodging' && event.durationMin > 0;
+  const duration = hasDuration && formatCompactDuration(event.durationMin);
+  const spokenDuration = hasDuration && formatters.formatDuration(event.durationMin);
+  const label = [event.title, time, spokenDuration, ...Object.values(text)].filter(Boolean);
+  const hasTimeColumn = fontScale <= MAX_COLUMN_FONT_SCALE;
+  const timeWidth = formatters.formatTime('22:00').length * MONO_CHARACTER_WIDTH * fontScale;
+  return (
+    <Touchable aria-label={label.join(', ')} style={styles.row} {...props}>
+      {hasTimeColumn && (
+        <Stack style={[styles.timeColumn, { minWidth: timeWidth }]}>
+          {time && <Text variant="mono">{time}</Text>}
+          {duration && <Text variant="meta">{duration}</Text>}
+        </Stack>
+      )}
+      <IconTile icon={getEventIcon(event)} tone={entry.kind === 'event' ? 'accent' : 'neutral'} />
+      <Stack isFlexible justify="center" style={styles.text}>
+        {!hasTimeColumn && (time || duration) && (
+          <Text variant="mono">{joinDetails(time, duration)}</Text>
+        )}
+        <Text variant="bodyStrong">{event.title}</Text>
+        <EntryDetails {...text} />
+      </Stack>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.md, paddingVertical: 6 },
+  timeColumn: { rowGap: 2, paddingTop: 2 },
+  text: { rowGap: 1 },
+  badges: { marginTop: SPACING.xs },
+});

@@ -1,0 +1,2 @@
+export * from './event-icons';
+export * from './EventRow';
