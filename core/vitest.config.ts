@@ -9,7 +9,7 @@ export default defineConfig({
       test: {
         name: timezone,
         env: { TZ: timezone },
-        include: ['src/**/*.spec.ts'],
+        include: ['{src,test}/**/*.spec.ts'],
         isolate: false,
         testTimeout: 60_000,
       },

@@ -1,4 +1,6 @@
+import { NIL } from 'uuid';
 import type { FieldValues, Op, TripRecord } from '../schemas/index.ts';
+import { listEventChildren } from './merge-delete.ts';
 import type { MergeTransaction } from './merge-transaction.ts';
 
 /** Returns the initial values of the fields that no op may write. */
@@ -30,10 +32,22 @@ function createOwnerMember(transaction: MergeTransaction): void {
   });
 }
 
-/** Adds the record or restores its tombstone. Does nothing to a live record. */
+/** Lets an undo tell the comments and tickets that came back with an event from later ones. */
+function reviseRestoredChildren(transaction: MergeTransaction, eventId: string): void {
+  for (const { entity, record } of listEventChildren(transaction.state, eventId)) {
+    transaction.reviseRecord(entity, record);
+  }
+}
+
+/** The server adds such a record when a file's upload arrives before its create op. */
+export function isUploadPlaceholder(record: TripRecord): boolean {
+  return record.revisionId === NIL;
+}
+
+/** Adds the record, or fills its tombstone or placeholder. Does nothing to any other record. */
 export function mergeCreate(transaction: MergeTransaction, op: Op): void {
   const storedRecord = transaction.state[op.entity].get(op.id);
-  if (storedRecord && !storedRecord.isDeleted) {
+  if (storedRecord && !storedRecord.isDeleted && !isUploadPlaceholder(storedRecord)) {
     return;
   }
   transaction.putRecord(op.entity, {
@@ -44,5 +58,8 @@ export function mergeCreate(transaction: MergeTransaction, op: Op): void {
   } as TripRecord);
   if (op.entity === 'trip') {
     createOwnerMember(transaction);
+  }
+  if (op.entity === 'event' && storedRecord) {
+    reviseRestoredChildren(transaction, op.id);
   }
 }

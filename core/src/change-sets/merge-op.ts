@@ -53,8 +53,10 @@ export function mergeOp(transaction: MergeTransaction, op: Op): void {
     throw new ChangeSetRejection('unknown_record');
   }
   const parentEvent = findParentEvent(transaction.state, op, storedRecord);
+  // A delete also reaches a hidden record, so that it does not come back with its event.
+  const isHiddenByEvent = parentEvent?.isDeleted && op.op !== 'delete';
 
-  if (parentEvent?.isDeleted || (storedRecord?.isDeleted && op.op !== 'create')) {
+  if (isHiddenByEvent || (storedRecord?.isDeleted && op.op !== 'create')) {
     discardOp(transaction, op);
   } else if (!storedRecord || op.op === 'create') {
     mergeCreate(transaction, op);
@@ -65,7 +67,7 @@ export function mergeOp(transaction: MergeTransaction, op: Op): void {
   }
 
   const wasWritten = transaction.state[op.entity].get(op.id) !== storedRecord;
-  if (wasWritten && op.entity === 'booking' && parentEvent) {
+  if (wasWritten && op.entity === 'booking' && parentEvent?.isDeleted === false) {
     transaction.reviseRecord('event', parentEvent);
   }
   if (wasWritten && op.entity === 'attachment') {

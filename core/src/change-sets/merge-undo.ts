@@ -1,5 +1,6 @@
 import type { TripRecord, WritableEntity } from '../schemas/index.ts';
 import { pickWritableValues } from './field-values.ts';
+import { isUploadPlaceholder } from './merge-create.ts';
 import { listEventChildren } from './merge-delete.ts';
 import {
   ChangeSetRejection,
@@ -18,10 +19,9 @@ function findLaterChild(
   if (!isEventCreation) {
     return undefined;
   }
-  const deletedAt = previous.record?.updatedAt ?? '';
   return listEventChildren(state, previous.id)
     .map(({ record }) => record)
-    .find((child) => child.revisionId !== changeSetId && child.updatedAt > deletedAt);
+    .find((child) => child.revisionId !== changeSetId);
 }
 
 export interface UndoBlocker {
@@ -76,7 +76,7 @@ export function mergeUndo(
     if (entity === 'tripMember' || !storedRecord) {
       throw new ChangeSetRejection('undo_blocked');
     }
-    if (record) {
+    if (record && !isUploadPlaceholder(record)) {
       transaction.putRecord(entity, restoreRecord(entity, storedRecord, record));
     } else {
       transaction.reviseRecord(entity, storedRecord, { isDeleted: true });
