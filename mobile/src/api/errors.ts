@@ -33,7 +33,7 @@ export class TransferError extends Error {
 }
 
 const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Try again.';
-const NO_RESPONSE_MESSAGE = "Can't reach the server. Check your connection and try again.";
+const UNREACHABLE_MESSAGE = "Can't reach the server. Check your connection and try again.";
 
 const API_ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   invalid_request: "That couldn't be saved. Check what you entered and try again.",
@@ -81,12 +81,11 @@ export function getApiErrorCode(error: unknown): ApiErrorCode | undefined {
   return getErrorResponse(error)?.data?.errorCode;
 }
 
-function getResponseMessage(response: ErrorResponse | undefined): string {
-  if (!response) {
-    return NO_RESPONSE_MESSAGE;
+function getRequestFailureMessage(errorCode: ApiErrorCode | undefined): string {
+  if (!errorCode) {
+    return UNREACHABLE_MESSAGE;
   }
   // A newer backend may send a code that this version of the app does not know.
-  const errorCode = response.data?.errorCode ?? 'service_unavailable';
   return API_ERROR_MESSAGES[errorCode] ?? UNEXPECTED_ERROR_MESSAGE;
 }
 
@@ -102,7 +101,7 @@ export function getErrorMessage(error: unknown): string {
     return error.issues[0].message;
   }
   if (isAxiosError(error) || error instanceof TransferError) {
-    return getResponseMessage(error.response);
+    return getRequestFailureMessage(getApiErrorCode(error));
   }
   return UNEXPECTED_ERROR_MESSAGE;
 }

@@ -1,4 +1,4 @@
-import { buildTripPlan, findMemberRole } from '@daybyday/core';
+import { findMemberRole, getTripPlan } from '@daybyday/core';
 import { listAppliedChanges, listUndoableChanges } from './trip-replica';
 import type { LastChange, OpenTrip, TripReplica, TripSummary } from './trip-types';
 
@@ -50,11 +50,9 @@ export function createOpenTrip(
   previousTrip: OpenTrip | undefined,
 ): OpenTrip {
   const { state } = replica;
-  const plan =
-    previousTrip?.state === state ? previousTrip.plan : buildTripPlan(state, previousTrip?.plan);
   return {
     state,
-    plan,
+    plan: getTripPlan(state, previousTrip?.plan),
     role,
     undoableChange: listUndoableChanges(replica).at(-1) ?? null,
     appliedChangeSetIds: getAppliedIds(replica, previousTrip?.appliedChangeSetIds),

@@ -6,6 +6,7 @@ import {
   type FieldsInput,
   type Op,
   type TripEvent,
+  type TripRecord,
   type TripState,
   type WritableEntity,
 } from '@daybyday/core';
@@ -27,18 +28,33 @@ export function canApplyLostValues({ kind, entity, lostValues }: Conflict): bool
   return !isDeletedDay && !isCurrencyChange;
 }
 
+function buildCreateOpFromValues(
+  state: TripState,
+  entity: WritableEntity,
+  id: string,
+  values: object,
+): Op {
+  return buildCreateOp(state, entity, id, values as FieldsInput<WritableEntity>);
+}
+
+function buildRestoreOps(state: TripState, entity: WritableEntity, record?: TripRecord): Op[] {
+  return record?.isDeleted ? [buildCreateOpFromValues(state, entity, record.id, record)] : [];
+}
+
 /** Returns the ops that write the conflict's lost values, and restore what was deleted under them. */
 export function buildLostValueOps(state: TripState, conflict: Conflict): Op[] {
   const { entity, lostValues } = conflict;
   const event = findConflictParent(state, conflict);
-  const eventOps = event?.isDeleted ? [buildCreateOp(state, 'event', event.id, event)] : [];
-
   // An event has one booking at most, so the values go into the one that it has now.
   const currentBooking = entity === 'booking' && event ? findBooking(state, event.id) : undefined;
   const record = currentBooking ?? state[entity].get(conflict.id);
-  if (record && !record.isDeleted) {
-    return [...eventOps, ...buildUpdateOps(state, entity, record.id, lostValues)];
-  }
-  const fields = { ...record, ...lostValues } as FieldsInput<WritableEntity>;
-  return [...eventOps, buildCreateOp(state, entity, conflict.id, fields)];
+  // The values need their own op: a restoring create does nothing if a companion's arrives first.
+  const valueOps = record
+    ? buildUpdateOps(state, entity, record.id, lostValues)
+    : [buildCreateOpFromValues(state, entity, conflict.id, lostValues)];
+  return [
+    ...buildRestoreOps(state, 'event', event),
+    ...buildRestoreOps(state, entity, record),
+    ...valueOps,
+  ];
 }

@@ -31,6 +31,8 @@ interface SyncState {
   activitiesByTripId: Partial<Record<string, TripActivity>>;
 }
 
+type TripFilter = (tripId: string) => boolean;
+
 interface SyncEngineDependencies {
   synchronizer: TripSynchronizer;
   network: NetworkService;
@@ -93,12 +95,16 @@ export class SyncEngine {
     return requestRun();
   }
 
-  /** Syncs every outdated trip that `isTripDue` accepts, then rejects if any of them failed. */
-  async syncAllTrips(isTripDue: (tripId: string) => boolean = () => true): Promise<void> {
-    const { synchronizer } = this.dependencies;
-    const runs = (await synchronizer.fetchOutdatedTripIds()).map((tripId) =>
+  /** Syncs every trip that needs it, then rejects if any of them failed. */
+  syncAllTrips(): Promise<void> {
+    return this.syncDueTrips(() => true);
+  }
+
+  private async syncDueTrips(isTripDue: TripFilter): Promise<void> {
+    const tripIds = await this.dependencies.synchronizer.fetchTripIds();
+    const runs = tripIds.map((tripId) =>
       this.tripQueue.runTask(async () => {
-        if (synchronizer.isTripOutdated(tripId) && isTripDue(tripId)) {
+        if (this.isSyncNeeded(tripId) && isTripDue(tripId)) {
           await this.syncTrip(tripId);
         }
       }),
@@ -107,9 +113,15 @@ export class SyncEngine {
     await Promise.all(runs);
   }
 
-  private async syncAutomatically(isTripDue?: (tripId: string) => boolean): Promise<void> {
+  /** A failed trip syncs again even if it is up to date, which clears its error. */
+  private isSyncNeeded(tripId: string): boolean {
+    const hasFailed = Boolean(this.store.getState().activitiesByTripId[tripId]?.errorMessage);
+    return hasFailed || this.dependencies.synchronizer.isTripOutdated(tripId);
+  }
+
+  private async syncAutomatically(isTripDue: TripFilter = () => true): Promise<void> {
     if (this.store.getState().isOnline) {
-      await this.syncAllTrips(isTripDue).catch(ignoreFailure);
+      await this.syncDueTrips(isTripDue).catch(ignoreFailure);
     }
   }
 

@@ -35,14 +35,15 @@ export class TripSynchronizer {
     this.remoteTrips = new RemoteTripList(dependencies.api);
   }
 
-  /** Polls the server, and returns the trips that have something to push, pull or remove. */
-  async fetchOutdatedTripIds(): Promise<string[]> {
+  /** Polls the server, and returns the trips that are on either side. */
+  async fetchTripIds(): Promise<string[]> {
     await this.remoteTrips.refreshEntries();
     const { summariesById } = this.dependencies.replicas.store.getState();
     const tripIds = new Set([...summariesById.keys(), ...this.remoteTrips.entriesById.keys()]);
-    return Array.from(tripIds).filter((tripId) => this.isTripOutdated(tripId));
+    return Array.from(tripIds);
   }
 
+  /** Whether the trip has something to push, pull or remove, as of the last poll. */
   isTripOutdated(tripId: string): boolean {
     const summary = this.dependencies.replicas.findSummary(tripId);
     const entry = this.remoteTrips.entriesById.get(tripId);

@@ -1,0 +1,163 @@
+import { createId } from '@daybyday/core';
+import { COMPANION, OWNER } from '@daybyday/core/test/build-trip';
+import { DROP_REQUEST, interceptRoute, respondWith } from '../../test/sync/request-faults';
+import { NEW_TRIP_FIELDS, setUpSharedTrip, TRIP_ID } from '../../test/sync/shared-trip';
+import { getTripDirectory } from './user-files';
+
+describe('a session', () => {
+  it('opens offline with an expired access token and shows the stored trips', async () => {
+    const { backend, phone } = await setUpSharedTrip();
+    backend.expireAccessTokens();
+    await phone.setOnline(false);
+
+    await phone.restartApp();
+
+    expect(phone.summaries).toMatchObject([{ trip: { title: 'Lisbon' } }]);
+  });
+
+  it.each([
+    ['a network error', DROP_REQUEST],
+    ['a server error', respondWith(503, '{"errorCode":"service_unavailable"}')],
+    ["a proxy's 401", respondWith(401, '{}')],
+  ])('survives %s during the refresh', async (_name, interceptor) => {
+    const { backend, phone } = await setUpSharedTrip();
+    backend.expireAccessTokens();
+    phone.interceptRequest = interceptRoute('POST /auth/refresh', interceptor);
+
+    await expect(phone.syncTrip()).rejects.toThrow();
+
+    expect(phone.sessionState.status).toBe('signedIn');
+  });
+
+  it('ends when the refresh is refused, and syncs the queue after the next sign-in', async () => {
+    const { backend, phone, getServerEvent } = await setUpSharedTrip();
+    await phone.updateEvent({ title: 'Tram' });
+    backend.revokeAllTokens();
+
+    await expect(phone.syncTrip()).rejects.toThrow();
+    expect(phone.sessionState).toEqual({ status: 'signedOut', isExpired: true });
+    await phone.signIn(OWNER);
+
+    expect(getServerEvent().title).toBe('Tram');
+  });
+
+  it('keeps refreshed tokens in the keychain', async () => {
+    const { backend, phone } = await setUpSharedTrip();
+    backend.expireAccessTokens();
+    await phone.syncTrip();
+
+    await phone.restartApp();
+
+    expect(backend.listRequests('POST /auth/refresh')).toHaveLength(1);
+  });
+
+  it('starts signed out if the keychain is unreadable', async () => {
+    const { phone } = await setUpSharedTrip();
+    jest
+      .spyOn(phone.platform.keychain, 'readSecret')
+      .mockRejectedValue(new Error('Keystore error'));
+
+    await phone.restartApp();
+
+    expect(phone.sessionState.status).toBe('signedOut');
+  });
+
+  it('can be restored again after its database failed to open', async () => {
+    const { phone } = await setUpSharedTrip();
+    jest
+      .spyOn(phone.platform.database, 'openDatabase')
+      .mockRejectedValueOnce(new Error('I/O error'));
+    await phone.restartApp();
+    expect(phone.sessionState.status).toBe('failed');
+
+    await phone.services.session.restoreSession();
+
+    expect(phone.summaries).toHaveLength(1);
+  });
+
+  it.each([
+    ['signInWithApple', 'POST /auth/apple'],
+    ['signInWithGoogle', 'POST /auth/google'],
+    ['resetPassword', 'POST /auth/password-reset/confirm'],
+  ])('starts through %s', async (methodName, route) => {
+    const { backend, phone } = await setUpSharedTrip();
+    await phone.services.session.signOut();
+    backend.addPublicRoute(route, () => backend.createAuthResponse(COMPANION));
+
+    await phone.services.session[methodName]({});
+
+    expect(phone.sessionState.user).toMatchObject(COMPANION);
+  });
+
+  it('keeps a changed name across a restart', async () => {
+    const { phone } = await setUpSharedTrip();
+
+    await phone.services.session.updateUser({ displayName: 'Alexandra' });
+    await phone.restartApp();
+
+    expect(phone.sessionState.user.displayName).toBe('Alexandra');
+  });
+});
+
+describe('signing out', () => {
+  it('works offline', async () => {
+    const { phone } = await setUpSharedTrip();
+    await phone.setOnline(false);
+
+    await phone.services.session.signOut();
+
+    expect(phone.sessionState).toEqual({ status: 'signedOut', isExpired: false });
+    expect(phone.platform.keychain.secret).toBeNull();
+  });
+
+  it('shows a second account nothing of the first, and sends none of its edits', async () => {
+    const { backend, clock, phone } = await setUpSharedTrip();
+    await phone.trips.createTrip(NEW_TRIP_FIELDS);
+
+    await phone.services.session.signOut();
+    await phone.signIn({ id: createId(), email: 'second@example.com', displayName: 'Kim' });
+    await clock.advanceTime(120_000);
+
+    expect(phone.summaries).toEqual([]);
+    expect(backend.listRequests('POST /sync')).toEqual([]);
+  });
+});
+
+describe('deleting the account', () => {
+  it("wipes the user's tokens, database, files and consent", async () => {
+    const { platform, services } = (await setUpSharedTrip()).phone;
+    const filePath = `${getTripDirectory(OWNER.id, TRIP_ID)}/ticket.txt`;
+    await platform.files.writeTextToStorage('Ticket', filePath);
+    services.settings.getState().setAiConsent(OWNER.id, true);
+
+    await services.session.deleteAccount();
+
+    expect(platform.keychain.secret).toBeNull();
+    expect(platform.database.databasesByFileName.size).toBe(0);
+    expect(await platform.files.hasFile(filePath)).toBe(false);
+    expect(services.settings.getState().aiConsentUserIds).toEqual([]);
+  });
+
+  it('wipes nothing if the server cannot be reached', async () => {
+    const { phone } = await setUpSharedTrip();
+    await phone.setOnline(false);
+
+    await expect(phone.services.session.deleteAccount()).rejects.toThrow();
+
+    expect(await phone.loadEvent()).toMatchObject({ title: 'Castle' });
+  });
+});
+
+describe('device settings', () => {
+  it('keep a change across a restart, beside the defaults', async () => {
+    const { phone } = await setUpSharedTrip();
+
+    phone.services.settings.getState().setRemindersEnabled(false);
+    await phone.restartApp();
+
+    expect(phone.services.settings.getState()).toMatchObject({
+      areRemindersEnabled: false,
+      defaultReminderOffsetMin: 30,
+    });
+  });
+});
