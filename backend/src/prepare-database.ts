@@ -1,3 +1,4 @@
+import { CLIMATE_SOURCE } from './climate/climate-source.ts';
 import { migrateDatabase } from './database/migrate-database.ts';
 import { loadBundledSources } from './places/bundled/load-bundled-sources.ts';
 import {
@@ -13,5 +14,6 @@ export async function prepareDatabase(databaseUrl: string): Promise<void> {
     CITIES_SOURCE,
     AIRPORTS_SOURCE,
     createDestinationsSource(),
+    CLIMATE_SOURCE,
   ]);
 }

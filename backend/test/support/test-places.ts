@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { inject } from 'vitest';
+import { CLIMATE_SOURCE } from '../../src/climate/climate-source.ts';
 import { runWithClient } from '../../src/database/run-with-client.ts';
 import { loadBundledSources } from '../../src/places/bundled/load-bundled-sources.ts';
 import {
@@ -27,5 +28,9 @@ export async function insertTestPlaces(places: TestPlace[]) {
 
 /** Loads the bundled data, apart from the cities, into the shared test database. */
 export function loadTestGazetteer() {
-  return loadBundledSources(inject('databaseUrl'), [AIRPORTS_SOURCE, createDestinationsSource()]);
+  return loadBundledSources(inject('databaseUrl'), [
+    AIRPORTS_SOURCE,
+    createDestinationsSource(),
+    CLIMATE_SOURCE,
+  ]);
 }
