@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { buildCastleEdit, DAY_IDS, LATER_TIME, TRIP_ID } from '../../test/merge-fixture.ts';
-import { buildUpdateOps, createChangeSet } from '../index.ts';
+import { createChangeSet } from '../index.ts';
 
 describe('buildUpdateOps', () => {
   it('holds only the changed fields', () => {
