@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">DayByDayTrip</string>
+    <string name="app_name">Day By Day</string>
 </resources>

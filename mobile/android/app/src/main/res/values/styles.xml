@@ -1,9 +1,16 @@
 <resources>
-
-    <!-- Base application theme. -->
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <!-- Customize your theme here. -->
-        <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <item name="colorAccent">@color/accent</item>
+        <item name="android:windowBackground">@color/background</item>
+        <!-- The app draws its own field borders, and AppCompat's drawable can crash TextInput. -->
+        <item name="editTextBackground">@android:color/transparent</item>
+        <item name="android:editTextBackground">@android:color/transparent</item>
     </style>
 
+    <style name="BootTheme" parent="Theme.BootSplash">
+        <item name="bootSplashBackground">@color/brand</item>
+        <item name="bootSplashLogo">@drawable/splash_logo</item>
+        <item name="darkContentBarsStyle">false</item>
+        <item name="postBootSplashTheme">@style/AppTheme</item>
+    </style>
 </resources>

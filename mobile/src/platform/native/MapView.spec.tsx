@@ -1,0 +1,70 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { MapView } from './MapView';
+
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: 'Map',
+  Marker: 'Marker',
+  Polyline: 'Polyline',
+}));
+
+const CASTLE = { id: 'castle', title: 'Castle', color: 'red', lat: 38.71, lng: -9.13 };
+const TOWER = { id: 'tower', title: 'Tower', color: 'blue', lat: 38.69, lng: -9.21 };
+
+function renderMap(props) {
+  const fitToCoordinates = jest.fn();
+  const buildMap = (overrides) => (
+    <MapView pins={[CASTLE]} routes={[]} initialCenter={null} {...props} {...overrides} />
+  );
+  render(buildMap(), { createNodeMock: () => ({ fitToCoordinates }) });
+  const map = screen.getByTestId('map-view');
+  fireEvent(map, 'layout', { nativeEvent: { layout: { height: 600 } } });
+  return { map, fitToCoordinates, setPins: (pins) => screen.rerender(buildMap({ pins })) };
+}
+
+it('fits the camera only once the map is ready', () => {
+  const { map, fitToCoordinates } = renderMap({ pins: [CASTLE, TOWER] });
+  expect(fitToCoordinates).not.toHaveBeenCalled();
+
+  fireEvent(map, 'mapReady');
+
+  expect(fitToCoordinates.mock.lastCall[0]).toContainEqual({ latitude: 38.69, longitude: -9.21 });
+});
+
+it('never fits an empty list, which crashes on Android', () => {
+  const { map, fitToCoordinates } = renderMap({ pins: [] });
+
+  fireEvent(map, 'mapReady');
+
+  expect(fitToCoordinates).not.toHaveBeenCalled();
+});
+
+it.each([
+  ['is added', [CASTLE, TOWER], 2],
+  ['is renamed', [{ ...CASTLE, title: 'Castelo' }], 1],
+])('refits only for a new set of pins: a pin %s', (_description, pins, expectedFitCount) => {
+  const { map, fitToCoordinates, setPins } = renderMap();
+  fireEvent(map, 'mapReady');
+
+  setPins(pins);
+
+  expect(fitToCoordinates).toHaveBeenCalledTimes(expectedFitCount);
+});
+
+it.each([
+  ['press', 'press', [[{ lat: 1, lng: 2 }]]],
+  ['poiClick', undefined, [[{ lat: 1, lng: 2 }]]],
+  ['press', 'marker-press', []],
+])(
+  'for the event %s with action %p, calls onMapPress with %j',
+  (eventName, action, expectedCalls) => {
+    const onMapPress = jest.fn();
+    const { map } = renderMap({ onMapPress });
+
+    fireEvent(map, eventName, {
+      nativeEvent: { action, coordinate: { latitude: 1, longitude: 2 } },
+    });
+
+    expect(onMapPress.mock.calls).toEqual(expectedCalls);
+  },
+);

@@ -1,0 +1,64 @@
+import { createId } from '@daybyday/core';
+import {
+  CachesDirectoryPath,
+  downloadFile as startDownload,
+  moveFile,
+  stopDownload,
+} from '@dr.pogodin/react-native-fs';
+import type { TransferRequest, TransferResponse, UploadRequest } from '../file-services';
+import { enforceTimeout } from './enforce-timeout';
+import {
+  convertPathToUri,
+  deleteIfPresent,
+  getStoragePath,
+  prepareDestination,
+} from './file-paths';
+
+function buildHeaders({ accessToken }: TransferRequest): Record<string, string> {
+  return { Authorization: `Bearer ${accessToken}` };
+}
+
+export async function uploadFile(request: UploadRequest): Promise<TransferResponse> {
+  const body = new FormData();
+  Object.entries(request.fields).forEach(([name, value]) => body.append(name, value));
+  const uri = convertPathToUri(getStoragePath(request.relativePath));
+  body.append('file', { uri, name: request.fileName, type: request.mime });
+
+  const controller = new AbortController();
+  const response = await enforceTimeout(
+    fetch(request.url, {
+      method: 'POST',
+      headers: buildHeaders(request),
+      body,
+      signal: controller.signal,
+    }),
+    request.timeoutMs,
+    () => controller.abort(),
+  );
+  return { status: response.status, body: await response.text() };
+}
+
+export async function downloadFile(request: TransferRequest): Promise<TransferResponse> {
+  // Android writes to the target as bytes arrive, and leaves a partial file after a failure.
+  const temporaryPath = `${CachesDirectoryPath}/${createId()}.download`;
+  const { jobId, promise } = startDownload({
+    fromUrl: request.url,
+    toFile: temporaryPath,
+    headers: buildHeaders(request),
+    cacheable: false,
+    connectionTimeout: request.timeoutMs,
+    readTimeout: request.timeoutMs,
+  });
+  try {
+    // On iOS, `promise` never settles after an interruption that the system could resume.
+    const { statusCode } = await enforceTimeout(promise, request.timeoutMs, () =>
+      stopDownload(jobId),
+    );
+    if (statusCode === 200) {
+      await moveFile(temporaryPath, await prepareDestination(getStoragePath(request.relativePath)));
+    }
+    return { status: statusCode, body: '' };
+  } finally {
+    await deleteIfPresent(temporaryPath);
+  }
+}

@@ -1,0 +1,135 @@
+import { loadAdapter } from '../../../test/native/load-adapter';
+
+jest.mock('@dr.pogodin/react-native-fs', () =>
+  jest.requireActual('../../../test/native/fake-file-system'),
+);
+
+const REQUEST = {
+  url: 'https://api.test/media',
+  relativePath: 'trip/ticket',
+  accessToken: 'token',
+  timeoutMs: 20,
+};
+const UPLOAD = {
+  ...REQUEST,
+  fields: { id: 'media' },
+  fileName: 'ticket.pdf',
+  mime: 'application/pdf',
+};
+const STORED_PATH = '/documents/storage/trip/ticket';
+
+let files, fileSystem, viewDocument;
+
+beforeEach(() => {
+  viewDocument = jest.fn();
+  ({ files } = loadAdapter('files', { nativeModules: { RNDocumentViewer: { viewDocument } } }));
+  fileSystem = jest.requireMock('@dr.pogodin/react-native-fs');
+});
+
+describe('storage', () => {
+  it('copies a percent-encoded file URI over an existing file', async () => {
+    fileSystem.contentsByPath.set('/tmp/My ticket #1.pdf', 'new');
+    await files.writeTextToStorage('old', 'trip/ticket');
+
+    await files.copyToStorage('file:///tmp/My%20ticket%20%231.pdf', 'trip/ticket');
+
+    expect(fileSystem.contentsByPath.get(STORED_PATH)).toBe('new');
+  });
+
+  it('lists a missing directory as empty', async () => {
+    expect(await files.listDirectory('missing')).toEqual([]);
+  });
+
+  it('ignores the deletion of a missing path', async () => {
+    await expect(files.deletePath('missing')).resolves.toBeUndefined();
+  });
+
+  it('gives the viewer a file with the extension of its type', async () => {
+    await files.writeTextToStorage('%PDF', 'trip/ticket');
+
+    await files.viewFile('trip/ticket', 'application/pdf');
+
+    expect(viewDocument.mock.lastCall[0]).toMatch(/^file:.*\.pdf$/);
+  });
+
+  it("deletes the viewer's copy with the file", async () => {
+    await files.writeTextToStorage('%PDF', 'trip/ticket');
+    await files.viewFile('trip/ticket', 'application/pdf');
+
+    await files.deletePath('trip');
+
+    expect(fileSystem.contentsByPath.size).toBe(0);
+  });
+
+  it.each([
+    ['Lisbon/Porto: June.json', 'Lisbon Porto June.json'],
+    ['../../data.json', 'data.json'],
+    ['???.json', 'Untitled.json'],
+    [`${'🌍'.repeat(80)}.json`, `${'🌍'.repeat(60)}.json`],
+  ])('names the cache file for %p safely', async (fileName, name) => {
+    expect(await files.writeCacheFile(fileName, '{}', 'application/json')).toMatchObject({
+      name,
+      sizeBytes: 2,
+    });
+  });
+});
+
+describe('download', () => {
+  function simulateDownload(getResult) {
+    fileSystem.downloadFile.mockImplementation(({ toFile }) => {
+      fileSystem.contentsByPath.set(toFile, 'bytes');
+      return { jobId: 7, promise: getResult() };
+    });
+  }
+
+  it.each([
+    [200, [STORED_PATH]],
+    [403, []],
+  ])('after status %i, leaves the files %j', async (statusCode, expectedPaths) => {
+    simulateDownload(async () => ({ statusCode }));
+
+    expect(await files.downloadFile(REQUEST)).toEqual({ status: statusCode, body: '' });
+    expect([...fileSystem.contentsByPath.keys()]).toEqual(expectedPaths);
+  });
+
+  it('leaves no partial file after a network error', async () => {
+    simulateDownload(() => Promise.reject(new Error('unexpected end of stream')));
+
+    await expect(files.downloadFile(REQUEST)).rejects.toThrow('end of stream');
+    expect(fileSystem.contentsByPath.size).toBe(0);
+  });
+
+  it('stops a download that never settles', async () => {
+    simulateDownload(() => new Promise(() => {}));
+
+    await expect(files.downloadFile(REQUEST)).rejects.toThrow('Timed out');
+    expect(fileSystem.stopDownload).toHaveBeenCalledWith(7);
+  });
+});
+
+describe('upload', () => {
+  beforeEach(() => {
+    jest.spyOn(FormData.prototype, 'append').mockClear();
+    jest.spyOn(globalThis, 'fetch').mockResolvedValue(new Response('too large', { status: 413 }));
+  });
+
+  it('sends the fields before a typed file part', async () => {
+    await files.uploadFile(UPLOAD);
+
+    expect(FormData.prototype.append.mock.calls).toEqual([
+      ['id', 'media'],
+      ['file', { uri: `file://${STORED_PATH}`, name: 'ticket.pdf', type: 'application/pdf' }],
+    ]);
+  });
+
+  it('resolves with an error status', async () => {
+    expect(await files.uploadFile(UPLOAD)).toEqual({ status: 413, body: 'too large' });
+  });
+
+  it('aborts at the timeout', async () => {
+    fetch.mockReturnValue(new Promise(() => {}));
+
+    await expect(files.uploadFile(UPLOAD)).rejects.toThrow('Timed out');
+    expect(fetch.mock.lastCall[1].signal.aborted).toBe(true);
+  });
+});

@@ -1,0 +1,89 @@
+import { loadAdapter } from '../../../test/native/load-adapter';
+
+jest.mock('@dr.pogodin/react-native-fs', () =>
+  jest.requireActual('../../../test/native/fake-file-system'),
+);
+
+const DOCUMENT = { uri: 'content://files/1', name: 'Ticket.pdf', type: null, size: null };
+
+function createPickers({ os = 'ios', imageResponse = {}, pick = jest.fn() }) {
+  const launchPicker = (_options, onResponse) => onResponse(imageResponse);
+  const ImagePicker = { launchCamera: launchPicker, launchImageLibrary: launchPicker };
+  return loadAdapter('pickers', { os, nativeModules: { ImagePicker, RNDocumentPicker: { pick } } })
+    .pickers;
+}
+
+describe('photos', () => {
+  it("corrects iOS's image/jpg type", async () => {
+    const asset = { uri: 'file:///tmp/a.jpg', fileName: 'a.jpg', type: 'image/jpg', fileSize: 5 };
+    const pickers = createPickers({ imageResponse: { assets: [asset] } });
+
+    expect(await pickers.pickPhotos(3)).toEqual([
+      { uri: asset.uri, name: 'a.jpg', mime: 'image/jpeg', sizeBytes: 5 },
+    ]);
+  });
+
+  it('returns no files when the user cancels', async () => {
+    expect(await createPickers({ imageResponse: { didCancel: true } }).takePhoto()).toEqual([]);
+  });
+
+  it('rejects with PermissionDeniedError when access is denied', async () => {
+    const pickers = createPickers({ imageResponse: { errorCode: 'permission' } });
+    const { PermissionDeniedError } = jest.requireActual('../file-services');
+
+    await expect(pickers.takePhoto()).rejects.toThrow(PermissionDeniedError);
+  });
+
+  it('rejects when the device has no camera', async () => {
+    const pickers = createPickers({ imageResponse: { errorCode: 'camera_unavailable' } });
+
+    await expect(pickers.takePhoto()).rejects.toThrow('camera_unavailable');
+  });
+});
+
+describe('documents', () => {
+  it('copies the document and fills in missing metadata', async () => {
+    const pickers = createPickers({ os: 'android', pick: async () => [{ ...DOCUMENT }] });
+    jest.requireMock('@dr.pogodin/react-native-fs').contentsByPath.set(DOCUMENT.uri, '%PDF');
+
+    expect(await pickers.pickDocument('booking')).toEqual([
+      {
+        uri: expect.stringMatching(/^file:\/\/\/caches\//),
+        name: 'Ticket.pdf',
+        mime: 'application/pdf',
+        sizeBytes: 4,
+      },
+    ]);
+  });
+
+  it('reports the size of an oversized document without copying it', async () => {
+    const pickers = createPickers({ pick: async () => [{ ...DOCUMENT, size: 2e9 }] });
+
+    expect(await pickers.pickDocument('booking')).toMatchObject([
+      { uri: DOCUMENT.uri, sizeBytes: 2e9 },
+    ]);
+  });
+
+  it('rejects when the document cannot be read', async () => {
+    const pickers = createPickers({ pick: async () => [{ ...DOCUMENT }] });
+
+    await expect(pickers.pickDocument('booking')).rejects.toThrow('ENOENT');
+  });
+
+  it('returns no files when the user cancels', async () => {
+    const pickers = createPickers({ pick: () => Promise.reject({ code: 'OPERATION_CANCELED' }) });
+
+    expect(await pickers.pickDocument('ticket')).toEqual([]);
+  });
+
+  it.each([
+    ['ios', ['com.adobe.pdf', 'public.jpeg', 'public.png']],
+    ['android', ['application/pdf', 'image/jpeg', 'image/png']],
+  ])('offers only PDF, JPEG and PNG tickets on %s', async (os, expectedTypes) => {
+    const pick = jest.fn().mockRejectedValue({ code: 'OPERATION_CANCELED' });
+
+    await createPickers({ os, pick }).pickDocument('ticket');
+
+    expect(pick.mock.lastCall[0].type).toEqual(expectedTypes);
+  });
+});

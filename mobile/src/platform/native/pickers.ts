@@ -1,0 +1,60 @@
+import { errorCodes, isErrorWithCode, pick, types } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
+import {
+  type ImagePickerResponse,
+  launchCamera,
+  launchImageLibrary,
+  type OptionsCommon,
+} from 'react-native-image-picker';
+import { type LocalFile, PermissionDeniedError, type PickerService } from '../file-services';
+import { importExternalFile } from './local-files';
+
+/** A `quality` below 1 makes iOS re-encode HEIC as JPEG. The size keeps screenshots legible. */
+const PHOTO_OPTIONS: OptionsCommon = {
+  mediaType: 'photo',
+  quality: 0.8,
+  maxWidth: 3000,
+  maxHeight: 3000,
+  assetRepresentationMode: 'compatible',
+};
+
+/** The library resolves on cancellation and on failure too. */
+function readPhotos({ assets = [], errorCode, errorMessage }: ImagePickerResponse): LocalFile[] {
+  if (errorCode === 'permission') {
+    throw new PermissionDeniedError('Access to the camera or the photo library is denied');
+  }
+  if (errorCode) {
+    throw new Error(`The image picker failed: ${errorMessage ?? errorCode}`);
+  }
+  return assets.map(({ uri, fileName = 'Photo.jpg', type = 'image/jpeg', fileSize = 0 }) => {
+    if (!uri) {
+      throw new Error(`The image picker returned no uri for ${fileName}`);
+    }
+    const mime = type === 'image/jpg' ? 'image/jpeg' : type;
+    return { uri, name: fileName, mime, sizeBytes: fileSize };
+  });
+}
+
+/** `types.images` would include HEIC, which the backend cannot decode. */
+function getTicketTypes(): string[] {
+  const imageTypes =
+    Platform.OS === 'ios' ? ['public.jpeg', 'public.png'] : ['image/jpeg', 'image/png'];
+  return [types.pdf, ...imageTypes];
+}
+
+export const pickers: PickerService = {
+  pickPhotos: async (maxCount) =>
+    readPhotos(await launchImageLibrary({ ...PHOTO_OPTIONS, selectionLimit: maxCount })),
+  takePhoto: async () => readPhotos(await launchCamera(PHOTO_OPTIONS)),
+  async pickDocument(purpose) {
+    try {
+      const [file] = await pick({ type: purpose === 'ticket' ? getTicketTypes() : types.allFiles });
+      return [await importExternalFile(file)];
+    } catch (error) {
+      if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+        return [];
+      }
+      throw error;
+    }
+  },
+};
