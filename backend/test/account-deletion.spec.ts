@@ -67,6 +67,13 @@ describe('account deletion', () => {
     expect((await redeemCode(account, code)).status).toBe(401);
   });
 
+  it('succeeds again when the response was lost', async () => {
+    const user = await server.createUser();
+    await deleteAccount(user);
+
+    expect((await user.http.delete('/users/me')).status).toBe(204);
+  });
+
   it('lets the address register again, with no trips', async () => {
     const companion = await (await createSharedTrip(server)).addCompanion();
 

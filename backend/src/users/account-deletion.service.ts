@@ -24,7 +24,11 @@ export class AccountDeletionService {
     private readonly tripStore: TripStore,
   ) {}
 
+  /** A repeated request succeeds, so a device that lost the response still erases its own copy. */
   async deleteAccount(userId: string): Promise<void> {
+    if ((await this.database.orm.$count(users, eq(users.id, userId))) === 0) {
+      return;
+    }
     await this.database.runInTransaction(async (transaction) => {
       const user = await lockUser(transaction, userId);
       for (const membership of await lockUserTrips(this.tripStore, transaction, userId)) {
