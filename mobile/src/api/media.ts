@@ -1,0 +1,57 @@
+import { MAX_FILE_BYTES } from '@daybyday/core';
+import type { LocalFile } from '../platform/file-services';
+import type { PlatformServices } from '../platform/platform-services';
+import { sendAuthorizedTransfer, type AccessTokenSource } from './client';
+import { UserFacingError } from './errors';
+
+/** Enough for a file of `MAX_FILE_BYTES` at 0.5 Mbit/s. */
+const MEDIA_TRANSFER_TIMEOUT_MS = 180_000;
+
+export interface MediaTransfer {
+  tripId: string;
+  /** The id of the photo or attachment record. */
+  id: string;
+  /** The file in the app's storage. */
+  relativePath: string;
+}
+
+export interface MediaUpload extends MediaTransfer {
+  fileName: string;
+  mime: string;
+}
+
+export interface MediaApi {
+  /** The trip must have been synced. Repeating an upload is safe. */
+  uploadMedia(collection: 'photos' | 'attachments', upload: MediaUpload): Promise<void>;
+  /** Only a photo has a thumbnail. */
+  downloadMedia(transfer: MediaTransfer, variant?: 'full' | 'thumbnail'): Promise<void>;
+}
+
+/** Throws if the server would refuse `file`. Call it before copying the file to storage. */
+export function assertFileSize({ name, sizeBytes }: Pick<LocalFile, 'name' | 'sizeBytes'>): void {
+  if (sizeBytes > MAX_FILE_BYTES) {
+    throw new UserFacingError(`“${name}” is too large. The limit for a file is 10 MB.`);
+  }
+}
+
+export function createMediaApi(
+  { config, files }: Pick<PlatformServices, 'config' | 'files'>,
+  tokens: AccessTokenSource,
+): MediaApi {
+  const timeoutMs = MEDIA_TRANSFER_TIMEOUT_MS;
+  return {
+    async uploadMedia(collection, { tripId, id, relativePath, fileName, mime }) {
+      const url = `${config.apiUrl}/trips/${tripId}/${collection}`;
+      const request = { url, relativePath, fields: { id }, fileName, mime, timeoutMs };
+      await sendAuthorizedTransfer(tokens, (accessToken) =>
+        files.uploadFile({ ...request, accessToken }),
+      );
+    },
+    async downloadMedia({ tripId, id, relativePath }, variant = 'full') {
+      const url = `${config.apiUrl}/trips/${tripId}/media/${id}?variant=${variant}`;
+      await sendAuthorizedTransfer(tokens, (accessToken) =>
+        files.downloadFile({ url, relativePath, accessToken, timeoutMs }),
+      );
+    },
+  };
+}
