@@ -1,5 +1,14 @@
 import { CHANGE_SET_SOURCES } from '@daybyday/core';
-import { json, pgEnum, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import {
+  index,
+  json,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 export const changeSetSource = pgEnum('change_set_source', CHANGE_SET_SOURCES);
 export const changeSetStatus = pgEnum('change_set_status', ['applied', 'rejected']);
@@ -24,5 +33,8 @@ export const changeSets = pgTable(
     /** The rows as they were before this set, which an undo restores. */
     previousRecords: json('previous_records').notNull(),
   },
-  (table) => [primaryKey({ columns: [table.tripId, table.authorId, table.id] })],
+  (table) => [
+    primaryKey({ columns: [table.tripId, table.authorId, table.id] }),
+    index().on(table.authorId),
+  ],
 );

@@ -10,12 +10,11 @@ import {
 } from '@daybyday/core';
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
-import { ApiException } from '../common/api-exception.ts';
 import { assertRole, createRoleException } from '../trips/assert-role.ts';
 import { TripDeletionService } from '../trips/trip-deletion.service.ts';
 import { TripStore, type LockedTrip } from '../trips/trip-store.ts';
 import { tripRemovals } from '../trips/trips.table.ts';
-import { users } from '../users/users.table.ts';
+import { lockUser } from '../users/user-queries.ts';
 import { insertChangeSets, selectOutcomes } from './change-set-queries.ts';
 
 /** Returns the profile for the owner's member record. A deleted trip's id cannot be used again. */
@@ -23,18 +22,10 @@ async function authorizeTripCreation(
   { id: tripId, transaction }: LockedTrip,
   userId: string,
 ): Promise<Author> {
-  const { orm } = transaction;
-  if ((await orm.$count(tripRemovals, eq(tripRemovals.tripId, tripId))) > 0) {
+  if ((await transaction.orm.$count(tripRemovals, eq(tripRemovals.tripId, tripId))) > 0) {
     throw createRoleException('editor');
   }
-  const [author] = await orm
-    .select({ id: users.id, email: users.email, displayName: users.displayName })
-    .from(users)
-    .where(eq(users.id, userId));
-  if (!author) {
-    throw new ApiException('unauthorized', "The access token's user no longer exists");
-  }
-  return author;
+  return lockUser(transaction, userId);
 }
 
 @Injectable()

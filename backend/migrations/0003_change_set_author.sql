@@ -1,0 +1,1 @@
+CREATE INDEX "change_sets_author_id_index" ON "change_sets" USING btree ("author_id");
