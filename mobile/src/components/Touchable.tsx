@@ -26,7 +26,9 @@ export function Touchable({
   style,
   ...props
 }: TouchableProps): ReactElement {
-  const Component = useContext(IsSwipeableContext) ? GesturePressable : Pressable;
+  // Gesture Handler's Pressable is a button; with another role it can miss presses.
+  const isButton = (props.role ?? 'button') === 'button';
+  const Component = useContext(IsSwipeableContext) && isButton ? GesturePressable : Pressable;
   const isDimmed = isDisabled && !props['aria-busy'];
   return (
     <Component
