@@ -13,6 +13,8 @@ export interface Formatters {
   formatDate(date: LocalDate): string;
   /** "Thu 3 Jun". */
   formatDayAndDate(date: LocalDate): string;
+  /** "Day 1 · Thu 3 Jun". */
+  formatDayTitle(day: { index: number; date: LocalDate }): string;
   /** "Thursday, 3 June 2027". */
   formatFullDate(date: LocalDate): string;
   /** "Thu 3". */
@@ -95,6 +97,7 @@ export function createFormatters(settings: RegionalSettings): Formatters {
   const dayAndMonth = { day: 'numeric', month: 'short' } as const;
   const formatDate = createDateFormatter(locale, dayAndMonth);
   const formatDateWithYear = createDateFormatter(locale, { ...dayAndMonth, year: 'numeric' });
+  const formatDayAndDate = createDateFormatter(locale, { ...dayAndMonth, weekday: 'short' });
   const formatShortWeekday = createDateFormatter(locale, { weekday: 'short' });
   const formatClock = createDateFormatter(locale, {
     hour: 'numeric',
@@ -105,7 +108,8 @@ export function createFormatters(settings: RegionalSettings): Formatters {
     uses24HourClock ? time : formatClock(`1970-01-01T${time}:00Z`);
   return {
     formatDate,
-    formatDayAndDate: createDateFormatter(locale, { ...dayAndMonth, weekday: 'short' }),
+    formatDayAndDate,
+    formatDayTitle: ({ index, date }) => `Day ${index + 1} · ${formatDayAndDate(date)}`,
     formatFullDate: createDateFormatter(locale, {
       weekday: 'long',
       day: 'numeric',

@@ -1,2 +1,3 @@
 export * from './event-icons';
 export * from './EventRow';
+export * from './MoveList';

@@ -1,6 +1,44 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../components';
+import { Screen, useSyncBadge } from '../../components';
+import { joinDetails, useFormatters } from '../../format';
+import { useCanEdit } from '../../hooks/useCanEdit';
+import { useTripPlan } from '../../hooks/useTripPlan';
+import type { RouteProps } from '../../navigation/routes';
+import { DayList } from './DayList';
+import { DayStrip } from './DayStrip';
+import { HeaderActions } from './HeaderActions';
+import { useDayScroll } from './useDayScroll';
 
-export function ItineraryScreen(): ReactElement {
-  return <Screen title="Itinerary" />;
+export function ItineraryScreen({ route }: RouteProps<'Itinerary'>): ReactElement {
+  const { tripId } = route.params;
+  const plan = useTripPlan(tripId);
+  const canEdit = useCanEdit(tripId);
+  const syncLabel = useSyncBadge(tripId).label;
+  const dateRange = useFormatters().formatDateRange(plan.startDate, plan.endDate);
+  const dayScroll = useDayScroll(plan, route.params);
+  return (
+    <Screen
+      title={plan.title}
+      subtitle={joinDetails(dateRange, syncLabel, !canEdit && 'View only')}
+      body="fixed"
+      toolbar={
+        <>
+          <HeaderActions tripId={tripId} />
+          <DayStrip
+            startDate={plan.startDate}
+            endDate={plan.endDate}
+            selectedIndex={dayScroll.visibleIndex}
+            onSelect={dayScroll.scrollToDay}
+          />
+        </>
+      }
+    >
+      <DayList
+        plan={plan}
+        listRef={dayScroll.listRef}
+        initialIndex={dayScroll.initialIndex}
+        onVisibleIndexChange={dayScroll.setVisibleIndex}
+      />
+    </Screen>
+  );
 }

@@ -1,6 +1,64 @@
+import { checkTrip, countBadgeIssues, type TripIssue } from '@daybyday/core';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
-import { Screen } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Banner, Button, EmptyState, Screen, ScreenList } from '../../components';
+import { formatCount, joinDetails } from '../../format';
+import { useTripPlan } from '../../hooks/useTripPlan';
+import { useTripState } from '../../hooks/useTripState';
+import type { RouteProps } from '../../navigation/routes';
+import { SPACING } from '../../theme';
+import { SEVERITY_STYLES } from './issue-styles';
+import { IssueCard } from './IssueCard';
 
-export function TripCheckScreen(): ReactElement {
-  return <Screen title="Trip check" />;
+const ALL_CLEAR = {
+  icon: ShieldCheck,
+  title: 'All clear',
+  message: 'No missing stays, overlaps, tight connections, closed places or overfull days.',
+};
+
+/** "1 problem · 2 warnings". */
+function summarizeIssues(issues: readonly TripIssue[]): string {
+  const counts = Object.entries(SEVERITY_STYLES).map(([severity, { noun }]) => {
+    const issueCount = issues.filter((issue) => issue.severity === severity).length;
+    return issueCount > 0 && formatCount(issueCount, noun);
+  });
+  return joinDetails(...counts);
 }
+
+export function TripCheckScreen({ route, navigation }: RouteProps<'TripCheck'>): ReactElement {
+  const { tripId } = route.params;
+  const plan = useTripPlan(tripId);
+  const state = useTripState(tripId);
+  const issues = checkTrip(plan);
+  if (issues.length === 0) {
+    return (
+      <Screen title="Trip check" subtitle={plan.title}>
+        <EmptyState {...ALL_CLEAR}>
+          <Button
+            label="Back to itinerary"
+            size="large"
+            onPress={() => navigation.popTo('Itinerary', { tripId })}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  const hasOnlyNotes = countBadgeIssues(issues) === 0;
+  return (
+    <Screen title="Trip check" subtitle={summarizeIssues(issues)} body="fixed">
+      <ScreenList
+        data={issues}
+        keyExtractor={(issue) => issue.id}
+        renderItem={({ item }) => <IssueCard issue={item} plan={plan} state={state} />}
+        ListHeaderComponent={hasOnlyNotes ? <Banner tone="accent" {...ALL_CLEAR} /> : null}
+        ListHeaderComponentStyle={styles.header}
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: SPACING.md },
+});

@@ -1,0 +1,76 @@
+import { buildDayTimelines, type DayTimeline, type TripPlan } from '@daybyday/core';
+import type { ViewToken } from '@shopify/flash-list';
+import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { ScreenList, Stack, useBusyAction, useScreenContentStyle } from '../../components';
+import { useUserData } from '../../hooks/useUserData';
+import { useUsualHighs } from '../../hooks/useUsualHighs';
+import { DaySection } from './DaySection';
+import { DaySheets, type DaySheetState } from './DaySheets';
+import { EmptyPlanCard } from './EmptyPlanCard';
+import type { DayListRef } from './useDayScroll';
+
+export interface DayListProps {
+  plan: TripPlan;
+  listRef: DayListRef;
+  initialIndex: number;
+  onVisibleIndexChange: (dayIndex: number) => void;
+}
+
+const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 10, minimumViewTime: 50 };
+
+export const DayList = memo(function DayList(props: DayListProps): ReactElement {
+  const { plan, listRef, initialIndex, onVisibleIndexChange } = props;
+  const { sync } = useUserData();
+  const { runAction, isBusy: isRefreshing } = useBusyAction();
+  const timelines = useMemo(() => buildDayTimelines(plan), [plan]);
+  const usualHighs = useUsualHighs(plan);
+  const [sheetState, setSheetState] = useState<DaySheetState | null>(null);
+  const [listHeight, setListHeight] = useState(0);
+  const isPlanEmpty = plan.days.every((day) => day.events.length === 0);
+  const { paddingBottom, ...contentStyle } = useScreenContentStyle();
+  // The last day fills the list, so that it too can be scrolled to the top.
+  const lastDayStyle = { minHeight: listHeight, paddingBottom };
+
+  const reportVisibleDay = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<DayTimeline>[] }) => {
+      const dayIndex = viewableItems.at(0)?.index ?? null;
+      if (dayIndex !== null) {
+        onVisibleIndexChange(dayIndex);
+      }
+    },
+    [onVisibleIndexChange],
+  );
+
+  return (
+    <Stack isFlexible onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}>
+      <ScreenList
+        ref={listRef}
+        testID="day-list"
+        contentContainerStyle={contentStyle}
+        data={timelines}
+        keyExtractor={({ day }) => day.id}
+        renderItem={({ item, index }) => (
+          <View style={index === timelines.length - 1 && lastDayStyle}>
+            <DaySection
+              timeline={item}
+              tripId={plan.id}
+              tripTimezone={plan.timezone}
+              usualHighC={usualHighs[index]}
+              listRef={listRef}
+              onOpenSheet={setSheetState}
+            />
+          </View>
+        )}
+        ListHeaderComponent={isPlanEmpty ? <EmptyPlanCard tripId={plan.id} /> : null}
+        // Index 0 would scroll past the header.
+        initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={reportVisibleDay}
+        refreshing={isRefreshing}
+        onRefresh={() => runAction(() => sync.syncTrip(plan.id))}
+      />
+      {sheetState && <DaySheets tripId={plan.id} state={sheetState} onChange={setSheetState} />}
+    </Stack>
+  );
+});

@@ -1,0 +1,73 @@
+import { buildUpdateOps, dayFieldsSchema, type PlanDay } from '@daybyday/core';
+import type { ReactElement } from 'react';
+import {
+  BottomSheet,
+  Button,
+  Card,
+  DISCARD_CONFIRMATION,
+  FormTextField,
+  Text,
+  useFormSubmit,
+  useZodForm,
+} from '../../components';
+import { useFormatters } from '../../format';
+import { useCanEdit } from '../../hooks/useCanEdit';
+import { useCommitChangeSet } from '../../hooks/useCommitChangeSet';
+import { useConfirm } from '../../hooks/useConfirm';
+
+export interface DayNoteSheetProps {
+  tripId: string;
+  day: PlanDay;
+  onClose: () => void;
+}
+
+const noteFormSchema = dayFieldsSchema.pick({ note: true });
+
+/** Edits a day's note, or shows all of it to a viewer. */
+export function DayNoteSheet({ tripId, day, onClose }: DayNoteSheetProps): ReactElement {
+  const canEdit = useCanEdit(tripId);
+  const commitChangeSet = useCommitChangeSet(tripId);
+  const confirmAction = useConfirm();
+  const { formatDayTitle } = useFormatters();
+  const form = useZodForm(noteFormSchema, { note: day.note });
+  const { isDirty } = form.formState;
+  const { submitForm, isSubmitting, errorBanner } = useFormSubmit(form, async ({ note }) => {
+    // An unchanged note must not overwrite one that a companion wrote in the meantime.
+    if (note !== day.note) {
+      await commitChangeSet({
+        description: `${note ? 'Saved' : 'Removed'} the note for Day ${day.index + 1}`,
+        buildOps: (state) => buildUpdateOps(state, 'day', day.id, { note }),
+      });
+    }
+    onClose();
+  });
+
+  async function requestClose(): Promise<void> {
+    if (!isDirty || (await confirmAction(DISCARD_CONFIRMATION))) {
+      onClose();
+    }
+  }
+
+  return (
+    <BottomSheet isOpen title={formatDayTitle(day)} onClose={requestClose}>
+      {canEdit ? (
+        <>
+          <FormTextField
+            control={form.control}
+            name="note"
+            label="Note for the day"
+            placeholder="What to bring, who to call, a plan for rain"
+            multiline
+            autoFocus={!day.note}
+          />
+          {errorBanner}
+          <Button label="Save" size="large" isBusy={isSubmitting} onPress={submitForm} />
+        </>
+      ) : (
+        <Card>
+          <Text selectable>{day.note}</Text>
+        </Card>
+      )}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,102 @@
+import type { DayTimeline, PlanDay } from '@daybyday/core';
+import { useNavigation } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, Card, IconButton, Row, SectionHeader, Stack, Text } from '../../components';
+import { joinDetails, useFormatters } from '../../format';
+import { useCanEdit } from '../../hooks/useCanEdit';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme';
+import { DayNote } from './DayNote';
+import type { DaySheetState } from './DaySheets';
+import { SortableEntries } from './SortableEntries';
+import { TimelineRow } from './TimelineRow';
+import { TravelLine } from './TravelLine';
+import type { DayListRef } from './useDayScroll';
+
+/** Each prop keeps its identity across an edit of another day. */
+export interface DaySectionProps {
+  timeline: DayTimeline;
+  tripId: string;
+  tripTimezone: string;
+  usualHighC: number | undefined;
+  listRef: DayListRef;
+  onOpenSheet: (state: DaySheetState) => void;
+}
+
+interface DayFooterProps extends Pick<DaySectionProps, 'tripId' | 'onOpenSheet'> {
+  day: PlanDay;
+}
+
+function DayFooter({ day, tripId, onOpenSheet }: DayFooterProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Row gap={undefined} style={styles.footer}>
+      <Button
+        label="Add event"
+        aria-label={`Add event to Day ${day.index + 1}`}
+        icon={Plus}
+        variant="text"
+        isFlexible
+        onPress={() => navigation.navigate('EventEditor', { tripId, dayId: day.id })}
+      />
+      <IconButton
+        icon={Ellipsis}
+        label={`Day ${day.index + 1} options`}
+        variant="plain"
+        onPress={() => onOpenSheet({ day, openSheet: 'menu' })}
+      />
+    </Row>
+  );
+}
+
+export const DaySection = memo(function DaySection(props: DaySectionProps): ReactElement {
+  const { timeline, tripId, tripTimezone, usualHighC, listRef, onOpenSheet } = props;
+  const { day, entries, plannedMinutes } = timeline;
+  const { formatDayTitle, formatDuration, formatTemperature } = useFormatters();
+  const canEdit = useCanEdit(tripId);
+  const detail = joinDetails(
+    plannedMinutes > 0 && formatDuration(plannedMinutes),
+    usualHighC !== undefined && `usually ${formatTemperature(usualHighC)}`,
+  );
+  return (
+    <Stack gap="sm">
+      <SectionHeader title={formatDayTitle(day)} detail={detail} />
+      {/* The list recycles this component, so the key resets the drag and swipe state. */}
+      <Card key={day.id} padding="rows">
+        {day.note ? (
+          <DayNote day={day} onPress={() => onOpenSheet({ day, openSheet: 'note' })} />
+        ) : null}
+        {entries.length === 0 && (
+          <Text variant="caption" align="center" style={styles.emptyText}>
+            Nothing planned
+          </Text>
+        )}
+        {canEdit ? (
+          <>
+            <SortableEntries
+              entries={entries}
+              tripId={tripId}
+              tripTimezone={tripTimezone}
+              listRef={listRef}
+            />
+            <DayFooter day={day} tripId={tripId} onOpenSheet={onOpenSheet} />
+          </>
+        ) : (
+          entries.map((entry) => (
+            <Stack key={entry.event.id}>
+              {entry.travel && <TravelLine travel={entry.travel} />}
+              <TimelineRow entry={entry} tripId={tripId} tripTimezone={tripTimezone} />
+            </Stack>
+          ))
+        )}
+      </Card>
+    </Stack>
+  );
+});
+
+const styles = StyleSheet.create({
+  emptyText: { paddingVertical: SPACING.sm },
+  footer: { marginHorizontal: -SPACING.sm, paddingLeft: MIN_TOUCH_SIZE },
+});

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import Backpack from 'lucide-react-native/icons/backpack';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Images from 'lucide-react-native/icons/images';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import Users from 'lucide-react-native/icons/users';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactElement } from 'react';
+import { ActionMenu, useUndoLatestChange, type MenuAction } from '../../components';
+import { useCanEdit } from '../../hooks/useCanEdit';
+import { useUndo } from '../../hooks/useUndo';
+
+export interface MoreMenuProps {
+  tripId: string;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+const LINKS = [
+  { label: 'Packing', icon: Backpack, routeName: 'Packing' },
+  { label: 'Budget', icon: Wallet, routeName: 'Budget' },
+  { label: 'Photos', icon: Images, routeName: 'Photos' },
+  { label: 'Saved places', icon: Bookmark, routeName: 'SavedPlaces' },
+  { label: 'People', icon: Users, routeName: 'People' },
+  { label: 'Export', icon: Share, routeName: 'Export' },
+] as const;
+
+export function MoreMenu({ tripId, ...menuProps }: MoreMenuProps): ReactElement {
+  const navigation = useNavigation();
+  const canEdit = useCanEdit(tripId);
+  const { undoableChange } = useUndo(tripId);
+  const undoLatestChange = useUndoLatestChange(tripId);
+  const linkActions = LINKS.map(({ routeName, ...link }): MenuAction => ({
+    ...link,
+    onPress: () => navigation.navigate(routeName, { tripId }),
+  }));
+  const undoAction: MenuAction = {
+    label: 'Undo',
+    description: undoableChange?.description ?? 'Nothing to undo',
+    icon: Undo2,
+    isDisabled: !undoableChange,
+    onPress: undoLatestChange,
+  };
+  const editAction: MenuAction = {
+    label: 'Edit trip',
+    icon: Pencil,
+    onPress: () => navigation.navigate('EditTrip', { tripId }),
+  };
+  const actions = canEdit ? [undoAction, ...linkActions, editAction] : linkActions;
+  return <ActionMenu title="More" actions={actions} {...menuProps} />;
+}

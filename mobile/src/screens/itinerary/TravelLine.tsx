@@ -1,0 +1,42 @@
+import type { TravelEstimate, TravelMode } from '@daybyday/core';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, Row, Text } from '../../components';
+import { TRAVEL_MODE_ICONS } from '../../components/event';
+import { joinDetails, useFormatters } from '../../format';
+
+export interface TravelLineProps {
+  travel: TravelEstimate;
+  /** Hides the line and keeps its space. */
+  isHidden?: boolean;
+}
+
+const MODE_LABELS: Record<TravelMode, string> = {
+  walk: 'on foot',
+  transit: 'by public transport',
+  drive: 'by car',
+};
+
+export function TravelLine({ travel, isHidden }: TravelLineProps): ReactElement {
+  const { formatDistance, formatDuration } = useFormatters();
+  const duration = formatDuration(travel.minutes);
+  const distance = formatDistance(travel.distanceM);
+  return (
+    <Row
+      accessible
+      aria-label={`About ${duration} ${MODE_LABELS[travel.mode]}, ${distance}`}
+      style={[styles.line, isHidden && styles.hidden]}
+    >
+      <Icon icon={TRAVEL_MODE_ICONS[travel.mode]} color="textSecondary" size={14} />
+      <Text variant="meta" style={styles.text}>
+        {joinDetails(duration, distance)}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { paddingLeft: 65, paddingVertical: 2 },
+  hidden: { opacity: 0 },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,24 @@
+import type { IssueKind, IssueSeverity } from '@daybyday/core';
+import BedDouble from 'lucide-react-native/icons/bed-double';
+import Clock from 'lucide-react-native/icons/clock';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Layers from 'lucide-react-native/icons/layers';
+import PlaneLanding from 'lucide-react-native/icons/plane-landing';
+import type { IconComponent } from '../../components';
+import type { Tone } from '../../theme';
+
+export const SEVERITY_STYLES: Record<IssueSeverity, { noun: string; tone: Tone }> = {
+  error: { noun: 'problem', tone: 'error' },
+  warn: { noun: 'warning', tone: 'warning' },
+  info: { noun: 'note', tone: 'neutral' },
+};
+
+export const ISSUE_ICONS: Record<IssueKind, IconComponent> = {
+  no_lodging: BedDouble,
+  overloaded_day: Gauge,
+  overlap: Layers,
+  travel_gap: Footprints,
+  closed_place: Clock,
+  dangling_flight: PlaneLanding,
+};

@@ -1,0 +1,49 @@
+import {
+  getEventEnd,
+  isTimedEvent,
+  type PlanEvent,
+  type TripIssue,
+  type TripPlan,
+} from '@daybyday/core';
+import type { RootParamList } from '../../navigation/routes';
+
+/** The screen on which the user fixes an issue that has no one-tap fix. */
+export type ManualFix = { label: string } & (
+  | { routeName: 'EventEditor'; params: RootParamList['EventEditor'] }
+  | { routeName: 'Itinerary'; params: RootParamList['Itinerary'] }
+);
+
+function createEditorFix(label: string, params: RootParamList['EventEditor']): ManualFix {
+  return { label, routeName: 'EventEditor', params };
+}
+
+/** The transfer starts where and when `flight` lands, unless that is after the trip's last day. */
+function createTransferFix(plan: TripPlan, flight: PlanEvent): ManualFix {
+  const landing = isTimedEvent(flight) ? getEventEnd(flight) : undefined;
+  const landingDay = plan.days.find((day) => day.date === landing?.date);
+  return createEditorFix('Add a transfer', {
+    tripId: plan.id,
+    dayId: landingDay?.id ?? flight.dayId,
+    prefill: {
+      type: 'transport',
+      title: 'Airport transfer',
+      startTime: landingDay && landing?.time,
+      placeId: flight.endPlace?.id,
+    },
+  });
+}
+
+export function getManualFix(plan: TripPlan, issue: TripIssue): ManualFix {
+  const tripId = plan.id;
+  const { dayId } = issue;
+  switch (issue.kind) {
+    case 'no_lodging':
+      return createEditorFix('Add a stay', { tripId, dayId, prefill: { type: 'lodging' } });
+    case 'dangling_flight':
+      return createTransferFix(plan, issue.event);
+    case 'closed_place':
+      return createEditorFix('Edit event', { tripId, eventId: issue.event.id });
+    default:
+      return { label: 'Open the day', routeName: 'Itinerary', params: { tripId, dayId } };
+  }
+}
