@@ -75,7 +75,7 @@ export const CATEGORY_TRAITS: Record<PlaceCategory, CategoryTraits> = {
   other: {
     visitMinutes: 45,
     interests: [],
-    families: ['city', 'airport', 'attraction', 'lodging'],
+    families: ['city', 'airport', 'station', 'attraction', 'business', 'lodging'],
     duplicateRadiusM: 2_000,
   },
 };

@@ -12,10 +12,11 @@ import {
 } from '@daybyday/core';
 import { LRUCache } from 'lru-cache';
 import OsmOpeningHours, { type nominatim_object } from 'opening_hours';
+import { parseWeeklyHours } from './parse-weekly-hours.ts';
 
 /** Times that follow the sun, which the library would replace with 06:00 and 18:00. */
 const SOLAR_TIME = /sunrise|sunset|dawn|dusk/i;
-const ALWAYS_CLOSED = /^(closed|off)$/i;
+/** Without one the library guesses: "9-5" would end at 05:00, and "Tu-Su" would never close. */
 const CLOCK_TIME = /\d[:.h]\d\d|\d\s*[ap]m|24\/7/i;
 
 interface Interval extends OpenRange {
@@ -51,11 +52,11 @@ function listIntervals(
   date: LocalDate,
   countryCode: string | null,
 ): Interval[] | null {
-  // The library's type requires coordinates, which it needs only for solar times.
-  const location = countryCode && { address: { country_code: countryCode.toLowerCase() } };
+  // Without a location the library assumes Germany. It needs coordinates only for solar times.
+  const location = { address: { country_code: countryCode?.toLowerCase() } };
   const weekStart = getLocalMidnight(date, 0);
   try {
-    const hours = new OsmOpeningHours(expression, location as nominatim_object | null);
+    const hours = new OsmOpeningHours(expression, location as nominatim_object);
     const intervals = hours.getOpenIntervals(getLocalMidnight(date, -1), getLocalMidnight(date, 8));
     const isOutdated =
       intervals.length === 0 &&
@@ -120,8 +121,9 @@ export function evaluateOpeningHours(
   date: LocalDate,
   countryCode: string | null,
 ): OpeningHours | null {
-  if (ALWAYS_CLOSED.test(expression)) {
-    return convertToWeekdayHours([], date);
+  const weeklyHours = parseWeeklyHours(expression);
+  if (weeklyHours) {
+    return weeklyHours;
   }
   if (SOLAR_TIME.test(expression) || !CLOCK_TIME.test(expression)) {
     return null;

@@ -40,6 +40,7 @@ const LINK_DUPLICATES_SQL = `
     FROM duplicates AS duplicate JOIN names AS original
       ON original.name_key = duplicate.name_key AND original.latitude_band = duplicate.nearby_band
     WHERE (duplicate.is_new OR original.is_new) AND original.families && duplicate.families
+      AND (original.category <> 'city' OR duplicate.category = 'city' OR duplicate.address = '')
       AND (${buildPrecedenceSql('original')}) < (${buildPrecedenceSql('duplicate')})
       AND ${buildRowDistanceSql('duplicate', 'original')} <= CASE
         WHEN original.source = duplicate.source AND 'business' = ALL(original.families)

@@ -7,7 +7,7 @@ import {
   type PlaceCategory,
 } from '@daybyday/core';
 import { Injectable } from '@nestjs/common';
-import { and, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, inArray, or, sql, type SQL } from 'drizzle-orm';
 import { DatabaseService } from '../database/database.service.ts';
 import { buildDistanceSql, buildRadiusSql } from './geography.ts';
 import { normalizeName } from './names/normalize-name.ts';
@@ -124,10 +124,16 @@ export class PlacesService {
   async resolvePlace(query: ResolveQuery): Promise<GazetteerPlace | null> {
     const { near, radiusM = DEFAULT_RESOLVE_RADIUS_M } = query;
     const name = normalizeName(query.name);
+    const isAirport = query.categories?.join() === 'airport';
+    const names = isAirport ? [name, `${name} airport`] : [name];
     const distance = near ? buildDistanceSql(near) : sql`0::float8`;
     const isLiteralMatch = sql`${name} = ANY(string_to_array(search_names, '|'))`;
     const groupIds = await this.selectGroupIds(
-      [buildSameNameSql(name), buildCategorySql(query.categories), sql`${distance} <= ${radiusM}`],
+      [
+        or(...names.map(buildSameNameSql)),
+        buildCategorySql(query.categories),
+        sql`${distance} <= ${radiusM}`,
+      ],
       sql`${isLiteralMatch} DESC, popularity DESC, ${distance}`,
       1,
     );
@@ -135,7 +141,11 @@ export class PlacesService {
     return place ?? null;
   }
 
-  private async selectGroupIds(conditions: SQL[], order: SQL, limit: number): Promise<string[]> {
+  private async selectGroupIds(
+    conditions: (SQL | undefined)[],
+    order: SQL,
+    limit: number,
+  ): Promise<string[]> {
     const rows = await this.database.orm
       .select({ groupId: GROUP_ID_SQL })
       .from(gazetteerPlaces)

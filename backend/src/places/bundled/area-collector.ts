@@ -1,9 +1,9 @@
+import { buildNameKey } from '../names/name-keys.ts';
 import { normalizeName } from '../names/normalize-name.ts';
 import type { PlaceRecord } from '../place-record.ts';
 import { listCountryNames } from './country-names.ts';
 import { TOURIST_AREA_NAMES } from './tourist-areas.ts';
 
-const COUNTRY_POPULARITY = 85;
 const TOURIST_AREA_POPULARITY = 70;
 /** As a share of the main city's popularity. */
 const REGION_POPULARITY_FACTOR = 0.85;
@@ -21,7 +21,10 @@ function getRank(city: City): number {
 }
 
 function containsName(outerName: string, innerName: string): boolean {
-  return ` ${normalizeName(outerName)} `.includes(` ${normalizeName(innerName)} `);
+  const [outerWords, innerWords] = [outerName, innerName].map((name) =>
+    buildNameKey(normalizeName(name), 'city').split(' '),
+  );
+  return innerWords.every((word) => outerWords.includes(word));
 }
 
 function buildArea(id: string, names: string[], mainCity: City, popularity: number): PlaceRecord {
@@ -63,7 +66,7 @@ export class AreaCollector {
     for (const [countryCode, city] of this.cityByCountryCode) {
       const names = listCountryNames(countryCode);
       if (!names.includes(city.name)) {
-        yield buildArea(`country:${countryCode}`, names, city, COUNTRY_POPULARITY);
+        yield buildArea(`country:${countryCode}`, names, city, city.popularity);
       }
     }
     for (const [regionId, city] of this.cityByRegionId) {

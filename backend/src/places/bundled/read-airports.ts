@@ -5,6 +5,15 @@ import { listCountryNames } from './country-names.ts';
 const POPULARITY_BY_TYPE = { large_airport: 60, medium_airport: 35 };
 const UNSCHEDULED_AIRPORT_POPULARITY = 10;
 
+/** For Heathrow: "LHR", "Heathrow Airport", "London Airport" and "Londres Airport". */
+function listAlternateNames({ iata_code, name, municipality, keywords }: Airport): string[] {
+  const names = [name.replace(municipality, ''), name, municipality, keywords]
+    .flatMap((text) => text.split(/[(),/]/))
+    .filter((part) => part.replace(/airport|international/gi, '').trim())
+    .map((part) => (/a[eié]ro?port/i.test(part) ? part : `${part} Airport`));
+  return [iata_code, ...names];
+}
+
 function convertAirport(airport: Airport): PlaceRecord {
   const countryNames = listCountryNames(airport.iso_country);
   return {
@@ -13,14 +22,7 @@ function convertAirport(airport: Airport): PlaceRecord {
     category: 'airport',
     lat: Number(airport.latitude_deg),
     lng: Number(airport.longitude_deg),
-    alternateNames: [
-      airport.iata_code,
-      ...airport.name.split(/[()/]/),
-      ...`${airport.municipality},${airport.keywords}`
-        .split(',')
-        .filter(Boolean)
-        .map((keyword) => `${keyword} Airport`),
-    ],
+    alternateNames: listAlternateNames(airport),
     areaNames: countryNames,
     address: [airport.municipality, countryNames[0]].filter(Boolean).join(', '),
     countryCode: airport.iso_country,

@@ -6,6 +6,7 @@ import {
   longitudeTextSchema,
   numberTextSchema,
 } from '../coordinate-schemas.ts';
+import { ImportError } from '../import/import-error.ts';
 import { readCsv } from '../import/read-csv.ts';
 import { normalizeName } from '../names/normalize-name.ts';
 import type { PlaceRecord } from '../place-record.ts';
@@ -25,25 +26,33 @@ const placeRowSchema = z.object({
   opening_hours: z.string(),
 });
 
+async function* readDestination(filePath: string): AsyncGenerator<PlaceRecord> {
+  const destination = basename(filePath, '.csv');
+  for await (const { row } of readCsv(filePath, placeRowSchema)) {
+    yield {
+      id: `place:${destination}:${normalizeName(row.name).replaceAll(' ', '-')}`,
+      name: row.name,
+      category: row.category,
+      lat: row.lat,
+      lng: row.lng,
+      alternateNames: row.alternate_names,
+      areaNames: [destination],
+      address: row.address,
+      interests: row.interests,
+      visitMinutes: row.visit_minutes,
+      popularity: row.popularity,
+      openingHours: row.opening_hours || undefined,
+    };
+  }
+}
+
 /** Reads files of `backend/data/places`. An id is `place:<file name>:<place name>`. */
 export async function* readDestinations(filePaths: string[]): AsyncGenerator<PlaceRecord> {
   for (const filePath of filePaths) {
-    const destination = basename(filePath, '.csv');
-    for await (const { row } of readCsv(filePath, placeRowSchema)) {
-      yield {
-        id: `place:${destination}:${normalizeName(row.name).replaceAll(' ', '-')}`,
-        name: row.name,
-        category: row.category,
-        lat: row.lat,
-        lng: row.lng,
-        alternateNames: row.alternate_names,
-        areaNames: [destination],
-        address: row.address,
-        interests: row.interests,
-        visitMinutes: row.visit_minutes,
-        popularity: row.popularity,
-        openingHours: row.opening_hours || undefined,
-      };
+    try {
+      yield* readDestination(filePath);
+    } catch (error) {
+      throw new ImportError(filePath, error);
     }
   }
 }

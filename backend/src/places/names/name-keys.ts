@@ -3,7 +3,8 @@ import { listSynonyms, STOP_WORDS } from './synonyms.ts';
 
 /** Words that only repeat the category: "Rossio Station" is the station named "Rossio". */
 const CATEGORY_WORDS: Partial<Record<PlaceCategory, string[]>> = {
-  airport: ['airport', 'international', 'intl', 'aeroporto', 'aeropuerto', 'aeroport', 'flughafen'],
+  // "Airport" itself stays, because airports are named after the places that they serve.
+  airport: ['international', 'intl'],
   station: 'station railway train metro subway estacao estacion stazione gare bahnhof'.split(' '),
   restaurant: ['restaurant', 'restaurante', 'ristorante'],
   cafe: ['cafe', 'caffe'],

@@ -19,6 +19,7 @@ const SYNONYM_GROUPS = [
   'monastery mosteiro monasterio',
   'market mercado mercat mercato',
   'national nacional nazionale',
+  'airport aeroporto aeropuerto aeroport flughafen',
   'hauptbahnhof hbf',
 ].map((group) => group.split(' '));
 

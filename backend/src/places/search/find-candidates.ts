@@ -8,7 +8,9 @@ import { buildSearchQuery, listCellScopes, TIER_SCOPES } from './search-terms.ts
 
 const CANDIDATES_PER_SOURCE = 40;
 /** Bounds the rows that are read from one scope for a very common word. */
-const MAX_SCANNED_ROW_COUNT = 3_000;
+const MAX_SCANNED_ROW_COUNT = 2_000;
+const MAX_SHORT_PREFIX_LENGTH = 2;
+const MIN_SELECTIVE_LENGTH = 5;
 
 export interface SearchFilter {
   near?: Coordinates;
@@ -37,9 +39,21 @@ function selectBestRows(condition: SQL, { near, categories }: SearchFilter): SQL
     ORDER BY ${order} DESC, "groupId" LIMIT ${CANDIDATES_PER_SOURCE})`;
 }
 
-function buildMatchSql(words: QueryWord[], scopes: string[]): SQL {
+function buildTermsSql(words: QueryWord[], scopes: string[]): SQL {
   const query = scopes.map((scope) => `(${buildSearchQuery(words, scope)})`).join(' | ');
-  return sql`search_vector @@ ${query}::tsquery`;
+  // The subquery hides the terms from the planner, which takes many terms for many matches.
+  return sql`search_vector @@ (SELECT ${query}::tsquery)`;
+}
+
+function buildMatchSql(words: QueryWord[], scopes: string[]): SQL {
+  const finishedWords = words.slice(0, -1);
+  const endsInShortPrefix = words[words.length - 1].text.length <= MAX_SHORT_PREFIX_LENGTH;
+  if (endsInShortPrefix && joinWords(finishedWords).length >= MIN_SELECTIVE_LENGTH) {
+    // For "royal l", it is faster to test each "royal" than to look up every word that starts with
+    // "l". IS TRUE keeps a condition out of the index scan.
+    return sql`${buildTermsSql(finishedWords, scopes)} AND (${buildTermsSql(words, scopes)}) IS TRUE`;
+  }
+  return buildTermsSql(words, scopes);
 }
 
 /**

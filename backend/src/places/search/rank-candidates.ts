@@ -10,6 +10,7 @@ const WORD_POINTS = { whole: 35, prefix: 27, typo: 16, elsewhere: 15 };
 const NAME_COVERAGE_POINTS = 20;
 const FIRST_WORD_POINTS = 5;
 const TYPO_PENALTY = 25;
+const ALTERNATE_NAME_PENALTY = 3;
 const ALTERNATE_CITY_NAME_PENALTY = 8;
 /** For a name with the query's key, whatever its words score. */
 const SAME_NAME_POINTS = 60;
@@ -22,6 +23,9 @@ const PROXIMITY_STEPS = [
   { points: 25, halvingDistanceM: 60_000 },
   { points: 10, halvingDistanceM: 600_000 },
 ];
+/** A trip may continue to a distant city or airport, but rarely to a distant museum. */
+const DISTANT_PLACE_PENALTY = 20;
+const DISTANT_PLACE_RADIUS_M = 500_000;
 
 export interface RankedCandidate extends Candidate {
   score: number;
@@ -62,7 +66,8 @@ function scoreMatch(words: QueryWord[], candidate: Candidate): number {
   const names = candidate.searchNames.split('|');
   const indexNames = collapseDoubleLetters(candidate.searchNames).split('|');
   // A city has names in dozens of languages, most of which the user does not mean.
-  const alternatePenalty = candidate.category === 'city' ? ALTERNATE_CITY_NAME_PENALTY : 0;
+  const alternatePenalty =
+    candidate.category === 'city' ? ALTERNATE_CITY_NAME_PENALTY : ALTERNATE_NAME_PENALTY;
   let bestScore = canBeWholeName && candidate.hasSameName ? SAME_NAME_POINTS - alternatePenalty : 0;
   names.forEach((name, index) => {
     if (words[0].variants.some((variant) => indexNames[index].includes(variant.indexWord))) {
@@ -74,11 +79,13 @@ function scoreMatch(words: QueryWord[], candidate: Candidate): number {
   return bestScore;
 }
 
-function scoreProximity(place: Coordinates, near: Coordinates): number {
-  const distanceM = computeStraightDistanceM(near, place);
+function scoreProximity(candidate: Candidate, near: Coordinates): number {
+  const distanceM = computeStraightDistanceM(near, candidate);
+  const isDestination = candidate.category === 'city' || candidate.category === 'airport';
+  const penalty = !isDestination && distanceM > DISTANT_PLACE_RADIUS_M ? DISTANT_PLACE_PENALTY : 0;
   return PROXIMITY_STEPS.reduce(
     (sum, step) => sum + step.points * 0.5 ** (distanceM / step.halvingDistanceM),
-    0,
+    -penalty,
   );
 }
 

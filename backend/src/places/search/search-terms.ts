@@ -7,10 +7,11 @@ import type { QueryWord } from './query-words.ts';
 // common prefix. Normalised words hold only letters and digits, so terms need no escaping.
 
 const POPULARITY_TIERS = [
-  { scope: 'a', minPopularity: 55 },
-  { scope: 'b', minPopularity: 35 },
-  { scope: 'c', minPopularity: 18 },
-  { scope: 'd', minPopularity: 0 },
+  { scope: 'a', minPopularity: 72 },
+  { scope: 'b', minPopularity: 52 },
+  { scope: 'c', minPopularity: 35 },
+  { scope: 'd', minPopularity: 18 },
+  { scope: 'e', minPopularity: 0 },
 ];
 const AREA_SCOPE = 'in';
 const MIN_AREA_PREFIX_LENGTH = 3;

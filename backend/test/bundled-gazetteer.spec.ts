@@ -1,0 +1,93 @@
+import { afterAll, describe, expect, it } from 'vitest';
+import { TOURIST_AREA_NAMES } from '../src/places/bundled/tourist-areas.ts';
+import { prepareDatabase } from '../src/prepare-database.ts';
+import { createTestDatabase } from './support/test-database.ts';
+import { startTestServer } from './support/test-server.ts';
+
+const LISBON = { lat: 38.7167, lng: -9.1333 };
+
+const database = await createTestDatabase();
+await prepareDatabase(database.url);
+const server = await startTestServer({ environment: { DATABASE_URL: database.url } });
+const user = await server.createUser();
+afterAll(async () => {
+  await server.stopServer();
+  await database.dropDatabase();
+});
+
+async function getPlaces(parameters: object) {
+  return (await user.http.get('/places').query(parameters).expect(200)).body;
+}
+
+describe('the bundled gazetteer', () => {
+  it.each([
+    ['Paris', 'Paris', 'France'],
+    ['Paris Texas', 'Paris', 'Texas, United States'],
+    ['Paris, TX', 'Paris', 'Texas, United States'],
+    ['Lisboa', 'Lisbon', 'Portugal'],
+    ['Lisbon, Portugal', 'Lisbon', 'Portugal'],
+    ['lis', 'Lisbon', 'Portugal'],
+    ['new york', 'New York City', 'United States'],
+    ['NYC', 'New York City', 'United States'],
+    ['St Petersburg', 'Saint Petersburg', 'Russia'],
+    ['東京', 'Tokyo', 'Japan'],
+    ['Москва', 'Moscow', 'Russia'],
+    ['Мосвка', 'Moscow', 'Russia'],
+    ['roem', 'Rome', 'Italy'],
+    ['Bali', 'Bali', 'Indonesia'],
+    ['Japan', 'Japan', ''],
+  ])('answers "%s" with the destination %s, %s', async (q, name, address) => {
+    const [place] = await getPlaces({ q });
+
+    expect(place).toMatchObject({ name, address, category: 'city' });
+  });
+
+  it.each([
+    ['jeronimos', 'Jerónimos Monastery'],
+    ['jeronimso', 'Jerónimos Monastery'],
+    ['jeron monast', 'Jerónimos Monastery'],
+    ['sao jorge', 'São Jorge Castle'],
+    ["St Peter's", "St Peter's Basilica"],
+    ['saint peters basilica', "St Peter's Basilica"],
+    ['colloseum', 'Colosseum'],
+    ['the louvre', 'Louvre Museum'],
+    ['Paris Louvre', 'Louvre Museum'],
+    ['Torre de Belém, Lisboa', 'Belém Tower'],
+    ['Time Out Market, Av. 24 de Julho', 'Time Out Market'],
+  ])('answers "%s" with %s', async (q, name) => {
+    const [place] = await getPlaces({ q });
+
+    expect(place.name).toBe(name);
+  });
+
+  it.each(['LIS', 'lisbon airport'])('answers "%s" with the airport', async (q) => {
+    const [place] = await getPlaces({ q });
+
+    expect(place).toMatchObject({ id: 'airport:LIS', timezone: 'Europe/Lisbon', currency: 'EUR' });
+  });
+
+  it.each([
+    ['Kyoto', 'Asia/Tokyo', 'JPY'],
+    ['Bali', 'Asia/Makassar', 'IDR'],
+    ['Tenerife', 'Atlantic/Canary', 'EUR'],
+  ])('gives %s its time zone and currency', async (q, timezone, currency) => {
+    const [place] = await getPlaces({ q, category: 'city' });
+
+    expect(place).toMatchObject({ name: q, timezone, currency });
+  });
+
+  it('has a main town for every tourist area', async () => {
+    for (const [name] of Object.values(TOURIST_AREA_NAMES)) {
+      const [place] = await getPlaces({ q: name, category: 'city' });
+
+      expect(place).toMatchObject({ name, id: expect.stringMatching(/^region:/) });
+    }
+  });
+
+  it('has the climate of Lisbon', async () => {
+    const { body } = await user.http.get('/climate').query(LISBON).expect(200);
+
+    expect(body.climate.name).toBe('Lisbon');
+    expect(body.climate.months[7].highC).toBeGreaterThan(body.climate.months[0].highC);
+  });
+});

@@ -1,0 +1,113 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterAll, describe, expect, it, vi } from 'vitest';
+import { migrateDatabase } from '../src/database/migrate-database.ts';
+import { runWithClient } from '../src/database/run-with-client.ts';
+import { loadBundledSources } from '../src/places/bundled/load-bundled-sources.ts';
+import { createDestinationsSource } from '../src/places/bundled/place-sources.ts';
+import { IMPORT_SOURCE } from '../src/places/place-record.ts';
+import { writePlaces } from '../src/places/write-places.ts';
+import { createTestDatabase } from './support/test-database.ts';
+
+const HEADER =
+  'name,alternate_names,category,lat,lng,address,interests,visit_minutes,popularity,opening_hours';
+
+const database = await createTestDatabase();
+await migrateDatabase(database.url);
+const directory = await mkdtemp(join(tmpdir(), 'daybyday-sources-'));
+afterAll(() => Promise.all([database.dropDatabase(), rm(directory, { recursive: true })]));
+
+async function createSource() {
+  const name = randomUUID();
+  await writeFile(join(directory, name), 'first');
+  return {
+    name,
+    filePaths: [join(directory, name)],
+    replaceRows: vi.fn().mockResolvedValue(undefined),
+  };
+}
+
+async function loadDestination(placeNames: string[]) {
+  const rows = placeNames.map((name) => `${name},,sight,1,1,,,60,50,`);
+  await writeFile(join(directory, 'town.csv'), [HEADER, ...rows].join('\n'));
+  await loadBundledSources(database.url, [createDestinationsSource(directory)]);
+}
+
+async function listPlaceIds() {
+  const { rows } = await runWithClient(database.url, (client) =>
+    client.query('SELECT id FROM gazetteer_places WHERE group_id IS NULL'),
+  );
+  return rows.map((row) => row.id);
+}
+
+function importPlace(id: string, name: string) {
+  return runWithClient(database.url, (client) =>
+    writePlaces(client, IMPORT_SOURCE, [{ id, name, category: 'sight', lat: 1, lng: 1 }]),
+  );
+}
+
+describe('loadBundledSources', () => {
+  it('loads again only the source whose file changed', async () => {
+    const [changed, unchanged] = [await createSource(), await createSource()];
+    await loadBundledSources(database.url, [changed, unchanged]);
+    await writeFile(changed.filePaths[0], 'second');
+
+    await loadBundledSources(database.url, [changed, unchanged]);
+
+    expect(changed.replaceRows).toHaveBeenCalledTimes(2);
+    expect(unchanged.replaceRows).toHaveBeenCalledTimes(1);
+  });
+
+  it('loads a source once when several processes start together', async () => {
+    const source = await createSource();
+
+    await Promise.all([1, 2, 3].map(() => loadBundledSources(database.url, [source])));
+
+    expect(source.replaceRows).toHaveBeenCalledTimes(1);
+  });
+
+  it('repeats a load that was interrupted', async () => {
+    const source = await createSource();
+    source.replaceRows.mockRejectedValueOnce(new Error('interrupted'));
+    await expect(loadBundledSources(database.url, [source])).rejects.toThrow('interrupted');
+
+    await loadBundledSources(database.url, [source]);
+
+    expect(source.replaceRows).toHaveBeenCalledTimes(2);
+  });
+});
+
+describe('a changed destination file', () => {
+  it('loses the place that was removed from it', async () => {
+    await loadDestination(['Old Mill', 'Clock Tower']);
+
+    await loadDestination(['Clock Tower']);
+
+    const placeIds = await listPlaceIds();
+    expect(placeIds).toContain('place:town:clock-tower');
+    expect(placeIds).not.toContain('place:town:old-mill');
+  });
+
+  it('merges a new place with its imported duplicate', async () => {
+    await importPlace('abbey', 'Abbey');
+
+    await loadDestination(['The Abbey']);
+
+    expect(await listPlaceIds()).not.toContain('abbey');
+  });
+
+  it('frees the imported duplicate of a removed place', async () => {
+    await loadDestination(['Fort', 'Pier']);
+    await importPlace('fort', 'Fort');
+
+    await loadDestination(['Pier']);
+
+    expect(await listPlaceIds()).toContain('fort');
+  });
+
+  it('is refused with its name and the line of a bad row', async () => {
+    await expect(loadDestination(['Pier', ''])).rejects.toThrow(/town\.csv: line 3: name/);
+  });
+});
