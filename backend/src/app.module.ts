@@ -1,8 +1,11 @@
 import { Module, type DynamicModule } from '@nestjs/common';
 import { AuthModule } from './auth/auth.module.ts';
+import { BOOKING_READER } from './booking-import/booking-reader.ts';
 import { ClimateModule } from './climate/climate.module.ts';
 import { APP_CONFIG, type AppConfig } from './config/app-config.ts';
 import { DatabaseModule } from './database/database.module.ts';
+import { GUIDE_MODEL, type GuideModel } from './guide/guide-model.ts';
+import { GuideModule } from './guide/guide.module.ts';
 import { HealthModule } from './health/health.module.ts';
 import { MediaModule } from './media/media.module.ts';
 import { MembersModule } from './members/members.module.ts';
@@ -14,6 +17,7 @@ import { UsersModule } from './users/users.module.ts';
 
 /** The dependencies that an entry point chooses. */
 export interface Adapters {
+  guideModel: GuideModel;
   pushGateway: PushGateway;
 }
 
@@ -22,6 +26,7 @@ export interface Adapters {
     AuthModule,
     ClimateModule,
     DatabaseModule,
+    GuideModule,
     HealthModule,
     MediaModule,
     MembersModule,
@@ -35,6 +40,8 @@ export class AppModule {
   static forRoot(config: AppConfig, adapters: Adapters): DynamicModule {
     const providers = [
       { provide: APP_CONFIG, useValue: config },
+      { provide: BOOKING_READER, useValue: adapters.guideModel },
+      { provide: GUIDE_MODEL, useValue: adapters.guideModel },
       { provide: PUSH_GATEWAY, useValue: adapters.pushGateway },
     ];
     return { module: AppModule, global: true, providers, exports: providers };

@@ -3,13 +3,20 @@ import { describeError } from './common/describe-error.ts';
 import { ConfigError, parseConfig } from './config/app-config.ts';
 import { loadEnvironment } from './config/load-environment.ts';
 import { createApplication } from './create-application.ts';
+import { AnthropicGuideModel } from './guide/anthropic/anthropic-guide-model.ts';
+import { DisabledGuideModel } from './guide/disabled-guide-model.ts';
 import { prepareDatabase } from './prepare-database.ts';
 import { DisabledPushGateway } from './push/disabled-push-gateway.ts';
 
 async function startServer(): Promise<void> {
   const config = parseConfig(loadEnvironment());
   await prepareDatabase(config.DATABASE_URL);
-  const application = await createApplication(config, { pushGateway: new DisabledPushGateway() });
+  const application = await createApplication(config, {
+    guideModel: config.ANTHROPIC_API_KEY
+      ? new AnthropicGuideModel(config)
+      : new DisabledGuideModel(),
+    pushGateway: new DisabledPushGateway(),
+  });
   application.enableShutdownHooks();
   await application.listen(config.PORT, config.HOST);
   pino({ level: config.LOG_LEVEL }).info({ url: await application.getUrl() }, 'server listening');

@@ -2,6 +2,7 @@ import { parseConfig } from '@daybyday/backend/config/app-config';
 import { createApplication } from '@daybyday/backend/create-application';
 import { prepareDatabase } from '@daybyday/backend/prepare-database';
 import type { INestApplication } from '@nestjs/common';
+import { createDevGuideModel } from './guide/create-dev-guide-model.ts';
 import { RecordingPushGateway } from './recording-push-gateway.ts';
 
 const DEV_DEFAULTS = {
@@ -14,7 +15,10 @@ const DEV_DEFAULTS = {
 export async function startDevBackend(environment: NodeJS.ProcessEnv): Promise<INestApplication> {
   const config = parseConfig({ ...DEV_DEFAULTS, ...environment });
   await prepareDatabase(config.DATABASE_URL);
-  const application = await createApplication(config, { pushGateway: new RecordingPushGateway() });
+  const application = await createApplication(config, {
+    guideModel: createDevGuideModel(config),
+    pushGateway: new RecordingPushGateway(),
+  });
   await application.listen(config.PORT, config.HOST);
   return application;
 }

@@ -48,6 +48,7 @@ const configSchema = z.object({
   ANTHROPIC_BASE_URL: httpUrlSchema.default('https://api.anthropic.com'),
   GUIDE_MODEL_ID: z.string().default('claude-sonnet-5-6'),
   GUIDE_DAILY_QUOTA: createCountSchema(200),
+  GUIDE_TIMEOUT_MS: createCountSchema(100_000),
 });
 
 export type AppConfig = z.infer<typeof configSchema>;

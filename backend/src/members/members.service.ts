@@ -6,6 +6,7 @@ import {
 } from '@daybyday/core';
 import { Injectable } from '@nestjs/common';
 import { ApiException } from '../common/api-exception.ts';
+import { deleteConversation } from '../guide/conversation/conversation-queries.ts';
 import { assertRole } from '../trips/assert-role.ts';
 import { TripStore, type LockedTrip } from '../trips/trip-store.ts';
 import { tripRemovals } from '../trips/trips.table.ts';
@@ -37,6 +38,7 @@ async function deactivateMember(
     return;
   }
   await saveMembers(trip, actorId, [{ ...member, status: 'removed' }]);
+  await deleteConversation(trip.transaction.orm, { tripId: trip.id, authorId: member.userId });
   await trip.transaction.orm.insert(tripRemovals).values({
     userId: member.userId,
     tripId: trip.id,

@@ -1,6 +1,7 @@
 import type { AccountExport, TripPullResponse } from '@daybyday/core';
 import { Injectable } from '@nestjs/common';
 import { DatabaseService } from '../database/database.service.ts';
+import { listUserReplies } from '../guide/conversation/conversation-queries.ts';
 import { readRecordsAsJson } from '../trips/read-records.ts';
 import { TripsService } from '../trips/trips.service.ts';
 import { UsersService } from './users.service.ts';
@@ -17,6 +18,7 @@ export class AccountExportService {
     return {
       user: await this.usersService.getProfile(userId),
       trips: await this.readTrips(userId),
+      guideMessages: await listUserReplies(this.database.orm, userId),
     };
   }
 

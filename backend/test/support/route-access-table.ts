@@ -1,4 +1,4 @@
-import { buildUpdateOps } from '@daybyday/core';
+import { buildUpdateOps, createId } from '@daybyday/core';
 import type { Response } from 'supertest';
 import { createEmail } from './test-accounts.ts';
 import { buildImage, downloadFile, uploadFile } from './test-media.ts';
@@ -107,6 +107,25 @@ export const ROUTE_ACCESS_TABLE: RouteAccess[] = [
     status: 200,
     sendRequest: (user, { tripId, state, eventId }) =>
       pushOps(user, tripId, buildUpdateOps(state, 'event', eventId, { title: 'Castle' })),
+  },
+  {
+    route: 'POST /guide',
+    lastAdmitted: 'editor',
+    status: 200,
+    sendRequest: ({ http }, { tripId }) => http.post('/guide').send({ tripId, text: 'Hello' }),
+  },
+  {
+    route: 'GET /guide/messages',
+    lastAdmitted: 'viewer',
+    status: 200,
+    sendRequest: ({ http }, { tripId }) => http.get('/guide/messages').query({ tripId }),
+  },
+  {
+    route: 'POST /guide/messages/{id}/report',
+    lastAdmitted: 'stranger',
+    status: 404,
+    sendRequest: ({ http }) =>
+      http.post(`/guide/messages/${createId()}/report`).send({ reason: 'other' }),
   },
   {
     route: 'POST /trips/{id}/photos',

@@ -11,6 +11,7 @@ import { createApplication } from '../../src/create-application.ts';
 import { DatabaseService } from '../../src/database/database.service.ts';
 import { DisabledPushGateway } from '../../src/push/disabled-push-gateway.ts';
 import { users } from '../../src/users/users.table.ts';
+import { FakeGuideModel } from './fake-guide-model.ts';
 
 const JWT_SECRET = randomBytes(32).toString('hex');
 
@@ -39,7 +40,7 @@ export async function startTestServer({ environment, adapters }: TestServerOptio
   const logLines: string[] = [];
   const application = await createApplication(
     config,
-    { pushGateway: new DisabledPushGateway(), ...adapters },
+    { guideModel: new FakeGuideModel(), pushGateway: new DisabledPushGateway(), ...adapters },
     { write: (line) => logLines.push(line) },
   );
   await application.listen(0, '127.0.0.1');

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { GuideResponse } from '../proposals/index.ts';
 import { createTextSchema, type TripPullResponse } from '../schemas/index.ts';
 
 export const AUTH_PROVIDERS = ['apple', 'google', 'email'] as const;
@@ -26,6 +27,7 @@ export interface AuthResponse {
 export interface AccountExport {
   user: User;
   trips: TripPullResponse[];
+  guideMessages: GuideResponse[];
 }
 
 export const emailSchema = z

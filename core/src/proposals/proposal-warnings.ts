@@ -9,7 +9,11 @@ const BOOKED_EVENT_NOTICE = "This is booked. Changing the plan doesn't change yo
 /** A draft that was read from a booking has `sourceWarnings`, and follows that booking. */
 export function listNotices(draft: ProposalDraft, payload: ProposalPayload): string[] {
   const { before, date, event } = payload;
-  const isRescheduled = draft.action === 'remove' || date !== before?.date || 'startTime' in event;
+  const isRescheduled =
+    draft.action === 'remove' ||
+    date !== before?.date ||
+    'startTime' in event ||
+    'nightCount' in event;
   return draft.sourceWarnings ?? (before?.booking && isRescheduled ? [BOOKED_EVENT_NOTICE] : []);
 }
 

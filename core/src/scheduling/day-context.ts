@@ -6,6 +6,7 @@ import {
   listNightStays,
   PACE_LIMIT_MINUTES,
   type PlanDay,
+  type PlanEvent,
   type TimedPlanEvent,
   type TripPlan,
 } from '../plan/index.ts';
@@ -33,7 +34,7 @@ export interface DayContext {
   defaultTimezone: string;
 }
 
-export function isLongJourney(event: TimedPlanEvent): boolean {
+export function isLongJourney(event: PlanEvent): boolean {
   if (event.type !== 'transport') {
     return isJourney(event);
   }
@@ -42,7 +43,7 @@ export function isLongJourney(event: TimedPlanEvent): boolean {
     : event.durationMin >= LONG_JOURNEY_MINUTES;
 }
 
-function getDestination({
+export function getDestination({
   destinationLat: lat,
   destinationLng: lng,
 }: TripPlan): Coordinates | null {

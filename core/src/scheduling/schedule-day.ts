@@ -22,6 +22,7 @@ import type { DayLimits, Stop } from './stop.ts';
 
 const DEFAULT_EARLIEST_START = '09:00';
 const DEFAULT_LATEST_END = '23:00';
+const NOON = '12:00';
 /** Finishing the sightseeing 20 minutes sooner is worth one more minute of travel. */
 const FINISH_TIME_WEIGHT = 0.05;
 
@@ -69,7 +70,7 @@ function createCostFunction(
   span: StartWindow,
 ): CostFunction {
   const sightIds = new Set(
-    stops.filter((stop) => !stop.meal && !stop.earliestStart).map((stop) => stop.id),
+    stops.filter((stop) => !stop.meal && (stop.earliestStart ?? '') < NOON).map((stop) => stop.id),
   );
   return (order, costLimit) => {
     const travelMinutes = evaluator.computeTravelMinutes(order);

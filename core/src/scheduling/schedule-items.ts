@@ -76,7 +76,7 @@ export function createStopItem(context: DayContext, stop: Stop, span: StartWindo
   const mealWindow = stop.meal && MEAL_WINDOWS[stop.meal];
   const earliestStart = stop.earliestStart ?? mealWindow?.earliestStart ?? '00:00';
   const latestStart = stop.latestStart ?? mealWindow?.latestStart ?? '23:59';
-  const location: Coordinates | null = stop.place ?? context.defaultLocation;
+  const location: Coordinates | null = stop.place ?? stop.region ?? context.defaultLocation;
   const windows = intersectWindows(
     listStopOpenWindows(context, stop),
     listPresenceWindows(context, location),

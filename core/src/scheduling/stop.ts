@@ -28,6 +28,8 @@ export interface Stop extends StartLimits {
   durationMin: number;
   /** A stop without a place happens wherever the traveller is. */
   place: StopPlace | null;
+  /** For a stop without a place: the region in which it happens, on a day with a long journey. */
+  region?: Coordinates;
   meal?: Meal;
   /** The zone of the resulting start time; by default the place's. */
   timezone?: string;

@@ -1,0 +1,99 @@
+import {
+  checkTrip,
+  convertToWallClock,
+  describeIssue,
+  getWeekday,
+  PACE_LIMIT_MINUTES,
+  type Place,
+  type PlanDay,
+  type PlanEvent,
+  type Proposal,
+} from '@daybyday/core';
+import type { GuideContext } from '../guide-model.ts';
+
+// These bound the prompt, whatever the size of the trip.
+const MAX_EVENTS_PER_DAY = 25;
+const MAX_LIST_LENGTH = 100;
+const MAX_NOTE_LENGTH = 300;
+
+function truncateNote(note: string): string {
+  return Array.from(note).slice(0, MAX_NOTE_LENGTH).join('');
+}
+
+/** Leaves out null and empty values, which only cost tokens. */
+export function serializeForModel(value: unknown): string {
+  return JSON.stringify(value, (_key, entry: unknown) =>
+    entry === null || entry === '' ? undefined : entry,
+  );
+}
+
+function describePlace({ id, name, lat, lng, category }: Place): object {
+  return { id, name, lat, lng, category };
+}
+
+function describeEvent(event: PlanEvent): object {
+  const { id, type, title, startTime, durationMin, nightCount, place, endPlace, booking } = event;
+  return {
+    id,
+    type,
+    title,
+    startTime,
+    startTimezone: event.startTimezone,
+    durationMin,
+    nightCount,
+    note: truncateNote(event.note),
+    place: place && describePlace(place),
+    endPlace: endPlace && describePlace(endPlace),
+    booking: booking && {
+      provider: booking.provider,
+      confirmationCode: booking.confirmationCode,
+      seat: booking.seat,
+      checkInTime: booking.checkInTime,
+      checkOutTime: booking.checkOutTime,
+    },
+  };
+}
+
+function describeDay({ index, date, note, events }: PlanDay): object {
+  return {
+    dayNumber: index + 1,
+    date,
+    weekday: getWeekday(date),
+    note: truncateNote(note),
+    events: events.slice(0, MAX_EVENTS_PER_DAY).map(describeEvent),
+  };
+}
+
+/** Returns all that the provider learns about a trip: nothing of its members, expenses or photos. */
+export function describeTrip({ plan, savedPlaces, climate }: GuideContext): string {
+  const { title, destination, description, timezone, travellers, pace, interests } = plan;
+  return serializeForModel({
+    title,
+    destination,
+    description,
+    timezone,
+    today: convertToWallClock(Date.now(), timezone).date,
+    travellers,
+    pace,
+    maxPlannedMinutesPerDay: PACE_LIMIT_MINUTES[pace],
+    interests,
+    climate,
+    savedPlaces: savedPlaces.slice(0, MAX_LIST_LENGTH).map(describePlace),
+    days: plan.days.map(describeDay),
+    issues: checkTrip(plan)
+      .slice(0, MAX_LIST_LENGTH)
+      .map((issue) => ({ id: issue.id, date: issue.date, message: describeIssue(issue).message })),
+  });
+}
+
+export function describeProposal({ action, payload, warnings }: Proposal): object {
+  const { date, event, before, place } = payload;
+  return {
+    action,
+    eventId: before && payload.eventId,
+    date,
+    event: { title: before?.title, ...event },
+    place: place && { id: place.providerPlaceId, name: place.name },
+    warnings,
+  };
+}

@@ -1,0 +1,75 @@
+import type { GuideHistory, GuideResponse, Proposal, ReportReason } from '@daybyday/core';
+import { Injectable, Logger } from '@nestjs/common';
+import { ApiException } from '../../common/api-exception.ts';
+import { DatabaseService } from '../../database/database.service.ts';
+import { assertRole } from '../../trips/assert-role.ts';
+import { TripStore } from '../../trips/trip-store.ts';
+import {
+  listDraftRows,
+  listLatestReplies,
+  markReplyReported,
+  serializeReply,
+  type ConversationKey,
+  type ReplyRow,
+} from './conversation-queries.ts';
+import { guideReplies } from './guide-replies.table.ts';
+
+const MAX_HISTORY_REPLIES = 100;
+const MAX_MODEL_HISTORY_REPLIES = 8;
+
+/** What a conversation holds of the draft that a request continues. */
+export interface DraftProgress {
+  groupId?: string;
+  /** The message that started the draft. Its wishes hold for every step. */
+  initialText: string;
+  earlierProposals: Proposal[];
+  /** Set if this step was answered before, and the client repeats it. */
+  storedReply?: GuideResponse;
+}
+
+@Injectable()
+export class ConversationService {
+  private readonly logger = new Logger(ConversationService.name);
+
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly tripStore: TripStore,
+  ) {}
+
+  async getHistory(key: ConversationKey): Promise<GuideHistory> {
+    assertRole(await this.tripStore.readState(key.tripId), key.authorId, 'viewer');
+    return { replies: await listLatestReplies(this.database.orm, key, MAX_HISTORY_REPLIES) };
+  }
+
+  listModelHistory(key: ConversationKey): Promise<GuideResponse[]> {
+    return listLatestReplies(this.database.orm, key, MAX_MODEL_HISTORY_REPLIES);
+  }
+
+  async getDraftProgress(key: ConversationKey, fromDayIndex = 0): Promise<DraftProgress> {
+    const rows = fromDayIndex > 0 ? await listDraftRows(this.database.orm, key, fromDayIndex) : [];
+    const stepIndex = rows.findIndex((row) => row.nextDayIndex === fromDayIndex) + 1;
+    const storedRow = rows.slice(stepIndex).find((row) => row.nextDayIndex !== fromDayIndex);
+    return {
+      groupId: rows.at(0)?.groupId,
+      initialText: rows.at(0)?.userText ?? '',
+      earlierProposals: rows.slice(0, stepIndex).flatMap((row) => row.proposals),
+      storedReply: storedRow && serializeReply(storedRow),
+    };
+  }
+
+  /** Checks the role again, because the author may have left the trip while the model worked. */
+  saveReply(row: ReplyRow): Promise<GuideResponse> {
+    return this.tripStore.runWithLock(row.tripId, async ({ state, transaction }) => {
+      assertRole(state, row.authorId, 'editor');
+      await transaction.orm.insert(guideReplies).values(row);
+      return serializeReply(row);
+    });
+  }
+
+  async reportReply(authorId: string, id: string, reason: ReportReason): Promise<void> {
+    if (!(await markReplyReported(this.database.orm, { id, authorId }, reason))) {
+      throw new ApiException('not_found', `The user has no guide reply with id ${id}`);
+    }
+    this.logger.warn(`guide reply ${id} reported as ${reason}`);
+  }
+}

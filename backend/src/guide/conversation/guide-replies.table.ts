@@ -1,0 +1,37 @@
+import { REPORT_REASONS, type Proposal } from '@daybyday/core';
+import { index, integer, jsonb, pgEnum, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { trips } from '../../trips/trips.table.ts';
+import { users } from '../../users/users.table.ts';
+
+export const reportReason = pgEnum('report_reason', REPORT_REASONS);
+
+/** One row holds a reply and the message that it answers, so a failed request leaves no trace. */
+export const guideReplies = pgTable(
+  'guide_replies',
+  {
+    /** The id of the guide's message. */
+    id: uuid('id').primaryKey(),
+    tripId: uuid('trip_id')
+      .notNull()
+      .references(() => trips.id, { onDelete: 'cascade' }),
+    authorId: uuid('author_id')
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    /** The id of the first reply of a draft; otherwise the reply's own. */
+    groupId: uuid('group_id').notNull(),
+    /** Null for a draft request without text. */
+    userMessageId: uuid('user_message_id'),
+    userText: text('user_text').notNull(),
+    attachmentIds: uuid('attachment_ids').array().notNull(),
+    requestedAt: timestamp('requested_at', { withTimezone: true }).notNull(),
+    text: text('text').notNull(),
+    proposals: jsonb('proposals').$type<Proposal[]>().notNull(),
+    nextDayIndex: integer('next_day_index'),
+    createdAt: timestamp('created_at', { withTimezone: true }).notNull(),
+    reportReason: reportReason('report_reason'),
+  },
+  (table) => [
+    index().on(table.tripId, table.authorId, table.createdAt),
+    index().on(table.authorId),
+  ],
+);

@@ -1,0 +1,58 @@
+import { getDestination, getTripPlan, listSavedPlaces } from '@daybyday/core';
+import type { Coordinates, TripPlan, TripState } from '@daybyday/core';
+import { Injectable } from '@nestjs/common';
+import { ClimateService } from '../climate/climate.service.ts';
+import { PlacesService } from '../places/places.service.ts';
+import type { GuideContext, TripClimate } from './guide-model.ts';
+import { GuideTools } from './guide-tools.ts';
+import { TripGazetteer } from './planning/trip-gazetteer.ts';
+
+const MONTH_FORMAT = new Intl.DateTimeFormat('en', { month: 'long', timeZone: 'UTC' });
+
+@Injectable()
+export class GuideContextService {
+  constructor(
+    private readonly climateService: ClimateService,
+    private readonly places: PlacesService,
+  ) {}
+
+  async loadContext(state: TripState): Promise<GuideContext> {
+    const plan = getTripPlan(state);
+    const gazetteer = new TripGazetteer(this.places, state, await this.findDestination(plan));
+    return {
+      plan,
+      savedPlaces: listSavedPlaces(state),
+      climate: await this.listClimate(gazetteer),
+      tools: new GuideTools(this.places, gazetteer),
+    };
+  }
+
+  /** A destination that was typed offline has no coordinates. */
+  private async findDestination(plan: TripPlan): Promise<Coordinates | null> {
+    const [name] = (plan.destination || plan.title).split(',');
+    return getDestination(plan) ?? this.places.resolvePlace({ name, categories: ['city'] });
+  }
+
+  private async listClimate(gazetteer: TripGazetteer): Promise<TripClimate[]> {
+    const climateByKey = new Map<string, TripClimate>();
+    const queriedKeys = new Set<string>();
+    for (const day of gazetteer.plan.days) {
+      const date = new Date(day.date);
+      const monthName = MONTH_FORMAT.format(date);
+      const location = gazetteer.findLocation(day.index);
+      const queryKey = [location?.lat, location?.lng, monthName].join();
+      const climate =
+        location && !queriedKeys.has(queryKey) && (await this.climateService.findClimate(location));
+      queriedKeys.add(queryKey);
+      if (climate) {
+        const averages = climate.months[date.getUTCMonth()];
+        climateByKey.set(climate.name + monthName, {
+          cityName: climate.name,
+          monthName,
+          ...averages,
+        });
+      }
+    }
+    return [...climateByKey.values()];
+  }
+}

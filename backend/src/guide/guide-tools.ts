@@ -1,0 +1,141 @@
+import {
+  checkTrip,
+  createId,
+  MAX_PROPOSALS_PER_REPLY,
+  optimizeDay,
+  projectProposals,
+  validateProposals,
+  type Coordinates,
+  type DayLimits,
+  type GazetteerPlace,
+  type PlaceCategory,
+  type PlaceReference,
+  type ProposalDraft,
+  type Stop,
+  type TripPlan,
+  type ValidationResult,
+} from '@daybyday/core';
+import type { PlacesService } from '../places/places.service.ts';
+import { assessDayLoad, type DayLoad } from './planning/day-load.ts';
+import { findSlot, type SlotResult } from './planning/find-slot.ts';
+import {
+  buildEvictionDraft,
+  convertMoveToDraft,
+  findEvictableEvent,
+  listFixDrafts,
+} from './planning/fix-issue.ts';
+import { matchDraftPlaces, matchPlace } from './planning/match-places.ts';
+import { planDays, type PlanDaysRequest, type PlannedDays } from './planning/plan-days.ts';
+import { rankDays } from './planning/rank-days.ts';
+import {
+  suggestStops,
+  type SuggestionRequest,
+  type Suggestions,
+} from './planning/suggest-stops.ts';
+import { TripGazetteer } from './planning/trip-gazetteer.ts';
+
+const PLACES_PER_SEARCH = 10;
+/** About how much a day loses when the traveller asks for a lighter one. */
+const LIGHTENING_MINUTES = 90;
+
+/** Everything that a guide model can do. The tools only read, and only one trip. */
+export class GuideTools {
+  private readonly plan: TripPlan;
+
+  constructor(
+    private readonly places: PlacesService,
+    private readonly gazetteer: TripGazetteer,
+  ) {
+    this.plan = gazetteer.plan;
+  }
+
+  /** Forgives prefixes and typos, and prefers places near where that day is spent. */
+  searchPlaces(query: string, dayIndex = 0): Promise<GazetteerPlace[]> {
+    const near = this.gazetteer.findLocation(dayIndex);
+    const { date } = this.plan.days[dayIndex];
+    return this.places.searchPlaces({ query, near, date, limit: PLACES_PER_SEARCH });
+  }
+
+  findNearbyPlaces(
+    near: Coordinates,
+    categories?: PlaceCategory[],
+    dayIndex = 0,
+  ): Promise<GazetteerPlace[]> {
+    const { date } = this.plan.days[dayIndex];
+    return this.places.findNearbyPlaces({ near, categories, date, limit: PLACES_PER_SEARCH });
+  }
+
+  /** Matches by id or by exact name, as validation does. */
+  matchPlace(reference: PlaceReference, dayIndex = 0): Promise<GazetteerPlace | null> {
+    return matchPlace(this.places, this.gazetteer, reference, this.plan.days[dayIndex].date);
+  }
+
+  /** Returns every region in which the trip spends time. */
+  listBases(): Coordinates[] {
+    return this.gazetteer.dayBases.flat();
+  }
+
+  planDays(request: PlanDaysRequest): Promise<PlannedDays> {
+    return planDays(this.gazetteer, request);
+  }
+
+  suggestStops(request: SuggestionRequest): Promise<Suggestions> {
+    return suggestStops(this.gazetteer, request);
+  }
+
+  /** Without `dayIndex`, tries the days that suit the stop's place best. */
+  findSlot(stop: Stop, dayIndex?: number, limits?: DayLimits): SlotResult {
+    return findSlot(this.plan, rankDays(this.gazetteer, dayIndex, stop.place), stop, limits);
+  }
+
+  assessDayLoad(dayIndex: number): DayLoad {
+    return assessDayLoad(this.plan, dayIndex);
+  }
+
+  /** Takes one unbooked visit off the day. */
+  lightenDay(dayIndex: number): ProposalDraft[] {
+    const event = findEvictableEvent(this.plan.days[dayIndex].events, LIGHTENING_MINUTES);
+    return event ? [buildEvictionDraft(this.gazetteer, event)] : [];
+  }
+
+  /** Returns no draft if no better order exists, or if it needs more cards than a reply has. */
+  optimizeDay(dayIndex: number): { drafts: ProposalDraft[]; savedMinutes: number } {
+    const optimization = optimizeDay(this.gazetteer.state, this.plan.days[dayIndex].id);
+    const { moves = [], savedMinutes = 0 } = optimization ?? {};
+    const drafts = moves.map((move) => convertMoveToDraft(move, 'Part of the shorter route.'));
+    return { drafts: drafts.length > MAX_PROPOSALS_PER_REPLY ? [] : drafts, savedMinutes };
+  }
+
+  /** Fixes the issues in turn, each on the plan that the fixes before it leave. */
+  async fixIssues(issueIds: readonly string[]): Promise<ProposalDraft[]> {
+    const drafts: ProposalDraft[] = [];
+    const openIssueIds = new Set(issueIds);
+    let { gazetteer } = this;
+    for (let stepCount = 0; stepCount < MAX_PROPOSALS_PER_REPLY; stepCount++) {
+      const issue = checkTrip(gazetteer.plan).find(({ id }) => openIssueIds.has(id));
+      if (!issue) {
+        break;
+      }
+      const stepDrafts = listFixDrafts(gazetteer, issue);
+      const result = await this.validateProposals([...drafts, ...stepDrafts]);
+      if (stepDrafts.length === 0 || result.discardedDrafts.length > 0) {
+        openIssueIds.delete(issue.id);
+      } else {
+        drafts.push(...stepDrafts);
+        const state = projectProposals(this.gazetteer.state, result.proposals);
+        gazetteer = new TripGazetteer(this.places, state, gazetteer.destination);
+      }
+    }
+    return drafts;
+  }
+
+  async validateProposals(
+    drafts: readonly ProposalDraft[],
+    messageId = createId(),
+    groupId = messageId,
+  ): Promise<ValidationResult> {
+    const { state } = this.gazetteer;
+    const gazetteerMatches = await matchDraftPlaces(this.places, this.gazetteer, drafts);
+    return validateProposals(drafts, { state, gazetteerMatches, messageId, groupId });
+  }
+}

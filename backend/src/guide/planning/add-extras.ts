@@ -1,0 +1,56 @@
+import type { LocalDate } from '@daybyday/core';
+import type { Area } from './area.ts';
+import { MUST_SEE_POPULARITY, rankNearby, type Candidate } from './candidate.ts';
+import type { DayPlanner } from './day-planner.ts';
+import { createVisitStop, findSunsetTime, shiftTime, type GuideStop } from './guide-stop.ts';
+
+const SUNSET_VISIT = { durationMin: 40, earliestOffsetMin: -35, latestOffsetMin: -20 };
+const SUNSET_REACH = { maxKm: 6, pointsPerKm: 5 };
+const CAFE_REACH = { maxKm: 0.8, pointsPerKm: 30 };
+const BAR_REACH = { maxKm: 3, pointsPerKm: 15 };
+
+/** Returns no stop unless `place` has a view and the sun sets on `date`. */
+export function listSunsetStops(place: Candidate, date: LocalDate): GuideStop[] {
+  const hasView = place.category === 'viewpoint' || place.category === 'beach';
+  const sunsetTime = hasView && findSunsetTime(place, date);
+  if (!sunsetTime) {
+    return [];
+  }
+  const { durationMin, earliestOffsetMin, latestOffsetMin } = SUNSET_VISIT;
+  const earliestStart = shiftTime(sunsetTime, earliestOffsetMin);
+  const latestStart = shiftTime(sunsetTime, latestOffsetMin);
+  return [{ id: place.id, place, durationMin, sunsetTime, earliestStart, latestStart }];
+}
+
+export function addSunset(planner: DayPlanner, { candidates, center, preferences }: Area): void {
+  const chosenPlaces = planner.listPlaces();
+  const options = rankNearby(
+    candidates.filter((place) => !chosenPlaces.includes(place)),
+    preferences,
+    { ...SUNSET_REACH, points: [center, ...chosenPlaces] },
+  );
+  planner.addFirstFitting(options.flatMap((place) => listSunsetStops(place, planner.day.date)));
+}
+
+/** Adds an afternoon break beside `sights`, for those who like food or if the café is a must. */
+export function addCafe(planner: DayPlanner, area: Area, sights: Candidate[]): void {
+  const { candidates, preferences } = area;
+  const likesFood = preferences.interests?.includes('food');
+  const cafes = candidates.filter(
+    ({ category, isSaved, popularity }) =>
+      category === 'cafe' && (likesFood || isSaved || popularity >= MUST_SEE_POPULARITY),
+  );
+  const options = rankNearby(cafes, preferences, { ...CAFE_REACH, points: sights });
+  planner.addFirstFitting(options.map((place) => createVisitStop(place, planner.day.date)));
+}
+
+/** Adds a drink near dinner, for those who like nightlife or have saved the bar. */
+export function addBar(planner: DayPlanner, { candidates, center, preferences }: Area): void {
+  const likesNightlife = preferences.interests?.includes('nightlife');
+  const bars = candidates.filter(
+    ({ category, isSaved }) => category === 'bar' && (likesNightlife || isSaved),
+  );
+  const dinnerPlace = planner.stops.find(({ meal }) => meal === 'dinner')?.place;
+  const options = rankNearby(bars, preferences, { ...BAR_REACH, points: [dinnerPlace ?? center] });
+  planner.addFirstFitting(options.map((place) => createVisitStop(place, planner.day.date)));
+}

@@ -1,0 +1,139 @@
+import {
+  getWeekday,
+  isBlockingEvent,
+  isLongJourney,
+  isVisit,
+  MEAL_WINDOWS,
+  type Coordinates,
+  type Pace,
+  type PlaceCategory,
+  type PlanDay,
+  type PlanEvent,
+} from '@daybyday/core';
+import { DAY_TRIP_RADIUS_KM, isOutOfTown, type Area } from './area.ts';
+import { computeNearestKm, isSight, rankNearby, type Candidate } from './candidate.ts';
+import type { DayPlanner } from './day-planner.ts';
+import { createVisitStop } from './guide-stop.ts';
+
+interface SightBudget {
+  count: number;
+  minutes: number;
+}
+
+/** These leave room within the pace limit for two meals and for something found on the way. */
+const SIGHT_BUDGETS: Record<Pace, SightBudget> = {
+  relaxed: { count: 3, minutes: 210 },
+  normal: { count: 5, minutes: 345 },
+  packed: { count: 7, minutes: 480 },
+};
+const MAX_HOP_KM = 12;
+const POINTS_PER_HOP_KM = 10;
+/** On a free day, the main sight is worth crossing the city for. */
+const POINTS_PER_KM_TO_MAIN_SIGHT = 0.3;
+const DAY_TRIP_PENALTY = 60;
+/** Per earlier stop of the same category on the day. */
+const REPEAT_PENALTIES: Partial<Record<PlaceCategory, number>> = { sight: 4, viewpoint: 14 };
+const DEFAULT_REPEAT_PENALTY = 25;
+
+export function listSightEvents(day: PlanDay): PlanEvent[] {
+  return day.events.filter((event) => isVisit(event) && event.type !== 'meal');
+}
+
+/** Returns where the day's events put the traveller: at sights, and between two local journeys. */
+function listFixedPoints(day: PlanDay): Coordinates[] {
+  const rides = day.events.filter((event) => event.type === 'transport' && !isLongJourney(event));
+  return [
+    ...listSightEvents(day).flatMap((event) => event.place ?? []),
+    ...rides.slice(0, -1).flatMap((ride) => ride.endPlace ?? []),
+  ];
+}
+
+/** Returns this day's part of the sights, so that a long stay does not end in empty days. */
+function computeSightShare({ candidates, remainingDayCount }: Area): number {
+  return Math.ceil(candidates.filter(isSight).length / remainingDayCount);
+}
+
+export function isShortOfSights(area: Area, pace: Pace): boolean {
+  return computeSightShare(area) < SIGHT_BUDGETS[pace].count;
+}
+
+function computeBudget(planner: DayPlanner, area: Area): SightBudget {
+  const { count, minutes } = SIGHT_BUDGETS[planner.plan.pace];
+  const visits = [...listSightEvents(planner.day), ...planner.stops.filter(({ meal }) => !meal)];
+  return {
+    count: Math.min(count - visits.length, computeSightShare(area)),
+    minutes: visits.reduce((remaining, { durationMin }) => remaining - durationMin, minutes),
+  };
+}
+
+/** A day trip needs a free day. It comes after a first day in town, and rarely goes anywhere twice. */
+function rankMainSights({ plan, day }: DayPlanner, area: Area, sights: Candidate[]): Candidate[] {
+  const isFreeDay = !day.events.some(
+    (event) =>
+      isLongJourney(event) ||
+      (isBlockingEvent(event) && event.startTime < MEAL_WINDOWS.dinner.earliestStart),
+  );
+  const visitedPoints = plan.days
+    .flatMap(listFixedPoints)
+    .filter((point) => isOutOfTown(point, area));
+  const isPoorDayTrip = (place: Candidate): boolean =>
+    isOutOfTown(place, area) &&
+    (day.index === 0 ||
+      plan.days.length < 3 ||
+      computeNearestKm(place, visitedPoints) < MAX_HOP_KM);
+  const pointsPerKm = isFreeDay ? POINTS_PER_KM_TO_MAIN_SIGHT : POINTS_PER_HOP_KM;
+  return rankNearby(
+    sights,
+    area.preferences,
+    { points: [area.center], maxKm: DAY_TRIP_RADIUS_KM, pointsPerKm },
+    (place) => (isPoorDayTrip(place) ? DAY_TRIP_PENALTY : 0),
+  );
+}
+
+/** A day stays on one side of the city's edge, and avoids a run of one kind of place. */
+function rankNextSights(
+  planner: DayPlanner,
+  area: Area,
+  sights: Candidate[],
+  points: Coordinates[],
+): Candidate[] {
+  const chosenPlaces = planner.listPlaces();
+  const isDayTrip = isOutOfTown(points[0], area);
+  return rankNearby(
+    sights.filter((place) => !chosenPlaces.includes(place)),
+    area.preferences,
+    { points, maxKm: MAX_HOP_KM, pointsPerKm: POINTS_PER_HOP_KM },
+    (place) =>
+      (isOutOfTown(place, area) === isDayTrip ? 0 : DAY_TRIP_PENALTY) +
+      chosenPlaces.filter(({ category }) => category === place.category).length *
+        (REPEAT_PENALTIES[place.category] ?? DEFAULT_REPEAT_PENALTY),
+  );
+}
+
+/**
+ * Adds the best sight that is left, then the best ones near it. A day that already has sights grows
+ * around those. Returns the places that were added, in the order of their choice.
+ */
+export function addSights(planner: DayPlanner, area: Area): Candidate[] {
+  const { date } = planner.day;
+  const budget = computeBudget(planner, area);
+  const openSights = area.candidates.filter(
+    (place) => isSight(place) && place.openingHours?.[getWeekday(date)] !== 'closed',
+  );
+  const addedPlaces: Candidate[] = [];
+  while (addedPlaces.length < budget.count && budget.minutes > 0) {
+    const points = [...listFixedPoints(planner.day), ...addedPlaces];
+    const shortSights = openSights.filter((place) => place.visitMinutes <= budget.minutes);
+    const options =
+      points.length === 0
+        ? rankMainSights(planner, area, openSights)
+        : rankNextSights(planner, area, shortSights, points);
+    const stop = planner.addFirstFitting(options.map((place) => createVisitStop(place, date)));
+    if (!stop?.place) {
+      break;
+    }
+    addedPlaces.push(stop.place);
+    budget.minutes -= stop.durationMin;
+  }
+  return addedPlaces;
+}

@@ -1,0 +1,80 @@
+import {
+  getFinalPlace,
+  isBlockingEvent,
+  isVisit,
+  MAX_PROPOSALS_PER_REPLY,
+  scheduleDay,
+  type Coordinates,
+  type DayLimits,
+  type LocalTime,
+  type PlanDay,
+  type ScheduledStop,
+  type TripPlan,
+} from '@daybyday/core';
+import type { Candidate } from './candidate.ts';
+import type { GuideStop } from './guide-stop.ts';
+
+/** Bounds the time spent on a day that has no room left. */
+const MAX_ATTEMPTS_PER_CHOICE = 12;
+
+export interface RoutePoint extends Coordinates {
+  name: string;
+  startTime: LocalTime;
+  /** False for the end of a journey. */
+  isVisit: boolean;
+}
+
+/** Collects new stops for one day, and accepts a stop only if all of them can still be scheduled. */
+export class DayPlanner {
+  /** In time order. */
+  scheduledStops: ScheduledStop<GuideStop>[] = [];
+  /** In the order in which they were accepted. */
+  stops: GuideStop[] = [];
+
+  constructor(
+    readonly plan: TripPlan,
+    readonly day: PlanDay,
+    private readonly limits: DayLimits,
+  ) {}
+
+  listPlaces(): Candidate[] {
+    return this.stops.flatMap((stop) => stop.place ?? []);
+  }
+
+  /** Accepts the first of `options` that fits. It replaces an accepted stop with the same id. */
+  addFirstFitting(options: readonly GuideStop[]): GuideStop | undefined {
+    return options.slice(0, MAX_ATTEMPTS_PER_CHOICE).find((stop) => this.tryStop(stop));
+  }
+
+  /** Returns the day's places just before and after `time`, among its events and the new stops. */
+  findNeighbors(time: LocalTime): { previous?: RoutePoint; next?: RoutePoint } {
+    const route = [
+      ...this.day.events.filter(isBlockingEvent).flatMap((event) => {
+        const place = this.stops.some(({ id }) => id === event.id) ? null : getFinalPlace(event);
+        return place ? { ...place, startTime: event.startTime, isVisit: isVisit(event) } : [];
+      }),
+      ...this.scheduledStops.flatMap(({ stop, startTime }) =>
+        stop.place ? { ...stop.place, startTime, isVisit: true } : [],
+      ),
+    ].sort((first, second) => first.startTime.localeCompare(second.startTime));
+    return {
+      previous: route.findLast(({ startTime }) => startTime < time),
+      next: route.find(({ startTime }) => startTime > time),
+    };
+  }
+
+  private tryStop(stop: GuideStop): boolean {
+    const index = this.stops.findIndex(({ id }) => id === stop.id);
+    const stops = index === -1 ? [...this.stops, stop] : this.stops.with(index, stop);
+    if (stops.length > MAX_PROPOSALS_PER_REPLY) {
+      return false;
+    }
+    const { scheduled, unscheduled } = scheduleDay(this.plan, this.day.index, stops, this.limits);
+    if (unscheduled.length > 0) {
+      return false;
+    }
+    this.stops = stops;
+    this.scheduledStops = scheduled;
+    return true;
+  }
+}

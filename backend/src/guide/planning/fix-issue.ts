@@ -1,0 +1,126 @@
+import {
+  checkTrip,
+  convertEventToStop,
+  convertToWallClock,
+  describeIssue,
+  findIssueFix,
+  getNightCount,
+  getPlanDay,
+  isTimedEvent,
+  isVisit,
+  listPlanEvents,
+  MS_PER_MINUTE,
+  type DanglingFlightIssue,
+  type EventMove,
+  type NoLodgingIssue,
+  type PlanEvent,
+  type ProposalDraft,
+  type TripIssue,
+  type TripPlan,
+} from '@daybyday/core';
+import { rankByValue } from './candidate.ts';
+import { findSlot } from './find-slot.ts';
+import { rankDays } from './rank-days.ts';
+import type { TripGazetteer } from './trip-gazetteer.ts';
+
+const AIRPORT_EXIT_MINUTES = 45;
+const TRANSFER_MINUTES = 45;
+
+export function convertMoveToDraft({ event, after }: EventMove, reason: string): ProposalDraft {
+  const { date, startTime } = after;
+  return { action: 'move', eventId: event.id, date, event: { startTime }, reason };
+}
+
+function countUncoveredNights(plan: TripPlan, issue: NoLodgingIssue): number {
+  const issues = checkTrip(plan).filter(({ kind }) => kind === 'no_lodging');
+  return plan.days
+    .slice(getPlanDay(plan, issue.dayId).index)
+    .findIndex((day) => !issues.some(({ dayId }) => dayId === day.id));
+}
+
+function buildStayDraft(plan: TripPlan, issue: NoLodgingIssue): ProposalDraft {
+  const nightCount = countUncoveredNights(plan, issue);
+  if (issue.previousStay) {
+    return {
+      action: 'update',
+      eventId: issue.previousStay.id,
+      event: { nightCount: getNightCount(issue.previousStay) + nightCount },
+      reason: 'Staying on saves a move. Ask them to extend your booking.',
+    };
+  }
+  return {
+    action: 'add',
+    date: issue.date,
+    event: { type: 'lodging', title: 'Stay (not booked yet)', nightCount },
+    reason: 'Marks the nights that you still need to book.',
+  };
+}
+
+/** A flight that lands on the trip's last day or later is the way home, and needs nothing. */
+function listTransferDrafts(plan: TripPlan, { event }: DanglingFlightIssue): ProposalDraft[] {
+  if (!isTimedEvent(event)) {
+    return [];
+  }
+  const exitInstant = event.endInstant + AIRPORT_EXIT_MINUTES * MS_PER_MINUTE;
+  const { date, time } = convertToWallClock(exitInstant, event.endZone);
+  const draft: ProposalDraft = {
+    action: 'add',
+    date,
+    event: {
+      type: 'transport',
+      title: 'Transfer from the airport',
+      startTime: time,
+      startTimezone: event.endZone,
+      durationMin: TRANSFER_MINUTES,
+    },
+    place: event.endPlace ? { id: event.endPlace.id, name: event.endPlace.name } : undefined,
+    reason: `Leaves ${AIRPORT_EXIT_MINUTES} minutes for passports and bags.`,
+  };
+  return date < plan.endDate ? [draft] : [];
+}
+
+/** Moves `event` to another day that has room for it, else removes it. */
+export function buildEvictionDraft(gazetteer: TripGazetteer, event: PlanEvent): ProposalDraft {
+  const days = rankDays(gazetteer, undefined, event.place).filter(({ id }) => id !== event.dayId);
+  const isMovable = days.length > 0 && event.type !== 'meal';
+  const slot = isMovable ? findSlot(gazetteer.plan, days, convertEventToStop(event)) : undefined;
+  if (slot?.status !== 'found') {
+    return { action: 'remove', eventId: event.id, reason: 'No other day has room for it.' };
+  }
+  const { date, startTime } = slot;
+  const reason = 'That day has room for it.';
+  return { action: 'move', eventId: event.id, date, event: { startTime }, reason };
+}
+
+/** Prefers a sight to a meal, then the visit whose length is closest to `excessMinutes`. */
+export function findEvictableEvent(
+  events: readonly PlanEvent[],
+  excessMinutes: number,
+): PlanEvent | undefined {
+  const visits = rankByValue(
+    events.filter((event) => isVisit(event) && !event.booking),
+    (event) => -Math.abs(event.durationMin - excessMinutes),
+  );
+  return visits.find(({ type }) => type !== 'meal') ?? visits.at(0);
+}
+
+/** Returns the next step towards removing `issue`; none if only a booking could change that. */
+export function listFixDrafts(gazetteer: TripGazetteer, issue: TripIssue): ProposalDraft[] {
+  const { plan, state } = gazetteer;
+  if (issue.kind === 'no_lodging') {
+    return [buildStayDraft(plan, issue)];
+  }
+  if (issue.kind === 'dangling_flight') {
+    return listTransferDrafts(plan, issue);
+  }
+  const fix = findIssueFix(state, issue);
+  if (fix) {
+    const reason = `Fixes this: ${describeIssue(issue).message}.`;
+    return fix.moves.map((move, index) =>
+      convertMoveToDraft(move, index === 0 ? reason : 'Starts later to make room.'),
+    );
+  }
+  const events = listPlanEvents(plan).filter(({ id }) => issue.eventIds.includes(id));
+  const event = findEvictableEvent(events, issue.excessMinutes);
+  return event ? [buildEvictionDraft(gazetteer, event)] : [];
+}

@@ -1,0 +1,37 @@
+import {
+  computePlannedMinutes,
+  isSameRegion,
+  type Coordinates,
+  type PlanDay,
+} from '@daybyday/core';
+import { listSightEvents } from './add-sights.ts';
+import { computeNearestKm, rankByValue } from './candidate.ts';
+import type { TripGazetteer } from './trip-gazetteer.ts';
+
+const MAX_DAY_COUNT = 7;
+/** Beyond this, a place is a separate outing whichever day it is on. */
+const MAX_DETOUR_KM = 3;
+const PLANNED_MINUTES_PER_KM = 240;
+
+/**
+ * Returns the days on which to try a new stop: the one asked for, else those spent in the region of
+ * `point`, with the ones that pass it or have the most room first.
+ */
+export function rankDays(
+  { plan, dayBases }: TripGazetteer,
+  dayIndex: number | undefined,
+  point: Coordinates | null | undefined,
+): PlanDay[] {
+  if (dayIndex !== undefined) {
+    return [plan.days[dayIndex]];
+  }
+  const localDays = plan.days.filter((day) =>
+    dayBases[day.index].some((base) => !point || isSameRegion(base, point)),
+  );
+  const rankedDays = rankByValue(localDays.length > 0 ? localDays : plan.days, (day) => {
+    const sightPlaces = listSightEvents(day).flatMap((event) => event.place ?? []);
+    const detourKm = point ? Math.min(computeNearestKm(point, sightPlaces), MAX_DETOUR_KM) : 0;
+    return -detourKm - computePlannedMinutes(day) / PLANNED_MINUTES_PER_KM;
+  });
+  return rankedDays.slice(0, MAX_DAY_COUNT);
+}

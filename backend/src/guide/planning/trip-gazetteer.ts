@@ -1,0 +1,137 @@
+import {
+  getTripPlan,
+  listLiveRecords,
+  listPlanEvents,
+  listSavedPlaces,
+  PLACE_CATEGORIES,
+  type Coordinates,
+  type GazetteerPlace,
+  type LocalDate,
+  type Place,
+  type PlaceCategory,
+  type TripPlan,
+  type TripState,
+} from '@daybyday/core';
+import { CATEGORY_TRAITS } from '../../places/category-traits.ts';
+import { normalizeName } from '../../places/names/normalize-name.ts';
+import type { PlacesService } from '../../places/places.service.ts';
+import { addTripInterests, computeNearestKm, type Candidate } from './candidate.ts';
+import { listDayBases, type DayBase } from './day-bases.ts';
+
+/** Each group is read on its own, so that sights do not crowd out places to eat. */
+const CATEGORY_GROUPS: PlaceCategory[][] = [
+  ['sight', 'museum', 'park', 'viewpoint', 'beach', 'market', 'shop', 'entertainment'],
+  ['restaurant'],
+  ['cafe', 'bar'],
+];
+const PLACES_PER_GROUP = 200;
+const DAYS_PER_WEEK = 7;
+
+/** The gazetteer as one trip sees it: with the trip's saved places, and without its planned ones. */
+export class TripGazetteer {
+  readonly plan: TripPlan;
+  /** Per day index. */
+  readonly dayBases: DayBase[][];
+  private readonly candidatesByQuery = new Map<string, Promise<Candidate[]>>();
+
+  constructor(
+    private readonly places: PlacesService,
+    readonly state: TripState,
+    readonly destination: Coordinates | null,
+  ) {
+    this.plan = getTripPlan(state);
+    this.dayBases = listDayBases(this.plan, destination);
+  }
+
+  /** Returns where the traveller is that evening, else the trip's destination. */
+  findLocation(dayIndex = 0): Coordinates | undefined {
+    return this.dayBases[dayIndex]?.at(-1) ?? this.destination ?? undefined;
+  }
+
+  /** Returns the places around `near` that the plan lacks, with their hours in that day's week. */
+  listCandidates(near: Coordinates, radiusKm: number, dayIndex: number): Promise<Candidate[]> {
+    const { date } = this.plan.days[dayIndex - (dayIndex % DAYS_PER_WEEK)];
+    const key = [near.lat, near.lng, radiusKm, date].join();
+    const candidates = this.candidatesByQuery.get(key) ?? this.readCandidates(near, radiusKm, date);
+    this.candidatesByQuery.set(key, candidates);
+    return candidates;
+  }
+
+  /** Tells whether the gazetteer has anything to visit around `near`, planned or not. */
+  async hasPlaces(near: Coordinates, radiusKm: number): Promise<boolean> {
+    const places = await this.places.findTopPlaces({ near, radiusM: radiusKm * 1_000, limit: 1 });
+    return places.length > 0;
+  }
+
+  private async readCandidates(
+    near: Coordinates,
+    radiusKm: number,
+    date: LocalDate,
+  ): Promise<Candidate[]> {
+    const { interests } = addTripInterests(this.plan, {});
+    const query = { near, radiusM: radiusKm * 1_000, interests, date, limit: PLACES_PER_GROUP };
+    const placeLists = await Promise.all([
+      this.readSavedPlaces(date),
+      ...CATEGORY_GROUPS.map((categories) => this.places.findTopPlaces({ ...query, categories })),
+    ]);
+    const placeById = new Map(placeLists.flat().map((place) => [place.id, place]));
+    const places = [...placeById.values()].filter(
+      (place) => computeNearestKm(place, [near]) <= radiusKm,
+    );
+    return this.mergeTripCopies(this.omitPlannedPlaces(places));
+  }
+
+  private async readSavedPlaces(date: LocalDate): Promise<GazetteerPlace[]> {
+    const savedPlaces = listSavedPlaces(this.state);
+    const ids = savedPlaces.flatMap((place) => place.providerPlaceId ?? []);
+    const placeById = await this.places.findPlacesByIds(ids, date);
+    return savedPlaces
+      .map((place) => placeById.get(place.providerPlaceId ?? '') ?? this.convertOwnPlace(place))
+      .filter(({ category }) => category === 'other' || CATEGORY_GROUPS.flat().includes(category));
+  }
+
+  private convertOwnPlace(place: Place): GazetteerPlace {
+    const { name, lat, lng, address, openingHours } = place;
+    const category = PLACE_CATEGORIES.find((value) => value === place.category) ?? 'other';
+    const { visitMinutes, interests } = CATEGORY_TRAITS[category];
+    return {
+      name,
+      lat,
+      lng,
+      address,
+      openingHours,
+      category,
+      visitMinutes,
+      interests,
+      id: place.providerPlaceId ?? place.id,
+      timezone: place.timezone ?? this.plan.timezone,
+      currency: null,
+      popularity: 0,
+    };
+  }
+
+  /** An event that was typed without a place still counts, by its title. */
+  private omitPlannedPlaces(places: GazetteerPlace[]): GazetteerPlace[] {
+    const plannedKeys = new Set(
+      listPlanEvents(this.plan).flatMap(({ title, place }) => [
+        place?.providerPlaceId,
+        normalizeName(place?.name ?? title),
+      ]),
+    );
+    return places.filter(
+      ({ id, name }) => !plannedKeys.has(id) && !plannedKeys.has(normalizeName(name)),
+    );
+  }
+
+  /** The trip check reads the hours of the trip's own copy of a place, so scheduling must too. */
+  private mergeTripCopies(places: GazetteerPlace[]): Candidate[] {
+    const copyById = new Map(
+      listLiveRecords(this.state.place).map((copy) => [copy.providerPlaceId ?? copy.id, copy]),
+    );
+    return places.map((place) => {
+      const copy = copyById.get(place.id);
+      const { openingHours } = copy ?? place;
+      return { ...place, openingHours, isSaved: copy?.savedByUser ?? false };
+    });
+  }
+}

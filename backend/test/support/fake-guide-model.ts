@@ -1,0 +1,36 @@
+import type { ExtractedBooking } from '../../src/booking-import/booking-reader.ts';
+import type { GuideModel, GuideModelRequest, GuideReply } from '../../src/guide/guide-model.ts';
+
+const CANNED_EVENTS = [
+  { title: 'Morning walk', startTime: '08:00', durationMin: 30 },
+  { title: 'Coffee break', startTime: '15:00', durationMin: 30 },
+  { title: 'Evening stroll', startTime: '21:00', durationMin: 30 },
+];
+
+export function buildCannedReply({ plan }: GuideModelRequest): GuideReply {
+  return {
+    text: 'Here are three ideas.',
+    drafts: CANNED_EVENTS.map((event) => ({
+      action: 'add',
+      date: plan.startDate,
+      event,
+      reason: 'It fits the day.',
+    })),
+  };
+}
+
+/** Answers with three canned additions, or with whatever `buildReply` returns or throws. */
+export class FakeGuideModel implements GuideModel {
+  readonly name = 'FakeGuideModel';
+  readonly requests: GuideModelRequest[] = [];
+  buildReply: (request: GuideModelRequest) => GuideReply | Promise<GuideReply> = buildCannedReply;
+
+  async generateReply(request: GuideModelRequest): Promise<GuideReply> {
+    this.requests.push(request);
+    return this.buildReply(request);
+  }
+
+  async readBookings(): Promise<ExtractedBooking[]> {
+    return [];
+  }
+}

@@ -1,0 +1,86 @@
+import type { GuideContext } from '@daybyday/backend/guide/guide-model';
+import { normalizeName } from '@daybyday/backend/places/names/normalize-name';
+import { isSameRegion, listPlanEvents } from '@daybyday/core';
+import type { GazetteerPlace, PlanDay, PlanEvent } from '@daybyday/core';
+import { ClarificationError } from '../clarification.ts';
+import { formatList, formatPosition } from '../wording.ts';
+import { parseWhen } from './parse-when.ts';
+
+const FILLER_WORDS = new Set('the a an my our that this to of at visit stop event trip'.split(' '));
+const MAX_LISTED_EVENTS = 4;
+
+function listWords(text: string): string[] {
+  return normalizeName(text)
+    .split(' ')
+    .filter((word) => word && !FILLER_WORDS.has(word));
+}
+
+/** "Lunch near the castle" is not what "the castle" means. */
+function listOwnWords({ title, place, type }: PlanEvent): string[] {
+  const kind = type === 'lodging' ? 'hotel stay accommodation' : type;
+  return listWords(
+    `${title.split(' near ')[0]} ${place?.name ?? ''} ${place?.category ?? ''} ${kind}`,
+  );
+}
+
+/** Returns the gazetteer's matches for `name` in the regions that the trip visits. */
+export async function searchLocalPlaces(
+  { tools }: GuideContext,
+  name: string,
+  dayIndex?: number,
+): Promise<GazetteerPlace[]> {
+  const query = name.replace(/^the /i, '');
+  const exactMatch = await tools.matchPlace({ name: query }, dayIndex);
+  const places = exactMatch ? [exactMatch] : await tools.searchPlaces(query, dayIndex);
+  return places.filter((place) => tools.listBases().some((base) => isSameRegion(base, place)));
+}
+
+/** Matches by title, then by words, then through the gazetteer's other names and typos. */
+export async function matchEvents(
+  context: GuideContext,
+  phrase: string,
+  days: PlanDay[],
+): Promise<PlanEvent[]> {
+  const events = days.length > 0 ? days.flatMap((day) => day.events) : listPlanEvents(context.plan);
+  const words = listWords(phrase);
+  if (words.length === 0) {
+    return [];
+  }
+  const matches = [
+    events.filter(({ title }) => listWords(title).join() === words.join()),
+    events.filter((event) => words.every((word) => listOwnWords(event).includes(word))),
+  ];
+  // A single word such as "lunch" can be one event's whole title and still mean another.
+  const closestMatches = matches.slice(words.length > 1 ? 0 : 1).find((list) => list.length > 0);
+  if (closestMatches) {
+    return closestMatches;
+  }
+  const places = await searchLocalPlaces(context, phrase, days.at(0)?.index);
+  return events.filter((event) => places.some(({ id }) => id === event.place?.providerPlaceId));
+}
+
+export function createUnknownEventError(phrase: string): ClarificationError {
+  return new ClarificationError(
+    `I couldn't find “${phrase}” in your plan. Use its name as the itinerary shows it, and apply any cards first.`,
+  );
+}
+
+/** Returns the one event that a phrase such as "lunch on Friday" names, else asks which. */
+export async function getNamedEvent(context: GuideContext, phrase: string): Promise<PlanEvent> {
+  const { plan } = context;
+  const { days, time, rest } = parseWhen(phrase, plan);
+  const matches = await matchEvents(context, rest, days);
+  const events = matches.filter(({ startTime }) => !time || startTime === time);
+  if (events.length === 0) {
+    throw createUnknownEventError(phrase);
+  }
+  if (events.length > 1) {
+    const options = events
+      .slice(0, MAX_LISTED_EVENTS)
+      .map((event) => `${event.title} on ${formatPosition(plan, event)}`);
+    throw new ClarificationError(
+      `Do you mean ${formatList(options, 'disjunction')}? Ask again with its full name or its day.`,
+    );
+  }
+  return events[0];
+}

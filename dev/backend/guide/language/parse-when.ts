@@ -1,0 +1,115 @@
+import {
+  addDaysToDate,
+  convertMinutesToTime,
+  convertToWallClock,
+  getWeekday,
+  type LocalTime,
+  type PlanDay,
+  type StartLimits,
+  type TripPlan,
+} from '@daybyday/core';
+import { ClarificationError } from '../clarification.ts';
+import { formatCount, formatWeekday } from '../wording.ts';
+import { extractPhrase, NUMBER_SOURCE, parseNumber, type PhraseRule } from './phrases.ts';
+
+export interface When {
+  /** Empty if no day is named. A weekday can name several days of a long trip. */
+  days: PlanDay[];
+  time?: LocalTime;
+  partOfDay?: Required<StartLimits>;
+  /** The text without the day and the time. */
+  rest: string;
+}
+
+type DayFilter = (day: PlanDay, plan: TripPlan) => boolean;
+
+const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+const MONTH = `(${MONTHS.join('|')})(?:uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)?`;
+const DAY_OF_MONTH = String.raw`(\d{1,2})(?:st|nd|rd|th)?`;
+const WEEKDAY = "(mon|tue|wed|thu|fri|sat|sun)(?:s|nes|rs|ur)?(?:day(?:'s)?|$)";
+const ORDINALS = 'first second third fourth fifth sixth seventh eighth ninth tenth'.split(' ');
+/** "At 3" means the afternoon, and "at 9" the morning. */
+const FIRST_MORNING_HOUR = 8;
+
+function createRule<Value>(source: string, parse: PhraseRule<Value>['parse']): PhraseRule<Value> {
+  const lead = '(?:(?:on|for|to|from|of|in|at|until|till) )?(?:(?:the|my|our|this) )?';
+  return { pattern: new RegExp(String.raw`\b${lead}${source}\b`, 'i'), parse };
+}
+
+function createDateFilter(dayOfMonth: string, month?: string): DayFilter {
+  return ({ date }) =>
+    Number(date.slice(8)) === Number(dayOfMonth) &&
+    (!month || MONTHS[Number(date.slice(5, 7)) - 1] === month);
+}
+
+const DAY_RULES = [
+  createRule<DayFilter>(
+    `day ?(${NUMBER_SOURCE})(?:'s)?`,
+    (number) => (day) => day.index + 1 === parseNumber(number),
+  ),
+  createRule<DayFilter>(
+    String.raw`(${ORDINALS.join('|')}|\d+)(?:st|nd|rd|th)? (?:day|night)`,
+    (ordinal) => (day) => day.index + 1 === (ORDINALS.indexOf(ordinal) + 1 || Number(ordinal)),
+  ),
+  createRule<DayFilter>(
+    '(?:last|final) (?:day|night)',
+    () => (day, plan) => day.date === plan.endDate,
+  ),
+  createRule<DayFilter>('(today|tonight|tomorrow)', (word) => (day, plan) => {
+    const today = convertToWallClock(Date.now(), plan.timezone).date;
+    return day.date === addDaysToDate(today, word === 'tomorrow' ? 1 : 0);
+  }),
+  createRule<DayFilter>(String.raw`(\d{4}-\d\d-\d\d)`, (date) => (day) => day.date === date),
+  createRule(`(?:[a-z]+day,? )?${DAY_OF_MONTH} (?:of )?${MONTH}`, createDateFilter),
+  createRule(`(?:[a-z]+day,? )?${MONTH} ${DAY_OF_MONTH}`, (month, dayOfMonth) =>
+    createDateFilter(dayOfMonth, month),
+  ),
+  createRule(String.raw`the (\d{1,2})(?:st|nd|rd|th)`, createDateFilter),
+  createRule<DayFilter>(WEEKDAY, (weekday) => (day) => getWeekday(day.date) === weekday),
+];
+
+const EVENING = { earliestStart: '18:00', latestStart: '22:00' };
+const PART_OF_DAY_RULES = [
+  createRule('morning', () => ({ earliestStart: '09:00', latestStart: '11:45' })),
+  createRule('afternoon', () => ({ earliestStart: '13:00', latestStart: '17:30' })),
+  createRule(String.raw`(?:evening|(?<=(?:at|day|\d|tomorrow) )night)`, () => EVENING),
+];
+
+function parseTime(hours: string, minutes = '00', meridiem = ''): LocalTime {
+  const hour = meridiem ? (Number(hours) % 12) + (meridiem === 'p' ? 12 : 0) : Number(hours);
+  if (Number(hours) > 23 || Number(minutes) > 59) {
+    throw new ClarificationError(`${hours}:${minutes} isn't a time of day. When did you mean?`);
+  }
+  return convertMinutesToTime(hour * 60 + Number(minutes));
+}
+
+function listTimeRules(text: string): PhraseRule<LocalTime>[] {
+  const parseBareTime = (hours: string, minutes?: string): LocalTime => {
+    const isMorning = hours.startsWith('0') || /\b(morning|breakfast|flight)\b/i.test(text);
+    const isLate = Number(hours) < FIRST_MORNING_HOUR || /(dinner|evening|night)\b/i.test(text);
+    return parseTime(hours, minutes, isLate && !isMorning ? 'p' : '');
+  };
+  return [
+    createRule(String.raw`(\d{1,2})(?:[:.](\d\d))? ?([ap])\.?m`, parseTime),
+    createRule(String.raw`(\d{1,2})[:.h](\d\d)`, parseBareTime),
+    createRule(String.raw`(?:at|around) (\d{1,2})(?:h| o'clock)?`, parseBareTime),
+    createRule(String.raw`to (\d{1,2})$`, parseBareTime),
+    createRule('(?:noon|midday)', () => '12:00'),
+  ];
+}
+
+/** Throws a `ClarificationError` for a day that the trip does not have. */
+export function parseWhen(text: string, plan: TripPlan): When {
+  const time = extractPhrase(text, listTimeRules(text));
+  const partOfDay = extractPhrase(time.rest, PART_OF_DAY_RULES);
+  const { value: isNamedDay, rest } = extractPhrase(partOfDay.rest, DAY_RULES);
+  const days = plan.days.filter((day) => isNamedDay?.(day, plan));
+  if (isNamedDay && days.length === 0) {
+    const length = formatCount(plan.days.length, 'day');
+    throw new ClarificationError(
+      `That day isn't in this trip, which starts on a ${formatWeekday(plan.startDate)} and has ${length}. Which day did you mean?`,
+    );
+  }
+  const isTonight = /\btonight\b/i.test(text);
+  return { days, time: time.value, partOfDay: isTonight ? EVENING : partOfDay.value, rest };
+}

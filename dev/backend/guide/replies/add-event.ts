@@ -1,0 +1,110 @@
+import type { GuideModelRequest, GuideReply } from '@daybyday/backend/guide/guide-model';
+import { getVisitLimits } from '@daybyday/backend/guide/planning/guide-stop';
+import { MEAL_TITLES } from '@daybyday/backend/guide/planning/planned-stop';
+import { normalizeName } from '@daybyday/backend/places/names/normalize-name';
+import { listPlanEvents, MEAL_WINDOWS } from '@daybyday/core';
+import type { GazetteerPlace, Meal, Place, ProposalDraft, StartLimits } from '@daybyday/core';
+import { ClarificationError } from '../clarification.ts';
+import { searchLocalPlaces } from '../language/match-events.ts';
+import { extractDuration } from '../language/parse-duration.ts';
+import { findMeal } from '../language/parse-subject.ts';
+import { parseTarget, type Target } from '../language/parse-target.ts';
+import { trimPhrase } from '../language/phrases.ts';
+import { capitalizeText, formatPosition, joinSentences } from '../wording.ts';
+import { choosePosition, mentionWarnings } from './choose-position.ts';
+import { findPlaces } from './find-places.ts';
+
+const DEFAULT_DURATION_MINUTES = 60;
+const MEAL_WORDS = /\b(?:an? |for )?(?:breakfast|brunch|lunch|dinner|supper)(?: at\b| in\b)?/i;
+const FILLER =
+  /^(?:an? )?(?:visit|trip|stop) (?:to|at) |\b(?:to|in|into) (?:the|my|our) (?:plan|trip|itinerary)\b/gi;
+const INDEFINITE_NAME = /^(?:an?|another|some\w*|more|near|around|close to|coffee|drinks)\b/i;
+const PLACELESS_ACTIVITY =
+  /\b(?:nap|rest|(?<!coffee )break|siesta|free time|downtime|laundry|packing|call|meeting|workout|run|walk|stroll|picnic)\b/i;
+
+interface Addition {
+  name: string;
+  meal?: Meal;
+  gazetteerPlace?: GazetteerPlace;
+  place?: GazetteerPlace | Place;
+}
+
+async function resolveAddition(request: GuideModelRequest, target: Target): Promise<Addition> {
+  const name = trimPhrase(target.rest.replace(MEAL_WORDS, '').replace(FILLER, ''));
+  const savedPlace = request.savedPlaces.find(
+    (place) => normalizeName(place.name) === normalizeName(name),
+  );
+  const matches = name ? await searchLocalPlaces(request, name, target.dayIndex) : [];
+  // "A Brasileira" is a name, and "a museum" is not.
+  const isVague = INDEFINITE_NAME.test(name) || PLACELESS_ACTIVITY.test(name);
+  const gazetteerPlace = matches.find(
+    (place) => !isVague || normalizeName(place.name) === normalizeName(name),
+  );
+  const start = target.time ?? target.limits?.earliestStart ?? MEAL_WINDOWS.dinner.earliestStart;
+  const restaurantMeal = start < '17:00' ? 'lunch' : 'dinner';
+  const meal =
+    findMeal(target.rest) ??
+    (gazetteerPlace?.category === 'restaurant' ? restaurantMeal : undefined);
+  return { name, meal, gazetteerPlace, place: savedPlace ?? gazetteerPlace };
+}
+
+function formatTitle({ name, meal, place }: Addition): string {
+  const placeName = place?.name ?? capitalizeText(name.replace(/^(?:an?|some) /, ''));
+  return meal ? [MEAL_TITLES[meal], placeName].filter(Boolean).join(' at ') : placeName;
+}
+
+function describeRepeat({ plan }: GuideModelRequest, { place }: Addition): string | undefined {
+  const event = place && listPlanEvents(plan).find((other) => other.place?.name === place.name);
+  return event && `You already have it on ${formatPosition(plan, event)}.`;
+}
+
+async function proposeAddition(
+  request: GuideModelRequest,
+  addition: Addition,
+  target: Target,
+  durationMin = addition.gazetteerPlace?.visitMinutes ?? DEFAULT_DURATION_MINUTES,
+): Promise<GuideReply> {
+  const { name, meal, gazetteerPlace, place = null } = addition;
+  const { date: limitDate } = request.plan.days[target.dayIndex ?? 0];
+  const visitLimits: StartLimits = gazetteerPlace ? getVisitLimits(gazetteerPlace, limitDate) : {};
+  const stop = {
+    id: name,
+    place,
+    durationMin,
+    ...(meal ? { meal } : (target.limits ?? visitLimits)),
+  };
+  const { date, startTime, note } = choosePosition(request, stop, target.dayIndex, target.time);
+  const isUnknownPlace = !place && name !== '' && !PLACELESS_ACTIVITY.test(name);
+  const title = formatTitle(addition);
+  const draft: ProposalDraft = {
+    action: 'add',
+    date,
+    event: { type: meal ? 'meal' : 'activity', title, startTime, durationMin },
+    place: place || isUnknownPlace ? { id: place?.id, name: place?.name ?? name } : undefined,
+    reason: target.time || note ? 'As you asked.' : 'The free slot that adds the least travel.',
+  };
+  const text = isUnknownPlace
+    ? `I couldn't find “${name}” among the places I know, so I can't check it. You can add it yourself from the card.`
+    : joinSentences([
+        `Here is ${title} on ${formatPosition(request.plan, { date, startTime })}.`,
+        describeRepeat(request, addition),
+        note ? `${note} I left it without a time.` : await mentionWarnings(request, [draft]),
+      ]);
+  return { text, drafts: [draft] };
+}
+
+/** `phrase` is what follows the verb: "Belém Tower on day 2 at 3pm". */
+export async function addEvent(request: GuideModelRequest, phrase: string): Promise<GuideReply> {
+  const duration = extractDuration(phrase);
+  const target = await parseTarget(request, duration.rest);
+  const addition = await resolveAddition(request, target);
+  const { name, meal, place } = addition;
+  if (!name && !meal) {
+    throw new ClarificationError('What would you like to add?');
+  }
+  const isIndefinite = name ? INDEFINITE_NAME.test(name) : !target.time;
+  if (!place && isIndefinite && !PLACELESS_ACTIVITY.test(name)) {
+    return findPlaces({ ...request, text: duration.rest }, { count: 1 });
+  }
+  return proposeAddition(request, addition, target, duration.value);
+}

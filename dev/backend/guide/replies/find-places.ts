@@ -1,0 +1,135 @@
+import type { GuideModelRequest, GuideReply } from '@daybyday/backend/guide/guide-model';
+import type { PlannedStop } from '@daybyday/backend/guide/planning/planned-stop';
+import type {
+  SuggestionRequest,
+  Suggestions,
+} from '@daybyday/backend/guide/planning/suggest-stops';
+import { getEventEnd, getFinalPlace, getPlanDay, isTimedEvent, isVisit } from '@daybyday/core';
+import type { PlanEvent, StartLimits } from '@daybyday/core';
+import { ClarificationError } from '../clarification.ts';
+import { matchEvents, searchLocalPlaces } from '../language/match-events.ts';
+import { findMeal, listSubjects } from '../language/parse-subject.ts';
+import { getRelativeLimits } from '../language/parse-target.ts';
+import { parseWhen, type When } from '../language/parse-when.ts';
+import { normalizeMessage } from '../language/phrases.ts';
+import { formatList, joinSentences } from '../wording.ts';
+import { addReasons } from './write-reasons.ts';
+
+export const MORE_REQUEST =
+  /^(?:(?:show|give) me |any |some )?(?:(?:more|others?)(?: ideas| options| suggestions)?|(?:something|anything|what) else)$/i;
+const RELATION = /\b(near(?:by| to)?|around|close to|next to|by|after|before) /i;
+const COUNT_PHRASES = ['Here is one idea', 'Here are two ideas', 'Here are three ideas'];
+
+/** Where and when to look, and how the reply refers to that. */
+interface Anchor extends Pick<SuggestionRequest, 'near' | 'dayIndex' | keyof StartLimits> {
+  label?: string;
+}
+
+function createEventAnchor(
+  { plan }: GuideModelRequest,
+  event: PlanEvent,
+  relation: string,
+): Anchor {
+  const label = `${relation} ${event.title}`;
+  if (event.type === 'lodging') {
+    return { label, near: event.place ?? undefined };
+  }
+  const isAfter = relation === 'after' && isTimedEvent(event);
+  const endDay = plan.days.find(({ date }) => isAfter && date === getEventEnd(event).date);
+  return {
+    label,
+    // Nobody wants to stay at the airport after landing.
+    near: (isVisit(event) && getFinalPlace(event)) || undefined,
+    dayIndex: (endDay ?? getPlanDay(plan, event.dayId)).index,
+    ...getRelativeLimits(event, relation),
+  };
+}
+
+async function findAnchor(request: GuideModelRequest, when: When): Promise<Anchor> {
+  const [, relationWords, name] = when.rest.split(RELATION);
+  if (!name) {
+    return {};
+  }
+  const relation = /after|before/i.exec(relationWords)?.[0].toLowerCase() ?? 'near';
+  const [event] = await matchEvents(request, name, when.days);
+  if (event) {
+    return createEventAnchor(request, event, relation);
+  }
+  const [otherDayEvent] = await matchEvents(request, name, []);
+  const place =
+    otherDayEvent?.place ?? (await searchLocalPlaces(request, name, when.days.at(0)?.index)).at(0);
+  if (!place) {
+    throw new ClarificationError(
+      `I couldn't find “${name}” in your plan or among the places I know. Try the name of one of your stops.`,
+    );
+  }
+  return { label: `near ${place.name}`, near: place };
+}
+
+function parseRequestedKind({ rest, partOfDay, time }: When): SuggestionRequest {
+  const [text] = rest.split(RELATION);
+  const { categories, interest, keywords } = listSubjects(text).at(0) ?? {};
+  const isEvening = (time ?? partOfDay?.earliestStart ?? '') >= '17:00';
+  const defaultMeal = isEvening ? 'dinner' : 'lunch';
+  const meal = findMeal(text) ?? (categories?.[0] === 'restaurant' ? defaultMeal : undefined);
+  const preferences = { keywords, shouldIncludeSunset: /\bsunset/i.test(text) };
+  return meal ? { meal, preferences } : { categories, interest, preferences };
+}
+
+function describeMeal({ place, meal, draft }: PlannedStop, otherCount: number, label = ''): string {
+  return joinSentences([
+    `For ${`${meal} ${label}`.trim()} I'd go to ${place?.name}.`,
+    draft.action === 'update' && `It would replace the ${meal} you have.`,
+    otherCount > 0 && 'The other cards are close by and fit around it.',
+  ]);
+}
+
+function describeSuggestions({ stops, alternatives }: Suggestions, { label }: Anchor): string {
+  const names = formatList(alternatives.map(({ name }) => name));
+  if (stops.length === 0) {
+    return names
+      ? `I found ${names}, but nothing fits: the day is full or booked, or they're closed by then. Try another day, or ask me to add one at a time you choose.`
+      : `I don't know any more places like that ${label ?? 'for this trip'}.`;
+  }
+  const mealStop = stops.find(({ meal }) => meal);
+  if (mealStop) {
+    return joinSentences([
+      describeMeal(mealStop, stops.length - 1, label),
+      names && `You could also eat at ${names}.`,
+    ]);
+  }
+  return joinSentences([
+    `${COUNT_PHRASES[stops.length - 1]} ${label ?? 'for your trip'}.`,
+    stops.length > 1 && 'They fit together, so approve as many as you like.',
+  ]);
+}
+
+export async function findPlaces(
+  request: GuideModelRequest,
+  options: Pick<SuggestionRequest, 'count' | 'excludedPlaceIds'> = {},
+): Promise<GuideReply> {
+  const when = parseWhen(request.text, request.plan);
+  const anchor = await findAnchor(request, when);
+  const suggestions = await request.tools.suggestStops({
+    ...parseRequestedKind(when),
+    ...(when.time ? { earliestStart: when.time } : when.partOfDay),
+    dayIndex: when.days.at(0)?.index,
+    ...anchor,
+    ...options,
+  });
+  return {
+    text: describeSuggestions(suggestions, anchor),
+    drafts: addReasons(suggestions.stops, request.climate),
+  };
+}
+
+/** Repeats the latest find without the places that it and its repeats proposed. */
+export function findMorePlaces(request: GuideModelRequest): Promise<GuideReply> {
+  const texts = request.history.map(({ userMessage }) => normalizeMessage(userMessage?.text ?? ''));
+  const findIndex = texts.findLastIndex((text) => !MORE_REQUEST.test(text));
+  const excludedPlaceIds = request.history
+    .slice(Math.max(findIndex, 0))
+    .flatMap(({ proposals }) => proposals)
+    .flatMap(({ payload }) => payload.place?.providerPlaceId ?? []);
+  return findPlaces({ ...request, text: texts[findIndex] ?? '' }, { excludedPlaceIds });
+}

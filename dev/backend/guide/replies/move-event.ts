@@ -1,0 +1,98 @@
+import type { GuideModelRequest, GuideReply } from '@daybyday/backend/guide/guide-model';
+import { shiftTime } from '@daybyday/backend/guide/planning/guide-stop';
+import { convertEventToStop, getPlanDay, type PlanEvent, type ProposalDraft } from '@daybyday/core';
+import { ClarificationError } from '../clarification.ts';
+import { getNamedEvent } from '../language/match-events.ts';
+import { extractDuration } from '../language/parse-duration.ts';
+import { parseTarget } from '../language/parse-target.ts';
+import { parseWhen } from '../language/parse-when.ts';
+import { formatPosition, joinSentences } from '../wording.ts';
+import { choosePosition, mentionWarnings, type Position } from './choose-position.ts';
+
+const DEFAULT_SHIFT_MINUTES = 60;
+const DIRECTION = /\b(?:a bit |a little )?(?:later|earlier|back|forward)\b/i;
+/** In the order of preference, so that "lunch on Friday to 2pm" divides at "to". */
+const TARGET_STARTS = [/ (?=(?:to|until|till) )/gi, / (?=(?:after|before) )/gi, / (?=at )/gi, / /g];
+
+/** Divides "Monument to the Discoveries to Saturday" where the rest names only a day or a time. */
+function splitAtTarget({ plan }: GuideModelRequest, phrase: string): string[] | undefined {
+  return TARGET_STARTS.flatMap((pattern) => [...phrase.matchAll(pattern)])
+    .map(({ index }) => [phrase.slice(0, index), phrase.slice(index + 1)])
+    .find(([, target]) =>
+      /^$|^(?:to )?(?:just |right )?(?:after|before) /i.test(parseWhen(target, plan).rest),
+    );
+}
+
+function buildMoveDraft(event: PlanEvent, position: Position, reason: string): ProposalDraft {
+  const { date, startTime } = position;
+  return { action: 'move', eventId: event.id, date, event: { startTime }, reason };
+}
+
+async function proposeMove(
+  request: GuideModelRequest,
+  event: PlanEvent,
+  position: Position,
+  reason = 'As you asked.',
+): Promise<GuideReply> {
+  const target = formatPosition(request.plan, position);
+  if (position.date === event.date && position.startTime === event.startTime) {
+    return { text: `${event.title} is already on ${target}.`, drafts: [] };
+  }
+  const drafts = [buildMoveDraft(event, position, reason)];
+  const caution = await mentionWarnings(request, drafts);
+  const summary = `This moves ${event.title} to ${target}.`;
+  return { text: joinSentences([summary, caution && position.note, caution]), drafts };
+}
+
+/** Handles "the castle 30 minutes later", and "lunch" after "postpone". */
+async function shiftEvent(request: GuideModelRequest, phrase: string): Promise<GuideReply> {
+  const { value: minutes = DEFAULT_SHIFT_MINUTES, rest } = extractDuration(phrase);
+  const event = await getNamedEvent(request, rest.replace(DIRECTION, ''));
+  if (!event.startTime || !(DIRECTION.test(phrase) || /^(?:postpone|delay)/i.test(request.text))) {
+    throw new ClarificationError(
+      `When would you like it? Try “Move ${event.title} to day 1 at 3pm”.`,
+    );
+  }
+  const sign = /\b(?:earlier|forward)\b/i.test(phrase) ? -1 : 1;
+  const startTime = shiftTime(event.startTime, sign * minutes);
+  return proposeMove(request, event, { date: event.date, startTime });
+}
+
+/** `phrase` is what follows the verb: "the castle to Saturday morning". */
+export async function moveEvent(request: GuideModelRequest, phrase: string): Promise<GuideReply> {
+  const [name, targetText] = splitAtTarget(request, phrase) ?? [];
+  if (!name) {
+    return shiftEvent(request, phrase);
+  }
+  const event = await getNamedEvent(request, name.replace(DIRECTION, ''));
+  const currentDayIndex = getPlanDay(request.plan, event.dayId).index;
+  const target = await parseTarget(request, targetText, currentDayIndex);
+  const { dayIndex = currentDayIndex, time, limits } = target;
+  const eventStop = convertEventToStop(event);
+  const { earliestStart, latestStart } = limits ?? eventStop;
+  const stop = { ...eventStop, earliestStart, latestStart };
+  // A flight, a stay or a booked visit keeps its time on another day.
+  const isFixed = !limits && (event.booking !== null || !['activity', 'meal'].includes(event.type));
+  const fixedTime = time ?? ((isFixed && event.startTime) || undefined);
+  const position = choosePosition(request, stop, dayIndex, fixedTime);
+  if (fixedTime || position.note) {
+    const startTime = position.startTime ?? limits?.earliestStart ?? event.startTime;
+    return proposeMove(request, event, { ...position, startTime });
+  }
+  return proposeMove(request, event, position, 'A free slot, with time to get there.');
+}
+
+export async function swapEvents(
+  request: GuideModelRequest,
+  firstName: string,
+  secondName: string,
+): Promise<GuideReply> {
+  const first = await getNamedEvent(request, firstName);
+  const second = await getNamedEvent(request, secondName);
+  const drafts = [
+    buildMoveDraft(first, second, `Takes the slot of ${second.title}.`),
+    buildMoveDraft(second, first, `Takes the slot of ${first.title}.`),
+  ];
+  const summary = `Approve both cards to swap ${first.title} and ${second.title}.`;
+  return { text: joinSentences([summary, await mentionWarnings(request, drafts)]), drafts };
+}

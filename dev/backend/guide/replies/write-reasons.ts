@@ -1,0 +1,122 @@
+import type { TripClimate } from '@daybyday/backend/guide/guide-model';
+import { MUST_SEE_POPULARITY, type Candidate } from '@daybyday/backend/guide/planning/candidate';
+import type { PlannedStop } from '@daybyday/backend/guide/planning/planned-stop';
+import type { Interest, PlaceCategory, ProposalDraft } from '@daybyday/core';
+import { SEAFOOD_KEYWORDS } from '../language/parse-subject.ts';
+
+const NOUN_IN_NAME =
+  /\b(castle|fortress|palace|cathedral|basilica|church|chapel|monastery|convent|abbey|temple|shrine|mosque|synagogue|square|bridge|tower|monument|memorial|library|gallery|garden|zoo|aquarium)s?\b/i;
+const SQUARE_NAME = /^(praça|plaza|plaça|piazza|place) /i;
+const CATEGORY_NOUNS: Partial<Record<PlaceCategory, string>> = {
+  sight: 'landmark',
+  cafe: 'café',
+  entertainment: 'outing',
+  other: 'place',
+};
+const POPULARITY_ADJECTIVES = [
+  { minPopularity: MUST_SEE_POPULARITY, adjectives: ['A must-see', 'A famous', 'An unmissable'] },
+  { minPopularity: 70, adjectives: ['A much-loved', 'A well-known', 'A classic'] },
+  { minPopularity: 55, adjectives: ['A well-liked', 'A popular'] },
+  { minPopularity: 0, adjectives: ['A lesser-known', 'A quieter'] },
+];
+const INTEREST_CLAUSES: Record<Interest, string[]> = {
+  food: ['since you travel for the food'],
+  history: ['for your interest in history', "with more of the city's past"],
+  art: ['for your interest in art', 'with more art to take in'],
+  views: ['with the views you asked for', 'for another angle on the city'],
+  nature: ['for your interest in nature'],
+  markets: ['since you like to browse'],
+  nightlife: ['for your night out'],
+  kids: ['and good with children', 'with plenty for children'],
+};
+const RESTAURANT_CLAUSES: Partial<Record<Interest, string>> = {
+  markets: 'with stalls for every taste',
+  views: 'with a view from the table',
+  nightlife: 'where dinner turns into an evening out',
+  history: 'with a long history of its own',
+};
+const SHORT_WALK_MINUTES = 10;
+export const HOT_DAY_C = 26;
+export const WET_MONTH_MM = 90;
+
+type PlacedStop = PlannedStop & { place: Candidate };
+
+function getNoun({ name, category, interests }: Candidate): string {
+  if (category === 'restaurant' && interests.includes('markets')) {
+    return 'food market';
+  }
+  const isNamedByKind = category === 'sight' || category === 'park';
+  const noun = SQUARE_NAME.test(name) ? 'square' : NOUN_IN_NAME.exec(name)?.[1].toLowerCase();
+  return (isNamedByKind && noun) || (CATEGORY_NOUNS[category] ?? category);
+}
+
+function listOpenings(place: Candidate): string[] {
+  const level = POPULARITY_ADJECTIVES.find(
+    ({ minPopularity }) => place.popularity >= minPopularity,
+  );
+  return place.isSaved ? ['Your saved'] : (level?.adjectives ?? []);
+}
+
+function listTimingClauses({ place, draft }: PlacedStop, climate?: TripClimate): string[] {
+  const time = draft.event?.startTime ?? '';
+  const isIndoors = place.category === 'museum';
+  const closedDays = Object.values(place.openingHours ?? {}).filter((hours) => hours === 'closed');
+  const isHot = (climate?.highC ?? 0) >= HOT_DAY_C && time >= '12:30' && time < '16:00';
+  return [
+    closedDays.length >= 4 && 'on one of the few days it opens',
+    place.popularity >= 80 && time <= '10:15' && 'early, before it gets busy',
+    isIndoors && isHot && 'indoors for the warmest part of the day',
+    isIndoors && (climate?.rainMm ?? 0) >= WET_MONTH_MM && 'and under cover in a rainy month',
+    place.category === 'viewpoint' && time >= '16:30' && 'in the late-afternoon light',
+    place.category === 'cafe' && 'for a break off your feet',
+    place.category === 'bar' && 'to round off the evening',
+  ].filter((clause) => clause !== false);
+}
+
+/** Returns what can be said for the stop, the most telling first. */
+function listClauses(stop: PlacedStop, climate?: TripClimate): string[] {
+  const { place, meal, sunsetTime, matchedKeyword, previousStop, sharedInterests } = stop;
+  const walkMinutes = previousStop?.travel.minutes ?? Infinity;
+  const wish = SEAFOOD_KEYWORDS.includes(matchedKeyword ?? '') ? 'for the seafood' : 'and one';
+  return [
+    sunsetTime && `timed for the sunset at ${sunsetTime}`,
+    matchedKeyword && `${wish} you asked for`,
+    ...(meal
+      ? place.interests.map((interest) => RESTAURANT_CLAUSES[interest])
+      : listTimingClauses(stop, climate)),
+    ...(meal ? [] : sharedInterests.flatMap((interest) => INTEREST_CLAUSES[interest])),
+    walkMinutes <= SHORT_WALK_MINUTES && `a short walk from ${previousStop?.name}`,
+    meal === 'dinner' && 'for an unhurried end to the day',
+    previousStop ? "and it fits the day's route" : 'and a good start to the day',
+  ].filter((clause) => typeof clause === 'string');
+}
+
+function writePlacelessReason({ meal }: PlannedStop): string {
+  return meal === 'dinner'
+    ? 'Time kept for dinner, wherever the evening takes you.'
+    : 'I have no restaurant to suggest nearby, so this keeps the hour free.';
+}
+
+/** Gives each stop a one-line reason, and avoids saying the same thing twice in a reply. */
+export function addReasons(stops: PlannedStop[], climate: TripClimate[]): ProposalDraft[] {
+  const usedPhrases = new Set<string>();
+  const choosePhrase = (phrases: string[]): string => {
+    const phrase =
+      phrases.find((option) => !usedPhrases.has(option)) ?? phrases[phrases.length - 1];
+    usedPhrases.add(phrase);
+    return phrase;
+  };
+  // With several cities or months, no one climate holds for every stop.
+  const commonClimate = climate.length === 1 ? climate[0] : undefined;
+  return stops.map((stop) => {
+    const { place, draft } = stop;
+    if (!place) {
+      return { ...draft, reason: writePlacelessReason(stop) };
+    }
+    const clause = choosePhrase(listClauses({ ...stop, place }, commonClimate));
+    return {
+      ...draft,
+      reason: `${choosePhrase(listOpenings(place))} ${getNoun(place)}, ${clause}.`,
+    };
+  });
+}

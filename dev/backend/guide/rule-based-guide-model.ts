@@ -1,0 +1,67 @@
+import type {
+  GuideModel,
+  GuideModelRequest,
+  GuideReply,
+} from '@daybyday/backend/guide/guide-model';
+import { findPromptIssue, listSuggestedPrompts, type TripPlan } from '@daybyday/core';
+import { readBookingsByRules } from '../booking-text/read-bookings-by-rules.ts';
+import { ClarificationError } from './clarification.ts';
+import { INTENTS } from './intents.ts';
+import { findMeal, listSubjects } from './language/parse-subject.ts';
+import { normalizeMessage } from './language/phrases.ts';
+import { continueDraft } from './replies/draft-days.ts';
+import { findPlaces } from './replies/find-places.ts';
+import { fixIssue } from './replies/review-plan.ts';
+import { formatList } from './wording.ts';
+
+/** A longer message without a verb that the rules know is not read as a search for its nouns. */
+const MAX_BARE_SUBJECT_WORDS = 8;
+
+function describeAbilities(plan: TripPlan): GuideReply {
+  const examples = listSuggestedPrompts(plan)
+    .slice(0, 3)
+    .map((prompt) => `“${prompt}”`);
+  return {
+    text: `I can plan your days, find places near a stop, add, move, shorten or remove an event, tell you if a day is too busy, and read a booking that you paste or attach. Try ${formatList(examples, 'disjunction')}.`,
+    drafts: [],
+  };
+}
+
+async function answerMessage(originalRequest: GuideModelRequest): Promise<GuideReply> {
+  const issue = findPromptIssue(originalRequest.plan, originalRequest.text);
+  if (issue) {
+    return fixIssue(originalRequest, issue);
+  }
+  const text = normalizeMessage(originalRequest.text);
+  const request = { ...originalRequest, text };
+  for (const { pattern, answer } of INTENTS) {
+    const match = pattern.exec(text);
+    if (match) {
+      return answer(request, ...match.slice(1));
+    }
+  }
+  const hasSubject = findMeal(text) !== undefined || listSubjects(text).length > 0;
+  return hasSubject && text.split(' ').length <= MAX_BARE_SUBJECT_WORDS
+    ? findPlaces(request)
+    : describeAbilities(request.plan);
+}
+
+/** Maps plain English requests to the guide's tools, so that the app plans trips without a key. */
+export class RuleBasedGuideModel implements GuideModel {
+  readonly name = 'RuleBasedGuideModel';
+  readonly readBookings = readBookingsByRules;
+
+  async generateReply(request: GuideModelRequest): Promise<GuideReply> {
+    if (request.draftFromDayIndex !== undefined) {
+      return continueDraft(request, request.draftFromDayIndex);
+    }
+    try {
+      return await answerMessage(request);
+    } catch (error) {
+      if (error instanceof ClarificationError) {
+        return { text: error.message, drafts: [] };
+      }
+      throw error;
+    }
+  }
+}
