@@ -44,6 +44,11 @@ textarea {
   field-sizing: content;
 }
 
+/* react-native-web ignores `thumbColor` while a switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: #ffffff !important;
+}
+
 @media (min-width: 600px) {
   html {
     display: grid;
@@ -59,5 +64,10 @@ textarea {
     border-radius: 36px;
     box-shadow: 0 0 0 10px light-dark(#16201b, #2d3539);
     transform: translateZ(0);
+  }
+
+  #root {
+    box-sizing: border-box;
+    padding-top: 24px;
   }
 }

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { ApiSession } from '../../dev/seed/api-session.ts';
+import { readLatestCode } from '../../dev/seed/read-latest-code.ts';
 import { expect, PASSWORD } from './fixtures.ts';
 
 // Screens lower in the stack stay in the DOM, hidden. Locating by role skips them.
@@ -51,4 +52,11 @@ export async function signIn(page: Page, account: ApiSession) {
 export async function openTrip(page: Page, title: string) {
   await page.getByRole('button', { name: title }).click();
   await expect(getButton(page, 'Back')).toBeVisible();
+}
+
+/** Waits for an invite or a reset message to `email`, and returns its code. */
+export async function waitForCode(email: string) {
+  const readCode = () => readLatestCode(process.env.E2E_INBOX_URL, email);
+  await expect.poll(readCode).toBeDefined();
+  return (await readCode())!;
 }

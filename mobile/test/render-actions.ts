@@ -1,4 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { PASSWORD } from './fake-backend';
 import { flushUpdates } from './render-app';
 
 type ControlRole = 'button' | 'checkbox' | 'link' | 'radio' | 'switch' | 'tab';
@@ -19,4 +21,16 @@ export async function pickDateTime(label: string, value: string) {
   await pressControl(new RegExp(`^${label}, `));
   fireEvent(screen.getByTestId('date-time-picker'), 'confirm', value);
   await flushUpdates();
+}
+
+export async function submitSignInForm(email: string, password = PASSWORD) {
+  await fillField('Email', email);
+  await fillField('Password', password);
+  await pressControl('Sign in');
+}
+
+/** Delivers `url` to the running app, as the system does when the user taps a link. */
+export async function openLink(url: string) {
+  const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall;
+  await act(async () => listener({ url }));
 }

@@ -102,7 +102,7 @@ export function createFormatters(settings: RegionalSettings): Formatters {
   const formatClock = createDateFormatter(locale, {
     hour: 'numeric',
     minute: '2-digit',
-    hour12: true,
+    hourCycle: 'h12',
   });
   const formatTime = (time: LocalTime): string =>
     uses24HourClock ? time : formatClock(`1970-01-01T${time}:00Z`);

@@ -34,6 +34,6 @@ export function listSearchWords(text: string): string[] {
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
-    .split(/[\s,.'’/_-]+/)
+    .split(/[\s,.'’/()_-]+/)
     .filter(Boolean);
 }

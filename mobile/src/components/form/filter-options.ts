@@ -8,24 +8,29 @@ export interface SelectOption<Value> {
   keywords?: string;
 }
 
+function matchesWords(text: string, queryWords: string[]): boolean {
+  const words = listSearchWords(text);
+  return queryWords.every((queryWord) => words.some((word) => word.startsWith(queryWord)));
+}
+
 /**
- * Returns the options that contain every word of `query`, ignoring letter case and accents.
- * Options whose label starts with the first word come first.
+ * Returns the options in which every word of `query` starts a word, ignoring letter case and
+ * accents. Matches in the label come first, and those that need the keywords come last.
  */
 export function filterOptions<Value>(
   options: readonly SelectOption<Value>[],
   query: string,
 ): readonly SelectOption<Value>[] {
-  const words = listSearchWords(query);
-  if (words.length === 0) {
+  const queryWords = listSearchWords(query);
+  if (queryWords.length === 0) {
     return options;
   }
-  const matches = options.filter(({ label, description = '', keywords = '' }) => {
-    const text = listSearchWords(`${label} ${description} ${keywords}`).join(' ');
-    return words.every((word) => text.includes(word));
-  });
-  const prefixMatches = matches.filter(({ label }) =>
-    listSearchWords(label)[0]?.startsWith(words[0]),
+  const matches = options.filter(({ label, description = '', keywords = '' }) =>
+    matchesWords(`${label} ${description} ${keywords}`, queryWords),
   );
-  return Array.from(new Set([...prefixMatches, ...matches]));
+  const visibleMatches = matches.filter(({ label, description = '' }) =>
+    matchesWords(`${label} ${description}`, queryWords),
+  );
+  const labelMatches = visibleMatches.filter(({ label }) => matchesWords(label, queryWords));
+  return Array.from(new Set([...labelMatches, ...visibleMatches, ...matches]));
 }

@@ -1,7 +1,6 @@
-import { codeSchema } from '@daybyday/core';
+import { inviteRedemptionSchema } from '@daybyday/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { z } from 'zod';
 import { redeemInvite } from '../../api/members';
 import {
   Button,
@@ -21,23 +20,13 @@ import { resetToTabs } from '../../navigation/actions';
 import type { RouteProps } from '../../navigation/routes';
 import { SignInScreen } from '../auth/SignInScreen';
 
-const CODE_IN_LINK = /(?:code=|join\/)([\w-]+)/;
-
-/** Accepts the code, or a pasted invite link. */
-const joinFormSchema = z.object({
-  code: z
-    .string()
-    .transform((text) => CODE_IN_LINK.exec(text)?.[1] ?? text)
-    .pipe(codeSchema),
-});
-
 function JoinForm({ initialCode }: { initialCode: string }): ReactElement {
   const navigation = useNavigation();
   const { apiClient } = useAppServices();
   const { sync } = useUserData();
   const user = useUser();
   const showToast = useShowToast();
-  const form = useZodForm(joinFormSchema, { code: initialCode });
+  const form = useZodForm(inviteRedemptionSchema, { code: initialCode });
 
   const { submitForm, isSubmitting, errorBanner } = useFormSubmit(form, async ({ code }) => {
     const tripId = await redeemInvite(apiClient, code);

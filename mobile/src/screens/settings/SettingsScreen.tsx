@@ -99,7 +99,7 @@ export function SettingsScreen(): ReactElement {
         <ListRow
           icon={BookOpen}
           title="Data credits"
-          subtitle="Where places and weather come from"
+          subtitle="Sources of places and weather"
           hasChevron
           onPress={() => navigation.navigate('Credits')}
         />

@@ -1,0 +1,106 @@
+import { findTrip, type Conflict, type TripState } from '@daybyday/core';
+import { dequal } from 'dequal';
+import { capitalizeText, formatTimezone, type Formatters } from '../../format';
+
+interface DescriptionContext {
+  state: TripState;
+  formatters: Formatters;
+  timezone: string | undefined;
+}
+
+/** Each field has a value type of its own, which `Conflict` does not carry. */
+type FormatValue = (value: never, context: DescriptionContext) => string | undefined;
+
+const formatText: FormatValue = (text: string) => `“${text}”`;
+const formatYesOrNo: FormatValue = (isTrue: boolean) => (isTrue ? 'yes' : 'no');
+const formatPlace: FormatValue = (id: string, { state }) => state.place.get(id)?.name;
+const formatMember: FormatValue = (id: string, { state }) => state.tripMember.get(id)?.displayName;
+const formatDate: FormatValue = (date: string, { formatters }) => formatters.formatDayAndDate(date);
+const formatTimestamp: FormatValue = (timestamp: string, { formatters, timezone }) =>
+  formatters.formatInstant(Date.parse(timestamp), timezone);
+
+const formatDay: FormatValue = (id: string, { state, formatters }) => {
+  const day = state.day.get(id);
+  return day && formatters.formatDayAndDate(day.date);
+};
+
+/** The fields that mean something to a user, in the order in which they are shown. */
+const FIELDS: Record<string, [label: string, formatValue: FormatValue]> = {
+  title: ['Title', formatText],
+  name: ['Name', formatText],
+  text: ['Text', formatText],
+  destination: ['Destination', formatText],
+  type: ['Type', capitalizeText],
+  category: ['Category', capitalizeText],
+  dayId: ['Day', formatDay],
+  startDate: ['Start', formatDate],
+  endDate: ['End', formatDate],
+  startTime: ['Start', (time: string, { formatters }) => formatters.formatTime(time)],
+  durationMin: [
+    'Duration',
+    (minutes: number, { formatters }) => formatters.formatDuration(minutes),
+  ],
+  nightCount: ['Nights', String],
+  placeId: ['Place', formatPlace],
+  endPlaceId: ['To', formatPlace],
+  address: ['Address', formatText],
+  savedByUser: ['Saved', formatYesOrNo],
+  timezone: ['Time zone', formatTimezone],
+  startTimezone: ['Time zone', formatTimezone],
+  endTimezone: ['Arrival time zone', formatTimezone],
+  reminderOffsetMin: [
+    'Reminder',
+    (minutes: number, { formatters }) => `${formatters.formatDuration(minutes)} before`,
+  ],
+  provider: ['Booked with', formatText],
+  confirmationCode: ['Confirmation code', String],
+  seat: ['Seat', String],
+  checkInTime: ['Check-in', formatTimestamp],
+  checkOutTime: ['Check-out', formatTimestamp],
+  bookedDate: ['Booked for', formatDate],
+  travellers: ['Travellers', String],
+  pace: ['Pace', capitalizeText],
+  interests: ['Interests', (interests: string[]) => interests.join(', ')],
+  currency: ['Currency', String],
+  paidByMemberId: ['Paid by', formatMember],
+  splitMemberIds: [
+    'Split between',
+    (ids: string[], { state }) => ids.map((id) => state.tripMember.get(id)?.displayName).join(', '),
+  ],
+  checked: ['Packed', formatYesOrNo],
+  coverPhotoId: ['Cover', () => 'another photo'],
+  fileName: ['File', formatText],
+  caption: ['Caption', formatText],
+  description: ['Description', formatText],
+  note: ['Note', formatText],
+};
+
+function isEmptyValue(value: unknown): boolean {
+  return value === null || value === '' || dequal(value, []);
+}
+
+/** A booking's times are on the wall clock of its event. */
+function findTimezone(state: TripState, { id }: Conflict): string | undefined {
+  const event = state.event.get(state.booking.get(id)?.eventId ?? '');
+  return event?.startTimezone ?? findTrip(state)?.timezone;
+}
+
+/** Returns a line such as `Start: 15:00` for each value that `conflict` discarded. */
+export function describeLostValues(
+  conflict: Conflict,
+  state: TripState,
+  formatters: Formatters,
+): string[] {
+  const { lostValues, keptValues } = conflict;
+  const context = { state, formatters, timezone: findTimezone(state, conflict) };
+  return Object.entries(FIELDS).flatMap(([name, [label, formatValue]]) => {
+    const value = lostValues[name];
+    if (value === undefined || dequal(value, keptValues?.[name])) {
+      return [];
+    }
+    if (isEmptyValue(value)) {
+      return keptValues ? `${label}: none` : [];
+    }
+    return `${label}: ${formatValue(value as never, context) ?? 'unknown'}`;
+  });
+}

@@ -1,0 +1,154 @@
+import { buildDeleteOp, buildUpdateOps, createId } from '@daybyday/core';
+import { COMPANION } from '@daybyday/core/test/build-trip';
+import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { pressControl } from '../../../test/render-actions';
+import { renderScreen } from '../../../test/render-app';
+
+const EVENT_ID = createId();
+
+/** Shows the Trips tab to an editor of a trip that has one event. */
+async function setUpTrip() {
+  const app = await renderScreen('Trips', {
+    role: 'editor',
+    trip: { events: [{ id: EVENT_ID, title: 'Lunch' }] },
+  });
+  const buildEdit = (values) => (state) => buildUpdateOps(state, 'event', EVENT_ID, values);
+  return {
+    ...app,
+    getEvent: () => app.getTrip().plan.days[0].events[0],
+    editOnPhone: (values) =>
+      act(() =>
+        app
+          .getUserData()
+          .trips.commitChangeSet(app.tripId, {
+            description: 'Edited Lunch',
+            buildOps: buildEdit(values),
+          }),
+      ),
+    editOnServerLater(values) {
+      jest.setSystemTime(Date.now() + 60_000);
+      app.backend.commitOps(app.tripId, buildEdit(values));
+    },
+  };
+}
+
+async function setUpConflict() {
+  const app = await setUpTrip();
+  await app.editOnPhone({ note: 'Bring cash' });
+  app.editOnServerLater({ note: 'Cards only' });
+  await app.syncTrips();
+  return app;
+}
+
+describe('SyncNoticeBanner', () => {
+  it('shows the value that lost a conflict', async () => {
+    await setUpConflict();
+
+    expect(await screen.findByText('Note: “Bring cash”')).toBeOnTheScreen();
+  });
+
+  it('is announced to screen readers', async () => {
+    await setUpConflict();
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect.stringContaining('Someone else also changed “Lunch”'),
+    );
+  });
+
+  it('writes the value that lost when asked', async () => {
+    const { getEvent } = await setUpConflict();
+
+    await pressControl('Use my version');
+
+    expect(getEvent().note).toBe('Bring cash');
+  });
+
+  it('keeps the value that won when dismissed', async () => {
+    const { getEvent } = await setUpConflict();
+
+    await pressControl('Dismiss');
+
+    expect(screen.queryByText(/Bring cash/)).toBeNull();
+    expect(getEvent().note).toBe('Cards only');
+  });
+
+  it('restores an event that a companion deleted during an edit', async () => {
+    const { backend, tripId, editOnPhone, syncTrips, getEvent } = await setUpTrip();
+    await editOnPhone({ note: 'Bring cash' });
+    backend.commitOps(tripId, (state) => [buildDeleteOp(state, 'event', EVENT_ID)]);
+    await syncTrips();
+
+    await pressControl('Restore it');
+
+    expect(getEvent()).toMatchObject({ title: 'Lunch', note: 'Bring cash' });
+  });
+
+  it('says why an edit was refused, and copies what was typed', async () => {
+    const { backend, platform, tripId, editOnPhone, syncTrips } = await setUpTrip();
+    await editOnPhone({ note: 'Bring cash' });
+    backend.server.setMember(tripId, COMPANION, 'viewer');
+    await syncTrips();
+
+    await pressControl('Copy my changes');
+
+    expect(screen.getByText(/don't have permission/)).toBeOnTheScreen();
+    expect(platform.clipboard.text).toBe('Edited Lunch\n“Bring cash”');
+  });
+
+  it('tells a removed member why the trip is gone', async () => {
+    const { backend, tripId, syncTrips } = await setUpTrip();
+
+    backend.server.removeMember(tripId, COMPANION);
+    await syncTrips();
+
+    expect(screen.getByText('You were removed from “Lisbon”')).toBeOnTheScreen();
+  });
+});
+
+describe('SyncBadge', () => {
+  it('counts the edits made offline until they sync', async () => {
+    const { setOnline, editOnPhone } = await setUpTrip();
+    await setOnline(false);
+
+    await editOnPhone({ note: 'Bring cash' });
+    expect(screen.getByText('1 to sync')).toBeOnTheScreen();
+
+    await setOnline(true);
+    expect(await screen.findByText('Synced')).toBeOnTheScreen();
+  });
+});
+
+describe('UndoToast', () => {
+  it('undoes the change that it names', async () => {
+    const { editOnPhone, getEvent } = await setUpTrip();
+    await editOnPhone({ title: 'Dinner' });
+
+    await pressControl('Undo');
+
+    expect(getEvent().title).toBe('Lunch');
+    expect(screen.getByText('Undone: Edited Lunch')).toBeOnTheScreen();
+  });
+
+  it('explains an undo that a later edit blocks', async () => {
+    const { platform, editOnPhone, editOnServerLater, syncTrips } = await setUpTrip();
+    await editOnPhone({ title: 'Dinner' });
+    await syncTrips();
+    editOnServerLater({ title: 'Supper' });
+    await syncTrips();
+
+    await pressControl('Undo');
+
+    expect(platform.dialogs.requests).toMatchObject([{ title: "Can't undo this change" }]);
+  });
+
+  it('disappears when the server refuses the change', async () => {
+    const { backend, tripId, editOnPhone, syncTrips } = await setUpTrip();
+    await editOnPhone({ title: 'Dinner' });
+
+    backend.server.setMember(tripId, COMPANION, 'viewer');
+    await syncTrips();
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+});

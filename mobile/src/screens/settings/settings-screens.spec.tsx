@@ -1,0 +1,112 @@
+import { buildUpdateOps } from '@daybyday/core';
+import { COMPANION } from '@daybyday/core/test/build-trip';
+import { act, screen } from '@testing-library/react-native';
+import { fillField, pressControl } from '../../../test/render-actions';
+import { renderScreen } from '../../../test/render-app';
+
+async function renderWithUnsyncedEdit() {
+  const app = await renderScreen('Settings', { trip: { events: [{ title: 'Lunch' }] } });
+  await act(() =>
+    app.getUserData().trips.commitChangeSet(app.tripId, {
+      description: 'Renamed the trip',
+      buildOps: (state) => buildUpdateOps(state, 'trip', app.tripId, { title: 'Renamed' }),
+    }),
+  );
+  return app;
+}
+
+async function exportData(platform) {
+  await pressControl(/Export all data/);
+  return JSON.parse(platform.shares.sharedFiles[0].content);
+}
+
+describe('SettingsScreen', () => {
+  it("changes the user's name", async () => {
+    await renderScreen('Settings');
+
+    await pressControl(/Alex/);
+    await fillField('Your name', 'Alexandra');
+    await pressControl('Save');
+
+    expect(screen.getByText('Alexandra')).toBeOnTheScreen();
+  });
+
+  it('warns about unsynced edits before signing out', async () => {
+    const { platform } = await renderWithUnsyncedEdit();
+    platform.dialogs.pressButton('Sign out anyway');
+
+    await pressControl('Sign out');
+
+    expect(platform.dialogs.requests).toMatchObject([{ title: "1 edit hasn't synced" }]);
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+
+  it('exports trips offline, with their unsynced edits', async () => {
+    const { platform, setOnline } = await renderWithUnsyncedEdit();
+    await setOnline(false);
+
+    const { trips } = await exportData(platform);
+
+    expect(trips).toMatchObject([{ title: 'Renamed', events: [{ title: 'Lunch' }] }]);
+  });
+
+  it('adds what only the server has to the export', async () => {
+    const { platform, backend, tripId } = await renderWithUnsyncedEdit();
+    const tripIds = [tripId, backend.addTrip({ title: 'Porto' })];
+    backend.addRoute('GET /users/me/export', ({ user }) => ({
+      trips: tripIds.map((id) => backend.server.pullTrip(user.id, id)),
+      guideMessages: [{ id: 'message', text: 'Where should we eat?' }],
+    }));
+
+    expect(await exportData(platform)).toMatchObject({
+      trips: [{ title: 'Renamed' }, { title: 'Porto' }],
+      guideMessages: [{ text: 'Where should we eat?' }],
+    });
+  });
+
+  it('links to the licence of a data source', async () => {
+    const { platform } = await renderScreen('Settings');
+
+    await pressControl(/Data credits/);
+    await pressControl(/OpenStreetMap/, 'link');
+
+    expect(platform.device.openedUrls).toEqual(['https://www.openstreetmap.org/copyright']);
+  });
+});
+
+describe('DeleteAccountScreen', () => {
+  async function renderWithSharedTrip() {
+    const app = await renderScreen('DeleteAccount');
+    app.backend.server.setMember(app.tripId, COMPANION, 'editor');
+    await app.syncTrips();
+    return app;
+  }
+
+  it('names the companions who would lose a shared trip', async () => {
+    await renderWithSharedTrip();
+
+    expect(screen.getByText('Also deleted for Sam')).toBeOnTheScreen();
+  });
+
+  it('offers to transfer a shared trip first', async () => {
+    const { backend } = await renderWithSharedTrip();
+    backend.addRoute('PUT /trips/:id/owner', () => undefined);
+
+    await pressControl('Transfer Lisbon');
+    await pressControl('Sam');
+
+    expect(screen.getByText('Sam now owns Lisbon')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Delete', 'SignIn'],
+    ['Cancel', 'DeleteAccount'],
+  ])('asks first, and "%s" ends on %s', async (answer, routeName) => {
+    const { platform, navigation } = await renderScreen('DeleteAccount');
+    platform.dialogs.pressButton(answer);
+
+    await pressControl('Delete my account');
+
+    expect(navigation.getCurrentRoute()?.name).toBe(routeName);
+  });
+});

@@ -1,0 +1,50 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { FakeBackend } from '../../../test/fake-backend';
+import { pressControl } from '../../../test/render-actions';
+import { renderApp, renderScreen } from '../../../test/render-app';
+
+describe('TripsScreen', () => {
+  it('does not claim that there are no trips while the first download runs', async () => {
+    const backend = new FakeBackend();
+    backend.addRoute('GET /trips', () => new Promise(() => {}));
+
+    await renderApp({ backend });
+
+    expect(screen.getByText('Looking for your trips')).toBeOnTheScreen();
+  });
+
+  it("shows a trip's dates, countdown and travellers", async () => {
+    await renderScreen('Trips', { trip: { travellers: 2 } });
+
+    expect(screen.getByText('3–5 Jun · in 12 days · 2 travellers')).toBeOnTheScreen();
+  });
+
+  it('lists upcoming trips soonest first, then past trips latest first', async () => {
+    const backend = new FakeBackend();
+    for (const month of ['01', '09', '03', '07']) {
+      backend.addTrip({ title: `Month ${month}`, startDate: `2027-${month}-01` });
+    }
+
+    await renderApp({ backend });
+
+    const titles = screen.getAllByText(/^(Month|Past)/).map(({ props }) => props.children);
+    expect(titles).toEqual(['Month 07', 'Month 09', 'Past', 'Month 03', 'Month 01']);
+  });
+
+  it('opens the itinerary of a tapped trip', async () => {
+    const { navigation, tripId } = await renderScreen('Trips');
+
+    await pressControl(/Lisbon/);
+
+    expect(navigation.getCurrentRoute()).toMatchObject({ name: 'Itinerary', params: { tripId } });
+  });
+
+  it('downloads a new trip on pull to refresh', async () => {
+    const { backend } = await renderScreen('Trips');
+    backend.addTrip({ title: 'Porto' });
+
+    fireEvent(screen.getByText('Lisbon'), 'refresh');
+
+    expect(await screen.findByText('Porto')).toBeOnTheScreen();
+  });
+});
