@@ -33,6 +33,8 @@ export interface BookingEndpoint extends z.infer<typeof endpointSchema> {
   utcOffsetMinutes?: number;
   /** True if structured data marks `date` and `time` as UTC instead of local. */
   isUtc?: boolean;
+  /** True if the year in `date` comes from the trip and not from the source. */
+  isYearInferred?: boolean;
 }
 
 /** One leg, stay or reservation as its source states it. No value has been checked yet. */

@@ -12,15 +12,17 @@ const NOT_AN_AIRPORT =
   'MON|TUE|WED|THU|FRI|SAT|SUN|USD|EUR|GBP|CAD|AUD|VAT|PNR|PDF|UTC|GMT|BST|CET|[ECMP][SD]T|ADT|CHD|INF|THE|YOU|OUR|HOW|DUE|AND|ANY|GET|USE|SEE|PAY|ADD|FLY|WAY|NOT|APP';
 const CODE = `(?!${NOT_AN_AIRPORT})[A-Z]{3}`;
 const SEPARATOR = '(?: TO | {0,2}(?:[-–—>→✈]|->) {0,2})';
-const NAME = String.raw`(?<name>\p{L}{3,}(?: \p{L}+){0,3})`;
+const NAME = String.raw`(?<name>\p{L}{3,}(?: (?!(?:TO|ON|AT|IS|HAS|DEPARTS|LEAVES)\b)\p{L}+){0,3})`;
 
 /** Each finds one end of a route per match. In order of precedence. */
 const ENDPOINT_PATTERNS = [
   String.raw`\((?<code>${CODE})\)`,
   String.raw`\b(?:(?=${CODE}${SEPARATOR}${CODE}\b)|(?<=\b${CODE}${SEPARATOR}))(?<code>${CODE})\b`,
   String.raw`(?<=(?:^FROM|^TO|\bDEPART(?:S|URE)?|\bARRIV(?:ES?|AL)):? {1,2}|\d:\d\d(?: [AP]M)? {1,2})(?<code>${CODE})\b(?! \p{L}{3}| \d{1,2}\b(?!:))`,
+  String.raw`\b(?:^|(?=${CODE} →)|(?<= → .{0,30}))(?<code>${CODE})(?= →|$)`,
   String.raw`^(?:FROM|TO|DEPARTURE|ARRIVAL): {1,2}(?!(?:MON|TUE|WED|THU|FRI|SAT|SUN)(?:\w*DAY)?\b)${NAME}`,
   String.raw`(?:^|(?<=\) TO ))${NAME}(?= \(TERMINAL)`,
+  String.raw`(?<=(?:\d,| FROM) (?:(?=[\p{L} ]{3,40} TO )|[\p{L} ]{3,40} TO ))(?<=\bFLIGHT .{1,70})${NAME}`,
 ].map((pattern) => new RegExp(pattern, 'gmu'));
 
 function createEndpoint({ groups }: RegExpExecArray): BookingEndpoint {

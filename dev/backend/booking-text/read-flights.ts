@@ -15,7 +15,7 @@ const CARRIER = String.raw`(?!NO|ON|AT|TO|IN|OF|IS|BY|OR|AM|PM)(?:[A-Z]{2}|[A-Z]
 
 /** After the word "flight", or else at the start of a line or a column. */
 const FLIGHT_NUMBER_PATTERNS = [
-  String.raw`\bFLIGHT\b[^\n]{0,30}?\s(${CARRIER}) ?(\d{1,4})\b(?![:.]\d)`,
+  String.raw`\bFLIGHT[ :#][^\n]{0,30}?(?<=\s)(${CARRIER}) ?(\d{1,4})\b(?![:.]\d)`,
   String.raw`(?:^ ?|  |[|·] )(${CARRIER}|[A-Z]{3}(?=\d{3}))(?: ?)(\d{2,4})\b(?![:.]\d)`,
 ].map((pattern) => new RegExp(pattern, 'gm'));
 
@@ -89,7 +89,8 @@ export function readFlights(sourceText: string): ExtractedBooking[] {
   const routes = findFlightRoutes(text).slice(0, MAX_LEG_COUNT);
   const hasFlightWord =
     FLIGHT_WORD.test(text) && (flightNumbers.length > 0 || !/\bTRAIN\b/.test(text));
-  if (!hasFlightWord && !(flightNumbers.length > 0 && routes[0]?.start.airportCode)) {
+  const hasAirportCodes = text.includes(`(${routes[0]?.start.airportCode})`);
+  if (!hasFlightWord && !(flightNumbers.length > 0 && hasAirportCodes)) {
     return [];
   }
   if (routes.length === 0 && flightNumbers.length === 1) {

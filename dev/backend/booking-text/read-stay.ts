@@ -1,6 +1,10 @@
 import type { ExtractedBooking } from '@daybyday/backend/booking-import/booking-reader';
+import { findDates } from '@daybyday/backend/booking-import/text/find-dates';
 import { findStay } from '@daybyday/backend/booking-import/text/find-stay';
+import { findTimes } from '@daybyday/backend/booking-import/text/find-times';
 import { formatName } from './format-name.ts';
+
+type Stay = ReturnType<typeof findStay>;
 
 const LODGING_WORD =
   'HOTEL|HOSTEL|MOTEL|INN|RESORT|SUITES|APARTMENTS?|GUEST ?HOUSE|HOUSE|LODGE|CASA|VILLA';
@@ -10,15 +14,41 @@ const NAME = String.raw`([^\n.,!:|]{3,60}?)(?= IS | HAS | FROM | FOR | ON | IN |
 const NAME_PATTERNS = [
   String.raw`^(?:HOTEL|PROPERTY|ACCOMMODATION)(?: NAME)?(?::|  ) *${NAME}`,
   String.raw`\b(?:STAY|STAYING|BOOKING|RESERVATION|ROOM|CONFIRMED) AT ${NAME}`,
-  String.raw`(?:^|CHOOSING |BOOKING )(?!YOUR |THANK|.*(?:CONFIRM|BOOKING|RESERVATION))((?:[\p{L}&'’-]+ ){0,3}(?:${LODGING_WORD})\b(?: [\p{L}&'’-]+){0,4})`,
+  String.raw`(?:^|CHOOSING |BOOKING )(?!YOUR |THANK|.*(?:CONFIRM|BOOKING|RESERVATION))((?:[\p{L}&'’-]+ ){0,3}(?:${LODGING_WORD})\b(?: (?!IS |FOR )[\p{L}&'’-]+){0,4})`,
 ].map((pattern) => new RegExp(pattern, 'mu'));
 const ADDRESS = /^ADDRESS:?\s+(.+)/m;
+const RANGE_SEPARATOR = /^(?: ?[-–—] ?| TO | {2})(?:[A-Z]{3,9},? )?$/;
+const SIDE_BY_SIDE_LABELS = /CHECK[ -]?IN:? +CHECK[ -]?OUT/;
 const STAY_WORD = /\b(?:\d+ NIGHTS?|NIGHTS:|ROOM|YOUR STAY)/;
+
+/** Reads "3 June - 5 June", or two dates in columns, with the check-in and check-out times. */
+function findDateRange(text: string, labelledStay: Stay): Stay {
+  const dates = findDates(text);
+  const startIndex = dates.findIndex(
+    (date, index) =>
+      index + 1 < dates.length &&
+      RANGE_SEPARATOR.test(text.slice(date.endIndex, dates[index + 1].index)),
+  );
+  if (startIndex < 0) {
+    return labelledStay;
+  }
+  const [start, end] = dates
+    .slice(startIndex)
+    .map(({ date, isOrderAmbiguous }) => ({ date, isDateOrderAmbiguous: isOrderAmbiguous }));
+  const nextLine = text.slice(dates[startIndex].index).split('\n', 2).at(1) ?? '';
+  const times = SIDE_BY_SIDE_LABELS.test(text)
+    ? findTimes(nextLine)
+    : [labelledStay.start, labelledStay.end];
+  return { start: { ...start, time: times.at(0)?.time }, end: { ...end, time: times.at(1)?.time } };
+}
 
 export function readStay(text: string): ExtractedBooking | undefined {
   const readings = [findStay(text)];
   if (STAY_WORD.test(text) && !/\bFLIGHT/.test(text)) {
-    readings.push(findStay(text, /\bARRIV(?:AL|E|ING)\b/g, /\bDEPART(?:URE|ING)?\b/g));
+    readings.push(
+      findStay(text, /\bARRIV(?:AL|E|ING)\b/g, /\bDEPART(?:URE|ING)?\b/g),
+      findDateRange(text, readings[0]),
+    );
   }
   const stay = readings.find(({ start, end }) => start.date && end.date && start.date !== end.date);
   const name = NAME_PATTERNS.map((pattern) => pattern.exec(text)?.[1]).find(Boolean);

@@ -14,6 +14,7 @@ import { countDaysOutside, isYearMissing, listDateReadings } from './resolve-dat
 import type { ResolvedBooking, ResolvedEndpoint } from './resolved-booking.ts';
 
 const MISSING_YEAR_WARNING = "This booking doesn't say which year it is for. Check the date.";
+const NEARBY_CITY_RADIUS_M = 300_000;
 
 const VENUE_CATEGORIES: Partial<Record<ExtractedBooking['type'], PlaceCategory[]>> = {
   flight: ['airport'],
@@ -52,7 +53,9 @@ export class BookingResolver {
         )
       : [await this.locateVenue(booking, trip), booking.end];
     const isYearUncertain =
-      startDate && isYearMissing(start.date) && countDaysOutside(startDate, trip) > 0;
+      startDate &&
+      (start.isYearInferred || isYearMissing(start.date)) &&
+      countDaysOutside(startDate, trip) > 0;
     const resolvedBooking = {
       ...booking,
       start: { ...start, date: startDate },
@@ -70,21 +73,18 @@ export class BookingResolver {
     booking: ExtractedBooking,
     trip: Trip,
   ): Promise<ResolvedEndpoint> {
-    const { airportCode, locationName } = endpoint;
+    const { airportCode, locationName = '' } = endpoint;
     const place = airportCode
       ? ((await this.places.findAirport(airportCode)) ?? undefined)
       : await this.findVenue(locationName, booking, trip);
-    const needsCity =
-      booking.type === 'flight' ? endpoint.utcOffsetMinutes === undefined : endpoint.isUtc;
     const timezone = place?.timezone ?? endpoint.timezone;
-    // "Munich International Terminal 2" starts with its city.
-    const words = needsCity && !timezone ? (locationName?.split(/[\s,]+/) ?? []) : [];
-    const cityNames = words.slice(0, 3).map((_, index) => words.slice(0, index + 1).join(' '));
-    return {
-      ...endpoint,
-      place,
-      timezone: timezone ?? (await this.findCityZone(cityNames.reverse())),
-    };
+    // "Munich International Terminal 2" starts with its city. "Victoria Coach Station" does not,
+    // so other stops are looked up only if an offset can confirm the result.
+    const needsCity =
+      !timezone && (booking.type === 'flight' || endpoint.utcOffsetMinutes !== undefined);
+    const words = needsCity ? locationName.split(/[\s,-]+/).slice(0, 3) : [];
+    const cityNames = words.map((_, index) => words.slice(0, words.length - index).join(' '));
+    return { ...endpoint, place, timezone, cityZone: await this.findCityZone(cityNames, trip) };
   }
 
   private async locateVenue(booking: ExtractedBooking, trip: Trip): Promise<ResolvedEndpoint> {
@@ -93,16 +93,16 @@ export class BookingResolver {
       (await this.findVenue(booking.venueName, booking, trip)) ??
       (await this.findVenue(booking.name, booking, trip));
     const timezone = place?.timezone ?? start.timezone;
+    const needsCity = !timezone && (start.isUtc || start.utcOffsetMinutes !== undefined);
     // An address ends with its city and its country, and the city may carry a postal code.
-    const cityNames =
-      start.isUtc && !timezone
-        ? address
-            .replace(/\S*\d\S*/g, '')
-            .split(',')
-            .slice(1)
-            .slice(-3)
-        : [];
-    return { ...start, place, timezone: timezone ?? (await this.findCityZone(cityNames)) };
+    const cityNames = needsCity
+      ? address
+          .replace(/[^\s,]*\d[^\s,]*/g, '')
+          .split(',')
+          .slice(1)
+          .slice(-3)
+      : [];
+    return { ...start, place, timezone, cityZone: await this.findCityZone(cityNames, trip) };
   }
 
   /** Searches around the destination only, because the same name elsewhere is another venue. */
@@ -119,10 +119,16 @@ export class BookingResolver {
     return place && place.category !== 'city' ? place : undefined;
   }
 
-  private async findCityZone(names: readonly string[]): Promise<string | undefined> {
+  private async findCityZone(names: readonly string[], trip: Trip): Promise<string | undefined> {
     // A shorter name is a country, state or airport code.
     for (const name of names.filter((candidate) => candidate.trim().length > 3)) {
-      const city = await this.places.resolvePlace({ name, categories: ['city'] });
+      const city =
+        (await this.places.resolvePlace({
+          name,
+          categories: ['city'],
+          near: getDestination(trip),
+          radiusM: NEARBY_CITY_RADIUS_M,
+        })) ?? (await this.places.resolvePlace({ name, categories: ['city'] }));
       if (city) {
         return city.timezone;
       }

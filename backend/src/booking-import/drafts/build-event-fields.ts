@@ -82,9 +82,24 @@ function countNights({ start, end }: ResolvedBooking): number | undefined {
   return eventFieldsSchema.shape.nightCount.safeParse(nightCount).data ?? undefined;
 }
 
-function formatNote({ start, venueName, address }: ResolvedBooking): string | undefined {
+function formatVenue({ start, venueName, address }: ResolvedBooking): string {
   const venue = venueName && address?.includes(venueName) ? undefined : venueName;
-  return start.place ? undefined : [venue, address].filter(Boolean).join(', ') || undefined;
+  return start.place ? '' : [venue, address].filter(Boolean).join(', ');
+}
+
+/** No field holds the last day of an untimed event, such as a festival. */
+function formatLastDay({ type, start, end, candidateDates }: ResolvedBooking): string {
+  if (
+    type === 'lodging' ||
+    candidateDates ||
+    end.time ||
+    !start.date ||
+    !end.date ||
+    end.date <= start.date
+  ) {
+    return '';
+  }
+  return `Until ${new Date(end.date).toLocaleDateString('en-GB', { dateStyle: 'long', timeZone: 'UTC' })}`;
 }
 
 function formatInstant(instant: Instant | undefined): string | undefined {
@@ -109,7 +124,7 @@ export function buildEventFields(
       title: formatTitle(source),
       startTime: source.start.time,
       durationMin: !isPeriod && minutes > 0 ? minutes : undefined,
-      note: formatNote(source),
+      note: [formatVenue(source), formatLastDay(source)].join('\n').trim() || undefined,
       startTimezone: hasZone || hasInstants ? schedule.startTimezone : undefined,
       endTimezone: hasZone && isJourney(source) ? schedule.endTimezone : undefined,
       nightCount: isStay ? countNights(source) : undefined,

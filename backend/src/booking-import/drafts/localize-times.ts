@@ -2,8 +2,10 @@ import {
   convertTimeToMinutes,
   convertToInstant,
   convertToWallClock,
+  isJourney,
   MINUTES_PER_DAY,
   MS_PER_MINUTE,
+  type LocalDate,
   type LocalTime,
 } from '@daybyday/core';
 import type { BookingEndpoint } from '../booking-reader.ts';
@@ -23,6 +25,12 @@ const OFFSET_TIMEZONES = [
   ...Intl.supportedValuesOf('timeZone'),
 ];
 
+function getOffsetMinutes(date: LocalDate, time: LocalTime, timezone: string): number {
+  return (
+    (convertToInstant(date, time, 'UTC') - convertToInstant(date, time, timezone)) / MS_PER_MINUTE
+  );
+}
+
 function findZoneForOffset(
   { date, time, utcOffsetMinutes }: BookingEndpoint,
   tripZone: string,
@@ -30,9 +38,9 @@ function findZoneForOffset(
   if (!date || !time || utcOffsetMinutes === undefined) {
     return undefined;
   }
-  const instant = convertToInstant(date, time, 'UTC') - utcOffsetMinutes * MS_PER_MINUTE;
+
   return [tripZone, ...OFFSET_TIMEZONES].find(
-    (zone) => convertToInstant(date, time, zone) === instant,
+    (zone) => getOffsetMinutes(date, time, zone) === utcOffsetMinutes,
   );
 }
 
@@ -85,7 +93,8 @@ function resolveUtcTimes(booking: ResolvedBooking, tripZone: string): ResolvedBo
   const [writtenCount, convertedCount] = [booking, convertedBooking].map(
     (reading) => listTimes(reading).filter((time) => printedTimes.has(time)).length,
   );
-  if (writtenCount > convertedCount || utcOffsetMinutes === 0) {
+  const isStartPrinted = printedTimes.has(listTimes(booking)[0]);
+  if ((isStartPrinted && writtenCount > convertedCount) || utcOffsetMinutes === 0) {
     return booking;
   }
   const isConfirmed = convertedCount > 0 || (startZone !== undefined && !booking.isUtcUnreliable);
@@ -94,13 +103,28 @@ function resolveUtcTimes(booking: ResolvedBooking, tripZone: string): ResolvedBo
     : { ...convertedBooking, warnings: [...booking.warnings, UTC_WARNING] };
 }
 
+/** Cities share names, so a city's zone counts only if it is within an hour of a stated offset. */
+function chooseZone(endpoint: ResolvedEndpoint, nearbyZone: string): string | undefined {
+  const { date, time, utcOffsetMinutes, timezone, cityZone } = endpoint;
+  if (timezone || !date || !time || utcOffsetMinutes === undefined) {
+    return timezone ?? cityZone;
+  }
+  const isCityPlausible =
+    cityZone && Math.abs(getOffsetMinutes(date, time, cityZone) - utcOffsetMinutes) <= 60;
+  return isCityPlausible ? cityZone : findZoneForOffset(endpoint, nearbyZone);
+}
+
 /** Puts both ends on their local clocks. A time with a numeric offset is local as it is written. */
 export function localizeTimes(booking: ResolvedBooking, tripZone: string): ResolvedBooking {
   const { start, end } = booking;
+  const startZone = chooseZone(start, tripZone);
   const zonedBooking = {
     ...booking,
-    start: { ...start, timezone: start.timezone ?? findZoneForOffset(start, tripZone) },
-    end: { ...end, timezone: end.timezone ?? findZoneForOffset(end, start.timezone ?? tripZone) },
+    start: { ...start, timezone: startZone },
+    end: {
+      ...end,
+      timezone: isJourney(booking) ? chooseZone(end, startZone ?? tripZone) : startZone,
+    },
   };
   const hasUtcTime = [start, end].some(({ isUtc, time }) => isUtc && time);
   return hasUtcTime ? resolveUtcTimes(zonedBooking, tripZone) : zonedBooking;

@@ -21,6 +21,8 @@ const MATCH_RULES: ((similarity: Similarity) => boolean)[] = [
   ({ hasSameDate, hasSameSubject }) => hasSameDate && hasSameSubject,
   ({ hasSameCode, hasSameSubject }) => hasSameCode && hasSameSubject,
   ({ hasSameCode, hasSameDate, hasOtherRoute }) => hasSameCode && hasSameDate && !hasOtherRoute,
+  ({ hasSameDate, hasSameTime, hasOtherRoute, event }) =>
+    isJourney(event) && hasSameDate && hasSameTime && !hasOtherRoute,
   ({ hasSameCode, event }) => hasSameCode && (event.type === 'lodging' || event.type === 'meal'),
 ];
 

@@ -1,3 +1,4 @@
+import { countDaysBetween } from '@daybyday/core';
 import { fillMissing } from '../fill-missing.ts';
 import { createComparisonKey } from '../text/normalize-text.ts';
 import type { ResolvedBooking } from './resolved-booking.ts';
@@ -30,7 +31,18 @@ function isSameLeg(first: ResolvedBooking, second: ResolvedBooking): boolean {
     ({ serviceNumber }) => serviceNumber,
     ({ name }) => name,
   ];
-  return requiredValues.every(isCompatible) && identifyingValues.some(isEqual);
+  // A ticket's barcode can have the date in UTC and the code of another reservation system.
+  const isBarcodeOfFlight =
+    listKeys(({ start }) => start.time).length === 1 &&
+    isEqual(({ serviceNumber, start, isCancelled }) =>
+      isCancelled
+        ? undefined
+        : start.airportCode && serviceNumber && start.airportCode + serviceNumber,
+    ) &&
+    Math.abs(countDaysBetween(first.start.date ?? '', second.start.date ?? '')) <= 1;
+  return (
+    isBarcodeOfFlight || (requiredValues.every(isCompatible) && identifyingValues.some(isEqual))
+  );
 }
 
 function combineBookings(first: ResolvedBooking, second: ResolvedBooking): ResolvedBooking {
@@ -45,7 +57,7 @@ function combineBookings(first: ResolvedBooking, second: ResolvedBooking): Resol
   };
 }
 
-/** Returns one booking per leg. Where two differ, the earlier one's values win. */
+/** Returns one booking per leg. Where two differ, the one with a time wins, or else the earlier. */
 export function mergeBookings(bookings: readonly ResolvedBooking[]): ResolvedBooking[] {
   const legs: ResolvedBooking[] = [];
   for (const booking of bookings) {
@@ -53,7 +65,11 @@ export function mergeBookings(bookings: readonly ResolvedBooking[]): ResolvedBoo
     if (legIndex < 0) {
       legs.push(booking);
     } else {
-      legs[legIndex] = combineBookings(legs[legIndex], booking);
+      const leg = legs[legIndex];
+      legs[legIndex] =
+        booking.start.time && !leg.start.time
+          ? combineBookings(booking, leg)
+          : combineBookings(leg, booking);
     }
   }
   return legs;
@@ -64,6 +80,9 @@ export function supplementBookings(
   structuredLegs: readonly ResolvedBooking[],
   readLegs: readonly ResolvedBooking[],
 ): ResolvedBooking[] {
+  if (structuredLegs.length === 0) {
+    return [...readLegs];
+  }
   const supplementedLegs = structuredLegs.map((leg) => {
     // The text may show an agency's number where the data has the carrier's code.
     const readLeg = readLegs.find((other) =>
@@ -73,13 +92,15 @@ export function supplementBookings(
   });
   const isOtherAirport = (first?: string, second?: string): boolean =>
     Boolean(first && second && first !== second);
-  const otherLegs = readLegs.filter(({ type, start }) =>
-    structuredLegs.every(
-      (leg) =>
-        leg.start.date !== start.date ||
-        (leg.type !== type && leg.type !== 'activity') ||
-        isOtherAirport(leg.start.airportCode, start.airportCode),
-    ),
+  const otherLegs = readLegs.filter(
+    ({ type, start, warnings }) =>
+      warnings.length === 0 &&
+      structuredLegs.every(
+        (leg) =>
+          leg.start.date !== start.date ||
+          (leg.type !== type && leg.type !== 'activity') ||
+          isOtherAirport(leg.start.airportCode, start.airportCode),
+      ),
   );
   return [...supplementedLegs, ...otherLegs];
 }

@@ -3,6 +3,8 @@ import type { BookingEndpoint, ExtractedBooking } from '../booking-reader.ts';
 
 export interface ResolvedEndpoint extends BookingEndpoint {
   place?: GazetteerPlace;
+  /** The zone of a city that the location's name or address seems to name. */
+  cityZone?: string;
 }
 
 /** A booking with valid values, complete local dates, and its places and zones where known. */

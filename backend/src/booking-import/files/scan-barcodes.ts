@@ -6,9 +6,9 @@ import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 const wasmPath = createRequire(import.meta.url).resolve('zxing-wasm/reader/zxing_reader.wasm');
 prepareZXingModule({ overrides: { wasmBinary: new Uint8Array(readFileSync(wasmPath)).buffer } });
 
-/** Returns the text of each barcode in `png` that has one of a boarding pass's four formats. */
-export async function scanBarcodes(png: Uint8Array): Promise<string[]> {
-  const results = await readBarcodes(png, {
+/** Returns the text of each barcode in `image` that has one of a boarding pass's four formats. */
+export async function scanBarcodes(image: Parameters<typeof readBarcodes>[0]): Promise<string[]> {
+  const results = await readBarcodes(image, {
     formats: ['Aztec', 'PDF417', 'QRCode', 'DataMatrix'],
     textMode: 'Plain',
   });

@@ -1,5 +1,6 @@
+import { isUtf8 } from 'node:buffer';
 import { Logger } from '@nestjs/common';
-import { unzipSync } from 'fflate';
+import { unzipSync, type UnzipFileInfo } from 'fflate';
 import PostalMime from 'postal-mime';
 import { decodeText } from '../../media/decode-text.ts';
 import { detectMime, PASS_MIME } from '../../media/detect-mime.ts';
@@ -27,6 +28,7 @@ import {
   readTextDocument,
   type Confirmation,
 } from './read-document.ts';
+import { runWithTimeout } from './run-with-timeout.ts';
 
 const PASS_JSON_PATH = /(^|\/)pass\.json$/;
 
@@ -110,7 +112,7 @@ class FileUnpacker {
       case 'application/pdf':
         return readPdfDocument(bytes, this.trip, this.signal);
       case 'text/calendar':
-        return { bookings: readCalendar(decodeMarkup(bytes), this.trip), sources: [] };
+        return this.readStructuredFile(bytes, readCalendar);
       case 'text/html':
       case 'text/plain':
         return this.readText(decodeMarkup(bytes), mime, depth);
@@ -122,25 +124,35 @@ class FileUnpacker {
     }
   }
 
+  private readStructuredFile(bytes: Buffer, readBookings: typeof readPass): Confirmation {
+    return {
+      bookings: runWithTimeout(() => readBookings(decodeMarkup(bytes), this.trip)),
+      sources: [],
+    };
+  }
+
   private async readText(text: string, mime: string, depth: number): Promise<Confirmation> {
     const isWhollyQuoted = text.startsWith('>') && !/^[^>\n]/m.test(text);
     if (isWhollyQuoted) {
       return this.readFile(Buffer.from(text.replace(/^[> ]*> ?/gm, '')), depth);
     }
-    return mime === 'text/html'
-      ? readHtmlDocument(text, this.trip)
-      : readTextDocument(text, this.trip);
+    const readDocument = mime === 'text/html' ? readHtmlDocument : readTextDocument;
+    return runWithTimeout(() => readDocument(text, this.trip));
   }
 
   private async readEmail(bytes: Buffer, depth: number): Promise<Confirmation> {
     assertWithinLimit(++this.emailCount, MAX_EMAILS_PER_FILE, 'emails');
-    const email = await PostalMime.parse(bytes, { forceRfc822Attachments: true });
+    // An editor or a clipboard can add a byte-order mark or non-breaking spaces to the headers.
+    const source = isUtf8(bytes) ? bytes.toString().trimStart().replaceAll('\u00a0', ' ') : bytes;
+    const email = await PostalMime.parse(source, { forceRfc822Attachments: true });
     const { subject = '', html, text = '' } = email;
     this.countFiles(email.attachments.length);
     const parts = [
-      html
-        ? readHtmlDocument(html, this.trip, subject)
-        : readTextDocument(normalizeCharacters(`${subject}\n\n${text}`), this.trip),
+      runWithTimeout(() =>
+        html
+          ? readHtmlDocument(html, this.trip, subject)
+          : readTextDocument(normalizeCharacters(`${subject}\n\n${text}`), this.trip),
+      ),
     ];
     for (const { content } of email.attachments) {
       // `content` is a string only with the `attachmentEncoding` option.
@@ -151,26 +163,28 @@ class FileUnpacker {
 
   /** Reads a `.pkpass`, or a `.pkpasses` bundle of them. Other entries are never inflated. */
   private async readPassArchive(bytes: Buffer, depth: number): Promise<Confirmation> {
-    const entries = unzipSync(bytes, {
-      filter: ({ name, originalSize }) => {
-        const isNeeded = PASS_JSON_PATH.test(name) || name.endsWith('.pkpass');
-        if (isNeeded) {
-          this.countFiles(1);
-          this.unpackedByteCount += originalSize;
-          assertUnpackedSize(this.unpackedByteCount);
-        }
-        return isNeeded;
-      },
-    });
+    const entries = runWithTimeout(() =>
+      unzipSync(bytes, { filter: (entry) => this.admitEntry(entry) }),
+    );
     const parts: Confirmation[] = [];
     for (const [name, content] of Object.entries(entries)) {
       parts.push(
         PASS_JSON_PATH.test(name)
-          ? { bookings: readPass(decodeMarkup(Buffer.from(content)), this.trip), sources: [] }
+          ? this.readStructuredFile(Buffer.from(content), readPass)
           : await this.tryReadFile(Buffer.from(content), depth + 1),
       );
     }
     return combineParts(parts);
+  }
+
+  private admitEntry({ name, originalSize }: UnzipFileInfo): boolean {
+    const isNeeded = PASS_JSON_PATH.test(name) || name.endsWith('.pkpass');
+    if (isNeeded) {
+      this.countFiles(1);
+      this.unpackedByteCount += originalSize;
+      assertUnpackedSize(this.unpackedByteCount);
+    }
+    return isNeeded;
   }
 
   private countFiles(addedCount: number): void {

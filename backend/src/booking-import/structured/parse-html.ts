@@ -47,9 +47,11 @@ function readMicrodata(document: CheerioAPI): MicrodataItem[] {
       (itemscope ?? itemtype) === undefined
         ? undefined
         : Object.assign(Object.create(null), { '@type': [itemtype] });
-    if (parentItem && itemprop) {
+    // Invalid nesting, such as a `div` in a `p`, closes an item before its last properties.
+    const ownerItem = parentItem ?? topLevelItems.at(-1);
+    if (ownerItem && itemprop) {
       const value = item ?? getPropertyValue(element);
-      itemprop.split(/\s+/).forEach((name) => (parentItem[name] ??= []).push(value));
+      itemprop.split(/\s+/).forEach((name) => (ownerItem[name] ??= []).push(value));
     } else if (item) {
       topLevelItems.push(item);
     }

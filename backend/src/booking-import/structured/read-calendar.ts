@@ -163,8 +163,12 @@ function joinCheckOuts(bookings: readonly ExtractedBooking[]): ExtractedBooking[
 
 /** Reads each event of an iCalendar text as a booking. Throws if the text is malformed. */
 export function readCalendar(text: string, trip: TripDates): ExtractedBooking[] {
+  // ical.js overlooks a lower-case "z".
+  const source = text
+    .trim()
+    .replace(/:\d{8}t\d{6}z?$|^duration:.*/gim, (value) => value.toUpperCase());
   // `parse` returns one component, or a list of them if calendars were concatenated.
-  const parsedText = ICAL.parse(text.trim());
+  const parsedText = ICAL.parse(source);
   const calendars: unknown[][] = typeof parsedText[0] === 'string' ? [parsedText] : parsedText;
   const entries = calendars.flatMap((calendar) =>
     new ICAL.Component(calendar).getAllSubcomponents('vevent'),

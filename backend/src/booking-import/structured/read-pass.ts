@@ -40,17 +40,21 @@ function readLocation(pass: WalletPass, prefix: string, fieldIndex: number): Boo
     airportCode: getText(semantics[`${prefix}AirportCode`]),
     timezone: getText(semantics[`${prefix}LocationTimeZone`]),
   };
+  const location = parseLocation(field?.dateTime.time ? field.label : field?.value);
+  // The label above an airport code is its city.
+  const isBareCode =
+    pass.transitType === 'PKTransitTypeAir' && field?.value === location.airportCode;
   return fillMissing(
     taggedLocation,
-    parseLocation(field?.dateTime.time ? field.label : field?.value),
+    isBareCode ? { ...location, locationName: field?.label } : location,
   );
 }
 
 function readBarcodeLegs({ json }: WalletPass, trip: TripDates): ExtractedBooking[] {
   const { date } = parsePassDate(json.relevantDate ?? json.expirationDate);
   const messages = listObjects([json.barcodes, json.barcode]).map(({ message }) => message);
-  const referenceDates = date?.length === 10 ? { startDate: date, endDate: date } : trip;
-  return readBoardingPassBarcodes(getText(messages) ?? '', referenceDates);
+
+  return readBoardingPassBarcodes(getText(messages) ?? '', trip, date);
 }
 
 function readJourney(pass: WalletPass, trip: TripDates): ExtractedBooking[] {
@@ -158,6 +162,7 @@ export function readPass(passJson: string, trip: TripDates): ExtractedBooking[] 
     provider: getText(pass.json.organizationName),
     confirmationCode: readConfirmationCode(pass),
     seats: readSeats(pass),
+    printedText: pass.fields.map(({ value, dateTime }) => (dateTime.isUtc ? '' : value)).join('\n'),
   };
   const bookings = pass.transitType ? readJourney(pass, trip) : [readTicket(pass)];
   return bookings.map((booking) => fillMissing(booking, details));

@@ -129,7 +129,7 @@ function applyTicketDate(
   if (!token || (start.date && !start.isDateOrderAmbiguous)) {
     return booking;
   }
-  const date = readBoardingPassBarcodes(token, trip).find(
+  const date = readBoardingPassBarcodes(token, trip, start.date).find(
     (leg) => leg.start.airportCode === start.airportCode,
   )?.start.date;
   return date

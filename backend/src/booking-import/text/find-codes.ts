@@ -62,7 +62,13 @@ export function findSeats(text: string): string[] {
 
 const FLIGHT_NUMBER = /(?<![\w/:.-])([A-Z]{2}|[A-Z]\d|\d[A-Z]) ?(\d{1,4})(?![\w/]|[:.,]\d)/;
 
-/** Returns the first flight number in `text`, such as `TP 208`. Letter case matters. */
+/**
+ * Returns the first flight number in `text`, such as `TP 208`. It must be in upper case, unless
+ * it follows the word "flight".
+ */
 export function findFlightNumber(text: string): string | undefined {
-  return FLIGHT_NUMBER.exec(text)?.slice(1).join(' ');
+  const upperCasedText = text.replace(/flight:? \w\w(?= ?\d{2,4}\b)(?<!on|at)/gi, (match) =>
+    match.toUpperCase(),
+  );
+  return FLIGHT_NUMBER.exec(upperCasedText)?.slice(1).join(' ');
 }

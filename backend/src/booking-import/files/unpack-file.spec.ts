@@ -1,0 +1,135 @@
+import sharp from 'sharp';
+import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
+import {
+  BOARDING_PASS,
+  buildBarcodeImage,
+  buildCalendar,
+  buildEmail,
+  buildFlightReservation,
+  buildHtml,
+  buildPdf,
+  buildVectorBarcode,
+  buildZip,
+  TRIP_DATES,
+} from '../../../test/support/booking-files.ts';
+import { buildImage } from '../../../test/support/test-media.ts';
+import { MAX_UNPACKED_BYTES } from '../import-limits.ts';
+import { unpackFile } from './unpack-file.ts';
+
+const FLIGHT_HTML = buildHtml(buildFlightReservation());
+const PASS = buildZip({
+  'pass.json': JSON.stringify({ boardingPass: {}, barcode: { message: BOARDING_PASS } }),
+});
+const ENCRYPTION = `/ID[<00><00>]/Encrypt<</Filter/Standard/V 1/R 2/P -4/O<${'11'.repeat(32)}>/U<${'22'.repeat(32)}>>>`;
+
+// The child process that reads a PDF runs from its TypeScript source here.
+beforeAll(() => void vi.stubEnv('NODE_OPTIONS', '--import tsx'));
+afterAll(() => void vi.unstubAllEnvs());
+
+function unpackContent(content: string | Buffer) {
+  return unpackFile(Buffer.from(content), TRIP_DATES);
+}
+
+async function readCodes(content: string | Buffer) {
+  const { confirmations } = await unpackContent(content);
+  return confirmations.flatMap(({ bookings }) =>
+    bookings.map((booking) => booking.confirmationCode),
+  );
+}
+
+async function readSources(content: string | Buffer) {
+  return (await unpackContent(content)).confirmations.flatMap(({ sources }) => sources);
+}
+
+function buildNestedEmail(depth: number): string {
+  return depth === 0
+    ? buildEmail(FLIGHT_HTML)
+    : buildEmail('Forwarded', [buildNestedEmail(depth - 1)]);
+}
+
+describe('unpackFile', () => {
+  it.each([
+    ['an email', () => buildEmail(FLIGHT_HTML)],
+    ['an email with a byte-order mark', () => `\ufeff${buildEmail(FLIGHT_HTML)}`],
+    ['an email that was forwarded twice', () => buildNestedEmail(2)],
+    ["an email's pass", () => buildEmail('Your pass', [PASS])],
+    ['an email with a damaged attachment', () => buildEmail(FLIGHT_HTML, [PASS.subarray(0, 60)])],
+    ['a bundle of passes', () => buildZip({ 'first.pkpass': PASS })],
+    ['bare JSON-LD', () => JSON.stringify(buildFlightReservation())],
+    ['a quoted calendar', () => buildCalendar(['DESCRIPTION:PNR: K7P\n 2QX']).replace(/^/gm, '> ')],
+    ['an Aztec code', () => buildBarcodeImage('Aztec')],
+    ['a QR code', () => buildBarcodeImage('QRCode')],
+    [
+      'a sideways PDF417 code',
+      async () =>
+        sharp(await buildBarcodeImage('PDF417'))
+          .rotate(90)
+          .jpeg()
+          .toBuffer(),
+    ],
+    [
+      "a vector barcode on a PDF's second page",
+      async () => buildPdf(['BT /F1 12 Tf 50 800 Td (Ticket) Tj ET', await buildVectorBarcode()]),
+    ],
+  ])('finds the booking in %s', async (_name, buildContent) => {
+    expect(await readCodes(await buildContent())).toEqual(['K7P2QX']);
+  });
+
+  it('passes on a PDF with its text', async () => {
+    const bytes = buildPdf(['BT /F1 12 Tf 50 800 Td (Order 55120) Tj ET']);
+
+    expect(await readSources(bytes)).toEqual([{ kind: 'pdf', bytes, text: 'Order 55120' }]);
+  });
+
+  it('keeps table cells apart and drops struck-out text', async () => {
+    const html =
+      '<table><tr><td>Departs</td><td><s>07:25</s>12:00</td></tr><tr><td>Seat</td><td>14A</td></tr></table>';
+
+    expect(await readSources(html)).toEqual([{ kind: 'text', text: 'Departs  12:00\nSeat  14A' }]);
+  });
+
+  it.each([
+    ['protected by a password', () => buildPdf([''], ENCRYPTION)],
+    ['PDF is damaged', () => '%PDF-1.7\nnothing else'],
+    ['more than 30 pages', () => buildPdf(Array(31).fill(''))],
+    ['more than 100 MB', () => buildPdf([Buffer.alloc(MAX_UNPACKED_BYTES + 1)])],
+    [
+      '100 MB of unpacked content',
+      () => buildZip({ 'pass.json': Buffer.alloc(MAX_UNPACKED_BYTES + 1) }),
+    ],
+    ['more than 52 megapixels', () => buildImage(8_000, 7_000).jpeg().toBuffer()],
+    ['more than 5 levels', () => buildNestedEmail(6)],
+    ['more than 10 emails', () => buildEmail('', Array(10).fill(buildEmail('Hello')))],
+    ['more than 50 files', () => buildEmail('', Array(51).fill('note'))],
+    ['more than 100,000 characters', () => 'word '.repeat(20_001)],
+    ['more than 50,000 HTML tags', () => '<div>'.repeat(50_001)],
+    ['more than 100 bookings', () => buildCalendar(...Array(101).fill([]))],
+  ])('reports "%s"', async (expectedText, buildContent) => {
+    expect((await unpackContent(await buildContent())).problems).toEqual([
+      expect.stringContaining(expectedText),
+    ]);
+  });
+
+  it('gives up on a calendar whose time zone never finishes expanding', async () => {
+    const timezone = [
+      'BEGIN:VTIMEZONE',
+      'TZID:X',
+      'BEGIN:STANDARD',
+      'DTSTART:19000101T000000',
+      'RRULE:FREQ=SECONDLY',
+      'TZOFFSETFROM:+0100',
+      'TZOFFSETTO:+0100',
+      'END:STANDARD',
+      'END:VTIMEZONE',
+    ].join('\n');
+    const calendar = buildCalendar(['DTSTART;TZID=X:20270603T090000']).replace(
+      'BEGIN:VEVENT',
+      `${timezone}\n$&`,
+    );
+
+    expect(await unpackContent(calendar)).toEqual({
+      confirmations: [],
+      problems: ['The file is damaged.'],
+    });
+  });
+});

@@ -1,0 +1,35 @@
+import { describe, expect, it } from 'vitest';
+import { findConfirmationCodes, findSeats } from './find-codes.ts';
+
+describe('findConfirmationCodes', () => {
+  it.each([
+    ['Your booking reference is k7p2qx.', 'K7P2QX'],
+    ['Confirmation #4021.558.731', '4021.558.731'],
+    ['Booking confirmation number\nHT-30918', 'HT-30918'],
+    ['Record locator: GHTYUI', 'GHTYUI'],
+    ['Booking ref: TP/K7P2QX', 'K7P2QX'],
+    ['Buchungscode: K7P2QX', 'K7P2QX'],
+  ])('reads "%s"', (text, expectedCode) => {
+    expect(findConfirmationCodes(text)).toEqual([expectedCode]);
+  });
+
+  it.each([
+    'Quote the booking number below',
+    'Keep your confirmation code somewhere safe',
+    'Booking 03/06/2027',
+    'Reservation 19:45',
+    'Use code SUN27X',
+  ])('finds no code in "%s"', (text) => {
+    expect(findConfirmationCodes(text)).toEqual([]);
+  });
+});
+
+describe('findSeats', () => {
+  it.each([
+    ['Seats 14a and 14b', ['14A', '14B']],
+    ['Coach 7, seat: 64, 2 bags', ['64']],
+    ['Seat assigned at the gate', []],
+  ])('reads "%s"', (text, expectedSeats) => {
+    expect(findSeats(text)).toEqual(expectedSeats);
+  });
+});

@@ -1,0 +1,129 @@
+import { createId } from '@daybyday/core';
+import type { EventInput } from '@daybyday/core/test/build-trip';
+import { afterAll, describe, expect, it } from 'vitest';
+import { BOARDING_PASS, buildFlightReservation, buildHtml } from './support/booking-files.ts';
+import { createImporter } from './support/test-booking-import.ts';
+import { loadTestGazetteer } from './support/test-places.ts';
+import { startTestServer } from './support/test-server.ts';
+
+const server = await startTestServer();
+await loadTestGazetteer();
+afterAll(() => server.stopServer());
+
+const OUTBOUND: EventInput = {
+  id: createId(),
+  type: 'flight',
+  title: 'Flight TP 1351 from LHR to LIS',
+  startTime: '07:25',
+  durationMin: 160,
+  startTimezone: 'Europe/London',
+  endTimezone: 'Europe/Lisbon',
+  booking: { confirmationCode: 'K7P2QX', seat: '14A', bookedDate: '2027-06-03' },
+};
+const INBOUND: EventInput = {
+  id: createId(),
+  dayIndex: 2,
+  type: 'flight',
+  title: 'Flight TP 1366 from LIS to LHR',
+  booking: { confirmationCode: 'K7P2QX' },
+};
+const CANCELLATION = buildHtml(
+  buildFlightReservation({}, { reservationStatus: 'https://schema.org/ReservationCancelled' }),
+);
+
+async function importInto(events: EventInput[], content: string) {
+  return (await createImporter(server, { events })).importFiles(content);
+}
+
+describe('importing a booking again', () => {
+  it.each([
+    ['is unchanged', OUTBOUND],
+    ['was renamed', { ...OUTBOUND, title: 'Off we go' }],
+    ['was put on another day', { ...OUTBOUND, dayIndex: 1 }],
+  ])('adds nothing when its event %s', async (_name, event) => {
+    const result = await importInto([event], buildHtml(buildFlightReservation()));
+
+    expect(result).toEqual({ text: 'This booking is already in your trip.', drafts: [] });
+  });
+
+  it('updates only the seat from a boarding pass', async () => {
+    const { drafts } = await importInto([OUTBOUND], BOARDING_PASS.replace('014A', '002F'));
+
+    expect(drafts).toMatchObject([
+      { action: 'update', eventId: OUTBOUND.id, booking: { seat: '2F' } },
+    ]);
+    expect(drafts[0].event).toEqual({});
+  });
+
+  it('proposes the new date, time and flight number of a schedule change', async () => {
+    const flight = {
+      flightNumber: '1357',
+      departureTime: '2027-06-04T12:00',
+      arrivalTime: '2027-06-04T14:40',
+    };
+
+    const { drafts } = await importInto(
+      [INBOUND, OUTBOUND],
+      buildHtml(buildFlightReservation(flight)),
+    );
+
+    expect(drafts).toMatchObject([
+      {
+        action: 'update',
+        eventId: OUTBOUND.id,
+        date: '2027-06-04',
+        event: { startTime: '12:00', title: 'Flight TP 1357 from LHR to LIS' },
+        booking: { bookedDate: '2027-06-04' },
+      },
+    ]);
+  });
+
+  it('adds a leg that only shares its code and day with an event', async () => {
+    const { drafts } = await importInto([{ ...INBOUND, dayIndex: 0 }], BOARDING_PASS);
+
+    expect(drafts).toMatchObject([{ action: 'add' }]);
+  });
+
+  it('puts the booking on the same flight when it was planned by hand', async () => {
+    const event: EventInput = { type: 'flight', title: 'Fly to Lisbon', startTime: '07:25' };
+
+    const { drafts } = await importInto([event], buildHtml(buildFlightReservation()));
+
+    expect(drafts).toMatchObject([{ action: 'update', booking: { confirmationCode: 'K7P2QX' } }]);
+  });
+
+  it("does not overwrite a companion's separate booking of the same flight", async () => {
+    const event = { ...OUTBOUND, booking: { confirmationCode: 'ZZ99ZZ' } };
+
+    expect((await importInto([event], BOARDING_PASS)).drafts).toMatchObject([{ action: 'add' }]);
+  });
+});
+
+describe('importing a cancellation', () => {
+  it('proposes removing only the cancelled leg', async () => {
+    const { drafts } = await importInto([OUTBOUND, INBOUND], CANCELLATION);
+
+    expect(drafts).toMatchObject([{ action: 'remove', eventId: OUTBOUND.id }]);
+  });
+
+  it('proposes removing every leg when it gives only the code', async () => {
+    const reservation = {
+      '@type': 'FlightReservation',
+      reservationNumber: 'k7p2qx',
+      reservationStatus: 'Cancelled',
+    };
+
+    const { drafts } = await importInto([OUTBOUND, INBOUND], buildHtml(reservation));
+
+    expect(drafts).toMatchObject(
+      [OUTBOUND, INBOUND].map(({ id }) => ({ action: 'remove', eventId: id })),
+    );
+  });
+
+  it('says so when the trip does not have the booking', async () => {
+    expect(await importInto([], CANCELLATION)).toEqual({
+      text: expect.stringContaining("isn't in your trip"),
+      drafts: [],
+    });
+  });
+});

@@ -1,0 +1,174 @@
+import { createId } from '@daybyday/core';
+import type { TripInput } from '@daybyday/core/test/build-trip';
+import { afterAll, describe, expect, it } from 'vitest';
+import type { ExtractedBooking } from '../src/booking-import/booking-reader.ts';
+import { BOARDING_PASS, buildFlightReservation, buildHtml } from './support/booking-files.ts';
+import { createImporter } from './support/test-booking-import.ts';
+import { buildImage } from './support/test-media.ts';
+import { insertTestPlaces } from './support/test-places.ts';
+import { startTestServer } from './support/test-server.ts';
+
+const server = await startTestServer();
+afterAll(() => server.stopServer());
+
+const TOUR: ExtractedBooking = {
+  type: 'activity',
+  name: 'Kayak tour',
+  start: { date: '2027-06-04' },
+  end: {},
+};
+
+async function importReading(
+  booking: Partial<ExtractedBooking>,
+  source: string | Buffer = 'text',
+  trip: TripInput = {},
+) {
+  const { importFiles } = await createImporter(server, trip, [{ ...TOUR, ...booking }]);
+  return (await importFiles(source)).drafts[0];
+}
+
+describe("checking a reader's values", () => {
+  it.each([
+    [{ confirmationCode: 'KT-4410' }, 'the code KT-4410'],
+    [{ confirmationCode: 'KT-44' }, 'the code KT-44'],
+    [{ seats: ['4C'] }, 'seat 4C'],
+  ])('warns that %j is not in the text', async (booking, expectedText) => {
+    const draft = await importReading(booking, 'Voucher KT-4401, seat 14C');
+
+    expect(draft.sourceWarnings).toEqual([expect.stringContaining(expectedText)]);
+  });
+
+  it.each(['kt 4401, seat 014c', 'ＫＴ－４４０１　１４番Ｃ席'])(
+    'finds the code and seat in "%s"',
+    async (text) => {
+      const draft = await importReading({ confirmationCode: 'KT-4401', seats: ['14C'] }, text);
+
+      expect(draft.sourceWarnings).toEqual([]);
+    },
+  );
+
+  it('has no text to check for a screenshot', async () => {
+    const draft = await importReading(
+      { confirmationCode: 'KT-4401' },
+      await buildImage().png().toBuffer(),
+    );
+
+    expect(draft.sourceWarnings).toEqual([]);
+  });
+
+  it('drops an invalid time and zone', async () => {
+    const draft = await importReading({
+      start: { date: '2027-06-04', time: '25:00', timezone: 'Lisbon' },
+    });
+
+    expect(draft.event).toMatchObject({ startTime: null, startTimezone: undefined });
+  });
+
+  it('proposes nothing for an impossible date', async () => {
+    expect(await importReading({ start: { date: '2027-02-30' } })).toBeUndefined();
+  });
+
+  it('attaches a venue that the gazetteer has', async () => {
+    const [id] = await insertTestPlaces([{ name: 'Teatro das Marés', lat: 38.71, lng: -9.14 }]);
+
+    expect((await importReading({ venueName: 'TEATRO DAS MARES' })).place?.id).toBe(id);
+  });
+});
+
+describe("completing a reader's dates", () => {
+  it.each([
+    ['12-30', '2027-12-30'],
+    ['01-02', '2028-01-02'],
+  ])('takes the year of %s from a trip over New Year', async (date, expectedDate) => {
+    const draft = await importReading({ start: { date } }, 'text', {
+      startDate: '2027-12-29',
+      dayCount: 7,
+    });
+
+    expect(draft).toMatchObject({ date: expectedDate, sourceWarnings: [] });
+  });
+
+  it('chooses the reading of an ambiguous date that fits the trip', async () => {
+    const draft = await importReading({
+      start: { date: '2027-04-06', isDateOrderAmbiguous: true },
+    });
+
+    expect(draft).toMatchObject({ date: '2027-06-04', candidateDates: undefined });
+  });
+
+  it('offers both readings when both fit the trip', async () => {
+    const start = { date: '2027-06-05', isDateOrderAmbiguous: true };
+
+    const draft = await importReading({ start }, 'text', { startDate: '2027-05-01', dayCount: 45 });
+
+    expect(draft).toMatchObject({ date: undefined, candidateDates: ['2027-05-06', '2027-06-05'] });
+  });
+});
+
+describe('calling the reader', () => {
+  it('is skipped when the markup is complete', async () => {
+    const { importFiles, readBookings } = await createImporter(server);
+
+    await importFiles(buildHtml(buildFlightReservation(), 'Your flight'));
+
+    expect(readBookings).not.toHaveBeenCalled();
+  });
+
+  it("adds the time to a barcode's flight without replacing its code", async () => {
+    const start = { date: '2027-06-03', time: '07:25', airportCode: 'LHR' };
+
+    const draft = await importReading(
+      { type: 'flight', confirmationCode: '55120', start },
+      `${BOARDING_PASS}\nOrder 55120`,
+    );
+
+    expect(draft).toMatchObject({
+      event: { startTime: '07:25' },
+      booking: { confirmationCode: 'K7P2QX' },
+    });
+  });
+
+  it('reports the guide as unavailable when the reader fails', async () => {
+    const { importFiles, readBookings } = await createImporter(server);
+    readBookings.mockRejectedValue(new Error('timeout'));
+
+    await expect(importFiles('text')).rejects.toMatchObject({ errorCode: 'guide_unavailable' });
+  });
+
+  it("keeps a barcode's flight when the reader fails", async () => {
+    const { importFiles, readBookings } = await createImporter(server);
+    readBookings.mockRejectedValue(new Error('timeout'));
+
+    expect((await importFiles(BOARDING_PASS)).drafts).toHaveLength(1);
+  });
+
+  it('refuses an attachment that the trip does not have', async () => {
+    const { importMessage } = await createImporter(server);
+
+    await expect(importMessage('', [createId()])).rejects.toMatchObject({ errorCode: 'not_found' });
+  });
+});
+
+describe('a message without attachments', () => {
+  it('is imported when it has a code and a date', async () => {
+    const { importMessage } = await createImporter(server, {}, [TOUR]);
+
+    const result = await importMessage('Kayak tour on 4 June, booking ref KT-4401');
+
+    expect(result?.drafts).toMatchObject([{ booking: { sourceFileId: null } }]);
+  });
+
+  it('is left to the guide when it is a question', async () => {
+    const { importMessage } = await createImporter(server, {}, [TOUR]);
+
+    expect(
+      await importMessage('Do I need a booking number for the castle on 4 June?'),
+    ).toBeUndefined();
+  });
+
+  it('is left to the guide when the reader finds no booking', async () => {
+    const { importMessage } = await createImporter(server);
+
+    expect(await importMessage('Move booking KT-4401 to 5 June')).toBeUndefined();
+  });
+});

@@ -1,0 +1,134 @@
+import { unpackFile } from '@daybyday/backend/booking-import/files/unpack-file';
+import { TRIP_DATES } from '@daybyday/backend/test/support/booking-files';
+import { describe, expect, it } from 'vitest';
+import { readBookingsByRules } from './read-bookings-by-rules.ts';
+
+const RETURN_FLIGHT = `From: Tagus Air <trips@tagus.example>
+Date: Mon, 1 Mar 2027 at 09:12
+Subject: Your trip
+
+Booking reference: K7P2QX
+
+Flight TP 1351, Thursday 3 June 2027
+London (LHR) 7:25 am to Lisbon (LIS) 10:05 am
+Seat 14A. Boarding at 6:55 am.
+
+Flight TP 1366, Saturday 5 June 2027
+Lisbon (LIS) 8:10 pm to London (LHR) 10:55 pm
+Seat 9F
+
+If your flight is cancelled, we will rebook you.
+`;
+
+const STAY = `Your stay at Casa da Gaivota is confirmed.
+Confirmation number: 4021.558.731
+Check-in: Thursday 3 June 2027 (from 15:00)
+Check-out: Saturday 5 June 2027 (until 11:00)
+Free cancellation until 1 June 2027 23:59
+`;
+
+async function readBookings(text: string) {
+  const { confirmations } = await unpackFile(Buffer.from(text), TRIP_DATES);
+  return readBookingsByRules(confirmations[0]);
+}
+
+describe('readBookingsByRules', () => {
+  it('reads each leg of a return flight', async () => {
+    const sharedValues = {
+      type: 'flight',
+      confirmationCode: 'K7P2QX',
+      isCancelled: false,
+      warnings: [],
+    };
+
+    expect(await readBookings(RETURN_FLIGHT)).toMatchObject([
+      {
+        ...sharedValues,
+        serviceNumber: 'TP 1351',
+        seats: ['14A'],
+        start: { airportCode: 'LHR', date: '2027-06-03', time: '07:25' },
+        end: { time: '10:05' },
+      },
+      {
+        ...sharedValues,
+        serviceNumber: 'TP 1366',
+        seats: ['9F'],
+        start: { airportCode: 'LIS', date: '2027-06-05', time: '20:10' },
+        end: { time: '22:55' },
+      },
+    ]);
+  });
+
+  it.each([
+    'Flight TP1351 LHR-LIS 3 June 07:25-10:05, booking ref K7P2QX, seat 14A',
+    'Confirmation code: K7P2QX\nFlight: TP 1351\nFrom: LHR\nTo: LIS\nDate: June 3\nDeparts: 7:25 AM\nArrives: 10:05 AM\nSeat: 14A',
+    'RECORD LOCATOR K7P2QX\nTP 1351  Y  03JUN  LHR  LIS  0725  1005  HK1  14A',
+  ])('reads the layout %j', async (text) => {
+    expect(await readBookings(text)).toMatchObject([
+      {
+        seats: ['14A'],
+        start: { airportCode: 'LHR', date: '06-03', time: '07:25' },
+        end: { airportCode: 'LIS', time: '10:05' },
+      },
+    ]);
+  });
+
+  it('gives each leg its own code', async () => {
+    const bookings = await readBookings(
+      RETURN_FLIGHT.replace('Seat 9F', 'Booking reference: R4TT8B'),
+    );
+
+    expect(bookings.map((booking) => booking.confirmationCode)).toEqual(['K7P2QX', 'R4TT8B']);
+  });
+
+  it('warns when it cannot tell which date is the flight', async () => {
+    const [booking] = await readBookings(
+      '2 March 2027\nPNR K7P2QX\n3 June 2027\nFlight LHR-LIS 07:25-10:05',
+    );
+
+    expect(booking.warnings).toEqual([expect.stringContaining('several dates')]);
+  });
+
+  it.each([
+    STAY,
+    'Your room at Casa da Gaivota is booked for 3 June 2027 - 5 June 2027. Confirmation #40215. Check-in from 3 PM, check-out by 11 AM.',
+    'Casa da Gaivota\nBooking no. 40215\nCheck-in\tCheck-out\nThu 3 Jun 2027\tSat 5 Jun 2027\n15:00\t11:00\n2 nights',
+  ])('reads stay layout %#', async (text) => {
+    expect(await readBookings(text)).toMatchObject([
+      {
+        type: 'lodging',
+        name: 'Casa da Gaivota',
+        start: { date: '2027-06-03', time: '15:00' },
+        end: { date: '2027-06-05', time: '11:00' },
+      },
+    ]);
+  });
+
+  it('reads a cancellation that gives only the code', async () => {
+    expect(await readBookings('Booking K7P2QX has been cancelled.')).toMatchObject([
+      { isCancelled: true, confirmationCode: 'K7P2QX' },
+    ]);
+  });
+
+  it('finds no booking in an offer', async () => {
+    expect(
+      await readBookings('Flights London (LGW) to Lisbon (LIS) on 3 June 2027 with code SUN27X'),
+    ).toEqual([]);
+  });
+
+  describe.each([
+    ['flight', RETURN_FLIGHT],
+    ['stay', STAY],
+  ])('for a %s', (_kind, text) => {
+    it.each([
+      ['CRLF', text.replaceAll('\n', '\r\n')],
+      ['a byte-order mark', `\ufeff${text}`],
+      ['non-breaking spaces', text.replaceAll(' ', '\u00a0')],
+      ['quoting', `See below\n\n${text.replace(/^/gm, '> > ')}`],
+      ['upper case', text.toUpperCase()],
+      ['lower case', text.toLowerCase()],
+    ])('gives the same result with %s', async (_name, variant) => {
+      expect(await readBookings(variant)).toEqual(await readBookings(text));
+    });
+  });
+});
