@@ -11,7 +11,8 @@ const PIN_OUTLINE = 'M0 0C-3-9-12-14-12-23a12 12 0 0 1 24 0C12-14 3-9 0 0Z';
 export function MapView(props: MapViewProps): ReactElement {
   const { pins, routes, initialCenter, onPinPress, onMapPress } = props;
   const [size, setSize] = useState({ width: 0, height: 0 });
-  const locations = pins.length > 0 ? pins : [initialCenter ?? { lat: 0, lng: 0 }];
+  const fittedPins = pins.filter(({ isDistant }) => !isDistant);
+  const locations = fittedPins.length > 0 ? fittedPins : [initialCenter ?? { lat: 0, lng: 0 }];
   const projection = fitProjection(locations, size.width, size.height);
 
   const observeSize = useCallback((element: SVGSVGElement) => {

@@ -4,6 +4,8 @@ export interface MapPin extends Coordinates {
   id: string;
   title: string;
   color: string;
+  /** Drawn, but left out when the camera is fitted; for example the airport at home. */
+  isDistant?: boolean;
 }
 
 export interface MapRoute {

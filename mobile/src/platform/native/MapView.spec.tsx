@@ -31,6 +31,15 @@ it('fits the camera only once the map is ready', () => {
   expect(fitToCoordinates.mock.lastCall[0]).toContainEqual({ latitude: 38.69, longitude: -9.21 });
 });
 
+it('leaves a distant pin out of the fit', () => {
+  const { map, fitToCoordinates } = renderMap({ pins: [{ ...TOWER, isDistant: true }, CASTLE] });
+
+  fireEvent(map, 'mapReady');
+
+  const longitudes = fitToCoordinates.mock.lastCall[0].map(({ longitude }) => longitude);
+  expect(longitudes).not.toContain(TOWER.lng);
+});
+
 it('never fits an empty list, which crashes on Android', () => {
   const { map, fitToCoordinates } = renderMap({ pins: [] });
 

@@ -28,16 +28,17 @@ export function MapView({
   const mapRef = useRef<GoogleMap>(null);
   const [isReady, setIsReady] = useState(false);
   const [hasSize, setHasSize] = useState(false);
-  const anchor = pins.at(0) ?? initialCenter;
+  const fittedPins = pins.filter(({ isDistant }) => !isDistant);
+  const anchor = fittedPins.at(0) ?? initialCenter;
   const cameraKey = JSON.stringify(
-    pins.length > 0 ? pins.map(({ id }) => id).sort() : initialCenter,
+    fittedPins.length > 0 ? fittedPins.map(({ id }) => id).sort() : initialCenter,
   );
 
   const fitCamera = useEffectEvent(() => {
     if (anchor) {
       const north = { lat: anchor.lat + MIN_RADIUS_DEGREES, lng: anchor.lng };
       const south = { lat: anchor.lat - MIN_RADIUS_DEGREES, lng: anchor.lng };
-      const points = [...pins, north, south].map(convertToLatLng);
+      const points = [...fittedPins, north, south].map(convertToLatLng);
       mapRef.current?.fitToCoordinates(points, { edgePadding: EDGE_PADDING, animated: false });
     }
   });
