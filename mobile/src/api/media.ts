@@ -27,10 +27,20 @@ export interface MediaApi {
   downloadMedia(transfer: MediaTransfer, variant?: 'full' | 'thumbnail'): Promise<void>;
 }
 
+type SizedFile = Pick<LocalFile, 'name' | 'sizeBytes'>;
+
+/** Returns the message for a file that the server would refuse, or null. */
+export function findFileSizeError({ name, sizeBytes }: SizedFile): string | null {
+  return sizeBytes > MAX_FILE_BYTES
+    ? `“${name}” is too large. The limit for a file is 10 MB.`
+    : null;
+}
+
 /** Throws if the server would refuse `file`. Call it before copying the file to storage. */
-export function assertFileSize({ name, sizeBytes }: Pick<LocalFile, 'name' | 'sizeBytes'>): void {
-  if (sizeBytes > MAX_FILE_BYTES) {
-    throw new UserFacingError(`“${name}” is too large. The limit for a file is 10 MB.`);
+export function assertFileSize(file: SizedFile): void {
+  const message = findFileSizeError(file);
+  if (message) {
+    throw new UserFacingError(message);
   }
 }
 

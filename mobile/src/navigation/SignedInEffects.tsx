@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { UndoToast } from '../components';
+import { useGuideEffects } from '../guide/useGuideEffects';
 
 /**
  * Mounted while a user is signed in, after the navigator is ready. App-wide hooks are called here,
@@ -9,5 +10,6 @@ import { UndoToast } from '../components';
 export function SignedInEffects(): ReactElement {
   const queryClient = useQueryClient();
   useEffect(() => () => queryClient.clear(), [queryClient]);
+  useGuideEffects();
   return <UndoToast />;
 }

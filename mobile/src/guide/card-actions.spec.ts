@@ -1,0 +1,42 @@
+import { getTripPlan, type ProposalCard } from '@daybyday/core';
+import { applyCards, buildAddDraft, buildCards } from '@daybyday/core/test/build-proposals';
+import { buildTripState } from '@daybyday/core/test/build-trip';
+import { buildApplyRequest, findNextUndecidedCard } from './card-actions';
+
+const state = buildTripState();
+
+function buildReply(...statuses: ProposalCard['status'][]) {
+  const drafts = statuses.map((_, index) => buildAddDraft({ title: `Walk ${index}` }));
+  return buildCards(state, drafts).map((card, index) => ({ ...card, status: statuses[index] }));
+}
+
+describe('findNextUndecidedCard', () => {
+  it('skips the cards that are decided', () => {
+    const cards = buildReply('pending', 'pending', 'rejected', 'approved', 'pending');
+
+    expect(findNextUndecidedCard(state, cards, cards[1])).toBe(cards[4]);
+  });
+
+  it('returns to a skipped card after the last one', () => {
+    const cards = buildReply('approved', 'pending', 'pending');
+
+    expect(findNextUndecidedCard(state, cards, cards[2])).toBe(cards[1]);
+  });
+
+  it('stays within the group of the decided card', () => {
+    const cards = [...buildReply('pending'), ...buildReply('pending')];
+
+    expect(findNextUndecidedCard(state, cards, cards[1])).toBeUndefined();
+  });
+});
+
+describe('buildApplyRequest', () => {
+  it('refuses a state in which a card has become blocked', () => {
+    const cards = buildReply('approved', 'approved');
+    const syncedState = applyCards(state, [cards[0]]).state;
+
+    expect(() => buildApplyRequest(cards).buildOps(syncedState, getTripPlan(syncedState))).toThrow(
+      'The trip has just changed',
+    );
+  });
+});

@@ -1,0 +1,72 @@
+import type { GuideResponse } from '@daybyday/core';
+import type { AxiosInstance } from 'axios';
+import { listGuideReplies, requestGuideReply, type GuideQuestion } from '../api/guide';
+import type { MediaApi } from '../api/media';
+import { putDeviceValue, type DeviceValueStore } from '../database/device-values';
+import type { SyncEngine } from '../sync/sync-engine';
+import { GUIDE_REPLIES, type UnsentMessage } from './guide-values';
+
+export interface GuideClientDependencies {
+  apiClient: AxiosInstance;
+  media: MediaApi;
+  sync: SyncEngine;
+  deviceValues: DeviceValueStore;
+}
+
+/** Makes the guide requests of one trip, and stores each reply on the device. */
+export class GuideClient {
+  private readonly tripId: string;
+  private readonly dependencies: GuideClientDependencies;
+
+  constructor(tripId: string, dependencies: GuideClientDependencies) {
+    this.tripId = tripId;
+    this.dependencies = dependencies;
+  }
+
+  async sendMessage(
+    { text, attachments }: UnsentMessage,
+    signal: AbortSignal,
+  ): Promise<GuideResponse> {
+    const { tripId, dependencies } = this;
+    if (attachments.length > 0) {
+      // The server refuses an upload to a trip that it has not received yet.
+      await dependencies.sync.syncTrip(tripId);
+    }
+    for (const attachment of attachments) {
+      if (!signal.aborted) {
+        await dependencies.media.uploadMedia('attachments', { tripId, ...attachment });
+      }
+    }
+    return this.requestReply({ text, attachmentIds: attachments.map(({ id }) => id) }, signal);
+  }
+
+  requestDraftStep(draftFromDayIndex: number, signal: AbortSignal): Promise<GuideResponse> {
+    return this.requestReply({ draftFromDayIndex }, signal);
+  }
+
+  /** Returns the server's replies, oldest first, and stores those that the device lacks. */
+  async fetchHistory(signal: AbortSignal): Promise<GuideResponse[]> {
+    const { apiClient, deviceValues } = this.dependencies;
+    const replies = await listGuideReplies(apiClient, this.tripId, signal);
+    const storedReplies = await deviceValues.loadValues(this.tripId, GUIDE_REPLIES);
+    const newReplies = replies.filter(({ message }) => !storedReplies.has(message.id));
+    if (newReplies.length > 0) {
+      await this.storeReplies(newReplies);
+    }
+    return replies;
+  }
+
+  /** Syncs first, because the guide reads the server's copy of the trip. */
+  private async requestReply(question: GuideQuestion, signal: AbortSignal): Promise<GuideResponse> {
+    const { apiClient, sync } = this.dependencies;
+    await sync.syncTrip(this.tripId);
+    const reply = await requestGuideReply(apiClient, this.tripId, question, signal);
+    await this.storeReplies([reply]);
+    return reply;
+  }
+
+  private storeReplies(replies: GuideResponse[]): Promise<void> {
+    const writes = replies.map((reply) => putDeviceValue(GUIDE_REPLIES, reply.message.id, reply));
+    return this.dependencies.deviceValues.writeValues(this.tripId, writes);
+  }
+}

@@ -1,0 +1,24 @@
+import { useSettings } from '../hooks/useSettings';
+import { useUser } from '../hooks/useUser';
+import { useConversationRegistry } from './useConversation';
+
+interface AiConsent {
+  hasConsent: boolean;
+  /** Withdrawing also cancels the requests that are under way. */
+  setConsent: (hasConsent: boolean) => void;
+}
+
+export function useAiConsent(): AiConsent {
+  const { id: userId } = useUser();
+  const conversations = useConversationRegistry();
+  const { aiConsentUserIds, setAiConsent } = useSettings();
+
+  function setConsent(hasConsent: boolean): void {
+    setAiConsent(userId, hasConsent);
+    if (!hasConsent) {
+      conversations.cancelTasks();
+    }
+  }
+
+  return { hasConsent: aiConsentUserIds.includes(userId), setConsent };
+}

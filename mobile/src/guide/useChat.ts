@@ -1,0 +1,37 @@
+import { ProposalReviewer } from '@daybyday/core';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useAppliedChangeSetIds } from '../hooks/useAppliedChangeSetIds';
+import { useDeviceValues } from '../hooks/useDeviceValues';
+import { useTripState } from '../hooks/useTripState';
+import { CARD_DECISIONS, GUIDE_REPLIES } from './guide-values';
+import { buildTurns, listCards, type ChatTurn } from './turns';
+import { useConversation } from './useConversation';
+
+export interface Chat {
+  turns: ChatTurn[];
+  reviewer: ProposalReviewer;
+}
+
+/** Returns undefined until the device's copy is read. Replies from other devices join it later. */
+export function useChat(tripId: string): Chat | undefined {
+  const { client } = useConversation(tripId);
+  const state = useTripState(tripId);
+  const replies = useDeviceValues(tripId, GUIDE_REPLIES);
+  const decisions = useDeviceValues(tripId, CARD_DECISIONS);
+  const appliedChangeSetIds = useAppliedChangeSetIds(tripId);
+
+  useQuery({
+    queryKey: ['guideHistory', tripId],
+    queryFn: ({ signal }) => client.fetchHistory(signal),
+    staleTime: 0,
+  });
+
+  return useMemo(() => {
+    if (!replies || !decisions) {
+      return undefined;
+    }
+    const turns = buildTurns({ replies, decisions, appliedChangeSetIds });
+    return { turns, reviewer: new ProposalReviewer(state, listCards(turns.flat())) };
+  }, [appliedChangeSetIds, decisions, replies, state]);
+}

@@ -1,0 +1,101 @@
+import type { CardChoices } from '@daybyday/core';
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { Button, Row, SwitchRow, Text } from '../../components';
+import { getCardPhase } from './card-phase';
+import type { ProposalCardProps } from './card-props';
+import { DateChoice } from './DateChoice';
+
+function RejectButton({ card, onDecide }: ProposalCardProps): ReactElement {
+  const isRejected = card.status === 'rejected';
+  return (
+    <Button
+      label={isRejected ? 'Rejected' : 'Reject'}
+      variant={isRejected ? 'destructive' : 'outline'}
+      icon={isRejected ? X : undefined}
+      isFlexible
+      onPress={() => onDecide({ status: isRejected ? 'pending' : 'rejected' })}
+    />
+  );
+}
+
+function ApproveButton({ card, review, onDecide }: ProposalCardProps): ReactElement {
+  const isApproved = getCardPhase(card, review) === 'approved';
+  return (
+    <Button
+      label={isApproved ? 'Approved' : 'Approve'}
+      variant={isApproved ? 'primary' : 'tonal'}
+      icon={isApproved ? Check : undefined}
+      isFlexible
+      isDisabled={review.blocker !== null}
+      onPress={() => onDecide({ status: isApproved ? 'pending' : 'approved' })}
+    />
+  );
+}
+
+function EditorButton({ plan, card }: ProposalCardProps): ReactElement {
+  const navigation = useNavigation();
+  const { eventId, date, event, unresolvedPlaceName } = card.proposal.payload;
+  const isAddition = card.proposal.action === 'add';
+
+  function openEditor(): void {
+    const { type, title, startTime, durationMin, note } = event;
+    const day = plan.days.find((planDay) => planDay.date === date) ?? plan.days[0];
+    const prefill = {
+      type,
+      title,
+      startTime: startTime ?? undefined,
+      durationMin,
+      note,
+      placeName: unresolvedPlaceName,
+    };
+    const target = isAddition ? { dayId: day.id, prefill } : { eventId };
+    navigation.navigate('EventEditor', { tripId: plan.id, ...target });
+  }
+
+  const label = isAddition ? 'Add it myself' : 'Edit it myself';
+  return <Button label={label} variant="tonal" isFlexible onPress={openEditor} />;
+}
+
+/** The questions and buttons of a card. Pressing a chosen button again withdraws the decision. */
+export function CardControls(props: ProposalCardProps): ReactElement | null {
+  const { card, review, onDecide } = props;
+  const { status, choices } = card;
+  if (status === 'applied' || review.blocker === 'already_applied') {
+    return null;
+  }
+  if (review.blocker === 'stale') {
+    return <Text variant="caption">This event has changed since. Ask the guide again.</Text>;
+  }
+  const hasDateChoice =
+    review.blocker === 'needs_date' || Boolean(choices?.date || choices?.shouldExtendTrip);
+  const saveChoices = (newChoices: CardChoices): void => onDecide({ status, choices: newChoices });
+  return (
+    <>
+      {review.blocker === 'unresolved' && (
+        <Text variant="caption">
+          {`We couldn't confirm that “${card.proposal.payload.unresolvedPlaceName}” exists.`}
+        </Text>
+      )}
+      {hasDateChoice && <DateChoice key={card.proposal.id} {...props} onChoose={saveChoices} />}
+      {review.canKeepTicket && (
+        <SwitchRow
+          title="Keep as ticket"
+          subtitle="Everyone on the trip can open it"
+          value={choices?.shouldKeepTicket ?? false}
+          onChange={(shouldKeepTicket) => saveChoices({ shouldKeepTicket })}
+        />
+      )}
+      <Row align="stretch">
+        <RejectButton {...props} />
+        {review.blocker === 'unresolved' ? (
+          <EditorButton {...props} />
+        ) : (
+          <ApproveButton {...props} />
+        )}
+      </Row>
+    </>
+  );
+}

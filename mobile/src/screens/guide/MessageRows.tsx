@@ -1,0 +1,73 @@
+import Flag from 'lucide-react-native/icons/flag';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Icon, IconButton, Row, Stack, Text } from '../../components';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { RADII, SPACING, useTheme } from '../../theme';
+
+interface QuestionRowProps {
+  text: string;
+  fileNames: string[];
+}
+
+interface AnswerRowProps {
+  text: string;
+  onReport: () => void;
+}
+
+export function QuestionRow({ text, fileNames }: QuestionRowProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Stack gap="xs" style={[styles.bubble, { backgroundColor: colors.accent }]}>
+      {fileNames.map((fileName, index) => (
+        <Row key={index} gap="xs">
+          <Icon icon={Paperclip} color="textOnAccent" size={14} />
+          <Text variant="mono" color="textOnAccent" numberOfLines={1} style={styles.fileName}>
+            {fileName}
+          </Text>
+        </Row>
+      ))}
+      {text !== '' && (
+        <Text selectable color="textOnAccent">
+          {text}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+export function AnswerRow({ text, onReport }: AnswerRowProps): ReactElement {
+  return (
+    <Row gap="xs" align="flex-start">
+      <Text selectable style={styles.answer}>
+        {text}
+      </Text>
+      <IconButton icon={Flag} label="Report this reply" variant="plain" onPress={onReport} />
+    </Row>
+  );
+}
+
+export function WaitingRow({ text }: { text: string }): ReactElement {
+  const { colors } = useTheme();
+  useAnnouncement(text);
+  return (
+    <Row style={styles.waiting}>
+      <ActivityIndicator aria-hidden color={colors.accent} />
+      <Text color="textSecondary">{text}</Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bubble: {
+    alignSelf: 'flex-end',
+    maxWidth: '85%',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 10,
+    borderRadius: RADII.lg,
+  },
+  fileName: { flexShrink: 1 },
+  answer: { flex: 1, paddingTop: SPACING.md, paddingLeft: SPACING.xs },
+  waiting: { paddingVertical: SPACING.md, paddingLeft: SPACING.xs },
+});

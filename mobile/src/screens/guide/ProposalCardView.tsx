@@ -1,0 +1,78 @@
+import { describeIssue, type ProposalAction } from '@daybyday/core';
+import Minus from 'lucide-react-native/icons/minus';
+import MoveRight from 'lucide-react-native/icons/move-right';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Badge, Card, Row, Stack, Text, type BadgeProps } from '../../components';
+import { useFormatters } from '../../format';
+import { getCardPhase, PHASE_BADGES } from './card-phase';
+import type { ProposalCardProps } from './card-props';
+import { CardControls } from './CardControls';
+import { describeCard, type CardField } from './describe-card';
+import { FieldText } from './FieldText';
+
+const ACTION_BADGES: Record<ProposalAction, BadgeProps> = {
+  add: { label: 'Add', icon: Plus },
+  move: { label: 'Move', icon: MoveRight },
+  update: { label: 'Update', icon: Pencil },
+  remove: { label: 'Remove', icon: Minus, tone: 'error' },
+};
+
+const CODE_LABELS = ['Code', 'Seat'];
+
+function DetailRow({ field }: { field: CardField }): ReactElement {
+  return (
+    <Row accessible align="baseline">
+      <Text variant="meta" style={styles.detailLabel}>
+        {field.label}
+      </Text>
+      <FieldText
+        fields={[field]}
+        variant={CODE_LABELS.includes(field.label) ? 'mono' : 'caption'}
+        color="textPrimary"
+        style={styles.detailValue}
+      />
+    </Row>
+  );
+}
+
+export function ProposalCardView(props: ProposalCardProps): ReactElement {
+  const { plan, card, review } = props;
+  const { action, reason, notices } = card.proposal;
+  const formatters = useFormatters();
+  const { title, schedule, surroundings, details } = describeCard(review, plan, formatters);
+  const phase = getCardPhase(card, review);
+  const phaseBadge = PHASE_BADGES[phase];
+  const issueTexts = review.issues.map((issue) => describeIssue(issue, formatters).shortMessage);
+  const warnings = Array.from(new Set([...notices, ...issueTexts]));
+  return (
+    <Card role="group" aria-label={title.text} gap="sm" isHighlighted={phase === 'approved'}>
+      <Row shouldWrap>
+        <Badge {...ACTION_BADGES[action]} />
+        <FieldText fields={schedule} variant="meta" style={styles.schedule} />
+      </Row>
+      <Stack gap="xs">
+        <FieldText fields={[title]} variant="heading" />
+        {surroundings !== '' && <Text variant="meta">{surroundings}</Text>}
+        {details.map((field) => (
+          <DetailRow key={field.label} field={field} />
+        ))}
+        {reason !== '' && <Text variant="caption">{reason}</Text>}
+      </Stack>
+      {warnings.map((warning) => (
+        <Badge key={warning} label={warning} tone="warning" icon={TriangleAlert} />
+      ))}
+      {phaseBadge && <Badge {...phaseBadge} />}
+      <CardControls {...props} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  schedule: { flexShrink: 1 },
+  detailLabel: { flex: 3 },
+  detailValue: { flex: 7 },
+});

@@ -1,0 +1,153 @@
+import {
+  convertMinutesToTime,
+  convertToInstant,
+  isJourney,
+  MINUTES_PER_DAY,
+  MS_PER_MINUTE,
+  parseDayHours,
+  type CardReview,
+  type EventSummary,
+  type LocalDate,
+  type TripPlan,
+} from '@daybyday/core';
+import {
+  capitalizeText,
+  formatCount,
+  formatTimezone,
+  joinDetails,
+  type Formatters,
+} from '../../format';
+
+/** One value of a card's event. */
+export interface CardField {
+  label: string;
+  /** Empty if the card clears the value. */
+  text: string;
+  /** The value that the card replaces; empty if it replaces none. */
+  previousText: string;
+}
+
+export interface CardText {
+  title: CardField;
+  /** The day, the time and the length. */
+  schedule: CardField[];
+  /** "370 m from São Jorge Castle · Open all day". */
+  surroundings: string;
+  /** The places, the booking and the note. */
+  details: CardField[];
+}
+
+interface TextContext extends Formatters {
+  plan: TripPlan;
+}
+
+type TextByLabel = Record<string, string | false | null | undefined>;
+
+function describeDate(date: LocalDate, { plan, formatDayAndDate }: TextContext): string {
+  const day = plan.days.find((planDay) => planDay.date === date);
+  return day ? `Day ${day.index + 1}` : formatDayAndDate(date);
+}
+
+function describeLength(event: EventSummary, { formatDuration }: TextContext): string {
+  if (event.type === 'lodging') {
+    return formatCount(event.nightCount ?? 1, 'night');
+  }
+  return event.durationMin > 0 ? formatDuration(event.durationMin) : '';
+}
+
+function describeSchedule(event: EventSummary, context: TextContext): TextByLabel {
+  return {
+    Day: event.date && describeDate(event.date, context),
+    Time: event.startTime ? context.formatTime(event.startTime) : 'Any time',
+    Length: describeLength(event, context),
+  };
+}
+
+/** Names both zones if the journey leaves the trip's zone at either end. */
+function describeJourney(event: EventSummary, { plan, formatInstant }: TextContext): TextByLabel {
+  const places = { From: event.place?.name, To: event.endPlace?.name };
+  if (!event.date || !event.startTime) {
+    return places;
+  }
+  const startZone = event.startTimezone ?? plan.timezone;
+  const endZone = event.endTimezone ?? startZone;
+  const hasOtherZone = startZone !== plan.timezone || endZone !== plan.timezone;
+  const describeInstant = (instant: number, zone: string): string =>
+    joinDetails(formatInstant(instant, zone), hasOtherZone && formatTimezone(zone));
+  const startInstant = convertToInstant(event.date, event.startTime, startZone);
+  const endInstant = startInstant + event.durationMin * MS_PER_MINUTE;
+  return {
+    ...places,
+    Departs: describeInstant(startInstant, startZone),
+    Arrives: endInstant > startInstant && describeInstant(endInstant, endZone),
+  };
+}
+
+function describeDetails(event: EventSummary, context: TextContext): TextByLabel {
+  const { booking, place, startTimezone } = event;
+  const zone = startTimezone ?? context.plan.timezone;
+  const describeTimestamp = (timestamp?: string | null): string =>
+    timestamp ? context.formatInstant(Date.parse(timestamp), zone) : '';
+  return {
+    Type: capitalizeText(event.type),
+    ...(isJourney(event)
+      ? describeJourney(event, context)
+      : { Place: place?.name, Clock: zone !== context.plan.timezone && formatTimezone(zone) }),
+    'Booked with': booking?.provider,
+    Code: booking?.confirmationCode,
+    Seat: booking?.seat,
+    'Check-in': describeTimestamp(booking?.checkInTime),
+    'Check-out': describeTimestamp(booking?.checkOutTime),
+    Note: event.note,
+  };
+}
+
+function describeHours(dayHours: string, { formatTime }: Formatters): string {
+  const ranges = parseDayHours(dayHours);
+  if (ranges.some(({ startMinute, endMinute }) => endMinute - startMinute >= MINUTES_PER_DAY)) {
+    return 'Open all day';
+  }
+  const formatMinute = (minute: number): string =>
+    formatTime(convertMinutesToTime(minute % MINUTES_PER_DAY));
+  const rangeTexts = ranges.map(
+    ({ startMinute, endMinute }) => `${formatMinute(startMinute)}–${formatMinute(endMinute)}`,
+  );
+  return ranges.length > 0 ? `Open ${rangeTexts.join(', ')}` : 'Closed that day';
+}
+
+function describeSurroundings(review: CardReview, formatters: Formatters): string {
+  const { after, previousStop, dayHours } = review;
+  const isVenue = after?.place && !isJourney(after) && after.type !== 'lodging';
+  return joinDetails(
+    previousStop &&
+      `${formatters.formatDistance(previousStop.travel.distanceM)} from ${previousStop.title}`,
+    isVenue && (dayHours === null ? 'Hours unknown' : describeHours(dayHours, formatters)),
+  );
+}
+
+function compareTexts(previousTexts: TextByLabel, texts: TextByLabel): CardField[] {
+  return Object.keys({ ...texts, ...previousTexts })
+    .map((label) => {
+      const text = texts[label] || '';
+      const previousText = previousTexts[label] || '';
+      return { label, text, previousText: previousText === text ? '' : previousText };
+    })
+    .filter(({ text, previousText }) => text !== '' || previousText !== '');
+}
+
+/** Unless it changes, the type is not worth a line, and neither is a place that the title names. */
+function isRedundant({ label, text, previousText }: CardField, title: string): boolean {
+  return previousText === '' && (label === 'Type' || (label === 'Place' && title.includes(text)));
+}
+
+export function describeCard(review: CardReview, plan: TripPlan, formatters: Formatters): CardText {
+  const context = { ...formatters, plan };
+  const [before, after = before] = [review.before, review.after].filter((event) => event !== null);
+  const details = compareTexts(describeDetails(before, context), describeDetails(after, context));
+  return {
+    title: compareTexts({ Title: before.title }, { Title: after.title })[0],
+    schedule: compareTexts(describeSchedule(before, context), describeSchedule(after, context)),
+    surroundings: describeSurroundings(review, formatters),
+    details: details.filter((field) => !isRedundant(field, after.title)),
+  };
+}
