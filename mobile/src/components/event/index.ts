@@ -1,3 +1,4 @@
+export * from './DayStrip';
 export * from './event-icons';
 export * from './EventRow';
 export * from './MoveList';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { Screen, useSyncBadge } from '../../components';
+import { DayStrip } from '../../components/event';
 import { joinDetails, useFormatters } from '../../format';
 import { useCanEdit } from '../../hooks/useCanEdit';
 import { useTripPlan } from '../../hooks/useTripPlan';
 import type { RouteProps } from '../../navigation/routes';
 import { DayList } from './DayList';
-import { DayStrip } from './DayStrip';
 import { HeaderActions } from './HeaderActions';
 import { useDayScroll } from './useDayScroll';
 

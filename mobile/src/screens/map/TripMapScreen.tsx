@@ -1,6 +1,94 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../components';
+import { buildDayRoutes } from '@daybyday/core';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import List from 'lucide-react-native/icons/list';
+import MapIcon from 'lucide-react-native/icons/map';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useMemo, useState, type ReactElement } from 'react';
+import { Banner, EmptyState, IconButton, Screen, type BannerProps } from '../../components';
+import { DayStrip } from '../../components/event';
+import { usePlatform } from '../../context/PlatformContext';
+import { formatCount, joinDetails } from '../../format';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useTripPlan } from '../../hooks/useTripPlan';
+import type { RouteProps } from '../../navigation/routes';
+import { buildPins } from './map-overlays';
+import { PlaceList } from './PlaceList';
+import { RouteMap } from './RouteMap';
 
-export function TripMapScreen(): ReactElement {
-  return <Screen title="Map" />;
+/** Returns why the map cannot be shown, or null. Without an API key its native view would crash. */
+function useUnavailableNotice(): BannerProps | null {
+  const { config } = usePlatform();
+  const isOnline = useIsOnline();
+  const message = 'Here are your places as a list.';
+  if (!isOnline) {
+    return { title: 'Map unavailable offline', message, icon: CloudOff };
+  }
+  return config.hasMapsKey ? null : { title: 'Map unavailable', message, tone: 'neutral' };
+}
+
+export function TripMapScreen({ route, navigation }: RouteProps<'TripMap'>): ReactElement {
+  const { tripId } = route.params;
+  const plan = useTripPlan(tripId);
+  const notice = useUnavailableNotice();
+  const [dayId, setDayId] = useState(route.params.dayId);
+  const [prefersList, setPrefersList] = useState(false);
+  const dayIndex = plan.days.find((day) => day.id === dayId)?.index ?? null;
+  const dayRoutes = useMemo(
+    () => buildDayRoutes(plan).filter(({ day }) => dayIndex === null || day.index === dayIndex),
+    [plan, dayIndex],
+  );
+  const pins = useMemo(() => buildPins(dayRoutes), [dayRoutes]);
+  const openEvent = (eventId: string): void =>
+    navigation.navigate('EventDetail', { tripId, eventId });
+
+  function renderBody(): ReactElement {
+    if (pins.length === 0) {
+      return (
+        <EmptyState
+          icon={MapPin}
+          title={dayIndex === null ? 'No places yet' : 'No places this day'}
+          message="An event shows here once it has a place."
+        />
+      );
+    }
+    if (notice || prefersList) {
+      return <PlaceList key={dayIndex} dayRoutes={dayRoutes} onOpenEvent={openEvent} />;
+    }
+    return <RouteMap dayRoutes={dayRoutes} pins={pins} onOpenEvent={openEvent} />;
+  }
+
+  return (
+    <Screen
+      title="Map"
+      subtitle={joinDetails(
+        dayIndex === null ? plan.title : `Day ${dayIndex + 1}`,
+        pins.length > 0 && formatCount(pins.length, 'place'),
+      )}
+      body={pins.length === 0 ? 'scroll' : 'fixed'}
+      action={
+        !notice && (
+          <IconButton
+            icon={prefersList ? MapIcon : List}
+            label={prefersList ? 'Show the map' : 'Show as a list'}
+            onPress={() => setPrefersList(!prefersList)}
+          />
+        )
+      }
+      toolbar={
+        <>
+          {notice && <Banner {...notice} />}
+          <DayStrip
+            startDate={plan.startDate}
+            endDate={plan.endDate}
+            selectedIndex={dayIndex}
+            hasDayColors
+            onSelect={(index) => setDayId(plan.days[index].id)}
+            onSelectAll={() => setDayId(undefined)}
+          />
+        </>
+      }
+    >
+      {renderBody()}
+    </Screen>
+  );
 }

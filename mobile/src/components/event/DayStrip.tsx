@@ -2,25 +2,30 @@ import { listDates, type LocalDate } from '@daybyday/core';
 import { memo, useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { Chip } from '../../components';
 import { useFormatters } from '../../format';
-import { SPACING } from '../../theme';
+import { getDayColor, SPACING } from '../../theme';
+import { Chip } from '../Chip';
 
 export interface DayStripProps {
   startDate: LocalDate;
   endDate: LocalDate;
-  selectedIndex: number;
+  /** Null selects "All days". */
+  selectedIndex: number | null;
+  /** Marks each day with its colour on the map. */
+  hasDayColors?: boolean;
   onSelect: (dayIndex: number) => void;
+  /** Adds the "All days" chip. */
+  onSelectAll?: () => void;
 }
 
-interface DayChipProps extends Pick<DayStripProps, 'onSelect'> {
+interface DayChipProps extends Pick<DayStripProps, 'hasDayColors' | 'onSelect'> {
   date: LocalDate;
   index: number;
   isSelected: boolean;
 }
 
 const DayChip = memo(function DayChip(props: DayChipProps): ReactElement {
-  const { date, index, isSelected, onSelect } = props;
+  const { date, index, isSelected, hasDayColors, onSelect } = props;
   const { formatDayAndDate, formatShortDay } = useFormatters();
   const startsMonth = date.endsWith('-01');
   return (
@@ -28,33 +33,31 @@ const DayChip = memo(function DayChip(props: DayChipProps): ReactElement {
       role="radio"
       label={startsMonth ? formatDayAndDate(date) : formatShortDay(date)}
       aria-label={`Day ${index + 1}, ${formatDayAndDate(date)}`}
+      dotColor={hasDayColors ? getDayColor(index) : undefined}
       isSelected={isSelected}
       onPress={() => onSelect(index)}
     />
   );
 });
 
-/** One chip per day. It scrolls to keep the selected chip in the middle. */
+/** One chip per day, for a `Screen`'s toolbar. It scrolls to keep the selected chip in the middle. */
 export const DayStrip = memo(function DayStrip(props: DayStripProps): ReactElement {
-  const { startDate, endDate, selectedIndex, onSelect } = props;
+  const { startDate, endDate, selectedIndex, onSelectAll, ...chipProps } = props;
   const dates = useMemo(() => listDates(startDate, endDate), [startDate, endDate]);
   const { width } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   const chipCenters = useRef<number[]>([]);
 
-  const centerChip = useCallback(
-    (index: number, animated: boolean) => {
-      const x = Math.max((chipCenters.current[index] ?? 0) - width / 2, 0);
-      scrollRef.current?.scrollTo({ x, animated });
+  const centerSelectedChip = useCallback(
+    (animated: boolean) => {
+      const center = chipCenters.current[selectedIndex ?? 0] ?? 0;
+      scrollRef.current?.scrollTo({ x: Math.max(center - width / 2, 0), animated });
     },
-    [width],
+    [selectedIndex, width],
   );
 
-  useEffect(
-    () => centerChip(selectedIndex, !isMotionReduced),
-    [centerChip, isMotionReduced, selectedIndex],
-  );
+  useEffect(() => centerSelectedChip(!isMotionReduced), [centerSelectedChip, isMotionReduced]);
 
   return (
     <ScrollView
@@ -67,22 +70,25 @@ export const DayStrip = memo(function DayStrip(props: DayStripProps): ReactEleme
       style={styles.strip}
       contentContainerStyle={styles.content}
     >
+      {onSelectAll && (
+        <Chip
+          role="radio"
+          label="All days"
+          isSelected={selectedIndex === null}
+          onPress={onSelectAll}
+        />
+      )}
       {dates.map((date, index) => (
         <View
           key={date}
           onLayout={({ nativeEvent: { layout } }) => {
             chipCenters.current[index] = layout.x + layout.width / 2;
             if (index === selectedIndex) {
-              centerChip(index, false);
+              centerSelectedChip(false);
             }
           }}
         >
-          <DayChip
-            date={date}
-            index={index}
-            isSelected={index === selectedIndex}
-            onSelect={onSelect}
-          />
+          <DayChip {...chipProps} date={date} index={index} isSelected={index === selectedIndex} />
         </View>
       ))}
     </ScrollView>

@@ -1,0 +1,51 @@
+import type { Coordinates, Place } from '../schemas/index.ts';
+import { isJourney, isSameRegion } from '../travel/index.ts';
+import { getDestinationCoordinates } from './day-locations.ts';
+import { buildDayTimelines, type TimelineEntry } from './day-timeline.ts';
+import { listPlanEvents, type PlanDay, type TripPlan } from './trip-plan.ts';
+
+export interface RoutePoint {
+  entry: TimelineEntry;
+  place: Place;
+  /** The trip only passes through here: the airport at home, a connection, or a meal at either. */
+  isDistant: boolean;
+}
+
+export interface DayRoute {
+  day: PlanDay;
+  points: RoutePoint[];
+}
+
+function listEntryPlaces({ kind, event }: TimelineEntry): Place[] {
+  const startPlace = kind === 'arrival' ? null : event.place;
+  const endPlace = isJourney(event) ? event.endPlace : null;
+  return [startPlace, endPlace].filter((place) => place !== null);
+}
+
+/** Returns the destination, and one location in each other region with a stay or an activity. */
+function listVisitedRegions(plan: TripPlan): Coordinates[] {
+  const destination = getDestinationCoordinates(plan);
+  const regions = destination ? [destination] : [];
+  const events = listPlanEvents(plan).filter((event) => !isJourney(event) && event.type !== 'meal');
+  for (const { place } of events) {
+    if (place && !regions.some((region) => isSameRegion(region, place))) {
+      regions.push(place);
+    }
+  }
+  return regions;
+}
+
+/** Returns, per day, its places in the order of its timeline. */
+export function buildDayRoutes(plan: TripPlan): DayRoute[] {
+  const regions = listVisitedRegions(plan);
+  return buildDayTimelines(plan).map(({ day, entries }) => ({
+    day,
+    points: entries.flatMap((entry) =>
+      listEntryPlaces(entry).map((place) => ({
+        entry,
+        place,
+        isDistant: !regions.some((region) => isSameRegion(region, place)),
+      })),
+    ),
+  }));
+}
