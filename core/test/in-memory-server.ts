@@ -5,6 +5,7 @@ import {
   findMemberRole,
   findTrip,
   isTripCreationRequest,
+  listForbiddenChangeSets,
   listLiveRecords,
   parseChangeSets,
   processSyncRequest,
@@ -79,7 +80,8 @@ export class InMemoryServer {
       throw new HttpError(400, 'invalid_request');
     }
     const request = parseChangeSets(syncRequest);
-    const trip = this.getTrip(syncRequest.tripId);
+    const { tripId } = syncRequest;
+    const trip = this.getTrip(tripId);
     const storedOutcomes = trip.changeSets.filter(({ authorId }) => authorId === author.id);
     const processed = processSyncRequest(trip.state, request, {
       author,
@@ -89,12 +91,16 @@ export class InMemoryServer {
 
     const isRetry = request.ops.length > 0 && processed.newChangeSets.length === 0;
     const isNewTrip = trip.state.trip.size === 0 && isTripCreationRequest(request);
-    const canEdit = (findRole(trip.state, author.id) ?? 'viewer') !== 'viewer';
-    if (!isRetry && !isNewTrip && !canEdit) {
+    const role = findRole(trip.state, author.id);
+    if (!isRetry && role === 'viewer') {
+      this.saveChangeSets(tripId, author.id, listForbiddenChangeSets(request, storedOutcomes));
       throw new HttpError(403, 'forbidden');
     }
-    const newChangeSets = processed.newChangeSets.map((set) => ({ ...set, authorId: author.id }));
-    this.saveTrip(syncRequest.tripId, processed.state, newChangeSets);
+    if (!isRetry && !isNewTrip && !role) {
+      throw new HttpError(403, 'forbidden');
+    }
+    this.saveState(tripId, processed.state);
+    this.saveChangeSets(tripId, author.id, processed.newChangeSets);
     return { results: processed.results };
   }
 
@@ -147,19 +153,21 @@ export class InMemoryServer {
       inviteEmail: user.email,
       displayName: user.displayName,
     };
-    this.saveTrip(tripId, upsertRecords(state, { tripMember: [{ ...member, ...changes }] }), []);
+    this.saveState(tripId, upsertRecords(state, { tripMember: [{ ...member, ...changes }] }));
   }
 
-  private saveTrip(tripId: string, state: TripState, newChangeSets: ServerTrip['changeSets']) {
+  private saveState(tripId: string, state: TripState) {
     const trip = this.getTrip(tripId);
     const version = state === trip.state ? trip.version : trip.version + 1;
     ENTITIES.flatMap((entity): TripRecord[] => [...state[entity].values()])
       .filter((record) => !this.versionByRecord.has(record))
       .forEach((record) => this.versionByRecord.set(record, version));
-    this.tripsById.set(tripId, {
-      state,
-      version,
-      changeSets: [...trip.changeSets, ...newChangeSets],
-    });
+    this.tripsById.set(tripId, { ...trip, state, version });
+  }
+
+  private saveChangeSets(tripId: string, authorId: string, changeSets: ProcessedChangeSet[]) {
+    const trip = this.getTrip(tripId);
+    const newChangeSets = changeSets.map((changeSet) => ({ ...changeSet, authorId }));
+    this.tripsById.set(tripId, { ...trip, changeSets: [...trip.changeSets, ...newChangeSets] });
   }
 }

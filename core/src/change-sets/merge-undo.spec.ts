@@ -17,6 +17,7 @@ import {
 } from '../../test/merge-fixture.ts';
 import {
   buildCreateOp,
+  buildDeleteOp,
   buildUpdateOps,
   createId,
   EMPTY_TRIP_STATE,
@@ -98,6 +99,15 @@ describe('an undo is blocked', () => {
     const state = applyCompanionOps([ADD_COMMENT], restoration.state, EARLIER_TIME);
 
     expect(tryUndo(state, restoration).errorCode).toBe('undo_blocked');
+  });
+
+  it('by the deletion of the event whose comment it would restore', () => {
+    const { state } = commitOps(STATE, [ADD_COMMENT]);
+    const deletion = commitOps(state, [buildDeleteOp(state, 'comment', COMMENT_ID)]);
+
+    const result = tryUndo(applyCompanionOps([DELETE_CASTLE], deletion.state), deletion);
+
+    expect(result.errorCode).toBe('undo_blocked');
   });
 
   it('for a set that is already undone', () => {

@@ -24,9 +24,22 @@ function findLaterChild(
     .find((child) => child.revisionId !== changeSetId);
 }
 
+/** A comment or ticket that an undo restores would stay hidden if its event was deleted later. */
+function findDeletedParent(
+  state: TripState,
+  changeSetId: string,
+  { record }: PreviousRecord,
+): TripRecord | undefined {
+  if (!record || record.isDeleted || !('eventId' in record)) {
+    return undefined;
+  }
+  const event = state.event.get(record.eventId ?? '');
+  return event?.isDeleted && event.revisionId !== changeSetId ? event : undefined;
+}
+
 export interface UndoBlocker {
-  /** The record of the change set that was edited later. */
-  previous: PreviousRecord;
+  /** The record that was edited later. */
+  previous: Pick<PreviousRecord, 'entity' | 'id'>;
   /** The user who made the later edit, if the record still exists. */
   editorId: string | undefined;
 }
@@ -45,6 +58,13 @@ export function findUndoBlocker(
     const laterChild = findLaterChild(state, changeSetId, previous);
     if (laterChild) {
       return { previous, editorId: laterChild.updatedBy };
+    }
+    const deletedEvent = findDeletedParent(state, changeSetId, previous);
+    if (deletedEvent) {
+      return {
+        previous: { entity: 'event', id: deletedEvent.id },
+        editorId: deletedEvent.updatedBy,
+      };
     }
   }
   return undefined;

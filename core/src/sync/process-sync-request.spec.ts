@@ -13,6 +13,7 @@ import {
   createChangeSet,
   createId,
   isTripCreationRequest,
+  listForbiddenChangeSets,
   listReferencedChangeSetIds,
   parseChangeSets,
   processSyncRequest,
@@ -85,6 +86,20 @@ describe('processSyncRequest', () => {
     const request = parseRequest([buildChangeSet(), buildChangeSet({ tripId: createId() })]);
 
     expect(processRequest(request).results[1].errorCode).toBe('invalid_change_set');
+  });
+});
+
+describe('listForbiddenChangeSets', () => {
+  it('rejects each set once, apart from those that were answered before', () => {
+    const [answeredSet, newSet] = [buildChangeSet(), buildChangeSet()];
+    const { newChangeSets: storedOutcomes } = processRequest(parseRequest([answeredSet]));
+
+    const outcomes = listForbiddenChangeSets(
+      parseRequest([answeredSet, newSet, newSet]),
+      storedOutcomes,
+    );
+
+    expect(outcomes).toMatchObject([{ id: newSet.id, status: 'rejected', errorCode: 'forbidden' }]);
   });
 });
 

@@ -86,6 +86,23 @@ function createRejectedOutcome(id: string, errorCode: RejectionCode): ChangeSetO
   return { id, status: 'rejected', errorCode, conflicts: [], previousRecords: [] };
 }
 
+/**
+ * Returns the outcomes to store before a viewer's request is answered with 403. Without them, a
+ * delayed copy of the request would apply sets that the user was told were refused, if it arrived
+ * after the viewer became an editor.
+ */
+export function listForbiddenChangeSets(
+  request: ParsedSyncRequest,
+  storedOutcomes: readonly ChangeSetOutcome[],
+): ProcessedChangeSet[] {
+  const newIds = new Set(request.ops.map(({ changeSetId }) => changeSetId));
+  storedOutcomes.forEach(({ id }) => newIds.delete(id));
+  return Array.from(newIds, (id) => ({
+    ...createRejectedOutcome(id, 'forbidden'),
+    changeSet: null,
+  }));
+}
+
 function createSyncResult(
   id: string,
   { status, errorCode, conflicts }: ChangeSetOutcome,
