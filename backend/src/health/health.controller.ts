@@ -1,4 +1,4 @@
-import { Controller, Get, HttpCode } from '@nestjs/common';
+import { Controller, Get } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { Public } from '../auth/public.decorator.ts';
 import { DatabaseService } from '../database/database.service.ts';
@@ -14,9 +14,4 @@ export class HealthController {
     await this.database.pool.query('SELECT 1');
     return { status: 'ok' };
   }
-
-  @Get('ping')
-  @HttpCode(204)
-  @ApiOperation({ summary: 'Liveness: 204 while the process answers' })
-  checkLiveness(): void {}
 }

@@ -1,5 +1,7 @@
 import {
+  findMemberRole,
   isTripCreationRequest,
+  listForbiddenChangeSets,
   listReferencedChangeSetIds,
   parseChangeSets,
   processSyncRequest,
@@ -35,25 +37,34 @@ export class SyncService {
     private readonly tripDeletion: TripDeletionService,
   ) {}
 
-  pushOps(userId: string, request: SyncRequest): Promise<SyncResponse> {
+  async pushOps(userId: string, request: SyncRequest): Promise<SyncResponse> {
     const serverTime = Date.now();
     const parsedRequest = parseChangeSets(request);
-    return this.tripStore.runWithLock(request.tripId, (trip) =>
+    const response = await this.tripStore.runWithLock(request.tripId, (trip) =>
       this.mergeRequest(trip, userId, parsedRequest, serverTime),
     );
+    if (!response) {
+      throw createRoleException('editor');
+    }
+    return response;
   }
 
+  /** Returns null for a viewer. Throwing would roll back the stored refusals. */
   private async mergeRequest(
     trip: LockedTrip,
     userId: string,
     request: ParsedSyncRequest,
     serverTime: number,
-  ): Promise<SyncResponse> {
+  ): Promise<SyncResponse | null> {
     const storedOutcomes = await selectOutcomes(trip, userId, listReferencedChangeSetIds(request));
     const storedIds = new Set(storedOutcomes.map((outcome) => outcome.id));
     // A retry gets its first results even if the author has lost the right to edit since.
     const isRetry =
       request.ops.length > 0 && request.ops.every((op) => storedIds.has(op.changeSetId));
+    if (!isRetry && findMemberRole(trip.state, userId) === 'viewer') {
+      await insertChangeSets(trip, userId, listForbiddenChangeSets(request, storedOutcomes));
+      return null;
+    }
     const isNewTrip = trip.state.trip.size === 0 && isTripCreationRequest(request);
 
     let author: Author = { id: userId, email: '', displayName: '' };

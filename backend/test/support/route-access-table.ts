@@ -60,7 +60,6 @@ export const ROUTE_ACCESS_TABLE: RouteAccess[] = [
   ...['email', 'apple', 'google', 'refresh', 'sign-out'].map(buildAuthRow),
   ...['password-reset/request', 'password-reset/confirm'].map(buildAuthRow),
   buildGetRow('/health', 'signedOut'),
-  buildGetRow('/health/ping', 'signedOut', {}, 204),
   buildGetRow('/invite', 'signedOut', { code: 'ABCDE-FGHJK' }),
   buildGetRow('/delete-account', 'signedOut'),
   buildGetRow('/places', 'stranger', { q: 'Lisbon' }),

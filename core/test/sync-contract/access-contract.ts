@@ -45,6 +45,16 @@ export function defineAccessTests(server: SyncServer) {
     expect(await pushChangeSets(client, edit)).toMatchObject([{ status: 'applied' }]);
   });
 
+  it("still refuses a viewer's set when a copy arrives after they became an editor", async () => {
+    const trip = await createSyncedTrip(server);
+    const { client, changeRole } = await trip.addMember('viewer');
+    const edit = trip.buildEventEdit({ title: 'Tram' });
+    await expect(pushChangeSets(client, edit)).rejects.toMatchObject(FORBIDDEN);
+    await changeRole('editor');
+
+    expect(await pushChangeSets(client, edit)).toMatchObject([{ errorCode: 'forbidden' }]);
+  });
+
   it('answers a repeated deletion of the trip', async () => {
     const trip = await createSyncedTrip(server);
     const deletion = trip.buildChangeSet({ ops: [buildDeleteOp(trip.state, 'trip', trip.tripId)] });
