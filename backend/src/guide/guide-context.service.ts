@@ -1,4 +1,4 @@
-import { getDestination, getTripPlan, listSavedPlaces } from '@daybyday/core';
+import { getDestinationCoordinates, getTripPlan, listSavedPlaces } from '@daybyday/core';
 import type { Coordinates, TripPlan, TripState } from '@daybyday/core';
 import { Injectable } from '@nestjs/common';
 import { ClimateService } from '../climate/climate.service.ts';
@@ -30,7 +30,9 @@ export class GuideContextService {
   /** A destination that was typed offline has no coordinates. */
   private async findDestination(plan: TripPlan): Promise<Coordinates | null> {
     const [name] = (plan.destination || plan.title).split(',');
-    return getDestination(plan) ?? this.places.resolvePlace({ name, categories: ['city'] });
+    return (
+      getDestinationCoordinates(plan) ?? this.places.resolvePlace({ name, categories: ['city'] })
+    );
   }
 
   private async listClimate(gazetteer: TripGazetteer): Promise<TripClimate[]> {

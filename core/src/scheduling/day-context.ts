@@ -1,5 +1,6 @@
 import {
   computePlannedMinutes,
+  getDestinationCoordinates,
   getEventEnd,
   isVisit,
   listBlockingEvents,
@@ -43,13 +44,6 @@ export function isLongJourney(event: PlanEvent): boolean {
     : event.durationMin >= LONG_JOURNEY_MINUTES;
 }
 
-export function getDestination({
-  destinationLat: lat,
-  destinationLng: lng,
-}: TripPlan): Coordinates | null {
-  return lat === null || lng === null ? null : { lat, lng };
-}
-
 export function createDayContext(
   plan: TripPlan,
   dayIndex: number,
@@ -87,7 +81,7 @@ export function createDayContext(
       .filter((journey) => journey.date === day.date || getEventEnd(journey).date === day.date),
     morningLodging: stays[dayIndex - 1]?.place ?? null,
     nightLodging: stays[dayIndex]?.place ?? null,
-    defaultLocation: stopPlace ?? localEvent?.place ?? getDestination(plan),
+    defaultLocation: stopPlace ?? localEvent?.place ?? getDestinationCoordinates(plan),
     defaultTimezone: stopPlace?.timezone ?? localEvent?.startZone ?? plan.timezone,
   };
 }

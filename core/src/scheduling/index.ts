@@ -1,4 +1,4 @@
-export { getDestination, isLongJourney } from './day-context.ts';
+export { isLongJourney } from './day-context.ts';
 export * from './describe-fix.ts';
 export type { EventMove } from './event-moves.ts';
 export * from './event-stop.ts';

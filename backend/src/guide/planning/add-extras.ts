@@ -1,11 +1,13 @@
 import type { LocalDate } from '@daybyday/core';
 import type { Area } from './area.ts';
-import { MUST_SEE_POPULARITY, rankNearby, type Candidate } from './candidate.ts';
+import { computeNearestKm, MUST_SEE_POPULARITY, rankNearby, type Candidate } from './candidate.ts';
 import type { DayPlanner } from './day-planner.ts';
 import { createVisitStop, findSunsetTime, shiftTime, type GuideStop } from './guide-stop.ts';
 
 const SUNSET_VISIT = { durationMin: 40, earliestOffsetMin: -35, latestOffsetMin: -20 };
 const SUNSET_REACH = { maxKm: 6, pointsPerKm: 5 };
+/** A viewpoint this close to one of the day's stops shows the same view again. */
+const SAME_VIEW_KM = 0.2;
 const CAFE_REACH = { maxKm: 0.8, pointsPerKm: 30 };
 const BAR_REACH = { maxKm: 3, pointsPerKm: 15 };
 
@@ -25,7 +27,7 @@ export function listSunsetStops(place: Candidate, date: LocalDate): GuideStop[] 
 export function addSunset(planner: DayPlanner, { candidates, center, preferences }: Area): void {
   const chosenPlaces = planner.listPlaces();
   const options = rankNearby(
-    candidates.filter((place) => !chosenPlaces.includes(place)),
+    candidates.filter((place) => computeNearestKm(place, chosenPlaces) > SAME_VIEW_KM),
     preferences,
     { ...SUNSET_REACH, points: [center, ...chosenPlaces] },
   );

@@ -6,7 +6,7 @@ import type { GuideStop } from './guide-stop.ts';
 
 const DRAFTED_MEALS = [
   { meal: 'lunch', durationMin: 60 },
-  { meal: 'dinner', durationMin: 90 },
+  { meal: 'dinner', durationMin: 75 },
 ] as const;
 /** An existing meal that starts in one of these periods counts as that meal. */
 const MEAL_PERIODS: Record<Meal, { from: string; until: string }> = {
@@ -16,7 +16,7 @@ const MEAL_PERIODS: Record<Meal, { from: string; until: string }> = {
 };
 /** A longer meal, such as a tasting menu, is for the evening. */
 const MAX_DAYTIME_MEAL_MINUTES = 90;
-const LUNCH_REACH = { maxKm: 1.8, pointsPerKm: 30 };
+const LUNCH_REACH = { maxKm: 1.8, pointsPerKm: 80 };
 const DINNER_REACH = { maxKm: 6, pointsPerKm: 8 };
 
 export function findMealEvent(day: PlanDay, meal: Meal): PlanEvent | undefined {
@@ -37,8 +37,8 @@ export function servesMeal(place: Candidate, meal: Meal): boolean {
   );
 }
 
-export function createMealStop(place: Candidate, meal: Meal, id: string = meal): GuideStop {
-  return { id, meal, place, durationMin: place.visitMinutes };
+export function createMealStop(place: Candidate, meal: Meal): GuideStop {
+  return { id: meal, meal, place, durationMin: place.visitMinutes };
 }
 
 /** Keeps time for the meals that the day lacks, so that sights cannot crowd them out. */

@@ -6,12 +6,17 @@ import {
   MEAL_WINDOWS,
   type Coordinates,
   type Pace,
-  type PlaceCategory,
   type PlanDay,
   type PlanEvent,
 } from '@daybyday/core';
 import { DAY_TRIP_RADIUS_KM, isOutOfTown, type Area } from './area.ts';
-import { computeNearestKm, isSight, rankNearby, type Candidate } from './candidate.ts';
+import {
+  computeNearestKm,
+  computeRepeatPenalty,
+  isSight,
+  rankNearby,
+  type Candidate,
+} from './candidate.ts';
 import type { DayPlanner } from './day-planner.ts';
 import { createVisitStop } from './guide-stop.ts';
 
@@ -22,8 +27,8 @@ interface SightBudget {
 
 /** These leave room within the pace limit for two meals and for something found on the way. */
 const SIGHT_BUDGETS: Record<Pace, SightBudget> = {
-  relaxed: { count: 3, minutes: 210 },
-  normal: { count: 5, minutes: 345 },
+  relaxed: { count: 4, minutes: 210 },
+  normal: { count: 6, minutes: 345 },
   packed: { count: 7, minutes: 480 },
 };
 const MAX_HOP_KM = 12;
@@ -31,9 +36,6 @@ const POINTS_PER_HOP_KM = 10;
 /** On a free day, the main sight is worth crossing the city for. */
 const POINTS_PER_KM_TO_MAIN_SIGHT = 0.3;
 const DAY_TRIP_PENALTY = 60;
-/** Per earlier stop of the same category on the day. */
-const REPEAT_PENALTIES: Partial<Record<PlaceCategory, number>> = { sight: 4, viewpoint: 14 };
-const DEFAULT_REPEAT_PENALTY = 25;
 
 export function listSightEvents(day: PlanDay): PlanEvent[] {
   return day.events.filter((event) => isVisit(event) && event.type !== 'meal');
@@ -54,7 +56,7 @@ function computeSightShare({ candidates, remainingDayCount }: Area): number {
 }
 
 export function isShortOfSights(area: Area, pace: Pace): boolean {
-  return computeSightShare(area) < SIGHT_BUDGETS[pace].count;
+  return computeSightShare(area) <= SIGHT_BUDGETS[pace].count / 2;
 }
 
 function computeBudget(planner: DayPlanner, area: Area): SightBudget {
@@ -105,8 +107,7 @@ function rankNextSights(
     { points, maxKm: MAX_HOP_KM, pointsPerKm: POINTS_PER_HOP_KM },
     (place) =>
       (isOutOfTown(place, area) === isDayTrip ? 0 : DAY_TRIP_PENALTY) +
-      chosenPlaces.filter(({ category }) => category === place.category).length *
-        (REPEAT_PENALTIES[place.category] ?? DEFAULT_REPEAT_PENALTY),
+      computeRepeatPenalty(place, chosenPlaces),
   );
 }
 

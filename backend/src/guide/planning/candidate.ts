@@ -29,6 +29,9 @@ export const MUST_SEE_POPULARITY = 90;
 
 /** Added to a place's popularity, which runs from 0 to 100. */
 const POINTS = { saved: 80, keyword: 40, mustSee: 25, interest: 14, forChildrenOnly: -40 };
+/** Per earlier stop of the same category on the day. */
+const REPEAT_PENALTIES: Partial<Record<PlaceCategory, number>> = { sight: 5, viewpoint: 18 };
+const DEFAULT_REPEAT_PENALTY = 25;
 const MAX_COUNTED_INTERESTS = 2;
 const METRES_PER_KILOMETRE = 1_000;
 
@@ -80,6 +83,11 @@ export function scoreCandidate(place: Candidate, preferences: Preferences): numb
     (place.popularity >= MUST_SEE_POPULARITY ? POINTS.mustSee : 0) +
     (isForChildrenOnly ? POINTS.forChildrenOnly : 0)
   );
+}
+
+export function computeRepeatPenalty(place: Candidate, chosenPlaces: readonly Candidate[]): number {
+  const repeatCount = chosenPlaces.filter(({ category }) => category === place.category).length;
+  return repeatCount * (REPEAT_PENALTIES[place.category] ?? DEFAULT_REPEAT_PENALTY);
 }
 
 /** Returns the straight distance to the nearest of `points`; Infinity if there is none. */

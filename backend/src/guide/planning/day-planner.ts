@@ -14,8 +14,11 @@ import {
 import type { Candidate } from './candidate.ts';
 import type { GuideStop } from './guide-stop.ts';
 
-/** Bounds the time spent on a day that has no room left. */
-const MAX_ATTEMPTS_PER_CHOICE = 12;
+export interface PlannerLimits extends DayLimits {
+  /** Bounds the time spent on a day that has no room left. */
+  maxAttemptsPerChoice: number;
+  maxAddedTravelMinutes?: number;
+}
 
 export interface RoutePoint extends Coordinates {
   name: string;
@@ -34,7 +37,7 @@ export class DayPlanner {
   constructor(
     readonly plan: TripPlan,
     readonly day: PlanDay,
-    private readonly limits: DayLimits,
+    private readonly limits: PlannerLimits,
   ) {}
 
   listPlaces(): Candidate[] {
@@ -43,7 +46,7 @@ export class DayPlanner {
 
   /** Accepts the first of `options` that fits. It replaces an accepted stop with the same id. */
   addFirstFitting(options: readonly GuideStop[]): GuideStop | undefined {
-    return options.slice(0, MAX_ATTEMPTS_PER_CHOICE).find((stop) => this.tryStop(stop));
+    return options.slice(0, this.limits.maxAttemptsPerChoice).find((stop) => this.tryStop(stop));
   }
 
   /** Returns the day's places just before and after `time`, among its events and the new stops. */
@@ -69,12 +72,13 @@ export class DayPlanner {
     if (stops.length > MAX_PROPOSALS_PER_REPLY) {
       return false;
     }
-    const { scheduled, unscheduled } = scheduleDay(this.plan, this.day.index, stops, this.limits);
-    if (unscheduled.length > 0) {
+    const { maxAddedTravelMinutes = Infinity } = this.limits;
+    const schedule = scheduleDay(this.plan, this.day.index, stops, this.limits);
+    if (schedule.unscheduled.length > 0 || schedule.addedTravelMinutes > maxAddedTravelMinutes) {
       return false;
     }
     this.stops = stops;
-    this.scheduledStops = scheduled;
+    this.scheduledStops = schedule.scheduled;
     return true;
   }
 }

@@ -21,6 +21,9 @@ const DAY_START_TIMES: Record<Pace, LocalTime> = {
   packed: '09:00',
 };
 const DAY_END_TIME = '23:30';
+const MAX_ATTEMPTS_PER_CHOICE = 10;
+/** With room for fewer cards than a sight and two meals, another day is not worth trying. */
+const MIN_STOPS_PER_DAY = 3;
 
 export interface PlanDaysRequest {
   fromDayIndex: number;
@@ -92,17 +95,24 @@ async function planDay(
     !earlierStops.some(({ sunsetTime }) => sunsetTime) &&
     !listPlanEvents(plan).some(({ title }) => title.startsWith(SUNSET_TITLE));
   const { earliestStart = DAY_START_TIMES[plan.pace], latestEnd = DAY_END_TIME } = preferences;
-  const planner = new DayPlanner(plan, day, { earliestStart, latestEnd });
+  const planner = new DayPlanner(plan, day, {
+    earliestStart,
+    latestEnd,
+    maxAttemptsPerChoice: MAX_ATTEMPTS_PER_CHOICE,
+  });
   const mainSights = areas.flatMap((area) => {
     const sight = area && fillDay(planner, area, needsSunset);
     return sight ? { name: sight.name, isOutOfTown: isOutOfTown(sight, area) } : [];
   });
+  const placeCoverage = getPlaceCoverage(areas, plan.pace);
+  const stops = listPlannedStops(planner, preferences);
   return {
     date: day.date,
-    stops: listPlannedStops(planner, preferences),
+    // A day with nothing to see needs no time kept for meals.
+    stops: placeCoverage === 'exhausted' ? stops.filter(({ place }) => place) : stops,
     mainSightName: mainSights.at(0)?.name,
     isDayTrip: mainSights.at(0)?.isOutOfTown ?? false,
-    placeCoverage: getPlaceCoverage(areas, plan.pace),
+    placeCoverage,
   };
 }
 
@@ -117,8 +127,11 @@ export async function planDays(
   const days: PlannedDay[] = [];
   for (const day of plan.days.slice(fromDayIndex, toDayIndex + 1)) {
     const earlierStops = days.flatMap(({ stops }) => stops);
-    const plannedDay = await planDay(gazetteer, day, preferences, earlierStops);
-    if (earlierStops.length + plannedDay.stops.length > MAX_PROPOSALS_PER_REPLY) {
+    const freeCardCount = MAX_PROPOSALS_PER_REPLY - earlierStops.length;
+    const plannedDay =
+      freeCardCount >= MIN_STOPS_PER_DAY &&
+      (await planDay(gazetteer, day, preferences, earlierStops));
+    if (!plannedDay || plannedDay.stops.length > freeCardCount) {
       return { days, nextDayIndex: day.index };
     }
     days.push(plannedDay);

@@ -12,27 +12,41 @@ import { listSunsetStops } from './add-extras.ts';
 import { createMealStop, findMealEvent, servesMeal } from './add-meals.ts';
 import { listSightEvents } from './add-sights.ts';
 import { CITY_RADIUS_KM } from './area.ts';
-import { addTripInterests, isExcluded, isSight, rankNearby } from './candidate.ts';
-import type { Candidate, Preferences } from './candidate.ts';
+import {
+  addTripInterests,
+  computeRepeatPenalty,
+  isExcluded,
+  isSight,
+  rankNearby,
+  type Candidate,
+  type Preferences,
+  type Proximity,
+} from './candidate.ts';
 import { DayPlanner } from './day-planner.ts';
-import { createVisitStop, type GuideStop } from './guide-stop.ts';
+import { createVisitStop, shiftTime, type GuideStop } from './guide-stop.ts';
 import { listPlannedStops, type PlannedStop } from './planned-stop.ts';
 import { rankDays } from './rank-days.ts';
 import type { TripGazetteer } from './trip-gazetteer.ts';
 
 const SUGGESTION_COUNT = 3;
 const ALTERNATIVE_COUNT = 2;
-const NAMED_POINT_REACH = { maxKm: 4, pointsPerKm: 50 };
-const WHOLE_DAY_REACH = { maxKm: CITY_RADIUS_KM, pointsPerKm: 5 };
+const MAX_ATTEMPTS_PER_CHOICE = 80;
+const NAMED_POINT_REACH = { maxKm: 4, pointsPerKm: 60 };
+const PLANNED_DAY_REACH = { maxKm: CITY_RADIUS_KM, pointsPerKm: 10 };
+const EMPTY_DAY_REACH = { maxKm: CITY_RADIUS_KM, pointsPerKm: 0.5 };
+/** On a day that the traveller did not name, more added travel than this is out of the way. */
+const MAX_DETOUR_MINUTES = 90;
 /** For a visit so long that it would leave no room for the other suggestions. */
-const LONG_VISIT_PENALTY = 40;
+const LONG_VISIT_PENALTY = 60;
+/** The visits that go with a meal start at most this long before it. */
+const MEAL_LEAD_MINUTES = 120;
 
 export interface SuggestionRequest extends StartLimits {
   /** By default the days that suit `near` best, or the lightest ones. */
   dayIndex?: number;
   /** By default each day's own sights. */
   near?: Coordinates;
-  /** A day has one such meal, so the first suggestion is for it and the others are sights nearby. */
+  /** A day has one such meal, so one suggestion is for it and the others are visits close by. */
   meal?: Meal;
   categories?: PlaceCategory[];
   interest?: Interest;
@@ -48,43 +62,61 @@ export interface Suggestions {
   alternatives: Candidate[];
 }
 
-function isRequestedVisit(place: Candidate, request: SuggestionRequest): boolean {
-  const { categories, interest, meal, earliestStart = '' } = request;
-  if (interest && !place.interests.includes(interest)) {
-    return false;
-  }
-  if (categories && !meal) {
-    return categories.includes(place.category);
-  }
-  return isSight(place) || place.category === (earliestStart >= '18:00' ? 'bar' : 'cafe');
+/** A request for one day, with its defaults filled in. */
+interface Search extends SuggestionRequest {
+  count: number;
+  preferences: Preferences;
+  proximity: Proximity;
+  candidates: Candidate[];
 }
 
-async function rankCandidates(
-  gazetteer: TripGazetteer,
-  day: PlanDay,
-  { near, excludedPlaceIds = [], preferences = {}, count = SUGGESTION_COUNT }: SuggestionRequest,
-): Promise<Candidate[]> {
-  const sightPlaces = listSightEvents(day).flatMap((event) => event.place ?? []);
-  const center = near ?? sightPlaces.at(0) ?? gazetteer.findLocation(day.index);
-  if (!center) {
-    return [];
+function getProximity(gazetteer: TripGazetteer, day: PlanDay, near?: Coordinates): Proximity {
+  if (near) {
+    return { ...NAMED_POINT_REACH, points: [near] };
   }
-  const reach = near ? NAMED_POINT_REACH : WHOLE_DAY_REACH;
-  const candidates = await gazetteer.listCandidates(center, reach.maxKm, day.index);
-  const freeMinutes = PACE_LIMIT_MINUTES[gazetteer.plan.pace] - computePlannedMinutes(day);
+  const points = listSightEvents(day).flatMap((event) => event.place ?? []);
+  const location = gazetteer.findLocation(day.index);
+  return points.length > 0 || !location
+    ? { ...PLANNED_DAY_REACH, points }
+    : { ...EMPTY_DAY_REACH, points: [location] };
+}
+
+function isRequested(
+  place: Candidate,
+  { meal, categories, interest, preferences }: Search,
+): boolean {
+  if (meal) {
+    return servesMeal(place, meal);
+  }
+  const isSuitableBar = place.category === 'bar' && !preferences.interests?.includes('kids');
+  const hasCategory =
+    categories?.includes(place.category) ??
+    (isSight(place) || place.category === 'cafe' || isSuitableBar);
+  return hasCategory && (!interest || place.interests.includes(interest));
+}
+
+function rankOptions(planner: DayPlanner, search: Search): Candidate[] {
+  const chosenPlaces = planner.listPlaces();
+  const freeMinutes = PACE_LIMIT_MINUTES[planner.plan.pace] - computePlannedMinutes(planner.day);
   return rankNearby(
-    candidates.filter(
-      (place) => !excludedPlaceIds.includes(place.id) && !isExcluded(place, preferences),
+    search.candidates.filter(
+      (place) => isRequested(place, search) && !chosenPlaces.includes(place),
     ),
-    preferences,
-    { ...reach, points: near ? [near] : [center, ...sightPlaces] },
-    (place) => (place.visitMinutes > freeMinutes / count ? LONG_VISIT_PENALTY : 0),
+    search.preferences,
+    search.proximity,
+    (place) =>
+      computeRepeatPenalty(place, chosenPlaces) +
+      (place.visitMinutes > freeMinutes / search.count ? LONG_VISIT_PENALTY : 0),
   );
 }
 
 /** Narrows the stop's own limits to those of the request. A café is good at any time asked for. */
-function applyLimits(stop: GuideStop, { earliestStart, latestStart }: StartLimits): GuideStop {
-  const ownLimits: StartLimits = stop.place?.category === 'cafe' && latestStart ? {} : stop;
+function applyLimits(
+  stop: GuideStop,
+  { earliestStart, latestStart, categories }: Search,
+): GuideStop {
+  const ownLimits: StartLimits =
+    categories?.join() === 'cafe' ? { latestStart: stop.latestStart } : stop;
   return {
     ...stop,
     earliestStart: [ownLimits.earliestStart, earliestStart].filter(Boolean).sort().at(-1),
@@ -92,19 +124,10 @@ function applyLimits(stop: GuideStop, { earliestStart, latestStart }: StartLimit
   };
 }
 
-/** The suggestion replaces the meal that the day has, unless that is booked. */
-function addMeal(planner: DayPlanner, restaurants: Candidate[], meal: Meal): boolean {
-  const event = findMealEvent(planner.day, meal);
-  const options = restaurants.map((place) => createMealStop(place, meal, event?.id));
-  return !event?.booking && planner.addFirstFitting(options) !== undefined;
-}
-
-function addVisits(planner: DayPlanner, places: Candidate[], request: SuggestionRequest): void {
-  const { count = SUGGESTION_COUNT } = request;
-  while (planner.stops.length < count) {
-    const options = places
-      .filter((place) => !planner.listPlaces().includes(place))
-      .map((place) => applyLimits(createVisitStop(place, planner.day.date), request))
+function addVisits(planner: DayPlanner, search: Search): void {
+  while (planner.stops.length < search.count) {
+    const options = rankOptions(planner, search)
+      .map((place) => applyLimits(createVisitStop(place, planner.day.date), search))
       .filter(({ earliestStart = '', latestStart = '24:00' }) => earliestStart <= latestStart);
     if (!planner.addFirstFitting(options)) {
       return;
@@ -112,25 +135,42 @@ function addVisits(planner: DayPlanner, places: Candidate[], request: Suggestion
   }
 }
 
-async function suggestOnDay(
-  gazetteer: TripGazetteer,
-  day: PlanDay,
-  request: SuggestionRequest,
-): Promise<Suggestions> {
-  const { meal, preferences = {} } = request;
-  const candidates = await rankCandidates(gazetteer, day, request);
-  const restaurants = candidates.filter((place) => meal && servesMeal(place, meal));
-  const visits = candidates.filter((place) => isRequestedVisit(place, request));
-  const limits = meal === 'breakfast' ? { earliestStart: '08:00' } : preferences;
-  const planner = new DayPlanner(gazetteer.plan, day, limits);
-  if (preferences.shouldIncludeSunset) {
-    planner.addFirstFitting(visits.flatMap((place) => listSunsetStops(place, day.date)));
-  } else if (!meal || addMeal(planner, restaurants, meal)) {
-    addVisits(planner, visits, request);
+/** The suggestion takes over the meal that the day has, and its length, unless that is booked. */
+function addMeal(planner: DayPlanner, search: Search, meal: Meal): void {
+  const event = findMealEvent(planner.day, meal);
+  const replacement = event && { id: event.id, durationMin: event.durationMin };
+  const options = rankOptions(planner, search).map((place) => ({
+    ...createMealStop(place, meal),
+    ...replacement,
+  }));
+  const restaurant = !event?.booking && planner.addFirstFitting(options)?.place;
+  if (restaurant) {
+    const { count, preferences, candidates } = search;
+    const earliestStart = shiftTime(planner.scheduledStops[0].startTime, -MEAL_LEAD_MINUTES);
+    const proximity = { ...NAMED_POINT_REACH, points: [restaurant] };
+    addVisits(planner, { count, preferences, candidates, earliestStart, proximity });
+  }
+}
+
+function suggestOnDay(gazetteer: TripGazetteer, day: PlanDay, search: Search): Suggestions {
+  const { meal, preferences, dayIndex } = search;
+  const planner = new DayPlanner(gazetteer.plan, day, {
+    earliestStart: meal === 'breakfast' ? '08:00' : preferences.earliestStart,
+    latestEnd: preferences.latestEnd ?? '00:00',
+    maxAttemptsPerChoice: MAX_ATTEMPTS_PER_CHOICE,
+    maxAddedTravelMinutes: dayIndex === undefined ? MAX_DETOUR_MINUTES : undefined,
+  });
+  if (meal) {
+    addMeal(planner, search, meal);
+  } else if (preferences.shouldIncludeSunset) {
+    const places = rankOptions(planner, search);
+    planner.addFirstFitting(places.flatMap((place) => listSunsetStops(place, day.date)));
+  } else {
+    addVisits(planner, search);
   }
   return {
     stops: listPlannedStops(planner, preferences),
-    alternatives: meal ? restaurants : visits,
+    alternatives: rankOptions(planner, search),
   };
 }
 
@@ -139,23 +179,26 @@ export async function suggestStops(
   gazetteer: TripGazetteer,
   request: SuggestionRequest,
 ): Promise<Suggestions> {
-  const { count = SUGGESTION_COUNT, excludedPlaceIds = [] } = request;
+  const { count = SUGGESTION_COUNT, meal, near } = request;
   const preferences = addTripInterests(gazetteer.plan, request.preferences ?? {});
+  const excludedIds = new Set<string | undefined>(request.excludedPlaceIds);
   const stops: PlannedStop[] = [];
-  const alternativeById = new Map<string, Candidate>();
-  for (const day of rankDays(gazetteer, request.dayIndex, request.near)) {
-    const suggestions = await suggestOnDay(gazetteer, day, {
-      ...request,
-      preferences,
-      count: count - stops.length,
-      excludedPlaceIds: [...excludedPlaceIds, ...stops.flatMap(({ place }) => place?.id ?? [])],
-    });
+  let alternatives: Candidate[] = [];
+  for (const day of rankDays(gazetteer, request.dayIndex, near)) {
+    const proximity = getProximity(gazetteer, day, near);
+    const center = proximity.points.at(0);
+    const places = center ? await gazetteer.listCandidates(center, proximity.maxKm, day.index) : [];
+    const candidates = places.filter(
+      (place) => !excludedIds.has(place.id) && !isExcluded(place, preferences),
+    );
+    const search = { ...request, count: count - stops.length, preferences, proximity, candidates };
+    const suggestions = suggestOnDay(gazetteer, day, search);
+    suggestions.stops.forEach(({ place }) => excludedIds.add(place?.id));
     stops.push(...suggestions.stops);
-    suggestions.alternatives.forEach((place) => alternativeById.set(place.id, place));
-    if (stops.length >= count) {
+    alternatives = suggestions.alternatives.slice(0, ALTERNATIVE_COUNT);
+    if (stops.length >= (meal ? 1 : count)) {
       break;
     }
   }
-  stops.forEach(({ place }) => alternativeById.delete(place?.id ?? ''));
-  return { stops, alternatives: [...alternativeById.values()].slice(0, ALTERNATIVE_COUNT) };
+  return { stops, alternatives };
 }

@@ -81,7 +81,8 @@ async function proposeAddition(
     date,
     event: { type: meal ? 'meal' : 'activity', title, startTime, durationMin },
     place: place || isUnknownPlace ? { id: place?.id, name: place?.name ?? name } : undefined,
-    reason: target.time || note ? 'As you asked.' : 'The free slot that adds the least travel.',
+    reason:
+      target.time || note || !place ? 'As you asked.' : 'The free slot that adds the least travel.',
   };
   const text = isUnknownPlace
     ? `I couldn't find “${name}” among the places I know, so I can't check it. You can add it yourself from the card.`

@@ -6,6 +6,8 @@ import { parseWhen } from '../language/parse-when.ts';
 import { getDayNumber, joinSentences } from '../wording.ts';
 import { addReasons } from './write-reasons.ts';
 
+const SHORTAGE_NOTE = "I know too few sights here to fill every day, so I've spread them out.";
+
 function describeDay(plan: TripPlan, day: PlannedDay): string | false {
   const dayName = `Day ${getDayNumber(plan, day.date)}`;
   if (day.mainSightName) {
@@ -17,14 +19,21 @@ function describeDay(plan: TripPlan, day: PlannedDay): string | false {
   return hasPlaces && `No more sights fit on ${dayName.toLowerCase()}.`;
 }
 
-function describeCoverage(plan: TripPlan, days: PlannedDay[]): string {
+/** A draft says once that it is short of sights. */
+function describeCoverage(
+  { plan, history, draftFromDayIndex }: GuideModelRequest,
+  days: PlannedDay[],
+): string {
+  const wasShortageMentioned =
+    Boolean(draftFromDayIndex) &&
+    history.some(({ message }) => message.text.includes(SHORTAGE_NOTE));
   const hasCoverage = (coverage: PlaceCoverage): boolean =>
     days.some(({ placeCoverage }) => placeCoverage === coverage);
   const isAllUnknown = days.length === plan.days.length && days.every(({ stops }) => !stops.length);
   const unknownRegion = (isAllUnknown && plan.destination) || 'part of this trip';
   return joinSentences([
     hasCoverage('away') && 'I left out the days before you set off or after you head home.',
-    hasCoverage('few') && "I'm running low on sights here, so I've spread them over your days.",
+    hasCoverage('few') && !wasShortageMentioned && SHORTAGE_NOTE,
     hasCoverage('exhausted') && "I've run out of sights here, so the rest is yours to fill.",
     hasCoverage('unknown') &&
       `I don't know any places for ${unknownRegion} yet. You can add your own in the itinerary, and I can still check your timing and read your bookings.`,
@@ -32,17 +41,17 @@ function describeCoverage(plan: TripPlan, days: PlannedDay[]): string {
 }
 
 async function buildDraftReply(
-  { plan, tools, climate }: GuideModelRequest,
-  wishes: string,
+  request: GuideModelRequest,
   range: { fromDayIndex: number; toDayIndex?: number },
 ): Promise<GuideReply> {
-  const preferences = parsePreferences(`${wishes}\n${plan.description}`, plan.destination);
+  const { plan, tools, climate, text } = request;
+  const preferences = parsePreferences(`${text}\n${plan.description}`, plan.destination);
   const { days, nextDayIndex } = await tools.planDays({ ...range, preferences });
   const stops = days.flatMap((day) => day.stops);
   return {
     text: joinSentences([
       ...days.map((day) => describeDay(plan, day)),
-      describeCoverage(plan, days),
+      describeCoverage(request, days),
     ]),
     drafts: addReasons(stops, climate),
     nextDayIndex,
@@ -53,14 +62,14 @@ export function continueDraft(
   request: GuideModelRequest,
   fromDayIndex: number,
 ): Promise<GuideReply> {
-  return buildDraftReply(request, request.text, { fromDayIndex });
+  return buildDraftReply(request, { fromDayIndex });
 }
 
 /** "Plan day 3" drafts that day alone; "plan my trip" starts a draft of all days. */
 export function startDraft(request: GuideModelRequest): Promise<GuideReply> {
   const [command] = request.text.split(/[,.;]/);
   const dayIndex = parseWhen(command, request.plan).days.at(0)?.index;
-  return buildDraftReply(request, request.text, {
+  return buildDraftReply(request, {
     fromDayIndex: dayIndex ?? 0,
     toDayIndex: dayIndex,
   });

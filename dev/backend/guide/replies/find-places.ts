@@ -12,7 +12,7 @@ import { findMeal, listSubjects } from '../language/parse-subject.ts';
 import { getRelativeLimits } from '../language/parse-target.ts';
 import { parseWhen, type When } from '../language/parse-when.ts';
 import { normalizeMessage } from '../language/phrases.ts';
-import { formatList, joinSentences } from '../wording.ts';
+import { formatDay, formatList, joinSentences } from '../wording.ts';
 import { addReasons } from './write-reasons.ts';
 
 export const MORE_REQUEST =
@@ -31,13 +31,13 @@ function createEventAnchor(
   relation: string,
 ): Anchor {
   const label = `${relation} ${event.title}`;
-  if (event.type === 'lodging') {
+  if (event.type === 'lodging' || (relation === 'near' && event.place)) {
     return { label, near: event.place ?? undefined };
   }
   const isAfter = relation === 'after' && isTimedEvent(event);
   const endDay = plan.days.find(({ date }) => isAfter && date === getEventEnd(event).date);
   return {
-    label,
+    label: `${label} on ${formatDay(plan, event.date)}`,
     // Nobody wants to stay at the airport after landing.
     near: (isVisit(event) && getFinalPlace(event)) || undefined,
     dayIndex: (endDay ?? getPlanDay(plan, event.dayId)).index,
@@ -48,16 +48,18 @@ function createEventAnchor(
 async function findAnchor(request: GuideModelRequest, when: When): Promise<Anchor> {
   const [, relationWords, name] = when.rest.split(RELATION);
   if (!name) {
-    return {};
+    return when.days.length > 0
+      ? { label: `for ${formatDay(request.plan, when.days[0].date)}` }
+      : {};
   }
   const relation = /after|before/i.exec(relationWords)?.[0].toLowerCase() ?? 'near';
-  const [event] = await matchEvents(request, name, when.days);
+  const event =
+    (await matchEvents(request, name, when.days)).at(0) ??
+    (await matchEvents(request, name, [])).at(0);
   if (event) {
     return createEventAnchor(request, event, relation);
   }
-  const [otherDayEvent] = await matchEvents(request, name, []);
-  const place =
-    otherDayEvent?.place ?? (await searchLocalPlaces(request, name, when.days.at(0)?.index)).at(0);
+  const [place] = await searchLocalPlaces(request, name, when.days.at(0)?.index);
   if (!place) {
     throw new ClarificationError(
       `I couldn't find “${name}” in your plan or among the places I know. Try the name of one of your stops.`,
@@ -76,19 +78,26 @@ function parseRequestedKind({ rest, partOfDay, time }: When): SuggestionRequest 
   return meal ? { meal, preferences } : { categories, interest, preferences };
 }
 
-function describeMeal({ place, meal, draft }: PlannedStop, otherCount: number, label = ''): string {
+function describeMeal(
+  { place, meal, draft }: PlannedStop,
+  otherCount: number,
+  label?: string,
+): string {
   return joinSentences([
-    `For ${`${meal} ${label}`.trim()} I'd go to ${place?.name}.`,
+    `I suggest ${meal} at ${[place?.name, label].filter(Boolean).join(', ')}.`,
     draft.action === 'update' && `It would replace the ${meal} you have.`,
     otherCount > 0 && 'The other cards are close by and fit around it.',
   ]);
 }
 
 function describeSuggestions({ stops, alternatives }: Suggestions, { label }: Anchor): string {
-  const names = formatList(alternatives.map(({ name }) => name));
+  const names = formatList(
+    alternatives.map(({ name }) => name),
+    'disjunction',
+  );
   if (stops.length === 0) {
     return names
-      ? `I found ${names}, but nothing fits: the day is full or booked, or they're closed by then. Try another day, or ask me to add one at a time you choose.`
+      ? `You could try ${names}, but I can't fit that around your plans and the opening hours. Ask me to add it at a time you choose, or to make the day lighter.`
       : `I don't know any more places like that ${label ?? 'for this trip'}.`;
   }
   const mealStop = stops.find(({ meal }) => meal);

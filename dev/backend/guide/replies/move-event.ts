@@ -58,6 +58,17 @@ async function shiftEvent(request: GuideModelRequest, phrase: string): Promise<G
   return proposeMove(request, event, { date: event.date, startTime });
 }
 
+/** Returns the event's present start time if that is free on the other day too. */
+function findUsualTime(
+  { tools }: GuideModelRequest,
+  event: PlanEvent,
+  dayIndex: number,
+): string | undefined {
+  const time = event.startTime ?? undefined;
+  const stop = { ...convertEventToStop(event), earliestStart: time, latestStart: time };
+  return tools.findSlot(stop, dayIndex).status === 'found' ? time : undefined;
+}
+
 /** `phrase` is what follows the verb: "the castle to Saturday morning". */
 export async function moveEvent(request: GuideModelRequest, phrase: string): Promise<GuideReply> {
   const [name, targetText] = splitAtTarget(request, phrase) ?? [];
@@ -74,7 +85,8 @@ export async function moveEvent(request: GuideModelRequest, phrase: string): Pro
   // A flight, a stay or a booked visit keeps its time on another day.
   const isFixed = !limits && (event.booking !== null || !['activity', 'meal'].includes(event.type));
   const fixedTime = time ?? ((isFixed && event.startTime) || undefined);
-  const position = choosePosition(request, stop, dayIndex, fixedTime);
+  const usualTime = limits ? undefined : findUsualTime(request, event, dayIndex);
+  const position = choosePosition(request, stop, dayIndex, fixedTime ?? usualTime);
   if (fixedTime || position.note) {
     const startTime = position.startTime ?? limits?.earliestStart ?? event.startTime;
     return proposeMove(request, event, { ...position, startTime });

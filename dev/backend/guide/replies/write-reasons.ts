@@ -20,13 +20,17 @@ const POPULARITY_ADJECTIVES = [
   { minPopularity: 0, adjectives: ['A lesser-known', 'A quieter'] },
 ];
 const INTEREST_CLAUSES: Record<Interest, string[]> = {
-  food: ['since you travel for the food'],
-  history: ['for your interest in history', "with more of the city's past"],
-  art: ['for your interest in art', 'with more art to take in'],
-  views: ['with the views you asked for', 'for another angle on the city'],
-  nature: ['for your interest in nature'],
-  markets: ['since you like to browse'],
-  nightlife: ['for your night out'],
+  food: ['since you travel for the food', 'with something to taste'],
+  history: [
+    'for your interest in history',
+    'with a long story behind it',
+    'since you like history',
+  ],
+  art: ['for your interest in art', 'with art to take in', 'since you like art'],
+  views: ['with the views you asked for', 'for a good look around', 'worth it for the view'],
+  nature: ['for your interest in nature', 'for a change from the streets'],
+  markets: ['since you like to browse', 'with time to look around'],
+  nightlife: ['in a lively part of town'],
   kids: ['and good with children', 'with plenty for children'],
 };
 const RESTAURANT_CLAUSES: Partial<Record<Interest, string>> = {
@@ -36,6 +40,8 @@ const RESTAURANT_CLAUSES: Partial<Record<Interest, string>> = {
   history: 'with a long history of its own',
 };
 const SHORT_WALK_MINUTES = 10;
+const LONG_VISIT_MINUTES = 120;
+const QUICK_VISIT_MINUTES = 25;
 export const HOT_DAY_C = 26;
 export const WET_MONTH_MM = 90;
 
@@ -73,22 +79,43 @@ function listTimingClauses({ place, draft }: PlacedStop, climate?: TripClimate):
   ].filter((clause) => clause !== false);
 }
 
+/** Varies the wording from place to place, and keeps it the same for one place. */
+function pickVariant(variants: string[], { name }: Candidate): string {
+  return variants[name.length % variants.length];
+}
+
+function findWishClause({ sunsetTime, matchedKeyword }: PlacedStop): string | undefined {
+  if (sunsetTime) {
+    return `timed for the sunset at ${sunsetTime}`;
+  }
+  const isSeafood = SEAFOOD_KEYWORDS.includes(matchedKeyword ?? '');
+  return matchedKeyword && (isSeafood ? 'for the seafood you asked for' : 'to match your wishes');
+}
+
+function listMealClauses({ place, meal }: PlacedStop): (string | undefined)[] {
+  return [
+    ...place.interests.map((interest) => RESTAURANT_CLAUSES[interest]),
+    meal === 'dinner'
+      ? pickVariant(['for an unhurried evening', 'to end the day', 'after time to rest'], place)
+      : pickVariant(['with hardly a detour', 'handy for your other stops'], place),
+  ];
+}
+
 /** Returns what can be said for the stop, the most telling first. */
 function listClauses(stop: PlacedStop, climate?: TripClimate): string[] {
-  const { place, meal, sunsetTime, matchedKeyword, previousStop, sharedInterests } = stop;
+  const { place, previousStop, sharedInterests } = stop;
   const walkMinutes = previousStop?.travel.minutes ?? Infinity;
-  const wish = SEAFOOD_KEYWORDS.includes(matchedKeyword ?? '') ? 'for the seafood' : 'and one';
-  return [
-    sunsetTime && `timed for the sunset at ${sunsetTime}`,
-    matchedKeyword && `${wish} you asked for`,
-    ...(meal
-      ? place.interests.map((interest) => RESTAURANT_CLAUSES[interest])
-      : listTimingClauses(stop, climate)),
-    ...(meal ? [] : sharedInterests.flatMap((interest) => INTEREST_CLAUSES[interest])),
+  const visitClauses = [
+    ...listTimingClauses(stop, climate),
+    place.visitMinutes >= LONG_VISIT_MINUTES && 'with time to see it properly',
+    ...sharedInterests.map((interest) => pickVariant(INTEREST_CLAUSES[interest], place)),
+    previousStop && place.visitMinutes <= QUICK_VISIT_MINUTES && 'as a quick stop on the way',
     walkMinutes <= SHORT_WALK_MINUTES && `a short walk from ${previousStop?.name}`,
-    meal === 'dinner' && 'for an unhurried end to the day',
-    previousStop ? "and it fits the day's route" : 'and a good start to the day',
-  ].filter((clause) => typeof clause === 'string');
+    previousStop ? `easy to pair with ${previousStop.name}` : 'to start the day',
+  ];
+  return [findWishClause(stop), ...(stop.meal ? listMealClauses(stop) : visitClauses)].filter(
+    (clause) => typeof clause === 'string',
+  );
 }
 
 function writePlacelessReason({ meal }: PlannedStop): string {
@@ -116,7 +143,7 @@ export function addReasons(stops: PlannedStop[], climate: TripClimate[]): Propos
     const clause = choosePhrase(listClauses({ ...stop, place }, commonClimate));
     return {
       ...draft,
-      reason: `${choosePhrase(listOpenings(place))} ${getNoun(place)}, ${clause}.`,
+      reason: `${pickVariant(listOpenings(place), place)} ${getNoun(place)}, ${clause}.`,
     };
   });
 }
