@@ -120,6 +120,22 @@ describe('importing a cancellation', () => {
     );
   });
 
+  it('warns when the event has been rebooked for another date', async () => {
+    const event = { ...OUTBOUND, dayIndex: 1, booking: { confirmationCode: 'K7P2QX' } };
+
+    const { drafts } = await importInto([event], CANCELLATION);
+
+    expect(drafts[0].sourceWarnings).toEqual([expect.stringContaining('another date')]);
+  });
+
+  it('does not add a booking that arrives together with its cancellation', async () => {
+    const { importFiles } = await createImporter(server);
+
+    expect((await importFiles(buildHtml(buildFlightReservation()), CANCELLATION)).drafts).toEqual(
+      [],
+    );
+  });
+
   it('says so when the trip does not have the booking', async () => {
     expect(await importInto([], CANCELLATION)).toEqual({
       text: expect.stringContaining("isn't in your trip"),

@@ -43,6 +43,17 @@ describe('POST /trips/:id/photos', () => {
     expect(await pullPhoto(id)).toEqual({ ...recordBeforeUpload, storageKey: expect.any(String) });
   });
 
+  it('lets a create op that arrives after the upload set the caption', async () => {
+    const id = await createPhoto();
+
+    await pushOps(owner, tripId, [buildCreateOp(state, 'photo', id, { caption: 'Tram 28' })]);
+
+    expect(await pullPhoto(id)).toMatchObject({
+      caption: 'Tram 28',
+      storageKey: expect.any(String),
+    });
+  });
+
   it('keeps the first file when an id is uploaded again', async () => {
     const id = await createPhoto();
 

@@ -1,6 +1,7 @@
 import type Anthropic from '@anthropic-ai/sdk';
 import { zodOutputFormat } from '@anthropic-ai/sdk/helpers/zod';
 import { z } from 'zod';
+import { parseModelOutput } from '../guide/anthropic/parse-model-output.ts';
 import { BOOKING_SYSTEM_PROMPT, BOOKING_USER_PROMPT } from './booking-prompt.ts';
 import {
   extractedBookingSchema,
@@ -54,10 +55,6 @@ export class AnthropicBookingReader implements BookingReader {
       },
       { signal, timeout: REQUEST_TIMEOUT_MS },
     );
-    if (message.stop_reason !== 'end_turn') {
-      throw new Error(`stop_reason must be end_turn, received ${message.stop_reason}`);
-    }
-    const json = message.content.map((block) => (block.type === 'text' ? block.text : '')).join('');
-    return outputSchema.parse(JSON.parse(json)).bookings;
+    return parseModelOutput(message, outputSchema).bookings;
   }
 }

@@ -1,19 +1,24 @@
 import {
   listPlanEvents,
   type EventType,
-  type PlaceReference,
   type PlanEvent,
   type ProposalDraft,
-  type ProposedBooking,
   type TripPlan,
 } from '@daybyday/core';
 import { fillMissing } from '../fill-missing.ts';
-import { buildEventFields, formatRoute, hasReversedTimes } from './build-event-fields.ts';
-import { hasConfirmationCode, matchEvents } from './match-events.ts';
-import type { ResolvedBooking, ResolvedEndpoint } from './resolved-booking.ts';
+import {
+  buildEventFields,
+  createPlaceReference,
+  formatRoute,
+  hasReversedTimes,
+} from './build-event-fields.ts';
+import { buildUpdateDrafts } from './build-update-drafts.ts';
+import { hasConfirmationCode, isBookedOnSameDate, matchEvents } from './match-events.ts';
+import type { ResolvedBooking } from './resolved-booking.ts';
 
 const REVERSED_TIMES_WARNING =
   'This booking seems to end before it starts. Check its dates and times.';
+const OTHER_DATE_WARNING = 'The cancellation is for another date. Check that it applies to this.';
 const DEFAULT_DURATION_MINUTES: Partial<Record<EventType, number>> = { meal: 90, activity: 90 };
 
 export interface DraftResult {
@@ -22,10 +27,6 @@ export interface DraftResult {
   unchangedCount: number;
   /** Cancellations of bookings that the trip does not have. */
   unknownCancellationCount: number;
-}
-
-function createPlaceReference({ place }: ResolvedEndpoint): PlaceReference | undefined {
-  return place && { id: place.id, name: place.name };
 }
 
 function buildAddDraft(source: ResolvedBooking, plan: TripPlan): ProposalDraft {
@@ -56,73 +57,6 @@ function buildAddDraft(source: ResolvedBooking, plan: TripPlan): ProposalDraft {
   };
 }
 
-function pickChanges<Values extends object>(
-  values: Values,
-  storedValues: Values | null,
-): Partial<Values> {
-  const changes: Partial<Values> = {};
-  for (const key in values) {
-    if (values[key] !== undefined && values[key] !== storedValues?.[key]) {
-      changes[key] = values[key];
-    }
-  }
-  return changes;
-}
-
-/** Returns no draft if nothing differs. The user's own title, note and places stay as they are. */
-function buildUpdateDrafts(source: ResolvedBooking, stored: PlanEvent): ProposalDraft[] {
-  const fields = buildEventFields(source, stored.startZone);
-  const { type, title, note, ...schedule } = fields.event;
-  const { provider, confirmationCode, bookedDate, ...details } = fields.booking;
-  const event = pickChanges(schedule, {
-    ...stored,
-    startTimezone: stored.startZone,
-    endTimezone: stored.endZone,
-    nightCount: stored.nightCount ?? 1,
-  });
-  const booking = pickChanges<ProposedBooking>(
-    { ...details, confirmationCode: stored.booking?.confirmationCode || confirmationCode },
-    stored.booking,
-  );
-  const storedDate = stored.booking?.bookedDate ?? stored.date;
-  const isDateChanged = !(source.candidateDates ?? [bookedDate]).includes(storedDate);
-  const isRescheduled = isDateChanged || (stored.startTime !== null && 'startTime' in event);
-  if (!isDateChanged && Object.keys({ ...event, ...booking }).length === 0) {
-    return [];
-  }
-  const route = formatRoute(source);
-  const hasNewService =
-    isRescheduled && source.serviceNumber && route && stored.title.endsWith(route);
-  return [
-    {
-      action: 'update',
-      eventId: stored.id,
-      ...(isDateChanged && {
-        date: bookedDate ?? undefined,
-        candidateDates: source.candidateDates,
-      }),
-      event: hasNewService && title !== stored.title ? { ...event, title } : event,
-      place: stored.place ? undefined : createPlaceReference(source.start),
-      endPlace: stored.endPlace ? undefined : createPlaceReference(source.end),
-      booking: {
-        ...booking,
-        ...pickChanges<ProposedBooking>(
-          {
-            provider: stored.booking?.provider || provider,
-            bookedDate,
-            sourceFileId: source.sourceFileId ?? undefined,
-          },
-          stored.booking,
-        ),
-      },
-      reason: isRescheduled
-        ? 'Your booking has a new date or time.'
-        : 'Your booking has new details for this.',
-      sourceWarnings: source.warnings,
-    },
-  ];
-}
-
 /** A cancellation that names only its code applies to every leg with that code. */
 function buildRemoveDrafts(
   source: ResolvedBooking,
@@ -138,7 +72,10 @@ function buildRemoveDrafts(
       action: 'remove',
       eventId: event.id,
       reason: 'This booking was cancelled.',
-      sourceWarnings: source.warnings,
+      sourceWarnings:
+        isWholeBooking || isBookedOnSameDate(source, event)
+          ? source.warnings
+          : [...source.warnings, OTHER_DATE_WARNING],
     }));
 }
 

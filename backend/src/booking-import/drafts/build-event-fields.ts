@@ -8,11 +8,12 @@ import {
   MS_PER_MINUTE,
   type EventType,
   type Instant,
+  type PlaceReference,
   type ProposedBooking,
   type ProposedEvent,
 } from '@daybyday/core';
 import { cleanText } from './clean-booking.ts';
-import type { ResolvedBooking } from './resolved-booking.ts';
+import type { ResolvedBooking, ResolvedEndpoint } from './resolved-booking.ts';
 
 const DEFAULT_TITLES: Record<EventType, string> = {
   flight: 'Flight',
@@ -50,6 +51,10 @@ export function formatTitle(booking: ResolvedBooking): string {
     ? `${service || DEFAULT_TITLES[type]} ${route}`
     : (name ?? booking.venueName ?? service);
   return cleanText(title) ?? DEFAULT_TITLES[type];
+}
+
+export function createPlaceReference({ place }: ResolvedEndpoint): PlaceReference | undefined {
+  return place && { id: place.id, name: place.name };
 }
 
 function computeSchedule({ type, start, end }: ResolvedBooking, tripZone: string): Schedule {

@@ -33,19 +33,25 @@ export function hasConfirmationCode(event: PlanEvent, code: string | undefined):
   );
 }
 
+export function isBookedOnSameDate(booking: ResolvedBooking, event: PlanEvent): boolean {
+  const dates = booking.candidateDates ?? [booking.start.date];
+  return dates.includes(event.booking?.bookedDate ?? event.date);
+}
+
 function canMatch(booking: ResolvedBooking, event: PlanEvent): boolean {
   const { confirmationCode, type } = booking;
   if (confirmationCode && event.booking?.confirmationCode) {
     // A package holiday has one code for its flights and its stay.
     const isTypeCompatible =
-      type === event.type || type === 'activity' || event.type === 'activity';
+      type === event.type ||
+      [type, event.type].some((eventType) => ['activity', 'other'].includes(eventType));
     return isTypeCompatible && hasConfirmationCode(event, confirmationCode);
   }
   return type === event.type;
 }
 
 function measureSimilarity(booking: ResolvedBooking, event: PlanEvent): Similarity {
-  const { start, end, candidateDates = [start.date] } = booking;
+  const { start, end } = booking;
   const placeComparisons = [
     [start.place?.id, event.place?.providerPlaceId],
     [end.place?.id, event.endPlace?.providerPlaceId],
@@ -58,7 +64,7 @@ function measureSimilarity(booking: ResolvedBooking, event: PlanEvent): Similari
   return {
     event,
     hasSameCode: hasConfirmationCode(event, booking.confirmationCode),
-    hasSameDate: candidateDates.includes(event.booking?.bookedDate ?? event.date),
+    hasSameDate: isBookedOnSameDate(booking, event),
     hasSameTime: start.time === event.startTime,
     hasSameSubject,
     hasOtherRoute: route !== undefined && hasComparableRoute && !hasSameSubject,

@@ -15,7 +15,8 @@ function isSameLeg(first: ResolvedBooking, second: ResolvedBooking): boolean {
     listKeys(selectValue).length === 2 && isCompatible(selectValue);
 
   const requiredValues: ValueSelector[] = [
-    ({ isCancelled }) => String(Boolean(isCancelled)),
+    // A cancellation without a date is for every leg, so it joins none.
+    ({ start }) => String(start.date === undefined),
     // A calendar entry is an activity when nothing tells its type.
     ({ type }) => (type === 'activity' ? undefined : type),
     ({ confirmationCode }) => confirmationCode,
@@ -49,6 +50,7 @@ function combineBookings(first: ResolvedBooking, second: ResolvedBooking): Resol
   return {
     ...fillMissing(first, second),
     type: first.type === 'activity' ? second.type : first.type,
+    isCancelled: first.isCancelled || second.isCancelled,
     start: fillMissing(first.start, second.start),
     end: fillMissing(first.end, second.end),
     candidateDates: first.candidateDates && second.candidateDates,
@@ -88,7 +90,7 @@ export function supplementBookings(
     const readLeg = readLegs.find((other) =>
       isSameLeg(leg, { ...other, confirmationCode: leg.confirmationCode }),
     );
-    return readLeg ? combineBookings(leg, readLeg) : leg;
+    return readLeg ? combineBookings(leg, { ...readLeg, isCancelled: false }) : leg;
   });
   const isOtherAirport = (first?: string, second?: string): boolean =>
     Boolean(first && second && first !== second);

@@ -3,6 +3,7 @@ import { extname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { inflate } from 'node:zlib';
+import pLimit from 'p-limit';
 import {
   assertUnpackedSize,
   assertWithinLimit,
@@ -22,6 +23,9 @@ const SCRIPT_PATH = fileURLToPath(
 );
 const MAX_HEAP_MEGABYTES = 512;
 const MAX_STREAM_COUNT = 10_000;
+const MAX_PROCESS_COUNT = 2;
+
+const limitConcurrency = pLimit(MAX_PROCESS_COUNT);
 
 /** Returns 0 for data that is not valid deflate, which is for the PDF library to judge. */
 function measureInflatedSize(bytes: Buffer): Promise<number> {
@@ -42,9 +46,7 @@ async function assertStreamSizes(bytes: Buffer): Promise<void> {
   }
 }
 
-/** Reads a PDF in a child process, so that a slow or crashing one cannot block the server. */
-export async function readPdf(bytes: Buffer, signal: AbortSignal): Promise<PdfContent> {
-  await assertStreamSizes(bytes);
+async function runChildProcess(bytes: Buffer, signal: AbortSignal): Promise<string> {
   const execution = promisify(execFile)(
     process.execPath,
     [`--max-old-space-size=${MAX_HEAP_MEGABYTES}`, SCRIPT_PATH],
@@ -52,7 +54,14 @@ export async function readPdf(bytes: Buffer, signal: AbortSignal): Promise<PdfCo
   );
   // If the process exits before it has read its input, `execution` reports that.
   execution.child.stdin?.on('error', () => undefined).end(bytes);
-  const content = JSON.parse((await execution).stdout) as PdfContent | { errorName: string };
+  return (await execution).stdout;
+}
+
+/** Reads a PDF in a child process, so that a slow or crashing one cannot block the server. */
+export async function readPdf(bytes: Buffer, signal: AbortSignal): Promise<PdfContent> {
+  await assertStreamSizes(bytes);
+  const output = await limitConcurrency(() => runChildProcess(bytes, signal));
+  const content = JSON.parse(output) as PdfContent | { errorName: string };
   if ('errorName' in content) {
     throw new UnreadableFileError(
       content.errorName === 'PasswordException'

@@ -80,6 +80,12 @@ describe('readCalendar', () => {
     });
   });
 
+  it('ignores trailing spaces, except before a folded line', () => {
+    const calendar = buildCalendar(['SUMMARY:Fado', ' night']).replaceAll('\n', ' \n');
+
+    expect(readCalendar(calendar, TRIP_DATES)).toMatchObject([{ name: 'Fado night' }]);
+  });
+
   it('joins separate check-in and check-out entries', () => {
     const calendar = buildCalendar(
       ['SUMMARY:Check-in: Casa Azul', 'DTSTART:20270603T150000'],

@@ -163,9 +163,10 @@ function joinCheckOuts(bookings: readonly ExtractedBooking[]): ExtractedBooking[
 
 /** Reads each event of an iCalendar text as a booking. Throws if the text is malformed. */
 export function readCalendar(text: string, trip: TripDates): ExtractedBooking[] {
-  // ical.js overlooks a lower-case "z".
+  // ical.js keeps trailing spaces in names, and overlooks a lower-case "z".
   const source = text
     .trim()
+    .replace(/(?<! ) +\n(?![ \t])/g, '\n')
     .replace(/:\d{8}t\d{6}z?$|^duration:.*/gim, (value) => value.toUpperCase());
   // `parse` returns one component, or a list of them if calendars were concatenated.
   const parsedText = ICAL.parse(source);

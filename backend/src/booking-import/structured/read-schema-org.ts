@@ -26,6 +26,7 @@ function listNodes(linkedData: unknown): JsonObject[] {
     identifiedNodes.filter((node) => !isReference(node)).map((node) => [node['@id'], node]),
   );
   for (const reference of identifiedNodes.filter(isReference)) {
+    // Inheriting copies nothing, and `Object.hasOwn` still tells a reference from its target.
     Object.setPrototypeOf(reference, targetById.get(reference['@id']) ?? null);
   }
   return [...nodes];

@@ -1,0 +1,94 @@
+import {
+  convertToWallClock,
+  type PlanEvent,
+  type ProposalDraft,
+  type ProposedBooking,
+} from '@daybyday/core';
+import { fillMissing } from '../fill-missing.ts';
+import { buildEventFields, createPlaceReference, formatRoute } from './build-event-fields.ts';
+import { isBookedOnSameDate } from './match-events.ts';
+import type { ResolvedBooking, ResolvedEndpoint } from './resolved-booking.ts';
+
+function pickChanges<Values extends object>(
+  values: Values,
+  storedValues: Values | null,
+): Partial<Values> {
+  const changes: Partial<Values> = {};
+  for (const key in values) {
+    if (values[key] !== undefined && values[key] !== storedValues?.[key]) {
+      changes[key] = values[key];
+    }
+  }
+  return changes;
+}
+
+/** Keeps the check-in and check-out times of a stay whose change gives only its new dates. */
+function addStoredStayTimes(
+  source: ResolvedBooking,
+  { booking, startZone }: PlanEvent,
+): ResolvedBooking {
+  const addTime = (endpoint: ResolvedEndpoint, timestamp?: string | null): ResolvedEndpoint =>
+    timestamp
+      ? fillMissing(endpoint, { time: convertToWallClock(Date.parse(timestamp), startZone).time })
+      : endpoint;
+  return source.type === 'lodging'
+    ? {
+        ...source,
+        start: addTime(source.start, booking?.checkInTime),
+        end: addTime(source.end, booking?.checkOutTime),
+      }
+    : source;
+}
+
+/** Returns no draft if nothing differs. The user's own title, note and places stay as they are. */
+export function buildUpdateDrafts(source: ResolvedBooking, stored: PlanEvent): ProposalDraft[] {
+  const fields = buildEventFields(addStoredStayTimes(source, stored), stored.startZone);
+  const { type, title, note, ...schedule } = fields.event;
+  const { provider, confirmationCode, bookedDate, ...details } = fields.booking;
+  const event = pickChanges(schedule, {
+    ...stored,
+    startTimezone: stored.startZone,
+    endTimezone: stored.endZone,
+    nightCount: stored.nightCount ?? 1,
+  });
+  const booking = pickChanges<ProposedBooking>(
+    { ...details, confirmationCode: stored.booking?.confirmationCode || confirmationCode },
+    stored.booking,
+  );
+  const isDateChanged = !isBookedOnSameDate(source, stored);
+  const isRescheduled = isDateChanged || (stored.startTime !== null && 'startTime' in event);
+  if (!isDateChanged && Object.keys({ ...event, ...booking }).length === 0) {
+    return [];
+  }
+  const route = formatRoute(source);
+  const hasNewService =
+    isRescheduled && source.serviceNumber && route && stored.title.endsWith(route);
+  return [
+    {
+      action: 'update',
+      eventId: stored.id,
+      ...(isDateChanged && {
+        date: bookedDate ?? undefined,
+        candidateDates: source.candidateDates,
+      }),
+      event: hasNewService && title !== stored.title ? { ...event, title } : event,
+      place: stored.place ? undefined : createPlaceReference(source.start),
+      endPlace: stored.endPlace ? undefined : createPlaceReference(source.end),
+      booking: {
+        ...booking,
+        ...pickChanges<ProposedBooking>(
+          {
+            provider: stored.booking?.provider || provider,
+            bookedDate,
+            sourceFileId: source.sourceFileId ?? undefined,
+          },
+          stored.booking,
+        ),
+      },
+      reason: isRescheduled
+        ? 'Your booking has a new date or time.'
+        : 'Your booking has new details for this.',
+      sourceWarnings: source.warnings,
+    },
+  ];
+}
