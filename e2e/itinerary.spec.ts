@@ -38,6 +38,14 @@ test('dragging an event ahead of another recomputes both times', async ({ page }
   await expect(getRow(page, 'Castle, 11:00')).toBeVisible();
 });
 
+test('lifting a row and letting go does not open its event', async ({ page }) => {
+  await openItinerary(page, { events: [CASTLE, MUSEUM] });
+
+  await dragRow(getRow(page, 'Museum'), getRow(page, 'Museum'));
+
+  await expect(getButton(page, 'More')).toBeVisible();
+});
+
 test('a refused drop says why and the row returns', async ({ page }) => {
   await openItinerary(page, { events: [CASTLE, { ...MUSEUM, booking: {} }] });
   const initialTop = await getRowTop(page, 'Museum');
@@ -79,6 +87,16 @@ test('the day strip jumps to any day of a 60-day trip', async ({ page }) => {
     await expect(getHeading(page, new RegExp(`^Day ${dayNumber} `))).toBeInViewport();
     await expect(getDayChip(page, dayNumber)).toBeChecked();
   }
+});
+
+test('a long trip in progress opens at today', async ({ page }) => {
+  await page.clock.setSystemTime('2025-06-29T12:00:00Z');
+  const events = Array.from({ length: 600 }, (_, index) => ({ dayIndex: index % 60 }));
+
+  await openItinerary(page, { startDate: '2025-06-01', dayCount: 60, events });
+
+  await expect(getHeading(page, /^Day 29 /)).toBeInViewport();
+  await expect(getDayChip(page, 29)).toBeChecked();
 });
 
 test('the day strip follows the scroll', async ({ page }) => {

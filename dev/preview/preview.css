@@ -39,6 +39,12 @@ body {
   scrollbar-width: none;
 }
 
+/* A covered screen keeps its layout on a phone. Without it, a list would mount all of its rows. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* A multiline input grows with its text on a phone. */
 textarea {
   field-sizing: content;

@@ -3,6 +3,7 @@ import { COMPANION, OWNER, type TripInput } from '@daybyday/core/test/build-trip
 import { createNavigationContainerRef } from '@react-navigation/native';
 import { timeoutManager } from '@tanstack/react-query';
 import { act, configure, render, screen, waitFor } from '@testing-library/react-native';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 import { AppProviders } from '../src/AppProviders';
 import { AppNavigation } from '../src/navigation/AppNavigation';
 import type { RootParamList, RouteName, TabParamList } from '../src/navigation/routes';
@@ -57,6 +58,9 @@ const REAL_TIMER_APIS = [
 ];
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// Reanimated warns about each sortable grid, because Jest's ScrollView has no native tag.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 // The query cache evicts its entries minutes after a test, which must not keep Jest running.
 timeoutManager.setTimeoutProvider({

@@ -2,7 +2,7 @@ import type { TimelineEntry } from '@daybyday/core';
 import Ticket from 'lucide-react-native/icons/ticket';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, type AccessibilityProps } from 'react-native';
+import { StyleSheet, type AccessibilityProps } from 'react-native';
 import { formatCompactDuration, joinDetails, useFormatters } from '../../format';
 import { SPACING } from '../../theme';
 import { Badge } from '../Badge';
@@ -12,17 +12,13 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { describeEntry, type EntryText } from './describe-entry';
 import { getEventIcon } from './event-icons';
+import { useTimeColumnWidth } from './useTimeColumnWidth';
 
 export interface EventRowProps extends AccessibilityProps {
   entry: TimelineEntry;
   tripTimezone: string;
   onPress: () => void;
 }
-
-/** The advance width of the `mono` text variant in points, rounded up. */
-const MONO_CHARACTER_WIDTH = 8;
-/** With larger text, the time moves from its column to a line above the title. */
-const MAX_COLUMN_FONT_SCALE = 1.3;
 
 function EntryDetails(text: EntryText): ReactElement {
   const { subtitle, zoneLabel, note, bookingLabel, bookedDateWarning } = text;
@@ -50,7 +46,7 @@ function EntryDetails(text: EntryText): ReactElement {
 /** One entry of a day's timeline, for a `Card` whose `padding` is `rows`. */
 export function EventRow({ entry, tripTimezone, ...props }: EventRowProps): ReactElement {
   const formatters = useFormatters();
-  const { fontScale } = useWindowDimensions();
+  const timeWidth = useTimeColumnWidth();
   const { event } = entry;
   const text = describeEntry(entry, tripTimezone, formatters);
   const time = entry.time && formatters.formatTime(entry.time);
@@ -58,8 +54,7 @@ export function EventRow({ entry, tripTimezone, ...props }: EventRowProps): Reac
   const duration = hasDuration && formatCompactDuration(event.durationMin);
   const spokenDuration = hasDuration && formatters.formatDuration(event.durationMin);
   const label = [event.title, time, spokenDuration, ...Object.values(text)].filter(Boolean);
-  const hasTimeColumn = fontScale <= MAX_COLUMN_FONT_SCALE;
-  const timeWidth = formatters.formatTime('22:00').length * MONO_CHARACTER_WIDTH * fontScale;
+  const hasTimeColumn = timeWidth !== null;
   return (
     <Touchable aria-label={label.join(', ')} style={styles.row} {...props}>
       {hasTimeColumn && (

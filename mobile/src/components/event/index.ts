@@ -2,3 +2,4 @@ export * from './DayStrip';
 export * from './event-icons';
 export * from './EventRow';
 export * from './MoveList';
+export * from './useTimeColumnWidth';

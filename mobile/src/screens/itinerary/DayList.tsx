@@ -1,7 +1,7 @@
 import { buildDayTimelines, type DayTimeline, type TripPlan } from '@daybyday/core';
 import type { ViewToken } from '@shopify/flash-list';
 import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ScreenList, Stack, useBusyAction, useScreenContentStyle } from '../../components';
 import { useUserData } from '../../hooks/useUserData';
 import { useUsualHighs } from '../../hooks/useUsualHighs';
@@ -13,14 +13,15 @@ import type { DayListRef } from './useDayScroll';
 export interface DayListProps {
   plan: TripPlan;
   listRef: DayListRef;
-  initialIndex: number;
+  isPositioned: boolean;
+  onLoad: () => void;
   onVisibleIndexChange: (dayIndex: number) => void;
 }
 
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 10, minimumViewTime: 50 };
 
 export const DayList = memo(function DayList(props: DayListProps): ReactElement {
-  const { plan, listRef, initialIndex, onVisibleIndexChange } = props;
+  const { plan, listRef, isPositioned, onLoad, onVisibleIndexChange } = props;
   const { sync } = useUserData();
   const { runAction, isBusy: isRefreshing } = useBusyAction();
   const timelines = useMemo(() => buildDayTimelines(plan), [plan]);
@@ -35,18 +36,21 @@ export const DayList = memo(function DayList(props: DayListProps): ReactElement 
   const reportVisibleDay = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken<DayTimeline>[] }) => {
       const dayIndex = viewableItems.at(0)?.index ?? null;
-      if (dayIndex !== null) {
+      if (isPositioned && dayIndex !== null) {
         onVisibleIndexChange(dayIndex);
       }
     },
-    [onVisibleIndexChange],
+    [isPositioned, onVisibleIndexChange],
   );
 
   return (
-    <Stack isFlexible onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}>
+    <Stack
+      isFlexible
+      style={!isPositioned && styles.hidden}
+      onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
+    >
       <ScreenList
         ref={listRef}
-        testID="day-list"
         contentContainerStyle={contentStyle}
         data={timelines}
         keyExtractor={({ day }) => day.id}
@@ -63,8 +67,7 @@ export const DayList = memo(function DayList(props: DayListProps): ReactElement 
           </View>
         )}
         ListHeaderComponent={isPlanEmpty ? <EmptyPlanCard tripId={plan.id} /> : null}
-        // Index 0 would scroll past the header.
-        initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
+        onLoad={onLoad}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={reportVisibleDay}
         refreshing={isRefreshing}
@@ -73,4 +76,8 @@ export const DayList = memo(function DayList(props: DayListProps): ReactElement 
       {sheetState && <DaySheets tripId={plan.id} state={sheetState} onChange={setSheetState} />}
     </Stack>
   );
+});
+
+const styles = StyleSheet.create({
+  hidden: { opacity: 0 },
 });

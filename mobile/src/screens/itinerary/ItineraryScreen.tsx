@@ -36,7 +36,8 @@ export function ItineraryScreen({ route }: RouteProps<'Itinerary'>): ReactElemen
       <DayList
         plan={plan}
         listRef={dayScroll.listRef}
-        initialIndex={dayScroll.initialIndex}
+        isPositioned={dayScroll.isPositioned}
+        onLoad={dayScroll.scrollToInitialDay}
         onVisibleIndexChange={dayScroll.setVisibleIndex}
       />
     </Screen>

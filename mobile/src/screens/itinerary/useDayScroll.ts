@@ -9,11 +9,13 @@ export type DayListRef = AnimatedRef<FlashListRef<DayTimeline>>;
 
 interface DayScroll {
   listRef: DayListRef;
-  initialIndex: number;
+  /** False until the list has reached the day at which it opens. */
+  isPositioned: boolean;
   /** The index of the day at the top of the list. */
   visibleIndex: number;
   setVisibleIndex: (dayIndex: number) => void;
   scrollToDay: (dayIndex: number) => void;
+  scrollToInitialDay: () => void;
 }
 
 function findTodayIndex({ days, timezone }: TripPlan): number | undefined {
@@ -27,15 +29,24 @@ export function useDayScroll(plan: TripPlan, params: RootParamList['Itinerary'])
   const requestedIndex = plan.days.find((day) => day.id === params.dayId)?.index;
   const [initialIndex] = useState(() => requestedIndex ?? findTodayIndex(plan) ?? 0);
   const [visibleIndex, setVisibleIndex] = useState(initialIndex);
+  const [isPositioned, setIsPositioned] = useState(initialIndex === 0);
   const handledParams = useRef(params);
 
   const scrollToDay = useCallback(
-    (dayIndex: number) => {
+    async (dayIndex: number) => {
       setVisibleIndex(dayIndex);
-      listRef.current?.scrollToIndex({ index: dayIndex, animated: false });
+      await listRef.current?.scrollToIndex({ index: dayIndex, animated: false });
     },
     [listRef],
   );
+
+  // FlashList 2.3's `initialScrollIndex` lands on the wrong item when items are as tall as a full day.
+  const scrollToInitialDay = useCallback(async () => {
+    if (initialIndex > 0) {
+      await scrollToDay(initialIndex);
+      setIsPositioned(true);
+    }
+  }, [initialIndex, scrollToDay]);
 
   useEffect(() => {
     if (params !== handledParams.current && requestedIndex !== undefined) {
@@ -44,5 +55,5 @@ export function useDayScroll(plan: TripPlan, params: RootParamList['Itinerary'])
     handledParams.current = params;
   }, [params, requestedIndex, scrollToDay]);
 
-  return { listRef, initialIndex, visibleIndex, setVisibleIndex, scrollToDay };
+  return { listRef, isPositioned, visibleIndex, setVisibleIndex, scrollToDay, scrollToInitialDay };
 }

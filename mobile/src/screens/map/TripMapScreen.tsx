@@ -38,11 +38,12 @@ export function TripMapScreen({ route, navigation }: RouteProps<'TripMap'>): Rea
     [plan, dayIndex],
   );
   const pins = useMemo(() => buildPins(dayRoutes), [dayRoutes]);
+  const hasPlaces = pins.length > 0;
   const openEvent = (eventId: string): void =>
     navigation.navigate('EventDetail', { tripId, eventId });
 
   function renderBody(): ReactElement {
-    if (pins.length === 0) {
+    if (!hasPlaces) {
       return (
         <EmptyState
           icon={MapPin}
@@ -62,11 +63,12 @@ export function TripMapScreen({ route, navigation }: RouteProps<'TripMap'>): Rea
       title="Map"
       subtitle={joinDetails(
         dayIndex === null ? plan.title : `Day ${dayIndex + 1}`,
-        pins.length > 0 && formatCount(pins.length, 'place'),
+        hasPlaces && formatCount(pins.length, 'place'),
       )}
-      body={pins.length === 0 ? 'scroll' : 'fixed'}
+      body={hasPlaces ? 'fixed' : 'scroll'}
       action={
-        !notice && (
+        !notice &&
+        hasPlaces && (
           <IconButton
             icon={prefersList ? MapIcon : List}
             label={prefersList ? 'Show the map' : 'Show as a list'}
@@ -76,7 +78,7 @@ export function TripMapScreen({ route, navigation }: RouteProps<'TripMap'>): Rea
       }
       toolbar={
         <>
-          {notice && <Banner {...notice} />}
+          {notice && hasPlaces && <Banner {...notice} />}
           <DayStrip
             startDate={plan.startDate}
             endDate={plan.endDate}
