@@ -88,6 +88,8 @@ describe('importing climate averages', () => {
     ['months in any order', () => buildCsv(buildRows().reverse())],
     ['month names', () => buildCsv().replace(',1,', ',Jan,').replace(',2,', ',February,')],
     ['semicolons and decimal commas', () => buildCsv().replaceAll(',', ';').replaceAll('.', ',')],
+    ['units in cells', () => buildCsv().replaceAll('-2,40', '−2 °C,40 mm')],
+    ['a name that is spelled in two ways', () => buildCsv().replace(/Floe(?=.*$)/, 'FLOE')],
     ['a title and empty rows', () => `\ufeffAverages\r\n\r\n${buildCsv()}\r\n,,,,,,\r\n`],
     ['a header in other case', () => buildCsv().replace('high_c', ' High C')],
   ])('accepts %s', async (_form, buildContent) => {
@@ -102,6 +104,7 @@ describe('importing climate averages', () => {
     ['11.5,', '-5,', 'line 3: low_c: must not exceed high_c'],
     ['11.5,', '11,5,', 'line 3: has 8 values'],
     ['11.5,-2,40', '11.5,-2,"1,240"', 'line 3: rain_mm: is ambiguous'],
+    ['11.5,-2,40', '11.5,-2,1.240', 'line 3: rain_mm: is ambiguous'],
     [',2,', ',13,', 'line 3: month'],
     [',2,', ',1,', 'line 3: Floe already has other values for month 1'],
     [',2,11.5', ',1,10.5', 'has no row for month 2'],

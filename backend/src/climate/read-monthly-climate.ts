@@ -21,7 +21,11 @@ function convertMonthName(text: string): string {
   return index >= 0 ? String(index + 1) : text;
 }
 
-const temperatureSchema = numberTextSchema.pipe(z.number().min(-90).max(60));
+const temperatureSchema = z
+  .string()
+  .overwrite((text) => text.replace(/°?C$/, ''))
+  .pipe(numberTextSchema)
+  .pipe(z.number().min(-90).max(60));
 
 const monthRowSchema = z
   .object({
@@ -38,11 +42,19 @@ const monthRowSchema = z
     low_c: temperatureSchema,
     rain_mm: z
       .string()
-      .refine((text) => !/^[1-9],\d{3}$/.test(text), 'is ambiguous: write it without a comma')
+      .overwrite((text) => text.replace(/\s*mm$/, ''))
+      .refine(
+        (text) => !/^[1-9][.,]\d{3}$/.test(text),
+        'is ambiguous: use no thousands separator and at most two decimals',
+      )
       .pipe(numberTextSchema)
       .pipe(z.number().min(0).max(9_000)),
   })
-  .refine((row) => row.low_c <= row.high_c, { path: ['low_c'], error: 'must not exceed high_c' });
+  .refine((row) => row.low_c <= row.high_c, {
+    path: ['low_c'],
+    error: 'must not exceed high_c',
+    when: ({ issues }) => issues.length === 0,
+  });
 
 export interface CityClimate extends Coordinates {
   name: string;
@@ -62,7 +74,7 @@ export async function* readMonthlyClimate(filePath: string): AsyncGenerator<City
   const partialCities = new Map<string, PartialCity>();
   for await (const { row, lineNumber } of readCsv(filePath, monthRowSchema)) {
     const { name, lat, lng, month } = row;
-    const key = `${lat} ${lng} ${name}`;
+    const key = `${lat} ${lng}`;
     const city = partialCities.get(key) ?? {
       name,
       lat,

@@ -60,6 +60,10 @@ function scoreName(words: QueryWord[], name: string, indexName: string): number 
   return points + NAME_COVERAGE_POINTS * Math.min(1, coveredLength / (name.length + 1));
 }
 
+function hasWordPrefix(name: string, prefix: string): boolean {
+  return name.startsWith(prefix) || name.includes(` ${prefix}`);
+}
+
 function scoreMatch(words: QueryWord[], candidate: Candidate): number {
   const query = joinWords(words);
   const canBeWholeName = query.length >= MIN_WHOLE_NAME_LENGTH;
@@ -70,7 +74,7 @@ function scoreMatch(words: QueryWord[], candidate: Candidate): number {
     candidate.category === 'city' ? ALTERNATE_CITY_NAME_PENALTY : ALTERNATE_NAME_PENALTY;
   let bestScore = canBeWholeName && candidate.hasSameName ? SAME_NAME_POINTS - alternatePenalty : 0;
   names.forEach((name, index) => {
-    if (words[0].variants.some((variant) => indexNames[index].includes(variant.indexWord))) {
+    if (words[0].variants.some(({ indexWord }) => hasWordPrefix(indexNames[index], indexWord))) {
       const isExact = canBeWholeName && name === query;
       const score = isExact ? EXACT_NAME_POINTS : scoreName(words, name, indexNames[index]);
       bestScore = Math.max(bestScore, score - (index > 0 ? alternatePenalty : 0));

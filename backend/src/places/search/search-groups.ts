@@ -6,12 +6,17 @@ import { findNamedCity } from './find-named-city.ts';
 import { loosenWords, parseQueryWords, type QueryWord } from './query-words.ts';
 import { rankCandidates, type RankedCandidate } from './rank-candidates.ts';
 
-/** A word with only a few obscure matches, such as "roem", may still be a typo. */
+const MAX_SHORT_WORD_LENGTH = 6;
+const MIN_CONVINCING_MATCH_COUNT = 10;
+const MIN_CONVINCING_POPULARITY = 35;
+
+/** A short word with only a few obscure matches, such as "roem", may still be a typo. */
 function needsCorrection(words: QueryWord[], matches: RankedCandidate[]): boolean {
-  const isObscure = ({ popularity }: RankedCandidate): boolean => popularity < 35;
-  return (
-    matches.length === 0 || (words.length === 1 && matches.length < 10 && matches.every(isObscure))
-  );
+  const isShortWord = words.length === 1 && words[0].text.length <= MAX_SHORT_WORD_LENGTH;
+  const isConvincing =
+    matches.length >= MIN_CONVINCING_MATCH_COUNT ||
+    matches.some((match) => match.popularity >= MIN_CONVINCING_POPULARITY);
+  return matches.length === 0 || (isShortWord && !isConvincing);
 }
 
 async function findMatches(
