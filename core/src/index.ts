@@ -3,6 +3,7 @@ export * from './budget/index.ts';
 export * from './change-sets/index.ts';
 export * from './edits/index.ts';
 export * from './opening-hours/index.ts';
+export * from './packing/index.ts';
 export * from './plan/index.ts';
 export * from './proposals/index.ts';
 export * from './reminders/index.ts';

@@ -152,6 +152,7 @@ export const expenses = pgTable(
   {
     ...recordColumns,
     amountMinor: bigint('amount_minor', { mode: 'number' }).notNull(),
+    amountCurrency: text('amount_currency'),
     category: text('category').notNull(),
     dayId: uuid('day_id'),
     note: text('note').notNull(),

@@ -1,1 +1,6 @@
-export {};
+export * from './budget-ops.ts';
+export * from './budget-summary.ts';
+export * from './currencies.ts';
+export * from './debts.ts';
+export * from './expense-amounts.ts';
+export * from './parse-number.ts';

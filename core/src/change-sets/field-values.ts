@@ -30,6 +30,7 @@ export const EVENT_POSITION_FIELDS: readonly string[] = ['dayId', 'startTime', '
 /** An expense's amounts and rate are derived from each other, so they are one unit too. */
 const EXPENSE_AMOUNT_FIELDS: readonly string[] = [
   'amountMinor',
+  'amountCurrency',
   'originalAmountMinor',
   'originalCurrency',
   'exchangeRate',
@@ -37,6 +38,7 @@ const EXPENSE_AMOUNT_FIELDS: readonly string[] = [
 
 /** Per entity, the fields that are written and merged together. */
 export const FIELD_GROUPS: Partial<Record<WritableEntity, readonly string[]>> = {
+  trip: ['currency', 'budgetLimitMinor'],
   event: EVENT_POSITION_FIELDS,
   expense: EXPENSE_AMOUNT_FIELDS,
 };

@@ -108,6 +108,8 @@ export const packingItemFieldsSchema = z.object({
 
 export const expenseFieldsSchema = z.object({
   amountMinor: amountMinorSchema,
+  /** The trip's currency when `amountMinor` was written. It exposes a concurrent currency change. */
+  amountCurrency: currencySchema.nullable().default(null),
   category: createTextSchema(40).default(''),
   dayId: optionalIdSchema,
   note: createTextSchema(500).default(''),

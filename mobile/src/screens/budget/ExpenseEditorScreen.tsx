@@ -1,6 +1,58 @@
+import { isSettlement, type Expense } from '@daybyday/core';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { Screen } from '../../components';
+import { Button, IconButton, Screen, useRunAction } from '../../components';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useTripPlan } from '../../hooks/useTripPlan';
+import type { RouteProps } from '../../navigation/routes';
+import { AmountFields } from './AmountFields';
+import { SpendingFields } from './SpendingFields';
+import { useDeleteExpense } from './useDeleteExpense';
+import { useExpenseForm } from './useExpenseForm';
 
-export function ExpenseEditorScreen(): ReactElement {
-  return <Screen title="Expense" />;
+export function ExpenseEditorScreen({ route }: RouteProps<'ExpenseEditor'>): ReactElement {
+  const { tripId, expenseId } = route.params;
+  const plan = useTripPlan(tripId);
+  const { control, expense, submitForm, isSubmitting, errorBanner, closeEditor } = useExpenseForm(
+    plan,
+    expenseId,
+  );
+  const deleteExpense = useDeleteExpense(tripId);
+  const confirmAction = useConfirm();
+  const runAction = useRunAction();
+  const isRepayment = expense !== undefined && isSettlement(expense);
+  const noun = isRepayment ? 'payment' : 'expense';
+
+  async function confirmDeletion(storedExpense: Expense): Promise<void> {
+    if (await confirmAction({ title: `Delete this ${noun}?`, confirmLabel: 'Delete' })) {
+      await deleteExpense(storedExpense);
+      closeEditor();
+    }
+  }
+
+  const footer = (
+    <>
+      {errorBanner}
+      <Button label="Save" size="large" isBusy={isSubmitting} onPress={submitForm} />
+    </>
+  );
+  return (
+    <Screen
+      title={expense ? `Edit ${noun}` : 'New expense'}
+      subtitle={plan.title}
+      action={
+        expense && (
+          <IconButton
+            icon={Trash}
+            label={`Delete ${noun}`}
+            onPress={() => runAction(() => confirmDeletion(expense))}
+          />
+        )
+      }
+      footer={footer}
+    >
+      <AmountFields trip={plan} control={control} />
+      {!isRepayment && <SpendingFields plan={plan} control={control} />}
+    </Screen>
+  );
 }

@@ -1,6 +1,66 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../components';
+import { groupPackingItems } from '@daybyday/core';
+import Backpack from 'lucide-react-native/icons/backpack';
+import { useMemo, type ReactElement } from 'react';
+import { Button, Card, EmptyState, Screen, ScreenList, useBusyAction } from '../../components';
+import { useCanEdit } from '../../hooks/useCanEdit';
+import { useLiveRecords } from '../../hooks/useLiveRecords';
+import { useTripPlan } from '../../hooks/useTripPlan';
+import type { RouteProps } from '../../navigation/routes';
+import { ESSENTIAL_ITEMS } from './essential-items';
+import { PackingEntry } from './PackingEntry';
+import { PackingProgress } from './PackingProgress';
+import { PackingSection } from './PackingSection';
+import { usePackingActions } from './usePackingActions';
 
-export function PackingScreen(): ReactElement {
-  return <Screen title="Packing" />;
+export function PackingScreen({ route }: RouteProps<'Packing'>): ReactElement {
+  const { tripId } = route.params;
+  const { title } = useTripPlan(tripId);
+  const canEdit = useCanEdit(tripId);
+  const items = useLiveRecords(tripId, 'packingItem');
+  const groups = useMemo(() => groupPackingItems(items), [items]);
+  const { addItems } = usePackingActions(tripId);
+  const { runAction, isBusy } = useBusyAction();
+  const hasItems = items.length > 0;
+  return (
+    <Screen
+      title="Packing"
+      subtitle={title}
+      body="fixed"
+      toolbar={
+        hasItems && (
+          <Card>
+            <PackingProgress items={items} />
+          </Card>
+        )
+      }
+      footer={canEdit && <PackingEntry tripId={tripId} />}
+    >
+      <ScreenList
+        data={groups}
+        keyExtractor={(group) => group.category}
+        renderItem={({ item }) => <PackingSection tripId={tripId} group={item} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={
+          <EmptyState
+            icon={Backpack}
+            title="Nothing to pack yet"
+            message={
+              canEdit
+                ? 'Type a few things below, with commas between them.'
+                : 'Items that your companions add will show here.'
+            }
+          >
+            {canEdit && (
+              <Button
+                label="Add the essentials"
+                variant="tonal"
+                isBusy={isBusy}
+                onPress={() => runAction(() => addItems(ESSENTIAL_ITEMS))}
+              />
+            )}
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
 }

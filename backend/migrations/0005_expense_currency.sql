@@ -1,0 +1,1 @@
+ALTER TABLE "expenses" ADD COLUMN "amount_currency" text;

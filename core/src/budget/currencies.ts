@@ -1,0 +1,31 @@
+import { data as iso4217Currencies } from 'currency-codes';
+
+export interface Currency {
+  code: string;
+  name: string;
+}
+
+/** Funds, metals and test codes, which nobody pays with. */
+const UNSPENDABLE_CODE = /^(X(?!AF|CD|CG|OF|PF)..|BOV|CH[EW]|CLF|COU|MXV|USN|UY[IW])$/;
+const DEFAULT_EXPONENT = 2;
+const exponentByCode = new Map(iso4217Currencies.map(({ code, digits }) => [code, digits]));
+
+export function listCurrencies(): Currency[] {
+  return iso4217Currencies
+    .filter(({ code }) => !UNSPENDABLE_CODE.test(code))
+    .map(({ code, currency }) => ({ code, name: currency }));
+}
+
+/** Returns the ISO 4217 number of decimals: 2 for EUR, 0 for JPY. */
+export function getCurrencyExponent(currency: string): number {
+  return exponentByCode.get(currency) ?? DEFAULT_EXPONENT;
+}
+
+export function convertToMajorUnits(amountMinor: number, currency: string): number {
+  return amountMinor / 10 ** getCurrencyExponent(currency);
+}
+
+/** Rounds half up. `toPrecision` removes the binary error that would round 1.005 down. */
+export function convertToMinorUnits(amountMajor: number, currency: string): number {
+  return Math.round(Number((amountMajor * 10 ** getCurrencyExponent(currency)).toPrecision(15)));
+}

@@ -1,0 +1,66 @@
+import { describe, expect, it } from 'vitest';
+import { parseAmount, parseExchangeRate } from './parse-number.ts';
+
+describe.each(['.', ','])(
+  'parseAmount on a device whose decimal separator is "%s"',
+  (separator) => {
+    it.each([
+      ['39,99', 'EUR', 3999],
+      ['39.99', 'EUR', 3999],
+      [' 39.99 ', 'EUR', 3999],
+      ['1.234,56', 'EUR', 123456],
+      ['1,234.56', 'EUR', 123456],
+      ['1 234,56', 'EUR', 123456],
+      ['1\u202f234,56\u00a0€', 'EUR', 123456],
+      ["1'234.50", 'CHF', 123450],
+      ['1,23,456.5', 'INR', 12345650],
+      ['1,000', 'EUR', 100000],
+      ['.5', 'EUR', 50],
+      ['12.', 'EUR', 1200],
+      ['eur 12', 'EUR', 1200],
+      ['$45', 'CAD', 4500],
+      ['1,500', 'JPY', 1500],
+      ['1500.00', 'JPY', 1500],
+      ['１，５００', 'JPY', 1500],
+      ['١٢٫٥', 'AED', 1250],
+      ['0.125', 'KWD', 125],
+    ])('reads %j in %s as %i minor units', (text, currency, value) => {
+      expect(parseAmount(text, currency, separator)).toEqual({ status: 'ok', value });
+    });
+
+    it.each([
+      ['', 'EUR', 'as a number'],
+      ['ten', 'EUR', 'as a number'],
+      ['-5', 'EUR', 'as a number'],
+      ['1e3', 'EUR', 'as a number'],
+      ['1.2.3', 'EUR', 'as a number'],
+      ['$45', 'EUR', 'in EUR'],
+      ['0', 'EUR', 'above zero'],
+      ['12.3456', 'EUR', 'at most 2 decimals'],
+      ['15.5', 'JPY', 'no decimals'],
+      ['99999999999999', 'EUR', 'too large'],
+    ])('refuses %j in %s', (text, currency, cause) => {
+      expect(parseAmount(text, currency, separator).message).toContain(cause);
+    });
+  },
+);
+
+describe('parseExchangeRate', () => {
+  it.each([
+    ['150', '.', 150],
+    ['1.085', '.', 1.085],
+    ['1,085', ',', 1.085],
+    ['0,006', '.', 0.006],
+    ['1,2', '.', 1.2],
+  ])('reads %j where the separator is "%s"', (text, separator, value) => {
+    expect(parseExchangeRate(text, separator)).toEqual({ status: 'ok', value });
+  });
+
+  it('names both readings of an ambiguous rate', () => {
+    expect(parseExchangeRate('1,085', '.').message).toBe('Is that 1085 or 1.085? Type it that way');
+  });
+
+  it('refuses zero', () => {
+    expect(parseExchangeRate('0', '.').status).toBe('invalid');
+  });
+});

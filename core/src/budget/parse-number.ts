@@ -1,0 +1,105 @@
+import { MAX_AMOUNT_MINOR } from '../limits.ts';
+import { expenseFieldsSchema } from '../schemas/index.ts';
+import { convertToMinorUnits, getCurrencyExponent } from './currencies.ts';
+
+/** `message` is in the user's words. */
+export type ParsedNumber = { status: 'ok'; value: number } | { status: 'invalid'; message: string };
+
+export type DecimalSeparator = '.' | ',';
+
+/** Per decimal separator: the integer part, grouped by thousands or lakhs, and the fraction. */
+const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
+  '.': /^(\d*|[1-9]\d{0,2}(?:[, '’]\d{2,3})*[, '’]\d{3})(?:\.(\d*))?$/,
+  ',': /^(\d*|[1-9]\d{0,2}(?:[. '’]\d{3})+)(?:,(\d*))?$/,
+};
+
+interface Reading {
+  decimalSeparator: DecimalSeparator;
+  value: number;
+  decimalCount: number;
+}
+
+/** Converts full-width, Arabic-Indic and Persian digits, and non-breaking spaces, to ASCII. */
+function normalizeDigits(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace('٫', '.')
+    .trim();
+}
+
+/** Reads `text` with each decimal separator, and returns the readings that are well formed. */
+function listReadings(text: string): Reading[] {
+  return (['.', ','] as const).flatMap((decimalSeparator) => {
+    const [, integerPart = '', fraction = ''] = NUMBER_PATTERNS[decimalSeparator].exec(text) ?? [];
+    const value = Number(`${integerPart.replace(/\D/g, '')}.${fraction}`);
+    return Number.isNaN(value) ? [] : [{ decimalSeparator, value, decimalCount: fraction.length }];
+  });
+}
+
+function createInvalidResult(message: string): ParsedNumber {
+  return { status: 'invalid', message };
+}
+
+/** "1,500" has two readings. It is a fraction if it uses the device's separator, else ambiguous. */
+function chooseReading(readings: Reading[], deviceSeparator: DecimalSeparator): ParsedNumber {
+  const [smallest, largest = smallest] = readings.sort(
+    (first, second) => first.value - second.value,
+  );
+  if (smallest.value !== largest.value && smallest.decimalSeparator !== deviceSeparator) {
+    const fractionText = String(smallest.value).replace('.', deviceSeparator);
+    return createInvalidResult(`Is that ${largest.value} or ${fractionText}? Type it that way`);
+  }
+  return smallest.value > 0
+    ? { status: 'ok', value: smallest.value }
+    : createInvalidResult('Enter a number above zero');
+}
+
+/** Removes the code or the symbol of `currency`. Another currency's symbol stays, and is refused. */
+function removeCurrencyAffix(text: string, currency: string): string {
+  const formattedZero = new Intl.NumberFormat('en-US', { style: 'currency', currency }).format(0);
+  return text
+    .replace(/^[^\d\s.,-]+|[^\d\s.,-]+$/g, (affix) =>
+      affix.toUpperCase() === currency || formattedZero.includes(`${affix}0`) ? '' : affix,
+    )
+    .trim();
+}
+
+/** Parses a typed amount into minor units of `currency`. */
+export function parseAmount(
+  text: string,
+  currency: string,
+  deviceSeparator: DecimalSeparator,
+): ParsedNumber {
+  const readings = listReadings(removeCurrencyAffix(normalizeDigits(text), currency));
+  if (readings.length === 0) {
+    return createInvalidResult(`Enter the amount in ${currency} as a number`);
+  }
+  const exponent = getCurrencyExponent(currency);
+  const possibleReadings = readings.filter(
+    ({ value, decimalCount }) =>
+      decimalCount <= exponent || (readings.length === 1 && Number.isInteger(value)),
+  );
+  if (possibleReadings.length === 0) {
+    return createInvalidResult(
+      `${currency} amounts have ${exponent === 0 ? 'no' : `at most ${exponent}`} decimals`,
+    );
+  }
+  const result = chooseReading(possibleReadings, deviceSeparator);
+  if (result.status === 'invalid') {
+    return result;
+  }
+  const value = convertToMinorUnits(result.value, currency);
+  return value <= MAX_AMOUNT_MINOR
+    ? { status: 'ok', value }
+    : createInvalidResult('That amount is too large');
+}
+
+export function parseExchangeRate(text: string, deviceSeparator: DecimalSeparator): ParsedNumber {
+  const readings = listReadings(normalizeDigits(text)).filter(
+    ({ value }) => expenseFieldsSchema.shape.exchangeRate.safeParse(value).success,
+  );
+  return readings.length > 0
+    ? chooseReading(readings, deviceSeparator)
+    : createInvalidResult('Enter the rate as a number above zero');
+}

@@ -1,0 +1,42 @@
+import type { PackingItem } from '../schemas/index.ts';
+
+export const DEFAULT_PACKING_CATEGORY = 'Other';
+export const PACKING_CATEGORIES = [
+  'Clothes',
+  'Documents',
+  'Toiletries',
+  'Electronics',
+  'Health',
+  DEFAULT_PACKING_CATEGORY,
+];
+
+export interface PackingGroup {
+  category: string;
+  items: PackingItem[];
+}
+
+/** A line break, or a comma or semicolon that is neither inside a number nor inside brackets. */
+const ITEM_SEPARATOR = /[\r\n]|[,;，、](?!\d)(?![^(]*\))/;
+const LIST_MARKER = /^([-*•]\s*(\[.?\])?|\d+[.)]\s)/;
+
+/** Splits a typed or pasted list into item names. */
+export function parsePackingItems(text: string): string[] {
+  return text
+    .split(ITEM_SEPARATOR)
+    .map((item) => item.trim().replace(LIST_MARKER, '').trim())
+    .filter(Boolean);
+}
+
+/** Groups by category: those of `PACKING_CATEGORIES` in its order, then any others. */
+export function groupPackingItems(items: readonly PackingItem[]): PackingGroup[] {
+  const getCategory = (item: PackingItem): string => item.category || DEFAULT_PACKING_CATEGORY;
+  const categories = new Set([...PACKING_CATEGORIES, ...items.map(getCategory)]);
+  return Array.from(categories, (category) => ({
+    category,
+    items: items.filter((item) => getCategory(item) === category),
+  })).filter((group) => group.items.length > 0);
+}
+
+export function countPackedItems(items: readonly PackingItem[]): number {
+  return items.filter((item) => item.checked).length;
+}

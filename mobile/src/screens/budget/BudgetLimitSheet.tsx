@@ -1,0 +1,56 @@
+import { buildUpdateOps, parseAmount, type Trip } from '@daybyday/core';
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+import { BottomSheet, Button, FormTextField, useFormSubmit, useZodForm } from '../../components';
+import { useCommitChangeSet } from '../../hooks/useCommitChangeSet';
+import { readParsedNumber } from './read-parsed-number';
+import { useMoneyFormatter } from './useMoneyFormatter';
+
+export interface BudgetSheetProps {
+  trip: Trip;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+function BudgetLimitForm({ trip, onClose }: Omit<BudgetSheetProps, 'isOpen'>): ReactElement {
+  const { id: tripId, currency } = trip;
+  const commitChangeSet = useCommitChangeSet(tripId);
+  const { decimalSeparator, formatAmountInput } = useMoneyFormatter();
+  const schema = z.object({ limit: z.string().trim() }).transform(({ limit }, context) => ({
+    budgetLimitMinor:
+      limit === ''
+        ? null
+        : readParsedNumber(parseAmount(limit, currency, decimalSeparator), 'limit', context),
+  }));
+  const form = useZodForm(schema, {
+    limit: trip.budgetLimitMinor === null ? '' : formatAmountInput(trip.budgetLimitMinor, currency),
+  });
+  const { submitForm, isSubmitting, errorBanner } = useFormSubmit(form, async (values) => {
+    await commitChangeSet({
+      description: 'Changed the budget limit',
+      buildOps: (state) => buildUpdateOps(state, 'trip', tripId, values),
+    });
+    onClose();
+  });
+  return (
+    <>
+      <FormTextField
+        control={form.control}
+        name="limit"
+        label={`Limit in ${currency}`}
+        hint="For the whole trip. Leave it empty for no limit."
+        inputMode="decimal"
+      />
+      {errorBanner}
+      <Button label="Save" size="large" isBusy={isSubmitting} onPress={submitForm} />
+    </>
+  );
+}
+
+export function BudgetLimitSheet({ trip, isOpen, onClose }: BudgetSheetProps): ReactElement {
+  return (
+    <BottomSheet isOpen={isOpen} title="Budget limit" onClose={onClose}>
+      <BudgetLimitForm trip={trip} onClose={onClose} />
+    </BottomSheet>
+  );
+}

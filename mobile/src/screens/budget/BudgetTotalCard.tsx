@@ -1,0 +1,85 @@
+import type { BudgetSummary, Trip } from '@daybyday/core';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactElement } from 'react';
+import { Badge, Button, Card, ProgressBar, Row, Text } from '../../components';
+import { capitalizeText, joinDetails } from '../../format';
+import { useCanEdit } from '../../hooks/useCanEdit';
+import { BudgetLimitSheet } from './BudgetLimitSheet';
+import { TripCurrencySheet } from './TripCurrencySheet';
+import { useMoneyFormatter } from './useMoneyFormatter';
+
+export interface BudgetTotalCardProps {
+  trip: Trip;
+  summary: BudgetSummary;
+}
+
+export function BudgetTotalCard({ trip, summary }: BudgetTotalCardProps): ReactElement {
+  const { budgetLimitMinor: limitMinor } = trip;
+  const { totalMinor, categoryTotals } = summary;
+  const canEdit = useCanEdit(trip.id);
+  const { formatMoney } = useMoneyFormatter();
+  const [openSheet, setOpenSheet] = useState<'limit' | 'currency' | null>(null);
+  const formatAmount = (amountMinor: number): string => formatMoney(amountMinor, trip.currency);
+  const categoryTexts = categoryTotals.map(
+    (total) => `${capitalizeText(total.category)}\u00a0${formatAmount(total.totalMinor)}`,
+  );
+  return (
+    <Card gap="md">
+      <Row justify="space-between" shouldWrap>
+        <Row align="baseline" gap="sm" shouldWrap>
+          <Text variant="display">{formatAmount(totalMinor)}</Text>
+          <Text variant="heading" color="textSecondary">
+            {limitMinor === null ? 'spent' : `/ ${formatAmount(limitMinor)}`}
+          </Text>
+        </Row>
+        {limitMinor !== null && totalMinor > limitMinor && (
+          <Badge
+            tone="warning"
+            icon={TriangleAlert}
+            label={`${formatAmount(totalMinor - limitMinor)} over`}
+          />
+        )}
+        {limitMinor !== null && totalMinor <= limitMinor && (
+          <Badge tone="accent" label={`${formatAmount(limitMinor - totalMinor)} left`} />
+        )}
+      </Row>
+      {limitMinor !== null && (
+        <ProgressBar
+          label="Budget"
+          value={totalMinor}
+          max={limitMinor}
+          valueText={`${formatAmount(totalMinor)} of ${formatAmount(limitMinor)}`}
+        />
+      )}
+      {categoryTexts.length > 0 && <Text variant="meta">{joinDetails(...categoryTexts)}</Text>}
+      {canEdit && (
+        <Row gap="sm" shouldWrap>
+          <Button
+            label={limitMinor === null ? 'Set a limit' : 'Edit limit'}
+            variant="outline"
+            size="compact"
+            isFlexible
+            onPress={() => setOpenSheet('limit')}
+          />
+          <Button
+            label="Currency"
+            variant="outline"
+            size="compact"
+            isFlexible
+            onPress={() => setOpenSheet('currency')}
+          />
+        </Row>
+      )}
+      <BudgetLimitSheet
+        trip={trip}
+        isOpen={openSheet === 'limit'}
+        onClose={() => setOpenSheet(null)}
+      />
+      <TripCurrencySheet
+        trip={trip}
+        isOpen={openSheet === 'currency'}
+        onClose={() => setOpenSheet(null)}
+      />
+    </Card>
+  );
+}

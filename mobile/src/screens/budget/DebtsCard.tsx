@@ -1,0 +1,62 @@
+import { buildSettlementOps, type Debt, type Trip } from '@daybyday/core';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import type { ReactElement } from 'react';
+import { Button, Card, ListRow, useRunAction } from '../../components';
+import { capitalizeText } from '../../format';
+import { useCanEdit } from '../../hooks/useCanEdit';
+import { useCommitChangeSet } from '../../hooks/useCommitChangeSet';
+import { useTripState } from '../../hooks/useTripState';
+import { useMemberNames } from './useMemberNames';
+import { useMoneyFormatter } from './useMoneyFormatter';
+
+export interface DebtsCardProps {
+  trip: Trip;
+  debts: Debt[];
+}
+
+export function DebtsCard({ trip, debts }: DebtsCardProps): ReactElement {
+  const canEdit = useCanEdit(trip.id);
+  const shownState = useTripState(trip.id);
+  const commitChangeSet = useCommitChangeSet(trip.id);
+  const runAction = useRunAction();
+  const { formatMoney } = useMoneyFormatter();
+  const { ownMemberId, getMemberName } = useMemberNames(trip.id);
+
+  function describeDebt({ debtorId, creditorId, amountMinor }: Debt, verb: string): string {
+    return capitalizeText(
+      `${getMemberName(debtorId)} ${verb} ${getMemberName(creditorId)} ${formatMoney(amountMinor, trip.currency)}`,
+    );
+  }
+
+  // The ops are built from the state that is shown, so a double tap records one payment.
+  function settleDebt(debt: Debt): void {
+    runAction(() =>
+      commitChangeSet({
+        description: describeDebt(debt, 'paid'),
+        buildOps: () => buildSettlementOps(shownState, debt),
+      }),
+    );
+  }
+
+  return (
+    <Card padding="rows">
+      {debts.map((debt) => (
+        <ListRow
+          key={debt.debtorId + debt.creditorId}
+          icon={HandCoins}
+          title={describeDebt(debt, debt.debtorId === ownMemberId ? 'owe' : 'owes')}
+          action={
+            canEdit && (
+              <Button
+                label="Settle up"
+                variant="tonal"
+                size="compact"
+                onPress={() => settleDebt(debt)}
+              />
+            )
+          }
+        />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,76 @@
+import {
+  buildCreateOp,
+  buildUpdateOps,
+  convertToWallClock,
+  createId,
+  type Expense,
+  type TripPlan,
+} from '@daybyday/core';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useDiscardPrompt, useFormSubmit, useZodForm, type FormSubmission } from '../../components';
+import { useCommitChangeSet } from '../../hooks/useCommitChangeSet';
+import { useNow } from '../../hooks/useNow';
+import { useTripState } from '../../hooks/useTripState';
+import {
+  convertToFormValues,
+  createExpenseFormSchema,
+  type ExpenseFormControl,
+  type ExpenseFormValues,
+} from './expense-form';
+import { useMemberNames } from './useMemberNames';
+import { useMoneyFormatter } from './useMoneyFormatter';
+
+export interface ExpenseForm extends FormSubmission<void> {
+  control: ExpenseFormControl;
+  /** The expense as it was when the editor opened; undefined for a new one. */
+  expense: Expense | undefined;
+  closeEditor(): void;
+}
+
+function useNewExpenseValues(plan: TripPlan): ExpenseFormValues {
+  const { activeMembers, ownMemberId } = useMemberNames(plan.id);
+  const today = convertToWallClock(useNow(), plan.timezone).date;
+  return {
+    amount: '',
+    currency: plan.currency,
+    rate: '',
+    note: '',
+    category: 'food',
+    dayId: plan.days.find((day) => day.date === today)?.id ?? null,
+    paidByMemberId: ownMemberId,
+    splitMemberIds: activeMembers.map(({ id }) => id),
+  };
+}
+
+export function useExpenseForm(plan: TripPlan, expenseId: string | undefined): ExpenseForm {
+  const navigation = useNavigation();
+  const commitChangeSet = useCommitChangeSet(plan.id);
+  const formatter = useMoneyFormatter();
+  // Comparing with the state at opening leaves alone the fields that a companion edits meanwhile.
+  const [initialState] = useState(useTripState(plan.id));
+  const expense = initialState.expense.get(expenseId ?? '');
+  const newExpenseValues = useNewExpenseValues(plan);
+  const form = useZodForm(
+    createExpenseFormSchema(plan.currency, formatter.decimalSeparator),
+    expense ? convertToFormValues(expense, plan.currency, formatter) : newExpenseValues,
+  );
+  const allowLeaving = useDiscardPrompt(form.formState.isDirty);
+
+  function closeEditor(): void {
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  const submission = useFormSubmit(form, async (fields) => {
+    await commitChangeSet({
+      description: `${expense ? 'Edited' : 'Added'} ${fields.note || 'an expense'}`,
+      buildOps: () =>
+        expense
+          ? buildUpdateOps(initialState, 'expense', expense.id, fields)
+          : [buildCreateOp(initialState, 'expense', createId(), fields)],
+    });
+    closeEditor();
+  });
+  return { ...submission, control: form.control, expense, closeEditor };
+}

@@ -1,0 +1,69 @@
+import { buildCreateOp, createId, listLiveRecords } from '@daybyday/core';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { fillField, pressControl } from '../../../test/render-actions';
+import { renderScreen } from '../../../test/render-app';
+
+function buildItemOps(state) {
+  return ['Hat', 'Socks'].map((text) => buildCreateOp(state, 'packingItem', createId(), { text }));
+}
+
+describe('Packing', () => {
+  it('adds each typed item to the chosen category', async () => {
+    const { getTrip } = await renderScreen('Packing');
+
+    await pressControl('Documents', 'radio');
+    await fillField('Add items', 'Passport, visa');
+    await pressControl('Add');
+
+    expect(listLiveRecords(getTrip().state.packingItem)).toMatchObject([
+      { text: 'Passport', category: 'Documents' },
+      { text: 'visa', category: 'Documents' },
+    ]);
+  });
+
+  it('keeps the typed text when saving fails', async () => {
+    const { platform } = await renderScreen('Packing');
+    await fillField('Add items', 'Passport');
+
+    platform.database.failNextWrite();
+    await pressControl('Add');
+
+    expect(screen.getByLabelText('Add items')).toHaveDisplayValue('Passport');
+  });
+
+  it('counts a checked item in the progress', async () => {
+    await renderScreen('Packing', { buildOps: buildItemOps });
+
+    await pressControl('Hat', 'checkbox');
+
+    expect(screen.getByText('1 of 2 packed')).toBeOnTheScreen();
+  });
+
+  it('deletes an item through its accessibility action', async () => {
+    await renderScreen('Packing', { buildOps: buildItemOps });
+
+    fireEvent(screen.getByRole('checkbox', { name: 'Hat' }), 'accessibilityAction', {
+      nativeEvent: { actionName: 'delete' },
+    });
+
+    expect(await screen.findByText('0 of 1 packed')).toBeOnTheScreen();
+  });
+
+  it('offers the essentials for an empty list', async () => {
+    await renderScreen('Packing');
+
+    await pressControl('Add the essentials');
+
+    expect(screen.getByRole('checkbox', { name: 'Walking shoes' })).not.toBeChecked();
+  });
+
+  it('gives a viewer no edit control', async () => {
+    await renderScreen('Packing', { role: 'viewer', buildOps: buildItemOps });
+
+    expect(screen.getByText('Hat')).toBeOnTheScreen();
+    expect([screen.queryByRole('checkbox'), screen.queryByLabelText('Add items')]).toEqual([
+      null,
+      null,
+    ]);
+  });
+});
