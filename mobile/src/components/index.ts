@@ -6,6 +6,7 @@ export * from './BottomSheet';
 export * from './Button';
 export * from './Card';
 export * from './Chip';
+export * from './ConfirmationCode';
 export * from './EmptyState';
 export * from './ErrorState';
 export * from './Icon';
