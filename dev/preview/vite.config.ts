@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import react from '@vitejs/plugin-react';
 import { defaultClientConditions, defineConfig } from 'vite';
-import { createWorkletsPlugin } from './worklets-plugin.ts';
+import { APP_FILES, createWorkletsPlugin, LIBRARY_FILES } from './worklets-plugin.ts';
 
 /** React Native libraries ship their browser code in `.web.js` files. The app has none. */
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
@@ -16,15 +16,17 @@ export default defineConfig(({ mode }) => {
     root: resolvePath('.'),
     cacheDir: resolvePath('../../.data/vite'),
     define,
-    plugins: [react(), createWorkletsPlugin()],
+    plugins: [react(), createWorkletsPlugin([APP_FILES, LIBRARY_FILES])],
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
       conditions: ['daybyday-source', ...defaultClientConditions],
       extensions: EXTENSIONS,
     },
     optimizeDeps: {
+      // Each icon is its own entry, so every newly used icon would bundle all dependencies again.
+      exclude: ['lucide-react-native'],
       rolldownOptions: {
-        plugins: [createWorkletsPlugin()],
+        plugins: [createWorkletsPlugin([LIBRARY_FILES])],
         resolve: { extensions: EXTENSIONS },
         transform: { define },
       },

@@ -37,6 +37,8 @@ export interface ScreenOptions extends Omit<AppOptions, 'user' | 'route'> {
 
 /** Twelve days before the default trip of `buildTrip`. */
 const DEFAULT_NOW = '2027-05-22T09:00:00Z';
+/** The tab navigator updates its state on a timer after it mounts. */
+const TAB_TRANSITION_MS = 60;
 const TAB_NAMES = ['Trips', 'Today', 'Settings'];
 const TRIPLESS_ROUTES = ['ShareTarget', 'DeleteAccount', 'JoinTrip'];
 const FOREGROUND_APP_STATE = { currentState: 'active', addEventListener: () => ({ remove() {} }) };
@@ -83,9 +85,9 @@ function buildInitialState({ name, params }: NonNullable<AppOptions['route']>) {
     : { routes: [{ name: 'Tabs' }, { name, params }] };
 }
 
-/** Lets pending promises and zero-delay timers run, such as a commit and its sync. */
-export function flushUpdates() {
-  return act(() => new Promise((resolve) => setTimeout(resolve, 0)));
+/** Lets pending promises run, such as a commit, and the timers due within `delayMs`. */
+export function flushUpdates(delayMs = 0) {
+  return act(() => new Promise((resolve) => setTimeout(resolve, delayMs)));
 }
 
 /** Renders the whole app on the real store, with a fake platform and an in-memory backend. */
@@ -124,7 +126,7 @@ export async function renderApp(options: AppOptions = {}) {
   );
   await flushUpdates();
   await waitFor(() => expect(navigation.isReady()).toBe(true));
-  await flushUpdates();
+  await flushUpdates(TAB_TRANSITION_MS);
   return {
     platform,
     backend,

@@ -1,13 +1,7 @@
-import type { TripPullResponse, User } from '@daybyday/core';
+import type { AccountExport } from '@daybyday/core';
 import type { AxiosInstance } from 'axios';
 
-export interface ServerExport {
-  user: User;
-  trips: TripPullResponse[];
-  guideMessages: unknown[];
-}
-
-export async function fetchServerExport(apiClient: AxiosInstance): Promise<ServerExport> {
-  const response = await apiClient.get<ServerExport>('/users/me/export');
+export async function fetchAccountExport(apiClient: AxiosInstance): Promise<AccountExport> {
+  const response = await apiClient.get<AccountExport>('/users/me/export');
   return response.data;
 }

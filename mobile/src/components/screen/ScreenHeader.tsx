@@ -1,7 +1,7 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { resetToTabs } from '../../navigation/actions';
 import { SPACING } from '../../theme';
 import { IconButton } from '../IconButton';
@@ -15,8 +15,9 @@ export interface ScreenHeaderProps {
   hasBackButton: boolean;
 }
 
-/** A longer title uses the heading size, so that the header stays short. */
-const MAX_LARGE_TITLE_LENGTH = 24;
+/** The margins and the back button. */
+const RESERVED_WIDTH = 88;
+const AVERAGE_TITLE_CHARACTER_WIDTH = 14;
 
 export function ScreenHeader({
   title,
@@ -25,6 +26,8 @@ export function ScreenHeader({
   hasBackButton,
 }: ScreenHeaderProps): ReactElement {
   const navigation = useNavigation();
+  const availableWidth = useWindowDimensions().width - RESERVED_WIDTH;
+  const fitsOneLine = title.length * AVERAGE_TITLE_CHARACTER_WIDTH <= availableWidth;
 
   // An invite link that was opened before signing in has no screen below it.
   function goBack(): void {
@@ -35,11 +38,7 @@ export function ScreenHeader({
     <Row gap="md" style={styles.header}>
       {hasBackButton && <IconButton icon={ArrowLeft} label="Back" onPress={goBack} />}
       <Stack isFlexible>
-        <Text
-          role="heading"
-          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
-          numberOfLines={2}
-        >
+        <Text role="heading" variant={fitsOneLine ? 'title' : 'heading'} numberOfLines={2}>
           {title}
         </Text>
         {subtitle ? (

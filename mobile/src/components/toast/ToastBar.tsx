@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
     minHeight: TOAST_HEIGHT,
     borderRadius: RADII.md,
   },
-  message: { flex: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  message: { flex: 1, minWidth: 0, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

@@ -15,7 +15,7 @@ import type {
   RemovalNotice,
   SyncNotice,
 } from '../../sync/notice-types';
-import { SPACING } from '../../theme';
+import { RADII, SPACING } from '../../theme';
 import { Banner, type BannerProps } from '../Banner';
 import { Text } from '../Text';
 import { useShowToast } from '../toast/ToastProvider';
@@ -31,7 +31,7 @@ interface NoticeBannerProps {
 }
 
 /** The banner is pinned, so beyond this share of the window's height it scrolls. */
-const MAX_HEIGHT_FRACTION = 0.35;
+const MAX_HEIGHT_FRACTION = 0.42;
 
 function NoticeBanner({ notice, heading, lines, action }: NoticeBannerProps): ReactElement {
   const { notices } = useUserData();
@@ -119,5 +119,11 @@ export function SyncNoticeBanner({ tripId }: { tripId?: string }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 0, flexShrink: 0, marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
+  container: {
+    flexGrow: 0,
+    flexShrink: 0,
+    marginHorizontal: SPACING.lg,
+    marginBottom: SPACING.md,
+    borderRadius: RADII.md,
+  },
 });

@@ -1,7 +1,7 @@
 import type { TripMember } from '@daybyday/core';
 import { useState, type ReactElement } from 'react';
-import { ActionMenu, Avatar, Badge, ListRow, useBusyAction } from '../../components';
-import { capitalizeText } from '../../format';
+import { ActionMenu, Avatar, ListRow, useBusyAction } from '../../components';
+import { capitalizeText, joinDetails } from '../../format';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useUser } from '../../hooks/useUser';
 import { listMemberCommands, type MemberCommand } from './member-commands';
@@ -37,14 +37,9 @@ export function MemberRow({ member, canManageMembers }: MemberRowProps): ReactEl
     <>
       <ListRow
         title={isCurrentUser ? `${name} (you)` : name}
-        subtitle={isPending ? 'Invite pending' : member.inviteEmail}
+        subtitle={isPending ? undefined : member.inviteEmail}
+        meta={joinDetails(capitalizeText(member.role), isPending && 'Invite pending')}
         leading={<Avatar name={name} tone={isPending ? 'neutral' : 'accent'} />}
-        trailing={
-          <Badge
-            label={capitalizeText(member.role)}
-            tone={member.role === 'owner' ? 'accent' : 'neutral'}
-          />
-        }
         hasChevron={hasMenu}
         isDisabled={isBusy}
         onPress={hasMenu ? () => setIsMenuOpen(true) : undefined}

@@ -21,6 +21,7 @@ import { formatCount } from '../../format';
 import { useConfirm, type Confirmation } from '../../hooks/useConfirm';
 import { useUnsyncedEditCount } from '../../hooks/useUnsyncedEditCount';
 import { useUser } from '../../hooks/useUser';
+import { ConsentRow } from '../guide/ConsentRow';
 import { NameSheet } from './NameSheet';
 import { ReminderSettings } from './ReminderSettings';
 import { useExportData } from './useExportData';
@@ -79,6 +80,7 @@ export function SettingsScreen(): ReactElement {
       <ReminderSettings />
       <SectionHeader title="Your data" />
       <Card padding="rows">
+        <ConsentRow />
         <ListRow
           icon={Download}
           title="Export all data"

@@ -3,6 +3,10 @@ import { COMPANION } from '@daybyday/core/test/build-trip';
 import { act, screen } from '@testing-library/react-native';
 import { fillField, pressControl } from '../../../test/render-actions';
 import { renderScreen } from '../../../test/render-app';
+import { putDeviceValue } from '../../database/device-values';
+import { GUIDE_REPLIES } from '../../guide/guide-values';
+
+const GUIDE_REPLY = { message: { id: 'message', text: 'Try the market.' }, proposals: [] };
 
 async function renderWithUnsyncedEdit() {
   const app = await renderScreen('Settings', { trip: { events: [{ title: 'Lunch' }] } });
@@ -50,17 +54,27 @@ describe('SettingsScreen', () => {
     expect(trips).toMatchObject([{ title: 'Renamed', events: [{ title: 'Lunch' }] }]);
   });
 
+  it('exports the guide conversation offline', async () => {
+    const { platform, tripId, getUserData, setOnline } = await renderScreen('Settings');
+    await getUserData().deviceValues.writeValues(tripId, [
+      putDeviceValue(GUIDE_REPLIES, 'message', GUIDE_REPLY),
+    ]);
+    await setOnline(false);
+
+    expect(await exportData(platform)).toMatchObject({ guideMessages: [GUIDE_REPLY] });
+  });
+
   it('adds what only the server has to the export', async () => {
     const { platform, backend, tripId } = await renderWithUnsyncedEdit();
     const tripIds = [tripId, backend.addTrip({ title: 'Porto' })];
     backend.addRoute('GET /users/me/export', ({ user }) => ({
       trips: tripIds.map((id) => backend.server.pullTrip(user.id, id)),
-      guideMessages: [{ id: 'message', text: 'Where should we eat?' }],
+      guideMessages: [GUIDE_REPLY],
     }));
 
     expect(await exportData(platform)).toMatchObject({
       trips: [{ title: 'Renamed' }, { title: 'Porto' }],
-      guideMessages: [{ text: 'Where should we eat?' }],
+      guideMessages: [GUIDE_REPLY],
     });
   });
 

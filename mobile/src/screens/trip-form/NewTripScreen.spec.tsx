@@ -78,6 +78,20 @@ describe('NewTripScreen', () => {
     expect(getCreatedTrip()).toMatchObject({ destination: 'Italy', destinationLat: null });
   });
 
+  it('asks when two well-known cities have the typed name', async () => {
+    const { platform, getCreatedTrip } = await openForm([
+      { ...KYOTO, id: '1', name: 'Portland', address: 'Oregon', lng: -122.7, popularity: 70 },
+      { ...KYOTO, id: '2', name: 'Portland', address: 'Maine', lng: -70.3, popularity: 55 },
+    ]);
+    platform.dialogs.pressButton('Use Portland');
+
+    await fillField('Destination', 'Portland');
+    await startEmptyTrip();
+
+    expect(platform.dialogs.requests).toHaveLength(1);
+    expect(getCreatedTrip().destination).toBe('Portland, Oregon');
+  });
+
   it('keeps a chosen time zone when it resolves the destination', async () => {
     const { getCreatedTrip } = await openForm();
 

@@ -1,9 +1,10 @@
-import type { GazetteerPlace } from '@daybyday/core';
+import { isSameRegion, type GazetteerPlace } from '@daybyday/core';
 import { listSearchWords } from '../../format';
 import type { TripFormValues } from './trip-form-schema';
 
-/** Below this, a town may share its name with the country or region that the user means. */
+/** Below this, a town may share its name with the region that the user means. */
 const MIN_UNAMBIGUOUS_POPULARITY = 40;
+const MIN_POPULARITY_MARGIN = 20;
 
 export function formatCity({ name, address }: GazetteerPlace): string {
   return address === '' ? name : `${name}, ${address}`;
@@ -28,13 +29,28 @@ export function getCityValues(
   };
 }
 
-/** Tells whether `text` is a well-known city's name, alone or with words of its address. */
-export function isUnambiguousMatch(text: string, city: GazetteerPlace): boolean {
+/** Tells whether `text` is the city's name, alone or with words of its address. */
+function isNameOfCity(text: string, city: GazetteerPlace): boolean {
   const typedWords = listSearchWords(text);
   const cityWords = listSearchWords(formatCity(city));
   return (
-    city.popularity >= MIN_UNAMBIGUOUS_POPULARITY &&
     listSearchWords(city.name).every((word) => typedWords.includes(word)) &&
     typedWords.every((word) => cityWords.includes(word))
+  );
+}
+
+/** Tells whether `text` names `city`, and `city` is far better known than any namesake. */
+export function isUnambiguousMatch(
+  text: string,
+  city: GazetteerPlace,
+  otherCities: GazetteerPlace[],
+): boolean {
+  const namesakes = otherCities.filter(
+    (other) => isNameOfCity(text, other) && !isSameRegion(city, other),
+  );
+  return (
+    isNameOfCity(text, city) &&
+    city.popularity >= MIN_UNAMBIGUOUS_POPULARITY &&
+    namesakes.every(({ popularity }) => city.popularity - popularity >= MIN_POPULARITY_MARGIN)
   );
 }

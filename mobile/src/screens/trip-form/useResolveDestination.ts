@@ -19,14 +19,15 @@ export function useResolveDestination(): (values: TripFormValues) => Promise<Tri
     if (!isOnline || destination === '' || destinationLat !== null) {
       return values;
     }
-    const [city] = await searchPlaces(apiClient, { query: destination, category: 'city' }).catch(
-      () => [],
-    );
+    const [city, ...otherCities] = await searchPlaces(apiClient, {
+      query: destination,
+      category: 'city',
+    }).catch(() => []);
     if (!city) {
       return values;
     }
     const isAccepted =
-      isUnambiguousMatch(destination, city) ||
+      isUnambiguousMatch(destination, city, otherCities) ||
       (await dialogs.showDialog({
         title: `Did you mean ${formatCity(city)}?`,
         message: "The destination sets the trip's time zone and where the guide looks for places.",

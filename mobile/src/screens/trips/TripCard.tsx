@@ -13,6 +13,8 @@ export interface TripCardProps {
   timing: TripTiming;
 }
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function TripCard({ trip, timing }: TripCardProps): ReactElement {
   const navigation = useNavigation();
   const { formatDateRange } = useFormatters();
@@ -36,7 +38,7 @@ export function TripCard({ trip, timing }: TripCardProps): ReactElement {
             {joinDetails(
               formatDateRange(trip.startDate, trip.endDate, timing),
               timing.label,
-              formatCount(trip.travellers, 'traveller'),
+              formatCount(trip.travellers, 'traveller').replace(' ', NO_BREAK_SPACE),
             )}
           </Text>
         </Stack>
