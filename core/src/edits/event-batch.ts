@@ -6,7 +6,7 @@ import {
 } from '../change-sets/index.ts';
 import { createId } from '../create-id.ts';
 import { getPlanDay, getTripPlan, type TripPlan } from '../plan/index.ts';
-import { eventFieldsSchema, type Op } from '../schemas/index.ts';
+import { eventFieldsSchema, type Fields, type Op } from '../schemas/index.ts';
 import { convertToInstant, type LocalTime } from '../time/index.ts';
 import { isJourney } from '../travel/index.ts';
 import { buildDraftOps, isLiveEvent } from './draft-ops.ts';
@@ -34,6 +34,7 @@ export class EventBatch {
   private readonly draftsByDayId = new Map<string, EventDraft[]>();
   private readonly editedDraftById = new Map<string, EventDraft>();
   private readonly deletedEventIds = new Set<string>();
+  private defaultFields: Fields<'event'> | undefined;
 
   constructor(state: TripState) {
     this.state = state;
@@ -51,8 +52,10 @@ export class EventBatch {
       return this;
     }
     const { dayId, title, startTime = null } = changes;
+    // Parsed once for its defaults, since `applyChanges` sets the day and the title of each event.
+    this.defaultFields ??= eventFieldsSchema.parse({ dayId, title });
     const draft: EventDraft = {
-      ...eventFieldsSchema.parse({ dayId, title }),
+      ...this.defaultFields,
       id,
       date: getPlanDay(this.plan, dayId).date,
       startInstant: null,

@@ -7,7 +7,7 @@ import { selectApprovedCards, selectUnblockedCards, type CardSelection } from '.
 import { summarizePayload } from './event-summary.ts';
 import { findPreviousStop, type PreviousStop } from './previous-stop.ts';
 import type { EventSummary, ProposalCard } from './proposal.ts';
-import { buildScenario, type Scenario } from './scenario.ts';
+import { getScenario, type Scenario } from './scenario.ts';
 
 export interface CardReview {
   blocker: CardBlocker | null;
@@ -75,7 +75,7 @@ export class ProposalReviewer {
   }
 
   private getApprovedScenario(): Scenario {
-    this.approvedScenario ??= buildScenario(this.state, this.approved);
+    this.approvedScenario ??= getScenario(this.state, this.approved);
     return this.approvedScenario;
   }
 
@@ -92,6 +92,6 @@ export class ProposalReviewer {
       return this.getApprovedScenario();
     }
     const cards = this.cards.filter((card) => card.status === 'approved' || isPendingInGroup(card));
-    return buildScenario(this.state, selectUnblockedCards(this.state, cards));
+    return getScenario(this.state, selectUnblockedCards(this.state, cards));
   }
 }

@@ -1,5 +1,6 @@
 import type { TripState } from '../change-sets/index.ts';
 import { getTripPlan, type TripPlan } from '../plan/index.ts';
+import { memoizeByIdentity } from '../plan/memoize-by-identity.ts';
 import { isJourney } from '../travel/index.ts';
 import { checkTrip, listNewOrWorseIssues, type TripIssue } from '../trip-check/index.ts';
 import { getCardDate } from './card-blocker.ts';
@@ -36,7 +37,7 @@ function listCauses(cards: ProposalCard[], issue: TripIssue): ProposalCard[] {
   return indirectCauses.length > 0 ? indirectCauses : cards;
 }
 
-export function buildScenario(state: TripState, selection: CardSelection): Scenario {
+function buildScenario(state: TripState, selection: CardSelection): Scenario {
   const currentPlan = getTripPlan(state);
   const plan = getTripPlan(projectOps(state, buildSelectionOps(state, selection)), currentPlan);
   const issuesByProposalId = new Map<string, TripIssue[]>(
@@ -48,4 +49,24 @@ export function buildScenario(state: TripState, selection: CardSelection): Scena
     }
   }
   return { plan, issuesByProposalId };
+}
+
+const MAX_CACHED_SCENARIOS = 8;
+const getScenarioCache = memoizeByIdentity<TripState, Map<string, Scenario>>(() => new Map());
+
+/** Caches the latest few, since approving a card leaves the scenario of its whole group as it was. */
+export function getScenario(state: TripState, selection: CardSelection): Scenario {
+  const cache = getScenarioCache(state);
+  const key = JSON.stringify(
+    selection.cards.map(({ proposal, choices }) => [proposal.id, choices]),
+  );
+  const scenario = cache.get(key) ?? buildScenario(state, selection);
+  // A map keeps its insertion order, so the first key is the least recently used.
+  cache.delete(key);
+  cache.set(key, scenario);
+  if (cache.size > MAX_CACHED_SCENARIOS) {
+    const [oldestKey] = cache.keys();
+    cache.delete(oldestKey);
+  }
+  return scenario;
 }

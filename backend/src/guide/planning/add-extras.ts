@@ -4,7 +4,7 @@ import { computeNearestKm, MUST_SEE_POPULARITY, rankNearby, type Candidate } fro
 import type { DayPlanner } from './day-planner.ts';
 import { createVisitStop, findSunsetTime, shiftTime, type GuideStop } from './guide-stop.ts';
 
-const SUNSET_VISIT = { durationMin: 40, earliestOffsetMin: -35, latestOffsetMin: -20 };
+const SUNSET_VISIT = { durationMin: 40, earliestOffsetMin: -35, latestOffsetMin: -15 };
 const SUNSET_REACH = { maxKm: 6, pointsPerKm: 5 };
 /** A viewpoint this close to one of the day's stops shows the same view again. */
 const SAME_VIEW_KM = 0.2;
@@ -48,7 +48,8 @@ export function addCafe(planner: DayPlanner, area: Area, sights: Candidate[]): v
 
 /** Adds a drink near dinner, for those who like nightlife or have saved the bar. */
 export function addBar(planner: DayPlanner, { candidates, center, preferences }: Area): void {
-  const likesNightlife = preferences.interests?.includes('nightlife');
+  const { interests = [] } = preferences;
+  const likesNightlife = interests.includes('nightlife') && !interests.includes('kids');
   const bars = candidates.filter(
     ({ category, isSaved }) => category === 'bar' && (likesNightlife || isSaved),
   );

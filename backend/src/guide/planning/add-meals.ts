@@ -4,9 +4,10 @@ import { rankNearby, type Candidate, type Proximity } from './candidate.ts';
 import type { DayPlanner } from './day-planner.ts';
 import type { GuideStop } from './guide-stop.ts';
 
+/** A meal starts after `latestStart` only if the day's events leave no earlier time. */
 const DRAFTED_MEALS = [
-  { meal: 'lunch', durationMin: 60 },
-  { meal: 'dinner', durationMin: 75 },
+  { meal: 'lunch', durationMin: 60, latestStart: '13:40' },
+  { meal: 'dinner', durationMin: 75, latestStart: '20:45' },
 ] as const;
 /** An existing meal that starts in one of these periods counts as that meal. */
 const MEAL_PERIODS: Record<Meal, { from: string; until: string }> = {
@@ -44,11 +45,10 @@ export function createMealStop(place: Candidate, meal: Meal): GuideStop {
 /** Keeps time for the meals that the day lacks, so that sights cannot crowd them out. */
 export function reserveMeals(planner: DayPlanner, { center, candidates }: Area): void {
   const timezone = candidates.at(0)?.timezone;
-  for (const { meal, durationMin } of DRAFTED_MEALS) {
+  for (const { meal, durationMin, latestStart } of DRAFTED_MEALS) {
     if (!findMealEvent(planner.day, meal) && !planner.stops.some((stop) => stop.meal === meal)) {
-      planner.addFirstFitting([
-        { id: meal, meal, durationMin, timezone, place: null, region: center },
-      ]);
+      const stop = { id: meal, meal, durationMin, timezone, place: null, region: center };
+      planner.addFirstFitting([{ ...stop, latestStart }, stop]);
     }
   }
 }
@@ -67,14 +67,16 @@ function getMealProximity(planner: DayPlanner, area: Area, meal: Meal): Proximit
 
 /** Gives each reserved meal a restaurant near the route. A meal with none stays without a place. */
 export function chooseRestaurants(planner: DayPlanner, area: Area): void {
-  for (const { meal, region } of planner.stops) {
+  for (const { meal, region, latestStart } of planner.stops) {
     if (meal && region === area.center) {
       const restaurants = area.candidates.filter(
         (place) => servesMeal(place, meal) && !planner.listPlaces().includes(place),
       );
       const proximity = getMealProximity(planner, area, meal);
       const options = rankNearby(restaurants, area.preferences, proximity);
-      planner.addFirstFitting(options.map((place) => createMealStop(place, meal)));
+      planner.addFirstFitting(
+        options.map((place) => ({ ...createMealStop(place, meal), latestStart })),
+      );
     }
   }
 }

@@ -32,9 +32,15 @@ const SIGHT_BUDGETS: Record<Pace, SightBudget> = {
   packed: { count: 7, minutes: 480 },
 };
 const MAX_HOP_KM = 12;
-const POINTS_PER_HOP_KM = 10;
+/** The more days remain, the better a distant sight can wait for a day in its own district. */
+const POINTS_PER_HOP_KM = { lastDay: 10, perLaterDay: 4, max: 22 };
+const NEXT_DOOR = { maxKm: 0.6, points: 12 };
+/** Leftover minutes stay free rather than go to a place that ranks lower than this. */
+const SHORTLIST_LENGTH = 6;
+/** A day trip is made once, so it may be somewhat longer than a day in town. */
+const DAY_TRIP_EXTRA_MINUTES = 60;
 /** On a free day, the main sight is worth crossing the city for. */
-const POINTS_PER_KM_TO_MAIN_SIGHT = 0.3;
+const POINTS_PER_KM_TO_MAIN_SIGHT = 0.7;
 const DAY_TRIP_PENALTY = 60;
 
 export function listSightEvents(day: PlanDay): PlanEvent[] {
@@ -83,7 +89,7 @@ function rankMainSights({ plan, day }: DayPlanner, area: Area, sights: Candidate
     (day.index === 0 ||
       plan.days.length < 3 ||
       computeNearestKm(place, visitedPoints) < MAX_HOP_KM);
-  const pointsPerKm = isFreeDay ? POINTS_PER_KM_TO_MAIN_SIGHT : POINTS_PER_HOP_KM;
+  const pointsPerKm = isFreeDay ? POINTS_PER_KM_TO_MAIN_SIGHT : POINTS_PER_HOP_KM.lastDay;
   return rankNearby(
     sights,
     area.preferences,
@@ -101,14 +107,17 @@ function rankNextSights(
 ): Candidate[] {
   const chosenPlaces = planner.listPlaces();
   const isDayTrip = isOutOfTown(points[0], area);
+  const { lastDay, perLaterDay, max } = POINTS_PER_HOP_KM;
+  const pointsPerKm = Math.min(lastDay + perLaterDay * (area.remainingDayCount - 1), max);
   return rankNearby(
     sights.filter((place) => !chosenPlaces.includes(place)),
     area.preferences,
-    { points, maxKm: MAX_HOP_KM, pointsPerKm: POINTS_PER_HOP_KM },
+    { points, maxKm: MAX_HOP_KM, pointsPerKm },
     (place) =>
       (isOutOfTown(place, area) === isDayTrip ? 0 : DAY_TRIP_PENALTY) +
+      (computeNearestKm(place, points) <= NEXT_DOOR.maxKm ? 0 : NEXT_DOOR.points) +
       computeRepeatPenalty(place, chosenPlaces),
-  );
+  ).slice(0, SHORTLIST_LENGTH);
 }
 
 /**
@@ -124,11 +133,14 @@ export function addSights(planner: DayPlanner, area: Area): Candidate[] {
   const addedPlaces: Candidate[] = [];
   while (addedPlaces.length < budget.count && budget.minutes > 0) {
     const points = [...listFixedPoints(planner.day), ...addedPlaces];
-    const shortSights = openSights.filter((place) => place.visitMinutes <= budget.minutes);
     const options =
       points.length === 0
         ? rankMainSights(planner, area, openSights)
-        : rankNextSights(planner, area, shortSights, points);
+        : rankNextSights(planner, area, openSights, points).filter(
+            (place) =>
+              place.visitMinutes <=
+              budget.minutes + (isOutOfTown(place, area) ? DAY_TRIP_EXTRA_MINUTES : 0),
+          );
     const stop = planner.addFirstFitting(options.map((place) => createVisitStop(place, date)));
     if (!stop?.place) {
       break;

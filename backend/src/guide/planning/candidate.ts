@@ -27,8 +27,8 @@ export interface Preferences extends DayLimits {
 
 export const MUST_SEE_POPULARITY = 90;
 
-/** Added to a place's popularity, which runs from 0 to 100. */
-const POINTS = { saved: 80, keyword: 40, mustSee: 25, interest: 14, forChildrenOnly: -40 };
+/** Added to a place's popularity, which runs from 0 to 100. A saved place outranks any sight. */
+const POINTS = { saved: 180, keyword: 40, mustSee: 25, interest: 14, forChildrenOnly: -40 };
 /** Per earlier stop of the same category on the day. */
 const REPEAT_PENALTIES: Partial<Record<PlaceCategory, number>> = { sight: 5, viewpoint: 18 };
 const DEFAULT_REPEAT_PENALTY = 25;

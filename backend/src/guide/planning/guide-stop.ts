@@ -23,6 +23,7 @@ export interface GuideStop extends Stop {
 const OUTDOOR_CATEGORIES: PlaceCategory[] = ['park', 'beach', 'viewpoint'];
 /** The hours assumed for a place whose own are unknown. */
 const USUAL_HOURS = { opening: '10:00', closing: '18:00' };
+const USUAL_MARKET_HOURS = { opening: '10:00', closing: '15:30' };
 const LATEST_SIGHTSEEING_END = '19:30';
 const CAFE_LIMITS: StartLimits = { earliestStart: '15:00', latestStart: '17:30' };
 const EVENING_LIMITS: StartLimits = { earliestStart: '19:00' };
@@ -59,7 +60,8 @@ export function getVisitLimits(place: GazetteerPlace, date: LocalDate): StartLim
     return EVENING_LIMITS;
   }
   const isOutdoors = OUTDOOR_CATEGORIES.includes(place.category);
-  const assumedHours = place.openingHours || isOutdoors ? undefined : USUAL_HOURS;
+  const usualHours = place.category === 'market' ? USUAL_MARKET_HOURS : USUAL_HOURS;
+  const assumedHours = place.openingHours || isOutdoors ? undefined : usualHours;
   const [latestEnd] = [
     assumedHours?.closing ?? LATEST_SIGHTSEEING_END,
     (isOutdoors && findSunsetTime(place, date)) || LATEST_SIGHTSEEING_END,

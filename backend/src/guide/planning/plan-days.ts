@@ -53,15 +53,18 @@ export interface PlannedDays {
   nextDayIndex: number | null;
 }
 
-function getPlaceCoverage(areas: (Area | null)[], pace: Pace): PlaceCoverage {
+function getPlaceCoverage(
+  areas: (Area | null)[],
+  { plan, destination }: TripGazetteer,
+): PlaceCoverage {
   const area = areas.at(-1);
   if (!area) {
-    return areas.length === 0 ? 'away' : 'unknown';
+    return areas.length === 0 && destination ? 'away' : 'unknown';
   }
   if (!area.candidates.some(isSight)) {
     return 'exhausted';
   }
-  return isShortOfSights(area, pace) ? 'few' : 'enough';
+  return isShortOfSights(area, plan.pace) ? 'few' : 'enough';
 }
 
 /** Returns the main sight, if any was added. */
@@ -104,7 +107,7 @@ async function planDay(
     const sight = area && fillDay(planner, area, needsSunset);
     return sight ? { name: sight.name, isOutOfTown: isOutOfTown(sight, area) } : [];
   });
-  const placeCoverage = getPlaceCoverage(areas, plan.pace);
+  const placeCoverage = getPlaceCoverage(areas, gazetteer);
   const stops = listPlannedStops(planner, preferences);
   return {
     date: day.date,

@@ -1,4 +1,4 @@
-import type { GuideContext } from '@daybyday/backend/guide/guide-model';
+import type { GuideContext, GuideModelRequest } from '@daybyday/backend/guide/guide-model';
 import { normalizeName } from '@daybyday/backend/places/names/normalize-name';
 import { isSameRegion, listPlanEvents } from '@daybyday/core';
 import type { GazetteerPlace, PlanDay, PlanEvent } from '@daybyday/core';
@@ -32,7 +32,10 @@ export async function searchLocalPlaces(
   const query = name.replace(/^the /i, '');
   const exactMatch = await tools.matchPlace({ name: query }, dayIndex);
   const places = exactMatch ? [exactMatch] : await tools.searchPlaces(query, dayIndex);
-  return places.filter((place) => tools.listBases().some((base) => isSameRegion(base, place)));
+  const bases = tools.listBases();
+  return places.filter(
+    (place) => bases.length === 0 || bases.some((base) => isSameRegion(base, place)),
+  );
 }
 
 /** Matches by title, then by words, then through the gazetteer's other names and typos. */
@@ -59,6 +62,14 @@ export async function matchEvents(
   return events.filter((event) => places.some(({ id }) => id === event.place?.providerPlaceId));
 }
 
+/** Returns the plan's events that the latest reply with cards was about. */
+function listDiscussedEvents({ plan, history }: GuideModelRequest): PlanEvent[] {
+  const { proposals = [] } = history.findLast((reply) => reply.proposals.length > 0) ?? {};
+  return listPlanEvents(plan).filter(({ id }) =>
+    proposals.some(({ payload }) => payload.eventId === id),
+  );
+}
+
 export function createUnknownEventError(phrase: string): ClarificationError {
   return new ClarificationError(
     `I couldn't find “${phrase}” in your plan. Use its name as the itinerary shows it, and apply any cards first.`,
@@ -66,10 +77,15 @@ export function createUnknownEventError(phrase: string): ClarificationError {
 }
 
 /** Returns the one event that a phrase such as "lunch on Friday" names, else asks which. */
-export async function getNamedEvent(context: GuideContext, phrase: string): Promise<PlanEvent> {
-  const { plan } = context;
+export async function getNamedEvent(
+  request: GuideModelRequest,
+  phrase: string,
+): Promise<PlanEvent> {
+  const { plan } = request;
   const { days, time, rest } = parseWhen(phrase, plan);
-  const matches = await matchEvents(context, rest, days);
+  const matches = /^(?:it|that)$/i.test(rest)
+    ? listDiscussedEvents(request)
+    : await matchEvents(request, rest, days);
   const events = matches.filter(({ startTime }) => !time || startTime === time);
   if (events.length === 0) {
     throw createUnknownEventError(phrase);

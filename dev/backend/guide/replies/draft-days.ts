@@ -36,7 +36,7 @@ function describeCoverage(
     hasCoverage('few') && !wasShortageMentioned && SHORTAGE_NOTE,
     hasCoverage('exhausted') && "I've run out of sights here, so the rest is yours to fill.",
     hasCoverage('unknown') &&
-      `I don't know any places for ${unknownRegion} yet. You can add your own in the itinerary, and I can still check your timing and read your bookings.`,
+      `I don't know any places for ${unknownRegion} yet. I plan by city, so for a country or a region, add where you're staying and ask again. You can also add your own places, and I'll check the timing.`,
   ]);
 }
 

@@ -1,11 +1,19 @@
 import type { GuideModelRequest, GuideReply } from '@daybyday/backend/guide/guide-model';
+import { findMealEvent } from '@daybyday/backend/guide/planning/add-meals';
 import type { PlannedStop } from '@daybyday/backend/guide/planning/planned-stop';
 import type {
   SuggestionRequest,
   Suggestions,
 } from '@daybyday/backend/guide/planning/suggest-stops';
-import { getEventEnd, getFinalPlace, getPlanDay, isTimedEvent, isVisit } from '@daybyday/core';
-import type { PlanEvent, StartLimits } from '@daybyday/core';
+import {
+  estimateTravel,
+  getEventEnd,
+  getFinalPlace,
+  getPlanDay,
+  isTimedEvent,
+  isVisit,
+} from '@daybyday/core';
+import type { Meal, PlanEvent, StartLimits } from '@daybyday/core';
 import { ClarificationError } from '../clarification.ts';
 import { matchEvents, searchLocalPlaces } from '../language/match-events.ts';
 import { findMeal, listSubjects } from '../language/parse-subject.ts';
@@ -113,21 +121,37 @@ function describeSuggestions({ stops, alternatives }: Suggestions, { label }: An
   ]);
 }
 
+/** A search for a meal comes up empty when the best restaurant there is already in the plan. */
+function mentionPlannedMeal(
+  { plan }: GuideModelRequest,
+  meal: Meal,
+  { near }: Anchor,
+): string | undefined {
+  const event = plan.days
+    .map((day) => findMealEvent(day, meal))
+    .find((other) => near && other?.place && estimateTravel(near, other.place).mode === 'walk');
+  return event && `You already have ${event.title} close by, on ${formatDay(plan, event.date)}.`;
+}
+
 export async function findPlaces(
   request: GuideModelRequest,
   options: Pick<SuggestionRequest, 'count' | 'excludedPlaceIds'> = {},
 ): Promise<GuideReply> {
   const when = parseWhen(request.text, request.plan);
   const anchor = await findAnchor(request, when);
+  const kind = parseRequestedKind(when);
   const suggestions = await request.tools.suggestStops({
-    ...parseRequestedKind(when),
+    ...kind,
     ...(when.time ? { earliestStart: when.time } : when.partOfDay),
     dayIndex: when.days.at(0)?.index,
     ...anchor,
     ...options,
   });
   return {
-    text: describeSuggestions(suggestions, anchor),
+    text: joinSentences([
+      kind.meal && suggestions.stops.length === 0 && mentionPlannedMeal(request, kind.meal, anchor),
+      describeSuggestions(suggestions, anchor),
+    ]),
     drafts: addReasons(suggestions.stops, request.climate),
   };
 }

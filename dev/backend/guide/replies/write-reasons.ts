@@ -10,6 +10,7 @@ const SQUARE_NAME = /^(praça|plaza|plaça|piazza|place) /i;
 const CATEGORY_NOUNS: Partial<Record<PlaceCategory, string>> = {
   sight: 'landmark',
   cafe: 'café',
+  shop: 'place to shop',
   entertainment: 'outing',
   other: 'place',
 };
@@ -41,6 +42,7 @@ const RESTAURANT_CLAUSES: Partial<Record<Interest, string>> = {
 };
 const SHORT_WALK_MINUTES = 10;
 const LONG_VISIT_MINUTES = 120;
+const QUICK_MEAL_MINUTES = 45;
 const QUICK_VISIT_MINUTES = 25;
 export const HOT_DAY_C = 26;
 export const WET_MONTH_MM = 90;
@@ -51,7 +53,7 @@ function getNoun({ name, category, interests }: Candidate): string {
   if (category === 'restaurant' && interests.includes('markets')) {
     return 'food market';
   }
-  const isNamedByKind = category === 'sight' || category === 'park';
+  const isNamedByKind = category === 'sight' || (category === 'park' && !/\bpark$/i.test(name));
   const noun = SQUARE_NAME.test(name) ? 'square' : NOUN_IN_NAME.exec(name)?.[1].toLowerCase();
   return (isNamedByKind && noun) || (CATEGORY_NOUNS[category] ?? category);
 }
@@ -92,11 +94,13 @@ function findWishClause({ sunsetTime, matchedKeyword }: PlacedStop): string | un
   return matchedKeyword && (isSeafood ? 'for the seafood you asked for' : 'to match your wishes');
 }
 
-function listMealClauses({ place, meal }: PlacedStop): (string | undefined)[] {
+function listMealClauses({ place, meal }: PlacedStop): (string | false | undefined)[] {
   return [
     ...place.interests.map((interest) => RESTAURANT_CLAUSES[interest]),
+    place.visitMinutes >= LONG_VISIT_MINUTES && 'for a long, unhurried meal',
+    place.visitMinutes <= QUICK_MEAL_MINUTES && 'for something quick and casual',
     meal === 'dinner'
-      ? pickVariant(['for an unhurried evening', 'to end the day', 'after time to rest'], place)
+      ? pickVariant(['to end the day', 'for your evening in town'], place)
       : pickVariant(['with hardly a detour', 'handy for your other stops'], place),
   ];
 }
@@ -111,7 +115,7 @@ function listClauses(stop: PlacedStop, climate?: TripClimate): string[] {
     ...sharedInterests.map((interest) => pickVariant(INTEREST_CLAUSES[interest], place)),
     previousStop && place.visitMinutes <= QUICK_VISIT_MINUTES && 'as a quick stop on the way',
     walkMinutes <= SHORT_WALK_MINUTES && `a short walk from ${previousStop?.name}`,
-    previousStop ? `easy to pair with ${previousStop.name}` : 'to start the day',
+    previousStop ? `an easy next stop after ${previousStop.name}` : 'to start the day',
   ];
   return [findWishClause(stop), ...(stop.meal ? listMealClauses(stop) : visitClauses)].filter(
     (clause) => typeof clause === 'string',

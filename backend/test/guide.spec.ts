@@ -1,0 +1,206 @@
+import { once } from 'node:events';
+import { createId, listPlanEvents } from '@daybyday/core';
+import { buildAddDraft } from '@daybyday/core/test/build-proposals';
+import { afterAll, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
+import { DisabledGuideModel } from '../src/guide/disabled-guide-model.ts';
+import { buildCannedReply, FakeGuideModel } from './support/fake-guide-model.ts';
+import { startConversation } from './support/test-guide.ts';
+import { createAttachment } from './support/test-media.ts';
+import { loadTestGazetteer } from './support/test-places.ts';
+import { startTestServer } from './support/test-server.ts';
+import { pullState } from './support/test-trips.ts';
+
+const guideModel = new FakeGuideModel();
+const server = await startTestServer({ adapters: { guideModel } });
+beforeAll(loadTestGazetteer);
+afterAll(server.stopServer);
+beforeEach(() => {
+  guideModel.buildReply = buildCannedReply;
+});
+
+describe('POST /guide', () => {
+  it('returns proposals and leaves the trip as it is', async () => {
+    const { askGuide, user, tripId, state } = await startConversation(server);
+
+    const { proposals } = await askGuide();
+
+    expect(proposals).toHaveLength(3);
+    expect(await pullState(user, tripId)).toEqual(state);
+  });
+
+  it('returns proposals of which any subset can be applied', async () => {
+    const { askGuide, applyProposals } = await startConversation(server);
+    const { proposals } = await askGuide();
+
+    const plan = await applyProposals(proposals.slice(1));
+
+    expect(listPlanEvents(plan).map(({ title }) => title)).toEqual([
+      'Coffee break',
+      'Evening stroll',
+    ]);
+  });
+
+  it("takes a place's hours from the gazetteer, under any of its names", async () => {
+    const draft = buildAddDraft({ startTime: '20:00' }, { place: { name: 'Torre de Belem' } });
+    guideModel.buildReply = () => ({ text: 'It is open late.', drafts: [draft] });
+
+    const { proposals } = await (await startConversation(server)).askGuide();
+
+    expect(proposals).toMatchObject([
+      {
+        payload: { place: { name: 'Belém Tower' } },
+        warnings: [expect.stringContaining('Closes')],
+      },
+    ]);
+  });
+
+  it('flags a place that the model invented', async () => {
+    const draft = buildAddDraft({}, { place: { id: 'place:invented', name: 'Belém Sky Tower' } });
+    guideModel.buildReply = () => ({ text: 'Try this.', drafts: [draft] });
+
+    const { proposals } = await (await startConversation(server)).askGuide();
+
+    expect(proposals[0].warnings).toEqual(['Place not found']);
+  });
+
+  it('says that it left out a draft that could never be applied', async () => {
+    const draft = { action: 'remove', eventId: createId(), reason: '' } as const;
+    guideModel.buildReply = () => ({ text: 'Skip it.', drafts: [draft] });
+
+    const reply = await (await startConversation(server)).askGuide();
+
+    expect(reply).toMatchObject({
+      proposals: [],
+      message: { text: expect.stringContaining('left out one') },
+    });
+  });
+
+  it("gives the model the climate of the trip's month", async () => {
+    await (await startConversation(server)).askGuide();
+
+    expect(guideModel.requests.at(-1)?.climate).toMatchObject([
+      { cityName: 'Lisbon', monthName: 'June' },
+    ]);
+  });
+
+  it('sends an attachment to the booking import', async () => {
+    const { askGuide, user, tripId } = await startConversation(server);
+    const attachmentIds = [await createAttachment(user, tripId, 'Nothing to see here')];
+
+    const { message } = await askGuide({ attachmentIds });
+
+    expect(message.text).toContain("Couldn't read this booking");
+  });
+
+  it.each([
+    ['an empty message', { text: '  ' }],
+    ['a message over 2,000 characters', { text: 'a'.repeat(2_001) }],
+    ['a draft from a day after the trip', { draftFromDayIndex: 3 }],
+  ])('refuses %s', async (_, request) => {
+    const response = await (await startConversation(server)).sendRequest(request);
+
+    expect(response.body.errorCode).toBe('invalid_request');
+  });
+
+  it.each([
+    ['fails', () => Promise.reject(new Error('Overloaded'))],
+    ['returns no text', () => ({ text: '', drafts: [] })],
+    ['returns text that cannot be stored', () => ({ text: 'a\0', drafts: [] })],
+  ])('is unavailable and stores nothing when the model %s', async (_, buildReply) => {
+    guideModel.buildReply = buildReply;
+    const { sendRequest, listReplies } = await startConversation(server);
+
+    const response = await sendRequest();
+
+    expect(response.body).toMatchObject({ statusCode: 503, errorCode: 'guide_unavailable' });
+    expect(await listReplies()).toEqual([]);
+  });
+
+  it("aborts the model's work when the client disconnects", async () => {
+    const request = (await startConversation(server)).sendRequest();
+    const onAbort = vi.fn();
+    guideModel.buildReply = async ({ signal }) => {
+      request.abort();
+      await once(signal, 'abort').then(onAbort);
+      throw signal.reason;
+    };
+
+    await expect(request).rejects.toThrow();
+
+    await expect.poll(() => onAbort, { timeout: 10_000 }).toHaveBeenCalled();
+  });
+
+  it('is unavailable on a server without a key', async ({ onTestFinished }) => {
+    const keylessServer = await startTestServer({
+      adapters: { guideModel: new DisabledGuideModel() },
+    });
+    onTestFinished(keylessServer.stopServer);
+
+    const response = await (await startConversation(keylessServer)).sendRequest();
+
+    expect(response.body.errorCode).toBe('guide_unavailable');
+  });
+});
+
+describe('a draft of several replies', () => {
+  beforeEach(() => {
+    guideModel.buildReply = ({ plan, draftFromDayIndex = 0 }) => ({
+      text: 'One more day.',
+      drafts: [buildAddDraft({}, { date: plan.days[draftFromDayIndex].date })],
+      nextDayIndex: draftFromDayIndex + 1,
+    });
+  });
+
+  function countEventsSeenByModel() {
+    return listPlanEvents(guideModel.requests.at(-1)!.plan).length;
+  }
+
+  it('puts all its proposals in one group', async () => {
+    const replies = await (await startConversation(server)).draftTrip();
+
+    expect(replies.map(({ proposals }) => proposals[0].groupId)).toEqual(
+      Array(3).fill(replies[0].message.id),
+    );
+  });
+
+  it('shows the model its unapplied cards, and not those of an earlier draft', async () => {
+    const { draftTrip } = await startConversation(server);
+    await draftTrip();
+
+    await draftTrip();
+
+    expect(countEventsSeenByModel()).toBe(2);
+  });
+
+  it('shows the model a card once if it was applied in between', async () => {
+    const { askGuide, applyProposals } = await startConversation(server);
+    await applyProposals((await askGuide({ draftFromDayIndex: 0 })).proposals);
+
+    await askGuide({ draftFromDayIndex: 1 });
+
+    expect(countEventsSeenByModel()).toBe(1);
+  });
+
+  it('keeps the wishes of the message that started it', async () => {
+    await (await startConversation(server)).draftTrip({ text: 'Plan my trip, no museums' });
+
+    expect(guideModel.requests.at(-1)).toMatchObject({
+      draftFromDayIndex: 2,
+      text: 'Plan my trip, no museums',
+    });
+  });
+
+  it('answers a repeated step with the stored reply', async () => {
+    const { askGuide } = await startConversation(server);
+    await askGuide({ draftFromDayIndex: 0 });
+    const lostReply = await askGuide({ draftFromDayIndex: 1 });
+
+    expect(await askGuide({ draftFromDayIndex: 1 })).toEqual(lostReply);
+  });
+
+  it('ends if the model makes no progress', async () => {
+    guideModel.buildReply = () => ({ text: 'Again.', drafts: [], nextDayIndex: 1 });
+
+    expect(await (await startConversation(server)).draftTrip()).toHaveLength(2);
+  });
+});

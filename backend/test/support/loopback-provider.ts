@@ -1,0 +1,35 @@
+import { json } from 'node:stream/consumers';
+import type Anthropic from '@anthropic-ai/sdk';
+import { onTestFinished } from 'vitest';
+import {
+  createJsonResponse,
+  startLocalHttpServer,
+  type LocalResponse,
+} from '../../../dev/backend/local-http-server.ts';
+
+export function buildMessageResponse(content: object[], stopReason: string) {
+  const usage = { input_tokens: 1, output_tokens: 1 };
+  return createJsonResponse({
+    id: 'msg_1',
+    type: 'message',
+    role: 'assistant',
+    content,
+    stop_reason: stopReason,
+    usage,
+  });
+}
+
+export function buildOutputResponse(output: object, stopReason = 'end_turn') {
+  return buildMessageResponse([{ type: 'text', text: JSON.stringify(output) }], stopReason);
+}
+
+/** Answers as the Messages API does until the test ends: with each response in turn, then the last. */
+export async function startLoopbackProvider(responses: (LocalResponse | Promise<LocalResponse>)[]) {
+  const requests: Anthropic.Beta.MessageCreateParams[] = [];
+  const { url, stopServer } = await startLocalHttpServer('127.0.0.1', 0, async (request) => {
+    requests.push((await json(request)) as Anthropic.Beta.MessageCreateParams);
+    return responses[Math.min(requests.length, responses.length) - 1];
+  });
+  onTestFinished(stopServer);
+  return { url, requests };
+}
