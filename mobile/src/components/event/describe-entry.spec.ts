@@ -34,11 +34,11 @@ describe('describeEntry', () => {
       endPlace: { providerPlaceId: 'airport:LIS', timezone: 'Europe/Lisbon' },
     });
 
-    expect(text.subtitle).toBe('JFK → LIS · lands 10:00 +1');
+    expect(text.subtitle).toBe('JFK → LIS · lands 10:00\u00a0+1');
   });
 
   it('marks a landing on the previous day', () => {
-    expect(describeEvent(TOKYO_FLIGHT)[0].subtitle).toBe('Lands 18:30 −1');
+    expect(describeEvent(TOKYO_FLIGHT)[0].subtitle).toBe('Lands 18:30\u00a0−1');
   });
 
   it('describes a stay on each of its days', () => {

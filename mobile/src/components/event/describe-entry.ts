@@ -54,7 +54,7 @@ function describeArrival(journey: PlanEvent, { formatTime }: Formatters): string
   const { time, dayOffset } = getEventEnd(journey);
   const arrival = `${getArrivalVerb(journey)} ${formatTime(time)}`;
   const sign = dayOffset > 0 ? '+' : '−';
-  return dayOffset === 0 ? arrival : `${arrival} ${sign}${Math.abs(dayOffset)}`;
+  return dayOffset === 0 ? arrival : `${arrival}\u00a0${sign}${Math.abs(dayOffset)}`;
 }
 
 /** Returns the place's name, or its address if the title already names it. */

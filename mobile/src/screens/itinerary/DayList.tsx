@@ -2,9 +2,11 @@ import { buildDayTimelines, type DayTimeline, type TripPlan } from '@daybyday/co
 import type { ViewToken } from '@shopify/flash-list';
 import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ScreenList, Stack, useBusyAction, useScreenContentStyle } from '../../components';
+import { ScreenList, Stack, Text, useBusyAction, useScreenContentStyle } from '../../components';
+import { useCanEdit } from '../../hooks/useCanEdit';
 import { useUserData } from '../../hooks/useUserData';
 import { useUsualHighs } from '../../hooks/useUsualHighs';
+import { SPACING } from '../../theme';
 import { DaySection } from './DaySection';
 import { DaySheets, type DaySheetState } from './DaySheets';
 import { EmptyPlanCard } from './EmptyPlanCard';
@@ -28,6 +30,8 @@ export const DayList = memo(function DayList(props: DayListProps): ReactElement 
   const usualHighs = useUsualHighs(plan);
   const [sheetState, setSheetState] = useState<DaySheetState | null>(null);
   const [listHeight, setListHeight] = useState(0);
+  const canEdit = useCanEdit(plan.id);
+  const lastIndex = timelines.length - 1;
   const isPlanEmpty = plan.days.every((day) => day.events.length === 0);
   const { paddingBottom, ...contentStyle } = useScreenContentStyle();
   // The last day fills the list, so that it too can be scrolled to the top.
@@ -55,7 +59,7 @@ export const DayList = memo(function DayList(props: DayListProps): ReactElement 
         data={timelines}
         keyExtractor={({ day }) => day.id}
         renderItem={({ item, index }) => (
-          <View style={index === timelines.length - 1 && lastDayStyle}>
+          <View style={index === lastIndex && lastDayStyle}>
             <DaySection
               timeline={item}
               tripId={plan.id}
@@ -64,6 +68,11 @@ export const DayList = memo(function DayList(props: DayListProps): ReactElement 
               listRef={listRef}
               onOpenSheet={setSheetState}
             />
+            {index === lastIndex && canEdit && !isPlanEmpty && (
+              <Text variant="caption" align="center" style={styles.hint}>
+                Hold an event to move it. Swipe left to delete it.
+              </Text>
+            )}
           </View>
         )}
         ListHeaderComponent={isPlanEmpty ? <EmptyPlanCard tripId={plan.id} /> : null}
@@ -80,4 +89,5 @@ export const DayList = memo(function DayList(props: DayListProps): ReactElement 
 
 const styles = StyleSheet.create({
   hidden: { opacity: 0 },
+  hint: { padding: SPACING.lg },
 });

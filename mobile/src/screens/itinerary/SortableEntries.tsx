@@ -1,9 +1,9 @@
 import type { TimelineEntry } from '@daybyday/core';
 import { useEffect, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
 import { usePlatform } from '../../context/PlatformContext';
-import { ANIMATION_DURATION_MS } from '../../theme';
+import { ANIMATION_DURATION_MS, RADII, SPACING, useTheme } from '../../theme';
 import { EditableRow } from './EditableRow';
 import { TimelineRow } from './TimelineRow';
 import { TravelLine } from './TravelLine';
@@ -34,6 +34,7 @@ function listOwnEventIds(entries: readonly TimelineEntry[]): string[] {
 /** A day's entries for an editor: hold a row to drag it, or swipe it to delete it. */
 export function SortableEntries(props: SortableEntriesProps): ReactElement {
   const { entries, tripId, tripTimezone, listRef } = props;
+  const { colors } = useTheme();
   const { haptics } = usePlatform();
   const { moveEvent, deleteEvent } = useEventActions(tripId);
   const [isDragging, setIsDragging] = useState(false);
@@ -70,7 +71,7 @@ export function SortableEntries(props: SortableEntriesProps): ReactElement {
       <View>
         {entry.travel && <TravelLine travel={entry.travel} isHidden={isDragging} />}
         {entry.kind === 'event' ? (
-          <Sortable.Handle>
+          <Sortable.Handle style={[styles.handle, { backgroundColor: colors.surface }]}>
             <EditableRow
               {...rowProps}
               index={eventIds.indexOf(entry.event.id)}
@@ -107,3 +108,7 @@ export function SortableEntries(props: SortableEntriesProps): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  handle: { marginHorizontal: -SPACING.sm, paddingHorizontal: SPACING.sm, borderRadius: RADII.sm },
+});
