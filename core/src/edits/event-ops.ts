@@ -1,7 +1,5 @@
 import { buildDeleteOp, type TripState } from '../change-sets/index.ts';
-import { getTripPlan } from '../plan/index.ts';
 import type { Op } from '../schemas/index.ts';
-import type { LocalTime } from '../time/index.ts';
 import { EventBatch } from './event-batch.ts';
 import type { EventChanges, NewEvent } from './event-input.ts';
 
@@ -20,15 +18,4 @@ export function buildUpdateEventOps(
 
 export function buildDeleteEventOps(state: TripState, eventId: string): Op[] {
   return [buildDeleteOp(state, 'event', eventId)];
-}
-
-/** Returns the zone that a new event without a place would take, for the editor to show. */
-export function getNewEventTimezone(
-  state: TripState,
-  dayId: string,
-  startTime: LocalTime | null,
-): string {
-  return (
-    new EventBatch(state).findInheritedTimezone(dayId, startTime) ?? getTripPlan(state).timezone
-  );
 }

@@ -5,6 +5,7 @@ import {
   type TripState,
 } from '../change-sets/index.ts';
 import { createId } from '../create-id.ts';
+import { listPlanEvents, type PlanEvent, type TripPlan } from '../plan/index.ts';
 import type { Fields, GazetteerPlace, Op, Place } from '../schemas/index.ts';
 import type { PlaceInput } from './event-input.ts';
 
@@ -28,15 +29,44 @@ export function getPlaceKey({ providerPlaceId, name, lat, lng, address = '' }: P
   return providerPlaceId ?? JSON.stringify([name.trim(), lat, lng, address.trim()]);
 }
 
-/** Returns the trip's copy of `place`. Companions offline can each add one; a saved one is preferred. */
-export function findTripPlace(state: TripState, place: PlaceInput): Place | undefined {
+/** Companions who are offline can each add a copy of one place. */
+function listCopies(state: TripState, place: PlaceInput): Place[] {
   const key = getPlaceKey(place);
-  const copies = listLiveRecords(state.place).filter((copy) => getPlaceKey(copy) === key);
+  return listLiveRecords(state.place).filter((copy) => getPlaceKey(copy) === key);
+}
+
+function removeCopies(places: Place[]): Place[] {
+  return Array.from(new Map(places.map((place) => [getPlaceKey(place), place])).values());
+}
+
+function listEventPlaces({ place, endPlace }: PlanEvent): Place[] {
+  return [place, endPlace].filter((eventPlace) => eventPlace !== null);
+}
+
+/** Returns the trip's copy of `place`; a saved one is preferred. */
+export function findTripPlace(state: TripState, place: PlaceInput): Place | undefined {
+  const copies = listCopies(state, place);
   return copies.find((copy) => copy.savedByUser) ?? copies[0];
 }
 
 export function listSavedPlaces(state: TripState): Place[] {
-  return listLiveRecords(state.place).filter((place) => place.savedByUser);
+  return removeCopies(listLiveRecords(state.place).filter((place) => place.savedByUser));
+}
+
+/** Returns each place at which an event starts or ends, once. */
+export function listPlannedPlaces(plan: TripPlan): Place[] {
+  return removeCopies(listPlanEvents(plan).flatMap(listEventPlaces));
+}
+
+/** Returns, by `getPlaceKey`, the ascending indexes of the days that have an event at the place. */
+export function groupDayIndexesByPlace(plan: TripPlan): Map<string, Set<number>> {
+  const dayIndexesByKey = new Map<string, Set<number>>();
+  for (const day of plan.days) {
+    for (const key of day.events.flatMap(listEventPlaces).map(getPlaceKey)) {
+      dayIndexesByKey.set(key, (dayIndexesByKey.get(key) ?? new Set<number>()).add(day.index));
+    }
+  }
+  return dayIndexesByKey;
 }
 
 export function buildSavePlaceOps(state: TripState, place: PlaceInput): Op[] {
@@ -46,7 +76,9 @@ export function buildSavePlaceOps(state: TripState, place: PlaceInput): Op[] {
     : [buildCreateOp(state, 'place', createId(), { ...place, savedByUser: true })];
 }
 
-/** The record stays, because events may use it. */
+/** Covers every copy of the place. The records stay, because events may use them. */
 export function buildUnsavePlaceOps(state: TripState, placeId: string): Op[] {
-  return buildUpdateOps(state, 'place', placeId, { savedByUser: false });
+  const place = state.place.get(placeId);
+  const copies = place ? listCopies(state, place) : [];
+  return copies.flatMap(({ id }) => buildUpdateOps(state, 'place', id, { savedByUser: false }));
 }

@@ -17,10 +17,13 @@ export function useOpenDirections(): (destination: Coordinates) => Promise<void>
   const { device } = usePlatform();
   const showToast = useShowToast();
   return useCallback(
-    (destination) =>
-      device
-        .openUrl(buildDirectionsUrl(destination))
-        .catch(() => showToast({ message: "Couldn't open a maps app on this phone." })),
+    async (destination) => {
+      try {
+        await device.openUrl(buildDirectionsUrl(destination));
+      } catch {
+        showToast({ message: "Couldn't open a maps app on this phone." });
+      }
+    },
     [device, showToast],
   );
 }

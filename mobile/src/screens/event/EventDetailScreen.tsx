@@ -1,6 +1,91 @@
+import { commentFieldsSchema, findPlanEvent, getPlanDay, type PlanEvent } from '@daybyday/core';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { Screen } from '../../components';
+import { Button, Screen, useDiscardPrompt, useZodForm } from '../../components';
+import { useFormatters } from '../../format';
+import { useCanEdit } from '../../hooks/useCanEdit';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useTripPlan } from '../../hooks/useTripPlan';
+import type { RouteProps } from '../../navigation/routes';
+import { useEventActions } from '../itinerary/useEventActions';
+import { BookingCard } from './detail/BookingCard';
+import { CommentComposer } from './detail/CommentComposer';
+import { CommentList } from './detail/CommentList';
+import { EventIssues } from './detail/EventIssues';
+import { NoteCard } from './detail/NoteCard';
+import { PlaceCards } from './detail/PlaceCards';
+import { SummaryCard } from './detail/SummaryCard';
+import { EVENT_LABELS } from './event-labels';
+import { MissingEventScreen } from './MissingEventScreen';
 
-export function EventDetailScreen(): ReactElement {
-  return <Screen title="Event" />;
+const commentFormSchema = commentFieldsSchema.pick({ text: true });
+
+export function EventDetailScreen({ route, navigation }: RouteProps<'EventDetail'>): ReactElement {
+  const { tripId, eventId } = route.params;
+  const plan = useTripPlan(tripId);
+  const canEdit = useCanEdit(tripId);
+  const confirmAction = useConfirm();
+  const { deleteEvent } = useEventActions(tripId);
+  const { formatDayTitle } = useFormatters();
+  // The screen holds the comment, so that its text outlives a deletion of the event.
+  const commentForm = useZodForm(commentFormSchema, { text: '' });
+  const hasUnsentComment = commentForm.formState.isDirty;
+  const allowLeaving = useDiscardPrompt(hasUnsentComment);
+  const event = findPlanEvent(plan, eventId);
+
+  async function confirmDeletion(deletedEvent: PlanEvent): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: `Delete “${deletedEvent.title}”?`,
+      message: deletedEvent.booking
+        ? "It's removed for everyone on the trip. This doesn't cancel the booking."
+        : "It's removed for everyone on the trip.",
+      confirmLabel: 'Delete',
+    });
+    if (isConfirmed) {
+      allowLeaving();
+      navigation.goBack();
+      await deleteEvent(deletedEvent);
+    }
+  }
+
+  if (!event) {
+    return (
+      <MissingEventScreen tripId={tripId}>
+        {hasUnsentComment && (
+          <NoteCard label="Your unsent comment" text={commentForm.getValues('text')} />
+        )}
+      </MissingEventScreen>
+    );
+  }
+  const editButton = (
+    <Button
+      label="Edit"
+      icon={Pencil}
+      onPress={() => navigation.navigate('EventEditor', { tripId, eventId })}
+    />
+  );
+  return (
+    <Screen
+      title={event.type === 'other' ? 'Event' : EVENT_LABELS[event.type].type}
+      subtitle={formatDayTitle(getPlanDay(plan, event.dayId))}
+      action={canEdit && editButton}
+    >
+      <SummaryCard event={event} />
+      <BookingCard event={event} />
+      <EventIssues event={event} />
+      <PlaceCards event={event} />
+      {event.note !== '' && <NoteCard label="Note" text={event.note} />}
+      <CommentList event={event} />
+      {canEdit && <CommentComposer event={event} form={commentForm} />}
+      {canEdit && (
+        <Button
+          label="Delete event"
+          icon={Trash}
+          variant="destructive"
+          onPress={() => confirmDeletion(event)}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,6 +1,26 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../components';
+import { createId } from '@daybyday/core';
+import { useState, type ReactElement } from 'react';
+import { useTripState } from '../../hooks/useTripState';
+import type { RouteProps } from '../../navigation/routes';
+import { EventEditor } from './editor/EventEditor';
+import { getInitialValues } from './editor/initial-values';
+import { MissingEventScreen } from './MissingEventScreen';
 
-export function EventEditorScreen(): ReactElement {
-  return <Screen title="Edit event" />;
+export function EventEditorScreen({ route: { params } }: RouteProps<'EventEditor'>): ReactElement {
+  const state = useTripState(params.tripId);
+  const isNew = 'dayId' in params;
+  const [eventId] = useState(() => (isNew ? createId() : params.eventId));
+  // Read once, so that a companion's edit or deletion never replaces what the user has typed.
+  const [initialValues] = useState(() => getInitialValues(state, params));
+  if (!initialValues) {
+    return <MissingEventScreen tripId={params.tripId} />;
+  }
+  return (
+    <EventEditor
+      context={{ state, eventId }}
+      initialValues={initialValues}
+      isNew={isNew}
+      unlocatedPlaceName={isNew ? params.prefill?.placeName : undefined}
+    />
+  );
 }

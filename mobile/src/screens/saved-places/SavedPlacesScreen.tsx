@@ -1,6 +1,83 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../components';
+import { getPlaceKey, groupDayIndexesByPlace, listSavedPlaces, type Place } from '@daybyday/core';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Search from 'lucide-react-native/icons/search';
+import { useMemo, useState, type ReactElement } from 'react';
+import { Button, EmptyState, Screen, ScreenList } from '../../components';
+import { formatCount } from '../../format';
+import { useCanEdit } from '../../hooks/useCanEdit';
+import { useTripPlan } from '../../hooks/useTripPlan';
+import { useTripState } from '../../hooks/useTripState';
+import type { RouteProps } from '../../navigation/routes';
+import { PlacePickerSheet } from '../event/place-picker/PlacePickerSheet';
+import { DayPickerSheet } from './DayPickerSheet';
+import { SavedPlaceCard } from './SavedPlaceCard';
+import { usePlaceActions } from './usePlaceActions';
 
-export function SavedPlacesScreen(): ReactElement {
-  return <Screen title="Saved places" />;
+function getSaveTime({ fieldUpdatedAt, createdAt }: Place): number {
+  return Date.parse(fieldUpdatedAt.savedByUser ?? createdAt);
+}
+
+export function SavedPlacesScreen({ route }: RouteProps<'SavedPlaces'>): ReactElement {
+  const { tripId } = route.params;
+  const plan = useTripPlan(tripId);
+  const state = useTripState(tripId);
+  const canEdit = useCanEdit(tripId);
+  const { savePlace } = usePlaceActions(tripId);
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const [placeToPlan, setPlaceToPlan] = useState<Place | null>(null);
+  const places = useMemo(
+    () => listSavedPlaces(state).sort((first, second) => getSaveTime(second) - getSaveTime(first)),
+    [state],
+  );
+  const dayIndexesByKey = useMemo(() => groupDayIndexesByPlace(plan), [plan]);
+  const plannedCount = places.filter((place) => dayIndexesByKey.has(getPlaceKey(place))).length;
+  const isEmpty = places.length === 0;
+
+  const findButton = (
+    <Button label="Find a place" icon={Search} size="large" onPress={() => setIsSearchOpen(true)} />
+  );
+  return (
+    <Screen
+      title="Saved places"
+      subtitle={
+        isEmpty ? plan.title : `${formatCount(places.length, 'place')} · ${plannedCount} planned`
+      }
+      body={isEmpty ? 'scroll' : 'fixed'}
+      footer={canEdit && findButton}
+    >
+      {isEmpty ? (
+        <EmptyState
+          icon={Bookmark}
+          title="No saved places yet"
+          message={
+            canEdit
+              ? 'Collect ideas here, and put them on a day when you know where they fit.'
+              : 'Places that your companions save show up here.'
+          }
+        />
+      ) : (
+        <ScreenList
+          data={places}
+          keyExtractor={({ id }) => id}
+          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={({ item: place }) => (
+            <SavedPlaceCard
+              place={place}
+              dayIndexes={dayIndexesByKey.get(getPlaceKey(place))}
+              onChooseDay={() => setPlaceToPlan(place)}
+            />
+          )}
+        />
+      )}
+      {isSearchOpen && (
+        <PlacePickerSheet
+          title="Save a place"
+          scope={{ tripId }}
+          onSelect={({ place }) => savePlace(place)}
+          onClose={() => setIsSearchOpen(false)}
+        />
+      )}
+      {placeToPlan && <DayPickerSheet place={placeToPlan} onClose={() => setPlaceToPlan(null)} />}
+    </Screen>
+  );
 }

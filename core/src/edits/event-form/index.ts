@@ -1,0 +1,11 @@
+export * from './form-changes.ts';
+export * from './form-ops.ts';
+export * from './form-timing.ts';
+export {
+  convertEventToFormValues,
+  createEmptyFormValues,
+  formatDurationText,
+  type EventFormContext,
+  type EventFormValues,
+} from './form-values.ts';
+export * from './validate-form.ts';

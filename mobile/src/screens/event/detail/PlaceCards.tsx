@@ -1,0 +1,75 @@
+import { findTripPlace, isJourney, type Place } from '@daybyday/core';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
+import Navigation from 'lucide-react-native/icons/navigation';
+import type { ReactElement } from 'react';
+import { Button, Card, Row, Text } from '../../../components';
+import { useFormatters } from '../../../format';
+import { useCanEdit } from '../../../hooks/useCanEdit';
+import { useOpenDirections } from '../../../hooks/useOpenDirections';
+import { useTripState } from '../../../hooks/useTripState';
+import { PlaceSummary } from '../../saved-places/PlaceSummary';
+import { usePlaceActions } from '../../saved-places/usePlaceActions';
+import { describePlaceHours } from '../describe-place-hours';
+import type { EventProps } from './event-facts';
+
+interface PlaceCardProps {
+  place: Place;
+  label?: string;
+  hoursText?: string;
+}
+
+function SaveButton({ place }: { place: Place }): ReactElement {
+  const { savePlace, unsavePlace } = usePlaceActions(place.tripId);
+  const isSaved = findTripPlace(useTripState(place.tripId), place)?.savedByUser ?? false;
+  return (
+    <Button
+      role="checkbox"
+      aria-checked={isSaved}
+      aria-label={`Save ${place.name}`}
+      label={isSaved ? 'Saved' : 'Save'}
+      icon={isSaved ? BookmarkCheck : Bookmark}
+      variant={isSaved ? 'tonal' : 'outline'}
+      isFlexible
+      onPress={() => (isSaved ? unsavePlace(place) : savePlace(place))}
+    />
+  );
+}
+
+function PlaceCard({ place, label, hoursText }: PlaceCardProps): ReactElement {
+  const canEdit = useCanEdit(place.tripId);
+  const openDirections = useOpenDirections();
+  return (
+    <Card gap="md">
+      {label && <Text variant="meta">{label}</Text>}
+      <PlaceSummary place={place} meta={hoursText} />
+      <Row>
+        <Button
+          label="Directions"
+          aria-label={`Directions to ${place.name}`}
+          icon={Navigation}
+          variant="tonal"
+          isFlexible
+          onPress={() => openDirections(place)}
+        />
+        {canEdit && <SaveButton place={place} />}
+      </Row>
+    </Card>
+  );
+}
+
+export function PlaceCards({ event }: EventProps): ReactElement | null {
+  const formatters = useFormatters();
+  const { place, endPlace, date } = event;
+  if (isJourney(event)) {
+    return (
+      <>
+        {place && <PlaceCard label="From" place={place} />}
+        {endPlace && <PlaceCard label="To" place={endPlace} />}
+      </>
+    );
+  }
+  return (
+    place && <PlaceCard place={place} hoursText={describePlaceHours(place, date, formatters)} />
+  );
+}

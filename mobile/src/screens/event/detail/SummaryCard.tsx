@@ -1,0 +1,69 @@
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { Card, Icon, Row, Stack, Text, type IconComponent } from '../../../components';
+import { formatReminderOffset, formatTimezone, useFormatters } from '../../../format';
+import { useSettings } from '../../../hooks/useSettings';
+import { Columns } from '../Columns';
+import {
+  describeLength,
+  listEventBoundaries,
+  type EventBoundary,
+  type EventProps,
+} from './event-facts';
+
+function Boundary({ label, date, time, timezone }: EventBoundary): ReactElement {
+  const { formatDayAndDate, formatTime } = useFormatters();
+  return (
+    <Stack accessible>
+      <Text variant="meta" color="accent">
+        {label}
+      </Text>
+      {time && <Text variant="monoLarge">{formatTime(time)}</Text>}
+      <Text variant="bodyStrong">{formatDayAndDate(date)}</Text>
+      <Text variant="caption">{time ? formatTimezone(timezone) : 'Any time'}</Text>
+    </Stack>
+  );
+}
+
+function Detail({ icon, text }: { icon: IconComponent; text: string }): ReactElement {
+  return (
+    <Row gap="xs">
+      <Icon icon={icon} color="textSecondary" size={14} />
+      <Text variant="caption">{text}</Text>
+    </Row>
+  );
+}
+
+function Reminder({ event }: EventProps): ReactElement {
+  const { areRemindersEnabled, defaultReminderOffsetMin } = useSettings();
+  const offsetText = formatReminderOffset(event.reminderOffsetMin ?? defaultReminderOffsetMin);
+  return areRemindersEnabled ? (
+    <Detail icon={Bell} text={`Reminder ${offsetText.toLowerCase()}`} />
+  ) : (
+    <Detail icon={BellOff} text="Reminders are off" />
+  );
+}
+
+export function SummaryCard({ event }: EventProps): ReactElement {
+  const lengthText = describeLength(event, useFormatters());
+  return (
+    <Card isTinted gap="md">
+      <Text role="heading" variant="title" selectable>
+        {event.title}
+      </Text>
+      <Columns>
+        {listEventBoundaries(event).map((boundary) => (
+          <Boundary key={boundary.label} {...boundary} />
+        ))}
+      </Columns>
+      {(lengthText ?? event.startTime) !== null && (
+        <Row shouldWrap gap="md">
+          {lengthText && <Detail icon={Clock} text={lengthText} />}
+          {event.startTime && <Reminder event={event} />}
+        </Row>
+      )}
+    </Card>
+  );
+}

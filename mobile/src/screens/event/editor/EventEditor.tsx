@@ -1,0 +1,75 @@
+import {
+  buildEventFormOps,
+  findPlanEvent,
+  type EventFormContext,
+  type EventFormValues,
+} from '@daybyday/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Banner, Button, Screen, Text, useDiscardPrompt, useFormSubmit } from '../../../components';
+import { useFormatters } from '../../../format';
+import { useCanEdit } from '../../../hooks/useCanEdit';
+import { useCommitChangeSet } from '../../../hooks/useCommitChangeSet';
+import { EventFields } from './EventFields';
+import { useEventForm } from './useEventForm';
+
+export interface EventEditorProps {
+  context: EventFormContext;
+  initialValues: EventFormValues;
+  isNew: boolean;
+  /** The name of a place that the guide suggested and the gazetteer lacks. */
+  unlocatedPlaceName?: string;
+}
+
+export function EventEditor({
+  context,
+  initialValues,
+  isNew,
+  unlocatedPlaceName,
+}: EventEditorProps): ReactElement {
+  const navigation = useNavigation();
+  const { formatDayTitle } = useFormatters();
+  const form = useEventForm(context, initialValues);
+  const { isDirty, errors } = form.formState;
+  const canEdit = useCanEdit(form.plan.id);
+  const commitChangeSet = useCommitChangeSet(form.plan.id);
+  const allowLeaving = useDiscardPrompt(isDirty);
+  const isDeleted = !isNew && !findPlanEvent(form.plan, context.eventId);
+
+  const { submitForm, isSubmitting, errorBanner } = useFormSubmit(form, async (values) => {
+    await commitChangeSet({
+      description: `${isNew || isDeleted ? 'Added' : 'Edited'} ${values.title.trim()}`,
+      buildOps: (state) => buildEventFormOps({ ...context, state }, initialValues, values),
+    });
+    allowLeaving();
+    navigation.goBack();
+  });
+
+  const footer = (
+    <>
+      {isDeleted && <Banner message="This event has just been deleted. Saving puts it back." />}
+      {errorBanner}
+      {Object.keys(errors).length > 0 && (
+        <Text variant="caption" color="error" align="center">
+          Check the marked field, then save.
+        </Text>
+      )}
+      <Button label="Save" size="large" isBusy={isSubmitting} onPress={submitForm} />
+    </>
+  );
+  return (
+    <Screen
+      title={isNew ? 'New event' : 'Edit event'}
+      subtitle={formatDayTitle(form.timing.day)}
+      footer={canEdit && footer}
+    >
+      {!canEdit && (
+        <Banner
+          tone="neutral"
+          message="To change events, ask the trip's owner to make you an editor."
+        />
+      )}
+      {(canEdit || isDirty) && <EventFields form={form} unlocatedPlaceName={unlocatedPlaceName} />}
+    </Screen>
+  );
+}

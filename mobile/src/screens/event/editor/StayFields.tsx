@@ -1,0 +1,53 @@
+import { addDaysToDate, countDaysBetween, MAX_TRIP_DAYS } from '@daybyday/core';
+import type { ReactElement } from 'react';
+import { DateTimeField, Stepper } from '../../../components';
+import { Columns } from '../Columns';
+import { DayField, StartTimeField, StartZoneField } from './StartFields';
+import type { EventFormProps } from './useEventForm';
+
+const USUAL_CHECK_OUT = '11:00';
+
+/** The check-out time is stored on the booking, so setting it marks the stay as booked. */
+export function StayFields({ form }: EventFormProps): ReactElement {
+  const { values, changeValues } = form;
+  const checkInDate = form.timing.day.date;
+  const checkOutTime = values.isBooked ? values.checkOutTime : null;
+  return (
+    <>
+      <DayField form={form} />
+      <Columns>
+        <StartTimeField form={form} label="Check-in time" />
+        <Stepper
+          label="Nights"
+          min={1}
+          max={MAX_TRIP_DAYS}
+          value={values.nightCount}
+          onChange={(nightCount) => changeValues({ nightCount })}
+        />
+      </Columns>
+      <Columns>
+        <DateTimeField
+          mode="time"
+          label="Check-out time"
+          placeholder="Any time"
+          value={checkOutTime}
+          initialValue={USUAL_CHECK_OUT}
+          onChange={(time) => changeValues({ checkOutTime: time, isBooked: true })}
+          onClear={() => changeValues({ checkOutTime: null })}
+        />
+        <DateTimeField
+          mode="date"
+          label="Check-out date"
+          value={addDaysToDate(checkInDate, values.nightCount)}
+          initialValue={checkInDate}
+          minimumDate={addDaysToDate(checkInDate, 1)}
+          maximumDate={addDaysToDate(checkInDate, Math.max(MAX_TRIP_DAYS, values.nightCount))}
+          onChange={(date) => changeValues({ nightCount: countDaysBetween(checkInDate, date) })}
+        />
+      </Columns>
+      {(values.startTime ?? checkOutTime) !== null && (
+        <StartZoneField form={form} label="Time zone" />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import { getDestinationCoordinates, listDayLocations, type PlaceSelection } from '@daybyday/core';
+import { useMemo, useState, type ReactElement } from 'react';
+import { BottomSheet, DISCARD_CONFIRMATION, useZodForm } from '../../../components';
+import { useConfirm } from '../../../hooks/useConfirm';
+import { useTripPlan } from '../../../hooks/useTripPlan';
+import { convertQueryToValues, customPlaceSchema } from './custom-place-schema';
+import { CustomPlaceForm } from './CustomPlaceForm';
+import { PlaceSearch } from './PlaceSearch';
+import type { PlaceScope } from './usePlaceOptions';
+
+export interface PlacePickerSheetProps {
+  title: string;
+  scope: PlaceScope;
+  initialQuery?: string;
+  onSelect: (selection: PlaceSelection) => void;
+  onClose: () => void;
+}
+
+/** Searches for a place, or takes one of the user's own. Closing that form returns to the search. */
+export function PlacePickerSheet({
+  title,
+  scope,
+  initialQuery = '',
+  onSelect,
+  onClose,
+}: PlacePickerSheetProps): ReactElement {
+  const confirmAction = useConfirm();
+  const plan = useTripPlan(scope.tripId);
+  const { day } = scope;
+  const center = useMemo(
+    () => (day ? null : getDestinationCoordinates(plan)) ?? listDayLocations(plan)[day?.index ?? 0],
+    [plan, day],
+  );
+  const [query, setQuery] = useState(initialQuery);
+  const [isCustom, setIsCustom] = useState(false);
+  const customForm = useZodForm(customPlaceSchema, convertQueryToValues(''));
+  const { isDirty } = customForm.formState;
+
+  function openCustomForm(): void {
+    customForm.reset(convertQueryToValues(query));
+    setIsCustom(true);
+  }
+
+  async function closeCustomForm(): Promise<void> {
+    if (!isDirty || (await confirmAction(DISCARD_CONFIRMATION))) {
+      setIsCustom(false);
+    }
+  }
+
+  function selectPlace(selection: PlaceSelection): void {
+    onClose();
+    onSelect(selection);
+  }
+
+  return (
+    <BottomSheet
+      isOpen
+      height="full"
+      title={isCustom ? 'Your own place' : title}
+      onClose={isCustom ? closeCustomForm : onClose}
+    >
+      {isCustom ? (
+        <CustomPlaceForm form={customForm} center={center} onSelect={selectPlace} />
+      ) : (
+        <PlaceSearch
+          scope={scope}
+          center={center}
+          query={query}
+          onChangeQuery={setQuery}
+          onSelect={selectPlace}
+          onAddCustomPlace={openCustomForm}
+        />
+      )}
+    </BottomSheet>
+  );
+}

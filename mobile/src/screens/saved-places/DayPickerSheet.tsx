@@ -1,0 +1,107 @@
+import {
+  computeRouteDistanceM,
+  listDayLocations,
+  planVisit,
+  type Coordinates,
+  type Place,
+  type PlanDay,
+  type UnscheduledReason,
+} from '@daybyday/core';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
+import { BottomSheet, Card, ListRow, Text } from '../../components';
+import { useFormatters } from '../../format';
+import { useNow } from '../../hooks/useNow';
+import { useTripPlan } from '../../hooks/useTripPlan';
+import { usePlaceActions } from './usePlaceActions';
+
+export interface DayPickerSheetProps {
+  place: Place;
+  onClose: () => void;
+}
+
+interface DayRowProps extends DayPickerSheetProps {
+  day: PlanDay;
+  /** Where `day` is spent. */
+  location: Coordinates | null;
+}
+
+/** A longer trip gets a list that schedules only the days in view. */
+const MAX_DAYS_WITHOUT_LIST = 8;
+
+const UNSCHEDULED_TEXTS: Record<UnscheduledReason, string> = {
+  closed: 'Closed that day',
+  pace_limit: 'The day is full',
+  no_free_time: 'No free time that suits it',
+};
+
+function DayRow({ place, day, location, onClose }: DayRowProps): ReactElement {
+  const plan = useTripPlan(place.tripId);
+  const now = useNow();
+  const { addVisit } = usePlaceActions(place.tripId);
+  const { formatDayTitle, formatDistance, formatTime } = useFormatters();
+  const { event, unscheduledReason } = useMemo(
+    () => planVisit(plan, day, place, now),
+    [plan, day, place, now],
+  );
+
+  function describeDay(): string | undefined {
+    if (day.events.length === 0) {
+      return 'Nothing planned yet';
+    }
+    const distanceM = location ? computeRouteDistanceM(location, place) : 0;
+    return distanceM > 0 ? `${formatDistance(distanceM)} from your plans` : undefined;
+  }
+
+  return (
+    <ListRow
+      title={formatDayTitle(day)}
+      subtitle={unscheduledReason ? UNSCHEDULED_TEXTS[unscheduledReason] : describeDay()}
+      trailing={
+        <Text variant="mono" color={event.startTime ? 'accent' : 'textSecondary'}>
+          {event.startTime ? formatTime(event.startTime) : 'No time'}
+        </Text>
+      }
+      onPress={() => {
+        onClose();
+        addVisit(event, day);
+      }}
+    />
+  );
+}
+
+/** Lists each day with the time at which `place` fits into it. */
+export function DayPickerSheet({ place, onClose }: DayPickerSheetProps): ReactElement {
+  const plan = useTripPlan(place.tripId);
+  const locations = useMemo(() => listDayLocations(plan), [plan]);
+  const isLong = plan.days.length > MAX_DAYS_WITHOUT_LIST;
+
+  function renderDay(day: PlanDay): ReactElement {
+    return (
+      <DayRow
+        key={day.id}
+        place={place}
+        day={day}
+        location={locations[day.index]}
+        onClose={onClose}
+      />
+    );
+  }
+
+  return (
+    <BottomSheet
+      isOpen
+      title={`Which day for ${place.name}?`}
+      height={isLong ? 'full' : 'content'}
+      onClose={onClose}
+    >
+      <Card padding="rows" isFlexible={isLong}>
+        {isLong ? (
+          <FlashList data={plan.days} renderItem={({ item }) => renderDay(item)} />
+        ) : (
+          plan.days.map(renderDay)
+        )}
+      </Card>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,35 @@
+import type { Place } from '@daybyday/core';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { IconTile, Row, Stack, Text } from '../../components';
+import { getPlaceIcon } from '../../components/event';
+
+export interface PlaceSummaryProps {
+  place: Place;
+  /** A monospace line below the address. */
+  meta?: string;
+}
+
+/** The name and the address can be selected, to be pasted into a taxi app. */
+export function PlaceSummary({ place, meta }: PlaceSummaryProps): ReactElement {
+  return (
+    <Row gap="md">
+      <IconTile icon={getPlaceIcon(place)} />
+      <Stack isFlexible style={styles.text}>
+        <Text variant="bodyStrong" selectable>
+          {place.name}
+        </Text>
+        {place.address !== '' && (
+          <Text variant="caption" selectable>
+            {place.address}
+          </Text>
+        )}
+        {meta ? <Text variant="meta">{meta}</Text> : null}
+      </Stack>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { rowGap: 2 },
+});

@@ -1,0 +1,66 @@
+import type { Place } from '@daybyday/core';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Check from 'lucide-react-native/icons/check';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { Badge, Button, Card, IconButton, Row } from '../../components';
+import { useCanEdit } from '../../hooks/useCanEdit';
+import { useOpenDirections } from '../../hooks/useOpenDirections';
+import { PlaceSummary } from './PlaceSummary';
+import { usePlaceActions } from './usePlaceActions';
+
+export interface SavedPlaceCardProps {
+  place: Place;
+  /** The days with an event at `place`; undefined if there is none. */
+  dayIndexes: ReadonlySet<number> | undefined;
+  onChooseDay: () => void;
+}
+
+function describeDays(dayIndexes: ReadonlySet<number>): string {
+  const dayNumbers = Array.from(dayIndexes, (dayIndex) => dayIndex + 1);
+  return `Planned for ${dayNumbers.length === 1 ? 'Day' : 'Days'} ${dayNumbers.join(', ')}`;
+}
+
+export function SavedPlaceCard({
+  place,
+  dayIndexes,
+  onChooseDay,
+}: SavedPlaceCardProps): ReactElement {
+  const canEdit = useCanEdit(place.tripId);
+  const { unsavePlace } = usePlaceActions(place.tripId);
+  const openDirections = useOpenDirections();
+  const directionsLabel = `Directions to ${place.name}`;
+  const directionsProps = { icon: Navigation, onPress: () => openDirections(place) };
+  return (
+    <Card gap="md">
+      <PlaceSummary place={place} />
+      {dayIndexes && <Badge icon={Check} label={describeDays(dayIndexes)} />}
+      {canEdit ? (
+        <Row gap="xs">
+          <Button
+            label="Put on a day"
+            aria-label={`Put on a day: ${place.name}`}
+            icon={CalendarPlus}
+            variant={dayIndexes ? 'outline' : 'tonal'}
+            isFlexible
+            onPress={onChooseDay}
+          />
+          <IconButton label={directionsLabel} {...directionsProps} />
+          <IconButton
+            icon={Trash}
+            label={`Remove ${place.name}`}
+            onPress={() => unsavePlace(place)}
+          />
+        </Row>
+      ) : (
+        <Button
+          label="Directions"
+          aria-label={directionsLabel}
+          variant="tonal"
+          {...directionsProps}
+        />
+      )}
+    </Card>
+  );
+}
