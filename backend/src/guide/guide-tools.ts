@@ -18,12 +18,7 @@ import {
 import type { PlacesService } from '../places/places.service.ts';
 import { assessDayLoad, type DayLoad } from './planning/day-load.ts';
 import { findSlot, type SlotResult } from './planning/find-slot.ts';
-import {
-  buildEvictionDraft,
-  convertMoveToDraft,
-  findEvictableEvent,
-  listFixDrafts,
-} from './planning/fix-issue.ts';
+import { convertMoveToDraft, listEvictionDrafts, listFixDrafts } from './planning/fix-issue.ts';
 import { matchDraftPlaces, matchPlace } from './planning/match-places.ts';
 import { planDays, type PlanDaysRequest, type PlannedDays } from './planning/plan-days.ts';
 import { rankDays } from './planning/rank-days.ts';
@@ -35,8 +30,6 @@ import {
 import { TripGazetteer } from './planning/trip-gazetteer.ts';
 
 const PLACES_PER_SEARCH = 10;
-/** About how much a day loses when the traveller asks for a lighter one. */
-const LIGHTENING_MINUTES = 90;
 
 /** Everything that a guide model can do. The tools only read, and only one trip. */
 export class GuideTools {
@@ -93,9 +86,8 @@ export class GuideTools {
   }
 
   /** Takes one unbooked visit off the day. */
-  lightenDay(dayIndex: number): ProposalDraft[] {
-    const event = findEvictableEvent(this.plan.days[dayIndex].events, LIGHTENING_MINUTES);
-    return event ? [buildEvictionDraft(this.gazetteer, event)] : [];
+  lightenDay(dayIndex: number): Promise<ProposalDraft[]> {
+    return listEvictionDrafts(this.gazetteer, this.plan.days[dayIndex].events);
   }
 
   /** Returns no draft if no better order exists, or if it needs more cards than a reply has. */
@@ -116,7 +108,7 @@ export class GuideTools {
       if (!issue) {
         break;
       }
-      const stepDrafts = listFixDrafts(gazetteer, issue);
+      const stepDrafts = await listFixDrafts(gazetteer, issue);
       const result = await this.validateProposals([...drafts, ...stepDrafts]);
       if (stepDrafts.length === 0 || result.discardedDrafts.length > 0) {
         openIssueIds.delete(issue.id);

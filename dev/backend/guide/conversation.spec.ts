@@ -119,6 +119,14 @@ describe('RuleBasedGuideModel', () => {
     ['push the castle back half an hour', 'move', { event: { startTime: '10:30' } }],
     ['start the castle 30 minutes earlier', 'move', { event: { startTime: '09:30' } }],
     ['move Fado Museum after the castle', 'move', { event: { startTime: '11:40' } }],
+    ['Can we do the castle on Saturday instead?', 'move', { date: SATURDAY }],
+    ['move lunch to 2pm on day 3', 'move', { date: SATURDAY, before: { startTime: '13:00' } }],
+    [
+      'replace Fado Museum with the tile museum',
+      'update',
+      { place: { name: 'National Tile Museum' } },
+    ],
+    ['make day 2 lighter', 'move', { before: { title: 'Fado Museum' } }],
     ['make the castle 2 hours', 'update', { event: { durationMin: 120 } }],
     ['shorten the castle by 15 min', 'update', { event: { durationMin: 75 } }],
     ['I’d like to spend 2h30 at the castle', 'update', { event: { durationMin: 150 } }],
@@ -136,6 +144,8 @@ describe('RuleBasedGuideModel', () => {
     ['Is Belém Tower open on Saturday?', 'open 09:30–17:30 on Saturday'],
     ['Where are we staying?', 'Casa do Chiado: Thursday (day 1), code H42'],
     ['remove lunch', 'Do you mean Lunch on Thursday (day 1) at 12:30 or Lunch on Saturday'],
+    ['add the castle', 'São Jorge Castle is already on Friday (day 2) at 10:00'],
+    ['add the zoo and the tile museum', 'I add one place at a time'],
     ['remove the zoo', "I couldn't find “the zoo” in your plan"],
     ['move the castle to day 9', "That day isn't in this trip"],
     ['move the castle to 27:00', "27:00 isn't a time of day"],
@@ -158,6 +168,12 @@ describe('RuleBasedGuideModel', () => {
     expect(proposals).toMatchObject([
       { action: 'remove', payload: { before: { title: 'São Jorge Castle' } } },
     ]);
+  });
+
+  it('drafts a day trip that is asked for', async () => {
+    const { message } = await askGuide('We want a day trip to Sintra', { dayCount: 2 });
+
+    expect(message.text).toBe('Day 2 is a trip out of town to Pena Palace.');
   });
 
   it('drafts only the day that is named', async () => {

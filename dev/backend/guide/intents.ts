@@ -7,8 +7,14 @@ import {
   listAgenda,
   listBookings,
 } from './replies/answer-questions.ts';
-import { addNote, removeEvents, renameEvent, resizeEvent } from './replies/change-event.ts';
-import { startDraft } from './replies/draft-days.ts';
+import {
+  addNote,
+  removeEvents,
+  renameEvent,
+  replacePlace,
+  resizeEvent,
+} from './replies/change-event.ts';
+import { draftDayTrip, startDraft } from './replies/draft-days.ts';
 import { findMorePlaces, findPlaces, MORE_REQUEST } from './replies/find-places.ts';
 import { moveEvent, swapEvents } from './replies/move-event.ts';
 import { fixAllIssues, judgeDay, lightenDay, optimizeDay } from './replies/review-plan.ts';
@@ -25,6 +31,7 @@ const COMMANDS: Intent[] = [
     answer: addNote,
   },
   { pattern: /^rename (.+) (?:to|as) (.+)/i, answer: renameEvent },
+  { pattern: /^(?:replace|swap(?=.+ for )) (.+) (?:with|for) (.+)/i, answer: replacePlace },
   { pattern: /^(?:swap|switch) (.+) (?:and|with) (.+)/i, answer: swapEvents },
   {
     pattern: /^lighten\b|^make .+ (?:lighter|easier|(?:less|more) (?:busy|full|packed|relaxed))$/i,
@@ -45,6 +52,7 @@ const COMMANDS: Intent[] = [
     answer: removeEvents,
   },
   { pattern: /^take (.+) (?:out|off)\b/i, answer: removeEvents },
+  { pattern: /^(?:\S+ ){0,3}day trip to /i, answer: draftDayTrip },
   {
     pattern:
       /^(?:re)?(?:plan|draft|fill)\b|^(?:build|create|make|organi[sz]e|suggest|give me) (?:\S+ ){0,4}(?:trip|itinerary|plan|schedule)\b/i,
@@ -56,7 +64,7 @@ const COMMANDS: Intent[] = [
   },
   {
     pattern:
-      /^(?:add|visit|see|go to|include|schedule|put|book|(?:fit|squeeze)(?: in)?|have(?= \w+ at )|(?=(?:breakfast|lunch|dinner) at ))\b ?(.*)/i,
+      /^(?:add|visit|see|go to|do(?! (?:i|we|you) )|include|schedule|put|book|(?:fit|squeeze)(?: in)?|have(?= \w+ at )|(?=(?:breakfast|lunch|dinner) at ))\b ?(.*)/i,
     answer: addEvent,
   },
 ];

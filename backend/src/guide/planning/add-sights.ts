@@ -13,6 +13,7 @@ import { DAY_TRIP_RADIUS_KM, isOutOfTown, type Area } from './area.ts';
 import {
   computeNearestKm,
   computeRepeatPenalty,
+  findKeyword,
   isSight,
   rankNearby,
   type Candidate,
@@ -42,6 +43,7 @@ const DAY_TRIP_EXTRA_MINUTES = 60;
 /** On a free day, the main sight is worth crossing the city for. */
 const POINTS_PER_KM_TO_MAIN_SIGHT = 0.7;
 const DAY_TRIP_PENALTY = 60;
+const MIN_DAYS_FOR_DAY_TRIP = 3;
 
 export function listSightEvents(day: PlanDay): PlanEvent[] {
   return day.events.filter((event) => isVisit(event) && event.type !== 'meal');
@@ -84,11 +86,11 @@ function rankMainSights({ plan, day }: DayPlanner, area: Area, sights: Candidate
   const visitedPoints = plan.days
     .flatMap(listFixedPoints)
     .filter((point) => isOutOfTown(point, area));
+  const isTooSoon = day.index === 0 || plan.days.length < MIN_DAYS_FOR_DAY_TRIP;
   const isPoorDayTrip = (place: Candidate): boolean =>
     isOutOfTown(place, area) &&
-    (day.index === 0 ||
-      plan.days.length < 3 ||
-      computeNearestKm(place, visitedPoints) < MAX_HOP_KM);
+    (computeNearestKm(place, visitedPoints) < MAX_HOP_KM ||
+      (isTooSoon && !findKeyword(place, area.preferences.keywords)));
   const pointsPerKm = isFreeDay ? POINTS_PER_KM_TO_MAIN_SIGHT : POINTS_PER_HOP_KM.lastDay;
   return rankNearby(
     sights,
@@ -115,7 +117,7 @@ function rankNextSights(
     { points, maxKm: MAX_HOP_KM, pointsPerKm },
     (place) =>
       (isOutOfTown(place, area) === isDayTrip ? 0 : DAY_TRIP_PENALTY) +
-      (computeNearestKm(place, points) <= NEXT_DOOR.maxKm ? 0 : NEXT_DOOR.points) +
+      (isDayTrip || computeNearestKm(place, points) <= NEXT_DOOR.maxKm ? 0 : NEXT_DOOR.points) +
       computeRepeatPenalty(place, chosenPlaces),
   ).slice(0, SHORTLIST_LENGTH);
 }

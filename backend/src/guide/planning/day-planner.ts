@@ -27,18 +27,36 @@ export interface RoutePoint extends Coordinates {
   isVisit: boolean;
 }
 
+/** Drops the events that cannot affect `day`, so that an attempt costs no more on a long trip. */
+function trimPlan(plan: TripPlan, day: PlanDay): TripPlan {
+  const busyIndexes = plan.days
+    .filter(({ events }) => events.some(isBlockingEvent))
+    .map(({ index }) => index);
+  const firstIndex = busyIndexes.findLast((index) => index < day.index - 1) ?? 0;
+  const lastIndex = busyIndexes.find((index) => index > day.index + 1) ?? Infinity;
+  const days = plan.days.map((otherDay) =>
+    firstIndex <= otherDay.index && otherDay.index <= lastIndex
+      ? otherDay
+      : { ...otherDay, events: otherDay.events.filter(({ type }) => type === 'lodging') },
+  );
+  return { ...plan, days };
+}
+
 /** Collects new stops for one day, and accepts a stop only if all of them can still be scheduled. */
 export class DayPlanner {
   /** In time order. */
   scheduledStops: ScheduledStop<GuideStop>[] = [];
   /** In the order in which they were accepted. */
   stops: GuideStop[] = [];
+  private readonly trimmedPlan: TripPlan;
 
   constructor(
     readonly plan: TripPlan,
     readonly day: PlanDay,
     private readonly limits: PlannerLimits,
-  ) {}
+  ) {
+    this.trimmedPlan = trimPlan(plan, day);
+  }
 
   listPlaces(): Candidate[] {
     return this.stops.flatMap((stop) => stop.place ?? []);
@@ -73,7 +91,7 @@ export class DayPlanner {
       return false;
     }
     const { maxAddedTravelMinutes = Infinity } = this.limits;
-    const schedule = scheduleDay(this.plan, this.day.index, stops, this.limits);
+    const schedule = scheduleDay(this.trimmedPlan, this.day.index, stops, this.limits);
     if (schedule.unscheduled.length > 0 || schedule.addedTravelMinutes > maxAddedTravelMinutes) {
       return false;
     }

@@ -18,7 +18,7 @@ import {
   type TripIssue,
   type TripPlan,
 } from '@daybyday/core';
-import { rankByValue } from './candidate.ts';
+import { MUST_SEE_POPULARITY } from './candidate.ts';
 import { findSlot } from './find-slot.ts';
 import { rankDays } from './rank-days.ts';
 import type { TripGazetteer } from './trip-gazetteer.ts';
@@ -80,7 +80,7 @@ function listTransferDrafts(plan: TripPlan, { event }: DanglingFlightIssue): Pro
 }
 
 /** Moves `event` to another day that has room for it, else removes it. */
-export function buildEvictionDraft(gazetteer: TripGazetteer, event: PlanEvent): ProposalDraft {
+function buildEvictionDraft(gazetteer: TripGazetteer, event: PlanEvent): ProposalDraft {
   const days = rankDays(gazetteer, undefined, event.place).filter(({ id }) => id !== event.dayId);
   const isMovable = days.length > 0 && event.type !== 'meal';
   const slot = isMovable ? findSlot(gazetteer.plan, days, convertEventToStop(event)) : undefined;
@@ -92,20 +92,31 @@ export function buildEvictionDraft(gazetteer: TripGazetteer, event: PlanEvent): 
   return { action: 'move', eventId: event.id, date, event: { startTime }, reason };
 }
 
-/** Prefers a sight to a meal, then the visit whose length is closest to `excessMinutes`. */
-export function findEvictableEvent(
+/** Takes the least popular unbooked visit of `events` off its day. Meals go last. */
+export async function listEvictionDrafts(
+  gazetteer: TripGazetteer,
   events: readonly PlanEvent[],
-  excessMinutes: number,
-): PlanEvent | undefined {
-  const visits = rankByValue(
-    events.filter((event) => isVisit(event) && !event.booking),
-    (event) => -Math.abs(event.durationMin - excessMinutes),
-  );
-  return visits.find(({ type }) => type !== 'meal') ?? visits.at(0);
+): Promise<ProposalDraft[]> {
+  const recordById = await gazetteer.findRecords(events.flatMap(({ place }) => place ?? []));
+  // What the traveller saved or entered by hand counts as much as a must-see.
+  const getWorth = ({ place }: PlanEvent): number =>
+    (!place?.savedByUser && recordById.get(place?.providerPlaceId ?? '')?.popularity) ||
+    MUST_SEE_POPULARITY;
+  const visits = events
+    .filter((event) => isVisit(event) && !event.booking)
+    .sort(
+      (first, second) =>
+        getWorth(first) - getWorth(second) || second.durationMin - first.durationMin,
+    );
+  const event = visits.find(({ type }) => type !== 'meal') ?? visits.at(0);
+  return event ? [buildEvictionDraft(gazetteer, event)] : [];
 }
 
 /** Returns the next step towards removing `issue`; none if only a booking could change that. */
-export function listFixDrafts(gazetteer: TripGazetteer, issue: TripIssue): ProposalDraft[] {
+export async function listFixDrafts(
+  gazetteer: TripGazetteer,
+  issue: TripIssue,
+): Promise<ProposalDraft[]> {
   const { plan, state } = gazetteer;
   if (issue.kind === 'no_lodging') {
     return [buildStayDraft(plan, issue)];
@@ -121,6 +132,5 @@ export function listFixDrafts(gazetteer: TripGazetteer, issue: TripIssue): Propo
     );
   }
   const events = listPlanEvents(plan).filter(({ id }) => issue.eventIds.includes(id));
-  const event = findEvictableEvent(events, issue.excessMinutes);
-  return event ? [buildEvictionDraft(gazetteer, event)] : [];
+  return listEvictionDrafts(gazetteer, events);
 }

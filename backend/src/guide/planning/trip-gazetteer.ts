@@ -63,6 +63,14 @@ export class TripGazetteer {
     return places.length > 0;
   }
 
+  /** Returns the gazetteer's records of those of `places` that it has, by provider id. */
+  findRecords(places: readonly Place[], date?: LocalDate): Promise<Map<string, GazetteerPlace>> {
+    return this.places.findPlacesByIds(
+      places.flatMap((place) => place.providerPlaceId ?? []),
+      date,
+    );
+  }
+
   private async readCandidates(
     near: Coordinates,
     radiusKm: number,
@@ -83,8 +91,7 @@ export class TripGazetteer {
 
   private async readSavedPlaces(date: LocalDate): Promise<GazetteerPlace[]> {
     const savedPlaces = listSavedPlaces(this.state);
-    const ids = savedPlaces.flatMap((place) => place.providerPlaceId ?? []);
-    const placeById = await this.places.findPlacesByIds(ids, date);
+    const placeById = await this.findRecords(savedPlaces, date);
     return savedPlaces
       .map((place) => placeById.get(place.providerPlaceId ?? '') ?? this.convertOwnPlace(place))
       .filter(({ category }) => category === 'other' || CATEGORY_GROUPS.flat().includes(category));

@@ -72,7 +72,7 @@ function listDiscussedEvents({ plan, history }: GuideModelRequest): PlanEvent[] 
 
 export function createUnknownEventError(phrase: string): ClarificationError {
   return new ClarificationError(
-    `I couldn't find “${phrase}” in your plan. Use its name as the itinerary shows it, and apply any cards first.`,
+    `I couldn't find “${phrase.trim()}” in your plan. Use its name as the itinerary shows it, and apply any cards first.`,
   );
 }
 
@@ -80,13 +80,19 @@ export function createUnknownEventError(phrase: string): ClarificationError {
 export async function getNamedEvent(
   request: GuideModelRequest,
   phrase: string,
+  preferredDays: PlanDay[] = [],
 ): Promise<PlanEvent> {
   const { plan } = request;
   const { days, time, rest } = parseWhen(phrase, plan);
   const matches = /^(?:it|that)$/i.test(rest)
     ? listDiscussedEvents(request)
     : await matchEvents(request, rest, days);
-  const events = matches.filter(({ startTime }) => !time || startTime === time);
+  const preferredMatches = matches.filter(({ dayId }) =>
+    preferredDays.some(({ id }) => id === dayId),
+  );
+  const events = (preferredMatches.length > 0 ? preferredMatches : matches).filter(
+    ({ startTime }) => !time || startTime === time,
+  );
   if (events.length === 0) {
     throw createUnknownEventError(phrase);
   }

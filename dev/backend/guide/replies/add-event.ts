@@ -3,7 +3,14 @@ import { getVisitLimits } from '@daybyday/backend/guide/planning/guide-stop';
 import { MEAL_TITLES } from '@daybyday/backend/guide/planning/planned-stop';
 import { normalizeName } from '@daybyday/backend/places/names/normalize-name';
 import { listPlanEvents, MEAL_WINDOWS } from '@daybyday/core';
-import type { GazetteerPlace, Meal, Place, ProposalDraft, StartLimits } from '@daybyday/core';
+import type {
+  GazetteerPlace,
+  Meal,
+  Place,
+  PlanEvent,
+  ProposalDraft,
+  StartLimits,
+} from '@daybyday/core';
 import { ClarificationError } from '../clarification.ts';
 import { searchLocalPlaces } from '../language/match-events.ts';
 import { extractDuration } from '../language/parse-duration.ts';
@@ -13,6 +20,7 @@ import { trimPhrase } from '../language/phrases.ts';
 import { capitalizeText, formatPosition, joinSentences } from '../wording.ts';
 import { choosePosition, mentionWarnings } from './choose-position.ts';
 import { findPlaces } from './find-places.ts';
+import { moveToTarget } from './move-event.ts';
 
 const DEFAULT_DURATION_MINUTES = 60;
 const MEAL_WORDS = /\b(?:an? |for )?(?:breakfast|brunch|lunch|dinner|supper)(?: at\b| in\b)?/i;
@@ -53,9 +61,19 @@ function formatTitle({ name, meal, place }: Addition): string {
   return meal ? [MEAL_TITLES[meal], placeName].filter(Boolean).join(' at ') : placeName;
 }
 
-function describeRepeat({ plan }: GuideModelRequest, { place }: Addition): string | undefined {
-  const event = place && listPlanEvents(plan).find((other) => other.place?.name === place.name);
-  return event && `You already have it on ${formatPosition(plan, event)}.`;
+function findPlannedVisit(
+  { plan }: GuideModelRequest,
+  { place, meal }: Addition,
+): PlanEvent | undefined {
+  return listPlanEvents(plan).find((event) => place && !meal && event.place?.name === place.name);
+}
+
+async function assertSinglePlace(request: GuideModelRequest, name: string): Promise<void> {
+  const [firstName, secondName] = name.split(/,| and /);
+  const [place] = secondName ? await searchLocalPlaces(request, firstName) : [];
+  if (place) {
+    throw new ClarificationError(`I add one place at a time. Start with “Add ${place.name}”.`);
+  }
 }
 
 async function proposeAddition(
@@ -88,13 +106,12 @@ async function proposeAddition(
     ? `I couldn't find “${name}” among the places I know, so I can't check it. You can add it yourself from the card.`
     : joinSentences([
         `Here is ${title} on ${formatPosition(request.plan, { date, startTime })}.`,
-        describeRepeat(request, addition),
         note ? `${note} I left it without a time.` : await mentionWarnings(request, [draft]),
       ]);
   return { text, drafts: [draft] };
 }
 
-/** `phrase` is what follows the verb: "Belém Tower on day 2 at 3pm". */
+/** `phrase` is what follows the verb: "Belém Tower on day 2 at 3pm". A planned sight is moved. */
 export async function addEvent(request: GuideModelRequest, phrase: string): Promise<GuideReply> {
   const duration = extractDuration(phrase);
   const target = await parseTarget(request, duration.rest);
@@ -106,6 +123,13 @@ export async function addEvent(request: GuideModelRequest, phrase: string): Prom
   const isIndefinite = name ? INDEFINITE_NAME.test(name) : !target.time;
   if (!place && isIndefinite && !PLACELESS_ACTIVITY.test(name)) {
     return findPlaces({ ...request, text: duration.rest }, { count: 1 });
+  }
+  const plannedVisit = findPlannedVisit(request, addition);
+  if (plannedVisit) {
+    return moveToTarget(request, plannedVisit, target);
+  }
+  if (!place) {
+    await assertSinglePlace(request, name);
   }
   return proposeAddition(request, addition, target, duration.value);
 }

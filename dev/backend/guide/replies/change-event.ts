@@ -1,12 +1,13 @@
 import type { GuideModelRequest, GuideReply } from '@daybyday/backend/guide/guide-model';
-import { eventFieldsSchema, isVisit, MAX_PROPOSALS_PER_REPLY } from '@daybyday/core';
-import type { PlanEvent, ProposalDraft, ProposedEvent } from '@daybyday/core';
+import { eventFieldsSchema, getPlanDay, isVisit, MAX_PROPOSALS_PER_REPLY } from '@daybyday/core';
+import type { PlaceReference, PlanEvent, ProposalDraft, ProposedEvent } from '@daybyday/core';
 import { ClarificationError } from '../clarification.ts';
-import { getNamedEvent } from '../language/match-events.ts';
+import { getNamedEvent, searchLocalPlaces } from '../language/match-events.ts';
 import { extractDuration } from '../language/parse-duration.ts';
+import { findMeal } from '../language/parse-subject.ts';
 import { parseWhen } from '../language/parse-when.ts';
 import { trimPhrase } from '../language/phrases.ts';
-import { formatDay, formatDuration, joinSentences } from '../wording.ts';
+import { capitalizeText, formatDay, formatDuration, joinSentences } from '../wording.ts';
 import { mentionWarnings } from './choose-position.ts';
 
 const DEFAULT_RESIZE_MINUTES = 30;
@@ -18,13 +19,14 @@ async function proposeUpdate(
   target: PlanEvent,
   event: ProposedEvent,
   summary: string,
+  place?: PlaceReference,
 ): Promise<GuideReply> {
   const { error } = eventFieldsSchema.safeParse({ ...target, ...event });
   if (error) {
     throw new ClarificationError(`${error.issues[0].message}.`);
   }
   const drafts: ProposalDraft[] = [
-    { action: 'update', eventId: target.id, event, reason: 'As you asked.' },
+    { action: 'update', eventId: target.id, event, place, reason: 'As you asked.' },
   ];
   return { text: joinSentences([summary, await mentionWarnings(request, drafts)]), drafts };
 }
@@ -64,6 +66,27 @@ export async function addNote(
   const event = await getNamedEvent(request, name);
   const note = `${event.note}\n${trimPhrase(text)}`.trim();
   return proposeUpdate(request, event, { note }, `This adds your note to ${event.title}.`);
+}
+
+/** The new place takes over the event's slot and length. */
+export async function replacePlace(
+  request: GuideModelRequest,
+  name: string,
+  placeName: string,
+): Promise<GuideReply> {
+  const event = await getNamedEvent(request, name);
+  const [place] = await searchLocalPlaces(
+    request,
+    placeName,
+    getPlanDay(request.plan, event.dayId).index,
+  );
+  if (!place) {
+    throw new ClarificationError(`I couldn't find “${placeName}” among the places I know.`);
+  }
+  const meal = findMeal(event.title);
+  const title = meal ? `${capitalizeText(meal)} at ${place.name}` : place.name;
+  const summary = `This puts ${title} in the slot of ${event.title}.`;
+  return proposeUpdate(request, event, { title }, summary, { id: place.id, name: place.name });
 }
 
 function buildRemovalDraft({ id, durationMin }: PlanEvent): ProposalDraft {

@@ -1,22 +1,26 @@
 import type { GuideModelRequest, GuideReply } from '@daybyday/backend/guide/guide-model';
 import type { PlaceCoverage, PlannedDay } from '@daybyday/backend/guide/planning/plan-days';
-import type { TripPlan } from '@daybyday/core';
+import { isBlockingEvent, type TripPlan } from '@daybyday/core';
+import { ClarificationError } from '../clarification.ts';
 import { parsePreferences } from '../language/parse-preferences.ts';
 import { parseWhen } from '../language/parse-when.ts';
-import { getDayNumber, joinSentences } from '../wording.ts';
+import { formatList, getDayNumber, joinSentences } from '../wording.ts';
 import { addReasons } from './write-reasons.ts';
 
 const SHORTAGE_NOTE = "I know too few sights here to fill every day, so I've spread them out.";
 
-function describeDay(plan: TripPlan, day: PlannedDay): string | false {
-  const dayName = `Day ${getDayNumber(plan, day.date)}`;
-  if (day.mainSightName) {
-    return day.isDayTrip
-      ? `${dayName} is a trip out of town to ${day.mainSightName}.`
-      : `${dayName} is built around ${day.mainSightName}.`;
-  }
-  const hasPlaces = day.placeCoverage === 'enough' || day.placeCoverage === 'few';
-  return hasPlaces && `No more sights fit on ${dayName.toLowerCase()}.`;
+function describeDays(plan: TripPlan, days: PlannedDay[]): string {
+  const fullDayNumbers = days
+    .filter((day) => !day.mainSightName && ['enough', 'few'].includes(day.placeCoverage))
+    .map(({ date }) => String(getDayNumber(plan, date)));
+  return joinSentences([
+    ...days.map(({ date, mainSightName, isDayTrip }) => {
+      const theme = isDayTrip ? 'a trip out of town to' : 'built around';
+      return mainSightName && `Day ${getDayNumber(plan, date)} is ${theme} ${mainSightName}.`;
+    }),
+    fullDayNumbers.length > 0 &&
+      `No more sights fit on day ${formatList(fullDayNumbers, 'disjunction')}.`,
+  ]);
 }
 
 /** A draft says once that it is short of sights. */
@@ -49,10 +53,7 @@ async function buildDraftReply(
   const { days, nextDayIndex } = await tools.planDays({ ...range, preferences });
   const stops = days.flatMap((day) => day.stops);
   return {
-    text: joinSentences([
-      ...days.map((day) => describeDay(plan, day)),
-      describeCoverage(request, days),
-    ]),
+    text: joinSentences([describeDays(plan, days), describeCoverage(request, days)]),
     drafts: addReasons(stops, climate),
     nextDayIndex,
   };
@@ -73,4 +74,17 @@ export function startDraft(request: GuideModelRequest): Promise<GuideReply> {
     fromDayIndex: dayIndex ?? 0,
     toDayIndex: dayIndex,
   });
+}
+
+/** The message's own wish, such as "a day trip to Sintra", steers the draft of a free day. */
+export function draftDayTrip(request: GuideModelRequest): Promise<GuideReply> {
+  const { plan, text } = request;
+  const { days } = parseWhen(text, plan);
+  const day = (days.length > 0 ? days : plan.days).findLast(
+    ({ events }) => !events.some(isBlockingEvent),
+  );
+  if (!day) {
+    throw new ClarificationError('A day trip needs a free day. Ask me to clear one first.');
+  }
+  return buildDraftReply(request, { fromDayIndex: day.index, toDayIndex: day.index });
 }

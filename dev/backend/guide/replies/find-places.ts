@@ -94,7 +94,7 @@ function describeMeal(
   return joinSentences([
     `I suggest ${meal} at ${[place?.name, label].filter(Boolean).join(', ')}.`,
     draft.action === 'update' && `It would replace the ${meal} you have.`,
-    otherCount > 0 && 'The other cards are close by and fit around it.',
+    otherCount > 0 && 'Here is what else fits close by.',
   ]);
 }
 

@@ -4,19 +4,20 @@ import { convertEventToStop, getPlanDay, type PlanEvent, type ProposalDraft } fr
 import { ClarificationError } from '../clarification.ts';
 import { getNamedEvent } from '../language/match-events.ts';
 import { extractDuration } from '../language/parse-duration.ts';
-import { parseTarget } from '../language/parse-target.ts';
+import { parseTarget, type Target } from '../language/parse-target.ts';
 import { parseWhen } from '../language/parse-when.ts';
 import { formatPosition, joinSentences } from '../wording.ts';
 import { choosePosition, mentionWarnings, type Position } from './choose-position.ts';
 
 const DEFAULT_SHIFT_MINUTES = 60;
+const MAX_TARGET_WORDS = 10;
 const DIRECTION = /\b(?:a bit |a little )?(?:later|earlier|back|forward)\b/i;
 /** In the order of preference, so that "lunch on Friday to 2pm" divides at "to". */
 const TARGET_STARTS = [/ (?=(?:to|until|till) )/gi, / (?=(?:after|before) )/gi, / (?=at )/gi, / /g];
 
 /** Divides "Monument to the Discoveries to Saturday" where the rest names only a day or a time. */
 function splitAtTarget({ plan }: GuideModelRequest, phrase: string): string[] | undefined {
-  return TARGET_STARTS.flatMap((pattern) => [...phrase.matchAll(pattern)])
+  return TARGET_STARTS.flatMap((pattern) => [...phrase.matchAll(pattern)].slice(-MAX_TARGET_WORDS))
     .map(({ index }) => [phrase.slice(0, index), phrase.slice(index + 1)])
     .find(([, target]) =>
       /^$|^(?:to )?(?:just |right )?(?:after|before) /i.test(parseWhen(target, plan).rest),
@@ -69,16 +70,12 @@ function findUsualTime(
   return tools.findSlot(stop, dayIndex).status === 'found' ? time : undefined;
 }
 
-/** `phrase` is what follows the verb: "the castle to Saturday morning". */
-export async function moveEvent(request: GuideModelRequest, phrase: string): Promise<GuideReply> {
-  const [name, targetText] = splitAtTarget(request, phrase) ?? [];
-  if (!name) {
-    return shiftEvent(request, phrase);
-  }
-  const event = await getNamedEvent(request, name.replace(DIRECTION, ''));
-  const currentDayIndex = getPlanDay(request.plan, event.dayId).index;
-  const target = await parseTarget(request, targetText, currentDayIndex);
-  const { dayIndex = currentDayIndex, time, limits } = target;
+export function moveToTarget(
+  request: GuideModelRequest,
+  event: PlanEvent,
+  target: Target,
+): Promise<GuideReply> {
+  const { dayIndex = getPlanDay(request.plan, event.dayId).index, time, limits } = target;
   const eventStop = convertEventToStop(event);
   const { earliestStart, latestStart } = limits ?? eventStop;
   const stop = { ...eventStop, earliestStart, latestStart };
@@ -92,6 +89,23 @@ export async function moveEvent(request: GuideModelRequest, phrase: string): Pro
     return proposeMove(request, event, { ...position, startTime });
   }
   return proposeMove(request, event, position, 'A free slot, with time to get there.');
+}
+
+/** `phrase` is what follows the verb: "the castle to Saturday morning". */
+export async function moveEvent(request: GuideModelRequest, phrase: string): Promise<GuideReply> {
+  const [name, targetText] = splitAtTarget(request, phrase) ?? [];
+  if (!name) {
+    return shiftEvent(request, phrase);
+  }
+  // In "dinner to 8pm on Friday", the day also tells which dinner is meant.
+  const { days, time } = parseWhen(targetText, request.plan);
+  const event = await getNamedEvent(request, name.replace(DIRECTION, ''), time ? days : []);
+  const target = await parseTarget(
+    request,
+    targetText,
+    getPlanDay(request.plan, event.dayId).index,
+  );
+  return moveToTarget(request, event, target);
 }
 
 export async function swapEvents(

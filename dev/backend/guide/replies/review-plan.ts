@@ -47,9 +47,9 @@ export async function judgeDay(request: GuideModelRequest): Promise<GuideReply> 
   return { text, drafts };
 }
 
-export function lightenDay(request: GuideModelRequest): GuideReply {
+export async function lightenDay(request: GuideModelRequest): Promise<GuideReply> {
   const day = chooseDay(request);
-  const drafts = request.tools.lightenDay(day.index);
+  const drafts = await request.tools.lightenDay(day.index);
   const dayName = formatDay(request.plan, day.date);
   const text =
     drafts.length > 0
