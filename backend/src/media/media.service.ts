@@ -1,4 +1,9 @@
-import { upsertRecords, type Attachment, type TripState } from '@daybyday/core';
+import {
+  listLiveEventTickets,
+  upsertRecords,
+  type Attachment,
+  type TripState,
+} from '@daybyday/core';
 import { Injectable } from '@nestjs/common';
 import { ApiException } from '../common/api-exception.ts';
 import { assertRole } from '../trips/assert-role.ts';
@@ -11,8 +16,9 @@ export interface MediaFile {
 }
 
 function canReadAttachment(state: TripState, userId: string, attachment: Attachment): boolean {
-  const isLiveTicket = state.event.get(attachment.eventId ?? '')?.isDeleted === false;
-  return !attachment.isDeleted && (attachment.authorId === userId || isLiveTicket);
+  return attachment.authorId === userId
+    ? !attachment.isDeleted
+    : listLiveEventTickets(state).includes(attachment);
 }
 
 @Injectable()

@@ -46,6 +46,10 @@ export async function createFileService(): Promise<FileService> {
     getFileUri: (path) => urlsByPath.get(path) ?? `blob:missing/${path}`,
     writeCacheFile: async (fileName, text, mime) =>
       convertToLocalFile(new File([text], fileName, { type: mime })),
+    async copyToCache(path, fileName, mime) {
+      const blob = await readBlob(getExistingFile(urlsByPath, path));
+      return convertToLocalFile(new File([blob], fileName, { type: mime }));
+    },
     async uploadFile(request) {
       const blob = await readBlob(getExistingFile(urlsByPath, request.relativePath));
       const body = new FormData();

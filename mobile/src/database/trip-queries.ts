@@ -3,6 +3,7 @@ import {
   upsertRecords,
   type Entity,
   type MemberRole,
+  type RecordByEntity,
   type TripRecords,
   type TripState,
 } from '@daybyday/core';
@@ -37,6 +38,18 @@ async function readPulledState(database: UserDatabase, tripId: string): Promise<
     records[entity].push(JSON.parse(json));
   }
   return upsertRecords(EMPTY_TRIP_STATE, records);
+}
+
+/** Returns the server's records of one entity as of the last pull, tombstones included. */
+export function readPulledRecords<E extends Entity>(
+  database: UserDatabase,
+  tripId: string,
+  entity: E,
+): Promise<RecordByEntity[E][]> {
+  return database.queryJson('SELECT json FROM records WHERE trip_id = ? AND entity = ?', [
+    tripId,
+    entity,
+  ]);
 }
 
 export async function readPendingOps(database: UserDatabase, tripId: string): Promise<PendingOp[]> {

@@ -40,6 +40,8 @@ export interface FileService {
   getFileUri(relativePath: string): string;
   /** Writes a file that the share sheet can read. */
   writeCacheFile(fileName: string, text: string, mime: string): Promise<LocalFile>;
+  /** Copies a stored file to where the share sheet can read it. */
+  copyToCache(relativePath: string, fileName: string, mime: string): Promise<LocalFile>;
   /** Resolves for every HTTP status; rejects on a network error or a timeout. */
   uploadFile(request: UploadRequest): Promise<TransferResponse>;
   /** Like `uploadFile`. The file exists afterwards only if it arrived whole with status 200. */

@@ -1,11 +1,14 @@
 import type { User } from '@daybyday/core';
 import type { AxiosInstance } from 'axios';
+import type { AccessTokenSource } from '../api/client';
+import { createMediaApi } from '../api/media';
 import { createTripsApi } from '../api/trips';
 import { DeviceValueStore } from '../database/device-values';
 import { ReplicaStore } from '../database/replica-store';
 import { readTripSummaries } from '../database/trip-queries';
 import { TripStore } from '../database/trip-store';
 import { getDatabaseFileName, openUserDatabase } from '../database/user-database';
+import { createMediaServices, type MediaServices } from '../media/media-services';
 import type { PlatformServices } from '../platform/platform-services';
 import type { Clock } from '../sync/clock';
 import { readNotices } from '../sync/notice-rows';
@@ -20,20 +23,22 @@ export interface UserData {
   sync: SyncEngine;
   notices: NoticeStore;
   deviceValues: DeviceValueStore;
+  media: MediaServices;
   /** Stops sync, cancels its requests, and closes the database after the queued writes. */
   closeStores(): Promise<void>;
 }
 
 export interface UserDataDependencies {
-  platform: Pick<PlatformServices, 'database' | 'files' | 'network'>;
+  platform: Pick<PlatformServices, 'config' | 'database' | 'files' | 'network'>;
   apiClient: AxiosInstance;
+  tokens: AccessTokenSource;
   appState: AppStateSource;
   clock: Clock;
 }
 
 /** Reads the trip summaries and the notices, but no trip's records, and starts sync. */
 export async function openUserData(
-  { platform, apiClient, appState, clock }: UserDataDependencies,
+  { platform, apiClient, tokens, appState, clock }: UserDataDependencies,
   user: User,
 ): Promise<UserData> {
   const database = await openUserDatabase(platform.database, user.id);
@@ -61,12 +66,22 @@ export async function openUserData(
   });
   sync.startSync();
 
+  const media = createMediaServices({
+    ...storage,
+    trips,
+    sync,
+    appState,
+    fileService: platform.files,
+    api: createMediaApi(platform, tokens),
+    signal: abortController.signal,
+  });
+
   function closeStores(): Promise<void> {
     sync.stopSync();
     abortController.abort();
     return database.closeConnection();
   }
-  return { trips, sync, notices, deviceValues, closeStores };
+  return { trips, sync, notices, deviceValues, media, closeStores };
 }
 
 /** Deletes the user's database and files. Their stores must be closed. */

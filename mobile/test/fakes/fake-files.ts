@@ -64,6 +64,8 @@ export function createFakeFiles(network: FakeNetwork): FakeFiles {
     },
     getFileUri: (relativePath) => STORAGE_URI + relativePath,
     writeCacheFile: async (fileName, text, mime) => fake.createTemporaryFile(fileName, mime, text),
+    copyToCache: async (relativePath, fileName, mime) =>
+      fake.createTemporaryFile(fileName, mime, getExistingFile(storedFiles, relativePath)),
     async uploadFile(request) {
       assertOnline();
       getExistingFile(storedFiles, request.relativePath);

@@ -47,6 +47,11 @@ export const files: FileService = {
     await writeFile(path, text, 'utf8');
     return describeFile(path, mime);
   },
+  async copyToCache(relativePath, fileName, mime) {
+    const path = await prepareCachePath(fileName);
+    await copyFile(getStoragePath(relativePath), path);
+    return describeFile(path, mime);
+  },
   uploadFile,
   downloadFile,
   async viewFile(relativePath, mime) {

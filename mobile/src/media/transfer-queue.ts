@@ -1,0 +1,90 @@
+import type { Clock } from '../sync/clock';
+
+const FIRST_RETRY_DELAY_MS = 5_000;
+const MAX_RETRY_DELAY_MS = 300_000;
+
+export interface Transfer {
+  tripId: string;
+  /** The file's path, which identifies the transfer. */
+  path: string;
+  /** A lower value starts first. */
+  priority: number;
+  /** Rejects if the transfer should be retried. */
+  transferFile: () => Promise<void>;
+}
+
+interface TransferQueueOptions {
+  concurrency: number;
+  clock: Clock;
+  canTransfer: () => boolean;
+}
+
+/** Runs transfers by priority. Each has its own backoff, so one that fails blocks no other. */
+export class TransferQueue {
+  private readonly options: TransferQueueOptions;
+  /** In order of priority. */
+  private transfersByPath = new Map<string, Transfer>();
+  private readonly runningPaths = new Set<string>();
+  private readonly failureCountByPath = new Map<string, number>();
+  private readonly cancelBackoffByPath = new Map<string, () => void>();
+
+  constructor(options: TransferQueueOptions) {
+    this.options = options;
+  }
+
+  /** A transfer that is running or in its backoff stays so. */
+  replaceTransfers(tripId: string, tripTransfers: readonly Transfer[]): void {
+    const transfers = Array.from(this.transfersByPath.values())
+      .filter((transfer) => transfer.tripId !== tripId)
+      .concat(tripTransfers)
+      .sort((first, second) => first.priority - second.priority);
+    this.transfersByPath = new Map(transfers.map((transfer) => [transfer.path, transfer]));
+    this.startTransfers();
+  }
+
+  /** Makes every failed transfer due now, with its next delay back at the shortest. */
+  resetBackoffs(): void {
+    this.cancelBackoffByPath.forEach((cancelBackoff) => cancelBackoff());
+    this.cancelBackoffByPath.clear();
+    this.failureCountByPath.clear();
+    this.startTransfers();
+  }
+
+  private startTransfers(): void {
+    const { concurrency, canTransfer } = this.options;
+    for (const [path, transfer] of this.transfersByPath) {
+      if (!canTransfer() || this.runningPaths.size >= concurrency) {
+        return;
+      }
+      if (!this.runningPaths.has(path) && !this.cancelBackoffByPath.has(path)) {
+        this.runTransfer(transfer);
+      }
+    }
+  }
+
+  private async runTransfer({ path, transferFile }: Transfer): Promise<void> {
+    this.runningPaths.add(path);
+    try {
+      await transferFile();
+      this.transfersByPath.delete(path);
+      this.failureCountByPath.delete(path);
+    } catch {
+      if (this.options.canTransfer()) {
+        this.startBackoff(path);
+      }
+    }
+    this.runningPaths.delete(path);
+    this.startTransfers();
+  }
+
+  private startBackoff(path: string): void {
+    const failureCount = this.failureCountByPath.get(path) ?? 0;
+    const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
+    const cancelBackoff = this.options.clock.startTimer(() => {
+      this.cancelBackoffByPath.delete(path);
+      this.startTransfers();
+    }, delayMs);
+    this.failureCountByPath.set(path, failureCount + 1);
+    this.cancelBackoffByPath.set(path, cancelBackoff);
+  }
+}
