@@ -92,7 +92,7 @@ export async function* readMonthlyClimate(filePath: string): AsyncGenerator<City
     partialCities.set(key, city);
     if (listMissingMonths(city).length === 0) {
       partialCities.delete(key);
-      yield { name, lat, lng, months: city.months };
+      yield { name: city.name, lat, lng, months: city.months };
     }
   }
   const [city] = partialCities.values();

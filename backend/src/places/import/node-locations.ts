@@ -1,15 +1,35 @@
 import type { Coordinates } from '@daybyday/core';
 
-/** The coordinates of chosen OpenStreetMap nodes, in 24 bytes a node. */
+/** A list of ids outside the JavaScript heap, where millions would multiply the memory in use. */
+export class NodeIdList {
+  private ids = new Float64Array(1_024);
+  private count = 0;
+
+  addIds(nodeIds: number[]): void {
+    if (this.count + nodeIds.length > this.ids.length) {
+      const largerIds = new Float64Array(2 * (this.count + nodeIds.length));
+      largerIds.set(this.ids);
+      this.ids = largerIds;
+    }
+    this.ids.set(nodeIds, this.count);
+    this.count += nodeIds.length;
+  }
+
+  sortIds(): Float64Array {
+    return this.ids.subarray(0, this.count).sort();
+  }
+}
+
+/** The coordinates of chosen OpenStreetMap nodes, to about a metre, in 16 bytes a node. */
 export class NodeLocations {
   private readonly sortedIds: Float64Array;
-  private readonly latitudes: Float64Array;
-  private readonly longitudes: Float64Array;
+  private readonly latitudes: Float32Array;
+  private readonly longitudes: Float32Array;
 
-  constructor(nodeIds: number[]) {
-    this.sortedIds = new Float64Array(nodeIds).sort();
-    this.latitudes = new Float64Array(nodeIds.length).fill(NaN);
-    this.longitudes = new Float64Array(nodeIds.length);
+  constructor(nodeIds: NodeIdList) {
+    this.sortedIds = nodeIds.sortIds();
+    this.latitudes = new Float32Array(this.sortedIds.length).fill(NaN);
+    this.longitudes = new Float32Array(this.sortedIds.length);
   }
 
   /** Ignores a node that was not chosen. */

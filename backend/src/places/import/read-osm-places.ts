@@ -1,19 +1,19 @@
 import { statSync } from 'node:fs';
 import type { OSMOptions } from 'osm-pbf-parser-node';
 import type { PlaceRecord } from '../place-record.ts';
-import { NodeLocations } from './node-locations.ts';
+import { NodeIdList, NodeLocations } from './node-locations.ts';
 import { readOsmBlocks, type OsmElement, type OsmRelation } from './osm-elements.ts';
 import { describeOsmPlace } from './osm-tags.ts';
 
 const PASS_COUNT = 4;
 /** The nodes of a way, or the members of a relation, that are enough to find its centre. */
-const SAMPLE_SIZE = 12;
+const SAMPLE_SIZE = 8;
 
 type Blocks = AsyncIterable<OsmElement[]>;
 
 /** The nodes that locate the places mapped as ways or relations. */
 interface Outlines {
-  nodeIds: number[];
+  nodeIds: NodeIdList;
   nodeIdsByMemberWayId: Map<number, number[]>;
 }
 
@@ -37,7 +37,7 @@ function listOutlineNodeIds(element: OsmElement, outlines: Outlines): number[] {
 }
 
 function addOutline(element: OsmElement, outlines: Outlines): void {
-  outlines.nodeIds.push(...listOutlineNodeIds(element, outlines));
+  outlines.nodeIds.addIds(listOutlineNodeIds(element, outlines));
   for (const wayId of element.type === 'relation' ? sampleMemberIds(element, 'way') : []) {
     outlines.nodeIdsByMemberWayId.set(wayId, []);
   }
@@ -69,7 +69,7 @@ async function readMemberWays(blocks: Blocks, outlines: Outlines): Promise<void>
 }
 
 async function readLocations(blocks: Blocks, outlines: Outlines): Promise<NodeLocations> {
-  const locations = new NodeLocations(outlines.nodeIds.splice(0));
+  const locations = new NodeLocations(outlines.nodeIds);
   for await (const block of blocks) {
     for (const element of block) {
       if (element.type === 'node') {
@@ -95,7 +95,7 @@ export async function* readOsmPlaces(
         `pass ${passNumber} of ${PASS_COUNT}: ${Math.floor((100 * byteCount) / size)}%`,
       ),
     );
-  const outlines: Outlines = { nodeIds: [], nodeIdsByMemberWayId: new Map() };
+  const outlines: Outlines = { nodeIds: new NodeIdList(), nodeIdsByMemberWayId: new Map() };
   yield* readNodePlaces(readPass(1, true), outlines);
   await readMemberWays(readPass(2, false), outlines);
   const locations = await readLocations(readPass(3, false), outlines);
