@@ -14,6 +14,9 @@ export const IsSwipeableContext = createContext(false);
 
 export interface TouchableProps extends AccessibilityProps {
   onPress: () => void;
+  /** Called instead of `onPress` once a press lasts `delayLongPress` milliseconds. */
+  onLongPress?: () => void;
+  delayLongPress?: number;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;

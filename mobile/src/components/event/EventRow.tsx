@@ -2,22 +2,21 @@ import type { TimelineEntry } from '@daybyday/core';
 import Ticket from 'lucide-react-native/icons/ticket';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { StyleSheet, type AccessibilityProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatCompactDuration, joinDetails, useFormatters } from '../../format';
 import { SPACING } from '../../theme';
 import { Badge } from '../Badge';
 import { IconTile } from '../IconTile';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { Touchable, type TouchableProps } from '../Touchable';
 import { describeEntry, type EntryText } from './describe-entry';
 import { getEventIcon } from './event-icons';
 import { useTimeColumnWidth } from './useTimeColumnWidth';
 
-export interface EventRowProps extends AccessibilityProps {
+export interface EventRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   entry: TimelineEntry;
   tripTimezone: string;
-  onPress: () => void;
 }
 
 function EntryDetails(text: EntryText): ReactElement {

@@ -10,6 +10,11 @@ export interface EditableRowProps extends TimelineRowProps {
   onDelete: () => void;
 }
 
+export const DRAG_ACTIVATION_DELAY_MS = 300;
+
+/** A long press lifts the row. Without a handler, its release would count as a press. */
+function ignoreLongPress(): void {}
+
 /** Adds the swipe gesture to a row, and the screen-reader actions that replace drag and swipe. */
 export function EditableRow(props: EditableRowProps): ReactElement {
   const { index, eventCount, onMove, onDelete, ...rowProps } = props;
@@ -23,6 +28,8 @@ export function EditableRow(props: EditableRowProps): ReactElement {
       {({ accessibilityActions = [], onAccessibilityAction }) => (
         <TimelineRow
           {...rowProps}
+          delayLongPress={DRAG_ACTIVATION_DELAY_MS}
+          onLongPress={ignoreLongPress}
           accessibilityActions={[...moveActions, ...accessibilityActions]}
           onAccessibilityAction={(event) => {
             const move = moves.find(({ name }) => name === event.nativeEvent.actionName);

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
 import { usePlatform } from '../../context/PlatformContext';
 import { ANIMATION_DURATION_MS, RADII, SPACING, useTheme } from '../../theme';
-import { EditableRow } from './EditableRow';
+import { DRAG_ACTIVATION_DELAY_MS, EditableRow } from './EditableRow';
 import { TimelineRow } from './TimelineRow';
 import { TravelLine } from './TravelLine';
 import type { DayListRef } from './useDayScroll';
@@ -23,8 +23,6 @@ interface PendingDrop {
   /** Resolves once the move is stored or refused. */
   completion: Promise<void>;
 }
-
-const DRAG_ACTIVATION_DELAY_MS = 300;
 
 /** Leaves out the entries that are carried from another day. */
 function listOwnEventIds(entries: readonly TimelineEntry[]): string[] {
