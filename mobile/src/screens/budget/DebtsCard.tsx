@@ -46,14 +46,7 @@ export function DebtsCard({ trip, debts }: DebtsCardProps): ReactElement {
           icon={HandCoins}
           title={describeDebt(debt, debt.debtorId === ownMemberId ? 'owe' : 'owes')}
           action={
-            canEdit && (
-              <Button
-                label="Settle up"
-                variant="tonal"
-                size="compact"
-                onPress={() => settleDebt(debt)}
-              />
-            )
+            canEdit && <Button label="Settle up" variant="tonal" onPress={() => settleDebt(debt)} />
           }
         />
       ))}
