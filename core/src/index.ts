@@ -11,6 +11,7 @@ export * from './scheduling/index.ts';
 export * from './schemas/index.ts';
 export * from './sync/index.ts';
 export * from './time/index.ts';
+export * from './today/index.ts';
 export * from './travel/index.ts';
 export * from './trip-check/index.ts';
 export * from './create-id.ts';

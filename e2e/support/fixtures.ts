@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { test as baseTest, expect, type Page } from '@playwright/test';
+import { test as baseTest, expect, type BrowserContext, type Page } from '@playwright/test';
 import { buildTripOps, type TripInput } from '../../core/test/build-trip-ops.ts';
 import { ApiSession } from '../../dev/seed/api-session.ts';
 
@@ -52,20 +52,37 @@ export async function disableAirplaneMode(page: Page) {
   await page.context().setOffline(false);
 }
 
-export const test = baseTest.extend<{ secondPage: Page }>({
+interface Fixtures {
+  secondPage: Page;
+  /** Granted by default, so that the system's prompt does not interrupt a test. */
+  notificationPermission: 'granted' | 'undetermined';
+}
+
+function presetNotificationPermission(context: BrowserContext, permission: string) {
+  // A blank page has no origin, and therefore no storage.
+  return context.addInitScript(
+    `if (location.host) localStorage['permission.notifications'] ??= '${permission}'`,
+  );
+}
+
+export const test = baseTest.extend<Fixtures>({
+  notificationPermission: ['granted', { option: true }],
+
   // Playwright reads a fixture's dependencies from this pattern, and this fixture has none.
   // eslint-disable-next-line no-empty-pattern
   baseURL: ({}, use) => use(process.env.E2E_PREVIEW_URL),
 
   /** Fails the test on an uncaught error in the app. */
-  page: async ({ page }, use) => {
+  page: async ({ page, notificationPermission }, use) => {
+    await presetNotificationPermission(page.context(), notificationPermission);
     await use(page);
     expect(await page.pageErrors()).toEqual([]);
   },
 
   /** A second device: a browser profile with storage of its own. */
-  secondPage: async ({ browser }, use) => {
+  secondPage: async ({ browser, notificationPermission }, use) => {
     const context = await browser.newContext();
+    await presetNotificationPermission(context, notificationPermission);
     await use(await context.newPage());
     await context.close();
   },

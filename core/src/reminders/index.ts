@@ -1,1 +1,1 @@
-export {};
+export * from './list-reminders.ts';

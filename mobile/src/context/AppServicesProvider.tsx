@@ -7,12 +7,13 @@ export interface AppServicesProviderProps {
   children: ReactNode;
 }
 
-/** Provides `services`, and keeps the stored session open while it is mounted. */
+/** Provides `services`, and keeps the session open and the reminders current while it is mounted. */
 export function AppServicesProvider({
   services,
   children,
 }: AppServicesProviderProps): ReactElement {
-  const { session } = services;
+  const { session, reminders } = services;
+  useEffect(() => reminders.startScheduling(), [reminders]);
   useEffect(() => {
     session.restoreSession();
     return () => {

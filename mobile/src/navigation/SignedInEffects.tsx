@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { UndoToast } from '../components';
 import { useGuideEffects } from '../guide/useGuideEffects';
+import { useReminderTaps } from '../reminders/useReminderTaps';
 
 /**
  * Mounted while a user is signed in, after the navigator is ready. App-wide hooks are called here,
@@ -11,5 +12,6 @@ export function SignedInEffects(): ReactElement {
   const queryClient = useQueryClient();
   useEffect(() => () => queryClient.clear(), [queryClient]);
   useGuideEffects();
+  useReminderTaps();
   return <UndoToast />;
 }

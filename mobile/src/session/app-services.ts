@@ -2,6 +2,7 @@ import type { AxiosAdapter, AxiosInstance } from 'axios';
 import { requestTokens } from '../api/auth';
 import { createApiClient, type AccessTokenSource } from '../api/client';
 import type { PlatformServices } from '../platform/platform-services';
+import { ReminderScheduler } from '../reminders/reminder-scheduler';
 import { SYSTEM_CLOCK, type Clock } from '../sync/clock';
 import type { AppStateSource } from '../sync/sync-engine';
 import { Session } from './session';
@@ -14,11 +15,19 @@ export interface AppServices {
   tokens: AccessTokenSource;
   session: Session;
   settings: SettingsStore;
+  reminders: ReminderScheduler;
 }
 
 type DataPlatform = Pick<
   PlatformServices,
-  'config' | 'database' | 'files' | 'keychain' | 'network' | 'settingsStorage'
+  | 'config'
+  | 'database'
+  | 'device'
+  | 'files'
+  | 'keychain'
+  | 'network'
+  | 'notifications'
+  | 'settingsStorage'
 >;
 
 export interface AppRuntime {
@@ -41,5 +50,6 @@ export function createAppServices(
   });
   const apiClient = createApiClient(platform.config.apiUrl, tokens, httpAdapter);
   const session = new Session({ platform, apiClient, appState, clock, tokens, settings });
-  return { apiClient, tokens, session, settings };
+  const reminders = new ReminderScheduler({ platform, session, settings, appState, clock });
+  return { apiClient, tokens, session, settings, reminders };
 }

@@ -1,6 +1,44 @@
-import type { ReactElement } from 'react';
-import { SectionHeader } from '../../components';
+import Bell from 'lucide-react-native/icons/bell';
+import Clock from 'lucide-react-native/icons/clock';
+import { useState, type ReactElement } from 'react';
+import { Card, ListRow, SectionHeader, SelectSheet, SwitchRow } from '../../components';
+import { formatReminderOffset, REMINDER_OFFSETS } from '../../format';
+import { useSettings } from '../../hooks/useSettings';
+import { ReminderBanner } from '../../reminders/ReminderBanner';
 
 export function ReminderSettings(): ReactElement {
-  return <SectionHeader title="Reminders" />;
+  const settings = useSettings();
+  const [isChoosingOffset, setIsChoosingOffset] = useState(false);
+  return (
+    <>
+      <SectionHeader title="Reminders" />
+      <ReminderBanner />
+      <Card padding="rows">
+        <SwitchRow
+          icon={Bell}
+          title="Event reminders"
+          subtitle="For events with a time"
+          value={settings.areRemindersEnabled}
+          onChange={settings.setRemindersEnabled}
+        />
+        {settings.areRemindersEnabled && (
+          <ListRow
+            icon={Clock}
+            title="Default reminder"
+            subtitle={formatReminderOffset(settings.defaultReminderOffsetMin)}
+            hasChevron
+            onPress={() => setIsChoosingOffset(true)}
+          />
+        )}
+      </Card>
+      <SelectSheet
+        isOpen={isChoosingOffset}
+        title="Default reminder"
+        options={REMINDER_OFFSETS.map((value) => ({ value, label: formatReminderOffset(value) }))}
+        value={settings.defaultReminderOffsetMin}
+        onChange={settings.setDefaultReminderOffset}
+        onClose={() => setIsChoosingOffset(false)}
+      />
+    </>
+  );
 }

@@ -1,6 +1,105 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../components';
+import {
+  buildTodayView,
+  convertToWallClock,
+  hasCertainlyEnded,
+  type Instant,
+  type Trip,
+  type TripPlan,
+} from '@daybyday/core';
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { Chip, ChipGroup, Screen, SyncBadge, TripGate } from '../../components';
+import { joinDetails, useFormatters } from '../../format';
+import { useNow } from '../../hooks/useNow';
+import { useTripPlan } from '../../hooks/useTripPlan';
+import { useTripSummaries } from '../../hooks/useTripSummaries';
+import { DayAgenda } from './DayAgenda';
+import { NoTripAhead } from './NoTripAhead';
+import { TripCountdown } from './TripCountdown';
+
+interface CandidateProps {
+  /** In order of preference. Only a trip's events tell whether it is over. */
+  tripIds: readonly string[];
+  now: Instant;
+  toolbar: ReactNode;
+}
+
+/** Holds the plan still while the tab is hidden, so that edits elsewhere recompute nothing here. */
+function useFocusedPlan(tripId: string): TripPlan {
+  const plan = useTripPlan(tripId);
+  const isFocused = useIsFocused();
+  const [focusedPlan, setFocusedPlan] = useState(plan);
+  if (isFocused && focusedPlan !== plan) {
+    setFocusedPlan(plan);
+  }
+  return focusedPlan;
+}
+
+function LoadedTrip({ tripIds, now, toolbar }: CandidateProps): ReactElement {
+  const { formatDayAndDate } = useFormatters();
+  const plan = useFocusedPlan(tripIds[0]);
+  const view = useMemo(() => buildTodayView(plan, now), [plan, now]);
+  if (view.phase === 'after') {
+    return <FirstUnfinishedTrip tripIds={tripIds.slice(1)} now={now} toolbar={toolbar} />;
+  }
+  const dayLabel = view.phase === 'during' && `Day ${view.day.index + 1} of ${plan.days.length}`;
+  return (
+    <Screen
+      title="Today"
+      subtitle={joinDetails(formatDayAndDate(view.date), dayLabel)}
+      action={<SyncBadge tripId={plan.id} />}
+      toolbar={toolbar}
+    >
+      {view.phase === 'during' ? (
+        <DayAgenda plan={plan} agenda={view} now={now} />
+      ) : (
+        <TripCountdown plan={plan} countdown={view} now={now} />
+      )}
+    </Screen>
+  );
+}
+
+function FirstUnfinishedTrip(props: CandidateProps): ReactElement {
+  const tripId = props.tripIds.at(0);
+  return tripId === undefined ? (
+    <NoTripAhead />
+  ) : (
+    <TripGate key={tripId} tripId={tripId}>
+      <LoadedTrip {...props} />
+    </TripGate>
+  );
+}
+
+function isUnderWay({ startDate, endDate, timezone }: Trip, now: Instant): boolean {
+  const { date } = convertToWallClock(now, timezone);
+  return startDate <= date && date <= endDate;
+}
 
 export function TodayScreen(): ReactElement {
-  return <Screen title="Today" />;
+  const now = useNow();
+  const [chosenTripId, setChosenTripId] = useState<string>();
+  const trips = useTripSummaries()
+    .map(({ trip }) => trip)
+    .filter((trip) => !hasCertainlyEnded(trip, now));
+  const ongoingTrips = trips.filter((trip) => isUnderWay(trip, now));
+  if (ongoingTrips.length < 2) {
+    return <FirstUnfinishedTrip tripIds={trips.map(({ id }) => id)} now={now} toolbar={null} />;
+  }
+
+  const chosenTrip = ongoingTrips.find(({ id }) => id === chosenTripId) ?? ongoingTrips[0];
+  const tripIds = Array.from(new Set([chosenTrip, ...trips]), ({ id }) => id);
+  const toolbar = (
+    <ChipGroup>
+      {ongoingTrips.map(({ id, title }) => (
+        <Chip
+          key={id}
+          role="radio"
+          label={title}
+          isSelected={id === chosenTrip.id}
+          onPress={() => setChosenTripId(id)}
+        />
+      ))}
+    </ChipGroup>
+  );
+  return <FirstUnfinishedTrip tripIds={tripIds} now={now} toolbar={toolbar} />;
 }

@@ -1,0 +1,3 @@
+export type { NextStop } from './next-stop.ts';
+export * from './today-view.ts';
+export * from './trip-end.ts';

@@ -1,0 +1,58 @@
+import type { PlanEvent, TimelineEntry } from '../plan/index.ts';
+import {
+  convertToWallClock,
+  MS_PER_MINUTE,
+  type Instant,
+  type LocalDate,
+  type WallClock,
+} from '../time/index.ts';
+import { estimateTravelBetweenEvents, type TravelEstimate } from '../travel/index.ts';
+import type { EntryInterval } from './entry-intervals.ts';
+
+const AIRPORT_LEAD_MINUTES = 120;
+/** A check-in time that is earlier than this is when online check-in opens. */
+const MAX_CHECK_IN_LEAD_MINUTES = 240;
+
+/** The latest time to leave, on the wall clock of the origin. */
+interface Departure extends WallClock {
+  instant: Instant;
+  /** How long before the start the traveller then arrives. */
+  leadMinutes: number;
+}
+
+export interface NextStop {
+  entry: TimelineEntry;
+  date: LocalDate;
+  /** From the previous entry, or for a day's first entry from the previous night's stay. */
+  travel: TravelEstimate | null;
+  /** Null without `travel`, and for a check-in that waits for the entry before it. */
+  leaveBy: Departure | null;
+}
+
+function getLeadMinutes({ type, booking }: PlanEvent, startInstant: Instant): number {
+  const defaultMinutes = type === 'flight' ? AIRPORT_LEAD_MINUTES : 0;
+  if (type === 'lodging' || !booking?.checkInTime) {
+    return defaultMinutes;
+  }
+  const minutes = Math.ceil((startInstant - Date.parse(booking.checkInTime)) / MS_PER_MINUTE);
+  return minutes > 0 && minutes <= MAX_CHECK_IN_LEAD_MINUTES ? minutes : defaultMinutes;
+}
+
+/** `nightStays` is the result of `listNightStays`. */
+export function createNextStop(
+  { entry, timeline: { day, entries }, startInstant }: EntryInterval,
+  nightStays: readonly (PlanEvent | null)[],
+): NextStop {
+  const origin = entries[entries.indexOf(entry) - 1]?.event ?? nightStays[day.index - 1];
+  const travel = origin && estimateTravelBetweenEvents(origin, entry.event);
+  if (!travel?.minutes) {
+    return { entry, date: day.date, travel: null, leaveBy: null };
+  }
+  if (startInstant !== entry.event.startInstant) {
+    return { entry, date: day.date, travel, leaveBy: null };
+  }
+  const leadMinutes = getLeadMinutes(entry.event, startInstant);
+  const instant = startInstant - (leadMinutes + travel.minutes) * MS_PER_MINUTE;
+  const leaveBy = { ...convertToWallClock(instant, origin.endZone), instant, leadMinutes };
+  return { entry, date: day.date, travel, leaveBy };
+}

@@ -1,0 +1,99 @@
+import {
+  buildDayTimelines,
+  isJourney,
+  isVisit,
+  type DayTimeline,
+  type PlanEvent,
+  type TimelineEntry,
+  type TripPlan,
+} from '@daybyday/core';
+import escapeHtml from 'escape-html';
+import { describeEntry } from '../components/event/describe-entry';
+import { formatCount, formatTimezone, joinDetails, type Formatters } from '../format';
+import { formatPlace, listBookingLines, listBoundaryLines } from './event-details';
+import { PRINT_STYLES } from './print-styles';
+
+/** A day with more entries may break across pages, so that it leaves no large gap before it. */
+const MAX_UNBROKEN_ENTRY_COUNT = 5;
+
+/** Escapes `text`. Returns no element for an absent or empty text. */
+function renderLine(className: string, text: string | false | null | undefined): string {
+  return text ? `<p class="${className}">${escapeHtml(text)}</p>` : '';
+}
+
+function renderRow(...cells: string[][]): string {
+  return `<tr>${cells.map((lines) => `<td>${lines.join('')}</td>`).join('')}</tr>`;
+}
+
+function listPlaceLines(event: PlanEvent): (string | null)[] {
+  const { title, place, endPlace } = event;
+  if (isJourney(event)) {
+    return [place && `From ${formatPlace(place)}`, endPlace && `To ${formatPlace(endPlace)}`];
+  }
+  return [place && title.includes(place.name) ? place.address : formatPlace(place)];
+}
+
+function renderEntry(entry: TimelineEntry, tripTimezone: string, formatters: Formatters): string {
+  const { kind, event, time } = entry;
+  const text = describeEntry(entry, tripTimezone, formatters);
+  const isOwnDay = kind === 'event';
+  const isStay = event.type === 'lodging';
+  const hasDuration = isOwnDay && !isStay && event.durationMin > 0;
+  const code = isOwnDay && event.booking?.confirmationCode;
+  return renderRow(
+    [
+      renderLine('time', time && formatters.formatTime(time)),
+      renderLine('detail', hasDuration && formatters.formatDuration(event.durationMin)),
+    ],
+    [
+      renderLine('title', event.title),
+      renderLine('summary', joinDetails(!isVisit(event) && text.subtitle, text.zoneLabel)),
+      ...(kind === 'arrival' ? [] : listPlaceLines(event)).map((line) =>
+        renderLine('detail', line),
+      ),
+      renderLine('detail', isOwnDay && isStay && listBoundaryLines(event, formatters).at(-1)),
+      renderLine('detail', isOwnDay && joinDetails(...listBookingLines(event, formatters))),
+      renderLine('warning', text.bookedDateWarning),
+      renderLine('note', text.note),
+    ],
+    [renderLine('code', code), renderLine('detail', code && 'Confirmation code')],
+  );
+}
+
+function renderDay(
+  { day, entries }: DayTimeline,
+  tripTimezone: string,
+  formatters: Formatters,
+): string {
+  const remark = day.note || (entries.length === 0 && 'Nothing planned');
+  const date = escapeHtml(formatters.formatFullDate(day.date));
+  return `<table class="${entries.length <= MAX_UNBROKEN_ENTRY_COUNT ? 'short' : ''}">
+<colgroup><col class="when"><col><col class="reference"></colgroup>
+<thead><tr><th>Day ${day.index + 1}</th><th colspan="2">${date}</th></tr></thead>
+<tbody>
+${remark ? renderRow([], [renderLine('note', remark)], []) : ''}
+${entries.map((entry) => renderEntry(entry, tripTimezone, formatters)).join('\n')}
+</tbody>
+</table>`;
+}
+
+/** Returns the printable document of `plan`, in the order of the itinerary. */
+export function renderItineraryHtml(plan: TripPlan, formatters: Formatters): string {
+  const title = escapeHtml(plan.title);
+  const summary = joinDetails(
+    plan.destination !== plan.title && plan.destination,
+    formatters.formatDateRange(plan.startDate, plan.endDate, { hasYear: true }),
+    formatCount(plan.travellers, 'traveller'),
+  );
+  const days = buildDayTimelines(plan).map((day) => renderDay(day, plan.timezone, formatters));
+  return `<!doctype html>
+<html lang="en">
+<head><meta charset="utf-8"><title>${title}</title><style>${PRINT_STYLES}</style></head>
+<body>
+<h1>${title}</h1>
+${renderLine('summary', summary)}
+${renderLine('detail', `Times are in ${formatTimezone(plan.timezone)} unless marked.`)}
+${days.join('\n')}
+</body>
+</html>`;
+}

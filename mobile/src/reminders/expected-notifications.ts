@@ -1,0 +1,98 @@
+import {
+  convertToWallClock,
+  hasCertainlyEnded,
+  limitReminders,
+  listReminders,
+  type Instant,
+  type Reminder,
+  type ReminderPriority,
+} from '@daybyday/core';
+import { dequal } from 'dequal';
+import { putDeviceValue, type DeviceValueKind } from '../database/device-values';
+import type { TripSummary } from '../database/trip-types';
+import { createFormatters, joinDetails, type Formatters } from '../format';
+import { describeStart } from '../format/describe-start';
+import type { RegionalSettings } from '../platform/device-services';
+import type { ScheduledNotification } from '../platform/schedule-services';
+import type { UserData } from '../session/user-data';
+
+interface ReminderOptions {
+  now: Instant;
+  defaultOffsetMin: number;
+  regionalSettings: RegionalSettings;
+  isExact: boolean;
+}
+
+interface FormattedReminder extends ReminderPriority {
+  content: Omit<ScheduledNotification, 'fireAt' | 'isExact'>;
+}
+
+/** Spares a launch from reading the events of trips that have not changed. */
+const REMINDER_CACHE: DeviceValueKind<{ key: string; reminders: FormattedReminder[] }> = {
+  name: 'reminderCache',
+};
+
+/** Leaves out the confirmation code, because a notification shows on the lock screen. */
+function formatReminder(
+  tripId: string,
+  { event, fireAt, isBooked }: Reminder,
+  formatters: Formatters,
+): FormattedReminder {
+  const { id: eventId, title, date, place } = event;
+  const body = joinDetails(
+    convertToWallClock(fireAt, event.startZone).date !== date && formatters.formatDayAndDate(date),
+    describeStart(event, formatters.formatTime(event.startTime)),
+    place?.name !== title && place?.name,
+  );
+  return {
+    fireAt,
+    isBooked,
+    content: { id: `${tripId}:${eventId}`, tripId, eventId, title, body },
+  };
+}
+
+async function readTripReminders(
+  { trips, deviceValues }: UserData,
+  { id: tripId, version, pendingCount }: TripSummary,
+  { now, defaultOffsetMin, regionalSettings }: ReminderOptions,
+): Promise<FormattedReminder[]> {
+  const { locale, uses24HourClock } = regionalSettings;
+  const key = [version, pendingCount, defaultOffsetMin, locale, uses24HourClock].join();
+  const cached = (await deviceValues.loadValues(tripId, REMINDER_CACHE)).get(tripId);
+  const isLoaded = trips.store.getState().openTripsById.has(tripId);
+  // A reminder that has fired makes room for one that the limit kept out of the cache.
+  if (!isLoaded && cached?.key === key && cached.reminders.every(({ fireAt }) => fireAt > now)) {
+    return cached.reminders;
+  }
+
+  const trip = await trips.loadTrip(tripId);
+  if (!trip) {
+    return [];
+  }
+  const formatters = createFormatters(regionalSettings);
+  const reminders = listReminders(trip.plan, defaultOffsetMin, now).map((reminder) =>
+    formatReminder(tripId, reminder, formatters),
+  );
+  if (!dequal(cached, { key, reminders })) {
+    // A full disk must not stop reminders. Without the cache, the next launch reads the trip.
+    await deviceValues
+      .writeValues(tripId, [putDeviceValue(REMINDER_CACHE, tripId, { key, reminders })])
+      .catch(() => {});
+  }
+  return reminders;
+}
+
+/** Derives the notifications that should be pending from the trips on this device. */
+export async function listExpectedNotifications(
+  userData: UserData,
+  options: ReminderOptions,
+): Promise<ScheduledNotification[]> {
+  const { now, isExact } = options;
+  const { summaries } = userData.trips.store.getState();
+  const reminders: FormattedReminder[] = [];
+  // One trip at a time, so that an edit never waits in the database queue behind all of them.
+  for (const summary of summaries.filter(({ trip }) => !hasCertainlyEnded(trip, now))) {
+    reminders.push(...(await readTripReminders(userData, summary, options)));
+  }
+  return limitReminders(reminders).map(({ content, fireAt }) => ({ ...content, fireAt, isExact }));
+}

@@ -1,0 +1,96 @@
+import {
+  countDaysBetween,
+  getEventEnd,
+  isJourney,
+  isTimedEvent,
+  isVisit,
+  type Instant,
+  type LocalDate,
+  type NextStop,
+  type TimelineEntry,
+  type TravelMode,
+} from '@daybyday/core';
+import { joinDetails, type Formatters } from '../../format';
+import { describeStart } from '../../format/describe-start';
+
+/** The content of a `StopCard`. */
+export interface StopDescription {
+  entry: TimelineEntry;
+  /** Above the title: "Next · leave by 14:48". */
+  label: string;
+  /** Below the title: "Check in from 15:00 · 12 min walk". */
+  timing: string;
+}
+
+const TRAVEL_NOUNS: Record<TravelMode, string> = {
+  walk: 'walk',
+  transit: 'by public transport',
+  drive: 'drive',
+};
+
+function describeTime({ kind, event, time }: TimelineEntry, { formatTime }: Formatters): string {
+  if (time === null) {
+    return '';
+  }
+  return kind === 'check_out'
+    ? `Check out by ${formatTime(time)}`
+    : describeStart(event, formatTime(time));
+}
+
+export function describeCurrentStop(entry: TimelineEntry, formatters: Formatters): StopDescription {
+  const { event } = entry;
+  if (event.type === 'lodging' || !isTimedEvent(event)) {
+    return { entry, label: 'Now', timing: describeTime(entry, formatters) };
+  }
+  const { formatTime } = formatters;
+  const hasEnd = isVisit(event) && event.durationMin > 0;
+  return {
+    entry,
+    label: joinDetails('Now', hasEnd && `until ${formatTime(getEventEnd(event).time)}`),
+    timing: `${isJourney(event) ? 'Departure at' : 'From'} ${formatTime(event.startTime)}`,
+  };
+}
+
+function describeDay(date: LocalDate, today: LocalDate, formatters: Formatters): string {
+  const dayOffset = countDaysBetween(today, date);
+  if (dayOffset <= 0) {
+    return 'Next';
+  }
+  return dayOffset === 1 ? 'Tomorrow' : formatters.formatDayAndDate(date);
+}
+
+function describeLeaveBy(
+  { leaveBy, date }: NextStop,
+  now: Instant,
+  formatters: Formatters,
+): string {
+  if (!leaveBy) {
+    return '';
+  }
+  if (leaveBy.instant <= now) {
+    return 'leave now';
+  }
+  const text = `leave by ${formatters.formatTime(leaveBy.time)}`;
+  return leaveBy.date === date ? text : `${text} on ${formatters.formatWeekday(leaveBy.date)}`;
+}
+
+export function describeNextStop(
+  stop: NextStop,
+  { today, now }: { today: LocalDate; now: Instant },
+  formatters: Formatters,
+): StopDescription {
+  const { entry, date, travel, leaveBy } = stop;
+  const { formatDuration } = formatters;
+  return {
+    entry,
+    label: joinDetails(
+      describeDay(date, today, formatters),
+      describeLeaveBy(stop, now, formatters),
+    ),
+    timing: joinDetails(
+      describeTime(entry, formatters),
+      travel && `${formatDuration(travel.minutes)} ${TRAVEL_NOUNS[travel.mode]}`,
+      leaveBy?.leadMinutes ? `be there ${formatDuration(leaveBy.leadMinutes)} early` : null,
+    ),
+  };
+}
