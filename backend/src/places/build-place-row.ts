@@ -1,4 +1,3 @@
-import { CATEGORY_VISIT_MINUTES } from '@daybyday/core';
 import { LRUCache } from 'lru-cache';
 import { CATEGORY_TRAITS } from './category-traits.ts';
 import { getLatitudeBand } from './geography.ts';
@@ -42,7 +41,7 @@ export function buildPlaceRow(record: PlaceRecord, source: string): PlaceRow {
     country_code: record.countryCode,
     timezone: record.timezone,
     interests: record.interests ?? CATEGORY_TRAITS[category].interests,
-    visit_minutes: record.visitMinutes ?? CATEGORY_VISIT_MINUTES[category],
+    visit_minutes: record.visitMinutes ?? CATEGORY_TRAITS[category].visitMinutes,
     popularity,
     hours_expression: typeof openingHours === 'string' ? openingHours : undefined,
     weekday_hours: typeof openingHours === 'string' ? undefined : openingHours,
