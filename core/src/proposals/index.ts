@@ -4,5 +4,5 @@ export * from './guide-messages.ts';
 export * from './guide-prompts.ts';
 export * from './proposal-reviewer.ts';
 export * from './proposal.ts';
-export { findReferencedTripPlace, getReferenceKey } from './resolve-reference.ts';
+export { getReferenceKey } from './resolve-reference.ts';
 export * from './validate-proposals.ts';

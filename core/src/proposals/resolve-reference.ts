@@ -12,7 +12,7 @@ export function getReferenceKey({ id = '', name }: PlaceReference): string {
 }
 
 /** Finds the trip's own copy of a place: by either id if `reference` has one, else by name. */
-export function findReferencedTripPlace(
+function findReferencedTripPlace(
   state: TripState,
   { id, name }: PlaceReference,
 ): Place | undefined {

@@ -72,7 +72,7 @@ export function isSight(place: Candidate): boolean {
   return !isForFoodOrDrink && (place.isSaved || !isShowVenue(place));
 }
 
-export function scoreCandidate(place: Candidate, preferences: Preferences): number {
+function scoreCandidate(place: Candidate, preferences: Preferences): number {
   const interestCount = listSharedInterests(place, preferences).length;
   const isForChildrenOnly = place.interests[0] === 'kids' && interestCount === 0;
   return (
