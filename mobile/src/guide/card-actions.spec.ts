@@ -14,19 +14,25 @@ describe('findNextUndecidedCard', () => {
   it('skips the cards that are decided', () => {
     const cards = buildReply('pending', 'pending', 'rejected', 'approved', 'pending');
 
-    expect(findNextUndecidedCard(state, cards, cards[1])).toBe(cards[4]);
+    expect(findNextUndecidedCard(state, cards, [cards[1]])).toBe(cards[4]);
   });
 
   it('returns to a skipped card after the last one', () => {
     const cards = buildReply('approved', 'pending', 'pending');
 
-    expect(findNextUndecidedCard(state, cards, cards[2])).toBe(cards[1]);
+    expect(findNextUndecidedCard(state, cards, [cards[2]])).toBe(cards[1]);
+  });
+
+  it('returns none of the cards that are decided together', () => {
+    const cards = buildReply('pending', 'pending');
+
+    expect(findNextUndecidedCard(state, cards, cards)).toBeUndefined();
   });
 
   it('stays within the group of the decided card', () => {
     const cards = [...buildReply('pending'), ...buildReply('pending')];
 
-    expect(findNextUndecidedCard(state, cards, cards[1])).toBeUndefined();
+    expect(findNextUndecidedCard(state, cards, [cards[1]])).toBeUndefined();
   });
 });
 

@@ -18,18 +18,19 @@ export function listApprovableCards(
   return cards.filter((card) => card.status === 'pending' && !findCardBlocker(state, card));
 }
 
-/** Returns the first card after `decidedCard` that awaits an answer, else the first one before it. */
+/** Returns the first card after `decidedCards` that awaits an answer, else the first one before. */
 export function findNextUndecidedCard(
   state: TripState,
   cards: readonly ProposalCard[],
-  decidedCard: ProposalCard,
+  decidedCards: readonly ProposalCard[],
 ): ProposalCard | undefined {
-  const { id, groupId } = decidedCard.proposal;
-  const group = cards.filter(({ proposal }) => proposal.groupId === groupId);
-  const index = group.findIndex(({ proposal }) => proposal.id === id);
-  return [...group.slice(index + 1), ...group.slice(0, index)].find(
+  const index = cards.indexOf(decidedCards[0]);
+  return [...cards.slice(index), ...cards.slice(0, index)].find(
     (card) =>
-      card.status === 'pending' && [null, 'needs_date'].includes(findCardBlocker(state, card)),
+      card.proposal.groupId === decidedCards[0].proposal.groupId &&
+      card.status === 'pending' &&
+      !decidedCards.includes(card) &&
+      [null, 'needs_date'].includes(findCardBlocker(state, card)),
   );
 }
 

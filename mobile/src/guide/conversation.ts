@@ -114,7 +114,8 @@ export class Conversation {
     }
     const reply = await this.client.sendMessage(task.message, signal);
     if (task.kind === 'message') {
-      await this.composer.clearMessage(task.message);
+      // The reply is stored, so tidying up must neither delay nor fail the task.
+      this.composer.clearMessage(task.message).catch(() => {});
     }
     return reply;
   }

@@ -8,7 +8,7 @@ import { GUIDE_REPLIES, type UnsentMessage } from './guide-values';
 
 export interface GuideClientDependencies {
   apiClient: AxiosInstance;
-  media: MediaApi;
+  mediaApi: MediaApi;
   sync: SyncEngine;
   deviceValues: DeviceValueStore;
 }
@@ -34,7 +34,7 @@ export class GuideClient {
     }
     for (const attachment of attachments) {
       if (!signal.aborted) {
-        await dependencies.media.uploadMedia('attachments', { tripId, ...attachment });
+        await dependencies.mediaApi.uploadMedia('attachments', { tripId, ...attachment });
       }
     }
     return this.requestReply({ text, attachmentIds: attachments.map(({ id }) => id) }, signal);

@@ -33,9 +33,27 @@ function isNextDraftStep(previousReply: GuideResponse, reply: GuideResponse): bo
 function buildCard(
   proposal: Proposal,
   { decisions, appliedChangeSetIds }: StoredChat,
+  latestChangeSetIds: ReadonlySet<string | undefined>,
 ): ProposalCard {
-  const { status = 'pending', choices, changeSetId = '' } = decisions.get(proposal.id) ?? {};
-  return { proposal, status: appliedChangeSetIds.has(changeSetId) ? 'applied' : status, choices };
+  const { status = 'pending', choices, changeSetId } = decisions.get(proposal.id) ?? {};
+  if (changeSetId === undefined) {
+    return { proposal, status, choices };
+  }
+  if (appliedChangeSetIds.has(changeSetId)) {
+    return { proposal, status: 'applied', choices };
+  }
+  // An undone card stays approved until newer cards arrive. Applying those must not bring it back.
+  return { proposal, status: latestChangeSetIds.has(changeSetId) ? status : 'pending', choices };
+}
+
+/** Returns the ids of the change sets that applied cards of the newest group. */
+function getLatestChangeSetIds(
+  replies: readonly GuideResponse[],
+  { decisions }: StoredChat,
+): Set<string | undefined> {
+  const proposals = replies.flatMap((reply) => reply.proposals);
+  const latestGroup = proposals.filter(({ groupId }) => groupId === proposals.at(-1)?.groupId);
+  return new Set(latestGroup.map(({ id }) => decisions.get(id)?.changeSetId));
 }
 
 /** Returns the conversation, oldest first. */
@@ -43,12 +61,13 @@ export function buildTurns(chat: StoredChat): ChatTurn[] {
   const replies = Array.from(chat.replies.values()).sort(
     (first, second) => Date.parse(first.message.createdAt) - Date.parse(second.message.createdAt),
   );
+  const latestChangeSetIds = getLatestChangeSetIds(replies, chat);
   const turns: ChatTurn[] = [];
   replies.forEach((reply, index) => {
     if (index === 0 || !isNextDraftStep(replies[index - 1], reply)) {
       turns.push([]);
     }
-    const cards = reply.proposals.map((proposal) => buildCard(proposal, chat));
+    const cards = reply.proposals.map((proposal) => buildCard(proposal, chat, latestChangeSetIds));
     turns[turns.length - 1].push({ ...reply, cards });
   });
   return turns;
@@ -56,4 +75,11 @@ export function buildTurns(chat: StoredChat): ChatTurn[] {
 
 export function listCards(replies: readonly ChatReply[]): ProposalCard[] {
   return replies.flatMap(({ cards }) => cards);
+}
+
+/** Returns the cards that are not rejected of the newest draft, unless part of it was applied. */
+export function listOpenDraftCards(turns: readonly ChatTurn[]): ProposalCard[] {
+  const cards = listCards(turns.filter((turn) => findLatestDraftReply(turn)).at(-1) ?? []);
+  const isApplied = cards.some(({ status }) => status === 'applied');
+  return isApplied ? [] : cards.filter(({ status }) => status !== 'rejected');
 }

@@ -1,6 +1,6 @@
 import { useSettings } from '../hooks/useSettings';
 import { useUser } from '../hooks/useUser';
-import { useConversationRegistry } from './useConversation';
+import { useUserData } from '../hooks/useUserData';
 
 interface AiConsent {
   hasConsent: boolean;
@@ -10,7 +10,7 @@ interface AiConsent {
 
 export function useAiConsent(): AiConsent {
   const { id: userId } = useUser();
-  const conversations = useConversationRegistry();
+  const { conversations } = useUserData();
   const { aiConsentUserIds, setAiConsent } = useSettings();
 
   function setConsent(hasConsent: boolean): void {

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { useAppliedChangeSetIds } from '../hooks/useAppliedChangeSetIds';
 import { useDeviceValues } from '../hooks/useDeviceValues';
 import { useTripState } from '../hooks/useTripState';
+import { useTripSummary } from '../hooks/useTripSummary';
 import { CARD_DECISIONS, GUIDE_REPLIES } from './guide-values';
 import { buildTurns, listCards, type ChatTurn } from './turns';
 import { useConversation } from './useConversation';
@@ -20,11 +21,13 @@ export function useChat(tripId: string): Chat | undefined {
   const replies = useDeviceValues(tripId, GUIDE_REPLIES);
   const decisions = useDeviceValues(tripId, CARD_DECISIONS);
   const appliedChangeSetIds = useAppliedChangeSetIds(tripId);
+  const isOnServer = (useTripSummary(tripId)?.version ?? 0) > 0;
 
   useQuery({
     queryKey: ['guideHistory', tripId],
     queryFn: ({ signal }) => client.fetchHistory(signal),
     staleTime: 0,
+    enabled: isOnServer,
   });
 
   return useMemo(() => {

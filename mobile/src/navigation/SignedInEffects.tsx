@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { UndoToast } from '../components';
-import { useGuideEffects } from '../guide/useGuideEffects';
+import { useIncomingShares } from '../guide/useIncomingShares';
 import { useReminderTaps } from '../reminders/useReminderTaps';
 
 /**
@@ -11,7 +11,7 @@ import { useReminderTaps } from '../reminders/useReminderTaps';
 export function SignedInEffects(): ReactElement {
   const queryClient = useQueryClient();
   useEffect(() => () => queryClient.clear(), [queryClient]);
-  useGuideEffects();
+  useIncomingShares();
   useReminderTaps();
   return <UndoToast />;
 }

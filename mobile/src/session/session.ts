@@ -16,7 +16,6 @@ import {
 } from '../api/auth';
 import { getErrorMessage } from '../api/errors';
 import { TaskQueue } from '../database/task-queue';
-import type { SettingsStore } from './settings-store';
 import type { TokenStore } from './token-store';
 import {
   deleteUserData,
@@ -41,7 +40,6 @@ export type SessionState =
 
 interface SessionDependencies extends UserDataDependencies {
   tokens: TokenStore;
-  settings: SettingsStore;
 }
 
 export function getSignedInState(state: SessionState): SignedInState {

@@ -8,6 +8,7 @@ import { ReplicaStore } from '../database/replica-store';
 import { readTripSummaries } from '../database/trip-queries';
 import { TripStore } from '../database/trip-store';
 import { getDatabaseFileName, openUserDatabase } from '../database/user-database';
+import { ConversationRegistry } from '../guide/conversation-registry';
 import { createMediaServices, type MediaServices } from '../media/media-services';
 import type { PlatformServices } from '../platform/platform-services';
 import type { Clock } from '../sync/clock';
@@ -15,6 +16,7 @@ import { readNotices } from '../sync/notice-rows';
 import { NoticeStore } from '../sync/notice-store';
 import { SyncEngine, type AppStateSource } from '../sync/sync-engine';
 import { TripSynchronizer } from '../sync/trip-synchronizer';
+import type { SettingsStore } from './settings-store';
 import { getTripDirectory, getUserDirectory } from './user-files';
 
 /** The stores of one signed-in user. Nothing in them is shared with another user. */
@@ -24,7 +26,8 @@ export interface UserData {
   notices: NoticeStore;
   deviceValues: DeviceValueStore;
   media: MediaServices;
-  /** Stops sync, cancels its requests, and closes the database after the queued writes. */
+  conversations: ConversationRegistry;
+  /** Stops sync, cancels all requests, and closes the database after the queued writes. */
   closeStores(): Promise<void>;
 }
 
@@ -32,13 +35,14 @@ export interface UserDataDependencies {
   platform: Pick<PlatformServices, 'config' | 'database' | 'files' | 'network'>;
   apiClient: AxiosInstance;
   tokens: AccessTokenSource;
+  settings: SettingsStore;
   appState: AppStateSource;
   clock: Clock;
 }
 
 /** Reads the trip summaries and the notices, but no trip's records, and starts sync. */
 export async function openUserData(
-  { platform, apiClient, tokens, appState, clock }: UserDataDependencies,
+  { platform, apiClient, tokens, settings, appState, clock }: UserDataDependencies,
   user: User,
 ): Promise<UserData> {
   const database = await openUserDatabase(platform.database, user.id);
@@ -66,22 +70,33 @@ export async function openUserData(
   });
   sync.startSync();
 
+  const mediaApi = createMediaApi(platform, tokens);
   const media = createMediaServices({
     ...storage,
     trips,
     sync,
     appState,
     fileService: platform.files,
-    api: createMediaApi(platform, tokens),
+    api: mediaApi,
     signal: abortController.signal,
+  });
+  const conversations = new ConversationRegistry({
+    userId: user.id,
+    apiClient,
+    sync,
+    deviceValues,
+    files: platform.files,
+    mediaApi,
+    hasConsent: () => settings.getState().aiConsentUserIds.includes(user.id),
   });
 
   function closeStores(): Promise<void> {
     sync.stopSync();
+    conversations.cancelTasks();
     abortController.abort();
     return database.closeConnection();
   }
-  return { trips, sync, notices, deviceValues, media, closeStores };
+  return { trips, sync, notices, deviceValues, media, conversations, closeStores };
 }
 
 /** Deletes the user's database and files. Their stores must be closed. */

@@ -1,6 +1,11 @@
 import { buildAddDraft } from '@daybyday/core/test/build-proposals';
 import { act, screen } from '@testing-library/react-native';
-import { getCard, pressCardButton, renderCards } from '../../../test/guide/render-guide';
+import {
+  getCard,
+  pressCardButton,
+  renderCards,
+  sendMessage,
+} from '../../../test/guide/render-guide';
 import { pressControl } from '../../../test/render-actions';
 
 const DRAFTS = [
@@ -107,6 +112,19 @@ it('applies the same cards again after Undo', async () => {
   await pressControl('Apply 1 change');
 
   expect(listEvents()).toMatchObject([{ title: 'Museum' }]);
+});
+
+it('leaves undone cards out when newer cards are applied', async () => {
+  const { guide, listEvents, openGuide } = await applyMuseumCard();
+  await pressControl('Undo');
+  await openGuide();
+  guide.queueAnswer(() => ({ drafts: [buildAddDraft({ title: 'Beach' })] }));
+  await sendMessage();
+
+  await pressCardButton('Beach', 'Approve');
+  await pressControl(/^Apply/);
+
+  expect(listEvents()).toMatchObject([{ title: 'Beach' }]);
 });
 
 it('reviews and applies cards offline', async () => {

@@ -7,7 +7,7 @@ import { UserFacingError } from '../../api/errors';
 import { ActionMenu, useRunAction, type MenuAction } from '../../components';
 import { usePlatform } from '../../context/PlatformContext';
 import type { MessageComposer } from '../../guide/message-composer';
-import { PermissionDeniedError, type LocalFile } from '../../platform/file-services';
+import { usePickFiles, type OpenPicker } from '../../media/usePickFiles';
 
 interface AttachMenuProps {
   composer: MessageComposer;
@@ -22,7 +22,8 @@ export function AttachMenu({
   maxFileCount,
   ...menuProps
 }: AttachMenuProps): ReactElement {
-  const { clipboard, device, dialogs, pickers } = usePlatform();
+  const { clipboard } = usePlatform();
+  const pickFiles = usePickFiles('add a picture of a booking');
   const runAction = useRunAction();
 
   async function pasteText(): Promise<void> {
@@ -33,27 +34,11 @@ export function AttachMenu({
     await composer.attachText(text);
   }
 
-  async function offerSettings(): Promise<void> {
-    const answer = await dialogs.showDialog({
-      title: 'Access is turned off',
-      message: 'To add a picture of a booking, allow the camera and photos in Settings.',
-      cancelLabel: 'Not now',
-      actions: [{ label: 'Open Settings', value: 'settings' }],
+  function attachFiles(openPicker: OpenPicker): Promise<void> {
+    return runAction(async () => {
+      const files = await pickFiles(openPicker);
+      await Promise.all(files.map((file) => composer.attachFile(file)));
     });
-    if (answer) {
-      await device.openAppSettings();
-    }
-  }
-
-  async function attachFiles(pickFiles: () => Promise<LocalFile[]>): Promise<void> {
-    try {
-      await Promise.all((await pickFiles()).map((file) => composer.attachFile(file)));
-    } catch (error) {
-      if (!(error instanceof PermissionDeniedError)) {
-        throw error;
-      }
-      await offerSettings();
-    }
   }
 
   const actions: MenuAction[] = [
@@ -67,19 +52,19 @@ export function AttachMenu({
       label: 'Photo or screenshot',
       description: 'From your library',
       icon: Image,
-      onPress: () => runAction(() => attachFiles(() => pickers.pickPhotos(maxFileCount))),
+      onPress: () => attachFiles((pickers) => pickers.pickPhotos(maxFileCount)),
     },
     {
       label: 'Take a photo',
       description: 'A printed ticket or boarding pass',
       icon: Camera,
-      onPress: () => runAction(() => attachFiles(() => pickers.takePhoto())),
+      onPress: () => attachFiles((pickers) => pickers.takePhoto()),
     },
     {
       label: 'Choose a file',
-      description: 'PDF, email, calendar file or pass, up to 10 MB',
+      description: 'PDF, email, calendar file or pass',
       icon: FileText,
-      onPress: () => runAction(() => attachFiles(() => pickers.pickDocument('booking'))),
+      onPress: () => attachFiles((pickers) => pickers.pickDocument('booking')),
     },
   ];
   return <ActionMenu title="Add a booking" actions={actions} {...menuProps} />;

@@ -74,11 +74,6 @@ export function CardControls(props: ProposalCardProps): ReactElement | null {
   const saveChoices = (newChoices: CardChoices): void => onDecide({ status, choices: newChoices });
   return (
     <>
-      {review.blocker === 'unresolved' && (
-        <Text variant="caption">
-          {`We couldn't confirm that “${card.proposal.payload.unresolvedPlaceName}” exists.`}
-        </Text>
-      )}
       {hasDateChoice && <DateChoice key={card.proposal.id} {...props} onChoose={saveChoices} />}
       {review.canKeepTicket && (
         <SwitchRow

@@ -35,10 +35,9 @@ export function ChatList({ tripId, rows, reviewer }: ChatListProps): ReactElemen
 
   async function saveDecision(cards: ProposalCard[], decision: CardDecision): Promise<void> {
     await decideCards(cards, decision);
-    const lastCard = cards[cards.length - 1];
     const allCards = rows.flatMap((row) => (row.kind === 'card' ? [row.card] : []));
-    const nextCard = findNextUndecidedCard(state, allCards, lastCard);
-    if (nextCard && lastCard.status === 'pending' && decision.status !== 'pending') {
+    const nextCard = findNextUndecidedCard(state, allCards, cards);
+    if (nextCard && cards[0].status === 'pending' && decision.status !== 'pending') {
       scrollToRow(nextCard.proposal.id);
     }
   }

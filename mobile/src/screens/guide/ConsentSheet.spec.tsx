@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { getMessageField, renderGuide, sendMessage } from '../../../test/guide/render-guide';
 import { pressControl } from '../../../test/render-actions';
+import { resetToTabs } from '../../navigation/actions';
 
 it('names the provider before the first request', async () => {
   const { guide } = await renderGuide({ hasConsent: false, params: { shouldDraft: true } });
@@ -46,4 +47,15 @@ it('asks again after consent is withdrawn', async () => {
 
   expect(screen.getByRole('button', { name: 'Agree and continue' })).toBeOnTheScreen();
   expect(guide.listQuestions()).toEqual([]);
+});
+
+it('withdraws consent from Settings', async () => {
+  const { navigation, services } = await renderGuide();
+  act(() => navigation.dispatch(resetToTabs()));
+  await pressControl('Settings', 'tab');
+
+  await pressControl(/^AI guide/);
+  await pressControl('Stop sharing');
+
+  expect(services.settings.getState().aiConsentUserIds).toEqual([]);
 });

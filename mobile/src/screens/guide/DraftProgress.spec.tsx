@@ -128,3 +128,30 @@ it('resumes at the day whose request failed', async () => {
   await screen.findByText('Walk 3');
   expect(listRequestedDayIndexes(guide)).toEqual([0, 1, 2, 2]);
 });
+
+describe('asking for a draft while one is open', () => {
+  async function requestSecondDraft(dialogButton: string) {
+    const app = await renderFinishedDraft();
+    await pressControl('Approve all');
+    await pressControl('Back');
+    app.guide.queueAnswer(() => ({ text: 'A second draft' }));
+    app.platform.dialogs.pressButton(dialogButton);
+    act(() => app.navigation.navigate('Guide', { tripId: app.tripId, shouldDraft: true }));
+    await flushUpdates();
+    return app;
+  }
+
+  it('can return to the open draft without a request', async () => {
+    const { guide } = await requestSecondDraft('Review it');
+
+    expect(screen.getByRole('button', { name: 'Apply 3 changes' })).toBeEnabled();
+    expect(listRequestedDayIndexes(guide)).toEqual([0, 1, 2]);
+  });
+
+  it('can replace the open draft, whose approvals are withdrawn', async () => {
+    await requestSecondDraft('Draft again');
+
+    await screen.findByText('A second draft');
+    expect(screen.queryByRole('button', { name: /^Apply/ })).toBeNull();
+  });
+});

@@ -33,7 +33,7 @@ function GuideChat(props: RouteProps<'Guide'>): ReactElement {
   const isDrafting = status === 'running' && task.kind === 'draft';
   const pausedDayIndex = status === 'running' ? null : (latestReply?.nextDayIndex ?? null);
   const dayIndex = isDrafting ? task.dayIndex : pausedDayIndex;
-  useRouteRequest(props);
+  useRouteRequest(props, chat?.turns);
   useAnnouncement(latestReply?.message.text);
 
   return (

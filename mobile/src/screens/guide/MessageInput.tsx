@@ -64,7 +64,7 @@ export function MessageInput({ tripId }: { tripId: string }): ReactElement {
         <TextField
           label="Message"
           isLabelHidden
-          placeholder="Ask for a change or a find"
+          placeholder="Ask the guide"
           multiline
           editable={isEditable}
           value={message.text}

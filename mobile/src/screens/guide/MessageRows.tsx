@@ -2,7 +2,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { Icon, IconButton, Row, Stack, Text } from '../../components';
+import { Icon, Row, Stack, Text, Touchable } from '../../components';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { RADII, SPACING, useTheme } from '../../theme';
 
@@ -39,11 +39,13 @@ export function QuestionRow({ text, fileNames }: QuestionRowProps): ReactElement
 
 export function AnswerRow({ text, onReport }: AnswerRowProps): ReactElement {
   return (
-    <Row gap="xs" align="flex-start">
+    <Row gap={undefined} align="flex-start">
       <Text selectable style={styles.answer}>
         {text}
       </Text>
-      <IconButton icon={Flag} label="Report this reply" variant="plain" onPress={onReport} />
+      <Touchable aria-label="Report this reply" style={styles.report} onPress={onReport}>
+        <Icon icon={Flag} color="textSecondary" size={14} />
+      </Touchable>
     </Row>
   );
 }
@@ -69,5 +71,6 @@ const styles = StyleSheet.create({
   },
   fileName: { flexShrink: 1 },
   answer: { flex: 1, paddingTop: SPACING.md, paddingLeft: SPACING.xs },
+  report: { alignItems: 'center', justifyContent: 'center' },
   waiting: { paddingVertical: SPACING.md, paddingLeft: SPACING.xs },
 });

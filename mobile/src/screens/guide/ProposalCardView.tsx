@@ -1,13 +1,25 @@
 import { describeIssue, type ProposalAction } from '@daybyday/core';
+import Clock from 'lucide-react-native/icons/clock';
 import Minus from 'lucide-react-native/icons/minus';
 import MoveRight from 'lucide-react-native/icons/move-right';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
+import Route from 'lucide-react-native/icons/route';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Badge, Card, Row, Stack, Text, type BadgeProps } from '../../components';
+import {
+  Badge,
+  Card,
+  Icon,
+  Row,
+  Stack,
+  Text,
+  type BadgeProps,
+  type IconComponent,
+} from '../../components';
 import { useFormatters } from '../../format';
+import { SPACING } from '../../theme';
 import { getCardPhase, PHASE_BADGES } from './card-phase';
 import type { ProposalCardProps } from './card-props';
 import { CardControls } from './CardControls';
@@ -22,6 +34,17 @@ const ACTION_BADGES: Record<ProposalAction, BadgeProps> = {
 };
 
 const CODE_LABELS = ['Code', 'Seat'];
+
+function Fact({ icon, text }: { icon: IconComponent; text: string }): ReactElement {
+  return (
+    <Row gap="xs" style={styles.shrinking}>
+      <Icon icon={icon} color="textSecondary" size={12} />
+      <Text variant="meta" style={styles.shrinking}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
 
 function DetailRow({ field }: { field: CardField }): ReactElement {
   return (
@@ -40,10 +63,10 @@ function DetailRow({ field }: { field: CardField }): ReactElement {
 }
 
 export function ProposalCardView(props: ProposalCardProps): ReactElement {
-  const { plan, card, review } = props;
+  const { card, review } = props;
   const { action, reason, notices } = card.proposal;
   const formatters = useFormatters();
-  const { title, schedule, surroundings, details } = describeCard(review, plan, formatters);
+  const { title, schedule, place, distance, hours, details } = describeCard(props, formatters);
   const phase = getCardPhase(card, review);
   const phaseBadge = PHASE_BADGES[phase];
   const issueTexts = review.issues.map((issue) => describeIssue(issue, formatters).shortMessage);
@@ -52,11 +75,17 @@ export function ProposalCardView(props: ProposalCardProps): ReactElement {
     <Card role="group" aria-label={title.text} gap="sm" isHighlighted={phase === 'approved'}>
       <Row shouldWrap>
         <Badge {...ACTION_BADGES[action]} />
-        <FieldText fields={schedule} variant="meta" style={styles.schedule} />
+        <FieldText fields={schedule} variant="meta" style={styles.shrinking} />
       </Row>
       <Stack gap="xs">
         <FieldText fields={[title]} variant="heading" />
-        {surroundings !== '' && <Text variant="meta">{surroundings}</Text>}
+        {place && <FieldText fields={[place]} variant="captionStrong" />}
+        {(distance ?? hours) && (
+          <Row shouldWrap gap={undefined} style={styles.facts}>
+            {distance && <Fact icon={Route} text={distance} />}
+            {hours && <Fact icon={Clock} text={hours} />}
+          </Row>
+        )}
         {details.map((field) => (
           <DetailRow key={field.label} field={field} />
         ))}
@@ -72,7 +101,8 @@ export function ProposalCardView(props: ProposalCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  schedule: { flexShrink: 1 },
+  shrinking: { flexShrink: 1 },
+  facts: { columnGap: SPACING.md, rowGap: 2 },
   detailLabel: { flex: 3 },
   detailValue: { flex: 7 },
 });

@@ -1,11 +1,13 @@
 import { listSuggestedPrompts } from '@daybyday/core';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Button, EmptyState, Stack } from '../../components';
+import { Card, EmptyState, Icon, ListRow } from '../../components';
 import { useConversation } from '../../guide/useConversation';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTripPlan } from '../../hooks/useTripPlan';
+import { SPACING } from '../../theme';
 
 /** The empty chat. */
 export function Suggestions({ tripId }: { tripId: string }): ReactElement {
@@ -16,25 +18,24 @@ export function Suggestions({ tripId }: { tripId: string }): ReactElement {
     <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
       <EmptyState
         icon={Sparkles}
-        title="What shall we plan?"
-        message="Ask for ideas or attach a booking. Nothing changes until you apply it."
-      >
-        <Stack gap="sm" align="center">
-          {listSuggestedPrompts(plan).map((prompt) => (
-            <Button
-              key={prompt}
-              label={prompt}
-              variant="surface"
-              isDisabled={!isOnline}
-              onPress={() => conversation.sendPrompt(prompt)}
-            />
-          ))}
-        </Stack>
-      </EmptyState>
+        title="Ask your guide"
+        message="Get ideas, change the plan or attach a booking. Nothing changes until you apply it."
+      />
+      <Card padding="rows">
+        {listSuggestedPrompts(plan).map((prompt) => (
+          <ListRow
+            key={prompt}
+            title={prompt}
+            trailing={<Icon icon={ArrowUpRight} color="accent" size={18} />}
+            isDisabled={!isOnline}
+            onPress={() => conversation.sendPrompt(prompt)}
+          />
+        ))}
+      </Card>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
+  content: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
 });

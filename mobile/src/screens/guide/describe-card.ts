@@ -1,10 +1,7 @@
 import {
-  convertMinutesToTime,
   convertToInstant,
   isJourney,
-  MINUTES_PER_DAY,
   MS_PER_MINUTE,
-  parseDayHours,
   type CardReview,
   type EventSummary,
   type LocalDate,
@@ -17,6 +14,8 @@ import {
   joinDetails,
   type Formatters,
 } from '../../format';
+import { describeDayHours } from '../../format/opening-hours';
+import type { ProposalCardProps } from './card-props';
 
 /** One value of a card's event. */
 export interface CardField {
@@ -31,9 +30,13 @@ export interface CardText {
   title: CardField;
   /** The day, the time and the length. */
   schedule: CardField[];
-  /** "370 m from São Jorge Castle · Open all day". */
-  surroundings: string;
-  /** The places, the booking and the note. */
+  /** Undefined for a journey, and if the title names the place. */
+  place: CardField | undefined;
+  /** "370 m from São Jorge Castle". */
+  distance: string | null;
+  /** "Open 10:00–18:00". */
+  hours: string | null;
+  /** The journey, the booking and the note. */
   details: CardField[];
 }
 
@@ -84,7 +87,7 @@ function describeJourney(event: EventSummary, { plan, formatInstant }: TextConte
 }
 
 function describeDetails(event: EventSummary, context: TextContext): TextByLabel {
-  const { booking, place, startTimezone } = event;
+  const { booking, startTimezone } = event;
   const zone = startTimezone ?? context.plan.timezone;
   const describeTimestamp = (timestamp?: string | null): string =>
     timestamp ? context.formatInstant(Date.parse(timestamp), zone) : '';
@@ -92,7 +95,7 @@ function describeDetails(event: EventSummary, context: TextContext): TextByLabel
     Type: capitalizeText(event.type),
     ...(isJourney(event)
       ? describeJourney(event, context)
-      : { Place: place?.name, Clock: zone !== context.plan.timezone && formatTimezone(zone) }),
+      : { Clock: zone !== context.plan.timezone && formatTimezone(zone) }),
     'Booked with': booking?.provider,
     Code: booking?.confirmationCode,
     Seat: booking?.seat,
@@ -102,26 +105,19 @@ function describeDetails(event: EventSummary, context: TextContext): TextByLabel
   };
 }
 
-function describeHours(dayHours: string, { formatTime }: Formatters): string {
-  const ranges = parseDayHours(dayHours);
-  if (ranges.some(({ startMinute, endMinute }) => endMinute - startMinute >= MINUTES_PER_DAY)) {
-    return 'Open all day';
+function describeHours({ after, dayHours }: CardReview, formatters: Formatters): string | null {
+  if (!after?.place || isJourney(after) || after.type === 'lodging') {
+    return null;
   }
-  const formatMinute = (minute: number): string =>
-    formatTime(convertMinutesToTime(minute % MINUTES_PER_DAY));
-  const rangeTexts = ranges.map(
-    ({ startMinute, endMinute }) => `${formatMinute(startMinute)}–${formatMinute(endMinute)}`,
-  );
-  return ranges.length > 0 ? `Open ${rangeTexts.join(', ')}` : 'Closed that day';
+  return dayHours === null ? 'Hours unknown' : describeDayHours(dayHours, formatters);
 }
 
-function describeSurroundings(review: CardReview, formatters: Formatters): string {
-  const { after, previousStop, dayHours } = review;
-  const isVenue = after?.place && !isJourney(after) && after.type !== 'lodging';
-  return joinDetails(
-    previousStop &&
-      `${formatters.formatDistance(previousStop.travel.distanceM)} from ${previousStop.title}`,
-    isVenue && (dayHours === null ? 'Hours unknown' : describeHours(dayHours, formatters)),
+function describeDistance(
+  { previousStop }: CardReview,
+  { formatDistance }: Formatters,
+): string | null {
+  return (
+    previousStop && `${formatDistance(previousStop.travel.distanceM)} from ${previousStop.title}`
   );
 }
 
@@ -135,19 +131,32 @@ function compareTexts(previousTexts: TextByLabel, texts: TextByLabel): CardField
     .filter(({ text, previousText }) => text !== '' || previousText !== '');
 }
 
-/** Unless it changes, the type is not worth a line, and neither is a place that the title names. */
-function isRedundant({ label, text, previousText }: CardField, title: string): boolean {
-  return previousText === '' && (label === 'Type' || (label === 'Place' && title.includes(text)));
+function describePlace(
+  before: EventSummary,
+  after: EventSummary,
+  unresolvedName?: string,
+): CardField | undefined {
+  const [field] = compareTexts(
+    { Place: before.place?.name },
+    { Place: unresolvedName ?? after.place?.name },
+  );
+  const isInTitle = field?.previousText === '' && after.title.includes(field.text);
+  return isInTitle || isJourney(after) ? undefined : field;
 }
 
-export function describeCard(review: CardReview, plan: TripPlan, formatters: Formatters): CardText {
+export function describeCard(
+  { plan, card, review }: ProposalCardProps,
+  formatters: Formatters,
+): CardText {
   const context = { ...formatters, plan };
   const [before, after = before] = [review.before, review.after].filter((event) => event !== null);
   const details = compareTexts(describeDetails(before, context), describeDetails(after, context));
   return {
     title: compareTexts({ Title: before.title }, { Title: after.title })[0],
     schedule: compareTexts(describeSchedule(before, context), describeSchedule(after, context)),
-    surroundings: describeSurroundings(review, formatters),
-    details: details.filter((field) => !isRedundant(field, after.title)),
+    place: describePlace(before, after, card.proposal.payload.unresolvedPlaceName),
+    distance: describeDistance(review, formatters),
+    hours: describeHours(review, formatters),
+    details: details.filter(({ label, previousText }) => label !== 'Type' || previousText !== ''),
   };
 }

@@ -1,28 +1,61 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useRunAction } from '../../components';
+import { usePlatform } from '../../context/PlatformContext';
+import { listOpenDraftCards, type ChatTurn } from '../../guide/turns';
 import { useConversation, useConversationState } from '../../guide/useConversation';
 import type { RouteProps } from '../../navigation/routes';
+import type { DialogRequest } from '../../platform/device-services';
+import { useDecideCards } from './useDecideCards';
 
-/** Starts the request that the screen was opened with, once, after any that is still running. */
-export function useRouteRequest({ route, navigation }: RouteProps<'Guide'>): void {
+const OPEN_DRAFT_DIALOG: DialogRequest<'redraft'> = {
+  title: 'You already have a draft',
+  message: "Its cards haven't been applied yet.",
+  cancelLabel: 'Review it',
+  actions: [{ label: 'Draft again', value: 'redraft' }],
+};
+
+/** Starts the request that the screen was opened with, once. `turns` is undefined while loading. */
+export function useRouteRequest(
+  { route, navigation }: RouteProps<'Guide'>,
+  turns: readonly ChatTurn[] | undefined,
+): void {
   const { tripId, shouldDraft, initialMessage, share } = route.params;
+  const { dialogs } = usePlatform();
   const conversation = useConversation(tripId);
   const { status, task } = useConversationState(tripId);
+  const decideCards = useDecideCards(tripId);
   const runAction = useRunAction();
-  const isRepeatedDraft = shouldDraft && task?.kind === 'draft';
-  const mustWait = status === 'running' && !isRepeatedDraft;
+  const isRunning = status === 'running';
+  const isRepeatedDraft = isRunning && shouldDraft && task.kind === 'draft';
+  // A shared file is temporary, so it is attached without waiting for the running request.
+  const mustWait = turns === undefined || (isRunning && !share && !isRepeatedDraft);
+  const isDue = !mustWait && Boolean(shouldDraft || initialMessage || share);
 
-  useEffect(() => {
-    if (mustWait || !(shouldDraft || initialMessage || share)) {
-      return;
+  async function startDraft(): Promise<void> {
+    const openCards = listOpenDraftCards(turns ?? []);
+    if (openCards.length > 0) {
+      if (!(await dialogs.showDialog(OPEN_DRAFT_DIALOG))) {
+        return;
+      }
+      await decideCards(openCards, { status: 'rejected' });
     }
+    conversation.startTask({ kind: 'draft', dayIndex: 0 });
+  }
+
+  const startRequest = useEffectEvent(() => {
     navigation.replaceParams({ tripId });
     if (share) {
       runAction(() => conversation.sendShare(share));
     } else if (initialMessage) {
       conversation.sendPrompt(initialMessage);
-    } else {
-      conversation.startTask({ kind: 'draft', dayIndex: 0 });
+    } else if (!isRepeatedDraft) {
+      runAction(startDraft);
     }
-  }, [conversation, initialMessage, mustWait, navigation, runAction, share, shouldDraft, tripId]);
+  });
+
+  useEffect(() => {
+    if (isDue) {
+      startRequest();
+    }
+  }, [isDue]);
 }

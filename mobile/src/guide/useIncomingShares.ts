@@ -1,15 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { usePlatform } from '../context/PlatformContext';
-import { useConversationRegistry } from './useConversation';
 
-/** Opens what other apps share to this one, and cancels the guide's requests at sign-out. */
-export function useGuideEffects(): void {
+/** Opens what another app shares. The platform holds a share that arrives before the sign-in. */
+export function useIncomingShares(): void {
   const navigation = useNavigation();
   const { shares } = usePlatform();
-  const conversations = useConversationRegistry();
-
-  // The platform holds a share until there is a subscriber, so one can arrive before the sign-in.
   useEffect(
     () =>
       shares.subscribeToIncomingShares((share) =>
@@ -17,6 +13,4 @@ export function useGuideEffects(): void {
       ),
     [navigation, shares],
   );
-
-  useEffect(() => () => conversations.cancelTasks(), [conversations]);
 }
