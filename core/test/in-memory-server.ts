@@ -156,7 +156,7 @@ export class InMemoryServer {
     this.saveState(tripId, upsertRecords(state, { tripMember: [{ ...member, ...changes }] }));
   }
 
-  private saveState(tripId: string, state: TripState) {
+  saveState(tripId: string, state: TripState) {
     const trip = this.getTrip(tripId);
     const version = state === trip.state ? trip.version : trip.version + 1;
     ENTITIES.flatMap((entity): TripRecord[] => [...state[entity].values()])

@@ -7,6 +7,7 @@ import { useUserData } from './useUserData';
 
 export interface SyncStatus {
   status: 'synced' | 'syncing' | 'pending' | 'offline' | 'failed';
+  /** Counts edits and uploads. */
   pendingCount: number;
   /** Why the last sync failed; null if it succeeded. */
   errorMessage: string | null;
@@ -27,8 +28,11 @@ function getOnlineStatus(
 
 export function useSyncStatus(tripId: string): SyncStatus {
   const isOnline = useIsOnline();
-  const activity = useStore(useUserData().sync.store, (state) => state.activitiesByTripId[tripId]);
-  const pendingCount = useTripStore((state) => state.summariesById.get(tripId)?.pendingCount ?? 0);
+  const { sync, media } = useUserData();
+  const activity = useStore(sync.store, (state) => state.activitiesByTripId[tripId]);
+  const editCount = useTripStore((state) => state.summariesById.get(tripId)?.pendingCount ?? 0);
+  const uploadCount = useStore(media.uploadCountStore, (counts) => counts[tripId] ?? 0);
+  const pendingCount = editCount + uploadCount;
   const status = isOnline ? getOnlineStatus(activity, pendingCount) : 'offline';
   const errorMessage = activity?.errorMessage ?? null;
   return useMemo(

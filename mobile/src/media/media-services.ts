@@ -3,11 +3,13 @@ import type { FileService } from '../platform/file-services';
 import { MediaEditor } from './media-editor';
 import { MediaFiles } from './media-files';
 import { TransferEngine, type TransferEngineDependencies } from './transfer-engine';
+import type { TransferQueue } from './transfer-queue';
 
 /** The photos and tickets of one signed-in user. */
 export interface MediaServices {
   files: MediaFiles;
   editor: MediaEditor;
+  uploadCountStore: TransferQueue['countStore'];
 }
 
 interface MediaDependencies extends Omit<TransferEngineDependencies, 'files'> {
@@ -25,5 +27,6 @@ export function createMediaServices(dependencies: MediaDependencies): MediaServi
   });
   const transfers = new TransferEngine({ ...dependencies, files });
   transfers.startTransfers();
-  return { files, editor: new MediaEditor({ ...dependencies, files, transfers }) };
+  const editor = new MediaEditor({ ...dependencies, files, transfers });
+  return { files, editor, uploadCountStore: transfers.uploadQueue.countStore };
 }

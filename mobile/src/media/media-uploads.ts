@@ -14,7 +14,7 @@ export interface UploadDependencies {
 const REFUSAL_MESSAGES: Partial<Record<ApiErrorCode, string>> = {
   forbidden: NOT_EDITOR_MESSAGE,
   too_large: "It's too large to upload.",
-  unsupported_file: "It isn't a picture that can be read.",
+  unsupported_file: "The file is damaged or isn't a picture.",
 };
 
 function findRefusalMessage(error: unknown): string | undefined {

@@ -18,8 +18,8 @@ export interface TransferEngineDependencies extends ReconcileDependencies {
 
 /** Decides when files are transferred: at launch, after a pull, on reconnect and on foreground. */
 export class TransferEngine {
+  readonly uploadQueue: TransferQueue;
   private readonly dependencies: TransferEngineDependencies;
-  private readonly uploadQueue: TransferQueue;
   private readonly downloadQueue: TransferQueue;
   private readonly outdatedTripIds = new Set<string>();
   private readonly requestReconciliation = coalesceRuns(() => this.reconcileOutdatedTrips());

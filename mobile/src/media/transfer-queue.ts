@@ -1,3 +1,4 @@
+import { createStore } from 'zustand/vanilla';
 import type { Clock } from '../sync/clock';
 
 const FIRST_RETRY_DELAY_MS = 5_000;
@@ -21,6 +22,8 @@ interface TransferQueueOptions {
 
 /** Runs transfers by priority. Each has its own backoff, so one that fails blocks no other. */
 export class TransferQueue {
+  /** The number of unfinished transfers by trip id. */
+  readonly countStore = createStore<Record<string, number>>(() => ({}));
   private readonly options: TransferQueueOptions;
   /** In order of priority. */
   private transfersByPath = new Map<string, Transfer>();
@@ -39,6 +42,7 @@ export class TransferQueue {
       .concat(tripTransfers)
       .sort((first, second) => first.priority - second.priority);
     this.transfersByPath = new Map(transfers.map((transfer) => [transfer.path, transfer]));
+    this.countStore.setState({ [tripId]: tripTransfers.length });
     this.startTransfers();
   }
 
@@ -62,12 +66,14 @@ export class TransferQueue {
     }
   }
 
-  private async runTransfer({ path, transferFile }: Transfer): Promise<void> {
+  private async runTransfer({ tripId, path, transferFile }: Transfer): Promise<void> {
     this.runningPaths.add(path);
     try {
       await transferFile();
-      this.transfersByPath.delete(path);
       this.failureCountByPath.delete(path);
+      if (this.transfersByPath.delete(path)) {
+        this.countStore.setState((counts) => ({ [tripId]: counts[tripId] - 1 }));
+      }
     } catch {
       if (this.options.canTransfer()) {
         this.startBackoff(path);

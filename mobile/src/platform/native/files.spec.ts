@@ -61,6 +61,16 @@ describe('storage', () => {
     expect(fileSystem.contentsByPath.size).toBe(0);
   });
 
+  it('copies a stored file to the cache for the share sheet', async () => {
+    await files.writeTextToStorage('bytes', 'trip/ticket');
+
+    expect(await files.copyToCache('trip/ticket', 'Pass.pdf', 'application/pdf')).toMatchObject({
+      uri: expect.stringContaining(`file://${fileSystem.CachesDirectoryPath}/`),
+      name: 'Pass.pdf',
+      sizeBytes: 5,
+    });
+  });
+
   it.each([
     ['Lisbon/Porto: June.json', 'Lisbon Porto June.json'],
     ['../../data.json', 'data.json'],

@@ -1,0 +1,56 @@
+import { buildUpdateOps, photoFieldsSchema } from '@daybyday/core';
+import type { ReactElement } from 'react';
+import {
+  BottomSheet,
+  Button,
+  DISCARD_CONFIRMATION,
+  FormTextField,
+  useFormSubmit,
+  useZodForm,
+} from '../../components';
+import { useCommitChangeSet } from '../../hooks/useCommitChangeSet';
+import { useConfirm } from '../../hooks/useConfirm';
+import type { MediaItem } from '../../media/media-items';
+
+interface CaptionSheetProps {
+  photo: MediaItem;
+  onClose: () => void;
+}
+
+export function CaptionSheet({ photo, onClose }: CaptionSheetProps): ReactElement {
+  const commitChangeSet = useCommitChangeSet(photo.tripId);
+  const confirmAction = useConfirm();
+  const form = useZodForm(photoFieldsSchema, { caption: photo.caption });
+  const { isDirty } = form.formState;
+  const { submitForm, isSubmitting, errorBanner } = useFormSubmit(form, async ({ caption }) => {
+    // An unchanged caption must not overwrite one that a companion wrote in the meantime.
+    if (isDirty) {
+      await commitChangeSet({
+        description: `${caption ? 'Saved' : 'Removed'} a caption`,
+        buildOps: (state) => buildUpdateOps(state, 'photo', photo.id, { caption }),
+      });
+    }
+    onClose();
+  });
+
+  async function requestClose(): Promise<void> {
+    if (!isDirty || (await confirmAction(DISCARD_CONFIRMATION))) {
+      onClose();
+    }
+  }
+
+  return (
+    <BottomSheet isOpen title="Edit caption" onClose={requestClose}>
+      <FormTextField
+        control={form.control}
+        name="caption"
+        label="Caption"
+        placeholder="Where it was, or what made it special"
+        multiline
+        autoFocus
+      />
+      {errorBanner}
+      <Button label="Save" size="large" isBusy={isSubmitting} onPress={submitForm} />
+    </BottomSheet>
+  );
+}
