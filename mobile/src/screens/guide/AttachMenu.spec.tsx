@@ -121,6 +121,17 @@ it('keeps the attachment when the guide is unavailable', async () => {
   expect(screen.getByRole('button', { name: 'Remove ticket.pdf' })).toBeOnTheScreen();
 });
 
+it('does not ask the guide when a Wi-Fi login page answers the upload', async () => {
+  const { guide, platform } = await renderGuide();
+  platform.files.respondToUpload = async () => ({ status: 200, body: '<h1>Log in</h1>' });
+  await attachTicket(platform);
+
+  await pressControl('Send');
+
+  expect(await screen.findByText(/^Can't reach the server/)).toBeOnTheScreen();
+  expect(guide.listQuestions()).toEqual([]);
+});
+
 it('links to the system settings when the camera is denied', async () => {
   const { platform } = await renderGuide();
   platform.pickers.isPermissionDenied = true;

@@ -9,12 +9,12 @@ import {
 } from '@daybyday/core';
 import {
   capitalizeText,
+  describeDayHours,
   formatCount,
   formatTimezone,
   joinDetails,
   type Formatters,
 } from '../../format';
-import { describeDayHours } from '../../format/opening-hours';
 import type { ProposalCardProps } from './card-props';
 
 /** One value of a card's event. */
