@@ -17,7 +17,7 @@ test('a denied calendar permission is explained, and can be granted through the 
 
   await getButton(page, 'Open settings').click();
   await page.getByRole('combobox', { name: 'Calendar' }).selectOption('granted');
-  await answerDialog(page, 'Back to the app');
+  await getButton(page, 'Back to the app').click();
   await getButton(page, 'Add to calendar').click();
   await expect(getVisibleText(page, '1 event is in your calendar.')).toBeVisible();
 });

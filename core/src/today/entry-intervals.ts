@@ -37,7 +37,8 @@ export function listEntryIntervals(timeline: DayTimeline): EntryInterval[] {
   for (const entry of timeline.entries) {
     const startInstant = getStartInstant(entry, timeline, previousEnd);
     if (startInstant !== null) {
-      const durationMs = entry.kind === 'check_out' ? 0 : entry.event.durationMin * MS_PER_MINUTE;
+      const { type, durationMin } = entry.event;
+      const durationMs = type === 'lodging' ? 0 : durationMin * MS_PER_MINUTE;
       const endInstant = startInstant + (durationMs || MIN_INTERVAL_MS);
       intervals.push({ entry, timeline, startInstant, endInstant });
       previousEnd = startInstant + durationMs;

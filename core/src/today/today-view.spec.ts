@@ -98,6 +98,12 @@ describe('stays', () => {
     });
   });
 
+  it("ignores a stay's duration", () => {
+    const events = [{ ...HOTEL, startTime: '15:00', durationMin: 1_200 }];
+
+    expect(summarizeAgenda({ events }, '2027-06-03T19:00+01:00').current).toEqual([]);
+  });
+
   it('puts a check-out among the events by its time', () => {
     const events = [
       { ...HOTEL, booking: { checkOutTime: '2027-06-04T10:00:00.000Z' } },

@@ -143,6 +143,16 @@ describe('cancellation', () => {
     expect(listFireTimes()).toEqual([]);
   });
 
+  it('cancels when the user signs out during a reconciliation', async () => {
+    const { phone, moveTour, waitForDelay, listFireTimes } = await setUp();
+    await moveTour('17:00');
+
+    await Promise.all([phone.setAppState('active'), phone.services.session.signOut()]);
+    await waitForDelay();
+
+    expect(listFireTimes()).toEqual([]);
+  });
+
   it('cancels when the member is removed', async () => {
     const { backend, phone, waitForDelay, listFireTimes } = await setUp({}, { user: COMPANION });
     expect(listFireTimes()).toHaveLength(1);

@@ -60,7 +60,12 @@ function describeStops(
     stops.push(describeNextStop(next, { today: date, now }, formatters));
   }
   if (tonight && !leadingStops.some(({ entry }) => entry.event === tonight.event)) {
-    trailingStops.unshift({ entry: tonight, label: 'Tonight', timing: '' });
+    trailingStops.unshift({
+      entry: tonight,
+      label: 'Tonight',
+      timing: '',
+      destination: tonight.event.place,
+    });
   }
   return { leadingStops, trailingStops };
 }

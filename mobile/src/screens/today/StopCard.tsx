@@ -1,4 +1,4 @@
-import { isJourney, type TimelineEntry, type TripPlan } from '@daybyday/core';
+import { getNightCount, isJourney, type TimelineEntry, type TripPlan } from '@daybyday/core';
 import { useNavigation } from '@react-navigation/native';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Ticket from 'lucide-react-native/icons/ticket';
@@ -34,29 +34,28 @@ function describeLocation({ kind, event }: TimelineEntry, rowSubtitle: string): 
   }
   const { place, title } = event;
   return joinDetails(
-    kind === 'stay' && rowSubtitle,
+    kind === 'stay' && getNightCount(event) > 1 && rowSubtitle,
     place && !title.includes(place.name) && place.name,
     place?.address,
   );
 }
 
-function StopActions({ plan, entry: { event }, isPrimary }: StopCardProps): ReactElement | null {
+function StopActions({ plan, entry, destination, isPrimary }: StopCardProps): ReactElement | null {
   const openDirections = useOpenDirections();
-  const { ticketCount, openTicket, isOpening } = useEventTicket(plan.id, event.id);
-  const { place } = event;
-  if (!place && ticketCount === 0) {
+  const { ticketCount, openTicket, isOpening } = useEventTicket(plan.id, entry.event.id);
+  if (!destination && ticketCount === 0) {
     return null;
   }
   return (
     <Row>
-      {place && (
+      {destination && (
         <Button
           label="Directions"
-          accessibilityHint={`Opens a route to ${place.name}`}
+          accessibilityHint={`Opens a route to ${destination.name}`}
           icon={Navigation}
           variant={isPrimary ? 'primary' : 'tonal'}
           isFlexible
-          onPress={() => openDirections(place)}
+          onPress={() => openDirections(destination)}
         />
       )}
       {ticketCount > 0 && (

@@ -69,6 +69,15 @@ describe('during a trip', () => {
     expect(platform.device.openedUrls).toEqual([expect.stringContaining(String(CATHEDRAL.lat))]);
   });
 
+  it('opens directions to the end of a drive that has begun', async () => {
+    const events = [{ type: 'transport', startTime: '13:30', place: CATHEDRAL, endPlace: CASTLE }];
+    const { platform } = await renderToday('14:00', { trip: { events } });
+
+    await pressControl('Directions');
+
+    expect(platform.device.openedUrls).toEqual([expect.stringContaining(String(CASTLE.lat))]);
+  });
+
   it('offers the ticket of an event that has one', async () => {
     await renderToday('13:00', {
       buildOps: (state) => [buildCreateOp(state, 'attachment', createId(), { eventId: STAY_ID })],

@@ -1,12 +1,14 @@
 import {
   countDaysBetween,
   getEventEnd,
+  getFinalPlace,
   isJourney,
   isTimedEvent,
   isVisit,
   type Instant,
   type LocalDate,
   type NextStop,
+  type Place,
   type TimelineEntry,
   type TravelMode,
 } from '@daybyday/core';
@@ -20,6 +22,8 @@ export interface StopDescription {
   label: string;
   /** Below the title: "Check in from 15:00 · 12 min walk". */
   timing: string;
+  /** Where Directions leads. */
+  destination: Place | null;
 }
 
 const TRAVEL_NOUNS: Record<TravelMode, string> = {
@@ -40,7 +44,12 @@ function describeTime({ kind, event, time }: TimelineEntry, { formatTime }: Form
 export function describeCurrentStop(entry: TimelineEntry, formatters: Formatters): StopDescription {
   const { event } = entry;
   if (event.type === 'lodging' || !isTimedEvent(event)) {
-    return { entry, label: 'Now', timing: describeTime(entry, formatters) };
+    return {
+      entry,
+      label: 'Now',
+      timing: describeTime(entry, formatters),
+      destination: event.place,
+    };
   }
   const { formatTime } = formatters;
   const hasEnd = isVisit(event) && event.durationMin > 0;
@@ -48,6 +57,7 @@ export function describeCurrentStop(entry: TimelineEntry, formatters: Formatters
     entry,
     label: joinDetails('Now', hasEnd && `until ${formatTime(getEventEnd(event).time)}`),
     timing: `${isJourney(event) ? 'Departure at' : 'From'} ${formatTime(event.startTime)}`,
+    destination: event.type === 'flight' ? null : getFinalPlace(event),
   };
 }
 
@@ -92,5 +102,6 @@ export function describeNextStop(
       travel && `${formatDuration(travel.minutes)} ${TRAVEL_NOUNS[travel.mode]}`,
       leaveBy?.leadMinutes ? `be there ${formatDuration(leaveBy.leadMinutes)} early` : null,
     ),
+    destination: entry.event.place,
   };
 }
