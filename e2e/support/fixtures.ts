@@ -40,6 +40,8 @@ export async function createCompanion(
 
 /** Cuts the network. The app's own files still load, as they do on a phone. */
 export async function enableAirplaneMode(page: Page) {
+  // Chromium treats a fulfilled page as remote, so it needs this to reach the local backend again.
+  await page.context().grantPermissions(['local-network-access']);
   await page
     .context()
     .route(`${process.env.E2E_PREVIEW_URL}/**`, async (route) =>

@@ -1,14 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { PASSWORD } from './fake-backend';
-import { flushUpdates } from './render-app';
+import { flushUpdates, TAB_TRANSITION_MS } from './render-app';
 
 type ControlRole = 'button' | 'checkbox' | 'link' | 'radio' | 'switch' | 'tab';
 
 /** Waits for the control called `name`, presses it, and lets the resulting updates run. */
 export async function pressControl(name: string | RegExp, role: ControlRole = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
-  await flushUpdates();
+  await flushUpdates(role === 'tab' ? TAB_TRANSITION_MS : 0);
 }
 
 export async function fillField(label: string, text: string) {

@@ -1,7 +1,7 @@
 import type { Author, MemberRole, Op, TripState } from '@daybyday/core';
 import { COMPANION, OWNER, type TripInput } from '@daybyday/core/test/build-trip';
 import { createNavigationContainerRef } from '@react-navigation/native';
-import { timeoutManager } from '@tanstack/react-query';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure, render, screen, waitFor } from '@testing-library/react-native';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 import { AppProviders } from '../src/AppProviders';
@@ -37,8 +37,8 @@ export interface ScreenOptions extends Omit<AppOptions, 'user' | 'route'> {
 
 /** Twelve days before the default trip of `buildTrip`. */
 const DEFAULT_NOW = '2027-05-22T09:00:00Z';
-/** The tab navigator updates its state on a timer after it mounts. */
-const TAB_TRANSITION_MS = 60;
+/** The tab navigator updates its state on a timer after it mounts or changes tab. */
+export const TAB_TRANSITION_MS = 60;
 const TAB_NAMES = ['Trips', 'Today', 'Settings'];
 const TRIPLESS_ROUTES = ['ShareTarget', 'DeleteAccount', 'JoinTrip'];
 const FOREGROUND_APP_STATE = { currentState: 'active', addEventListener: () => ({ remove() {} }) };
@@ -63,6 +63,9 @@ configure({ asyncUtilTimeout: 15_000 });
 
 // Reanimated warns about each sortable grid, because Jest's ScrollView has no native tag.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+
+// Query results then reach React within the `act` scope that caused them.
+notifyManager.setScheduler(queueMicrotask);
 
 // The query cache evicts its entries minutes after a test, which must not keep Jest running.
 timeoutManager.setTimeoutProvider({

@@ -7,6 +7,7 @@ import { useCanEdit } from '../../hooks/useCanEdit';
 import { useSyncNotices } from '../../hooks/useSyncNotices';
 import { useTrip } from '../../hooks/useTrip';
 import { useUserData } from '../../hooks/useUserData';
+import { useMoneyFormatter } from '../../screens/budget/useMoneyFormatter';
 import { describeNotice } from '../../sync/describe-notice';
 import { canApplyLostValues } from '../../sync/lost-values';
 import type {
@@ -69,7 +70,7 @@ function getConflictTexts({ kind, loser }: Conflict): { heading: string; actionL
 function ConflictBanner({ notice }: { notice: ConflictNotice }): ReactElement {
   const { notices } = useUserData();
   const runAction = useRunAction();
-  const formatters = useFormatters();
+  const formatters = { ...useFormatters(), ...useMoneyFormatter() };
   const result = useTrip(notice.tripId);
   const canApply = useCanEdit(notice.tripId) && canApplyLostValues(notice.conflict);
   const state = result.status === 'ready' ? result.trip.state : EMPTY_TRIP_STATE;

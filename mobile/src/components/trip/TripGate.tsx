@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Luggage from 'lucide-react-native/icons/luggage';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTrip } from '../../hooks/useTrip';
+import { useUserData } from '../../hooks/useUserData';
 import { resetToTabs } from '../../navigation/actions';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
@@ -18,8 +19,17 @@ export interface TripGateProps {
 /** Renders a trip's screen once the trip is loaded, and gives it the sync banner. */
 export function TripGate({ tripId, children }: TripGateProps): ReactElement {
   const navigation = useNavigation();
+  const { trips } = useUserData();
   const result = useTrip(tripId);
   const banner = useMemo(() => <SyncNoticeBanner tripId={tripId} />, [tripId]);
+
+  // The Undo bar of another trip would seem to belong to this one.
+  useEffect(() => {
+    if (trips.store.getState().lastChange?.tripId !== tripId) {
+      trips.dismissLastChange();
+    }
+  }, [trips, tripId]);
+
   if (result.status === 'ready') {
     return <ScreenBannerContext value={banner}>{children}</ScreenBannerContext>;
   }

@@ -1,9 +1,13 @@
 import { buildTripState } from '@daybyday/core/test/build-trip';
 import { createFakePlatform } from '../../../test/fakes';
 import { createFormatters } from '../../format';
+import { createMoneyFormatter } from '../../screens/budget/money-formatter';
 import { describeLostValues } from './describe-values';
 
-const formatters = createFormatters(createFakePlatform().device.getRegionalSettings());
+const formatters = {
+  ...createFormatters(createFakePlatform().device.getRegionalSettings()),
+  ...createMoneyFormatter('en-GB'),
+};
 const state = buildTripState({
   events: [{ startTimezone: 'Asia/Tokyo', place: { name: 'Senso-ji' }, booking: {} }],
 });
@@ -21,6 +25,10 @@ describe('describeLostValues', () => {
       'Day: Fri 4 Jun',
       'Place: Senso-ji',
     ]);
+  });
+
+  it("shows an amount in the trip's currency", () => {
+    expect(describeValues({ amountMinor: 3999 })).toEqual(['Amount: €39.99']);
   });
 
   it('omits a value that both versions share', () => {

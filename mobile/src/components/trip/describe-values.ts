@@ -2,9 +2,13 @@ import { findTrip, type Conflict, type TripState } from '@daybyday/core';
 import { dequal } from 'dequal';
 import { capitalizeText, formatTimezone, type Formatters } from '../../format';
 
+export interface ValueFormatters extends Formatters {
+  formatMoney(amountMinor: number, currency: string): string;
+}
+
 interface DescriptionContext {
   state: TripState;
-  formatters: Formatters;
+  formatters: ValueFormatters;
   timezone: string | undefined;
 }
 
@@ -22,6 +26,11 @@ const formatTimestamp: FormatValue = (timestamp: string, { formatters, timezone 
 const formatDay: FormatValue = (id: string, { state, formatters }) => {
   const day = state.day.get(id);
   return day && formatters.formatDayAndDate(day.date);
+};
+
+const formatAmount: FormatValue = (amountMinor: number, { state, formatters }) => {
+  const trip = findTrip(state);
+  return trip && formatters.formatMoney(amountMinor, trip.currency);
 };
 
 /** The fields that mean something to a user, in the order in which they are shown. */
@@ -62,6 +71,8 @@ const FIELDS: Record<string, [label: string, formatValue: FormatValue]> = {
   pace: ['Pace', capitalizeText],
   interests: ['Interests', (interests: string[]) => interests.join(', ')],
   currency: ['Currency', String],
+  budgetLimitMinor: ['Budget', formatAmount],
+  amountMinor: ['Amount', formatAmount],
   paidByMemberId: ['Paid by', formatMember],
   splitMemberIds: [
     'Split between',
@@ -89,7 +100,7 @@ function findTimezone(state: TripState, { id }: Conflict): string | undefined {
 export function describeLostValues(
   conflict: Conflict,
   state: TripState,
-  formatters: Formatters,
+  formatters: ValueFormatters,
 ): string[] {
   const { lostValues, keptValues } = conflict;
   const context = { state, formatters, timezone: findTimezone(state, conflict) };

@@ -19,12 +19,10 @@ async function setUpTrip() {
     getEvent: () => app.getTrip().plan.days[0].events[0],
     editOnPhone: (values) =>
       act(() =>
-        app
-          .getUserData()
-          .trips.commitChangeSet(app.tripId, {
-            description: 'Edited Lunch',
-            buildOps: buildEdit(values),
-          }),
+        app.getUserData().trips.commitChangeSet(app.tripId, {
+          description: 'Edited Lunch',
+          buildOps: buildEdit(values),
+        }),
       ),
     editOnServerLater(values) {
       jest.setSystemTime(Date.now() + 60_000);
@@ -140,6 +138,17 @@ describe('UndoToast', () => {
     await pressControl('Undo');
 
     expect(platform.dialogs.requests).toMatchObject([{ title: "Can't undo this change" }]);
+  });
+
+  it('disappears when another trip opens', async () => {
+    const { backend, editOnPhone, syncTrips } = await setUpTrip();
+    backend.addTrip({ title: 'Porto' }, COMPANION);
+    await syncTrips();
+    await editOnPhone({ title: 'Dinner' });
+
+    await pressControl(/Porto/);
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 
   it('disappears when the server refuses the change', async () => {
