@@ -48,6 +48,21 @@ describe('buildSavePlaceOps', () => {
   );
 });
 
+describe('a place that two companions saved while offline', () => {
+  const place = { ...CASTLE, savedByUser: true };
+  const state = buildTripState({ events: [{ place }, { place }] });
+
+  it('is listed once', () => {
+    expect(listSavedPlaces(state)).toHaveLength(1);
+  });
+
+  it('is unsaved in one step', () => {
+    const ops = buildUnsavePlaceOps(state, listSavedPlaces(state)[0].id);
+
+    expect(listSavedPlaces(commitOps(state, ops).state)).toEqual([]);
+  });
+});
+
 describe('buildUnsavePlaceOps', () => {
   it('leaves the place on its events', () => {
     const state = buildTripState({ events: [{ place: { ...CASTLE, savedByUser: true } }] });

@@ -1,6 +1,11 @@
-import { findBooking, listDifferentFields, pickValues } from '../../change-sets/index.ts';
+import {
+  findBooking,
+  hasValues,
+  listDifferentFields,
+  pickValues,
+} from '../../change-sets/index.ts';
 import { findPlanEvent, getTripPlan, type PlanEvent } from '../../plan/index.ts';
-import type { Op } from '../../schemas/index.ts';
+import type { FieldValues, Op } from '../../schemas/index.ts';
 import { addDaysToDate, type LocalDate } from '../../time/index.ts';
 import { isJourney } from '../../travel/index.ts';
 import { convertToTimestamp } from '../booking-ops.ts';
@@ -14,11 +19,9 @@ import {
   type EventFormValues,
 } from './form-values.ts';
 
+/** Returns the entries of `after` that differ from those of `before`. */
 function pickChanges<Values extends object>(before: Values, after: Values): Partial<Values> {
-  return pickValues(
-    after,
-    listDifferentFields(before, { ...after } as Record<string, unknown>),
-  ) as Partial<Values>;
+  return pickValues(after, listDifferentFields(before, after as FieldValues)) as Partial<Values>;
 }
 
 /** A booking's times are counted from `bookedDate`, so they stay when its event moves. */
@@ -109,9 +112,8 @@ export function buildEventFormOps(
     return buildAddEventOps(state, { ...newEvent, id: eventId, booking });
   }
   const editedValues = pickChanges(initialValues, values);
+  const bookingValues = pickValues(values, Object.keys(EMPTY_BOOKING_VALUES));
   // An edit to a booking that a companion has removed adds the booking again.
-  if (Object.keys(editedValues).some((fieldName) => fieldName in EMPTY_BOOKING_VALUES)) {
-    editedValues.isBooked = values.isBooked;
-  }
-  return buildEditOps(context, event, editedValues);
+  const isBookingAdded = !event.booking && !hasValues(initialValues, bookingValues);
+  return buildEditOps(context, event, { ...(isBookingAdded && bookingValues), ...editedValues });
 }

@@ -3,12 +3,12 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { Button, Screen, useDiscardPrompt, useZodForm } from '../../components';
-import { useFormatters } from '../../format';
 import { useCanEdit } from '../../hooks/useCanEdit';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useTripPlan } from '../../hooks/useTripPlan';
 import type { RouteProps } from '../../navigation/routes';
 import { useEventActions } from '../itinerary/useEventActions';
+import { EventTickets } from '../tickets/EventTickets';
 import { BookingCard } from './detail/BookingCard';
 import { CommentComposer } from './detail/CommentComposer';
 import { CommentList } from './detail/CommentList';
@@ -27,7 +27,6 @@ export function EventDetailScreen({ route, navigation }: RouteProps<'EventDetail
   const canEdit = useCanEdit(tripId);
   const confirmAction = useConfirm();
   const { deleteEvent } = useEventActions(tripId);
-  const { formatDayTitle } = useFormatters();
   // The screen holds the comment, so that its text outlives a deletion of the event.
   const commentForm = useZodForm(commentFormSchema, { text: '' });
   const hasUnsentComment = commentForm.formState.isDirty;
@@ -68,7 +67,7 @@ export function EventDetailScreen({ route, navigation }: RouteProps<'EventDetail
   return (
     <Screen
       title={event.type === 'other' ? 'Event' : EVENT_LABELS[event.type].type}
-      subtitle={formatDayTitle(getPlanDay(plan, event.dayId))}
+      subtitle={`Day ${getPlanDay(plan, event.dayId).index + 1} of ${plan.days.length}`}
       action={canEdit && editButton}
     >
       <SummaryCard event={event} />
@@ -76,6 +75,7 @@ export function EventDetailScreen({ route, navigation }: RouteProps<'EventDetail
       <EventIssues event={event} />
       <PlaceCards event={event} />
       {event.note !== '' && <NoteCard label="Note" text={event.note} />}
+      <EventTickets tripId={tripId} eventId={eventId} />
       <CommentList event={event} />
       {canEdit && <CommentComposer event={event} form={commentForm} />}
       {canEdit && (

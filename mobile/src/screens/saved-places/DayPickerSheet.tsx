@@ -10,7 +10,7 @@ import {
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { BottomSheet, Card, ListRow, Text } from '../../components';
-import { useFormatters } from '../../format';
+import { joinDetails, useFormatters } from '../../format';
 import { useNow } from '../../hooks/useNow';
 import { useTripPlan } from '../../hooks/useTripPlan';
 import { usePlaceActions } from './usePlaceActions';
@@ -53,13 +53,17 @@ function DayRow({ place, day, location, onClose }: DayRowProps): ReactElement {
     return distanceM > 0 ? `${formatDistance(distanceM)} from your plans` : undefined;
   }
 
+  const title = formatDayTitle(day);
+  const subtitle = unscheduledReason ? UNSCHEDULED_TEXTS[unscheduledReason] : describeDay();
+  const timeText = event.startTime ? formatTime(event.startTime) : 'No time';
   return (
     <ListRow
-      title={formatDayTitle(day)}
-      subtitle={unscheduledReason ? UNSCHEDULED_TEXTS[unscheduledReason] : describeDay()}
+      aria-label={joinDetails(title, subtitle, timeText)}
+      title={title}
+      subtitle={subtitle}
       trailing={
         <Text variant="mono" color={event.startTime ? 'accent' : 'textSecondary'}>
-          {event.startTime ? formatTime(event.startTime) : 'No time'}
+          {timeText}
         </Text>
       }
       onPress={() => {

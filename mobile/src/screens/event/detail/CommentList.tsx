@@ -11,7 +11,7 @@ import {
   Text,
   useBusyAction,
 } from '../../../components';
-import { joinDetails, useFormatters } from '../../../format';
+import { useFormatters } from '../../../format';
 import { useCanEdit } from '../../../hooks/useCanEdit';
 import { useCommitChangeSet } from '../../../hooks/useCommitChangeSet';
 import { useLiveRecords } from '../../../hooks/useLiveRecords';
@@ -40,10 +40,9 @@ function CommentRow({ comment }: { comment: EventComment }): ReactElement {
     <Row gap="md" align="flex-start">
       <Avatar name={authorName} tone={isOwn ? 'accent' : 'neutral'} />
       <Stack isFlexible>
-        <Text variant="meta">
-          {joinDetails(isOwn ? 'You' : authorName, formatInstant(Date.parse(createdAt)))}
-        </Text>
+        <Text variant="captionStrong">{isOwn ? 'You' : authorName}</Text>
         <Text selectable>{text}</Text>
+        <Text variant="meta">{formatInstant(Date.parse(createdAt))}</Text>
       </Stack>
       {isOwn && canEdit && (
         <IconButton

@@ -1,3 +1,4 @@
+import type { LocalTime } from '@daybyday/core';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Clock from 'lucide-react-native/icons/clock';
@@ -13,15 +14,27 @@ import {
   type EventProps,
 } from './event-facts';
 
+/** "AM" and "PM" are small, so that two times fit side by side. */
+function LargeTime({ time }: { time: LocalTime }): ReactElement {
+  const { formatTime } = useFormatters();
+  const [digits, dayPeriod] = formatTime(time).split(/\s([ap]\.?\s?m\.?)$/i);
+  return (
+    <Row gap="xs" align="baseline" shouldWrap>
+      <Text variant="monoLarge">{digits}</Text>
+      {dayPeriod && <Text variant="mono">{dayPeriod}</Text>}
+    </Row>
+  );
+}
+
 function Boundary({ label, date, time, timezone }: EventBoundary): ReactElement {
-  const { formatDayAndDate, formatTime } = useFormatters();
+  const { formatDayAndDate } = useFormatters();
   return (
     <Stack accessible>
       <Text variant="meta" color="accent">
         {label}
       </Text>
-      {time && <Text variant="monoLarge">{formatTime(time)}</Text>}
       <Text variant="bodyStrong">{formatDayAndDate(date)}</Text>
+      {time && <LargeTime time={time} />}
       <Text variant="caption">{time ? formatTimezone(timezone) : 'Any time'}</Text>
     </Stack>
   );
@@ -59,7 +72,7 @@ export function SummaryCard({ event }: EventProps): ReactElement {
         ))}
       </Columns>
       {(lengthText ?? event.startTime) !== null && (
-        <Row shouldWrap gap="md">
+        <Row shouldWrap>
           {lengthText && <Detail icon={Clock} text={lengthText} />}
           {event.startTime && <Reminder event={event} />}
         </Row>

@@ -85,7 +85,7 @@ export function BookingFields({ form }: EventFormProps): ReactElement {
       <Card padding="rows">
         <SwitchRow
           title="Booked"
-          subtitle="Keeps its time when you rearrange the day"
+          subtitle="Keep its code and details here"
           value={form.values.isBooked}
           onChange={(isBooked) => form.changeValues({ isBooked })}
         />

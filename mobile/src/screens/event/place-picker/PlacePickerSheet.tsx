@@ -1,4 +1,11 @@
-import { getDestinationCoordinates, listDayLocations, type PlaceSelection } from '@daybyday/core';
+import {
+  getDestinationCoordinates,
+  listDayLocations,
+  type Coordinates,
+  type PlaceSelection,
+  type PlanDay,
+  type TripPlan,
+} from '@daybyday/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import { BottomSheet, DISCARD_CONFIRMATION, useZodForm } from '../../../components';
 import { useConfirm } from '../../../hooks/useConfirm';
@@ -16,6 +23,11 @@ export interface PlacePickerSheetProps {
   onClose: () => void;
 }
 
+function getSearchCenter(plan: TripPlan, day: PlanDay | undefined): Coordinates | null {
+  const dayLocations = listDayLocations(plan);
+  return day ? dayLocations[day.index] : (getDestinationCoordinates(plan) ?? dayLocations[0]);
+}
+
 /** Searches for a place, or takes one of the user's own. Closing that form returns to the search. */
 export function PlacePickerSheet({
   title,
@@ -26,11 +38,7 @@ export function PlacePickerSheet({
 }: PlacePickerSheetProps): ReactElement {
   const confirmAction = useConfirm();
   const plan = useTripPlan(scope.tripId);
-  const { day } = scope;
-  const center = useMemo(
-    () => (day ? null : getDestinationCoordinates(plan)) ?? listDayLocations(plan)[day?.index ?? 0],
-    [plan, day],
-  );
+  const center = useMemo(() => getSearchCenter(plan, scope.day), [plan, scope.day]);
   const [query, setQuery] = useState(initialQuery);
   const [isCustom, setIsCustom] = useState(false);
   const customForm = useZodForm(customPlaceSchema, convertQueryToValues(''));
