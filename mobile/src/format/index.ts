@@ -1,5 +1,7 @@
 export * from './create-formatters';
+export * from './money-formatter';
 export * from './opening-hours';
 export * from './reminder-offsets';
 export * from './text';
 export * from './useFormatters';
+export * from './useMoneyFormatter';

@@ -2,12 +2,11 @@ import { EMPTY_TRIP_STATE, type Conflict } from '@daybyday/core';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { usePlatform } from '../../context/PlatformContext';
-import { useFormatters } from '../../format';
+import { useFormatters, useMoneyFormatter } from '../../format';
 import { useCanEdit } from '../../hooks/useCanEdit';
 import { useSyncNotices } from '../../hooks/useSyncNotices';
 import { useTrip } from '../../hooks/useTrip';
 import { useUserData } from '../../hooks/useUserData';
-import { useMoneyFormatter } from '../../screens/budget/useMoneyFormatter';
 import { describeNotice } from '../../sync/describe-notice';
 import { canApplyLostValues } from '../../sync/lost-values';
 import type {

@@ -1,7 +1,6 @@
 import { buildTripState } from '@daybyday/core/test/build-trip';
 import { createFakePlatform } from '../../../test/fakes';
-import { createFormatters } from '../../format';
-import { createMoneyFormatter } from '../../screens/budget/money-formatter';
+import { createFormatters, createMoneyFormatter } from '../../format';
 import { describeLostValues } from './describe-values';
 
 const formatters = {

@@ -2,10 +2,10 @@ import { convertMoney, parseAmount, parseExchangeRate, type Trip } from '@daybyd
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { FormTextField } from '../../components';
+import { useMoneyFormatter } from '../../format';
 import { useLiveRecords } from '../../hooks/useLiveRecords';
 import { CurrencyField } from './CurrencyField';
 import { formatExpenseRate, type ExpenseFormControl } from './expense-form';
-import { useMoneyFormatter } from './useMoneyFormatter';
 
 export interface AmountFieldsProps {
   trip: Trip;

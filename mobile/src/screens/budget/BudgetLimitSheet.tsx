@@ -2,9 +2,9 @@ import { buildUpdateOps, parseAmount, type Trip } from '@daybyday/core';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { BottomSheet, Button, FormTextField, useFormSubmit, useZodForm } from '../../components';
+import { useMoneyFormatter } from '../../format';
 import { useCommitChangeSet } from '../../hooks/useCommitChangeSet';
 import { readParsedNumber } from './read-parsed-number';
-import { useMoneyFormatter } from './useMoneyFormatter';
 
 export interface BudgetSheetProps {
   trip: Trip;

@@ -2,11 +2,10 @@ import type { BudgetSummary, Trip } from '@daybyday/core';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 import { Badge, Button, Card, ProgressBar, Row, Text } from '../../components';
-import { capitalizeText, joinDetails } from '../../format';
+import { capitalizeText, joinDetails, useMoneyFormatter } from '../../format';
 import { useCanEdit } from '../../hooks/useCanEdit';
 import { BudgetLimitSheet } from './BudgetLimitSheet';
 import { TripCurrencySheet } from './TripCurrencySheet';
-import { useMoneyFormatter } from './useMoneyFormatter';
 
 export interface BudgetTotalCardProps {
   trip: Trip;

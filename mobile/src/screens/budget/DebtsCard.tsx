@@ -2,12 +2,11 @@ import { buildSettlementOps, type Debt, type Trip } from '@daybyday/core';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import type { ReactElement } from 'react';
 import { Button, Card, ListRow, useRunAction } from '../../components';
-import { capitalizeText } from '../../format';
+import { capitalizeText, useMoneyFormatter } from '../../format';
 import { useCanEdit } from '../../hooks/useCanEdit';
 import { useCommitChangeSet } from '../../hooks/useCommitChangeSet';
 import { useTripState } from '../../hooks/useTripState';
 import { useMemberNames } from './useMemberNames';
-import { useMoneyFormatter } from './useMoneyFormatter';
 
 export interface DebtsCardProps {
   trip: Trip;

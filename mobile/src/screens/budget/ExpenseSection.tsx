@@ -19,12 +19,11 @@ import {
   useRunAction,
   type ListRowProps,
 } from '../../components';
-import { capitalizeText, joinDetails } from '../../format';
+import { capitalizeText, joinDetails, useMoneyFormatter } from '../../format';
 import { useCanEdit } from '../../hooks/useCanEdit';
 import { CATEGORY_ICONS } from './category-icons';
 import { useDeleteExpense } from './useDeleteExpense';
 import { useMemberNames } from './useMemberNames';
-import { useMoneyFormatter } from './useMoneyFormatter';
 
 export interface ExpenseSectionProps {
   trip: Trip;

@@ -10,12 +10,12 @@ import {
   useFormSubmit,
   useZodForm,
 } from '../../components';
+import { useMoneyFormatter } from '../../format';
 import { useCommitChangeSet } from '../../hooks/useCommitChangeSet';
 import { useLiveRecords } from '../../hooks/useLiveRecords';
 import type { BudgetSheetProps } from './BudgetLimitSheet';
 import { CurrencyField } from './CurrencyField';
 import { readParsedNumber } from './read-parsed-number';
-import { useMoneyFormatter } from './useMoneyFormatter';
 
 function TripCurrencyForm({ trip, onClose }: Omit<BudgetSheetProps, 'isOpen'>): ReactElement {
   const commitChangeSet = useCommitChangeSet(trip.id);

@@ -11,7 +11,7 @@ import {
 } from '@daybyday/core';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
-import type { MoneyFormatter } from './money-formatter';
+import { type MoneyFormatter } from '../../format';
 import { readParsedNumber } from './read-parsed-number';
 
 const formFieldsSchema = z.object({

@@ -9,6 +9,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDiscardPrompt, useFormSubmit, useZodForm, type FormSubmission } from '../../components';
+import { useMoneyFormatter } from '../../format';
 import { useCommitChangeSet } from '../../hooks/useCommitChangeSet';
 import { useNow } from '../../hooks/useNow';
 import { useTripState } from '../../hooks/useTripState';
@@ -19,7 +20,6 @@ import {
   type ExpenseFormValues,
 } from './expense-form';
 import { useMemberNames } from './useMemberNames';
-import { useMoneyFormatter } from './useMoneyFormatter';
 
 export interface ExpenseForm extends FormSubmission<void> {
   control: ExpenseFormControl;
