@@ -18,11 +18,13 @@ London Heathrow (LHR) to Lisbon (LIS)
 Departs: 4 June 2027 at 07:10
 Arrives: 4 June 2027 at 10:00
 Seat: 14C
-`;
+
+${'Terms and conditions apply.\n'.repeat(40)}`;
 
 async function expectFlightCard(page: Page) {
   await expect(getHeading(page, /^Day 2 · Fri,? 4 Jun/)).toBeVisible();
   await expect(getCards(page)).toContainText(/Day 2 · 07:10.*QX7R2M.*14C/);
+  await expect(getCards(page)).toBeInViewport();
 }
 
 async function sendFile(page: Page, name: string, content: string) {

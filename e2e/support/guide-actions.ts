@@ -30,7 +30,9 @@ export function getCards(page: Page) {
 /** Presses a button of `card`, and returns the card's title. */
 export async function decideCard(card: Locator, buttonName: 'Approve' | 'Reject') {
   const title = await card.getAttribute('aria-label');
-  await card.getByRole('button', { name: buttonName, exact: true }).click();
+  // The list recycles its elements, so only the title still finds the card after a scroll.
+  const namedCard = card.page().getByRole('group', { name: title, exact: true });
+  await namedCard.getByRole('button', { name: buttonName, exact: true }).click();
   return title;
 }
 

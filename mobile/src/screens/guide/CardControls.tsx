@@ -78,7 +78,7 @@ export function CardControls(props: ProposalCardProps): ReactElement | null {
       {review.canKeepTicket && (
         <SwitchRow
           title="Keep as ticket"
-          subtitle="Everyone on the trip can open it"
+          subtitle="Companions can open it"
           value={choices?.shouldKeepTicket ?? false}
           onChange={(shouldKeepTicket) => saveChoices({ shouldKeepTicket })}
         />

@@ -1,3 +1,4 @@
+import { useRecyclingState } from '@shopify/flash-list';
 import Flag from 'lucide-react-native/icons/flag';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import type { ReactElement } from 'react';
@@ -16,8 +17,12 @@ interface AnswerRowProps {
   onReport: () => void;
 }
 
+/** A pasted email must not push its reply off the screen. A tap shows all of it. */
+const COLLAPSED_LINE_COUNT = 5;
+
 export function QuestionRow({ text, fileNames }: QuestionRowProps): ReactElement {
   const { colors } = useTheme();
+  const [isExpanded, setIsExpanded] = useRecyclingState(false, [text]);
   return (
     <Stack gap="xs" style={[styles.bubble, { backgroundColor: colors.accent }]}>
       {fileNames.map((fileName, index) => (
@@ -29,7 +34,14 @@ export function QuestionRow({ text, fileNames }: QuestionRowProps): ReactElement
         </Row>
       ))}
       {text !== '' && (
-        <Text selectable color="textOnAccent">
+        <Text
+          selectable
+          suppressHighlighting
+          role="none"
+          color="textOnAccent"
+          numberOfLines={isExpanded ? undefined : COLLAPSED_LINE_COUNT}
+          onPress={() => setIsExpanded(!isExpanded)}
+        >
           {text}
         </Text>
       )}
