@@ -5,6 +5,7 @@ export default defineConfig({
   test: {
     include: ['{src,test}/**/*.spec.ts'],
     globalSetup: 'test/support/global-setup.ts',
+    setupFiles: 'test/support/child-process-setup.ts',
     isolate: false,
     testTimeout: 60_000,
     hookTimeout: 180_000,

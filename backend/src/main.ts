@@ -17,10 +17,16 @@ async function startServer(): Promise<void> {
       : new DisabledGuideModel(),
     pushGateway: new DisabledPushGateway(),
   });
-  application.enableShutdownHooks();
+  application.enableShutdownHooks(['SIGINT', 'SIGTERM'], { useProcessExit: true });
   await application.listen(config.PORT, config.HOST);
   pino({ level: config.LOG_LEVEL }).info({ url: await application.getUrl() }, 'server listening');
 }
+
+// Node's own report of an uncaught error is unstructured, and prints the error's message.
+process.on('uncaughtException', (error) => {
+  pino().fatal({ error: describeError(error) }, 'uncaught error');
+  process.exit(1);
+});
 
 try {
   await startServer();

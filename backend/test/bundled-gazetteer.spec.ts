@@ -1,13 +1,17 @@
+import { tmpdir } from 'node:os';
 import { afterAll, describe, expect, it } from 'vitest';
 import { TOURIST_AREA_NAMES } from '../src/places/bundled/tourist-areas.ts';
-import { prepareDatabase } from '../src/prepare-database.ts';
+import { startServerProcess } from './support/server-process.ts';
 import { createTestDatabase } from './support/test-database.ts';
 import { startTestServer } from './support/test-server.ts';
 
 const LISBON = { lat: 38.7167, lng: -9.1333 };
 
 const database = await createTestDatabase();
-await prepareDatabase(database.url);
+// The load is slow, so this one also shows that two processes can start together on an empty database.
+const environment = { DATABASE_URL: database.url, MEDIA_DIRECTORY: tmpdir() };
+const startAndStopProcess = async () => (await startServerProcess(environment)).stopProcess();
+const exitCodes = await Promise.all([startAndStopProcess(), startAndStopProcess()]);
 const server = await startTestServer({ environment: { DATABASE_URL: database.url } });
 const user = await server.createUser();
 afterAll(async () => {
@@ -20,6 +24,10 @@ async function getPlaces(parameters: object) {
 }
 
 describe('the bundled gazetteer', () => {
+  it('lets two processes start together on an empty database', () => {
+    expect(exitCodes).toEqual([0, 0]);
+  });
+
   it.each([
     ['Paris', 'Paris', 'France'],
     ['Paris Texas', 'Paris', 'Texas, United States'],

@@ -1,8 +1,8 @@
-import { Injectable, Logger, type BeforeApplicationShutdown } from '@nestjs/common';
+import { Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
 
 /** Runs work that no response waits for. Shutdown waits for it, and a failure is logged. */
 @Injectable()
-export class BackgroundTasks implements BeforeApplicationShutdown {
+export class BackgroundTasks implements OnApplicationShutdown {
   private readonly runningTasks = new Set<Promise<void>>();
   private readonly logger = new Logger(BackgroundTasks.name);
 
@@ -17,7 +17,8 @@ export class BackgroundTasks implements BeforeApplicationShutdown {
     await Promise.all(this.runningTasks);
   }
 
-  beforeApplicationShutdown(): Promise<void> {
+  /** Runs after the last request, which may start a task, and before the global modules close. */
+  onApplicationShutdown(): Promise<void> {
     return this.waitForTasks();
   }
 }

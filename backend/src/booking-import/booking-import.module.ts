@@ -3,10 +3,11 @@ import { MediaModule } from '../media/media.module.ts';
 import { PlacesModule } from '../places/places.module.ts';
 import { BookingImportService } from './booking-import.service.ts';
 import { BookingResolver } from './drafts/booking-resolver.ts';
+import { UnpackPool } from './files/unpack-pool.ts';
 
 @Module({
   imports: [MediaModule, PlacesModule],
-  providers: [BookingImportService, BookingResolver],
+  providers: [BookingImportService, BookingResolver, UnpackPool],
   exports: [BookingImportService],
 })
 export class BookingImportModule {}

@@ -15,7 +15,7 @@ import { checkAgainstSources } from './drafts/check-against-sources.ts';
 import { mergeBookings, supplementBookings } from './drafts/merge-bookings.ts';
 import type { ResolvedBooking } from './drafts/resolved-booking.ts';
 import type { Confirmation } from './files/read-document.ts';
-import { unpackFile } from './files/unpack-file.ts';
+import { UnpackPool } from './files/unpack-pool.ts';
 import { formatReply, type FileOutcome } from './format-reply.ts';
 import { isConfirmationText } from './is-confirmation-text.ts';
 
@@ -51,6 +51,7 @@ export class BookingImportService {
     @Inject(BOOKING_READER) private readonly reader: BookingReader,
     private readonly mediaService: MediaService,
     private readonly resolver: BookingResolver,
+    private readonly unpackPool: UnpackPool,
   ) {}
 
   /** Returns undefined for a message that has no attachment and is not itself a confirmation. */
@@ -59,7 +60,7 @@ export class BookingImportService {
     const bookings: ResolvedBooking[] = [];
     const outcomes: FileOutcome[] = [];
     for (const { id, bytes, fileName } of await this.listFiles(request, plan)) {
-      const { confirmations, problems } = await unpackFile(bytes, plan);
+      const { confirmations, problems } = await this.unpackPool.unpackFile(bytes, plan);
       const results = await Promise.all(
         confirmations.map((confirmation) =>
           this.readConfirmation(confirmation, plan, id, request.signal),

@@ -4,8 +4,10 @@ export const MAX_BARCODE_PAGES = 8;
 export const MAX_PDF_IMAGE_PIXELS = 36_000_000;
 /** For one upload with everything in it. */
 export const UNPACK_TIMEOUT_MS = 45_000;
-/** For one text, calendar or archive, during which the server does nothing else. */
+/** For one text, calendar or archive. */
 export const PARSE_TIMEOUT_MS = 5_000;
+/** For each child process that opens files. */
+export const MAX_HEAP_MEGABYTES = 512;
 export const MAX_TEXT_LENGTH = 100_000;
 /** Applies to HTML, iCalendar and `pass.json`, whose markup is longer than their text. */
 export const MAX_MARKUP_LENGTH = 2_000_000;

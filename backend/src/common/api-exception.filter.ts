@@ -2,7 +2,7 @@ import type { ApiErrorBody, ApiErrorCode } from '@daybyday/core';
 import { Catch, HttpException, type ArgumentsHost, type ExceptionFilter } from '@nestjs/common';
 import type { Response } from 'express';
 import type { Logger } from 'pino';
-import { isConnectionError } from '../database/database-errors.ts';
+import { hasTransientCause } from '../database/database-errors.ts';
 import { ApiException } from './api-exception.ts';
 import { describeError } from './describe-error.ts';
 
@@ -22,7 +22,7 @@ function createErrorBody(error: unknown): ApiErrorBody {
       error instanceof ApiException ? error.errorCode : ERROR_CODE_BY_STATUS[statusCode];
     return { statusCode, errorCode: errorCode ?? 'invalid_request', message: error.message };
   }
-  if (isConnectionError(error)) {
+  if (hasTransientCause(error)) {
     return {
       statusCode: 503,
       errorCode: 'service_unavailable',

@@ -3,14 +3,15 @@ import type { RequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { describeError } from './describe-error.ts';
 
-/** Logs the path without its query string, which can hold search text or an invite code. */
+/** Logs the route's pattern and not the URL, which can hold search text or an invite code. */
 export function createRequestLogger(logger: Logger): RequestHandler {
-  return ({ method, path }, response, next) => {
+  return (request, response, next) => {
     const startTime = performance.now();
     response.once('finish', () => {
       const durationMs = Math.round(performance.now() - startTime);
+      const { method, route } = request;
       logger.info(
-        { method, path, statusCode: response.statusCode, durationMs },
+        { method, route: route?.path, statusCode: response.statusCode, durationMs },
         'request completed',
       );
     });

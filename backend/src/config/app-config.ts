@@ -20,6 +20,8 @@ function createCountSchema(defaultCount: number): z.ZodDefault<z.ZodCoercedNumbe
 const configSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   DATABASE_POOL_SIZE: createCountSchema(10),
+  DATABASE_TIMEOUT_MS: createCountSchema(30_000),
+  DATABASE_LOCK_TIMEOUT_MS: createCountSchema(8_000),
   JWT_SECRET: z.string().min(32),
   ACCESS_TOKEN_TTL_SECONDS: createCountSchema(900),
   HOST: z.string().default('127.0.0.1'),

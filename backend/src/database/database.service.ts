@@ -4,6 +4,8 @@ import pg from 'pg';
 import { APP_CONFIG, type AppConfig } from '../config/app-config.ts';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** Lets PostgreSQL's own timeout come first, unless the network has stopped delivering. */
+const RESPONSE_MARGIN_MS = 5_000;
 
 export class Transaction {
   readonly commitCallbacks: (() => void | Promise<void>)[] = [];
@@ -20,17 +22,30 @@ export class Transaction {
   }
 }
 
+/** A connection that cannot roll back may still be in its transaction, so it is destroyed. */
+async function rollBackAndRelease(client: pg.PoolClient): Promise<void> {
+  await client.query('ROLLBACK').then(
+    () => client.release(),
+    (error: Error) => client.release(error),
+  );
+}
+
 @Injectable()
 export class DatabaseService implements OnApplicationShutdown {
   readonly pool: pg.Pool;
   readonly orm: NodePgDatabase;
   private readonly logger = new Logger(DatabaseService.name);
 
-  constructor(@Inject(APP_CONFIG) config: Pick<AppConfig, 'DATABASE_URL' | 'DATABASE_POOL_SIZE'>) {
+  constructor(@Inject(APP_CONFIG) config: AppConfig) {
     this.pool = new pg.Pool({
       connectionString: config.DATABASE_URL,
       max: config.DATABASE_POOL_SIZE,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      // PostgreSQL enforces these three, so they free the locks of a frozen process too.
+      lock_timeout: config.DATABASE_LOCK_TIMEOUT_MS,
+      statement_timeout: config.DATABASE_TIMEOUT_MS,
+      idle_in_transaction_session_timeout: config.DATABASE_TIMEOUT_MS,
+      query_timeout: config.DATABASE_TIMEOUT_MS + RESPONSE_MARGIN_MS,
     });
     // A lost connection emits 'error' on its client and, if it is idle, on the pool too. Either
     // event ends the process unless it has a listener.
@@ -53,11 +68,10 @@ export class DatabaseService implements OnApplicationShutdown {
       result = await work(transaction);
       await client.query('COMMIT');
     } catch (error) {
-      await client.query('ROLLBACK');
+      await rollBackAndRelease(client);
       throw error;
-    } finally {
-      client.release();
     }
+    client.release();
     for (const callback of transaction.commitCallbacks) {
       await callback();
     }

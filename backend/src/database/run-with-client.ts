@@ -6,6 +6,8 @@ export async function runWithClient<Result>(
   work: (client: pg.Client) => Promise<Result>,
 ): Promise<Result> {
   const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
+  // A lost connection also rejects the query. Without a listener it would end the process.
+  client.on('error', () => undefined);
   try {
     await client.connect();
     return await work(client);

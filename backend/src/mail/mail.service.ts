@@ -2,6 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 import { Inject, Injectable } from '@nestjs/common';
 import { createTransport, type Transporter } from 'nodemailer';
 import { ApiException } from '../common/api-exception.ts';
+import { LoggableError } from '../common/loggable-error.ts';
 import { APP_CONFIG, type AppConfig } from '../config/app-config.ts';
 import { renderHtml, renderPlainText, type TextDocument } from '../html/render-document.ts';
 
@@ -46,7 +47,9 @@ export class MailService {
     } catch (error) {
       // The cause is logged, and the original message can quote the recipient.
       const { code, responseCode } = error as SmtpFailure;
-      const cause = new Error(`SMTP error code ${code}, responseCode ${responseCode ?? 'none'}`);
+      const cause = new LoggableError(
+        `SMTP error code ${code}, responseCode ${responseCode ?? 'none'}`,
+      );
       throw new ApiException('mail_failed', 'The mail server did not accept the message', cause);
     }
   }

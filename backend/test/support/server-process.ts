@@ -23,7 +23,8 @@ const DEFAULT_ENVIRONMENT = {
 export interface ServerProcess {
   url: string;
   pid: number | undefined;
-  stopProcess(signal?: NodeJS.Signals): Promise<void>;
+  /** Resolves with the exit code, which is null if `signal` killed the process. */
+  stopProcess(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
 async function readListeningUrl(logStream: Readable): Promise<string> {
@@ -54,6 +55,7 @@ export async function startServerProcess(
     stopProcess: async (signal = 'SIGTERM') => {
       child.kill(signal);
       await exitPromise;
+      return child.exitCode;
     },
   };
 }

@@ -3,6 +3,7 @@ import { vi } from 'vitest';
 import { BookingImportService } from '../../src/booking-import/booking-import.service.ts';
 import type { BookingReader, ExtractedBooking } from '../../src/booking-import/booking-reader.ts';
 import { BookingResolver } from '../../src/booking-import/drafts/booking-resolver.ts';
+import { UnpackPool } from '../../src/booking-import/files/unpack-pool.ts';
 import { MediaService } from '../../src/media/media.service.ts';
 import { PlacesService } from '../../src/places/places.service.ts';
 import { createAttachment } from './test-media.ts';
@@ -23,6 +24,7 @@ export async function createImporter(
     { readBookings },
     server.application.get(MediaService),
     resolver,
+    server.application.get(UnpackPool),
   );
 
   async function importMessage(text: string, attachmentIds: string[] = []) {

@@ -1,2 +1,3 @@
 export * from './build-sync-request.ts';
+export * from './incremental-pull.ts';
 export * from './process-sync-request.ts';

@@ -9,22 +9,38 @@ async function openDatabaseAt(schemaVersion) {
   return connection;
 }
 
+/** Inserts one row into every table that the schema has, and returns the rows by table name. */
+async function insertSampleRows(connection) {
+  const rowsByTableName = new Map();
+  const tables = await connection.queryRows("SELECT name FROM sqlite_master WHERE type = 'table'");
+  for (const { name: tableName } of tables) {
+    const columns = await connection.queryRows(`PRAGMA table_info(${tableName})`);
+    const row = Object.fromEntries(
+      columns.map(({ name, type }, index) => [
+        name,
+        type === 'INTEGER' ? index + 1 : JSON.stringify({ name }),
+      ]),
+    );
+    const sql = `INSERT INTO ${tableName} VALUES (${columns.map(() => '?').join()})`;
+    await connection.executeBatch([{ sql, parameters: Object.values(row) }]);
+    rowsByTableName.set(tableName, row);
+  }
+  return rowsByTableName;
+}
+
 describe('migrateDatabase', () => {
   it.each(MIGRATIONS.map((_, index) => index + 1))(
-    'keeps the queue of schema version %i',
+    'keeps a row of every table of schema version %i',
     async (schemaVersion) => {
       const connection = await openDatabaseAt(schemaVersion);
-      await connection.executeBatch([
-        {
-          sql: "INSERT INTO pending_ops (id, trip_id, payload, description) VALUES ('op', '', '', '')",
-        },
-      ]);
+      const rowsByTableName = await insertSampleRows(connection);
 
       await migrateDatabase(connection, [...MIGRATIONS, NEXT_MIGRATION]);
 
-      expect(await connection.queryRows('SELECT id, extra FROM pending_ops')).toEqual([
-        { id: 'op', extra: null },
-      ]);
+      expect.hasAssertions();
+      for (const [tableName, row] of rowsByTableName) {
+        expect(await connection.queryRows(`SELECT * FROM ${tableName}`)).toMatchObject([row]);
+      }
     },
   );
 

@@ -59,6 +59,17 @@ describe('commitChangeSet', () => {
     expect(await phone.loadEvent()).toMatchObject({ title: 'Castle' });
   });
 
+  it('saves the next edit after a failed device write', async () => {
+    const phone = await setUpOfflinePhone();
+    phone.platform.database.failNextWrite();
+    await phone.updateEvent({ title: 'Tram 28' }).catch(getErrorMessage);
+
+    await phone.updateEvent({ note: 'Go early' });
+    await phone.restartApp();
+
+    expect(await phone.loadEvent()).toMatchObject({ title: 'Castle', note: 'Go early' });
+  });
+
   it("refuses a viewer's edit", async () => {
     const { backend, addPhone } = await setUpSharedTrip();
     backend.server.setMember(TRIP_ID, COMPANION, 'viewer');

@@ -178,18 +178,27 @@ describe('a trip', () => {
     expect(companionPhone.notices).toMatchObject([{ kind: 'tripRemoved', reason: 'trip_deleted' }]);
   });
 
-  it('is downloaded again after the server is restored from a backup', async () => {
-    const { backend, phone } = await setUpSharedTrip();
-    const backup = backend.server.getTrip(TRIP_ID);
-    await phone.commitOps((state) => [
-      buildCreateOp(state, 'packingItem', createId(), { text: 'Hat' }),
-    ]);
-    await phone.syncTrip();
-    backend.server.tripsById.set(TRIP_ID, backup);
+  it.each([
+    ['lower', 0],
+    ['far higher', 1_000_000],
+  ])(
+    'is downloaded again from a restored server whose version is %s',
+    async (_name, versionIncrease) => {
+      const { backend, phone } = await setUpSharedTrip();
+      const backup = backend.server.getTrip(TRIP_ID);
+      await phone.commitOps((state) => [
+        buildCreateOp(state, 'packingItem', createId(), { text: 'Hat' }),
+      ]);
+      await phone.syncTrip();
+      backend.server.tripsById.set(TRIP_ID, {
+        ...backup,
+        version: backup.version + versionIncrease,
+      });
 
-    await phone.sync.syncAllTrips();
-    await phone.restartApp();
+      await phone.sync.syncAllTrips();
+      await phone.restartApp();
 
-    expect((await phone.loadTrip()).state).toEqual(backup.state);
-  });
+      expect((await phone.loadTrip()).state).toEqual(backup.state);
+    },
+  );
 });

@@ -1,4 +1,4 @@
-import type { RemovalReason } from '@daybyday/core';
+import { canPullIncrementally, type RemovalReason } from '@daybyday/core';
 import { getApiErrorCode } from '../api/errors';
 import type { TripsApi } from '../api/trips';
 import type { DeviceValueStore } from '../database/device-values';
@@ -87,8 +87,7 @@ export class TripSynchronizer {
     const storedVersion = replicas.findSummary(tripId)?.version ?? 0;
     if (storedVersion > 0) {
       const changes = await api.pullTrip(tripId, storedVersion);
-      // A lower version means that the server was restored from a backup.
-      if (changes.version >= storedVersion) {
+      if (canPullIncrementally(storedVersion, changes.version)) {
         return { ...changes, isSnapshot: false };
       }
     }

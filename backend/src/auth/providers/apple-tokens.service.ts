@@ -9,6 +9,7 @@ import {
 import { eq, isNull } from 'drizzle-orm';
 import { compactDecrypt, CompactEncrypt } from 'jose';
 import { BackgroundTasks } from '../../background/background-tasks.ts';
+import { LoggableError } from '../../common/loggable-error.ts';
 import { APP_CONFIG, type AppConfig } from '../../config/app-config.ts';
 import { DatabaseService, type Transaction } from '../../database/database.service.ts';
 import { AppleClient } from './apple-client.ts';
@@ -86,7 +87,7 @@ export class AppleTokensService implements OnApplicationBootstrap, OnModuleDestr
   private deriveEncryptionKey(): Buffer {
     const secret = this.config.APPLE_TOKEN_ENCRYPTION_SECRET;
     if (!secret) {
-      throw new Error('APPLE_TOKEN_ENCRYPTION_SECRET is not set');
+      throw new LoggableError('APPLE_TOKEN_ENCRYPTION_SECRET is not set');
     }
     return createHash('sha256').update(secret).digest();
   }

@@ -1,16 +1,15 @@
 import { execFile } from 'node:child_process';
-import { extname } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { inflate } from 'node:zlib';
-import pLimit from 'p-limit';
 import {
   assertUnpackedSize,
   assertWithinLimit,
+  MAX_HEAP_MEGABYTES,
   MAX_PDF_PAGES,
   MAX_UNPACKED_BYTES,
   UnreadableFileError,
 } from '../import-limits.ts';
+import { getScriptPath } from './get-script-path.ts';
 
 export interface PdfContent {
   pageCount: number;
@@ -18,14 +17,8 @@ export interface PdfContent {
   barcodes: string[];
 }
 
-const SCRIPT_PATH = fileURLToPath(
-  new URL(`read-pdf.cli${extname(import.meta.url)}`, import.meta.url),
-);
-const MAX_HEAP_MEGABYTES = 512;
+const SCRIPT_PATH = getScriptPath('read-pdf.cli');
 const MAX_STREAM_COUNT = 10_000;
-const MAX_PROCESS_COUNT = 2;
-
-const limitConcurrency = pLimit(MAX_PROCESS_COUNT);
 
 /** Returns 0 for data that is not valid deflate, which is for the PDF library to judge. */
 function measureInflatedSize(bytes: Buffer): Promise<number> {
@@ -57,10 +50,10 @@ async function runChildProcess(bytes: Buffer, signal: AbortSignal): Promise<stri
   return (await execution).stdout;
 }
 
-/** Reads a PDF in a child process, so that a slow or crashing one cannot block the server. */
+/** Reads a PDF in a process of its own, so that a slow or crashing one leaves its email readable. */
 export async function readPdf(bytes: Buffer, signal: AbortSignal): Promise<PdfContent> {
   await assertStreamSizes(bytes);
-  const output = await limitConcurrency(() => runChildProcess(bytes, signal));
+  const output = await runChildProcess(bytes, signal);
   const content = JSON.parse(output) as PdfContent | { errorName: string };
   if ('errorName' in content) {
     throw new UnreadableFileError(

@@ -1,5 +1,4 @@
 import { isUtf8 } from 'node:buffer';
-import { Logger } from '@nestjs/common';
 import { unzipSync, type UnzipFileInfo } from 'fflate';
 import PostalMime from 'postal-mime';
 import { decodeText } from '../../media/decode-text.ts';
@@ -36,6 +35,8 @@ export interface UnpackedFile {
   confirmations: Confirmation[];
   /** Why the file, or a file inside it, was skipped, in the user's words. */
   problems: string[];
+  /** For the log. A parser's message quotes its input, so only each error's name is kept. */
+  errorNames: string[];
 }
 
 function decodeMarkup(bytes: Buffer): string {
@@ -67,7 +68,7 @@ class FileUnpacker {
   /** Each email is a confirmation of its own, so that one's markup cannot hide another's text. */
   readonly emails: Confirmation[] = [];
   readonly problems: string[] = [];
-  private readonly logger = new Logger(FileUnpacker.name);
+  readonly errorNames: string[] = [];
   private readonly signal = AbortSignal.timeout(UNPACK_TIMEOUT_MS);
   private fileCount = 0;
   private emailCount = 0;
@@ -93,10 +94,7 @@ class FileUnpacker {
     if (error instanceof UnreadableFileError) {
       return error.message;
     }
-    // A parser's message quotes its input, so only the error's name is logged.
-    this.logger.warn(
-      `booking file could not be parsed: ${error instanceof Error ? error.name : typeof error}`,
-    );
+    this.errorNames.push(error instanceof Error ? error.name : typeof error);
     return this.signal.aborted ? 'It took too long to open.' : 'The file is damaged.';
   }
 
@@ -193,12 +191,15 @@ class FileUnpacker {
   }
 }
 
-/** Opens an uploaded file and the files inside it, and reads their structured data. Never rejects. */
+/**
+ * Opens an uploaded file and the files inside it, and reads their structured data. Never rejects.
+ * It can block for seconds, so the server calls it through `UnpackPool`.
+ */
 export async function unpackFile(bytes: Buffer, trip: TripDates): Promise<UnpackedFile> {
   const unpacker = new FileUnpacker(trip);
   const document = await unpacker.tryReadFile(bytes, 0);
   const confirmations = [document, ...unpacker.emails].filter(
     ({ bookings, sources }) => bookings.length + sources.length > 0,
   );
-  return { confirmations, problems: unpacker.problems };
+  return { confirmations, problems: unpacker.problems, errorNames: unpacker.errorNames };
 }

@@ -1,0 +1,2 @@
+/** An error whose message is logged, and so must quote no user data. */
+export class LoggableError extends Error {}

@@ -1,0 +1,44 @@
+import { canPullIncrementally } from '@daybyday/core';
+import { afterAll, describe, expect, it } from 'vitest';
+import { finishRestore } from '../../src/database/finish-restore.ts';
+import { migrateDatabase } from '../../src/database/migrate-database.ts';
+import { createTestDatabase } from '../support/test-database.ts';
+import { listTrips } from '../support/test-members.ts';
+import { startTestServer } from '../support/test-server.ts';
+import { createTrip } from '../support/test-trips.ts';
+import { pullItemTexts, pushItem } from './support/packing-edits.ts';
+
+const database = await createTestDatabase();
+await migrateDatabase(database.url);
+const server = await startTestServer({ environment: { DATABASE_URL: database.url } });
+afterAll(async () => {
+  await server.stopServer();
+  await database.dropDatabase();
+});
+
+describe('finishRestore', () => {
+  it.each([2, 102, 1_000_000])(
+    'makes a device at version %i replace its copy',
+    async (deviceVersion) => {
+      const user = await server.createUser();
+      await createTrip(user);
+
+      await finishRestore(database.url);
+
+      const [{ version }] = await listTrips(user);
+      expect(version).toBeGreaterThan(deviceVersion);
+      expect(canPullIncrementally(deviceVersion, version)).toBe(false);
+    },
+  );
+
+  it('leaves a trip whole and editable', async () => {
+    const user = await server.createUser();
+    const { tripId } = await createTrip(user);
+    await pushItem(user, tripId, 'Before');
+
+    await finishRestore(database.url);
+    await pushItem(user, tripId, 'After');
+
+    expect(await pullItemTexts(user, tripId)).toEqual(['After', 'Before']);
+  });
+});
