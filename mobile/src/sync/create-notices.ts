@@ -11,6 +11,7 @@ import { listTypedTexts } from './describe-notice';
 import { findConflictParent } from './lost-values';
 import type { RefusedEdit, SyncNotice } from './notice-types';
 import type { AnsweredOp } from './push-batch';
+import { omitSupersededConflicts } from './superseded-conflicts';
 
 export function createRefusedEdit({ changeSet, description }: PendingOp): RefusedEdit {
   const texts = new Set(changeSet.ops.flatMap((op) => listTypedTexts(op.after ?? {})));
@@ -49,12 +50,11 @@ export function createResultNotices(
   const tripFields = { tripId, tripTitle: pulledState.trip.get(tripId)?.title ?? '' };
   const reportableOps = listReportableOps(replica, answeredOps);
 
-  const conflictNotices = reportableOps
-    .flatMap(({ result }) => result.conflicts)
-    .map((conflict): SyncNotice => {
-      const recordLabel = describeConflictRecord(pulledState, conflict);
-      return { ...tripFields, id: createId(), kind: 'conflict', conflict, recordLabel };
-    });
+  const conflicts = reportableOps.flatMap(({ result }) => result.conflicts);
+  const conflictNotices = omitSupersededConflicts(conflicts).map((conflict): SyncNotice => {
+    const recordLabel = describeConflictRecord(pulledState, conflict);
+    return { ...tripFields, id: createId(), kind: 'conflict', conflict, recordLabel };
+  });
 
   const reasons = new Set<RejectionCode>(
     reportableOps.flatMap(({ result }) => result.errorCode ?? []),

@@ -57,6 +57,35 @@ describe('an edit from a fast phone and a later edit of the same title', () => {
   });
 });
 
+describe('two offline edits of a title that a companion also edits', () => {
+  it("offer only the second value if the companion's edit came last", async () => {
+    const { clock, phone, updateEventAsCompanion } = await setUpSharedTrip();
+    await phone.setOnline(false);
+    await phone.updateEvent({ title: 'First' });
+    await phone.updateEvent({ title: 'Second' });
+    await clock.advanceTime(MINUTE_MS);
+    updateEventAsCompanion({ title: 'Theirs' });
+
+    await phone.setOnline(true);
+
+    expect(phone.notices).toMatchObject([{ conflict: { lostValues: { title: 'Second' } } }]);
+  });
+
+  it("offer only the companion's value if it came between them", async () => {
+    const { clock, phone, updateEventAsCompanion } = await setUpSharedTrip();
+    await phone.setOnline(false);
+    await phone.updateEvent({ title: 'First' });
+    await clock.advanceTime(MINUTE_MS);
+    updateEventAsCompanion({ title: 'Theirs' });
+    await clock.advanceTime(MINUTE_MS);
+    await phone.updateEvent({ title: 'Second' });
+
+    await phone.setOnline(true);
+
+    expect(phone.notices).toMatchObject([{ conflict: { lostValues: { title: 'Theirs' } } }]);
+  });
+});
+
 describe('an edit of an event that a companion deleted', () => {
   async function setUpConflict(changes) {
     const { backend, phone } = await setUpSharedTrip();
