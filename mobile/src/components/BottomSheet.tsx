@@ -94,6 +94,6 @@ const styles = StyleSheet.create({
   sheet: { flexShrink: 1, borderTopLeftRadius: RADII.lg, borderTopRightRadius: RADII.lg },
   fullHeight: { flex: 1 },
   header: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  title: { flex: 1, paddingLeft: SPACING.xs },
+  title: { flex: 1, minWidth: 0, paddingLeft: SPACING.xs },
   body: { rowGap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 });

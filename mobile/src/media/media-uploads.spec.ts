@@ -165,6 +165,12 @@ describe('a failed upload', () => {
 
     expect(await listPhotos()).toMatchObject([{ state: 'failed', refusalMessage: null }]);
   });
+
+  it("does not take a Wi-Fi login page's 200 for success", async () => {
+    const { listPhotos } = await setUpFailedUpload(createErrorResponse(200));
+
+    expect(await listPhotos()).toMatchObject([{ state: 'failed', refusalMessage: null }]);
+  });
 });
 
 describe('a refused upload', () => {
