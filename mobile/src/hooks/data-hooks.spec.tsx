@@ -77,7 +77,19 @@ describe('useSyncStatus', () => {
     expect(result.current.status).toBe('offline');
     phone.interceptRequest = FORWARD_ALL;
     await act(() => phone.setOnline(true));
-    expect(result.current).toEqual({ status: 'synced', pendingCount: 0, errorMessage: null });
+    expect(result.current).toEqual({ status: 'synced', pendingCount: 0 });
+  });
+
+  it('reports a failure for as long as polls fail on a connected network', async () => {
+    const { clock, phone } = await setUpSharedTrip();
+    const result = renderPhoneHook(phone, () => useSyncStatus(TRIP_ID));
+
+    phone.interceptRequest = DROP_REQUEST;
+    await act(() => clock.advanceTime(30_000));
+    expect(result.current.status).toBe('failed');
+    phone.interceptRequest = FORWARD_ALL;
+    await act(() => clock.advanceTime(30_000));
+    expect(result.current.status).toBe('synced');
   });
 });
 

@@ -9,18 +9,17 @@ export interface SyncStatus {
   status: 'synced' | 'syncing' | 'pending' | 'offline' | 'failed';
   /** Counts edits and uploads. */
   pendingCount: number;
-  /** Why the last sync failed; null if it succeeded. */
-  errorMessage: string | null;
 }
 
 function getOnlineStatus(
   activity: TripActivity | undefined,
+  hasPollFailed: boolean,
   pendingCount: number,
 ): SyncStatus['status'] {
   if (activity?.isSyncing) {
     return 'syncing';
   }
-  if (activity?.errorMessage) {
+  if (activity?.errorMessage || hasPollFailed) {
     return 'failed';
   }
   return pendingCount > 0 ? 'pending' : 'synced';
@@ -30,13 +29,10 @@ export function useSyncStatus(tripId: string): SyncStatus {
   const isOnline = useIsOnline();
   const { sync, media } = useUserData();
   const activity = useStore(sync.store, (state) => state.activitiesByTripId[tripId]);
+  const hasPollFailed = useStore(sync.store, (state) => state.pollErrorMessage !== null);
   const editCount = useTripStore((state) => state.summariesById.get(tripId)?.pendingCount ?? 0);
   const uploadCount = useStore(media.uploadCountStore, (counts) => counts[tripId] ?? 0);
   const pendingCount = editCount + uploadCount;
-  const status = isOnline ? getOnlineStatus(activity, pendingCount) : 'offline';
-  const errorMessage = activity?.errorMessage ?? null;
-  return useMemo(
-    () => ({ status, pendingCount, errorMessage }),
-    [status, pendingCount, errorMessage],
-  );
+  const status = isOnline ? getOnlineStatus(activity, hasPollFailed, pendingCount) : 'offline';
+  return useMemo(() => ({ status, pendingCount }), [status, pendingCount]);
 }

@@ -28,6 +28,8 @@ export interface TripActivity {
 interface SyncState {
   isOnline: boolean;
   isFirstSyncRunning: boolean;
+  /** Why the trip list could not be fetched; null once the server has answered again. */
+  pollErrorMessage: string | null;
   activitiesByTripId: Partial<Record<string, TripActivity>>;
 }
 
@@ -48,6 +50,7 @@ export class SyncEngine {
   readonly store = createStore<SyncState>(() => ({
     isOnline: true,
     isFirstSyncRunning: true,
+    pollErrorMessage: null,
     activitiesByTripId: {},
   }));
   private readonly dependencies: SyncEngineDependencies;
@@ -101,7 +104,7 @@ export class SyncEngine {
   }
 
   private async syncDueTrips(isTripDue: TripFilter): Promise<void> {
-    const tripIds = await this.dependencies.synchronizer.fetchTripIds();
+    const tripIds = await this.fetchTripIds();
     const runs = tripIds.map((tripId) =>
       this.tripQueue.runTask(async () => {
         if (this.isSyncNeeded(tripId) && isTripDue(tripId)) {
@@ -111,6 +114,17 @@ export class SyncEngine {
     );
     await Promise.allSettled(runs);
     await Promise.all(runs);
+  }
+
+  private async fetchTripIds(): Promise<string[]> {
+    try {
+      const tripIds = await this.dependencies.synchronizer.fetchTripIds();
+      this.store.setState({ pollErrorMessage: null });
+      return tripIds;
+    } catch (error) {
+      this.store.setState({ pollErrorMessage: getErrorMessage(error) });
+      throw error;
+    }
   }
 
   /** A failed trip syncs again even if it is up to date, which clears its error. */
@@ -179,6 +193,7 @@ export class SyncEngine {
     this.setActivity(tripId, { isSyncing: true, errorMessage: null });
     try {
       await this.dependencies.synchronizer.synchronizeTrip(tripId);
+      this.store.setState({ pollErrorMessage: null });
       this.setActivity(tripId, { isSyncing: false, errorMessage: null });
     } catch (error) {
       await this.scheduleRetry(tripId);

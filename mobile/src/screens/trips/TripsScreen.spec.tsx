@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { FakeBackend } from '../../../test/fake-backend';
+import { FakeBackend, HttpError } from '../../../test/fake-backend';
 import { pressControl } from '../../../test/render-actions';
 import { renderApp, renderScreen } from '../../../test/render-app';
 
@@ -12,6 +12,19 @@ describe('TripsScreen', () => {
 
     expect(screen.getByText('Looking for your trips')).toBeOnTheScreen();
   });
+
+  it.each(['GET /trips', 'GET /trips/:id'])(
+    'does not claim that there are no trips after %s failed',
+    async (route) => {
+      const backend = new FakeBackend();
+      backend.addTrip();
+      backend.addRoute(route, () => Promise.reject(new HttpError(503, 'service_unavailable')));
+
+      await renderApp({ backend });
+
+      expect(await screen.findByText("Couldn't check for your trips")).toBeOnTheScreen();
+    },
+  );
 
   it("shows a trip's dates, countdown and travellers", async () => {
     await renderScreen('Trips', { trip: { travellers: 2 } });

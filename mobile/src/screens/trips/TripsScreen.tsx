@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Luggage from 'lucide-react-native/icons/luggage';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -15,6 +16,7 @@ import {
 } from '../../components';
 import { useIsFirstSyncRunning } from '../../hooks/useIsFirstSyncRunning';
 import { useNow } from '../../hooks/useNow';
+import { useSyncErrorMessage } from '../../hooks/useSyncErrorMessage';
 import { useTripSummaries } from '../../hooks/useTripSummaries';
 import { useUserData } from '../../hooks/useUserData';
 import { getTripTiming } from './trip-timing';
@@ -47,22 +49,48 @@ function NewTripButton({ size }: { size?: 'large' }): ReactElement {
   );
 }
 
-function EmptyTripList(): ReactElement {
+function RetryButton(): ReactElement {
+  const { sync } = useUserData();
+  const { runAction, isBusy } = useBusyAction();
   return (
-    <Screen title="Trips">
-      {useIsFirstSyncRunning() ? (
-        <LoadingState message="Looking for your trips" />
-      ) : (
-        <EmptyState
-          icon={Luggage}
-          title="No trips yet"
-          message="Say where and when. The guide drafts each day, and you keep what you like."
-        >
-          <NewTripButton size="large" />
-          <JoinButton />
-        </EmptyState>
-      )}
-    </Screen>
+    <Button
+      label="Try again"
+      variant="outline"
+      size="large"
+      isBusy={isBusy}
+      onPress={() => runAction(() => sync.syncAllTrips())}
+    />
+  );
+}
+
+function EmptyTripList(): ReactElement {
+  const isFirstSyncRunning = useIsFirstSyncRunning();
+  const errorMessage = useSyncErrorMessage();
+  if (isFirstSyncRunning) {
+    return <LoadingState message="Looking for your trips" />;
+  }
+  if (errorMessage) {
+    return (
+      <EmptyState
+        icon={CloudOff}
+        tone="neutral"
+        title="Couldn't check for your trips"
+        message={errorMessage}
+      >
+        <RetryButton />
+        <NewTripButton size="large" />
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState
+      icon={Luggage}
+      title="No trips yet"
+      message="Say where and when. The guide drafts each day, and you keep what you like."
+    >
+      <NewTripButton size="large" />
+      <JoinButton />
+    </EmptyState>
   );
 }
 
@@ -101,7 +129,13 @@ export function TripsScreen(): ReactElement {
   const cards = useTripSummaries().map(({ trip }) => ({ trip, timing: getTripTiming(trip, now) }));
   return (
     <ScreenBannerContext value={<SyncNoticeBanner />}>
-      {cards.length === 0 ? <EmptyTripList /> : <TripList cards={cards} />}
+      {cards.length === 0 ? (
+        <Screen title="Trips">
+          <EmptyTripList />
+        </Screen>
+      ) : (
+        <TripList cards={cards} />
+      )}
     </ScreenBannerContext>
   );
 }
