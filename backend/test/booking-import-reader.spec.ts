@@ -3,6 +3,7 @@ import type { TripInput } from '@daybyday/core/test/build-trip';
 import { afterAll, describe, expect, it } from 'vitest';
 import type { ExtractedBooking } from '../src/booking-import/booking-reader.ts';
 import { BOARDING_PASS, buildFlightReservation, buildHtml } from './support/booking-files.ts';
+import { buildModelBooking } from './support/loopback-provider.ts';
 import { createImporter } from './support/test-booking-import.ts';
 import { buildImage } from './support/test-media.ts';
 import { insertTestPlaces } from './support/test-places.ts';
@@ -54,6 +55,15 @@ describe("checking a reader's values", () => {
     );
 
     expect(draft.sourceWarnings).toEqual([]);
+  });
+
+  it('reads an empty value as unknown', async () => {
+    expect(await importReading(buildModelBooking())).toMatchObject({
+      date: '2027-06-04',
+      event: { title: 'Taberna Azul', startTime: '20:00', durationMin: 90, note: '' },
+      booking: { seat: null },
+      sourceWarnings: [],
+    });
   });
 
   it('drops an invalid time and zone', async () => {

@@ -11,7 +11,8 @@ import {
   type ExtractedBooking,
 } from './booking-reader.ts';
 
-const MAX_OUTPUT_TOKENS = 8_000;
+/** The model's thinking counts towards this. */
+const MAX_OUTPUT_TOKENS = 16_000;
 const REQUEST_TIMEOUT_MS = 60_000;
 
 const outputSchema = z.object({ bookings: z.array(extractedBookingSchema) });

@@ -1,34 +1,34 @@
-import { EVENT_TYPES, type Trip } from '@daybyday/core';
+import { EVENT_TYPES, type EventType, type Trip } from '@daybyday/core';
 import { z } from 'zod';
 
-// The descriptions are sent to the model as part of its output schema.
+// These schemas are the model's output format, descriptions included. An unknown value is empty
+// instead of absent, because the provider limits optional properties and some models skip them.
 const endpointSchema = z.object({
-  date: z.string().optional().describe('YYYY-MM-DD, or MM-DD if the source prints no year for it'),
+  date: z.string().describe('YYYY-MM-DD, or MM-DD if the source prints no year for it'),
   isDateOrderAmbiguous: z
     .boolean()
-    .optional()
     .describe('True if nothing in the source tells day from month, as in 05/06'),
-  time: z.string().optional().describe('HH:mm on the local 24-hour clock'),
-  locationName: z.string().optional().describe('The city, airport, station or pick-up point'),
-  airportCode: z.string().optional().describe('The three-letter IATA code, for a flight'),
-  timezone: z.string().optional().describe('The IANA time zone of the location'),
+  time: z.string().describe('HH:mm on the local 24-hour clock'),
+  locationName: z.string().describe('The city, airport, station or pick-up point'),
+  airportCode: z.string().describe('The three-letter IATA code, for a flight'),
+  timezone: z.string().describe('The IANA time zone of the location'),
 });
 
 export const extractedBookingSchema = z.object({
   type: z.enum(EVENT_TYPES),
-  isCancelled: z.boolean().optional(),
-  name: z.string().optional().describe('The hotel, restaurant, tour or show; not for a journey'),
-  venueName: z.string().optional().describe('Where a show or tour takes place'),
-  address: z.string().optional(),
-  provider: z.string().optional().describe('The carrier, or the company that took the booking'),
-  serviceNumber: z.string().optional().describe('A flight, train or bus number, such as "TP 208"'),
-  confirmationCode: z.string().optional(),
-  seats: z.array(z.string()).optional().describe('One per traveller, without coach or section'),
+  isCancelled: z.boolean(),
+  name: z.string().describe('The hotel, restaurant, tour or show; not for a journey'),
+  venueName: z.string().describe('Where a show or tour takes place'),
+  address: z.string(),
+  provider: z.string().describe('The carrier, or the company that took the booking'),
+  serviceNumber: z.string().describe('A flight, train or bus number, such as "TP 208"'),
+  confirmationCode: z.string(),
+  seats: z.array(z.string()).describe('One per traveller, without coach or section'),
   start: endpointSchema.describe('Departure, check-in, pick-up or start'),
   end: endpointSchema.describe('Arrival, check-out, drop-off or end'),
 });
 
-export interface BookingEndpoint extends z.infer<typeof endpointSchema> {
+export interface BookingEndpoint extends Partial<z.infer<typeof endpointSchema>> {
   /** The numeric offset that structured data gives with `time`. */
   utcOffsetMinutes?: number;
   /** True if structured data marks `date` and `time` as UTC instead of local. */
@@ -37,14 +37,17 @@ export interface BookingEndpoint extends z.infer<typeof endpointSchema> {
   isYearInferred?: boolean;
 }
 
+type BookingDetails = Omit<z.infer<typeof extractedBookingSchema>, 'start' | 'end'>;
+
 /** One leg, stay or reservation as its source states it. No value has been checked yet. */
-export interface ExtractedBooking extends z.infer<typeof extractedBookingSchema> {
+export interface ExtractedBooking extends Partial<BookingDetails> {
+  type: EventType;
   start: BookingEndpoint;
   end: BookingEndpoint;
   /** The text that people see beside structured data. Its times tell whether `isUtc` is true. */
   printedText?: string;
-  /** True for a format in which local times are often marked as UTC. */
-  isUtcUnreliable?: boolean;
+  /** True for a format in which local times are often marked as UTC or with the sender's offset. */
+  isOffsetUnreliable?: boolean;
   /** Doubts about the reading, in the user's words. */
   warnings?: string[];
 }

@@ -23,6 +23,31 @@ export function buildOutputResponse(output: object, stopReason = 'end_turn') {
   return buildMessageResponse([{ type: 'text', text: JSON.stringify(output) }], stopReason);
 }
 
+/** Returns a table booking as the model writes it, with an empty value for all that is unknown. */
+export function buildModelBooking() {
+  const endpoint = {
+    date: '',
+    isDateOrderAmbiguous: false,
+    time: '',
+    locationName: '',
+    airportCode: '',
+    timezone: '',
+  };
+  return {
+    type: 'meal' as const,
+    isCancelled: false,
+    name: 'Taberna Azul',
+    venueName: '',
+    address: '',
+    provider: '',
+    serviceNumber: '',
+    confirmationCode: '',
+    seats: [],
+    start: { ...endpoint, date: '06-04', time: '20:00' },
+    end: endpoint,
+  };
+}
+
 /** Answers as the Messages API does until the test ends: with each response in turn, then the last. */
 export async function startLoopbackProvider(responses: (LocalResponse | Promise<LocalResponse>)[]) {
   const requests: Anthropic.Beta.MessageCreateParams[] = [];

@@ -25,6 +25,23 @@ const ENDPOINT_PATTERNS = [
   String.raw`(?<=(?:\d,| FROM) (?:(?=[\p{L} ]{3,40} TO )|[\p{L} ]{3,40} TO ))(?<=\bFLIGHT .{1,70})${NAME}`,
 ].map((pattern) => new RegExp(pattern, 'gmu'));
 
+const ARRIVAL_LABEL = /\b(?:TO|ARRIV\w+):? [\p{L} ]{0,30}$/u;
+const DEPARTURE_LABEL = /\b(?:FROM|DEPART\w*|LEAV\w+):? (?!.*\b(?:TO|FOR)\b)[\p{L} ]{0,30}$/u;
+const MAX_LABEL_LENGTH = 45;
+
+function hasLabel({ input, index }: RegExpExecArray, label: RegExp): boolean {
+  return label.test(input.slice(Math.max(index - MAX_LABEL_LENGTH, 0), index));
+}
+
+/** Puts the origin first, also in "to Lisbon (LIS) from Dublin (DUB)". */
+function orderEndpoints(first: RegExpExecArray, second: RegExpExecArray): RegExpExecArray[] {
+  return hasLabel(first, ARRIVAL_LABEL) &&
+    !hasLabel(first, DEPARTURE_LABEL) &&
+    hasLabel(second, DEPARTURE_LABEL)
+    ? [second, first]
+    : [first, second];
+}
+
 function createEndpoint({ groups }: RegExpExecArray): BookingEndpoint {
   return { airportCode: groups?.code, locationName: formatName(groups?.name) };
 }
@@ -33,7 +50,9 @@ function createEndpoint({ groups }: RegExpExecArray): BookingEndpoint {
 function pairEndpoints(matches: readonly RegExpExecArray[]): FlightRoute[] {
   const routeByKey = new Map<string, FlightRoute>();
   for (let matchIndex = 0; matchIndex + 1 < matches.length; matchIndex += 2) {
-    const [start, end] = matches.slice(matchIndex, matchIndex + 2).map(createEndpoint);
+    const [start, end] = orderEndpoints(matches[matchIndex], matches[matchIndex + 1]).map(
+      createEndpoint,
+    );
     const key = JSON.stringify([start, end]);
     routeByKey.set(key, routeByKey.get(key) ?? { start, end, index: matches[matchIndex].index });
   }

@@ -63,6 +63,11 @@ describe('readBookingsByRules', () => {
     'Flight TP1351 LHR-LIS 3 June 07:25-10:05, booking ref K7P2QX, seat 14A',
     'Confirmation code: K7P2QX\nFlight: TP 1351\nFrom: LHR\nTo: LIS\nDate: June 3\nDeparts: 7:25 AM\nArrives: 10:05 AM\nSeat: 14A',
     'RECORD LOCATOR K7P2QX\nTP 1351  Y  03JUN  LHR  LIS  0725  1005  HK1  14A',
+    'PNR K7P2QX. Flight to Lisbon (LIS) from London (LHR), 3 June 07:25-10:05, seat 14A',
+    'PNR K7P2QX. Flight of 3 June arrives in Lisbon (LIS) at 10:05, departing London (LHR) at 07:25. Seat 14A',
+    'PNR K7P2QX. Flight LHR-LIS, 3 June. Departure 07.25 Arrival 10.05. Seat 14A',
+    'PNR K7P2QX. Flight LHR-LIS, seat 14A\nOriginal flight\n2 June 06:00-08:40\nNew flight\n3 June 07:25-10:05',
+    'PNR K7P2QX. Flight LHR-LIS on 3 June has moved from 06:00 to 07:25. It lands at 10:05 instead of 08:40. Seat 14A',
   ])('reads the layout %j', async (text) => {
     expect(await readBookings(text)).toMatchObject([
       {
@@ -81,6 +86,44 @@ describe('readBookingsByRules', () => {
     expect(bookings.map((booking) => booking.confirmationCode)).toEqual(['K7P2QX', 'R4TT8B']);
   });
 
+  it("gives every leg the airline's code when an agency's number stands beside it", async () => {
+    const bookings = await readBookings(
+      RETURN_FLIGHT.replace('Booking reference', 'Itinerary # 72839405512\nBooking reference'),
+    );
+
+    expect(bookings.map((booking) => booking.confirmationCode)).toEqual(['K7P2QX', 'K7P2QX']);
+  });
+
+  it('shares out the seats of a passenger list, with a warning', async () => {
+    const text = RETURN_FLIGHT.replace('Seat 14A.', '').replace('Seat 9F', 'Seats: 14A, 9F');
+    const warnings = [expect.stringContaining('which seat')];
+
+    expect(await readBookings(text)).toMatchObject([
+      { seats: ['14A'], warnings },
+      { seats: ['9F'], warnings },
+    ]);
+  });
+
+  it('warns of a connection that would leave before the first leg', async () => {
+    const [, connection] = await readBookings(
+      'PNR K7P2QX\n3 June 2027\nFlight LIS-FRA 18:15-22:25\nFlight FRA-JFK 10:50-13:35',
+    );
+
+    expect(connection.warnings).toEqual([expect.stringContaining('Check the date')]);
+  });
+
+  it('reads the flight and the stay of a package', async () => {
+    const bookings = await readBookings(`Flight TP 1351 LHR-LIS 3 June 07:25-10:05\n${STAY}`);
+
+    expect(bookings.map(({ type }) => type)).toEqual(['flight', 'lodging']);
+  });
+
+  it('does not take a bus for a flight', async () => {
+    expect(
+      await readBookings('PNR K7P2QX\nBus boarding pass\nFrom: Lisbon\nTo: Seville\n3 June 08:00'),
+    ).toEqual([]);
+  });
+
   it('warns when it cannot tell which date is the flight', async () => {
     const [booking] = await readBookings(
       '2 March 2027\nPNR K7P2QX\n3 June 2027\nFlight LHR-LIS 07:25-10:05',
@@ -91,6 +134,7 @@ describe('readBookingsByRules', () => {
 
   it.each([
     STAY,
+    STAY.replace('until 11:00', '07:00 - 11:00'),
     'Your room at Casa da Gaivota is booked for 3 June 2027 - 5 June 2027. Confirmation #40215. Check-in from 3 PM, check-out by 11 AM.',
     'Casa da Gaivota\nBooking no. 40215\nCheck-in\tCheck-out\nThu 3 Jun 2027\tSat 5 Jun 2027\n15:00\t11:00\n2 nights',
   ])('reads stay layout %#', async (text) => {
@@ -108,6 +152,12 @@ describe('readBookingsByRules', () => {
     expect(await readBookings('Booking K7P2QX has been cancelled.')).toMatchObject([
       { isCancelled: true, confirmationCode: 'K7P2QX' },
     ]);
+  });
+
+  it('does not take a cancellation policy for a cancellation', async () => {
+    const text = `${STAY}A booking cancelled less than 48 hours before arrival is charged.`;
+
+    expect(await readBookings(text)).toMatchObject([{ isCancelled: false }]);
   });
 
   it('finds no booking in an offer', async () => {

@@ -3,6 +3,7 @@ import type {
   ExtractedBooking,
 } from '@daybyday/backend/booking-import/booking-reader';
 import { findConfirmationCodes } from '@daybyday/backend/booking-import/text/find-codes';
+import { findTimes } from '@daybyday/backend/booking-import/text/find-times';
 import { readFlights } from './read-flights.ts';
 import { readStay } from './read-stay.ts';
 
@@ -11,10 +12,22 @@ const SEVERAL_CODES_WARNING = 'This booking has several reference numbers. Check
 /** The headers of a forwarded email, whose date is not a travel date. */
 const FORWARDED_HEADERS =
   /^(?:DATE:.*\n)?FROM:.*@.*\n(?:(?:DATE|SENT|TO|CC|REPLY-TO|SUBJECT):.*\n){0,6}/gm;
-const PREVIOUS_SCHEDULE = /^(?:WAS|OLD|PREVIOUS(?:LY)?|ORIGINAL(?:LY)?)\b.*/gm;
+const PREVIOUS_LABEL = String.raw`(?:WAS|OLD|PREVIOUS(?:LY)?|ORIGINAL(?:LY)?)\b`;
+/** The old values in a schedule change: a section, a line, or a part of a sentence. */
+const PREVIOUS_SCHEDULE = new RegExp(
+  [
+    String.raw`^${PREVIOUS_LABEL} (\w+)[^]{0,400}?(?=^(?:NEW|UPDATED|REVISED) \1)`,
+    String.raw`^${PREVIOUS_LABEL}.*`,
+    String.raw`\(${PREVIOUS_LABEL}[^)\n]{0,60}\)`,
+    String.raw`\bINSTEAD OF [^.\n]{0,40}`,
+    String.raw`(?<=CHANGED|MOVED|RESCHEDULED) FROM [^.\n]{1,40}? TO\b`,
+  ].join('|'),
+  'gm',
+);
 const LINK = /HTTPS?:\/\/\S+/g;
+/** A condition before it or a deadline after it makes the phrase part of a cancellation policy. */
 const CANCELLATION =
-  /(?<!\b(?:IF|WHEN|ONCE|UNLESS|EVENT|CASE)\b[^.]{0,80})\b(?:(?:BEEN|WE HAVE|WE['’]VE|WAS|IS|IS NOW|SUCCESSFULLY|BOOKING|RESERVATION|STATUS:) (?:CANCELL?ED|CALLED OFF)|CANCELL?ATION (?:IS )?CONFIRM)/;
+  /(?<!\b(?:IF|WHEN|ONCE|UNLESS|EVENT|CASE)\b[^.]{0,80}|\bANY )\b(?:(?:BEEN|WE HAVE|WE['’]VE|WAS|IS|IS NOW|SUCCESSFULLY|BOOKING|RESERVATION|STATUS:) (?:CANCELL?ED(?! (?:LESS|MORE|WITHIN|BEFORE|AFTER|UP TO|AT LEAST)\b)|CALLED OFF)|CANCELL?ATION (?:IS )?CONFIRM)/;
 
 function prepareText(text: string): string {
   return text
@@ -24,6 +37,28 @@ function prepareText(text: string): string {
     .replace(LINK, '');
 }
 
+/** A stay's email that mentions flights has a flight only if it gives the number and the airports. */
+function readLegs(text: string): ExtractedBooking[] {
+  const stay = readStay(text);
+  const flights = readFlights(text);
+  return stay
+    ? [...flights.filter(({ serviceNumber, end }) => serviceNumber && end.airportCode), stay]
+    : flights;
+}
+
+/** Codes with no schedule between them, such as an agency's and an airline's, are for every leg. */
+function areCodesApart(text: string, codes: readonly string[]): boolean {
+  const indexes = codes.map((code) => text.indexOf(code));
+  return indexes
+    .slice(1)
+    .every((endIndex, index) => findTimes(text.slice(indexes[index], endIndex)).length > 0);
+}
+
+/** An airline's record locator has six characters. */
+function chooseCode({ type }: ExtractedBooking, codes: readonly string[]): string {
+  return codes.find((code) => type === 'flight' && code.length === 6) ?? codes[0];
+}
+
 function readText(sourceText: string): ExtractedBooking[] {
   const text = prepareText(sourceText);
   const codes = [...new Set(findConfirmationCodes(text))];
@@ -31,17 +66,19 @@ function readText(sourceText: string): ExtractedBooking[] {
     return [];
   }
   const isCancelled = CANCELLATION.test(text);
-  const stay = readStay(text);
-  const bookings = stay ? [stay] : readFlights(text);
+  const bookings = readLegs(text);
   if (bookings.length === 0 && isCancelled) {
     bookings.push({ type: 'other', start: {}, end: {} });
   }
-  const hasCodePerLeg = codes.length === bookings.length;
+  const hasCodePerLeg =
+    bookings.every(({ type }) => type === 'flight') &&
+    codes.length === bookings.length &&
+    areCodesApart(text, codes);
   const codeWarnings = codes.length > 1 && !hasCodePerLeg ? [SEVERAL_CODES_WARNING] : [];
   return bookings.map((booking, index) => ({
     ...booking,
     isCancelled,
-    confirmationCode: codes[hasCodePerLeg ? index : 0],
+    confirmationCode: hasCodePerLeg ? codes[index] : chooseCode(booking, codes),
     warnings: [...(booking.warnings ?? []), ...codeWarnings],
   }));
 }

@@ -10,6 +10,9 @@ import { findFlightRoutes, type FlightRoute } from './find-flight-routes.ts';
 import { areAdjacent, findSchedule } from './find-schedule.ts';
 
 const MAX_LEG_COUNT = 20;
+const SEATS_WARNING = "This booking doesn't say which seat is for which flight. Check the seats.";
+const GROUND_VEHICLE_WORD = /\b(?:TRAIN|BUS|FERRY)\b/;
+const LABELLED_DOT_TIME = /(?<=\b(?:DEPART|ARRIV)\w{0,4}:? (?:AT )?\d\d?)\.(?=\d\d(?![.\d]\d))/g;
 const FLIGHT_WORD = /\b(?:FLIGHTS?|AIR(?:LINES?|WAYS)?|FLY|FLYING|BOARDING)\b/;
 const CARRIER = String.raw`(?!NO|ON|AT|TO|IN|OF|IS|BY|OR|AM|PM)(?:[A-Z]{2}|[A-Z]\d|\d[A-Z])`;
 
@@ -82,13 +85,52 @@ function createStart(
   };
 }
 
+/** Puts the departure first, also in "arrives at 10:05, departing at 07:25". */
+function orderTimes(text: string, times: TimeMatch[]): (TimeMatch | undefined)[] {
+  const labels = times.map(({ index }) =>
+    text
+      .slice(text.lastIndexOf('\n', index) + 1, index)
+      .match(/DEPART|ARRIV/g)
+      ?.at(-1),
+  );
+  return labels.join() === 'ARRIV,DEPART' ? times.toReversed() : times;
+}
+
+function addWarning(leg: ExtractedBooking, warning: string): ExtractedBooking {
+  return { ...leg, warnings: [...new Set(leg.warnings).add(warning)] };
+}
+
+/** A connection that prints no date of its own may leave on the next day. */
+function checkLegOrder(legs: ExtractedBooking[]): ExtractedBooking[] {
+  return legs.map((leg, index) => {
+    const { date, time = '' } = legs[index - 1]?.start ?? {};
+    const isOutOfOrder = leg.start.date === date && (leg.start.time ?? '') < time;
+    return isOutOfOrder ? addWarning(leg, UNCERTAIN_DATE_WARNING) : leg;
+  });
+}
+
+/** A passenger list after the last leg has the seats of every leg, most likely in turn. */
+function distributeSeats(legs: ExtractedBooking[]): ExtractedBooking[] {
+  const seats = legs.at(-1)?.seats ?? [];
+  const hasEarlierSeats = legs.slice(0, -1).some((leg) => leg.seats?.length);
+  if (legs.length === 1 || seats.length === 0 || hasEarlierSeats) {
+    return legs;
+  }
+  return legs.map((leg, legIndex) => ({
+    ...addWarning(leg, SEATS_WARNING),
+    seats: seats.filter((_, seatIndex) => seatIndex % legs.length === legIndex),
+  }));
+}
+
 /** Lists routes, flight numbers and times in order, and gives each leg the next of each. */
 export function readFlights(sourceText: string): ExtractedBooking[] {
-  const text = sourceText.replace(ITINERARY_ROW, 'FLIGHT $1 ($3) ($4) $2 $5:$6 $7:$8 SEAT');
+  const text = sourceText
+    .replace(ITINERARY_ROW, 'FLIGHT $1 ($3) ($4) $2 $5:$6 $7:$8 SEAT')
+    .replace(LABELLED_DOT_TIME, ':');
   const flightNumbers = findFlightNumbers(text);
   const routes = findFlightRoutes(text).slice(0, MAX_LEG_COUNT);
   const hasFlightWord =
-    FLIGHT_WORD.test(text) && (flightNumbers.length > 0 || !/\bTRAIN\b/.test(text));
+    FLIGHT_WORD.test(text) && (flightNumbers.length > 0 || !GROUND_VEHICLE_WORD.test(text));
   const hasAirportCodes = text.includes(`(${routes[0]?.start.airportCode})`);
   if (!hasFlightWord && !(flightNumbers.length > 0 && hasAirportCodes)) {
     return [];
@@ -99,12 +141,9 @@ export function readFlights(sourceText: string): ExtractedBooking[] {
   const { dates, times } = findSchedule(text);
   const timesPerLeg = Math.min(Math.floor(times.length / routes.length), 2);
 
-  return routes.map((route, legIndex) => {
+  const legs = routes.map((route, legIndex): ExtractedBooking => {
     const timeIndex = legIndex * timesPerLeg;
-    const [departure, arrival]: (TimeMatch | undefined)[] = times.slice(
-      timeIndex,
-      timeIndex + timesPerLeg,
-    );
+    const [departure, arrival] = orderTimes(text, times.slice(timeIndex, timeIndex + timesPerLeg));
     const departureDates = listDepartureDates(text, dates, departure, times[timeIndex - 1]);
     const isCertain =
       times.length === routes.length * timesPerLeg &&
@@ -123,4 +162,5 @@ export function readFlights(sourceText: string): ExtractedBooking[] {
       warnings: isCertain ? [] : [UNCERTAIN_DATE_WARNING],
     };
   });
+  return distributeSeats(checkLegOrder(legs));
 }

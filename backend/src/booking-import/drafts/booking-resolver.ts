@@ -1,6 +1,6 @@
 import {
+  getDestinationCoordinates,
   isJourney,
-  type Coordinates,
   type GazetteerPlace,
   type PlaceCategory,
   type Trip,
@@ -22,13 +22,6 @@ const VENUE_CATEGORIES: Partial<Record<ExtractedBooking['type'], PlaceCategory[]
   lodging: ['lodging'],
   meal: ['restaurant', 'cafe', 'bar', 'market'],
 };
-
-function getDestination({
-  destinationLat: lat,
-  destinationLng: lng,
-}: Trip): Coordinates | undefined {
-  return lat === null || lng === null ? undefined : { lat, lng };
-}
 
 /** Completes what a source states with the trip's year and the gazetteer's places and zones. */
 @Injectable()
@@ -111,7 +104,7 @@ export class BookingResolver {
     { type }: ExtractedBooking,
     trip: Trip,
   ): Promise<GazetteerPlace | undefined> {
-    const near = getDestination(trip);
+    const near = getDestinationCoordinates(trip);
     const place =
       name &&
       near &&
@@ -126,7 +119,7 @@ export class BookingResolver {
         (await this.places.resolvePlace({
           name,
           categories: ['city'],
-          near: getDestination(trip),
+          near: getDestinationCoordinates(trip) ?? undefined,
           radiusM: NEARBY_CITY_RADIUS_M,
         })) ?? (await this.places.resolvePlace({ name, categories: ['city'] }));
       if (city) {

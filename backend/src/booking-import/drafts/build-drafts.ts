@@ -6,18 +6,12 @@ import {
   type TripPlan,
 } from '@daybyday/core';
 import { fillMissing } from '../fill-missing.ts';
-import {
-  buildEventFields,
-  createPlaceReference,
-  formatRoute,
-  hasReversedTimes,
-} from './build-event-fields.ts';
+import { buildEventFields, createPlaceReference, formatRoute } from './build-event-fields.ts';
 import { buildUpdateDrafts } from './build-update-drafts.ts';
+import { listSourceWarnings } from './list-source-warnings.ts';
 import { hasConfirmationCode, isBookedOnSameDate, matchEvents } from './match-events.ts';
 import type { ResolvedBooking } from './resolved-booking.ts';
 
-const REVERSED_TIMES_WARNING =
-  'This booking seems to end before it starts. Check its dates and times.';
 const OTHER_DATE_WARNING = 'The cancellation is for another date. Check that it applies to this.';
 const DEFAULT_DURATION_MINUTES: Partial<Record<EventType, number>> = { meal: 90, activity: 90 };
 
@@ -29,8 +23,14 @@ export interface DraftResult {
   unknownCancellationCount: number;
 }
 
+/** A stay whose own zone is unknown is where the events up to its first night end. */
+function getFallbackZone({ type, start }: ResolvedBooking, plan: TripPlan): string {
+  const previousEvent = listPlanEvents(plan).findLast(({ date }) => date <= (start.date ?? ''));
+  return type === 'lodging' && previousEvent ? previousEvent.endZone : plan.timezone;
+}
+
 function buildAddDraft(source: ResolvedBooking, plan: TripPlan): ProposalDraft {
-  const { event, booking } = buildEventFields(source, plan.timezone);
+  const { event, booking } = buildEventFields(source, getFallbackZone(source, plan));
   const { start, end, candidateDates, sourceFileId } = source;
   const durationMin = (start.time && DEFAULT_DURATION_MINUTES[source.type]) || 0;
   return {
@@ -50,10 +50,7 @@ function buildAddDraft(source: ResolvedBooking, plan: TripPlan): ProposalDraft {
       sourceFileId,
     }),
     reason: 'Read from your booking.',
-    sourceWarnings: [
-      ...source.warnings,
-      ...(hasReversedTimes(source, plan.timezone) ? [REVERSED_TIMES_WARNING] : []),
-    ],
+    sourceWarnings: listSourceWarnings(source, plan.timezone),
   };
 }
 

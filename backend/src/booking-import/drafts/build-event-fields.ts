@@ -57,8 +57,8 @@ export function createPlaceReference({ place }: ResolvedEndpoint): PlaceReferenc
   return place && { id: place.id, name: place.name };
 }
 
-function computeSchedule({ type, start, end }: ResolvedBooking, tripZone: string): Schedule {
-  const startTimezone = start.timezone ?? end.timezone ?? tripZone;
+function computeSchedule({ type, start, end }: ResolvedBooking, fallbackZone: string): Schedule {
+  const startTimezone = start.timezone ?? end.timezone ?? fallbackZone;
   const endTimezone = end.timezone ?? startTimezone;
   const { date: startDate, time: startTime } = start;
   const { date: endDate, time: endTime } = end;
@@ -114,9 +114,9 @@ function formatInstant(instant: Instant | undefined): string | undefined {
 /** Returns the fields that `source` states. The others are undefined, so an update keeps them. */
 export function buildEventFields(
   source: ResolvedBooking,
-  tripZone: string,
+  fallbackZone: string,
 ): { event: ProposedEvent; booking: ProposedBooking } {
-  const schedule = computeSchedule(source, tripZone);
+  const schedule = computeSchedule(source, fallbackZone);
   const minutes = countMinutes(schedule);
   const isStay = source.type === 'lodging';
   // An event lasts at most a day, so a longer booking, such as a hire car, keeps its end as a stay does.
@@ -145,10 +145,7 @@ export function buildEventFields(
   };
 }
 
-/** Tells whether the end of `booking` is before its start, so that one of them was misread. */
-export function hasReversedTimes(booking: ResolvedBooking, tripZone: string): boolean {
-  const { start, end } = booking;
-  const isEndDateEarlier =
-    !isJourney(booking) && Boolean(start.date && end.date && end.date < start.date);
-  return isEndDateEarlier || countMinutes(computeSchedule(booking, tripZone)) < 0;
+/** Returns 0 unless `booking` has both times. */
+export function computeElapsedMinutes(booking: ResolvedBooking, fallbackZone: string): number {
+  return countMinutes(computeSchedule(booking, fallbackZone));
 }

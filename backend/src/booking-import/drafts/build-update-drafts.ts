@@ -6,6 +6,7 @@ import {
 } from '@daybyday/core';
 import { fillMissing } from '../fill-missing.ts';
 import { buildEventFields, createPlaceReference, formatRoute } from './build-event-fields.ts';
+import { listSourceWarnings } from './list-source-warnings.ts';
 import { isBookedOnSameDate } from './match-events.ts';
 import type { ResolvedBooking, ResolvedEndpoint } from './resolved-booking.ts';
 
@@ -40,9 +41,21 @@ function addStoredStayTimes(
     : source;
 }
 
+/** Keeps the zone that the user chose for an end whose zone the source does not tell. */
+function addStoredZones(source: ResolvedBooking, stored: PlanEvent): ResolvedBooking {
+  return source.type === 'flight'
+    ? {
+        ...source,
+        start: fillMissing(source.start, { timezone: stored.startZone }),
+        end: fillMissing(source.end, { timezone: stored.endZone }),
+      }
+    : source;
+}
+
 /** Returns no draft if nothing differs. The user's own title, note and places stay as they are. */
 export function buildUpdateDrafts(source: ResolvedBooking, stored: PlanEvent): ProposalDraft[] {
-  const fields = buildEventFields(addStoredStayTimes(source, stored), stored.startZone);
+  const completedSource = addStoredZones(addStoredStayTimes(source, stored), stored);
+  const fields = buildEventFields(completedSource, stored.startZone);
   const { type, title, note, ...schedule } = fields.event;
   const { provider, confirmationCode, bookedDate, ...details } = fields.booking;
   const event = pickChanges(schedule, {
@@ -88,7 +101,7 @@ export function buildUpdateDrafts(source: ResolvedBooking, stored: PlanEvent): P
       reason: isRescheduled
         ? 'Your booking has a new date or time.'
         : 'Your booking has new details for this.',
-      sourceWarnings: source.warnings,
+      sourceWarnings: listSourceWarnings(source, stored.startZone),
     },
   ];
 }

@@ -24,11 +24,12 @@ export function cleanText(
 }
 
 function cleanEndpoint(endpoint: BookingEndpoint, isFlight: boolean): BookingEndpoint {
-  const { timezone, airportCode = endpoint.locationName } = endpoint;
+  const { timezone, locationName } = endpoint;
+  const airportCode = endpoint.airportCode || locationName;
   return {
     ...endpoint,
     time: timeSchema.safeParse(endpoint.time?.padStart(5, '0')).data,
-    locationName: cleanText(endpoint.locationName ?? airportCode),
+    locationName: cleanText(locationName || airportCode),
     // Railway stations have three-letter codes too, which name unrelated airports.
     airportCode: isFlight ? airportCode?.toUpperCase().match(/^[A-Z]{3}$/)?.[0] : undefined,
     timezone: timezone && isValidTimezone(timezone) ? timezone : undefined,
@@ -40,11 +41,19 @@ function formatFlightNumber(flightNumber: string): string {
   return flightNumber.toUpperCase().replace(/^([A-Z]{2,3}|[A-Z]\d|\d[A-Z]) ?0*(?=\d)/, '$1 ');
 }
 
+/** A sender that has only the dates of a stay writes them as midnight, in any zone. */
+function hasPlaceholderTimes({ type, start, end }: ExtractedBooking): boolean {
+  return type === 'lodging' && start.time === '00:00' && end.time === '00:00';
+}
+
 /** Drops the values that a record could not store, and gives the others one spelling. */
 export function cleanBooking(booking: ExtractedBooking): ExtractedBooking {
   const isFlight = booking.type === 'flight';
   const code = cleanText(booking.confirmationCode);
   const serviceNumber = cleanText(booking.serviceNumber);
+  const [start, end] = [booking.start, booking.end]
+    .map((endpoint) => (hasPlaceholderTimes(booking) ? { ...endpoint, time: undefined } : endpoint))
+    .map((endpoint) => cleanEndpoint(endpoint, isFlight));
   return {
     ...booking,
     name: cleanText(booking.name),
@@ -56,7 +65,7 @@ export function cleanBooking(booking: ExtractedBooking): ExtractedBooking {
     seats: booking.seats?.flatMap(
       (seat) => cleanText(isFlight ? seat.replace(/^0+/, '').toUpperCase() : seat) ?? [],
     ),
-    start: cleanEndpoint(booking.start, isFlight),
-    end: cleanEndpoint(booking.end, isFlight),
+    start,
+    end,
   };
 }

@@ -13,6 +13,8 @@ import { findTimes } from '../text/find-times.ts';
 import type { ResolvedBooking, ResolvedEndpoint } from './resolved-booking.ts';
 
 const UTC_WARNING = 'This booking gives its times in UTC. Check the local date and time.';
+const OTHER_ZONE_WARNING =
+  'This booking gives its times in another time zone. Check the local date and time.';
 const MAX_OFFSET_MINUTES = 13 * 60;
 
 /** To name a zone for a bare offset. The well-known zones come first. */
@@ -25,7 +27,7 @@ const OFFSET_TIMEZONES = [
   ...Intl.supportedValuesOf('timeZone'),
 ];
 
-function getOffsetMinutes(date: LocalDate, time: LocalTime, timezone: string): number {
+export function getOffsetMinutes(date: LocalDate, time: LocalTime, timezone: string): number {
   return (
     (convertToInstant(date, time, 'UTC') - convertToInstant(date, time, timezone)) / MS_PER_MINUTE
   );
@@ -79,10 +81,19 @@ function listTimes({ start, end }: ResolvedBooking): LocalTime[] {
   return [start.time, end.time].filter((time) => time !== undefined);
 }
 
+function listPrintedTimes({ printedText = '' }: ResolvedBooking): Set<LocalTime> {
+  return new Set(findTimes(printedText).map(({ time }) => time));
+}
+
+function countPrintedTimes(reading: ResolvedBooking): number {
+  const printedTimes = listPrintedTimes(reading);
+  return listTimes(reading).filter((time) => printedTimes.has(time)).length;
+}
+
 /** Many senders put a "Z" after a local time, so the times that the source prints decide. */
 function resolveUtcTimes(booking: ResolvedBooking, tripZone: string): ResolvedBooking {
   const { start, end } = booking;
-  const printedTimes = new Set(findTimes(booking.printedText ?? '').map(({ time }) => time));
+  const printedTimes = listPrintedTimes(booking);
   const utcOffsetMinutes = inferOffsetMinutes(listTimes(booking), printedTimes);
   const startZone = start.timezone ?? findZoneForOffset({ ...start, utcOffsetMinutes }, tripZone);
   const convertedBooking = {
@@ -90,17 +101,42 @@ function resolveUtcTimes(booking: ResolvedBooking, tripZone: string): ResolvedBo
     start: convertFromUtc(start, startZone ?? tripZone),
     end: convertFromUtc(end, startZone ?? tripZone),
   };
-  const [writtenCount, convertedCount] = [booking, convertedBooking].map(
-    (reading) => listTimes(reading).filter((time) => printedTimes.has(time)).length,
-  );
+  const [writtenCount, convertedCount] = [booking, convertedBooking].map(countPrintedTimes);
   const isStartPrinted = printedTimes.has(listTimes(booking)[0]);
   if ((isStartPrinted && writtenCount > convertedCount) || utcOffsetMinutes === 0) {
     return booking;
   }
-  const isConfirmed = convertedCount > 0 || (startZone !== undefined && !booking.isUtcUnreliable);
+  const isConfirmed =
+    convertedCount > 0 || (startZone !== undefined && !booking.isOffsetUnreliable);
   return isConfirmed
     ? convertedBooking
     : { ...convertedBooking, warnings: [...booking.warnings, UTC_WARNING] };
+}
+
+function convertFromOffset(endpoint: ResolvedEndpoint): ResolvedEndpoint {
+  const { date, time, timezone, utcOffsetMinutes } = endpoint;
+  if (!date || !time || !timezone || utcOffsetMinutes === undefined) {
+    return endpoint;
+  }
+  const instant = convertToInstant(date, time, 'UTC') - utcOffsetMinutes * MS_PER_MINUTE;
+  return { ...endpoint, ...convertToWallClock(instant, timezone) };
+}
+
+/** An offset that is not the location's marks either another clock or a mislabelled local time. */
+function resolveOffsetTimes(booking: ResolvedBooking): ResolvedBooking {
+  const [start, end] = [booking.start, booking.end].map(convertFromOffset);
+  if (start.time === booking.start.time && end.time === booking.end.time) {
+    return booking;
+  }
+  const convertedBooking = { ...booking, start, end };
+  const [writtenCount, convertedCount] = [booking, convertedBooking].map(countPrintedTimes);
+  if (writtenCount !== convertedCount) {
+    return writtenCount > convertedCount ? booking : convertedBooking;
+  }
+  return {
+    ...(booking.isOffsetUnreliable ? booking : convertedBooking),
+    warnings: [...booking.warnings, OTHER_ZONE_WARNING],
+  };
 }
 
 /** Cities share names, so a city's zone counts only if it is within an hour of a stated offset. */
@@ -114,7 +150,7 @@ function chooseZone(endpoint: ResolvedEndpoint, nearbyZone: string): string | un
   return isCityPlausible ? cityZone : findZoneForOffset(endpoint, nearbyZone);
 }
 
-/** Puts both ends on their local clocks. A time with a numeric offset is local as it is written. */
+/** Puts both ends on their local clocks. */
 export function localizeTimes(booking: ResolvedBooking, tripZone: string): ResolvedBooking {
   const { start, end } = booking;
   const startZone = chooseZone(start, tripZone);
@@ -127,5 +163,5 @@ export function localizeTimes(booking: ResolvedBooking, tripZone: string): Resol
     },
   };
   const hasUtcTime = [start, end].some(({ isUtc, time }) => isUtc && time);
-  return hasUtcTime ? resolveUtcTimes(zonedBooking, tripZone) : zonedBooking;
+  return hasUtcTime ? resolveUtcTimes(zonedBooking, tripZone) : resolveOffsetTimes(zonedBooking);
 }

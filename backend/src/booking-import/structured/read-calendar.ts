@@ -1,10 +1,11 @@
 import { isValidTimezone } from '@daybyday/core';
 import ICAL from 'ical.js';
 import type { BookingEndpoint, ExtractedBooking, TripDates } from '../booking-reader.ts';
+import { getOffsetMinutes } from '../drafts/localize-times.ts';
 import { fillMissing } from '../fill-missing.ts';
 import { assertBookingCount } from '../import-limits.ts';
 import { findConfirmationCodes, findFlightNumber, findSeats } from '../text/find-codes.ts';
-import { findLabelledRoute, findRoute } from '../text/find-route.ts';
+import { findLabelledRoute, findRoute, findSplitFlightRoute } from '../text/find-route.ts';
 import { findStay } from '../text/find-stay.ts';
 import { inferEventType } from '../text/infer-event-type.ts';
 import { normalizeText } from '../text/normalize-text.ts';
@@ -31,7 +32,10 @@ function readEndpoint(entry: Component, propertyName: string, time: Time): Booki
   const zoneId = String(entry.getFirstProperty(propertyName)?.getParameter('tzid') ?? '');
   const timezone = zoneId || getPropertyText(entry.parent, 'x-wr-timezone');
   if (isValidTimezone(timezone) && !/UTC|GMT/i.test(timezone)) {
-    return { ...endpoint, timezone };
+    const { date, time: localTime, isUtc } = endpoint;
+    return date && localTime && zoneId && !isUtc
+      ? { ...endpoint, timezone, utcOffsetMinutes: getOffsetMinutes(date, localTime, timezone) }
+      : { ...endpoint, timezone };
   }
   return {
     ...endpoint,
@@ -87,12 +91,17 @@ function addRoute(
   const routeWithCodes = [...routes, findRoute(description)].find(
     (route) => isFlight && route?.[0].airportCode,
   );
-  const [start, end] = routeWithCodes ?? routes.find(Boolean) ?? [];
+  const splitRoute = isFlight ? findSplitFlightRoute(summary, booking.address) : undefined;
+  const [start, end] = routeWithCodes ?? splitRoute ?? routes.find(Boolean) ?? [];
+  // With a UTC time, the zone is the calendar owner's, which says nothing of an airport.
+  const [startTime, endTime] = [booking.start, booking.end].map((endpoint) =>
+    isFlight && endpoint.isUtc ? { ...endpoint, timezone: undefined } : endpoint,
+  );
   return {
     ...booking,
     serviceNumber: isFlight ? findFlightNumber(`${summary}\n${description}`) : undefined,
-    start: fillMissing(booking.start, start),
-    end: fillMissing(booking.end, end),
+    start: fillMissing(startTime, start),
+    end: fillMissing(endTime, end),
   };
 }
 

@@ -115,7 +115,7 @@ function readReservation(reservation: JsonObject, subject: JsonObject): Extracte
     confirmationCode: getText(reservationNumber, reservationId, confirmationNumber),
     seats: [reservation.airplaneSeat, ...ticketedSeats].flatMap((seat) => getText(seat) ?? []),
     ...readEndpoints(reservation, subject),
-    isUtcUnreliable: true,
+    isOffsetUnreliable: true,
   };
 }
 

@@ -1,11 +1,12 @@
 import type { BookingEndpoint } from '../booking-reader.ts';
 import { findDates, getMatchRange, type TextMatch } from './find-dates.ts';
-import { findTimes } from './find-times.ts';
+import { findTimes, type TimeMatch } from './find-times.ts';
 
 const CHECK_IN_LABEL = /\bcheck(?:ing)?[ -]?in\b/gi;
 const CHECK_OUT_LABEL = /\bcheck(?:ing)?[ -]?out\b/gi;
 
 const MAX_VALUE_DISTANCE = 60;
+const WINDOW_SEPARATOR = /^ ?(?:[-–—]|to|until|and) ?$/i;
 const UNRELATED_TOPIC = /cancel|refund|book|paid|pay|reception|breakfast/i;
 
 /** Returns the first of `values` that follows one of `labels` with no other label between. */
@@ -25,6 +26,13 @@ function findLabelledValue<Value extends TextMatch>(
   });
 }
 
+/** Leaves the end of each window such as "07:00 - 11:00". */
+function omitWindowStarts(text: string, times: readonly TimeMatch[]): TimeMatch[] {
+  return times.filter(
+    ({ endIndex }, index) => !WINDOW_SEPARATOR.test(text.slice(endIndex, times[index + 1]?.index)),
+  );
+}
+
 /** Reads the date and the time after each label. Both patterns need the global flag. */
 export function findStay(
   text: string,
@@ -32,8 +40,8 @@ export function findStay(
   endLabel = CHECK_OUT_LABEL,
 ): { start: BookingEndpoint; end: BookingEndpoint } {
   const dates = findDates(text);
-  const times = findTimes(text);
-  const readEndpoint = (label: RegExp, otherLabel: RegExp): BookingEndpoint => {
+  const allTimes = findTimes(text);
+  const readEndpoint = (label: RegExp, otherLabel: RegExp, times: TimeMatch[]): BookingEndpoint => {
     const labels = [...text.matchAll(label)].map(getMatchRange);
     const dateMatch = findLabelledValue(text, labels, otherLabel, dates);
     return {
@@ -42,5 +50,8 @@ export function findStay(
       time: findLabelledValue(text, labels, otherLabel, times)?.time,
     };
   };
-  return { start: readEndpoint(startLabel, endLabel), end: readEndpoint(endLabel, startLabel) };
+  return {
+    start: readEndpoint(startLabel, endLabel, allTimes),
+    end: readEndpoint(endLabel, startLabel, omitWindowStarts(text, allTimes)),
+  };
 }
