@@ -1,4 +1,5 @@
 import 'reflect-metadata';
+import { constants } from 'node:zlib';
 import { MAX_SYNC_REQUEST_BYTES } from '@daybyday/core';
 import { StandardSchemaValidationPipe } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
@@ -17,6 +18,12 @@ import type { AppConfig } from './config/app-config.ts';
 
 const MAX_JSON_BODY_BYTES = 100_000;
 const MAX_REPORTED_ISSUES = 10;
+/** At the default levels, compression takes most of the CPU time of a large pull. */
+const FAST_COMPRESSION = {
+  level: 1,
+  chunkSize: 128 * 1024,
+  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+};
 
 function createValidationPipe(): StandardSchemaValidationPipe {
   return new StandardSchemaValidationPipe({
@@ -64,7 +71,7 @@ export async function createApplication(
   if (config.CORS_ORIGINS.length > 0) {
     application.enableCors({ origin: config.CORS_ORIGINS, maxAge: 600 });
   }
-  application.use(compression());
+  application.use(compression(FAST_COMPRESSION));
   application.use('/sync', express.json({ limit: MAX_SYNC_REQUEST_BYTES }));
   application.use(express.json({ limit: MAX_JSON_BODY_BYTES }));
   application.useGlobalPipes(createValidationPipe());

@@ -1,5 +1,6 @@
 import { buildCreateOp, buildDeleteOp, buildUpdateOps, createId, findTrip } from '@daybyday/core';
 import { buildTripOps } from '@daybyday/core/test/build-trip';
+import supertest from 'supertest';
 import { afterAll, describe, expect, it } from 'vitest';
 import { DatabaseService } from '../src/database/database.service.ts';
 import { TripStore } from '../src/trips/trip-store.ts';
@@ -61,6 +62,26 @@ describe('trip storage', () => {
     await pushOps(owner, tripId, buildUpdateOps(state, 'trip', tripId, { title: 'Porto' }));
 
     expect(findTrip(await secondStore.readState(tripId)).title).toBe('Porto');
+  });
+
+  it('merges with an edit that another process stored after the trip was cached', async () => {
+    const eventId = createId();
+    const { tripId, state } = await createTrip(owner, { events: [{ id: eventId }] });
+    const secondHttp = supertest
+      .agent(secondServer.url)
+      .auth(owner.accessToken, { type: 'bearer' });
+    await pushOps(
+      { ...owner, http: secondHttp },
+      tripId,
+      buildUpdateOps(state, 'event', eventId, { note: 'Go early' }),
+    );
+
+    await pushOps(owner, tripId, buildUpdateOps(state, 'event', eventId, { title: 'Tram' }));
+
+    expect((await pullState(owner, tripId)).event.get(eventId)).toMatchObject({
+      title: 'Tram',
+      note: 'Go early',
+    });
   });
 
   it('creates a trip once when the request arrives several times concurrently', async () => {

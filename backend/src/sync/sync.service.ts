@@ -6,7 +6,6 @@ import {
   parseChangeSets,
   processSyncRequest,
   type Author,
-  type ParsedSyncRequest,
   type SyncRequest,
   type SyncResponse,
 } from '@daybyday/core';
@@ -17,7 +16,8 @@ import { TripDeletionService } from '../trips/trip-deletion.service.ts';
 import { TripStore, type LockedTrip } from '../trips/trip-store.ts';
 import { tripRemovals } from '../trips/trips.table.ts';
 import { lockUser } from '../users/user-queries.ts';
-import { insertChangeSets, selectOutcomes } from './change-set-queries.ts';
+import { buildChangeSetInsert, selectOutcomes } from './change-set-queries.ts';
+import { mergeOptimistically, type SyncPush } from './merge-optimistically.ts';
 
 /** Returns the profile for the owner's member record. A deleted trip's id cannot be used again. */
 async function authorizeTripCreation(
@@ -39,10 +39,10 @@ export class SyncService {
 
   async pushOps(userId: string, request: SyncRequest): Promise<SyncResponse> {
     const serverTime = Date.now();
-    const parsedRequest = parseChangeSets(request);
-    const response = await this.tripStore.runWithLock(request.tripId, (trip) =>
-      this.mergeRequest(trip, userId, parsedRequest, serverTime),
-    );
+    const push = { tripId: request.tripId, userId, request: parseChangeSets(request), serverTime };
+    const response =
+      (await mergeOptimistically(this.tripStore, push)) ??
+      (await this.tripStore.runWithLock(push.tripId, (trip) => this.mergeUnderLock(trip, push)));
     if (!response) {
       throw createRoleException('editor');
     }
@@ -50,11 +50,9 @@ export class SyncService {
   }
 
   /** Returns null for a viewer. Throwing would roll back the stored refusals. */
-  private async mergeRequest(
+  private async mergeUnderLock(
     trip: LockedTrip,
-    userId: string,
-    request: ParsedSyncRequest,
-    serverTime: number,
+    { userId, request, serverTime }: SyncPush,
   ): Promise<SyncResponse | null> {
     const storedOutcomes = await selectOutcomes(trip, userId, listReferencedChangeSetIds(request));
     const storedIds = new Set(storedOutcomes.map((outcome) => outcome.id));
@@ -62,7 +60,8 @@ export class SyncService {
     const isRetry =
       request.ops.length > 0 && request.ops.every((op) => storedIds.has(op.changeSetId));
     if (!isRetry && findMemberRole(trip.state, userId) === 'viewer') {
-      await insertChangeSets(trip, userId, listForbiddenChangeSets(request, storedOutcomes));
+      const refusedSets = listForbiddenChangeSets(request, storedOutcomes);
+      await trip.saveState(trip.state, buildChangeSetInsert(userId, refusedSets));
       return null;
     }
     const isNewTrip = trip.state.trip.size === 0 && isTripCreationRequest(request);
@@ -79,8 +78,7 @@ export class SyncService {
       serverTime,
       storedOutcomes,
     });
-    await trip.saveState(state);
-    await insertChangeSets(trip, userId, newChangeSets);
+    await trip.saveState(state, buildChangeSetInsert(userId, newChangeSets));
     if (state.trip.get(trip.id)?.isDeleted) {
       await this.tripDeletion.eraseTrip(trip);
     }

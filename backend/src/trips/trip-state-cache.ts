@@ -60,9 +60,15 @@ export class TripStateCache {
     return entry;
   }
 
-  /** `entry` must be committed. */
+  findState(tripId: string): VersionedTripState | undefined {
+    return this.entries.get(tripId);
+  }
+
+  /** `entry` must be committed. A trip that does not exist is not cached. */
   storeState(tripId: string, entry: VersionedTripState): void {
-    this.entries.set(tripId, entry);
+    if (entry.version > 0) {
+      this.entries.set(tripId, entry);
+    }
   }
 
   private findUsableEntry(tripId: string, head: TripHead): VersionedTripState | undefined {
