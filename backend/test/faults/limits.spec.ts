@@ -59,7 +59,7 @@ describe('limits', () => {
     ['trip', 'interests'],
     ['expense', 'splitMemberIds'],
     ['event', 'childIds'],
-  ])('reject an op of a %s with too many %s', async (entity, fieldName) => {
+  ])('reject an op whose %s has too many %s', async (entity, fieldName) => {
     const op = { op: 'delete', entity, id: createId(), before: { [fieldName]: LONG_ARRAY } };
 
     const response = await pushOpsJson(user, tripId, JSON.stringify([op]));

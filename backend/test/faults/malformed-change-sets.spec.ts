@@ -49,7 +49,7 @@ function buildFullOp(state: TripState, entity: WritableEntity, opType: Op['op'])
 
 describe.each(['create', 'update', 'delete'] as const)('a malformed %s op', (opType) => {
   it.each(WRITABLE_ENTITIES)(
-    'of a %s gets a result, so it cannot block a queue',
+    'for the entity %s gets a result, so it cannot block a queue',
     async (entity) => {
       const { tripId, state } = await createTripWithEveryEntity();
       // Once a trip has been deleted, its author is no longer a member.

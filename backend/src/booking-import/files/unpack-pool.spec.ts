@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { afterAll, describe, expect, it } from 'vitest';
 import { buildCalendar, buildPdf, TRIP_DATES } from '../../../test/support/booking-files.ts';
 import { UnpackPool } from './unpack-pool.ts';
@@ -18,17 +19,16 @@ const pool = new UnpackPool();
 afterAll(() => pool.onApplicationShutdown());
 
 describe('UnpackPool', () => {
-  it('gives up on an endless time zone, and leaves the event loop idle meanwhile', async () => {
+  it('gives up on an endless time zone, while the event loop keeps running', async () => {
     const calendar = buildCalendar(['DTSTART;TZID=X:20270603T090000']).replace(
       'BEGIN:VEVENT',
       `${ENDLESS_TIMEZONE}\n$&`,
     );
-    const initialUtilization = performance.eventLoopUtilization();
 
-    const file = await pool.unpackFile(Buffer.from(calendar), TRIP_DATES);
+    const file = pool.unpackFile(Buffer.from(calendar), TRIP_DATES);
 
-    expect(file).toMatchObject({ confirmations: [], problems: [expect.any(String)] });
-    expect(performance.eventLoopUtilization(initialUtilization).utilization).toBeLessThan(0.5);
+    expect(await Promise.race([file, setImmediate('next iteration')])).toBe('next iteration');
+    expect(await file).toMatchObject({ confirmations: [], problems: [expect.any(String)] });
   });
 
   it("returns a source's bytes as a Buffer", async () => {

@@ -37,7 +37,7 @@ export class UnpackPool implements OnApplicationShutdown {
       return file;
     } catch (error) {
       this.logger.error('booking file process crashed or timed out', error);
-      return { confirmations: [], problems: ["It couldn't be opened."], errorNames: [] };
+      return { confirmations: [], problems: ['The file is too complex to open.'], errorNames: [] };
     }
   }
 
