@@ -26,6 +26,12 @@ describe('application', () => {
     expect(response.body).toMatchObject({ statusCode: 401, errorCode: 'unauthorized' });
   });
 
+  it("keeps a poll's response out of HTTP caches", async () => {
+    const response = await user.http.get('/trips');
+
+    expect(response.headers['cache-control']).toBe('no-store');
+  });
+
   it('names the invalid field of a request', async () => {
     const response = await user.http.post('/sync').send({ tripId: 'x' });
 

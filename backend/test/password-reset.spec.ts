@@ -2,7 +2,13 @@ import { eq } from 'drizzle-orm';
 import { afterAll, describe, expect, it } from 'vitest';
 import { resetCodes } from '../src/auth/email/reset-codes.table.ts';
 import { startAccountsServer } from './support/accounts-server.ts';
-import { createAccount, createEmail, refreshSession, signIn } from './support/test-accounts.ts';
+import {
+  createAccount,
+  createClient,
+  createEmail,
+  refreshSession,
+  signIn,
+} from './support/test-accounts.ts';
 import {
   confirmReset,
   NEW_PASSWORD,
@@ -63,6 +69,17 @@ describe('reset confirmation', () => {
 
     expect((await refreshSession(server, refreshToken)).status).toBe(401);
     expect((await refreshSession(server, response.body.refreshToken)).status).toBe(200);
+  });
+
+  it('revokes every access token but the new one', async () => {
+    const account = await createAccount(server);
+    const code = await receiveResetCode(server, account.email);
+    await account.http.get('/trips').expect(200);
+
+    const response = await confirmReset(server, account.email, code);
+
+    expect((await account.http.get('/trips')).status).toBe(401);
+    expect((await createClient(server, response.body).http.get('/trips')).status).toBe(200);
   });
 
   it('ignores letter case and spaces in the code', async () => {

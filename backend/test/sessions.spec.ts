@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { computeExpiry } from '../src/auth/expiry.ts';
+import { REVOCATION_CACHE_TTL_MS } from '../src/auth/sessions/revoked-session-cache.ts';
 import { sessions } from '../src/auth/sessions/sessions.table.ts';
 import { DatabaseService } from '../src/database/database.service.ts';
 import { createAccount, createClient, refreshSession, signIn } from './support/test-accounts.ts';
@@ -83,6 +84,15 @@ describe('refresh', () => {
     expect((await refreshSession(server, account.refreshToken)).status).toBe(401);
   });
 
+  it('does not report a session that a restored backup lacks as a deleted account', async () => {
+    const account = await createAccount(server);
+    await orm.delete(sessions).where(eq(sessions.userId, account.id));
+
+    const response = await refreshSession(server, account.refreshToken);
+
+    expect(response.body.errorCode).toBe('unauthorized');
+  });
+
   it('rejects an access token', async () => {
     const { accessToken } = await server.createUser();
 
@@ -110,6 +120,29 @@ describe('sign-out', () => {
     await signOut(refreshToken).expect(204);
 
     expect((await refreshSession(server, lostToken)).status).toBe(401);
+  });
+
+  it('revokes the access token', async () => {
+    const account = await createAccount(server);
+    await account.http.get('/trips').expect(200);
+
+    await signOut(account.refreshToken).expect(204);
+
+    expect((await account.http.get('/trips')).status).toBe(401);
+  });
+
+  it("revokes the access token on another server once that server's cache expires", async () => {
+    const otherServer = await startTestServer();
+    onTestFinished(otherServer.stopServer);
+    const account = await createAccount(otherServer);
+    await account.http.get('/trips').expect(200);
+    await signOut(account.refreshToken).expect(204);
+
+    const expiryTime = performance.now() + REVOCATION_CACHE_TTL_MS;
+    const clockSpy = vi.spyOn(performance, 'now').mockReturnValue(expiryTime);
+    onTestFinished(() => clockSpy.mockRestore());
+
+    expect((await account.http.get('/trips')).status).toBe(401);
   });
 
   it("keeps the user's other devices signed in", async () => {

@@ -117,19 +117,26 @@ export class FakeBackend extends FakeHttpServer {
     return this.createAuthResponse(user);
   }
 
+  private refreshSession(refreshToken: string) {
+    const user = getTokenUser(this.usersByRefreshToken, refreshToken);
+    if (this.usersByEmail.get(user.email) !== user) {
+      throw new HttpError(401, 'account_deleted');
+    }
+    return this.createAuthResponse(user);
+  }
+
   private addAccountRoutes() {
     this.addPublicRoute('POST /auth/email', ({ body }) =>
       body.mode === 'signUp' ? this.signUp(body) : this.signIn(body),
     );
-    this.addPublicRoute('POST /auth/refresh', ({ body }) =>
-      this.createAuthResponse(getTokenUser(this.usersByRefreshToken, body.refreshToken)),
-    );
+    this.addPublicRoute('POST /auth/refresh', ({ body }) => this.refreshSession(body.refreshToken));
     this.addPublicRoute('POST /auth/sign-out', ({ body }) => {
       this.usersByRefreshToken.delete(body.refreshToken);
     });
     this.addRoute('PATCH /users/me', ({ user, body }) => Object.assign(user, body));
     this.addRoute('DELETE /users/me', ({ user }) => {
       this.usersByEmail.delete(user.email);
+      this.expireAccessTokens();
     });
   }
 }

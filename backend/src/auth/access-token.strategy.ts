@@ -2,7 +2,10 @@ import { createSecretKey } from 'node:crypto';
 import { Inject, Injectable } from '@nestjs/common';
 import { PassportStrategy } from '@nestjs/passport';
 import { ExtractJwt, Strategy } from 'passport-jwt';
+import { ApiException } from '../common/api-exception.ts';
 import { APP_CONFIG, type AppConfig } from '../config/app-config.ts';
+import { RevokedSessionCache } from './sessions/revoked-session-cache.ts';
+import type { AccessTokenClaims } from './sessions/sessions.service.ts';
 
 export interface Principal {
   userId: string;
@@ -10,7 +13,10 @@ export interface Principal {
 
 @Injectable()
 export class AccessTokenStrategy extends PassportStrategy(Strategy) {
-  constructor(@Inject(APP_CONFIG) config: AppConfig) {
+  constructor(
+    @Inject(APP_CONFIG) config: AppConfig,
+    private readonly revokedSessions: RevokedSessionCache,
+  ) {
     super({
       jwtFromRequest: ExtractJwt.fromAuthHeaderAsBearerToken(),
       algorithms: ['HS256'],
@@ -19,7 +25,10 @@ export class AccessTokenStrategy extends PassportStrategy(Strategy) {
     });
   }
 
-  validate(payload: { sub: string }): Principal {
-    return { userId: payload.sub };
+  async validate(claims: AccessTokenClaims): Promise<Principal> {
+    if (await this.revokedSessions.isRevoked(claims.sid)) {
+      throw new ApiException('unauthorized', "The access token's session was revoked");
+    }
+    return { userId: claims.sub };
   }
 }

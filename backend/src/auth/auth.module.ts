@@ -1,4 +1,4 @@
-import { Module } from '@nestjs/common';
+import { Module, type MiddlewareConsumer, type NestModule } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
 import { JwtModule } from '@nestjs/jwt';
 import { BackgroundModule } from '../background/background.module.ts';
@@ -10,10 +10,12 @@ import { AccessTokenStrategy } from './access-token.strategy.ts';
 import { EmailAuthController } from './email/email-auth.controller.ts';
 import { EmailAuthService } from './email/email-auth.service.ts';
 import { PasswordResetService } from './email/password-reset.service.ts';
+import { preventCaching } from './prevent-caching.ts';
 import { AppleClient } from './providers/apple-client.ts';
 import { AppleTokensService } from './providers/apple-tokens.service.ts';
 import { ProviderAuthController } from './providers/provider-auth.controller.ts';
 import { ProviderAuthService } from './providers/provider-auth.service.ts';
+import { RevokedSessionCache } from './sessions/revoked-session-cache.ts';
 import { SessionsController } from './sessions/sessions.controller.ts';
 import { SessionsService } from './sessions/sessions.service.ts';
 
@@ -38,9 +40,14 @@ import { SessionsService } from './sessions/sessions.service.ts';
     EmailAuthService,
     PasswordResetService,
     ProviderAuthService,
+    RevokedSessionCache,
     SessionsService,
     { provide: APP_GUARD, useClass: AccessTokenGuard },
   ],
-  exports: [AppleTokensService],
+  exports: [AppleTokensService, SessionsService],
 })
-export class AuthModule {}
+export class AuthModule implements NestModule {
+  configure(consumer: MiddlewareConsumer): void {
+    consumer.apply(preventCaching).forRoutes('{*path}');
+  }
+}

@@ -5,6 +5,7 @@ const STATUS_BY_ERROR_CODE: Record<ApiErrorCode, number> = {
   invalid_request: 400,
   invalid_code: 400,
   unauthorized: 401,
+  account_deleted: 401,
   invalid_credentials: 401,
   forbidden: 403,
   not_found: 404,

@@ -35,7 +35,6 @@ export class InviteRedemptionController {
   /** Does not look the code up, so the page cannot be used to test codes. */
   @Public()
   @Get('invite')
-  @Header('Cache-Control', 'no-store')
   @Header('X-Robots-Tag', 'noindex')
   @ApiOperation({ summary: 'Show the web page that opens an invite in the app' })
   showInvitePage(

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import { AppleTokensService } from '../auth/providers/apple-tokens.service.ts';
+import { SessionsService } from '../auth/sessions/sessions.service.ts';
 import { DatabaseService } from '../database/database.service.ts';
 import { MediaService } from '../media/media.service.ts';
 import { saveMembers } from '../members/member-records.ts';
@@ -20,22 +21,22 @@ export class AccountDeletionService {
     private readonly appleTokens: AppleTokensService,
     private readonly database: DatabaseService,
     private readonly media: MediaService,
+    private readonly sessions: SessionsService,
     private readonly tripDeletion: TripDeletionService,
     private readonly tripStore: TripStore,
   ) {}
 
-  /** A repeated request succeeds, so a device that lost the response still erases its own copy. */
+  /** The user's devices, also one that loses this response, are told by their next refresh. */
   async deleteAccount(userId: string): Promise<void> {
-    if ((await this.database.orm.$count(users, eq(users.id, userId))) === 0) {
-      return;
-    }
     await this.database.runInTransaction(async (transaction) => {
       const user = await lockUser(transaction, userId);
       for (const membership of await lockUserTrips(this.tripStore, transaction, userId)) {
         await this.eraseMembership(userId, membership);
       }
       await transaction.orm.delete(changeSets).where(eq(changeSets.authorId, userId));
-      // Foreign keys delete the user's other rows, and queue the Apple token for revocation.
+      await this.sessions.revokeUserSessions(transaction, userId);
+      await this.sessions.deleteOrphanedSessions(transaction);
+      // Foreign keys detach the user's sessions and Apple tokens, and delete their other rows.
       await transaction.orm.delete(users).where(eq(users.id, userId));
       if (user.provider === 'apple') {
         transaction.runAfterCommit(() => this.appleTokens.startRevocation());

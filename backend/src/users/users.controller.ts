@@ -4,7 +4,7 @@ import {
   type User,
   type UserUpdateRequest,
 } from '@daybyday/core';
-import { Body, Controller, Delete, Get, Header, HttpCode, Patch } from '@nestjs/common';
+import { Body, Controller, Delete, Get, HttpCode, Patch } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { UserId } from '../auth/user-id.decorator.ts';
 import { AccountDeletionService } from './account-deletion.service.ts';
@@ -35,7 +35,6 @@ export class UsersController {
   }
 
   @Get('export')
-  @Header('Cache-Control', 'no-store')
   @ApiOperation({ summary: "Export the user's data" })
   exportAccount(@UserId() userId: string): Promise<AccountExport> {
     return this.accountExport.exportAccount(userId);

@@ -1,6 +1,7 @@
 export type ApiErrorCode =
   | 'invalid_request'
   | 'unauthorized'
+  | 'account_deleted'
   | 'forbidden'
   | 'not_found'
   | 'too_large'

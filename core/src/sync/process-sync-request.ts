@@ -53,7 +53,8 @@ export function parseChangeSets({ tripId, sentAt, ops }: SyncRequest): ParsedSyn
   return {
     sentAt,
     ops: ops.map(({ id, payload }) => {
-      const changeSet = changeSetSchema.safeParse(payload).data;
+      // `validate` stops at the first issue, whereas `safeParse` collects one per invalid item.
+      const changeSet = changeSetSchema.validate(payload) ? changeSetSchema.parse(payload) : null;
       return {
         id,
         changeSetId: payload.id,

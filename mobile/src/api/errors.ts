@@ -38,6 +38,7 @@ const UNREACHABLE_MESSAGE = "Can't reach the server. Check your connection and t
 const API_ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   invalid_request: "That couldn't be saved. Check what you entered and try again.",
   unauthorized: 'Sign in again to continue.',
+  account_deleted: 'This account has been deleted.',
   forbidden: "You don't have permission to do that.",
   not_found: 'That no longer exists.',
   too_large: "That's too large to send. The limit for a file is 10 MB.",

@@ -47,6 +47,7 @@ export function createAppServices(
     keychain: platform.keychain,
     requestRefresh: (refreshToken) => requestTokens(apiClient, 'refresh', { refreshToken }),
     onRefreshRefused: () => session.endSession({ isExpired: true }),
+    onAccountDeleted: (userId) => session.deleteLocalAccount(userId),
   });
   const apiClient = createApiClient(platform.config.apiUrl, tokens, httpAdapter);
   const session = new Session({ platform, apiClient, appState, clock, tokens, settings });

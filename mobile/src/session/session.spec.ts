@@ -1,7 +1,13 @@
 import { createId } from '@daybyday/core';
 import { COMPANION, OWNER } from '@daybyday/core/test/build-trip';
-import { DROP_REQUEST, interceptRoute, respondWith } from '../../test/sync/request-faults';
+import {
+  DROP_REQUEST,
+  DROP_RESPONSE,
+  interceptRoute,
+  respondWith,
+} from '../../test/sync/request-faults';
 import { NEW_TRIP_FIELDS, setUpSharedTrip, TRIP_ID } from '../../test/sync/shared-trip';
+import { MIGRATIONS } from '../database/migrations';
 import { getTripDirectory } from './user-files';
 
 describe('a session', () => {
@@ -11,6 +17,16 @@ describe('a session', () => {
     await phone.setOnline(false);
 
     await phone.restartApp();
+
+    expect(phone.summaries).toMatchObject([{ trip: { title: 'Lisbon' } }]);
+  });
+
+  it('opens offline after an app update that migrates the database', async () => {
+    const { phone } = await setUpSharedTrip();
+    await phone.setOnline(false);
+    MIGRATIONS.push(['ALTER TABLE trips ADD COLUMN extra TEXT']);
+
+    await phone.restartApp().finally(() => MIGRATIONS.pop());
 
     expect(phone.summaries).toMatchObject([{ trip: { title: 'Lisbon' } }]);
   });
@@ -136,6 +152,38 @@ describe('deleting the account', () => {
     expect(platform.database.databasesByFileName.size).toBe(0);
     expect(await platform.files.hasFile(filePath)).toBe(false);
     expect(services.settings.getState().aiConsentUserIds).toEqual([]);
+  });
+
+  it("wipes the user's other phone at its next poll", async () => {
+    const { clock, phone, addPhone } = await setUpSharedTrip();
+    const otherPhone = await addPhone(OWNER);
+
+    await phone.services.session.deleteAccount();
+    await clock.advanceTime(30_000);
+
+    expect(otherPhone.sessionState).toEqual({ status: 'signedOut', isExpired: false });
+    expect(otherPhone.platform.database.databasesByFileName.size).toBe(0);
+  });
+
+  it('wipes the phone at the next poll if the response was lost', async () => {
+    const { clock, phone } = await setUpSharedTrip();
+    phone.interceptRequest = interceptRoute('DELETE /users/me', DROP_RESPONSE);
+    await expect(phone.services.session.deleteAccount()).rejects.toThrow();
+
+    await clock.advanceTime(30_000);
+
+    expect(phone.platform.database.databasesByFileName.size).toBe(0);
+  });
+
+  it('finishes an interrupted wipe at the next launch', async () => {
+    const { phone } = await setUpSharedTrip();
+    const { database } = phone.platform;
+    jest.spyOn(database, 'deleteDatabase').mockRejectedValueOnce(new Error('I/O error'));
+    await expect(phone.services.session.deleteAccount()).rejects.toThrow();
+
+    await phone.restartApp();
+
+    expect(database.databasesByFileName.size).toBe(0);
   });
 
   it('wipes nothing if the server cannot be reached', async () => {

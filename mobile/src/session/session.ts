@@ -114,12 +114,20 @@ export class Session {
 
   /** Deletes the account on the server, then everything that this device holds of it. */
   async deleteAccount(): Promise<void> {
-    const { apiClient, platform, settings } = this.dependencies;
     const { user } = getSignedInState(this.store.getState());
-    await deleteCurrentUser(apiClient);
-    await this.endSession({ isExpired: false });
-    settings.getState().setAiConsent(user.id, false);
-    await deleteUserData(platform, user.id);
+    await deleteCurrentUser(this.dependencies.apiClient);
+    await this.deleteLocalAccount(user.id);
+  }
+
+  /** Deletes the tokens last, so that after an interruption the next refresh starts this again. */
+  deleteLocalAccount(userId: string): Promise<void> {
+    const { platform, settings, tokens } = this.dependencies;
+    return this.transitionQueue.runTask(async () => {
+      await this.enterState({ status: 'signedOut', isExpired: false });
+      settings.getState().setAiConsent(userId, false);
+      await deleteUserData(platform, userId);
+      await tokens.deleteAuth();
+    });
   }
 
   /** Ends the sign-in on this device only. */

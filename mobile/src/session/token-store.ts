@@ -15,6 +15,7 @@ interface TokenStoreDependencies {
   keychain: KeychainService;
   requestRefresh: (refreshToken: string) => Promise<AuthResponse>;
   onRefreshRefused: () => Promise<void>;
+  onAccountDeleted: (userId: string) => Promise<void>;
 }
 
 function createSignIn(auth: AuthResponse): SignIn {
@@ -91,12 +92,15 @@ export class TokenStore implements AccessTokenSource {
   }
 
   private async refreshSignIn(signIn: SignIn): Promise<void> {
-    const { requestRefresh, onRefreshRefused } = this.dependencies;
+    const { requestRefresh, onRefreshRefused, onAccountDeleted } = this.dependencies;
     try {
       await this.updateSignIn(signIn, await requestRefresh(signIn.auth.refreshToken));
     } catch (error) {
-      if (getApiErrorCode(error) === 'unauthorized' && this.signIn === signIn) {
+      const errorCode = this.signIn === signIn ? getApiErrorCode(error) : undefined;
+      if (errorCode === 'unauthorized') {
         await onRefreshRefused();
+      } else if (errorCode === 'account_deleted') {
+        await onAccountDeleted(signIn.auth.user.id);
       }
       throw error;
     }

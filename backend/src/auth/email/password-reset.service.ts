@@ -59,7 +59,7 @@ export class PasswordResetService {
     this.backgroundTasks.startTask('password reset mail', () => this.sendCode(email));
   }
 
-  /** Sets the password, ends every session of the account and starts a new one. */
+  /** Sets the password, revokes every session of the account and starts a new one. */
   async resetPassword({ email, code, password }: PasswordResetRequest): Promise<AuthResponse> {
     await this.rateLimits.consumeAttempt(RESET_CONFIRM_LIMIT, email);
     const passwordHash = await hashPassword(password);
@@ -69,7 +69,7 @@ export class PasswordResetService {
         throw new ApiException('invalid_code', 'code is unknown, expired or already used');
       }
       await transaction.orm.update(users).set({ passwordHash }).where(eq(users.id, user.id));
-      await this.sessions.deleteUserSessions(transaction, user.id);
+      await this.sessions.revokeUserSessions(transaction, user.id);
       transaction.runAfterCommit(() => this.rateLimits.clearAttempts(SIGN_IN_LIMIT, email));
       return this.sessions.createSession(transaction, user);
     });

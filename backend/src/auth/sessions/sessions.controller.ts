@@ -22,6 +22,6 @@ export class SessionsController {
   @HttpCode(204)
   @ApiOperation({ summary: "End a refresh token's session" })
   signOut(@Body({ schema: refreshTokenSchema }) request: RefreshTokenRequest): Promise<void> {
-    return this.sessions.deleteSession(request.refreshToken);
+    return this.sessions.revokeSession(request.refreshToken);
   }
 }

@@ -2,17 +2,25 @@ import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { idSchema, type AuthResponse } from '@daybyday/core';
 import { Inject, Injectable } from '@nestjs/common';
 import { JwtService } from '@nestjs/jwt';
-import { and, eq, not, or } from 'drizzle-orm';
+import { and, eq, isNull, not, or, sql } from 'drizzle-orm';
 import { ApiException } from '../../common/api-exception.ts';
 import { APP_CONFIG, type AppConfig } from '../../config/app-config.ts';
 import { DatabaseService, type Transaction } from '../../database/database.service.ts';
 import { getUser, serializeUser, type UserRow } from '../../users/user-queries.ts';
 import { computeExpiry, isExpired } from '../expiry.ts';
 import { computeKeyedHash } from '../keyed-hash.ts';
+import { RevokedSessionCache } from './revoked-session-cache.ts';
 import { sessions } from './sessions.table.ts';
 
 /** Counted from the last refresh. It outlasts the gap between one yearly holiday and the next. */
 const SESSION_TTL_DAYS = 400;
+
+export interface AccessTokenClaims {
+  /** The user's id. */
+  sub: string;
+  /** The session's id. */
+  sid: string;
+}
 
 function hashToken(refreshToken: string): string {
   return createHash('sha256').update(refreshToken).digest('base64url');
@@ -24,7 +32,7 @@ function parseSessionId(refreshToken: string): string | undefined {
 }
 
 function createRefreshException(): ApiException {
-  return new ApiException('unauthorized', 'refreshToken is unknown, expired or superseded');
+  return new ApiException('unauthorized', 'refreshToken is unknown, expired or revoked');
 }
 
 @Injectable()
@@ -33,6 +41,7 @@ export class SessionsService {
     @Inject(APP_CONFIG) private readonly config: AppConfig,
     private readonly database: DatabaseService,
     private readonly jwtService: JwtService,
+    private readonly revokedSessions: RevokedSessionCache,
   ) {}
 
   async createSession({ orm }: Transaction, user: UserRow): Promise<AuthResponse> {
@@ -47,13 +56,13 @@ export class SessionsService {
       tokenHash: hashToken(refreshToken),
       expiresAt: computeExpiry(SESSION_TTL_DAYS, 'days'),
     });
-    return this.createAuthResponse(user, refreshToken);
+    return this.createAuthResponse(user, sessionId, refreshToken);
   }
 
   /**
    * Rotates `refreshToken`. Its successor is derived from it, so retries get the same successor in
    * whatever order they arrive. A token whose successor has been used must have been copied, and
-   * presenting it ends the session.
+   * presenting it revokes the session.
    */
   async refreshSession(refreshToken: string): Promise<AuthResponse> {
     const sessionId = parseSessionId(refreshToken);
@@ -74,30 +83,53 @@ export class SessionsService {
           eq(sessions.id, sessionId),
           or(eq(sessions.tokenHash, tokenHash), eq(sessions.previousTokenHash, tokenHash)),
           not(isExpired(sessions.expiresAt)),
+          isNull(sessions.revokedAt),
         ),
       )
       .returning({ userId: sessions.userId });
-    if (!session) {
-      await this.deleteSession(refreshToken);
+    if (!session?.userId) {
+      await this.assertAccountNotDeleted(sessionId);
+      await this.revokeSession(refreshToken);
       throw createRefreshException();
     }
-    return this.createAuthResponse(await getUser(this.database.orm, session.userId), nextToken);
+    const user = await getUser(this.database.orm, session.userId);
+    return this.createAuthResponse(user, sessionId, nextToken);
   }
 
-  /** Any token of the session will do, because its random id is disclosed nowhere else. */
-  async deleteSession(refreshToken: string): Promise<void> {
+  /** Any token of the session will do, because only its tokens hold its random id. */
+  async revokeSession(refreshToken: string): Promise<void> {
     const sessionId = parseSessionId(refreshToken);
     if (sessionId) {
-      await this.database.orm.delete(sessions).where(eq(sessions.id, sessionId));
+      await this.database.orm
+        .update(sessions)
+        .set({ revokedAt: sql`now()` })
+        .where(and(eq(sessions.id, sessionId), isNull(sessions.revokedAt)));
+      this.revokedSessions.clearCache();
     }
   }
 
-  async deleteUserSessions({ orm }: Transaction, userId: string): Promise<void> {
-    await orm.delete(sessions).where(eq(sessions.userId, userId));
+  async revokeUserSessions(transaction: Transaction, userId: string): Promise<void> {
+    await transaction.orm
+      .update(sessions)
+      .set({ revokedAt: sql`now()` })
+      .where(and(eq(sessions.userId, userId), isNull(sessions.revokedAt)));
+    transaction.runAfterCommit(() => this.revokedSessions.clearCache());
   }
 
-  private createAuthResponse(user: UserRow, refreshToken: string): AuthResponse {
-    const accessToken = this.jwtService.sign({ sub: user.id });
-    return { accessToken, refreshToken, user: serializeUser(user) };
+  /** Deletes the expired sessions of deleted accounts, which no later sign-in would delete. */
+  async deleteOrphanedSessions({ orm }: Transaction): Promise<void> {
+    await orm.delete(sessions).where(and(isNull(sessions.userId), isExpired(sessions.expiresAt)));
+  }
+
+  private async assertAccountNotDeleted(sessionId: string): Promise<void> {
+    const isOrphaned = and(eq(sessions.id, sessionId), isNull(sessions.userId));
+    if ((await this.database.orm.$count(sessions, isOrphaned)) > 0) {
+      throw new ApiException('account_deleted', 'refreshToken belongs to a deleted account');
+    }
+  }
+
+  private createAuthResponse(user: UserRow, sessionId: string, refreshToken: string): AuthResponse {
+    const claims: AccessTokenClaims = { sub: user.id, sid: sessionId };
+    return { accessToken: this.jwtService.sign(claims), refreshToken, user: serializeUser(user) };
   }
 }
