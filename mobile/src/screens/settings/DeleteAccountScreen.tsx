@@ -3,24 +3,33 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { Banner, Button, Card, Screen, SectionHeader, Text, useBusyAction } from '../../components';
 import { useAppServices } from '../../context/AppServicesContext';
+import type { TripSummary } from '../../database/trip-types';
 import { formatCount } from '../../format';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTripSummaries } from '../../hooks/useTripSummaries';
 import { useUser } from '../../hooks/useUser';
+import { useUserData } from '../../hooks/useUserData';
 import { OwnedTripRow } from './OwnedTripRow';
+
+function isOwnedTrip({ role }: TripSummary): boolean {
+  return role === 'owner';
+}
 
 export function DeleteAccountScreen(): ReactElement {
   const { session } = useAppServices();
+  const { sync, trips } = useUserData();
   const user = useUser();
   const isOnline = useIsOnline();
   const confirmAction = useConfirm();
   const { runAction, isBusy } = useBusyAction();
-  const ownedTrips = useTripSummaries().filter(({ role }) => role === 'owner');
+  const ownedTrips = useTripSummaries().filter(isOwnedTrip);
 
   async function deleteAccount(): Promise<void> {
-    const tripsClause =
-      ownedTrips.length > 0 ? ` and the ${formatCount(ownedTrips.length, 'trip')} you own` : '';
+    // The user may own a trip that this phone has not pulled. A failed sync must not block deletion.
+    await sync.syncAllTrips().catch(() => undefined);
+    const ownedCount = trips.store.getState().summaries.filter(isOwnedTrip).length;
+    const tripsClause = ownedCount > 0 ? ` and the ${formatCount(ownedCount, 'trip')} you own` : '';
     const isConfirmed = await confirmAction({
       title: 'Delete your account?',
       message: `Your account${tripsClause} will be deleted for good. This can't be undone.`,

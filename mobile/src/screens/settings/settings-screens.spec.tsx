@@ -102,6 +102,16 @@ describe('DeleteAccountScreen', () => {
     expect(screen.getByText('Also deleted for Sam')).toBeOnTheScreen();
   });
 
+  it('warns about an owned trip that the phone had not pulled', async () => {
+    const { backend, platform } = await renderScreen('DeleteAccount');
+    backend.addTrip({ title: 'Porto' });
+    platform.dialogs.pressButton('Cancel');
+
+    await pressControl('Delete my account');
+
+    expect(platform.dialogs.requests[0].message).toContain('the 2 trips you own');
+  });
+
   it('offers to transfer a shared trip first', async () => {
     const { backend } = await renderWithSharedTrip();
     backend.addRoute('PUT /trips/:id/owner', () => undefined);
