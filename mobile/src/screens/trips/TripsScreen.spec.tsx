@@ -22,7 +22,7 @@ describe('TripsScreen', () => {
 
       await renderApp({ backend });
 
-      expect(await screen.findByText("Couldn't check for your trips")).toBeOnTheScreen();
+      expect(await screen.findByText("Couldn't load trips")).toBeOnTheScreen();
     },
   );
 

@@ -55,7 +55,7 @@ function RetryButton(): ReactElement {
   return (
     <Button
       label="Try again"
-      variant="outline"
+      variant="text"
       size="large"
       isBusy={isBusy}
       onPress={() => runAction(() => sync.syncAllTrips())}
@@ -71,14 +71,9 @@ function EmptyTripList(): ReactElement {
   }
   if (errorMessage) {
     return (
-      <EmptyState
-        icon={CloudOff}
-        tone="neutral"
-        title="Couldn't check for your trips"
-        message={errorMessage}
-      >
-        <RetryButton />
+      <EmptyState icon={CloudOff} tone="neutral" title="Couldn't load trips" message={errorMessage}>
         <NewTripButton size="large" />
+        <RetryButton />
       </EmptyState>
     );
   }
