@@ -50,6 +50,8 @@ export async function createFileService(): Promise<FileService> {
       const blob = await readBlob(getExistingFile(urlsByPath, path));
       return convertToLocalFile(new File([blob], fileName, { type: mime }));
     },
+    // The preview's cache files exist only in the page's memory.
+    clearCache: () => Promise.resolve(),
     async uploadFile(request) {
       const blob = await readBlob(getExistingFile(urlsByPath, request.relativePath));
       const body = new FormData();

@@ -42,6 +42,8 @@ export interface FileService {
   writeCacheFile(fileName: string, text: string, mime: string): Promise<LocalFile>;
   /** Copies a stored file to where the share sheet can read it. */
   copyToCache(relativePath: string, fileName: string, mime: string): Promise<LocalFile>;
+  /** Deletes the exports, the PDFs and the copies of picked or shared documents. */
+  clearCache(): Promise<void>;
   /** Resolves for every HTTP status; rejects on a network error or a timeout. */
   uploadFile(request: UploadRequest): Promise<TransferResponse>;
   /** Like `uploadFile`. The file exists afterwards only if it arrived whole with status 200. */

@@ -107,5 +107,6 @@ export async function deleteUserData(
   await Promise.all([
     platform.database.deleteDatabase(getDatabaseFileName(userId)),
     platform.files.deletePath(getUserDirectory(userId)),
+    platform.files.clearCache(),
   ]);
 }

@@ -66,6 +66,7 @@ export function createFakeFiles(network: FakeNetwork): FakeFiles {
     writeCacheFile: async (fileName, text, mime) => fake.createTemporaryFile(fileName, mime, text),
     copyToCache: async (relativePath, fileName, mime) =>
       fake.createTemporaryFile(fileName, mime, getExistingFile(storedFiles, relativePath)),
+    clearCache: async () => temporaryFiles.clear(),
     async uploadFile(request) {
       assertOnline();
       getExistingFile(storedFiles, request.relativePath);

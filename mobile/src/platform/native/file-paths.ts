@@ -10,6 +10,8 @@ import {
 /** At four bytes each, this leaves room for an extension within the 255-byte limit of a name. */
 const MAX_STEM_CODE_POINTS = 60;
 
+export const FILE_CACHE_DIRECTORY = `${CachesDirectoryPath}/files`;
+
 export function getStoragePath(relativePath: string): string {
   return `${DocumentDirectoryPath}/storage/${relativePath}`;
 }
@@ -48,5 +50,5 @@ function sanitizeFileName(fileName: string): string {
 
 /** Returns an unused path in the cache, the only private directory that Android's share sheet reads. */
 export function prepareCachePath(fileName: string): Promise<string> {
-  return prepareDestination(`${CachesDirectoryPath}/${createId()}/${sanitizeFileName(fileName)}`);
+  return prepareDestination(`${FILE_CACHE_DIRECTORY}/${createId()}/${sanitizeFileName(fileName)}`);
 }

@@ -61,6 +61,15 @@ describe('storage', () => {
     expect(fileSystem.contentsByPath.size).toBe(0);
   });
 
+  it('clears the cache and keeps the stored files', async () => {
+    await files.writeTextToStorage('ticket', 'trip/ticket');
+    await files.writeCacheFile('Export.json', '{}', 'application/json');
+
+    await files.clearCache();
+
+    expect([...fileSystem.contentsByPath.keys()]).toEqual([STORED_PATH]);
+  });
+
   it('copies a stored file to the cache for the share sheet', async () => {
     await files.writeTextToStorage('bytes', 'trip/ticket');
 

@@ -11,6 +11,7 @@ import {
   convertPathToUri,
   convertUriToPath,
   deleteIfPresent,
+  FILE_CACHE_DIRECTORY,
   getStoragePath,
   prepareCachePath,
   prepareDestination,
@@ -52,6 +53,7 @@ export const files: FileService = {
     await copyFile(getStoragePath(relativePath), path);
     return describeFile(path, mime);
   },
+  clearCache: () => deleteIfPresent(FILE_CACHE_DIRECTORY),
   uploadFile,
   downloadFile,
   async viewFile(relativePath, mime) {
