@@ -10,8 +10,9 @@ import {
 import { dequal } from 'dequal';
 import { putDeviceValue, type DeviceValueKind } from '../database/device-values';
 import type { TripSummary } from '../database/trip-types';
-import { createFormatters, joinDetails, type Formatters } from '../format';
+import { createFormatters, type Formatters } from '../format/create-formatters';
 import { describeStart } from '../format/describe-start';
+import { joinDetails } from '../format/text';
 import type { RegionalSettings } from '../platform/device-services';
 import type { ScheduledNotification } from '../platform/schedule-services';
 import type { UserData } from '../session/user-data';
