@@ -103,12 +103,16 @@ describe('app', () => {
     expect(info.CFBundleURLTypes.flatMap((type) => type.CFBundleURLSchemes)).toContain('daybyday');
   });
 
-  it.each(['Calendars', 'CalendarsFullAccess', 'Camera', 'LocationWhenInUse', 'PhotoLibrary'])(
-    'states the purpose of %s access',
-    (name) => {
-      expect(info[`NS${name}UsageDescription`]).toMatch(/trip/);
-    },
-  );
+  it.each([
+    'Calendars',
+    'CalendarsFullAccess',
+    'Camera',
+    'LocationWhenInUse',
+    'PhotoLibrary',
+    'PhotoLibraryAdd',
+  ])('states the purpose of %s access', (name) => {
+    expect(info[`NS${name}UsageDescription`]).toMatch(/trip/);
+  });
 
   it('is entitled to Sign in with Apple', () => {
     expect(readPlist('DayByDayTrip.entitlements')['com.apple.developer.applesignin']).toEqual([
