@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
@@ -19,7 +20,7 @@ export interface BottomSheetProps {
   onClose: () => void;
   /** iOS only: the sheet has left the screen. */
   onDismiss?: () => void;
-  /** Mounted only while the sheet is open. */
+  /** Mounted only while the sheet is visible. */
   children: ReactNode;
 }
 
@@ -36,10 +37,13 @@ export function BottomSheet({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  // A reminder, share or link can cover the screen. iOS would then leave the sheet above the new
+  // screen, and Android would dismiss it without an event, so that it could not be opened again.
+  const isScreenFocused = useIsFocused();
   const sheetStyle = { backgroundColor: colors.background, paddingBottom: insets.bottom };
   return (
     <Modal
-      visible={isOpen}
+      visible={isOpen && isScreenFocused}
       aria-label={title}
       transparent
       statusBarTranslucent

@@ -24,6 +24,15 @@ describe('a tap on a reminder', () => {
     expect(navigation.getCurrentRoute()).toMatchObject({ name: 'EventDetail', params: TARGET });
   });
 
+  it('hides an open sheet of the screen that it covers', async () => {
+    const { platform } = await renderScreen('Budget', { trip });
+    await pressControl('Set a limit');
+
+    await act(async () => platform.notifications.tapNotification(TARGET));
+
+    expect(screen.queryByText('Budget limit', { includeHiddenElements: true })).toBeNull();
+  });
+
   it('opens the event when it launches the app', async () => {
     const platform = createFakePlatform();
     platform.notifications.tapNotification(TARGET);

@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { IosDateTimePicker } from './IosDateTimePicker';
 
@@ -9,7 +10,7 @@ function openPicker(overrides) {
     onConfirm: jest.fn(),
     onCancel: jest.fn(),
   };
-  render(<IosDateTimePicker {...props} {...overrides} />);
+  render(<IosDateTimePicker {...props} {...overrides} />, { wrapper: NavigationContainer });
   return props;
 }
 
