@@ -12,7 +12,7 @@ import { FormattersProvider } from './format';
 import { RenderFailure } from './navigation/screen-layout';
 import type { PlatformServices } from './platform/platform-services';
 import type { AppServices } from './session/app-services';
-import { useTheme } from './theme';
+import { ThemeContext, useSystemTheme } from './theme';
 
 export interface AppProvidersProps {
   platform: PlatformServices;
@@ -20,12 +20,20 @@ export interface AppProvidersProps {
   children: ReactNode;
 }
 
+function ThemedRoot({ children }: { children: ReactNode }): ReactElement {
+  const theme = useSystemTheme();
+  return (
+    <GestureHandlerRootView style={[styles.root, { backgroundColor: theme.colors.background }]}>
+      <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
+      <ThemeContext value={theme}>{children}</ThemeContext>
+    </GestureHandlerRootView>
+  );
+}
+
 /** The error boundary is innermost, so the session and the sync queue outlive a render error. */
 export function AppProviders({ platform, services, children }: AppProvidersProps): ReactElement {
-  const { isDark, colors } = useTheme();
   return (
-    <GestureHandlerRootView style={[styles.root, { backgroundColor: colors.background }]}>
-      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+    <ThemedRoot>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <PlatformContext value={platform}>
@@ -46,7 +54,7 @@ export function AppProviders({ platform, services, children }: AppProvidersProps
           </PlatformContext>
         </KeyboardProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </ThemedRoot>
   );
 }
 
