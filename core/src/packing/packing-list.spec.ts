@@ -5,6 +5,8 @@ describe('parsePackingItems', () => {
   it.each([
     ['Socks, hat ,, charger;', ['Socks', 'hat', 'charger']],
     ['- Socks\r\n• Hat\n- [x] Map\n2. Pen', ['Socks', 'Hat', 'Map', 'Pen']],
+    ['Socks,2 shirts;3 hats', ['Socks', '2 shirts', '3 hats']],
+    ['1) Socks, hat\n2) Pen', ['Socks', 'hat', 'Pen']],
     ['Bottle 1,5 l', ['Bottle 1,5 l']],
     ['1.5 l bottle', ['1.5 l bottle']],
     ['Chargers (phone, watch), hat', ['Chargers (phone, watch)', 'hat']],

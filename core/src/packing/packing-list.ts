@@ -16,7 +16,7 @@ export interface PackingGroup {
 }
 
 /** A line break, or a comma or semicolon that is neither inside a number nor inside brackets. */
-const ITEM_SEPARATOR = /[\r\n]|[,;，、](?!\d)(?![^(]*\))/;
+const ITEM_SEPARATOR = /[\r\n]|(?:[;，、]|(?<!\d),|,(?!\d))(?![^(\r\n]*\))/;
 const LIST_MARKER = /^([-*•]\s*(\[.?\])?|\d+[.)]\s)/;
 
 /** Splits a typed or pasted list into item names. */

@@ -2,7 +2,7 @@ import {
   buildCreateOp,
   buildDeleteOp,
   buildUpdateOps,
-  createId,
+  createSortedIds,
   type Op,
   type TripState,
 } from '@daybyday/core';
@@ -61,8 +61,7 @@ export class MediaEditor {
   async addFiles(target: MediaTarget, pickedFiles: readonly LocalFile[]): Promise<string[]> {
     const { files } = this.dependencies;
     const { tripId } = target;
-    // Records of one change set are listed by id, so sorted ids keep the order of `pickedFiles`.
-    const ids = pickedFiles.map(() => createId()).sort();
+    const ids = createSortedIds(pickedFiles.length);
     const items = pickedFiles
       .filter((file) => !findFileSizeError(file))
       .map(({ uri, name, mime }, index) => ({ tripId, id: ids[index], uri, fileName: name, mime }));

@@ -16,25 +16,38 @@ export function PackingEntry({ tripId }: PackingEntryProps): ReactElement {
   const [category, setCategory] = useState(PACKING_CATEGORIES[0]);
   const [text, setText] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
+  const isEmpty = text.trim() === '';
 
   /** Clears the field at once so that the next item can be typed, and restores it on failure. */
-  async function submitItems(): Promise<void> {
+  async function submitItems(submittedText: string): Promise<void> {
     setText('');
     setErrorMessage(undefined);
     try {
-      await addItems(parsePackingItems(text).map((name) => ({ text: name, category })));
+      await addItems(parsePackingItems(submittedText).map((name) => ({ text: name, category })));
     } catch (error) {
-      setText((nextText) => text + nextText);
+      setText((nextText) => submittedText + nextText);
       setErrorMessage(getErrorMessage(error));
+    }
+  }
+
+  /** Adds a pasted list at once. In a single-line field, iOS would join its lines into one item. */
+  function changeText(nextText: string): void {
+    if (nextText.includes('\n')) {
+      submitItems(nextText);
+    } else {
+      setText(nextText);
     }
   }
 
   return (
     <>
       <ScrollView
+        role="radiogroup"
+        aria-label="Category"
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="always"
+        style={styles.strip}
         contentContainerStyle={styles.categories}
       >
         {PACKING_CATEGORIES.map((name) => (
@@ -53,16 +66,17 @@ export function PackingEntry({ tripId }: PackingEntryProps): ReactElement {
         placeholder="Add items: socks, hat"
         value={text}
         error={errorMessage}
+        multiline
         returnKeyType="done"
-        submitBehavior="submit"
-        onChange={setText}
-        onSubmitEditing={submitItems}
+        submitBehavior={isEmpty ? 'blurAndSubmit' : 'submit'}
+        onChange={changeText}
+        onSubmitEditing={() => submitItems(text)}
         trailing={
           <IconButton
             icon={Plus}
             label="Add"
-            isDisabled={text.trim() === ''}
-            onPress={submitItems}
+            isDisabled={isEmpty}
+            onPress={() => submitItems(text)}
           />
         }
       />
@@ -70,4 +84,7 @@ export function PackingEntry({ tripId }: PackingEntryProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ categories: { gap: SPACING.sm } });
+const styles = StyleSheet.create({
+  strip: { marginHorizontal: -SPACING.lg },
+  categories: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+});

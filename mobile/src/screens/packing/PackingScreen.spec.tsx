@@ -21,6 +21,15 @@ describe('Packing', () => {
     ]);
   });
 
+  it('adds each line of a pasted list, in order', async () => {
+    const names = Array.from('ABCDEFGH', (letter) => `Item ${letter}`);
+    await renderScreen('Packing');
+
+    await fillField('Add items', names.join('\n'));
+
+    expect(screen.getAllByText(/^Item/).map(({ props }) => props.children)).toEqual(names);
+  });
+
   it('keeps the typed text when saving fails', async () => {
     const { platform } = await renderScreen('Packing');
     await fillField('Add items', 'Passport');

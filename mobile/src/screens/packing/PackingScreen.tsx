@@ -1,11 +1,13 @@
 import { groupPackingItems } from '@daybyday/core';
 import Backpack from 'lucide-react-native/icons/backpack';
 import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button, Card, EmptyState, Screen, ScreenList, useBusyAction } from '../../components';
 import { useCanEdit } from '../../hooks/useCanEdit';
 import { useLiveRecords } from '../../hooks/useLiveRecords';
 import { useTripPlan } from '../../hooks/useTripPlan';
 import type { RouteProps } from '../../navigation/routes';
+import { SPACING } from '../../theme';
 import { ESSENTIAL_ITEMS } from './essential-items';
 import { PackingEntry } from './PackingEntry';
 import { PackingProgress } from './PackingProgress';
@@ -20,19 +22,11 @@ export function PackingScreen({ route }: RouteProps<'Packing'>): ReactElement {
   const groups = useMemo(() => groupPackingItems(items), [items]);
   const { addItems } = usePackingActions(tripId);
   const { runAction, isBusy } = useBusyAction();
-  const hasItems = items.length > 0;
   return (
     <Screen
       title="Packing"
       subtitle={title}
       body="fixed"
-      toolbar={
-        hasItems && (
-          <Card>
-            <PackingProgress items={items} />
-          </Card>
-        )
-      }
       footer={canEdit && <PackingEntry tripId={tripId} />}
     >
       <ScreenList
@@ -40,6 +34,13 @@ export function PackingScreen({ route }: RouteProps<'Packing'>): ReactElement {
         keyExtractor={(group) => group.category}
         renderItem={({ item }) => <PackingSection tripId={tripId} group={item} />}
         maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          items.length > 0 ? (
+            <Card style={styles.progress}>
+              <PackingProgress items={items} />
+            </Card>
+          ) : null
+        }
         ListEmptyComponent={
           <EmptyState
             icon={Backpack}
@@ -64,3 +65,5 @@ export function PackingScreen({ route }: RouteProps<'Packing'>): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ progress: { marginBottom: SPACING.md } });

@@ -2,7 +2,7 @@ import {
   buildCreateOp,
   buildDeleteOp,
   buildUpdateOps,
-  createId,
+  createSortedIds,
   type FieldsInput,
   type PackingItem,
 } from '@daybyday/core';
@@ -22,7 +22,9 @@ export function usePackingActions(tripId: string): PackingActions {
       commitChangeSet({
         description: `Added ${items.length === 1 ? items[0].text : formatCount(items.length, 'item')}`,
         buildOps: (state) =>
-          items.map((item) => buildCreateOp(state, 'packingItem', createId(), item)),
+          createSortedIds(items.length).map((id, index) =>
+            buildCreateOp(state, 'packingItem', id, items[index]),
+          ),
       }),
     setItemPacked: (item, isPacked) =>
       commitChangeSet({
