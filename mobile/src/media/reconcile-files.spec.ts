@@ -60,6 +60,20 @@ it('requests no ticket of a deleted event', async () => {
   expect(files.downloads).toEqual([]);
 });
 
+it('removes a deleted photo that a companion made the cover meanwhile', async () => {
+  const { backend, mediaServer, getEditor, listPhotos, syncTrips, listStoredContents } =
+    await setUpMediaTrip();
+  const coverPhotoId = mediaServer.addMedia(TRIP_ID, 'photo', 'photo');
+  await syncTrips();
+  backend.commitOps(TRIP_ID, (state) => buildUpdateOps(state, 'trip', TRIP_ID, { coverPhotoId }));
+  const [photo] = await listPhotos();
+
+  await getEditor().deleteItem(photo);
+  await syncTrips();
+
+  expect(listStoredContents()).toEqual([]);
+});
+
 it('retries a failed download', async () => {
   const { clock, files, mediaServer, syncTrips, listStoredContents } = await setUpMediaTrip();
   jest.spyOn(files, 'respondToDownload').mockResolvedValueOnce(createErrorResponse(503));

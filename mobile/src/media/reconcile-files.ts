@@ -21,13 +21,18 @@ function isDownloadable({ isDeleted, storageKey }: MediaRecord): boolean {
   return !isDeleted && storageKey !== null;
 }
 
-/** The file of a record that this user deleted stays, so that Undo works offline. */
+/**
+ * The file of a record that this user deleted stays, so that Undo works offline. The exception is a
+ * photo that a companion made the cover meanwhile, which the trip's card would keep showing.
+ */
 async function deleteObsoleteFiles(
   { files, replicas }: ReconcileDependencies,
   records: readonly MediaRecord[],
 ): Promise<void> {
+  const isKeptForUndo = ({ id, tripId, updatedBy }: MediaRecord): boolean =>
+    updatedBy === replicas.author.id && id !== replicas.findSummary(tripId)?.trip.coverPhotoId;
   const obsoleteRecords = records.filter(
-    (record) => record.isDeleted && record.storageKey && record.updatedBy !== replicas.author.id,
+    (record) => record.isDeleted && record.storageKey && !isKeptForUndo(record),
   );
   for (const record of obsoleteRecords) {
     const storedVariants = VARIANTS.filter((variant) => files.hasFile(record, variant));
