@@ -47,21 +47,23 @@ export function ListRow({
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
-      <Stack isFlexible style={styles.text}>
-        <Text variant="bodyStrong" color={tone === 'error' ? 'error' : 'textPrimary'}>
-          {title}
-        </Text>
-        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
-        {meta ? <Text variant="meta">{meta}</Text> : null}
-      </Stack>
-      {value ? <Text variant="bodyStrong">{value}</Text> : null}
+      <Row isFlexible shouldWrap gap={undefined} style={styles.textAndValue}>
+        <Stack style={styles.text}>
+          <Text variant="bodyStrong" color={tone === 'error' ? 'error' : 'textPrimary'}>
+            {title}
+          </Text>
+          {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+          {meta ? <Text variant="meta">{meta}</Text> : null}
+        </Stack>
+        {value ? <Text variant="bodyStrong">{value}</Text> : null}
+      </Row>
       {trailing}
       {hasChevron && <Icon icon={ChevronRight} color="textSecondary" size={18} />}
     </>
   );
   return (
-    <Row>
-      <Stack isFlexible>
+    <Row shouldWrap justify="flex-end">
+      <Stack style={styles.main}>
         {onPress ? (
           <Touchable
             style={styles.content}
@@ -82,7 +84,9 @@ export function ListRow({
   );
 }
 
+// Below a `flexBasis`, a wide value or action wraps to its own line instead of squeezing the text.
 const styles = StyleSheet.create({
+  main: { flexGrow: 1, flexShrink: 1, flexBasis: 168 },
   content: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -90,5 +94,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     paddingVertical: SPACING.sm,
   },
-  text: { rowGap: 2 },
+  textAndValue: { columnGap: SPACING.md, rowGap: 2 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 116, rowGap: 2 },
 });

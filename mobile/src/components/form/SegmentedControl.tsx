@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADII, SPACING, useTheme } from '../../theme';
 import { Button } from '../Button';
 import { Field, type FieldProps } from './Field';
@@ -11,6 +11,9 @@ export interface SegmentedControlProps<Value> extends FieldProps {
   onChange: (value: Value) => void;
 }
 
+/** At the default text size. Options wrap to another line rather than break a word. */
+const MIN_OPTION_WIDTH = 80;
+
 /** Picks one of two or three options. The selected option's description is the default hint. */
 export function SegmentedControl<Value>({
   options,
@@ -19,6 +22,7 @@ export function SegmentedControl<Value>({
   ...fieldProps
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   return (
     <Field hint={options.find((option) => option.value === value)?.description} {...fieldProps}>
       <View
@@ -33,7 +37,11 @@ export function SegmentedControl<Value>({
             aria-checked={option.value === value}
             label={option.label}
             variant={option.value === value ? 'tonal' : 'surface'}
-            isFlexible
+            style={[
+              styles.option,
+              { flexBasis: MIN_OPTION_WIDTH * fontScale },
+              option.value === value && { borderColor: colors.accent },
+            ]}
             onPress={() => onChange(option.value)}
           />
         ))}
@@ -43,5 +51,11 @@ export function SegmentedControl<Value>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', padding: SPACING.xs, borderRadius: RADII.pill },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: SPACING.xs,
+    borderRadius: RADII.lg + SPACING.xs,
+  },
+  option: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.sm },
 });

@@ -1,9 +1,11 @@
 import type { BudgetSummary, Trip } from '@daybyday/core';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Badge, Button, Card, ProgressBar, Row, Text } from '../../components';
 import { capitalizeText, joinDetails, useMoneyFormatter } from '../../format';
 import { useCanEdit } from '../../hooks/useCanEdit';
+import { SPACING } from '../../theme';
 import { BudgetLimitSheet } from './BudgetLimitSheet';
 import { TripCurrencySheet } from './TripCurrencySheet';
 
@@ -25,8 +27,10 @@ export function BudgetTotalCard({ trip, summary }: BudgetTotalCardProps): ReactE
   return (
     <Card gap="md">
       <Row justify="space-between" shouldWrap>
-        <Row align="baseline" gap="sm" shouldWrap>
-          <Text variant="display">{formatAmount(totalMinor)}</Text>
+        <Row align="baseline" gap={undefined} shouldWrap style={styles.amounts}>
+          <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
+            {formatAmount(totalMinor)}
+          </Text>
           <Text variant="heading" color="textSecondary">
             {limitMinor === null ? 'spent' : `/ ${formatAmount(limitMinor)}`}
           </Text>
@@ -82,3 +86,5 @@ export function BudgetTotalCard({ trip, summary }: BudgetTotalCardProps): ReactE
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ amounts: { maxWidth: '100%', columnGap: SPACING.sm } });
