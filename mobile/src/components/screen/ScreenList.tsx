@@ -18,6 +18,7 @@ export function ScreenList<Item>(props: ScreenListProps<Item>): ReactElement {
     <FlashList
       contentContainerStyle={useScreenContentStyle()}
       ItemSeparatorComponent={Separator}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       {...props}
     />

@@ -17,6 +17,7 @@ export function ScrollBody({ footerHeight, children }: ScrollBodyProps): ReactEl
   return (
     <KeyboardAwareScrollView
       bottomOffset={footerHeight + CARET_MARGIN}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, useScreenContentStyle()]}
     >
