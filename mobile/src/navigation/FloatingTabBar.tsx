@@ -6,14 +6,19 @@ import Luggage from 'lucide-react-native/icons/luggage';
 import Settings from 'lucide-react-native/icons/settings';
 import Sun from 'lucide-react-native/icons/sun';
 import { useContext, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Button, IconButton, type IconComponent } from '../components';
 import { RADII, SHADOWS, SPACING, useTheme } from '../theme';
 
 const TAB_ICONS: Record<string, IconComponent> = { Trips: Luggage, Today: Sun, Settings };
 
+/** iOS has no trait for a tab: VoiceOver says "tab" only inside a `tabbar`, which Android lacks. */
+const BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+
 export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const { colors } = useTheme();
+  const { isDark, colors } = useTheme();
+  // A shadow does not separate the bar from a dark card below it.
+  const backgroundColor = isDark ? colors.border : colors.surface;
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
     <View
@@ -21,8 +26,8 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
     >
       <View
-        role="tablist"
-        style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.border }]}
+        accessibilityRole={BAR_ROLE}
+        style={[styles.bar, { backgroundColor, borderColor: colors.border }]}
       >
         {state.routes.map(({ key, name }, index) => {
           const isSelected = index === state.index;
