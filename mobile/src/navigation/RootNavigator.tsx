@@ -23,7 +23,7 @@ import { TripCheckScreen } from '../screens/trip-check/TripCheckScreen';
 import { EditTripScreen } from '../screens/trip-form/EditTripScreen';
 import { NewTripScreen } from '../screens/trip-form/NewTripScreen';
 import type { RootParamList } from './routes';
-import { renderScreenLayout } from './screen-layout';
+import { renderEditorLayout, renderScreenLayout } from './screen-layout';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootParamList>();
@@ -50,7 +50,7 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactEle
           <Stack.Screen name="ShareTarget" component={ShareTargetScreen} />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           <Stack.Screen name="Credits" component={CreditsScreen} />
-          <Stack.Group screenOptions={{ presentation: 'modal' }}>
+          <Stack.Group screenOptions={{ presentation: 'modal' }} screenLayout={renderEditorLayout}>
             <Stack.Screen name="EditTrip" component={EditTripScreen} />
             <Stack.Screen name="EventEditor" component={EventEditorScreen} />
             <Stack.Screen name="ExpenseEditor" component={ExpenseEditorScreen} />

@@ -1,6 +1,6 @@
 import { createId } from '@daybyday/core';
 import { screen } from '@testing-library/react-native';
-import { openLink, pressControl } from '../../test/render-actions';
+import { fillField, openLink, pressControl } from '../../test/render-actions';
 import { renderApp, renderScreen } from '../../test/render-app';
 
 describe('navigation', () => {
@@ -32,6 +32,18 @@ describe('navigation', () => {
     await openLink(`daybyday://trips/${createId()}`);
 
     expect(await screen.findByText('Trip not available')).toBeOnTheScreen();
+  });
+
+  it('hides the Undo bar when an editor opens', async () => {
+    await renderScreen('Budget');
+    await pressControl('Add expense');
+    await fillField('Amount', '12');
+    await pressControl('Save');
+    await screen.findByRole('button', { name: 'Undo' });
+
+    await pressControl('Add expense');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 
   it('confines a render error to its screen and keeps the trips', async () => {

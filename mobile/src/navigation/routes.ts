@@ -45,7 +45,7 @@ export type RootParamList = {
   People: TripParams;
   Packing: TripParams;
   Budget: TripParams;
-  ExpenseEditor: TripParams & { expenseId?: string; dayId?: string };
+  ExpenseEditor: TripParams & { expenseId?: string };
   Photos: TripParams;
   PhotoViewer: TripParams & { photoId: string };
   SavedPlaces: TripParams;

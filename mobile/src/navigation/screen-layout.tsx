@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { ErrorState, Screen, TripGate } from '../components';
+import { ErrorState, Screen, TripGate, useShowToast } from '../components';
 
 interface ScreenLayoutProps {
   route: { params?: object };
@@ -35,4 +35,17 @@ export function renderScreenLayout({
       {tripId === null ? children : <TripGate tripId={tripId}>{children}</TripGate>}
     </ErrorBoundary>
   );
+}
+
+/** Hides the Undo bar of the previous change, which would cover the form above its Save button. */
+function EditorLayout(props: ScreenLayoutProps): ReactElement {
+  const showToast = useShowToast();
+  useEffect(() => {
+    showToast(null);
+  }, [showToast]);
+  return renderScreenLayout(props);
+}
+
+export function renderEditorLayout(props: ScreenLayoutProps): ReactElement {
+  return <EditorLayout {...props} />;
 }
