@@ -25,6 +25,8 @@ const [castleId] = await insertTestPlaces([
   { ...near, lat: -30.01, name: 'Quelmar Gardens', category: 'park', popularity: 50 },
   { ...near, lat: -30.2, name: 'Quelmar Bay', category: 'station' },
   { ...near, lat: -45, name: 'Quelmar Grill', category: 'restaurant', popularity: 20 },
+  { lat: -55, lng: -120, name: 'Zorvania', category: 'city', popularity: 90 },
+  { lat: -56, lng: -120, name: 'Ulm Creek', category: 'city', alternateNames: ['Zorvenia'] },
   { lat: -50, lng: -179.999, name: 'Date Line Rock' },
 ]);
 
@@ -81,6 +83,17 @@ describe('GET /places', () => {
 
   it('finds an obscure nearby place from one letter', async () => {
     expect(listNames(await getPlaces({ q: 'g', ...near }))).toContain('Quelmar Grill');
+  });
+
+  it.each([
+    ['quelmargardens', 'Quelmar Gardens'],
+    ['dateline rock', 'Date Line Rock'],
+  ])('tolerates the missing space in "%s"', async (q, name) => {
+    expect(listNames(await getPlaces({ q }))).toEqual([name]);
+  });
+
+  it("corrects a typo that is also a small town's alternate name", async () => {
+    expect(listNames(await getPlaces({ q: 'zorvenia' }))).toEqual(['Zorvania', 'Ulm Creek']);
   });
 
   it.each(['uqelmar gardens', 'quelmr gardens', 'quelmar gardems', 'quelmar garxdens'])(

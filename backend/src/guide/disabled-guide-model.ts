@@ -1,7 +1,8 @@
+import { LoggableError } from '../common/loggable-error.ts';
 import type { GuideModel } from './guide-model.ts';
 
 function rejectRequest(): Promise<never> {
-  return Promise.reject(new Error('ANTHROPIC_API_KEY must be set to use the guide'));
+  return Promise.reject(new LoggableError('ANTHROPIC_API_KEY must be set to use the guide'));
 }
 
 /** Lets a server without a key run everything else, structured booking imports included. */

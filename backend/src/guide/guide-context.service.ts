@@ -7,6 +7,7 @@ import type { GuideContext, TripClimate } from './guide-model.ts';
 import { GuideTools } from './guide-tools.ts';
 import { TripGazetteer } from './planning/trip-gazetteer.ts';
 
+const CITY_SEPARATOR = / (?:and|to|then|[-–]) |[&+/→]/i;
 const MONTH_FORMAT = new Intl.DateTimeFormat('en', { month: 'long', timeZone: 'UTC' });
 
 @Injectable()
@@ -29,10 +30,25 @@ export class GuideContextService {
 
   /** A destination that was typed offline has no coordinates. */
   private async findDestination(plan: TripPlan): Promise<Coordinates | null> {
-    const [name] = (plan.destination || plan.title).split(',');
-    return (
-      getDestinationCoordinates(plan) ?? this.places.resolvePlace({ name, categories: ['city'] })
-    );
+    const coordinates = getDestinationCoordinates(plan);
+    if (coordinates) {
+      return coordinates;
+    }
+    // A title may be any text, so it counts only if it is exactly a city's name.
+    return plan.destination
+      ? this.searchCity(plan.destination)
+      : this.places.resolvePlace({ name: plan.title, categories: ['city'] });
+  }
+
+  /** Reads "Paris, Texas" as the destination picker does, and "Tokyo and Kyoto" as its first city. */
+  private async searchCity(destination: string): Promise<Coordinates | null> {
+    for (const query of new Set([destination, destination.split(CITY_SEPARATOR)[0]])) {
+      const [city] = await this.places.searchPlaces({ query, categories: ['city'], limit: 1 });
+      if (city) {
+        return city;
+      }
+    }
+    return null;
   }
 
   private async listClimate(gazetteer: TripGazetteer): Promise<TripClimate[]> {

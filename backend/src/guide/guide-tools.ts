@@ -63,9 +63,10 @@ export class GuideTools {
     return matchPlace(this.places, this.gazetteer, reference, this.plan.days[dayIndex].date);
   }
 
-  /** Returns every region in which the trip spends time. */
-  listBases(): Coordinates[] {
-    return this.gazetteer.dayBases.flat();
+  /** Returns every region in which the day, or by default the whole trip, is spent. */
+  listBases(dayIndex?: number): Coordinates[] {
+    const { dayBases } = this.gazetteer;
+    return dayIndex === undefined ? dayBases.flat() : dayBases[dayIndex];
   }
 
   planDays(request: PlanDaysRequest): Promise<PlannedDays> {
@@ -126,8 +127,15 @@ export class GuideTools {
     messageId = createId(),
     groupId = messageId,
   ): Promise<ValidationResult> {
-    const { state } = this.gazetteer;
+    const { state, dayBases } = this.gazetteer;
     const gazetteerMatches = await matchDraftPlaces(this.places, this.gazetteer, drafts);
-    return validateProposals(drafts, { state, gazetteerMatches, messageId, groupId });
+    // A day on which the lodging changes also starts in the previous day's region.
+    const basesByDate = new Map(
+      this.plan.days.map(({ date, index }) => [
+        date,
+        [...(dayBases[index - 1] ?? []).slice(-1), ...dayBases[index]],
+      ]),
+    );
+    return validateProposals(drafts, { state, gazetteerMatches, messageId, groupId, basesByDate });
   }
 }

@@ -3,10 +3,8 @@ import { CATEGORY_TRAITS } from './category-traits.ts';
 import { getLatitudeBand } from './geography.ts';
 import { buildNameKey } from './names/name-keys.ts';
 import { normalizeName, normalizeNames } from './names/normalize-name.ts';
-import type { PlaceRecord } from './place-record.ts';
+import { isSmallTown, type PlaceRecord } from './place-record.ts';
 import { buildSearchVector, listIndexWords } from './search/search-terms.ts';
-
-const MIN_MAJOR_CITY_POPULARITY = 35;
 
 /** Thousands of cities share each region and country. */
 const areaWordCache = new LRUCache<string, string[]>({
@@ -26,7 +24,7 @@ export function buildPlaceRow(record: PlaceRecord, source: string): PlaceRow {
   const names = normalizeNames([record.name, ...(record.alternateNames ?? [])]);
   // Small towns hold most of the alternate names. Theirs are searchable, but are not indexed for
   // typos or exact look-up, which shortens the first load.
-  const isTown = category === 'city' && popularity < MIN_MAJOR_CITY_POPULARITY;
+  const isTown = isSmallTown(record);
   const mainNames = isTown ? names.slice(0, 1) : names;
   const words = listIndexWords(mainNames);
   const columns = {

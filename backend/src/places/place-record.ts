@@ -2,6 +2,7 @@ import type { Coordinates, Interest, OpeningHours, PlaceCategory } from '@daybyd
 
 /** The `source` of every row that `gazetteer:import` writes. */
 export const IMPORT_SOURCE = 'import';
+const MIN_MAJOR_CITY_POPULARITY = 35;
 
 /** A place as one source describes it. Missing interests and visit length follow the category. */
 export interface PlaceRecord extends Coordinates {
@@ -21,4 +22,8 @@ export interface PlaceRecord extends Coordinates {
   popularity?: number;
   /** An OpenStreetMap expression, or hours per weekday. */
   openingHours?: string | OpeningHours;
+}
+
+export function isSmallTown(place: Pick<PlaceRecord, 'category' | 'popularity'>): boolean {
+  return place.category === 'city' && (place.popularity ?? 0) < MIN_MAJOR_CITY_POPULARITY;
 }

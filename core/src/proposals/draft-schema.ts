@@ -51,4 +51,5 @@ export const proposalDraftSchema: z.ZodType<ProposalDraft> = z.object({
   booking: proposedBookingSchema.partial().optional(),
   reason: createTextSchema(MAX_REASON_LENGTH).catch(''),
   sourceWarnings: z.array(z.string()).optional(),
+  isAlternative: z.boolean().optional(),
 });

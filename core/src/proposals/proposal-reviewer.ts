@@ -6,7 +6,7 @@ import { canExtendTripTo, findCardBlocker, getCardDate, type CardBlocker } from 
 import { selectApprovedCards, selectUnblockedCards, type CardSelection } from './card-selection.ts';
 import { summarizePayload } from './event-summary.ts';
 import { findPreviousStop, type PreviousStop } from './previous-stop.ts';
-import type { EventSummary, ProposalCard } from './proposal.ts';
+import type { EventSummary, Proposal, ProposalCard } from './proposal.ts';
 import { getScenario, type Scenario } from './scenario.ts';
 
 export interface CardReview {
@@ -29,6 +29,11 @@ export interface CardReview {
 
 function findDayHours({ date, place }: EventSummary): string | null {
   return (date && place?.openingHours?.[getWeekday(date)]) ?? null;
+}
+
+/** An alternative is reviewed as a group of its own. */
+function getReviewGroupId({ id, groupId, isAlternative }: Proposal): string {
+  return isAlternative ? id : groupId;
 }
 
 /** Reviews a conversation's cards against a trip. It checks only the groups that are asked for. */
@@ -55,7 +60,7 @@ export class ProposalReviewer {
     const { proposal } = card;
     const date = getCardDate(card);
     const after = proposal.action === 'remove' ? null : summarizePayload(proposal.payload, date);
-    const { plan } = this.getGroupScenario(proposal.groupId);
+    const { plan } = this.getGroupScenario(proposal);
     return {
       blocker: findCardBlocker(state, card, approved.range),
       before: proposal.payload.before,
@@ -70,7 +75,7 @@ export class ProposalReviewer {
 
   private listIssues({ proposal, status }: ProposalCard): readonly TripIssue[] {
     const scenario =
-      status === 'approved' ? this.getApprovedScenario() : this.getGroupScenario(proposal.groupId);
+      status === 'approved' ? this.getApprovedScenario() : this.getGroupScenario(proposal);
     return scenario.issuesByProposalId.get(proposal.id) ?? [];
   }
 
@@ -79,7 +84,8 @@ export class ProposalReviewer {
     return this.approvedScenario;
   }
 
-  private getGroupScenario(groupId: string): Scenario {
+  private getGroupScenario(proposal: Proposal): Scenario {
+    const groupId = getReviewGroupId(proposal);
     const scenario = this.scenarioByGroupId.get(groupId) ?? this.buildGroupScenario(groupId);
     this.scenarioByGroupId.set(groupId, scenario);
     return scenario;
@@ -87,7 +93,7 @@ export class ProposalReviewer {
 
   private buildGroupScenario(groupId: string): Scenario {
     const isPendingInGroup = ({ status, proposal }: ProposalCard): boolean =>
-      status === 'pending' && proposal.groupId === groupId;
+      status === 'pending' && getReviewGroupId(proposal) === groupId;
     if (!this.cards.some(isPendingInGroup)) {
       return this.getApprovedScenario();
     }

@@ -1,13 +1,21 @@
 import type { TripState } from '../change-sets/index.ts';
+import type { Coordinates } from '../schemas/index.ts';
+import type { LocalDate } from '../time/index.ts';
+import { isJourney, isSameRegion } from '../travel/index.ts';
 import { describeIssue } from '../trip-check/index.ts';
 import type { CardBlocker } from './card-blocker.ts';
+import { summarizePayload } from './event-summary.ts';
 import { ProposalReviewer } from './proposal-reviewer.ts';
 import type { Proposal, ProposalCard, ProposalDraft, ProposalPayload } from './proposal.ts';
 
 const BOOKED_EVENT_NOTICE = "This is booked. Changing the plan doesn't change your booking.";
+const OTHER_REGION_NOTICE = 'This is far from where you are that day.';
+
+/** Where the traveller is on each date. A date without a base is unknown. */
+export type BasesByDate = ReadonlyMap<LocalDate, readonly Coordinates[]>;
 
 /** A draft that was read from a booking has `sourceWarnings`, and follows that booking. */
-export function listNotices(draft: ProposalDraft, payload: ProposalPayload): string[] {
+function listBookingNotices(draft: ProposalDraft, payload: ProposalPayload): string[] {
   const { before, date, event } = payload;
   const isRescheduled =
     draft.action === 'remove' ||
@@ -15,6 +23,27 @@ export function listNotices(draft: ProposalDraft, payload: ProposalPayload): str
     'startTime' in event ||
     'nightCount' in event;
   return draft.sourceWarnings ?? (before?.booking && isRescheduled ? [BOOKED_EVENT_NOTICE] : []);
+}
+
+/** The trip check cannot tell, because it allows a night's travel between two days. */
+function isInOtherRegion(payload: ProposalPayload, basesByDate?: BasesByDate): boolean {
+  const event = summarizePayload(payload, payload.date);
+  const { place, date } = event;
+  const bases = basesByDate?.get(date ?? '') ?? [];
+  const isRelocated = payload.place !== null || date !== payload.before?.date;
+  if (!place || !isRelocated || event.type === 'lodging' || isJourney(event)) {
+    return false;
+  }
+  return bases.length > 0 && !bases.some((base) => isSameRegion(base, place));
+}
+
+export function listNotices(
+  draft: ProposalDraft,
+  payload: ProposalPayload,
+  basesByDate?: BasesByDate,
+): string[] {
+  const notices = listBookingNotices(draft, payload);
+  return isInOtherRegion(payload, basesByDate) ? [...notices, OTHER_REGION_NOTICE] : notices;
 }
 
 function describeBlocker(blocker: CardBlocker | null, { date }: ProposalPayload): string[] {

@@ -43,6 +43,8 @@ export interface ProposalDraft {
   reason: string;
   /** Doubts about what was read from a booking's source, in the user's words. */
   sourceWarnings?: string[];
+  /** True for each of several drafts of which the user is to approve one. */
+  isAlternative?: boolean;
 }
 
 export type ProposedPlace = Omit<Fields<'place'>, 'savedByUser'>;
@@ -81,6 +83,8 @@ export interface Proposal {
   messageId: string;
   /** Shared by the proposals that were planned together: one reply, or all replies of a draft. */
   groupId: string;
+  /** An alternative is reviewed without the pending cards of its group. */
+  isAlternative?: boolean;
   action: ProposalAction;
   payload: ProposalPayload;
   /** Route distance from the previous stop. */

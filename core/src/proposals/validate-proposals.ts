@@ -11,7 +11,7 @@ import {
 } from './build-payload.ts';
 import { proposalDraftSchema } from './draft-schema.ts';
 import { summarizePayload } from './event-summary.ts';
-import { addWarnings, listNotices } from './proposal-warnings.ts';
+import { addWarnings, listNotices, type BasesByDate } from './proposal-warnings.ts';
 import type { EventSummary, Proposal, ProposalDraft, ProposalPayload } from './proposal.ts';
 import type { GazetteerMatches } from './resolve-reference.ts';
 
@@ -21,6 +21,7 @@ export interface ValidationContext {
   messageId: string;
   /** By default `messageId`. */
   groupId?: string;
+  basesByDate?: BasesByDate;
 }
 
 export interface DiscardedDraft {
@@ -74,7 +75,9 @@ function validateChange(
   if (!target) {
     return { cause: `The trip has no event with eventId ${draft.eventId}` };
   }
-  if (accepted.some(({ payload }) => payload.eventId === target.id)) {
+  const isRepeat = ({ payload, isAlternative }: Proposal): boolean =>
+    payload.eventId === target.id && !(isAlternative && draft.isAlternative);
+  if (accepted.some(isRepeat)) {
     return { cause: 'An earlier draft has the same eventId; put all changes in one draft' };
   }
   if (draft.action === 'remove') {
@@ -106,11 +109,12 @@ function validateDraft(
     id: createId(),
     messageId,
     groupId,
+    ...(draft.isAlternative && { isAlternative: true }),
     action: draft.action,
     payload,
     distanceM: null,
     reason: draft.reason,
-    notices: listNotices(draft, payload),
+    notices: listNotices(draft, payload, context.basesByDate),
     warnings: [],
     status: 'pending',
   };

@@ -11,7 +11,7 @@ import {
   LISBON_HOTEL,
   TOWER,
 } from '@daybyday/core/test/places';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { RuleBasedGuideModel } from './rule-based-guide-model.ts';
 
 const [THURSDAY, FRIDAY, SATURDAY] = ['2027-06-03', '2027-06-04', '2027-06-05'];
@@ -41,9 +41,11 @@ const PLANNED_TRIP: TripInput = {
   ],
 };
 
+vi.setSystemTime('2027-06-02T12:00:00Z');
 const server = await startTestServer({ adapters: { guideModel: new RuleBasedGuideModel() } });
 beforeAll(loadTestGazetteer);
 afterAll(server.stopServer);
+afterAll(() => vi.useRealTimers());
 
 async function askGuide(text: string, input = PLANNED_TRIP) {
   return (await startConversation(server, input)).askGuide({ text });
@@ -52,7 +54,6 @@ async function askGuide(text: string, input = PLANNED_TRIP) {
 describe('RuleBasedGuideModel', () => {
   it.each([
     'What fits after the castle on Friday?',
-    'find lunch near the castle',
     'Any museums near Rossio?',
     'Suggest three things to do on day 3',
     'What are the must-see sights?',

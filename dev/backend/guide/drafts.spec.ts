@@ -1,5 +1,5 @@
 import { startConversation } from '@daybyday/backend/test/support/test-guide';
-import { loadTestGazetteer } from '@daybyday/backend/test/support/test-places';
+import { insertTestPlaces, loadTestGazetteer } from '@daybyday/backend/test/support/test-places';
 import { startTestServer } from '@daybyday/backend/test/support/test-server';
 import { pushOps } from '@daybyday/backend/test/support/test-trips';
 import { buildSavePlaceOps, checkTrip, isSameRegion, listPlanEvents } from '@daybyday/core';
@@ -160,6 +160,26 @@ describe('a draft', () => {
     expect(await applyDraft(input)).toMatchObject({
       events: [],
       text: expect.stringContaining(`I don't know any places for ${input.destination}`),
+    });
+  });
+
+  describe('for a destination that was typed offline', () => {
+    const city = { name: 'Velmora', category: 'city' as const };
+    beforeAll(async () => {
+      await insertTestPlaces([
+        { ...city, lat: 38.72, lng: -9.14, popularity: 90, areaNames: ['Portugal'] },
+        { ...city, lat: 33.66, lng: -95.55, popularity: 40, areaNames: ['Texas'] },
+      ]);
+    });
+
+    it.each([
+      ['velmora portugal', true],
+      ['Velmora and Porto', true],
+      ['Velmora, Texas', false],
+    ])('tells whether "%s" is the city with places: %s', async (destination, hasEvents) => {
+      const input = { destination, destinationLat: null, destinationLng: null, dayCount: 1 };
+
+      expect((await applyDraft(input)).events.length > 0).toBe(hasEvents);
     });
   });
 

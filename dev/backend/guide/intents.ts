@@ -52,7 +52,7 @@ const COMMANDS: Intent[] = [
     answer: removeEvents,
   },
   { pattern: /^take (.+) (?:out|off)\b/i, answer: removeEvents },
-  { pattern: /^(?:\S+ ){0,3}day trip to /i, answer: draftDayTrip },
+  { pattern: /^(?:\S+ ){0,3}day trip to ([^,.]+)/i, answer: draftDayTrip },
   {
     pattern:
       /^(?:re)?(?:plan|draft|fill)\b|^(?:build|create|make|organi[sz]e|suggest|give me) (?:\S+ ){0,4}(?:trip|itinerary|plan|schedule)\b/i,

@@ -7,6 +7,7 @@ import { findPromptIssue, listSuggestedPrompts, type TripPlan } from '@daybyday/
 import { readBookingsByRules } from '../booking-text/read-bookings-by-rules.ts';
 import { ClarificationError } from './clarification.ts';
 import { INTENTS } from './intents.ts';
+import { correctSpelling } from './language/correct-spelling.ts';
 import { findMeal, listSubjects } from './language/parse-subject.ts';
 import { normalizeMessage } from './language/phrases.ts';
 import { continueDraft } from './replies/draft-days.ts';
@@ -16,6 +17,8 @@ import { formatList } from './wording.ts';
 
 /** A longer message without a verb that the rules know is not read as a search for its nouns. */
 const MAX_BARE_SUBJECT_WORDS = 8;
+/** A request whose own words end up in the trip. */
+const VERBATIM_REQUEST = /^rename |\bnote\b/i;
 
 function describeAbilities(plan: TripPlan): GuideReply {
   const examples = listSuggestedPrompts(plan)
@@ -32,7 +35,8 @@ async function answerMessage(originalRequest: GuideModelRequest): Promise<GuideR
   if (issue) {
     return fixIssue(originalRequest, issue);
   }
-  const text = normalizeMessage(originalRequest.text);
+  const message = normalizeMessage(originalRequest.text);
+  const text = VERBATIM_REQUEST.test(message) ? message : correctSpelling(message);
   const request = { ...originalRequest, text };
   for (const { pattern, answer } of INTENTS) {
     const match = pattern.exec(text);
@@ -52,11 +56,11 @@ export class RuleBasedGuideModel implements GuideModel {
   readonly readBookings = readBookingsByRules;
 
   async generateReply(request: GuideModelRequest): Promise<GuideReply> {
-    if (request.draftFromDayIndex !== undefined) {
-      return continueDraft(request, request.draftFromDayIndex);
-    }
+    const { draftFromDayIndex } = request;
     try {
-      return await answerMessage(request);
+      return draftFromDayIndex === undefined
+        ? await answerMessage(request)
+        : await continueDraft(request, draftFromDayIndex);
     } catch (error) {
       if (error instanceof ClarificationError) {
         return { text: error.message, drafts: [] };

@@ -11,7 +11,8 @@ import { modelReplySchema } from './model-schemas.ts';
 import { createModelTools } from './model-tools.ts';
 import { parseModelOutput } from './parse-model-output.ts';
 
-const MAX_OUTPUT_TOKENS = 8_000;
+/** The model's thinking counts towards this. */
+const MAX_OUTPUT_TOKENS = 16_000;
 const MAX_ITERATIONS = 8;
 const MAX_RETRIES = 1;
 

@@ -7,14 +7,16 @@ import {
 } from '@daybyday/core';
 import { z } from 'zod';
 
+// Required properties come first, because some models skip an optional one that precedes them.
 export const placeReferenceSchema = z.object({
-  id: z.string().optional().describe('From a tool result or the trip'),
   name: z.string(),
+  id: z.string().optional().describe('From a tool result or the trip'),
 });
 
 /** It checks only types, so that one impossible value costs its card and not the whole reply. */
 export const modelDraftSchema = z.object({
   action: z.enum(PROPOSAL_ACTIONS),
+  reason: z.string(),
   eventId: z.string().optional().describe('The event to move, remove or update'),
   date: z.string().optional().describe('YYYY-MM-DD; required for an addition'),
   event: z
@@ -31,7 +33,7 @@ export const modelDraftSchema = z.object({
     .optional(),
   place: placeReferenceSchema.optional(),
   endPlace: placeReferenceSchema.optional().describe('Where a flight or transport ends'),
-  reason: z.string(),
+  isAlternative: z.boolean().optional().describe('For cards of which only one is to be approved'),
 });
 
 export const modelReplySchema = z.object({

@@ -62,7 +62,7 @@ function createPlanningTools({ plan, tools }: GuideContext): ModelTool[] {
     defineTool({
       name: 'suggest_stops',
       description:
-        'Finds up to three places that the trip lacks, timed so that all can be approved together. For "after an event", pass its place as near and its end as earliestStart.',
+        'Finds up to three places that the trip lacks, timed so that all can be approved together, or else marked as alternatives. For "after an event", pass its place as near and its end as earliestStart.',
       inputSchema: z
         .object({
           date: tripDateSchema,

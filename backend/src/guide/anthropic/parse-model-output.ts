@@ -1,5 +1,6 @@
 import type Anthropic from '@anthropic-ai/sdk';
 import type { z } from 'zod';
+import { LoggableError } from '../../common/loggable-error.ts';
 
 /** Throws unless the model finished its turn with JSON that fits `schema`. */
 export function parseModelOutput<Output>(
@@ -7,7 +8,7 @@ export function parseModelOutput<Output>(
   schema: z.ZodType<Output>,
 ): Output {
   if (message.stop_reason !== 'end_turn') {
-    throw new Error(`stop_reason must be end_turn, received ${message.stop_reason}`);
+    throw new LoggableError(`stop_reason must be end_turn, received ${message.stop_reason}`);
   }
   const json = message.content.map((block) => (block.type === 'text' ? block.text : '')).join('');
   return schema.parse(JSON.parse(json));

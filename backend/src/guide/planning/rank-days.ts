@@ -14,21 +14,24 @@ const MAX_DETOUR_KM = 3;
 const PLANNED_MINUTES_PER_KM = 240;
 
 /**
- * Returns the days on which to try a new stop: the one asked for, else those spent in the region of
- * `point`, with the ones that pass it or have the most room first.
+ * Returns the days on which to try a new stop: the one asked for, else the remaining ones in the
+ * region of `point`, with the ones that pass it or have the most room first.
  */
 export function rankDays(
-  { plan, dayBases }: TripGazetteer,
+  gazetteer: TripGazetteer,
   dayIndex: number | undefined,
   point: Coordinates | null | undefined,
 ): PlanDay[] {
+  const { plan, dayBases } = gazetteer;
   if (dayIndex !== undefined) {
     return [plan.days[dayIndex]];
   }
-  const localDays = plan.days.filter((day) =>
+  const today = gazetteer.getCurrentWallClock().date;
+  const days = plan.days.filter(({ date }) => date >= today || today > plan.endDate);
+  const localDays = days.filter((day) =>
     dayBases[day.index].some((base) => !point || isSameRegion(base, point)),
   );
-  const rankedDays = rankByValue(localDays.length > 0 ? localDays : plan.days, (day) => {
+  const rankedDays = rankByValue(localDays.length > 0 ? localDays : days, (day) => {
     const sightPlaces = listSightEvents(day).flatMap((event) => event.place ?? []);
     const detourKm = point ? Math.min(computeNearestKm(point, sightPlaces), MAX_DETOUR_KM) : 0;
     return -detourKm - computePlannedMinutes(day) / PLANNED_MINUTES_PER_KM;

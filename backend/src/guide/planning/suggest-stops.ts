@@ -1,5 +1,6 @@
 import {
   computePlannedMinutes,
+  MEAL_WINDOWS,
   PACE_LIMIT_MINUTES,
   type Coordinates,
   type Interest,
@@ -23,13 +24,13 @@ import {
   type Proximity,
 } from './candidate.ts';
 import { DayPlanner } from './day-planner.ts';
-import { createVisitStop, shiftTime, type GuideStop } from './guide-stop.ts';
+import { createVisitStop, type GuideStop } from './guide-stop.ts';
 import { listPlannedStops, type PlannedStop } from './planned-stop.ts';
 import { rankDays } from './rank-days.ts';
 import type { TripGazetteer } from './trip-gazetteer.ts';
 
 const SUGGESTION_COUNT = 3;
-const ALTERNATIVE_COUNT = 2;
+const OTHER_PLACE_COUNT = 2;
 const MAX_ATTEMPTS_PER_CHOICE = 80;
 const NAMED_POINT_REACH = { maxKm: 4, pointsPerKm: 60 };
 const PLANNED_DAY_REACH = { maxKm: CITY_RADIUS_KM, pointsPerKm: 10 };
@@ -38,15 +39,13 @@ const EMPTY_DAY_REACH = { maxKm: CITY_RADIUS_KM, pointsPerKm: 0.5 };
 const MAX_DETOUR_MINUTES = 90;
 /** For a visit so long that it would leave no room for the other suggestions. */
 const LONG_VISIT_PENALTY = 60;
-/** The visits that go with a meal start at most this long before it. */
-const MEAL_LEAD_MINUTES = 120;
 
 export interface SuggestionRequest extends StartLimits {
   /** By default the days that suit `near` best, or the lightest ones. */
   dayIndex?: number;
   /** By default each day's own sights. */
   near?: Coordinates;
-  /** A day has one such meal, so one suggestion is for it and the others are visits close by. */
+  /** A day has one such meal, so its suggestions are alternatives. */
   meal?: Meal;
   categories?: PlaceCategory[];
   interest?: Interest;
@@ -56,10 +55,10 @@ export interface SuggestionRequest extends StartLimits {
 }
 
 export interface Suggestions {
-  /** All of them can be approved together. */
+  /** These can be approved together, unless too few would fit and they are alternatives. */
   stops: PlannedStop[];
   /** The next best places, for which there is no card. */
-  alternatives: Candidate[];
+  otherPlaces: Candidate[];
 }
 
 /** A request for one day, with its defaults filled in. */
@@ -138,18 +137,17 @@ function addVisits(planner: DayPlanner, search: Search): void {
 /** The suggestion takes over the meal that the day has, and its length, unless that is booked. */
 function addMeal(planner: DayPlanner, search: Search, meal: Meal): void {
   const event = findMealEvent(planner.day, meal);
-  const replacement = event && { id: event.id, durationMin: event.durationMin };
-  const options = rankOptions(planner, search).map((place) => ({
-    ...createMealStop(place, meal),
-    ...replacement,
-  }));
-  const restaurant = !event?.booking && planner.addFirstFitting(options)?.place;
-  if (restaurant) {
-    const { count, preferences, candidates } = search;
-    const earliestStart = shiftTime(planner.scheduledStops[0].startTime, -MEAL_LEAD_MINUTES);
-    const proximity = { ...NAMED_POINT_REACH, points: [restaurant] };
-    addVisits(planner, { count, preferences, candidates, earliestStart, proximity });
+  if (event?.booking) {
+    return;
   }
+  const replacement = event && { id: event.id, durationMin: event.durationMin };
+  const isExactTime = search.earliestStart && search.earliestStart === search.latestStart;
+  const mealLimits = isExactTime ? {} : MEAL_WINDOWS[meal];
+  planner.addFirstFitting(
+    rankOptions(planner, search).map((place) =>
+      applyLimits({ ...createMealStop(place, meal), ...mealLimits, ...replacement }, search),
+    ),
+  );
 }
 
 function suggestOnDay(gazetteer: TripGazetteer, day: PlanDay, search: Search): Suggestions {
@@ -170,20 +168,22 @@ function suggestOnDay(gazetteer: TripGazetteer, day: PlanDay, search: Search): S
   }
   return {
     stops: listPlannedStops(planner, preferences),
-    alternatives: rankOptions(planner, search),
+    otherPlaces: rankOptions(planner, search),
   };
 }
 
-/** Finds places that the plan lacks and times them around what is there. */
-export async function suggestStops(
+/** Returns up to `count` stops that can all be approved. */
+async function suggestTogether(
   gazetteer: TripGazetteer,
   request: SuggestionRequest,
+  count: number,
 ): Promise<Suggestions> {
-  const { count = SUGGESTION_COUNT, meal, near } = request;
+  const { near } = request;
+  const now = gazetteer.getCurrentWallClock();
   const preferences = addTripInterests(gazetteer.plan, request.preferences ?? {});
   const excludedIds = new Set<string | undefined>(request.excludedPlaceIds);
   const stops: PlannedStop[] = [];
-  let alternatives: Candidate[] = [];
+  let otherPlaces: Candidate[] = [];
   for (const day of rankDays(gazetteer, request.dayIndex, near)) {
     const proximity = getProximity(gazetteer, day, near);
     const center = proximity.points.at(0);
@@ -192,13 +192,49 @@ export async function suggestStops(
       (place) => !excludedIds.has(place.id) && !isExcluded(place, preferences),
     );
     const search = { ...request, count: count - stops.length, preferences, proximity, candidates };
-    const suggestions = suggestOnDay(gazetteer, day, search);
+    const hasStarted = day.date === now.date && now.time > (request.earliestStart ?? '');
+    const earliestStart = hasStarted ? now.time : request.earliestStart;
+    const suggestions = suggestOnDay(gazetteer, day, { ...search, earliestStart });
     suggestions.stops.forEach(({ place }) => excludedIds.add(place?.id));
     stops.push(...suggestions.stops);
-    alternatives = suggestions.alternatives.slice(0, ALTERNATIVE_COUNT);
-    if (stops.length >= (meal ? 1 : count)) {
+    otherPlaces = suggestions.otherPlaces.slice(0, OTHER_PLACE_COUNT);
+    if (stops.length >= count) {
       break;
     }
   }
-  return { stops, alternatives };
+  return { stops, otherPlaces };
+}
+
+/** Returns up to `count` stops that each fit on their own. */
+async function suggestAlternatives(
+  gazetteer: TripGazetteer,
+  request: SuggestionRequest,
+  count: number,
+): Promise<PlannedStop[]> {
+  const stops: PlannedStop[] = [];
+  const excludedPlaceIds = [...(request.excludedPlaceIds ?? [])];
+  while (stops.length < count) {
+    const suggestions = await suggestTogether(gazetteer, { ...request, excludedPlaceIds }, 1);
+    const stop = suggestions.stops.at(0);
+    if (!stop?.place) {
+      break;
+    }
+    stops.push({ ...stop, draft: { ...stop.draft, isAlternative: true } });
+    excludedPlaceIds.push(stop.place.id);
+  }
+  return stops;
+}
+
+/** Finds places that the plan lacks and times them around what is there. */
+export async function suggestStops(
+  gazetteer: TripGazetteer,
+  request: SuggestionRequest,
+): Promise<Suggestions> {
+  const { count = SUGGESTION_COUNT, meal } = request;
+  const suggestions = await suggestTogether(gazetteer, request, meal ? 1 : count);
+  if (suggestions.stops.length === 0 || suggestions.stops.length === count) {
+    return suggestions;
+  }
+  const stops = await suggestAlternatives(gazetteer, request, count);
+  return stops.length > suggestions.stops.length ? { stops, otherPlaces: [] } : suggestions;
 }

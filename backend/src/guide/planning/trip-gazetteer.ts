@@ -1,5 +1,7 @@
 import {
+  convertToWallClock,
   getTripPlan,
+  isTimedEvent,
   listLiveRecords,
   listPlanEvents,
   listSavedPlaces,
@@ -11,6 +13,7 @@ import {
   type PlaceCategory,
   type TripPlan,
   type TripState,
+  type WallClock,
 } from '@daybyday/core';
 import { CATEGORY_TRAITS } from '../../places/category-traits.ts';
 import { normalizeName } from '../../places/names/normalize-name.ts';
@@ -41,6 +44,15 @@ export class TripGazetteer {
   ) {
     this.plan = getTripPlan(state);
     this.dayBases = listDayBases(this.plan, destination);
+  }
+
+  /** Returns the present in the zone of the latest event that has started. */
+  getCurrentWallClock(): WallClock {
+    const now = Date.now();
+    const latestEvent = listPlanEvents(this.plan).findLast(
+      (event) => isTimedEvent(event) && event.startInstant <= now,
+    );
+    return convertToWallClock(now, latestEvent?.endZone ?? this.plan.timezone);
   }
 
   /** Returns where the traveller is that evening, else the trip's destination. */

@@ -15,7 +15,7 @@ const ALPHABETS = [
 ];
 
 /** Returns the index words one deletion, swap, replacement or insertion away from `text`. */
-function listEdits(text: string): string[] {
+export function listEdits(text: string): string[] {
   const alphabet = ALPHABETS.find((letters) => letters.includes(text[0])) ?? '';
   const edits: string[] = [];
   for (let index = 0; index <= text.length; index++) {

@@ -1,6 +1,7 @@
 import { computeStraightDistanceM, type Coordinates } from '@daybyday/core';
 import { collapseDoubleLetters } from '../names/normalize-name.ts';
 import { listSynonyms } from '../names/synonyms.ts';
+import { isSmallTown } from '../place-record.ts';
 import type { Candidate } from './find-candidates.ts';
 import { joinWords, type QueryWord } from './query-words.ts';
 
@@ -10,8 +11,8 @@ const WORD_POINTS = { whole: 35, prefix: 27, typo: 16, elsewhere: 15 };
 const NAME_COVERAGE_POINTS = 20;
 const FIRST_WORD_POINTS = 5;
 const TYPO_PENALTY = 25;
-const ALTERNATE_NAME_PENALTY = 3;
-const ALTERNATE_CITY_NAME_PENALTY = 8;
+/** A city has names in dozens of languages, most of which the user does not mean. */
+const ALTERNATE_NAME_PENALTIES = { place: 3, city: 8, smallTown: 28 };
 /** For a name with the query's key, whatever its words score. */
 const SAME_NAME_POINTS = 60;
 const EXACT_NAME_POINTS = 75;
@@ -64,14 +65,20 @@ function hasWordPrefix(name: string, prefix: string): boolean {
   return name.startsWith(prefix) || name.includes(` ${prefix}`);
 }
 
+function getAlternateNamePenalty(candidate: Candidate): number {
+  const { place, city, smallTown } = ALTERNATE_NAME_PENALTIES;
+  if (candidate.category !== 'city') {
+    return place;
+  }
+  return isSmallTown(candidate) ? smallTown : city;
+}
+
 function scoreMatch(words: QueryWord[], candidate: Candidate): number {
   const query = joinWords(words);
   const canBeWholeName = query.length >= MIN_WHOLE_NAME_LENGTH;
   const names = candidate.searchNames.split('|');
   const indexNames = collapseDoubleLetters(candidate.searchNames).split('|');
-  // A city has names in dozens of languages, most of which the user does not mean.
-  const alternatePenalty =
-    candidate.category === 'city' ? ALTERNATE_CITY_NAME_PENALTY : ALTERNATE_NAME_PENALTY;
+  const alternatePenalty = getAlternateNamePenalty(candidate);
   let bestScore = canBeWholeName && candidate.hasSameName ? SAME_NAME_POINTS - alternatePenalty : 0;
   names.forEach((name, index) => {
     if (words[0].variants.some(({ indexWord }) => hasWordPrefix(indexNames[index], indexWord))) {

@@ -5,10 +5,22 @@ import { findCandidates, type SearchFilter } from './find-candidates.ts';
 import { findNamedCity } from './find-named-city.ts';
 import { loosenWords, parseQueryWords, type QueryWord } from './query-words.ts';
 import { rankCandidates, type RankedCandidate } from './rank-candidates.ts';
+import { listSplitQueries } from './split-words.ts';
 
 const MAX_SHORT_WORD_LENGTH = 6;
 const MIN_CONVINCING_MATCH_COUNT = 10;
 const MIN_CONVINCING_POPULARITY = 35;
+const MIN_FAMOUS_POPULARITY = 72;
+
+/** Towns have so many alternate names that a mistake, such as "barcalona", is often one of them. */
+function isAlternateTownName(word: QueryWord, match: RankedCandidate): boolean {
+  const [mainName] = match.searchNames.split('|', 1);
+  return (
+    match.category === 'city' &&
+    match.popularity < MIN_FAMOUS_POPULARITY &&
+    !mainName.includes(word.text)
+  );
+}
 
 /** A short word with only a few obscure matches, such as "roem", may still be a typo. */
 function needsCorrection(words: QueryWord[], matches: RankedCandidate[]): boolean {
@@ -16,7 +28,23 @@ function needsCorrection(words: QueryWord[], matches: RankedCandidate[]): boolea
   const isConvincing =
     matches.length >= MIN_CONVINCING_MATCH_COUNT ||
     matches.some((match) => match.popularity >= MIN_CONVINCING_POPULARITY);
-  return matches.length === 0 || (isShortWord && !isConvincing);
+  return (
+    (isShortWord && !isConvincing) || matches.every((match) => isAlternateTownName(words[0], match))
+  );
+}
+
+/** Reads the query as if a space were missing, as in "newyork". */
+async function findSplitMatches(
+  orm: NodePgDatabase,
+  words: QueryWord[],
+  filter: SearchFilter,
+): Promise<RankedCandidate[]> {
+  const matches: RankedCandidate[] = [];
+  for (const splitWords of await listSplitQueries(orm, words)) {
+    const candidates = await findCandidates(orm, splitWords, filter);
+    matches.push(...rankCandidates(candidates, splitWords, filter.near));
+  }
+  return matches;
 }
 
 async function findMatches(
@@ -33,7 +61,13 @@ async function findMatches(
   }
   const looseWords = loosenWords(await correctWords(orm, words));
   const looseMatches = await findCandidates(orm, looseWords, filter);
-  return rankCandidates([...matches, ...looseMatches], looseWords, filter.near);
+  const hasCorrection = looseMatches.some(
+    ({ groupId }) => !matches.some((match) => match.groupId === groupId),
+  );
+  return [
+    ...rankCandidates([...matches, ...looseMatches], looseWords, filter.near),
+    ...(hasCorrection ? [] : await findSplitMatches(orm, words, filter)),
+  ].sort((first, second) => second.score - first.score);
 }
 
 /** Reads the query as a place and its city, as in "Hotel Avenida, Lisboa". */

@@ -1,9 +1,10 @@
 import type { GuideContext, GuideModelRequest } from '@daybyday/backend/guide/guide-model';
 import { normalizeName } from '@daybyday/backend/places/names/normalize-name';
-import { isSameRegion, listPlanEvents } from '@daybyday/core';
-import type { GazetteerPlace, PlanDay, PlanEvent } from '@daybyday/core';
+import { isSameRegion, listNightStays, listPlanEvents } from '@daybyday/core';
+import type { Coordinates, GazetteerPlace, PlanDay, PlanEvent, TripPlan } from '@daybyday/core';
 import { ClarificationError } from '../clarification.ts';
 import { formatList, formatPosition } from '../wording.ts';
+import { findMeal } from './parse-subject.ts';
 import { parseWhen } from './parse-when.ts';
 
 const FILLER_WORDS = new Set('the a an my our that this to of at visit stop event trip'.split(' '));
@@ -23,19 +24,34 @@ function listOwnWords({ title, place, type }: PlanEvent): string[] {
   );
 }
 
+/** Tells whether the day, or by default any day, is spent in the region of `point`. */
+export function isInVisitedRegion(
+  { tools }: GuideContext,
+  point: Coordinates,
+  dayIndex?: number,
+): boolean {
+  return tools.listBases(dayIndex).some((base) => isSameRegion(base, point));
+}
+
 /** Returns the gazetteer's matches for `name` in the regions that the trip visits. */
 export async function searchLocalPlaces(
-  { tools }: GuideContext,
+  context: GuideContext,
   name: string,
   dayIndex?: number,
 ): Promise<GazetteerPlace[]> {
+  const { tools } = context;
   const query = name.replace(/^the /i, '');
   const exactMatch = await tools.matchPlace({ name: query }, dayIndex);
   const places = exactMatch ? [exactMatch] : await tools.searchPlaces(query, dayIndex);
-  const bases = tools.listBases();
   return places.filter(
-    (place) => bases.length === 0 || bases.some((base) => isSameRegion(base, place)),
+    (place) => tools.listBases().length === 0 || isInVisitedRegion(context, place),
   );
+}
+
+/** A stay also belongs to the later nights that it covers. */
+function listDayEvents(plan: TripPlan, days: PlanDay[]): PlanEvent[] {
+  const stays = listNightStays(plan);
+  return [...new Set(days.flatMap(({ events, index }) => events.concat(stays[index] ?? [])))];
 }
 
 /** Matches by title, then by words, then through the gazetteer's other names and typos. */
@@ -44,7 +60,7 @@ export async function matchEvents(
   phrase: string,
   days: PlanDay[],
 ): Promise<PlanEvent[]> {
-  const events = days.length > 0 ? days.flatMap((day) => day.events) : listPlanEvents(context.plan);
+  const events = days.length > 0 ? listDayEvents(context.plan, days) : listPlanEvents(context.plan);
   const words = listWords(phrase);
   if (words.length === 0) {
     return [];
@@ -53,8 +69,9 @@ export async function matchEvents(
     events.filter(({ title }) => listWords(title).join() === words.join()),
     events.filter((event) => words.every((word) => listOwnWords(event).includes(word))),
   ];
-  // A single word such as "lunch" can be one event's whole title and still mean another.
-  const closestMatches = matches.slice(words.length > 1 ? 0 : 1).find((list) => list.length > 0);
+  // "Lunch" can be one event's whole title and still mean another.
+  const isBareMeal = words.length === 1 && findMeal(words[0]);
+  const closestMatches = matches.slice(isBareMeal ? 1 : 0).find((list) => list.length > 0);
   if (closestMatches) {
     return closestMatches;
   }

@@ -11,7 +11,10 @@ export const SEAFOOD_KEYWORDS = ['seafood', 'fish', 'oyster', 'crab', 'marisq', 
 
 const SUBJECTS: [RegExp, Subject][] = [
   [/\b(seafood|fish)\b/i, { categories: ['restaurant'], keywords: SEAFOOD_KEYWORDS }],
-  [/\b(coffee|caf[eé]s?|pastr(y|ies)|cakes?|snacks?|tea|dessert)(?!\w)/i, { categories: ['cafe'] }],
+  [
+    /\b(coffee|caf[eé]s?|pastr(y|ies)|cakes?|snacks?|tea|dessert|gelato|ice cream)(?!\w)/i,
+    { categories: ['cafe'] },
+  ],
   [
     /\b(bars?|drinks?|pubs?|cocktails?|wine|beer|nightlife)\b/i,
     { categories: ['bar'], interest: 'nightlife' },
@@ -26,7 +29,7 @@ const SUBJECTS: [RegExp, Subject][] = [
     /\b(markets?|shop(s|ping)?|souvenirs?)\b/i,
     { categories: ['market', 'shop'], interest: 'markets' },
   ],
-  [/\b(restaurants?|eat|food|hungry|meal)\b/i, { categories: ['restaurant'] }],
+  [/\b(restaurants?|eat|food|hungry|meal|a table)\b/i, { categories: ['restaurant'] }],
   [/\b(history|historic(al)?|monuments?|architecture)\b/i, { interest: 'history' }],
   [
     /\b(sights?|attractions?|landmarks?|highlights)\b/i,

@@ -8,6 +8,8 @@ import { trimPhrase } from './phrases.ts';
 /** Where in the plan the traveller wants an event. */
 export interface Target {
   dayIndex?: number;
+  /** Every day that the text can mean, such as both Tuesdays. */
+  possibleDayIndexes?: number[];
   time?: LocalTime;
   limits?: StartLimits;
   /** The text without the target. */
@@ -24,24 +26,27 @@ export function getRelativeLimits(event: PlanEvent, relation: string): StartLimi
   return relation === 'before' ? { latestStart: event.startTime } : {};
 }
 
-/** Reads "Saturday morning" or "after lunch". A choice goes to the day nearest `currentDayIndex`. */
+/** Reads "Saturday morning" or "after lunch". A choice goes to the day nearest `movedEvent`. */
 export async function parseTarget(
   context: GuideContext,
   text: string,
-  currentDayIndex = 0,
+  movedEvent?: PlanEvent,
 ): Promise<Target> {
   const { plan } = context;
+  const currentDayIndex = movedEvent ? getPlanDay(plan, movedEvent.dayId).index : 0;
   const chooseNearest = (dayIndexes: number[]): number | undefined =>
     dayIndexes
       .toSorted(
         (first, second) => Math.abs(first - currentDayIndex) - Math.abs(second - currentDayIndex),
       )
       .at(0);
-  const { days, time, partOfDay, rest } = parseWhen(text, plan);
+  const { days, time, partOfDay, rest } = parseWhen(text, plan, movedEvent?.startTime);
   const [subject, relation, name] = rest.split(/\b(?:to )?(?:just |right )?(after|before) /i);
   if (!name) {
+    const possibleDayIndexes = days.map(({ index }) => index);
     return {
-      dayIndex: chooseNearest(days.map(({ index }) => index)),
+      dayIndex: chooseNearest(possibleDayIndexes),
+      possibleDayIndexes,
       time,
       limits: partOfDay,
       rest,

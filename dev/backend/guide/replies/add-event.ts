@@ -12,10 +12,11 @@ import type {
   StartLimits,
 } from '@daybyday/core';
 import { ClarificationError } from '../clarification.ts';
-import { searchLocalPlaces } from '../language/match-events.ts';
+import { isInVisitedRegion, searchLocalPlaces } from '../language/match-events.ts';
 import { extractDuration } from '../language/parse-duration.ts';
-import { findMeal } from '../language/parse-subject.ts';
+import { findMeal, listSubjects } from '../language/parse-subject.ts';
 import { parseTarget, type Target } from '../language/parse-target.ts';
+import { expandTimeRange } from '../language/parse-time-range.ts';
 import { trimPhrase } from '../language/phrases.ts';
 import { capitalizeText, formatPosition, joinSentences } from '../wording.ts';
 import { choosePosition, mentionWarnings } from './choose-position.ts';
@@ -26,15 +27,24 @@ const DEFAULT_DURATION_MINUTES = 60;
 const MEAL_WORDS = /\b(?:an? |for )?(?:breakfast|brunch|lunch|dinner|supper)(?: at\b| in\b)?/i;
 const FILLER =
   /^(?:an? )?(?:visit|trip|stop) (?:to|at) |\b(?:to|in|into) (?:the|my|our) (?:plan|trip|itinerary)\b/gi;
-const INDEFINITE_NAME = /^(?:an?|another|some\w*|more|near|around|close to|coffee|drinks)\b/i;
+const INDEFINITE_NAME =
+  /^(?:an?|another|some\w*|more|near|around|close to|coffee|drinks|gelato|ice cream)\b/i;
 const PLACELESS_ACTIVITY =
   /\b(?:nap|rest|(?<!coffee )break|siesta|free time|downtime|laundry|packing|call|meeting|workout|run|walk|stroll|picnic)\b/i;
+const ANY_PLACE = /\b(?:stop|place|spot|activity|thing|visit|church|temple|castle|palace)s?\b/i;
 
 interface Addition {
   name: string;
   meal?: Meal;
   gazetteerPlace?: GazetteerPlace;
   place?: GazetteerPlace | Place;
+}
+
+/** "A nap" and "a cooking class" need no place, whereas "a museum" asks for one. */
+function isPlaceless(name: string): boolean {
+  const isUnknownKind =
+    /^an? /.test(name) && !ANY_PLACE.test(name) && listSubjects(name).length === 0;
+  return isUnknownKind || PLACELESS_ACTIVITY.test(name);
 }
 
 async function resolveAddition(request: GuideModelRequest, target: Target): Promise<Addition> {
@@ -83,7 +93,10 @@ async function proposeAddition(
   durationMin = addition.gazetteerPlace?.visitMinutes ?? DEFAULT_DURATION_MINUTES,
 ): Promise<GuideReply> {
   const { name, meal, gazetteerPlace, place = null } = addition;
-  const { date: limitDate } = request.plan.days[target.dayIndex ?? 0];
+  const dayIndex =
+    target.possibleDayIndexes?.find((index) => place && isInVisitedRegion(request, place, index)) ??
+    target.dayIndex;
+  const { date: limitDate } = request.plan.days[dayIndex ?? 0];
   const visitLimits: StartLimits = gazetteerPlace ? getVisitLimits(gazetteerPlace, limitDate) : {};
   const stop = {
     id: name,
@@ -91,8 +104,8 @@ async function proposeAddition(
     durationMin,
     ...(meal ? { meal } : (target.limits ?? visitLimits)),
   };
-  const { date, startTime, note } = choosePosition(request, stop, target.dayIndex, target.time);
-  const isUnknownPlace = !place && name !== '' && !PLACELESS_ACTIVITY.test(name);
+  const { date, startTime, note } = choosePosition(request, stop, dayIndex, target.time);
+  const isUnknownPlace = !place && name !== '' && !isPlaceless(name);
   const title = formatTitle(addition);
   const draft: ProposalDraft = {
     action: 'add',
@@ -113,7 +126,7 @@ async function proposeAddition(
 
 /** `phrase` is what follows the verb: "Belém Tower on day 2 at 3pm". A planned sight is moved. */
 export async function addEvent(request: GuideModelRequest, phrase: string): Promise<GuideReply> {
-  const duration = extractDuration(phrase);
+  const duration = extractDuration(expandTimeRange(phrase, request.plan));
   const target = await parseTarget(request, duration.rest);
   const addition = await resolveAddition(request, target);
   const { name, meal, place } = addition;
@@ -121,8 +134,9 @@ export async function addEvent(request: GuideModelRequest, phrase: string): Prom
     throw new ClarificationError('What would you like to add?');
   }
   const isIndefinite = name ? INDEFINITE_NAME.test(name) : !target.time;
-  if (!place && isIndefinite && !PLACELESS_ACTIVITY.test(name)) {
-    return findPlaces({ ...request, text: duration.rest }, { count: 1 });
+  if (!place && isIndefinite && !isPlaceless(name)) {
+    const options = { count: 1, ...(target.time && { latestStart: target.time }) };
+    return findPlaces({ ...request, text: duration.rest }, options);
   }
   const plannedVisit = findPlannedVisit(request, addition);
   if (plannedVisit) {

@@ -1,7 +1,13 @@
 import type { GuideModelRequest, GuideReply } from '@daybyday/backend/guide/guide-model';
-import type { PlaceCoverage, PlannedDay } from '@daybyday/backend/guide/planning/plan-days';
+import type {
+  PlaceCoverage,
+  PlanDaysRequest,
+  PlannedDay,
+  PlannedDays,
+} from '@daybyday/backend/guide/planning/plan-days';
 import { isBlockingEvent, type TripPlan } from '@daybyday/core';
 import { ClarificationError } from '../clarification.ts';
+import { isInVisitedRegion, searchLocalPlaces } from '../language/match-events.ts';
 import { parsePreferences } from '../language/parse-preferences.ts';
 import { parseWhen } from '../language/parse-when.ts';
 import { formatList, getDayNumber, joinSentences } from '../wording.ts';
@@ -44,47 +50,70 @@ function describeCoverage(
   ]);
 }
 
-async function buildDraftReply(
-  request: GuideModelRequest,
-  range: { fromDayIndex: number; toDayIndex?: number },
-): Promise<GuideReply> {
-  const { plan, tools, climate, text } = request;
+function planDays(request: GuideModelRequest, range: PlanDaysRequest): Promise<PlannedDays> {
+  const { plan, tools, text } = request;
   const preferences = parsePreferences(`${text}\n${plan.description}`, plan.destination);
-  const { days, nextDayIndex } = await tools.planDays({ ...range, preferences });
+  return tools.planDays({ ...range, preferences: { ...preferences, ...range.preferences } });
+}
+
+function buildDraftReply(
+  request: GuideModelRequest,
+  { days, nextDayIndex }: PlannedDays,
+): GuideReply {
   const stops = days.flatMap((day) => day.stops);
   return {
-    text: joinSentences([describeDays(plan, days), describeCoverage(request, days)]),
-    drafts: addReasons(stops, climate),
+    text: joinSentences([describeDays(request.plan, days), describeCoverage(request, days)]),
+    drafts: addReasons(stops, request.climate),
     nextDayIndex,
   };
 }
 
-export function continueDraft(
+/** Returns the first consecutive days that the message's first clause names, by default all. */
+function parseDayRange({ text, plan }: GuideModelRequest): PlanDaysRequest {
+  const days = parseWhen(text.split(/[,.;]/)[0], plan).days.filter(
+    (day, offset, [firstDay]) => day.index === firstDay.index + offset,
+  );
+  return { fromDayIndex: days.at(0)?.index ?? 0, toDayIndex: days.at(-1)?.index };
+}
+
+/** The request's text is the message that started the draft, if one did. */
+export async function continueDraft(
   request: GuideModelRequest,
   fromDayIndex: number,
 ): Promise<GuideReply> {
-  return buildDraftReply(request, { fromDayIndex });
+  const { toDayIndex } = parseDayRange(request);
+  return buildDraftReply(request, await planDays(request, { fromDayIndex, toDayIndex }));
 }
 
 /** "Plan day 3" drafts that day alone; "plan my trip" starts a draft of all days. */
-export function startDraft(request: GuideModelRequest): Promise<GuideReply> {
-  const [command] = request.text.split(/[,.;]/);
-  const dayIndex = parseWhen(command, request.plan).days.at(0)?.index;
-  return buildDraftReply(request, {
-    fromDayIndex: dayIndex ?? 0,
-    toDayIndex: dayIndex,
-  });
+export async function startDraft(request: GuideModelRequest): Promise<GuideReply> {
+  return buildDraftReply(request, await planDays(request, parseDayRange(request)));
 }
 
-/** The message's own wish, such as "a day trip to Sintra", steers the draft of a free day. */
-export function draftDayTrip(request: GuideModelRequest): Promise<GuideReply> {
+/** `phrase` is what follows "a day trip to". Its place steers the draft of a free day. */
+export async function draftDayTrip(
+  request: GuideModelRequest,
+  phrase: string,
+): Promise<GuideReply> {
   const { plan, text } = request;
   const { days } = parseWhen(text, plan);
-  const day = (days.length > 0 ? days : plan.days).findLast(
+  const { rest: name } = parseWhen(phrase, plan);
+  const freeDays = (days.length > 0 ? days : plan.days).filter(
     ({ events }) => !events.some(isBlockingEvent),
   );
-  if (!day) {
+  if (freeDays.length === 0) {
     throw new ClarificationError('A day trip needs a free day. Ask me to clear one first.');
   }
-  return buildDraftReply(request, { fromDayIndex: day.index, toDayIndex: day.index });
+  const [place] = await searchLocalPlaces(request, name);
+  const { index } =
+    freeDays.findLast((day) => !place || isInVisitedRegion(request, place, day.index)) ??
+    freeDays[0];
+  const preferences = { keywords: [name.replace(/^the /i, '')] };
+  const draft = await planDays(request, { fromDayIndex: index, toDayIndex: index, preferences });
+  if (!draft.days[0].stops.some(({ matchedKeyword }) => matchedKeyword)) {
+    throw new ClarificationError(
+      `I don't know enough places in “${name}” to plan a day there. Add your own, and I'll check the timing.`,
+    );
+  }
+  return buildDraftReply(request, draft);
 }

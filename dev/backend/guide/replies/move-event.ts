@@ -100,12 +100,7 @@ export async function moveEvent(request: GuideModelRequest, phrase: string): Pro
   // In "dinner to 8pm on Friday", the day also tells which dinner is meant.
   const { days, time } = parseWhen(targetText, request.plan);
   const event = await getNamedEvent(request, name.replace(DIRECTION, ''), time ? days : []);
-  const target = await parseTarget(
-    request,
-    targetText,
-    getPlanDay(request.plan, event.dayId).index,
-  );
-  return moveToTarget(request, event, target);
+  return moveToTarget(request, event, await parseTarget(request, targetText, event));
 }
 
 export async function swapEvents(
