@@ -1,5 +1,5 @@
 import { buildUpdateOps, type TripState } from '../change-sets/index.ts';
-import { findPlanEvent, getTripPlan } from '../plan/index.ts';
+import { findPlanEvent, getCheckOutDate, getTripPlan, listPlanEvents } from '../plan/index.ts';
 import type { Op } from '../schemas/index.ts';
 import {
   addDaysToDate,
@@ -22,13 +22,35 @@ export function buildRebookOps(state: TripState, eventId: string): Op[] {
   }
   const { id, bookedDate, checkInTime, checkOutTime } = event.booking;
   const dayOffset = countDaysBetween(bookedDate, event.date);
-  const shiftTimestamp = (timestamp: string): string => {
+  const checkOutDate = event.type === 'lodging' ? getCheckOutDate(event) : undefined;
+  const shiftTimestamp = (timestamp: string, newDate?: LocalDate): string => {
     const { date, time } = convertToWallClock(Date.parse(timestamp), event.startZone);
-    return convertToTimestamp(addDaysToDate(date, dayOffset), time, event.startZone);
+    return convertToTimestamp(newDate ?? addDaysToDate(date, dayOffset), time, event.startZone);
   };
   return buildUpdateOps(state, 'booking', id, {
     bookedDate: event.date,
     checkInTime: checkInTime && shiftTimestamp(checkInTime),
-    checkOutTime: checkOutTime && shiftTimestamp(checkOutTime),
+    checkOutTime: checkOutTime && shiftTimestamp(checkOutTime, checkOutDate),
   });
+}
+
+/**
+ * Keeps check-in and check-out on the same wall clock for the events that follow the trip's zone,
+ * when that becomes `timezone`. Skips the events that `otherOps`, of the same change set, delete.
+ */
+export function buildBookingZoneOps(state: TripState, timezone: string, otherOps: Op[]): Op[] {
+  const plan = getTripPlan(state);
+  const deletedIds = new Set(otherOps.filter(({ op }) => op === 'delete').map(({ id }) => id));
+  const replaceZone = (timestamp: string): string => {
+    const { date, time } = convertToWallClock(Date.parse(timestamp), plan.timezone);
+    return convertToTimestamp(date, time, timezone);
+  };
+  return listPlanEvents(plan).flatMap(({ id, startTimezone, booking }) =>
+    booking && startTimezone === null && !deletedIds.has(id)
+      ? buildUpdateOps(state, 'booking', booking.id, {
+          checkInTime: booking.checkInTime && replaceZone(booking.checkInTime),
+          checkOutTime: booking.checkOutTime && replaceZone(booking.checkOutTime),
+        })
+      : [],
+  );
 }

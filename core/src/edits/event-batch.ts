@@ -7,7 +7,7 @@ import {
 import { createId } from '../create-id.ts';
 import { getPlanDay, getTripPlan, type TripPlan } from '../plan/index.ts';
 import { eventFieldsSchema, type Fields, type Op } from '../schemas/index.ts';
-import { convertToInstant, type LocalTime } from '../time/index.ts';
+import { convertToInstant } from '../time/index.ts';
 import { isJourney } from '../travel/index.ts';
 import { buildDraftOps, isLiveEvent } from './draft-ops.ts';
 import {
@@ -19,7 +19,7 @@ import {
   resolveNightCount,
   type EventDraft,
 } from './event-draft.ts';
-import type { EventChanges, NewEvent } from './event-input.ts';
+import type { EventChanges, EventPosition, NewEvent } from './event-input.ts';
 import { PlaceResolver } from './place-resolver.ts';
 import { assignSortOrders } from './sort-order.ts';
 
@@ -51,7 +51,7 @@ export class EventBatch {
     if (this.hasEvent(id)) {
       return this;
     }
-    const { dayId, title, startTime = null } = changes;
+    const { dayId, title } = changes;
     // Parsed once for its defaults, since `applyChanges` sets the day and the title of each event.
     this.defaultFields ??= eventFieldsSchema.parse({ dayId, title });
     const draft: EventDraft = {
@@ -63,9 +63,7 @@ export class EventBatch {
       booking: null,
     };
     const startTimezone =
-      changes.startTimezone ??
-      changes.place?.timezone ??
-      this.findInheritedTimezone(dayId, startTime);
+      changes.startTimezone ?? changes.place?.timezone ?? this.findInheritedTimezone(changes);
     this.deletedEventIds.delete(id);
     this.applyChanges(draft, { ...changes, startTimezone });
     this.insertDraft(draft);
@@ -107,11 +105,14 @@ export class EventBatch {
     ];
   }
 
-  /** Returns the zone where the event before `startTime` on that day ends; null is the trip's. */
-  findInheritedTimezone(dayId: string, startTime: LocalTime | null): string | null {
+  /**
+   * Returns the zone where the event before `startTime` on that day ends; null is the trip's.
+   * A stay is where its day ends, even if its check-in opens before the journey to it.
+   */
+  findInheritedTimezone({ dayId, startTime = null, type }: EventPosition): string | null {
     const siblings = listZoneSources(this.getDayDrafts(dayId));
     const laterIndex = siblings.findIndex(
-      (draft) => startTime !== null && (draft.startTime ?? '') > startTime,
+      (draft) => type !== 'lodging' && startTime !== null && (draft.startTime ?? '') > startTime,
     );
     let previousDraft = laterIndex === -1 ? siblings.at(-1) : siblings[laterIndex - 1];
     const dayIndex = getPlanDay(this.plan, dayId).index;

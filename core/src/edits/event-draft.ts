@@ -28,9 +28,17 @@ export function getEndTimezone(draft: EventDraft): string | null {
   return draft.endTimezone ?? draft.endPlaceTimezone ?? draft.startTimezone;
 }
 
+/** Without a time, a place or a booking, an event's zone was never shown to the user. */
+export function hasProvisionalZone(
+  event: Pick<EventDraft, 'startTime' | 'placeId' | 'endPlaceId' | 'booking'>,
+): boolean {
+  return !event.startTime && !event.placeId && !event.endPlaceId && !event.booking;
+}
+
 /** Leaves out the stays of a day with a journey, whose check-in time can precede the arrival. */
 export function listZoneSources(dayDrafts: EventDraft[]): EventDraft[] {
-  return dayDrafts.some(isJourney) ? dayDrafts.filter(({ type }) => type !== 'lodging') : dayDrafts;
+  const drafts = dayDrafts.filter((draft) => !hasProvisionalZone(draft));
+  return drafts.some(isJourney) ? drafts.filter(({ type }) => type !== 'lodging') : drafts;
 }
 
 /**

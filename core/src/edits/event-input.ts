@@ -14,6 +14,9 @@ export interface EventChanges extends Partial<
   booking?: BookingInput | null;
 }
 
+/** The fields that decide from which event another inherits its zone. */
+export type EventPosition = Pick<NewEvent, 'dayId' | 'startTime' | 'type'>;
+
 export interface NewEvent extends EventChanges {
   /** A new id by default. */
   id?: string;

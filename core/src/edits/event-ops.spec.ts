@@ -91,10 +91,24 @@ describe('buildAddEventOps', () => {
     ],
     [
       'the zone of the stay before it',
-      [{ type: 'lodging', startTimezone: 'Asia/Tokyo' }],
+      [{ type: 'lodging', startTime: '15:00', startTimezone: 'Asia/Tokyo' }],
       {},
       0,
       'Asia/Tokyo',
+    ],
+    [
+      "the zone where the day's journey ends, if it is a stay",
+      [MADRID_FLIGHT],
+      { type: 'lodging', startTime: '11:00' },
+      0,
+      'Europe/Madrid',
+    ],
+    [
+      'the zone from before an event without a time or a place',
+      [MADRID_FLIGHT, { dayIndex: 1 }],
+      { startTime: '18:00' },
+      1,
+      'Europe/Madrid',
     ],
     ['the zone where an earlier day ends', [MADRID_FLIGHT], {}, 2, 'Europe/Madrid'],
     [

@@ -1,4 +1,4 @@
-export { buildRebookOps } from './booking-ops.ts';
+export { buildBookingZoneOps, buildRebookOps } from './booking-ops.ts';
 export * from './change-dates.ts';
 export * from './edit-result.ts';
 export * from './event-batch.ts';
@@ -6,6 +6,7 @@ export * from './event-form/index.ts';
 export * from './event-input.ts';
 export * from './event-ops.ts';
 export * from './parse-coordinates.ts';
+export { isLink } from './parse-map-link.ts';
 export * from './place-ops.ts';
 export * from './plan-visit.ts';
 export {

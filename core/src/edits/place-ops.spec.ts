@@ -1,12 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { buildTripState, commitOps } from '../../test/build-trip.ts';
-import { CASTLE } from '../../test/places.ts';
+import { CASTLE, MADRID_AIRPORT } from '../../test/places.ts';
 import { buildPlanAfter } from '../../test/plan-summary.ts';
 import type { GazetteerPlace } from '../schemas/index.ts';
 import {
   buildSavePlaceOps,
   buildUnsavePlaceOps,
   convertGazetteerPlace,
+  findNearbyTimezone,
   listSavedPlaces,
 } from './place-ops.ts';
 
@@ -70,5 +71,17 @@ describe('buildUnsavePlaceOps', () => {
     const plan = buildPlanAfter(state, buildUnsavePlaceOps(state, listSavedPlaces(state)[0].id));
 
     expect(plan.days[0].events[0].place).toMatchObject({ name: 'Castle', savedByUser: false });
+  });
+});
+
+describe('findNearbyTimezone', () => {
+  const state = buildTripState({ events: [{ place: CASTLE }, { place: MADRID_AIRPORT }] });
+
+  it("returns the zone of the trip's place in the same region", () => {
+    expect(findNearbyTimezone(state, { lat: 40.42, lng: -3.7 })).toBe('Europe/Madrid');
+  });
+
+  it('returns null far from every place of the trip', () => {
+    expect(findNearbyTimezone(state, { lat: 48.86, lng: 2.35 })).toBeNull();
   });
 });

@@ -6,7 +6,8 @@ import {
 } from '../change-sets/index.ts';
 import { createId } from '../create-id.ts';
 import { listPlanEvents, type PlanEvent, type TripPlan } from '../plan/index.ts';
-import type { Fields, GazetteerPlace, Op, Place } from '../schemas/index.ts';
+import type { Coordinates, Fields, GazetteerPlace, Op, Place } from '../schemas/index.ts';
+import { computeStraightDistanceM, isSameRegion } from '../travel/index.ts';
 import type { PlaceInput } from './event-input.ts';
 
 export function convertGazetteerPlace(place: GazetteerPlace): Fields<'place'> {
@@ -47,6 +48,16 @@ function listEventPlaces({ place, endPlace }: PlanEvent): Place[] {
 export function findTripPlace(state: TripState, place: PlaceInput): Place | undefined {
   const copies = listCopies(state, place);
   return copies.find((copy) => copy.savedByUser) ?? copies[0];
+}
+
+/** Returns the zone of the trip's nearest place in the region of `location`, if there is one. */
+export function findNearbyTimezone(state: TripState, location: Coordinates): string | null {
+  const getDistanceM = (place: Place): number => computeStraightDistanceM(location, place);
+  const nearestPlace = listLiveRecords(state.place)
+    .filter((place) => place.timezone !== null && isSameRegion(location, place))
+    .sort((first, second) => getDistanceM(first) - getDistanceM(second))
+    .at(0);
+  return nearestPlace?.timezone ?? null;
 }
 
 export function listSavedPlaces(state: TripState): Place[] {

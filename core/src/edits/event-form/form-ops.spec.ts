@@ -2,7 +2,9 @@ import { describe, expect, it } from 'vitest';
 import { commitOps } from '../../../test/build-trip.ts';
 import { openEventForm } from '../../../test/event-form.ts';
 import { CASTLE, MADRID_HOTEL, NEW_YORK_FLIGHT, TOKYO_FLIGHT } from '../../../test/places.ts';
+import { createId } from '../../create-id.ts';
 import { buildDeleteEventOps, buildUpdateEventOps } from '../event-ops.ts';
+import { buildEventFormOps } from './form-ops.ts';
 
 const STAY = {
   type: 'lodging',
@@ -57,6 +59,21 @@ describe('moving to another day', () => {
 
     expect(form.saveChanges({ dayId: form.plan.days[1].id }).booking).toMatchObject(STAY.booking);
   });
+});
+
+it("stores no zone for a new event that only has the trip's", () => {
+  const { state, values } = openEventForm({ startTime: '10:00' });
+
+  const ops = buildEventFormOps({ state, eventId: createId() }, values, values);
+
+  expect(ops).toMatchObject([{ op: 'create', after: { startTimezone: null } }]);
+});
+
+it('gives a first start time the zone of a journey that was added after the event', () => {
+  const flight = { type: 'flight', startTime: '12:00', endPlace: MADRID_HOTEL };
+  const form = openEventForm({ dayIndex: 1 }, { events: [flight] });
+
+  expect(form.saveChanges({ startTime: '20:00' }).startZone).toBe('Europe/Madrid');
 });
 
 it('keeps the zone that the form shows when a place in another zone is saved', () => {

@@ -15,6 +15,7 @@ import { computeEventTiming } from './form-timing.ts';
 import {
   convertEventToFormValues,
   EMPTY_BOOKING_VALUES,
+  isCheckInOnDayBefore,
   type EventFormContext,
   type EventFormValues,
 } from './form-values.ts';
@@ -33,8 +34,7 @@ function convertValuesToBooking(
   const { startTime, checkOutTime } = values;
   const isStay = values.type === 'lodging';
   const checkInTime = isStay ? startTime : values.checkInTime;
-  const isDayBefore = checkInTime && startTime && checkInTime > startTime;
-  const checkInDate = isDayBefore ? addDaysToDate(bookedDate, -1) : bookedDate;
+  const checkInDate = isCheckInOnDayBefore(values) ? addDaysToDate(bookedDate, -1) : bookedDate;
   const checkOutDate = isStay ? addDaysToDate(bookedDate, values.nightCount) : values.returnDate;
   return {
     provider: values.provider.trim(),
@@ -49,7 +49,7 @@ function convertValuesToBooking(
 /** Leaves out the values that do not apply to the event's type. */
 function convertValuesToEvent(context: EventFormContext, values: EventFormValues): NewEvent {
   const { type, startTime, place, reminderOffsetMin } = values;
-  const { day, startZone, durationMin } = computeEventTiming(context, values);
+  const { day, startTimezone, startZone, durationMin } = computeEventTiming(context, values);
   const bookedDate = findBooking(context.state, context.eventId)?.bookedDate ?? day.date;
   return {
     type,
@@ -59,7 +59,7 @@ function convertValuesToEvent(context: EventFormContext, values: EventFormValues
     durationMin: type === 'lodging' ? 0 : durationMin,
     place,
     endPlace: isJourney(values) ? values.endPlace : null,
-    startTimezone: startZone,
+    startTimezone,
     endTimezone: isJourney(values) ? values.endTimezone : null,
     nightCount: type === 'lodging' ? values.nightCount : null,
     note: values.note.trim(),
@@ -72,6 +72,10 @@ function listEventChanges(before: NewEvent, after: NewEvent): EventChanges {
   const changes = pickChanges(before, after);
   if (before.booking && changes.booking) {
     changes.booking = pickChanges(before.booking, changes.booking);
+  }
+  // An untimed event's stored zone can differ from the one that the form shows.
+  if (before.startTime === null && (after.startTime !== null || changes.booking)) {
+    changes.startTimezone = after.startTimezone;
   }
   // Unless they are given, `EventBatch` derives these from a new place or check-out time.
   return {

@@ -1,4 +1,4 @@
-import type { PlanDay } from '../../plan/index.ts';
+import { getTripPlan, type PlanDay } from '../../plan/index.ts';
 import {
   addDaysToDate,
   convertToInstant,
@@ -12,7 +12,7 @@ import {
 import { isJourney } from '../../travel/index.ts';
 import { parseDuration } from '../parse-duration.ts';
 import {
-  getInheritedTimezone,
+  findInheritedTimezone,
   getNearestDay,
   type EventFormContext,
   type EventFormValues,
@@ -21,6 +21,8 @@ import {
 /** When the event of a form takes place. */
 export interface EventTiming {
   day: PlanDay;
+  /** The zone to store. Null follows the trip's, also when that is corrected later. */
+  startTimezone: string | null;
   startZone: string;
   endZone: string;
   /** 0 while the duration is unreadable. */
@@ -56,10 +58,13 @@ export function computeEventTiming(
   context: EventFormContext,
   values: EventFormValues,
 ): EventTiming {
-  const { startTime, arrivalTime, place, endPlace } = values;
+  const { type, startTime, arrivalTime, place, endPlace } = values;
   const day = getNearestDay(context.state, values.dayId);
-  const startZone =
-    values.startTimezone ?? place?.timezone ?? getInheritedTimezone(context, day.id, startTime);
+  const startTimezone =
+    values.startTimezone ??
+    place?.timezone ??
+    findInheritedTimezone(context, { dayId: day.id, startTime, type });
+  const startZone = startTimezone ?? getTripPlan(context.state).timezone;
   const endZone = isJourney(values)
     ? (values.endTimezone ?? endPlace?.timezone ?? startZone)
     : startZone;
@@ -70,5 +75,5 @@ export function computeEventTiming(
       : readDurationMinutes(values.durationText);
   const hasEnd = start !== null && durationMin > 0 && durationMin <= MINUTES_PER_DAY;
   const end = hasEnd ? convertToWallClock(start + durationMin * MS_PER_MINUTE, endZone) : null;
-  return { day, startZone, endZone, durationMin, end };
+  return { day, startTimezone, startZone, endZone, durationMin, end };
 }

@@ -10,7 +10,8 @@ import {
 import { DEFAULT_TEXT_FORMATTERS } from '../../trip-check/index.ts';
 import { isJourney } from '../../travel/index.ts';
 import { EventBatch } from '../event-batch.ts';
-import type { PlaceInput } from '../event-input.ts';
+import { hasProvisionalZone } from '../event-draft.ts';
+import type { EventPosition, PlaceInput } from '../event-input.ts';
 
 export interface BookingFormValues {
   /** The other booking values are ignored while this is false. */
@@ -73,17 +74,23 @@ export function getNearestDay(state: TripState, dayId: string): PlanDay {
   return days.find((day) => day.date >= date) ?? days[days.length - 1];
 }
 
-/** Returns the zone where the previous event ends. The edited event itself is left out. */
-export function getInheritedTimezone(
+/** Like `EventBatch.findInheritedTimezone`, but the edited event itself is left out. */
+export function findInheritedTimezone(
   { state, eventId }: EventFormContext,
-  dayId: string,
-  startTime: LocalTime | null,
-): string {
+  position: EventPosition,
+): string | null {
   const batch = new EventBatch(state);
   if (batch.hasEvent(eventId)) {
     batch.deleteEvent(eventId);
   }
-  return batch.findInheritedTimezone(dayId, startTime) ?? getTripPlan(state).timezone;
+  return batch.findInheritedTimezone(position);
+}
+
+/** A check-in time after the start time belongs to the day before the event. */
+export function isCheckInOnDayBefore({ type, startTime, checkInTime }: EventFormValues): boolean {
+  return (
+    type !== 'lodging' && startTime !== null && checkInTime !== null && checkInTime > startTime
+  );
 }
 
 export function createEmptyFormValues(dayId: string): EventFormValues {
@@ -124,13 +131,18 @@ function convertBookingToValues({ type, booking, startZone }: PlanEvent): Bookin
   };
 }
 
-/** An event that only inherited its zone inherits again when it moves to a day in another city. */
+/** An event that only inherited its zone inherits again when it gets another day or time. */
+function isZoneInherited(state: TripState, event: PlanEvent): boolean {
+  const inheritedZone =
+    findInheritedTimezone({ state, eventId: event.id }, event) ?? getTripPlan(state).timezone;
+  return (
+    hasProvisionalZone(event) ||
+    (!event.place && !isJourney(event) && event.startZone === inheritedZone)
+  );
+}
+
 export function convertEventToFormValues(state: TripState, event: PlanEvent): EventFormValues {
-  const { id: eventId, type, title, dayId, startTime, place, endPlace, endTimezone } = event;
-  const isZoneInherited =
-    !place &&
-    !isJourney(event) &&
-    event.startZone === getInheritedTimezone({ state, eventId }, dayId, startTime);
+  const { type, title, dayId, startTime, place, endPlace, endTimezone } = event;
   return {
     ...convertBookingToValues(event),
     type,
@@ -141,7 +153,7 @@ export function convertEventToFormValues(state: TripState, event: PlanEvent): Ev
     arrivalTime: null,
     place,
     endPlace,
-    startTimezone: isZoneInherited ? null : event.startZone,
+    startTimezone: isZoneInherited(state, event) ? null : event.startZone,
     endTimezone,
     nightCount: getNightCount(event),
     note: event.note,

@@ -5,6 +5,7 @@ export {
   convertEventToFormValues,
   createEmptyFormValues,
   formatDurationText,
+  isCheckInOnDayBefore,
   type EventFormContext,
   type EventFormValues,
 } from './form-values.ts';

@@ -51,6 +51,20 @@ describe('EditTripScreen', () => {
     expect(getTrip().plan).toMatchObject({ timezone: 'Europe/Oslo', currency: 'EUR' });
   });
 
+  it("keeps a stay's local check-out time when the trip's zone is corrected", async () => {
+    const stay = { type: 'lodging', booking: { checkOutTime: '2027-06-04T11:00:00+01:00' } };
+    const { getTrip } = await renderScreen('EditTrip', { trip: { events: [stay] } });
+
+    await pressControl(/^Time zone, /);
+    await fillField('Search', 'Tokyo');
+    await pressControl(/Tokyo/, 'radio');
+    await pressControl('Save');
+
+    expect(listPlanEvents(getTrip().plan)).toMatchObject([
+      { startZone: 'Asia/Tokyo', booking: { checkOutTime: '2027-06-04T02:00:00.000Z' } },
+    ]);
+  });
+
   it.each([
     ['Move the plan', ['2027-06-05', '2027-06-08']],
     ['Keep events on their dates', ['2027-06-04', '2027-06-07']],

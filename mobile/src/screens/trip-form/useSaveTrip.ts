@@ -1,4 +1,5 @@
 import {
+  buildBookingZoneOps,
   buildDateChangeOps,
   buildUpdateOps,
   listDifferentFields,
@@ -43,6 +44,7 @@ export function useSaveTrip(
         : await resolveDestination(values);
     const changedDetails = pickValues(details, listDifferentFields(initialValues, details));
 
+    const hasNewZone = details.timezone !== initialValues.timezone;
     const hasNewDates = startDate !== initialValues.startDate || endDate !== initialValues.endDate;
     const answers = hasNewDates ? await askDateChange(dialogs, plan, { startDate, endDate }) : null;
     if (hasNewDates && !answers) {
@@ -50,10 +52,14 @@ export function useSaveTrip(
     }
     await commitChangeSet({
       description: hasNewDates ? "Changed the trip's dates" : 'Edited the trip',
-      buildOps: (state) => [
-        ...(answers ? buildDateOps(state, answers) : []),
-        ...buildUpdateOps(state, 'trip', plan.id, changedDetails),
-      ],
+      buildOps: (state) => {
+        const dateOps = answers ? buildDateOps(state, answers) : [];
+        return [
+          ...dateOps,
+          ...buildUpdateOps(state, 'trip', plan.id, changedDetails),
+          ...(hasNewZone ? buildBookingZoneOps(state, details.timezone, dateOps) : []),
+        ];
+      },
     });
     return true;
   };

@@ -1,3 +1,4 @@
+import { isCheckInOnDayBefore } from '@daybyday/core';
 import type { ReactElement } from 'react';
 import {
   Card,
@@ -13,13 +14,15 @@ import type { EventFormProps } from './useEventForm';
 interface BookingTimeFieldProps extends EventFormProps {
   name: 'checkInTime' | 'checkOutTime';
   label: string;
+  hint?: string;
 }
 
-function BookingTimeField({ form, name, label }: BookingTimeFieldProps): ReactElement {
+function BookingTimeField({ form, name, label, hint }: BookingTimeFieldProps): ReactElement {
   return (
     <DateTimeField
       mode="time"
       label={label}
+      hint={hint}
       placeholder="None"
       error={form.formState.errors[name]?.message}
       value={form.values[name]}
@@ -72,7 +75,14 @@ function BookingDetailFields({ form }: EventFormProps): ReactElement {
       />
       <Columns>
         <FormTextField control={control} name="seat" label={labels.seat} autoCorrect={false} />
-        {!isStay && <BookingTimeField form={form} name="checkInTime" label="Check-in time" />}
+        {!isStay && (
+          <BookingTimeField
+            form={form}
+            name="checkInTime"
+            label="Check-in time"
+            hint={isCheckInOnDayBefore(values) ? 'The day before' : undefined}
+          />
+        )}
       </Columns>
       {hasReturn && <ReturnFields form={form} />}
     </>

@@ -97,6 +97,14 @@ describe('a booking', () => {
     });
   });
 
+  it('says that a check-in time after the departure time is on the day before', async () => {
+    await renderEvent('EventEditor', { type: 'flight', startTime: '00:30', booking: {} });
+
+    await pickDateTime('Check-in time', '22:00');
+
+    expect(screen.getByText('The day before')).toBeOnTheScreen();
+  });
+
   it('lasts several days for a hire car', async () => {
     const { getEvent } = await renderEvent('EventEditor', { type: 'transport', booking: {} });
 

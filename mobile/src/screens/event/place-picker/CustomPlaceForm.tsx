@@ -1,25 +1,40 @@
-import type { Coordinates, PlaceSelection } from '@daybyday/core';
+import { findNearbyTimezone, type Coordinates, type PlaceSelection } from '@daybyday/core';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button, FormField, FormTextField, useFormSubmit } from '../../../components';
 import { usePlatform } from '../../../context/PlatformContext';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useTripState } from '../../../hooks/useTripState';
 import { SPACING } from '../../../theme';
 import type { CustomPlaceFormHandle } from './custom-place-schema';
 import { PinMap } from './PinMap';
 
 export interface CustomPlaceFormProps {
+  tripId: string;
   form: CustomPlaceFormHandle;
   center: Coordinates | null;
   onSelect: (selection: PlaceSelection) => void;
 }
 
-export function CustomPlaceForm({ form, center, onSelect }: CustomPlaceFormProps): ReactElement {
+export function CustomPlaceForm({
+  tripId,
+  form,
+  center,
+  onSelect,
+}: CustomPlaceFormProps): ReactElement {
   const { config } = usePlatform();
+  const state = useTripState(tripId);
   const hasMap = useIsOnline() && config.hasMapsKey;
   const { control } = form;
   const { submitForm } = useFormSubmit(form, async ({ coordinates, ...fields }) =>
-    onSelect({ place: { providerPlaceId: null, ...fields, ...coordinates } }),
+    onSelect({
+      place: {
+        providerPlaceId: null,
+        ...fields,
+        ...coordinates,
+        timezone: findNearbyTimezone(state, coordinates),
+      },
+    }),
   );
   return (
     <>

@@ -1,5 +1,5 @@
 import { buildSavePlaceOps } from '@daybyday/core';
-import { CASTLE, TOWER } from '@daybyday/core/test/places';
+import { CASTLE, MADRID_AIRPORT, TOWER } from '@daybyday/core/test/places';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { openField, pickPlace, renderNewEvent } from '../../../../test/event/render-event';
 import { fillField, pressControl } from '../../../../test/render-actions';
@@ -63,8 +63,8 @@ describe('the place search', () => {
 });
 
 describe("a place of the user's own", () => {
-  async function openCustomForm() {
-    const app = await renderNewEvent({ placeName: 'Tasca Azul' });
+  async function openCustomForm({ placeName = 'Tasca Azul', trip = {} } = {}) {
+    const app = await renderNewEvent({ placeName }, { trip });
     await openField('Place');
     await screen.findByText(/^Nothing found/);
     await pressControl('Add your own place');
@@ -89,6 +89,23 @@ describe("a place of the user's own", () => {
     await pressControl('Save');
 
     expect(getEvent().place).toMatchObject({ name: 'Tasca Azul', lat: 38.71, lng: -9.13 });
+  });
+
+  it("takes the zone of the trip's places around it", async () => {
+    const events = [{ dayIndex: 2, place: MADRID_AIRPORT }];
+    const { getTrip } = await openCustomForm({ trip: { events } });
+
+    await fillField('Coordinates or map link', '40.42, -3.70');
+    await pressControl('Use this place');
+    await pressControl('Save');
+
+    expect(getTrip().plan.days[0].events[0].startZone).toBe('Europe/Madrid');
+  });
+
+  it('is not named after a short link that was pasted into the search', async () => {
+    await openCustomForm({ placeName: 'https://maps.example.com/abc' });
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
   });
 
   it('says why a link cannot be used', async () => {

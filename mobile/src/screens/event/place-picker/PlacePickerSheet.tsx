@@ -68,7 +68,12 @@ export function PlacePickerSheet({
       onClose={isCustom ? closeCustomForm : onClose}
     >
       {isCustom ? (
-        <CustomPlaceForm form={customForm} center={center} onSelect={selectPlace} />
+        <CustomPlaceForm
+          tripId={plan.id}
+          form={customForm}
+          center={center}
+          onSelect={selectPlace}
+        />
       ) : (
         <PlaceSearch
           scope={scope}

@@ -1,4 +1,4 @@
-import { parseCoordinates, placeFieldsSchema } from '@daybyday/core';
+import { isLink, parseCoordinates, placeFieldsSchema } from '@daybyday/core';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -23,7 +23,7 @@ export type CustomPlaceFormHandle = UseFormReturn<
 
 /** What the user searched for is the place's name, unless it is coordinates or a map link. */
 export function convertQueryToValues(query: string): z.input<typeof customPlaceSchema> {
-  return parseCoordinates(query).status === 'ok'
+  return isLink(query) || parseCoordinates(query).status === 'ok'
     ? { name: '', address: '', coordinates: query }
     : { name: query.trim(), address: '', coordinates: '' };
 }
