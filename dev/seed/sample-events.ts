@@ -42,6 +42,7 @@ export const SAMPLE_EVENTS: EventInput[] = [
     durationMin: 75,
     place: {
       name: 'Time Out Market',
+      providerPlaceId: 'place:lisbon:time-out-market',
       address: 'Av. 24 de Julho',
       category: 'restaurant',
       lat: 38.7071,
@@ -71,6 +72,7 @@ export const SAMPLE_EVENTS: EventInput[] = [
     note: 'Buy tickets ahead',
     place: {
       name: 'Belém Tower',
+      providerPlaceId: 'place:lisbon:belem-tower',
       address: 'Av. Brasília',
       category: 'sight',
       lat: 38.6916,
@@ -85,6 +87,7 @@ export const SAMPLE_EVENTS: EventInput[] = [
     durationMin: 90,
     place: {
       name: 'São Jorge Castle',
+      providerPlaceId: 'place:lisbon:sao-jorge-castle',
       address: 'Rua de Santa Cruz do Castelo',
       category: 'sight',
       lat: 38.7139,
@@ -99,6 +102,7 @@ export const SAMPLE_EVENTS: EventInput[] = [
     durationMin: 60,
     place: {
       name: 'Fado Museum',
+      providerPlaceId: 'place:lisbon:fado-museum',
       address: 'Largo do Chafariz de Dentro',
       category: 'museum',
       lat: 38.7112,
@@ -114,6 +118,7 @@ export const SAMPLE_EVENTS: EventInput[] = [
     durationMin: 105,
     place: {
       name: 'Cervejaria Ramiro',
+      providerPlaceId: 'place:lisbon:cervejaria-ramiro',
       address: 'Av. Almirante Reis',
       category: 'restaurant',
       lat: 38.7206,
@@ -128,6 +133,7 @@ export const SAMPLE_EVENTS: EventInput[] = [
     durationMin: 90,
     place: {
       name: 'National Tile Museum',
+      providerPlaceId: 'place:lisbon:national-tile-museum',
       address: 'Rua da Madre de Deus',
       category: 'museum',
       lat: 38.7249,

@@ -25,6 +25,7 @@ const PACKING_ITEMS: FieldsInput<'packingItem'>[] = [
 
 const SAVED_PLACE: FieldsInput<'place'> = {
   name: 'Miradouro da Senhora do Monte',
+  providerPlaceId: 'place:lisbon:miradouro-da-senhora-do-monte',
   address: 'Graça',
   category: 'viewpoint',
   lat: 38.7191,

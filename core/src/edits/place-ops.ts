@@ -5,9 +5,9 @@ import {
   type TripState,
 } from '../change-sets/index.ts';
 import { createId } from '../create-id.ts';
-import { listPlanEvents, type PlanEvent, type TripPlan } from '../plan/index.ts';
+import { listPlanEvents, type PlanDay, type PlanEvent, type TripPlan } from '../plan/index.ts';
 import type { Coordinates, Fields, GazetteerPlace, Op, Place } from '../schemas/index.ts';
-import { computeStraightDistanceM, isSameRegion } from '../travel/index.ts';
+import { findNearestLocation, isSameRegion } from '../travel/index.ts';
 import type { PlaceInput } from './event-input.ts';
 
 export function convertGazetteerPlace(place: GazetteerPlace): Fields<'place'> {
@@ -52,12 +52,15 @@ export function findTripPlace(state: TripState, place: PlaceInput): Place | unde
 
 /** Returns the zone of the trip's nearest place in the region of `location`, if there is one. */
 export function findNearbyTimezone(state: TripState, location: Coordinates): string | null {
-  const getDistanceM = (place: Place): number => computeStraightDistanceM(location, place);
-  const nearestPlace = listLiveRecords(state.place)
-    .filter((place) => place.timezone !== null && isSameRegion(location, place))
-    .sort((first, second) => getDistanceM(first) - getDistanceM(second))
-    .at(0);
-  return nearestPlace?.timezone ?? null;
+  const places = listLiveRecords(state.place).filter(
+    (place) => place.timezone !== null && isSameRegion(location, place),
+  );
+  return findNearestLocation(location, places)?.timezone ?? null;
+}
+
+/** Returns the place nearest to `location` at which an event of `day` starts or ends. */
+export function findNearestStop(day: PlanDay, location: Coordinates): Place | undefined {
+  return findNearestLocation(location, day.events.flatMap(listEventPlaces));
 }
 
 export function listSavedPlaces(state: TripState): Place[] {

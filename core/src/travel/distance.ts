@@ -24,3 +24,11 @@ export function computeRouteDistanceM(origin: Coordinates, destination: Coordina
 export function isSameRegion(first: Coordinates, second: Coordinates): boolean {
   return computeStraightDistanceM(first, second) <= REGION_RADIUS_M;
 }
+
+export function findNearestLocation<L extends Coordinates>(
+  origin: Coordinates,
+  locations: readonly L[],
+): L | undefined {
+  const distancesM = locations.map((location) => computeStraightDistanceM(origin, location));
+  return locations[distancesM.indexOf(Math.min(...distancesM))];
+}

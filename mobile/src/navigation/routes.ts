@@ -11,10 +11,13 @@ export type TabParamList = {
 
 /** Initial values of a new event. */
 export interface EventPrefill {
+  /** A new id by default. */
+  id?: string;
   type?: EventType;
   title?: string;
   startTime?: LocalTime;
   durationMin?: number;
+  nightCount?: number;
   note?: string;
   /** The name of a place that has no coordinates yet. */
   placeName?: string;

@@ -1,3 +1,4 @@
+export * from './CardButton';
 export * from './DayStrip';
 export * from './event-icons';
 export * from './EventRow';

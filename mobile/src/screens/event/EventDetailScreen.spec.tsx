@@ -32,6 +32,7 @@ describe('the event', () => {
     ['Bring a hat', { note: 'Bring a hat' }],
     ['2 nights', { type: 'lodging', nightCount: 2 }],
     ['Any time', { startTime: null }],
+    ['No time set', { type: 'lodging', startTime: '15:00' }],
     ['Reminder 30 min before', { startTime: '10:00' }],
     ['Reminder 1 day before', { startTime: '10:00', reminderOffsetMin: 1_440 }],
     ['Open 09:00–21:00', { place: { openingHours: { thu: '09:00-21:00', fri: 'closed' } } }],

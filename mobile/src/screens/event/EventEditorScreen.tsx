@@ -9,7 +9,7 @@ import { MissingEventScreen } from './MissingEventScreen';
 export function EventEditorScreen({ route: { params } }: RouteProps<'EventEditor'>): ReactElement {
   const state = useTripState(params.tripId);
   const isNew = 'dayId' in params;
-  const [eventId] = useState(() => (isNew ? createId() : params.eventId));
+  const [eventId] = useState(() => (isNew ? (params.prefill?.id ?? createId()) : params.eventId));
   // Read once, so that a companion's edit or deletion never replaces what the user has typed.
   const [initialValues] = useState(() => getInitialValues(state, params));
   if (!initialValues) {

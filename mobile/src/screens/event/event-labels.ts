@@ -1,4 +1,5 @@
-import type { EventType } from '@daybyday/core';
+import { getNightCount, isJourney, type EventType, type TripEvent } from '@daybyday/core';
+import { formatCount, type Formatters } from '../../format';
 
 interface EventLabels {
   type: string;
@@ -14,3 +15,19 @@ export const EVENT_LABELS: Record<EventType, EventLabels> = {
   lodging: { type: 'Stay', provider: 'Booked with', seat: 'Room' },
   other: { type: 'Other', provider: 'Booked with', seat: 'Seat' },
 };
+
+/** A visit can take place at any time, whereas a departure or a check-out has one that is unknown. */
+export function getUntimedLabel(event: { type: EventType }): string {
+  return isJourney(event) || event.type === 'lodging' ? 'No time set' : 'Any time';
+}
+
+/** "2 nights" or "1 h 30 min"; null without a duration. */
+export function describeLength(
+  event: Pick<TripEvent, 'type' | 'nightCount' | 'durationMin'>,
+  { formatDuration }: Formatters,
+): string | null {
+  if (event.type === 'lodging') {
+    return formatCount(getNightCount(event), 'night');
+  }
+  return event.durationMin > 0 ? formatDuration(event.durationMin) : null;
+}

@@ -6,6 +6,7 @@ import {
   renderCards,
   sendMessage,
 } from '../../../test/guide/render-guide';
+import { setKeyboardVisible } from '../../../test/keyboard';
 import { pressControl } from '../../../test/render-actions';
 
 const DRAFTS = [
@@ -21,6 +22,8 @@ async function applyMuseumCard() {
   const openGuide = () => act(async () => app.navigation.navigate('Guide', { tripId: app.tripId }));
   return { ...app, openGuide };
 }
+
+afterEach(() => setKeyboardVisible(false));
 
 it('groups the cards under one heading a day', async () => {
   await renderCards(DRAFTS);
@@ -155,4 +158,12 @@ it('keeps the cards approved when the commit fails', async () => {
 
   expect(screen.getByText(/^Couldn't save/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Apply 3 changes' })).toBeEnabled();
+});
+
+it('leaves the room above the keyboard to the message', async () => {
+  setKeyboardVisible(true);
+
+  await renderCards(DRAFTS);
+
+  expect(screen.queryByRole('button', { name: 'Approve all' })).toBeNull();
 });

@@ -1,8 +1,10 @@
 import { getCardDate } from '@daybyday/core';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button, Row, useBusyAction } from '../../components';
+import { MAX_TEXT_SCALE } from '../../components/Text';
 import { usePlatform } from '../../context/PlatformContext';
 import { formatCount } from '../../format';
 import { buildApplyRequest, listApprovableCards } from '../../guide/card-actions';
@@ -18,6 +20,9 @@ interface ApplyBarProps {
   chat: Chat;
 }
 
+/** Fits "Approve" at the default text size. */
+const MIN_BULK_ACTION_WIDTH = 72;
+
 /** Apply takes the approved cards of the whole chat; "Approve all" only the newest group of cards. */
 export function ApplyBar({ tripId, chat }: ApplyBarProps): ReactElement | null {
   const navigation = useNavigation();
@@ -26,6 +31,8 @@ export function ApplyBar({ tripId, chat }: ApplyBarProps): ReactElement | null {
   const state = useTripState(tripId);
   const decideCards = useDecideCards(tripId);
   const { runAction, isBusy } = useBusyAction();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const textScale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
   const { applicableCards } = chat.reviewer;
   const allCards = listCards(chat.turns.flat());
   const groupId = allCards.at(-1)?.proposal.groupId;
@@ -43,7 +50,8 @@ export function ApplyBar({ tripId, chat }: ApplyBarProps): ReactElement | null {
     navigation.dispatch(StackActions.popTo('Itinerary', { tripId, dayId: firstDay?.id }));
   }
 
-  if (cardCount === 0) {
+  // A small phone has no room above the keyboard for both this bar and a long message.
+  if (cardCount === 0 || isKeyboardVisible) {
     return null;
   }
   const bulkAction =
@@ -55,7 +63,13 @@ export function ApplyBar({ tripId, chat }: ApplyBarProps): ReactElement | null {
       : { label: 'Clear all', onPress: () => decideCards(applicableCards, { status: 'pending' }) };
   return (
     <Row align="stretch">
-      {cardCount > 1 && <Button {...bulkAction} variant="outline" style={styles.bulkAction} />}
+      {cardCount > 1 && (
+        <Button
+          {...bulkAction}
+          variant="outline"
+          style={[styles.bulkAction, { minWidth: MIN_BULK_ACTION_WIDTH * textScale }]}
+        />
+      )}
       <Button
         label={changeCount > 0 ? `Apply ${formatCount(changeCount, 'change')}` : 'Apply'}
         size="large"

@@ -3,19 +3,23 @@ import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { Button, Row, SwitchRow, Text } from '../../components';
+import { Row, SwitchRow, Text } from '../../components';
+import { CardButton } from '../../components/event';
 import { getCardPhase } from './card-phase';
 import type { ProposalCardProps } from './card-props';
 import { DateChoice } from './DateChoice';
 
+const WITHDRAW_HINT = 'Withdraws your answer';
+
 function RejectButton({ card, onDecide }: ProposalCardProps): ReactElement {
   const isRejected = card.status === 'rejected';
   return (
-    <Button
+    <CardButton
       label={isRejected ? 'Rejected' : 'Reject'}
       variant={isRejected ? 'destructive' : 'outline'}
       icon={isRejected ? X : undefined}
-      isFlexible
+      aria-selected={isRejected}
+      accessibilityHint={isRejected ? WITHDRAW_HINT : undefined}
       onPress={() => onDecide({ status: isRejected ? 'pending' : 'rejected' })}
     />
   );
@@ -24,11 +28,12 @@ function RejectButton({ card, onDecide }: ProposalCardProps): ReactElement {
 function ApproveButton({ card, review, onDecide }: ProposalCardProps): ReactElement {
   const isApproved = getCardPhase(card, review) === 'approved';
   return (
-    <Button
+    <CardButton
       label={isApproved ? 'Approved' : 'Approve'}
       variant={isApproved ? 'primary' : 'tonal'}
       icon={isApproved ? Check : undefined}
-      isFlexible
+      aria-selected={isApproved}
+      accessibilityHint={isApproved ? WITHDRAW_HINT : undefined}
       isDisabled={review.blocker !== null}
       onPress={() => onDecide({ status: isApproved ? 'pending' : 'approved' })}
     />
@@ -41,13 +46,16 @@ function EditorButton({ plan, card }: ProposalCardProps): ReactElement {
   const isAddition = card.proposal.action === 'add';
 
   function openEditor(): void {
-    const { type, title, startTime, durationMin, note } = event;
+    const { type, title, startTime, durationMin, nightCount, note } = event;
     const day = plan.days.find((planDay) => planDay.date === date) ?? plan.days[0];
     const prefill = {
+      // With the card's id, the card shows the saved event as already in the trip.
+      id: eventId,
       type,
       title,
       startTime: startTime ?? undefined,
       durationMin,
+      nightCount: nightCount ?? undefined,
       note,
       placeName: unresolvedPlaceName,
     };
@@ -56,7 +64,7 @@ function EditorButton({ plan, card }: ProposalCardProps): ReactElement {
   }
 
   const label = isAddition ? 'Add it myself' : 'Edit it myself';
-  return <Button label={label} variant="tonal" isFlexible onPress={openEditor} />;
+  return <CardButton label={label} variant="tonal" onPress={openEditor} />;
 }
 
 /** The questions and buttons of a card. Pressing a chosen button again withdraws the decision. */
@@ -83,7 +91,7 @@ export function CardControls(props: ProposalCardProps): ReactElement | null {
           onChange={(shouldKeepTicket) => saveChoices({ shouldKeepTicket })}
         />
       )}
-      <Row align="stretch">
+      <Row shouldWrap align="stretch">
         <RejectButton {...props} />
         {review.blocker === 'unresolved' ? (
           <EditorButton {...props} />

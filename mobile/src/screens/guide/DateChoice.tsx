@@ -31,7 +31,7 @@ export function DateChoice({ plan, card, review, onChoose }: DateChoiceProps): R
       <Text variant="captionStrong">
         {date && !day ? `${formatFullDate(date)} is outside your trip.` : 'Which date is this for?'}
       </Text>
-      <ChipGroup>
+      <ChipGroup role="radiogroup" aria-label="Date">
         {candidateDates.map((candidate) => (
           <Option
             key={candidate}

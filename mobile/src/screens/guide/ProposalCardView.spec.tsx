@@ -3,6 +3,7 @@ import { buildAddDraft } from '@daybyday/core/test/build-proposals';
 import { CATHEDRAL } from '@daybyday/core/test/places';
 import { screen } from '@testing-library/react-native';
 import { getCard, pressCardButton, renderCards } from '../../../test/guide/render-guide';
+import { pressControl } from '../../../test/render-actions';
 
 const eventId = createId();
 const trip = { events: [{ id: eventId, title: 'Mass', startTime: '08:00', place: CATHEDRAL }] };
@@ -108,6 +109,28 @@ describe('with a place that was not found', () => {
     await renderCards([draft]);
 
     expect(screen.getByText(/Tasca do Rio Azul/)).toBeOnTheScreen();
+  });
+
+  it('is in the trip once the user has added it', async () => {
+    await renderCards([draft]);
+
+    await pressCardButton('Lunch', 'Add it myself');
+    await pressControl('Save');
+
+    expect(getCard('Lunch').getByText('Already in your trip')).toBeOnTheScreen();
+  });
+
+  it("keeps a stay's nights when the user adds it", async () => {
+    const stay = buildAddDraft(
+      { type: 'lodging', title: 'Inn', nightCount: 2 },
+      { place: { name: 'Casa Azul' } },
+    );
+    const { getTrip } = await renderCards([stay]);
+
+    await pressCardButton('Inn', 'Add it myself');
+    await pressControl('Save');
+
+    expect(getTrip().plan.days[0].events).toMatchObject([{ nightCount: 2 }]);
   });
 
   it('opens the editor filled in', async () => {

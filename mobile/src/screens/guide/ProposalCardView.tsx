@@ -7,7 +7,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Route from 'lucide-react-native/icons/route';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
   Badge,
   Card,
@@ -34,6 +34,9 @@ const ACTION_BADGES: Record<ProposalAction, BadgeProps> = {
 };
 
 const CODE_LABELS = ['Code', 'Seat'];
+/** In points at the default text size. */
+const DETAIL_LABEL_WIDTH = 80;
+const MIN_DETAIL_VALUE_WIDTH = 120;
 
 function Fact({ icon, text }: { icon: IconComponent; text: string }): ReactElement {
   return (
@@ -46,17 +49,22 @@ function Fact({ icon, text }: { icon: IconComponent; text: string }): ReactEleme
   );
 }
 
+/** With large text, the value wraps onto a line below its label. */
 function DetailRow({ field }: { field: CardField }): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
-    <Row accessible align="baseline">
-      <Text variant="meta" style={styles.detailLabel}>
+    <Row accessible shouldWrap gap="xs" align="baseline">
+      <Text
+        variant="meta"
+        style={[styles.shrinking, { flexBasis: DETAIL_LABEL_WIDTH * fontScale }]}
+      >
         {field.label}
       </Text>
       <FieldText
         fields={[field]}
         variant={CODE_LABELS.includes(field.label) ? 'mono' : 'caption'}
         color="textPrimary"
-        style={styles.detailValue}
+        style={[styles.detailValue, { flexBasis: MIN_DETAIL_VALUE_WIDTH * fontScale }]}
       />
     </Row>
   );
@@ -78,7 +86,7 @@ export function ProposalCardView(props: ProposalCardProps): ReactElement {
         <FieldText fields={schedule} variant="meta" style={styles.shrinking} />
       </Row>
       <Stack gap="xs">
-        <FieldText fields={[title]} variant="heading" />
+        <FieldText role="heading" fields={[title]} variant="heading" />
         {place && <FieldText fields={[place]} variant="captionStrong" />}
         {(distance ?? hours) && (
           <Row shouldWrap gap={undefined} style={styles.facts}>
@@ -103,6 +111,5 @@ export function ProposalCardView(props: ProposalCardProps): ReactElement {
 const styles = StyleSheet.create({
   shrinking: { flexShrink: 1 },
   facts: { columnGap: SPACING.md, rowGap: 2 },
-  detailLabel: { flex: 3 },
-  detailValue: { flex: 7 },
+  detailValue: { flexGrow: 1, flexShrink: 1 },
 });

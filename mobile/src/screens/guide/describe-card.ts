@@ -7,14 +7,8 @@ import {
   type LocalDate,
   type TripPlan,
 } from '@daybyday/core';
-import {
-  capitalizeText,
-  describeDayHours,
-  formatCount,
-  formatTimezone,
-  joinDetails,
-  type Formatters,
-} from '../../format';
+import { describeDayHours, formatTimezone, joinDetails, type Formatters } from '../../format';
+import { describeLength, EVENT_LABELS, getUntimedLabel } from '../event/event-labels';
 import type { ProposalCardProps } from './card-props';
 
 /** One value of a card's event. */
@@ -51,17 +45,10 @@ function describeDate(date: LocalDate, { plan, formatDayAndDate }: TextContext):
   return day ? `Day ${day.index + 1}` : formatDayAndDate(date);
 }
 
-function describeLength(event: EventSummary, { formatDuration }: TextContext): string {
-  if (event.type === 'lodging') {
-    return formatCount(event.nightCount ?? 1, 'night');
-  }
-  return event.durationMin > 0 ? formatDuration(event.durationMin) : '';
-}
-
 function describeSchedule(event: EventSummary, context: TextContext): TextByLabel {
   return {
     Day: event.date && describeDate(event.date, context),
-    Time: event.startTime ? context.formatTime(event.startTime) : 'Any time',
+    Time: event.startTime ? context.formatTime(event.startTime) : getUntimedLabel(event),
     Length: describeLength(event, context),
   };
 }
@@ -92,7 +79,7 @@ function describeDetails(event: EventSummary, context: TextContext): TextByLabel
   const describeTimestamp = (timestamp?: string | null): string =>
     timestamp ? context.formatInstant(Date.parse(timestamp), zone) : '';
   return {
-    Type: capitalizeText(event.type),
+    Type: EVENT_LABELS[event.type].type,
     ...(isJourney(event)
       ? describeJourney(event, context)
       : { Clock: zone !== context.plan.timezone && formatTimezone(zone) }),

@@ -1,18 +1,11 @@
-import {
-  computeRouteDistanceM,
-  listDayLocations,
-  planVisit,
-  type Coordinates,
-  type Place,
-  type PlanDay,
-  type UnscheduledReason,
-} from '@daybyday/core';
+import { planVisit, type Place, type PlanDay, type UnscheduledReason } from '@daybyday/core';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { BottomSheet, Card, ListRow, Text } from '../../components';
 import { joinDetails, useFormatters } from '../../format';
 import { useNow } from '../../hooks/useNow';
 import { useTripPlan } from '../../hooks/useTripPlan';
+import { describeNearestStop } from '../event/describe-place';
 import { usePlaceActions } from './usePlaceActions';
 
 export interface DayPickerSheetProps {
@@ -22,8 +15,6 @@ export interface DayPickerSheetProps {
 
 interface DayRowProps extends DayPickerSheetProps {
   day: PlanDay;
-  /** Where `day` is spent. */
-  location: Coordinates | null;
 }
 
 /** A longer trip gets a list that schedules only the days in view. */
@@ -35,27 +26,21 @@ const UNSCHEDULED_TEXTS: Record<UnscheduledReason, string> = {
   no_free_time: 'No free time that suits it',
 };
 
-function DayRow({ place, day, location, onClose }: DayRowProps): ReactElement {
+function DayRow({ place, day, onClose }: DayRowProps): ReactElement {
   const plan = useTripPlan(place.tripId);
   const now = useNow();
   const { addVisit } = usePlaceActions(place.tripId);
-  const { formatDayTitle, formatDistance, formatTime } = useFormatters();
+  const formatters = useFormatters();
   const { event, unscheduledReason } = useMemo(
     () => planVisit(plan, day, place, now),
     [plan, day, place, now],
   );
 
-  function describeDay(): string | undefined {
-    if (day.events.length === 0) {
-      return 'Nothing planned yet';
-    }
-    const distanceM = location ? computeRouteDistanceM(location, place) : 0;
-    return distanceM > 0 ? `${formatDistance(distanceM)} from your plans` : undefined;
-  }
-
-  const title = formatDayTitle(day);
-  const subtitle = unscheduledReason ? UNSCHEDULED_TEXTS[unscheduledReason] : describeDay();
-  const timeText = event.startTime ? formatTime(event.startTime) : 'No time';
+  const dayText =
+    day.events.length === 0 ? 'Nothing planned yet' : describeNearestStop(place, day, formatters);
+  const title = formatters.formatDayTitle(day);
+  const subtitle = unscheduledReason ? UNSCHEDULED_TEXTS[unscheduledReason] : dayText;
+  const timeText = event.startTime ? formatters.formatTime(event.startTime) : 'No time';
   return (
     <ListRow
       aria-label={joinDetails(title, subtitle, timeText)}
@@ -77,19 +62,10 @@ function DayRow({ place, day, location, onClose }: DayRowProps): ReactElement {
 /** Lists each day with the time at which `place` fits into it. */
 export function DayPickerSheet({ place, onClose }: DayPickerSheetProps): ReactElement {
   const plan = useTripPlan(place.tripId);
-  const locations = useMemo(() => listDayLocations(plan), [plan]);
   const isLong = plan.days.length > MAX_DAYS_WITHOUT_LIST;
 
   function renderDay(day: PlanDay): ReactElement {
-    return (
-      <DayRow
-        key={day.id}
-        place={place}
-        day={day}
-        location={locations[day.index]}
-        onClose={onClose}
-      />
-    );
+    return <DayRow key={day.id} place={place} day={day} onClose={onClose} />;
   }
 
   return (

@@ -1,5 +1,5 @@
 import { buildSavePlaceOps, listSavedPlaces } from '@daybyday/core';
-import { CASTLE } from '@daybyday/core/test/places';
+import { CASTLE, CATHEDRAL, TOWER } from '@daybyday/core/test/places';
 import { screen } from '@testing-library/react-native';
 import { renderWithGazetteer } from '../../../test/event/render-event';
 import { fillField, pressControl } from '../../../test/render-actions';
@@ -47,6 +47,15 @@ it.each([3, 60])('puts a place on one of %i days at the time that it shows', asy
   await pressControl(/^Day 2 .*11:00$/);
 
   expect(getEvent()).toMatchObject({ title: 'Castle', date: '2027-06-04', startTime: '11:00' });
+});
+
+it("measures from each day's nearest stop", async () => {
+  const events = [TOWER, CATHEDRAL].map((place) => ({ dayIndex: 1, place }));
+  await renderSavedCastle({ trip: { events } });
+
+  await pressControl('Put on a day: Castle');
+
+  expect(screen.getByText('590 m from Cathedral')).toBeOnTheScreen();
 });
 
 it('says why a day has no time for a place, and adds it there untimed', async () => {

@@ -4,9 +4,15 @@ import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { Card, ListRow, Stack, TextField } from '../../components';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { formatCount } from '../../format';
 import { usePlaceSearch, type PlaceSearchResult } from '../../hooks/usePlaceSearch';
 import { formatCity, getCityValues, suggestTitle } from './destination';
 import { setFormValues, type TripFormProps, type TripFormValues } from './trip-form-schema';
+
+export interface DestinationFieldProps extends TripFormProps {
+  onDestinationFocusChange?: (isFocused: boolean) => void;
+}
 
 const MAX_SUGGESTIONS = 4;
 
@@ -20,11 +26,17 @@ function getHint({ status, places }: PlaceSearchResult): string | undefined {
   return undefined;
 }
 
-export function DestinationField({ form }: TripFormProps): ReactElement {
+export function DestinationField({
+  form,
+  onDestinationFocusChange,
+}: DestinationFieldProps): ReactElement {
   const { field, fieldState } = useController({ control: form.control, name: 'destination' });
   const [query, setQuery] = useState('');
   const search = usePlaceSearch({ query, category: 'city' });
   const destination = field.value ?? '';
+  const cities = search.places.slice(0, MAX_SUGGESTIONS);
+  const hint = getHint(search);
+  useAnnouncement(cities.length > 0 ? `${formatCount(cities.length, 'suggestion')} below` : hint);
 
   /** The title follows the destination until the user writes their own. */
   function changeDestination(values: Partial<TripFormValues>): void {
@@ -55,13 +67,15 @@ export function DestinationField({ form }: TripFormProps): ReactElement {
         autoCapitalize="words"
         autoCorrect={false}
         value={destination}
-        hint={getHint(search)}
+        hint={hint}
         error={fieldState.error?.message}
         onChange={changeText}
+        onFocus={() => onDestinationFocusChange?.(true)}
+        onBlur={() => onDestinationFocusChange?.(false)}
       />
-      {search.places.length > 0 && (
+      {cities.length > 0 && (
         <Card padding="rows">
-          {search.places.slice(0, MAX_SUGGESTIONS).map((city) => (
+          {cities.map((city) => (
             <ListRow
               key={city.id}
               aria-label={formatCity(city)}

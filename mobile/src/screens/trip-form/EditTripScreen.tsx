@@ -16,6 +16,7 @@ import { useTripRole } from '../../hooks/useTripRole';
 import { useUserData } from '../../hooks/useUserData';
 import { resetToTabs } from '../../navigation/actions';
 import type { RouteProps } from '../../navigation/routes';
+import { InvalidFieldHint } from '../event/InvalidFieldHint';
 import { tripFormSchema } from './trip-form-schema';
 import { TripForm } from './TripForm';
 import { useSaveTrip } from './useSaveTrip';
@@ -67,6 +68,7 @@ export function EditTripScreen({ route, navigation }: RouteProps<'EditTrip'>): R
   const footer = (
     <>
       {errorBanner}
+      <InvalidFieldHint errors={form.formState.errors} />
       <Button label="Save" size="large" isBusy={isSubmitting} onPress={submitForm} />
     </>
   );

@@ -15,7 +15,7 @@ export function InterestsField({
 
   return (
     <Field label="Interests">
-      <ChipGroup>
+      <ChipGroup role="group" aria-label="Interests">
         {INTERESTS.map((interest) => (
           <Chip
             key={interest}

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { setKeyboardVisible } from '../../../test/keyboard';
 import { fillField, pickDateTime, pressControl } from '../../../test/render-actions';
 import { renderApp } from '../../../test/render-app';
 
@@ -171,6 +172,15 @@ describe('NewTripScreen', () => {
     expect(screen.getAllByText('Choose a date')).toHaveLength(2);
   });
 
+  it('points to a missing date from beside the buttons', async () => {
+    await openForm();
+
+    await fillField('Title', 'Summer');
+    await pressControl('Start empty');
+
+    expect(screen.getByText('Check the marked fields first.')).toBeOnTheScreen();
+  });
+
   it('refuses a trip of 61 days', async () => {
     await openForm();
 
@@ -204,5 +214,26 @@ describe('NewTripScreen', () => {
     await pressControl('Back');
 
     expect(navigation.getCurrentRoute()?.name).toBe(routeName);
+  });
+});
+
+describe('with the keyboard open', () => {
+  beforeEach(() => setKeyboardVisible(true));
+  afterEach(() => setKeyboardVisible(false));
+
+  it("hides the buttons that would cover the destination's suggestions", async () => {
+    await openForm();
+
+    fireEvent(screen.getByLabelText('Destination'), 'focus');
+
+    expect(screen.queryByRole('button', { name: 'Build with guide' })).toBeNull();
+  });
+
+  it('keeps the buttons while the description is typed', async () => {
+    await openForm();
+
+    fireEvent(screen.getByLabelText('Anything else?'), 'focus');
+
+    expect(screen.getByRole('button', { name: 'Build with guide' })).toBeOnTheScreen();
   });
 });

@@ -7,6 +7,7 @@ import { useUserData } from '../../hooks/useUserData';
 import { resetToTabs } from '../../navigation/actions';
 import type { RouteProps } from '../../navigation/routes';
 import type { RegionalSettings } from '../../platform/device-services';
+import { InvalidFieldHint } from '../event/InvalidFieldHint';
 import { tripFormSchema, type TripFormValues } from './trip-form-schema';
 import { TripForm } from './TripForm';
 import { useResolveDestination } from './useResolveDestination';
@@ -37,6 +38,7 @@ export function NewTripScreen({ navigation }: RouteProps<'NewTrip'>): ReactEleme
   const resolveDestination = useResolveDestination();
   const [defaultValues] = useState(() => createDefaultValues(device.getRegionalSettings()));
   const [startMode, setStartMode] = useState<StartMode>();
+  const [isDestinationFocused, setIsDestinationFocused] = useState(false);
   const form = useZodForm(tripFormSchema, defaultValues);
   const allowLeaving = useDiscardPrompt(form.formState.isDirty);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
@@ -63,6 +65,7 @@ export function NewTripScreen({ navigation }: RouteProps<'NewTrip'>): ReactEleme
   const footer = (
     <>
       {errorBanner}
+      <InvalidFieldHint errors={form.formState.errors} />
       <Button
         label="Build with guide"
         icon={Sparkles}
@@ -80,13 +83,14 @@ export function NewTripScreen({ navigation }: RouteProps<'NewTrip'>): ReactEleme
     </>
   );
   // Above the keyboard, the two buttons would cover the destination's suggestions.
+  const isTypingDestination = isDestinationFocused && isKeyboardVisible;
   return (
     <Screen
       title="New trip"
       subtitle="The guide drafts, you decide"
-      footer={!isKeyboardVisible && footer}
+      footer={!isTypingDestination && footer}
     >
-      <TripForm form={form} />
+      <TripForm form={form} onDestinationFocusChange={setIsDestinationFocused} />
     </Screen>
   );
 }

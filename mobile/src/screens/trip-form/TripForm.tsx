@@ -2,9 +2,9 @@ import { PACE_LIMIT_MINUTES, PACES } from '@daybyday/core';
 import type { ReactElement } from 'react';
 import { FormField, FormTextField, SegmentedControl, TimezoneField } from '../../components';
 import { capitalizeText } from '../../format';
-import { DestinationField } from './DestinationField';
+import { DestinationField, type DestinationFieldProps } from './DestinationField';
 import { InterestsField } from './InterestsField';
-import { setFormValues, type TripFormProps } from './trip-form-schema';
+import { setFormValues } from './trip-form-schema';
 import { TripDateFields } from './TripDateFields';
 
 const PACE_OPTIONS = PACES.map((pace) => ({
@@ -13,11 +13,11 @@ const PACE_OPTIONS = PACES.map((pace) => ({
   description: `Up to ${PACE_LIMIT_MINUTES[pace] / 60} hours of plans a day`,
 }));
 
-export function TripForm({ form }: TripFormProps): ReactElement {
+export function TripForm({ form, onDestinationFocusChange }: DestinationFieldProps): ReactElement {
   const { control } = form;
   return (
     <>
-      <DestinationField form={form} />
+      <DestinationField form={form} onDestinationFocusChange={onDestinationFocusChange} />
       <FormTextField control={control} name="title" label="Title" placeholder="Name your trip" />
       <TripDateFields form={form} />
       <FormField

@@ -2,6 +2,7 @@ import { buildCreateOp, createId } from '@daybyday/core';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 import { FormTextField, IconButton, Row, Stack, useFormSubmit } from '../../../components';
 import { useCommitChangeSet } from '../../../hooks/useCommitChangeSet';
 import type { EventProps } from './event-facts';
@@ -21,6 +22,7 @@ export function CommentComposer({ event, form }: CommentComposerProps): ReactEle
       ],
     });
     form.reset();
+    AccessibilityInfo.announceForAccessibility('Comment added');
   });
   return (
     <>

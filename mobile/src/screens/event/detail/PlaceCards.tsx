@@ -3,14 +3,15 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactElement } from 'react';
-import { Button, Card, Row, Text } from '../../../components';
+import { Card, Row, Text } from '../../../components';
+import { CardButton } from '../../../components/event';
 import { useFormatters } from '../../../format';
 import { useCanEdit } from '../../../hooks/useCanEdit';
 import { useOpenDirections } from '../../../hooks/useOpenDirections';
 import { useTripState } from '../../../hooks/useTripState';
 import { PlaceSummary } from '../../saved-places/PlaceSummary';
 import { usePlaceActions } from '../../saved-places/usePlaceActions';
-import { describePlaceHours } from '../describe-place-hours';
+import { describePlaceHours } from '../describe-place';
 import type { EventProps } from './event-facts';
 
 interface PlaceCardProps {
@@ -23,14 +24,13 @@ function SaveButton({ place }: { place: Place }): ReactElement {
   const { savePlace, unsavePlace } = usePlaceActions(place.tripId);
   const isSaved = findTripPlace(useTripState(place.tripId), place)?.savedByUser ?? false;
   return (
-    <Button
+    <CardButton
       role="checkbox"
       aria-checked={isSaved}
       aria-label={`Save ${place.name}`}
       label={isSaved ? 'Saved' : 'Save'}
       icon={isSaved ? BookmarkCheck : Bookmark}
       variant={isSaved ? 'tonal' : 'outline'}
-      isFlexible
       onPress={() => (isSaved ? unsavePlace(place) : savePlace(place))}
     />
   );
@@ -43,13 +43,12 @@ function PlaceCard({ place, label, hoursText }: PlaceCardProps): ReactElement {
     <Card gap="md">
       {label && <Text variant="meta">{label}</Text>}
       <PlaceSummary place={place} meta={hoursText} />
-      <Row>
-        <Button
+      <Row shouldWrap align="stretch">
+        <CardButton
           label="Directions"
           aria-label={`Directions to ${place.name}`}
           icon={Navigation}
           variant="tonal"
-          isFlexible
           onPress={() => openDirections(place)}
         />
         {canEdit && <SaveButton place={place} />}

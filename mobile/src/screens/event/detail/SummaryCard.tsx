@@ -3,16 +3,13 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card, Icon, Row, Stack, Text, type IconComponent } from '../../../components';
 import { formatReminderOffset, formatTimezone, useFormatters } from '../../../format';
 import { useSettings } from '../../../hooks/useSettings';
 import { Columns } from '../Columns';
-import {
-  describeLength,
-  listEventBoundaries,
-  type EventBoundary,
-  type EventProps,
-} from './event-facts';
+import { describeLength, getUntimedLabel } from '../event-labels';
+import { listEventBoundaries, type EventBoundary, type EventProps } from './event-facts';
 
 /** "AM" and "PM" are small, so that two times fit side by side. */
 function LargeTime({ time }: { time: LocalTime }): ReactElement {
@@ -26,7 +23,13 @@ function LargeTime({ time }: { time: LocalTime }): ReactElement {
   );
 }
 
-function Boundary({ label, date, time, timezone }: EventBoundary): ReactElement {
+function Boundary({
+  event,
+  label,
+  date,
+  time,
+  timezone,
+}: EventProps & EventBoundary): ReactElement {
   const { formatDayAndDate } = useFormatters();
   return (
     <Stack accessible>
@@ -35,7 +38,7 @@ function Boundary({ label, date, time, timezone }: EventBoundary): ReactElement 
       </Text>
       <Text variant="bodyStrong">{formatDayAndDate(date)}</Text>
       {time && <LargeTime time={time} />}
-      <Text variant="caption">{time ? formatTimezone(timezone) : 'Any time'}</Text>
+      <Text variant="caption">{time ? formatTimezone(timezone) : getUntimedLabel(event)}</Text>
     </Stack>
   );
 }
@@ -44,7 +47,9 @@ function Detail({ icon, text }: { icon: IconComponent; text: string }): ReactEle
   return (
     <Row gap="xs">
       <Icon icon={icon} color="textSecondary" size={14} />
-      <Text variant="caption">{text}</Text>
+      <Text variant="caption" style={styles.detailText}>
+        {text}
+      </Text>
     </Row>
   );
 }
@@ -68,7 +73,7 @@ export function SummaryCard({ event }: EventProps): ReactElement {
       </Text>
       <Columns>
         {listEventBoundaries(event).map((boundary) => (
-          <Boundary key={boundary.label} {...boundary} />
+          <Boundary key={boundary.label} event={event} {...boundary} />
         ))}
       </Columns>
       {(lengthText ?? event.startTime) !== null && (
@@ -80,3 +85,7 @@ export function SummaryCard({ event }: EventProps): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  detailText: { flexShrink: 1 },
+});

@@ -2,7 +2,6 @@ import {
   convertToWallClock,
   getCheckOutDate,
   getEventEnd,
-  getNightCount,
   hasBookingDateMismatch,
   isJourney,
   isTimedEvent,
@@ -11,7 +10,7 @@ import {
   type LocalTime,
   type PlanEvent,
 } from '@daybyday/core';
-import { formatCount, type Formatters } from '../../../format';
+import type { Formatters } from '../../../format';
 import { EVENT_LABELS } from '../event-labels';
 
 export interface EventProps {
@@ -46,14 +45,6 @@ export function listEventBoundaries(event: PlanEvent): EventBoundary[] {
   return isTimedEvent(event) && event.durationMin > 0
     ? [start, { ...getEventEnd(event), label: endLabel, timezone: event.endZone }]
     : [start];
-}
-
-/** "2 nights" or "1 h 30 min"; null without a duration. */
-export function describeLength(event: PlanEvent, { formatDuration }: Formatters): string | null {
-  if (event.type === 'lodging') {
-    return formatCount(getNightCount(event), 'night');
-  }
-  return event.durationMin > 0 ? formatDuration(event.durationMin) : null;
 }
 
 /** A stay's check-in and check-out are its own times, so they are listed only once it has moved. */

@@ -6,10 +6,11 @@ import {
 } from '@daybyday/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Banner, Button, Screen, Text, useDiscardPrompt, useFormSubmit } from '../../../components';
+import { Banner, Button, Screen, useDiscardPrompt, useFormSubmit } from '../../../components';
 import { useFormatters } from '../../../format';
 import { useCanEdit } from '../../../hooks/useCanEdit';
 import { useCommitChangeSet } from '../../../hooks/useCommitChangeSet';
+import { InvalidFieldHint } from '../InvalidFieldHint';
 import { EventFields } from './EventFields';
 import { useEventForm } from './useEventForm';
 
@@ -49,11 +50,7 @@ export function EventEditor({
     <>
       {isDeleted && <Banner message="This event has just been deleted. Saving puts it back." />}
       {errorBanner}
-      {Object.keys(errors).length > 0 && (
-        <Text variant="caption" color="error" align="center">
-          Check the marked field, then save.
-        </Text>
-      )}
+      <InvalidFieldHint errors={errors} />
       <Button label="Save" size="large" isBusy={isSubmitting} onPress={submitForm} />
     </>
   );

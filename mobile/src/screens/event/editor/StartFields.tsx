@@ -8,6 +8,7 @@ import {
 import type { ReactElement } from 'react';
 import { DateTimeField, SelectField, TimezoneField } from '../../../components';
 import { useFormatters } from '../../../format';
+import { getUntimedLabel } from '../event-labels';
 import type { EventForm, EventFormProps } from './useEventForm';
 
 interface StartFieldProps extends EventFormProps {
@@ -47,7 +48,7 @@ export function StartTimeField({ form, label }: StartFieldProps): ReactElement {
     <DateTimeField
       mode="time"
       label={label}
-      placeholder="Any time"
+      placeholder={getUntimedLabel(form.values)}
       value={form.values.startTime}
       initialValue={suggestStartTime(form)}
       onChange={(startTime) => form.changeValues(getStartTimeChanges(form, startTime))}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { DateTimeField, Stepper } from '../../../components';
 import { Columns } from '../Columns';
 import { DayField, StartTimeField, StartZoneField } from './StartFields';
+import { getUntimedLabel } from '../event-labels';
 import type { EventFormProps } from './useEventForm';
 
 const USUAL_CHECK_OUT = '11:00';
@@ -29,7 +30,7 @@ export function StayFields({ form }: EventFormProps): ReactElement {
         <DateTimeField
           mode="time"
           label="Check-out time"
-          placeholder="Any time"
+          placeholder={getUntimedLabel(values)}
           value={checkOutTime}
           initialValue={USUAL_CHECK_OUT}
           onChange={(time) => changeValues({ checkOutTime: time, isBooked: true })}

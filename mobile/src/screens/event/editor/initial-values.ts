@@ -19,6 +19,7 @@ function createNewValues(state: TripState, dayId: string, prefill: EventPrefill)
     title,
     startTime: prefill.startTime ?? null,
     durationText: formatDurationText(prefill.durationMin ?? 0),
+    nightCount: prefill.nightCount ?? emptyValues.nightCount,
     place: state.place.get(prefill.placeId ?? '') ?? null,
     note: `${title}\n${note}`.includes(placeName) ? note : `${placeName}\n${note}`.trim(),
   };

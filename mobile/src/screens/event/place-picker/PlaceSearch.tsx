@@ -1,5 +1,4 @@
 import {
-  computeRouteDistanceM,
   getPlaceKey,
   type Coordinates,
   type PlaceInput,
@@ -10,9 +9,10 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Card, ListRow, SearchInput, Stack, Text } from '../../../components';
 import { getPlaceIcon } from '../../../components/event';
-import { joinDetails, useFormatters } from '../../../format';
+import { useAnnouncement } from '../../../components/useAnnouncement';
+import { formatCount, joinDetails, useFormatters } from '../../../format';
 import { SPACING } from '../../../theme';
-import { describePlaceHours } from '../describe-place-hours';
+import { describeNearestStop, describePlaceHours } from '../describe-place';
 import { usePlaceOptions, type PlaceOptions, type PlaceScope } from './usePlaceOptions';
 
 export interface PlaceSearchProps {
@@ -48,14 +48,17 @@ export function PlaceSearch({
   const formatters = useFormatters();
   const options = usePlaceOptions(scope, center, query);
   const statusText = getStatusText(options);
+  const placeCount = options.sections.flatMap(({ selections }) => selections).length;
+  const resultText =
+    options.status === 'done' ? `${formatCount(placeCount, 'place')} found` : undefined;
+  useAnnouncement(statusText ?? resultText);
 
   function describeSurroundings(place: PlaceInput): string | undefined {
     if (!scope.day || scope.isForFlight) {
       return undefined;
     }
-    const distanceM = center ? computeRouteDistanceM(center, place) : 0;
     return joinDetails(
-      distanceM > 0 && formatters.formatDistance(distanceM),
+      describeNearestStop(place, scope.day, formatters),
       describePlaceHours(place, scope.day.date, formatters),
     );
   }
@@ -70,11 +73,7 @@ export function PlaceSearch({
         onChange={onChangeQuery}
       />
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
-        {statusText && (
-          <Text variant="caption" aria-live="polite">
-            {statusText}
-          </Text>
-        )}
+        {statusText && <Text variant="caption">{statusText}</Text>}
         {options.sections.map(({ title, selections }) => (
           <Stack key={title} gap="xs">
             <Text role="heading" variant="meta">
