@@ -154,6 +154,15 @@ describe('deleting the account', () => {
     expect(services.settings.getState().aiConsentUserIds).toEqual([]);
   });
 
+  it('wipes the copy of an export', async () => {
+    const { platform, services } = (await setUpSharedTrip()).phone;
+    const { uri } = await platform.files.writeCacheFile('Export.json', '{}', 'application/json');
+
+    await services.session.deleteAccount();
+
+    expect(() => platform.files.readFile(uri)).toThrow();
+  });
+
   it("wipes the user's other phone at its next poll", async () => {
     const { clock, phone, addPhone } = await setUpSharedTrip();
     const otherPhone = await addPhone(OWNER);
