@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { buildTrip, buildTripState, commitOps } from '../../test/build-trip.ts';
-import { buildDeleteOp, buildUpdateOps } from '../change-sets/index.ts';
+import { buildCreateOp, buildDeleteOp, buildUpdateOps } from '../change-sets/index.ts';
+import { createId } from '../index.ts';
 import { buildTripPlan } from './trip-plan.ts';
 
 describe('buildTripPlan', () => {
@@ -41,5 +42,21 @@ describe('buildTripPlan', () => {
     const plan = buildTripPlan(commitOps(state, ops).state, previousPlan);
 
     expect(plan.days.map((day) => previousPlan.days.includes(day))).toEqual([true, false, true]);
+  });
+
+  it('returns the previous plan after an edit of the packing list', () => {
+    const state = buildTripState({ events: [{}] });
+    const previousPlan = buildTripPlan(state);
+    const op = buildCreateOp(state, 'packingItem', createId(), { text: 'Passport' });
+
+    expect(buildTripPlan(commitOps(state, [op]).state, previousPlan)).toBe(previousPlan);
+  });
+
+  it("has the trip's new title although no day has changed", () => {
+    const state = buildTripState();
+    const previousPlan = buildTripPlan(state);
+    const ops = buildUpdateOps(state, 'trip', previousPlan.id, { title: 'Porto' });
+
+    expect(buildTripPlan(commitOps(state, ops).state, previousPlan).title).toBe('Porto');
   });
 });

@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import { findTrip, listLiveRecords, type TripState } from '../change-sets/trip-state.ts';
 import type { Booking, Day, Place, Trip, TripEvent } from '../schemas/index.ts';
 import { convertToInstant, MS_PER_MINUTE, type Instant, type LocalDate } from '../time/index.ts';
@@ -40,15 +41,20 @@ export function isTimedEvent(event: PlanEvent): event is TimedPlanEvent {
 }
 
 function createPlanEvent(event: TripEvent, relations: EventRelations): PlanEvent {
-  const { date, startZone, endPlace } = relations;
+  const { date, place, endPlace, booking, startZone } = relations;
   const startInstant =
     event.startTime === null ? null : convertToInstant(date, event.startTime, startZone);
+  // With the spread first, V8 gives each event a hidden class of its own, which slows every read.
   return {
-    ...event,
-    ...relations,
+    date,
+    place,
+    endPlace,
+    booking,
+    startZone,
     endZone: event.endTimezone ?? endPlace?.timezone ?? startZone,
     startInstant,
     endInstant: startInstant === null ? null : startInstant + event.durationMin * MS_PER_MINUTE,
+    ...event,
   };
 }
 
@@ -122,9 +128,16 @@ function isSameDay(previousDay: PlanDay, day: Day, events: readonly PlanEvent[])
   );
 }
 
+function isSamePlan(previousPlan: TripPlan, plan: TripPlan): boolean {
+  return (
+    plan.days.every((day) => day === previousPlan.days[day.index]) && dequal(plan, previousPlan)
+  );
+}
+
 /**
  * Builds the plan of the trip in `state`. Events that did not change keep their identity, and so
  * do the days of `previousPlan`, which lets the screens re-render only the days that an edit touches.
+ * After an edit outside the plan, such as to the packing list, it returns `previousPlan` itself.
  */
 export function buildTripPlan(state: TripState, previousPlan?: TripPlan): TripPlan {
   const trip = findTrip(state);
@@ -139,7 +152,8 @@ export function buildTripPlan(state: TripState, previousPlan?: TripPlan): TripPl
       const previousDay = previousPlan?.days[day.index];
       return previousDay && isSameDay(previousDay, day, events) ? previousDay : { ...day, events };
     });
-  return { ...trip, days };
+  const plan = { ...trip, days };
+  return previousPlan && isSamePlan(previousPlan, plan) ? previousPlan : plan;
 }
 
 export function listPlanEvents(plan: TripPlan): PlanEvent[] {
