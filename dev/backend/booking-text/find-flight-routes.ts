@@ -21,7 +21,7 @@ const ENDPOINT_PATTERNS = [
   String.raw`(?<=(?:^FROM|^TO|\bDEPART(?:S|URE)?|\bARRIV(?:ES?|AL)):? {1,2}|\d:\d\d(?: [AP]M)? {1,2})(?<code>${CODE})\b(?! \p{L}{3}| \d{1,2}\b(?!:))`,
   String.raw`\b(?:^|(?=${CODE} →)|(?<= → .{0,30}))(?<code>${CODE})(?= →|$)`,
   String.raw`^(?:FROM|TO|DEPARTURE|ARRIVAL): {1,2}(?!(?:MON|TUE|WED|THU|FRI|SAT|SUN)(?:\w*DAY)?\b)${NAME}`,
-  String.raw`(?:^|(?<=\) TO ))${NAME}(?= \(TERMINAL)`,
+  String.raw`(?:^|(?<=\) TO ))${NAME}(?= \((?:\w+ )?TERMINAL)`,
   String.raw`(?<=(?:\d,| FROM) (?:(?=[\p{L} ]{3,40} TO )|[\p{L} ]{3,40} TO ))(?<=\bFLIGHT .{1,70})${NAME}`,
 ].map((pattern) => new RegExp(pattern, 'gmu'));
 

@@ -78,6 +78,14 @@ describe('readBookingsByRules', () => {
     ]);
   });
 
+  it('reads airports that are named with their terminals', async () => {
+    const text = 'PNR K7P2QX\nGatwick (North Terminal) to Lisbon (Terminal 1)\nFlight on 3 June';
+
+    expect(await readBookings(text)).toMatchObject([
+      { start: { locationName: 'Gatwick' }, end: { locationName: 'Lisbon' } },
+    ]);
+  });
+
   it('gives each leg its own code', async () => {
     const bookings = await readBookings(
       RETURN_FLIGHT.replace('Seat 9F', 'Booking reference: R4TT8B'),
@@ -118,6 +126,31 @@ describe('readBookingsByRules', () => {
     expect(bookings.map(({ type }) => type)).toEqual(['flight', 'lodging']);
   });
 
+  it('reads each stay of an itinerary', async () => {
+    const secondStay = 'Check-in: 5 June 2027\nCheck-out: 9 June 2027';
+
+    const bookings = await readBookings(`Hotel: Casa Azul\n${STAY}Hotel: Casa Roja\n${secondStay}`);
+
+    expect(bookings.map(({ name }) => name)).toEqual(['Casa Azul', 'Casa Roja']);
+  });
+
+  it('warns when a route is flown twice', async () => {
+    const [booking] = await readBookings(
+      'PNR K7P2QX\nFlight TP1940 LIS-OPO 4 June 2027 08:00\nFlight TP1948 LIS-OPO 9 June 2027 09:00',
+    );
+
+    expect(booking.warnings).toEqual([expect.stringContaining('several dates')]);
+  });
+
+  it('reads the flight that replaces a cancelled one', async () => {
+    const text =
+      'PNR K7P2QX. Flight BA500 has been cancelled. We have rebooked you on flight BA502 LHR-LIS, 3 June 15:10.';
+
+    expect(await readBookings(text)).toMatchObject([
+      { isCancelled: false, serviceNumber: 'BA 502', start: { time: '15:10' } },
+    ]);
+  });
+
   it('does not take a bus for a flight', async () => {
     expect(
       await readBookings('PNR K7P2QX\nBus boarding pass\nFrom: Lisbon\nTo: Seville\n3 June 08:00'),
@@ -134,6 +167,9 @@ describe('readBookingsByRules', () => {
 
   it.each([
     STAY,
+    `If you change your check-in after 28 May 2027 a fee applies.\n${STAY}`,
+    'Your stay at Casa da Gaivota, June 3-5, 2027. Booking no. 40215. Check-in 3pm, check-out 11am.',
+    'Your stay at Casa da Gaivota: 3–5 June 2027. Booking no. 40215. Check-in 3pm, check-out 11am.',
     STAY.replace('until 11:00', '07:00 - 11:00'),
     'Your room at Casa da Gaivota is booked for 3 June 2027 - 5 June 2027. Confirmation #40215. Check-in from 3 PM, check-out by 11 AM.',
     'Casa da Gaivota\nBooking no. 40215\nCheck-in\tCheck-out\nThu 3 Jun 2027\tSat 5 Jun 2027\n15:00\t11:00\n2 nights',
@@ -154,10 +190,11 @@ describe('readBookingsByRules', () => {
     ]);
   });
 
-  it('does not take a cancellation policy for a cancellation', async () => {
-    const text = `${STAY}A booking cancelled less than 48 hours before arrival is charged.`;
-
-    expect(await readBookings(text)).toMatchObject([{ isCancelled: false }]);
+  it.each([
+    'A booking cancelled less than 48 hours before arrival is charged.',
+    'Your room has not been cancelled.',
+  ])('does not take "%s" for a cancellation', async (sentence) => {
+    expect(await readBookings(STAY + sentence)).toMatchObject([{ isCancelled: false }]);
   });
 
   it('finds no booking in an offer', async () => {

@@ -5,7 +5,7 @@ import type {
 import { findConfirmationCodes } from '@daybyday/backend/booking-import/text/find-codes';
 import { findTimes } from '@daybyday/backend/booking-import/text/find-times';
 import { readFlights } from './read-flights.ts';
-import { readStay } from './read-stay.ts';
+import { readStays } from './read-stay.ts';
 
 const SEVERAL_CODES_WARNING = 'This booking has several reference numbers. Check the code.';
 
@@ -27,7 +27,9 @@ const PREVIOUS_SCHEDULE = new RegExp(
 const LINK = /HTTPS?:\/\/\S+/g;
 /** A condition before it or a deadline after it makes the phrase part of a cancellation policy. */
 const CANCELLATION =
-  /(?<!\b(?:IF|WHEN|ONCE|UNLESS|EVENT|CASE)\b[^.]{0,80}|\bANY )\b(?:(?:BEEN|WE HAVE|WE['’]VE|WAS|IS|IS NOW|SUCCESSFULLY|BOOKING|RESERVATION|STATUS:) (?:CANCELL?ED(?! (?:LESS|MORE|WITHIN|BEFORE|AFTER|UP TO|AT LEAST)\b)|CALLED OFF)|CANCELL?ATION (?:IS )?CONFIRM)/;
+  /(?<!\b(?:IF|WHEN|ONCE|UNLESS|EVENT|CASE)\b[^.]{0,80}|(?:\bANY|\bNOT|N['’]T) )\b(?:(?:BEEN|WE HAVE|WE['’]VE|WAS|IS|IS NOW|SUCCESSFULLY|BOOKING|RESERVATION|STATUS:) (?:CANCELL?ED(?! (?:LESS|MORE|WITHIN|BEFORE|AFTER|UP TO|AT LEAST)\b)|CALLED OFF)|CANCELL?ATION (?:IS )?CONFIRM)/;
+/** What follows this replaces the cancelled flight. */
+const REBOOKING = /\b(?:HAVE|['’]VE|BEEN) RE-?BOOKED (?:YOU )?ON(?:TO)?\b/;
 
 function prepareText(text: string): string {
   return text
@@ -39,10 +41,10 @@ function prepareText(text: string): string {
 
 /** A stay's email that mentions flights has a flight only if it gives the number and the airports. */
 function readLegs(text: string): ExtractedBooking[] {
-  const stay = readStay(text);
+  const stays = readStays(text);
   const flights = readFlights(text);
-  return stay
-    ? [...flights.filter(({ serviceNumber, end }) => serviceNumber && end.airportCode), stay]
+  return stays.length > 0
+    ? [...flights.filter(({ serviceNumber, end }) => serviceNumber && end.airportCode), ...stays]
     : flights;
 }
 
@@ -65,8 +67,9 @@ function readText(sourceText: string): ExtractedBooking[] {
   if (codes.length === 0) {
     return [];
   }
-  const isCancelled = CANCELLATION.test(text);
-  const bookings = readLegs(text);
+  const rebookingText = text.split(REBOOKING).slice(1).at(-1);
+  const isCancelled = !rebookingText && CANCELLATION.test(text);
+  const bookings = readLegs(rebookingText ?? text);
   if (bookings.length === 0 && isCancelled) {
     bookings.push({ type: 'other', start: {}, end: {} });
   }

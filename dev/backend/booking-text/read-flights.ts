@@ -139,6 +139,10 @@ export function readFlights(sourceText: string): ExtractedBooking[] {
     routes.push({ start: {}, end: {}, index: 0 });
   }
   const { dates, times } = findSchedule(text);
+  // A route that is flown twice is found once.
+  const hasUnreadLeg =
+    flightNumbers.length > routes.length &&
+    new Set(dates.map(({ date }) => date)).size > routes.length;
   const timesPerLeg = Math.min(Math.floor(times.length / routes.length), 2);
 
   const legs = routes.map((route, legIndex): ExtractedBooking => {
@@ -146,6 +150,7 @@ export function readFlights(sourceText: string): ExtractedBooking[] {
     const [departure, arrival] = orderTimes(text, times.slice(timeIndex, timeIndex + timesPerLeg));
     const departureDates = listDepartureDates(text, dates, departure, times[timeIndex - 1]);
     const isCertain =
+      !hasUnreadLeg &&
       times.length === routes.length * timesPerLeg &&
       new Set(departureDates.map(({ date }) => date.slice(-5))).size === 1;
     const routeSeats = findRouteSeats(text, route);

@@ -19,6 +19,11 @@ const NAME_PATTERNS = [
 const ADDRESS = /^ADDRESS:?\s+(.+)/m;
 const RANGE_SEPARATOR = /^(?: ?[-–—] ?| TO | {2})(?:[A-Z]{3,9},? )?$/;
 const SIDE_BY_SIDE_LABELS = /CHECK[ -]?IN:? +CHECK[ -]?OUT/;
+const STAY_HEADING = /^(?=(?:HOTEL|PROPERTY|ACCOMMODATION)(?: NAME)?:)/m;
+const MONTH = '((?:JAN|FEB|MAR|APR|MAY|JUN|JUL|AUG|SEP|OCT|NOV|DEC)[A-Z]{0,6})';
+const DAY_RANGE = String.raw`(\d\d?) ?[-–] ?(\d\d?)`;
+const MONTH_FIRST_RANGE = new RegExp(String.raw`(?<!\d )\b${MONTH} ${DAY_RANGE}(,? 20\d\d)`, 'g');
+const DAY_FIRST_RANGE = new RegExp(String.raw`(?<=^|[,:] )${DAY_RANGE} ${MONTH}( 20\d\d)`, 'gm');
 const STAY_WORD = /\b(?:\d+ NIGHTS?|NIGHTS:|ROOM|YOUR STAY)/;
 
 /** Reads "3 June - 5 June", or two dates in columns, with the check-in and check-out times. */
@@ -42,7 +47,7 @@ function findDateRange(text: string, labelledStay: Stay): Stay {
   return { start: { ...start, time: times.at(0)?.time }, end: { ...end, time: times.at(1)?.time } };
 }
 
-export function readStay(text: string): ExtractedBooking | undefined {
+function readStay(text: string): ExtractedBooking | undefined {
   const readings = [findStay(text)];
   if (STAY_WORD.test(text) && !/\bFLIGHT/.test(text)) {
     readings.push(
@@ -60,4 +65,21 @@ export function readStay(text: string): ExtractedBooking | undefined {
       ...stay,
     }
   );
+}
+
+/** Rewrites "June 3-6, 2027" and "3-6 June 2027" as two whole dates. */
+function expandDayRanges(text: string): string {
+  return text
+    .replace(MONTH_FIRST_RANGE, '$1 $2$4 - $1 $3$4')
+    .replace(DAY_FIRST_RANGE, '$1 $3$4 - $2 $3$4');
+}
+
+/** An itinerary with several stays starts each with a line that names its hotel. */
+export function readStays(sourceText: string): ExtractedBooking[] {
+  const text = expandDayRanges(sourceText);
+  const stays = text
+    .split(STAY_HEADING)
+    .filter((section) => STAY_HEADING.test(section))
+    .flatMap((section) => readStay(section) ?? []);
+  return stays.length > 1 ? stays : [readStay(text)].filter((stay) => stay !== undefined);
 }

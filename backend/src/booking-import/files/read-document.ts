@@ -9,6 +9,7 @@ import { parseLenientJson } from '../structured/json-values.ts';
 import { normalizeText } from '../text/normalize-text.ts';
 import { readPdf } from './read-pdf.ts';
 import { scanBarcodes } from './scan-barcodes.ts';
+import { sliceImage } from './slice-image.ts';
 
 /** The content of one document, or of one email with its attachments. */
 export interface Confirmation {
@@ -21,7 +22,6 @@ export interface Confirmation {
 const BARCODE_EDGE_PIXELS = 3_000;
 /** A code that is cropped to its edges is found only with a margin around it. */
 const BARCODE_MARGIN_PIXELS = 16;
-const READER_EDGE_PIXELS = 2_400;
 
 function limitText(rawText: string): string {
   const text = normalizeText(rawText);
@@ -64,16 +64,16 @@ export async function readPdfDocument(
 export async function readImageDocument(bytes: Buffer, trip: TripDates): Promise<Confirmation> {
   assertWithinLimit((await countPixels(bytes)) / 1e6, MAX_IMAGE_PIXELS / 1e6, 'megapixels');
   const margin = BARCODE_MARGIN_PIXELS;
-  const [png, jpeg] = await Promise.all([
+  const [png, jpegs] = await Promise.all([
     normalizeImage(bytes, BARCODE_EDGE_PIXELS)
       .extend({ top: margin, right: margin, bottom: margin, left: margin, background: 'white' })
       .toColourspace('b-w')
       .png({ compressionLevel: 0 })
       .toBuffer(),
-    normalizeImage(bytes, READER_EDGE_PIXELS).jpeg({ quality: 85 }).toBuffer(),
+    sliceImage(bytes),
   ]);
   return {
     bookings: readBoardingPassBarcodes((await scanBarcodes(png)).join('\n'), trip),
-    sources: [{ kind: 'image', bytes: jpeg }],
+    sources: jpegs.map((jpeg) => ({ kind: 'image', bytes: jpeg })),
   };
 }

@@ -7,6 +7,8 @@ const CHECK_OUT_LABEL = /\bcheck(?:ing)?[ -]?out\b/gi;
 
 const MAX_VALUE_DISTANCE = 60;
 const WINDOW_SEPARATOR = /^ ?(?:[-–—]|to|until|and) ?$/i;
+/** Precedes a label that is part of a policy, as in "If you change your check-in after 28 May". */
+const CONDITION = /\b(?:if|unless|should)\b[^.\n]*$/i;
 const UNRELATED_TOPIC = /cancel|refund|book|paid|pay|reception|breakfast/i;
 
 /** Returns the first of `values` that follows one of `labels` with no other label between. */
@@ -42,7 +44,11 @@ export function findStay(
   const dates = findDates(text);
   const allTimes = findTimes(text);
   const readEndpoint = (label: RegExp, otherLabel: RegExp, times: TimeMatch[]): BookingEndpoint => {
-    const labels = [...text.matchAll(label)].map(getMatchRange);
+    const labels = [...text.matchAll(label)]
+      .map(getMatchRange)
+      .filter(
+        ({ index }) => !CONDITION.test(text.slice(Math.max(index - MAX_VALUE_DISTANCE, 0), index)),
+      );
     const dateMatch = findLabelledValue(text, labels, otherLabel, dates);
     return {
       date: dateMatch?.date,

@@ -31,6 +31,12 @@ function describePlace({ id, name, lat, lng, category }: Place): object {
   return { id, name, lat, lng, category };
 }
 
+/** A booking stores instants, which the model could take for local times. */
+function formatLocalTime(timestamp: string | null, timezone: string): string | null {
+  const wallClock = timestamp && convertToWallClock(Date.parse(timestamp), timezone);
+  return wallClock && `${wallClock.date} ${wallClock.time}`;
+}
+
 function describeEvent(event: PlanEvent): object {
   const { id, type, title, startTime, durationMin, nightCount, place, endPlace, booking } = event;
   return {
@@ -39,6 +45,7 @@ function describeEvent(event: PlanEvent): object {
     title,
     startTime,
     startTimezone: event.startTimezone,
+    endTimezone: event.endTimezone,
     durationMin,
     nightCount,
     note: truncateNote(event.note),
@@ -48,8 +55,8 @@ function describeEvent(event: PlanEvent): object {
       provider: booking.provider,
       confirmationCode: booking.confirmationCode,
       seat: booking.seat,
-      checkInTime: booking.checkInTime,
-      checkOutTime: booking.checkOutTime,
+      checkInTime: formatLocalTime(booking.checkInTime, event.startZone),
+      checkOutTime: formatLocalTime(booking.checkOutTime, event.endZone),
     },
   };
 }
