@@ -11,11 +11,40 @@ import type { CommitRequest } from '../database/trip-store';
 import { formatCount } from '../format/text';
 import { CARD_DECISIONS, type CardDecision } from './guide-values';
 
+function areAlternatives({ proposal }: ProposalCard, other: ProposalCard): boolean {
+  const { id, groupId, isAlternative } = other.proposal;
+  return (
+    Boolean(isAlternative && proposal.isAlternative) &&
+    groupId === proposal.groupId &&
+    id !== proposal.id
+  );
+}
+
+/** Returns the cards whose approval is withdrawn when `card` is approved. */
+export function listReplacedCards(
+  cards: readonly ProposalCard[],
+  card: ProposalCard,
+): ProposalCard[] {
+  return cards.filter((other) => other.status === 'approved' && areAlternatives(card, other));
+}
+
+/** Returns `cards` without those that need no answer once `card` is approved. */
+export function omitAlternatives(
+  cards: readonly ProposalCard[],
+  card: ProposalCard,
+): ProposalCard[] {
+  return cards.filter((other) => !areAlternatives(card, other));
+}
+
+/** Returns the cards that can be approved together, which leaves out alternatives. */
 export function listApprovableCards(
   state: TripState,
   cards: readonly ProposalCard[],
 ): ProposalCard[] {
-  return cards.filter((card) => card.status === 'pending' && !findCardBlocker(state, card));
+  return cards.filter(
+    (card) =>
+      card.status === 'pending' && !card.proposal.isAlternative && !findCardBlocker(state, card),
+  );
 }
 
 /** Returns the first card after `decidedCards` that awaits an answer, else the first one before. */

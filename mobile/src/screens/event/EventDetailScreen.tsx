@@ -2,7 +2,8 @@ import { commentFieldsSchema, findPlanEvent, getPlanDay, type PlanEvent } from '
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { Button, Screen, useDiscardPrompt, useZodForm } from '../../components';
+import { useWindowDimensions } from 'react-native';
+import { Button, IconButton, Screen, useDiscardPrompt, useZodForm } from '../../components';
 import { useCanEdit } from '../../hooks/useCanEdit';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useTripPlan } from '../../hooks/useTripPlan';
@@ -19,6 +20,9 @@ import { SummaryCard } from './detail/SummaryCard';
 import { EVENT_LABELS } from './event-labels';
 import { MissingEventScreen } from './MissingEventScreen';
 
+/** With less width per unit of text size, a labelled Edit button would split the title's word. */
+const MIN_WIDTH_WITH_EDIT_LABEL = 300;
+
 const commentFormSchema = commentFieldsSchema.pick({ text: true });
 
 export function EventDetailScreen({ route, navigation }: RouteProps<'EventDetail'>): ReactElement {
@@ -32,6 +36,7 @@ export function EventDetailScreen({ route, navigation }: RouteProps<'EventDetail
   const hasUnsentComment = commentForm.formState.isDirty;
   const allowLeaving = useDiscardPrompt(hasUnsentComment);
   const event = findPlanEvent(plan, eventId);
+  const { width, fontScale } = useWindowDimensions();
 
   async function confirmDeletion(deletedEvent: PlanEvent): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -57,8 +62,10 @@ export function EventDetailScreen({ route, navigation }: RouteProps<'EventDetail
       </MissingEventScreen>
     );
   }
+  const EditButton = width / fontScale >= MIN_WIDTH_WITH_EDIT_LABEL ? Button : IconButton;
   const editButton = (
-    <Button
+    <EditButton
+      variant="primary"
       label="Edit"
       icon={Pencil}
       onPress={() => navigation.navigate('EventEditor', { tripId, eventId })}

@@ -167,3 +167,25 @@ it('leaves the room above the keyboard to the message', async () => {
 
   expect(screen.queryByRole('button', { name: 'Approve all' })).toBeNull();
 });
+
+describe('with alternatives', () => {
+  const drafts = ['Ramiro', 'Time Out'].map((title) =>
+    buildAddDraft({ title }, { isAlternative: true }),
+  );
+
+  it('offers no approval of several cards at once', async () => {
+    await renderCards(drafts);
+
+    expect(screen.queryByRole('button', { name: /^Approve (all|Day)/ })).toBeNull();
+  });
+
+  it('applies only the one that was approved last', async () => {
+    const { listEvents } = await renderCards(drafts);
+
+    await pressCardButton('Ramiro', 'Approve');
+    await pressCardButton('Time Out', 'Approve');
+    await pressControl('Apply 1 change');
+
+    expect(listEvents()).toMatchObject([{ title: 'Time Out' }]);
+  });
+});

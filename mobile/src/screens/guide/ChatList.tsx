@@ -2,7 +2,12 @@ import type { ProposalCard, ProposalReviewer } from '@daybyday/core';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScreenList } from '../../components';
-import { findNextUndecidedCard, listApprovableCards } from '../../guide/card-actions';
+import {
+  findNextUndecidedCard,
+  listApprovableCards,
+  listReplacedCards,
+  omitAlternatives,
+} from '../../guide/card-actions';
 import type { CardDecision } from '../../guide/guide-values';
 import { useTripPlan } from '../../hooks/useTripPlan';
 import { useTripState } from '../../hooks/useTripState';
@@ -34,9 +39,11 @@ export function ChatList({ tripId, rows, reviewer }: ChatListProps): ReactElemen
   const [reportedMessageId, setReportedMessageId] = useState<string | null>(null);
 
   async function saveDecision(cards: ProposalCard[], decision: CardDecision): Promise<void> {
-    await decideCards(cards, decision);
     const allCards = rows.flatMap((row) => (row.kind === 'card' ? [row.card] : []));
-    const nextCard = findNextUndecidedCard(state, allCards, cards);
+    const isApproval = decision.status === 'approved';
+    await decideCards(cards, decision, isApproval ? listReplacedCards(allCards, cards[0]) : []);
+    const openCards = isApproval ? omitAlternatives(allCards, cards[0]) : allCards;
+    const nextCard = findNextUndecidedCard(state, openCards, cards);
     if (nextCard && cards[0].status === 'pending' && decision.status !== 'pending') {
       scrollToRow(nextCard.proposal.id);
     }

@@ -72,7 +72,7 @@ function DetailRow({ field }: { field: CardField }): ReactElement {
 
 export function ProposalCardView(props: ProposalCardProps): ReactElement {
   const { card, review } = props;
-  const { action, reason, notices } = card.proposal;
+  const { action, reason, notices, isAlternative } = card.proposal;
   const formatters = useFormatters();
   const { title, schedule, place, distance, hours, details } = describeCard(props, formatters);
   const phase = getCardPhase(card, review);
@@ -83,6 +83,7 @@ export function ProposalCardView(props: ProposalCardProps): ReactElement {
     <Card role="group" aria-label={title.text} gap="sm" isHighlighted={phase === 'approved'}>
       <Row shouldWrap>
         <Badge {...ACTION_BADGES[action]} />
+        {isAlternative && <Badge label="Pick one" tone="neutral" />}
         <FieldText fields={schedule} variant="meta" style={styles.shrinking} />
       </Row>
       <Stack gap="xs">

@@ -5,15 +5,23 @@ import { buildDecisionWrites } from '../../guide/card-actions';
 import type { CardDecision } from '../../guide/guide-values';
 import { useUserData } from '../../hooks/useUserData';
 
-/** Returns a function that stores one decision for each of `cards`. */
-export function useDecideCards(
-  tripId: string,
-): (cards: readonly ProposalCard[], decision: CardDecision) => Promise<void> {
+/** Stores `decision` for each of `cards`, and makes `replacedCards` undecided. */
+type DecideCards = (
+  cards: readonly ProposalCard[],
+  decision: CardDecision,
+  replacedCards?: readonly ProposalCard[],
+) => Promise<void>;
+
+export function useDecideCards(tripId: string): DecideCards {
   const { deviceValues } = useUserData();
   const { haptics } = usePlatform();
   const runAction = useRunAction();
-  return (cards, decision) => {
+  return (cards, decision, replacedCards = []) => {
     haptics.triggerFeedback('selection');
-    return runAction(() => deviceValues.writeValues(tripId, buildDecisionWrites(cards, decision)));
+    const writes = [
+      ...buildDecisionWrites(replacedCards, { status: 'pending' }),
+      ...buildDecisionWrites(cards, decision),
+    ];
+    return runAction(() => deviceValues.writeValues(tripId, writes));
   };
 }

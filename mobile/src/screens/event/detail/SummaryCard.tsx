@@ -45,9 +45,9 @@ function Boundary({
 
 function Detail({ icon, text }: { icon: IconComponent; text: string }): ReactElement {
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={styles.shrinking}>
       <Icon icon={icon} color="textSecondary" size={14} />
-      <Text variant="caption" style={styles.detailText}>
+      <Text variant="caption" style={styles.shrinking}>
         {text}
       </Text>
     </Row>
@@ -87,5 +87,5 @@ export function SummaryCard({ event }: EventProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  detailText: { flexShrink: 1 },
+  shrinking: { flexShrink: 1 },
 });

@@ -10,7 +10,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Card, ListRow, SearchInput, Stack, Text } from '../../../components';
 import { getPlaceIcon } from '../../../components/event';
 import { useAnnouncement } from '../../../components/useAnnouncement';
-import { formatCount, joinDetails, useFormatters } from '../../../format';
+import { formatCount, useFormatters } from '../../../format';
 import { SPACING } from '../../../theme';
 import { describeNearestStop, describePlaceHours } from '../describe-place';
 import { usePlaceOptions, type PlaceOptions, type PlaceScope } from './usePlaceOptions';
@@ -57,10 +57,12 @@ export function PlaceSearch({
     if (!scope.day || scope.isForFlight) {
       return undefined;
     }
-    return joinDetails(
+    return [
       describeNearestStop(place, scope.day, formatters),
       describePlaceHours(place, scope.day.date, formatters),
-    );
+    ]
+      .filter(Boolean)
+      .join('\n');
   }
 
   return (
