@@ -3,12 +3,16 @@ import type { AxiosInstance } from 'axios';
 import { listGuideReplies, requestGuideReply, type GuideQuestion } from '../api/guide';
 import type { MediaApi } from '../api/media';
 import { putDeviceValue, type DeviceValueStore } from '../database/device-values';
+import type { MediaFiles } from '../media/media-files';
+import type { FileService } from '../platform/file-services';
 import type { SyncEngine } from '../sync/sync-engine';
-import { GUIDE_REPLIES, type UnsentMessage } from './guide-values';
+import { GUIDE_REPLIES, type UnsentAttachment, type UnsentMessage } from './guide-values';
 
 export interface GuideClientDependencies {
   apiClient: AxiosInstance;
   mediaApi: MediaApi;
+  mediaFiles: MediaFiles;
+  files: FileService;
   sync: SyncEngine;
   deviceValues: DeviceValueStore;
 }
@@ -37,7 +41,10 @@ export class GuideClient {
         await dependencies.mediaApi.uploadMedia('attachments', { tripId, ...attachment });
       }
     }
-    return this.requestReply({ text, attachmentIds: attachments.map(({ id }) => id) }, signal);
+    const attachmentIds = attachments.map(({ id }) => id);
+    const reply = await this.requestReply({ text, attachmentIds }, signal);
+    await this.keepSourceFiles(attachments, reply);
+    return reply;
   }
 
   requestDraftStep(draftFromDayIndex: number, signal: AbortSignal): Promise<GuideResponse> {
@@ -63,6 +70,22 @@ export class GuideClient {
     const reply = await requestGuideReply(apiClient, this.tripId, question, signal);
     await this.storeReplies([reply]);
     return reply;
+  }
+
+  /** Lets a booking's file become a ticket offline. A file that fails to copy is downloaded later. */
+  private async keepSourceFiles(
+    attachments: readonly UnsentAttachment[],
+    { proposals }: GuideResponse,
+  ): Promise<void> {
+    const { files, mediaFiles } = this.dependencies;
+    const sourceFileIds = proposals.map(({ payload }) => payload.booking?.sourceFileId);
+    await Promise.allSettled(
+      attachments
+        .filter(({ id }) => sourceFileIds.includes(id))
+        .map(({ id, relativePath }) =>
+          mediaFiles.copyFile(files.getFileUri(relativePath), { tripId: this.tripId, id }),
+        ),
+    );
   }
 
   private storeReplies(replies: GuideResponse[]): Promise<void> {

@@ -87,6 +87,7 @@ export async function openUserData(
     deviceValues,
     files: platform.files,
     mediaApi,
+    mediaFiles: media.files,
     hasConsent: () => settings.getState().aiConsentUserIds.includes(user.id),
   });
 

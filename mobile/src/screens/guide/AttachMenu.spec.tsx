@@ -162,6 +162,16 @@ describe('the source file of a booking', () => {
     expect(listAttachments()).toMatchObject([{ eventId: null }]);
   });
 
+  it('is on the phone when it becomes a ticket offline', async () => {
+    const { getUserData, listAttachments, setOnline } = await renderApprovedBooking();
+    await setOnline(false);
+
+    await pressControl('Keep as ticket', 'switch');
+    await pressControl('Apply 1 change');
+
+    expect(getUserData().media.files.hasFile(listAttachments()[0])).toBe(true);
+  });
+
   it("becomes the event's ticket on request", async () => {
     const { listAttachments, listEvents } = await renderApprovedBooking();
 
