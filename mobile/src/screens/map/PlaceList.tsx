@@ -1,4 +1,10 @@
-import type { DayRoute } from '@daybyday/core';
+import {
+  getEventEnd,
+  isTimedEvent,
+  type DayRoute,
+  type LocalTime,
+  type RoutePoint,
+} from '@daybyday/core';
 import type { ReactElement } from 'react';
 import { Card, ListRow, ScreenList, SectionHeader, Stack } from '../../components';
 import { getEventIcon } from '../../components/event';
@@ -7,6 +13,32 @@ import { joinDetails, useFormatters } from '../../format';
 export interface PlaceListProps {
   dayRoutes: DayRoute[];
   onOpenEvent: (eventId: string) => void;
+}
+
+interface PlaceRowProps extends Pick<PlaceListProps, 'onOpenEvent'> {
+  point: RoutePoint;
+}
+
+function getPointTime({ entry: { event, time }, place }: RoutePoint): LocalTime | null {
+  const isJourneyEnd = place !== event.place;
+  return isJourneyEnd && isTimedEvent(event) ? getEventEnd(event).time : time;
+}
+
+function PlaceRow({ point, onOpenEvent }: PlaceRowProps): ReactElement {
+  const { formatTime } = useFormatters();
+  const { place } = point;
+  const { event } = point.entry;
+  const time = getPointTime(point);
+  return (
+    <ListRow
+      title={place.name}
+      subtitle={joinDetails(event.title !== place.name && event.title, place.address)}
+      meta={time ? formatTime(time) : undefined}
+      icon={getEventIcon(event)}
+      hasChevron
+      onPress={() => onOpenEvent(event.id)}
+    />
+  );
 }
 
 /** The map's places as text, by day and in the order of the route. */
@@ -20,15 +52,8 @@ export function PlaceList({ dayRoutes, onOpenEvent }: PlaceListProps): ReactElem
         <Stack gap="sm">
           <SectionHeader title={formatDayTitle(day)} />
           <Card padding="rows">
-            {points.map(({ entry: { event }, place }, index) => (
-              <ListRow
-                key={index}
-                title={place.name}
-                subtitle={joinDetails(event.title !== place.name && event.title, place.address)}
-                icon={getEventIcon(event)}
-                hasChevron
-                onPress={() => onOpenEvent(event.id)}
-              />
+            {points.map((point, index) => (
+              <PlaceRow key={index} point={point} onOpenEvent={onOpenEvent} />
             ))}
           </Card>
         </Stack>

@@ -119,6 +119,15 @@ describe('TripMapScreen', () => {
     expect(screen.queryByTestId('map-view')).toBeNull();
   });
 
+  it("lists a journey's places with its departure and arrival times", async () => {
+    await renderMap({ trip: { events: [{ ...FLIGHT, startTime: '09:00', durationMin: 80 }] } });
+
+    await pressControl('Show as a list');
+
+    expect(screen.getByText('09:00')).toBeOnTheScreen();
+    expect(screen.getByText('10:20')).toBeOnTheScreen();
+  });
+
   it('opens an event from the list', async () => {
     const { getOpenEvent } = await renderMap();
 

@@ -2,6 +2,7 @@ import {
   buildIssuePrompt,
   describeFix,
   type IssueFix,
+  type PlanEvent,
   type TripIssue,
   type TripPlan,
 } from '@daybyday/core';
@@ -59,6 +60,16 @@ export function ManualFixButton({ plan, issue }: IssueProps): ReactElement {
   }
 
   return <CardButton label={label} onPress={openScreen} />;
+}
+
+export function ExtendStayButton({ stay }: { stay: PlanEvent }): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <CardButton
+      label="Extend the stay"
+      onPress={() => navigation.navigate('EventEditor', { tripId: stay.tripId, eventId: stay.id })}
+    />
+  );
 }
 
 export function AskGuideButton({ plan, issue }: IssueProps): ReactElement {

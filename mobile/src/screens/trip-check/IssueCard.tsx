@@ -14,7 +14,7 @@ import { MoveList } from '../../components/event';
 import { capitalizeText, joinDetails, useFormatters } from '../../format';
 import { useCanEdit } from '../../hooks/useCanEdit';
 import { ISSUE_ICONS, SEVERITY_STYLES } from './issue-styles';
-import { AskGuideButton, FixButton, ManualFixButton } from './IssueButtons';
+import { AskGuideButton, ExtendStayButton, FixButton, ManualFixButton } from './IssueButtons';
 
 export interface IssueCardProps {
   issue: TripIssue;
@@ -49,6 +49,9 @@ export function IssueCard({ issue, plan, state }: IssueCardProps): ReactElement 
             <FixButton tripId={plan.id} fix={fix} />
           ) : (
             <ManualFixButton plan={plan} issue={issue} />
+          )}
+          {issue.kind === 'no_lodging' && issue.previousStay && (
+            <ExtendStayButton stay={issue.previousStay} />
           )}
           <AskGuideButton plan={plan} issue={issue} />
         </Row>

@@ -65,6 +65,18 @@ describe('TripCheckScreen', () => {
     });
   });
 
+  it("opens the editor of the previous night's stay", async () => {
+    const trip = { events: [{ type: 'lodging' }] };
+    const { navigation, getTrip } = await renderScreen('TripCheck', { trip });
+
+    await pressControl('Extend the stay');
+
+    expect(navigation.getCurrentRoute()).toMatchObject({
+      name: 'EventEditor',
+      params: { eventId: getTrip().plan.days[0].events[0].id },
+    });
+  });
+
   it('opens the editor with a transfer from where and when a flight lands', async () => {
     const trip = { dayCount: 2, events: [NEW_YORK_FLIGHT] };
     const { navigation, getTrip } = await renderScreen('TripCheck', { trip });
