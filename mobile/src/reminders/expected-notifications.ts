@@ -33,6 +33,9 @@ const REMINDER_CACHE: DeviceValueKind<{ key: string; reminders: FormattedReminde
   name: 'reminderCache',
 };
 
+/** The summaries whose reminders are in `REMINDER_CACHE`. Each change of a trip has a new one. */
+const cachedSummaries = new WeakSet<TripSummary>();
+
 /** Leaves out the confirmation code, because a notification shows on the lock screen. */
 function formatReminder(
   tripId: string,
@@ -54,15 +57,17 @@ function formatReminder(
 
 async function readTripReminders(
   { trips, deviceValues }: UserData,
-  { id: tripId, version, pendingCount }: TripSummary,
+  summary: TripSummary,
   { now, defaultOffsetMin, regionalSettings }: ReminderOptions,
 ): Promise<FormattedReminder[]> {
+  const { id: tripId, version, pendingCount } = summary;
   const { locale, uses24HourClock } = regionalSettings;
   const key = [version, pendingCount, defaultOffsetMin, locale, uses24HourClock].join();
   const cached = (await deviceValues.loadValues(tripId, REMINDER_CACHE)).get(tripId);
   const isLoaded = trips.store.getState().openTripsById.has(tripId);
+  const isCurrent = cached?.key === key && (!isLoaded || cachedSummaries.has(summary));
   // A reminder that has fired makes room for one that the limit kept out of the cache.
-  if (!isLoaded && cached?.key === key && cached.reminders.every(({ fireAt }) => fireAt > now)) {
+  if (isCurrent && cached.reminders.every(({ fireAt }) => fireAt > now)) {
     return cached.reminders;
   }
 
@@ -74,11 +79,14 @@ async function readTripReminders(
   const reminders = listReminders(trip.plan, defaultOffsetMin, now).map((reminder) =>
     formatReminder(tripId, reminder, formatters),
   );
-  if (!dequal(cached, { key, reminders })) {
+  const entry = { key, reminders };
+  try {
+    if (!dequal(cached, entry)) {
+      await deviceValues.writeValues(tripId, [putDeviceValue(REMINDER_CACHE, tripId, entry)]);
+    }
+    cachedSummaries.add(summary);
+  } catch {
     // A full disk must not stop reminders. Without the cache, the next launch reads the trip.
-    await deviceValues
-      .writeValues(tripId, [putDeviceValue(REMINDER_CACHE, tripId, { key, reminders })])
-      .catch(() => {});
   }
   return reminders;
 }

@@ -221,6 +221,16 @@ describe('launch', () => {
     expect(phone.trips.store.getState().openTripsById.size).toBe(0);
   });
 
+  it('recomputes only the edited trip', async () => {
+    const { phone, moveTour, waitForDelay } = await setUp({}, { otherTrips: [{ title: 'Porto' }] });
+    const loadTrip = jest.spyOn(phone.trips, 'loadTrip');
+
+    await moveTour('17:00');
+    await waitForDelay();
+
+    expect(loadTrip.mock.calls).toEqual([[TRIP_ID]]);
+  });
+
   it('picks up an offline edit that was made just before the app was ended', async () => {
     const { phone, moveTour, restartApp, listFireTimes } = await setUp();
     await phone.setOnline(false);

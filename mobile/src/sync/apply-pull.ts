@@ -1,4 +1,10 @@
-import { EMPTY_TRIP_STATE, upsertRecords, type TripPullResponse } from '@daybyday/core';
+import {
+  EMPTY_TRIP_STATE,
+  upsertRecords,
+  type TripPullResponse,
+  type TripState,
+} from '@daybyday/core';
+import { dequal } from 'dequal';
 import {
   buildHistoryDeletes,
   buildPendingOpDelete,
@@ -56,14 +62,25 @@ function acknowledgeOps(trip: StoredTrip, answeredOps: readonly AnsweredOp[]): T
   };
 }
 
+/** Every pull has the trip record. If only its version is new, the stored one keeps its identity. */
+function applyChanges(state: TripState, { records, version }: Pull): TripState {
+  const trip = records.trip.filter(
+    (record) => !dequal({ ...record, version }, { ...state.trip.get(record.id), version }),
+  );
+  return upsertRecords(state, { ...records, trip });
+}
+
 /** `pull` must have been requested after `answeredOps` were answered, so that it contains them. */
 export function applyPull(
   trip: StoredTrip,
   answeredOps: readonly AnsweredOp[],
-  { version, records, isSnapshot }: Pull,
+  pull: Pull,
 ): TripUpdate {
+  const { version, records, isSnapshot } = pull;
   const { storedTrip, statements } = acknowledgeOps(trip, answeredOps);
-  const pulledState = upsertRecords(isSnapshot ? EMPTY_TRIP_STATE : trip.pulledState, records);
+  const pulledState = isSnapshot
+    ? upsertRecords(EMPTY_TRIP_STATE, records)
+    : applyChanges(trip.pulledState, pull);
   return {
     storedTrip: { ...storedTrip, version, pulledState },
     statements: [

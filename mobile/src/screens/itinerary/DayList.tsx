@@ -21,6 +21,8 @@ export interface DayListProps {
 }
 
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 10, minimumViewTime: 50 };
+/** One day can fill the screen, and the list would mount two before it shows any. */
+const OVERRIDE_PROPS = { initialDrawBatchSize: 1 };
 
 export const DayList = memo(function DayList(props: DayListProps): ReactElement {
   const { plan, listRef, isPositioned, onLoad, onVisibleIndexChange } = props;
@@ -76,6 +78,7 @@ export const DayList = memo(function DayList(props: DayListProps): ReactElement 
           </View>
         )}
         ListHeaderComponent={isPlanEmpty ? <EmptyPlanCard tripId={plan.id} /> : null}
+        overrideProps={OVERRIDE_PROPS}
         onLoad={onLoad}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={reportVisibleDay}

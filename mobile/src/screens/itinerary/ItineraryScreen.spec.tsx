@@ -12,6 +12,18 @@ function getSelectedDay() {
   return screen.getByRole('radio', { checked: true });
 }
 
+async function renameEvent(app, eventId) {
+  await act(() =>
+    app.getUserData().trips.commitChangeSet(app.tripId, {
+      description: 'Renamed',
+      buildOps: (state) => buildUpdateEventOps(state, eventId, { title: 'Tram 28' }),
+    }),
+  );
+  await app.syncTrips();
+}
+
+afterEach(() => jest.restoreAllMocks());
+
 describe('ItineraryScreen', () => {
   it('shows every day of an empty trip', async () => {
     await renderScreen('Itinerary');
@@ -101,16 +113,21 @@ describe('ItineraryScreen', () => {
     const [editedEvent] = app.getTrip().plan.days[1].events;
     const describeEntry = jest.spyOn(entryText, 'describeEntry');
 
-    await act(() =>
-      app.getUserData().trips.commitChangeSet(app.tripId, {
-        description: 'Renamed',
-        buildOps: (state) => buildUpdateEventOps(state, editedEvent.id, { title: 'Tram 28' }),
-      }),
-    );
-    await app.syncTrips();
+    await renameEvent(app, editedEvent.id);
 
     const renderedDayIds = describeEntry.mock.calls.map(([entry]) => entry.event.dayId);
     expect(new Set(renderedDayIds)).toEqual(new Set([editedEvent.dayId]));
+  });
+
+  it('does not re-render the other rows of the edited day', async () => {
+    const app = await renderScreen('Itinerary', { trip: { events: [{}, {}, {}] } });
+    const editedEvent = app.getTrip().plan.days[0].events[1];
+    const describeEntry = jest.spyOn(entryText, 'describeEntry');
+
+    await renameEvent(app, editedEvent.id);
+
+    const renderedEventIds = describeEntry.mock.calls.map(([entry]) => entry.event.id);
+    expect(new Set(renderedEventIds)).toEqual(new Set([editedEvent.id]));
   });
 
   it('gives a viewer the plan with no edit control', async () => {

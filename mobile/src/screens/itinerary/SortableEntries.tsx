@@ -1,5 +1,5 @@
 import type { TimelineEntry } from '@daybyday/core';
-import { useEffect, useState, type ReactElement } from 'react';
+import { memo, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
 import { usePlatform } from '../../context/PlatformContext';
@@ -30,11 +30,13 @@ function listOwnEventIds(entries: readonly TimelineEntry[]): string[] {
 }
 
 /** A day's entries for an editor: hold a row to drag it, or swipe it to delete it. */
-export function SortableEntries(props: SortableEntriesProps): ReactElement {
+export const SortableEntries = memo(function SortableEntries(
+  props: SortableEntriesProps,
+): ReactElement {
   const { entries, tripId, tripTimezone, listRef } = props;
   const { colors } = useTheme();
   const { haptics } = usePlatform();
-  const { moveEvent, deleteEvent } = useEventActions(tripId);
+  const { moveEvent } = useEventActions(tripId);
   const [isDragging, setIsDragging] = useState(false);
   const [pendingDrop, setPendingDrop] = useState<PendingDrop | null>(null);
   const eventIds = listOwnEventIds(entries);
@@ -72,10 +74,8 @@ export function SortableEntries(props: SortableEntriesProps): ReactElement {
           <Sortable.Handle style={[styles.handle, { backgroundColor: colors.surface }]}>
             <EditableRow
               {...rowProps}
-              index={eventIds.indexOf(entry.event.id)}
-              eventCount={eventIds.length}
-              onMove={(toIndex) => moveEvent(entry.event, toIndex)}
-              onDelete={() => deleteEvent(entry.event)}
+              canMoveUp={entry.event.id !== eventIds.at(0)}
+              canMoveDown={entry.event.id !== eventIds.at(-1)}
             />
           </Sortable.Handle>
         ) : (
@@ -105,7 +105,7 @@ export function SortableEntries(props: SortableEntriesProps): ReactElement {
       onDragEnd={finishDrag}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   handle: { marginHorizontal: -SPACING.sm, paddingHorizontal: SPACING.sm, borderRadius: RADII.sm },

@@ -1,8 +1,11 @@
 import {
   buildDeleteEventOps,
   buildReorderOps,
+  getPlanDay,
+  listEventsInDisplayOrder,
   type Op,
   type PlanEvent,
+  type TripPlan,
   type TripState,
 } from '@daybyday/core';
 import { UserFacingError } from '../../api/errors';
@@ -10,10 +13,16 @@ import { useRunAction } from '../../components';
 import { usePlatform } from '../../context/PlatformContext';
 import { useCommitChangeSet } from '../../hooks/useCommitChangeSet';
 
-/** Both show a refusal or a failure in a toast, and never reject. */
+/** Each shows a refusal or a failure in a toast, and never rejects. */
 interface EventActions {
   moveEvent: (event: PlanEvent, toIndex: number) => Promise<void>;
+  /** Moves the event by `offset` rows. */
+  shiftEvent: (event: PlanEvent, offset: number) => Promise<void>;
   deleteEvent: (event: PlanEvent) => Promise<void>;
+}
+
+function findDisplayIndex(plan: TripPlan, { id, dayId }: PlanEvent): number {
+  return listEventsInDisplayOrder(getPlanDay(plan, dayId)).findIndex((event) => event.id === id);
 }
 
 export function useEventActions(tripId: string): EventActions {
@@ -30,14 +39,22 @@ export function useEventActions(tripId: string): EventActions {
     return result.ops;
   }
 
+  function commitMove(
+    { id, title }: PlanEvent,
+    getToIndex: (plan: TripPlan) => number,
+  ): Promise<void> {
+    return runAction(() =>
+      commitChangeSet({
+        description: `Moved ${title}`,
+        buildOps: (state, plan) => buildMoveOps(state, id, getToIndex(plan)),
+      }),
+    );
+  }
+
   return {
-    moveEvent: ({ id, title }, toIndex) =>
-      runAction(() =>
-        commitChangeSet({
-          description: `Moved ${title}`,
-          buildOps: (state) => buildMoveOps(state, id, toIndex),
-        }),
-      ),
+    moveEvent: (event, toIndex) => commitMove(event, () => toIndex),
+    shiftEvent: (event, offset) =>
+      commitMove(event, (plan) => findDisplayIndex(plan, event) + offset),
     deleteEvent: ({ id, title }) =>
       runAction(() =>
         commitChangeSet({

@@ -1,7 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { buildCreateOp, createId } from '@daybyday/core';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FakeBackend, HttpError } from '../../../test/fake-backend';
 import { pressControl } from '../../../test/render-actions';
 import { renderApp, renderScreen } from '../../../test/render-app';
+import * as tripTiming from './trip-timing';
 
 describe('TripsScreen', () => {
   it('does not claim that there are no trips while the first download runs', async () => {
@@ -59,5 +61,24 @@ describe('TripsScreen', () => {
     fireEvent(screen.getByText('Lisbon'), 'refresh');
 
     expect(await screen.findByText('Porto')).toBeOnTheScreen();
+  });
+
+  it('does not re-render for each edit inside a trip', async () => {
+    const { backend, tripId, getUserData, syncTrips } = await renderScreen('Packing');
+    // Like the backend's, each pull has the trip record.
+    backend.addRoute('GET /trips/:id', ({ user }) => backend.server.pullTrip(user.id, tripId));
+    async function addPackingItem(text) {
+      const buildOps = (state) => [buildCreateOp(state, 'packingItem', createId(), { text })];
+      await act(() =>
+        getUserData().trips.commitChangeSet(tripId, { description: 'Added', buildOps }),
+      );
+      await syncTrips();
+    }
+    await addPackingItem('Passport');
+    const getTripTiming = jest.spyOn(tripTiming, 'getTripTiming');
+
+    await addPackingItem('Charger');
+
+    expect(getTripTiming).not.toHaveBeenCalled();
   });
 });

@@ -17,7 +17,7 @@ import {
 import { useIsFirstSyncRunning } from '../../hooks/useIsFirstSyncRunning';
 import { useNow } from '../../hooks/useNow';
 import { useSyncErrorMessage } from '../../hooks/useSyncErrorMessage';
-import { useTripSummaries } from '../../hooks/useTripSummaries';
+import { useTrips } from '../../hooks/useTrips';
 import { useUserData } from '../../hooks/useUserData';
 import { getTripTiming } from './trip-timing';
 import { TripCard, type TripCardProps } from './TripCard';
@@ -121,7 +121,7 @@ function TripList({ cards }: { cards: TripCardProps[] }): ReactElement {
 
 export function TripsScreen(): ReactElement {
   const now = useNow();
-  const cards = useTripSummaries().map(({ trip }) => ({ trip, timing: getTripTiming(trip, now) }));
+  const cards = useTrips().map((trip) => ({ trip, timing: getTripTiming(trip, now) }));
   return (
     <ScreenBannerContext value={<SyncNoticeBanner />}>
       {cards.length === 0 ? (
