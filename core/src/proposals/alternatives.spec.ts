@@ -17,7 +17,7 @@ describe('alternatives', () => {
     expect(proposals).toMatchObject([{ warnings: [] }, { warnings: [] }]);
   });
 
-  it('collide with the one that is approved', () => {
+  it('do not collide with the approved one, which they would replace', () => {
     const [firstCard, secondCard] = buildCards(state, drafts, 'pending');
 
     const reviewer = new ProposalReviewer(state, [
@@ -25,7 +25,7 @@ describe('alternatives', () => {
       secondCard,
     ]);
 
-    expect(reviewer.reviewCard(secondCard).issues).toMatchObject([{ kind: 'overlap' }]);
+    expect(reviewer.reviewCard(secondCard).issues).toEqual([]);
   });
 
   it('can change the same event', () => {

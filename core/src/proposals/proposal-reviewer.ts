@@ -31,6 +31,15 @@ function findDayHours({ date, place }: EventSummary): string | null {
   return (date && place?.openingHours?.[getWeekday(date)]) ?? null;
 }
 
+/** Tells whether approving one of the two proposals withdraws the other. */
+export function areAlternatives(first: Proposal, second: Proposal): boolean {
+  return (
+    Boolean(first.isAlternative && second.isAlternative) &&
+    first.groupId === second.groupId &&
+    first.id !== second.id
+  );
+}
+
 /** An alternative is reviewed as a group of its own. */
 function getReviewGroupId({ id, groupId, isAlternative }: Proposal): string {
   return isAlternative ? id : groupId;
@@ -86,18 +95,22 @@ export class ProposalReviewer {
 
   private getGroupScenario(proposal: Proposal): Scenario {
     const groupId = getReviewGroupId(proposal);
-    const scenario = this.scenarioByGroupId.get(groupId) ?? this.buildGroupScenario(groupId);
+    const scenario = this.scenarioByGroupId.get(groupId) ?? this.buildGroupScenario(proposal);
     this.scenarioByGroupId.set(groupId, scenario);
     return scenario;
   }
 
-  private buildGroupScenario(groupId: string): Scenario {
-    const isPendingInGroup = ({ status, proposal }: ProposalCard): boolean =>
-      status === 'pending' && getReviewGroupId(proposal) === groupId;
+  private buildGroupScenario(proposal: Proposal): Scenario {
+    const isPendingInGroup = (card: ProposalCard): boolean =>
+      card.status === 'pending' && getReviewGroupId(card.proposal) === getReviewGroupId(proposal);
     if (!this.cards.some(isPendingInGroup)) {
       return this.getApprovedScenario();
     }
-    const cards = this.cards.filter((card) => card.status === 'approved' || isPendingInGroup(card));
+    const cards = this.cards.filter((card) =>
+      card.status === 'approved'
+        ? !areAlternatives(card.proposal, proposal)
+        : isPendingInGroup(card),
+    );
     return getScenario(this.state, selectUnblockedCards(this.state, cards));
   }
 }

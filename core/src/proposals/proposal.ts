@@ -83,7 +83,7 @@ export interface Proposal {
   messageId: string;
   /** Shared by the proposals that were planned together: one reply, or all replies of a draft. */
   groupId: string;
-  /** An alternative is reviewed without the pending cards of its group. */
+  /** The user approves at most one of a group's alternatives. */
   isAlternative?: boolean;
   action: ProposalAction;
   payload: ProposalPayload;

@@ -13,7 +13,7 @@ import {
   TOWER,
 } from '../../test/places.ts';
 import { convertEventToStop } from './event-stop.ts';
-import { findFreeSlot, scheduleDay, type DaySchedule } from './schedule-day.ts';
+import { scheduleDay, type DaySchedule } from './schedule-day.ts';
 import type { Stop } from './stop.ts';
 
 function buildStop(id: string, fields: Partial<Stop> = {}): Stop {
@@ -25,7 +25,8 @@ function summarizeSchedule({ scheduled }: DaySchedule) {
 }
 
 function findStartTime(events: EventInput[], dayIndex: number, fields?: Partial<Stop>) {
-  return findFreeSlot(buildTrip({ events }), dayIndex, buildStop('stop', fields))?.startTime;
+  const { scheduled } = scheduleDay(buildTrip({ events }), dayIndex, [buildStop('stop', fields)]);
+  return scheduled.at(0)?.startTime;
 }
 
 describe('scheduleDay', () => {
@@ -136,7 +137,7 @@ describe('scheduleDay', () => {
   });
 });
 
-describe('findFreeSlot', () => {
+describe('scheduleDay with one stop', () => {
   it('picks the gap that adds the least travel', () => {
     const events = [
       { startTime: '11:00', place: TOWER },
@@ -209,8 +210,8 @@ describe('findFreeSlot', () => {
   it('treats the time of the event being moved as free', () => {
     const trip = buildTrip({ events: [{ startTime: '09:30', place: CASTLE }] });
 
-    expect(findFreeSlot(trip, 0, convertEventToStop(trip.days[0].events[0]))?.startTime).toBe(
-      '09:00',
-    );
+    expect(
+      scheduleDay(trip, 0, trip.days[0].events.map(convertEventToStop)).scheduled[0].startTime,
+    ).toBe('09:00');
   });
 });

@@ -170,13 +170,3 @@ export function scheduleDay<S extends Stop>(
       evaluator.computeTravelMinutes(order) - evaluator.computeTravelMinutes(fixedItems),
   };
 }
-
-/** Returns the best start for `stop` that moves nothing, by added travel and earliness, or null. */
-export function findFreeSlot<S extends Stop>(
-  plan: TripPlan,
-  dayIndex: number,
-  stop: S,
-  limits?: DayLimits,
-): ScheduledStop<S> | null {
-  return scheduleDay(plan, dayIndex, [stop], limits).scheduled[0] ?? null;
-}
