@@ -1,7 +1,7 @@
 import { getTripPlan, type ProposalCard } from '@daybyday/core';
 import { applyCards, buildAddDraft, buildCards } from '@daybyday/core/test/build-proposals';
 import { buildTripState } from '@daybyday/core/test/build-trip';
-import { buildApplyRequest, findNextUndecidedCard } from './card-actions';
+import { buildApplyRequest, findNextUndecidedCard, omitAlternatives } from './card-actions';
 
 const state = buildTripState();
 
@@ -33,6 +33,17 @@ describe('findNextUndecidedCard', () => {
     const cards = [...buildReply('pending'), ...buildReply('pending')];
 
     expect(findNextUndecidedCard(state, cards, [cards[1]])).toBeUndefined();
+  });
+});
+
+describe('omitAlternatives', () => {
+  it('keeps the approved card and the cards that are not its alternatives', () => {
+    const drafts = [true, true, false].map((isAlternative, index) =>
+      buildAddDraft({ title: `Walk ${index}` }, { isAlternative }),
+    );
+    const cards = buildCards(state, drafts);
+
+    expect(omitAlternatives(cards, cards[0])).toEqual([cards[0], cards[2]]);
   });
 });
 

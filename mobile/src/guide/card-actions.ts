@@ -1,4 +1,5 @@
 import {
+  areAlternatives,
   buildApplyOps,
   findCardBlocker,
   ProposalReviewer,
@@ -11,21 +12,14 @@ import type { CommitRequest } from '../database/trip-store';
 import { formatCount } from '../format/text';
 import { CARD_DECISIONS, type CardDecision } from './guide-values';
 
-function areAlternatives({ proposal }: ProposalCard, other: ProposalCard): boolean {
-  const { id, groupId, isAlternative } = other.proposal;
-  return (
-    Boolean(isAlternative && proposal.isAlternative) &&
-    groupId === proposal.groupId &&
-    id !== proposal.id
-  );
-}
-
 /** Returns the cards whose approval is withdrawn when `card` is approved. */
 export function listReplacedCards(
   cards: readonly ProposalCard[],
   card: ProposalCard,
 ): ProposalCard[] {
-  return cards.filter((other) => other.status === 'approved' && areAlternatives(card, other));
+  return cards.filter(
+    (other) => other.status === 'approved' && areAlternatives(card.proposal, other.proposal),
+  );
 }
 
 /** Returns `cards` without those that need no answer once `card` is approved. */
@@ -33,7 +27,7 @@ export function omitAlternatives(
   cards: readonly ProposalCard[],
   card: ProposalCard,
 ): ProposalCard[] {
-  return cards.filter((other) => !areAlternatives(card, other));
+  return cards.filter((other) => !areAlternatives(card.proposal, other.proposal));
 }
 
 /** Returns the cards that can be approved together, which leaves out alternatives. */
