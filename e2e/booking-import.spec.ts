@@ -15,8 +15,8 @@ const FLIGHT_EMAIL = `Dear Alex, your flight is confirmed.
 Booking reference: QX7R2M
 Flight TP1350
 London Heathrow (LHR) to Lisbon (LIS)
-Departs: 4 June 2027 at 07:10
-Arrives: 4 June 2027 at 10:00
+Departs: 4 June 2094 at 07:10
+Arrives: 4 June 2094 at 10:00
 Seat: 14C
 
 ${'Terms and conditions apply.\n'.repeat(40)}`;

@@ -22,7 +22,7 @@ async function searchPlace(page: Page, label: string, query: string, resultName:
 
 test('a two-city trip with an overnight flight is built by hand', async ({ page }) => {
   const owner = await createAccount();
-  await createTrip(owner, { startDate: '2025-06-02' });
+  await createTrip(owner);
   await signIn(page, owner);
   await openTrip(page, 'Lisbon');
 

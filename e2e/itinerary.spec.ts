@@ -11,8 +11,7 @@ test.use({ hasTouch: true });
 
 async function openItinerary(page: Page, trip: TripInput, role?: 'viewer') {
   const owner = await createAccount();
-  // A trip in progress would open at today.
-  const tripId = await createTrip(owner, { startDate: '2025-06-05', ...trip });
+  const tripId = await createTrip(owner, trip);
   await signIn(page, role ? await createCompanion(owner, tripId, role) : owner);
   await openTrip(page, 'Lisbon');
 }

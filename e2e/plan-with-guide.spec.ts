@@ -1,14 +1,14 @@
 import type { Page } from '@playwright/test';
 import {
-  fillField,
+  fillNewTripForm,
   getButton,
   getHeading,
   getVisibleText,
   openTrip,
-  pickDateTime,
+  signUp,
   submitSignInForm,
 } from './support/actions.ts';
-import { createEmail, expect, PASSWORD, test } from './support/fixtures.ts';
+import { createEmail, expect, test } from './support/fixtures.ts';
 import { decideCard, getCards, getEventRows, grantConsent } from './support/guide-actions.ts';
 
 /** Expects the Itinerary to hold one event a day, with these titles. */
@@ -35,20 +35,12 @@ test('a new user plans a trip with the guide, and finds it on a second device', 
   const titles: string[] = [];
 
   await test.step('sign up', async () => {
-    await page.goto('/');
-    await getButton(page, 'Create an account').click();
-    await fillField(page, 'Email', email);
-    await fillField(page, 'Password', PASSWORD);
-    await getButton(page, 'Create account').click();
+    await signUp(page, email);
     await expect(getHeading(page, 'No trips yet')).toBeVisible();
   });
 
   await test.step('get a draft of real places with distance, hours and reason', async () => {
-    await getButton(page, 'New trip').click();
-    await fillField(page, 'Destination', 'Lisbon');
-    await getButton(page, 'Lisbon, Portugal').click();
-    await pickDateTime(page, 'Start', '2027-06-03');
-    await pickDateTime(page, 'End', '2027-06-05');
+    await fillNewTripForm(page);
     await getButton(page, 'Build with guide').click();
     await grantConsent(page);
     await expect(getButton(page, 'Approve all')).toBeVisible();

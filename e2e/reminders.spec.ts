@@ -8,6 +8,7 @@ test('offline, a 30-minute reminder of a 15:00 event fires at 14:30 and opens it
 }) => {
   const account = await createAccount();
   await createTrip(account, {
+    startDate: '2027-06-03',
     events: [{ title: 'Castle tour', startTime: '15:00', reminderOffsetMin: 30 }],
   });
   await page.clock.install({ time: '2027-06-03T12:00+01:00' });

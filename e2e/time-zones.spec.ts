@@ -14,12 +14,12 @@ for (const timezoneId of ['America/Chicago', 'Pacific/Auckland']) {
     test.use({ timezoneId });
 
     test('an event in Anchorage shows its own date and time', async ({ page }) => {
-      await openOwnTrip(page, { startDate: '2027-06-20', events: [CRUISE] });
+      await openOwnTrip(page, { events: [CRUISE] });
 
       await getButton(page, /^Cruise, 21:00/).click();
 
       await expect(
-        getVisibleText(page, /^StartsSun,? 20 Jun21:00Anchorage time$/).first(),
+        getVisibleText(page, /^StartsThu,? 3 Jun21:00Anchorage time$/).first(),
       ).toBeVisible();
     });
   });

@@ -6,6 +6,7 @@ import {
   createId,
   findTrip,
 } from '@daybyday/core';
+import { NIL } from 'uuid';
 import { afterAll, describe, expect, it } from 'vitest';
 import { startAccountsServer } from './support/accounts-server.ts';
 import { createAttachment } from './support/test-media.ts';
@@ -102,6 +103,15 @@ describe("an editor's change set", () => {
     expect(response.body.results).toMatchObject([
       { status: 'rejected', errorCode: 'undo_blocked' },
     ]);
+  });
+
+  it('is rejected if its id is the nil UUID, which marks an upload placeholder', async () => {
+    const scenario = await createScenario();
+    const ops = buildUpdateOps(scenario.state, 'trip', scenario.tripId, { title: 'Porto' });
+
+    const response = await pushUnvalidatedSet(scenario, { id: NIL, ops });
+
+    expect(response.body.results).toMatchObject([{ errorCode: 'invalid_change_set' }]);
   });
 
   it("is rejected if its tripId differs from the request's", async () => {

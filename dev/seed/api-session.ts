@@ -1,4 +1,5 @@
 import {
+  buildSyncRequest,
   createChangeSet,
   EMPTY_TRIP_STATE,
   upsertRecords,
@@ -49,12 +50,8 @@ export class ApiSession {
   /** Sends `ops` as one change set, and throws unless it is applied. */
   async pushOps(tripId: string, ops: Op[]): Promise<void> {
     const sentAt = new Date().toISOString();
-    const payload = createChangeSet({ tripId, ops, appliedAt: sentAt });
-    const { results } = await this.sendRequest<SyncResponse>('/sync', {
-      tripId,
-      sentAt,
-      ops: [{ id: payload.id, table: 'change_sets', payload, createdAt: sentAt }],
-    });
+    const request = buildSyncRequest([createChangeSet({ tripId, ops, appliedAt: sentAt })], sentAt);
+    const { results } = await this.sendRequest<SyncResponse>('/sync', request);
     if (results[0].status === 'rejected') {
       throw new Error(`The change set was rejected with errorCode ${results[0].errorCode}`);
     }

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { ApiSession } from '../../dev/seed/api-session.ts';
 import { readLatestCode } from '../../dev/seed/read-latest-code.ts';
-import { expect, PASSWORD } from './fixtures.ts';
+import { END_DATE, expect, PASSWORD, START_DATE } from './fixtures.ts';
 
 // Screens lower in the stack stay in the DOM, hidden. Locating by role skips them.
 
@@ -47,6 +47,24 @@ export async function signIn(page: Page, account: ApiSession) {
   await page.goto('/');
   await submitSignInForm(page, account.auth.user.email);
   await expect(getHeading(page, 'Trips')).toBeVisible();
+}
+
+/** Launches the app and creates an account. */
+export async function signUp(page: Page, email: string) {
+  await page.goto('/');
+  await getButton(page, 'Create an account').click();
+  await fillField(page, 'Email', email);
+  await fillField(page, 'Password', PASSWORD);
+  await getButton(page, 'Create account').click();
+}
+
+/** Opens New trip, and fills it in for Lisbon from `START_DATE` to `END_DATE`. */
+export async function fillNewTripForm(page: Page) {
+  await getButton(page, 'New trip').click();
+  await fillField(page, 'Destination', 'Lisbon');
+  await getButton(page, 'Lisbon, Portugal').click();
+  await pickDateTime(page, 'Start', START_DATE);
+  await pickDateTime(page, 'End', END_DATE);
 }
 
 export async function openTrip(page: Page, title: string) {

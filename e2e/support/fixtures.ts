@@ -7,6 +7,10 @@ export { expect };
 
 export const PASSWORD = 'correct horse battery';
 
+/** A Thursday to a Saturday that stay upcoming. The app and the guide treat a current trip differently. */
+export const START_DATE = '2094-06-03';
+export const END_DATE = '2094-06-05';
+
 export function createEmail() {
   return `${randomUUID()}@example.com`;
 }
@@ -23,7 +27,7 @@ export function createAccount(displayName = 'Alex') {
 
 /** Creates a trip through the API and returns its id. */
 export async function createTrip(owner: ApiSession, input: TripInput = {}) {
-  const { tripId, ops } = buildTripOps(input);
+  const { tripId, ops } = buildTripOps({ startDate: START_DATE, ...input });
   await owner.pushOps(tripId, ops);
   return tripId;
 }
@@ -85,7 +89,9 @@ export const test = baseTest.extend<Fixtures>({
   secondPage: async ({ browser, notificationPermission }, use) => {
     const context = await browser.newContext();
     await presetNotificationPermission(context, notificationPermission);
-    await use(await context.newPage());
+    const page = await context.newPage();
+    await use(page);
+    expect.soft(await page.pageErrors()).toEqual([]);
     await context.close();
   },
 });

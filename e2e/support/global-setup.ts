@@ -6,14 +6,20 @@ import { build, preview } from 'vite';
 import { createTestDatabase } from '../../backend/test/support/test-database.ts';
 import { startBackend } from './start-backend.ts';
 
-/** Serves a build of the preview against a backend with a database of its own. */
-export default async function setUpServers() {
-  // With these set to the addresses that `npm run dev` prints, the tests use those servers.
-  if (process.env.E2E_PREVIEW_URL && process.env.E2E_API_URL && process.env.E2E_INBOX_URL) {
-    return undefined;
+const teardownSteps: (() => Promise<unknown>)[] = [];
+
+async function runTeardown() {
+  for (const runStep of teardownSteps.toReversed()) {
+    await runStep();
   }
+}
+
+async function startServers() {
   const outputDirectory = await mkdtemp(join(tmpdir(), 'daybyday-e2e-'));
+  teardownSteps.push(() => rm(outputDirectory, { recursive: true }));
   const database = await createTestDatabase();
+  teardownSteps.push(database.dropDatabase);
+
   const previewPort = await getPort();
   const previewUrl = `http://127.0.0.1:${previewPort}`;
   const backend = await startBackend({
@@ -21,6 +27,7 @@ export default async function setUpServers() {
     mediaDirectory: join(outputDirectory, 'media'),
     previewUrl,
   });
+  teardownSteps.push(backend.stopBackend);
   Object.assign(process.env, {
     VITE_API_URL: backend.apiUrl,
     VITE_ISSUER_URL: backend.issuerUrl,
@@ -37,9 +44,20 @@ export default async function setUpServers() {
   };
   await build(viteConfig);
   const previewServer = await preview(viteConfig);
+  teardownSteps.push(() => previewServer.close());
+}
 
-  return async () => {
-    await Promise.all([previewServer.close(), backend.stopBackend()]);
-    await Promise.all([database.dropDatabase(), rm(outputDirectory, { recursive: true })]);
-  };
+/** Serves a build of the preview against a backend with a database of its own. */
+export default async function setUpServers() {
+  // With these set to the addresses that `npm run dev` prints, the tests use those servers.
+  if (process.env.E2E_PREVIEW_URL && process.env.E2E_API_URL && process.env.E2E_INBOX_URL) {
+    return undefined;
+  }
+  try {
+    await startServers();
+  } catch (error) {
+    await runTeardown();
+    throw error;
+  }
+  return runTeardown;
 }

@@ -2,6 +2,7 @@ import {
   findMemberRole,
   findTrip,
   processSyncRequest,
+  type Author,
   type Instant,
   type ParsedSyncRequest,
   type SyncResponse,
@@ -14,7 +15,8 @@ const UNIQUE_VIOLATION_CODE = '23505';
 
 export interface SyncPush {
   tripId: string;
-  userId: string;
+  /** Has only its `id`. The profile is read when a trip's creation needs it. */
+  author: Author;
   request: ParsedSyncRequest;
   serverTime: Instant;
 }
@@ -26,15 +28,14 @@ export interface SyncPush {
  */
 export async function mergeOptimistically(
   tripStore: TripStore,
-  { tripId, userId, request, serverTime }: SyncPush,
+  { tripId, author, request, serverTime }: SyncPush,
 ): Promise<SyncResponse | undefined> {
   const base = tripStore.findCachedState(tripId);
-  const role = base && findMemberRole(base.state, userId);
+  const role = base && findMemberRole(base.state, author.id);
   const hasUndo = request.ops.some(({ changeSet }) => changeSet?.undoneChangeSetId);
   if (!role || role === 'viewer' || hasUndo) {
     return undefined;
   }
-  const author = { id: userId, email: '', displayName: '' };
   const { state, results, newChangeSets } = processSyncRequest(base.state, request, {
     author,
     serverTime,

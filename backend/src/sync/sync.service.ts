@@ -39,7 +39,8 @@ export class SyncService {
 
   async pushOps(userId: string, request: SyncRequest): Promise<SyncResponse> {
     const serverTime = Date.now();
-    const push = { tripId: request.tripId, userId, request: parseChangeSets(request), serverTime };
+    const author = { id: userId, email: '', displayName: '' };
+    const push = { tripId: request.tripId, author, request: parseChangeSets(request), serverTime };
     const response =
       (await mergeOptimistically(this.tripStore, push)) ??
       (await this.tripStore.runWithLock(push.tripId, (trip) => this.mergeUnderLock(trip, push)));
@@ -50,10 +51,9 @@ export class SyncService {
   }
 
   /** Returns null for a viewer. Throwing would roll back the stored refusals. */
-  private async mergeUnderLock(
-    trip: LockedTrip,
-    { userId, request, serverTime }: SyncPush,
-  ): Promise<SyncResponse | null> {
+  private async mergeUnderLock(trip: LockedTrip, push: SyncPush): Promise<SyncResponse | null> {
+    const { request, serverTime } = push;
+    const userId = push.author.id;
     const storedOutcomes = await selectOutcomes(trip, userId, listReferencedChangeSetIds(request));
     const storedIds = new Set(storedOutcomes.map((outcome) => outcome.id));
     // A retry gets its first results even if the author has lost the right to edit since.
@@ -66,7 +66,7 @@ export class SyncService {
     }
     const isNewTrip = trip.state.trip.size === 0 && isTripCreationRequest(request);
 
-    let author: Author = { id: userId, email: '', displayName: '' };
+    let author = push.author;
     if (!isRetry && isNewTrip) {
       author = await authorizeTripCreation(trip, userId);
     } else if (!isRetry) {

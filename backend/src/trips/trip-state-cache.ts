@@ -1,4 +1,5 @@
 import {
+  canPullIncrementally,
   countRecords,
   EMPTY_TRIP_STATE,
   upsertRecords,
@@ -71,9 +72,12 @@ export class TripStateCache {
     }
   }
 
+  /** Like a device's copy, an entry is replaced after a restore; see `finishRestore`. */
   private findUsableEntry(tripId: string, head: TripHead): VersionedTripState | undefined {
     const entry = this.entries.get(tripId);
     const isSameTrip = entry?.state.trip.get(tripId)?.createdAt === head.createdAt.toISOString();
-    return entry && isSameTrip && entry.version <= head.version ? entry : undefined;
+    return entry && isSameTrip && canPullIncrementally(entry.version, head.version)
+      ? entry
+      : undefined;
   }
 }

@@ -5,8 +5,9 @@ import { migrateDatabase } from '../../src/database/migrate-database.ts';
 import { createTestDatabase } from '../support/test-database.ts';
 import { listTrips } from '../support/test-members.ts';
 import { startTestServer } from '../support/test-server.ts';
-import { createTrip } from '../support/test-trips.ts';
-import { pullItemTexts, pushItem } from './support/packing-edits.ts';
+import { createTrip, pushChangeSets } from '../support/test-trips.ts';
+import { runSql } from './support/database-locks.ts';
+import { buildItemEdit, pullItemTexts, pushItem } from './support/packing-edits.ts';
 
 const database = await createTestDatabase();
 await migrateDatabase(database.url);
@@ -40,5 +41,23 @@ describe('finishRestore', () => {
     await pushItem(user, tripId, 'After');
 
     expect(await pullItemTexts(user, tripId)).toEqual(['After', 'Before']);
+  });
+
+  it('makes a running server discard the cached records that the database lost', async () => {
+    const user = await server.createUser();
+    const { tripId } = await createTrip(user);
+    const edit = buildItemEdit(tripId, 'Hat');
+    await pushChangeSets(user, [edit]).expect(200);
+    await runSql(
+      database.url,
+      `DELETE FROM packing_items WHERE trip_id = '${tripId}';
+       DELETE FROM change_sets WHERE id = '${edit.id}';
+       UPDATE trips SET version = 1 WHERE id = '${tripId}'`,
+    );
+
+    await finishRestore(database.url);
+    await pushChangeSets(user, [edit]).expect(200);
+
+    expect(await pullItemTexts(user, tripId)).toEqual(['Hat']);
   });
 });

@@ -2,6 +2,10 @@ import { randomBytes } from 'node:crypto';
 import { userInfo } from 'node:os';
 import { runWithClient } from '../../src/database/run-with-client.ts';
 
+const TERMINATE_SQL = `
+  SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+  WHERE datname = $1 AND usename = current_user`;
+
 /** Returns the URL of `databaseName` on the server of `DATABASE_URL`, else on the local server. */
 export function getDatabaseUrl(databaseName: string): string {
   const url = new URL(
@@ -25,10 +29,11 @@ export async function createTestDatabase(): Promise<TestDatabase> {
   );
   return {
     url: getDatabaseUrl(databaseName),
-    dropDatabase: async () => {
-      await runWithClient(maintenanceUrl, (client) =>
-        client.query(`DROP DATABASE ${databaseName} WITH (FORCE)`),
-      );
-    },
+    dropDatabase: () =>
+      runWithClient(maintenanceUrl, async (client) => {
+        // `WITH (FORCE)` needs a superuser whenever an autovacuum worker is in the database.
+        await client.query(TERMINATE_SQL, [databaseName]);
+        await client.query(`DROP DATABASE ${databaseName}`);
+      }),
   };
 }

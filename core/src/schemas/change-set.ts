@@ -1,3 +1,4 @@
+import { NIL } from 'uuid';
 import { z } from 'zod';
 import { MAX_OPS_PER_CHANGE_SET } from '../limits.ts';
 import type { LocalDate } from '../time/index.ts';
@@ -82,7 +83,8 @@ const opSchema = z.discriminatedUnion('entity', [
 ]) as z.ZodType as z.ZodType<Op>;
 
 export const changeSetSchema: z.ZodType<ChangeSet> = z.object({
-  id: idSchema,
+  // As a `revisionId`, the nil UUID marks an upload placeholder, which a create op overwrites.
+  id: idSchema.refine((id) => id !== NIL),
   tripId: idSchema,
   source: z.enum(CHANGE_SET_SOURCES).default('user'),
   ops: z.array(z.unknown()).max(MAX_OPS_PER_CHANGE_SET).pipe(z.array(opSchema)),

@@ -1,7 +1,7 @@
 export const MAX_INCREMENTAL_VERSION_GAP = 100;
 
 /**
- * Whether the records written after `storedVersion` bring a device's copy up to date. If not, the
+ * Whether the records written after `storedVersion` bring a copy of a trip up to date. If not, the
  * server may have been restored from a backup, and the copy may hold records that it has lost.
  */
 export function canPullIncrementally(storedVersion: number, serverVersion: number): boolean {
