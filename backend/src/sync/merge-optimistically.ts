@@ -45,7 +45,7 @@ export async function mergeOptimistically(
     return undefined;
   }
   try {
-    const attachedInsert = buildChangeSetInsert(userId, newChangeSets);
+    const attachedInsert = buildChangeSetInsert(author.id, newChangeSets);
     const isSaved = await tripStore.saveIfCurrent({
       tripId,
       base,
