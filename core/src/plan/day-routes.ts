@@ -2,7 +2,7 @@ import type { Coordinates, Place } from '../schemas/index.ts';
 import { isJourney, isSameRegion } from '../travel/index.ts';
 import { getDestinationCoordinates } from './day-locations.ts';
 import { buildDayTimelines, type TimelineEntry } from './day-timeline.ts';
-import { listPlanEvents, type PlanDay, type TripPlan } from './trip-plan.ts';
+import { listPlanEvents, type PlanDay, type PlanEvent, type TripPlan } from './trip-plan.ts';
 
 export interface RoutePoint {
   entry: TimelineEntry;
@@ -22,12 +22,15 @@ function listEntryPlaces({ kind, event }: TimelineEntry): Place[] {
   return [startPlace, endPlace].filter((place) => place !== null);
 }
 
+function isStayOrActivity(event: PlanEvent): boolean {
+  return !isJourney(event) && event.type !== 'meal';
+}
+
 /** Returns the destination, and one location in each other region with a stay or an activity. */
 function listVisitedRegions(plan: TripPlan): Coordinates[] {
   const destination = getDestinationCoordinates(plan);
   const regions = destination ? [destination] : [];
-  const events = listPlanEvents(plan).filter((event) => !isJourney(event) && event.type !== 'meal');
-  for (const { place } of events) {
+  for (const { place } of listPlanEvents(plan).filter(isStayOrActivity)) {
     if (place && !regions.some((region) => isSameRegion(region, place))) {
       regions.push(place);
     }
@@ -44,7 +47,8 @@ export function buildDayRoutes(plan: TripPlan): DayRoute[] {
       listEntryPlaces(entry).map((place) => ({
         entry,
         place,
-        isDistant: !regions.some((region) => isSameRegion(region, place)),
+        isDistant:
+          !isStayOrActivity(entry.event) && !regions.some((region) => isSameRegion(region, place)),
       })),
     ),
   }));
