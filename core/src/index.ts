@@ -15,4 +15,5 @@ export * from './today/index.ts';
 export * from './travel/index.ts';
 export * from './trip-check/index.ts';
 export * from './create-id.ts';
+export * from './format-text.ts';
 export * from './limits.ts';

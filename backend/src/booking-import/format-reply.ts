@@ -1,4 +1,4 @@
-import { MAX_PROPOSALS_PER_REPLY, type ProposalAction } from '@daybyday/core';
+import { formatCount, MAX_PROPOSALS_PER_REPLY, type ProposalAction } from '@daybyday/core';
 import type { TripDates } from './booking-reader.ts';
 import type { DraftResult } from './drafts/build-drafts.ts';
 import { countDaysOutside } from './drafts/resolve-dates.ts';
@@ -14,10 +14,6 @@ const NOUN_BY_ACTION: [ProposalAction, string][] = [
   ['update', 'booking change'],
   ['remove', 'cancellation'],
 ];
-
-function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
 
 function describeFile({ fileName, hasBookings, problems }: FileOutcome, fileCount: number): string {
   const [problem] = problems;

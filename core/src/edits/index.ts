@@ -7,6 +7,7 @@ export * from './event-input.ts';
 export * from './event-ops.ts';
 export * from './parse-coordinates.ts';
 export { isLink } from './parse-map-link.ts';
+export * from './pick-changes.ts';
 export * from './place-ops.ts';
 export * from './plan-visit.ts';
 export {

@@ -1,19 +1,14 @@
-import { listDifferentFields, pickValues, type TripState } from '../change-sets/index.ts';
+import { type TripState } from '../change-sets/index.ts';
 import { createId } from '../create-id.ts';
-import { getPlaceKey } from '../edits/index.ts';
+import { getPlaceKey, pickChanges } from '../edits/index.ts';
 import type { PlanEvent } from '../plan/index.ts';
-import { eventFieldsSchema, type FieldValues } from '../schemas/index.ts';
+import { eventFieldsSchema } from '../schemas/index.ts';
 import { isJourney } from '../travel/index.ts';
 import { summarizeEvent } from './event-summary.ts';
 import type { ProposalDraft, ProposalPayload, ProposedPlace } from './proposal.ts';
 import { resolveReference, type GazetteerMatches } from './resolve-reference.ts';
 
 type PayloadPlaces = Pick<ProposalPayload, 'place' | 'endPlace' | 'unresolvedPlaceName'>;
-
-/** Returns the entries of `values` that are defined and differ from `record`. */
-function pickChanges<Values extends FieldValues>(values: Values, record: object): Values {
-  return pickValues(values, listDifferentFields(record, values)) as Values;
-}
 
 function pickChangedPlace(
   place: ProposedPlace | null,
@@ -79,7 +74,7 @@ export function buildChangePayload(
 ): ProposalPayload | null {
   const { candidateDates, date = candidateDates ? null : target.date } = draft;
   const event = pickChanges(draft.event ?? {}, { ...target, startTimezone: target.startZone });
-  const booking = pickChanges(draft.booking ?? {}, target.booking ?? {});
+  const booking = pickChanges(draft.booking ?? {}, target.booking);
   const hasBookingChange = Object.keys(booking).length > 0;
   const hasChange =
     date !== target.date ||

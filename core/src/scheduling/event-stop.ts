@@ -1,10 +1,5 @@
 import type { PlanEvent } from '../plan/index.ts';
-import {
-  convertMinutesToTime,
-  convertTimeToMinutes,
-  MINUTES_PER_DAY,
-  type LocalTime,
-} from '../time/index.ts';
+import { shiftTime, type LocalTime } from '../time/index.ts';
 import { MEAL_WINDOWS, type StartLimits, type Stop } from './stop.ts';
 
 const EVENING_START_TIME = '18:00';
@@ -12,15 +7,12 @@ const EVENING_START_TIME = '18:00';
 const MEAL_TOLERANCE_MINUTES = 45;
 
 function getMealLimits(startTime: LocalTime): StartLimits {
-  const minute = convertTimeToMinutes(startTime);
   return (
     Object.values(MEAL_WINDOWS).find(
       ({ earliestStart, latestStart }) => earliestStart <= startTime && startTime <= latestStart,
     ) ?? {
-      earliestStart: convertMinutesToTime(Math.max(minute - MEAL_TOLERANCE_MINUTES, 0)),
-      latestStart: convertMinutesToTime(
-        Math.min(minute + MEAL_TOLERANCE_MINUTES, MINUTES_PER_DAY - 1),
-      ),
+      earliestStart: shiftTime(startTime, -MEAL_TOLERANCE_MINUTES),
+      latestStart: shiftTime(startTime, MEAL_TOLERANCE_MINUTES),
     }
   );
 }

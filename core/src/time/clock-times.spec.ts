@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { convertMinutesToTime, convertTimeToMinutes } from './clock-times.ts';
+import { convertMinutesToTime, convertTimeToMinutes, shiftTime } from './clock-times.ts';
 
 describe('convertTimeToMinutes', () => {
   it('counts the minutes from midnight', () => {
@@ -14,5 +14,18 @@ describe('convertMinutesToTime', () => {
 
   it.each([-1, 1_440, 1.5])('rejects minuteOfDay %d', (minuteOfDay) => {
     expect(() => convertMinutesToTime(minuteOfDay)).toThrow(RangeError);
+  });
+});
+
+describe('shiftTime', () => {
+  it('adds the offset', () => {
+    expect(shiftTime('10:30', 45)).toBe('11:15');
+  });
+
+  it.each([
+    ['00:10', -45, '00:00'],
+    ['23:30', 45, '23:59'],
+  ])('clamps %s plus %d minutes to %s', (time, offsetMinutes, expectedTime) => {
+    expect(shiftTime(time, offsetMinutes)).toBe(expectedTime);
   });
 });

@@ -20,3 +20,9 @@ export function convertMinutesToTime(minuteOfDay: number): LocalTime {
   const minute = String(minuteOfDay % 60).padStart(2, '0');
   return `${hour}:${minute}`;
 }
+
+/** Returns `time` plus `offsetMinutes`, clamped to 00:00 and 23:59. */
+export function shiftTime(time: LocalTime, offsetMinutes: number): LocalTime {
+  const minuteOfDay = convertTimeToMinutes(time) + offsetMinutes;
+  return convertMinutesToTime(Math.min(Math.max(minuteOfDay, 0), MINUTES_PER_DAY - 1));
+}

@@ -3,16 +3,8 @@ import type { LocalDate, PlanEvent, Trip } from '@daybyday/core';
 
 export const { formatDuration, formatWeekday } = DEFAULT_TEXT_FORMATTERS;
 
-export function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
 export function formatList(items: readonly string[], type?: Intl.ListFormatType): string {
   return new Intl.ListFormat('en-GB', { type }).format(items);
-}
-
-export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 export function getDayNumber(trip: Trip, date: LocalDate): number {

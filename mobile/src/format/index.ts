@@ -1,3 +1,4 @@
+export { capitalizeText, formatCount } from '@daybyday/core';
 export * from './create-formatters';
 export * from './money-formatter';
 export * from './opening-hours';

@@ -1,5 +1,4 @@
-import { DEFAULT_TEXT_FORMATTERS, MINUTES_PER_DAY } from '@daybyday/core';
-import { formatCount } from './text';
+import { DEFAULT_TEXT_FORMATTERS, formatCount, MINUTES_PER_DAY } from '@daybyday/core';
 
 /** The offsets that the user can choose, in minutes before an event. */
 export const REMINDER_OFFSETS = [0, 10, 15, 30, 60, 120, 180, MINUTES_PER_DAY];

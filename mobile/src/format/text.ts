@@ -1,8 +1,3 @@
-/** "1 day", "3 days". */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
-}
-
 /** "30m", "7h", "2h50"; for a narrow column. */
 export function formatCompactDuration(totalMinutes: number): string {
   const hours = Math.floor(totalMinutes / 60);
@@ -22,10 +17,6 @@ export function formatTimezone(timezone: string): string {
 /** Joins the parts that are present: "3–5 Jun · 2 travellers". */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
-}
-
-export function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 /** Splits `text` into lower-case words without accents, for comparing it with typed text. */

@@ -2,6 +2,7 @@ import {
   areAlternatives,
   buildApplyOps,
   findCardBlocker,
+  formatCount,
   ProposalReviewer,
   type ProposalCard,
   type TripState,
@@ -9,7 +10,6 @@ import {
 import { UserFacingError } from '../api/errors';
 import { putDeviceValue, type DeviceWrite } from '../database/device-values';
 import type { CommitRequest } from '../database/trip-store';
-import { formatCount } from '../format/text';
 import { CARD_DECISIONS, type CardDecision } from './guide-values';
 
 /** Returns the cards whose approval is withdrawn when `card` is approved. */

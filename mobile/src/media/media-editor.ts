@@ -3,6 +3,7 @@ import {
   buildDeleteOp,
   buildUpdateOps,
   createSortedIds,
+  formatCount,
   type Op,
   type TripState,
 } from '@daybyday/core';
@@ -14,7 +15,6 @@ import {
   type DeviceValueStore,
 } from '../database/device-values';
 import type { TripStore } from '../database/trip-store';
-import { formatCount } from '../format/text';
 import type { LocalFile } from '../platform/file-services';
 import { getTimestamp, type Clock } from '../sync/clock';
 import type { MediaFiles } from './media-files';

@@ -1,5 +1,6 @@
 import {
   convertToWallClock,
+  pickChanges,
   type PlanEvent,
   type ProposalDraft,
   type ProposedBooking,
@@ -9,19 +10,6 @@ import { buildEventFields, createPlaceReference, formatRoute } from './build-eve
 import { listSourceWarnings } from './list-source-warnings.ts';
 import { isBookedOnSameDate } from './match-events.ts';
 import type { ResolvedBooking, ResolvedEndpoint } from './resolved-booking.ts';
-
-function pickChanges<Values extends object>(
-  values: Values,
-  storedValues: Values | null,
-): Partial<Values> {
-  const changes: Partial<Values> = {};
-  for (const key in values) {
-    if (values[key] !== undefined && values[key] !== storedValues?.[key]) {
-      changes[key] = values[key];
-    }
-  }
-  return changes;
-}
 
 /** Keeps the check-in and check-out times of a stay whose change gives only its new dates. */
 function addStoredStayTimes(

@@ -1,8 +1,8 @@
-import type { LocalDate } from '@daybyday/core';
+import { shiftTime, type LocalDate } from '@daybyday/core';
 import type { Area } from './area.ts';
 import { computeNearestKm, MUST_SEE_POPULARITY, rankNearby, type Candidate } from './candidate.ts';
 import type { DayPlanner } from './day-planner.ts';
-import { createVisitStop, findSunsetTime, shiftTime, type GuideStop } from './guide-stop.ts';
+import { createVisitStop, findSunsetTime, type GuideStop } from './guide-stop.ts';
 
 const SUNSET_VISIT = { durationMin: 40, earliestOffsetMin: -35, latestOffsetMin: -15 };
 const SUNSET_REACH = { maxKm: 6, pointsPerKm: 5 };

@@ -1,9 +1,7 @@
 import {
-  convertMinutesToTime,
-  convertTimeToMinutes,
   convertToInstant,
   convertToWallClock,
-  MINUTES_PER_DAY,
+  shiftTime,
   type GazetteerPlace,
   type LocalDate,
   type LocalTime,
@@ -28,12 +26,6 @@ const LATEST_SIGHTSEEING_END = '19:30';
 const CAFE_LIMITS: StartLimits = { earliestStart: '15:00', latestStart: '17:30' };
 const EVENING_LIMITS: StartLimits = { earliestStart: '19:00' };
 const BAR_LIMITS: StartLimits = { earliestStart: '20:30' };
-
-/** Returns `time` plus `minutes`, held within the day. */
-export function shiftTime(time: LocalTime, minutes: number): LocalTime {
-  const minute = convertTimeToMinutes(time) + minutes;
-  return convertMinutesToTime(Math.min(Math.max(minute, 0), MINUTES_PER_DAY - 1));
-}
 
 /** Returns null if the sun does not set on `date` at `place`. */
 export function findSunsetTime(place: GazetteerPlace, date: LocalDate): LocalTime | null {

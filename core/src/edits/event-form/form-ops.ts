@@ -1,16 +1,12 @@
-import {
-  findBooking,
-  hasValues,
-  listDifferentFields,
-  pickValues,
-} from '../../change-sets/index.ts';
+import { findBooking, hasValues, pickValues } from '../../change-sets/index.ts';
 import { findPlanEvent, getTripPlan, type PlanEvent } from '../../plan/index.ts';
-import type { FieldValues, Op } from '../../schemas/index.ts';
+import type { Op } from '../../schemas/index.ts';
 import { addDaysToDate, type LocalDate } from '../../time/index.ts';
 import { isJourney } from '../../travel/index.ts';
 import { convertToTimestamp } from '../booking-ops.ts';
 import type { BookingInput, EventChanges, NewEvent } from '../event-input.ts';
 import { buildAddEventOps, buildUpdateEventOps } from '../event-ops.ts';
+import { pickChanges } from '../pick-changes.ts';
 import { computeEventTiming } from './form-timing.ts';
 import {
   convertEventToFormValues,
@@ -19,11 +15,6 @@ import {
   type EventFormContext,
   type EventFormValues,
 } from './form-values.ts';
-
-/** Returns the entries of `after` that differ from those of `before`. */
-function pickChanges<Values extends object>(before: Values, after: Values): Partial<Values> {
-  return pickValues(after, listDifferentFields(before, after as FieldValues)) as Partial<Values>;
-}
 
 /** A booking's times are counted from `bookedDate`, so they stay when its event moves. */
 function convertValuesToBooking(
@@ -69,9 +60,9 @@ function convertValuesToEvent(context: EventFormContext, values: EventFormValues
 }
 
 function listEventChanges(before: NewEvent, after: NewEvent): EventChanges {
-  const changes = pickChanges(before, after);
+  const changes = pickChanges(after, before);
   if (before.booking && changes.booking) {
-    changes.booking = pickChanges(before.booking, changes.booking);
+    changes.booking = pickChanges(changes.booking, before.booking);
   }
   // An untimed event's stored zone can differ from the one that the form shows.
   if (before.startTime === null && (after.startTime !== null || changes.booking)) {
@@ -115,7 +106,7 @@ export function buildEventFormOps(
     const booking = newEvent.booking && { ...findBooking(state, eventId), ...newEvent.booking };
     return buildAddEventOps(state, { ...newEvent, id: eventId, booking });
   }
-  const editedValues = pickChanges(initialValues, values);
+  const editedValues = pickChanges(values, initialValues);
   const bookingValues = pickValues(values, Object.keys(EMPTY_BOOKING_VALUES));
   // An edit to a booking that a companion has removed adds the booking again.
   const isBookingAdded = !event.booking && !hasValues(initialValues, bookingValues);

@@ -2,6 +2,7 @@ import {
   addDaysToDate,
   convertMinutesToTime,
   convertToWallClock,
+  formatCount,
   getWeekday,
   type LocalTime,
   type PlanDay,
@@ -9,7 +10,7 @@ import {
   type TripPlan,
 } from '@daybyday/core';
 import { ClarificationError } from '../clarification.ts';
-import { formatCount, formatWeekday } from '../wording.ts';
+import { formatWeekday } from '../wording.ts';
 import { extractPhrase, NUMBER_SOURCE, parseNumber, type PhraseRule } from './phrases.ts';
 
 export interface When {

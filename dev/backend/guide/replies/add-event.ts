@@ -2,7 +2,7 @@ import type { GuideModelRequest, GuideReply } from '@daybyday/backend/guide/guid
 import { getVisitLimits } from '@daybyday/backend/guide/planning/guide-stop';
 import { MEAL_TITLES } from '@daybyday/backend/guide/planning/planned-stop';
 import { normalizeName } from '@daybyday/backend/places/names/normalize-name';
-import { listPlanEvents, MEAL_WINDOWS } from '@daybyday/core';
+import { capitalizeText, listPlanEvents, MEAL_WINDOWS } from '@daybyday/core';
 import type {
   GazetteerPlace,
   Meal,
@@ -18,7 +18,7 @@ import { findMeal, listSubjects } from '../language/parse-subject.ts';
 import { parseTarget, type Target } from '../language/parse-target.ts';
 import { expandTimeRange } from '../language/parse-time-range.ts';
 import { trimPhrase } from '../language/phrases.ts';
-import { capitalizeText, formatPosition, joinSentences } from '../wording.ts';
+import { formatPosition, joinSentences } from '../wording.ts';
 import { choosePosition, mentionWarnings } from './choose-position.ts';
 import { findPlaces } from './find-places.ts';
 import { moveToTarget } from './move-event.ts';

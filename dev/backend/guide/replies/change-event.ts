@@ -1,5 +1,11 @@
 import type { GuideModelRequest, GuideReply } from '@daybyday/backend/guide/guide-model';
-import { eventFieldsSchema, getPlanDay, isVisit, MAX_PROPOSALS_PER_REPLY } from '@daybyday/core';
+import {
+  capitalizeText,
+  eventFieldsSchema,
+  getPlanDay,
+  isVisit,
+  MAX_PROPOSALS_PER_REPLY,
+} from '@daybyday/core';
 import type { PlaceReference, PlanEvent, ProposalDraft, ProposedEvent } from '@daybyday/core';
 import { ClarificationError } from '../clarification.ts';
 import { getNamedEvent, searchLocalPlaces } from '../language/match-events.ts';
@@ -7,7 +13,7 @@ import { extractDuration } from '../language/parse-duration.ts';
 import { findMeal } from '../language/parse-subject.ts';
 import { parseWhen } from '../language/parse-when.ts';
 import { trimPhrase } from '../language/phrases.ts';
-import { capitalizeText, formatDay, formatDuration, joinSentences } from '../wording.ts';
+import { formatDay, formatDuration, joinSentences } from '../wording.ts';
 import { mentionWarnings } from './choose-position.ts';
 
 const DEFAULT_RESIZE_MINUTES = 30;

@@ -1,6 +1,11 @@
 import type { GuideModelRequest, GuideReply } from '@daybyday/backend/guide/guide-model';
-import { shiftTime } from '@daybyday/backend/guide/planning/guide-stop';
-import { convertEventToStop, getPlanDay, type PlanEvent, type ProposalDraft } from '@daybyday/core';
+import {
+  convertEventToStop,
+  getPlanDay,
+  shiftTime,
+  type PlanEvent,
+  type ProposalDraft,
+} from '@daybyday/core';
 import { ClarificationError } from '../clarification.ts';
 import { getNamedEvent } from '../language/match-events.ts';
 import { extractDuration } from '../language/parse-duration.ts';

@@ -1,9 +1,9 @@
 import type { GuideModelRequest, GuideReply } from '@daybyday/backend/guide/guide-model';
 import type { DayLoad } from '@daybyday/backend/guide/planning/day-load';
-import { checkTrip, computePlannedMinutes, describeIssue } from '@daybyday/core';
+import { checkTrip, computePlannedMinutes, describeIssue, formatCount } from '@daybyday/core';
 import type { IssueKind, PlanDay, TripIssue } from '@daybyday/core';
 import { parseWhen } from '../language/parse-when.ts';
-import { formatCount, formatDay, formatDuration, joinSentences } from '../wording.ts';
+import { formatDay, formatDuration, joinSentences } from '../wording.ts';
 
 const MAX_LISTED_PROBLEMS = 4;
 const LOAD_VERDICTS: Record<DayLoad['level'], string> = {

@@ -2,8 +2,7 @@ import {
   buildBookingZoneOps,
   buildDateChangeOps,
   buildUpdateOps,
-  listDifferentFields,
-  pickValues,
+  pickChanges,
   type Op,
   type TripPlan,
   type TripState,
@@ -42,7 +41,7 @@ export function useSaveTrip(
       values.destination === destination && values.destinationLat === null
         ? { ...values, destinationLat, destinationLng }
         : await resolveDestination(values);
-    const changedDetails = pickValues(details, listDifferentFields(initialValues, details));
+    const changedDetails = pickChanges(details, initialValues);
 
     const hasNewZone = details.timezone !== initialValues.timezone;
     const hasNewDates = startDate !== initialValues.startDate || endDate !== initialValues.endDate;
