@@ -16,9 +16,10 @@ import {
   type ValidationResult,
 } from '@daybyday/core';
 import type { PlacesService } from '../places/places.service.ts';
+import { buildMoveDraft } from './planning/build-move-draft.ts';
 import { assessDayLoad, type DayLoad } from './planning/day-load.ts';
 import { findSlot, type SlotResult } from './planning/find-slot.ts';
-import { convertMoveToDraft, listEvictionDrafts, listFixDrafts } from './planning/fix-issue.ts';
+import { listEvictionDrafts, listFixDrafts } from './planning/fix-issue.ts';
 import { matchDraftPlaces, matchPlace } from './planning/match-places.ts';
 import { planDays, type PlanDaysRequest, type PlannedDays } from './planning/plan-days.ts';
 import { rankDays } from './planning/rank-days.ts';
@@ -95,7 +96,9 @@ export class GuideTools {
   optimizeDay(dayIndex: number): { drafts: ProposalDraft[]; savedMinutes: number } {
     const optimization = optimizeDay(this.gazetteer.state, this.plan.days[dayIndex].id);
     const { moves = [], savedMinutes = 0 } = optimization ?? {};
-    const drafts = moves.map((move) => convertMoveToDraft(move, 'Part of the shorter route.'));
+    const drafts = moves.map(({ event, after }) =>
+      buildMoveDraft(event, after, 'Part of the shorter route.'),
+    );
     return { drafts: drafts.length > MAX_PROPOSALS_PER_REPLY ? [] : drafts, savedMinutes };
   }
 

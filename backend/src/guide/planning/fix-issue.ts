@@ -11,13 +11,13 @@ import {
   listPlanEvents,
   MS_PER_MINUTE,
   type DanglingFlightIssue,
-  type EventMove,
   type NoLodgingIssue,
   type PlanEvent,
   type ProposalDraft,
   type TripIssue,
   type TripPlan,
 } from '@daybyday/core';
+import { buildMoveDraft } from './build-move-draft.ts';
 import { MUST_SEE_POPULARITY } from './candidate.ts';
 import { findSlot } from './find-slot.ts';
 import { rankDays } from './rank-days.ts';
@@ -25,11 +25,6 @@ import type { TripGazetteer } from './trip-gazetteer.ts';
 
 const AIRPORT_EXIT_MINUTES = 45;
 const TRANSFER_MINUTES = 45;
-
-export function convertMoveToDraft({ event, after }: EventMove, reason: string): ProposalDraft {
-  const { date, startTime } = after;
-  return { action: 'move', eventId: event.id, date, event: { startTime }, reason };
-}
 
 function countUncoveredNights(plan: TripPlan, issue: NoLodgingIssue): number {
   const issues = checkTrip(plan).filter(({ kind }) => kind === 'no_lodging');
@@ -87,9 +82,7 @@ function buildEvictionDraft(gazetteer: TripGazetteer, event: PlanEvent): Proposa
   if (slot?.status !== 'found') {
     return { action: 'remove', eventId: event.id, reason: 'No other day has room for it.' };
   }
-  const { date, startTime } = slot;
-  const reason = 'That day has room for it.';
-  return { action: 'move', eventId: event.id, date, event: { startTime }, reason };
+  return buildMoveDraft(event, slot, 'That day has room for it.');
 }
 
 /** Takes the least popular unbooked visit of `events` off its day. Meals go last. */
@@ -127,8 +120,8 @@ export async function listFixDrafts(
   const fix = findIssueFix(state, issue);
   if (fix) {
     const reason = `Fixes this: ${describeIssue(issue).message}.`;
-    return fix.moves.map((move, index) =>
-      convertMoveToDraft(move, index === 0 ? reason : 'Starts later to make room.'),
+    return fix.moves.map(({ event, after }, index) =>
+      buildMoveDraft(event, after, index === 0 ? reason : 'Starts later to make room.'),
     );
   }
   const events = listPlanEvents(plan).filter(({ id }) => issue.eventIds.includes(id));

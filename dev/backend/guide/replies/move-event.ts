@@ -1,11 +1,6 @@
 import type { GuideModelRequest, GuideReply } from '@daybyday/backend/guide/guide-model';
-import {
-  convertEventToStop,
-  getPlanDay,
-  shiftTime,
-  type PlanEvent,
-  type ProposalDraft,
-} from '@daybyday/core';
+import { buildMoveDraft } from '@daybyday/backend/guide/planning/build-move-draft';
+import { convertEventToStop, getPlanDay, shiftTime, type PlanEvent } from '@daybyday/core';
 import { ClarificationError } from '../clarification.ts';
 import { getNamedEvent } from '../language/match-events.ts';
 import { extractDuration } from '../language/parse-duration.ts';
@@ -27,11 +22,6 @@ function splitAtTarget({ plan }: GuideModelRequest, phrase: string): string[] | 
     .find(([, target]) =>
       /^$|^(?:to )?(?:just |right )?(?:after|before) /i.test(parseWhen(target, plan).rest),
     );
-}
-
-function buildMoveDraft(event: PlanEvent, position: Position, reason: string): ProposalDraft {
-  const { date, startTime } = position;
-  return { action: 'move', eventId: event.id, date, event: { startTime }, reason };
 }
 
 async function proposeMove(
