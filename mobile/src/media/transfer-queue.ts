@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
+import { computeRetryDelayMs, type BackoffPolicy } from '../sync/backoff';
 import type { Clock } from '../sync/clock';
 
-const FIRST_RETRY_DELAY_MS = 5_000;
-const MAX_RETRY_DELAY_MS = 300_000;
+const BACKOFF_POLICY: BackoffPolicy = { firstDelayMs: 5_000, maxDelayMs: 300_000 };
 
 export interface Transfer {
   tripId: string;
@@ -84,13 +84,13 @@ export class TransferQueue {
   }
 
   private startBackoff(path: string): void {
-    const failureCount = this.failureCountByPath.get(path) ?? 0;
-    const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
+    const failureCount = (this.failureCountByPath.get(path) ?? 0) + 1;
+    const delayMs = computeRetryDelayMs(BACKOFF_POLICY, failureCount);
     const cancelBackoff = this.options.clock.startTimer(() => {
       this.cancelBackoffByPath.delete(path);
       this.startTransfers();
     }, delayMs);
-    this.failureCountByPath.set(path, failureCount + 1);
+    this.failureCountByPath.set(path, failureCount);
     this.cancelBackoffByPath.set(path, cancelBackoff);
   }
 }

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { getErrorMessage } from '../api/errors';
 import { TaskQueue } from '../database/task-queue';
 import type { NetworkService } from '../platform/device-services';
+import { computeRetryDelayMs, type BackoffPolicy } from './backoff';
 import type { Clock } from './clock';
 import { coalesceRuns } from './coalesce-runs';
 import type { TripSynchronizer } from './trip-synchronizer';
@@ -9,8 +10,7 @@ import type { TripSynchronizer } from './trip-synchronizer';
 const POLL_INTERVAL_MS = 30_000;
 /** Lets the screen draw an edit before the request for it is prepared. */
 const EDIT_SYNC_DELAY_MS = 100;
-const FIRST_RETRY_DELAY_MS = 2_000;
-const MAX_RETRY_DELAY_MS = 60_000;
+const BACKOFF_POLICY: BackoffPolicy = { firstDelayMs: 2_000, maxDelayMs: 60_000 };
 const MAX_CONCURRENT_TRIPS = 4;
 
 /** The part of React Native's `AppState` that sync needs. */
@@ -207,11 +207,10 @@ export class SyncEngine {
     try {
       const attemptCount = await this.dependencies.synchronizer.recordFailedAttempt(tripId);
       if (attemptCount > 0) {
-        const delayMs = FIRST_RETRY_DELAY_MS * 2 ** (attemptCount - 1);
-        this.scheduleTripSync(tripId, Math.min(delayMs, MAX_RETRY_DELAY_MS));
+        this.scheduleTripSync(tripId, computeRetryDelayMs(BACKOFF_POLICY, attemptCount));
       }
     } catch {
-      this.scheduleTripSync(tripId, MAX_RETRY_DELAY_MS);
+      this.scheduleTripSync(tripId, BACKOFF_POLICY.maxDelayMs);
     }
   }
 
