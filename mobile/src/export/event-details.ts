@@ -1,6 +1,5 @@
 import type { Place, PlanEvent } from '@daybyday/core';
-import { formatTimezone, type Formatters } from '../format';
-import { listBookingFacts, listEventBoundaries } from '../screens/event/detail/event-facts';
+import { formatTimezone, listBookingFacts, listEventBoundaries, type Formatters } from '../format';
 
 /** "Time Out Market, Av. 24 de Julho". */
 export function formatPlace(place: Place | null): string {

@@ -1,5 +1,7 @@
 export { capitalizeText, formatCount } from '@daybyday/core';
 export * from './create-formatters';
+export * from './event-facts';
+export * from './event-labels';
 export * from './money-formatter';
 export * from './opening-hours';
 export * from './reminder-offsets';

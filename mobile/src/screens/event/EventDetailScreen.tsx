@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Button, IconButton, Screen, useDiscardPrompt, useZodForm } from '../../components';
+import { EVENT_LABELS } from '../../format';
 import { useCanEdit } from '../../hooks/useCanEdit';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useTripPlan } from '../../hooks/useTripPlan';
@@ -17,7 +18,6 @@ import { EventIssues } from './detail/EventIssues';
 import { NoteCard } from './detail/NoteCard';
 import { PlaceCards } from './detail/PlaceCards';
 import { SummaryCard } from './detail/SummaryCard';
-import { EVENT_LABELS } from './event-labels';
 import { MissingEventScreen } from './MissingEventScreen';
 
 /** With less width per unit of text size, a labelled Edit button would split the title's word. */

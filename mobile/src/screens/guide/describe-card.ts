@@ -7,8 +7,15 @@ import {
   type LocalDate,
   type TripPlan,
 } from '@daybyday/core';
-import { describeDayHours, formatTimezone, joinDetails, type Formatters } from '../../format';
-import { describeLength, EVENT_LABELS, getUntimedLabel } from '../event/event-labels';
+import {
+  describeDayHours,
+  describeLength,
+  EVENT_LABELS,
+  formatTimezone,
+  getUntimedLabel,
+  joinDetails,
+  type Formatters,
+} from '../../format';
 import type { ProposalCardProps } from './card-props';
 
 /** One value of a card's event. */

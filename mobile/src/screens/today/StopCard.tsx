@@ -15,9 +15,8 @@ import {
   Touchable,
 } from '../../components';
 import { describeEntry } from '../../components/event/describe-entry';
-import { joinDetails, useFormatters } from '../../format';
+import { EVENT_LABELS, joinDetails, useFormatters } from '../../format';
 import { useOpenDirections } from '../../hooks/useOpenDirections';
-import { EVENT_LABELS } from '../event/event-labels';
 import { useEventTicket } from '../tickets/useEventTicket';
 import type { StopDescription } from './describe-stop';
 

@@ -10,11 +10,11 @@ import {
   Text,
   useRunAction,
 } from '../../../components';
-import { useFormatters } from '../../../format';
+import { listBookingFacts, useFormatters } from '../../../format';
 import { useCanEdit } from '../../../hooks/useCanEdit';
 import { useCommitChangeSet } from '../../../hooks/useCommitChangeSet';
 import { Columns } from '../Columns';
-import { listBookingFacts, type EventProps } from './event-facts';
+import type { EventProps } from './event-props';
 
 function MismatchBanner({
   event,

@@ -5,7 +5,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { AccessibilityInfo } from 'react-native';
 import { FormTextField, IconButton, Row, Stack, useFormSubmit } from '../../../components';
 import { useCommitChangeSet } from '../../../hooks/useCommitChangeSet';
-import type { EventProps } from './event-facts';
+import type { EventProps } from './event-props';
 
 export interface CommentComposerProps extends EventProps {
   form: UseFormReturn<{ text: string }, unknown>;

@@ -17,7 +17,7 @@ import { useCommitChangeSet } from '../../../hooks/useCommitChangeSet';
 import { useLiveRecords } from '../../../hooks/useLiveRecords';
 import { useUser } from '../../../hooks/useUser';
 import { getMemberName } from '../../people/member-text';
-import type { EventProps } from './event-facts';
+import type { EventProps } from './event-props';
 
 function CommentRow({ comment }: { comment: EventComment }): ReactElement {
   const { id, tripId, authorId, text, createdAt } = comment;

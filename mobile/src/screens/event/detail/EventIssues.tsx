@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTripPlan } from '../../../hooks/useTripPlan';
 import { useTripState } from '../../../hooks/useTripState';
 import { IssueCard } from '../../trip-check/IssueCard';
-import type { EventProps } from './event-facts';
+import type { EventProps } from './event-props';
 
 /** An overloaded day is left out, because it concerns no event in particular. */
 export function EventIssues({ event }: EventProps): ReactElement[] {

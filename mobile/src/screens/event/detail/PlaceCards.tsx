@@ -12,7 +12,7 @@ import { useTripState } from '../../../hooks/useTripState';
 import { PlaceSummary } from '../../saved-places/PlaceSummary';
 import { usePlaceActions } from '../../saved-places/usePlaceActions';
 import { describePlaceHours } from '../describe-place';
-import type { EventProps } from './event-facts';
+import type { EventProps } from './event-props';
 
 interface PlaceCardProps {
   place: Place;

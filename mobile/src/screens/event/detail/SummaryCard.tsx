@@ -5,11 +5,18 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Icon, Row, Stack, Text, type IconComponent } from '../../../components';
-import { formatReminderOffset, formatTimezone, useFormatters } from '../../../format';
+import {
+  describeLength,
+  formatReminderOffset,
+  formatTimezone,
+  getUntimedLabel,
+  listEventBoundaries,
+  useFormatters,
+  type EventBoundary,
+} from '../../../format';
 import { useSettings } from '../../../hooks/useSettings';
 import { Columns } from '../Columns';
-import { describeLength, getUntimedLabel } from '../event-labels';
-import { listEventBoundaries, type EventBoundary, type EventProps } from './event-facts';
+import type { EventProps } from './event-props';
 
 /** "AM" and "PM" are small, so that two times fit side by side. */
 function LargeTime({ time }: { time: LocalTime }): ReactElement {

@@ -7,8 +7,8 @@ import {
   FormTextField,
   SwitchRow,
 } from '../../../components';
+import { EVENT_LABELS } from '../../../format';
 import { Columns } from '../Columns';
-import { EVENT_LABELS } from '../event-labels';
 import type { EventFormProps } from './useEventForm';
 
 interface BookingTimeFieldProps extends EventFormProps {

@@ -2,7 +2,7 @@ import { EVENT_TYPES, getTypeChanges, type EventType } from '@daybyday/core';
 import type { ComponentType, ReactElement } from 'react';
 import { Chip, ChipGroup, FormTextField } from '../../../components';
 import { getEventIcon } from '../../../components/event';
-import { EVENT_LABELS } from '../event-labels';
+import { EVENT_LABELS } from '../../../format';
 import { BookingFields } from './BookingFields';
 import { JourneyFields } from './JourneyFields';
 import { PlaceFields, type PlaceFieldsProps } from './PlaceFields';

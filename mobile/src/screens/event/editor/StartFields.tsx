@@ -7,8 +7,7 @@ import {
 } from '@daybyday/core';
 import type { ReactElement } from 'react';
 import { DateTimeField, SelectField, TimezoneField } from '../../../components';
-import { useFormatters } from '../../../format';
-import { getUntimedLabel } from '../event-labels';
+import { getUntimedLabel, useFormatters } from '../../../format';
 import type { EventForm, EventFormProps } from './useEventForm';
 
 interface StartFieldProps extends EventFormProps {

@@ -1,9 +1,9 @@
 import { addDaysToDate, countDaysBetween, MAX_TRIP_DAYS } from '@daybyday/core';
 import type { ReactElement } from 'react';
 import { DateTimeField, Stepper } from '../../../components';
+import { getUntimedLabel } from '../../../format';
 import { Columns } from '../Columns';
 import { DayField, StartTimeField, StartZoneField } from './StartFields';
-import { getUntimedLabel } from '../event-labels';
 import type { EventFormProps } from './useEventForm';
 
 const USUAL_CHECK_OUT = '11:00';

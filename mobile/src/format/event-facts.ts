@@ -10,12 +10,8 @@ import {
   type LocalTime,
   type PlanEvent,
 } from '@daybyday/core';
-import type { Formatters } from '../../../format';
-import { EVENT_LABELS } from '../event-labels';
-
-export interface EventProps {
-  event: PlanEvent;
-}
+import type { Formatters } from './create-formatters';
+import { EVENT_LABELS } from './event-labels';
 
 /** The start or the end of an event. */
 export interface EventBoundary {

@@ -1,5 +1,11 @@
-import { getNightCount, isJourney, type EventType, type TripEvent } from '@daybyday/core';
-import { formatCount, type Formatters } from '../../format';
+import {
+  formatCount,
+  getNightCount,
+  isJourney,
+  type EventType,
+  type TripEvent,
+} from '@daybyday/core';
+import type { Formatters } from './create-formatters';
 
 interface EventLabels {
   type: string;

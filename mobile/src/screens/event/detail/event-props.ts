@@ -1,0 +1,5 @@
+import type { PlanEvent } from '@daybyday/core';
+
+export interface EventProps {
+  event: PlanEvent;
+}
