@@ -1,19 +1,18 @@
 import type { TimedPlanEvent } from '../plan/index.ts';
 import type { Coordinates } from '../schemas/index.ts';
 import { convertToInstant, MS_PER_MINUTE } from '../time/index.ts';
-import { isJourney } from '../travel/index.ts';
+import {
+  AIRPORT_BUFFER_MINUTES,
+  isJourney,
+  STATION_BUFFER_MINUTES,
+  UNKNOWN_TRANSFER_MINUTES,
+} from '../travel/index.ts';
 import { roundUpStart, type ScheduleItem, type StartWindow } from './compute-start-times.ts';
 import { isLongJourney, type DayContext } from './day-context.ts';
 import { listPresenceWindows } from './presence-windows.ts';
 import { createEventItem } from './shift-events.ts';
 import { intersectWindows, listDateWindows, listOpenWindows } from './start-windows.ts';
 import { MEAL_WINDOWS, type Stop } from './stop.ts';
-
-/** Check-in and security before a flight; passport control and baggage after it. */
-const AIRPORT_BUFFER_MINUTES = { before: 120, after: 45 };
-const STATION_BUFFER_MINUTES = { before: 20, after: 10 };
-/** Stands in for the travel estimate when a long journey has no place at that end. */
-const UNKNOWN_TRANSFER_MINUTES = 45;
 
 function createFixedItem(event: TimedPlanEvent): ScheduleItem {
   if (!isJourney(event)) {

@@ -6,10 +6,13 @@ import {
   type LocalDate,
   type WallClock,
 } from '../time/index.ts';
-import { estimateTravelBetweenEvents, type TravelEstimate } from '../travel/index.ts';
+import {
+  AIRPORT_BUFFER_MINUTES,
+  estimateTravelBetweenEvents,
+  type TravelEstimate,
+} from '../travel/index.ts';
 import type { EntryInterval } from './entry-intervals.ts';
 
-const AIRPORT_LEAD_MINUTES = 120;
 /** A check-in time that is earlier than this is when online check-in opens. */
 const MAX_CHECK_IN_LEAD_MINUTES = 240;
 
@@ -30,7 +33,7 @@ export interface NextStop {
 }
 
 function getLeadMinutes({ type, booking }: PlanEvent, startInstant: Instant): number {
-  const defaultMinutes = type === 'flight' ? AIRPORT_LEAD_MINUTES : 0;
+  const defaultMinutes = type === 'flight' ? AIRPORT_BUFFER_MINUTES.before : 0;
   if (type === 'lodging' || !booking?.checkInTime) {
     return defaultMinutes;
   }

@@ -1,2 +1,3 @@
 export * from './distance.ts';
 export * from './estimate-travel.ts';
+export * from './journey-buffers.ts';

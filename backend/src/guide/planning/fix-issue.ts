@@ -1,4 +1,5 @@
 import {
+  AIRPORT_BUFFER_MINUTES,
   checkTrip,
   convertEventToStop,
   convertToWallClock,
@@ -10,6 +11,7 @@ import {
   isVisit,
   listPlanEvents,
   MS_PER_MINUTE,
+  UNKNOWN_TRANSFER_MINUTES,
   type DanglingFlightIssue,
   type NoLodgingIssue,
   type PlanEvent,
@@ -22,9 +24,6 @@ import { MUST_SEE_POPULARITY } from './candidate.ts';
 import { findSlot } from './find-slot.ts';
 import { rankDays } from './rank-days.ts';
 import type { TripGazetteer } from './trip-gazetteer.ts';
-
-const AIRPORT_EXIT_MINUTES = 45;
-const TRANSFER_MINUTES = 45;
 
 function countUncoveredNights(plan: TripPlan, issue: NoLodgingIssue): number {
   const issues = checkTrip(plan).filter(({ kind }) => kind === 'no_lodging');
@@ -56,7 +55,7 @@ function listTransferDrafts(plan: TripPlan, { event }: DanglingFlightIssue): Pro
   if (!isTimedEvent(event)) {
     return [];
   }
-  const exitInstant = event.endInstant + AIRPORT_EXIT_MINUTES * MS_PER_MINUTE;
+  const exitInstant = event.endInstant + AIRPORT_BUFFER_MINUTES.after * MS_PER_MINUTE;
   const { date, time } = convertToWallClock(exitInstant, event.endZone);
   const draft: ProposalDraft = {
     action: 'add',
@@ -66,10 +65,10 @@ function listTransferDrafts(plan: TripPlan, { event }: DanglingFlightIssue): Pro
       title: 'Transfer from the airport',
       startTime: time,
       startTimezone: event.endZone,
-      durationMin: TRANSFER_MINUTES,
+      durationMin: UNKNOWN_TRANSFER_MINUTES,
     },
     place: event.endPlace ? { id: event.endPlace.id, name: event.endPlace.name } : undefined,
-    reason: `Leaves ${AIRPORT_EXIT_MINUTES} minutes for passports and bags.`,
+    reason: `Leaves ${AIRPORT_BUFFER_MINUTES.after} minutes for passports and bags.`,
   };
   return date < plan.endDate ? [draft] : [];
 }
