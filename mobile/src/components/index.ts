@@ -35,6 +35,7 @@ export * from './form/Stepper';
 export * from './form/SwitchRow';
 export * from './form/TextField';
 export * from './form/TimezoneField';
+export * from './form/toggle-item';
 export * from './form/useDiscardPrompt';
 export * from './form/useFormSubmit';
 export * from './form/useZodForm';

@@ -28,3 +28,16 @@ export function useDiscardPrompt(hasUnsavedChanges: boolean): () => void {
     isLeavingAllowed.current = true;
   }, []);
 }
+
+/** Wraps a sheet's `onClose`, so that it asks before unsaved changes are lost. */
+export function useConfirmedClose(
+  hasUnsavedChanges: boolean,
+  onClose: () => void,
+): () => Promise<void> {
+  const confirmAction = useConfirm();
+  return async () => {
+    if (!hasUnsavedChanges || (await confirmAction(DISCARD_CONFIRMATION))) {
+      onClose();
+    }
+  };
+}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { Chip, ChipGroup, Field } from '../../components';
+import { Chip, ChipGroup, Field, toggleItem } from '../../components';
 import { capitalizeText } from '../../format';
 import type { ExpenseFormControl } from './expense-form';
 import { useMemberNames } from './useMemberNames';
@@ -24,14 +24,6 @@ export function SplitFields({ tripId, control }: SplitFieldsProps): ReactElement
   );
   if (memberIds.length < 2) {
     return null;
-  }
-
-  function toggleMember(memberId: string): void {
-    split.onChange(
-      split.value.includes(memberId)
-        ? split.value.filter((id) => id !== memberId)
-        : [...split.value, memberId],
-    );
   }
 
   return (
@@ -60,7 +52,7 @@ export function SplitFields({ tripId, control }: SplitFieldsProps): ReactElement
               role="checkbox"
               label={capitalizeText(getMemberName(id))}
               isSelected={split.value.includes(id)}
-              onPress={() => toggleMember(id)}
+              onPress={() => split.onChange(toggleItem(split.value, id))}
             />
           ))}
         </ChipGroup>

@@ -3,13 +3,12 @@ import type { ReactElement } from 'react';
 import {
   BottomSheet,
   Button,
-  DISCARD_CONFIRMATION,
   FormTextField,
+  useConfirmedClose,
   useFormSubmit,
   useZodForm,
 } from '../../components';
 import { useCommitChangeSet } from '../../hooks/useCommitChangeSet';
-import { useConfirm } from '../../hooks/useConfirm';
 import type { MediaItem } from '../../media/media-items';
 
 interface CaptionSheetProps {
@@ -19,9 +18,9 @@ interface CaptionSheetProps {
 
 export function CaptionSheet({ photo, onClose }: CaptionSheetProps): ReactElement {
   const commitChangeSet = useCommitChangeSet(photo.tripId);
-  const confirmAction = useConfirm();
   const form = useZodForm(photoFieldsSchema, { caption: photo.caption });
   const { isDirty } = form.formState;
+  const requestClose = useConfirmedClose(isDirty, onClose);
   const { submitForm, isSubmitting, errorBanner } = useFormSubmit(form, async ({ caption }) => {
     // An unchanged caption must not overwrite one that a companion wrote in the meantime.
     if (isDirty) {
@@ -32,12 +31,6 @@ export function CaptionSheet({ photo, onClose }: CaptionSheetProps): ReactElemen
     }
     onClose();
   });
-
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmAction(DISCARD_CONFIRMATION))) {
-      onClose();
-    }
-  }
 
   return (
     <BottomSheet isOpen title="Edit caption" onClose={requestClose}>

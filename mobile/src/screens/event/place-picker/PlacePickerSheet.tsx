@@ -7,8 +7,7 @@ import {
   type TripPlan,
 } from '@daybyday/core';
 import { useMemo, useState, type ReactElement } from 'react';
-import { BottomSheet, DISCARD_CONFIRMATION, useZodForm } from '../../../components';
-import { useConfirm } from '../../../hooks/useConfirm';
+import { BottomSheet, useConfirmedClose, useZodForm } from '../../../components';
 import { useTripPlan } from '../../../hooks/useTripPlan';
 import { convertQueryToValues, customPlaceSchema } from './custom-place-schema';
 import { CustomPlaceForm } from './CustomPlaceForm';
@@ -36,23 +35,17 @@ export function PlacePickerSheet({
   onSelect,
   onClose,
 }: PlacePickerSheetProps): ReactElement {
-  const confirmAction = useConfirm();
   const plan = useTripPlan(scope.tripId);
   const center = useMemo(() => getSearchCenter(plan, scope.day), [plan, scope.day]);
   const [query, setQuery] = useState(initialQuery);
   const [isCustom, setIsCustom] = useState(false);
   const customForm = useZodForm(customPlaceSchema, convertQueryToValues(''));
   const { isDirty } = customForm.formState;
+  const closeCustomForm = useConfirmedClose(isDirty, () => setIsCustom(false));
 
   function openCustomForm(): void {
     customForm.reset(convertQueryToValues(query));
     setIsCustom(true);
-  }
-
-  async function closeCustomForm(): Promise<void> {
-    if (!isDirty || (await confirmAction(DISCARD_CONFIRMATION))) {
-      setIsCustom(false);
-    }
   }
 
   function selectPlace(selection: PlaceSelection): void {
