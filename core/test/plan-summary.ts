@@ -15,6 +15,11 @@ export function getOps(result: EditResult): Op[] {
   return result.ops;
 }
 
+/** Returns the ops of `result`, or none if the edit was refused. */
+export function listAcceptedOps(result: EditResult): Op[] {
+  return result.status === 'ok' ? result.ops : [];
+}
+
 export function buildPlanAfter(state: TripState, ops: Op[]) {
   return buildTripPlan(commitOps(state, ops).state);
 }

@@ -15,11 +15,11 @@ import {
   getTripPlan,
   listPlanEvents,
   listSavedPlaces,
-  type EditResult,
   type Op,
   type TripState,
 } from '../src/index.ts';
 import { CASTLE, CATHEDRAL, LISBON_AIRPORT, MADRID_HOTEL, TOWER } from './places.ts';
+import { listAcceptedOps } from './plan-summary.ts';
 
 /** Picks a record by its index modulo the count, so that an edit is valid on any state. */
 const selector = fc.nat(999);
@@ -86,10 +86,6 @@ export type RandomEdit = typeof editArbitrary extends fc.Arbitrary<infer Edit> ?
 
 function selectItem<T>(items: readonly T[], itemSelector: number): T {
   return items[itemSelector % items.length];
-}
-
-function listAcceptedOps(result: EditResult): Op[] {
-  return result.status === 'ok' ? result.ops : [];
 }
 
 function buildEventEditOps(

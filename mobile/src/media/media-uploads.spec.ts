@@ -4,7 +4,7 @@ import { setUpMediaTrip } from '../../test/media/media-trip';
 import { waitUntilIdle } from '../../test/sync/fake-clock';
 import { NEW_TRIP_FIELDS, TRIP_ID } from '../../test/sync/shared-trip';
 
-const HOUR_MS = 3_600_000;
+const MS_PER_HOUR = 3_600_000;
 
 async function setUpFailedUpload(response = createErrorResponse(503, 'service_unavailable')) {
   const trip = await setUpMediaTrip();
@@ -76,7 +76,7 @@ describe('an upload', () => {
 
     await phone.restartApp();
     await phone.setAppState('active');
-    await clock.advanceTime(HOUR_MS);
+    await clock.advanceTime(MS_PER_HOUR);
 
     expect(files.uploads).toHaveLength(1);
   });
@@ -89,7 +89,7 @@ describe('an upload', () => {
     await syncTrips();
 
     await syncTrips();
-    await clock.advanceTime(HOUR_MS);
+    await clock.advanceTime(MS_PER_HOUR);
 
     expect(files.uploads).toHaveLength(1);
     expect(await listPhotos()).toMatchObject([{ state: 'done' }]);
@@ -155,7 +155,7 @@ describe('a failed upload', () => {
     const { phone, files, clock } = await setUpFailedUpload();
 
     await phone.services.session.signOut();
-    await clock.advanceTime(HOUR_MS);
+    await clock.advanceTime(MS_PER_HOUR);
 
     expect(files.uploads).toHaveLength(1);
   });
@@ -189,7 +189,7 @@ describe('a refused upload', () => {
     const trip = await setUpFailedUpload(createErrorResponse(415, 'unsupported_file'));
 
     await trip.phone.restartApp();
-    await trip.clock.advanceTime(HOUR_MS);
+    await trip.clock.advanceTime(MS_PER_HOUR);
 
     expect(trip.files.uploads).toHaveLength(1);
     expect(trip.listStoredContents()).toEqual(['photo']);

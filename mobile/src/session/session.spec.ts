@@ -45,13 +45,23 @@ describe('a session', () => {
     expect(phone.sessionState.status).toBe('signedIn');
   });
 
-  it('ends when the refresh is refused, and syncs the queue after the next sign-in', async () => {
-    const { backend, phone, getServerEvent } = await setUpSharedTrip();
-    await phone.updateEvent({ title: 'Tram' });
-    backend.revokeAllTokens();
+  async function setUpRefusedRefresh() {
+    const trip = await setUpSharedTrip();
+    await trip.phone.updateEvent({ title: 'Tram' });
+    trip.backend.revokeAllTokens();
+    await expect(trip.phone.syncTrip()).rejects.toThrow();
+    return trip;
+  }
 
-    await expect(phone.syncTrip()).rejects.toThrow();
+  it('ends when the refresh is refused', async () => {
+    const { phone } = await setUpRefusedRefresh();
+
     expect(phone.sessionState).toEqual({ status: 'signedOut', isExpired: true });
+  });
+
+  it('syncs the queue at the sign-in that follows a refused refresh', async () => {
+    const { phone, getServerEvent } = await setUpRefusedRefresh();
+
     await phone.signIn(OWNER);
 
     expect(getServerEvent().title).toBe('Tram');

@@ -4,13 +4,12 @@ import {
   buildDeleteOp,
   buildUpdateEventOps,
   buildUpdateOps,
+  MS_PER_MINUTE,
 } from '@daybyday/core';
 import { COMPANION } from '@daybyday/core/test/build-trip';
 import { EVENT_ID, setUpSharedTrip, TRIP_ID } from '../../test/sync/shared-trip';
 import { describeNotice } from './describe-notice';
 import { canApplyLostValues } from './lost-values';
-
-const MINUTE_MS = 60_000;
 
 function removeLastDayAsCompanion(backend) {
   const change = { startDate: '2027-06-03', endDate: '2027-06-04', mode: 'keep_dates' };
@@ -20,10 +19,10 @@ function removeLastDayAsCompanion(backend) {
 describe('an edit from a fast phone and a later edit of the same title', () => {
   async function setUpConflict() {
     const { clock, phone, getServerEvent, updateEventAsCompanion } = await setUpSharedTrip();
-    phone.clockOffsetMs = 10 * MINUTE_MS;
+    phone.clockOffsetMs = 10 * MS_PER_MINUTE;
     await phone.setOnline(false);
     await phone.updateEvent({ title: 'At 12:00' });
-    await clock.advanceTime(5 * MINUTE_MS);
+    await clock.advanceTime(5 * MS_PER_MINUTE);
     updateEventAsCompanion({ title: 'At 12:05' });
     await phone.setOnline(true);
     return { phone, getServerEvent };
@@ -63,7 +62,7 @@ describe('two offline edits of a title that a companion also edits', () => {
     await phone.setOnline(false);
     await phone.updateEvent({ title: 'First' });
     await phone.updateEvent({ title: 'Second' });
-    await clock.advanceTime(MINUTE_MS);
+    await clock.advanceTime(MS_PER_MINUTE);
     updateEventAsCompanion({ title: 'Theirs' });
 
     await phone.setOnline(true);
@@ -75,9 +74,9 @@ describe('two offline edits of a title that a companion also edits', () => {
     const { clock, phone, updateEventAsCompanion } = await setUpSharedTrip();
     await phone.setOnline(false);
     await phone.updateEvent({ title: 'First' });
-    await clock.advanceTime(MINUTE_MS);
+    await clock.advanceTime(MS_PER_MINUTE);
     updateEventAsCompanion({ title: 'Theirs' });
-    await clock.advanceTime(MINUTE_MS);
+    await clock.advanceTime(MS_PER_MINUTE);
     await phone.updateEvent({ title: 'Second' });
 
     await phone.setOnline(true);

@@ -1,9 +1,8 @@
+import { MS_PER_MINUTE } from '@daybyday/core';
 import { waitUntilIdle } from '../../test/sync/fake-clock';
 import { createResponseDelay, DROP_REQUEST, interceptRoute } from '../../test/sync/request-faults';
 import { NEW_TRIP_FIELDS, setUpSharedTrip, TRIP_ID } from '../../test/sync/shared-trip';
 import { FORWARD_ALL } from '../../test/sync/test-phone';
-
-const MINUTE_MS = 60_000;
 
 describe('SyncEngine', () => {
   it('syncs within a second of an edit', async () => {
@@ -40,7 +39,7 @@ describe('SyncEngine', () => {
     const { backend, clock } = await setUpSharedTrip();
     backend.requests.length = 0;
 
-    await clock.advanceTime(MINUTE_MS);
+    await clock.advanceTime(MS_PER_MINUTE);
 
     expect(backend.requests.map(({ route }) => route)).toEqual(['GET /trips', 'GET /trips']);
   });
@@ -49,7 +48,7 @@ describe('SyncEngine', () => {
     const { clock, phone, updateEventAsCompanion } = await setUpSharedTrip();
     await phone.setAppState('background');
     updateEventAsCompanion({ title: 'Tram' });
-    await clock.advanceTime(5 * MINUTE_MS);
+    await clock.advanceTime(5 * MS_PER_MINUTE);
     expect(await phone.loadEvent()).toMatchObject({ title: 'Castle' });
 
     await phone.setAppState('active');
@@ -66,7 +65,7 @@ describe('SyncEngine', () => {
     });
 
     await phone.updateEvent({ title: 'Tram' });
-    await clock.advanceTime(4 * MINUTE_MS);
+    await clock.advanceTime(4 * MS_PER_MINUTE);
 
     const delays = attemptTimes.slice(1).map((time, index) => (time - attemptTimes[index]) / 1_000);
     expect(delays).toEqual([2, 4, 8, 16, 32, 60, 60]);
@@ -102,7 +101,7 @@ describe('SyncEngine', () => {
     const { backend, clock, phone, updateEventAsCompanion } = await setUpSharedTrip();
     phone.interceptRequest = interceptRoute(`GET /trips/${TRIP_ID}`, interceptor);
     updateEventAsCompanion({ title: 'Tram' });
-    await clock.advanceTime(5 * MINUTE_MS);
+    await clock.advanceTime(5 * MS_PER_MINUTE);
 
     backend.addTrip();
     await clock.advanceTime(30_000);

@@ -31,6 +31,14 @@ async function setUpTrip() {
   };
 }
 
+async function setUpRefusedEdit() {
+  const app = await setUpTrip();
+  await app.editOnPhone({ note: 'Bring cash' });
+  app.backend.server.setMember(app.tripId, COMPANION, 'viewer');
+  await app.syncTrips();
+  return app;
+}
+
 async function setUpConflict() {
   const app = await setUpTrip();
   await app.editOnPhone({ note: 'Bring cash' });
@@ -82,15 +90,17 @@ describe('SyncNoticeBanner', () => {
     expect(getEvent()).toMatchObject({ title: 'Lunch', note: 'Bring cash' });
   });
 
-  it('says why an edit was refused, and copies what was typed', async () => {
-    const { backend, platform, tripId, editOnPhone, syncTrips } = await setUpTrip();
-    await editOnPhone({ note: 'Bring cash' });
-    backend.server.setMember(tripId, COMPANION, 'viewer');
-    await syncTrips();
+  it('says why an edit was refused', async () => {
+    await setUpRefusedEdit();
+
+    expect(screen.getByText(/don't have permission/)).toBeOnTheScreen();
+  });
+
+  it('copies the typed text of a refused edit', async () => {
+    const { platform } = await setUpRefusedEdit();
 
     await pressControl('Copy my changes');
 
-    expect(screen.getByText(/don't have permission/)).toBeOnTheScreen();
     expect(platform.clipboard.text).toBe('Edited Lunch\n“Bring cash”');
   });
 

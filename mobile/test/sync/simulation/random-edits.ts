@@ -9,12 +9,12 @@ import {
   buildUpdateEventOps,
   buildUpdateOps,
   createId,
-  type EditResult,
   type Op,
   type TripRecord,
   type TripState,
   type WritableEntity,
 } from '@daybyday/core';
+import { listAcceptedOps } from '@daybyday/core/test/plan-summary';
 import type { SeededRandom } from './seeded-random';
 
 /** Builds an edit of the visible record `id`. */
@@ -24,10 +24,6 @@ type EditBuilder = (state: TripState, id: string, random: SeededRandom) => Op[];
 export function isVisibleRecord(state: TripState, record: TripRecord) {
   const event = 'eventId' in record ? state.event.get(record.eventId ?? '') : undefined;
   return !record.isDeleted && !event?.isDeleted;
-}
-
-function getOps(result: EditResult) {
-  return result.status === 'ok' ? result.ops : [];
 }
 
 function pickRecordId(state: TripState, entity: WritableEntity, random: SeededRandom) {
@@ -76,7 +72,7 @@ const changeDates: EditBuilder = (state, tripId, random) => {
   const endDate = addDaysToDate(startDate, random.getInteger(4));
   const mode = random.pickItem(['move_plan', 'keep_dates'] as const);
   const removal = random.pickItem(['move', 'delete'] as const);
-  return getOps(buildDateChangeOps(state, { startDate, endDate, mode }, removal));
+  return listAcceptedOps(buildDateChangeOps(state, { startDate, endDate, mode }, removal));
 };
 
 const EDITS: [WritableEntity, EditBuilder][] = [
@@ -95,7 +91,7 @@ const EDITS: [WritableEntity, EditBuilder][] = [
   ['event', updateText('event', 'note')],
   ['event', (state, id, random) => buildUpdateEventOps(state, id, createPosition(state, random))],
   ['event', (state, id, random) => buildUpdateEventOps(state, id, { place: createPlace(random) })],
-  ['event', (state, id) => getOps(buildReorderOps(state, id, 0))],
+  ['event', (state, id) => listAcceptedOps(buildReorderOps(state, id, 0))],
   [
     'event',
     (state, id, random) =>
