@@ -6,13 +6,13 @@ export interface Currency {
 }
 
 /** Funds, metals and test codes, which nobody pays with. */
-const UNSPENDABLE_CODE = /^(X(?!AF|CD|CG|OF|PF)..|BOV|CH[EW]|CLF|COU|MXV|USN|UY[IW])$/;
+const NON_CIRCULATING_CODE = /^(X(?!AF|CD|CG|OF|PF)..|BOV|CH[EW]|CLF|COU|MXV|USN|UY[IW])$/;
 const DEFAULT_EXPONENT = 2;
 const exponentByCode = new Map(iso4217Currencies.map(({ code, digits }) => [code, digits]));
 
 export function listCurrencies(): Currency[] {
   return iso4217Currencies
-    .filter(({ code }) => !UNSPENDABLE_CODE.test(code))
+    .filter(({ code }) => !NON_CIRCULATING_CODE.test(code))
     .map(({ code, currency }) => ({ code, name: currency }));
 }
 

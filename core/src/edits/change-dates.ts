@@ -67,8 +67,8 @@ function buildDayOps(state: TripState, { id, date, index, note, keptDay }: Targe
 
 /** A stay that is under way on `date`, the trip's new first day, keeps its check-out date. */
 function countRemainingNights(event: PlanEvent, date: LocalDate): number | null {
-  const isUnderWay = event.type === 'lodging' && event.date < date && date < getCheckOutDate(event);
-  return isUnderWay ? countDaysBetween(date, getCheckOutDate(event)) : event.nightCount;
+  const isOngoing = event.type === 'lodging' && event.date < date && date < getCheckOutDate(event);
+  return isOngoing ? countDaysBetween(date, getCheckOutDate(event)) : event.nightCount;
 }
 
 /** Puts the events of earlier removed days before the day's own, and those of later ones after. */

@@ -28,14 +28,14 @@ export function listSuggestedPrompts({ days }: TripPlan): string[] {
     ];
   }
   const lightestDay = plannedDays[0];
-  const fullestDay = plannedDays[plannedDays.length - 1];
+  const busiestDay = plannedDays[plannedDays.length - 1];
   const emptyDay = days.find((day) => !day.events.some(isVisit));
   const dayWithoutMeal = plannedDays.find((day) => day.events.every(({ type }) => type !== 'meal'));
   return [
     emptyDay && `Plan day ${emptyDay.index + 1}`,
     `What fits after ${listSights(lightestDay)[0].title} on day ${lightestDay.index + 1}?`,
     dayWithoutMeal && `Find lunch near ${listSights(dayWithoutMeal)[0].title}`,
-    `Is day ${fullestDay.index + 1} too busy?`,
+    `Is day ${busiestDay.index + 1} too busy?`,
     WEATHER_PROMPT,
   ].filter((prompt) => prompt !== undefined);
 }

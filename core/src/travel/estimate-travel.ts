@@ -17,9 +17,9 @@ interface EventPlaces<P extends Coordinates> {
 }
 
 const TRAVEL_MODES = [
-  { mode: 'walk', overheadMinutes: 0, metresPerHour: 4_500 },
-  { mode: 'transit', overheadMinutes: 10, metresPerHour: 25_000 },
-  { mode: 'drive', overheadMinutes: 30, metresPerHour: 90_000 },
+  { mode: 'walk', overheadMinutes: 0, metersPerHour: 4_500 },
+  { mode: 'transit', overheadMinutes: 10, metersPerHour: 25_000 },
+  { mode: 'drive', overheadMinutes: 30, metersPerHour: 90_000 },
 ] as const;
 
 /** Returns the estimate for the fastest mode, with its time rounded up to a minute. */
@@ -27,8 +27,8 @@ export function estimateTravel(origin: Coordinates, destination: Coordinates): T
   const distanceM = computeRouteDistanceM(origin, destination);
   let fastestMode: TravelMode = 'walk';
   let leastMinutes = Infinity;
-  for (const { mode, overheadMinutes, metresPerHour } of TRAVEL_MODES) {
-    const minutes = overheadMinutes + (distanceM * 60) / metresPerHour;
+  for (const { mode, overheadMinutes, metersPerHour } of TRAVEL_MODES) {
+    const minutes = overheadMinutes + (distanceM * 60) / metersPerHour;
     if (minutes < leastMinutes) {
       fastestMode = mode;
       leastMinutes = minutes;

@@ -14,14 +14,14 @@ export function defineAccessTests(server: SyncServer) {
     expect(await trip.pullEvent()).toMatchObject({ title: 'Castle' });
   });
 
-  it("refuses a stranger's push and pull", async () => {
+  it("refuses a non-member's push and pull", async () => {
     const trip = await createSyncedTrip(server);
-    const stranger = await server.createClient();
+    const nonMember = await server.createClient();
 
-    const push = pushChangeSets(stranger, trip.buildEventEdit({ title: 'Tram' }));
+    const push = pushChangeSets(nonMember, trip.buildEventEdit({ title: 'Tram' }));
 
     await expect(push).rejects.toMatchObject(FORBIDDEN);
-    await expect(stranger.pullTrip(trip.tripId)).rejects.toMatchObject(FORBIDDEN);
+    await expect(nonMember.pullTrip(trip.tripId)).rejects.toMatchObject(FORBIDDEN);
   });
 
   it("refuses a removed member's push and pull", async () => {

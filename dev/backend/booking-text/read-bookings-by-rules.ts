@@ -49,7 +49,7 @@ function readLegs(text: string): ExtractedBooking[] {
 }
 
 /** Codes with no schedule between them, such as an agency's and an airline's, are for every leg. */
-function areCodesApart(text: string, codes: readonly string[]): boolean {
+function hasScheduleBetweenCodes(text: string, codes: readonly string[]): boolean {
   const indexes = codes.map((code) => text.indexOf(code));
   return indexes
     .slice(1)
@@ -76,7 +76,7 @@ function readText(sourceText: string): ExtractedBooking[] {
   const hasCodePerLeg =
     bookings.every(({ type }) => type === 'flight') &&
     codes.length === bookings.length &&
-    areCodesApart(text, codes);
+    hasScheduleBetweenCodes(text, codes);
   const codeWarnings = codes.length > 1 && !hasCodePerLeg ? [SEVERAL_CODES_WARNING] : [];
   return bookings.map((booking, index) => ({
     ...booking,

@@ -12,7 +12,7 @@ import { areAdjacent, findSchedule } from './find-schedule.ts';
 const MAX_LEG_COUNT = 20;
 const SEATS_WARNING = "This booking doesn't say which seat is for which flight. Check the seats.";
 const GROUND_VEHICLE_WORD = /\b(?:TRAIN|BUS|FERRY)\b/;
-const LABELLED_DOT_TIME = /(?<=\b(?:DEPART|ARRIV)\w{0,4}:? (?:AT )?\d\d?)\.(?=\d\d(?![.\d]\d))/g;
+const LABELED_DOT_TIME = /(?<=\b(?:DEPART|ARRIV)\w{0,4}:? (?:AT )?\d\d?)\.(?=\d\d(?![.\d]\d))/g;
 const FLIGHT_WORD = /\b(?:FLIGHTS?|AIR(?:LINES?|WAYS)?|FLY|FLYING|BOARDING)\b/;
 const CARRIER = String.raw`(?!NO|ON|AT|TO|IN|OF|IS|BY|OR|AM|PM)(?:[A-Z]{2}|[A-Z]\d|\d[A-Z])`;
 
@@ -126,7 +126,7 @@ function distributeSeats(legs: ExtractedBooking[]): ExtractedBooking[] {
 export function readFlights(sourceText: string): ExtractedBooking[] {
   const text = sourceText
     .replace(ITINERARY_ROW, 'FLIGHT $1 ($3) ($4) $2 $5:$6 $7:$8 SEAT')
-    .replace(LABELLED_DOT_TIME, ':');
+    .replace(LABELED_DOT_TIME, ':');
   const flightNumbers = findFlightNumbers(text);
   const routes = findFlightRoutes(text).slice(0, MAX_LEG_COUNT);
   const hasFlightWord =

@@ -27,7 +27,7 @@ const DAY_FIRST_RANGE = new RegExp(String.raw`(?<=^|[,:] )${DAY_RANGE} ${MONTH}(
 const STAY_WORD = /\b(?:\d+ NIGHTS?|NIGHTS:|ROOM|YOUR STAY)/;
 
 /** Reads "3 June - 5 June", or two dates in columns, with the check-in and check-out times. */
-function findDateRange(text: string, labelledStay: Stay): Stay {
+function findDateRange(text: string, labeledStay: Stay): Stay {
   const dates = findDates(text);
   const startIndex = dates.findIndex(
     (date, index) =>
@@ -35,7 +35,7 @@ function findDateRange(text: string, labelledStay: Stay): Stay {
       RANGE_SEPARATOR.test(text.slice(date.endIndex, dates[index + 1].index)),
   );
   if (startIndex < 0) {
-    return labelledStay;
+    return labeledStay;
   }
   const [start, end] = dates
     .slice(startIndex)
@@ -43,7 +43,7 @@ function findDateRange(text: string, labelledStay: Stay): Stay {
   const nextLine = text.slice(dates[startIndex].index).split('\n', 2).at(1) ?? '';
   const times = SIDE_BY_SIDE_LABELS.test(text)
     ? findTimes(nextLine)
-    : [labelledStay.start, labelledStay.end];
+    : [labeledStay.start, labeledStay.end];
   return { start: { ...start, time: times.at(0)?.time }, end: { ...end, time: times.at(1)?.time } };
 }
 

@@ -17,7 +17,7 @@ import {
 import { draftDayTrip, startDraft } from './replies/draft-days.ts';
 import { findMorePlaces, findPlaces, MORE_REQUEST } from './replies/find-places.ts';
 import { moveEvent, swapEvents } from './replies/move-event.ts';
-import { fixAllIssues, judgeDay, lightenDay, optimizeDay } from './replies/review-plan.ts';
+import { fixAllIssues, assessDay, lightenDay, optimizeDay } from './replies/review-plan.ts';
 
 interface Intent {
   pattern: RegExp;
@@ -78,7 +78,7 @@ const QUESTIONS: Intent[] = [
   {
     pattern:
       /\b(?:busy|busiest|too (?:full|much|packed|tight|long)|overloaded|rushed|doable|realistic|load)\b|^how (?:full|packed|does .* look)/i,
-    answer: judgeDay,
+    answer: assessDay,
   },
   {
     pattern:

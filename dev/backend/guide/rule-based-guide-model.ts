@@ -13,7 +13,7 @@ import { normalizeMessage } from './language/phrases.ts';
 import { continueDraft } from './replies/draft-days.ts';
 import { findPlaces } from './replies/find-places.ts';
 import { fixIssue } from './replies/review-plan.ts';
-import { formatList } from './wording.ts';
+import { formatList } from './format-text.ts';
 
 /** A longer message without a verb that the rules know is not read as a search for its nouns. */
 const MAX_BARE_SUBJECT_WORDS = 8;

@@ -65,13 +65,13 @@ function renderDay(
   tripTimezone: string,
   formatters: Formatters,
 ): string {
-  const remark = day.note || (entries.length === 0 && 'Nothing planned');
+  const noteText = day.note || (entries.length === 0 && 'Nothing planned');
   const date = escapeHtml(formatters.formatFullDate(day.date));
   return `<table class="${entries.length <= MAX_UNBROKEN_ENTRY_COUNT ? 'short' : ''}">
 <colgroup><col class="when"><col><col class="reference"></colgroup>
 <thead><tr><th>Day ${day.index + 1}</th><th colspan="2">${date}</th></tr></thead>
 <tbody>
-${remark ? renderRow([], [renderLine('note', remark)], []) : ''}
+${noteText ? renderRow([], [renderLine('note', noteText)], []) : ''}
 ${entries.map((entry) => renderEntry(entry, tripTimezone, formatters)).join('\n')}
 </tbody>
 </table>`;

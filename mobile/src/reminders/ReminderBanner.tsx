@@ -63,12 +63,12 @@ export function ReminderBanner({ isDenialHidden }: ReminderBannerProps): ReactEl
   if (!areRemindersEnabled || !problem || (problem === 'denied' && isDenialHidden)) {
     return null;
   }
-  const remedies: Record<ReminderProblem, () => Promise<void>> = {
+  const fixByProblem: Record<ReminderProblem, () => Promise<void>> = {
     undetermined: () => reminders.requestPermission(),
     denied: () => device.openAppSettings(),
     failed: () => reminders.reconcileReminders(),
     inexact: () => notifications.openExactAlarmSettings(),
   };
   const { actionLabel: label, ...banner } = BANNERS[problem];
-  return <Banner {...banner} action={{ label, onPress: () => runAction(remedies[problem]) }} />;
+  return <Banner {...banner} action={{ label, onPress: () => runAction(fixByProblem[problem]) }} />;
 }

@@ -16,7 +16,10 @@ const MANY_EVENTS = Array.from({ length: 105 }, (_, index) => ({
 afterEach(() => jest.restoreAllMocks());
 
 /** Launches the app with the trip `TRIP_ID` and `otherTrips`, and lets it reconcile. */
-async function setUp(trip: TripInput = {}, { user = OWNER, otherTrips = [] as TripInput[] } = {}) {
+async function setUpScheduler(
+  trip: TripInput = {},
+  { user = OWNER, otherTrips = [] as TripInput[] } = {},
+) {
   const clock = new FakeClock();
   jest.spyOn(Date, 'now').mockImplementation(clock.getTime);
   const backend = new FakeBackend(clock.getTime);
@@ -56,7 +59,7 @@ async function setUp(trip: TripInput = {}, { user = OWNER, otherTrips = [] as Tr
 
 describe('content', () => {
   it('names the event, its time and its place, but not its code', async () => {
-    const { notifications } = await setUp({
+    const { notifications } = await setUpScheduler({
       events: [{ ...TOUR, booking: { confirmationCode: 'K7Q2XM' } }],
     });
 
@@ -66,7 +69,9 @@ describe('content', () => {
   });
 
   it('names the date when it fires on an earlier day', async () => {
-    const { notifications } = await setUp({ events: [{ ...TOUR, reminderOffsetMin: 1_440 }] });
+    const { notifications } = await setUpScheduler({
+      events: [{ ...TOUR, reminderOffsetMin: 1_440 }],
+    });
 
     expect(notifications.scheduled[0].body).toBe('Thu 3 Jun · Starts at 15:00 · Castle');
   });
@@ -74,7 +79,7 @@ describe('content', () => {
 
 describe('triggers', () => {
   it('reschedules after an edit, but not as part of it', async () => {
-    const { moveTour, waitForDelay, listFireTimes } = await setUp();
+    const { moveTour, waitForDelay, listFireTimes } = await setUpScheduler();
 
     await moveTour('17:00');
     await waitUntilIdle();
@@ -85,7 +90,7 @@ describe('triggers', () => {
   });
 
   it('reschedules at once when the app leaves the foreground after an edit', async () => {
-    const { phone, moveTour, listFireTimes } = await setUp();
+    const { phone, moveTour, listFireTimes } = await setUpScheduler();
 
     await moveTour(null);
     await phone.setAppState('background');
@@ -94,7 +99,7 @@ describe('triggers', () => {
   });
 
   it("follows a companion's edit", async () => {
-    const { backend, phone, waitForDelay, listFireTimes } = await setUp();
+    const { backend, phone, waitForDelay, listFireTimes } = await setUpScheduler();
     backend.commitOps(
       TRIP_ID,
       (state) => buildUpdateOps(state, 'event', EVENT_ID, { startTime: '11:00' }),
@@ -108,7 +113,7 @@ describe('triggers', () => {
   });
 
   it('follows the default offset', async () => {
-    const { phone, waitForDelay, listFireTimes } = await setUp();
+    const { phone, waitForDelay, listFireTimes } = await setUpScheduler();
 
     phone.services.settings.getState().setDefaultReminderOffset(60);
     await waitForDelay();
@@ -117,7 +122,7 @@ describe('triggers', () => {
   });
 
   it('leaves unchanged reminders alone', async () => {
-    const { phone, notifications } = await setUp();
+    const { phone, notifications } = await setUpScheduler();
     const scheduleNotification = jest.spyOn(notifications, 'scheduleNotification');
 
     await phone.setAppState('active');
@@ -135,7 +140,7 @@ describe('cancellation', () => {
       (phone: TestPhone) => phone.services.settings.getState().setRemindersEnabled(false),
     ],
   ])('cancels when %s', async (_, runAction) => {
-    const { phone, waitForDelay, listFireTimes } = await setUp();
+    const { phone, waitForDelay, listFireTimes } = await setUpScheduler();
 
     await runAction(phone);
     await waitForDelay();
@@ -144,7 +149,7 @@ describe('cancellation', () => {
   });
 
   it('cancels when the user signs out during a reconciliation', async () => {
-    const { phone, moveTour, waitForDelay, listFireTimes } = await setUp();
+    const { phone, moveTour, waitForDelay, listFireTimes } = await setUpScheduler();
     await moveTour('17:00');
 
     await Promise.all([phone.setAppState('active'), phone.services.session.signOut()]);
@@ -154,7 +159,10 @@ describe('cancellation', () => {
   });
 
   it('cancels when the member is removed', async () => {
-    const { backend, phone, waitForDelay, listFireTimes } = await setUp({}, { user: COMPANION });
+    const { backend, phone, waitForDelay, listFireTimes } = await setUpScheduler(
+      {},
+      { user: COMPANION },
+    );
     expect(listFireTimes()).toHaveLength(1);
 
     backend.server.removeMember(TRIP_ID, COMPANION);
@@ -165,7 +173,7 @@ describe('cancellation', () => {
   });
 
   it('keeps reminders when the session expires, also after a restart', async () => {
-    const { phone, waitForDelay, restartApp, listFireTimes } = await setUp();
+    const { phone, waitForDelay, restartApp, listFireTimes } = await setUpScheduler();
 
     await phone.services.session.endSession({ isExpired: true });
     await waitForDelay();
@@ -175,7 +183,7 @@ describe('cancellation', () => {
   });
 
   it('does not cancel an overdue reminder that is still pending', async () => {
-    const { phone, notifications, stayInBackgroundUntil, listFireTimes } = await setUp();
+    const { phone, notifications, stayInBackgroundUntil, listFireTimes } = await setUpScheduler();
     notifications.listScheduledNotifications = async () => notifications.scheduled;
 
     await stayInBackgroundUntil('2027-06-03T13:32Z');
@@ -190,7 +198,10 @@ describe('the limit', () => {
     const flight = { title: 'Flight', startTime: '09:00', booking: {} };
     const otherTrips = [{ startDate: '2027-12-01', events: [flight] }];
 
-    const { notifications } = await setUp({ dayCount: 15, events: MANY_EVENTS }, { otherTrips });
+    const { notifications } = await setUpScheduler(
+      { dayCount: 15, events: MANY_EVENTS },
+      { otherTrips },
+    );
 
     expect(notifications.scheduled).toHaveLength(48);
     expect(notifications.scheduled[0].title).toBe('Flight');
@@ -199,7 +210,7 @@ describe('the limit', () => {
   it.each(['launch', 'foreground'])(
     'lets further reminders follow at the next %s',
     async (trigger) => {
-      const app = await setUp({ dayCount: 15, events: MANY_EVENTS });
+      const app = await setUpScheduler({ dayCount: 15, events: MANY_EVENTS });
 
       await app.stayInBackgroundUntil('2027-06-06T00:00Z');
       await (trigger === 'launch' ? app.restartApp() : app.phone.setAppState('active'));
@@ -212,7 +223,10 @@ describe('the limit', () => {
 describe('launch', () => {
   it('restores reminders without loading past or unchanged trips', async () => {
     const otherTrips = [{ startDate: '2026-06-01', events: [{ startTime: '09:00' }] }];
-    const { phone, notifications, restartApp, listFireTimes } = await setUp({}, { otherTrips });
+    const { phone, notifications, restartApp, listFireTimes } = await setUpScheduler(
+      {},
+      { otherTrips },
+    );
     notifications.scheduled = [];
 
     await restartApp();
@@ -222,7 +236,10 @@ describe('launch', () => {
   });
 
   it('recomputes only the edited trip', async () => {
-    const { phone, moveTour, waitForDelay } = await setUp({}, { otherTrips: [{ title: 'Porto' }] });
+    const { phone, moveTour, waitForDelay } = await setUpScheduler(
+      {},
+      { otherTrips: [{ title: 'Porto' }] },
+    );
     const loadTrip = jest.spyOn(phone.trips, 'loadTrip');
 
     await moveTour('17:00');
@@ -232,7 +249,7 @@ describe('launch', () => {
   });
 
   it('picks up an offline edit that was made just before the app was ended', async () => {
-    const { phone, moveTour, restartApp, listFireTimes } = await setUp();
+    const { phone, moveTour, restartApp, listFireTimes } = await setUpScheduler();
     await phone.setOnline(false);
 
     await moveTour('17:00');
@@ -244,7 +261,7 @@ describe('launch', () => {
 
 describe('system access', () => {
   it('asks for permission only once an edit by the user sets a reminder', async () => {
-    const { notifications, moveTour, waitForDelay, restartApp } = await setUp();
+    const { notifications, moveTour, waitForDelay, restartApp } = await setUpScheduler();
     Object.assign(notifications, { permission: 'undetermined', scheduled: [] });
     await restartApp();
     expect(notifications.permission).toBe('undetermined');
@@ -256,7 +273,7 @@ describe('system access', () => {
   });
 
   it('uses an inexact alarm while exact alarms are denied', async () => {
-    const { phone, notifications } = await setUp();
+    const { phone, notifications } = await setUpScheduler();
 
     for (const isExact of [false, true]) {
       notifications.hasExactAlarmAccess = isExact;
@@ -267,7 +284,7 @@ describe('system access', () => {
   });
 
   it('schedules although the cache cannot be written', async () => {
-    const { phone, moveTour, waitForDelay, listFireTimes } = await setUp();
+    const { phone, moveTour, waitForDelay, listFireTimes } = await setUpScheduler();
     await phone.setOnline(false);
     await moveTour('17:00');
 

@@ -29,9 +29,9 @@ it.each([
   ['light', LIGHT_COLORS],
   ['dark', DARK_COLORS],
 ])('gives text a contrast of at least 4.5 in the %s theme', (_name, colors) => {
-  const weakPairs = TEXT_PAIRS.filter(
+  const lowContrastPairs = TEXT_PAIRS.filter(
     ({ foreground, background }) => computeContrast(colors[foreground], colors[background]) < 4.5,
   );
 
-  expect(weakPairs).toEqual([]);
+  expect(lowContrastPairs).toEqual([]);
 });

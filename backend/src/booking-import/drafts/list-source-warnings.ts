@@ -7,7 +7,7 @@ const REVERSED_TIMES_WARNING =
 const FLIGHT_DURATION_WARNING =
   "These times don't fit the distance between the airports. Check both.";
 /** 1,300 km/h, with a strong tailwind, and 500 km/h. */
-const FLIGHT_METRES_PER_MINUTE = { max: 21_700, min: 8_300 };
+const FLIGHT_METERS_PER_MINUTE = { max: 21_700, min: 8_300 };
 /** For taxiing, and for a stop on the way. */
 const MAX_GROUND_MINUTES = 180;
 
@@ -32,8 +32,8 @@ function findFlightWarning(
   }
   const distanceM = computeStraightDistanceM(start.place, end.place);
   const isPlausible =
-    elapsedMinutes >= distanceM / FLIGHT_METRES_PER_MINUTE.max &&
-    elapsedMinutes <= distanceM / FLIGHT_METRES_PER_MINUTE.min + MAX_GROUND_MINUTES;
+    elapsedMinutes >= distanceM / FLIGHT_METERS_PER_MINUTE.max &&
+    elapsedMinutes <= distanceM / FLIGHT_METERS_PER_MINUTE.min + MAX_GROUND_MINUTES;
   return isPlausible ? undefined : FLIGHT_DURATION_WARNING;
 }
 

@@ -130,8 +130,8 @@ class FileUnpacker {
   }
 
   private async readText(text: string, mime: string, depth: number): Promise<Confirmation> {
-    const isWhollyQuoted = text.startsWith('>') && !/^[^>\n]/m.test(text);
-    if (isWhollyQuoted) {
+    const isFullyQuoted = text.startsWith('>') && !/^[^>\n]/m.test(text);
+    if (isFullyQuoted) {
       return this.readFile(Buffer.from(text.replace(/^[> ]*> ?/gm, '')), depth);
     }
     const readDocument = mime === 'text/html' ? readHtmlDocument : readTextDocument;
@@ -162,7 +162,7 @@ class FileUnpacker {
   /** Reads a `.pkpass`, or a `.pkpasses` bundle of them. Other entries are never inflated. */
   private async readPassArchive(bytes: Buffer, depth: number): Promise<Confirmation> {
     const entries = runWithTimeout(() =>
-      unzipSync(bytes, { filter: (entry) => this.admitEntry(entry) }),
+      unzipSync(bytes, { filter: (entry) => this.shouldUnpackEntry(entry) }),
     );
     const parts: Confirmation[] = [];
     for (const [name, content] of Object.entries(entries)) {
@@ -175,7 +175,7 @@ class FileUnpacker {
     return combineParts(parts);
   }
 
-  private admitEntry({ name, originalSize }: UnzipFileInfo): boolean {
+  private shouldUnpackEntry({ name, originalSize }: UnzipFileInfo): boolean {
     const isNeeded = PASS_JSON_PATH.test(name) || name.endsWith('.pkpass');
     if (isNeeded) {
       this.countFiles(1);

@@ -5,7 +5,7 @@ import { getOffsetMinutes } from '../drafts/localize-times.ts';
 import { fillMissing } from '../fill-missing.ts';
 import { assertBookingCount } from '../import-limits.ts';
 import { findConfirmationCodes, findFlightNumber, findSeats } from '../text/find-codes.ts';
-import { findLabelledRoute, findRoute, findSplitFlightRoute } from '../text/find-route.ts';
+import { findLabeledRoute, findRoute, findSplitFlightRoute } from '../text/find-route.ts';
 import { findStay } from '../text/find-stay.ts';
 import { inferEventType } from '../text/infer-event-type.ts';
 import { normalizeText } from '../text/normalize-text.ts';
@@ -74,7 +74,7 @@ function inferEntryType(summary: string, description: string): ExtractedBooking[
     return 'lodging';
   }
   // A description also says how to get to a venue, so its words count only beside a route.
-  const descriptionType = (route ?? findLabelledRoute(description)) && inferEventType(description);
+  const descriptionType = (route ?? findLabeledRoute(description)) && inferEventType(description);
   if (descriptionType === 'flight' || descriptionType === 'transport') {
     return descriptionType;
   }
@@ -86,7 +86,7 @@ function addRoute(
   summary: string,
   description: string,
 ): ExtractedBooking {
-  const routes = [findRoute(summary), findLabelledRoute(description)];
+  const routes = [findRoute(summary), findLabeledRoute(description)];
   const isFlight = booking.type === 'flight';
   const routeWithCodes = [...routes, findRoute(description)].find(
     (route) => isFlight && route?.[0].airportCode,

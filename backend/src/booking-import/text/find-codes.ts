@@ -12,7 +12,7 @@ const GENERAL_LABELS = String.raw`${NOUN}|reference|ref\.?|conf\.?|dossier|reser
 
 export const CODE_LABEL = new RegExp(`${SPECIFIC_LABELS}|^(?:${GENERAL_LABELS})$`, 'im');
 
-const LABELLED_CODE = new RegExp(
+const LABELED_CODE = new RegExp(
   String.raw`\b(?:(?<specific>${SPECIFIC_LABELS})|${GENERAL_LABELS})(?!\p{L})(?: \([^)\n]{1,20}\))?` +
     String.raw`(?=(?<separator>(?: is)?[\s:#*=–-]{1,6})(?<code>[a-z\d]{1,20}(?:[-./][a-z\d]{1,20}){0,4})(?<next>.{0,2}))`,
   'giu',
@@ -31,13 +31,13 @@ function isCode({ specific, separator, code, next }: Record<string, string>): bo
     return code.length >= 5 || (Boolean(specific) && (hasColon || code.length >= 4));
   }
   // A code of letters only looks like a word, so it needs more evidence.
-  const isSetApart = hasColon || !/^ \S/.test(next);
-  return Boolean(specific) && isSetApart && /^[a-z]{5,8}$/i.test(code) && !COMMON_WORD.test(code);
+  const isDelimited = hasColon || !/^ \S/.test(next);
+  return Boolean(specific) && isDelimited && /^[a-z]{5,8}$/i.test(code) && !COMMON_WORD.test(code);
 }
 
 /** Finds the confirmation codes that follow a label, in upper case and in order. */
 export function findConfirmationCodes(text: string): string[] {
-  return [...text.matchAll(LABELLED_CODE)].flatMap(({ groups = {} }) =>
+  return [...text.matchAll(LABELED_CODE)].flatMap(({ groups = {} }) =>
     isCode(groups) ? [removeCarrierCode(groups.code.toUpperCase())] : [],
   );
 }
@@ -48,14 +48,14 @@ export function removeCarrierCode(code: string): string {
 }
 
 const SEAT = String.raw`\d{1,3}[a-l]?\b(?![/:.]\d)`;
-const LABELLED_SEATS = new RegExp(
+const LABELED_SEATS = new RegExp(
   String.raw`\b(?:seat(?:s|\(s\))?|(?:sitz)?platz|siège|asiento|posto|lugar)(?: (?:number|no\.?|assignment))?(?: is| are)?` +
     String.raw`[\s:#*]{1,4}(${SEAT}(?:(?:, ?| and | & )${SEAT}(?<=[a-l]))*)`,
   'gi',
 );
 
 export function findSeats(text: string): string[] {
-  return [...text.matchAll(LABELLED_SEATS)].flatMap(
+  return [...text.matchAll(LABELED_SEATS)].flatMap(
     ([, seats]) => seats.toUpperCase().match(/\d+[A-L]?/g) ?? [],
   );
 }

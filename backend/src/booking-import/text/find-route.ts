@@ -5,8 +5,8 @@ export type Route = [start: BookingEndpoint, end: BookingEndpoint];
 const NAME = String.raw`([^\n:|]{2,70}?)`;
 const NAME_END = String.raw`(?=$|  |[:|]| [-–] | on | at |, (?:seat|coach)|,? \d| \((?![A-Z]{3}\)))`;
 
-const LABELLED_START = /^(?:from|von|origin|de|da): {0,2}(.{2,70}?)(?= {2}|$)/im;
-const LABELLED_END = /^(?:to|nach|destination|à|a): {0,2}(.{2,70}?)(?= {2}|$)/im;
+const LABELED_START = /^(?:from|von|origin|de|da): {0,2}(.{2,70}?)(?= {2}|$)/im;
+const LABELED_END = /^(?:to|nach|destination|à|a): {0,2}(.{2,70}?)(?= {2}|$)/im;
 
 /** In order of precedence. */
 const ROUTE_PATTERNS = [
@@ -28,9 +28,9 @@ export function parseLocation(text = ''): BookingEndpoint {
 }
 
 /** Finds a route that `text` states on a "From:" and a "To:" line. */
-export function findLabelledRoute(text: string): Route | undefined {
-  const start = LABELLED_START.exec(text)?.[1];
-  const end = LABELLED_END.exec(text)?.[1];
+export function findLabeledRoute(text: string): Route | undefined {
+  const start = LABELED_START.exec(text)?.[1];
+  const end = LABELED_END.exec(text)?.[1];
   return start && end ? [parseLocation(start), parseLocation(end)] : undefined;
 }
 

@@ -12,7 +12,7 @@ const CONDITION = /\b(?:if|unless|should)\b[^.\n]*$/i;
 const UNRELATED_TOPIC = /cancel|refund|book|paid|pay|reception|breakfast/i;
 
 /** Returns the first of `values` that follows one of `labels` with no other label between. */
-function findLabelledValue<Value extends TextMatch>(
+function findLabeledValue<Value extends TextMatch>(
   text: string,
   labels: readonly TextMatch[],
   otherLabel: RegExp,
@@ -49,11 +49,11 @@ export function findStay(
       .filter(
         ({ index }) => !CONDITION.test(text.slice(Math.max(index - MAX_VALUE_DISTANCE, 0), index)),
       );
-    const dateMatch = findLabelledValue(text, labels, otherLabel, dates);
+    const dateMatch = findLabeledValue(text, labels, otherLabel, dates);
     return {
       date: dateMatch?.date,
       isDateOrderAmbiguous: dateMatch?.isOrderAmbiguous,
-      time: findLabelledValue(text, labels, otherLabel, times)?.time,
+      time: findLabeledValue(text, labels, otherLabel, times)?.time,
     };
   };
   return {

@@ -14,10 +14,10 @@ import type { GuideContext } from '../guide-model.ts';
 // These bound the prompt, whatever the size of the trip.
 const MAX_EVENTS_PER_DAY = 25;
 const MAX_LIST_LENGTH = 100;
-const MAX_NOTE_LENGTH = 300;
+const MAX_NOTE_EXCERPT_LENGTH = 300;
 
 function truncateNote(note: string): string {
-  return Array.from(note).slice(0, MAX_NOTE_LENGTH).join('');
+  return Array.from(note).slice(0, MAX_NOTE_EXCERPT_LENGTH).join('');
 }
 
 /** Leaves out null and empty values, which only cost tokens. */

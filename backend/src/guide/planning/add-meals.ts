@@ -17,8 +17,8 @@ const MEAL_PERIODS: Record<Meal, { from: string; until: string }> = {
 };
 /** A longer meal, such as a tasting menu, is for the evening. */
 const MAX_DAYTIME_MEAL_MINUTES = 90;
-const LUNCH_REACH = { maxKm: 1.8, pointsPerKm: 80 };
-const DINNER_REACH = { maxKm: 6, pointsPerKm: 8 };
+const LUNCH_PROXIMITY = { maxKm: 1.8, pointsPerKm: 80 };
+const DINNER_PROXIMITY = { maxKm: 6, pointsPerKm: 8 };
 
 export function findMealEvent(day: PlanDay, meal: Meal): PlanEvent | undefined {
   const { from, until } = MEAL_PERIODS[meal];
@@ -59,10 +59,10 @@ function getMealProximity(planner: DayPlanner, area: Area, meal: Meal): Proximit
   const { previous, next } = planner.findNeighbors(reservation?.startTime ?? '');
   const points = [previous, next].flatMap((point) => (point?.isVisit ? point : []));
   if (meal === 'lunch') {
-    return { ...LUNCH_REACH, points: points.length > 0 ? points : [area.center] };
+    return { ...LUNCH_PROXIMITY, points: points.length > 0 ? points : [area.center] };
   }
   const townPoints = points.filter((point) => !isOutOfTown(point, area));
-  return { ...DINNER_REACH, points: [...townPoints, area.center] };
+  return { ...DINNER_PROXIMITY, points: [...townPoints, area.center] };
 }
 
 /** Gives each reserved meal a restaurant near the route. A meal with none stays without a place. */

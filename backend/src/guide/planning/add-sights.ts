@@ -32,10 +32,10 @@ const SIGHT_BUDGETS: Record<Pace, SightBudget> = {
   normal: { count: 6, minutes: 345 },
   packed: { count: 7, minutes: 480 },
 };
-const MAX_HOP_KM = 12;
+const MAX_SIGHT_DISTANCE_KM = 12;
 /** The more days remain, the better a distant sight can wait for a day in its own district. */
-const POINTS_PER_HOP_KM = { lastDay: 10, perLaterDay: 4, max: 22 };
-const NEXT_DOOR = { maxKm: 0.6, points: 12 };
+const POINTS_PER_KM_TO_NEXT_SIGHT = { lastDay: 10, perLaterDay: 4, max: 22 };
+const ADJACENCY_BONUS = { maxKm: 0.6, points: 12 };
 /** Leftover minutes stay free rather than go to a place that ranks lower than this. */
 const SHORTLIST_LENGTH = 6;
 /** A day trip is made once, so it may be somewhat longer than a day in town. */
@@ -51,10 +51,12 @@ export function listSightEvents(day: PlanDay): PlanEvent[] {
 
 /** Returns where the day's events put the traveller: at sights, and between two local journeys. */
 function listFixedPoints(day: PlanDay): Coordinates[] {
-  const rides = day.events.filter((event) => event.type === 'transport' && !isLongJourney(event));
+  const localJourneys = day.events.filter(
+    (event) => event.type === 'transport' && !isLongJourney(event),
+  );
   return [
     ...listSightEvents(day).flatMap((event) => event.place ?? []),
-    ...rides.slice(0, -1).flatMap((ride) => ride.endPlace ?? []),
+    ...localJourneys.slice(0, -1).flatMap((localJourney) => localJourney.endPlace ?? []),
   ];
 }
 
@@ -63,7 +65,7 @@ function computeSightShare({ candidates, remainingDayCount }: Area): number {
   return Math.ceil(candidates.filter(isSight).length / remainingDayCount);
 }
 
-export function isShortOfSights(area: Area, pace: Pace): boolean {
+export function hasTooFewSights(area: Area, pace: Pace): boolean {
   return computeSightShare(area) <= SIGHT_BUDGETS[pace].count / 2;
 }
 
@@ -86,17 +88,17 @@ function rankMainSights({ plan, day }: DayPlanner, area: Area, sights: Candidate
   const visitedPoints = plan.days
     .flatMap(listFixedPoints)
     .filter((point) => isOutOfTown(point, area));
-  const isTooSoon = day.index === 0 || plan.days.length < MIN_DAYS_FOR_DAY_TRIP;
-  const isPoorDayTrip = (place: Candidate): boolean =>
+  const isTooEarlyForDayTrip = day.index === 0 || plan.days.length < MIN_DAYS_FOR_DAY_TRIP;
+  const hasDayTripPenalty = (place: Candidate): boolean =>
     isOutOfTown(place, area) &&
-    (computeNearestKm(place, visitedPoints) < MAX_HOP_KM ||
-      (isTooSoon && !findKeyword(place, area.preferences.keywords)));
-  const pointsPerKm = isFreeDay ? POINTS_PER_KM_TO_MAIN_SIGHT : POINTS_PER_HOP_KM.lastDay;
+    (computeNearestKm(place, visitedPoints) < MAX_SIGHT_DISTANCE_KM ||
+      (isTooEarlyForDayTrip && !findKeyword(place, area.preferences.keywords)));
+  const pointsPerKm = isFreeDay ? POINTS_PER_KM_TO_MAIN_SIGHT : POINTS_PER_KM_TO_NEXT_SIGHT.lastDay;
   return rankNearby(
     sights,
     area.preferences,
     { points: [area.center], maxKm: DAY_TRIP_RADIUS_KM, pointsPerKm },
-    (place) => (isPoorDayTrip(place) ? DAY_TRIP_PENALTY : 0),
+    (place) => (hasDayTripPenalty(place) ? DAY_TRIP_PENALTY : 0),
   );
 }
 
@@ -109,15 +111,17 @@ function rankNextSights(
 ): Candidate[] {
   const chosenPlaces = planner.listPlaces();
   const isDayTrip = isOutOfTown(points[0], area);
-  const { lastDay, perLaterDay, max } = POINTS_PER_HOP_KM;
+  const { lastDay, perLaterDay, max } = POINTS_PER_KM_TO_NEXT_SIGHT;
   const pointsPerKm = Math.min(lastDay + perLaterDay * (area.remainingDayCount - 1), max);
   return rankNearby(
     sights.filter((place) => !chosenPlaces.includes(place)),
     area.preferences,
-    { points, maxKm: MAX_HOP_KM, pointsPerKm },
+    { points, maxKm: MAX_SIGHT_DISTANCE_KM, pointsPerKm },
     (place) =>
       (isOutOfTown(place, area) === isDayTrip ? 0 : DAY_TRIP_PENALTY) +
-      (isDayTrip || computeNearestKm(place, points) <= NEXT_DOOR.maxKm ? 0 : NEXT_DOOR.points) +
+      (isDayTrip || computeNearestKm(place, points) <= ADJACENCY_BONUS.maxKm
+        ? 0
+        : ADJACENCY_BONUS.points) +
       computeRepeatPenalty(place, chosenPlaces),
   ).slice(0, SHORTLIST_LENGTH);
 }

@@ -33,7 +33,7 @@ const POINTS = { saved: 180, keyword: 40, mustSee: 25, interest: 14, forChildren
 const REPEAT_PENALTIES: Partial<Record<PlaceCategory, number>> = { sight: 5, viewpoint: 18 };
 const DEFAULT_REPEAT_PENALTY = 25;
 const MAX_COUNTED_INTERESTS = 2;
-const METRES_PER_KILOMETRE = 1_000;
+const METERS_PER_KILOMETER = 1_000;
 
 export function addTripInterests(trip: Trip, preferences: Preferences): Preferences {
   const names = [...trip.interests, ...(preferences.interests ?? [])].map(normalizeName);
@@ -93,7 +93,7 @@ export function computeRepeatPenalty(place: Candidate, chosenPlaces: readonly Ca
 /** Returns the straight distance to the nearest of `points`; Infinity if there is none. */
 export function computeNearestKm(place: Coordinates, points: readonly Coordinates[]): number {
   const distancesM = points.map((point) => computeStraightDistanceM(place, point));
-  return Math.min(...distancesM) / METRES_PER_KILOMETRE;
+  return Math.min(...distancesM) / METERS_PER_KILOMETER;
 }
 
 /** Returns `items` with the highest value first. */

@@ -65,9 +65,9 @@ function findArrivalBase(journeys: PlanEvent[], destination: Coordinates | null)
 
 function listBasesOfDay(day: PlanDay, morning: DayBase | null, night: DayBase | null): DayBase[] {
   const journey = day.events.find(isLongJourney);
-  const startsElsewhere =
+  const startsInOtherRegion =
     journey && !isInRegion(morning, night) && isInRegion(journey.place ?? morning, morning);
-  return (startsElsewhere ? [morning, night] : [night]).filter((base) => base !== null);
+  return (startsInOtherRegion ? [morning, night] : [night]).filter((base) => base !== null);
 }
 
 /**
@@ -88,7 +88,7 @@ export function listDayBases(plan: TripPlan, destination: Coordinates | null): D
     nightBase = lodging
       ? createBase(lodging)
       : (findArrivalBase(journeys, destination) ?? nightBase);
-    const isAway = day.date < firstDate || day.date > lastDate;
-    return isAway ? [] : listBasesOfDay(day, morningBase, nightBase);
+    const isOutsideTravelDates = day.date < firstDate || day.date > lastDate;
+    return isOutsideTravelDates ? [] : listBasesOfDay(day, morningBase, nightBase);
   });
 }

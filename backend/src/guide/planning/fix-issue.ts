@@ -91,14 +91,14 @@ export async function listEvictionDrafts(
 ): Promise<ProposalDraft[]> {
   const recordById = await gazetteer.findRecords(events.flatMap(({ place }) => place ?? []));
   // What the traveller saved or entered by hand counts as much as a must-see.
-  const getWorth = ({ place }: PlanEvent): number =>
+  const getPriority = ({ place }: PlanEvent): number =>
     (!place?.savedByUser && recordById.get(place?.providerPlaceId ?? '')?.popularity) ||
     MUST_SEE_POPULARITY;
   const visits = events
     .filter((event) => isVisit(event) && !event.booking)
     .sort(
       (first, second) =>
-        getWorth(first) - getWorth(second) || second.durationMin - first.durationMin,
+        getPriority(first) - getPriority(second) || second.durationMin - first.durationMin,
     );
   const event = visits.find(({ type }) => type !== 'meal') ?? visits.at(0);
   return event ? [buildEvictionDraft(gazetteer, event)] : [];

@@ -8,7 +8,7 @@ import {
 } from '@daybyday/core';
 import { addBar, addCafe, addSunset } from './add-extras.ts';
 import { chooseRestaurants, reserveMeals } from './add-meals.ts';
-import { addSights, isShortOfSights } from './add-sights.ts';
+import { addSights, hasTooFewSights } from './add-sights.ts';
 import { isOutOfTown, loadArea, type Area } from './area.ts';
 import { addTripInterests, isSight, type Candidate, type Preferences } from './candidate.ts';
 import { DayPlanner } from './day-planner.ts';
@@ -64,7 +64,7 @@ function getPlaceCoverage(
   if (!area.candidates.some(isSight)) {
     return 'exhausted';
   }
-  return isShortOfSights(area, plan.pace) ? 'few' : 'enough';
+  return hasTooFewSights(area, plan.pace) ? 'few' : 'enough';
 }
 
 /** Returns the main sight, if any was added. */

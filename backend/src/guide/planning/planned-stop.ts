@@ -31,14 +31,14 @@ export interface PlannedStop {
 }
 
 function formatTitle(planner: DayPlanner, { stop, startTime }: ScheduledStop<GuideStop>): string {
-  const occasion = stop.meal ? MEAL_TITLES[stop.meal] : stop.sunsetTime && SUNSET_TITLE;
+  const titlePrefix = stop.meal ? MEAL_TITLES[stop.meal] : stop.sunsetTime && SUNSET_TITLE;
   if (stop.place) {
-    return occasion ? `${occasion} at ${stop.place.name}` : stop.place.name;
+    return titlePrefix ? `${titlePrefix} at ${stop.place.name}` : stop.place.name;
   }
   const { previous } = planner.findNeighbors(startTime);
   // By dinner time the traveller has long left the last sight.
   const isOnRoute = previous?.isVisit && stop.meal === 'lunch';
-  return isOnRoute ? `${occasion} near ${previous.name}` : `${occasion}`;
+  return isOnRoute ? `${titlePrefix} near ${previous.name}` : `${titlePrefix}`;
 }
 
 /** A stop with the id of one of the day's events changes that event. */

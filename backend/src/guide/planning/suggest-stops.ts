@@ -32,9 +32,9 @@ import type { TripGazetteer } from './trip-gazetteer.ts';
 const SUGGESTION_COUNT = 3;
 const OTHER_PLACE_COUNT = 2;
 const MAX_ATTEMPTS_PER_CHOICE = 80;
-const NAMED_POINT_REACH = { maxKm: 4, pointsPerKm: 60 };
-const PLANNED_DAY_REACH = { maxKm: CITY_RADIUS_KM, pointsPerKm: 10 };
-const EMPTY_DAY_REACH = { maxKm: CITY_RADIUS_KM, pointsPerKm: 0.5 };
+const NAMED_POINT_PROXIMITY = { maxKm: 4, pointsPerKm: 60 };
+const PLANNED_DAY_PROXIMITY = { maxKm: CITY_RADIUS_KM, pointsPerKm: 10 };
+const EMPTY_DAY_PROXIMITY = { maxKm: CITY_RADIUS_KM, pointsPerKm: 0.5 };
 /** On a day that the traveller did not name, more added travel than this is out of the way. */
 const MAX_DETOUR_MINUTES = 90;
 /** For a visit so long that it would leave no room for the other suggestions. */
@@ -71,13 +71,13 @@ interface Search extends SuggestionRequest {
 
 function getProximity(gazetteer: TripGazetteer, day: PlanDay, near?: Coordinates): Proximity {
   if (near) {
-    return { ...NAMED_POINT_REACH, points: [near] };
+    return { ...NAMED_POINT_PROXIMITY, points: [near] };
   }
   const points = listSightEvents(day).flatMap((event) => event.place ?? []);
   const location = gazetteer.findLocation(day.index);
   return points.length > 0 || !location
-    ? { ...PLANNED_DAY_REACH, points }
-    : { ...EMPTY_DAY_REACH, points: [location] };
+    ? { ...PLANNED_DAY_PROXIMITY, points }
+    : { ...EMPTY_DAY_PROXIMITY, points: [location] };
 }
 
 function isRequested(

@@ -3,7 +3,7 @@ import { normalizeName } from '@daybyday/backend/places/names/normalize-name';
 import { isSameRegion, listNightStays, listPlanEvents } from '@daybyday/core';
 import type { Coordinates, GazetteerPlace, PlanDay, PlanEvent, TripPlan } from '@daybyday/core';
 import { ClarificationError } from '../clarification.ts';
-import { formatList, formatPosition } from '../wording.ts';
+import { formatList, formatPosition } from '../format-text.ts';
 import { findMeal } from './parse-subject.ts';
 import { parseWhen } from './parse-when.ts';
 

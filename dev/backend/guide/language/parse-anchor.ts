@@ -3,7 +3,7 @@ import type { SuggestionRequest } from '@daybyday/backend/guide/planning/suggest
 import { getEventEnd, getFinalPlace, getPlanDay, isTimedEvent, isVisit } from '@daybyday/core';
 import type { PlanEvent, StartLimits } from '@daybyday/core';
 import { ClarificationError } from '../clarification.ts';
-import { formatDay } from '../wording.ts';
+import { formatDay } from '../format-text.ts';
 import { matchEvents, searchLocalPlaces } from './match-events.ts';
 import { getRelativeLimits } from './parse-target.ts';
 import type { When } from './parse-when.ts';

@@ -4,7 +4,8 @@ import { convertMinutesToTime, type LocalTime } from '@daybyday/core';
 import { listSubjects } from './parse-subject.ts';
 
 const NEGATION = /\b(?:no|not|don't|never|avoid|skip|without|hate|dislike)\b/i;
-const WISH_OBJECT = /\b(?:see|visit|trip to|go to|day in|include|including|love|like) (.+)/i;
+const REQUESTED_PLACE_PHRASE =
+  /\b(?:see|visit|trip to|go to|day in|include|including|love|like) (.+)/i;
 const REFUSAL_OBJECT = /\b(?:no|avoid|skip|without|hate|dislike|see|visit|like) (.+)/i;
 const START_HOUR =
   /\b(?:nothing before|not before|start(?:ing|s)? (?:at|after|from|around)) (\d{1,2})(?:[:.]([0-5]\d))?/i;
@@ -48,7 +49,7 @@ export function parsePreferences(wishes: string, destination: string): Preferenc
     interests: subjects.flatMap(({ interest }) => interest ?? []),
     keywords: [
       ...subjects.flatMap(({ keywords }) => keywords ?? []),
-      ...listKeywords(requests, WISH_OBJECT, destination),
+      ...listKeywords(requests, REQUESTED_PLACE_PHRASE, destination),
     ],
     excludedKeywords: listKeywords(refusals, REFUSAL_OBJECT, destination),
     excludedCategories: refusals

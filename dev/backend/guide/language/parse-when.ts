@@ -10,7 +10,7 @@ import {
   type TripPlan,
 } from '@daybyday/core';
 import { ClarificationError } from '../clarification.ts';
-import { formatWeekday } from '../wording.ts';
+import { formatWeekday } from '../format-text.ts';
 import { extractPhrase, NUMBER_SOURCE, parseNumber, type PhraseRule } from './phrases.ts';
 
 export interface When {

@@ -18,7 +18,7 @@ import { findMeal, listSubjects } from '../language/parse-subject.ts';
 import { parseTarget, type Target } from '../language/parse-target.ts';
 import { expandTimeRange } from '../language/parse-time-range.ts';
 import { trimPhrase } from '../language/phrases.ts';
-import { formatPosition, joinSentences } from '../wording.ts';
+import { formatPosition, joinSentences } from '../format-text.ts';
 import { choosePosition, mentionWarnings } from './choose-position.ts';
 import { findPlaces } from './find-places.ts';
 import { moveToTarget } from './move-event.ts';

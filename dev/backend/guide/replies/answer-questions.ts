@@ -6,7 +6,7 @@ import type {
 import { getWeekday, isVisit, listPlanEvents, type PlanEvent, type Trip } from '@daybyday/core';
 import { matchEvents, searchLocalPlaces } from '../language/match-events.ts';
 import { parseWhen } from '../language/parse-when.ts';
-import { formatDay, formatList, formatPosition, joinSentences } from '../wording.ts';
+import { formatDay, formatList, formatPosition, joinSentences } from '../format-text.ts';
 import { HOT_DAY_C, WET_MONTH_MM } from './write-reasons.ts';
 
 const COOL_NIGHT_C = 12;

@@ -13,7 +13,7 @@ import { extractDuration } from '../language/parse-duration.ts';
 import { findMeal } from '../language/parse-subject.ts';
 import { parseWhen } from '../language/parse-when.ts';
 import { trimPhrase } from '../language/phrases.ts';
-import { formatDay, formatDuration, joinSentences } from '../wording.ts';
+import { formatDay, formatDuration, joinSentences } from '../format-text.ts';
 import { mentionWarnings } from './choose-position.ts';
 
 const DEFAULT_RESIZE_MINUTES = 30;

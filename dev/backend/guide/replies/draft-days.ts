@@ -10,7 +10,7 @@ import { ClarificationError } from '../clarification.ts';
 import { isInVisitedRegion, searchLocalPlaces } from '../language/match-events.ts';
 import { parsePreferences } from '../language/parse-preferences.ts';
 import { parseWhen } from '../language/parse-when.ts';
-import { formatList, getDayNumber, joinSentences } from '../wording.ts';
+import { formatList, getDayNumber, joinSentences } from '../format-text.ts';
 import { addReasons } from './write-reasons.ts';
 
 const SHORTAGE_NOTE = "I know too few sights here to fill every day, so I've spread them out.";

@@ -10,7 +10,7 @@ import { findAnchor, RELATION, type Anchor } from '../language/parse-anchor.ts';
 import { findMeal, listSubjects } from '../language/parse-subject.ts';
 import { parseWhen, type When } from '../language/parse-when.ts';
 import { normalizeMessage } from '../language/phrases.ts';
-import { formatDay, formatList, joinSentences } from '../wording.ts';
+import { formatDay, formatList, joinSentences } from '../format-text.ts';
 import { addReasons } from './write-reasons.ts';
 
 export const MORE_REQUEST =
@@ -36,12 +36,12 @@ function describeSuggestions({ stops, otherPlaces }: Suggestions, { label }: Anc
   }
   const [{ meal, draft }] = stops;
   const subject = joinSentences([meal && `for ${meal}`, label]) || 'for your trip';
-  const advice = draft.isAlternative
+  const hint = draft.isAlternative
     ? 'Approve the one you like best.'
     : 'They fit together, so approve as many as you like.';
   return joinSentences([
     `${COUNT_PHRASES[stops.length - 1]} ${subject}.`,
-    stops.length > 1 && advice,
+    stops.length > 1 && hint,
     stops.some((stop) => stop.draft.action === 'update') &&
       `It would replace the ${meal} you have.`,
   ]);

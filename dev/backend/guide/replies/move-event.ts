@@ -6,7 +6,7 @@ import { getNamedEvent } from '../language/match-events.ts';
 import { extractDuration } from '../language/parse-duration.ts';
 import { parseTarget, type Target } from '../language/parse-target.ts';
 import { parseWhen } from '../language/parse-when.ts';
-import { formatPosition, joinSentences } from '../wording.ts';
+import { formatPosition, joinSentences } from '../format-text.ts';
 import { choosePosition, mentionWarnings, type Position } from './choose-position.ts';
 
 const DEFAULT_SHIFT_MINUTES = 60;

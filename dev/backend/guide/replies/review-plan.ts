@@ -3,10 +3,10 @@ import type { DayLoad } from '@daybyday/backend/guide/planning/day-load';
 import { checkTrip, computePlannedMinutes, describeIssue, formatCount } from '@daybyday/core';
 import type { IssueKind, PlanDay, TripIssue } from '@daybyday/core';
 import { parseWhen } from '../language/parse-when.ts';
-import { formatDay, formatDuration, joinSentences } from '../wording.ts';
+import { formatDay, formatDuration, joinSentences } from '../format-text.ts';
 
 const MAX_LISTED_PROBLEMS = 4;
-const LOAD_VERDICTS: Record<DayLoad['level'], string> = {
+const LOAD_DESCRIPTIONS: Record<DayLoad['level'], string> = {
   empty: 'has nothing planned yet',
   light: 'is light, with room for more',
   comfortable: 'is a comfortable day',
@@ -21,13 +21,13 @@ const NO_FIX_NOTES: Partial<Record<IssueKind, string>> = {
 
 /** Returns the day that the message names, else the fullest one. */
 function chooseDay({ text, plan }: GuideModelRequest): PlanDay {
-  const [fullestDay] = plan.days.toSorted(
+  const [busiestDay] = plan.days.toSorted(
     (first, second) => computePlannedMinutes(second) - computePlannedMinutes(first),
   );
-  return parseWhen(text, plan).days.at(0) ?? fullestDay;
+  return parseWhen(text, plan).days.at(0) ?? busiestDay;
 }
 
-export async function judgeDay(request: GuideModelRequest): Promise<GuideReply> {
+export async function assessDay(request: GuideModelRequest): Promise<GuideReply> {
   const { plan, tools } = request;
   const day = chooseDay(request);
   const load = tools.assessDayLoad(day.index);
@@ -36,7 +36,7 @@ export async function judgeDay(request: GuideModelRequest): Promise<GuideReply> 
   );
   const drafts = await tools.fixIssues(issues.map(({ id }) => id));
   const text = joinSentences([
-    `${formatDay(plan, day.date)} ${LOAD_VERDICTS[load.level]}.`,
+    `${formatDay(plan, day.date)} ${LOAD_DESCRIPTIONS[load.level]}.`,
     load.level === 'empty'
       ? `Say “Plan day ${day.index + 1}” and I'll fill it.`
       : `It has ${formatCount(load.stopCount, 'stop')} and ${formatDuration(load.plannedMinutes)} planned, and a ${plan.pace} pace allows ${formatDuration(load.limitMinutes)}.`,

@@ -86,7 +86,7 @@ function pickVariant(variants: string[], { name }: Candidate): string {
   return variants[name.length % variants.length];
 }
 
-function findWishClause({ sunsetTime, matchedKeyword }: PlacedStop): string | undefined {
+function findPreferenceClause({ sunsetTime, matchedKeyword }: PlacedStop): string | undefined {
   if (sunsetTime) {
     return `timed for the sunset at ${sunsetTime}`;
   }
@@ -117,7 +117,7 @@ function listClauses(stop: PlacedStop, climate?: TripClimate): string[] {
     walkMinutes <= SHORT_WALK_MINUTES && `a short walk from ${previousStop?.name}`,
     previousStop ? `an easy next stop after ${previousStop.name}` : 'to start the day',
   ];
-  return [findWishClause(stop), ...(stop.meal ? listMealClauses(stop) : visitClauses)].filter(
+  return [findPreferenceClause(stop), ...(stop.meal ? listMealClauses(stop) : visitClauses)].filter(
     (clause) => typeof clause === 'string',
   );
 }

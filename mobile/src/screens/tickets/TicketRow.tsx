@@ -22,8 +22,8 @@ function describeDownload(isStored: boolean, isOnline: boolean): { message: stri
   if (isStored) {
     return { message: 'Available offline', tone: 'accent' };
   }
-  const advice = isOnline ? 'Tap to download it now.' : "Downloads when you're online.";
-  return { message: `Not on this phone yet. ${advice}`, tone: 'warning' };
+  const hint = isOnline ? 'Tap to download it now.' : "Downloads when you're online.";
+  return { message: `Not on this phone yet. ${hint}`, tone: 'warning' };
 }
 
 export function TicketRow({ ticket, canEdit }: TicketRowProps): ReactElement {

@@ -70,7 +70,7 @@ function FirstUnfinishedTrip(props: CandidateProps): ReactElement {
   );
 }
 
-function isUnderWay({ startDate, endDate, timezone }: Trip, now: Instant): boolean {
+function isOngoing({ startDate, endDate, timezone }: Trip, now: Instant): boolean {
   const { date } = convertToWallClock(now, timezone);
   return startDate <= date && date <= endDate;
 }
@@ -81,7 +81,7 @@ export function TodayScreen(): ReactElement {
   const trips = useTripSummaries()
     .map(({ trip }) => trip)
     .filter((trip) => !hasCertainlyEnded(trip, now));
-  const ongoingTrips = trips.filter((trip) => isUnderWay(trip, now));
+  const ongoingTrips = trips.filter((trip) => isOngoing(trip, now));
   if (ongoingTrips.length < 2) {
     return <FirstUnfinishedTrip tripIds={trips.map(({ id }) => id)} now={now} toolbar={null} />;
   }

@@ -45,12 +45,12 @@ export function isUnambiguousMatch(
   city: GazetteerPlace,
   otherCities: GazetteerPlace[],
 ): boolean {
-  const namesakes = otherCities.filter(
+  const sameNameCities = otherCities.filter(
     (other) => isNameOfCity(text, other) && !isSameRegion(city, other),
   );
   return (
     isNameOfCity(text, city) &&
     city.popularity >= MIN_UNAMBIGUOUS_POPULARITY &&
-    namesakes.every(({ popularity }) => city.popularity - popularity >= MIN_POPULARITY_MARGIN)
+    sameNameCities.every(({ popularity }) => city.popularity - popularity >= MIN_POPULARITY_MARGIN)
   );
 }
