@@ -162,7 +162,7 @@ class FileUnpacker {
   /** Reads a `.pkpass`, or a `.pkpasses` bundle of them. Other entries are never inflated. */
   private async readPassArchive(bytes: Buffer, depth: number): Promise<Confirmation> {
     const entries = runWithTimeout(() =>
-      unzipSync(bytes, { filter: (entry) => this.shouldUnpackEntry(entry) }),
+      unzipSync(bytes, { filter: (entry) => this.acceptZipEntry(entry) }),
     );
     const parts: Confirmation[] = [];
     for (const [name, content] of Object.entries(entries)) {
@@ -175,7 +175,7 @@ class FileUnpacker {
     return combineParts(parts);
   }
 
-  private shouldUnpackEntry({ name, originalSize }: UnzipFileInfo): boolean {
+  private acceptZipEntry({ name, originalSize }: UnzipFileInfo): boolean {
     const isNeeded = PASS_JSON_PATH.test(name) || name.endsWith('.pkpass');
     if (isNeeded) {
       this.countFiles(1);
