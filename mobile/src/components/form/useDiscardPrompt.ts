@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { useConfirm, type Confirmation } from '../../hooks/useConfirm';
 
-export const DISCARD_CONFIRMATION: Confirmation = {
+const DISCARD_CONFIRMATION: Confirmation = {
   title: 'Discard your changes?',
   message: "What you entered hasn't been saved.",
   cancelLabel: 'Keep editing',

@@ -4,16 +4,15 @@ import {
   BottomSheet,
   Button,
   Card,
-  DISCARD_CONFIRMATION,
   FormTextField,
   Text,
+  useConfirmedClose,
   useFormSubmit,
   useZodForm,
 } from '../../components';
 import { useFormatters } from '../../format';
 import { useCanEdit } from '../../hooks/useCanEdit';
 import { useCommitChangeSet } from '../../hooks/useCommitChangeSet';
-import { useConfirm } from '../../hooks/useConfirm';
 
 export interface DayNoteSheetProps {
   tripId: string;
@@ -27,10 +26,9 @@ const noteFormSchema = dayFieldsSchema.pick({ note: true });
 export function DayNoteSheet({ tripId, day, onClose }: DayNoteSheetProps): ReactElement {
   const canEdit = useCanEdit(tripId);
   const commitChangeSet = useCommitChangeSet(tripId);
-  const confirmAction = useConfirm();
   const { formatDayTitle } = useFormatters();
   const form = useZodForm(noteFormSchema, { note: day.note });
-  const { isDirty } = form.formState;
+  const requestClose = useConfirmedClose(form.formState.isDirty, onClose);
   const { submitForm, isSubmitting, errorBanner } = useFormSubmit(form, async ({ note }) => {
     // An unchanged note must not overwrite one that a companion wrote in the meantime.
     if (note !== day.note) {
@@ -41,12 +39,6 @@ export function DayNoteSheet({ tripId, day, onClose }: DayNoteSheetProps): React
     }
     onClose();
   });
-
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmAction(DISCARD_CONFIRMATION))) {
-      onClose();
-    }
-  }
 
   return (
     <BottomSheet isOpen title={formatDayTitle(day)} onClose={requestClose}>
