@@ -1,6 +1,6 @@
 import { createId } from '@daybyday/core';
 import { buildAddDraft } from '@daybyday/core/test/build-proposals';
-import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { AnthropicGuideModel } from '../src/guide/anthropic/anthropic-guide-model.ts';
 import {
   buildMessageResponse,
@@ -24,7 +24,9 @@ const TRIP = {
   ],
 };
 
+vi.setSystemTime('2027-06-02T12:00:00Z');
 beforeAll(loadTestGazetteer);
+afterAll(() => vi.useRealTimers());
 
 function buildToolResponse(name: string, input: object) {
   return buildMessageResponse([{ type: 'tool_use', id: 'toolu_1', name, input }], 'tool_use');
