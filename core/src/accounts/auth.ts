@@ -38,7 +38,7 @@ export const emailSchema = z
   .regex(z.regexes.html5Email, 'Enter an email address like name@example.com')
   .regex(/@.+\./, 'Enter an email address like name@example.com');
 
-export const passwordSchema = z
+const passwordSchema = z
   .string()
   .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters`)
   .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters`);

@@ -25,7 +25,7 @@ export function hasValues(record: object, values: FieldValues): boolean {
 }
 
 /** An event's position is written and merged as one unit, so that it is never half of each edit. */
-export const EVENT_POSITION_FIELDS: readonly string[] = ['dayId', 'startTime', 'sortOrder'];
+const EVENT_POSITION_FIELDS: readonly string[] = ['dayId', 'startTime', 'sortOrder'];
 
 /** An expense's amounts and rate are derived from each other, so they are one unit too. */
 const EXPENSE_AMOUNT_FIELDS: readonly string[] = [

@@ -100,7 +100,7 @@ export const bookingFieldsSchema = z.object({
   bookedDate: dateSchema.nullable().default(null),
 });
 
-export const packingItemFieldsSchema = z.object({
+const packingItemFieldsSchema = z.object({
   text: createTextSchema(200).min(1, 'Name the item'),
   category: createTextSchema(40).default(''),
   checked: z.boolean().default(false),
@@ -130,7 +130,7 @@ export const commentFieldsSchema = z.object({
   text: createTextSchema(1_000).min(1, 'Write a comment'),
 });
 
-export const attachmentFieldsSchema = z.object({
+const attachmentFieldsSchema = z.object({
   mime: createTextSchema(120).default('application/octet-stream'),
   fileName: createTextSchema(255).default(''),
   /** Null keeps the attachment private to its author; an event's id makes it a ticket. */
