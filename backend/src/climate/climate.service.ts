@@ -2,7 +2,7 @@ import type { Coordinates } from '@daybyday/core';
 import { Injectable } from '@nestjs/common';
 import { and, between, lte, sql } from 'drizzle-orm';
 import { DatabaseService } from '../database/database.service.ts';
-import { buildDistanceSql, METRES_PER_DEGREE } from '../places/geography.ts';
+import { buildDistanceSql, METERS_PER_DEGREE } from '../places/geography.ts';
 import { climateNormals, type MonthlyClimate } from './climate.table.ts';
 
 const MAX_DISTANCE_M = 150_000;
@@ -21,7 +21,7 @@ export class ClimateService {
 
   /** Returns the averages of the nearest city within 150 km. */
   async findClimate(point: Coordinates): Promise<Climate | null> {
-    const latRadius = MAX_DISTANCE_M / METRES_PER_DEGREE;
+    const latRadius = MAX_DISTANCE_M / METERS_PER_DEGREE;
     const distance = buildDistanceSql(point);
     const [climate] = await this.database.orm
       .select({ name: climateNormals.name, months: climateNormals.months })

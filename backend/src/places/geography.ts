@@ -1,7 +1,7 @@
 import type { Coordinates } from '@daybyday/core';
 import { sql, type SQL } from 'drizzle-orm';
 
-export const METRES_PER_DEGREE = 111_195;
+export const METERS_PER_DEGREE = 111_195;
 export const LATITUDE_BANDS_PER_DEGREE = 100;
 
 /** Numbers the 1.1 km strips of latitude. The location index orders each strip by longitude. */
@@ -12,13 +12,13 @@ export function getLatitudeBand(lat: number): number {
 /** The distance in metres from `origin` to a row's `lat` and `lng`, on a locally flat Earth. */
 export function buildDistanceSql(origin: Coordinates): SQL {
   const lngDifference = sql`(180 - abs(180 - abs(lng - ${origin.lng})))`;
-  return sql`(${METRES_PER_DEGREE} * sqrt(
+  return sql`(${METERS_PER_DEGREE} * sqrt(
     (lat - ${origin.lat}) ^ 2 + (${lngDifference} * cosd((lat + ${origin.lat}) / 2)) ^ 2))`;
 }
 
 /** An indexed condition for the places within `radiusM` of `origin`, across the antimeridian too. */
 export function buildRadiusSql(origin: Coordinates, radiusM: number): SQL {
-  const latRadius = radiusM / METRES_PER_DEGREE;
+  const latRadius = radiusM / METERS_PER_DEGREE;
   const lngRadius = Math.min(180, latRadius / Math.cos((origin.lat * Math.PI) / 180));
   const firstBand = getLatitudeBand(Math.max(-90, origin.lat - latRadius));
   const lastBand = getLatitudeBand(Math.min(90, origin.lat + latRadius));
@@ -34,6 +34,6 @@ export function buildRadiusSql(origin: Coordinates, radiusM: number): SQL {
 
 /** The distance in metres between the rows of two table aliases that are a few kilometres apart. */
 export function buildRowDistanceSql(first: string, second: string): string {
-  return `(${METRES_PER_DEGREE} * sqrt(
+  return `(${METERS_PER_DEGREE} * sqrt(
     (${first}.lat - ${second}.lat) ^ 2 + ((${first}.lng - ${second}.lng) * cosd(${first}.lat)) ^ 2))`;
 }

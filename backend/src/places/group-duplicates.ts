@@ -1,6 +1,6 @@
 import type pg from 'pg';
 import { CATEGORY_TRAITS } from './category-traits.ts';
-import { buildRowDistanceSql, LATITUDE_BANDS_PER_DEGREE, METRES_PER_DEGREE } from './geography.ts';
+import { buildRowDistanceSql, LATITUDE_BANDS_PER_DEGREE, METERS_PER_DEGREE } from './geography.ts';
 import { IMPORT_SOURCE } from './place-record.ts';
 
 /** Imported places with one name and two addresses are branches of a chain, unless this close. */
@@ -32,8 +32,8 @@ const LINK_DUPLICATES_SQL = `
     WHERE latitude_band BETWEEN $3 AND $4),
   duplicates AS MATERIALIZED (
     SELECT *, generate_series(
-      floor((lat - radius / ${METRES_PER_DEGREE}) * ${LATITUDE_BANDS_PER_DEGREE})::int,
-      floor((lat + radius / ${METRES_PER_DEGREE}) * ${LATITUDE_BANDS_PER_DEGREE})::int) AS nearby_band
+      floor((lat - radius / ${METERS_PER_DEGREE}) * ${LATITUDE_BANDS_PER_DEGREE})::int,
+      floor((lat + radius / ${METERS_PER_DEGREE}) * ${LATITUDE_BANDS_PER_DEGREE})::int) AS nearby_band
     FROM names WHERE source = '${IMPORT_SOURCE}' AND group_id IS NULL),
   links AS (
     SELECT DISTINCT ON (duplicate.id) duplicate.id, original.id AS original_id

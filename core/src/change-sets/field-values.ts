@@ -3,11 +3,14 @@ import { FIELD_SCHEMAS, type FieldValues, type WritableEntity } from '../schemas
 
 /** Returns the entries of `source` that `fieldNames` lists, without those that are undefined. */
 export function pickValues(source: object, fieldNames: readonly string[]): FieldValues {
-  return Object.fromEntries(
-    Object.entries(source).filter(
-      ([name, value]) => value !== undefined && fieldNames.includes(name),
-    ),
-  );
+  const values: FieldValues = {};
+  for (const name of fieldNames) {
+    const value = (source as FieldValues)[name];
+    if (value !== undefined) {
+      values[name] = value;
+    }
+  }
+  return values;
 }
 
 /** Returns the entries of `source` that an op on `entity` may write. */

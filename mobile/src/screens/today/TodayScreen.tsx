@@ -12,7 +12,7 @@ import { Chip, ChipGroup, Screen, SyncBadge, TripGate } from '../../components';
 import { joinDetails, useFormatters } from '../../format';
 import { useNow } from '../../hooks/useNow';
 import { useTripPlan } from '../../hooks/useTripPlan';
-import { useTripSummaries } from '../../hooks/useTripSummaries';
+import { useTrips } from '../../hooks/useTrips';
 import { DayAgenda } from './DayAgenda';
 import { NoTripAhead } from './NoTripAhead';
 import { TripCountdown } from './TripCountdown';
@@ -78,9 +78,7 @@ function isOngoing({ startDate, endDate, timezone }: Trip, now: Instant): boolea
 export function TodayScreen(): ReactElement {
   const now = useNow();
   const [chosenTripId, setChosenTripId] = useState<string>();
-  const trips = useTripSummaries()
-    .map(({ trip }) => trip)
-    .filter((trip) => !hasCertainlyEnded(trip, now));
+  const trips = useTrips().filter((trip) => !hasCertainlyEnded(trip, now));
   const ongoingTrips = trips.filter((trip) => isOngoing(trip, now));
   if (ongoingTrips.length < 2) {
     return <FirstUnfinishedTrip tripIds={trips.map(({ id }) => id)} now={now} toolbar={null} />;
