@@ -5,12 +5,13 @@ import type { VersionedTripState } from './trip-state-cache.ts';
 
 type ChangedRecords = Map<Entity, TripRecord[]>;
 
-/** Compares by identity, which is enough because a `TripState` is immutable. */
+/** Compares by identity and index: a `TripState` is immutable, and its maps keep their order. */
 function findChangedRecords(previousState: TripState, nextState: TripState): ChangedRecords {
   const changedRecords: ChangedRecords = new Map();
   for (const entity of ENTITIES.filter((name) => nextState[name] !== previousState[name])) {
+    const previousRecords = Array.from<TripRecord>(previousState[entity].values());
     const records = Array.from<TripRecord>(nextState[entity].values()).filter(
-      (record) => record !== previousState[entity].get(record.id),
+      (record, index) => record !== previousRecords[index],
     );
     if (records.length > 0) {
       changedRecords.set(entity, records);

@@ -67,13 +67,19 @@ export async function findCandidates(
 ): Promise<Candidate[]> {
   const name = joinWords(words);
   const tiers = TIER_SCOPES.map((scope) => selectBestRows(buildMatchSql(words, [scope]), filter));
-  const wordMatches = [sql`(${sql.join(tiers, sql` UNION ALL `)} LIMIT ${CANDIDATES_PER_SOURCE})`];
+  const popularMatches = sql`(${sql.join(tiers, sql` UNION ALL `)} LIMIT ${CANDIDATES_PER_SOURCE})`;
+  const statements = [
+    sql`
+      SELECT *, true AS "hasSameName" FROM ${selectBestRows(buildSameNameSql(name), filter)} AS named
+      UNION ALL
+      SELECT *, false FROM ${popularMatches} AS popular`,
+  ];
   if (filter.near) {
-    wordMatches.push(selectBestRows(buildMatchSql(words, listCellScopes(filter.near)), filter));
+    const nearbyMatches = selectBestRows(buildMatchSql(words, listCellScopes(filter.near)), filter);
+    statements.push(sql`SELECT *, false AS "hasSameName" FROM ${nearbyMatches} AS nearby`);
   }
-  const { rows } = await orm.execute<Candidate>(sql`
-    SELECT *, true AS "hasSameName" FROM ${selectBestRows(buildSameNameSql(name), filter)} AS named
-    UNION ALL
-    SELECT *, false FROM (${sql.join(wordMatches, sql` UNION ALL `)}) AS matched`);
-  return rows;
+  const results = await Promise.all(
+    statements.map((statement) => orm.execute<Candidate>(statement)),
+  );
+  return results.flatMap(({ rows }) => rows);
 }
