@@ -73,6 +73,9 @@ function countRemainingNights(event: PlanEvent, date: LocalDate): number | null 
 
 /** Puts the events of earlier removed days before the day's own, and those of later ones after. */
 function buildEventMoveOps(state: TripState, target: TargetDay, { mode }: DateChange): Op[] {
+  if (target.sourceDays.every((day) => day === target.keptDay)) {
+    return [];
+  }
   const events = target.sourceDays.flatMap((day) => day.events);
   const keptSortOrders = target.keptDay?.events.map((event) => event.sortOrder) ?? [];
   const keptIndex = events.findIndex((event) => event.dayId === target.id);
