@@ -55,14 +55,12 @@ async function resolveForbiddenPush(api: TripsApi, request: SyncRequest): Promis
     }
     earlierResults.push(...results);
   }
-  const rejections = request.ops
-    .slice(earlierResults.length)
-    .map(({ id }): SyncResult => ({
-      id,
-      status: 'rejected',
-      errorCode: 'forbidden',
-      conflicts: [],
-    }));
+  const rejections = request.ops.slice(earlierResults.length).map(({ id }): SyncResult => ({
+    id,
+    status: 'rejected',
+    errorCode: 'forbidden',
+    conflicts: [],
+  }));
   return [...earlierResults, ...rejections];
 }
 
