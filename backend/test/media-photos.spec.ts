@@ -65,10 +65,10 @@ describe('POST /trips/:id/photos', () => {
   it('stores one record for concurrent retries', async () => {
     const trip = await createTrip(owner);
     const id = createId();
-    const upload = () =>
+    const sendUpload = () =>
       uploadFile(owner, `/trips/${trip.tripId}/photos`, jpeg, { id }).expect(200);
 
-    await Promise.all([upload(), upload(), upload()]);
+    await Promise.all([sendUpload(), sendUpload(), sendUpload()]);
 
     expect([...(await pullState(owner, trip.tripId)).photo.keys()]).toEqual([id]);
   });
