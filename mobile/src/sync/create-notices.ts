@@ -11,7 +11,7 @@ import { listTypedTexts } from './describe-notice';
 import { findConflictParent } from './lost-values';
 import type { RefusedEdit, SyncNotice } from './notice-types';
 import type { AnsweredOp } from './push-batch';
-import { omitSupersededConflicts } from './superseded-conflicts';
+import { listUnsupersededConflicts } from './superseded-conflicts';
 
 export function createRefusedEdit({ changeSet, description }: PendingOp): RefusedEdit {
   const texts = new Set(changeSet.ops.flatMap((op) => listTypedTexts(op.after ?? {})));
@@ -50,8 +50,7 @@ export function createResultNotices(
   const tripFields = { tripId, tripTitle: pulledState.trip.get(tripId)?.title ?? '' };
   const reportableOps = listReportableOps(replica, answeredOps);
 
-  const conflicts = reportableOps.flatMap(({ result }) => result.conflicts);
-  const conflictNotices = omitSupersededConflicts(conflicts).map((conflict): SyncNotice => {
+  const conflictNotices = listUnsupersededConflicts(reportableOps).map((conflict): SyncNotice => {
     const recordLabel = describeConflictRecord(pulledState, conflict);
     return { ...tripFields, id: createId(), kind: 'conflict', conflict, recordLabel };
   });

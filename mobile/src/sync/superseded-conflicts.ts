@@ -1,18 +1,23 @@
-import type { Conflict } from '@daybyday/core';
+import { hasValues, type Conflict, type Op } from '@daybyday/core';
+import type { AnsweredOp } from './push-batch';
 
-function listFieldKeys({ entity, id, lostValues }: Conflict): string[] {
-  return Object.keys(lostValues).map((fieldName) => `${entity}/${id}/${fieldName}`);
+function isReplacedBy(conflict: Conflict, { op, id, before }: Op): boolean {
+  return op === 'update' && id === conflict.id && hasValues(before ?? {}, conflict.lostValues);
 }
 
 /**
- * Several offline edits of one field each conflict with a companion's edit. This omits the user's
- * earlier values, which they replaced themselves, and never a companion's value.
+ * Several offline edits of one field each conflict with a companion's edit. This omits a value
+ * that the user went on to replace with another, and never a companion's value.
  */
-export function omitSupersededConflicts(conflicts: readonly Conflict[]): Conflict[] {
-  const lastConflictByKey = new Map<string, Conflict>();
-  for (const conflict of conflicts) {
-    listFieldKeys(conflict).forEach((key) => lastConflictByKey.set(key, conflict));
+export function listUnsupersededConflicts(answeredOps: readonly AnsweredOp[]): Conflict[] {
+  let conflicts: Conflict[] = [];
+  for (const { changeSet, result } of answeredOps) {
+    const ops = result.status === 'applied' ? changeSet.ops : [];
+    conflicts = conflicts
+      .filter(
+        (conflict) => conflict.loser === 'stored' || !ops.some((op) => isReplacedBy(conflict, op)),
+      )
+      .concat(result.conflicts);
   }
-  const lastConflicts = new Set(lastConflictByKey.values());
-  return conflicts.filter((conflict) => conflict.loser === 'stored' || lastConflicts.has(conflict));
+  return conflicts;
 }
