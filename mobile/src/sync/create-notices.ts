@@ -11,7 +11,6 @@ import { listTypedTexts } from './describe-notice';
 import { findConflictParent } from './lost-values';
 import type { RefusedEdit, SyncNotice } from './notice-types';
 import type { AnsweredOp } from './push-batch';
-import { listUnsupersededConflicts } from './superseded-conflicts';
 
 export function createRefusedEdit({ changeSet, description }: PendingOp): RefusedEdit {
   const texts = new Set(changeSet.ops.flatMap((op) => listTypedTexts(op.after ?? {})));
@@ -50,7 +49,9 @@ export function createResultNotices(
   const tripFields = { tripId, tripTitle: pulledState.trip.get(tripId)?.title ?? '' };
   const reportableOps = listReportableOps(replica, answeredOps);
 
-  const conflictNotices = listUnsupersededConflicts(reportableOps).map((conflict): SyncNotice => {
+  // A value that the user's later edit replaced is reported too, because that edit can be undone.
+  const conflicts = reportableOps.flatMap(({ result }) => result.conflicts);
+  const conflictNotices = conflicts.map((conflict): SyncNotice => {
     const recordLabel = describeConflictRecord(pulledState, conflict);
     return { ...tripFields, id: createId(), kind: 'conflict', conflict, recordLabel };
   });

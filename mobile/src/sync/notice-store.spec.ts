@@ -57,7 +57,7 @@ describe('an edit from a fast phone and a later edit of the same title', () => {
 });
 
 describe('two offline edits of a title that a companion also edits', () => {
-  it("offer only the second value if the companion's edit came last", async () => {
+  it("offer both values, in order, if the companion's edit came last", async () => {
     const { clock, phone, updateEventAsCompanion } = await setUpSharedTrip();
     await phone.setOnline(false);
     await phone.updateEvent({ title: 'First' });
@@ -67,10 +67,13 @@ describe('two offline edits of a title that a companion also edits', () => {
 
     await phone.setOnline(true);
 
-    expect(phone.notices).toMatchObject([{ conflict: { lostValues: { title: 'Second' } } }]);
+    expect(phone.notices).toMatchObject([
+      { conflict: { lostValues: { title: 'First' } } },
+      { conflict: { lostValues: { title: 'Second' } } },
+    ]);
   });
 
-  it("offer only the companion's value if it came between them", async () => {
+  it("offer the first value and the companion's if it came between them", async () => {
     const { clock, phone, updateEventAsCompanion } = await setUpSharedTrip();
     await phone.setOnline(false);
     await phone.updateEvent({ title: 'First' });
@@ -81,7 +84,10 @@ describe('two offline edits of a title that a companion also edits', () => {
 
     await phone.setOnline(true);
 
-    expect(phone.notices).toMatchObject([{ conflict: { lostValues: { title: 'Theirs' } } }]);
+    expect(phone.notices).toMatchObject([
+      { conflict: { lostValues: { title: 'First' } } },
+      { conflict: { lostValues: { title: 'Theirs' } } },
+    ]);
   });
 });
 
