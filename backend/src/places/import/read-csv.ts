@@ -2,7 +2,7 @@ import { CsvError, parse } from 'csv-parse';
 import type { z } from 'zod';
 import { normalizeName } from '../names/normalize-name.ts';
 import { ImportError, parseRecord } from './import-error.ts';
-import { readLines, readText } from './read-text.ts';
+import { pipeStream, readLines, readText } from './read-text.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 /** A spreadsheet can have a title and notes above its header. */
@@ -64,7 +64,7 @@ export async function* readCsv<Schema extends z.ZodObject>(
     skip_records_with_empty_values: true,
   });
   try {
-    for await (const { record, info } of readText(filePath).compose(parser)) {
+    for await (const { record, info } of pipeStream(readText(filePath), parser)) {
       const lineNumber: number = info.lines;
       yield {
         row: parseRecord(schema, nameCells(record, header, lineNumber), lineNumber),
