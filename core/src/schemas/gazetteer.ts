@@ -32,6 +32,60 @@ export const PLACE_CATEGORIES = [
 ] as const;
 export type PlaceCategory = (typeof PLACE_CATEGORIES)[number];
 
+export const CUISINE_TAGS = [
+  'local',
+  'street_food',
+  'fine_dining',
+  'seafood',
+  'grill',
+  'pizza',
+  'noodles',
+  'sushi',
+  'bakery',
+  'sweets',
+  'coffee',
+  'tea',
+  'african',
+  'american',
+  'chinese',
+  'french',
+  'greek',
+  'indian',
+  'italian',
+  'japanese',
+  'korean',
+  'latin_american',
+  'mexican',
+  'middle_eastern',
+  'spanish',
+  'thai',
+  'vietnamese',
+  'international',
+] as const;
+
+/** Local seasons: `summer` is December to February south of the equator. */
+export const SEASON_TAGS = ['spring', 'summer', 'autumn', 'winter'] as const;
+
+export const PLACE_TAGS = [
+  'indoor',
+  'outdoor',
+  'book_ahead',
+  'morning',
+  'sunset',
+  'evening',
+  ...SEASON_TAGS,
+  'strenuous',
+  'religious',
+  'vegetarian',
+  'vegan',
+  ...CUISINE_TAGS,
+] as const;
+export type PlaceTag = (typeof PLACE_TAGS)[number];
+
+export const DESTINATION_KINDS = ['city', 'town', 'island', 'coast', 'park', 'region'] as const;
+export const LANDSCAPES = ['city', 'coast', 'mountains', 'desert', 'countryside'] as const;
+export const CONNECTION_MODES = ['train', 'bus', 'car', 'ferry', 'flight'] as const;
+
 /** One element of the `GET /places` response. */
 export interface GazetteerPlace extends Coordinates {
   /** Stored as a trip place's `providerPlaceId`. An airport's id is `airport:<IATA code>`. */

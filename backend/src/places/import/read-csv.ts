@@ -45,12 +45,12 @@ function nameCells(cells: string[], { columnNames }: Header, lineNumber: number)
   return Object.fromEntries(columnNames.map((name, index) => [name, cells[index]]));
 }
 
-/** Streams the rows of a CSV file whose header has the keys of `schema`, in any order and case. */
-export async function* readCsv<Schema extends z.ZodObject>(
+/** Streams the rows of a CSV file whose header has `columnNames`, in any order and case. */
+export async function* readCsvCells(
   filePath: string,
-  schema: Schema,
-): AsyncGenerator<{ row: z.output<Schema>; lineNumber: number }> {
-  const header = await findHeader(filePath, Object.keys(schema.shape));
+  columnNames: string[],
+): AsyncGenerator<{ cells: object; lineNumber: number }> {
+  const header = await findHeader(filePath, columnNames);
   const parser = parse({
     delimiter: header.delimiter,
     record_delimiter: ['\r\n', '\n', '\r'],
@@ -66,12 +66,19 @@ export async function* readCsv<Schema extends z.ZodObject>(
   try {
     for await (const { record, info } of pipeStream(readText(filePath), parser)) {
       const lineNumber: number = info.lines;
-      yield {
-        row: parseRecord(schema, nameCells(record, header, lineNumber), lineNumber),
-        lineNumber,
-      };
+      yield { cells: nameCells(record, header, lineNumber), lineNumber };
     }
   } catch (error) {
     throw error instanceof CsvError ? new ImportError(`line ${String(error.lines)}`, error) : error;
+  }
+}
+
+/** Streams the rows of a CSV file whose header has the keys of `schema`, validated by it. */
+export async function* readCsv<Schema extends z.ZodObject>(
+  filePath: string,
+  schema: Schema,
+): AsyncGenerator<{ row: z.output<Schema>; lineNumber: number }> {
+  for await (const { cells, lineNumber } of readCsvCells(filePath, Object.keys(schema.shape))) {
+    yield { row: parseRecord(schema, cells, lineNumber), lineNumber };
   }
 }
