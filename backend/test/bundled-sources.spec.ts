@@ -7,8 +7,8 @@ import { migrateDatabase } from '../src/database/migrate-database.ts';
 import { runWithClient } from '../src/database/run-with-client.ts';
 import { loadBundledSources } from '../src/places/bundled/load-bundled-sources.ts';
 import { createDestinationsSource } from '../src/places/bundled/place-sources.ts';
-import { IMPORT_SOURCE } from '../src/places/place-record.ts';
-import { writePlaces } from '../src/places/write-places.ts';
+import { IMPORT_SOURCE } from '../src/places/storage/place-record.ts';
+import { writePlaces } from '../src/places/storage/write-places.ts';
 import { createTestDatabase } from './support/test-database.ts';
 
 const HEADER =

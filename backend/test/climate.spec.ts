@@ -1,6 +1,6 @@
 import { gzipSync } from 'node:zlib';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
-import { climateNormals } from '../src/climate/climate.table.ts';
+import { climateNormals } from '../src/places/storage/climate.table.ts';
 import { importClimate } from '../src/climate/import-climate.ts';
 import { DatabaseService } from '../src/database/database.service.ts';
 import { runImporter } from './support/run-importer.ts';

@@ -7,9 +7,9 @@ import {
   latitudeTextSchema,
   longitudeTextSchema,
   numberTextSchema,
-} from '../places/coordinate-schemas.ts';
-import { readCsv } from '../places/import/read-csv.ts';
-import { climateNormals } from './climate.table.ts';
+} from '../places/parsing/coordinate-schemas.ts';
+import { readCsv } from '../places/parsing/read-csv.ts';
+import { climateNormals } from '../places/storage/climate.table.ts';
 
 const CLIMATE_FILE_PATH = fileURLToPath(new URL('../../data/climate.csv', import.meta.url));
 

@@ -2,7 +2,7 @@ import type { Coordinates } from '@daybyday/core';
 import { Controller, Get, Query } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { z } from 'zod';
-import { latitudeTextSchema, longitudeTextSchema } from '../places/coordinate-schemas.ts';
+import { latitudeTextSchema, longitudeTextSchema } from '../places/parsing/coordinate-schemas.ts';
 import { ClimateService, type Climate } from './climate.service.ts';
 
 const climateQuerySchema = z.object({ lat: latitudeTextSchema, lng: longitudeTextSchema });

@@ -2,8 +2,8 @@ import type { Coordinates } from '@daybyday/core';
 import { Injectable } from '@nestjs/common';
 import { and, between, lte, sql } from 'drizzle-orm';
 import { DatabaseService } from '../database/database.service.ts';
-import { buildDistanceSql, METERS_PER_DEGREE } from '../places/geography.ts';
-import { climateNormals, type MonthlyClimate } from './climate.table.ts';
+import { buildDistanceSql, METERS_PER_DEGREE } from '../places/storage/geography.ts';
+import { climateNormals, type MonthlyClimate } from '../places/storage/climate.table.ts';
 
 const MAX_DISTANCE_M = 150_000;
 /** Makes an imported entry win over the bundled entry for the same city. */

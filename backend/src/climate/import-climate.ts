@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import type pg from 'pg';
-import { ImportError } from '../places/import/import-error.ts';
-import { climateNormals } from './climate.table.ts';
+import { ImportError } from '../places/parsing/import-error.ts';
+import { climateNormals } from '../places/storage/climate.table.ts';
 import { readMonthlyClimate, type CityClimate } from './read-monthly-climate.ts';
 
 const BATCH_SIZE = 1_000;

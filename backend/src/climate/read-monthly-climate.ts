@@ -5,10 +5,10 @@ import {
   latitudeTextSchema,
   longitudeTextSchema,
   numberTextSchema,
-} from '../places/coordinate-schemas.ts';
-import { ImportError } from '../places/import/import-error.ts';
-import { readCsv } from '../places/import/read-csv.ts';
-import type { MonthlyClimate } from './climate.table.ts';
+} from '../places/parsing/coordinate-schemas.ts';
+import { ImportError } from '../places/parsing/import-error.ts';
+import { readCsv } from '../places/parsing/read-csv.ts';
+import type { MonthlyClimate } from '../places/storage/climate.table.ts';
 
 const MONTH_NAMES =
   'january february march april may june july august september october november december'.split(

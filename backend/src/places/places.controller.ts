@@ -2,7 +2,7 @@ import { dateSchema, PLACE_CATEGORIES, type GazetteerPlace } from '@daybyday/cor
 import { Controller, Get, Query } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { z } from 'zod';
-import { latitudeTextSchema, longitudeTextSchema } from './coordinate-schemas.ts';
+import { latitudeTextSchema, longitudeTextSchema } from './parsing/coordinate-schemas.ts';
 import { PlacesService } from './places.service.ts';
 
 /** A parameter without a value, as in `?lat=&lng=`, counts as absent. */

@@ -9,11 +9,11 @@ import {
 import { Injectable } from '@nestjs/common';
 import { and, inArray, or, sql, type SQL } from 'drizzle-orm';
 import { DatabaseService } from '../database/database.service.ts';
-import { buildDistanceSql, buildRadiusSql } from './geography.ts';
+import { buildDistanceSql, buildRadiusSql } from './storage/geography.ts';
 import { normalizeName } from './names/normalize-name.ts';
-import { buildCategorySql, buildSameNameSql, GROUP_ID_SQL } from './place-conditions.ts';
-import { gazetteerPlaces } from './places.table.ts';
-import { readPlaces } from './read-places.ts';
+import { buildCategorySql, buildSameNameSql, GROUP_ID_SQL } from './storage/place-conditions.ts';
+import { gazetteerPlaces } from './storage/places.table.ts';
+import { readPlaces } from './storage/read-places.ts';
 import { searchGroups } from './search/search-groups.ts';
 
 const DEFAULT_LIMIT = 20;

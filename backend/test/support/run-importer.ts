@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { inject } from 'vitest';
 import { runWithClient } from '../../src/database/run-with-client.ts';
 import type { Importer } from '../../src/places/import/run-import-command.ts';
-import { runBulkWrite } from '../../src/places/run-bulk-write.ts';
+import { runBulkWrite } from '../../src/places/storage/run-bulk-write.ts';
 
 /** Imports `content`, as a file named `fileName`, into the shared test database. */
 export async function runImporter(importer: Importer, fileName: string, content: string | Buffer) {

@@ -7,9 +7,9 @@ import {
   AIRPORTS_SOURCE,
   createDestinationsSource,
 } from '../../src/places/bundled/place-sources.ts';
-import type { PlaceRecord } from '../../src/places/place-record.ts';
-import { runBulkWrite } from '../../src/places/run-bulk-write.ts';
-import { writePlaces } from '../../src/places/write-places.ts';
+import type { PlaceRecord } from '../../src/places/storage/place-record.ts';
+import { runBulkWrite } from '../../src/places/storage/run-bulk-write.ts';
+import { writePlaces } from '../../src/places/storage/write-places.ts';
 
 export type TestPlace = Pick<PlaceRecord, 'name' | 'lat' | 'lng'> & Partial<PlaceRecord>;
 

@@ -15,7 +15,7 @@ import {
   type TripState,
   type WallClock,
 } from '@daybyday/core';
-import { CATEGORY_TRAITS } from '../../places/category-traits.ts';
+import { CATEGORY_TRAITS } from '../../places/storage/category-traits.ts';
 import { normalizeName } from '../../places/names/normalize-name.ts';
 import type { PlacesService } from '../../places/places.service.ts';
 import { addTripInterests, computeNearestKm, type Candidate } from './candidate.ts';

@@ -1,6 +1,6 @@
 import { buildNameKey } from '../names/name-keys.ts';
 import { normalizeName } from '../names/normalize-name.ts';
-import type { PlaceRecord } from '../place-record.ts';
+import type { PlaceRecord } from '../storage/place-record.ts';
 import { listCountryNames } from './country-names.ts';
 import { TOURIST_AREA_NAMES } from './tourist-areas.ts';
 

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { eq } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import type pg from 'pg';
-import { runBulkWrite } from '../run-bulk-write.ts';
+import { runBulkWrite } from '../storage/run-bulk-write.ts';
 import { runWithClient } from '../../database/run-with-client.ts';
 import { bundledSources } from './bundled-sources.table.ts';
 

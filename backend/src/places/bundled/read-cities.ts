@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
-import { readLines } from '../import/read-text.ts';
-import type { PlaceRecord } from '../place-record.ts';
+import { readLines } from '../parsing/read-text.ts';
+import type { PlaceRecord } from '../storage/place-record.ts';
 import { AreaCollector, type City } from './area-collector.ts';
 import { listCountryNames } from './country-names.ts';
 

@@ -5,11 +5,11 @@ import {
   latitudeTextSchema,
   longitudeTextSchema,
   numberTextSchema,
-} from '../coordinate-schemas.ts';
-import { ImportError } from '../import/import-error.ts';
-import { readCsv } from '../import/read-csv.ts';
+} from '../parsing/coordinate-schemas.ts';
+import { ImportError } from '../parsing/import-error.ts';
+import { readCsv } from '../parsing/read-csv.ts';
 import { normalizeName } from '../names/normalize-name.ts';
-import type { PlaceRecord } from '../place-record.ts';
+import type { PlaceRecord } from '../storage/place-record.ts';
 
 const listSchema = z.string().transform((list) => list.split('|').filter(Boolean));
 

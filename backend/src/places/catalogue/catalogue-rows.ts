@@ -11,7 +11,7 @@ import {
   latitudeTextSchema,
   longitudeTextSchema,
   numberTextSchema,
-} from '../coordinate-schemas.ts';
+} from '../parsing/coordinate-schemas.ts';
 
 const listSchema = z.string().transform((list) => list.split('|').filter(Boolean));
 const slugSchema = z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, 'must be a lower-case slug');

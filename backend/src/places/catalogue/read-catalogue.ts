@@ -2,8 +2,8 @@ import { readdirSync } from 'node:fs';
 import { basename, dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import type { z } from 'zod';
-import { ImportError, parseRecord } from '../import/import-error.ts';
-import { readCsvCells } from '../import/read-csv.ts';
+import { ImportError, parseRecord } from '../parsing/import-error.ts';
+import { readCsvCells } from '../parsing/read-csv.ts';
 import { normalizeName } from '../names/normalize-name.ts';
 import {
   connectionRowSchema,

@@ -1,6 +1,6 @@
 import { computeStraightDistanceM, CUISINE_TAGS, type PlaceCategory } from '@daybyday/core';
-import { CATEGORY_TRAITS } from '../category-traits.ts';
-import { evaluateOpeningHours } from '../evaluate-opening-hours.ts';
+import { CATEGORY_TRAITS } from '../storage/category-traits.ts';
+import { evaluateOpeningHours } from '../hours/evaluate-opening-hours.ts';
 import { buildNameKey } from '../names/name-keys.ts';
 import { normalizeNames } from '../names/normalize-name.ts';
 import type { DestinationRow } from './catalogue-rows.ts';

@@ -1,7 +1,7 @@
 import type pg from 'pg';
-import { IMPORT_SOURCE, type PlaceRecord } from '../place-record.ts';
-import { writePlaces } from '../write-places.ts';
-import { ImportError } from './import-error.ts';
+import { IMPORT_SOURCE, type PlaceRecord } from '../storage/place-record.ts';
+import { writePlaces } from '../storage/write-places.ts';
+import { ImportError } from '../parsing/import-error.ts';
 import { readNdjsonPlaces } from './read-ndjson-places.ts';
 import { readOsmPlaces } from './read-osm-places.ts';
 

@@ -1,5 +1,5 @@
 import { placeFieldsSchema, type Interest, type PlaceCategory } from '@daybyday/core';
-import type { PlaceRecord } from '../place-record.ts';
+import type { PlaceRecord } from '../storage/place-record.ts';
 import type { OsmElement, OsmTags } from './osm-elements.ts';
 
 type TagRule = [key: string, values: RegExp, category: PlaceCategory, interests?: Interest[]];

@@ -7,10 +7,10 @@ import {
   PLACE_CATEGORIES,
 } from '@daybyday/core';
 import { z } from 'zod';
-import { numberTextSchema } from '../coordinate-schemas.ts';
-import type { PlaceRecord } from '../place-record.ts';
-import { ImportError, parseRecord } from './import-error.ts';
-import { readLines } from './read-text.ts';
+import { numberTextSchema } from '../parsing/coordinate-schemas.ts';
+import type { PlaceRecord } from '../storage/place-record.ts';
+import { ImportError, parseRecord } from '../parsing/import-error.ts';
+import { readLines } from '../parsing/read-text.ts';
 
 const BUNDLED_ID = /^(city|region|country|airport|place):/;
 

@@ -1,6 +1,6 @@
 import { statSync } from 'node:fs';
 import type { OSMOptions } from 'osm-pbf-parser-node';
-import type { PlaceRecord } from '../place-record.ts';
+import type { PlaceRecord } from '../storage/place-record.ts';
 import { NodeIdList, NodeLocations } from './node-locations.ts';
 import { readOsmBlocks, type OsmElement, type OsmRelation } from './osm-elements.ts';
 import { describeOsmPlace } from './osm-tags.ts';

@@ -4,8 +4,8 @@ import type pg from 'pg';
 import { loadEnvironment } from '../../config/load-environment.ts';
 import { runWithClient } from '../../database/run-with-client.ts';
 import { prepareDatabase } from '../../prepare-database.ts';
-import { runBulkWrite } from '../run-bulk-write.ts';
-import { ImportError } from './import-error.ts';
+import { runBulkWrite } from '../storage/run-bulk-write.ts';
+import { ImportError } from '../parsing/import-error.ts';
 
 const PROGRESS_INTERVAL_MS = 2_000;
 

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { collapseDoubleLetters } from '../names/normalize-name.ts';
-import type { QueryWord, WordVariant } from './query-words.ts';
+import type { QueryWord, WordVariant } from '../names/query-words.ts';
 
 /** A shorter word is one edit away from too many others. */
 const MIN_CORRECTED_LENGTH = 4;

@@ -1,10 +1,10 @@
 import type { Coordinates, PlaceCategory } from '@daybyday/core';
 import { sql, type SQL } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
-import { buildDistanceSql } from '../geography.ts';
-import { buildCategorySql, buildSameNameSql, GROUP_ID_SQL } from '../place-conditions.ts';
-import { joinWords, type QueryWord } from './query-words.ts';
-import { buildSearchQuery, listCellScopes, TIER_SCOPES } from './search-terms.ts';
+import { buildDistanceSql } from '../storage/geography.ts';
+import { buildCategorySql, buildSameNameSql, GROUP_ID_SQL } from '../storage/place-conditions.ts';
+import { joinWords, type QueryWord } from '../names/query-words.ts';
+import { buildSearchQuery, listCellScopes, TIER_SCOPES } from '../storage/search-terms.ts';
 
 const CANDIDATES_PER_SOURCE = 40;
 /** Bounds the rows that are read from one scope for a very common word. */

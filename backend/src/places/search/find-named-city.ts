@@ -1,9 +1,9 @@
 import type { Coordinates } from '@daybyday/core';
 import { and, desc, eq } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
-import { buildSameNameSql } from '../place-conditions.ts';
-import { gazetteerPlaces } from '../places.table.ts';
-import type { QueryWord } from './query-words.ts';
+import { buildSameNameSql } from '../storage/place-conditions.ts';
+import { gazetteerPlaces } from '../storage/places.table.ts';
+import type { QueryWord } from '../names/query-words.ts';
 
 /** Where a city's name can be, as `[start, wordCount]`: at the end, else at the start. */
 const CITY_POSITIONS = [

@@ -1,9 +1,9 @@
 import { computeStraightDistanceM, type Coordinates } from '@daybyday/core';
 import { collapseDoubleLetters } from '../names/normalize-name.ts';
 import { listSynonyms } from '../names/synonyms.ts';
-import { isSmallTown } from '../place-record.ts';
+import { isSmallTown } from '../storage/place-record.ts';
 import type { Candidate } from './find-candidates.ts';
-import { joinWords, type QueryWord } from './query-words.ts';
+import { joinWords, type QueryWord } from '../names/query-words.ts';
 
 // A candidate's score is the sum of up to 75 points for its name, 60 for its popularity and 45 for
 // its proximity. A word that is `elsewhere` is in the candidate's area or in another of its names.

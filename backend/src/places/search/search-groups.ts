@@ -3,7 +3,7 @@ import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { correctWords } from './correct-words.ts';
 import { findCandidates, type SearchFilter } from './find-candidates.ts';
 import { findNamedCity } from './find-named-city.ts';
-import { loosenWords, parseQueryWords, type QueryWord } from './query-words.ts';
+import { loosenWords, parseQueryWords, type QueryWord } from '../names/query-words.ts';
 import { rankCandidates, type RankedCandidate } from './rank-candidates.ts';
 import { listSplitQueries } from './split-words.ts';
 

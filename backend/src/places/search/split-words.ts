@@ -1,8 +1,8 @@
 import { inArray } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { collapseDoubleLetters } from '../names/normalize-name.ts';
-import { gazetteerWords } from '../places.table.ts';
-import { joinWords, parseQueryWords, type QueryWord } from './query-words.ts';
+import { gazetteerWords } from '../storage/places.table.ts';
+import { joinWords, parseQueryWords, type QueryWord } from '../names/query-words.ts';
 
 const MIN_PART_LENGTH = 2;
 const MAX_SPLIT_COUNT = 4;

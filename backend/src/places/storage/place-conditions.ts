@@ -1,6 +1,6 @@
 import type { PlaceCategory } from '@daybyday/core';
 import { sql, type SQL } from 'drizzle-orm';
-import { groupCategoriesByNameKey } from './names/name-keys.ts';
+import { groupCategoriesByNameKey } from '../names/name-keys.ts';
 
 export const GROUP_ID_SQL = sql<string>`coalesce(group_id, id)`;
 

@@ -1,10 +1,10 @@
 import { LRUCache } from 'lru-cache';
 import { CATEGORY_TRAITS } from './category-traits.ts';
 import { getLatitudeBand } from './geography.ts';
-import { buildNameKey } from './names/name-keys.ts';
-import { normalizeName, normalizeNames } from './names/normalize-name.ts';
+import { buildNameKey } from '../names/name-keys.ts';
+import { normalizeName, normalizeNames } from '../names/normalize-name.ts';
 import { isSmallTown, type PlaceRecord } from './place-record.ts';
-import { buildSearchVector, listIndexWords } from './search/search-terms.ts';
+import { buildSearchVector, listIndexWords } from './search-terms.ts';
 
 /** Thousands of cities share each region and country. */
 const areaWordCache = new LRUCache<string, string[]>({

@@ -1,5 +1,5 @@
-import { collapseDoubleLetters, normalizeName } from '../names/normalize-name.ts';
-import { listSynonyms, STOP_WORDS } from '../names/synonyms.ts';
+import { collapseDoubleLetters, normalizeName } from './normalize-name.ts';
+import { listSynonyms, STOP_WORDS } from './synonyms.ts';
 
 const MAX_QUERY_LENGTH = 120;
 const MAX_WORD_COUNT = 12;

@@ -1,6 +1,6 @@
 import type { Coordinates } from '@daybyday/core';
 import { collapseDoubleLetters } from '../names/normalize-name.ts';
-import type { QueryWord } from './query-words.ts';
+import type { QueryWord } from '../names/query-words.ts';
 
 // A term of the full-text index is `<scope>/<word>`. A place's words are indexed in two scopes, its
 // popularity tier and its map cell, so a query reads only the famous or the nearby matches of a

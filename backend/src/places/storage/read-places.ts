@@ -8,7 +8,7 @@ import lookUpTimezone from '@photostructure/tz-lookup';
 import countryToCurrency from 'country-to-currency';
 import { sql } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
-import { evaluateOpeningHours } from './evaluate-opening-hours.ts';
+import { evaluateOpeningHours } from '../hours/evaluate-opening-hours.ts';
 import { buildPrecedenceSql } from './group-duplicates.ts';
 import { GROUP_ID_SQL } from './place-conditions.ts';
 import { IMPORT_SOURCE } from './place-record.ts';
