@@ -1,8 +1,10 @@
 import js from '@eslint/js';
+import { createNodeResolver, importX } from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
+import { IMPORT_ZONES } from './eslint-import-layers.mjs';
 import hermesRules from './mobile/eslint-hermes-rules.js';
 
 const TEST_FILES = ['**/*.spec.{ts,tsx}', '**/test/**', 'e2e/**'];
@@ -59,7 +61,12 @@ export default defineConfig(
   js.configs.recommended,
   tseslint.configs.recommended,
   {
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/resolver-next': [createNodeResolver({ extensions: ['.ts', '.tsx', '.js'] })],
+    },
     rules: {
+      'import-x/no-duplicates': ['error', { 'prefer-inline': true }],
       curly: 'error',
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
@@ -91,6 +98,17 @@ export default defineConfig(
     files: ['core/src/**', 'mobile/src/**', 'mobile/index.js'],
     ignores: TEST_FILES,
     rules: hermesRules,
+  },
+  {
+    files: ['{core,backend,mobile}/src/**'],
+    // The native adapters belong to the entry point, which is above every layer.
+    ignores: [...TEST_FILES, 'mobile/src/platform/native/**'],
+    rules: {
+      'import-x/no-restricted-paths': [
+        'error',
+        { basePath: import.meta.dirname, zones: IMPORT_ZONES },
+      ],
+    },
   },
   {
     files: ['core/src/**'],

@@ -5,7 +5,11 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   'lucide-react-native',
+  'p-limit',
+  'p-timeout',
+  'quick-lru',
   'uuid',
+  'yocto-queue',
 ];
 
 module.exports = {

@@ -13,7 +13,7 @@ import { PlacesModule } from './places/places.module.ts';
 import { PUSH_GATEWAY, type PushGateway } from './push/push-gateway.ts';
 import { SyncModule } from './sync/sync.module.ts';
 import { TripsModule } from './trips/trips.module.ts';
-import { UsersModule } from './users/users.module.ts';
+import { AccountModule } from './account/account.module.ts';
 
 /** The dependencies that an entry point chooses. */
 export interface Adapters {
@@ -33,7 +33,7 @@ export interface Adapters {
     PlacesModule,
     SyncModule,
     TripsModule,
-    UsersModule,
+    AccountModule,
   ],
 })
 export class AppModule {

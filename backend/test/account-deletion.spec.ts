@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { buildCreateOp, buildUpdateOps, createId, listLiveRecords } from '@daybyday/core';
 import { eq, sql } from 'drizzle-orm';
 import { afterAll, describe, expect, it } from 'vitest';
-import { changeSets } from '../src/sync/change-sets.table.ts';
+import { changeSets } from '../src/trips/change-sets.table.ts';
 import { startAccountsServer } from './support/accounts-server.ts';
 import { createAccount, refreshSession, signIn } from './support/test-accounts.ts';
 import { createAttachment, downloadFile } from './support/test-media.ts';

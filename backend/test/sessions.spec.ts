@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
-import { computeExpiry } from '../src/auth/expiry.ts';
+import { computeExpiry } from '../src/common/expiry.ts';
 import { REVOCATION_CACHE_TTL_MS } from '../src/auth/sessions/revoked-session-cache.ts';
 import { sessions } from '../src/auth/sessions/sessions.table.ts';
 import { DatabaseService } from '../src/database/database.service.ts';

@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { AppProviders } from './AppProviders';
 import { AppNavigation } from './navigation/AppNavigation';
 import type { PlatformServices } from './platform/platform-services';
-import { createAppServices } from './session/app-services';
+import { createAppServices } from './context/app-services';
 
 export interface AppProps {
   platform: PlatformServices;

@@ -6,12 +6,12 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastProvider } from './components';
 import { AppServicesProvider } from './context/AppServicesProvider';
-import { PlatformContext } from './context/PlatformContext';
+import { PlatformContext } from './platform/PlatformContext';
 import { QueryProvider } from './context/QueryProvider';
 import { FormattersProvider } from './format';
 import { RenderFailure } from './navigation/screen-layout';
 import type { PlatformServices } from './platform/platform-services';
-import type { AppServices } from './session/app-services';
+import type { AppServices } from './context/app-services';
 import { ThemeContext, useSystemTheme } from './theme';
 
 export interface AppProvidersProps {

@@ -6,8 +6,8 @@ import { act, configure, render, screen, waitFor } from '@testing-library/react-
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 import { AppProviders } from '../src/AppProviders';
 import { AppNavigation } from '../src/navigation/AppNavigation';
-import type { RootParamList, RouteName, TabParamList } from '../src/navigation/routes';
-import { createAppServices } from '../src/session/app-services';
+import type { RootParamList, RouteName, TabParamList } from '../src/routes/routes';
+import { createAppServices } from '../src/context/app-services';
 import { getSignedInState } from '../src/session/session';
 import { FakeBackend } from './fake-backend';
 import { createNetworkError } from './fake-http-server';

@@ -1,7 +1,7 @@
 import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
 import { AuthGuard } from '@nestjs/passport';
-import { IS_PUBLIC_KEY } from './public.decorator.ts';
+import { IS_PUBLIC_KEY } from '../common/public.decorator.ts';
 
 @Injectable()
 export class AccessTokenGuard extends AuthGuard('jwt') {

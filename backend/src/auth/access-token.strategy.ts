@@ -3,13 +3,10 @@ import { Inject, Injectable } from '@nestjs/common';
 import { PassportStrategy } from '@nestjs/passport';
 import { ExtractJwt, Strategy } from 'passport-jwt';
 import { ApiException } from '../common/api-exception.ts';
+import type { Principal } from '../common/principal.ts';
 import { APP_CONFIG, type AppConfig } from '../config/app-config.ts';
 import { RevokedSessionCache } from './sessions/revoked-session-cache.ts';
 import type { AccessTokenClaims } from './sessions/sessions.service.ts';
-
-export interface Principal {
-  userId: string;
-}
 
 @Injectable()
 export class AccessTokenStrategy extends PassportStrategy(Strategy) {

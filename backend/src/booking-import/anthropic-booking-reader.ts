@@ -1,7 +1,7 @@
 import type Anthropic from '@anthropic-ai/sdk';
 import { zodOutputFormat } from '@anthropic-ai/sdk/helpers/zod';
 import { z } from 'zod';
-import { parseModelOutput } from '../guide/anthropic/parse-model-output.ts';
+import { parseModelOutput } from '../anthropic/parse-model-output.ts';
 import { BOOKING_SYSTEM_PROMPT, BOOKING_USER_PROMPT } from './booking-prompt.ts';
 import {
   extractedBookingSchema,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { applePrivateKeySchema, checkAppleConfig } from '../auth/providers/apple-config.ts';
+import { applePrivateKeySchema, checkAppleConfig } from './apple-config.ts';
 
 const listSchema = z
   .string()

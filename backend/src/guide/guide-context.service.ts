@@ -1,5 +1,11 @@
-import { getDestinationCoordinates, getTripPlan, listSavedPlaces } from '@daybyday/core';
-import type { Coordinates, TripPlan, TripState } from '@daybyday/core';
+import {
+  getDestinationCoordinates,
+  getTripPlan,
+  listSavedPlaces,
+  type Coordinates,
+  type TripPlan,
+  type TripState,
+} from '@daybyday/core';
 import { Injectable } from '@nestjs/common';
 import { ClimateService } from '../climate/climate.service.ts';
 import { PlacesService } from '../places/places.service.ts';

@@ -11,7 +11,7 @@ import { Body, Controller, Get, HttpCode, Inject, Post, Query, Res } from '@nest
 import { ApiOperation } from '@nestjs/swagger';
 import type { Response } from 'express';
 import { z } from 'zod';
-import { UserId } from '../auth/user-id.decorator.ts';
+import { UserId } from '../common/user-id.decorator.ts';
 import { IdParam } from '../common/id-param.decorator.ts';
 import { APP_CONFIG, type AppConfig } from '../config/app-config.ts';
 import { ConversationService } from './conversation/conversation.service.ts';

@@ -1,6 +1,6 @@
 import { Controller, Get } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
-import { Public } from '../auth/public.decorator.ts';
+import { Public } from '../common/public.decorator.ts';
 import { DatabaseService } from '../database/database.service.ts';
 
 @Public()

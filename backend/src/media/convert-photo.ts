@@ -1,7 +1,7 @@
 import { ApiException } from '../common/api-exception.ts';
 import { detectMime } from './detect-mime.ts';
 import { countPixels, IMAGE_MIMES, MAX_IMAGE_PIXELS, normalizeImage } from './images.ts';
-import type { MediaVariant } from './media-storage.ts';
+import type { MediaVariant } from '../storage/media-storage.ts';
 
 const PHOTO_EDGE_PIXELS = 3_200;
 const THUMBNAIL_EDGE_PIXELS = 640;

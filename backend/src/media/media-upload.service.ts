@@ -12,7 +12,7 @@ import { assertRole } from '../trips/assert-role.ts';
 import { TripStore } from '../trips/trip-store.ts';
 import { convertPhoto } from './convert-photo.ts';
 import { detectMime } from './detect-mime.ts';
-import { createStorageKey, MediaStorage, type MediaEntity } from './media-storage.ts';
+import { createStorageKey, MediaStorage, type MediaEntity } from '../storage/media-storage.ts';
 
 export interface Upload {
   tripId: string;

@@ -2,7 +2,7 @@ import { MAX_FILE_BYTES } from '@daybyday/core';
 import { Module } from '@nestjs/common';
 import { MulterModule } from '@nestjs/platform-express';
 import { TripsModule } from '../trips/trips.module.ts';
-import { MediaStorageModule } from './media-storage.module.ts';
+import { MediaStorageModule } from '../storage/media-storage.module.ts';
 import { MediaUploadService } from './media-upload.service.ts';
 import { MediaController } from './media.controller.ts';
 import { MediaService } from './media.service.ts';

@@ -8,7 +8,7 @@ import { Injectable } from '@nestjs/common';
 import { ApiException } from '../common/api-exception.ts';
 import { assertRole } from '../trips/assert-role.ts';
 import { TripStore, type LockedTrip } from '../trips/trip-store.ts';
-import { MediaStorage, type MediaVariant } from './media-storage.ts';
+import { MediaStorage, type MediaVariant } from '../storage/media-storage.ts';
 
 export interface MediaFile {
   bytes: Buffer;

@@ -1,7 +1,7 @@
 import { idSchema } from '@daybyday/core';
 import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
 import type { Request } from 'express';
-import type { Principal } from '../auth/access-token.strategy.ts';
+import type { Principal } from '../common/principal.ts';
 import { ApiException } from '../common/api-exception.ts';
 import { assertRole } from '../trips/assert-role.ts';
 import { TripStore } from '../trips/trip-store.ts';

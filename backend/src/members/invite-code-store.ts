@@ -1,8 +1,8 @@
 import { INVITE_TTL_DAYS } from '@daybyday/core';
 import { Inject, Injectable } from '@nestjs/common';
 import { and, eq, not } from 'drizzle-orm';
-import { computeExpiry, isExpired } from '../auth/expiry.ts';
-import { computeKeyedHash } from '../auth/keyed-hash.ts';
+import { computeExpiry, isExpired } from '../common/expiry.ts';
+import { computeKeyedHash } from '../common/keyed-hash.ts';
 import { APP_CONFIG, type AppConfig } from '../config/app-config.ts';
 import { DatabaseService } from '../database/database.service.ts';
 import type { LockedTrip } from '../trips/trip-store.ts';

@@ -1,5 +1,5 @@
 import { INVITE_TTL_DAYS, type MemberRole } from '@daybyday/core';
-import { formatCode } from '../auth/emailed-code.ts';
+import { formatCode } from '../common/emailed-code.ts';
 import type { Block, TextDocument } from '../html/render-document.ts';
 
 export interface InviteDetails {

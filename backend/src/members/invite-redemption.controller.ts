@@ -7,8 +7,8 @@ import {
 import { Body, Controller, Get, Header, HttpCode, Post, Query, UseGuards } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { z } from 'zod';
-import { Public } from '../auth/public.decorator.ts';
-import { UserId } from '../auth/user-id.decorator.ts';
+import { Public } from '../common/public.decorator.ts';
+import { UserId } from '../common/user-id.decorator.ts';
 import { renderHtml } from '../html/render-document.ts';
 import { IpRateLimitGuard } from '../rate-limits/ip-rate-limit.guard.ts';
 import { INVITE_CODE_LENGTH } from './invite-code-store.ts';

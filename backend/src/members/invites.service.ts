@@ -6,7 +6,7 @@ import {
   type TripState,
 } from '@daybyday/core';
 import { Inject, Injectable } from '@nestjs/common';
-import { generateCode } from '../auth/emailed-code.ts';
+import { generateCode } from '../common/emailed-code.ts';
 import { ApiException } from '../common/api-exception.ts';
 import { APP_CONFIG, type AppConfig } from '../config/app-config.ts';
 import { MailService } from '../mail/mail.service.ts';

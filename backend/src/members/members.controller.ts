@@ -9,7 +9,7 @@ import {
 } from '@daybyday/core';
 import { Body, Controller, Delete, HttpCode, Patch, Post, Put, UseGuards } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
-import { UserId } from '../auth/user-id.decorator.ts';
+import { UserId } from '../common/user-id.decorator.ts';
 import { IdParam } from '../common/id-param.decorator.ts';
 import { IpRateLimitGuard } from '../rate-limits/ip-rate-limit.guard.ts';
 import { InvitesService } from './invites.service.ts';

@@ -1,7 +1,7 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { getTableName } from 'drizzle-orm';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
-import { computeKeyedHash } from '../auth/keyed-hash.ts';
+import { computeKeyedHash } from '../common/keyed-hash.ts';
 import { ApiException } from '../common/api-exception.ts';
 import { APP_CONFIG, type AppConfig } from '../config/app-config.ts';
 import { DatabaseService } from '../database/database.service.ts';

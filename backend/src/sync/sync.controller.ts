@@ -1,7 +1,7 @@
 import { syncRequestSchema, type SyncRequest, type SyncResponse } from '@daybyday/core';
 import { Body, Controller, HttpCode, Post } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
-import { UserId } from '../auth/user-id.decorator.ts';
+import { UserId } from '../common/user-id.decorator.ts';
 import { SyncService } from './sync.service.ts';
 
 @Controller('sync')

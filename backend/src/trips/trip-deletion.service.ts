@@ -1,8 +1,8 @@
 import { listLiveRecords } from '@daybyday/core';
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
-import { MediaStorage } from '../media/media-storage.ts';
-import { changeSets } from '../sync/change-sets.table.ts';
+import { MediaStorage } from '../storage/media-storage.ts';
+import { changeSets } from './change-sets.table.ts';
 import type { LockedTrip } from './trip-store.ts';
 import { tripRemovals, trips } from './trips.table.ts';
 

@@ -2,7 +2,7 @@ import type { TripListResponse } from '@daybyday/core';
 import { Controller, Get, Header, Query } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { z } from 'zod';
-import { UserId } from '../auth/user-id.decorator.ts';
+import { UserId } from '../common/user-id.decorator.ts';
 import { IdParam } from '../common/id-param.decorator.ts';
 import { TripsService } from './trips.service.ts';
 

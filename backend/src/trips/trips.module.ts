@@ -1,5 +1,5 @@
 import { Module } from '@nestjs/common';
-import { MediaStorageModule } from '../media/media-storage.module.ts';
+import { MediaStorageModule } from '../storage/media-storage.module.ts';
 import { TripDeletionService } from './trip-deletion.service.ts';
 import { TripStateCache } from './trip-state-cache.ts';
 import { TripStore } from './trip-store.ts';

@@ -4,7 +4,7 @@ import { buildTripState, commitOps, tryUndo } from '../../test/build-trip.ts';
 import { summarizeDay } from '../../test/plan-summary.ts';
 import { buildCreateOp, type TripState } from '../change-sets/index.ts';
 import { createId } from '../create-id.ts';
-import { buildUpdateEventOps } from '../edits/index.ts';
+import { buildUpdateEventOps } from '../events/index.ts';
 import { getTripPlan, listPlanEvents } from '../plan/index.ts';
 import { buildApplyOps } from './apply-cards.ts';
 import type { ProposalDraft } from './proposal.ts';

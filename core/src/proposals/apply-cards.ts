@@ -1,5 +1,5 @@
 import { buildUpdateOps, type TripState } from '../change-sets/index.ts';
-import { isLiveEvent } from '../edits/draft-ops.ts';
+import { isLiveEvent } from '../events/mutable-event-ops.ts';
 import type { Attachment, Op } from '../schemas/index.ts';
 import { selectApprovedCards } from './card-selection.ts';
 import { projectOps } from './project-ops.ts';

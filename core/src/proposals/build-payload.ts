@@ -1,6 +1,6 @@
-import { type TripState } from '../change-sets/index.ts';
+import { type TripState, pickChanges } from '../change-sets/index.ts';
 import { createId } from '../create-id.ts';
-import { getPlaceKey, pickChanges } from '../edits/index.ts';
+import { getPlaceKey } from '../places/index.ts';
 import type { PlanEvent } from '../plan/index.ts';
 import { eventFieldsSchema } from '../schemas/index.ts';
 import { isJourney } from '../travel/index.ts';

@@ -1,5 +1,5 @@
 import type { TripState } from '../change-sets/index.ts';
-import { isLiveEvent } from '../edits/draft-ops.ts';
+import { isLiveEvent } from '../events/mutable-event-ops.ts';
 import { MAX_TRIP_DAYS } from '../limits.ts';
 import { getTripPlan } from '../plan/index.ts';
 import { countDaysBetween, type LocalDate } from '../time/index.ts';

@@ -5,7 +5,8 @@ import { CATHEDRAL, LISBON_HOTEL } from '../../test/places.ts';
 import { getOps } from '../../test/plan-summary.ts';
 import type { TripState } from '../change-sets/index.ts';
 import { createId } from '../create-id.ts';
-import { buildDateChangeOps, buildDeleteEventOps, buildUpdateEventOps } from '../edits/index.ts';
+import { buildDateChangeOps } from '../trip-dates/index.ts';
+import { buildDeleteEventOps, buildUpdateEventOps } from '../events/index.ts';
 import { ProposalReviewer } from './proposal-reviewer.ts';
 import type { ProposalCard, ProposalDraft } from './proposal.ts';
 

@@ -1,5 +1,5 @@
 import { listLiveRecords, type TripState } from '../change-sets/index.ts';
-import { convertGazetteerPlace } from '../edits/index.ts';
+import { convertGazetteerPlace } from '../places/index.ts';
 import type { GazetteerPlace, Place } from '../schemas/index.ts';
 import { summarizePlace } from './event-summary.ts';
 import type { PlaceReference, ProposedPlace } from './proposal.ts';

@@ -1,3 +1,4 @@
+import QuickLRU from 'quick-lru';
 import type { TripState } from '../change-sets/index.ts';
 import { getTripPlan, type TripPlan } from '../plan/index.ts';
 import { memoizeByIdentity } from '../plan/memoize-by-identity.ts';
@@ -52,7 +53,9 @@ function buildScenario(state: TripState, selection: CardSelection): Scenario {
 }
 
 const MAX_CACHED_SCENARIOS = 8;
-const getScenarioCache = memoizeByIdentity<TripState, Map<string, Scenario>>(() => new Map());
+const getScenarioCache = memoizeByIdentity<TripState, QuickLRU<string, Scenario>>(
+  () => new QuickLRU({ maxSize: MAX_CACHED_SCENARIOS }),
+);
 
 /** Caches the latest few, since approving a card leaves the scenario of its whole group as it was. */
 export function getScenario(state: TripState, selection: CardSelection): Scenario {
@@ -61,12 +64,6 @@ export function getScenario(state: TripState, selection: CardSelection): Scenari
     selection.cards.map(({ proposal, choices }) => [proposal.id, choices]),
   );
   const scenario = cache.get(key) ?? buildScenario(state, selection);
-  // A map keeps its insertion order, so the first key is the least recently used.
-  cache.delete(key);
   cache.set(key, scenario);
-  if (cache.size > MAX_CACHED_SCENARIOS) {
-    const [oldestKey] = cache.keys();
-    cache.delete(oldestKey);
-  }
   return scenario;
 }

@@ -1,5 +1,6 @@
 import type { TripState } from '../change-sets/index.ts';
-import { buildDateChangeOps, EventBatch, type EventChanges } from '../edits/index.ts';
+import { buildDateChangeOps } from '../trip-dates/index.ts';
+import { EventBatch, type EventChanges } from '../events/index.ts';
 import { getTripPlan } from '../plan/index.ts';
 import type { Op } from '../schemas/index.ts';
 import { getCardDate, type DateRange } from './card-blocker.ts';

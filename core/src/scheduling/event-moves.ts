@@ -1,5 +1,5 @@
 import { previewOps, type TripState } from '../change-sets/index.ts';
-import { EventBatch } from '../edits/event-batch.ts';
+import { EventBatch } from '../events/event-batch.ts';
 import { getTripPlan, type PlanEvent } from '../plan/index.ts';
 import type { Op } from '../schemas/index.ts';
 import type { LocalDate, LocalTime } from '../time/index.ts';

@@ -12,7 +12,7 @@ import { buildPlanAfter } from '../../test/plan-summary.ts';
 import { timeArbitrary } from '../../test/random-edits.ts';
 import type { TripState } from '../change-sets/index.ts';
 import { createId } from '../create-id.ts';
-import { EventBatch } from '../edits/index.ts';
+import { EventBatch } from '../events/index.ts';
 import { getTripPlan } from '../plan/index.ts';
 import { PACES, type Op } from '../schemas/index.ts';
 import { checkTrip, listNewOrWorseIssues } from '../trip-check/index.ts';

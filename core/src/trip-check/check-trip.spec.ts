@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { buildTrip, buildTripState, type EventInput } from '../../test/build-trip.ts';
 import { buildPlanAfter } from '../../test/plan-summary.ts';
-import { buildUpdateEventOps } from '../edits/index.ts';
+import { buildUpdateEventOps } from '../events/index.ts';
 import { getTripPlan } from '../plan/index.ts';
 import { checkTrip, countBadgeIssues, listNewOrWorseIssues } from './check-trip.ts';
 

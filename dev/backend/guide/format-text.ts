@@ -1,5 +1,10 @@
-import { countDaysBetween, DEFAULT_TEXT_FORMATTERS } from '@daybyday/core';
-import type { LocalDate, PlanEvent, Trip } from '@daybyday/core';
+import {
+  countDaysBetween,
+  DEFAULT_TEXT_FORMATTERS,
+  type LocalDate,
+  type PlanEvent,
+  type Trip,
+} from '@daybyday/core';
 
 export const { formatDuration, formatWeekday } = DEFAULT_TEXT_FORMATTERS;
 

@@ -1,6 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement } from 'react';
-import { usePlatform } from '../context/PlatformContext';
+import { usePlatform } from '../platform/PlatformContext';
 import { Icon } from './Icon';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import type { AppServices } from '../session/app-services';
+import type { AppServices } from './app-services';
 import { AppServicesContext } from './AppServicesContext';
 
 export interface AppServicesProviderProps {

@@ -13,7 +13,7 @@ import {
 } from '@daybyday/core';
 import type { StoreApi } from 'zustand/vanilla';
 import { UserFacingError } from '../api/errors';
-import { getTimestamp } from '../sync/clock';
+import { getTimestamp } from '../timing/clock';
 import {
   buildDeviceWriteStatement,
   type DeviceValueStore,

@@ -1,6 +1,6 @@
 import { createChangeSet, findUndoBlocker, type UndoBlocker } from '@daybyday/core';
 import { REJECTION_MESSAGES } from '../api/errors';
-import { getTimestamp, type Clock } from '../sync/clock';
+import { getTimestamp, type Clock } from '../timing/clock';
 import { describeRecord } from './describe-record';
 import type { ReplicaStore } from './replica-store';
 import { readUndoPatches } from './trip-queries';

@@ -1,7 +1,7 @@
+import pLimit from 'p-limit';
 import { UserFacingError } from '../api/errors';
 import type { DatabaseService, SqlDatabase, SqlStatement } from '../platform/storage-services';
 import { migrateDatabase } from './migrations';
-import { TaskQueue } from './task-queue';
 
 const WRITE_FAILURE_MESSAGE = "Couldn't save to this phone. Free up some storage and try again.";
 
@@ -12,7 +12,7 @@ export function getDatabaseFileName(userId: string): string {
 /** One user's SQLite file, and the lock that keeps the stores in step with it. */
 export class UserDatabase {
   private readonly connection: SqlDatabase;
-  private readonly queue = new TaskQueue();
+  private readonly enqueueTask = pLimit(1);
   private isClosed = false;
 
   constructor(connection: SqlDatabase) {
@@ -21,7 +21,7 @@ export class UserDatabase {
 
   /** Runs `task` while no other task runs. The lock is not reentrant. */
   runExclusive<Result>(task: () => Promise<Result>): Promise<Result> {
-    return this.queue.runTask(() => {
+    return this.enqueueTask(() => {
       if (this.isClosed) {
         throw new Error('The user database is closed');
       }

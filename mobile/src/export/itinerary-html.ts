@@ -8,7 +8,7 @@ import {
   type TripPlan,
 } from '@daybyday/core';
 import escapeHtml from 'escape-html';
-import { describeEntry } from '../components/event/describe-entry';
+import { describeEntry } from '../format/describe-entry';
 import { formatCount, formatTimezone, joinDetails, type Formatters } from '../format';
 import { formatPlace, listBookingLines, listBoundaryLines } from './event-details';
 import { PRINT_STYLES } from './print-styles';

@@ -1,10 +1,10 @@
+import pLimit from 'p-limit';
 import {
   putDeviceValue,
   removeDeviceValue,
   type DeviceValueKind,
   type DeviceValueStore,
 } from '../database/device-values';
-import { TaskQueue } from '../database/task-queue';
 import type { CalendarEntry, CalendarService } from '../platform/schedule-services';
 
 /** The id of each exported event's calendar entry, by event id. */
@@ -16,7 +16,7 @@ interface CalendarDependencies {
 }
 
 /** Two overlapping exports would each create the entries that neither has recorded yet. */
-const exportQueue = new TaskQueue();
+const enqueueExport = pLimit(1);
 
 /**
  * Makes `entriesByEventId` the trip's only calendar entries, and returns how many it removed. Each
@@ -27,7 +27,7 @@ export function writeCalendarEntries(
   tripId: string,
   entriesByEventId: ReadonlyMap<string, CalendarEntry>,
 ): Promise<number> {
-  return exportQueue.runTask(async () => {
+  return enqueueExport(async () => {
     const entryIds = await deviceValues.loadValues(tripId, CALENDAR_ENTRY_IDS);
     const obsoleteIds = Array.from(entryIds).filter(([eventId]) => !entriesByEventId.has(eventId));
     for (const [eventId, entryId] of obsoleteIds) {

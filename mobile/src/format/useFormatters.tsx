@@ -9,7 +9,7 @@ import {
   type ReactNode,
 } from 'react';
 import { AppState } from 'react-native';
-import { usePlatform } from '../context/PlatformContext';
+import { usePlatform } from '../platform/PlatformContext';
 import { createFormatters, type Formatters } from './create-formatters';
 
 const FormattersContext = createContext<Formatters | null>(null);

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { usePlatform } from '../context/PlatformContext';
+import { usePlatform } from '../platform/PlatformContext';
 import { createMoneyFormatter, type MoneyFormatter } from './money-formatter';
 
 export function useMoneyFormatter(): MoneyFormatter {

@@ -5,8 +5,8 @@ import { assertFileSize } from '../api/media';
 import { putDeviceValue, type DeviceValueStore } from '../database/device-values';
 import { getByteLength } from '../database/json-size';
 import type { FileService, LocalFile } from '../platform/file-services';
-import { getTripDirectory } from '../session/user-files';
-import { coalesceRuns } from '../sync/coalesce-runs';
+import { getTripDirectory } from '../database/user-files';
+import { coalesceRuns } from '../timing/coalesce-runs';
 import { UNSENT_MESSAGES, type UnsentAttachment, type UnsentMessage } from './guide-values';
 
 export interface ComposerDependencies {

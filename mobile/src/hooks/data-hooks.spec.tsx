@@ -5,11 +5,8 @@ import { FORWARD_ALL } from '../../test/sync/test-phone';
 import { AppServicesContext } from '../context/AppServicesContext';
 import { putDeviceValue } from '../database/device-values';
 import { useDeviceValues } from './useDeviceValues';
-import { useLiveRecords } from './useLiveRecords';
-import { useSyncNotices } from './useSyncNotices';
-import { useSyncStatus } from './useSyncStatus';
-import { useTrip } from './useTrip';
-import { useUnsyncedEditCount } from './useUnsyncedEditCount';
+import { useLiveRecords, useTrip } from './open-trip-hooks';
+import { useSyncNotices, useSyncStatus, useUnsyncedEditCount } from './sync-hooks';
 
 function renderPhoneHook(phone, useHook) {
   const wrapper = ({ children }) => (

@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { usePlatform } from '../context/PlatformContext';
+import { usePlatform } from '../platform/PlatformContext';
 
 export interface Confirmation {
   title: string;

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { selectDeviceValues, type DeviceValueKind } from '../database/device-values';
-import { useUserData } from './useUserData';
+import { useUserData } from './session-hooks';
 
 /** Returns undefined while loading. A failed read is thrown to the nearest error boundary. */
 export function useDeviceValues<Value>(

@@ -16,7 +16,7 @@ import {
 } from '../database/device-values';
 import type { TripStore } from '../database/trip-store';
 import type { LocalFile } from '../platform/file-services';
-import { getTimestamp, type Clock } from '../sync/clock';
+import { getTimestamp, type Clock } from '../timing/clock';
 import type { MediaFiles } from './media-files';
 import { getMediaEntity, getMediaNoun, type MediaItem } from './media-items';
 import { saveUploadState } from './media-uploads';

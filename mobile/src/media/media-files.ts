@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { MediaApi } from '../api/media';
 import type { FileService } from '../platform/file-services';
-import { getTripDirectory } from '../session/user-files';
+import { getTripDirectory } from '../database/user-files';
 
 export type MediaVariant = 'full' | 'thumbnail';
 

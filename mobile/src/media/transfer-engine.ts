@@ -1,6 +1,6 @@
 import type { TripsState } from '../database/trips-state';
-import type { Clock } from '../sync/clock';
-import { coalesceRuns } from '../sync/coalesce-runs';
+import type { Clock } from '../timing/clock';
+import { coalesceRuns } from '../timing/coalesce-runs';
 import type { AppStateSource, SyncEngine } from '../sync/sync-engine';
 import { reconcileFiles, type ReconcileDependencies } from './reconcile-files';
 import { TransferQueue } from './transfer-queue';

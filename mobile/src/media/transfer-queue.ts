@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
-import { computeRetryDelayMs, type BackoffPolicy } from '../sync/backoff';
-import type { Clock } from '../sync/clock';
+import { computeRetryDelayMs, type BackoffPolicy } from '../timing/backoff';
+import type { Clock } from '../timing/clock';
 
 const BACKOFF_POLICY: BackoffPolicy = { firstDelayMs: 5_000, maxDelayMs: 300_000 };
 

@@ -2,12 +2,12 @@ import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react
 import { useEffect, useMemo, type ComponentProps, type ReactElement } from 'react';
 import { ErrorState } from '../components';
 import { useAppServices } from '../context/AppServicesContext';
-import { usePlatform } from '../context/PlatformContext';
-import { useSession } from '../hooks/useSession';
+import { usePlatform } from '../platform/PlatformContext';
+import { useSession } from '../hooks/session-hooks';
 import { useTheme } from '../theme';
 import { LINKING } from './linking';
 import { RootNavigator } from './RootNavigator';
-import type { RootParamList } from './routes';
+import type { RootParamList } from '../routes/routes';
 import { SignedInEffects } from './SignedInEffects';
 
 export type AppNavigationProps = Pick<

@@ -8,7 +8,7 @@ import { EventDetailScreen } from '../screens/event/EventDetailScreen';
 import { EventEditorScreen } from '../screens/event/EventEditorScreen';
 import { ExportScreen } from '../screens/export/ExportScreen';
 import { GuideScreen } from '../screens/guide/GuideScreen';
-import { ShareTargetScreen } from '../screens/guide/ShareTargetScreen';
+import { ShareTargetScreen } from '../screens/share/ShareTargetScreen';
 import { ItineraryScreen } from '../screens/itinerary/ItineraryScreen';
 import { TripMapScreen } from '../screens/map/TripMapScreen';
 import { PackingScreen } from '../screens/packing/PackingScreen';
@@ -22,7 +22,7 @@ import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
 import { TripCheckScreen } from '../screens/trip-check/TripCheckScreen';
 import { EditTripScreen } from '../screens/trip-form/EditTripScreen';
 import { NewTripScreen } from '../screens/trip-form/NewTripScreen';
-import type { RootParamList } from './routes';
+import type { RootParamList } from '../routes/routes';
 import { renderEditorLayout, renderScreenLayout } from './screen-layout';
 import { TabNavigator } from './TabNavigator';
 

@@ -1,8 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { UndoToast } from '../components';
-import { useIncomingShares } from '../guide/useIncomingShares';
-import { useReminderTaps } from '../reminders/useReminderTaps';
+import { useIncomingShares } from './useIncomingShares';
+import { useReminderTaps } from './useReminderTaps';
 
 /**
  * Mounted while a user is signed in, after the navigator is ready. App-wide hooks are called here,

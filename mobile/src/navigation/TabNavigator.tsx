@@ -4,7 +4,7 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
 import { TripsScreen } from '../screens/trips/TripsScreen';
 import { FloatingTabBar } from './FloatingTabBar';
-import type { TabParamList } from './routes';
+import type { TabParamList } from '../routes/routes';
 import { renderScreenLayout } from './screen-layout';
 
 const Tabs = createBottomTabNavigator<TabParamList>();

@@ -1,5 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import type { RootParamList } from './routes';
+import type { RootParamList } from '../routes/routes';
 
 /** Any app can open these links, so no route that acts on its params has a path. */
 export const LINKING: LinkingOptions<RootParamList> = {

@@ -5,8 +5,8 @@ import type { PermissionStatus, ScheduledNotification } from '../platform/schedu
 import type { Session, SessionState } from '../session/session';
 import type { SettingsStore } from '../session/settings-store';
 import type { UserData } from '../session/user-data';
-import type { Clock } from '../sync/clock';
-import { coalesceRuns } from '../sync/coalesce-runs';
+import type { Clock } from '../timing/clock';
+import { coalesceRuns } from '../timing/coalesce-runs';
 import type { AppStateSource } from '../sync/sync-engine';
 import { listExpectedNotifications } from './expected-notifications';
 

@@ -8,7 +8,7 @@ import {
 } from '../../test/sync/request-faults';
 import { NEW_TRIP_FIELDS, setUpSharedTrip, TRIP_ID } from '../../test/sync/shared-trip';
 import { MIGRATIONS } from '../database/migrations';
-import { getTripDirectory } from './user-files';
+import { getTripDirectory } from '../database/user-files';
 
 describe('a session', () => {
   it('opens offline with an expired access token and shows the stored trips', async () => {

@@ -7,6 +7,7 @@ import type {
   UserUpdateRequest,
 } from '@daybyday/core';
 import { createStore } from 'zustand/vanilla';
+import pLimit from 'p-limit';
 import {
   deleteCurrentUser,
   requestTokens,
@@ -15,7 +16,6 @@ import {
   type TokenRequestByRoute,
 } from '../api/auth';
 import { getErrorMessage } from '../api/errors';
-import { TaskQueue } from '../database/task-queue';
 import type { TokenStore } from './token-store';
 import {
   deleteUserData,
@@ -53,7 +53,7 @@ export function getSignedInState(state: SessionState): SignedInState {
 export class Session {
   readonly store = createStore<SessionState>(() => ({ status: 'loading' }));
   private readonly dependencies: SessionDependencies;
-  private readonly transitionQueue = new TaskQueue();
+  private readonly enqueueTransition = pLimit(1);
 
   constructor(dependencies: SessionDependencies) {
     this.dependencies = dependencies;
@@ -62,7 +62,7 @@ export class Session {
   /** Needs no connection: a stored sign-in stays valid until the server refuses its refresh. */
   restoreSession(): Promise<void> {
     const { tokens, settings } = this.dependencies;
-    return this.transitionQueue.runTask(async () => {
+    return this.enqueueTransition(async () => {
       const [auth] = await Promise.all([tokens.restoreAuth(), settings.persist.rehydrate()]);
       if (auth) {
         await this.enterSignedInState(auth.user);
@@ -74,7 +74,7 @@ export class Session {
 
   /** Closes the stores and keeps the sign-in, for when the app unmounts. */
   suspendSession(): Promise<void> {
-    return this.transitionQueue.runTask(() => this.enterState({ status: 'loading' }));
+    return this.enqueueTransition(() => this.enterState({ status: 'loading' }));
   }
 
   signInWithEmail(request: EmailAuthRequest): Promise<void> {
@@ -122,7 +122,7 @@ export class Session {
   /** Deletes the tokens last, so that after an interruption the next refresh starts this again. */
   deleteLocalAccount(userId: string): Promise<void> {
     const { platform, settings, tokens } = this.dependencies;
-    return this.transitionQueue.runTask(async () => {
+    return this.enqueueTransition(async () => {
       await this.enterState({ status: 'signedOut', isExpired: false });
       settings.getState().setAiConsent(userId, false);
       await deleteUserData(platform, userId);
@@ -132,7 +132,7 @@ export class Session {
 
   /** Ends the sign-in on this device only. */
   endSession({ isExpired }: { isExpired: boolean }): Promise<void> {
-    return this.transitionQueue.runTask(async () => {
+    return this.enqueueTransition(async () => {
       await this.dependencies.tokens.deleteAuth();
       await this.enterState({ status: 'signedOut', isExpired });
     });
@@ -143,7 +143,7 @@ export class Session {
     request: TokenRequestByRoute[Route],
   ): Promise<void> {
     const auth = await requestTokens(this.dependencies.apiClient, route, request);
-    await this.transitionQueue.runTask(async () => {
+    await this.enqueueTransition(async () => {
       await this.leaveSignedInState();
       await this.dependencies.tokens.saveAuth(auth);
       await this.enterSignedInState(auth.user);

@@ -1,7 +1,7 @@
 import type { AuthResponse, User } from '@daybyday/core';
+import pLimit from 'p-limit';
 import type { AccessTokenSource } from '../api/client';
 import { getApiErrorCode, UserFacingError } from '../api/errors';
-import { TaskQueue } from '../database/task-queue';
 import type { KeychainService } from '../platform/storage-services';
 
 /** One sign-in. It keeps its identity across refreshes. */
@@ -25,7 +25,7 @@ function createSignIn(auth: AuthResponse): SignIn {
 /** Holds the tokens and the user. A value is used only after the keychain has stored it. */
 export class TokenStore implements AccessTokenSource {
   private readonly dependencies: TokenStoreDependencies;
-  private readonly keychainQueue = new TaskQueue();
+  private readonly enqueueKeychainTask = pLimit(1);
   private signIn: SignIn | null = null;
 
   constructor(dependencies: TokenStoreDependencies) {
@@ -42,7 +42,7 @@ export class TokenStore implements AccessTokenSource {
 
   /** An unreadable keychain counts as empty, because signing in again is what repairs it. */
   restoreAuth(): Promise<AuthResponse | null> {
-    return this.keychainQueue.runTask(async () => {
+    return this.enqueueKeychainTask(async () => {
       try {
         const secret = await this.dependencies.keychain.readSecret();
         this.signIn = secret === null ? null : createSignIn(JSON.parse(secret));
@@ -54,7 +54,7 @@ export class TokenStore implements AccessTokenSource {
   }
 
   saveAuth(auth: AuthResponse): Promise<void> {
-    return this.keychainQueue.runTask(async () => {
+    return this.enqueueKeychainTask(async () => {
       await this.dependencies.keychain.writeSecret(JSON.stringify(auth));
       this.signIn = createSignIn(auth);
     });
@@ -67,7 +67,7 @@ export class TokenStore implements AccessTokenSource {
   }
 
   deleteAuth(): Promise<void> {
-    return this.keychainQueue.runTask(async () => {
+    return this.enqueueKeychainTask(async () => {
       await this.dependencies.keychain.deleteSecret();
       this.signIn = null;
     });
@@ -108,7 +108,7 @@ export class TokenStore implements AccessTokenSource {
 
   /** Does nothing if `signIn` has ended in the meantime. */
   private updateSignIn(signIn: SignIn, changes: Partial<AuthResponse>): Promise<void> {
-    return this.keychainQueue.runTask(async () => {
+    return this.enqueueKeychainTask(async () => {
       if (this.signIn === signIn) {
         const auth = { ...signIn.auth, ...changes };
         await this.dependencies.keychain.writeSecret(JSON.stringify(auth));

@@ -11,13 +11,13 @@ import { getDatabaseFileName, openUserDatabase } from '../database/user-database
 import { ConversationRegistry } from '../guide/conversation-registry';
 import { createMediaServices, type MediaServices } from '../media/media-services';
 import type { PlatformServices } from '../platform/platform-services';
-import type { Clock } from '../sync/clock';
+import type { Clock } from '../timing/clock';
 import { readNotices } from '../sync/notice-rows';
 import { NoticeStore } from '../sync/notice-store';
 import { SyncEngine, type AppStateSource } from '../sync/sync-engine';
 import { TripSynchronizer } from '../sync/trip-synchronizer';
 import type { SettingsStore } from './settings-store';
-import { getTripDirectory, getUserDirectory } from './user-files';
+import { getTripDirectory, getUserDirectory } from '../database/user-files';
 
 /** The stores of one signed-in user. Nothing in them is shared with another user. */
 export interface UserData {

@@ -1,6 +1,6 @@
 import type { TripListEntry } from '@daybyday/core';
 import type { TripsApi } from '../api/trips';
-import { coalesceRuns } from './coalesce-runs';
+import { coalesceRuns } from '../timing/coalesce-runs';
 
 /**
  * The server's list of the user's trips. It is kept whole, so a trip whose pull failed is still

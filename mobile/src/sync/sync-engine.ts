@@ -1,10 +1,10 @@
 import { createStore } from 'zustand/vanilla';
+import pLimit from 'p-limit';
 import { getErrorMessage } from '../api/errors';
-import { TaskQueue } from '../database/task-queue';
 import type { NetworkService } from '../platform/device-services';
-import { computeRetryDelayMs, type BackoffPolicy } from './backoff';
-import type { Clock } from './clock';
-import { coalesceRuns } from './coalesce-runs';
+import { computeRetryDelayMs, type BackoffPolicy } from '../timing/backoff';
+import type { Clock } from '../timing/clock';
+import { coalesceRuns } from '../timing/coalesce-runs';
 import type { TripSynchronizer } from './trip-synchronizer';
 
 const POLL_INTERVAL_MS = 30_000;
@@ -54,7 +54,7 @@ export class SyncEngine {
     activitiesByTripId: {},
   }));
   private readonly dependencies: SyncEngineDependencies;
-  private readonly tripQueue = new TaskQueue(MAX_CONCURRENT_TRIPS);
+  private readonly enqueueTripSync = pLimit(MAX_CONCURRENT_TRIPS);
   private readonly requestRunByTripId = new Map<string, () => Promise<void>>();
   private readonly cancelTimerByTripId = new Map<string, () => void>();
   private cancelPollTimer: (() => void) | undefined;
@@ -106,7 +106,7 @@ export class SyncEngine {
   private async syncDueTrips(isTripDue: TripFilter): Promise<void> {
     const tripIds = await this.fetchTripIds();
     const runs = tripIds.map((tripId) =>
-      this.tripQueue.runTask(async () => {
+      this.enqueueTripSync(async () => {
         if (this.isSyncNeeded(tripId) && isTripDue(tripId)) {
           await this.syncTrip(tripId);
         }

@@ -8,7 +8,7 @@ import {
 } from '../../test/sync/request-faults';
 import { NEW_TRIP_FIELDS, setUpSharedTrip, TRIP_ID } from '../../test/sync/shared-trip';
 import { FORWARD_ALL } from '../../test/sync/test-phone';
-import { getTripDirectory } from '../session/user-files';
+import { getTripDirectory } from '../database/user-files';
 import { describeNotice } from './describe-notice';
 
 const PULL_ROUTE = `GET /trips/${TRIP_ID}`;

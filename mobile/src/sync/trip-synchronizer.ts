@@ -8,7 +8,7 @@ import { createReplica } from '../database/trip-replica';
 import { buildAttemptsIncrement } from '../database/trip-statements';
 import type { UserDatabase } from '../database/user-database';
 import { applyPull, type Pull } from './apply-pull';
-import { getTimestamp, type Clock } from './clock';
+import { getTimestamp, type Clock } from '../timing/clock';
 import { createRefusedEdit, createRemovalNotices, createResultNotices } from './create-notices';
 import { buildNoticeDeletes, buildNoticeInserts } from './notice-rows';
 import type { NoticeStore } from './notice-store';

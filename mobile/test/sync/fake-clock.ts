@@ -1,4 +1,4 @@
-import type { Clock } from '../../src/sync/clock';
+import type { Clock } from '../../src/timing/clock';
 
 /** Resolves after all promise chains have run. The fakes do no real I/O, so all work is then done. */
 export function waitUntilIdle() {

@@ -1,6 +1,6 @@
 import type { Author } from '@daybyday/core';
 import type { AxiosAdapter, InternalAxiosRequestConfig } from 'axios';
-import { createAppServices, type AppServices } from '../../src/session/app-services';
+import { createAppServices, type AppServices } from '../../src/context/app-services';
 import { getSignedInState } from '../../src/session/session';
 import { PASSWORD, type FakeBackend } from '../fake-backend';
 import { createNetworkError } from '../fake-http-server';

@@ -10,7 +10,7 @@ import {
 import { Body, Controller, HttpCode, Post, UseGuards } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { IpRateLimitGuard } from '../../rate-limits/ip-rate-limit.guard.ts';
-import { Public } from '../public.decorator.ts';
+import { Public } from '../../common/public.decorator.ts';
 import { EmailAuthService } from './email-auth.service.ts';
 import { PasswordResetService } from './password-reset.service.ts';
 

@@ -15,9 +15,9 @@ import {
 import { RateLimitsService } from '../../rate-limits/rate-limits.service.ts';
 import { findUserBySubject, type UserRow } from '../../users/user-queries.ts';
 import { users } from '../../users/users.table.ts';
-import { formatCode, generateCode } from '../emailed-code.ts';
-import { computeExpiry, isExpired } from '../expiry.ts';
-import { computeKeyedHash } from '../keyed-hash.ts';
+import { formatCode, generateCode } from '../../common/emailed-code.ts';
+import { computeExpiry, isExpired } from '../../common/expiry.ts';
+import { computeKeyedHash } from '../../common/keyed-hash.ts';
 import { SessionsService } from '../sessions/sessions.service.ts';
 import { hashPassword } from './password-hash.ts';
 import { resetCodes } from './reset-codes.table.ts';

@@ -8,7 +8,7 @@ import {
 import { Body, Controller, HttpCode, Post, UseGuards } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { IpRateLimitGuard } from '../../rate-limits/ip-rate-limit.guard.ts';
-import { Public } from '../public.decorator.ts';
+import { Public } from '../../common/public.decorator.ts';
 import { ProviderAuthService } from './provider-auth.service.ts';
 
 @Public()

@@ -1,7 +1,7 @@
 import { refreshTokenSchema, type AuthResponse, type RefreshTokenRequest } from '@daybyday/core';
 import { Body, Controller, HttpCode, Post } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
-import { Public } from '../public.decorator.ts';
+import { Public } from '../../common/public.decorator.ts';
 import { SessionsService } from './sessions.service.ts';
 
 @Public()

@@ -7,8 +7,8 @@ import { ApiException } from '../../common/api-exception.ts';
 import { APP_CONFIG, type AppConfig } from '../../config/app-config.ts';
 import { DatabaseService, type Transaction } from '../../database/database.service.ts';
 import { getUser, serializeUser, type UserRow } from '../../users/user-queries.ts';
-import { computeExpiry, isExpired } from '../expiry.ts';
-import { computeKeyedHash } from '../keyed-hash.ts';
+import { computeExpiry, isExpired } from '../../common/expiry.ts';
+import { computeKeyedHash } from '../../common/keyed-hash.ts';
 import { RevokedSessionCache } from './revoked-session-cache.ts';
 import { sessions } from './sessions.table.ts';
 

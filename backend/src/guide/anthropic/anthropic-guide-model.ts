@@ -9,7 +9,7 @@ import { buildMessages } from './build-messages.ts';
 import { GUIDE_SYSTEM_PROMPT } from './guide-prompt.ts';
 import { modelReplySchema } from './model-schemas.ts';
 import { createModelTools } from './model-tools.ts';
-import { parseModelOutput } from './parse-model-output.ts';
+import { parseModelOutput } from '../../anthropic/parse-model-output.ts';
 
 /** The model's thinking counts towards this. */
 const MAX_OUTPUT_TOKENS = 16_000;

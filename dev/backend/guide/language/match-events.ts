@@ -1,7 +1,15 @@
 import type { GuideContext, GuideModelRequest } from '@daybyday/backend/guide/guide-model';
 import { normalizeName } from '@daybyday/backend/places/names/normalize-name';
-import { isSameRegion, listNightStays, listPlanEvents } from '@daybyday/core';
-import type { Coordinates, GazetteerPlace, PlanDay, PlanEvent, TripPlan } from '@daybyday/core';
+import {
+  isSameRegion,
+  listNightStays,
+  listPlanEvents,
+  type Coordinates,
+  type GazetteerPlace,
+  type PlanDay,
+  type PlanEvent,
+  type TripPlan,
+} from '@daybyday/core';
 import { ClarificationError } from '../clarification.ts';
 import { formatList, formatPosition } from '../format-text.ts';
 import { findMeal } from './parse-subject.ts';

@@ -1,7 +1,14 @@
 import type { GuideModelRequest } from '@daybyday/backend/guide/guide-model';
 import type { SuggestionRequest } from '@daybyday/backend/guide/planning/suggest-stops';
-import { getEventEnd, getFinalPlace, getPlanDay, isTimedEvent, isVisit } from '@daybyday/core';
-import type { PlanEvent, StartLimits } from '@daybyday/core';
+import {
+  getEventEnd,
+  getFinalPlace,
+  getPlanDay,
+  isTimedEvent,
+  isVisit,
+  type PlanEvent,
+  type StartLimits,
+} from '@daybyday/core';
 import { ClarificationError } from '../clarification.ts';
 import { formatDay } from '../format-text.ts';
 import { matchEvents, searchLocalPlaces } from './match-events.ts';

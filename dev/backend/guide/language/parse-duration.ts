@@ -1,5 +1,10 @@
-import { extractPhrase, NUMBER_SOURCE, parseNumber } from './phrases.ts';
-import type { Extraction, PhraseRule } from './phrases.ts';
+import {
+  extractPhrase,
+  NUMBER_SOURCE,
+  parseNumber,
+  type Extraction,
+  type PhraseRule,
+} from './phrases.ts';
 
 const HOURS = '(?:hours?|hrs?|h)';
 const MINUTES = '(?:minutes?|mins?|m)';

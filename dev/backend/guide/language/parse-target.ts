@@ -1,6 +1,12 @@
 import type { GuideContext } from '@daybyday/backend/guide/guide-model';
-import { getEventEnd, getPlanDay, isTimedEvent } from '@daybyday/core';
-import type { LocalTime, PlanEvent, StartLimits } from '@daybyday/core';
+import {
+  getEventEnd,
+  getPlanDay,
+  isTimedEvent,
+  type LocalTime,
+  type PlanEvent,
+  type StartLimits,
+} from '@daybyday/core';
 import { createUnknownEventError, matchEvents } from './match-events.ts';
 import { parseWhen } from './parse-when.ts';
 import { trimPhrase } from './phrases.ts';

@@ -2,14 +2,16 @@ import type { GuideModelRequest, GuideReply } from '@daybyday/backend/guide/guid
 import { getVisitLimits } from '@daybyday/backend/guide/planning/guide-stop';
 import { MEAL_TITLES } from '@daybyday/backend/guide/planning/planned-stop';
 import { normalizeName } from '@daybyday/backend/places/names/normalize-name';
-import { capitalizeText, listPlanEvents, MEAL_WINDOWS } from '@daybyday/core';
-import type {
-  GazetteerPlace,
-  Meal,
-  Place,
-  PlanEvent,
-  ProposalDraft,
-  StartLimits,
+import {
+  capitalizeText,
+  listPlanEvents,
+  MEAL_WINDOWS,
+  type GazetteerPlace,
+  type Meal,
+  type Place,
+  type PlanEvent,
+  type ProposalDraft,
+  type StartLimits,
 } from '@daybyday/core';
 import { ClarificationError } from '../clarification.ts';
 import { isInVisitedRegion, searchLocalPlaces } from '../language/match-events.ts';

@@ -5,8 +5,11 @@ import {
   getPlanDay,
   isVisit,
   MAX_PROPOSALS_PER_REPLY,
+  type PlaceReference,
+  type PlanEvent,
+  type ProposalDraft,
+  type ProposedEvent,
 } from '@daybyday/core';
-import type { PlaceReference, PlanEvent, ProposalDraft, ProposedEvent } from '@daybyday/core';
 import { ClarificationError } from '../clarification.ts';
 import { getNamedEvent, searchLocalPlaces } from '../language/match-events.ts';
 import { extractDuration } from '../language/parse-duration.ts';

@@ -1,7 +1,14 @@
 import type { GuideModelRequest, GuideReply } from '@daybyday/backend/guide/guide-model';
 import type { DayLoad } from '@daybyday/backend/guide/planning/day-load';
-import { checkTrip, computePlannedMinutes, describeIssue, formatCount } from '@daybyday/core';
-import type { IssueKind, PlanDay, TripIssue } from '@daybyday/core';
+import {
+  checkTrip,
+  computePlannedMinutes,
+  describeIssue,
+  formatCount,
+  type IssueKind,
+  type PlanDay,
+  type TripIssue,
+} from '@daybyday/core';
 import { parseWhen } from '../language/parse-when.ts';
 import { formatDay, formatDuration, joinSentences } from '../format-text.ts';
 

@@ -10,7 +10,7 @@ import { IconTile } from '../IconTile';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
 import { Touchable, type TouchableProps } from '../Touchable';
-import { describeEntry, type EntryText } from './describe-entry';
+import { describeEntry, type EntryText } from '../../format/describe-entry';
 import { getEventIcon } from './event-icons';
 import { useTimeColumnWidth } from './useTimeColumnWidth';
 

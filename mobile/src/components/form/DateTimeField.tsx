@@ -1,6 +1,6 @@
 import type { LocalDate } from '@daybyday/core';
 import { useState, type ReactElement } from 'react';
-import { usePlatform } from '../../context/PlatformContext';
+import { usePlatform } from '../../platform/PlatformContext';
 import { useFormatters } from '../../format';
 import { PickerField, type PickerFieldProps } from './PickerField';
 

@@ -2,7 +2,7 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { resetToTabs } from '../../navigation/actions';
+import { resetToTabs } from '../../routes/actions';
 import { SPACING } from '../../theme';
 import { IconButton } from '../IconButton';
 import { Row, Stack } from '../Stack';

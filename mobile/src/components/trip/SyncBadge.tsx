@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useSyncStatus } from '../../hooks/sync-hooks';
 import { Badge, type BadgeProps } from '../Badge';
 
 /** Returns the trip's sync status as a badge's props. `label` also suits a subtitle. */

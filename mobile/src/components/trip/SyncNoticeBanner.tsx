@@ -1,12 +1,12 @@
 import { EMPTY_TRIP_STATE, type Conflict } from '@daybyday/core';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { usePlatform } from '../../context/PlatformContext';
+import { usePlatform } from '../../platform/PlatformContext';
 import { useFormatters, useMoneyFormatter } from '../../format';
-import { useCanEdit } from '../../hooks/useCanEdit';
-import { useSyncNotices } from '../../hooks/useSyncNotices';
-import { useTrip } from '../../hooks/useTrip';
-import { useUserData } from '../../hooks/useUserData';
+import { useCanEdit } from '../../hooks/trip-list-hooks';
+import { useSyncNotices } from '../../hooks/sync-hooks';
+import { useTrip } from '../../hooks/open-trip-hooks';
+import { useUserData } from '../../hooks/session-hooks';
 import { describeNotice } from '../../sync/describe-notice';
 import { canApplyLostValues } from '../../sync/lost-values';
 import type {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Luggage from 'lucide-react-native/icons/luggage';
 import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
-import { useTrip } from '../../hooks/useTrip';
-import { useUserData } from '../../hooks/useUserData';
-import { resetToTabs } from '../../navigation/actions';
+import { useTrip } from '../../hooks/open-trip-hooks';
+import { useUserData } from '../../hooks/session-hooks';
+import { resetToTabs } from '../../routes/actions';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { ErrorState } from '../ErrorState';

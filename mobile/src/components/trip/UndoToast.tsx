@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import type { LastChange } from '../../database/trip-types';
-import { useLastChange } from '../../hooks/useLastChange';
+import { useLastChange } from '../../hooks/edit-hooks';
 import { useShowToast } from '../toast/ToastProvider';
 import { useUndoLatestChange } from './useUndoLatestChange';
 

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
-import { usePlatform } from '../../context/PlatformContext';
-import { useUndo } from '../../hooks/useUndo';
+import { usePlatform } from '../../platform/PlatformContext';
+import { useUndo } from '../../hooks/edit-hooks';
 import { useShowToast } from '../toast/ToastProvider';
 import { useRunAction } from '../toast/useRunAction';
 

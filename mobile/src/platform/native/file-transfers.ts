@@ -5,8 +5,8 @@ import {
   moveFile,
   stopDownload,
 } from '@dr.pogodin/react-native-fs';
+import pTimeout from 'p-timeout';
 import type { TransferRequest, TransferResponse, UploadRequest } from '../file-services';
-import { enforceTimeout } from './enforce-timeout';
 import {
   convertPathToUri,
   deleteIfPresent,
@@ -25,17 +25,19 @@ export async function uploadFile(request: UploadRequest): Promise<TransferRespon
   body.append('file', { uri, name: request.fileName, type: request.mime });
 
   const controller = new AbortController();
-  const response = await enforceTimeout(
-    fetch(request.url, {
-      method: 'POST',
-      headers: buildHeaders(request),
-      body,
-      signal: controller.signal,
-    }),
-    request.timeoutMs,
-    () => controller.abort(),
-  );
-  return { status: response.status, body: await response.text() };
+  const upload = fetch(request.url, {
+    method: 'POST',
+    headers: buildHeaders(request),
+    body,
+    signal: controller.signal,
+  });
+  try {
+    const response = await pTimeout(upload, { milliseconds: request.timeoutMs });
+    return { status: response.status, body: await response.text() };
+  } catch (error) {
+    controller.abort();
+    throw error;
+  }
 }
 
 export async function downloadFile(request: TransferRequest): Promise<TransferResponse> {
@@ -51,13 +53,14 @@ export async function downloadFile(request: TransferRequest): Promise<TransferRe
   });
   try {
     // On iOS, `promise` never settles after an interruption that the system could resume.
-    const { statusCode } = await enforceTimeout(promise, request.timeoutMs, () =>
-      stopDownload(jobId),
-    );
+    const { statusCode } = await pTimeout(promise, { milliseconds: request.timeoutMs });
     if (statusCode === 200) {
       await moveFile(temporaryPath, await prepareDestination(getStoragePath(request.relativePath)));
     }
     return { status: statusCode, body: '' };
+  } catch (error) {
+    stopDownload(jobId);
+    throw error;
   } finally {
     await deleteIfPresent(temporaryPath);
   }

@@ -121,7 +121,7 @@ describe('download', () => {
   it('stops a download that never settles', async () => {
     simulateDownload(() => new Promise(() => {}));
 
-    await expect(files.downloadFile(REQUEST)).rejects.toThrow('Timed out');
+    await expect(files.downloadFile(REQUEST)).rejects.toThrow('timed out');
     expect(fileSystem.stopDownload).toHaveBeenCalledWith(7);
   });
 });
@@ -148,7 +148,7 @@ describe('upload', () => {
   it('aborts at the timeout', async () => {
     fetch.mockReturnValue(new Promise(() => {}));
 
-    await expect(files.uploadFile(UPLOAD)).rejects.toThrow('Timed out');
+    await expect(files.uploadFile(UPLOAD)).rejects.toThrow('timed out');
     expect(fetch.mock.lastCall[1].signal.aborted).toBe(true);
   });
 });

@@ -1,8 +1,8 @@
 import { moveFile } from '@dr.pogodin/react-native-fs';
+import pTimeout from 'p-timeout';
 import { generatePDF } from 'react-native-html-to-pdf';
 import { getCountry } from 'react-native-localize';
 import type { LocalFile, PdfService } from '../file-services';
-import { enforceTimeout } from './enforce-timeout';
 import { prepareCachePath } from './file-paths';
 import { describeFile } from './local-files';
 
@@ -19,7 +19,7 @@ const IOS_OPTIONS = { bgColor: '#ffffff', padding: 36, shouldPrintBackgrounds: t
 async function convertToPdf(html: string, fileName: string): Promise<LocalFile> {
   const pageSize = LETTER_COUNTRIES.includes(getCountry()) ? LETTER_SIZE_POINTS : A4_SIZE_POINTS;
   const conversion = generatePDF({ html, ...pageSize, ...IOS_OPTIONS });
-  const { filePath } = await enforceTimeout(conversion, TIMEOUT_MS);
+  const { filePath } = await pTimeout(conversion, { milliseconds: TIMEOUT_MS });
   // The library's own `fileName` option gets random digits appended on Android.
   const namedPath = await prepareCachePath(`${fileName.replace(/\.pdf$/i, '')}.pdf`);
   await moveFile(filePath, namedPath);

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { getErrorMessage } from '../../api/errors';
 import { Banner, Button, Stack, Text } from '../../components';
 import { useAppServices } from '../../context/AppServicesContext';
-import { usePlatform } from '../../context/PlatformContext';
+import { usePlatform } from '../../platform/PlatformContext';
 import type { IdentityProvider } from '../../platform/device-services';
 import { AppleLogo, GoogleLogo } from './ProviderLogos';
 

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Screen } from '../../components';
-import type { RouteProps } from '../../navigation/routes';
+import type { RouteProps } from '../../routes/routes';
 import { NewPasswordForm } from './NewPasswordForm';
 import { ResetCodeForm } from './ResetCodeForm';
 

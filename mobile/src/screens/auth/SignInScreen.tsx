@@ -2,7 +2,7 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner, Card, Landscape, Screen, Stack, Text } from '../../components';
-import { useSession } from '../../hooks/useSession';
+import { useSession } from '../../hooks/session-hooks';
 import { SPACING } from '../../theme';
 import { EmailForm } from './EmailForm';
 import { ProviderButtons } from './ProviderButtons';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { FormTextField } from '../../components';
 import { useMoneyFormatter } from '../../format';
-import { useLiveRecords } from '../../hooks/useLiveRecords';
+import { useLiveRecords } from '../../hooks/open-trip-hooks';
 import { CurrencyField } from './CurrencyField';
 import { formatExpenseRate, type ExpenseFormControl } from './expense-form';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { BottomSheet, Button, FormTextField, useFormSubmit, useZodForm } from '../../components';
 import { useMoneyFormatter } from '../../format';
-import { useCommitChangeSet } from '../../hooks/useCommitChangeSet';
+import { useCommitChangeSet } from '../../hooks/edit-hooks';
 import { readParsedNumber } from './read-parsed-number';
 
 export interface BudgetSheetProps {

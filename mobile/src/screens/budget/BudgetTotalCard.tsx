@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge, Button, Card, ProgressBar, Row, Text } from '../../components';
 import { capitalizeText, joinDetails, useMoneyFormatter } from '../../format';
-import { useCanEdit } from '../../hooks/useCanEdit';
+import { useCanEdit } from '../../hooks/trip-list-hooks';
 import { SPACING } from '../../theme';
 import { BudgetLimitSheet } from './BudgetLimitSheet';
 import { TripCurrencySheet } from './TripCurrencySheet';

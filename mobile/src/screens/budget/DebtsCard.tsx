@@ -3,9 +3,9 @@ import HandCoins from 'lucide-react-native/icons/hand-coins';
 import type { ReactElement } from 'react';
 import { Button, Card, ListRow, useRunAction } from '../../components';
 import { capitalizeText, useMoneyFormatter } from '../../format';
-import { useCanEdit } from '../../hooks/useCanEdit';
-import { useCommitChangeSet } from '../../hooks/useCommitChangeSet';
-import { useTripState } from '../../hooks/useTripState';
+import { useCanEdit } from '../../hooks/trip-list-hooks';
+import { useCommitChangeSet } from '../../hooks/edit-hooks';
+import { useTripState } from '../../hooks/open-trip-hooks';
 import { useMemberNames } from './useMemberNames';
 
 export interface DebtsCardProps {

@@ -20,7 +20,7 @@ import {
   type ListRowProps,
 } from '../../components';
 import { capitalizeText, joinDetails, useMoneyFormatter } from '../../format';
-import { useCanEdit } from '../../hooks/useCanEdit';
+import { useCanEdit } from '../../hooks/trip-list-hooks';
 import { CATEGORY_ICONS } from './category-icons';
 import { useDeleteExpense } from './useDeleteExpense';
 import { useMemberNames } from './useMemberNames';

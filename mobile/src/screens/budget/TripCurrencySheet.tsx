@@ -11,8 +11,8 @@ import {
   useZodForm,
 } from '../../components';
 import { useMoneyFormatter } from '../../format';
-import { useCommitChangeSet } from '../../hooks/useCommitChangeSet';
-import { useLiveRecords } from '../../hooks/useLiveRecords';
+import { useCommitChangeSet } from '../../hooks/edit-hooks';
+import { useLiveRecords } from '../../hooks/open-trip-hooks';
 import type { BudgetSheetProps } from './BudgetLimitSheet';
 import { CurrencyField } from './CurrencyField';
 import { readParsedNumber } from './read-parsed-number';

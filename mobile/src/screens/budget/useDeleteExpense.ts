@@ -1,5 +1,5 @@
 import { buildDeleteOp, isSettlement, type Expense } from '@daybyday/core';
-import { useCommitChangeSet } from '../../hooks/useCommitChangeSet';
+import { useCommitChangeSet } from '../../hooks/edit-hooks';
 
 export function useDeleteExpense(tripId: string): (expense: Expense) => Promise<unknown> {
   const commitChangeSet = useCommitChangeSet(tripId);

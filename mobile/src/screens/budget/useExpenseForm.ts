@@ -10,9 +10,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDiscardPrompt, useFormSubmit, useZodForm, type FormSubmission } from '../../components';
 import { useMoneyFormatter } from '../../format';
-import { useCommitChangeSet } from '../../hooks/useCommitChangeSet';
+import { useCommitChangeSet } from '../../hooks/edit-hooks';
 import { useNow } from '../../hooks/useNow';
-import { useTripState } from '../../hooks/useTripState';
+import { useTripState } from '../../hooks/open-trip-hooks';
 import {
   convertToFormValues,
   createExpenseFormSchema,

@@ -1,6 +1,6 @@
 import type { TripMember } from '@daybyday/core';
-import { useLiveRecords } from '../../hooks/useLiveRecords';
-import { useUser } from '../../hooks/useUser';
+import { useLiveRecords } from '../../hooks/open-trip-hooks';
+import { useUser } from '../../hooks/session-hooks';
 
 export interface MemberNames {
   activeMembers: TripMember[];

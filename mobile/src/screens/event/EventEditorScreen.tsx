@@ -1,7 +1,7 @@
 import { createId } from '@daybyday/core';
 import { useState, type ReactElement } from 'react';
-import { useTripState } from '../../hooks/useTripState';
-import type { RouteProps } from '../../navigation/routes';
+import { useTripState } from '../../hooks/open-trip-hooks';
+import type { RouteProps } from '../../routes/routes';
 import { EventEditor } from './editor/EventEditor';
 import { getInitialValues } from './editor/initial-values';
 import { MissingEventScreen } from './MissingEventScreen';

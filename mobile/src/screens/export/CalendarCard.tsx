@@ -3,7 +3,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { Banner, Button, Card, ListRow, useRunAction } from '../../components';
-import { usePlatform } from '../../context/PlatformContext';
+import { usePlatform } from '../../platform/PlatformContext';
 import { CALENDAR_ENTRY_IDS } from '../../export/write-calendar';
 import { formatCount } from '../../format';
 import { useDeviceValues } from '../../hooks/useDeviceValues';

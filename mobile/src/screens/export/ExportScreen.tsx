@@ -2,11 +2,11 @@ import type { TripPlan } from '@daybyday/core';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { Button, Card, ListRow, Screen, Text, useBusyAction } from '../../components';
-import { usePlatform } from '../../context/PlatformContext';
+import { usePlatform } from '../../platform/PlatformContext';
 import { renderItineraryHtml } from '../../export/itinerary-html';
 import { useFormatters } from '../../format';
-import { useTripPlan } from '../../hooks/useTripPlan';
-import type { RouteProps } from '../../navigation/routes';
+import { useTripPlan } from '../../hooks/open-trip-hooks';
+import type { RouteProps } from '../../routes/routes';
 import { CalendarCard } from './CalendarCard';
 
 function PdfCard({ plan }: { plan: TripPlan }): ReactElement {

@@ -1,11 +1,11 @@
 import type { PlanEvent } from '@daybyday/core';
 import { useState } from 'react';
 import { getErrorMessage } from '../../api/errors';
-import { usePlatform } from '../../context/PlatformContext';
+import { usePlatform } from '../../platform/PlatformContext';
 import { buildCalendarEntry } from '../../export/calendar-entry';
 import { writeCalendarEntries } from '../../export/write-calendar';
 import { formatCount, useFormatters } from '../../format';
-import { useUserData } from '../../hooks/useUserData';
+import { useUserData } from '../../hooks/session-hooks';
 import { NoWritableCalendarError } from '../../platform/schedule-services';
 
 type CalendarExportState =

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactElement } from 'react';
 import { IconButton } from '../../components';
-import { useConversation, useConversationState } from '../../guide/useConversation';
+import { useConversation, useConversationState } from '../../hooks/guide-hooks';
 import { ConsentSheet } from './ConsentSheet';
 
 /** Opens the consent sheet, which also opens by itself when a request needs consent. */

@@ -1,7 +1,7 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactElement } from 'react';
 import { ListRow } from '../../components';
-import { useAiConsent } from '../../guide/useAiConsent';
+import { useAiConsent } from './consent/useAiConsent';
 import { ConsentSheet } from './ConsentSheet';
 
 /** The row in Settings that shows and changes the consent. */

@@ -2,7 +2,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { BottomSheet, Button, Card, ListRow, Stack, Text } from '../../components';
-import { useAiConsent } from '../../guide/useAiConsent';
+import { useAiConsent } from './consent/useAiConsent';
 
 interface ConsentSheetProps {
   isOpen: boolean;

@@ -3,8 +3,8 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { getApiErrorCode, getErrorMessage, getHttpStatus } from '../../api/errors';
 import { Banner } from '../../components';
-import { useConversation, useConversationState } from '../../guide/useConversation';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useConversation, useConversationState } from '../../hooks/guide-hooks';
+import { useIsOnline } from '../../hooks/sync-hooks';
 
 /** A timeout, a dropped connection and a server failure all read the same. */
 function describeFailure(error: unknown): string {

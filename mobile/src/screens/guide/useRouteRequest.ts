@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useRunAction } from '../../components';
-import { usePlatform } from '../../context/PlatformContext';
+import { usePlatform } from '../../platform/PlatformContext';
 import { listOpenDraftCards, type ChatTurn } from '../../guide/turns';
-import { useConversation, useConversationState } from '../../guide/useConversation';
-import type { RouteProps } from '../../navigation/routes';
+import { useConversation, useConversationState } from '../../hooks/guide-hooks';
+import type { RouteProps } from '../../routes/routes';
 import type { DialogRequest } from '../../platform/device-services';
-import { useDecideCards } from './useDecideCards';
+import { useDecideCards } from './cards/useDecideCards';
 
 const OPEN_DRAFT_DIALOG: DialogRequest<'redraft'> = {
   title: 'You already have a draft',

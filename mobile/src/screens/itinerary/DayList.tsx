@@ -3,9 +3,9 @@ import type { ViewToken } from '@shopify/flash-list';
 import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScreenList, Stack, Text, useBusyAction, useScreenContentStyle } from '../../components';
-import { useCanEdit } from '../../hooks/useCanEdit';
-import { useUserData } from '../../hooks/useUserData';
-import { useUsualHighs } from '../../hooks/useUsualHighs';
+import { useCanEdit } from '../../hooks/trip-list-hooks';
+import { useUserData } from '../../hooks/session-hooks';
+import { useAverageHighTemperatures } from '../../hooks/useAverageHighTemperatures';
 import { SPACING } from '../../theme';
 import { DaySection } from './DaySection';
 import { DaySheets, type DaySheetState } from './DaySheets';
@@ -29,7 +29,7 @@ export const DayList = memo(function DayList(props: DayListProps): ReactElement 
   const { sync } = useUserData();
   const { runAction, isBusy: isRefreshing } = useBusyAction();
   const timelines = useMemo(() => buildDayTimelines(plan), [plan]);
-  const usualHighs = useUsualHighs(plan);
+  const averageHighs = useAverageHighTemperatures(plan);
   const [sheetState, setSheetState] = useState<DaySheetState | null>(null);
   const [listHeight, setListHeight] = useState(0);
   const canEdit = useCanEdit(plan.id);
@@ -66,7 +66,7 @@ export const DayList = memo(function DayList(props: DayListProps): ReactElement 
               timeline={item}
               tripId={plan.id}
               tripTimezone={plan.timezone}
-              usualHighC={usualHighs[index]}
+              averageHighC={averageHighs[index]}
               listRef={listRef}
               onOpenSheet={setSheetState}
             />

@@ -11,8 +11,8 @@ import {
   useZodForm,
 } from '../../components';
 import { useFormatters } from '../../format';
-import { useCanEdit } from '../../hooks/useCanEdit';
-import { useCommitChangeSet } from '../../hooks/useCommitChangeSet';
+import { useCanEdit } from '../../hooks/trip-list-hooks';
+import { useCommitChangeSet } from '../../hooks/edit-hooks';
 
 export interface DayNoteSheetProps {
   tripId: string;

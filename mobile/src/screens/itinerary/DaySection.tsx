@@ -6,7 +6,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Card, IconButton, Row, SectionHeader, Stack, Text } from '../../components';
 import { joinDetails, useFormatters } from '../../format';
-import { useCanEdit } from '../../hooks/useCanEdit';
+import { useCanEdit } from '../../hooks/trip-list-hooks';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme';
 import { DayNote } from './DayNote';
 import type { DaySheetState } from './DaySheets';
@@ -20,7 +20,7 @@ export interface DaySectionProps {
   timeline: DayTimeline;
   tripId: string;
   tripTimezone: string;
-  usualHighC: number | undefined;
+  averageHighC: number | undefined;
   listRef: DayListRef;
   onOpenSheet: (state: DaySheetState) => void;
 }
@@ -52,13 +52,13 @@ function DayFooter({ day, tripId, onOpenSheet }: DayFooterProps): ReactElement {
 }
 
 export const DaySection = memo(function DaySection(props: DaySectionProps): ReactElement {
-  const { timeline, tripId, tripTimezone, usualHighC, listRef, onOpenSheet } = props;
+  const { timeline, tripId, tripTimezone, averageHighC, listRef, onOpenSheet } = props;
   const { day, entries, plannedMinutes } = timeline;
   const { formatDayTitle, formatDuration, formatTemperature } = useFormatters();
   const canEdit = useCanEdit(tripId);
   const detail = joinDetails(
     plannedMinutes > 0 && formatDuration(plannedMinutes),
-    usualHighC !== undefined && `usually ${formatTemperature(usualHighC)}`,
+    averageHighC !== undefined && `usually ${formatTemperature(averageHighC)}`,
   );
   return (
     <Stack gap="sm">

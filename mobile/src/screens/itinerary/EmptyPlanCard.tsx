@@ -3,7 +3,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Stack, Text } from '../../components';
-import { useCanEdit } from '../../hooks/useCanEdit';
+import { useCanEdit } from '../../hooks/trip-list-hooks';
 import { SPACING } from '../../theme';
 
 export function EmptyPlanCard({ tripId }: { tripId: string }): ReactElement {

@@ -8,8 +8,8 @@ import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Badge, Button, Row, type ButtonProps } from '../../components';
 import { formatCount } from '../../format';
-import { useCanEdit } from '../../hooks/useCanEdit';
-import { useTripPlan } from '../../hooks/useTripPlan';
+import { useCanEdit } from '../../hooks/trip-list-hooks';
+import { useTripPlan } from '../../hooks/open-trip-hooks';
 import { MoreMenu } from './MoreMenu';
 
 interface TripProps {

@@ -4,7 +4,7 @@ import { act, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { pressControl } from '../../../test/render-actions';
 import { renderScreen } from '../../../test/render-app';
-import * as entryText from '../../components/event/describe-entry';
+import * as entryText from '../../format/describe-entry';
 
 const ONE_EVENT_A_DAY = { events: [{ dayIndex: 0 }, { dayIndex: 1 }, { dayIndex: 2 }] };
 

@@ -9,8 +9,8 @@ import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { ActionMenu, useUndoLatestChange, type MenuAction } from '../../components';
-import { useCanEdit } from '../../hooks/useCanEdit';
-import { useUndo } from '../../hooks/useUndo';
+import { useCanEdit } from '../../hooks/trip-list-hooks';
+import { useUndo } from '../../hooks/edit-hooks';
 
 export interface MoreMenuProps {
   tripId: string;

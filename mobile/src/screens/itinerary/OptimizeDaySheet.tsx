@@ -2,10 +2,10 @@ import { optimizeDay, type DayOptimization, type PlanDay } from '@daybyday/core'
 import { useMemo, type ReactElement } from 'react';
 import { BottomSheet, Button, Card, Text, useRunAction } from '../../components';
 import { MoveList } from '../../components/event';
-import { usePlatform } from '../../context/PlatformContext';
+import { usePlatform } from '../../platform/PlatformContext';
 import { useFormatters } from '../../format';
-import { useCommitChangeSet } from '../../hooks/useCommitChangeSet';
-import { useTripState } from '../../hooks/useTripState';
+import { useCommitChangeSet } from '../../hooks/edit-hooks';
+import { useTripState } from '../../hooks/open-trip-hooks';
 
 export interface OptimizeDaySheetProps {
   tripId: string;

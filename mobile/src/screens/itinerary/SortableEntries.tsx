@@ -2,7 +2,7 @@ import type { TimelineEntry } from '@daybyday/core';
 import { memo, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
-import { usePlatform } from '../../context/PlatformContext';
+import { usePlatform } from '../../platform/PlatformContext';
 import { ANIMATION_DURATION_MS, RADII, SPACING, useTheme } from '../../theme';
 import { DRAG_ACTIVATION_DELAY_MS, EditableRow } from './EditableRow';
 import { TimelineRow } from './TimelineRow';

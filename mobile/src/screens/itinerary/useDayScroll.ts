@@ -2,7 +2,7 @@ import { convertToWallClock, type DayTimeline, type TripPlan } from '@daybyday/c
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useAnimatedRef, type AnimatedRef } from 'react-native-reanimated';
-import type { RootParamList } from '../../navigation/routes';
+import type { RootParamList } from '../../routes/routes';
 
 /** An animated ref, so that a drag near the list's edge can scroll it from the UI thread. */
 export type DayListRef = AnimatedRef<FlashListRef<DayTimeline>>;

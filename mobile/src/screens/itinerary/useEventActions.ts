@@ -10,8 +10,8 @@ import {
 } from '@daybyday/core';
 import { UserFacingError } from '../../api/errors';
 import { useRunAction } from '../../components';
-import { usePlatform } from '../../context/PlatformContext';
-import { useCommitChangeSet } from '../../hooks/useCommitChangeSet';
+import { usePlatform } from '../../platform/PlatformContext';
+import { useCommitChangeSet } from '../../hooks/edit-hooks';
 
 /** Each shows a refusal or a failure in a toast, and never rejects. */
 interface EventActions {

@@ -3,7 +3,7 @@ import { useContext, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActionMenu, BodyInsetContext, Card, type MenuAction } from '../../components';
 import { getEventIcon } from '../../components/event';
-import { usePlatform } from '../../context/PlatformContext';
+import { usePlatform } from '../../platform/PlatformContext';
 import { joinDetails, useFormatters } from '../../format';
 import { SPACING } from '../../theme';
 import { buildPolylines, type PlacePin } from './map-overlays';

@@ -10,7 +10,7 @@ import {
   SwipeToDelete,
   useRunAction,
 } from '../../components';
-import { useCanEdit } from '../../hooks/useCanEdit';
+import { useCanEdit } from '../../hooks/trip-list-hooks';
 import { usePackingActions } from './usePackingActions';
 
 export interface PackingSectionProps {

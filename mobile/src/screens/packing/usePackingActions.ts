@@ -7,7 +7,7 @@ import {
   type PackingItem,
 } from '@daybyday/core';
 import { formatCount } from '../../format';
-import { useCommitChangeSet } from '../../hooks/useCommitChangeSet';
+import { useCommitChangeSet } from '../../hooks/edit-hooks';
 
 export interface PackingActions {
   addItems(items: FieldsInput<'packingItem'>[]): Promise<unknown>;

@@ -13,11 +13,9 @@ import {
   useZodForm,
 } from '../../components';
 import { useAppServices } from '../../context/AppServicesContext';
-import { useSession } from '../../hooks/useSession';
-import { useUser } from '../../hooks/useUser';
-import { useUserData } from '../../hooks/useUserData';
-import { resetToTabs } from '../../navigation/actions';
-import type { RouteProps } from '../../navigation/routes';
+import { useSession, useUser, useUserData } from '../../hooks/session-hooks';
+import { resetToTabs } from '../../routes/actions';
+import type { RouteProps } from '../../routes/routes';
 import { SignInScreen } from '../auth/SignInScreen';
 
 function JoinForm({ initialCode }: { initialCode: string }): ReactElement {

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { removeMember } from '../../api/members';
 import { Button, useBusyAction } from '../../components';
 import { useConfirm } from '../../hooks/useConfirm';
-import { resetToTabs } from '../../navigation/actions';
+import { resetToTabs } from '../../routes/actions';
 import { useMemberRequest } from './useMemberRequest';
 
 export interface LeaveTripButtonProps {

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { ActionMenu, Avatar, ListRow, useBusyAction } from '../../components';
 import { capitalizeText, joinDetails } from '../../format';
 import { useConfirm } from '../../hooks/useConfirm';
-import { useUser } from '../../hooks/useUser';
+import { useUser } from '../../hooks/session-hooks';
 import { listMemberCommands, type MemberCommand } from './member-commands';
 import { getMemberName } from './member-text';
 import { useMemberRequest } from './useMemberRequest';

@@ -1,7 +1,7 @@
 import type { AxiosInstance } from 'axios';
 import { useShowToast } from '../../components';
 import { useAppServices } from '../../context/AppServicesContext';
-import { useUserData } from '../../hooks/useUserData';
+import { useUserData } from '../../hooks/session-hooks';
 
 type SendMemberRequest = (
   sendRequest: (apiClient: AxiosInstance) => Promise<void>,

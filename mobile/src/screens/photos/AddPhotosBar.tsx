@@ -3,8 +3,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { Button, Row } from '../../components';
 import { numberImages } from '../../media/number-images';
-import { useAddFiles } from '../../media/useAddFiles';
-import type { OpenPicker } from '../../media/usePickFiles';
+import { useAddFiles } from '../media/useAddFiles';
+import type { OpenPicker } from '../media/usePickFiles';
 
 const MAX_PHOTOS_PER_PICK = 30;
 

@@ -8,7 +8,7 @@ import {
   useFormSubmit,
   useZodForm,
 } from '../../components';
-import { useCommitChangeSet } from '../../hooks/useCommitChangeSet';
+import { useCommitChangeSet } from '../../hooks/edit-hooks';
 import type { MediaItem } from '../../media/media-items';
 
 interface CaptionSheetProps {

@@ -6,10 +6,10 @@ import StarOff from 'lucide-react-native/icons/star-off';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { Button, IconButton, Row, useRunAction } from '../../components';
-import { useCanEdit } from '../../hooks/useCanEdit';
-import { useCommitChangeSet } from '../../hooks/useCommitChangeSet';
+import { useCanEdit } from '../../hooks/trip-list-hooks';
+import { useCommitChangeSet } from '../../hooks/edit-hooks';
 import type { MediaItem } from '../../media/media-items';
-import { useMediaActions } from '../../media/useMediaActions';
+import { useMediaActions } from '../media/useMediaActions';
 
 interface PhotoActionsProps {
   photo: MediaItem;

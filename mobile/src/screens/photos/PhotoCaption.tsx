@@ -2,7 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button, Stack, Text, Touchable } from '../../components';
-import { useCanEdit } from '../../hooks/useCanEdit';
+import { useCanEdit } from '../../hooks/trip-list-hooks';
 import type { MediaItem } from '../../media/media-items';
 import { CaptionSheet } from './CaptionSheet';
 

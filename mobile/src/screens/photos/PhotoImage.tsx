@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import type { MediaKey, MediaVariant } from '../../media/media-files';
-import { useFileUri } from '../../media/useFileUri';
+import { useFileUri } from '../media/useFileUri';
 
 interface PhotoImageProps {
   photo: MediaKey;

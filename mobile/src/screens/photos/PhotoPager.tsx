@@ -2,7 +2,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { Touchable } from '../../components';
 import type { MediaItem } from '../../media/media-items';
-import { useMediaActions } from '../../media/useMediaActions';
+import { useMediaActions } from '../media/useMediaActions';
 import { PhotoImage } from './PhotoImage';
 
 interface PhotoPagerProps {

@@ -4,11 +4,11 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Icon, IconButton, Touchable } from '../../components';
-import { useCanEdit } from '../../hooks/useCanEdit';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { describeUpload } from '../../media/describe-upload';
+import { useCanEdit } from '../../hooks/trip-list-hooks';
+import { useIsOnline } from '../../hooks/sync-hooks';
+import { describeUpload } from '../media/describe-upload';
 import type { MediaItem } from '../../media/media-items';
-import { useMediaActions } from '../../media/useMediaActions';
+import { useMediaActions } from '../media/useMediaActions';
 import { RADII, SPACING, useTheme } from '../../theme';
 import { PhotoImage } from './PhotoImage';
 

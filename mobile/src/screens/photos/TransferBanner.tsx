@@ -3,13 +3,13 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { Badge, Banner } from '../../components';
-import { useCanEdit } from '../../hooks/useCanEdit';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useUserData } from '../../hooks/useUserData';
-import { describeUpload } from '../../media/describe-upload';
+import { useCanEdit } from '../../hooks/trip-list-hooks';
+import { useIsOnline } from '../../hooks/sync-hooks';
+import { useUserData } from '../../hooks/session-hooks';
+import { describeUpload } from '../media/describe-upload';
 import type { MediaItem } from '../../media/media-items';
-import { useFileUri } from '../../media/useFileUri';
-import { useMediaActions } from '../../media/useMediaActions';
+import { useFileUri } from '../media/useFileUri';
+import { useMediaActions } from '../media/useMediaActions';
 
 interface TransferBannerProps {
   photo: MediaItem;

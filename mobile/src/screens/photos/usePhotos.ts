@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import type { MediaItem } from '../../media/media-items';
-import { useMediaItems } from '../../media/useMediaItems';
+import { useMediaItems } from '../media/useMediaItems';
 
 /** Returns the trip's photos newest first; undefined while they load. */
 export function usePhotos(tripId: string): MediaItem[] | undefined {

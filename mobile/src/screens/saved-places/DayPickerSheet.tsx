@@ -4,8 +4,8 @@ import { useMemo, type ReactElement } from 'react';
 import { BottomSheet, Card, ListRow, Text } from '../../components';
 import { joinDetails, useFormatters } from '../../format';
 import { useNow } from '../../hooks/useNow';
-import { useTripPlan } from '../../hooks/useTripPlan';
-import { describeNearestStop } from '../event/describe-place';
+import { useTripPlan } from '../../hooks/open-trip-hooks';
+import { describeNearestStop } from '../../format/describe-place';
 import { usePlaceActions } from './usePlaceActions';
 
 export interface DayPickerSheetProps {

@@ -5,8 +5,8 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { Badge, Button, Card, IconButton, Row } from '../../components';
-import { useCanEdit } from '../../hooks/useCanEdit';
-import { useOpenDirections } from '../../hooks/useOpenDirections';
+import { useCanEdit } from '../../hooks/trip-list-hooks';
+import { useOpenDirections } from '../../components/event/useOpenDirections';
 import { PlaceSummary } from './PlaceSummary';
 import { usePlaceActions } from './usePlaceActions';
 

@@ -10,7 +10,7 @@ import {
   type TripState,
 } from '@daybyday/core';
 import { useRunAction } from '../../components';
-import { useCommitChangeSet } from '../../hooks/useCommitChangeSet';
+import { useCommitChangeSet } from '../../hooks/edit-hooks';
 
 /** Each shows a failure in a toast, and never rejects. */
 interface PlaceActions {

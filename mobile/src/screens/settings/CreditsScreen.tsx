@@ -1,7 +1,7 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { Card, Icon, ListRow, Screen, SectionHeader, Text, useRunAction } from '../../components';
-import { usePlatform } from '../../context/PlatformContext';
+import { usePlatform } from '../../platform/PlatformContext';
 
 const DATA_SOURCES = [
   {

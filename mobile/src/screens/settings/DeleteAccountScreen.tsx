@@ -6,10 +6,9 @@ import { useAppServices } from '../../context/AppServicesContext';
 import type { TripSummary } from '../../database/trip-types';
 import { formatCount } from '../../format';
 import { useConfirm } from '../../hooks/useConfirm';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useTripSummaries } from '../../hooks/useTripSummaries';
-import { useUser } from '../../hooks/useUser';
-import { useUserData } from '../../hooks/useUserData';
+import { useIsOnline } from '../../hooks/sync-hooks';
+import { useTripSummaries } from '../../hooks/trip-list-hooks';
+import { useUser, useUserData } from '../../hooks/session-hooks';
 import { OwnedTripRow } from './OwnedTripRow';
 
 function isOwnedTrip({ role }: TripSummary): boolean {

@@ -2,7 +2,7 @@ import { userUpdateSchema } from '@daybyday/core';
 import type { ReactElement } from 'react';
 import { BottomSheet, Button, FormTextField, useFormSubmit, useZodForm } from '../../components';
 import { useAppServices } from '../../context/AppServicesContext';
-import { useUser } from '../../hooks/useUser';
+import { useUser } from '../../hooks/session-hooks';
 
 export interface NameSheetProps {
   isOpen: boolean;

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { transferOwnership } from '../../api/members';
 import { ActionMenu, Button, ListRow, useBusyAction } from '../../components';
 import Crown from 'lucide-react-native/icons/crown';
-import { useTrip } from '../../hooks/useTrip';
+import { useTrip } from '../../hooks/open-trip-hooks';
 import { getMemberName } from '../people/member-text';
 import { useMemberRequest } from '../people/useMemberRequest';
 

@@ -3,8 +3,8 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
 import { Card, ListRow, SectionHeader, SelectSheet, SwitchRow } from '../../components';
 import { formatReminderOffset, REMINDER_OFFSETS } from '../../format';
-import { useSettings } from '../../hooks/useSettings';
-import { ReminderBanner } from '../../reminders/ReminderBanner';
+import { useSettings } from '../../hooks/session-hooks';
+import { ReminderBanner } from '../reminders/ReminderBanner';
 
 export function ReminderSettings(): ReactElement {
   const settings = useSettings();

@@ -19,8 +19,8 @@ import {
 import { useAppServices } from '../../context/AppServicesContext';
 import { formatCount } from '../../format';
 import { useConfirm, type Confirmation } from '../../hooks/useConfirm';
-import { useUnsyncedEditCount } from '../../hooks/useUnsyncedEditCount';
-import { useUser } from '../../hooks/useUser';
+import { useUnsyncedEditCount } from '../../hooks/sync-hooks';
+import { useUser } from '../../hooks/session-hooks';
 import { ConsentRow } from '../guide/ConsentRow';
 import { NameSheet } from './NameSheet';
 import { ReminderSettings } from './ReminderSettings';

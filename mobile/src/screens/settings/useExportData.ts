@@ -1,11 +1,9 @@
 import { fetchAccountExport } from '../../api/users';
 import { useShowToast } from '../../components';
 import { useAppServices } from '../../context/AppServicesContext';
-import { usePlatform } from '../../context/PlatformContext';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useSettings } from '../../hooks/useSettings';
-import { useUser } from '../../hooks/useUser';
-import { useUserData } from '../../hooks/useUserData';
+import { usePlatform } from '../../platform/PlatformContext';
+import { useIsOnline } from '../../hooks/sync-hooks';
+import { useSettings, useUser, useUserData } from '../../hooks/session-hooks';
 import { collectTripData } from './collect-trip-data';
 
 /** Returns a function that offers all of the user's data to the share sheet as one JSON file. */

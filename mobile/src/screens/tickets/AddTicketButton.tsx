@@ -6,8 +6,8 @@ import { useState, type ReactElement } from 'react';
 import { ActionMenu, Button, type MenuAction } from '../../components';
 import type { MediaTarget } from '../../media/media-editor';
 import { numberImages } from '../../media/number-images';
-import { useAddFiles } from '../../media/useAddFiles';
-import type { OpenPicker } from '../../media/usePickFiles';
+import { useAddFiles } from '../media/useAddFiles';
+import type { OpenPicker } from '../media/usePickFiles';
 
 interface AddTicketButtonProps {
   target: MediaTarget;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Card, SectionHeader, Text } from '../../components';
-import { useCanEdit } from '../../hooks/useCanEdit';
-import { useMediaItems } from '../../media/useMediaItems';
+import { useCanEdit } from '../../hooks/trip-list-hooks';
+import { useMediaItems } from '../media/useMediaItems';
 import { AddTicketButton } from './AddTicketButton';
 import { TicketRow } from './TicketRow';
 

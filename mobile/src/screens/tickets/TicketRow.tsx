@@ -6,11 +6,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { ActionMenu, IconButton, ListRow, type MenuAction } from '../../components';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { describeUpload } from '../../media/describe-upload';
+import { useIsOnline } from '../../hooks/sync-hooks';
+import { describeUpload } from '../media/describe-upload';
 import type { MediaItem } from '../../media/media-items';
-import { useFileUri } from '../../media/useFileUri';
-import { useMediaActions } from '../../media/useMediaActions';
+import { useFileUri } from '../media/useFileUri';
+import { useMediaActions } from '../media/useMediaActions';
 import { useTheme, type Tone } from '../../theme';
 
 interface TicketRowProps {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMediaActions } from '../../media/useMediaActions';
-import { useMediaItems } from '../../media/useMediaItems';
+import { useMediaActions } from '../media/useMediaActions';
+import { useMediaItems } from '../media/useMediaItems';
 
 interface EventTicket {
   ticketCount: number;

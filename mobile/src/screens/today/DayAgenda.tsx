@@ -7,7 +7,7 @@ import { memo, type ReactElement } from 'react';
 import { Card, ListRow, SectionHeader } from '../../components';
 import { EventRow } from '../../components/event';
 import { useFormatters, type Formatters } from '../../format';
-import { ReminderBanner } from '../../reminders/ReminderBanner';
+import { ReminderBanner } from '../reminders/ReminderBanner';
 import { describeCurrentStop, describeNextStop, type StopDescription } from './describe-stop';
 import { StopCard } from './StopCard';
 

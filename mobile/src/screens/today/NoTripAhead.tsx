@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
 import { Button, EmptyState, LoadingState, Screen } from '../../components';
-import { useIsFirstSyncRunning } from '../../hooks/useIsFirstSyncRunning';
+import { useIsFirstSyncRunning } from '../../hooks/sync-hooks';
 
 export function NoTripAhead(): ReactElement {
   const { navigate } = useNavigation();

@@ -14,9 +14,9 @@ import {
   Text,
   Touchable,
 } from '../../components';
-import { describeEntry } from '../../components/event/describe-entry';
+import { describeEntry } from '../../format/describe-entry';
 import { EVENT_LABELS, joinDetails, useFormatters } from '../../format';
-import { useOpenDirections } from '../../hooks/useOpenDirections';
+import { useOpenDirections } from '../../components/event/useOpenDirections';
 import { useEventTicket } from '../tickets/useEventTicket';
 import type { StopDescription } from './describe-stop';
 

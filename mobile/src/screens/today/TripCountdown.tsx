@@ -24,8 +24,8 @@ import {
   Touchable,
 } from '../../components';
 import { formatCount, joinDetails, useFormatters } from '../../format';
-import { useLiveRecords } from '../../hooks/useLiveRecords';
-import { ReminderBanner } from '../../reminders/ReminderBanner';
+import { useLiveRecords } from '../../hooks/open-trip-hooks';
+import { ReminderBanner } from '../reminders/ReminderBanner';
 import { PackingProgress } from '../packing/PackingProgress';
 import { getTripTiming } from '../trips/trip-timing';
 import { describeNextStop } from './describe-stop';

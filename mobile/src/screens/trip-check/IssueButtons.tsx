@@ -10,9 +10,9 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, useBusyAction, type ButtonProps } from '../../components';
-import { usePlatform } from '../../context/PlatformContext';
+import { usePlatform } from '../../platform/PlatformContext';
 import { useFormatters } from '../../format';
-import { useCommitChangeSet } from '../../hooks/useCommitChangeSet';
+import { useCommitChangeSet } from '../../hooks/edit-hooks';
 import { getManualFix } from './manual-fix';
 
 interface IssueProps {

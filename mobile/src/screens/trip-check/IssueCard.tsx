@@ -12,7 +12,7 @@ import { StyleSheet } from 'react-native';
 import { Card, IconTile, Row, Stack, Text } from '../../components';
 import { MoveList } from '../../components/event';
 import { capitalizeText, joinDetails, useFormatters } from '../../format';
-import { useCanEdit } from '../../hooks/useCanEdit';
+import { useCanEdit } from '../../hooks/trip-list-hooks';
 import { ISSUE_ICONS, SEVERITY_STYLES } from './issue-styles';
 import { AskGuideButton, ExtendStayButton, FixButton, ManualFixButton } from './IssueButtons';
 

@@ -5,7 +5,7 @@ import {
   type TripIssue,
   type TripPlan,
 } from '@daybyday/core';
-import type { RootParamList } from '../../navigation/routes';
+import type { RootParamList } from '../../routes/routes';
 
 /** The screen on which the user fixes an issue that has no one-tap fix. */
 export type ManualFix = { label: string } & (

@@ -9,14 +9,14 @@ import {
   useRunAction,
   useShowToast,
   useZodForm,
+  InvalidFieldHint,
 } from '../../components';
 import { useConfirm } from '../../hooks/useConfirm';
-import { useTripPlan } from '../../hooks/useTripPlan';
-import { useTripRole } from '../../hooks/useTripRole';
-import { useUserData } from '../../hooks/useUserData';
-import { resetToTabs } from '../../navigation/actions';
-import type { RouteProps } from '../../navigation/routes';
-import { InvalidFieldHint } from '../event/InvalidFieldHint';
+import { useTripPlan } from '../../hooks/open-trip-hooks';
+import { useTripRole } from '../../hooks/trip-list-hooks';
+import { useUserData } from '../../hooks/session-hooks';
+import { resetToTabs } from '../../routes/actions';
+import type { RouteProps } from '../../routes/routes';
 import { tripFormSchema } from './trip-form-schema';
 import { TripForm } from './TripForm';
 import { useSaveTrip } from './useSaveTrip';

@@ -1,13 +1,19 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactElement } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Button, Screen, useDiscardPrompt, useFormSubmit, useZodForm } from '../../components';
-import { usePlatform } from '../../context/PlatformContext';
-import { useUserData } from '../../hooks/useUserData';
-import { resetToTabs } from '../../navigation/actions';
-import type { RouteProps } from '../../navigation/routes';
+import {
+  Button,
+  Screen,
+  useDiscardPrompt,
+  useFormSubmit,
+  useZodForm,
+  InvalidFieldHint,
+} from '../../components';
+import { usePlatform } from '../../platform/PlatformContext';
+import { useUserData } from '../../hooks/session-hooks';
+import { resetToTabs } from '../../routes/actions';
+import type { RouteProps } from '../../routes/routes';
 import type { RegionalSettings } from '../../platform/device-services';
-import { InvalidFieldHint } from '../event/InvalidFieldHint';
 import { tripFormSchema, type TripFormValues } from './trip-form-schema';
 import { TripForm } from './TripForm';
 import { useResolveDestination } from './useResolveDestination';

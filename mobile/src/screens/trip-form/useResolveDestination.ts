@@ -1,7 +1,7 @@
 import { searchPlaces } from '../../api/places';
 import { useAppServices } from '../../context/AppServicesContext';
-import { usePlatform } from '../../context/PlatformContext';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePlatform } from '../../platform/PlatformContext';
+import { useIsOnline } from '../../hooks/sync-hooks';
 import { formatCity, getCityValues, isUnambiguousMatch } from './destination';
 import type { TripFormValues } from './trip-form-schema';
 

@@ -8,8 +8,8 @@ import {
   type TripState,
 } from '@daybyday/core';
 import { UserFacingError } from '../../api/errors';
-import { usePlatform } from '../../context/PlatformContext';
-import { useCommitChangeSet } from '../../hooks/useCommitChangeSet';
+import { usePlatform } from '../../platform/PlatformContext';
+import { useCommitChangeSet } from '../../hooks/edit-hooks';
 import { askDateChange, type DateChangeAnswers } from './ask-date-change';
 import type { TripFormValues } from './trip-form-schema';
 import { useResolveDestination } from './useResolveDestination';

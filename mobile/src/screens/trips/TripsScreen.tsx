@@ -14,11 +14,10 @@ import {
   SyncNoticeBanner,
   useBusyAction,
 } from '../../components';
-import { useIsFirstSyncRunning } from '../../hooks/useIsFirstSyncRunning';
+import { useIsFirstSyncRunning, useSyncErrorMessage } from '../../hooks/sync-hooks';
 import { useNow } from '../../hooks/useNow';
-import { useSyncErrorMessage } from '../../hooks/useSyncErrorMessage';
-import { useTrips } from '../../hooks/useTrips';
-import { useUserData } from '../../hooks/useUserData';
+import { useTrips } from '../../hooks/trip-list-hooks';
+import { useUserData } from '../../hooks/session-hooks';
 import { getTripTiming } from './trip-timing';
 import { TripCard, type TripCardProps } from './TripCard';
 

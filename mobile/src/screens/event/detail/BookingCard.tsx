@@ -9,11 +9,11 @@ import {
   Stack,
   Text,
   useRunAction,
+  Columns,
 } from '../../../components';
 import { listBookingFacts, useFormatters } from '../../../format';
-import { useCanEdit } from '../../../hooks/useCanEdit';
-import { useCommitChangeSet } from '../../../hooks/useCommitChangeSet';
-import { Columns } from '../Columns';
+import { useCanEdit } from '../../../hooks/trip-list-hooks';
+import { useCommitChangeSet } from '../../../hooks/edit-hooks';
 import type { EventProps } from './event-props';
 
 function MismatchBanner({

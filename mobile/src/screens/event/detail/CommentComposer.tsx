@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { AccessibilityInfo } from 'react-native';
 import { FormTextField, IconButton, Row, Stack, useFormSubmit } from '../../../components';
-import { useCommitChangeSet } from '../../../hooks/useCommitChangeSet';
+import { useCommitChangeSet } from '../../../hooks/edit-hooks';
 import type { EventProps } from './event-props';
 
 export interface CommentComposerProps extends EventProps {

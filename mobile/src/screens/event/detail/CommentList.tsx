@@ -12,10 +12,10 @@ import {
   useBusyAction,
 } from '../../../components';
 import { useFormatters } from '../../../format';
-import { useCanEdit } from '../../../hooks/useCanEdit';
-import { useCommitChangeSet } from '../../../hooks/useCommitChangeSet';
-import { useLiveRecords } from '../../../hooks/useLiveRecords';
-import { useUser } from '../../../hooks/useUser';
+import { useCanEdit } from '../../../hooks/trip-list-hooks';
+import { useCommitChangeSet } from '../../../hooks/edit-hooks';
+import { useLiveRecords } from '../../../hooks/open-trip-hooks';
+import { useUser } from '../../../hooks/session-hooks';
 import { getMemberName } from '../../people/member-text';
 import type { EventProps } from './event-props';
 

@@ -1,7 +1,6 @@
 import { checkTrip } from '@daybyday/core';
 import type { ReactElement } from 'react';
-import { useTripPlan } from '../../../hooks/useTripPlan';
-import { useTripState } from '../../../hooks/useTripState';
+import { useTripPlan, useTripState } from '../../../hooks/open-trip-hooks';
 import { IssueCard } from '../../trip-check/IssueCard';
 import type { EventProps } from './event-props';
 

@@ -6,12 +6,12 @@ import type { ReactElement } from 'react';
 import { Card, Row, Text } from '../../../components';
 import { CardButton } from '../../../components/event';
 import { useFormatters } from '../../../format';
-import { useCanEdit } from '../../../hooks/useCanEdit';
-import { useOpenDirections } from '../../../hooks/useOpenDirections';
-import { useTripState } from '../../../hooks/useTripState';
+import { useCanEdit } from '../../../hooks/trip-list-hooks';
+import { useOpenDirections } from '../../../components/event/useOpenDirections';
+import { useTripState } from '../../../hooks/open-trip-hooks';
 import { PlaceSummary } from '../../saved-places/PlaceSummary';
 import { usePlaceActions } from '../../saved-places/usePlaceActions';
-import { describePlaceHours } from '../describe-place';
+import { describePlaceHours } from '../../../format/describe-place';
 import type { EventProps } from './event-props';
 
 interface PlaceCardProps {

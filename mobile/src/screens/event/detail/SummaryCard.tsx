@@ -4,7 +4,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, Icon, Row, Stack, Text, type IconComponent } from '../../../components';
+import { Card, Icon, Row, Stack, Text, type IconComponent, Columns } from '../../../components';
 import {
   describeLength,
   formatReminderOffset,
@@ -14,8 +14,7 @@ import {
   useFormatters,
   type EventBoundary,
 } from '../../../format';
-import { useSettings } from '../../../hooks/useSettings';
-import { Columns } from '../Columns';
+import { useSettings } from '../../../hooks/session-hooks';
 import type { EventProps } from './event-props';
 
 /** "AM" and "PM" are small, so that two times fit side by side. */

@@ -6,9 +6,9 @@ import {
   DateTimeField,
   FormTextField,
   SwitchRow,
+  Columns,
 } from '../../../components';
 import { EVENT_LABELS } from '../../../format';
-import { Columns } from '../Columns';
 import type { EventFormProps } from './useEventForm';
 
 interface BookingTimeFieldProps extends EventFormProps {

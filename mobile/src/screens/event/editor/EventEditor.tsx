@@ -6,11 +6,17 @@ import {
 } from '@daybyday/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Banner, Button, Screen, useDiscardPrompt, useFormSubmit } from '../../../components';
+import {
+  Banner,
+  Button,
+  Screen,
+  useDiscardPrompt,
+  useFormSubmit,
+  InvalidFieldHint,
+} from '../../../components';
 import { useFormatters } from '../../../format';
-import { useCanEdit } from '../../../hooks/useCanEdit';
-import { useCommitChangeSet } from '../../../hooks/useCommitChangeSet';
-import { InvalidFieldHint } from '../InvalidFieldHint';
+import { useCanEdit } from '../../../hooks/trip-list-hooks';
+import { useCommitChangeSet } from '../../../hooks/edit-hooks';
 import { EventFields } from './EventFields';
 import { useEventForm } from './useEventForm';
 

@@ -1,9 +1,8 @@
 import { getZoneChanges } from '@daybyday/core';
 import type { ReactElement } from 'react';
-import { Badge, DateTimeField, TimezoneField } from '../../../components';
+import { Badge, DateTimeField, TimezoneField, Columns } from '../../../components';
 import { getEventIcon } from '../../../components/event';
 import { useFormatters } from '../../../format';
-import { Columns } from '../Columns';
 import { DurationField } from './DurationField';
 import { DayField, StartTimeField, StartZoneField } from './StartFields';
 import type { EventFormProps } from './useEventForm';

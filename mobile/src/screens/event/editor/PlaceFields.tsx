@@ -8,7 +8,7 @@ import {
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactElement } from 'react';
 import { PickerField } from '../../../components';
-import { PlacePickerSheet } from '../place-picker/PlacePickerSheet';
+import { PlacePickerSheet } from '../../place-picker/PlacePickerSheet';
 import type { EventFormProps } from './useEventForm';
 
 export interface PlaceFieldsProps extends EventFormProps {

@@ -2,7 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import { SelectField } from '../../../components';
 import { formatReminderOffset, REMINDER_OFFSETS } from '../../../format';
-import { useSettings } from '../../../hooks/useSettings';
+import { useSettings } from '../../../hooks/session-hooks';
 import type { EventFormProps } from './useEventForm';
 
 export function ReminderField({ form }: EventFormProps): ReactElement {

@@ -1,8 +1,7 @@
 import { addDaysToDate, countDaysBetween, MAX_TRIP_DAYS } from '@daybyday/core';
 import type { ReactElement } from 'react';
-import { DateTimeField, Stepper } from '../../../components';
+import { DateTimeField, Stepper, Columns } from '../../../components';
 import { getUntimedLabel } from '../../../format';
-import { Columns } from '../Columns';
 import { DayField, StartTimeField, StartZoneField } from './StartFields';
 import type { EventFormProps } from './useEventForm';
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Columns } from '../Columns';
+import { Columns } from '../../../components';
 import { DurationField } from './DurationField';
 import { DayField, StartTimeField, StartZoneField } from './StartFields';
 import type { EventFormProps } from './useEventForm';

@@ -7,7 +7,7 @@ import {
   type EventFormValues,
   type TripState,
 } from '@daybyday/core';
-import type { EventPrefill, RootParamList } from '../../../navigation/routes';
+import type { EventPrefill, RootParamList } from '../../../routes/routes';
 
 /** A place without coordinates cannot be stored, so the title or the note keeps its name. */
 function createNewValues(state: TripState, dayId: string, prefill: EventPrefill): EventFormValues {

@@ -1,0 +1,57 @@
+import { Injectable } from '@nestjs/common';
+import { eq } from 'drizzle-orm';
+import { AppleTokensService } from '../auth/providers/apple-tokens.service.ts';
+import { SessionsService } from '../auth/sessions/sessions.service.ts';
+import { DatabaseService } from '../database/database.service.ts';
+import { MediaService } from '../media/media.service.ts';
+import { saveMembers } from '../members/member-records.ts';
+import { changeSets } from '../trips/change-sets.table.ts';
+import { TripDeletionService } from '../trips/trip-deletion.service.ts';
+import { TripStore } from '../trips/trip-store.ts';
+import { lockUserTrips, type Membership } from './lock-user-trips.ts';
+import { lockUser } from '../users/user-queries.ts';
+import { users } from '../users/users.table.ts';
+
+/** Companions see this beside the comments and expenses of a deleted account. */
+export const DELETED_MEMBER_NAME = 'Former member';
+
+@Injectable()
+export class AccountDeletionService {
+  constructor(
+    private readonly appleTokens: AppleTokensService,
+    private readonly database: DatabaseService,
+    private readonly media: MediaService,
+    private readonly sessions: SessionsService,
+    private readonly tripDeletion: TripDeletionService,
+    private readonly tripStore: TripStore,
+  ) {}
+
+  /** The user's devices, also one that loses this response, are told by their next refresh. */
+  async deleteAccount(userId: string): Promise<void> {
+    await this.database.runInTransaction(async (transaction) => {
+      const user = await lockUser(transaction, userId);
+      for (const membership of await lockUserTrips(this.tripStore, transaction, userId)) {
+        await this.eraseMembership(userId, membership);
+      }
+      await transaction.orm.delete(changeSets).where(eq(changeSets.authorId, userId));
+      await this.sessions.revokeUserSessions(transaction, userId);
+      await this.sessions.deleteOrphanedSessions(transaction);
+      // Foreign keys detach the user's sessions and Apple tokens, and delete their other rows.
+      await transaction.orm.delete(users).where(eq(users.id, userId));
+      if (user.provider === 'apple') {
+        transaction.runAfterCommit(() => this.appleTokens.startRevocation());
+      }
+    });
+  }
+
+  private async eraseMembership(userId: string, { trip, member }: Membership): Promise<void> {
+    if (member.role === 'owner') {
+      await this.tripDeletion.eraseTrip(trip);
+      return;
+    }
+    await this.media.deletePrivateAttachments(trip, userId);
+    await saveMembers(trip, userId, [
+      { ...member, status: 'removed', displayName: DELETED_MEMBER_NAME, inviteEmail: '' },
+    ]);
+  }
+}

@@ -1,0 +1,16 @@
+import { Module } from '@nestjs/common';
+import { AuthModule } from '../auth/auth.module.ts';
+import { MediaModule } from '../media/media.module.ts';
+import { TripsModule } from '../trips/trips.module.ts';
+import { AccountDeletionService } from './account-deletion.service.ts';
+import { AccountExportService } from './account-export.service.ts';
+import { DeletionPageController } from './deletion-page.controller.ts';
+import { AccountController } from './account.controller.ts';
+import { ProfileService } from './profile.service.ts';
+
+@Module({
+  imports: [AuthModule, MediaModule, TripsModule],
+  controllers: [DeletionPageController, AccountController],
+  providers: [AccountDeletionService, AccountExportService, ProfileService],
+})
+export class AccountModule {}

@@ -1,8 +1,0 @@
-import { createParamDecorator, type ExecutionContext } from '@nestjs/common';
-import type { Principal } from './access-token.strategy.ts';
-
-/** Binds the id of the user that the request's access token names. */
-export const UserId = createParamDecorator(
-  (_data: unknown, context: ExecutionContext): string =>
-    context.switchToHttp().getRequest<{ user: Principal }>().user.userId,
-);

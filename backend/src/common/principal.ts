@@ -1,0 +1,3 @@
+export interface Principal {
+  userId: string;
+}

@@ -1,0 +1,5 @@
+export { buildBookingZoneOps, buildRebookOps } from './booking-ops.ts';
+export * from './edit-result.ts';
+export * from './event-batch.ts';
+export * from './event-input.ts';
+export * from './event-ops.ts';

@@ -1,0 +1,5 @@
+export * from './parse-coordinates.ts';
+export { isLink } from './parse-map-link.ts';
+export * from './place-input.ts';
+export * from './place-ops.ts';
+export { CATEGORY_VISIT_MINUTES, getPlaceCategory } from './visit-defaults.ts';

@@ -1,0 +1,69 @@
+import type { PlanDay, TripPlan } from '../plan/index.ts';
+import { scheduleDay, type UnscheduledReason } from './schedule-day.ts';
+import { MEAL_WINDOWS, type StartLimits } from './stop.ts';
+import type { Place, PlaceCategory } from '../schemas/index.ts';
+import { convertToWallClock, type Instant } from '../time/index.ts';
+import type { NewEvent } from '../events/event-input.ts';
+import { suggestEventTitle } from '../events/suggest-title.ts';
+import { getPlaceCategory, getVisitDefaults } from '../places/visit-defaults.ts';
+
+export interface PlannedVisit {
+  event: NewEvent;
+  /** Why `event` is untimed. Null if it has a start time, or is a stay. */
+  unscheduledReason: UnscheduledReason | null;
+}
+
+type StartRange = Required<StartLimits>;
+
+const DAYTIME_RANGE: StartRange = { earliestStart: '09:00', latestStart: '18:00' };
+const EVENING_RANGE: StartRange = { earliestStart: '19:00', latestStart: '22:00' };
+
+/** In order of preference. */
+const CATEGORY_START_RANGES: Partial<Record<PlaceCategory, StartRange[]>> = {
+  restaurant: [MEAL_WINDOWS.lunch, MEAL_WINDOWS.dinner],
+  bar: [EVENING_RANGE],
+  entertainment: [EVENING_RANGE, DAYTIME_RANGE],
+};
+
+function hasMealInRange(day: PlanDay, { earliestStart, latestStart }: StartRange): boolean {
+  return day.events.some(
+    ({ type, startTime }) =>
+      type === 'meal' &&
+      startTime !== null &&
+      earliestStart <= startTime &&
+      startTime <= latestStart,
+  );
+}
+
+/** Leaves out the meals that the day already has, and the part of today that has passed. */
+function listStartRanges(plan: TripPlan, day: PlanDay, place: Place, now: Instant): StartRange[] {
+  const category = getPlaceCategory(place);
+  const { date, time } = convertToWallClock(now, place.timezone ?? plan.timezone);
+  return (CATEGORY_START_RANGES[category] ?? [DAYTIME_RANGE])
+    .filter((range) => category !== 'restaurant' || !hasMealInRange(day, range))
+    .map((range) =>
+      date === day.date && time > range.earliestStart ? { ...range, earliestStart: time } : range,
+    )
+    .filter(({ earliestStart, latestStart }) => earliestStart <= latestStart);
+}
+
+/** Returns an event at `place` in a free slot of `day` that suits the place; nothing else moves. */
+export function planVisit(plan: TripPlan, day: PlanDay, place: Place, now: Instant): PlannedVisit {
+  const { type, durationMin } = getVisitDefaults(place);
+  const title = suggestEventTitle({ type, place });
+  const event = { dayId: day.id, title, type, durationMin, place };
+  if (type === 'lodging') {
+    return { event, unscheduledReason: null };
+  }
+  let unscheduledReason: UnscheduledReason = 'no_free_time';
+  for (const range of listStartRanges(plan, day, place, now)) {
+    const stop = { id: place.id, place, durationMin, ...range };
+    const { scheduled, unscheduled } = scheduleDay(plan, day.index, [stop]);
+    if (scheduled.length > 0) {
+      const [{ startTime, timezone }] = scheduled;
+      return { event: { ...event, startTime, startTimezone: timezone }, unscheduledReason: null };
+    }
+    unscheduledReason = unscheduled[0].reason;
+  }
+  return { event, unscheduledReason };
+}

@@ -1,0 +1,6 @@
+export * from './change-dates.ts';
+export {
+  previewDateChange,
+  type DateChange,
+  type DateChangePreview,
+} from './preview-date-change.ts';

@@ -1,0 +1,46 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+
+/** Per parent directory, its subdirectories in order. Each may import only those before it. */
+const LAYERS = {
+  'core/src': `
+    time schemas travel opening-hours packing change-sets sync plan budget reminders today
+    trip-check places events trip-dates event-form scheduling proposals accounts`,
+  'backend/src': `
+    config database common html background push mail rate-limits storage anthropic health
+    users auth trips sync media places climate destinations booking-import guide members account`,
+  'mobile/src': `
+    theme platform timing routes api format database sync media guide export session reminders
+    context hooks components screens navigation`,
+  'mobile/src/components': 'toast screen form event trip',
+  'mobile/src/screens': `
+    auth people reminders media photos tickets packing budget export map trips trip-form
+    trip-check place-picker saved-places itinerary event guide share today settings`,
+};
+
+function listDirectoryNames(parentPath) {
+  return readdirSync(join(import.meta.dirname, parentPath), { withFileTypes: true })
+    .filter((entry) => entry.isDirectory())
+    .map((entry) => entry.name);
+}
+
+/** A directory that `LAYERS` does not list may import no sibling, and no sibling may import it. */
+function createZones([parentPath, layerText]) {
+  const layerNames = layerText.trim().split(/\s+/);
+  return listDirectoryNames(parentPath).map((name) => {
+    const allowedNames = [name, ...layerNames.slice(0, Math.max(layerNames.indexOf(name), 0))];
+    const forbiddenNames = listDirectoryNames(parentPath).filter(
+      (otherName) => !allowedNames.includes(otherName),
+    );
+    return {
+      target: `${parentPath}/${name}`,
+      from: forbiddenNames.map((forbiddenName) => `${parentPath}/${forbiddenName}`),
+      message: 'Imports between directories go one way; see eslint-import-layers.mjs.',
+    };
+  });
+}
+
+/** The zones for the `import-x/no-restricted-paths` rule. */
+export const IMPORT_ZONES = Object.entries(LAYERS)
+  .flatMap(createZones)
+  .filter((zone) => zone.from.length > 0);

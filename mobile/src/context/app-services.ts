@@ -1,0 +1,56 @@
+import type { AxiosAdapter, AxiosInstance } from 'axios';
+import { requestTokens } from '../api/auth';
+import { createApiClient, type AccessTokenSource } from '../api/client';
+import type { PlatformServices } from '../platform/platform-services';
+import { ReminderScheduler } from '../reminders/reminder-scheduler';
+import { SYSTEM_CLOCK, type Clock } from '../timing/clock';
+import type { AppStateSource } from '../sync/sync-engine';
+import { Session } from '../session/session';
+import { createSettingsStore, type SettingsStore } from '../session/settings-store';
+import { TokenStore } from '../session/token-store';
+
+/** What lives as long as the app, whoever is signed in. */
+export interface AppServices {
+  apiClient: AxiosInstance;
+  tokens: AccessTokenSource;
+  session: Session;
+  settings: SettingsStore;
+  reminders: ReminderScheduler;
+}
+
+type DataPlatform = Pick<
+  PlatformServices,
+  | 'config'
+  | 'database'
+  | 'device'
+  | 'files'
+  | 'keychain'
+  | 'network'
+  | 'notifications'
+  | 'settingsStorage'
+>;
+
+export interface AppRuntime {
+  appState: AppStateSource;
+  clock?: Clock;
+  /** Axios chooses its own adapter by default. */
+  httpAdapter?: AxiosAdapter;
+}
+
+/** Does no I/O. Call `session.restoreSession` to start. */
+export function createAppServices(
+  platform: DataPlatform,
+  { appState, clock = SYSTEM_CLOCK, httpAdapter }: AppRuntime,
+): AppServices {
+  const settings = createSettingsStore(platform.settingsStorage);
+  const tokens: TokenStore = new TokenStore({
+    keychain: platform.keychain,
+    requestRefresh: (refreshToken) => requestTokens(apiClient, 'refresh', { refreshToken }),
+    onRefreshRefused: () => session.endSession({ isExpired: true }),
+    onAccountDeleted: (userId) => session.deleteLocalAccount(userId),
+  });
+  const apiClient = createApiClient(platform.config.apiUrl, tokens, httpAdapter);
+  const session = new Session({ platform, apiClient, appState, clock, tokens, settings });
+  const reminders = new ReminderScheduler({ platform, session, settings, appState, clock });
+  return { apiClient, tokens, session, settings, reminders };
+}

@@ -1,0 +1,53 @@
+import { listDayLocations, type Coordinates, type TripPlan } from '@daybyday/core';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { fetchMonthlyHighs } from '../api/climate';
+import { useAppServices } from '../context/AppServicesContext';
+import { putDeviceValue, type DeviceValueKind } from '../database/device-values';
+import { useDeviceValues } from './useDeviceValues';
+import { useUserData } from './session-hooks';
+
+interface GridCell extends Coordinates {
+  id: string;
+}
+
+const MONTHLY_HIGHS: DeviceValueKind<number[]> = { name: 'monthlyHighs' };
+/** A cell is about 25 km wide, so that the days in one city share a request. */
+const CELLS_PER_DEGREE = 4;
+
+function getGridCell(location: Coordinates): GridCell {
+  const lat = Math.round(location.lat * CELLS_PER_DEGREE) / CELLS_PER_DEGREE;
+  const lng = Math.round(location.lng * CELLS_PER_DEGREE) / CELLS_PER_DEGREE;
+  return { id: `${lat},${lng}`, lat, lng };
+}
+
+/**
+ * Returns, per day index, the month's average high in °C where the day is spent, or undefined if it
+ * is unknown. Areas are downloaded one at a time and stored on the device, for use offline.
+ */
+export function useAverageHighTemperatures(plan: TripPlan): (number | undefined)[] {
+  const { apiClient } = useAppServices();
+  const { deviceValues } = useUserData();
+  const highsByCellId = useDeviceValues(plan.id, MONTHLY_HIGHS);
+  const cells = useMemo(
+    () => listDayLocations(plan).map((location) => location && getGridCell(location)),
+    [plan],
+  );
+  const missingCell = highsByCellId && cells.find((cell) => cell && !highsByCellId.has(cell.id));
+
+  async function downloadHighs(cell: GridCell): Promise<number[]> {
+    const highs = await fetchMonthlyHighs(apiClient, cell);
+    await deviceValues.writeValues(plan.id, [putDeviceValue(MONTHLY_HIGHS, cell.id, highs)]);
+    return highs;
+  }
+
+  useQuery({
+    queryKey: ['climate', plan.id, missingCell],
+    queryFn: missingCell ? () => downloadHighs(missingCell) : skipToken,
+  });
+
+  return cells.map((cell, dayIndex) => {
+    const monthIndex = Number(plan.days[dayIndex].date.slice(5, 7)) - 1;
+    return cell ? highsByCellId?.get(cell.id)?.at(monthIndex) : undefined;
+  });
+}

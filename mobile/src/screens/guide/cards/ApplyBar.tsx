@@ -1,0 +1,88 @@
+import { getCardDate } from '@daybyday/core';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Button, Row, useBusyAction } from '../../../components';
+import { MAX_TEXT_SCALE } from '../../../components/Text';
+import { usePlatform } from '../../../platform/PlatformContext';
+import { formatCount } from '../../../format';
+import { buildApplyRequest, listApprovableCards } from '../../../guide/card-actions';
+import { listCards } from '../../../guide/turns';
+import type { Chat } from '../../../hooks/guide-hooks';
+import { useTripState } from '../../../hooks/open-trip-hooks';
+import { useUserData } from '../../../hooks/session-hooks';
+import { SPACING } from '../../../theme';
+import { useDecideCards } from './useDecideCards';
+
+interface ApplyBarProps {
+  tripId: string;
+  chat: Chat;
+}
+
+/** Fits "Approve" at the default text size. */
+const MIN_BULK_ACTION_WIDTH = 72;
+
+/** Apply takes the approved cards of the whole chat; "Approve all" only the newest group of cards. */
+export function ApplyBar({ tripId, chat }: ApplyBarProps): ReactElement | null {
+  const navigation = useNavigation();
+  const { haptics } = usePlatform();
+  const { trips } = useUserData();
+  const state = useTripState(tripId);
+  const decideCards = useDecideCards(tripId);
+  const { runAction, isBusy } = useBusyAction();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const textScale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
+  const { applicableCards } = chat.reviewer;
+  const allCards = listCards(chat.turns.flat());
+  const groupId = allCards.at(-1)?.proposal.groupId;
+  const latestCards = allCards.filter(({ proposal }) => proposal.groupId === groupId);
+  const approvableCards = listApprovableCards(state, latestCards);
+  const changeCount = applicableCards.length;
+  const cardCount = changeCount + approvableCards.length;
+
+  async function applyCards(): Promise<void> {
+    await trips.commitChangeSet(tripId, buildApplyRequest(applicableCards));
+    haptics.triggerFeedback('success');
+    const changedDates = new Set(applicableCards.map(getCardDate));
+    const trip = await trips.loadTrip(tripId);
+    const firstDay = trip?.plan.days.find(({ date }) => changedDates.has(date));
+    navigation.dispatch(StackActions.popTo('Itinerary', { tripId, dayId: firstDay?.id }));
+  }
+
+  // A small phone has no room above the keyboard for both this bar and a long message.
+  if (cardCount === 0 || isKeyboardVisible) {
+    return null;
+  }
+  const bulkAction =
+    approvableCards.length > 0
+      ? {
+          label: 'Approve all',
+          onPress: () => decideCards(approvableCards, { status: 'approved' }),
+        }
+      : { label: 'Clear all', onPress: () => decideCards(applicableCards, { status: 'pending' }) };
+  return (
+    <Row align="stretch">
+      {cardCount > 1 && (
+        <Button
+          {...bulkAction}
+          variant="outline"
+          style={[styles.bulkAction, { minWidth: MIN_BULK_ACTION_WIDTH * textScale }]}
+        />
+      )}
+      <Button
+        label={changeCount > 0 ? `Apply ${formatCount(changeCount, 'change')}` : 'Apply'}
+        size="large"
+        isFlexible
+        isBusy={isBusy}
+        isDisabled={changeCount === 0}
+        onPress={() => runAction(applyCards)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The same width for both labels, so that a second tap cannot land on Apply.
+  bulkAction: { width: '38%', paddingHorizontal: SPACING.sm },
+});

@@ -1,0 +1,110 @@
+import type { ProposalCard, ProposalReviewer } from '@daybyday/core';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ScreenList } from '../../../components';
+import {
+  findNextUndecidedCard,
+  listApprovableCards,
+  listReplacedCards,
+  omitAlternatives,
+} from '../../../guide/card-actions';
+import type { CardDecision } from '../../../guide/guide-values';
+import { useTripPlan, useTripState } from '../../../hooks/open-trip-hooks';
+import { SPACING } from '../../../theme';
+import type { ChatRow } from './chat-rows';
+import { DayHeader } from './DayHeader';
+import { DraftProgress } from './DraftProgress';
+import { AnswerRow, QuestionRow, WaitingRow } from './MessageRows';
+import { ProposalCardView } from '../cards/ProposalCardView';
+import { ReportMenu } from './ReportMenu';
+import { useChatScroll } from './useChatScroll';
+import { useDecideCards } from '../cards/useDecideCards';
+
+interface ChatListProps {
+  tripId: string;
+  /** At least one. */
+  rows: readonly ChatRow[];
+  reviewer: ProposalReviewer;
+}
+
+/** The other rows contain a touch target or padding that already spaces them. */
+const SPACED_KINDS: ChatRow['kind'][] = ['card', 'pausedDraft'];
+
+export function ChatList({ tripId, rows, reviewer }: ChatListProps): ReactElement {
+  const plan = useTripPlan(tripId);
+  const state = useTripState(tripId);
+  const decideCards = useDecideCards(tripId);
+  const { listRef, initialIndex, scrollToRow } = useChatScroll(rows);
+  const [reportedMessageId, setReportedMessageId] = useState<string | null>(null);
+
+  async function saveDecision(cards: ProposalCard[], decision: CardDecision): Promise<void> {
+    const allCards = rows.flatMap((row) => (row.kind === 'card' ? [row.card] : []));
+    const isApproval = decision.status === 'approved';
+    await decideCards(cards, decision, isApproval ? listReplacedCards(allCards, cards[0]) : []);
+    const openCards = isApproval ? omitAlternatives(allCards, cards[0]) : allCards;
+    const nextCard = findNextUndecidedCard(state, openCards, cards);
+    if (nextCard && cards[0].status === 'pending' && decision.status !== 'pending') {
+      scrollToRow(nextCard.proposal.id);
+    }
+  }
+
+  function renderRow(row: ChatRow): ReactElement {
+    switch (row.kind) {
+      case 'question':
+        return <QuestionRow text={row.text} fileNames={row.fileNames} />;
+      case 'answer': {
+        const { id, text } = row.message;
+        return <AnswerRow text={text} onReport={() => setReportedMessageId(id)} />;
+      }
+      case 'day': {
+        const cards = listApprovableCards(state, row.cards);
+        const approveDay = (): Promise<void> => saveDecision(cards, { status: 'approved' });
+        const onApprove = cards.length > 1 ? approveDay : undefined;
+        return <DayHeader plan={plan} date={row.date} onApprove={onApprove} />;
+      }
+      case 'card':
+        return (
+          <ProposalCardView
+            plan={plan}
+            card={row.card}
+            review={reviewer.reviewCard(row.card)}
+            onDecide={(decision) => saveDecision([row.card], decision)}
+          />
+        );
+      case 'pausedDraft':
+        return <DraftProgress tripId={tripId} dayIndex={row.dayIndex} />;
+      case 'waiting':
+        return <WaitingRow text={row.text} />;
+    }
+  }
+
+  return (
+    <>
+      <ScreenList
+        ref={listRef}
+        data={rows}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.kind}
+        renderItem={({ item }) => (
+          <View
+            style={[
+              item.kind === 'question' && styles.question,
+              SPACED_KINDS.includes(item.kind) && styles.spaced,
+            ]}
+          >
+            {renderRow(item)}
+          </View>
+        )}
+        ItemSeparatorComponent={null}
+        initialScrollIndex={initialIndex}
+        keyboardDismissMode="on-drag"
+      />
+      <ReportMenu messageId={reportedMessageId} onClose={() => setReportedMessageId(null)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  question: { paddingTop: SPACING.md },
+  spaced: { paddingBottom: SPACING.md },
+});

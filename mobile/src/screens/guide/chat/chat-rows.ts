@@ -1,0 +1,82 @@
+import type { GuideMessage, LocalDate, ProposalCard, TripState } from '@daybyday/core';
+import type { ConversationState } from '../../../guide/conversation';
+import { findLatestDraftReply, type ChatReply, type ChatTurn } from '../../../guide/turns';
+
+export type ChatRow = { key: string; isTurnStart?: boolean } & (
+  | { kind: 'question'; text: string; fileNames: string[] }
+  | { kind: 'answer'; message: GuideMessage }
+  | { kind: 'day'; date: LocalDate | null; cards: ProposalCard[] }
+  | { kind: 'card'; card: ProposalCard }
+  | { kind: 'pausedDraft'; dayIndex: number }
+  | { kind: 'waiting'; text: string }
+);
+
+const PENDING_ROW_KEY = 'pending';
+
+/** Groups by the proposed date, so that a card stays in place when the user chooses another. */
+function buildCardRows({ message, cards }: ChatReply): ChatRow[] {
+  const dates = new Set(cards.map(({ proposal }) => proposal.payload.date));
+  return Array.from(dates)
+    .sort()
+    .flatMap((date) => {
+      const dayCards = cards.filter(({ proposal }) => proposal.payload.date === date);
+      return [
+        { kind: 'day', key: `${message.id}/${date}`, date, cards: dayCards },
+        ...dayCards.map((card): ChatRow => ({ kind: 'card', key: card.proposal.id, card })),
+      ];
+    });
+}
+
+function buildQuestionRow(state: TripState, { id, text, attachmentIds }: GuideMessage): ChatRow {
+  const fileNames = attachmentIds.map(
+    (attachmentId) => state.attachment.get(attachmentId)?.fileName || 'Attachment',
+  );
+  return { kind: 'question', key: id, text, fileNames };
+}
+
+function buildReplyRows(state: TripState, reply: ChatReply, isPaused: boolean): ChatRow[] {
+  const { userMessage, message, nextDayIndex } = reply;
+  const rows = userMessage ? [buildQuestionRow(state, userMessage)] : [];
+  rows.push({ kind: 'answer', key: message.id, message }, ...buildCardRows(reply));
+  if (isPaused && nextDayIndex !== null) {
+    rows.push({ kind: 'pausedDraft', key: 'pausedDraft', dayIndex: nextDayIndex });
+  }
+  return rows;
+}
+
+/** A failed message is back in the composer, but a failed prompt has no other place to show. */
+function buildPendingRows({ status, task }: ConversationState): ChatRow[] {
+  if (status === 'running' && task.kind === 'draft' && task.dayIndex === 0) {
+    return [{ kind: 'waiting', key: PENDING_ROW_KEY, text: 'Choosing places and times…' }];
+  }
+  const isShown = status === 'running' || task?.kind === 'prompt';
+  if (!task || task.kind === 'draft' || !isShown) {
+    return [];
+  }
+  const fileNames = task.message.attachments.map(({ fileName }) => fileName);
+  const rows: ChatRow[] = [
+    { kind: 'question', key: PENDING_ROW_KEY, text: task.message.text.trim(), fileNames },
+  ];
+  if (status === 'running') {
+    const text = fileNames.length > 0 ? 'Reading your booking…' : 'Thinking…';
+    rows.push({ kind: 'waiting', key: 'waiting', text });
+  }
+  return rows;
+}
+
+/** A draft that later messages have followed gets a row to resume it. */
+export function buildChatRows(
+  state: TripState,
+  turns: readonly ChatTurn[],
+  conversationState: ConversationState,
+): ChatRow[] {
+  const replies = turns.flat();
+  const draftReply = findLatestDraftReply(replies);
+  const isPaused = draftReply !== replies.at(-1) && conversationState.status !== 'running';
+  const rowsByTurn = turns.map((turn) =>
+    turn.flatMap((reply) => buildReplyRows(state, reply, isPaused && reply === draftReply)),
+  );
+  return [...rowsByTurn, buildPendingRows(conversationState)].flatMap((rows) =>
+    rows.map((row, index) => ({ ...row, isTurnStart: index === 0 })),
+  );
+}

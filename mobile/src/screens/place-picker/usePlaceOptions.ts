@@ -1,0 +1,102 @@
+import {
+  computeStraightDistanceM,
+  convertGazetteerPlace,
+  getPlaceCategory,
+  getPlaceKey,
+  getTripPlan,
+  listPlannedPlaces,
+  listSavedPlaces,
+  type Coordinates,
+  type Place,
+  type PlaceSelection,
+  type PlanDay,
+} from '@daybyday/core';
+import { useMemo } from 'react';
+import { filterOptions, type SelectOption } from '../../components/form/filter-options';
+import { usePlaceSearch, type PlaceSearchResult } from '../../hooks/usePlaceSearch';
+import { useTripState } from '../../hooks/open-trip-hooks';
+
+export interface PlaceScope {
+  tripId: string;
+  /** The day of the event that needs a place. Without one, the user is choosing a place to save. */
+  day?: PlanDay;
+  isForFlight?: boolean;
+}
+
+export interface PlaceSection {
+  title: string;
+  selections: PlaceSelection[];
+}
+
+export interface PlaceOptions {
+  /** None is empty, and no place is in two of them. */
+  sections: PlaceSection[];
+  status: PlaceSearchResult['status'];
+}
+
+const MAX_STORED_PLACES_PER_SECTION = 20;
+
+function listNearestFirst(
+  places: Place[],
+  center: Coordinates | null,
+  isForFlight: boolean,
+): SelectOption<Place>[] {
+  return places
+    .filter((place) => !isForFlight || ['airport', 'other'].includes(getPlaceCategory(place)))
+    .map((place) => ({ place, distanceM: center ? computeStraightDistanceM(center, place) : 0 }))
+    .sort((first, second) => first.distanceM - second.distanceM)
+    .map(({ place }) => ({
+      value: place,
+      label: place.name,
+      description: place.address,
+      // Finds an airport by the code in its id.
+      keywords: place.category === 'airport' ? place.providerPlaceId?.replace(':', ' ') : '',
+    }));
+}
+
+function removeRepeatedPlaces(sections: PlaceSection[]): PlaceSection[] {
+  const listedKeys = new Set<string>();
+  return sections.flatMap((section) => {
+    const selections = section.selections.filter(
+      ({ place }) => !listedKeys.has(getPlaceKey(place)),
+    );
+    selections.forEach(({ place }) => listedKeys.add(getPlaceKey(place)));
+    return selections.length > 0 ? { ...section, selections } : [];
+  });
+}
+
+/** Matches `query` against the trip's own places, which works offline, and the gazetteer. */
+export function usePlaceOptions(
+  { tripId, day, isForFlight = false }: PlaceScope,
+  center: Coordinates | null,
+  query: string,
+): PlaceOptions {
+  const state = useTripState(tripId);
+  const [savedOptions, plannedOptions] = useMemo(
+    () =>
+      [listSavedPlaces(state), listPlannedPlaces(getTripPlan(state))].map((places) =>
+        listNearestFirst(places, center, isForFlight),
+      ),
+    [state, center, isForFlight],
+  );
+  const { places, status } = usePlaceSearch(
+    isForFlight ? { query, category: 'airport' } : { query, near: center, date: day?.date },
+  );
+
+  function listMatches(options: SelectOption<Place>[]): PlaceSelection[] {
+    return filterOptions(day || query.trim() ? options : [], query)
+      .slice(0, MAX_STORED_PLACES_PER_SECTION)
+      .map(({ value }) => ({ place: value }));
+  }
+
+  const results = places.map((place) => ({
+    place: convertGazetteerPlace(place),
+    visitMinutes: place.visitMinutes,
+  }));
+  const sections = removeRepeatedPlaces([
+    { title: 'Saved', selections: listMatches(savedOptions) },
+    { title: 'In this trip', selections: listMatches(plannedOptions) },
+    { title: 'Search results', selections: results },
+  ]);
+  return { sections, status };
+}
