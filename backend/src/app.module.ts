@@ -4,6 +4,7 @@ import { BOOKING_READER } from './booking-import/booking-reader.ts';
 import { ClimateModule } from './climate/climate.module.ts';
 import { APP_CONFIG, type AppConfig } from './config/app-config.ts';
 import { DatabaseModule } from './database/database.module.ts';
+import { DestinationsModule } from './destinations/destinations.module.ts';
 import { GUIDE_MODEL, type GuideModel } from './guide/guide-model.ts';
 import { GuideModule } from './guide/guide.module.ts';
 import { HealthModule } from './health/health.module.ts';
@@ -26,6 +27,7 @@ export interface Adapters {
     AuthModule,
     ClimateModule,
     DatabaseModule,
+    DestinationsModule,
     GuideModule,
     HealthModule,
     MediaModule,

@@ -5,14 +5,12 @@ import { join } from 'node:path';
 import { afterAll, describe, expect, it, vi } from 'vitest';
 import { migrateDatabase } from '../src/database/migrate-database.ts';
 import { runWithClient } from '../src/database/run-with-client.ts';
+import { createCatalogueSource } from '../src/destinations/loading/catalogue-source.ts';
 import { loadBundledSources } from '../src/places/bundled/load-bundled-sources.ts';
-import { createDestinationsSource } from '../src/places/bundled/place-sources.ts';
 import { IMPORT_SOURCE } from '../src/places/storage/place-record.ts';
 import { writePlaces } from '../src/places/storage/write-places.ts';
+import { runWithCatalogue } from './support/test-catalogue.ts';
 import { createTestDatabase } from './support/test-database.ts';
-
-const HEADER =
-  'name,alternate_names,category,lat,lng,address,interests,visit_minutes,popularity,opening_hours';
 
 const database = await createTestDatabase();
 await migrateDatabase(database.url);
@@ -29,10 +27,11 @@ async function createSource() {
   };
 }
 
-async function loadDestination(placeNames: string[]) {
-  const rows = placeNames.map((name) => `${name},,sight,1,1,,,60,50,`);
-  await writeFile(join(directory, 'town.csv'), [HEADER, ...rows].join('\n'));
-  await loadBundledSources(database.url, [createDestinationsSource(directory)]);
+function loadDestination(placeNames: string[]) {
+  const places = { alba: placeNames.map((name) => ({ name, lat: 1, lng: 1 })) };
+  return runWithCatalogue({ places }, (catalogueDirectory) =>
+    loadBundledSources(database.url, [createCatalogueSource(catalogueDirectory)]),
+  );
 }
 
 async function listPlaceIds() {
@@ -86,8 +85,8 @@ describe('a changed destination file', () => {
     await loadDestination(['Clock Tower']);
 
     const placeIds = await listPlaceIds();
-    expect(placeIds).toContain('place:town:clock-tower');
-    expect(placeIds).not.toContain('place:town:old-mill');
+    expect(placeIds).toContain('place:alba:clock-tower');
+    expect(placeIds).not.toContain('place:alba:old-mill');
   });
 
   it('merges a new place with its imported duplicate', async () => {
@@ -108,6 +107,6 @@ describe('a changed destination file', () => {
   });
 
   it('is refused with its name and the line of a bad row', async () => {
-    await expect(loadDestination(['Pier', ''])).rejects.toThrow(/town\.csv: line 3: name/);
+    await expect(loadDestination(['Pier', ''])).rejects.toThrow(/alba\.csv: line 3: name/);
   });
 });

@@ -57,6 +57,15 @@ describe('GET /places', () => {
         interests: ['history'],
         visitMinutes: 45,
         popularity: 60,
+        description: null,
+        descriptionCredit: null,
+        tags: [],
+        priceLevel: null,
+        placeGroupId: null,
+        placeGroupIndex: null,
+        district: null,
+        destinationId: null,
+        isSuggestible: true,
       },
     ]);
   });

@@ -1,6 +1,7 @@
 import {
   buildApplyOps,
   createId,
+  DEFAULT_PLACE_DETAILS,
   getReferenceKey,
   validateProposals,
   type CardChoices,
@@ -19,6 +20,7 @@ function buildGazetteerPlace(place: typeof CASTLE, dayHours?: string): Gazetteer
     id: place.providerPlaceId,
     address: '',
     openingHours: dayHours ? buildDailyHours(dayHours) : null,
+    ...DEFAULT_PLACE_DETAILS,
     category: 'sight',
     currency: null,
     interests: [],

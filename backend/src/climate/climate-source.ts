@@ -1,47 +1,34 @@
+import { basename } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { eq } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
-import { z } from 'zod';
 import type { BundledSource } from '../places/bundled/load-bundled-sources.ts';
-import {
-  latitudeTextSchema,
-  longitudeTextSchema,
-  numberTextSchema,
-} from '../places/parsing/coordinate-schemas.ts';
+import { climateRowSchema, listMonthlyClimate } from '../places/catalogue/catalogue-rows.ts';
+import { CATALOGUE_DIRECTORY, listCatalogueFiles } from '../places/catalogue/read-catalogue.ts';
 import { readCsv } from '../places/parsing/read-csv.ts';
 import { climateNormals } from '../places/storage/climate.table.ts';
 
-const CLIMATE_FILE_PATH = fileURLToPath(new URL('../../data/climate.csv', import.meta.url));
+const CLIMATE_FILE_PATHS = [
+  ...listCatalogueFiles(CATALOGUE_DIRECTORY).filter(
+    (path) => basename(path) === 'destinations.csv',
+  ),
+  fileURLToPath(new URL('../../data/climate.csv', import.meta.url)),
+];
 
-const monthlyValuesSchema = z
-  .string()
-  .transform((values) => values.trim().split(/\s+/))
-  .pipe(z.array(numberTextSchema).length(12));
-
-const cityRowSchema = z.object({
-  name: z.string(),
-  lat: latitudeTextSchema,
-  lng: longitudeTextSchema,
-  high_c: monthlyValuesSchema,
-  low_c: monthlyValuesSchema,
-  rain_mm: monthlyValuesSchema,
-});
-
+/** The climate of the catalogue's destinations, and of the other cities in `climate.csv`. */
 export const CLIMATE_SOURCE: BundledSource = {
   name: 'climate',
-  filePaths: [CLIMATE_FILE_PATH],
+  filePaths: CLIMATE_FILE_PATHS,
   replaceRows: async (client) => {
     const cities: (typeof climateNormals.$inferInsert)[] = [];
-    for await (const { row } of readCsv(CLIMATE_FILE_PATH, cityRowSchema)) {
-      const months = row.high_c.map((highC, index) => ({
-        highC,
-        lowC: row.low_c[index],
-        rainMm: row.rain_mm[index],
-      }));
-      cities.push({ name: row.name, lat: row.lat, lng: row.lng, isBundled: true, months });
+    for (const filePath of CLIMATE_FILE_PATHS) {
+      for await (const { row } of readCsv(filePath, climateRowSchema)) {
+        const { name, lat, lng } = row;
+        cities.push({ name, lat, lng, isBundled: true, months: listMonthlyClimate(row) });
+      }
     }
     const orm = drizzle(client);
     await orm.delete(climateNormals).where(eq(climateNormals.isBundled, true));
-    await orm.insert(climateNormals).values(cities);
+    await orm.insert(climateNormals).values(cities).onConflictDoNothing();
   },
 };

@@ -1,11 +1,8 @@
-import type { Coordinates } from '@daybyday/core';
+import type { Climate, Coordinates } from '@daybyday/core';
 import { Controller, Get, Query } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
-import { z } from 'zod';
-import { latitudeTextSchema, longitudeTextSchema } from '../places/parsing/coordinate-schemas.ts';
-import { ClimateService, type Climate } from './climate.service.ts';
-
-const climateQuerySchema = z.object({ lat: latitudeTextSchema, lng: longitudeTextSchema });
+import { coordinatesTextSchema } from '../places/parsing/coordinate-schemas.ts';
+import { ClimateService } from './climate.service.ts';
 
 @Controller('climate')
 export class ClimateController {
@@ -14,7 +11,7 @@ export class ClimateController {
   @Get()
   @ApiOperation({ summary: 'Read the monthly averages of the nearest city within 150 km' })
   async getClimate(
-    @Query({ schema: climateQuerySchema }) point: Coordinates,
+    @Query({ schema: coordinatesTextSchema }) point: Coordinates,
   ): Promise<{ climate: Climate | null }> {
     return { climate: await this.climateService.findClimate(point) };
   }

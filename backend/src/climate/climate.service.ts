@@ -1,19 +1,13 @@
-import type { Coordinates } from '@daybyday/core';
+import type { Climate, Coordinates } from '@daybyday/core';
 import { Injectable } from '@nestjs/common';
 import { and, between, lte, sql } from 'drizzle-orm';
 import { DatabaseService } from '../database/database.service.ts';
 import { buildDistanceSql, METERS_PER_DEGREE } from '../places/storage/geography.ts';
-import { climateNormals, type MonthlyClimate } from '../places/storage/climate.table.ts';
+import { climateNormals } from '../places/storage/climate.table.ts';
 
 const MAX_DISTANCE_M = 150_000;
 /** Makes an imported entry win over the bundled entry for the same city. */
 const BUNDLED_PENALTY_M = 10_000;
-
-export interface Climate {
-  name: string;
-  /** Twelve entries, from January. */
-  months: MonthlyClimate[];
-}
 
 @Injectable()
 export class ClimateService {

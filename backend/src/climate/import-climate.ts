@@ -3,7 +3,8 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import type pg from 'pg';
 import { ImportError } from '../places/parsing/import-error.ts';
 import { climateNormals } from '../places/storage/climate.table.ts';
-import { readMonthlyClimate, type CityClimate } from './read-monthly-climate.ts';
+import type { CityClimate } from '../places/storage/write-climate.ts';
+import { readMonthlyClimate } from './read-monthly-climate.ts';
 
 const BATCH_SIZE = 1_000;
 

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { createTextSchema, type Coordinates } from '@daybyday/core';
+import { createTextSchema } from '@daybyday/core';
 import { z } from 'zod';
 import {
   latitudeTextSchema,
@@ -8,7 +8,7 @@ import {
 } from '../places/parsing/coordinate-schemas.ts';
 import { ImportError } from '../places/parsing/import-error.ts';
 import { readCsv } from '../places/parsing/read-csv.ts';
-import type { MonthlyClimate } from '../places/storage/climate.table.ts';
+import type { CityClimate } from '../places/storage/write-climate.ts';
 
 const MONTH_NAMES =
   'january february march april may june july august september october november december'.split(
@@ -55,11 +55,6 @@ const monthRowSchema = z
     error: 'must not exceed high_c',
     when: ({ issues }) => issues.length === 0,
   });
-
-export interface CityClimate extends Coordinates {
-  name: string;
-  months: MonthlyClimate[];
-}
 
 interface PartialCity extends CityClimate {
   firstLineNumber: number;

@@ -1,6 +1,5 @@
-import type { GuideResponse, Place, ProposalDraft, TripPlan } from '@daybyday/core';
+import type { GuideResponse, MonthlyClimate, Place, ProposalDraft, TripPlan } from '@daybyday/core';
 import type { BookingReader } from '../booking-import/booking-reader.ts';
-import type { MonthlyClimate } from '../places/storage/climate.table.ts';
 import type { GuideTools } from './guide-tools.ts';
 
 /** The averages of one city in one month of the trip. */

@@ -7,11 +7,17 @@ import {
   type PlaceCategory,
 } from '@daybyday/core';
 import { Injectable } from '@nestjs/common';
-import { and, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
 import { DatabaseService } from '../database/database.service.ts';
 import { buildDistanceSql, buildRadiusSql } from './storage/geography.ts';
 import { normalizeName } from './names/normalize-name.ts';
-import { buildCategorySql, buildSameNameSql, GROUP_ID_SQL } from './storage/place-conditions.ts';
+import {
+  buildCategorySql,
+  buildSameNameSql,
+  GROUP_ID_SQL,
+  IS_SUGGESTIBLE_SQL,
+} from './storage/place-conditions.ts';
+import { buildAirportId } from './storage/place-record.ts';
 import { gazetteerPlaces } from './storage/places.table.ts';
 import { readPlaces } from './storage/read-places.ts';
 import { searchGroups } from './search/search-groups.ts';
@@ -82,17 +88,30 @@ export class PlacesService {
     return this.readGroups(groupIds, query);
   }
 
-  /** Returns the places most worth a visit, by popularity and shared interests. */
+  /** Returns the suggestible places, by popularity and shared interests. */
   async findTopPlaces(query: TopPlacesQuery): Promise<GazetteerPlace[]> {
     const { near, radiusM, interests = [], limit = DEFAULT_LIMIT } = query;
     const categories = query.categories?.length ? query.categories : VISITABLE_CATEGORIES;
     const bonus = sql`${SHARED_INTEREST_POINTS} * (interests && ${sql.param(interests)})::int`;
     const groupIds = await this.selectGroupIds(
-      [buildRadiusSql(near, radiusM), buildCategorySql(categories)],
+      [buildRadiusSql(near, radiusM), buildCategorySql(categories), IS_SUGGESTIBLE_SQL],
       sql`popularity + ${bonus} DESC, ${buildDistanceSql(near)}`,
       limit,
     );
-    return this.readGroups(groupIds, query);
+    return (await this.readGroups(groupIds, query)).filter((place) => place.isSuggestible);
+  }
+
+  /** Returns a destination's catalogue places, in the order of their rows. */
+  async listDestinationPlaces(destinationId: string, date?: LocalDate): Promise<GazetteerPlace[]> {
+    const rows = await this.database.orm
+      .select({ groupId: GROUP_ID_SQL })
+      .from(gazetteerPlaces)
+      .where(
+        and(eq(gazetteerPlaces.destinationId, destinationId), ne(gazetteerPlaces.category, 'city')),
+      )
+      .orderBy(gazetteerPlaces.writeOrder);
+    const groupIds = rows.map((row) => row.groupId);
+    return this.readGroups(groupIds, { date, limit: groupIds.length });
   }
 
   /** Returns the places by requested id. A merged place's own `id` can be another of its ids. */
@@ -116,7 +135,7 @@ export class PlacesService {
   }
 
   async findAirport(iataCode: string): Promise<GazetteerPlace | null> {
-    const id = `airport:${iataCode.trim().toUpperCase()}`;
+    const id = buildAirportId(iataCode.trim().toUpperCase());
     return (await this.findPlacesByIds([id])).get(id) ?? null;
   }
 

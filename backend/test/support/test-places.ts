@@ -2,11 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { inject } from 'vitest';
 import { CLIMATE_SOURCE } from '../../src/climate/climate-source.ts';
 import { runWithClient } from '../../src/database/run-with-client.ts';
+import { createCatalogueSource } from '../../src/destinations/loading/catalogue-source.ts';
 import { loadBundledSources } from '../../src/places/bundled/load-bundled-sources.ts';
-import {
-  AIRPORTS_SOURCE,
-  createDestinationsSource,
-} from '../../src/places/bundled/place-sources.ts';
+import { AIRPORTS_SOURCE } from '../../src/places/bundled/place-sources.ts';
 import type { PlaceRecord } from '../../src/places/storage/place-record.ts';
 import { runBulkWrite } from '../../src/places/storage/run-bulk-write.ts';
 import { writePlaces } from '../../src/places/storage/write-places.ts';
@@ -18,6 +16,7 @@ export async function insertTestPlaces(places: TestPlace[]) {
   const records = places.map((place) => ({
     id: `test:${randomUUID()}`,
     category: 'sight' as const,
+    hasVisitorEvidence: true,
     ...place,
   }));
   await runWithClient(inject('databaseUrl'), (client) =>
@@ -30,7 +29,7 @@ export async function insertTestPlaces(places: TestPlace[]) {
 export function loadTestGazetteer() {
   return loadBundledSources(inject('databaseUrl'), [
     AIRPORTS_SOURCE,
-    createDestinationsSource(),
+    createCatalogueSource(),
     CLIMATE_SOURCE,
   ]);
 }

@@ -1,5 +1,7 @@
 import type { Coordinates, OpeningHours } from './primitives.ts';
 
+export const MAX_PLACE_DESCRIPTION_LENGTH = 120;
+
 export const INTERESTS = [
   'food',
   'history',
@@ -82,9 +84,25 @@ export const PLACE_TAGS = [
 ] as const;
 export type PlaceTag = (typeof PLACE_TAGS)[number];
 
-export const DESTINATION_KINDS = ['city', 'town', 'island', 'coast', 'park', 'region'] as const;
-export const LANDSCAPES = ['city', 'coast', 'mountains', 'desert', 'countryside'] as const;
-export const CONNECTION_MODES = ['train', 'bus', 'car', 'ferry', 'flight'] as const;
+/** A source of data, as its licence asks it to be named. */
+export interface DataCredit {
+  name: string;
+  licence: string | null;
+  url: string | null;
+}
+
+export interface MonthlyClimate {
+  highC: number;
+  lowC: number;
+  rainMm: number;
+}
+
+/** The averages of one city or destination, as `GET /climate` returns them. */
+export interface Climate {
+  name: string;
+  /** Twelve entries, from January. */
+  months: MonthlyClimate[];
+}
 
 /** One element of the `GET /places` response. */
 export interface GazetteerPlace extends Coordinates {
@@ -103,4 +121,34 @@ export interface GazetteerPlace extends Coordinates {
   visitMinutes: number;
   /** From 0 (obscure) to 100 (world-famous). */
   popularity: number;
+  /** One sentence of at most 120 characters. */
+  description: string | null;
+  /** If not null, it must be shown and linked wherever `description` is. */
+  descriptionCredit: DataCredit | null;
+  tags: PlaceTag[];
+  /** From 0 (free) to 4 (a splurge), by local standards. */
+  priceLevel: number | null;
+  /** Shared by the places that are visited together. */
+  placeGroupId: string | null;
+  /** The position in the group's visiting order, from 0. */
+  placeGroupIndex: number | null;
+  /** The neighbourhood, village or valley. */
+  district: string | null;
+  /** The catalogue destination that the place belongs to or, for the category `city`, is. */
+  destinationId: string | null;
+  /** False for a place that has closed, and for a sight without evidence that travellers visit it. */
+  isSuggestible: boolean;
 }
+
+/** The details of a place that no source describes, such as one of the user's own. */
+export const DEFAULT_PLACE_DETAILS = {
+  description: null,
+  descriptionCredit: null,
+  tags: [],
+  priceLevel: null,
+  placeGroupId: null,
+  placeGroupIndex: null,
+  district: null,
+  destinationId: null,
+  isSuggestible: true,
+} satisfies Partial<GazetteerPlace>;

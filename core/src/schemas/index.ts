@@ -1,5 +1,6 @@
 export * from './api-error.ts';
 export * from './change-set.ts';
+export * from './destinations.ts';
 export * from './gazetteer.ts';
 export * from './primitives.ts';
 export * from './record-fields.ts';

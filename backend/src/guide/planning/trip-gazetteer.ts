@@ -1,5 +1,6 @@
 import {
   convertToWallClock,
+  DEFAULT_PLACE_DETAILS,
   getTripPlan,
   isTimedEvent,
   listLiveRecords,
@@ -126,6 +127,7 @@ export class TripGazetteer {
       timezone: place.timezone ?? this.plan.timezone,
       currency: null,
       popularity: 0,
+      ...DEFAULT_PLACE_DETAILS,
     };
   }
 

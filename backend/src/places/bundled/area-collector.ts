@@ -1,5 +1,5 @@
 import { buildNameKey } from '../names/name-keys.ts';
-import { normalizeName } from '../names/normalize-name.ts';
+import { buildSlug, normalizeName } from '../names/normalize-name.ts';
 import type { PlaceRecord } from '../storage/place-record.ts';
 import { listCountryNames } from './country-names.ts';
 import { TOURIST_AREA_NAMES } from './tourist-areas.ts';
@@ -76,7 +76,7 @@ export class AreaCollector {
       }
     }
     for (const [names, city] of this.cityByTouristAreaNames) {
-      const id = `region:${normalizeName(names[0]).replaceAll(' ', '-')}`;
+      const id = `region:${buildSlug(names[0])}`;
       yield buildArea(id, names, city, TOURIST_AREA_POPULARITY);
     }
   }

@@ -1,7 +1,11 @@
 const ENGLISH_NAMES = new Intl.DisplayNames('en', { type: 'region' });
 
 /** ICU's names for these are formal, such as "Hong Kong SAR China". */
-const SHORT_NAMES: Partial<Record<string, string>> = { HK: 'Hong Kong', MO: 'Macau' };
+const SHORT_NAMES: Partial<Record<string, string>> = {
+  HK: 'Hong Kong',
+  MM: 'Myanmar',
+  MO: 'Macau',
+};
 
 const INFORMAL_NAMES: Partial<Record<string, string[]>> = {
   AE: ['UAE'],

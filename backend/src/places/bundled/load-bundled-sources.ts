@@ -8,7 +8,7 @@ import { runWithClient } from '../../database/run-with-client.ts';
 import { bundledSources } from './bundled-sources.table.ts';
 
 /** Raise this when the code derives different rows from the same files, to load them again. */
-const ROW_FORMAT_VERSION = 3;
+const ROW_FORMAT_VERSION = 4;
 
 export interface BundledSource {
   name: string;

@@ -3,8 +3,10 @@ import {
   DESTINATION_KINDS,
   INTERESTS,
   LANDSCAPES,
+  MAX_PLACE_DESCRIPTION_LENGTH,
   PLACE_CATEGORIES,
   PLACE_TAGS,
+  type MonthlyClimate,
 } from '@daybyday/core';
 import { z } from 'zod';
 import {
@@ -19,7 +21,7 @@ const nameSchema = z.string().min(1).max(120);
 const sentenceSchema = z
   .string()
   .min(15)
-  .max(120)
+  .max(MAX_PLACE_DESCRIPTION_LENGTH)
   .regex(/[.!?]$/, 'must end with a full stop');
 const countryCodeSchema = z.string().regex(/^[A-Z]{2}$/, 'must be an ISO 3166-1 alpha-2 code');
 const clockTimeSchema = z.iso.time({ precision: -1 });
@@ -101,3 +103,25 @@ export type DestinationRow = z.output<typeof destinationRowSchema>;
 export type PlaceRow = z.output<typeof placeRowSchema>;
 export type RouteRow = z.output<typeof routeRowSchema>;
 export type ConnectionRow = z.output<typeof connectionRowSchema>;
+
+/** The columns that `destinations.csv` shares with `climate.csv`. */
+export const climateRowSchema = destinationRowSchema.pick({
+  name: true,
+  lat: true,
+  lng: true,
+  high_c: true,
+  low_c: true,
+  rain_mm: true,
+});
+
+export function listMonthlyClimate(row: z.output<typeof climateRowSchema>): MonthlyClimate[] {
+  return row.high_c.map((highC, index) => ({
+    highC,
+    lowC: row.low_c[index],
+    rainMm: row.rain_mm[index],
+  }));
+}
+
+export function isSettlement({ kind }: Pick<DestinationRow, 'kind'>): boolean {
+  return kind === 'city' || kind === 'town';
+}

@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 import type { z } from 'zod';
 import { ImportError, parseRecord } from '../parsing/import-error.ts';
 import { readCsvCells } from '../parsing/read-csv.ts';
-import { normalizeName } from '../names/normalize-name.ts';
+import { buildSlug } from '../names/normalize-name.ts';
 import {
   connectionRowSchema,
   destinationRowSchema,
@@ -42,7 +42,7 @@ export function listCatalogueFiles(directory: string): string[] {
 }
 
 export function buildPlaceId(destinationSlug: string, placeName: string): string {
-  return `place:${destinationSlug}:${normalizeName(placeName).replaceAll(' ', '-')}`;
+  return `place:${destinationSlug}:${buildSlug(placeName)}`;
 }
 
 async function readRows<Schema extends z.ZodObject>(

@@ -1,9 +1,8 @@
 import { computeStraightDistanceM, CUISINE_TAGS, type PlaceCategory } from '@daybyday/core';
-import { CATEGORY_TRAITS } from '../storage/category-traits.ts';
+import { CATEGORY_TRAITS, haveCommonFamily } from '../storage/category-traits.ts';
 import { evaluateOpeningHours } from '../hours/evaluate-opening-hours.ts';
-import { buildNameKey } from '../names/name-keys.ts';
-import { normalizeNames } from '../names/normalize-name.ts';
-import type { DestinationRow } from './catalogue-rows.ts';
+import { listNameKeys } from '../names/name-keys.ts';
+import { isSettlement, type DestinationRow } from './catalogue-rows.ts';
 import type { Catalogue, CataloguePlace } from './read-catalogue.ts';
 
 const MAX_SETTLEMENT_RADIUS_KM = 80;
@@ -15,8 +14,7 @@ const NON_VISIT_CATEGORIES: PlaceCategory[] = ['station', 'lodging'];
 
 function* validateDistance(place: CataloguePlace, destination: DestinationRow): Generator<string> {
   const distanceKm = Math.round(computeStraightDistanceM(place, destination) / 1_000);
-  const isSettlement = destination.kind === 'city' || destination.kind === 'town';
-  const maxDistanceKm = isSettlement ? MAX_SETTLEMENT_RADIUS_KM : MAX_AREA_RADIUS_KM;
+  const maxDistanceKm = isSettlement(destination) ? MAX_SETTLEMENT_RADIUS_KM : MAX_AREA_RADIUS_KM;
   if (distanceKm > maxDistanceKm) {
     yield `is ${distanceKm} km from ${destination.name}; the maximum is ${maxDistanceKm} km`;
   }
@@ -53,10 +51,9 @@ function* validatePlace(place: CataloguePlace, destination?: DestinationRow): Ge
 }
 
 function isDuplicate(first: CataloguePlace, second: CataloguePlace): boolean {
-  const { families, duplicateRadiusM } = CATEGORY_TRAITS[first.category];
   return (
-    families.some((family) => CATEGORY_TRAITS[second.category].families.includes(family)) &&
-    computeStraightDistanceM(first, second) <= duplicateRadiusM
+    haveCommonFamily(first.category, second.category) &&
+    computeStraightDistanceM(first, second) <= CATEGORY_TRAITS[first.category].duplicateRadiusM
   );
 }
 
@@ -64,9 +61,7 @@ function* findDuplicates(places: CataloguePlace[]): Generator<string> {
   const placesById = new Map<string, CataloguePlace>();
   const placesByNameKey = new Map<string, CataloguePlace[]>();
   for (const place of places) {
-    const nameKeys = normalizeNames([place.name, ...place.alternate_names]).map((name) =>
-      buildNameKey(name, place.category),
-    );
+    const nameKeys = listNameKeys([place.name, ...place.alternate_names], place.category);
     const homonyms = nameKeys.flatMap((nameKey) => placesByNameKey.get(nameKey) ?? []);
     const original =
       placesById.get(place.id) ?? homonyms.find((homonym) => isDuplicate(place, homonym));

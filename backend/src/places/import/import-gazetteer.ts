@@ -7,15 +7,22 @@ import { readOsmPlaces } from './read-osm-places.ts';
 
 const RECORDS_PER_REPORT = 1_000;
 
+export function readPlaceFile(
+  filePath: string,
+  reportProgress: (message: string) => void,
+): AsyncIterable<PlaceRecord> {
+  return /\.pbf$/i.test(filePath)
+    ? readOsmPlaces(filePath, reportProgress)
+    : readNdjsonPlaces(filePath);
+}
+
 /** Imports an `.osm.pbf` or NDJSON file, and returns a summary. Call it inside `runBulkWrite`. */
 export async function importGazetteer(
   client: pg.Client,
   filePath: string,
   reportProgress: (message: string) => void,
 ): Promise<string> {
-  const records = /\.pbf$/i.test(filePath)
-    ? readOsmPlaces(filePath, reportProgress)
-    : readNdjsonPlaces(filePath);
+  const records = readPlaceFile(filePath, reportProgress);
   let recordCount = 0;
   async function* countRecords(): AsyncGenerator<PlaceRecord> {
     for await (const record of records) {

@@ -1,4 +1,5 @@
 import { PLACE_CATEGORIES, type PlaceCategory } from '@daybyday/core';
+import { normalizeNames } from './normalize-name.ts';
 import { listSynonyms, STOP_WORDS } from './synonyms.ts';
 
 /** Words that only repeat the category: "Rossio Station" is the station named "Rossio". */
@@ -25,6 +26,11 @@ export function buildNameKey(normalizedName: string, category: PlaceCategory): s
     .map((word) => listSynonyms(word)[0])
     .sort()
     .join(' ');
+}
+
+/** Returns the keys of a place's `names`, which need not be normalised. */
+export function listNameKeys(names: string[], category: PlaceCategory): string[] {
+  return [...new Set(normalizeNames(names).map((name) => buildNameKey(name, category)))];
 }
 
 /** Returns each key that `normalizedName` can have, with the categories in which it has it. */

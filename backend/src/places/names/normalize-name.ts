@@ -41,6 +41,10 @@ export function normalizeNames(names: string[]): string[] {
   return [...new Set(names.map(normalizeName))].filter(Boolean);
 }
 
+export function buildSlug(name: string): string {
+  return normalizeName(name).replaceAll(' ', '-');
+}
+
 /** The indexes hold words in this form, so that "colloseum" finds "colosseum". */
 export function collapseDoubleLetters(normalizedText: string): string {
   return normalizedText.replace(/([a-zа-я])\1+/g, '$1');

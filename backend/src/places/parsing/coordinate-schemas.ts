@@ -14,3 +14,7 @@ export const numberTextSchema = z
 
 export const latitudeTextSchema = numberTextSchema.pipe(latitudeSchema);
 export const longitudeTextSchema = numberTextSchema.pipe(longitudeSchema);
+export const coordinatesTextSchema = z.object({
+  lat: latitudeTextSchema,
+  lng: longitudeTextSchema,
+});

@@ -30,6 +30,7 @@ export function buildPlaceRow(record: PlaceRecord, source: string): PlaceRow {
   const columns = {
     id: record.id,
     source,
+    group_id: record.groupId,
     name: record.name,
     category,
     lat,
@@ -43,6 +44,15 @@ export function buildPlaceRow(record: PlaceRecord, source: string): PlaceRow {
     popularity,
     hours_expression: typeof openingHours === 'string' ? openingHours : undefined,
     weekday_hours: typeof openingHours === 'string' ? undefined : openingHours,
+    description: record.description,
+    description_url: record.descriptionUrl,
+    tags: record.tags,
+    price_level: record.priceLevel,
+    place_group_id: record.placeGroupId,
+    place_group_index: record.placeGroupIndex,
+    district: record.district,
+    destination_id: record.destinationId,
+    has_visitor_evidence: record.hasVisitorEvidence ?? false,
     search_names: names.join('|'),
     name_keys: [...new Set(mainNames.map((name) => buildNameKey(name, category)))],
     search_vector: buildSearchVector({

@@ -109,3 +109,9 @@ export const CATEGORY_TRAITS: Record<PlaceCategory, CategoryTraits> = {
     duplicateRadiusM: 2_000,
   },
 };
+
+/** Tells whether two sources could give one place these two categories. */
+export function haveCommonFamily(first: PlaceCategory, second: PlaceCategory): boolean {
+  const { families } = CATEGORY_TRAITS[first];
+  return CATEGORY_TRAITS[second].families.some((family) => families.includes(family));
+}

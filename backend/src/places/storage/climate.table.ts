@@ -1,10 +1,14 @@
-import { boolean, doublePrecision, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
-
-export interface MonthlyClimate {
-  highC: number;
-  lowC: number;
-  rainMm: number;
-}
+import type { MonthlyClimate } from '@daybyday/core';
+import {
+  boolean,
+  doublePrecision,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+} from 'drizzle-orm/pg-core';
+import { gazetteerImports } from './imports.table.ts';
 
 export const climateNormals = pgTable(
   'climate_normals',
@@ -13,6 +17,8 @@ export const climateNormals = pgTable(
     lat: doublePrecision('lat').notNull(),
     lng: doublePrecision('lng').notNull(),
     isBundled: boolean('is_bundled').notNull(),
+    /** The import that last wrote the row. */
+    importId: integer('import_id').references(() => gazetteerImports.id, { onDelete: 'cascade' }),
     /** Twelve entries, from January. */
     months: jsonb('months').$type<MonthlyClimate[]>().notNull(),
   },

@@ -1,14 +1,15 @@
 import type pg from 'pg';
 import { CATEGORY_TRAITS } from './category-traits.ts';
 import { buildRowDistanceSql, LATITUDE_BANDS_PER_DEGREE, METERS_PER_DEGREE } from './geography.ts';
-import { IMPORT_SOURCE } from './place-record.ts';
+import { CATALOGUE_SOURCE, IMPORT_SOURCE } from './place-record.ts';
 
 /** Imported places with one name and two addresses are branches of a chain, unless this close. */
 const BRANCH_RADIUS_M = 40;
 
-/** Orders the rows of `alias` from the most trusted: bundled, categorised, then popular. */
+/** Orders the rows of `alias` from the most trusted: catalogue, bundled, categorised, then popular. */
 export function buildPrecedenceSql(alias: string): string {
-  return `${alias}.source = '${IMPORT_SOURCE}', ${alias}.category = 'other', -${alias}.popularity, ${alias}.id`;
+  return `${alias}.source <> '${CATALOGUE_SOURCE}', ${alias}.source = '${IMPORT_SOURCE}',
+    ${alias}.category = 'other', -${alias}.popularity, ${alias}.id`;
 }
 
 /** Frees the rows whose group's most trusted row was deleted or rewritten. */

@@ -1,7 +1,8 @@
-import { PLACE_CATEGORIES, type Interest, type OpeningHours } from '@daybyday/core';
+import { PLACE_CATEGORIES, type Interest, type OpeningHours, type PlaceTag } from '@daybyday/core';
 import { isNotNull } from 'drizzle-orm';
 import {
   bigint,
+  boolean,
   customType,
   doublePrecision,
   index,
@@ -13,7 +14,7 @@ import {
 
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 /** Compares bytes whatever the database's locale, which is faster and allows prefix ranges. */
-const binaryText = customType<{ data: string }>({ dataType: () => 'text COLLATE "C"' });
+export const binaryText = customType<{ data: string }>({ dataType: () => 'text COLLATE "C"' });
 const binaryTextArray = customType<{ data: string[] }>({
   dataType: () => 'text ARRAY COLLATE "C"',
 });
@@ -27,7 +28,7 @@ export const gazetteerPlaces = pgTable(
     source: text('source').notNull(),
     /** Rises with each write, which tells a load's rows from earlier ones. */
     writeOrder: bigint('write_order', { mode: 'number' }).generatedByDefaultAsIdentity(),
-    /** The id of the group's most trusted row; null in that row. */
+    /** The id by which the group is known, which is that of one of its rows; null in that row. */
     groupId: binaryText('group_id'),
     name: text('name').notNull(),
     category: text('category', { enum: PLACE_CATEGORIES }).notNull(),
@@ -44,6 +45,17 @@ export const gazetteerPlaces = pgTable(
     /** Hours in OpenStreetMap syntax. */
     hoursExpression: text('hours_expression'),
     weekdayHours: jsonb('weekday_hours').$type<OpeningHours>(),
+    description: text('description'),
+    /** The Wikivoyage article that the description is quoted from. */
+    descriptionUrl: text('description_url'),
+    tags: text('tags').array().$type<PlaceTag[]>(),
+    priceLevel: smallint('price_level'),
+    placeGroupId: text('place_group_id'),
+    placeGroupIndex: smallint('place_group_index'),
+    district: text('district'),
+    destinationId: text('destination_id'),
+    /** See `IS_SUGGESTIBLE_SQL`. */
+    hasVisitorEvidence: boolean('has_visitor_evidence').notNull().default(false),
     /** Every normalised name, the main one first, separated by `|`. */
     searchNames: text('search_names').notNull(),
     /** See `buildNameKey`. */
@@ -53,6 +65,7 @@ export const gazetteerPlaces = pgTable(
   },
   (table) => [
     index().on(table.groupId).where(isNotNull(table.groupId)),
+    index().on(table.destinationId).where(isNotNull(table.destinationId)),
     index('gazetteer_places_location_index').on(table.latitudeBand, table.lng, table.category),
     index().using('gin', table.nameKeys),
     index().using('gin', table.searchVector),

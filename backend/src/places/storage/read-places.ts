@@ -6,36 +6,30 @@ import {
 } from '@daybyday/core';
 import lookUpTimezone from '@photostructure/tz-lookup';
 import countryToCurrency from 'country-to-currency';
-import { sql } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { evaluateOpeningHours } from '../hours/evaluate-opening-hours.ts';
+import { FORMAT_CREDITS } from './format-credits.ts';
 import { buildPrecedenceSql } from './group-duplicates.ts';
-import { GROUP_ID_SQL } from './place-conditions.ts';
+import { GROUP_ID_SQL, IS_SUGGESTIBLE_SQL } from './place-conditions.ts';
 import { IMPORT_SOURCE } from './place-record.ts';
 import { gazetteerPlaces } from './places.table.ts';
 
 const CURRENCIES: Partial<Record<string, string>> = countryToCurrency;
 
+const PERMANENTLY_CLOSED_HOURS = /^(off|closed)$/i;
+
+// The columns that serve the search are large, and no part of a place.
+const { searchNames, nameKeys, searchVector, ...STORED_COLUMNS } = getTableColumns(gazetteerPlaces);
 const PLACE_COLUMNS = {
-  id: gazetteerPlaces.id,
+  ...STORED_COLUMNS,
   groupId: GROUP_ID_SQL,
-  source: gazetteerPlaces.source,
-  name: gazetteerPlaces.name,
-  category: gazetteerPlaces.category,
-  lat: gazetteerPlaces.lat,
-  lng: gazetteerPlaces.lng,
-  address: gazetteerPlaces.address,
-  countryCode: gazetteerPlaces.countryCode,
-  timezone: gazetteerPlaces.timezone,
-  interests: gazetteerPlaces.interests,
-  visitMinutes: gazetteerPlaces.visitMinutes,
-  popularity: gazetteerPlaces.popularity,
-  hoursExpression: gazetteerPlaces.hoursExpression,
-  weekdayHours: gazetteerPlaces.weekdayHours,
+  isSuggestible: IS_SUGGESTIBLE_SQL,
 };
 
-type PlaceRow = Pick<typeof gazetteerPlaces.$inferSelect, keyof typeof PLACE_COLUMNS> & {
+type PlaceRow = Pick<typeof gazetteerPlaces.$inferSelect, keyof typeof STORED_COLUMNS> & {
   groupId: string;
+  isSuggestible: boolean;
 };
 
 /** Returns the rows of the groups, the most trusted first. */
@@ -69,15 +63,16 @@ function getOpeningHours(
   return null;
 }
 
-/** The first row describes the place, and the others can supply its address and hours. */
+/** The first row describes the place. The others supply its hours and the details that it lacks. */
 function mergeRows(rows: PlaceRow[], date: LocalDate | undefined): GazetteerPlace {
-  const { id, name, category, lat, lng, countryCode, interests, visitMinutes, popularity } =
-    rows[0];
-  const timezone = rows[0].timezone ?? lookUpTimezone(lat, lng);
+  const [mainRow] = rows;
+  const { category, lat, lng, countryCode } = mainRow;
+  const timezone = mainRow.timezone ?? lookUpTimezone(lat, lng);
   const hasCurrency = countryCode !== null && (category === 'city' || category === 'airport');
+  const describedRow = rows.find((row) => row.description);
   return {
-    id,
-    name,
+    id: mainRow.groupId,
+    name: mainRow.name,
     lat,
     lng,
     address: rows.find((row) => row.address)?.address ?? '',
@@ -85,9 +80,22 @@ function mergeRows(rows: PlaceRow[], date: LocalDate | undefined): GazetteerPlac
     category,
     timezone,
     currency: hasCurrency ? (CURRENCIES[countryCode] ?? null) : null,
-    interests,
-    visitMinutes,
-    popularity,
+    interests: mainRow.interests,
+    visitMinutes: mainRow.visitMinutes,
+    popularity: mainRow.popularity,
+    description: describedRow?.description ?? null,
+    descriptionCredit: describedRow?.descriptionUrl
+      ? { ...FORMAT_CREDITS.wikivoyage, url: describedRow.descriptionUrl }
+      : null,
+    tags: rows.find((row) => row.tags?.length)?.tags ?? [],
+    priceLevel: mainRow.priceLevel,
+    placeGroupId: mainRow.placeGroupId,
+    placeGroupIndex: mainRow.placeGroupIndex,
+    district: mainRow.district,
+    destinationId: mainRow.destinationId,
+    isSuggestible:
+      rows.some((row) => row.isSuggestible) &&
+      !rows.some((row) => PERMANENTLY_CLOSED_HOURS.test(row.hoursExpression ?? '')),
   };
 }
 

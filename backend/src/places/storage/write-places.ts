@@ -44,14 +44,18 @@ async function* buildBatches(records: PlaceRecords, source: string): AsyncGenera
 
 async function upsertBatch(client: pg.Client, batch: Batch): Promise<void> {
   const listColumns = (prefix: string): string =>
-    batch.columnNames.map((name) => prefix + name).join(', ');
+    batch.columnNames
+      .filter((name) => name !== 'group_id')
+      .map((name) => prefix + name)
+      .join(', ');
   await client.query(
     `WITH new_words AS (
        INSERT INTO gazetteer_words SELECT unnest(string_to_array($2, ' ')) ON CONFLICT DO NOTHING)
-     INSERT INTO gazetteer_places AS stored (${listColumns('')})
-     SELECT ${listColumns('')} FROM json_populate_recordset(NULL::gazetteer_places, $1)
+     INSERT INTO gazetteer_places AS stored (group_id, ${listColumns('')})
+     SELECT group_id, ${listColumns('')} FROM json_populate_recordset(NULL::gazetteer_places, $1)
      ON CONFLICT (id) DO UPDATE
-     SET (${listColumns('')}) = (${listColumns('excluded.')}), write_order = DEFAULT, group_id = NULL
+     SET (${listColumns('')}) = (${listColumns('excluded.')}), write_order = DEFAULT,
+       group_id = excluded.group_id
      WHERE (${listColumns('stored.')}) IS DISTINCT FROM (${listColumns('excluded.')})`,
     [batch.rowsJson, batch.words],
   );
@@ -104,4 +108,14 @@ export async function writePlaces(
   await client.query(`
     SELECT gin_clean_pending_list('gazetteer_places_search_vector_index'),
       gin_clean_pending_list('gazetteer_places_name_keys_index')`);
+}
+
+/** Replaces all rows of a bundled source. Call it inside `runBulkWrite`. */
+export async function replacePlaces(
+  client: pg.Client,
+  source: string,
+  records: PlaceRecords,
+): Promise<void> {
+  await client.query('DELETE FROM gazetteer_places WHERE source = $1', [source]);
+  await writePlaces(client, source, records);
 }

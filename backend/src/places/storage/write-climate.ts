@@ -1,0 +1,3 @@
+import type { Climate, Coordinates } from '@daybyday/core';
+
+export type CityClimate = Climate & Coordinates;
