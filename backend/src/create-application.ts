@@ -13,6 +13,7 @@ import { z } from 'zod';
 import { AppModule, type Adapters } from './app.module.ts';
 import { ApiExceptionFilter } from './common/api-exception.filter.ts';
 import { ApiException } from './common/api-exception.ts';
+import { checkSchemaVersion } from './common/check-schema-version.ts';
 import { createNestLogger, createRequestLogger } from './common/logging.ts';
 import type { AppConfig } from './config/app-config.ts';
 
@@ -71,6 +72,7 @@ export async function createApplication(
   if (config.CORS_ORIGINS.length > 0) {
     application.enableCors({ origin: config.CORS_ORIGINS, maxAge: 600 });
   }
+  application.use(checkSchemaVersion);
   application.use(compression(FAST_COMPRESSION));
   application.use('/sync', express.json({ limit: MAX_SYNC_REQUEST_BYTES }));
   application.use(express.json({ limit: MAX_JSON_BODY_BYTES }));

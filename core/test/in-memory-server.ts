@@ -1,4 +1,5 @@
 import {
+  canReadRecord,
   createId,
   EMPTY_TRIP_STATE,
   ENTITIES,
@@ -9,6 +10,7 @@ import {
   listLiveRecords,
   parseChangeSets,
   processSyncRequest,
+  SCHEMA_VERSION,
   syncRequestSchema,
   upsertRecords,
   type ApiErrorCode,
@@ -52,10 +54,6 @@ function findRole(state: TripState, userId: string) {
 
 function findMember(state: TripState, userId: string) {
   return listLiveRecords(state.tripMember).find((member) => member.userId === userId);
-}
-
-function isVisibleTo(record: TripRecord, userId: string) {
-  return !('wasShared' in record) || record.wasShared || record.authorId === userId;
 }
 
 /** The three sync routes without a database. It passes the same contract suite as the backend. */
@@ -118,7 +116,7 @@ export class InMemoryServer {
       return [{ id, version: 0, role: member.role, isRemoved: true, removalReason }];
     });
     const cursor = JSON.stringify(trips);
-    return { cursor, trips: cursor === since ? [] : trips };
+    return { schemaVersion: SCHEMA_VERSION, cursor, trips: cursor === since ? [] : trips };
   }
 
   /** `GET /trips/:id?sinceVersion=` */
@@ -129,7 +127,8 @@ export class InMemoryServer {
     }
     const listRecords = (entity: Entity) =>
       [...state[entity].values()].filter(
-        (record) => this.versionByRecord.get(record)! > sinceVersion && isVisibleTo(record, userId),
+        (record) =>
+          this.versionByRecord.get(record)! > sinceVersion && canReadRecord(entity, record, userId),
       );
     const records = Object.fromEntries(ENTITIES.map((entity) => [entity, listRecords(entity)]));
     return { version, records: records as TripRecords };

@@ -14,11 +14,13 @@ const STATUS_BY_ERROR_CODE: Record<ApiErrorCode, number> = {
   too_many_members: 409,
   too_large: 413,
   unsupported_file: 415,
+  update_required: 426,
   rate_limited: 429,
   guide_quota_exceeded: 429,
   internal_error: 500,
   mail_failed: 502,
   service_unavailable: 503,
+  server_outdated: 503,
   provider_unavailable: 503,
   guide_unavailable: 503,
 };

@@ -40,6 +40,8 @@ export class DatabaseService implements OnApplicationShutdown {
     this.pool = new pg.Pool({
       connectionString: config.DATABASE_URL,
       max: config.DATABASE_POOL_SIZE,
+      // Queries that a transaction starts together run in order, and share one round trip.
+      pipeline: true,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       // PostgreSQL enforces these three, so they free the locks of a frozen process too.
       lock_timeout: config.DATABASE_LOCK_TIMEOUT_MS,

@@ -1,9 +1,10 @@
 import {
+  findTrip,
   getDestinationCoordinates,
-  getTripPlan,
   listSavedPlaces,
+  upsertRecords,
   type Coordinates,
-  type TripPlan,
+  type Trip,
   type TripState,
 } from '@daybyday/core';
 import { Injectable } from '@nestjs/common';
@@ -23,11 +24,11 @@ export class GuideContextService {
     private readonly places: PlacesService,
   ) {}
 
-  async loadContext(state: TripState): Promise<GuideContext> {
-    const plan = getTripPlan(state);
-    const gazetteer = new TripGazetteer(this.places, state, await this.findDestination(plan));
+  async loadContext(storedState: TripState): Promise<GuideContext> {
+    const state = await this.locateDestination(storedState);
+    const gazetteer = new TripGazetteer(this.places, state);
     return {
-      plan,
+      plan: gazetteer.plan,
       savedPlaces: listSavedPlaces(state),
       climate: await this.listClimate(gazetteer),
       tools: new GuideTools(this.places, gazetteer),
@@ -35,15 +36,21 @@ export class GuideContextService {
   }
 
   /** A destination that was typed offline has no coordinates. */
-  private async findDestination(plan: TripPlan): Promise<Coordinates | null> {
-    const coordinates = getDestinationCoordinates(plan);
-    if (coordinates) {
-      return coordinates;
-    }
+  private async locateDestination(state: TripState): Promise<TripState> {
+    const trip = findTrip(state);
+    const city = trip && !getDestinationCoordinates(trip) && (await this.findCity(trip));
+    return city
+      ? upsertRecords(state, {
+          trip: [{ ...trip, destinationLat: city.lat, destinationLng: city.lng }],
+        })
+      : state;
+  }
+
+  private findCity({ destination, title }: Trip): Promise<Coordinates | null> {
     // A title may be any text, so it counts only if it is exactly a city's name.
-    return plan.destination
-      ? this.searchCity(plan.destination)
-      : this.places.resolvePlace({ name: plan.title, categories: ['city'] });
+    return destination
+      ? this.searchCity(destination)
+      : this.places.resolvePlace({ name: title, categories: ['city'] });
   }
 
   /** Reads "Paris, Texas" as the destination picker does, and "Tokyo and Kyoto" as its first city. */

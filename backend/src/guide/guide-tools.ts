@@ -65,9 +65,11 @@ export class GuideTools {
   }
 
   /** Returns every region in which the day, or by default the whole trip, is spent. */
-  listBases(dayIndex?: number): Coordinates[] {
-    const { dayBases } = this.gazetteer;
-    return dayIndex === undefined ? dayBases.flat() : dayBases[dayIndex];
+  listRegions(dayIndex?: number): Coordinates[] {
+    const { dayLocations } = this.gazetteer.plan;
+    return dayIndex === undefined
+      ? dayLocations.flatMap(({ regions }) => regions)
+      : dayLocations[dayIndex].regions;
   }
 
   planDays(request: PlanDaysRequest): Promise<PlannedDays> {
@@ -119,7 +121,7 @@ export class GuideTools {
       } else {
         drafts.push(...stepDrafts);
         const state = projectProposals(this.gazetteer.state, result.proposals);
-        gazetteer = new TripGazetteer(this.places, state, gazetteer.destination);
+        gazetteer = new TripGazetteer(this.places, state);
       }
     }
     return drafts;
@@ -130,15 +132,8 @@ export class GuideTools {
     messageId = createId(),
     groupId = messageId,
   ): Promise<ValidationResult> {
-    const { state, dayBases } = this.gazetteer;
+    const { state } = this.gazetteer;
     const gazetteerMatches = await matchDraftPlaces(this.places, this.gazetteer, drafts);
-    // A day on which the lodging changes also starts in the previous day's region.
-    const basesByDate = new Map(
-      this.plan.days.map(({ date, index }) => [
-        date,
-        [...(dayBases[index - 1] ?? []).slice(-1), ...dayBases[index]],
-      ]),
-    );
-    return validateProposals(drafts, { state, gazetteerMatches, messageId, groupId, basesByDate });
+    return validateProposals(drafts, { state, gazetteerMatches, messageId, groupId });
   }
 }

@@ -1,6 +1,5 @@
 import type { ChangeSetOutcome, ProcessedChangeSet } from '@daybyday/core';
 import type { LockedTrip } from '../trips/trip-store.ts';
-import type { AttachedInsert } from '../trips/write-records.ts';
 
 const SELECT_SQL = `
   SELECT id, status, error_code AS "errorCode", conflicts, previous_records AS "previousRecords"
@@ -12,7 +11,7 @@ const INSERT_SQL = `
     trip_id, author_id, id, source, ops, applied_at, undone_change_set_id,
     status, error_code, conflicts, previous_records
   )
-  SELECT $1, $5, change_set.* FROM head, json_to_recordset($6) AS change_set(
+  SELECT $1, $2, change_set.* FROM json_to_recordset($3) AS change_set(
     id uuid, source change_set_source, ops json, "appliedAt" timestamptz, "undoneChangeSetId" uuid,
     status change_set_status, "errorCode" text, conflicts json, "previousRecords" json
   )`;
@@ -30,10 +29,15 @@ export async function selectOutcomes(
   return rows;
 }
 
-export function buildChangeSetInsert(
+export async function insertChangeSets(
+  trip: LockedTrip,
   authorId: string,
   processedSets: ProcessedChangeSet[],
-): AttachedInsert {
+): Promise<void> {
   const rows = processedSets.map(({ changeSet, ...outcome }) => ({ ...changeSet, ...outcome }));
-  return { name: 'change-sets', sql: INSERT_SQL, values: [authorId, JSON.stringify(rows)] };
+  await trip.transaction.client.query({
+    name: 'insert-change-sets',
+    text: INSERT_SQL,
+    values: [trip.id, authorId, JSON.stringify(rows)],
+  });
 }

@@ -6,6 +6,8 @@ import {
   parseChangeSets,
   processSyncRequest,
   type Author,
+  type Instant,
+  type ParsedSyncRequest,
   type SyncRequest,
   type SyncResponse,
 } from '@daybyday/core';
@@ -16,8 +18,7 @@ import { TripDeletionService } from '../trips/trip-deletion.service.ts';
 import { TripStore, type LockedTrip } from '../trips/trip-store.ts';
 import { tripRemovals } from '../trips/trips.table.ts';
 import { lockUser } from '../users/user-queries.ts';
-import { buildChangeSetInsert, selectOutcomes } from './change-set-queries.ts';
-import { mergeOptimistically, type SyncPush } from './merge-optimistically.ts';
+import { insertChangeSets, selectOutcomes } from './change-set-queries.ts';
 
 /** Returns the profile for the owner's member record. A deleted trip's id cannot be used again. */
 async function authorizeTripCreation(
@@ -39,11 +40,10 @@ export class SyncService {
 
   async pushOps(userId: string, request: SyncRequest): Promise<SyncResponse> {
     const serverTime = Date.now();
-    const author = { id: userId, email: '', displayName: '' };
-    const push = { tripId: request.tripId, author, request: parseChangeSets(request), serverTime };
-    const response =
-      (await mergeOptimistically(this.tripStore, push)) ??
-      (await this.tripStore.runWithLock(push.tripId, (trip) => this.mergeUnderLock(trip, push)));
+    const parsedRequest = parseChangeSets(request);
+    const response = await this.tripStore.runWithLock(request.tripId, (trip) =>
+      this.mergeRequest(trip, userId, parsedRequest, serverTime),
+    );
     if (!response) {
       throw createRoleException('editor');
     }
@@ -51,22 +51,25 @@ export class SyncService {
   }
 
   /** Returns null for a viewer. Throwing would roll back the stored refusals. */
-  private async mergeUnderLock(trip: LockedTrip, push: SyncPush): Promise<SyncResponse | null> {
-    const { request, serverTime } = push;
-    const userId = push.author.id;
+  private async mergeRequest(
+    trip: LockedTrip,
+    userId: string,
+    request: ParsedSyncRequest,
+    serverTime: Instant,
+  ): Promise<SyncResponse | null> {
     const storedOutcomes = await selectOutcomes(trip, userId, listReferencedChangeSetIds(request));
     const storedIds = new Set(storedOutcomes.map((outcome) => outcome.id));
     // A retry gets its first results even if the author has lost the right to edit since.
     const isRetry =
       request.ops.length > 0 && request.ops.every((op) => storedIds.has(op.changeSetId));
     if (!isRetry && findMemberRole(trip.state, userId) === 'viewer') {
-      const refusedSets = listForbiddenChangeSets(request, storedOutcomes);
-      await trip.saveState(trip.state, buildChangeSetInsert(userId, refusedSets));
+      await insertChangeSets(trip, userId, listForbiddenChangeSets(request, storedOutcomes));
       return null;
     }
     const isNewTrip = trip.state.trip.size === 0 && isTripCreationRequest(request);
 
-    let author = push.author;
+    // Only the creation of a trip needs the author's profile.
+    let author: Author = { id: userId, email: '', displayName: '' };
     if (!isRetry && isNewTrip) {
       author = await authorizeTripCreation(trip, userId);
     } else if (!isRetry) {
@@ -78,7 +81,7 @@ export class SyncService {
       serverTime,
       storedOutcomes,
     });
-    await trip.saveState(state, buildChangeSetInsert(userId, newChangeSets));
+    await Promise.all([trip.saveState(state), insertChangeSets(trip, userId, newChangeSets)]);
     if (state.trip.get(trip.id)?.isDeleted) {
       await this.tripDeletion.eraseTrip(trip);
     }

@@ -1,4 +1,4 @@
-import { ENTITIES, type Entity } from '@daybyday/core';
+import { ENTITIES, getDeclaration, type Entity } from '@daybyday/core';
 import type pg from 'pg';
 import { RECORD_TABLES, type RecordColumn } from './record-tables.ts';
 
@@ -23,7 +23,8 @@ function buildRecordsSql(entity: Entity): string {
     return `SELECT ${fields}, id AS "tripId", version FROM trips WHERE id = $1 AND version > $2`;
   }
   const recordsSql = `SELECT ${fields} FROM ${tableName} WHERE trip_id = $1 AND version > $2`;
-  return entity === 'attachment'
+  // This condition is `canReadRecord` in SQL.
+  return getDeclaration(entity).isShared
     ? `${recordsSql} AND ($3::uuid IS NULL OR was_shared OR author_id = $3)`
     : recordsSql;
 }

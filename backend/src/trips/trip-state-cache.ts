@@ -61,10 +61,6 @@ export class TripStateCache {
     return entry;
   }
 
-  findState(tripId: string): VersionedTripState | undefined {
-    return this.entries.get(tripId);
-  }
-
   /** `entry` must be committed. A trip that does not exist is not cached. */
   storeState(tripId: string, entry: VersionedTripState): void {
     if (entry.version > 0) {

@@ -2,13 +2,8 @@ import type { TripState } from '@daybyday/core';
 import { Injectable } from '@nestjs/common';
 import { DatabaseService, type Transaction } from '../database/database.service.ts';
 import type { Queryable } from './read-records.ts';
-import {
-  TripStateCache,
-  UNKNOWN_TRIP,
-  type TripHead,
-  type VersionedTripState,
-} from './trip-state-cache.ts';
-import { writeRecords, type AttachedInsert, type RecordWrite } from './write-records.ts';
+import { TripStateCache, UNKNOWN_TRIP, type TripHead } from './trip-state-cache.ts';
+import { writeRecords } from './write-records.ts';
 
 const HEAD_SQL = 'SELECT version, created_at AS "createdAt" FROM trips WHERE id = $1';
 
@@ -18,7 +13,7 @@ export interface LockedTrip {
   state: TripState;
   transaction: Transaction;
   /** Stores the records that differ from `state` under the next version, and replaces `state`. */
-  saveState(nextState: TripState, attachedInsert?: AttachedInsert): Promise<void>;
+  saveState(nextState: TripState): Promise<void>;
 }
 
 async function lockTripRow(connection: Queryable, tripId: string): Promise<TripHead | undefined> {
@@ -47,20 +42,6 @@ export class TripStore {
     return (head ? await this.cache.loadState(pool, tripId, head) : UNKNOWN_TRIP).state;
   }
 
-  /** Returns the trip as this process last saw it, which may be outdated. Use it with `saveIfCurrent`. */
-  findCachedState(tripId: string): VersionedTripState | undefined {
-    return this.cache.findState(tripId);
-  }
-
-  /** Saves in one round trip. Returns false, having written nothing, if `write.base` is outdated. */
-  async saveIfCurrent(write: RecordWrite): Promise<boolean> {
-    const entry = await writeRecords(this.database.pool, write);
-    if (entry) {
-      this.cache.storeState(write.tripId, entry);
-    }
-    return entry !== undefined;
-  }
-
   /** Runs `work` in a transaction that holds the trip's lock. */
   runWithLock<Result>(
     tripId: string,
@@ -80,17 +61,8 @@ export class TripStore {
       id: tripId,
       state: entry.state,
       transaction,
-      saveState: async (nextState, attachedInsert) => {
-        const nextEntry = await writeRecords(client, {
-          tripId,
-          base: entry,
-          nextState,
-          attachedInsert,
-        });
-        if (!nextEntry) {
-          throw new Error(`Trip ${tripId} left version ${entry.version} while it was locked`);
-        }
-        entry = nextEntry;
+      saveState: async (nextState) => {
+        entry = await writeRecords(client, tripId, entry, nextState);
         trip.state = nextState;
         transaction.runAfterCommit(() => this.cache.storeState(tripId, entry));
       },

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import type { TripListEntry, TripListResponse } from '@daybyday/core';
+import { SCHEMA_VERSION, type TripListEntry, type TripListResponse } from '@daybyday/core';
 import { Injectable } from '@nestjs/common';
 import { DatabaseService } from '../database/database.service.ts';
 import { createRoleException } from './assert-role.ts';
@@ -27,6 +27,7 @@ export class TripsService {
     });
     const cursor = createHash('sha256').update(rows[0].json).digest('base64url');
     return {
+      schemaVersion: SCHEMA_VERSION,
       cursor,
       trips: cursor === previousCursor ? [] : (JSON.parse(rows[0].json) as TripListEntry[]),
     };

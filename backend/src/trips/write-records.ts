@@ -20,77 +20,46 @@ function findChangedRecords(previousState: TripState, nextState: TripState): Cha
   return changedRecords;
 }
 
-/**
- * An `INSERT … SELECT … FROM head, …` that is stored with the records or not at all. `head` has one
- * row if the write goes ahead. `$1` is the trip's id, and `values` start at `$5`.
- */
-export interface AttachedInsert {
-  name: string;
-  sql: string;
-  values: unknown[];
-}
-
-export interface RecordWrite {
-  tripId: string;
-  base: VersionedTripState;
-  nextState: TripState;
-  attachedInsert?: AttachedInsert;
-}
-
-// Parameters: $1 is tripId, $2 is the base version, $3 is its createdAt, $4 is the records by entity.
-const HEAD_SQL = `
-  SELECT FROM (SELECT FROM trips WHERE id = $1 AND version = $2 AND created_at = $3 FOR NO KEY UPDATE) trip
-  UNION ALL SELECT WHERE $2 = 0`;
-
-// A statement may write a row only once, so this yields to an upsert of the trip.
-const VERSION_UPDATE_SQL = `
-  UPDATE trips SET version = $2 + 1 FROM head WHERE id = $1 AND $4::jsonb <> '{}' AND NOT $4 ? 'trip'`;
-
+// Parameters: $1 is the trip's next version, $2 is the records as a JSON array.
 function buildUpsertSql(entity: Entity): string {
   const { tableName, columns } = RECORD_TABLES[entity];
   const columnNames = ['version', ...columns.map((column) => `"${column.columnName}"`)];
   const fieldDefinitions = columns.map((column) => `"${column.fieldName}" ${column.sqlType}`);
   return `
     INSERT INTO ${tableName} (${columnNames.join(', ')})
-    SELECT $2 + 1, record.*
-    FROM head, jsonb_to_recordset($4 -> '${entity}') AS record(${fieldDefinitions.join(', ')})
+    SELECT $1, record.* FROM jsonb_to_recordset($2) AS record(${fieldDefinitions.join(', ')})
     ON CONFLICT (${entity === 'trip' ? 'id' : 'trip_id, id'})
     DO UPDATE SET ${columnNames.map((name) => `${name} = excluded.${name}`).join(', ')}`;
 }
 
-const UPSERT_SQL_BY_ENTITY = new Map(ENTITIES.map((entity) => [entity, buildUpsertSql(entity)]));
+const UPSERT_SQL_BY_ENTITY = Object.fromEntries(
+  ENTITIES.map((entity) => [entity, buildUpsertSql(entity)]),
+);
 
-/**
- * In one statement: locks the trip's row, and stores the records that differ from `base` under the
- * next version. Returns undefined, having written nothing, if the stored trip is no longer `base`.
- */
+/** Stores the records that differ from `base` under the next version. The trip must be locked. */
 export async function writeRecords(
   connection: Queryable,
-  { tripId, base, nextState, attachedInsert }: RecordWrite,
-): Promise<VersionedTripState | undefined> {
+  tripId: string,
+  base: VersionedTripState,
+  nextState: TripState,
+): Promise<VersionedTripState> {
   const changedRecords = findChangedRecords(base.state, nextState);
-  const entities = [...changedRecords.keys()];
-  const steps = [
-    `head AS (${HEAD_SQL})`,
-    `version_update AS (${VERSION_UPDATE_SQL})`,
-    ...entities.map((entity) => `${entity}_upsert AS (${UPSERT_SQL_BY_ENTITY.get(entity)})`),
-    ...(attachedInsert ? [`attached_insert AS (${attachedInsert.sql})`] : []),
+  if (changedRecords.size === 0) {
+    return base;
+  }
+  const version = base.version + 1;
+  const queries = [
+    ...Array.from(changedRecords, ([entity, records]) => ({
+      name: `upsert-${entity}`,
+      text: UPSERT_SQL_BY_ENTITY[entity],
+      values: [version, JSON.stringify(records)],
+    })),
+    {
+      name: 'update-trip-version',
+      text: 'UPDATE trips SET version = $1 WHERE id = $2',
+      values: [version, tripId],
+    },
   ];
-  const { rowCount } = await connection.query({
-    name: [
-      'write-records',
-      ...entities.map((entity) => ENTITIES.indexOf(entity)),
-      attachedInsert?.name,
-    ].join('-'),
-    text: `WITH ${steps.join(', ')} SELECT FROM head`,
-    values: [
-      tripId,
-      base.version,
-      base.state.trip.get(tripId)?.createdAt,
-      JSON.stringify(Object.fromEntries(changedRecords)),
-      ...(attachedInsert?.values ?? []),
-    ],
-  });
-  const version = changedRecords.size > 0 ? base.version + 1 : base.version;
-  return rowCount === 0 ? undefined : { version, state: nextState };
+  await Promise.all(queries.map((query) => connection.query(query)));
+  return { version, state: nextState };
 }

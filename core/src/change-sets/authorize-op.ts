@@ -1,27 +1,20 @@
-import type { Op } from '../schemas/index.ts';
+import { getDeclaration, type Entity, type FieldValues, type Op } from '../schemas/index.ts';
 import type { MergeTransaction } from './merge-transaction.ts';
 
 /** Applies the per-record rules. The caller has already checked that the author may edit the trip. */
 export function isOpAuthorized({ state, revision }: MergeTransaction, op: Op): boolean {
-  const userId = revision.author.id;
-  switch (op.entity) {
-    case 'trip': {
-      const trip = state.trip.get(op.id);
-      return (
-        op.id === revision.tripId &&
-        !trip?.isDeleted &&
-        (op.op !== 'delete' || trip?.ownerId === userId)
-      );
-    }
-    case 'comment': {
-      const comment = state.comment.get(op.id);
-      return !comment || comment.authorId === userId;
-    }
-    case 'attachment': {
-      const attachment = state.attachment.get(op.id);
-      return !attachment || attachment.authorId === userId || attachment.eventId !== null;
-    }
-    default:
-      return true;
+  const record = state[op.entity].get(op.id);
+  if (op.entity === 'trip' && (op.id !== revision.tripId || record?.isDeleted)) {
+    return false;
   }
+  return (
+    !record || (getDeclaration(op.entity).canWrite?.(record, revision.author.id, op.op) ?? true)
+  );
+}
+
+/** Applies the per-record rule. The caller has already checked that `userId` is a member. */
+export function canReadRecord(entity: Entity, record: FieldValues, userId: string): boolean {
+  return (
+    !getDeclaration(entity).isShared || record.wasShared === true || record.authorId === userId
+  );
 }

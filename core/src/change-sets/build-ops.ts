@@ -1,6 +1,7 @@
 import { createId } from '../create-id.ts';
 import {
   changeSetSchema,
+  listChildEntities,
   type ChangeSet,
   type ChangeSetSource,
   type Fields,
@@ -12,13 +13,13 @@ import {
 } from '../schemas/index.ts';
 import { listDates } from '../time/index.ts';
 import {
-  FIELD_GROUPS,
+  getMergeUnit,
   listDifferentFields,
   pickValues,
   pickWritableValues,
 } from './field-values.ts';
-import { listEventChildren } from './merge-delete.ts';
-import { EMPTY_TRIP_STATE, findBooking, type TripState } from './trip-state.ts';
+import { listChildren } from './relations.ts';
+import { EMPTY_TRIP_STATE, type TripState } from './trip-state.ts';
 
 function getRecord(state: TripState, entity: WritableEntity, id: string): TripRecord {
   const record = state[entity].get(id);
@@ -57,13 +58,11 @@ export function buildUpdateOps<E extends WritableEntity>(
 ): Op[] {
   const record = getRecord(state, entity, id);
   const writableValues = pickWritableValues(entity, values);
-  const fieldNames = listDifferentFields(record, writableValues);
+  const fieldNames = listDifferentFields(record, writableValues).flatMap((name) =>
+    getMergeUnit(entity, name),
+  );
   if (fieldNames.length === 0) {
     return [];
-  }
-  const group: readonly string[] = FIELD_GROUPS[entity] ?? [];
-  if (fieldNames.some((name) => group.includes(name))) {
-    fieldNames.push(...group);
   }
   const before = pickValues(record, fieldNames);
   const after = { ...before, ...pickValues(writableValues, fieldNames) };
@@ -72,10 +71,13 @@ export function buildUpdateOps<E extends WritableEntity>(
 
 export function buildDeleteOp(state: TripState, entity: WritableEntity, id: string): Op {
   const before: FieldValues = pickWritableValues(entity, getRecord(state, entity, id));
-  if (entity === 'event') {
-    const booking = findBooking(state, id);
-    before.booking = booking ? pickWritableValues('booking', booking) : null;
-    before.childIds = listEventChildren(state, id).map(({ record }) => record.id);
+  const parts = listChildren(state, { entity, id }, 'part');
+  for (const partEntity of listChildEntities(entity, 'part')) {
+    const part = parts.find((candidate) => candidate.entity === partEntity);
+    before[partEntity] = part ? pickWritableValues(partEntity, part.record) : null;
+  }
+  if (listChildEntities(entity, 'child').length > 0) {
+    before.childIds = listChildren(state, { entity, id }).map(({ record }) => record.id);
   }
   return { op: 'delete', entity, id, before, after: null };
 }

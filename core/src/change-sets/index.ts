@@ -1,3 +1,4 @@
+export { canReadRecord } from './authorize-op.ts';
 export * from './build-ops.ts';
 export * from './field-values.ts';
 export * from './merge-change-set.ts';
@@ -5,5 +6,7 @@ export { ChangeSetRejection, type Author, type PreviousRecord } from './merge-tr
 export { findUndoBlocker, type UndoBlocker } from './merge-undo.ts';
 export * from './pick-changes.ts';
 export * from './preview-ops.ts';
+export * from './record-label.ts';
+export * from './relations.ts';
 export * from './tickets.ts';
 export * from './trip-state.ts';

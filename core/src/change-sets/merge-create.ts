@@ -1,23 +1,7 @@
 import { NIL } from 'uuid';
-import type { FieldValues, Op, TripRecord } from '../schemas/index.ts';
-import { listEventChildren } from './merge-delete.ts';
+import { applyDefaults, getDeclaration, type Op, type TripRecord } from '../schemas/index.ts';
 import type { MergeTransaction } from './merge-transaction.ts';
-
-/** Returns the initial values of the fields that no op may write. */
-function getProtectedValues(op: Op, authorId: string): FieldValues {
-  switch (op.entity) {
-    case 'trip':
-      return { ownerId: authorId };
-    case 'comment':
-      return { authorId };
-    case 'photo':
-      return { storageKey: null };
-    case 'attachment':
-      return { authorId, storageKey: null, wasShared: false };
-    default:
-      return {};
-  }
-}
+import { listChildren } from './relations.ts';
 
 /** The first owner's member id is the trip's id, so an expense can name it before any sync. */
 function createOwnerMember(transaction: MergeTransaction): void {
@@ -32,9 +16,9 @@ function createOwnerMember(transaction: MergeTransaction): void {
   });
 }
 
-/** Lets an undo tell the comments and tickets that came back with an event from later ones. */
-function reviseRestoredChildren(transaction: MergeTransaction, eventId: string): void {
-  for (const { entity, record } of listEventChildren(transaction.state, eventId)) {
+/** Lets an undo tell the children that came back with their parent from later ones. */
+function reviseRestoredChildren(transaction: MergeTransaction, op: Op): void {
+  for (const { entity, record } of listChildren(transaction.state, op)) {
     transaction.reviseRecord(entity, record);
   }
 }
@@ -50,16 +34,19 @@ export function mergeCreate(transaction: MergeTransaction, op: Op): void {
   if (storedRecord && !storedRecord.isDeleted && !isUploadPlaceholder(storedRecord)) {
     return;
   }
-  transaction.putRecord(op.entity, {
-    ...getProtectedValues(op, transaction.revision.author.id),
+  const { creatorField } = getDeclaration(op.entity);
+  // An op that an earlier app version queued lacks the fields that were added since.
+  const record = applyDefaults(op.entity, {
+    ...(creatorField && { [creatorField]: transaction.revision.author.id }),
     ...storedRecord,
     ...op.after,
     ...transaction.createMetadata(op.id),
-  } as TripRecord);
+  });
+  transaction.putRecord(op.entity, record as TripRecord);
   if (op.entity === 'trip') {
     createOwnerMember(transaction);
   }
-  if (op.entity === 'event' && storedRecord) {
-    reviseRestoredChildren(transaction, op.id);
+  if (storedRecord) {
+    reviseRestoredChildren(transaction, op);
   }
 }

@@ -1,26 +1,20 @@
-import type { Op, TripEvent, TripRecord } from '../schemas/index.ts';
+import { getDeclaration, type Op, type TripRecord } from '../schemas/index.ts';
 import { isOpAuthorized } from './authorize-op.ts';
 import { mergeCreate } from './merge-create.ts';
 import { mergeDelete } from './merge-delete.ts';
 import { ChangeSetRejection, type MergeTransaction } from './merge-transaction.ts';
 import { mergeUpdate } from './merge-update.ts';
+import { findParent, getParentReference, type EntityRecord } from './relations.ts';
 import type { TripState } from './trip-state.ts';
 
-/** Returns the event that the booking, comment or ticket of `op` belongs to after `op`. */
-function findParentEvent(
-  state: TripState,
-  op: Op,
-  storedRecord: TripRecord | undefined,
-): TripEvent | undefined {
-  const { eventId } = { ...storedRecord, ...op.after } as { eventId?: string | null };
-  if (!eventId) {
-    return undefined;
-  }
-  const event = state.event.get(eventId);
-  if (!event) {
+/** Returns the parent that the record has after `op`. Rejects the set if that parent is unknown. */
+function findOpParent(state: TripState, op: Op): EntityRecord | undefined {
+  const values = { ...state[op.entity].get(op.id), ...op.after };
+  const parent = findParent(state, op.entity, values);
+  if (!parent && getParentReference(op.entity, values)) {
     throw new ChangeSetRejection('unknown_record');
   }
-  return event;
+  return parent;
 }
 
 /** A delete wins over an edit that arrives after it, and the edit's values are reported. */
@@ -37,13 +31,6 @@ function discardOp(transaction: MergeTransaction, { entity, id, after }: Op): vo
   }
 }
 
-function markAttachmentShared(transaction: MergeTransaction, attachmentId: string): void {
-  const attachment = transaction.state.attachment.get(attachmentId);
-  if (attachment?.eventId) {
-    transaction.putRecord('attachment', { ...attachment, wasShared: true });
-  }
-}
-
 export function mergeOp(transaction: MergeTransaction, op: Op): void {
   if (!isOpAuthorized(transaction, op)) {
     throw new ChangeSetRejection('forbidden');
@@ -52,11 +39,11 @@ export function mergeOp(transaction: MergeTransaction, op: Op): void {
   if (!storedRecord && op.op !== 'create') {
     throw new ChangeSetRejection('unknown_record');
   }
-  const parentEvent = findParentEvent(transaction.state, op, storedRecord);
-  // A delete also reaches a hidden record, so that it does not come back with its event.
-  const isHiddenByEvent = parentEvent?.isDeleted && op.op !== 'delete';
+  const parent = findOpParent(transaction.state, op);
+  // A delete also reaches a hidden record, so that it does not come back with its parent.
+  const isHiddenByParent = parent?.record.isDeleted && op.op !== 'delete';
 
-  if (isHiddenByEvent || (storedRecord?.isDeleted && op.op !== 'create')) {
+  if (isHiddenByParent || (storedRecord?.isDeleted && op.op !== 'create')) {
     discardOp(transaction, op);
   } else if (!storedRecord || op.op === 'create') {
     mergeCreate(transaction, op);
@@ -66,11 +53,15 @@ export function mergeOp(transaction: MergeTransaction, op: Op): void {
     mergeDelete(transaction, op, storedRecord);
   }
 
-  const wasWritten = transaction.state[op.entity].get(op.id) !== storedRecord;
-  if (wasWritten && op.entity === 'booking' && parentEvent?.isDeleted === false) {
-    transaction.reviseRecord('event', parentEvent);
+  const record = transaction.state[op.entity].get(op.id);
+  if (!record || record === storedRecord) {
+    return;
   }
-  if (wasWritten && op.entity === 'attachment') {
-    markAttachmentShared(transaction, op.id);
+  const declaration = getDeclaration(op.entity);
+  if (declaration.parent?.relation === 'part' && parent?.record.isDeleted === false) {
+    transaction.reviseRecord(parent.entity, parent.record);
+  }
+  if (declaration.isShared?.(record)) {
+    transaction.putRecord(op.entity, { ...record, wasShared: true } as TripRecord);
   }
 }

@@ -1,40 +1,37 @@
-import type { TripRecord, WritableEntity } from '../schemas/index.ts';
+import { isWritableEntity, type TripRecord, type WritableEntity } from '../schemas/index.ts';
 import { pickWritableValues } from './field-values.ts';
 import { isUploadPlaceholder } from './merge-create.ts';
-import { listEventChildren } from './merge-delete.ts';
 import {
   ChangeSetRejection,
   type MergeTransaction,
   type PreviousRecord,
 } from './merge-transaction.ts';
+import { findParent, listChildren, type EntityRecord } from './relations.ts';
 import type { TripState } from './trip-state.ts';
 
-/** Undoing an event's creation would hide the comments and tickets that were added to it later. */
+/** Undoing a record's creation would hide the children that were added to it later. */
 function findLaterChild(
   state: TripState,
   changeSetId: string,
   previous: PreviousRecord,
 ): TripRecord | undefined {
-  const isEventCreation = previous.entity === 'event' && (previous.record?.isDeleted ?? true);
-  if (!isEventCreation) {
+  const isCreation = previous.record?.isDeleted ?? true;
+  if (!isCreation) {
     return undefined;
   }
-  return listEventChildren(state, previous.id)
+  return listChildren(state, previous)
     .map(({ record }) => record)
     .find((child) => child.revisionId !== changeSetId);
 }
 
-/** A comment or ticket that an undo restores would stay hidden if its event was deleted later. */
+/** A child that an undo restores would stay hidden if its parent was deleted later. */
 function findDeletedParent(
   state: TripState,
   changeSetId: string,
-  { record }: PreviousRecord,
-): TripRecord | undefined {
-  if (!record || record.isDeleted || !('eventId' in record)) {
-    return undefined;
-  }
-  const event = state.event.get(record.eventId ?? '');
-  return event?.isDeleted && event.revisionId !== changeSetId ? event : undefined;
+  { entity, record }: PreviousRecord,
+): EntityRecord | undefined {
+  const parent = record?.isDeleted === false ? findParent(state, entity, record) : undefined;
+  return parent?.record.isDeleted && parent.record.revisionId !== changeSetId ? parent : undefined;
 }
 
 export interface UndoBlocker {
@@ -59,11 +56,11 @@ export function findUndoBlocker(
     if (laterChild) {
       return { previous, editorId: laterChild.updatedBy };
     }
-    const deletedEvent = findDeletedParent(state, changeSetId, previous);
-    if (deletedEvent) {
+    const deletedParent = findDeletedParent(state, changeSetId, previous);
+    if (deletedParent) {
       return {
-        previous: { entity: 'event', id: deletedEvent.id },
-        editorId: deletedEvent.updatedBy,
+        previous: { entity: deletedParent.entity, id: deletedParent.record.id },
+        editorId: deletedParent.record.updatedBy,
       };
     }
   }
@@ -93,7 +90,7 @@ export function mergeUndo(
   for (const { entity, id, record } of previousRecords) {
     const storedRecord = transaction.state[entity].get(id);
     // Only the creation of a trip writes a member, and that set cannot be undone.
-    if (entity === 'tripMember' || !storedRecord) {
+    if (!isWritableEntity(entity) || !storedRecord) {
       throw new ChangeSetRejection('undo_blocked');
     }
     if (record && !isUploadPlaceholder(record)) {

@@ -1,14 +1,15 @@
 import type { FieldValues, Op, TripRecord } from '../schemas/index.ts';
-import { FIELD_GROUPS, hasValues, pickValues } from './field-values.ts';
+import { getMergeUnit, hasValues, pickValues } from './field-values.ts';
 import type { MergeTransaction } from './merge-transaction.ts';
 
 /** Splits the fields that `op` writes into the units that win or lose together. */
 function listMergeUnits(op: Op): string[][] {
   const fieldNames = Object.keys(op.after ?? {});
-  const group = FIELD_GROUPS[op.entity] ?? [];
-  const groupedNames = fieldNames.filter((name) => group.includes(name));
-  const singleUnits = fieldNames.filter((name) => !group.includes(name)).map((name) => [name]);
-  return groupedNames.length > 0 ? [groupedNames, ...singleUnits] : singleUnits;
+  const units = fieldNames.map((name) =>
+    getMergeUnit(op.entity, name).filter((unitName) => fieldNames.includes(unitName)),
+  );
+  // Each field of a unit yields that unit, so only the one from its first field is kept.
+  return units.filter((unit, index) => unit[0] === fieldNames[index]);
 }
 
 function getLaterTime(firstTime: string, secondTime: string): string {

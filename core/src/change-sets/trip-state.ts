@@ -1,4 +1,5 @@
 import {
+  applyDefaults,
   ENTITIES,
   type Booking,
   type Entity,
@@ -15,28 +16,18 @@ import {
  */
 export type TripState = { readonly [E in Entity]: ReadonlyMap<string, RecordByEntity[E]> };
 
-export const EMPTY_TRIP_STATE: TripState = {
-  trip: new Map(),
-  day: new Map(),
-  place: new Map(),
-  event: new Map(),
-  booking: new Map(),
-  packingItem: new Map(),
-  expense: new Map(),
-  photo: new Map(),
-  comment: new Map(),
-  attachment: new Map(),
-  tripMember: new Map(),
-};
+export const EMPTY_TRIP_STATE: TripState = Object.fromEntries(
+  ENTITIES.map((entity) => [entity, new Map()]),
+) as Record<Entity, Map<string, never>>;
 
-/** Returns `state` with `records` added, each replacing the stored record with its id. */
+/** Returns `state` with `records` added, each replacing the stored record with its id. See `applyDefaults`. */
 export function upsertRecords(state: TripState, records: Partial<TripRecords>): TripState {
   let nextState = state;
   for (const entity of ENTITIES) {
     const entityRecords = records[entity] ?? [];
     if (entityRecords.length > 0) {
       const recordsById = new Map<string, TripRecord>(state[entity]);
-      entityRecords.forEach((record) => recordsById.set(record.id, record));
+      entityRecords.forEach((record) => recordsById.set(record.id, applyDefaults(entity, record)));
       nextState = { ...nextState, [entity]: recordsById };
     }
   }

@@ -2,7 +2,7 @@ import { convertToWallClock, type LocalTime } from '../time/index.ts';
 import { estimateTravelBetweenEvents, isJourney, type TravelEstimate } from '../travel/index.ts';
 import { computePlannedMinutes } from './day-load.ts';
 import { listEventsInDisplayOrder } from './display-order.ts';
-import { getNightCount } from './nights.ts';
+import { getNightCount } from './night-stays.ts';
 import { getEventEnd, isBlockingEvent } from './plan-queries.ts';
 import {
   isTimedEvent,

@@ -5,16 +5,13 @@ import {
   type LocalDate,
 } from '../time/index.ts';
 import { isJourney } from '../travel/index.ts';
-import { isTimedEvent, type PlanEvent, type TripPlan } from './trip-plan.ts';
+import { getNightCount } from './night-stays.ts';
+import { isTimedEvent, type PlanEvent } from './trip-plan.ts';
 
 /** A traveller who is under way at 03:00 needs no bed that night. */
 const NIGHT_CUTOFF_MINUTE = 3 * 60;
 /** A departure after midnight covers the night before; crossing the date line can cover two. */
 const JOURNEY_NIGHT_OFFSETS = [-1, 0, 1];
-
-export function getNightCount(stay: { nightCount: number | null }): number {
-  return stay.nightCount ?? 1;
-}
 
 export function getCheckOutDate(stay: PlanEvent): LocalDate {
   return addDaysToDate(stay.date, getNightCount(stay));
@@ -39,15 +36,4 @@ export function listCoveredNightOffsets(event: PlanEvent): number[] {
 
 export function isOvernightJourney(event: PlanEvent): boolean {
   return isJourney(event) && listCoveredNightOffsets(event).length > 0;
-}
-
-/** Returns, per day index, the stay that covers the night after it. The latest check-in wins. */
-export function listNightStays(plan: TripPlan): (PlanEvent | null)[] {
-  const stays = plan.days.map((): PlanEvent | null => null);
-  for (const day of plan.days) {
-    for (const stay of day.events.filter((event) => event.type === 'lodging')) {
-      stays.fill(stay, day.index, day.index + getNightCount(stay));
-    }
-  }
-  return stays;
 }

@@ -2,6 +2,11 @@ import { dequal } from 'dequal';
 import { findTrip, listLiveRecords, type TripState } from '../change-sets/trip-state.ts';
 import type { Booking, Day, Place, Trip, TripEvent } from '../schemas/index.ts';
 import { convertToInstant, MS_PER_MINUTE, type Instant, type LocalDate } from '../time/index.ts';
+import {
+  deriveDayLocations,
+  getDestinationCoordinates,
+  type DayLocations,
+} from './day-locations.ts';
 
 interface EventRelations {
   /** The date of the event's day, which is its departure date. */
@@ -34,6 +39,8 @@ export interface PlanDay extends Day {
 /** The read model of a trip: its live days in order, each with its live events in order. */
 export interface TripPlan extends Trip {
   days: readonly PlanDay[];
+  /** Per day index. */
+  dayLocations: readonly DayLocations[];
 }
 
 export function isTimedEvent(event: PlanEvent): event is TimedPlanEvent {
@@ -152,7 +159,8 @@ export function buildTripPlan(state: TripState, previousPlan?: TripPlan): TripPl
       const previousDay = previousPlan?.days[day.index];
       return previousDay && isSameDay(previousDay, day, events) ? previousDay : { ...day, events };
     });
-  const plan = { ...trip, days };
+  const dayLocations = deriveDayLocations(days, getDestinationCoordinates(trip));
+  const plan = { ...trip, days, dayLocations };
   return previousPlan && isSamePlan(previousPlan, plan) ? previousPlan : plan;
 }
 

@@ -1,6 +1,5 @@
 import type { TripState } from '../change-sets/index.ts';
-import type { Coordinates } from '../schemas/index.ts';
-import type { LocalDate } from '../time/index.ts';
+import type { TripPlan } from '../plan/index.ts';
 import { isJourney, isSameRegion } from '../travel/index.ts';
 import { describeIssue } from '../trip-check/index.ts';
 import type { CardBlocker } from './card-blocker.ts';
@@ -10,9 +9,6 @@ import type { Proposal, ProposalCard, ProposalDraft, ProposalPayload } from './p
 
 const BOOKED_EVENT_NOTICE = "This is booked. Changing the plan doesn't change your booking.";
 const OTHER_REGION_NOTICE = 'This is far from where you are that day.';
-
-/** Where the traveller is on each date. A date without a base is unknown. */
-export type BasesByDate = ReadonlyMap<LocalDate, readonly Coordinates[]>;
 
 /** A draft that was read from a booking has `sourceWarnings`, and follows that booking. */
 function listBookingNotices(draft: ProposalDraft, payload: ProposalPayload): string[] {
@@ -26,24 +22,29 @@ function listBookingNotices(draft: ProposalDraft, payload: ProposalPayload): str
 }
 
 /** The trip check cannot tell, because it allows a night's travel between two days. */
-function isInOtherRegion(payload: ProposalPayload, basesByDate?: BasesByDate): boolean {
+function isInOtherRegion(payload: ProposalPayload, plan: TripPlan): boolean {
   const event = summarizePayload(payload, payload.date);
   const { place, date } = event;
-  const bases = basesByDate?.get(date ?? '') ?? [];
   const isRelocated = payload.place !== null || date !== payload.before?.date;
   if (!place || !isRelocated || event.type === 'lodging' || isJourney(event)) {
     return false;
   }
-  return bases.length > 0 && !bases.some((base) => isSameRegion(base, place));
+  const dayIndex = plan.days.findIndex((day) => day.date === date);
+  // A day may also start where the previous one ended, without a journey in the plan.
+  const regions = [
+    ...(plan.dayLocations[dayIndex - 1]?.regions.slice(-1) ?? []),
+    ...(plan.dayLocations[dayIndex]?.regions ?? []),
+  ];
+  return regions.length > 0 && !regions.some((region) => isSameRegion(region, place));
 }
 
 export function listNotices(
   draft: ProposalDraft,
   payload: ProposalPayload,
-  basesByDate?: BasesByDate,
+  plan: TripPlan,
 ): string[] {
   const notices = listBookingNotices(draft, payload);
-  return isInOtherRegion(payload, basesByDate) ? [...notices, OTHER_REGION_NOTICE] : notices;
+  return isInOtherRegion(payload, plan) ? [...notices, OTHER_REGION_NOTICE] : notices;
 }
 
 function describeBlocker(blocker: CardBlocker | null, { date }: ProposalPayload): string[] {

@@ -11,7 +11,7 @@ import {
 } from './build-payload.ts';
 import { proposalDraftSchema } from './draft-schema.ts';
 import { summarizePayload } from './event-summary.ts';
-import { addWarnings, listNotices, type BasesByDate } from './proposal-warnings.ts';
+import { addWarnings, listNotices } from './proposal-warnings.ts';
 import type { EventSummary, Proposal, ProposalDraft, ProposalPayload } from './proposal.ts';
 import type { GazetteerMatches } from './resolve-reference.ts';
 
@@ -21,7 +21,6 @@ export interface ValidationContext {
   messageId: string;
   /** By default `messageId`. */
   groupId?: string;
-  basesByDate?: BasesByDate;
 }
 
 export interface DiscardedDraft {
@@ -114,7 +113,7 @@ function validateDraft(
     payload,
     distanceM: null,
     reason: draft.reason,
-    notices: listNotices(draft, payload, context.basesByDate),
+    notices: listNotices(draft, payload, getTripPlan(context.state)),
     warnings: [],
     status: 'pending',
   };

@@ -1,22 +1,17 @@
 import {
   computePlannedMinutes,
-  getDestinationCoordinates,
   getEventEnd,
+  isLongJourney,
   isVisit,
   listBlockingEvents,
   listNightStays,
   PACE_LIMIT_MINUTES,
   type PlanDay,
-  type PlanEvent,
   type TimedPlanEvent,
   type TripPlan,
 } from '../plan/index.ts';
 import type { Coordinates } from '../schemas/index.ts';
-import { isJourney, isSameRegion } from '../travel/index.ts';
 import type { Stop } from './stop.ts';
-
-/** A transport event without both places is taken to leave the region if it lasts this long. */
-const LONG_JOURNEY_MINUTES = 120;
 
 /** What the plan already holds around one day, without the events that the stops replace. */
 export interface DayContext {
@@ -33,15 +28,6 @@ export interface DayContext {
   /** These stand in for the place and the zone of a stop that has none. */
   defaultLocation: Coordinates | null;
   defaultTimezone: string;
-}
-
-export function isLongJourney(event: PlanEvent): boolean {
-  if (event.type !== 'transport') {
-    return isJourney(event);
-  }
-  return event.place && event.endPlace
-    ? !isSameRegion(event.place, event.endPlace)
-    : event.durationMin >= LONG_JOURNEY_MINUTES;
 }
 
 export function createDayContext(
@@ -81,7 +67,7 @@ export function createDayContext(
       .filter((journey) => journey.date === day.date || getEventEnd(journey).date === day.date),
     morningLodging: stays[dayIndex - 1]?.place ?? null,
     nightLodging: stays[dayIndex]?.place ?? null,
-    defaultLocation: stopPlace ?? localEvent?.place ?? getDestinationCoordinates(plan),
+    defaultLocation: stopPlace ?? plan.dayLocations[dayIndex].main,
     defaultTimezone: stopPlace?.timezone ?? localEvent?.startZone ?? plan.timezone,
   };
 }

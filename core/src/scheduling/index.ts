@@ -1,4 +1,3 @@
-export { isLongJourney } from './day-context.ts';
 export * from './describe-fix.ts';
 export type { EventMove } from './event-moves.ts';
 export * from './event-stop.ts';

@@ -1,4 +1,4 @@
-import type { TimedPlanEvent } from '../plan/index.ts';
+import { type TimedPlanEvent, isLongJourney } from '../plan/index.ts';
 import type { Coordinates } from '../schemas/index.ts';
 import { convertToInstant, MS_PER_MINUTE } from '../time/index.ts';
 import {
@@ -8,7 +8,7 @@ import {
   UNKNOWN_TRANSFER_MINUTES,
 } from '../travel/index.ts';
 import { roundUpStart, type ScheduleItem, type StartWindow } from './compute-start-times.ts';
-import { isLongJourney, type DayContext } from './day-context.ts';
+import type { DayContext } from './day-context.ts';
 import { listPresenceWindows } from './presence-windows.ts';
 import { createEventItem } from './shift-events.ts';
 import { intersectWindows, listDateWindows, listOpenWindows } from './start-windows.ts';

@@ -8,6 +8,8 @@ export type ApiErrorCode =
   | 'rate_limited'
   | 'service_unavailable'
   | 'internal_error'
+  | 'update_required'
+  | 'server_outdated'
   | 'invalid_credentials'
   | 'email_taken'
   | 'invalid_code'

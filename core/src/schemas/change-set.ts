@@ -2,18 +2,23 @@ import { NIL } from 'uuid';
 import { z } from 'zod';
 import { MAX_OPS_PER_CHANGE_SET } from '../limits.ts';
 import type { LocalDate } from '../time/index.ts';
+import type { OpType } from './entities/declare-entity.ts';
+import {
+  getDeclaration,
+  listChildEntities,
+  WRITABLE_ENTITIES,
+  type WritableEntity,
+} from './entities/index.ts';
 import { dateSchema, idSchema, timestampSchema } from './primitives.ts';
-import { FIELD_SCHEMAS, WRITABLE_ENTITIES, type WritableEntity } from './record-fields.ts';
-
-export type FieldValues = Record<string, unknown>;
+import type { FieldValues } from './records.ts';
 
 export interface Op {
-  op: 'create' | 'update' | 'delete';
+  op: OpType;
   entity: WritableEntity;
   id: string;
   /**
-   * An update's changed fields, or a delete's whole record, as the author saw them. For an event,
-   * a delete adds `booking`, and `childIds` for its comments and tickets.
+   * An update's changed fields, or a delete's whole record, as the author saw them. A parent's
+   * delete adds the values of each part under its entity's name, and `childIds`.
    */
   before: FieldValues | null;
   after: FieldValues | null;
@@ -37,7 +42,7 @@ export interface ChangeSet {
 
 /** Makes every field optional and removes defaults, which would overwrite unchanged fields. */
 function createPartialSchema(entity: WritableEntity): z.ZodObject {
-  const fieldSchemas = Object.entries<z.ZodType>(FIELD_SCHEMAS[entity].shape).map(
+  const fieldSchemas = Object.entries<z.ZodType>(getDeclaration(entity).fields.shape).map(
     ([name, schema]) => [
       name,
       z.exactOptional(schema instanceof z.ZodDefault ? schema.unwrap() : schema),
@@ -47,16 +52,19 @@ function createPartialSchema(entity: WritableEntity): z.ZodObject {
 }
 
 function createOpSchema(entity: WritableEntity): z.ZodDiscriminatedUnion<z.ZodObject[]> {
+  const { fields, parent } = getDeclaration(entity);
   const target = { entity: z.literal(entity), id: idSchema, dayDate: dateSchema.optional() };
   const noValues = z.null().catch(null).default(null);
   const partialValues = createPartialSchema(entity);
-  // A booking or a comment stays on the event that it was created for.
-  const changedValues =
-    entity === 'booking' || entity === 'comment'
-      ? partialValues.omit({ eventId: true })
-      : partialValues;
+  const hasFixedParent = parent && !fields.shape[parent.idField].safeParse(null).success;
+  const fixedFields: Record<string, true> = hasFixedParent ? { [parent.idField]: true } : {};
+  const changedValues = partialValues.omit(fixedFields);
+  const partSchemas = listChildEntities(entity, 'part').map((partEntity) => [
+    partEntity,
+    createPartialSchema(partEntity).nullish(),
+  ]);
   const deletedValues = partialValues.extend({
-    booking: createPartialSchema('booking').nullish(),
+    ...Object.fromEntries(partSchemas),
     childIds: z.array(idSchema).optional(),
   });
   return z.discriminatedUnion('op', [
@@ -64,7 +72,7 @@ function createOpSchema(entity: WritableEntity): z.ZodDiscriminatedUnion<z.ZodOb
       ...target,
       op: z.literal('create'),
       before: noValues,
-      after: FIELD_SCHEMAS[entity],
+      after: fields,
     }),
     z.object({ ...target, op: z.literal('update'), before: changedValues, after: changedValues }),
     z.object({

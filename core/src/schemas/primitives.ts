@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_AMOUNT_MINOR } from '../limits.ts';
+import { MAX_AMOUNT_MINOR, MAX_NOTE_LENGTH } from '../limits.ts';
 import { isValidTimezone, WEEKDAYS } from '../time/index.ts';
 
 // The messages in the schemas are shown beside form fields, so they are in the user's words.
@@ -18,8 +18,11 @@ export function createTextSchema(maxLength: number): z.ZodString {
     .refine((text) => !UNSTORABLE_CHARACTER.test(text), "Contains a character that can't be saved");
 }
 
+export const noteSchema = createTextSchema(MAX_NOTE_LENGTH).default('');
+
 /** Lower-cased, so that an id equals the value that PostgreSQL returns for it. */
 export const idSchema = z.guid().toLowerCase();
+export const optionalIdSchema = idSchema.nullable().default(null);
 
 export const dateSchema = z.iso
   .date({ error: 'Choose a date', abort: true })
@@ -34,6 +37,7 @@ export const timestampSchema = z.iso
   .transform((timestamp) => new Date(timestamp).toISOString());
 
 export const timezoneSchema = z.string().max(64).refine(isValidTimezone, 'Choose a time zone');
+export const optionalTimezoneSchema = timezoneSchema.nullable().default(null);
 
 export const currencySchema = z
   .string()

@@ -1,9 +1,8 @@
 import { z } from 'zod';
 import { MAX_OPS_PER_SYNC_REQUEST } from '../limits.ts';
-import type { FieldValues } from './change-set.ts';
+import type { MemberRole, WritableEntity } from './entities/index.ts';
 import { idSchema, timestampSchema } from './primitives.ts';
-import type { WritableEntity } from './record-fields.ts';
-import type { MemberRole, TripRecords } from './records.ts';
+import type { FieldValues, TripRecords } from './records.ts';
 
 const pendingOpSchema = z.object({
   id: idSchema,
@@ -73,6 +72,8 @@ export interface TripListEntry {
 }
 
 export interface TripListResponse {
+  /** The server's `SCHEMA_VERSION`. Version 1 omits it. */
+  schemaVersion?: number;
   cursor: string;
   /** Empty while the request's `since` equals `cursor`. */
   trips: TripListEntry[];
@@ -80,5 +81,6 @@ export interface TripListResponse {
 
 export interface TripPullResponse {
   version: number;
-  records: TripRecords;
+  /** A server of another schema version may lack an entity, or send one that is not declared here. */
+  records: Partial<TripRecords>;
 }

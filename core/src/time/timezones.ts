@@ -1,5 +1,6 @@
 import { convertTimeToMinutes, MS_PER_DAY, MS_PER_MINUTE, type LocalTime } from './clock-times.ts';
 import type { LocalDate } from './dates.ts';
+import { EQUIVALENT_TIMEZONES } from './equivalent-timezones.ts';
 
 /** Milliseconds since the Unix epoch. */
 export type Instant = number;
@@ -18,20 +19,34 @@ interface TimezoneCache {
 const MAX_CACHED_TIMEZONES = 1_000;
 const cacheByTimezone = new Map<string, TimezoneCache>();
 
+export class UnknownTimezoneError extends RangeError {}
+
+function createFormatter(timezone: string): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat('en-US', {
+      timeZone: timezone,
+      hour12: false,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+    });
+  } catch {
+    const equivalentTimezone = EQUIVALENT_TIMEZONES.get(timezone);
+    if (!equivalentTimezone) {
+      throw new UnknownTimezoneError(`This runtime does not know timezone ${timezone}`);
+    }
+    return createFormatter(equivalentTimezone);
+  }
+}
+
 function getTimezoneCache(timezone: string): TimezoneCache {
   const existingCache = cacheByTimezone.get(timezone);
   if (existingCache) {
     return existingCache;
   }
-  const formatter = new Intl.DateTimeFormat('en-US', {
-    timeZone: timezone,
-    hour12: false,
-    year: 'numeric',
-    month: 'numeric',
-    day: 'numeric',
-    hour: 'numeric',
-    minute: 'numeric',
-  });
+  const formatter = createFormatter(timezone);
   if (cacheByTimezone.size >= MAX_CACHED_TIMEZONES) {
     cacheByTimezone.clear();
   }

@@ -17,7 +17,7 @@ async function readBlob(uri: string): Promise<Blob> {
 function sendRequest(request: TransferRequest, options?: RequestInit): Promise<Response> {
   return fetch(request.url, {
     ...options,
-    headers: { Authorization: `Bearer ${request.accessToken}` },
+    headers: request.headers,
     signal: AbortSignal.timeout(request.timeoutMs),
   });
 }

@@ -1,10 +1,11 @@
-import type { ApiErrorBody } from '@daybyday/core';
+import { SCHEMA_VERSION, SCHEMA_VERSION_HEADER, type ApiErrorBody } from '@daybyday/core';
 import axios, { isAxiosError, type AxiosAdapter, type AxiosInstance } from 'axios';
 import type { TransferResponse } from '../platform/file-services';
-import { TransferError } from './errors';
+import { RequestError } from './errors';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const BEARER_PREFIX = 'Bearer ';
+const VERSION_HEADERS = { [SCHEMA_VERSION_HEADER]: String(SCHEMA_VERSION) };
 
 export interface AccessTokenSource {
   /** Returns null while signed out. The token may have expired. */
@@ -22,6 +23,7 @@ export function createApiClient(
     baseURL: apiUrl,
     timeout: REQUEST_TIMEOUT_MS,
     adapter,
+    headers: VERSION_HEADERS,
     // A Wi-Fi login page can answer with status 200. Strict parsing makes that an error.
     responseType: 'json',
     transitional: { silentJSONParsing: false },
@@ -60,12 +62,14 @@ function parseErrorBody(body: string): ApiErrorBody | undefined {
 /** Runs an upload or a download, with one refresh on 401. Rejects unless the status is 2xx. */
 export async function sendAuthorizedTransfer(
   tokens: AccessTokenSource,
-  startTransfer: (accessToken: string) => Promise<TransferResponse>,
+  startTransfer: (headers: Record<string, string>) => Promise<TransferResponse>,
 ): Promise<TransferResponse> {
   const runTransfer = (token: string): Promise<TransferResponse> =>
-    startTransfer(token).catch((error: unknown) => {
-      throw new TransferError(`Transfer received no response: ${String(error)}`);
-    });
+    startTransfer({ ...VERSION_HEADERS, Authorization: BEARER_PREFIX + token }).catch(
+      (error: unknown) => {
+        throw new RequestError(`Transfer received no response: ${String(error)}`);
+      },
+    );
 
   const accessToken = tokens.getAccessToken() ?? '';
   let response = await runTransfer(accessToken);
@@ -74,7 +78,7 @@ export async function sendAuthorizedTransfer(
   }
   const { status, body } = response;
   if (status < 200 || status >= 300) {
-    throw new TransferError(`Transfer failed with status ${status}`, {
+    throw new RequestError(`Transfer failed with status ${status}`, {
       status,
       data: parseErrorBody(body),
     });

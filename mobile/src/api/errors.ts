@@ -1,5 +1,6 @@
 import {
   ChangeSetRejection,
+  UnknownTimezoneError,
   type ApiErrorBody,
   type ApiErrorCode,
   type RejectionCode,
@@ -22,8 +23,8 @@ interface ErrorResponse {
   data?: Partial<ApiErrorBody> | null;
 }
 
-/** A failed upload or download. `response` is undefined if none arrived. */
-export class TransferError extends Error {
+/** A failed request that axios does not report, such as an upload. `response` is undefined if none arrived. */
+export class RequestError extends Error {
   readonly response: ErrorResponse | undefined;
 
   constructor(message: string, response?: ErrorResponse) {
@@ -45,6 +46,9 @@ const API_ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   rate_limited: 'Too many attempts. Wait a few minutes and try again.',
   service_unavailable: 'The server is unavailable right now. Try again in a moment.',
   internal_error: 'Something went wrong on the server. Try again in a moment.',
+  update_required: 'Update this app to sync again. Your changes are safe on this phone.',
+  server_outdated:
+    'The server needs an update before this app can sync. Your changes are safe on this phone.',
   invalid_credentials: "Those sign-in details aren't right. Check them and try again.",
   email_taken: 'That address already has an account. Sign in instead.',
   invalid_code: 'That code is wrong or has expired.',
@@ -70,7 +74,7 @@ export const REJECTION_MESSAGES: Record<RejectionCode, string> = {
 };
 
 function getErrorResponse(error: unknown): ErrorResponse | undefined {
-  return isAxiosError(error) || error instanceof TransferError ? error.response : undefined;
+  return isAxiosError(error) || error instanceof RequestError ? error.response : undefined;
 }
 
 export function getHttpStatus(error: unknown): number | undefined {
@@ -98,11 +102,20 @@ export function getErrorMessage(error: unknown): string {
   if (error instanceof ChangeSetRejection) {
     return REJECTION_MESSAGES[error.errorCode];
   }
+  if (error instanceof UnknownTimezoneError) {
+    return "This phone doesn't know one of the trip's time zones. Install its system updates.";
+  }
   if (error instanceof ZodError) {
     return error.issues[0].message;
   }
-  if (isAxiosError(error) || error instanceof TransferError) {
+  if (isAxiosError(error) || error instanceof RequestError) {
     return getRequestFailureMessage(getApiErrorCode(error));
   }
   return UNEXPECTED_ERROR_MESSAGE;
+}
+
+/** Whether the app or the server must be updated before any request can succeed. */
+export function isVersionError(error: unknown): boolean {
+  const errorCode = getApiErrorCode(error);
+  return errorCode === 'update_required' || errorCode === 'server_outdated';
 }

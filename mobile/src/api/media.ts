@@ -2,7 +2,7 @@ import { MAX_FILE_BYTES } from '@daybyday/core';
 import type { LocalFile } from '../platform/file-services';
 import type { PlatformServices } from '../platform/platform-services';
 import { sendAuthorizedTransfer, type AccessTokenSource } from './client';
-import { TransferError, UserFacingError } from './errors';
+import { RequestError, UserFacingError } from './errors';
 
 /** Enough for a file of `MAX_FILE_BYTES` at 0.5 Mbit/s. */
 const MEDIA_TRANSFER_TIMEOUT_MS = 180_000;
@@ -53,18 +53,18 @@ export function createMediaApi(
     async uploadMedia(collection, { tripId, id, relativePath, fileName, mime }) {
       const url = `${config.apiUrl}/trips/${tripId}/${collection}`;
       const request = { url, relativePath, fields: { id }, fileName, mime, timeoutMs };
-      const { body } = await sendAuthorizedTransfer(tokens, (accessToken) =>
-        files.uploadFile({ ...request, accessToken }),
+      const { body } = await sendAuthorizedTransfer(tokens, (headers) =>
+        files.uploadFile({ ...request, headers }),
       );
       // A Wi-Fi login page can answer with status 200.
       if (!body.includes(id)) {
-        throw new TransferError(`Upload response does not contain id ${id}`);
+        throw new RequestError(`Upload response does not contain id ${id}`);
       }
     },
     async downloadMedia({ tripId, id, relativePath }, variant = 'full') {
       const url = `${config.apiUrl}/trips/${tripId}/media/${id}?variant=${variant}`;
-      await sendAuthorizedTransfer(tokens, (accessToken) =>
-        files.downloadFile({ url, relativePath, accessToken, timeoutMs }),
+      await sendAuthorizedTransfer(tokens, (headers) =>
+        files.downloadFile({ url, relativePath, headers, timeoutMs }),
       );
     },
   };

@@ -1,4 +1,5 @@
 import {
+  applyDefaults,
   EMPTY_TRIP_STATE,
   upsertRecords,
   type Entity,
@@ -24,7 +25,10 @@ export async function readTripSummaries(database: UserDatabase): Promise<TripSum
        (SELECT COUNT(*) FROM pending_ops WHERE pending_ops.trip_id = trips.trip_id) AS pendingCount
      FROM trips`,
   );
-  return rows.map(({ json, ...summary }) => ({ ...summary, trip: JSON.parse(json) }));
+  return rows.map(({ json, ...summary }) => ({
+    ...summary,
+    trip: applyDefaults('trip', JSON.parse(json)),
+  }));
 }
 
 async function readPulledState(database: UserDatabase, tripId: string): Promise<TripState> {
@@ -57,7 +61,10 @@ export async function readPendingOps(database: UserDatabase, tripId: string): Pr
     'SELECT payload, description FROM pending_ops WHERE trip_id = ? ORDER BY sequence',
     [tripId],
   );
-  return rows.map(({ payload, description }) => ({ changeSet: JSON.parse(payload), description }));
+  return rows.map(({ payload, description }) => ({
+    changeSet: JSON.parse(payload),
+    description: JSON.parse(description),
+  }));
 }
 
 /** Returns the number of failed attempts of the trip's oldest pending op; 0 if there is none. */
@@ -76,7 +83,7 @@ async function readHistory(database: UserDatabase, tripId: string): Promise<Hist
   );
   return rows.map((row) => ({
     id: row.id,
-    description: row.description,
+    description: JSON.parse(row.description),
     isUndoable: row.is_undoable === 1,
   }));
 }

@@ -1,4 +1,4 @@
-import { ENTITIES, type TripRecords } from '@daybyday/core';
+import type { TripRecords } from '@daybyday/core';
 import type { SqlStatement } from '../platform/storage-services';
 import { serializeWithinLimit } from './json-size';
 import type { HistoryEntry, PendingOp, TripSummary, UndoPatch } from './trip-types';
@@ -19,9 +19,10 @@ export function buildSummaryUpsert({ id, version, role, trip }: TripSummary): Sq
   };
 }
 
-export function buildRecordUpserts(tripId: string, records: TripRecords): SqlStatement[] {
-  return ENTITIES.flatMap((entity) =>
-    records[entity].map((record) => ({
+/** Also stores the entities that this version does not know, so that they are there after an update. */
+export function buildRecordUpserts(tripId: string, records: Partial<TripRecords>): SqlStatement[] {
+  return Object.entries(records).flatMap(([entity, entityRecords]) =>
+    entityRecords.map((record) => ({
       sql: 'INSERT OR REPLACE INTO records (trip_id, entity, id, json) VALUES (?, ?, ?, ?)',
       parameters: [tripId, entity, record.id, JSON.stringify(record)],
     })),
@@ -32,7 +33,12 @@ export function buildRecordUpserts(tripId: string, records: TripRecords): SqlSta
 export function buildPendingOpInsert({ changeSet, description }: PendingOp): SqlStatement {
   return {
     sql: 'INSERT INTO pending_ops (id, trip_id, payload, description) VALUES (?, ?, ?, ?)',
-    parameters: [changeSet.id, changeSet.tripId, serializeWithinLimit(changeSet), description],
+    parameters: [
+      changeSet.id,
+      changeSet.tripId,
+      serializeWithinLimit(changeSet),
+      JSON.stringify(description),
+    ],
   };
 }
 
@@ -50,7 +56,7 @@ export function buildAttemptsIncrement(tripId: string): SqlStatement {
 export function buildHistoryInsert(tripId: string, entry: HistoryEntry): SqlStatement {
   return {
     sql: 'INSERT INTO history (id, trip_id, description, is_undoable) VALUES (?, ?, ?, ?)',
-    parameters: [entry.id, tripId, entry.description, Number(entry.isUndoable)],
+    parameters: [entry.id, tripId, JSON.stringify(entry.description), Number(entry.isUndoable)],
   };
 }
 

@@ -13,6 +13,7 @@ import {
 } from '@daybyday/core';
 import type { StoreApi } from 'zustand/vanilla';
 import { UserFacingError } from '../api/errors';
+import type { ChangeDescription } from '../format/describe-change';
 import { getTimestamp } from '../timing/clock';
 import {
   buildDeviceWriteStatement,
@@ -27,8 +28,7 @@ import type { TripsState } from './trips-state';
 import { undoChange, type UndoDependencies, type UndoResult } from './undo-change';
 
 interface CommitOptions {
-  /** In the user's words and in the past tense, such as "Moved Tram 28". */
-  description: string;
+  description: ChangeDescription;
   source?: ChangeSetSource;
   /** Keeps the change out of `lastChange`, so that no Undo bar appears. */
   isSilent?: boolean;
@@ -76,14 +76,14 @@ export class TripStore {
     const tripId = createId();
     const ops = buildCreateTripOps(tripId, fields);
     await this.dependencies.database.runExclusive(() =>
-      this.commitOps(tripId, ops, { description: 'Created the trip', isUndoable: false }),
+      this.commitOps(tripId, ops, { description: { code: 'trip_created' }, isUndoable: false }),
     );
     return tripId;
   }
 
   async deleteTrip(tripId: string): Promise<void> {
     await this.commitChangeSet(tripId, {
-      description: 'Deleted the trip',
+      description: { code: 'trip_deleted' },
       isUndoable: false,
       buildOps: (state) => [buildDeleteOp(state, 'trip', tripId)],
     });

@@ -8,6 +8,7 @@ import type {
   TripPlan,
   TripState,
 } from '@daybyday/core';
+import type { ChangeDescription } from '../format/describe-change';
 
 export interface TripSummary {
   id: string;
@@ -22,7 +23,7 @@ export interface TripSummary {
 export interface Change {
   /** The id of the change set. */
   id: string;
-  description: string;
+  description: ChangeDescription;
 }
 
 export interface LastChange extends Change {
@@ -42,7 +43,7 @@ export interface OpenTrip {
 
 export interface PendingOp {
   changeSet: ChangeSet;
-  description: string;
+  description: ChangeDescription;
 }
 
 /** A change set made on this device. It is deleted once the server rejects or undoes the set. */

@@ -119,7 +119,7 @@ describe('a change', () => {
     expect(phone.trips.store.getState().lastChange).toEqual({
       tripId: TRIP_ID,
       id,
-      description: 'Edited',
+      description: { code: 'text', text: 'Edited' },
     });
   });
 

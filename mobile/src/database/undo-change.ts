@@ -1,17 +1,18 @@
-import { createChangeSet, findUndoBlocker, type UndoBlocker } from '@daybyday/core';
+import { createChangeSet, findUndoBlocker, getRecordLabel, type UndoBlocker } from '@daybyday/core';
 import { REJECTION_MESSAGES } from '../api/errors';
+import { describeChange, type ChangeDescription } from '../format/describe-change';
+import { describeRecord } from '../format/describe-record';
 import { getTimestamp, type Clock } from '../timing/clock';
-import { describeRecord } from './describe-record';
 import type { ReplicaStore } from './replica-store';
 import { readUndoPatches } from './trip-queries';
 import { appendPendingOps, listUndoableChanges } from './trip-replica';
 import { buildPendingOpInsert } from './trip-statements';
-import type { Change, TripReplica } from './trip-types';
+import type { Change, PendingOp, TripReplica } from './trip-types';
 import { getPreviousRecords } from './undo-patches';
 import type { UserDatabase } from './user-database';
 
 export type UndoResult =
-  | { status: 'undone'; description: string }
+  | { status: 'undone'; description: ChangeDescription }
   | { status: 'empty' }
   | { status: 'blocked'; changeSetId: string; message: string; hasEarlierChange: boolean };
 
@@ -28,7 +29,7 @@ function describeUndoBlocker(
   { previous, editorId }: UndoBlocker,
   userId: string,
 ): string {
-  const recordName = describeRecord(state, previous.entity, previous.id);
+  const recordName = describeRecord(getRecordLabel(state, previous.entity, previous.id));
   if (editorId !== userId) {
     const editor = Array.from(state.tripMember.values()).find(
       (member) => member.userId === editorId,
@@ -37,7 +38,7 @@ function describeUndoBlocker(
   }
   const revisionId = state[previous.entity].get(previous.id)?.revisionId;
   const laterChange = history.find(({ id, isUndoable }) => id === revisionId && !isUndoable);
-  const detail = laterChange ? ` (${laterChange.description})` : '';
+  const detail = laterChange ? ` (${describeChange(laterChange.description)})` : '';
   return `You changed ${recordName} afterwards${detail}.`;
 }
 
@@ -75,7 +76,7 @@ export async function undoChange(
 
   const appliedAt = getTimestamp(clock);
   const changeSet = createChangeSet({ tripId, appliedAt, undoneChangeSetId: id });
-  const pendingOp = { changeSet, description: `Undo: ${description}` };
+  const pendingOp: PendingOp = { changeSet, description: { code: 'undone', change: description } };
   const replica = appendPendingOps(
     { ...storedReplica, undoPatchesById },
     [pendingOp],

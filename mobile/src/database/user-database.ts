@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { UserFacingError } from '../api/errors';
 import type { DatabaseService, SqlDatabase, SqlStatement } from '../platform/storage-services';
-import { migrateDatabase } from './migrations';
+import { migrateDatabase } from './migrations/migrate-database';
 
 const WRITE_FAILURE_MESSAGE = "Couldn't save to this phone. Free up some storage and try again.";
 

@@ -1,5 +1,6 @@
 export { capitalizeText, formatCount } from '@daybyday/core';
 export * from './create-formatters';
+export * from './describe-change';
 export * from './event-facts';
 export * from './event-labels';
 export * from './money-formatter';

@@ -2,7 +2,6 @@ import {
   areAlternatives,
   buildApplyOps,
   findCardBlocker,
-  formatCount,
   ProposalReviewer,
   type ProposalCard,
   type TripState,
@@ -73,7 +72,7 @@ export function buildDecisionWrites(
 /** Returns the commit that applies all of `cards`. It fails if a sync has blocked one meanwhile. */
 export function buildApplyRequest(cards: readonly ProposalCard[]): CommitRequest {
   return {
-    description: `Applied ${formatCount(cards.length, 'change')}`,
+    description: { code: 'cards_applied', count: cards.length },
     source: 'guide',
     buildOps: (state) => {
       if (new ProposalReviewer(state, cards).applicableCards.length < cards.length) {

@@ -77,3 +77,10 @@ export function useUnsyncedEditCount(): number {
   );
   return editCount + uploadCount;
 }
+
+/** Returns why nothing syncs until the app or the server is updated; null otherwise. */
+export function useVersionErrorMessage(): string | null {
+  return useStore(useUserData().sync.store, ({ needsUpdate, pollErrorMessage }) =>
+    needsUpdate ? pollErrorMessage : null,
+  );
+}

@@ -1,4 +1,4 @@
-import { listDayLocations, type Coordinates, type TripPlan } from '@daybyday/core';
+import { type Coordinates, type TripPlan } from '@daybyday/core';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { fetchMonthlyHighs } from '../api/climate';
@@ -30,7 +30,7 @@ export function useAverageHighTemperatures(plan: TripPlan): (number | undefined)
   const { deviceValues } = useUserData();
   const highsByCellId = useDeviceValues(plan.id, MONTHLY_HIGHS);
   const cells = useMemo(
-    () => listDayLocations(plan).map((location) => location && getGridCell(location)),
+    () => plan.dayLocations.map(({ main }) => main && getGridCell(main)),
     [plan],
   );
   const missingCell = highsByCellId && cells.find((cell) => cell && !highsByCellId.has(cell.id));

@@ -3,7 +3,6 @@ import {
   buildDeleteOp,
   buildUpdateOps,
   createSortedIds,
-  formatCount,
   type Op,
   type TripState,
 } from '@daybyday/core';
@@ -18,7 +17,7 @@ import type { TripStore } from '../database/trip-store';
 import type { LocalFile } from '../platform/file-services';
 import { getTimestamp, type Clock } from '../timing/clock';
 import type { MediaFiles } from './media-files';
-import { getMediaEntity, getMediaNoun, type MediaItem } from './media-items';
+import { getMediaEntity, type MediaItem } from './media-items';
 import { saveUploadState } from './media-uploads';
 import type { TransferEngine } from './transfer-engine';
 import { UPLOADS } from './upload-values';
@@ -94,7 +93,7 @@ export class MediaEditor {
     const { trips, deviceValues, files } = this.dependencies;
     if (item.hasRecord) {
       await trips.commitChangeSet(item.tripId, {
-        description: `Deleted a ${getMediaNoun(item)}`,
+        description: { code: 'file_deleted', entity: getMediaEntity(item) },
         buildOps: (state) => buildDeleteOps(state, item),
       });
     } else {
@@ -110,7 +109,7 @@ export class MediaEditor {
     const createdAt = getTimestamp(clock);
     const upload = { eventId, createdAt, state: 'local', refusalMessage: null } as const;
     await trips.commitChangeSet(tripId, {
-      description: `Added ${formatCount(items.length, getMediaNoun(target))}`,
+      description: { code: 'files_added', entity: getMediaEntity(target), count: items.length },
       buildOps: (state) =>
         items.map(({ id, fileName, mime }) =>
           eventId === null

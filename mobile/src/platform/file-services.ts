@@ -10,7 +10,7 @@ export interface TransferRequest {
   url: string;
   /** Relative to the app's storage directory, which moves when iOS updates the app. */
   relativePath: string;
-  accessToken: string;
+  headers: Record<string, string>;
   timeoutMs: number;
 }
 

@@ -6,6 +6,7 @@ import {
   type Instant,
   type Reminder,
   type ReminderPriority,
+  UnknownTimezoneError,
 } from '@daybyday/core';
 import { dequal } from 'dequal';
 import { putDeviceValue, type DeviceValueKind } from '../database/device-values';
@@ -55,6 +56,13 @@ function formatReminder(
   };
 }
 
+/** A trip whose times this phone cannot convert must not stop the reminders of the others. */
+function ignoreUnknownTimezone(error: unknown): undefined {
+  if (!(error instanceof UnknownTimezoneError)) {
+    throw error;
+  }
+}
+
 async function readTripReminders(
   { trips, deviceValues }: UserData,
   summary: TripSummary,
@@ -71,7 +79,7 @@ async function readTripReminders(
     return cached.reminders;
   }
 
-  const trip = await trips.loadTrip(tripId);
+  const trip = await trips.loadTrip(tripId).catch(ignoreUnknownTimezone);
   if (!trip) {
     return [];
   }

@@ -42,7 +42,7 @@ async function setUpScheduler(
       notifications.scheduled.map(({ fireAt }) => new Date(fireAt).toISOString().slice(5, 16)),
     moveTour: (startTime: string | null) =>
       phone.trips.commitChangeSet(TRIP_ID, {
-        description: 'Moved Tour',
+        description: { code: 'text', text: 'Moved Tour' },
         buildOps: (state) => buildUpdateOps(state, 'event', EVENT_ID, { startTime }),
       }),
     async restartApp() {

@@ -7,7 +7,7 @@ import {
   respondWith,
 } from '../../test/sync/request-faults';
 import { NEW_TRIP_FIELDS, setUpSharedTrip, TRIP_ID } from '../../test/sync/shared-trip';
-import { MIGRATIONS } from '../database/migrations';
+import { MIGRATIONS } from '../database/migrations/migrate-database';
 import { getTripDirectory } from '../database/user-files';
 
 describe('a session', () => {
@@ -24,7 +24,7 @@ describe('a session', () => {
   it('opens offline after an app update that migrates the database', async () => {
     const { phone } = await setUpSharedTrip();
     await phone.setOnline(false);
-    MIGRATIONS.push(['ALTER TABLE trips ADD COLUMN extra TEXT']);
+    MIGRATIONS.push(async () => [{ sql: 'ALTER TABLE trips ADD COLUMN extra TEXT' }]);
 
     await phone.restartApp().finally(() => MIGRATIONS.pop());
 

@@ -64,7 +64,7 @@ function acknowledgeOps(trip: StoredTrip, answeredOps: readonly AnsweredOp[]): T
 
 /** Every pull has the trip record. If only its version is new, the stored one keeps its identity. */
 function applyChanges(state: TripState, { records, version }: Pull): TripState {
-  const trip = records.trip.filter(
+  const trip = records.trip?.filter(
     (record) => !dequal({ ...record, version }, { ...state.trip.get(record.id), version }),
   );
   return upsertRecords(state, { ...records, trip });

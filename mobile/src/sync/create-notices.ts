@@ -1,11 +1,12 @@
 import {
   createId,
+  getRecordLabel,
   type Conflict,
+  type RecordLabel,
   type RejectionCode,
   type RemovalReason,
   type TripState,
 } from '@daybyday/core';
-import { describeRecord } from '../database/describe-record';
 import type { PendingOp, TripReplica, TripSummary } from '../database/trip-types';
 import { listTypedTexts } from './describe-notice';
 import { findConflictParent } from './lost-values';
@@ -17,11 +18,11 @@ export function createRefusedEdit({ changeSet, description }: PendingOp): Refuse
   return { changeSetId: changeSet.id, description, texts: Array.from(texts) };
 }
 
-function describeConflictRecord(state: TripState, conflict: Conflict): string {
-  const event = findConflictParent(state, conflict);
-  return conflict.kind === 'deleted' && event?.isDeleted
-    ? describeRecord(state, 'event', event.id)
-    : describeRecord(state, conflict.entity, conflict.id);
+function getConflictLabel(state: TripState, conflict: Conflict): RecordLabel {
+  const parent = findConflictParent(state, conflict);
+  return conflict.kind === 'deleted' && parent?.record.isDeleted
+    ? getRecordLabel(state, parent.entity, parent.record.id)
+    : getRecordLabel(state, conflict.entity, conflict.id);
 }
 
 /** Leaves out each set that the user undid and that is indeed not in effect, and its undo. */
@@ -52,7 +53,7 @@ export function createResultNotices(
   // A value that the user's later edit replaced is reported too, because that edit can be undone.
   const conflicts = reportableOps.flatMap(({ result }) => result.conflicts);
   const conflictNotices = conflicts.map((conflict): SyncNotice => {
-    const recordLabel = describeConflictRecord(pulledState, conflict);
+    const recordLabel = getConflictLabel(pulledState, conflict);
     return { ...tripFields, id: createId(), kind: 'conflict', conflict, recordLabel };
   });
 

@@ -1,5 +1,6 @@
 import type { FieldValues, RemovalReason } from '@daybyday/core';
 import { REJECTION_MESSAGES } from '../api/errors';
+import { describeRecord } from '../format/describe-record';
 import type { ConflictNotice, RefusedEdit, RemovalNotice, SyncNotice } from './notice-types';
 
 const TYPED_FIELDS = [
@@ -35,16 +36,17 @@ function describeRefusedEdits(edits: readonly RefusedEdit[]): string {
 }
 
 function describeConflict({ conflict, recordLabel }: ConflictNotice): NoticeText {
+  const recordName = describeRecord(recordLabel);
   const isOwnEditLost = conflict.loser === 'submitted';
   if (conflict.kind === 'overwritten') {
     return {
-      title: `Someone else also changed ${recordLabel}`,
+      title: `Someone else also changed ${recordName}`,
       message: `${isOwnEditLost ? 'Their' : 'Your'} change came later, so it was kept.`,
     };
   }
   return isOwnEditLost
-    ? { title: `Someone else deleted ${recordLabel}`, message: "Your change to it wasn't kept." }
-    : { title: `You deleted ${recordLabel}`, message: 'Someone else had just changed it.' };
+    ? { title: `Someone else deleted ${recordName}`, message: "Your change to it wasn't kept." }
+    : { title: `You deleted ${recordName}`, message: 'Someone else had just changed it.' };
 }
 
 function describeRemoval({ reason, tripTitle, edits }: RemovalNotice): NoticeText {

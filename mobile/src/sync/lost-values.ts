@@ -1,24 +1,22 @@
 import {
   buildCreateOp,
   buildUpdateOps,
-  findBooking,
+  findParent,
+  listChildren,
   type Conflict,
+  type EntityRecord,
   type FieldsInput,
   type Op,
-  type TripEvent,
   type TripRecord,
   type TripState,
   type WritableEntity,
 } from '@daybyday/core';
 
-/** Returns the event that the conflict's booking, comment or ticket belongs to. */
-export function findConflictParent(state: TripState, conflict: Conflict): TripEvent | undefined {
-  const values = {
-    eventId: null,
-    ...state[conflict.entity].get(conflict.id),
-    ...conflict.lostValues,
-  };
-  return state.event.get(values.eventId ?? '');
+export function findConflictParent(
+  state: TripState,
+  { entity, id, lostValues }: Conflict,
+): EntityRecord | undefined {
+  return findParent(state, entity, { ...state[entity].get(id), ...lostValues });
 }
 
 /** A day comes back only with the trip's dates, and a currency changes only with its amounts. */
@@ -44,16 +42,19 @@ function buildRestoreOps(state: TripState, entity: WritableEntity, record?: Trip
 /** Returns the ops that write the conflict's lost values, and restore what was deleted under them. */
 export function buildLostValueOps(state: TripState, conflict: Conflict): Op[] {
   const { entity, lostValues } = conflict;
-  const event = findConflictParent(state, conflict);
-  // An event has one booking at most, so the values go into the one that it has now.
-  const currentBooking = entity === 'booking' && event ? findBooking(state, event.id) : undefined;
-  const record = currentBooking ?? state[entity].get(conflict.id);
+  const parent = findConflictParent(state, conflict);
+  // A parent has one part of an entity at most, so the values go into the one that it has now.
+  const parts = parent
+    ? listChildren(state, { entity: parent.entity, id: parent.record.id }, 'part')
+    : [];
+  const record =
+    parts.find((part) => part.entity === entity)?.record ?? state[entity].get(conflict.id);
   // The values need their own op: a restoring create does nothing if a companion's arrives first.
   const valueOps = record
     ? buildUpdateOps(state, entity, record.id, lostValues)
     : [buildCreateOpFromValues(state, entity, conflict.id, lostValues)];
   return [
-    ...buildRestoreOps(state, 'event', event),
+    ...(parent ? buildRestoreOps(state, parent.entity, parent.record) : []),
     ...buildRestoreOps(state, entity, record),
     ...valueOps,
   ];

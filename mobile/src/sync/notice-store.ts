@@ -27,7 +27,10 @@ export class NoticeStore {
   /** Commits the values that lost as a new edit, and dismisses the notice. */
   async applyLostValues({ id, tripId, conflict, recordLabel }: ConflictNotice): Promise<void> {
     await this.trips.commitChangeSet(tripId, {
-      description: `${conflict.kind === 'deleted' ? 'Restored' : 'Changed'} ${recordLabel}`,
+      description: {
+        code: conflict.kind === 'deleted' ? 'record_restored' : 'record_changed',
+        label: recordLabel,
+      },
       buildOps: (state) => buildLostValueOps(state, conflict),
     });
     await this.dismissNotice(id);

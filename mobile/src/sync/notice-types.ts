@@ -1,8 +1,10 @@
-import type { Conflict, RejectionCode, RemovalReason } from '@daybyday/core';
+import type { Conflict, RecordLabel, RejectionCode, RemovalReason } from '@daybyday/core';
+import type { ChangeDescription } from '../format/describe-change';
+import type { StoredText } from '../format/describe-record';
 
 export interface RefusedEdit {
   changeSetId: string;
-  description: string;
+  description: ChangeDescription;
   /** Everything that the user typed in the edit. */
   texts: string[];
 }
@@ -16,8 +18,8 @@ interface NoticeBase {
 export interface ConflictNotice extends NoticeBase {
   kind: 'conflict';
   conflict: Conflict;
-  /** Names the edited or deleted record, for use inside a sentence. */
-  recordLabel: string;
+  /** Names the edited or deleted record. */
+  recordLabel: RecordLabel | StoredText;
 }
 
 export interface RefusalNotice extends NoticeBase {

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import pLimit from 'p-limit';
-import { getErrorMessage } from '../api/errors';
+import { getErrorMessage, isVersionError } from '../api/errors';
 import type { NetworkService } from '../platform/device-services';
 import { computeRetryDelayMs, type BackoffPolicy } from '../timing/backoff';
 import type { Clock } from '../timing/clock';
@@ -30,6 +30,8 @@ interface SyncState {
   isFirstSyncRunning: boolean;
   /** Why the trip list could not be fetched; null once the server has answered again. */
   pollErrorMessage: string | null;
+  /** Whether `pollErrorMessage` asks for an update of the app or the server. */
+  needsUpdate: boolean;
   activitiesByTripId: Partial<Record<string, TripActivity>>;
 }
 
@@ -51,6 +53,7 @@ export class SyncEngine {
     isOnline: true,
     isFirstSyncRunning: true,
     pollErrorMessage: null,
+    needsUpdate: false,
     activitiesByTripId: {},
   }));
   private readonly dependencies: SyncEngineDependencies;
@@ -122,7 +125,10 @@ export class SyncEngine {
       this.store.setState({ pollErrorMessage: null });
       return tripIds;
     } catch (error) {
-      this.store.setState({ pollErrorMessage: getErrorMessage(error) });
+      this.store.setState({
+        pollErrorMessage: getErrorMessage(error),
+        needsUpdate: isVersionError(error),
+      });
       throw error;
     }
   }

@@ -57,6 +57,7 @@ export class TripSynchronizer {
   /** Pushes the ops that are queued now, with a pull after each batch. Runs must not overlap. */
   async synchronizeTrip(tripId: string): Promise<void> {
     const { api, database, clock } = this.dependencies;
+    await this.remoteTrips.confirmServerVersion();
     let unsentOps = await database.runExclusive(() => readPendingOps(database, tripId));
     do {
       const answeredOps = await pushBatch(api, selectBatch(unsentOps), getTimestamp(clock));

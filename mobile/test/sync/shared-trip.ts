@@ -30,7 +30,11 @@ class TripPhone extends TestPhone {
   }
 
   commitOps(buildOps: CommitRequest['buildOps'], options: Partial<CommitRequest> = {}) {
-    return this.trips.commitChangeSet(TRIP_ID, { description: 'Edited', buildOps, ...options });
+    return this.trips.commitChangeSet(TRIP_ID, {
+      description: { code: 'text', text: 'Edited' },
+      buildOps,
+      ...options,
+    });
   }
 
   updateEvent(values: Partial<Fields<'event'>>, eventId = EVENT_ID) {

@@ -53,13 +53,10 @@ export interface PlannedDays {
   nextDayIndex: number | null;
 }
 
-function getPlaceCoverage(
-  areas: (Area | null)[],
-  { plan, destination }: TripGazetteer,
-): PlaceCoverage {
+function getPlaceCoverage(areas: (Area | null)[], { plan }: TripGazetteer): PlaceCoverage {
   const area = areas.at(-1);
   if (!area) {
-    return areas.length === 0 && destination ? 'away' : 'unknown';
+    return areas.length === 0 && plan.destinationLat !== null ? 'away' : 'unknown';
   }
   if (!area.candidates.some(isSight)) {
     return 'exhausted';
@@ -89,8 +86,8 @@ async function planDay(
   const { plan } = gazetteer;
   const usedIds = new Set(earlierStops.flatMap(({ place }) => place?.id ?? []));
   const areas = await Promise.all(
-    gazetteer.dayBases[day.index].map((base) =>
-      loadArea(gazetteer, base, day.index, preferences, usedIds),
+    gazetteer.plan.dayLocations[day.index].regions.map((region) =>
+      loadArea(gazetteer, region, day.index, preferences, usedIds),
     ),
   );
   const needsSunset =

@@ -22,14 +22,14 @@ export function rankDays(
   dayIndex: number | undefined,
   point: Coordinates | null | undefined,
 ): PlanDay[] {
-  const { plan, dayBases } = gazetteer;
+  const { plan } = gazetteer;
   if (dayIndex !== undefined) {
     return [plan.days[dayIndex]];
   }
   const today = gazetteer.getCurrentWallClock().date;
   const days = plan.days.filter(({ date }) => date >= today || today > plan.endDate);
   const localDays = days.filter((day) =>
-    dayBases[day.index].some((base) => !point || isSameRegion(base, point)),
+    plan.dayLocations[day.index].regions.some((region) => !point || isSameRegion(region, point)),
   );
   const rankedDays = rankByValue(localDays.length > 0 ? localDays : days, (day) => {
     const sightPlaces = listSightEvents(day).flatMap((event) => event.place ?? []);

@@ -20,7 +20,6 @@ import { CATEGORY_TRAITS } from '../../places/storage/category-traits.ts';
 import { normalizeName } from '../../places/names/normalize-name.ts';
 import type { PlacesService } from '../../places/places.service.ts';
 import { addTripInterests, computeNearestKm, type Candidate } from './candidate.ts';
-import { listDayBases, type DayBase } from './day-bases.ts';
 
 /** Each group is read on its own, so that sights do not crowd out places to eat. */
 const CATEGORY_GROUPS: PlaceCategory[][] = [
@@ -34,17 +33,13 @@ const DAYS_PER_WEEK = 7;
 /** The gazetteer as one trip sees it: with the trip's saved places, and without its planned ones. */
 export class TripGazetteer {
   readonly plan: TripPlan;
-  /** Per day index. */
-  readonly dayBases: DayBase[][];
   private readonly candidatesByQuery = new Map<string, Promise<Candidate[]>>();
 
   constructor(
     private readonly places: PlacesService,
     readonly state: TripState,
-    readonly destination: Coordinates | null,
   ) {
     this.plan = getTripPlan(state);
-    this.dayBases = listDayBases(this.plan, destination);
   }
 
   /** Returns the present in the zone of the latest event that has started. */
@@ -56,9 +51,9 @@ export class TripGazetteer {
     return convertToWallClock(now, latestEvent?.endZone ?? this.plan.timezone);
   }
 
-  /** Returns where the traveller is that evening, else the trip's destination. */
+  /** Returns where most of the day is spent. */
   findLocation(dayIndex = 0): Coordinates | undefined {
-    return this.dayBases[dayIndex]?.at(-1) ?? this.destination ?? undefined;
+    return this.plan.dayLocations[dayIndex]?.main ?? undefined;
   }
 
   /** Returns the places around `near` that the plan lacks, with their hours in that day's week. */

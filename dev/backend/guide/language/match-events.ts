@@ -38,7 +38,7 @@ export function isInVisitedRegion(
   point: Coordinates,
   dayIndex?: number,
 ): boolean {
-  return tools.listBases(dayIndex).some((base) => isSameRegion(base, point));
+  return tools.listRegions(dayIndex).some((region) => isSameRegion(region, point));
 }
 
 /** Returns the gazetteer's matches for `name` in the regions that the trip visits. */
@@ -52,7 +52,7 @@ export async function searchLocalPlaces(
   const exactMatch = await tools.matchPlace({ name: query }, dayIndex);
   const places = exactMatch ? [exactMatch] : await tools.searchPlaces(query, dayIndex);
   return places.filter(
-    (place) => tools.listBases().length === 0 || isInVisitedRegion(context, place),
+    (place) => tools.listRegions().length === 0 || isInVisitedRegion(context, place),
   );
 }
 

@@ -1,10 +1,10 @@
 import { EMPTY_TRIP_STATE, type Conflict } from '@daybyday/core';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePlatform } from '../../platform/PlatformContext';
-import { useFormatters, useMoneyFormatter } from '../../format';
+import { describeChange, useFormatters, useMoneyFormatter } from '../../format';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
-import { useSyncNotices } from '../../hooks/sync-hooks';
+import { useSyncNotices, useVersionErrorMessage } from '../../hooks/sync-hooks';
 import { useTrip } from '../../hooks/open-trip-hooks';
 import { useUserData } from '../../hooks/session-hooks';
 import { describeNotice } from '../../sync/describe-notice';
@@ -91,10 +91,13 @@ function ConflictBanner({ notice }: { notice: ConflictNotice }): ReactElement {
 function RefusalBanner({ notice }: { notice: RefusalNotice | RemovalNotice }): ReactElement {
   const { clipboard } = usePlatform();
   const showToast = useShowToast();
-  const lines = notice.edits.flatMap(({ description, texts }) => [
-    description,
-    ...texts.filter((text) => !description.includes(text)).map((text) => `“${text}”`),
-  ]);
+  const lines = notice.edits.flatMap(({ description, texts }) => {
+    const sentence = describeChange(description);
+    return [
+      sentence,
+      ...texts.filter((text) => !sentence.includes(text)).map((text) => `“${text}”`),
+    ];
+  });
 
   function copyLines(): void {
     clipboard.writeText(lines.join('\n'));
@@ -108,8 +111,13 @@ function RefusalBanner({ notice }: { notice: RefusalNotice | RemovalNotice }): R
 /** Shows the oldest notice of one trip, or of all trips if `tripId` is omitted. */
 export function SyncNoticeBanner({ tripId }: { tripId?: string }): ReactElement | null {
   const notice = useSyncNotices(tripId).at(0);
+  const versionErrorMessage = useVersionErrorMessage();
   if (!notice) {
-    return null;
+    return versionErrorMessage === null ? null : (
+      <View style={styles.container}>
+        <Banner title="Not syncing" message={versionErrorMessage} />
+      </View>
+    );
   }
   return notice.kind === 'conflict' ? (
     <ConflictBanner key={notice.id} notice={notice} />

@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import type { LastChange } from '../../database/trip-types';
+import { describeChange } from '../../format';
 import { useLastChange } from '../../hooks/edit-hooks';
 import { useShowToast } from '../toast/ToastProvider';
 import { useUndoLatestChange } from './useUndoLatestChange';
@@ -8,7 +9,11 @@ function ChangeToast({ tripId, description }: LastChange): null {
   const undoLatestChange = useUndoLatestChange(tripId);
   const showToast = useShowToast();
   useEffect(
-    () => showToast({ message: description, action: { label: 'Undo', onPress: undoLatestChange } }),
+    () =>
+      showToast({
+        message: describeChange(description),
+        action: { label: 'Undo', onPress: undoLatestChange },
+      }),
     [description, showToast, undoLatestChange],
   );
   return null;

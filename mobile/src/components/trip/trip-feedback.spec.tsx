@@ -20,7 +20,7 @@ async function setUpTrip() {
     editOnPhone: (values) =>
       act(() =>
         app.getUserData().trips.commitChangeSet(app.tripId, {
-          description: 'Edited Lunch',
+          description: { code: 'text', text: 'Edited Lunch' },
           buildOps: buildEdit(values),
         }),
       ),

@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 import { usePlatform } from '../../platform/PlatformContext';
+import { describeChange } from '../../format';
 import { useUndo } from '../../hooks/edit-hooks';
 import { useShowToast } from '../toast/ToastProvider';
 import { useRunAction } from '../toast/useRunAction';
@@ -17,7 +18,9 @@ export function useUndoLatestChange(tripId: string): () => Promise<void> {
         const result = await undoLatestChange();
         if (result.status !== 'blocked') {
           const isUndone = result.status === 'undone';
-          showToast({ message: isUndone ? `Undone: ${result.description}` : 'Nothing to undo' });
+          showToast({
+            message: isUndone ? `Undone: ${describeChange(result.description)}` : 'Nothing to undo',
+          });
           return;
         }
         const answer = await dialogs.showDialog({

@@ -14,10 +14,6 @@ import {
   prepareDestination,
 } from './file-paths';
 
-function buildHeaders({ accessToken }: TransferRequest): Record<string, string> {
-  return { Authorization: `Bearer ${accessToken}` };
-}
-
 export async function uploadFile(request: UploadRequest): Promise<TransferResponse> {
   const body = new FormData();
   Object.entries(request.fields).forEach(([name, value]) => body.append(name, value));
@@ -27,7 +23,7 @@ export async function uploadFile(request: UploadRequest): Promise<TransferRespon
   const controller = new AbortController();
   const upload = fetch(request.url, {
     method: 'POST',
-    headers: buildHeaders(request),
+    headers: request.headers,
     body,
     signal: controller.signal,
   });
@@ -46,7 +42,7 @@ export async function downloadFile(request: TransferRequest): Promise<TransferRe
   const { jobId, promise } = startDownload({
     fromUrl: request.url,
     toFile: temporaryPath,
-    headers: buildHeaders(request),
+    headers: request.headers,
     cacheable: false,
     connectionTimeout: request.timeoutMs,
     readTimeout: request.timeoutMs,

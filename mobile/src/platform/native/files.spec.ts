@@ -7,7 +7,7 @@ jest.mock('@dr.pogodin/react-native-fs', () =>
 const REQUEST = {
   url: 'https://api.test/media',
   relativePath: 'trip/ticket',
-  accessToken: 'token',
+  headers: { Authorization: 'Bearer token' },
   timeoutMs: 20,
 };
 const UPLOAD = {

@@ -27,7 +27,7 @@ function BudgetLimitForm({ trip, onClose }: Omit<BudgetSheetProps, 'isOpen'>): R
   });
   const { submitForm, isSubmitting, errorBanner } = useFormSubmit(form, async (values) => {
     await commitChangeSet({
-      description: 'Changed the budget limit',
+      description: { code: 'budget_limit_changed' },
       buildOps: (state) => buildUpdateOps(state, 'trip', tripId, values),
     });
     onClose();

@@ -31,7 +31,12 @@ export function DebtsCard({ trip, debts }: DebtsCardProps): ReactElement {
   function settleDebt(debt: Debt): void {
     runAction(() =>
       commitChangeSet({
-        description: describeDebt(debt, 'paid'),
+        description: {
+          code: 'payment_added',
+          payerName: getMemberName(debt.debtorId),
+          recipientName: getMemberName(debt.creditorId),
+          formattedAmount: formatMoney(debt.amountMinor, trip.currency),
+        },
         buildOps: () => buildSettlementOps(shownState, debt),
       }),
     );

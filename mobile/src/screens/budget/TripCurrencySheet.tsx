@@ -37,7 +37,7 @@ function TripCurrencyForm({ trip, onClose }: Omit<BudgetSheetProps, 'isOpen'>): 
     form,
     async ({ currency, rate }) => {
       await commitChangeSet({
-        description: `Changed the currency to ${currency}`,
+        description: { code: 'currency_changed', currency },
         buildOps: (state) => buildCurrencyChangeOps(state, currency, rate),
       });
       onClose();

@@ -5,7 +5,9 @@ export function useDeleteExpense(tripId: string): (expense: Expense) => Promise<
   const commitChangeSet = useCommitChangeSet(tripId);
   return (expense) =>
     commitChangeSet({
-      description: `Deleted ${isSettlement(expense) ? 'a payment' : expense.note || 'an expense'}`,
+      description: isSettlement(expense)
+        ? { code: 'payment_deleted' }
+        : { code: 'expense_deleted', note: expense.note },
       buildOps: (state) => [buildDeleteOp(state, 'expense', expense.id)],
     });
 }

@@ -64,7 +64,7 @@ export function useExpenseForm(plan: TripPlan, expenseId: string | undefined): E
 
   const submission = useFormSubmit(form, async (fields) => {
     await commitChangeSet({
-      description: `${expense ? 'Edited' : 'Added'} ${fields.note || 'an expense'}`,
+      description: { code: 'expense_saved', note: fields.note ?? '', isNew: !expense },
       buildOps: () =>
         expense
           ? buildUpdateOps(initialState, 'expense', expense.id, fields)

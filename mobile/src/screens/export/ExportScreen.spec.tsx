@@ -28,7 +28,7 @@ it('updates edited events and removes deleted ones on a repeat', async () => {
   await pressControl('Add to calendar');
   await act(() =>
     getUserData().trips.commitChangeSet(tripId, {
-      description: 'Edited',
+      description: { code: 'text', text: 'Edited' },
       isSilent: true,
       buildOps: (state) => [
         ...buildUpdateOps(state, 'event', LUNCH.id, { title: 'Brunch' }),

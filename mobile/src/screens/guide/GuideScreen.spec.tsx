@@ -49,7 +49,7 @@ describe('asking', () => {
     guide.queueAnswer(() => ({ text: `Pace: ${getTripPlan(backend.getState(tripId)).pace}` }));
     await act(() =>
       getUserData().trips.commitChangeSet(tripId, {
-        description: 'Changed the pace',
+        description: { code: 'text', text: 'Changed the pace' },
         buildOps: (state) => buildUpdateOps(state, 'trip', tripId, { pace: 'packed' }),
       }),
     );

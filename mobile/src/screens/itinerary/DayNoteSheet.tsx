@@ -33,7 +33,7 @@ export function DayNoteSheet({ tripId, day, onClose }: DayNoteSheetProps): React
     // An unchanged note must not overwrite one that a companion wrote in the meantime.
     if (note !== day.note) {
       await commitChangeSet({
-        description: `${note ? 'Saved' : 'Removed'} the note for Day ${day.index + 1}`,
+        description: { code: 'day_note_changed', dayNumber: day.index + 1, isRemoved: !note },
         buildOps: (state) => buildUpdateOps(state, 'day', day.id, { note }),
       });
     }

@@ -15,7 +15,7 @@ function getSelectedDay() {
 async function renameEvent(app, eventId) {
   await act(() =>
     app.getUserData().trips.commitChangeSet(app.tripId, {
-      description: 'Renamed',
+      description: { code: 'text', text: 'Renamed' },
       buildOps: (state) => buildUpdateEventOps(state, eventId, { title: 'Tram 28' }),
     }),
   );

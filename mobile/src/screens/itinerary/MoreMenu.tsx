@@ -9,6 +9,7 @@ import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { ActionMenu, useUndoLatestChange, type MenuAction } from '../../components';
+import { describeChange } from '../../format';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
 import { useUndo } from '../../hooks/edit-hooks';
 
@@ -38,7 +39,7 @@ export function MoreMenu({ tripId, ...menuProps }: MoreMenuProps): ReactElement 
   }));
   const undoAction: MenuAction = {
     label: 'Undo',
-    description: undoableChange?.description ?? 'Nothing to undo',
+    description: undoableChange ? describeChange(undoableChange.description) : 'Nothing to undo',
     icon: Undo2,
     isDisabled: !undoableChange,
     onPress: undoLatestChange,

@@ -46,7 +46,10 @@ export function OptimizeDaySheet({ tripId, day, onClose }: OptimizeDaySheetProps
 
   async function applyOptimization({ ops }: DayOptimization): Promise<void> {
     onClose();
-    await commitChangeSet({ description: `Optimised Day ${day.index + 1}`, buildOps: () => ops });
+    await commitChangeSet({
+      description: { code: 'day_optimized', dayNumber: day.index + 1 },
+      buildOps: () => ops,
+    });
     haptics.triggerFeedback('success');
   }
 

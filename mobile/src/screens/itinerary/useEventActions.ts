@@ -45,7 +45,7 @@ export function useEventActions(tripId: string): EventActions {
   ): Promise<void> {
     return runAction(() =>
       commitChangeSet({
-        description: `Moved ${title}`,
+        description: { code: 'moved', name: title },
         buildOps: (state, plan) => buildMoveOps(state, id, getToIndex(plan)),
       }),
     );
@@ -58,7 +58,7 @@ export function useEventActions(tripId: string): EventActions {
     deleteEvent: ({ id, title }) =>
       runAction(() =>
         commitChangeSet({
-          description: `Deleted ${title}`,
+          description: { code: 'deleted', name: title },
           buildOps: (state) => buildDeleteEventOps(state, id),
         }),
       ),

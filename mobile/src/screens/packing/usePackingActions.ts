@@ -6,7 +6,6 @@ import {
   type FieldsInput,
   type PackingItem,
 } from '@daybyday/core';
-import { formatCount } from '../../format';
 import { useCommitChangeSet } from '../../hooks/edit-hooks';
 
 export interface PackingActions {
@@ -20,7 +19,10 @@ export function usePackingActions(tripId: string): PackingActions {
   return {
     addItems: (items) =>
       commitChangeSet({
-        description: `Added ${items.length === 1 ? items[0].text : formatCount(items.length, 'item')}`,
+        description:
+          items.length === 1
+            ? { code: 'added', name: items[0].text }
+            : { code: 'items_added', count: items.length },
         buildOps: (state) =>
           createSortedIds(items.length).map((id, index) =>
             buildCreateOp(state, 'packingItem', id, items[index]),
@@ -28,12 +30,12 @@ export function usePackingActions(tripId: string): PackingActions {
       }),
     setItemPacked: (item, isPacked) =>
       commitChangeSet({
-        description: `${isPacked ? 'Packed' : 'Unpacked'} ${item.text}`,
+        description: { code: 'item_packed', name: item.text, isPacked },
         buildOps: (state) => buildUpdateOps(state, 'packingItem', item.id, { checked: isPacked }),
       }),
     deleteItem: (item) =>
       commitChangeSet({
-        description: `Deleted ${item.text}`,
+        description: { code: 'deleted', name: item.text },
         buildOps: (state) => [buildDeleteOp(state, 'packingItem', item.id)],
       }),
   };

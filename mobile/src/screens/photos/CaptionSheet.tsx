@@ -25,7 +25,7 @@ export function CaptionSheet({ photo, onClose }: CaptionSheetProps): ReactElemen
     // An unchanged caption must not overwrite one that a companion wrote in the meantime.
     if (isDirty) {
       await commitChangeSet({
-        description: `${caption ? 'Saved' : 'Removed'} a caption`,
+        description: { code: 'caption_changed', isRemoved: !caption },
         buildOps: (state) => buildUpdateOps(state, 'photo', photo.id, { caption }),
       });
     }

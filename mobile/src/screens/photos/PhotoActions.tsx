@@ -26,7 +26,7 @@ export function PhotoActions({ photo, isCover }: PhotoActionsProps): ReactElemen
   function toggleCover(): Promise<unknown> {
     const coverPhotoId = isCover ? null : photo.id;
     return commitChangeSet({
-      description: `${isCover ? 'Removed' : 'Set'} the cover photo`,
+      description: { code: 'cover_changed', isRemoved: isCover },
       buildOps: (state) => buildUpdateOps(state, 'trip', photo.tripId, { coverPhotoId }),
     });
   }

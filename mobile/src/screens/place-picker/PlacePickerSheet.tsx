@@ -1,6 +1,5 @@
 import {
   getDestinationCoordinates,
-  listDayLocations,
   type Coordinates,
   type PlaceSelection,
   type PlanDay,
@@ -23,8 +22,10 @@ export interface PlacePickerSheetProps {
 }
 
 function getSearchCenter(plan: TripPlan, day: PlanDay | undefined): Coordinates | null {
-  const dayLocations = listDayLocations(plan);
-  return day ? dayLocations[day.index] : (getDestinationCoordinates(plan) ?? dayLocations[0]);
+  const { dayLocations } = plan;
+  return day
+    ? dayLocations[day.index].main
+    : (getDestinationCoordinates(plan) ?? dayLocations[0].main);
 }
 
 /** Searches for a place, or takes one of the user's own. Closing that form returns to the search. */

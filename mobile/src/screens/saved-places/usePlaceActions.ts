@@ -10,6 +10,7 @@ import {
   type TripState,
 } from '@daybyday/core';
 import { useRunAction } from '../../components';
+import type { ChangeDescription } from '../../format';
 import { useCommitChangeSet } from '../../hooks/edit-hooks';
 
 /** Each shows a failure in a toast, and never rejects. */
@@ -23,17 +24,20 @@ export function usePlaceActions(tripId: string): PlaceActions {
   const commitChangeSet = useCommitChangeSet(tripId);
   const runAction = useRunAction();
 
-  function commitOps(description: string, buildOps: (state: TripState) => Op[]): Promise<void> {
+  function commitOps(
+    description: ChangeDescription,
+    buildOps: (state: TripState) => Op[],
+  ): Promise<void> {
     return runAction(() => commitChangeSet({ description, buildOps }));
   }
 
   return {
     savePlace: (place) =>
-      commitOps(`Saved ${place.name}`, (state) => buildSavePlaceOps(state, place)),
+      commitOps({ code: 'saved', name: place.name }, (state) => buildSavePlaceOps(state, place)),
     unsavePlace: ({ id, name }) =>
-      commitOps(`Removed ${name} from saved places`, (state) => buildUnsavePlaceOps(state, id)),
+      commitOps({ code: 'place_unsaved', name }, (state) => buildUnsavePlaceOps(state, id)),
     addVisit: (event, day) =>
-      commitOps(`Added ${event.title} to Day ${day.index + 1}`, (state) =>
+      commitOps({ code: 'visit_added', name: event.title, dayNumber: day.index + 1 }, (state) =>
         buildAddEventOps(state, event),
       ),
   };

@@ -1,7 +1,8 @@
 import {
+  EMPTY_TRIP_STATE,
   ENTITIES,
+  upsertRecords,
   type AccountExport,
-  type Entity,
   type GuideResponse,
   type TripRecord,
   type TripState,
@@ -24,11 +25,11 @@ function exportRecords(records: Iterable<TripRecord>): { id: string }[] {
     .map(({ tripId, revisionId, isDeleted, fieldUpdatedAt, ...fields }) => fields);
 }
 
-function exportTrip(records: Record<Entity, { values(): Iterable<TripRecord> }>): ExportedTrip {
-  const [trip] = exportRecords(records.trip.values());
+function exportTrip(state: TripState): ExportedTrip {
+  const [trip] = exportRecords(state.trip.values());
   const lists = ENTITIES.filter((entity) => entity !== 'trip').map((entity) => [
     `${entity}s`,
-    exportRecords(records[entity].values()),
+    exportRecords(state[entity].values()),
   ]);
   return { ...trip, ...Object.fromEntries(lists) };
 }
@@ -53,7 +54,8 @@ export async function collectTripData(
   userData: UserData,
   serverExport: AccountExport | null,
 ): Promise<TripData> {
-  const serverTrips = serverExport?.trips.map(({ records }) => records) ?? [];
+  const serverTrips =
+    serverExport?.trips.map(({ records }) => upsertRecords(EMPTY_TRIP_STATE, records)) ?? [];
   const trips = [...serverTrips, ...(await loadTripStates(userData))].map(exportTrip);
   const storedReplies = await userData.deviceValues.listValuesOfAllTrips(GUIDE_REPLIES);
   const replies = [

@@ -12,7 +12,7 @@ async function renderWithUnsyncedEdit() {
   const app = await renderScreen('Settings', { trip: { events: [{ title: 'Lunch' }] } });
   await act(() =>
     app.getUserData().trips.commitChangeSet(app.tripId, {
-      description: 'Renamed the trip',
+      description: { code: 'text', text: 'Renamed the trip' },
       buildOps: (state) => buildUpdateOps(state, 'trip', app.tripId, { title: 'Renamed' }),
     }),
   );

@@ -1,6 +1,6 @@
 import {
   buildTodayView,
-  convertToWallClock,
+  getTripDate,
   hasCertainlyEnded,
   type Instant,
   type Trip,
@@ -71,7 +71,7 @@ function FirstUnfinishedTrip(props: CandidateProps): ReactElement {
 }
 
 function isOngoing({ startDate, endDate, timezone }: Trip, now: Instant): boolean {
-  const { date } = convertToWallClock(now, timezone);
+  const date = getTripDate({ timezone }, now);
   return startDate <= date && date <= endDate;
 }
 

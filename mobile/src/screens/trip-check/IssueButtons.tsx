@@ -32,7 +32,7 @@ export function FixButton({ tripId, fix }: { tripId: string; fix: IssueFix }): R
   const { label, suggestion } = describeFix(fix, useFormatters());
 
   async function applyFix(): Promise<void> {
-    const description = `Moved ${fix.moves[0].event.title}`;
+    const description = { code: 'moved', name: fix.moves[0].event.title } as const;
     await commitChangeSet({ description, buildOps: () => fix.ops });
     haptics.triggerFeedback('success');
   }

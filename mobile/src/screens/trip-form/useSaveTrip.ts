@@ -50,7 +50,7 @@ export function useSaveTrip(
       return false;
     }
     await commitChangeSet({
-      description: hasNewDates ? "Changed the trip's dates" : 'Edited the trip',
+      description: { code: hasNewDates ? 'dates_changed' : 'trip_edited' },
       buildOps: (state) => {
         const dateOps = answers ? buildDateOps(state, answers) : [];
         return [

@@ -1,4 +1,4 @@
-import { buildCreateOp, createId } from '@daybyday/core';
+import { buildCreateOp, createId, upsertRecords } from '@daybyday/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FakeBackend, HttpError } from '../../../test/fake-backend';
 import { pressControl } from '../../../test/render-actions';
@@ -6,6 +6,31 @@ import { renderApp, renderScreen } from '../../../test/render-app';
 import * as tripTiming from './trip-timing';
 
 describe('TripsScreen', () => {
+  it('lists a trip whose zone the phone does not know', async () => {
+    const backend = new FakeBackend();
+    const tripId = backend.addTrip({ title: 'Atlantis' });
+    const state = backend.getState(tripId);
+    const trip = { ...state.trip.get(tripId), timezone: 'Atlantic/Atlantis' };
+    backend.server.saveState(tripId, upsertRecords(state, { trip: [trip] }));
+
+    await renderApp({ backend });
+
+    expect(await screen.findByText('Atlantis')).toBeOnTheScreen();
+  });
+
+  it('says why nothing syncs while the server is outdated', async () => {
+    const { backend, getUserData } = await renderScreen('Trips');
+    backend.addRoute('GET /trips', () => Promise.reject(new HttpError(503, 'server_outdated')));
+
+    await act(() =>
+      getUserData()
+        .sync.syncAllTrips()
+        .catch(() => {}),
+    );
+
+    expect(screen.getByText(/The server needs an update/)).toBeOnTheScreen();
+  });
+
   it('does not claim that there are no trips while the first download runs', async () => {
     const backend = new FakeBackend();
     backend.addRoute('GET /trips', () => new Promise(() => {}));
@@ -70,7 +95,10 @@ describe('TripsScreen', () => {
     async function addPackingItem(text) {
       const buildOps = (state) => [buildCreateOp(state, 'packingItem', createId(), { text })];
       await act(() =>
-        getUserData().trips.commitChangeSet(tripId, { description: 'Added', buildOps }),
+        getUserData().trips.commitChangeSet(tripId, {
+          description: { code: 'text', text: 'Added' },
+          buildOps,
+        }),
       );
       await syncTrips();
     }

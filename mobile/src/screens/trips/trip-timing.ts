@@ -1,4 +1,4 @@
-import { convertToWallClock, countDaysBetween, type Instant, type Trip } from '@daybyday/core';
+import { countDaysBetween, getTripDate, type Instant, type Trip } from '@daybyday/core';
 import { formatCount } from '../../format';
 
 export interface TripTiming {
@@ -28,7 +28,7 @@ export function getTripTiming(
   { startDate, endDate, timezone }: TripDates,
   now: Instant,
 ): TripTiming {
-  const today = convertToWallClock(now, timezone).date;
+  const today = getTripDate({ timezone }, now);
   const year = today.slice(0, 4);
   return {
     isPast: endDate < today,

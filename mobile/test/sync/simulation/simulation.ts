@@ -111,7 +111,7 @@ export class Simulation {
   private async commitEdit(phone: TestPhone, buildOps: (state: TripState) => Op[]) {
     let ops: Op[] = [];
     const id = await phone.trips.commitChangeSet(this.tripId, {
-      description: 'Edited',
+      description: { code: 'text', text: 'Edited' },
       buildOps: (state) => {
         const allOps = buildOps(state);
         // A create that restores a tombstone repeats old values, which are not this user's edit.

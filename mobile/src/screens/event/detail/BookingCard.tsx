@@ -28,7 +28,7 @@ function MismatchBanner({
   function recordRebooking(): Promise<void> {
     return runAction(() =>
       commitChangeSet({
-        description: `Updated the booking for ${event.title}`,
+        description: { code: 'booking_updated', name: event.title },
         buildOps: (state) => buildRebookOps(state, event.id),
       }),
     );

@@ -15,7 +15,7 @@ export function CommentComposer({ event, form }: CommentComposerProps): ReactEle
   const commitChangeSet = useCommitChangeSet(event.tripId);
   const { submitForm, errorBanner } = useFormSubmit(form, async ({ text }) => {
     await commitChangeSet({
-      description: `Commented on ${event.title}`,
+      description: { code: 'comment_added', name: event.title },
       isSilent: true,
       buildOps: (state) => [
         buildCreateOp(state, 'comment', createId(), { eventId: event.id, text }),

@@ -31,7 +31,7 @@ function CommentRow({ comment }: { comment: EventComment }): ReactElement {
 
   function deleteComment(): Promise<unknown> {
     return commitChangeSet({
-      description: 'Deleted your comment',
+      description: { code: 'comment_deleted' },
       buildOps: (state) => [buildDeleteOp(state, 'comment', id)],
     });
   }

@@ -45,7 +45,7 @@ export function EventEditor({
 
   const { submitForm, isSubmitting, errorBanner } = useFormSubmit(form, async (values) => {
     await commitChangeSet({
-      description: `${isNew || isDeleted ? 'Added' : 'Edited'} ${values.title.trim()}`,
+      description: { code: isNew || isDeleted ? 'added' : 'edited', name: values.title.trim() },
       buildOps: (state) => buildEventFormOps({ ...context, state }, initialValues, values),
     });
     allowLeaving();

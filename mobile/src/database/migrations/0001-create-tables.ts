@@ -1,8 +1,7 @@
-import type { SqlDatabase } from '../platform/storage-services';
+import type { SqlStatement } from '../../platform/storage-services';
 
-/** Entry N takes a database from `user_version` N to N + 1. Never edit a released entry. */
-export const MIGRATIONS: readonly (readonly string[])[] = [
-  [
+export async function createTables(): Promise<SqlStatement[]> {
+  return [
     `CREATE TABLE trips (
       trip_id TEXT PRIMARY KEY,
       version INTEGER NOT NULL,
@@ -58,26 +57,5 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       PRIMARY KEY (trip_id, kind, id)
     )`,
     'CREATE INDEX device_values_kind ON device_values (kind)',
-  ],
-];
-
-/** Applies the missing migrations in one batch, so an interrupted upgrade changes nothing. */
-export async function migrateDatabase(
-  connection: SqlDatabase,
-  migrations = MIGRATIONS,
-): Promise<void> {
-  const [{ user_version: storedVersion }] = await connection.queryRows<{ user_version: number }>(
-    'PRAGMA user_version',
-  );
-  if (storedVersion > migrations.length) {
-    throw new RangeError(
-      `user_version must be at most ${migrations.length}, received ${storedVersion}`,
-    );
-  }
-  if (storedVersion < migrations.length) {
-    const statements = migrations.slice(storedVersion).flat();
-    await connection.executeBatch(
-      [...statements, `PRAGMA user_version = ${migrations.length}`].map((sql) => ({ sql })),
-    );
-  }
+  ].map((sql) => ({ sql }));
 }

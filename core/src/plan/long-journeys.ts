@@ -1,0 +1,60 @@
+import type { Coordinates } from '../schemas/index.ts';
+import { isJourney, isSameRegion } from '../travel/index.ts';
+import type { PlanDay, PlanEvent } from './trip-plan.ts';
+
+/** A transport event without both places is taken to leave the region if it lasts this long. */
+const LONG_JOURNEY_MINUTES = 120;
+
+export function isLongJourney(event: PlanEvent): boolean {
+  if (event.type !== 'transport') {
+    return isJourney(event);
+  }
+  return event.place && event.endPlace
+    ? !isSameRegion(event.place, event.endPlace)
+    : event.durationMin >= LONG_JOURNEY_MINUTES;
+}
+
+export function isInRegion(
+  point: Coordinates | null | undefined,
+  region: Coordinates | null,
+): boolean {
+  return Boolean(point && region && isSameRegion(point, region));
+}
+
+/** The first long journey comes from home if it starts far from the destination, before any stay. */
+export function findJourneyFromHome(
+  days: readonly PlanDay[],
+  destination: Coordinates | null,
+): PlanEvent | null {
+  const events = days.flatMap((day) => day.events);
+  const journey = events.find(isLongJourney);
+  if (!journey || events.some(({ type, date }) => type === 'lodging' && date < journey.date)) {
+    return null;
+  }
+  const isInbound = journey.place
+    ? !isInRegion(journey.place, destination)
+    : journey.date === days[0].date || isInRegion(journey.endPlace, destination);
+  return isInbound ? journey : null;
+}
+
+/** The last long journey leads home if no stay follows, and it is late or reverses the first. */
+export function findJourneyToHome(
+  days: readonly PlanDay[],
+  destination: Coordinates | null,
+  inboundJourney: PlanEvent | null,
+): PlanEvent | null {
+  const events = days.flatMap((day) => day.events);
+  const journey = events.filter(isLongJourney).at(-1);
+  if (
+    !journey ||
+    journey === inboundJourney ||
+    isInRegion(journey.endPlace, destination) ||
+    events.some(({ type, date }) => type === 'lodging' && date >= journey.date)
+  ) {
+    return null;
+  }
+  // A flight home may leave on the day before the last, and land on the last.
+  const finalDays = days.slice(journey.type === 'flight' ? -2 : -1);
+  const isAtTripEnd = finalDays.some(({ id }) => id === journey.dayId);
+  return isAtTripEnd || isInRegion(inboundJourney?.place, journey.endPlace) ? journey : null;
+}

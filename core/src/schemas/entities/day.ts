@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { MAX_TRIP_DAYS } from '../../limits.ts';
+import { dateSchema, noteSchema } from '../primitives.ts';
+import { declareEntity } from './declare-entity.ts';
+
+export const dayFieldsSchema = z.object({
+  date: dateSchema,
+  index: z
+    .int()
+    .min(0)
+    .max(MAX_TRIP_DAYS - 1),
+  note: noteSchema,
+});
+
+export const day = declareEntity({
+  fields: dayFieldsSchema,
+  getName: ({ index }) => String(index + 1),
+});

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { MINUTES_PER_DAY } from '../../time/index.ts';
+import {
+  createTextSchema,
+  idSchema,
+  noteSchema,
+  optionalIdSchema,
+  optionalTimezoneSchema,
+  timeSchema,
+} from '../primitives.ts';
+import { declareEntity } from './declare-entity.ts';
+
+export const EVENT_TYPES = ['activity', 'meal', 'transport', 'flight', 'lodging', 'other'] as const;
+export type EventType = (typeof EVENT_TYPES)[number];
+
+const MAX_REMINDER_OFFSET_MINUTES = 7 * MINUTES_PER_DAY;
+const MAX_NIGHT_COUNT = 365;
+
+export const eventFieldsSchema = z.object({
+  dayId: idSchema,
+  type: z.enum(EVENT_TYPES).default('activity'),
+  title: createTextSchema(120).min(1, 'Give the event a title'),
+  startTime: timeSchema.nullable().default(null),
+  durationMin: z
+    .int('Use whole minutes')
+    .min(0, "A duration can't be negative")
+    .max(MINUTES_PER_DAY, 'An event lasts at most 24 hours')
+    .default(0),
+  placeId: optionalIdSchema,
+  endPlaceId: optionalIdSchema,
+  startTimezone: optionalTimezoneSchema,
+  endTimezone: optionalTimezoneSchema,
+  /** Nights that a lodging event covers; null means one. */
+  nightCount: z.int().min(1).max(MAX_NIGHT_COUNT).nullable().default(null),
+  note: noteSchema,
+  /** Null means the device's default offset. */
+  reminderOffsetMin: z.int().min(0).max(MAX_REMINDER_OFFSET_MINUTES).nullable().default(null),
+  sortOrder: z.int32().default(0),
+});
+
+export const event = declareEntity({
+  fields: eventFieldsSchema,
+  enumFallbacks: { type: 'other' },
+  // A position is never half of one edit and half of another.
+  mergeUnits: [['dayId', 'startTime', 'sortOrder']],
+  getName: ({ title }) => title,
+});

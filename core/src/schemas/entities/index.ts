@@ -1,0 +1,15 @@
+export { bookingFieldsSchema } from './booking.ts';
+export { commentFieldsSchema } from './comment.ts';
+export { dayFieldsSchema } from './day.ts';
+export * from './entity-table.ts';
+export { EVENT_TYPES, eventFieldsSchema, type EventType } from './event.ts';
+export { expenseFieldsSchema } from './expense.ts';
+export { photoFieldsSchema } from './photo.ts';
+export { placeFieldsSchema } from './place.ts';
+export {
+  MEMBER_ROLES,
+  MEMBER_STATUSES,
+  type MemberRole,
+  type MemberStatus,
+} from './trip-member.ts';
+export { PACES, tripFieldsSchema, type Pace } from './trip.ts';

@@ -1,0 +1,96 @@
+import { capitalizeText, formatCount, type RecordLabel } from '@daybyday/core';
+import { describeRecord, type StoredText } from './describe-record';
+
+/**
+ * The parameters of each code. SQLite stores codes with the queue and the undo history, so a
+ * released code is never removed or renamed.
+ */
+interface ChangeParameters {
+  text: { text: string };
+  undone: { change: ChangeDescription };
+  added: { name: string };
+  edited: { name: string };
+  moved: { name: string };
+  deleted: { name: string };
+  saved: { name: string };
+  record_restored: { label: RecordLabel | StoredText };
+  record_changed: { label: RecordLabel | StoredText };
+  trip_created: unknown;
+  trip_edited: unknown;
+  trip_deleted: unknown;
+  dates_changed: unknown;
+  day_note_changed: { dayNumber: number; isRemoved: boolean };
+  day_optimized: { dayNumber: number };
+  cards_applied: { count: number };
+  booking_updated: { name: string };
+  comment_added: { name: string };
+  comment_deleted: unknown;
+  visit_added: { name: string; dayNumber: number };
+  place_unsaved: { name: string };
+  items_added: { count: number };
+  item_packed: { name: string; isPacked: boolean };
+  budget_limit_changed: unknown;
+  currency_changed: { currency: string };
+  expense_saved: { note: string; isNew: boolean };
+  expense_deleted: { note: string };
+  payment_added: { payerName: string; recipientName: string; formattedAmount: string };
+  payment_deleted: unknown;
+  files_added: { entity: keyof typeof FILE_NOUNS; count: number };
+  file_deleted: { entity: keyof typeof FILE_NOUNS };
+  caption_changed: { isRemoved: boolean };
+  cover_changed: { isRemoved: boolean };
+}
+
+type ChangeCode = keyof ChangeParameters;
+
+/** What a change set did, as a code with its parameters. */
+export type ChangeDescription<Code extends ChangeCode = ChangeCode> = {
+  [C in Code]: { code: C } & ChangeParameters[C];
+}[Code];
+
+const FILE_NOUNS = { photo: 'photo', attachment: 'ticket' };
+
+const CHANGE_WORDING: { [C in ChangeCode]: (description: ChangeDescription<C>) => string } = {
+  text: ({ text }) => text,
+  undone: ({ change }) => `Undo: ${describeChange(change)}`,
+  added: ({ name }) => `Added ${name}`,
+  edited: ({ name }) => `Edited ${name}`,
+  moved: ({ name }) => `Moved ${name}`,
+  deleted: ({ name }) => `Deleted ${name}`,
+  saved: ({ name }) => `Saved ${name}`,
+  record_restored: ({ label }) => `Restored ${describeRecord(label)}`,
+  record_changed: ({ label }) => `Changed ${describeRecord(label)}`,
+  trip_created: () => 'Created the trip',
+  trip_edited: () => 'Edited the trip',
+  trip_deleted: () => 'Deleted the trip',
+  dates_changed: () => "Changed the trip's dates",
+  day_note_changed: ({ dayNumber, isRemoved }) =>
+    `${isRemoved ? 'Removed' : 'Saved'} the note for Day ${dayNumber}`,
+  day_optimized: ({ dayNumber }) => `Optimised Day ${dayNumber}`,
+  cards_applied: ({ count }) => `Applied ${formatCount(count, 'change')}`,
+  booking_updated: ({ name }) => `Updated the booking for ${name}`,
+  comment_added: ({ name }) => `Commented on ${name}`,
+  comment_deleted: () => 'Deleted your comment',
+  visit_added: ({ name, dayNumber }) => `Added ${name} to Day ${dayNumber}`,
+  place_unsaved: ({ name }) => `Removed ${name} from saved places`,
+  items_added: ({ count }) => `Added ${formatCount(count, 'item')}`,
+  item_packed: ({ name, isPacked }) => `${isPacked ? 'Packed' : 'Unpacked'} ${name}`,
+  budget_limit_changed: () => 'Changed the budget limit',
+  currency_changed: ({ currency }) => `Changed the currency to ${currency}`,
+  expense_saved: ({ note, isNew }) => `${isNew ? 'Added' : 'Edited'} ${note || 'an expense'}`,
+  expense_deleted: ({ note }) => `Deleted ${note || 'an expense'}`,
+  payment_added: ({ payerName, recipientName, formattedAmount }) =>
+    capitalizeText(`${payerName} paid ${recipientName} ${formattedAmount}`),
+  payment_deleted: () => 'Deleted a payment',
+  files_added: ({ entity, count }) => `Added ${formatCount(count, FILE_NOUNS[entity])}`,
+  file_deleted: ({ entity }) => `Deleted a ${FILE_NOUNS[entity]}`,
+  caption_changed: ({ isRemoved }) => `${isRemoved ? 'Removed' : 'Saved'} a caption`,
+  cover_changed: ({ isRemoved }) => `${isRemoved ? 'Removed' : 'Set'} the cover photo`,
+};
+
+/** Returns a change in the user's words and in the past tense, such as "Moved Tram 28". */
+export function describeChange<Code extends ChangeCode>(
+  description: ChangeDescription<Code>,
+): string {
+  return CHANGE_WORDING[description.code](description);
+}
