@@ -9,6 +9,8 @@ const LAYERS = {
   'backend/src': `
     config database common html background push mail rate-limits storage anthropic health
     users auth trips sync media places climate destinations booking-import guide members account`,
+  'backend/src/places': 'names parsing hours storage search catalogue bundled import',
+  'backend/src/destinations': 'storage loading comparison',
   'mobile/src': `
     theme platform timing routes api format database sync media guide export session reminders
     context hooks components screens navigation`,

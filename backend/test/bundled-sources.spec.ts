@@ -8,9 +8,9 @@ import { runWithClient } from '../src/database/run-with-client.ts';
 import { createCatalogueSource } from '../src/destinations/loading/catalogue-source.ts';
 import { loadBundledSources } from '../src/places/bundled/load-bundled-sources.ts';
 import { IMPORT_SOURCE } from '../src/places/storage/place-record.ts';
-import { writePlaces } from '../src/places/storage/write-places.ts';
 import { runWithCatalogue } from './support/test-catalogue.ts';
 import { createTestDatabase } from './support/test-database.ts';
+import { insertTestPlaces } from './support/test-places.ts';
 
 const database = await createTestDatabase();
 await migrateDatabase(database.url);
@@ -42,9 +42,7 @@ async function listPlaceIds() {
 }
 
 function importPlace(id: string, name: string) {
-  return runWithClient(database.url, (client) =>
-    writePlaces(client, IMPORT_SOURCE, [{ id, name, category: 'sight', lat: 1, lng: 1 }]),
-  );
+  return insertTestPlaces([{ id, name, lat: 1, lng: 1 }], IMPORT_SOURCE, database.url);
 }
 
 describe('loadBundledSources', () => {

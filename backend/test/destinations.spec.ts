@@ -1,11 +1,10 @@
 import { afterAll, describe, expect, it } from 'vitest';
 import { migrateDatabase } from '../src/database/migrate-database.ts';
-import { runWithClient } from '../src/database/run-with-client.ts';
 import { createCatalogueSource } from '../src/destinations/loading/catalogue-source.ts';
 import { loadBundledSources } from '../src/places/bundled/load-bundled-sources.ts';
-import { writePlaces } from '../src/places/storage/write-places.ts';
 import { runWithCatalogue } from './support/test-catalogue.ts';
 import { createTestDatabase } from './support/test-database.ts';
+import { insertTestPlaces } from './support/test-places.ts';
 import { startTestServer } from './support/test-server.ts';
 
 const CITY = { category: 'city', countryCode: 'PT', lng: -8, popularity: 50 } as const;
@@ -17,7 +16,7 @@ const STORED_PLACES = [
   { ...CITY, id: 'country:ES', name: 'Spain', countryCode: 'ES', lat: 39 },
   { ...CITY, id: 'airport:ALB', name: 'Alba Airport', category: 'airport', lat: 40.1 },
   { ...CITY, id: 'airport:CVO', name: 'Corvo Airport', category: 'airport', lat: 35.1 },
-] as const;
+];
 const CATALOGUE = {
   destinations: [
     { airports: 'ALB', day_trips: 'brava' },
@@ -47,7 +46,7 @@ const CATALOGUE = {
 
 const database = await createTestDatabase();
 await migrateDatabase(database.url);
-await runWithClient(database.url, (client) => writePlaces(client, 'cities', STORED_PLACES));
+await insertTestPlaces(STORED_PLACES, 'cities', database.url);
 await runWithCatalogue(CATALOGUE, (directory) =>
   loadBundledSources(database.url, [createCatalogueSource(directory)]),
 );

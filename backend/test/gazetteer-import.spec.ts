@@ -3,7 +3,7 @@ import { gzipSync } from 'node:zlib';
 import { PLACE_CATEGORIES } from '@daybyday/core';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { importGazetteer } from '../src/places/import/import-gazetteer.ts';
-import type { OsmElement, OsmTags } from '../src/places/import/osm-elements.ts';
+import type { OsmElement, OsmTags } from '../src/places/import/osm/osm-elements.ts';
 import { PlacesService } from '../src/places/places.service.ts';
 import { buildOsmPbf } from './support/build-osm-pbf.ts';
 import { runImporter } from './support/run-importer.ts';

@@ -7,17 +7,14 @@ import {
   numberTextSchema,
 } from '../places/parsing/coordinate-schemas.ts';
 import { ImportError } from '../places/parsing/import-error.ts';
+import { findMonthIndex, MONTH_NAMES } from '../places/parsing/month-names.ts';
 import { readCsv } from '../places/parsing/read-csv.ts';
+import type { ReportShare } from '../places/parsing/read-text.ts';
 import type { CityClimate } from '../places/storage/write-climate.ts';
-
-const MONTH_NAMES =
-  'january february march april may june july august september october november december'.split(
-    ' ',
-  );
 
 /** Replaces "Jan" or "January" with "1". */
 function convertMonthName(text: string): string {
-  const index = MONTH_NAMES.findIndex((name) => text.length >= 3 && name.startsWith(text));
+  const index = findMonthIndex(text);
   return index >= 0 ? String(index + 1) : text;
 }
 
@@ -65,9 +62,9 @@ function listMissingMonths({ months }: PartialCity): number[] {
 }
 
 /** Streams the cities of a CSV file that has one row per city and month, in any order. */
-export async function* readMonthlyClimate(filePath: string): AsyncGenerator<CityClimate> {
+export async function* readMonthlyClimate(filePath: string, reportShare?: ReportShare): AsyncGenerator<CityClimate> {
   const partialCities = new Map<string, PartialCity>();
-  for await (const { row, lineNumber } of readCsv(filePath, monthRowSchema)) {
+  for await (const { row, lineNumber } of readCsv(filePath, monthRowSchema, reportShare)) {
     const { name, lat, lng, month } = row;
     const key = `${lat} ${lng}`;
     const city = partialCities.get(key) ?? {

@@ -1,4 +1,4 @@
-import { dateSchema, PLACE_CATEGORIES, type GazetteerPlace } from '@daybyday/core';
+import { dateSchema, PLACE_CATEGORIES, type DataCredit, type GazetteerPlace } from '@daybyday/core';
 import { Controller, Get, Query } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { z } from 'zod';
@@ -46,5 +46,11 @@ export class PlacesController {
       return this.placesService.searchPlaces({ query, near, categories, date });
     }
     return near ? this.placesService.findNearbyPlaces({ near, categories, date }) : [];
+  }
+
+  @Get('credits')
+  @ApiOperation({ summary: 'List the sources that have been imported on this server' })
+  listCredits(): Promise<DataCredit[]> {
+    return this.placesService.listImportCredits();
   }
 }

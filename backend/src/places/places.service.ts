@@ -1,6 +1,7 @@
 import {
   PLACE_CATEGORIES,
   type Coordinates,
+  type DataCredit,
   type GazetteerPlace,
   type Interest,
   type LocalDate,
@@ -17,6 +18,7 @@ import {
   GROUP_ID_SQL,
   IS_SUGGESTIBLE_SQL,
 } from './storage/place-conditions.ts';
+import { listImportCredits } from './storage/list-import-credits.ts';
 import { buildAirportId } from './storage/place-record.ts';
 import { gazetteerPlaces } from './storage/places.table.ts';
 import { readPlaces } from './storage/read-places.ts';
@@ -158,6 +160,10 @@ export class PlacesService {
     );
     const [place] = await this.readGroups(groupIds, { date: query.date, limit: 1 });
     return place ?? null;
+  }
+
+  listImportCredits(): Promise<DataCredit[]> {
+    return listImportCredits(this.database.orm);
   }
 
   private async selectGroupIds(

@@ -1,5 +1,5 @@
 import { deflateSync } from 'node:zlib';
-import type { OsmElement } from '../../src/places/import/osm-elements.ts';
+import type { OsmElement } from '../../src/places/import/osm/osm-elements.ts';
 
 // The field numbers are those of fileformat.proto and osmformat.proto.
 

@@ -63,6 +63,7 @@ export const ROUTE_ACCESS_TABLE: RouteAccess[] = [
   buildGetRow('/invite', 'signedOut', { code: 'ABCDE-FGHJK' }),
   buildGetRow('/delete-account', 'signedOut'),
   buildGetRow('/places', 'stranger', { q: 'Lisbon' }),
+  buildGetRow('/places/credits', 'stranger'),
   buildGetRow('/climate', 'stranger', { lat: 38.7, lng: -9.1 }),
   buildGetRow('/destinations', 'stranger', { lat: 38.7, lng: -9.1 }),
   buildGetRow('/destinations/{id}', 'stranger', {}, 404),

@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 import { readMonthlyClimate } from '../../climate/read-monthly-climate.ts';
 import { readCatalogue } from '../../places/catalogue/read-catalogue.ts';
-import { readPlaceFile } from '../../places/import/import-gazetteer.ts';
+import { openPlaceFile } from '../../places/import/open-place-file.ts';
 import { ImportError } from '../../places/parsing/import-error.ts';
 import { resolveInputPaths, runCommand } from '../../places/parsing/run-command.ts';
 import type { PlaceRecord } from '../../places/storage/place-record.ts';
@@ -25,7 +25,9 @@ async function* readReferences(
           cities.push(city);
         }
       } else {
-        yield* readPlaceFile(path, () => undefined);
+        const file = openPlaceFile(path);
+        yield* file.records;
+        cities.push(...file.cities);
       }
     } catch (error) {
       throw new ImportError(path, error);
@@ -38,7 +40,7 @@ function formatTotals(label: string, comparison: Comparison): string {
   return `${label}: ${confirmedCount} confirmed, ${contradictions.length} contradicted, ${uncheckedCount} without evidence`;
 }
 
-await runCommand(async () => {
+await runCommand(USAGE, async () => {
   const paths = resolveInputPaths(parseArgs({ allowPositionals: true }).positionals, USAGE);
   const { places, destinations } = await readCatalogue();
   const cities: CityClimate[] = [];

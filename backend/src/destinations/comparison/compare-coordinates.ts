@@ -3,7 +3,7 @@ import type { CataloguePlace } from '../../places/catalogue/read-catalogue.ts';
 import { listNameKeys } from '../../places/names/name-keys.ts';
 import { normalizeName } from '../../places/names/normalize-name.ts';
 import { CATEGORY_TRAITS, haveCommonFamily } from '../../places/storage/category-traits.ts';
-import type { PlaceRecord } from '../../places/storage/place-record.ts';
+import type { PlaceRecords } from '../../places/storage/place-record.ts';
 import type { Comparison } from './comparison.ts';
 
 const MIN_TOLERANCE_M = 300;
@@ -70,7 +70,7 @@ function findErrorM(place: CataloguePlace, references: Reference[]): number | un
 
 async function collectReferences(
   places: CataloguePlace[],
-  records: Iterable<PlaceRecord> | AsyncIterable<PlaceRecord>,
+  records: PlaceRecords,
 ): Promise<Map<string, Reference[]>> {
   const referencesByNameKey = new Map<string, Reference[]>(
     places.flatMap(listPlaceKeys).map((nameKey) => [nameKey, []]),
@@ -90,7 +90,7 @@ function listPlaceKeys({ name, alternate_names, category }: CataloguePlace): str
 /** Compares each of `places` with the reference `records` that have one of its names. */
 export async function compareCoordinates(
   places: CataloguePlace[],
-  records: Iterable<PlaceRecord> | AsyncIterable<PlaceRecord>,
+  records: PlaceRecords,
 ): Promise<Comparison> {
   const referencesByNameKey = await collectReferences(places, records);
   const comparison: Comparison = { confirmedCount: 0, contradictions: [], uncheckedCount: 0 };

@@ -1,10 +1,10 @@
 import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { eq } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import type pg from 'pg';
-import { runBulkWrite } from '../storage/run-bulk-write.ts';
 import { runWithClient } from '../../database/run-with-client.ts';
+import { runBulkWrite } from '../storage/run-bulk-write.ts';
+import { changePlaces } from '../storage/write-places.ts';
 import { bundledSources } from './bundled-sources.table.ts';
 
 /** Raise this when the code derives different rows from the same files, to load them again. */
@@ -14,48 +14,50 @@ export interface BundledSource {
   name: string;
   /** The source is loaded again when the content of any of these changes. */
   filePaths: string[];
-  /** Replaces the source's rows, inside a transaction. */
+  /** Replaces the source's rows, inside `changePlaces`. */
   replaceRows: (client: pg.Client) => Promise<void>;
 }
 
-async function computeChecksum(filePaths: string[]): Promise<string> {
+type HashedSource = BundledSource & { checksum: string };
+
+async function addChecksum(source: BundledSource): Promise<HashedSource> {
   const hash = createHash('sha256').update(String(ROW_FORMAT_VERSION));
-  for (const filePath of filePaths) {
+  for (const filePath of source.filePaths) {
     hash.update(await readFile(filePath));
   }
-  return hash.digest('hex');
+  return { ...source, checksum: hash.digest('hex') };
 }
 
-async function isLoaded(client: pg.Client, name: string, checksum: string): Promise<boolean> {
-  const [stored] = await drizzle(client)
-    .select()
-    .from(bundledSources)
-    .where(eq(bundledSources.name, name));
-  return stored?.checksum === checksum;
+async function listChangedSources(client: pg.Client, sources: HashedSource[]): Promise<HashedSource[]> {
+  const rows = await drizzle(client).select().from(bundledSources);
+  return sources.filter(
+    ({ name, checksum }) => !rows.some((row) => row.name === name && row.checksum === checksum),
+  );
 }
 
-/** Loads each source that has changed. Its rows and its checksum are committed together. */
-export async function loadBundledSources(
-  databaseUrl: string,
-  sources: BundledSource[],
-): Promise<void> {
+async function replaceSources(client: pg.Client, sources: HashedSource[]): Promise<void> {
+  for (const { name, checksum, replaceRows } of sources) {
+    await replaceRows(client);
+    await drizzle(client)
+      .insert(bundledSources)
+      .values({ name, checksum })
+      .onConflictDoUpdate({ target: bundledSources.name, set: { checksum } });
+  }
+}
+
+/** Loads the sources that have changed, in order and in one transaction with their checksums. */
+export async function loadBundledSources(databaseUrl: string, sources: BundledSource[]): Promise<void> {
+  const hashedSources = await Promise.all(sources.map(addChecksum));
   await runWithClient(databaseUrl, async (client) => {
-    for (const { name, filePaths, replaceRows } of sources) {
-      const checksum = await computeChecksum(filePaths);
-      // The first check takes no lock, so that a server can start during a long import.
-      if (await isLoaded(client, name, checksum)) {
-        continue;
-      }
-      await runBulkWrite(client, async () => {
-        if (await isLoaded(client, name, checksum)) {
-          return;
-        }
-        await replaceRows(client);
-        await drizzle(client)
-          .insert(bundledSources)
-          .values({ name, checksum })
-          .onConflictDoUpdate({ target: bundledSources.name, set: { checksum } });
-      });
+    // The first check takes no lock, so that a server can start during a long import.
+    if ((await listChangedSources(client, hashedSources)).length === 0) {
+      return;
     }
+    await runBulkWrite(client, async () => {
+      const changedSources = await listChangedSources(client, hashedSources);
+      if (changedSources.length > 0) {
+        await changePlaces(client, () => replaceSources(client, changedSources));
+      }
+    });
   });
 }

@@ -54,7 +54,7 @@ async function readRows<Schema extends z.ZodObject>(
   try {
     for await (const { cells, lineNumber } of readCsvCells(filePath, Object.keys(schema.shape))) {
       try {
-        const row = parseRecord(schema, cells, lineNumber);
+        const row = parseRecord(schema, cells, `line ${lineNumber}`);
         rows.push({ ...row, location: `${filePath}: line ${lineNumber}` });
       } catch (error) {
         formatErrors.push(new ImportError(filePath, error).message);

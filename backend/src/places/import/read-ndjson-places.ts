@@ -5,12 +5,13 @@ import {
   longitudeSchema,
   openingHoursSchema,
   PLACE_CATEGORIES,
+  PLACE_TAGS,
 } from '@daybyday/core';
 import { z } from 'zod';
 import { numberTextSchema } from '../parsing/coordinate-schemas.ts';
 import type { PlaceRecord } from '../storage/place-record.ts';
 import { ImportError, parseRecord } from '../parsing/import-error.ts';
-import { readLines } from '../parsing/read-text.ts';
+import { readLines, type ReportShare } from '../parsing/read-text.ts';
 
 const BUNDLED_ID = /^(city|region|country|airport|place):/;
 
@@ -48,6 +49,7 @@ const recordSchema = z.object({
   openingHours: weekdayHoursSchema.optional(),
   alternateNames: z.array(nameSchema).max(500).optional(),
   interests: z.array(z.enum(INTERESTS)).optional(),
+  tags: z.array(z.enum(PLACE_TAGS)).optional(),
   visitMinutes: numberSchema.pipe(z.int().min(0).max(1_440)).optional(),
   popularity: numberSchema.pipe(z.number().min(0)).transform(convertSitelinkCount).optional(),
 });
@@ -67,14 +69,15 @@ function parseJsonLine(line: string, lineNumber: number): unknown {
 }
 
 /** Streams a file with one JSON record per line. */
-export async function* readNdjsonPlaces(filePath: string): AsyncGenerator<PlaceRecord> {
+export async function* readNdjsonPlaces(filePath: string, reportShare: ReportShare): AsyncGenerator<PlaceRecord> {
   let lineNumber = 0;
-  for await (const line of readLines(filePath)) {
+  for await (const line of readLines(filePath, reportShare)) {
     lineNumber++;
     if (line.trim()) {
-      const record = parseRecord(recordSchema, parseJsonLine(line, lineNumber), lineNumber);
+      const record = parseRecord(recordSchema, parseJsonLine(line, lineNumber), `line ${lineNumber}`);
       // A record is merged with a bundled entry, and never overwrites it.
-      yield BUNDLED_ID.test(record.id) ? { ...record, id: `import:${record.id}` } : record;
+      const id = BUNDLED_ID.test(record.id) ? `import:${record.id}` : record.id;
+      yield { ...record, id, hasVisitorEvidence: Boolean(record.visitMinutes) };
     }
   }
 }

@@ -1,78 +1,69 @@
-import { statSync } from 'node:fs';
-import { basename, resolve } from 'node:path';
-import type pg from 'pg';
+import { basename } from 'node:path';
+import { parseArgs } from 'node:util';
+import { SingleBar } from 'cli-progress';
 import { loadEnvironment } from '../../config/load-environment.ts';
+import { migrateDatabase } from '../../database/migrate-database.ts';
 import { runWithClient } from '../../database/run-with-client.ts';
-import { prepareDatabase } from '../../prepare-database.ts';
+import { loadBundledSources, type BundledSource } from '../bundled/load-bundled-sources.ts';
+import { ImportError, parseRecord } from '../parsing/import-error.ts';
+import { resolveInputPaths, runCommand } from '../parsing/run-command.ts';
 import { runBulkWrite } from '../storage/run-bulk-write.ts';
-import { ImportError } from '../parsing/import-error.ts';
+import { importOptionsSchema, type Importer, type ImportJob, type ImportOptions } from './importer.ts';
 
-const PROGRESS_INTERVAL_MS = 2_000;
+const OPTION_TYPES = {
+  country: { type: 'string' },
+  bbox: { type: 'string' },
+  name: { type: 'string' },
+  credit: { type: 'string' },
+  replace: { type: 'boolean' },
+} as const;
 
-/** Imports one file inside a transaction, and returns a summary. */
-export type Importer = (
-  client: pg.Client,
-  filePath: string,
-  reportProgress: (message: string) => void,
-) => Promise<string>;
-
-function parseFilePaths(usage: string): string[] {
-  const paths = process.argv.slice(2);
-  if (paths.length === 0 || paths.some((path) => path.startsWith('-'))) {
-    throw new ImportError(`Usage: ${usage}`);
-  }
-  return paths.map((path) => {
-    // npm runs a script in its package's directory, and puts the caller's in INIT_CWD.
-    const filePath = resolve(process.env.INIT_CWD ?? '', path);
-    if (!statSync(filePath, { throwIfNoEntry: false })?.isFile()) {
-      throw new ImportError(`${filePath} is not a file`);
-    }
-    return filePath;
+async function importPath(databaseUrl: string, importer: Importer, path: string, options: ImportOptions): Promise<string> {
+  const progressBar = new SingleBar({
+    format: '{fileName} [{bar}] {percentage}% {status}',
+    barsize: 20,
+    noTTYOutput: true,
+    stream: process.stdout,
   });
-}
-
-async function importFile(
-  databaseUrl: string,
-  filePath: string,
-  importer: Importer,
-): Promise<void> {
-  const printLine = (message: string): void =>
-    void process.stdout.write(`${basename(filePath)}: ${message}\n`);
-  let progress = 'reading';
-  printLine(progress);
-  const timer = setInterval(() => printLine(progress), PROGRESS_INTERVAL_MS);
+  const job: ImportJob = {
+    path,
+    options,
+    reportShare: (share) => progressBar.update(share),
+    reportStatus: (status) => progressBar.update({ status }),
+  };
+  progressBar.start(1, 0, { fileName: basename(path), status: 'reading' });
   try {
-    const summary = await runWithClient(databaseUrl, (client) =>
-      runBulkWrite(client, () => importer(client, filePath, (message) => (progress = message))),
-    );
-    printLine(summary);
+    return await runWithClient(databaseUrl, (client) => runBulkWrite(client, () => importer(client, job)));
   } catch (error) {
-    throw new ImportError(`Nothing was imported from ${filePath}`, error);
+    throw new ImportError(`Nothing was imported from ${path}`, error);
   } finally {
-    clearInterval(timer);
+    progressBar.stop();
   }
 }
 
-/** Imports each file named on the command line into the database of `DATABASE_URL`. */
-export async function runImportCommand(usage: string, importer: Importer): Promise<void> {
-  try {
-    const filePaths = parseFilePaths(usage);
+/** Imports each path on the command line into the database of `DATABASE_URL`, after `prerequisites`. */
+export function runImportCommand(usage: string, importer: Importer, prerequisites: BundledSource[] = []): Promise<void> {
+  return runCommand(usage, async () => {
+    const { values, positionals } = parseArgs({ options: OPTION_TYPES, allowPositionals: true });
+    const paths = resolveInputPaths(positionals, usage);
+    const options = parseRecord(importOptionsSchema, values, 'options');
+    if (options.name && paths.length > 1) {
+      throw new ImportError('--name names one extract, so it takes one path');
+    }
     const databaseUrl = loadEnvironment().DATABASE_URL;
     if (!databaseUrl) {
       throw new ImportError('DATABASE_URL is required, in the environment or in backend/.env');
     }
     process.stdout.write('Preparing the database\n');
-    await prepareDatabase(databaseUrl).catch((error: unknown) => {
+    try {
+      await migrateDatabase(databaseUrl);
+      await loadBundledSources(databaseUrl, prerequisites);
+    } catch (error) {
       throw new ImportError('Cannot prepare the database of DATABASE_URL', error);
-    });
-    for (const filePath of filePaths) {
-      await importFile(databaseUrl, filePath, importer);
     }
-  } catch (error) {
-    if (!(error instanceof ImportError)) {
-      throw error;
+    for (const path of paths) {
+      const summary = await importPath(databaseUrl, importer, path, options);
+      process.stdout.write(`${basename(path)}: ${summary}\n`);
     }
-    process.stderr.write(`${error.message}\n`);
-    process.exitCode = 1;
-  }
+  });
 }

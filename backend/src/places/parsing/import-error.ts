@@ -12,11 +12,11 @@ function describeIssue({ path, message, input }: z.core.$ZodIssue): string {
   return `${path.join('.') || 'record'}: ${message}${received}`;
 }
 
-/** Validates one record of a file, or throws an `ImportError` with its line and each cause. */
+/** Validates one record of a file, or throws an `ImportError` with its `location` and each cause. */
 export function parseRecord<Schema extends z.ZodType>(
   schema: Schema,
   record: unknown,
-  lineNumber: number,
+  location: string,
 ): z.output<Schema> {
   const result = schema.safeParse(record, {
     reportInput: true,
@@ -24,7 +24,7 @@ export function parseRecord<Schema extends z.ZodType>(
   });
   if (!result.success) {
     throw new ImportError(
-      `line ${lineNumber}: ${result.error.issues.map(describeIssue).join('; ')}`,
+      `${location}: ${result.error.issues.map(describeIssue).join('; ')}`,
     );
   }
   return result.data;

@@ -2,7 +2,7 @@ import { CsvError, parse } from 'csv-parse';
 import type { z } from 'zod';
 import { normalizeName } from '../names/normalize-name.ts';
 import { ImportError, parseRecord } from './import-error.ts';
-import { pipeStream, readLines, readText } from './read-text.ts';
+import { pipeStream, readLines, readText, type ReportShare } from './read-text.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 /** A spreadsheet can have a title and notes above its header. */
@@ -49,6 +49,7 @@ function nameCells(cells: string[], { columnNames }: Header, lineNumber: number)
 export async function* readCsvCells(
   filePath: string,
   columnNames: string[],
+  reportShare?: ReportShare,
 ): AsyncGenerator<{ cells: object; lineNumber: number }> {
   const header = await findHeader(filePath, columnNames);
   const parser = parse({
@@ -64,7 +65,7 @@ export async function* readCsvCells(
     skip_records_with_empty_values: true,
   });
   try {
-    for await (const { record, info } of pipeStream(readText(filePath), parser)) {
+    for await (const { record, info } of pipeStream(readText(filePath, reportShare), parser)) {
       const lineNumber: number = info.lines;
       yield { cells: nameCells(record, header, lineNumber), lineNumber };
     }
@@ -77,8 +78,9 @@ export async function* readCsvCells(
 export async function* readCsv<Schema extends z.ZodObject>(
   filePath: string,
   schema: Schema,
+  reportShare?: ReportShare,
 ): AsyncGenerator<{ row: z.output<Schema>; lineNumber: number }> {
-  for await (const { cells, lineNumber } of readCsvCells(filePath, Object.keys(schema.shape))) {
-    yield { row: parseRecord(schema, cells, lineNumber), lineNumber };
+  for await (const { cells, lineNumber } of readCsvCells(filePath, Object.keys(schema.shape), reportShare)) {
+    yield { row: parseRecord(schema, cells, `line ${lineNumber}`), lineNumber };
   }
 }

@@ -24,14 +24,14 @@ export function resolveInputPaths(paths: string[], usage: string): string[] {
 }
 
 /** Prints a fault in the command's arguments or input files without a stack trace. */
-export async function runCommand(work: () => Promise<void>): Promise<void> {
+export async function runCommand(usage: string, work: () => Promise<void>): Promise<void> {
   try {
     await work();
   } catch (error) {
     if (!(error instanceof ImportError) && !isArgumentError(error)) {
       throw error;
     }
-    process.stderr.write(`${error.message}\n`);
+    process.stderr.write(`${error.message}\n${isArgumentError(error) ? `Usage: ${usage}\n` : ''}`);
     process.exitCode = 1;
   }
 }

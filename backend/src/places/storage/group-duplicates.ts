@@ -12,10 +12,10 @@ export function buildPrecedenceSql(alias: string): string {
     ${alias}.category = 'other', -${alias}.popularity, ${alias}.id`;
 }
 
-/** Frees the rows whose group's most trusted row was deleted or rewritten. */
+/** Frees the imported rows whose group's row was deleted or rewritten. */
 const RELEASE_ORPHANS_SQL = `
   UPDATE gazetteer_places AS place SET group_id = NULL, write_order = DEFAULT
-  WHERE group_id IS NOT NULL AND NOT EXISTS (
+  WHERE group_id IS NOT NULL AND source = '${IMPORT_SOURCE}' AND NOT EXISTS (
     SELECT FROM gazetteer_places WHERE id = place.group_id AND write_order <= $1)`;
 
 /**
@@ -28,9 +28,10 @@ const LINK_DUPLICATES_SQL = `
     FROM json_each($2), json_to_record(value) AS (families text[], "duplicateRadiusM" float8)),
   names AS MATERIALIZED (
     SELECT id, source, category, popularity, lat, lng, latitude_band, address, group_id,
-      write_order > $1 AS is_new, families, radius, unnest(name_keys) AS name_key
-    FROM gazetteer_places JOIN traits USING (category)
-    WHERE latitude_band BETWEEN $3 AND $4),
+      write_order > $1 AS is_new, families, radius, name_key
+    FROM (SELECT *, unnest(name_keys) AS name_key FROM gazetteer_places
+      WHERE latitude_band BETWEEN $3 AND $4) AS named JOIN traits USING (category)
+    WHERE name_key IN (SELECT unnest(name_keys) FROM gazetteer_places WHERE write_order > $1)),
   duplicates AS MATERIALIZED (
     SELECT *, generate_series(
       floor((lat - radius / ${METERS_PER_DEGREE}) * ${LATITUDE_BANDS_PER_DEGREE})::int,

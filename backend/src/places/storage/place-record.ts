@@ -38,6 +38,8 @@ export interface PlaceRecord extends Coordinates {
   hasVisitorEvidence?: boolean;
 }
 
+export type PlaceRecords = Iterable<PlaceRecord> | AsyncIterable<PlaceRecord>;
+
 export function isSmallTown(place: Pick<PlaceRecord, 'category' | 'popularity'>): boolean {
   return place.category === 'city' && (place.popularity ?? 0) < MIN_MAJOR_CITY_POPULARITY;
 }

@@ -46,9 +46,9 @@ function getOpeningHours(
   timezone: string,
   date: LocalDate | undefined,
 ): OpeningHours | null {
-  // Imported hours are more recent than bundled ones.
-  const importedRows = rows.filter((row) => row.source === IMPORT_SOURCE);
-  for (const { hoursExpression, weekdayHours, countryCode } of [...importedRows, rows[0]]) {
+  // Imported hours are more recent than bundled ones, but Wikivoyage's often omit closing days.
+  const preferredRows = rows.filter((row) => row.source === IMPORT_SOURCE && !row.descriptionUrl);
+  for (const { hoursExpression, weekdayHours, countryCode } of new Set([...preferredRows, ...rows])) {
     const hours = hoursExpression
       ? evaluateOpeningHours(
           hoursExpression,

@@ -1,5 +1,6 @@
-import { placeFieldsSchema, type Interest, type PlaceCategory } from '@daybyday/core';
-import type { PlaceRecord } from '../storage/place-record.ts';
+import { placeFieldsSchema, type Interest, type PlaceCategory, type PlaceTag } from '@daybyday/core';
+import { listFoodTags } from '../../names/tag-words.ts';
+import type { PlaceRecord } from '../../storage/place-record.ts';
 import type { OsmElement, OsmTags } from './osm-elements.ts';
 
 type TagRule = [key: string, values: RegExp, category: PlaceCategory, interests?: Interest[]];
@@ -57,6 +58,32 @@ const POPULARITY_BY_KEY = {
 };
 const MAX_POPULARITY = 75;
 
+const VISIT_MINUTES_BY_TOURISM = new Map([
+  ['theme_park', 480],
+  ['zoo', 180],
+]);
+
+const VISITED_TOURISM = /^(museum|gallery|zoo|aquarium|theme_park|viewpoint)$/;
+/** `tourism=attraction` alone is put on anything, so one of these has to say what the place is. */
+const DESCRIPTIVE_KEYS = ['historic', 'heritage', 'amenity', 'leisure', 'natural', 'waterway', 'place'];
+
+/** Mappers tag roads, towns, summits and the rides inside a park as attractions too. */
+function hasVisitorEvidence(tags: OsmTags): boolean {
+  const isSquare = tags.place === 'square';
+  const isRoadOrTown = Boolean(tags.highway ?? tags.route ?? tags.place) && !isSquare;
+  const isSummit = tags.natural === 'peak' || tags.natural === 'volcano';
+  const isRide = Boolean(tags.attraction ?? tags.roller_coaster);
+  const isAttraction =
+    VISITED_TOURISM.test(tags.tourism ?? '') ||
+    (tags.tourism === 'attraction' && DESCRIPTIVE_KEYS.some((key) => tags[key]));
+  return isAttraction && Boolean(tags.wikipedia) && !isRoadOrTown && !isSummit && !isRide;
+}
+
+function listPlaceTags(tags: OsmTags): PlaceTag[] {
+  const diets = ['vegetarian', 'vegan'].filter((diet) => /^(yes|only)$/.test(tags[`diet:${diet}`] ?? ''));
+  return listFoodTags([...(tags.cuisine?.toLowerCase().split(/\s*;\s*/) ?? []), ...diets]);
+}
+
 function listAlternateNames(tags: OsmTags): string[] {
   const names = Object.keys(tags)
     .filter((key) => ALTERNATE_NAME_KEY.test(key))
@@ -107,5 +134,8 @@ export function describeOsmPlace({
     address: formatAddress(tags),
     popularity: estimatePopularity(tags, alternateNames.length),
     openingHours: tags.opening_hours,
+    visitMinutes: VISIT_MINUTES_BY_TOURISM.get(tags.tourism ?? ''),
+    tags: listPlaceTags(tags),
+    hasVisitorEvidence: hasVisitorEvidence(tags),
   };
 }

@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { finished } from 'node:stream/promises';
 import { OSMTransform, type OSMOptions } from 'osm-pbf-parser-node';
-import { ImportError } from '../parsing/import-error.ts';
+import { ImportError } from '../../parsing/import-error.ts';
 
 export type OsmTags = Partial<Record<string, string>>;
 

@@ -1,6 +1,7 @@
 import { statSync } from 'node:fs';
 import type { OSMOptions } from 'osm-pbf-parser-node';
-import type { PlaceRecord } from '../storage/place-record.ts';
+import type { ReportShare } from '../../parsing/read-text.ts';
+import type { PlaceRecord } from '../../storage/place-record.ts';
 import { NodeIdList, NodeLocations } from './node-locations.ts';
 import { readOsmBlocks, type OsmElement, type OsmRelation } from './osm-elements.ts';
 import { describeOsmPlace } from './osm-tags.ts';
@@ -86,14 +87,12 @@ async function readLocations(blocks: Blocks, outlines: Outlines): Promise<NodeLo
  */
 export async function* readOsmPlaces(
   filePath: string,
-  reportProgress: (message: string) => void,
+  reportShare: ReportShare,
 ): AsyncGenerator<PlaceRecord> {
   const { size } = statSync(filePath);
   const readPass = (passNumber: number, withTags: OSMOptions['withTags']): Blocks =>
     readOsmBlocks(filePath, withTags, (byteCount) =>
-      reportProgress(
-        `pass ${passNumber} of ${PASS_COUNT}: ${Math.floor((100 * byteCount) / size)}%`,
-      ),
+      reportShare((passNumber - 1 + byteCount / size) / PASS_COUNT),
     );
   const outlines: Outlines = { nodeIds: new NodeIdList(), nodeIdsByMemberWayId: new Map() };
   yield* readNodePlaces(readPass(1, true), outlines);
