@@ -62,7 +62,10 @@ function listMissingMonths({ months }: PartialCity): number[] {
 }
 
 /** Streams the cities of a CSV file that has one row per city and month, in any order. */
-export async function* readMonthlyClimate(filePath: string, reportShare?: ReportShare): AsyncGenerator<CityClimate> {
+export async function* readMonthlyClimate(
+  filePath: string,
+  reportShare?: ReportShare,
+): AsyncGenerator<CityClimate> {
   const partialCities = new Map<string, PartialCity>();
   for await (const { row, lineNumber } of readCsv(filePath, monthRowSchema, reportShare)) {
     const { name, lat, lng, month } = row;

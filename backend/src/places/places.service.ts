@@ -8,7 +8,7 @@ import {
   type PlaceCategory,
 } from '@daybyday/core';
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, ne, or, sql } from 'drizzle-orm';
 import { DatabaseService } from '../database/database.service.ts';
 import { buildDistanceSql, buildRadiusSql } from './storage/geography.ts';
 import { normalizeName } from './names/normalize-name.ts';
@@ -22,16 +22,14 @@ import { listImportCredits } from './storage/list-import-credits.ts';
 import { buildAirportId } from './storage/place-record.ts';
 import { gazetteerPlaces } from './storage/places.table.ts';
 import { readPlaces } from './storage/read-places.ts';
+import { selectGroupIds } from './storage/select-group-ids.ts';
+import { DEFAULT_LIMIT, findNearbyGroups } from './search/find-nearby-groups.ts';
 import { searchGroups } from './search/search-groups.ts';
 
-const DEFAULT_LIMIT = 20;
-const DEFAULT_NEARBY_RADIUS_M = 50_000;
 const DEFAULT_RESOLVE_RADIUS_M = 100_000;
-/** A nearby search widens through these radii, so that it reads few rows in a city centre. */
-const NEARBY_STEP_RADII_M = [400, 2_000, 10_000];
 const SHARED_INTEREST_POINTS = 20;
-/** Rows to read per place asked for, since several rows can merge into one place. */
-const ROWS_PER_PLACE = 3;
+/** A country or a region has the coordinates of one of its cities, so it is near nothing. */
+const IS_AT_POINT_SQL = sql`(category <> 'city' OR destination_id IS NOT NULL OR id !~ '^(country|region):')`;
 
 const NEARBY_CATEGORIES = PLACE_CATEGORIES.filter((name) => name !== 'city' && name !== 'other');
 const VISITABLE_CATEGORIES = NEARBY_CATEGORIES.filter(
@@ -77,16 +75,12 @@ export class PlacesService {
 
   /** Returns the nearest place first. */
   async findNearbyPlaces(query: NearbyQuery): Promise<GazetteerPlace[]> {
-    const { near, radiusM = DEFAULT_NEARBY_RADIUS_M, limit = DEFAULT_LIMIT } = query;
     const categories = query.categories?.length ? query.categories : NEARBY_CATEGORIES;
-    let groupIds: string[] = [];
-    for (const stepRadiusM of [...NEARBY_STEP_RADII_M.filter((step) => step < radiusM), radiusM]) {
-      const conditions = [buildRadiusSql(near, stepRadiusM), buildCategorySql(categories)];
-      groupIds = await this.selectGroupIds(conditions, buildDistanceSql(near), limit);
-      if (groupIds.length >= limit) {
-        break;
-      }
-    }
+    const groupIds = await findNearbyGroups(this.database.orm, {
+      ...query,
+      conditions: [buildCategorySql(categories), IS_AT_POINT_SQL],
+      order: buildDistanceSql(query.near),
+    });
     return this.readGroups(groupIds, query);
   }
 
@@ -95,7 +89,7 @@ export class PlacesService {
     const { near, radiusM, interests = [], limit = DEFAULT_LIMIT } = query;
     const categories = query.categories?.length ? query.categories : VISITABLE_CATEGORIES;
     const bonus = sql`${SHARED_INTEREST_POINTS} * (interests && ${sql.param(interests)})::int`;
-    const groupIds = await this.selectGroupIds(
+    const groupIds = await selectGroupIds(this.database.orm,
       [buildRadiusSql(near, radiusM), buildCategorySql(categories), IS_SUGGESTIBLE_SQL],
       sql`popularity + ${bonus} DESC, ${buildDistanceSql(near)}`,
       limit,
@@ -149,7 +143,7 @@ export class PlacesService {
     const names = isAirport ? [name, `${name} airport`] : [name];
     const distance = near ? buildDistanceSql(near) : sql`0::float8`;
     const isLiteralMatch = sql`${name} = ANY(string_to_array(search_names, '|'))`;
-    const groupIds = await this.selectGroupIds(
+    const groupIds = await selectGroupIds(this.database.orm,
       [
         or(...names.map(buildSameNameSql)),
         buildCategorySql(query.categories),
@@ -164,20 +158,6 @@ export class PlacesService {
 
   listImportCredits(): Promise<DataCredit[]> {
     return listImportCredits(this.database.orm);
-  }
-
-  private async selectGroupIds(
-    conditions: (SQL | undefined)[],
-    order: SQL,
-    limit: number,
-  ): Promise<string[]> {
-    const rows = await this.database.orm
-      .select({ groupId: GROUP_ID_SQL })
-      .from(gazetteerPlaces)
-      .where(and(...conditions))
-      .orderBy(order, gazetteerPlaces.id)
-      .limit(limit * ROWS_PER_PLACE);
-    return [...new Set(rows.map((row) => row.groupId))];
   }
 
   private async readGroups(

@@ -19,7 +19,9 @@ export async function runImporter(
   try {
     if (Array.isArray(content)) {
       await mkdir(path);
-      await Promise.all(content.map((part, index) => writeFile(join(path, `${index}.parquet`), part)));
+      await Promise.all(
+        content.map((part, index) => writeFile(join(path, `${index}.parquet`), part)),
+      );
     } else {
       await writeFile(path, content);
     }

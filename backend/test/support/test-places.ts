@@ -13,7 +13,11 @@ import { changePlaces } from '../../src/places/storage/write-places.ts';
 export type TestPlace = Pick<PlaceRecord, 'name' | 'lat' | 'lng'> & Partial<PlaceRecord>;
 
 /** Inserts places, by default sights, into the shared test database and returns their ids. */
-export async function insertTestPlaces(places: TestPlace[], source = 'test', databaseUrl = inject('databaseUrl')) {
+export async function insertTestPlaces(
+  places: TestPlace[],
+  source = 'test',
+  databaseUrl = inject('databaseUrl'),
+) {
   const records = places.map((place) => ({
     id: `test:${randomUUID()}`,
     category: 'sight' as const,

@@ -77,7 +77,8 @@ export function buildPlaceRecords(
   return places.map((place) => ({
     id: place.id,
     name: place.name,
-    alternateNames: place.alternate_names,
+    // "Senso-ji" is also written "Sensoji".
+    alternateNames: [...place.alternate_names, place.name.replaceAll('-', '')],
     category: place.category,
     lat: place.lat,
     lng: place.lng,

@@ -74,7 +74,9 @@ async function writeCatalogue(client: pg.Client, catalogue: Catalogue): Promise<
   const cityRecordsById = new Map(
     [...destinationRecords, ...areaRecords.toReversed()].map((record) => [record.id, record]),
   );
-  await client.query('DELETE FROM gazetteer_places WHERE id = ANY($1)', [[...cityRecordsById.keys()]]);
+  await client.query('DELETE FROM gazetteer_places WHERE id = ANY($1)', [
+    [...cityRecordsById.keys()],
+  ]);
   await replacePlaces(client, CATALOGUE_SOURCE, [
     ...cityRecordsById.values(),
     ...placeRecords,

@@ -28,7 +28,10 @@ async function addChecksum(source: BundledSource): Promise<HashedSource> {
   return { ...source, checksum: hash.digest('hex') };
 }
 
-async function listChangedSources(client: pg.Client, sources: HashedSource[]): Promise<HashedSource[]> {
+async function listChangedSources(
+  client: pg.Client,
+  sources: HashedSource[],
+): Promise<HashedSource[]> {
   const rows = await drizzle(client).select().from(bundledSources);
   return sources.filter(
     ({ name, checksum }) => !rows.some((row) => row.name === name && row.checksum === checksum),
@@ -46,7 +49,10 @@ async function replaceSources(client: pg.Client, sources: HashedSource[]): Promi
 }
 
 /** Loads the sources that have changed, in order and in one transaction with their checksums. */
-export async function loadBundledSources(databaseUrl: string, sources: BundledSource[]): Promise<void> {
+export async function loadBundledSources(
+  databaseUrl: string,
+  sources: BundledSource[],
+): Promise<void> {
   const hashedSources = await Promise.all(sources.map(addChecksum));
   await runWithClient(databaseUrl, async (client) => {
     // The first check takes no lock, so that a server can start during a long import.

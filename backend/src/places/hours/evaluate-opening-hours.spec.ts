@@ -38,6 +38,23 @@ describe('evaluateOpeningHours', () => {
     expect(hours).toMatchObject({ wed: '10:00-18:00', thu: 'closed' });
   });
 
+  it.each(['TH', 'TR', 'IN', null])('gives the weekly hours where the holidays of %s are unknown', (countryCode) => {
+    const hours = evaluateOpeningHours('Tu-Su 10:00-18:00; PH off', MONDAY, countryCode);
+
+    expect(hours).toMatchObject({ mon: 'closed', tue: '10:00-18:00', sun: '10:00-18:00' });
+  });
+
+  it.each([
+    'Tu-Su,PH 10:00-18:00',
+    'PH,Tu-Su 10:00-18:00',
+    'PH off; Tu-Su 10:00-18:00',
+    'Tu-Su 10:00-18:00, PH 10:00-14:00',
+    '10:00-18:00; Mo,PH,SH off',
+    'Apr-Oct Tu-Su 10:00-18:00; SH Mo 10:00-18:00; Dec 25 off',
+  ])('ignores the unknown holidays in "%s"', (expression) => {
+    expect(evaluateOpeningHours(expression, MONDAY, 'TH')).toMatchObject({ mon: 'closed', sun: '10:00-18:00' });
+  });
+
   it('leaves out a day whose hours are a comment', () => {
     const hours = evaluateOpeningHours('Mo-Fr 09:00-17:00; Sa "by appointment"', MONDAY, null);
 
@@ -51,7 +68,7 @@ describe('evaluateOpeningHours', () => {
     'Mo-Su 18:00+',
     'Mo-Fr 9-5',
     '2019 Jan-Mar 10:00-18:00',
-    '10:00-18:00; PH off',
+    'PH 10:00-18:00; Mo off',
   ])('treats "%s" as unknown', (expression) => {
     expect(evaluateOpeningHours(expression, MONDAY, null)).toBeNull();
   });

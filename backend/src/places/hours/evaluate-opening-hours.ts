@@ -18,6 +18,8 @@ import { parseWeeklyHours } from './parse-weekly-hours.ts';
 const SOLAR_TIME = /sunrise|sunset|dawn|dusk/i;
 /** Without one the library guesses: "9-5" would end at 05:00, and "Tu-Su" would never close. */
 const CLOCK_TIME = /\d[:.h]\d\d|\d\s*[ap]m|24\/7/i;
+const HOLIDAY_IN_DAY_LIST = /(?<=\b(Mo|Tu|We|Th|Fr|Sa|Su))(,\s*[PS]H)+|\b[PS]H,\s*/g;
+const HOLIDAY_RULE = /(^|[;,])\s*[PS]H\b[^;]*/g;
 
 interface Interval extends OpenRange {
   isUnknown: boolean;
@@ -112,6 +114,13 @@ function convertToWeekdayHours(intervals: Interval[], date: LocalDate): OpeningH
     : null;
 }
 
+/** Gives the ordinary hours where the library does not know the country's holidays. */
+function evaluateWithoutHolidays(expression: string, date: LocalDate): OpeningHours | null {
+  const ordinaryRules = expression.replace(HOLIDAY_IN_DAY_LIST, '').replace(HOLIDAY_RULE, '').replace(/^\s*;/, '');
+  const hasOrdinaryHours = ordinaryRules !== expression && CLOCK_TIME.test(ordinaryRules);
+  return hasOrdinaryHours ? evaluateOpeningHours(ordinaryRules, date, null) : null;
+}
+
 /**
  * Evaluates an OpenStreetMap `opening_hours` expression for the seven days from `date`, with the
  * public holidays of `countryCode`. What is not understood is unknown: a missing weekday, or null.
@@ -134,7 +143,7 @@ export function evaluateOpeningHours(
     const intervals = runWithoutClockChange(date, () =>
       listIntervals(expression, date, countryCode),
     );
-    entry = { hours: intervals && convertToWeekdayHours(intervals, date) };
+    entry = { hours: intervals ? convertToWeekdayHours(intervals, date) : evaluateWithoutHolidays(expression, date) };
     hoursCache.set(cacheKey, entry);
   }
   return entry.hours;

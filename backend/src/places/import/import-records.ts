@@ -17,7 +17,11 @@ function buildImportName({ path, options }: ImportJob): string {
 }
 
 /** Records an import, and returns its id. */
-export async function createImport(client: pg.Client, format: ImportFormat, job: ImportJob): Promise<number> {
+export async function createImport(
+  client: pg.Client,
+  format: ImportFormat,
+  job: ImportJob,
+): Promise<number> {
   const [{ id }] = await drizzle(client)
     .insert(gazetteerImports)
     .values({ format, name: buildImportName(job), credit: job.options.credit })
@@ -36,7 +40,11 @@ export async function listEarlierImportIds(client: pg.Client, importId: number):
 }
 
 /** Deletes an import and its climate entries. Its successor inherits its credit. */
-export async function deleteImport(client: pg.Client, importId: number, successorId: number): Promise<void> {
+export async function deleteImport(
+  client: pg.Client,
+  importId: number,
+  successorId: number,
+): Promise<void> {
   await client.query(
     `WITH deleted_places AS (DELETE FROM gazetteer_import_places WHERE import_id = $1),
        deleted AS (DELETE FROM gazetteer_imports WHERE id = $1 RETURNING credit)

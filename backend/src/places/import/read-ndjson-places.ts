@@ -69,12 +69,19 @@ function parseJsonLine(line: string, lineNumber: number): unknown {
 }
 
 /** Streams a file with one JSON record per line. */
-export async function* readNdjsonPlaces(filePath: string, reportShare: ReportShare): AsyncGenerator<PlaceRecord> {
+export async function* readNdjsonPlaces(
+  filePath: string,
+  reportShare: ReportShare,
+): AsyncGenerator<PlaceRecord> {
   let lineNumber = 0;
   for await (const line of readLines(filePath, reportShare)) {
     lineNumber++;
     if (line.trim()) {
-      const record = parseRecord(recordSchema, parseJsonLine(line, lineNumber), `line ${lineNumber}`);
+      const record = parseRecord(
+        recordSchema,
+        parseJsonLine(line, lineNumber),
+        `line ${lineNumber}`,
+      );
       // A record is merged with a bundled entry, and never overwrites it.
       const id = BUNDLED_ID.test(record.id) ? `import:${record.id}` : record.id;
       yield { ...record, id, hasVisitorEvidence: Boolean(record.visitMinutes) };

@@ -21,10 +21,17 @@ const DELETE_UNSHARED_SQL = `
       SELECT FROM gazetteer_import_places WHERE place_id = earlier.place_id AND import_id <> $1)))`;
 
 /** Replaces the earlier editions of `importId`, and deletes the places that no other import has. */
-export async function removeMissingPlaces(client: pg.Client, importId: number, isForced: boolean): Promise<Removal> {
+export async function removeMissingPlaces(
+  client: pg.Client,
+  importId: number,
+  isForced: boolean,
+): Promise<Removal> {
   const removal = { removedCount: 0, keptCount: 0 };
   for (const earlierId of await listEarlierImportIds(client, importId)) {
-    const { rows } = await client.query<{ placeCount: number; missingCount: number }>(COUNT_MISSING_SQL, [earlierId, importId]);
+    const { rows } = await client.query<{ placeCount: number; missingCount: number }>(
+      COUNT_MISSING_SQL,
+      [earlierId, importId],
+    );
     const [{ placeCount, missingCount }] = rows;
     if (isForced || missingCount <= placeCount * MAX_MISSING_SHARE) {
       const { rowCount } = await client.query(DELETE_UNSHARED_SQL, [earlierId]);

@@ -8,7 +8,12 @@ import { loadBundledSources, type BundledSource } from '../bundled/load-bundled-
 import { ImportError, parseRecord } from '../parsing/import-error.ts';
 import { resolveInputPaths, runCommand } from '../parsing/run-command.ts';
 import { runBulkWrite } from '../storage/run-bulk-write.ts';
-import { importOptionsSchema, type Importer, type ImportJob, type ImportOptions } from './importer.ts';
+import {
+  importOptionsSchema,
+  type Importer,
+  type ImportJob,
+  type ImportOptions,
+} from './importer.ts';
 
 const OPTION_TYPES = {
   country: { type: 'string' },
@@ -18,7 +23,12 @@ const OPTION_TYPES = {
   replace: { type: 'boolean' },
 } as const;
 
-async function importPath(databaseUrl: string, importer: Importer, path: string, options: ImportOptions): Promise<string> {
+async function importPath(
+  databaseUrl: string,
+  importer: Importer,
+  path: string,
+  options: ImportOptions,
+): Promise<string> {
   const progressBar = new SingleBar({
     format: '{fileName} [{bar}] {percentage}% {status}',
     barsize: 20,
@@ -33,7 +43,9 @@ async function importPath(databaseUrl: string, importer: Importer, path: string,
   };
   progressBar.start(1, 0, { fileName: basename(path), status: 'reading' });
   try {
-    return await runWithClient(databaseUrl, (client) => runBulkWrite(client, () => importer(client, job)));
+    return await runWithClient(databaseUrl, (client) =>
+      runBulkWrite(client, () => importer(client, job)),
+    );
   } catch (error) {
     throw new ImportError(`Nothing was imported from ${path}`, error);
   } finally {
@@ -42,7 +54,11 @@ async function importPath(databaseUrl: string, importer: Importer, path: string,
 }
 
 /** Imports each path on the command line into the database of `DATABASE_URL`, after `prerequisites`. */
-export function runImportCommand(usage: string, importer: Importer, prerequisites: BundledSource[] = []): Promise<void> {
+export function runImportCommand(
+  usage: string,
+  importer: Importer,
+  prerequisites: BundledSource[] = [],
+): Promise<void> {
   return runCommand(usage, async () => {
     const { values, positionals } = parseArgs({ options: OPTION_TYPES, allowPositionals: true });
     const paths = resolveInputPaths(positionals, usage);

@@ -32,7 +32,20 @@ export const STOP_WORDS = new Set(
   'the of and in de do da dos das del della di du des la le el il'.split(' '),
 );
 
+const MIN_DISTINCTIVE_LENGTH = 3;
+/** The words of `SYNONYM_GROUPS` are generic too. */
+const GENERIC_WORDS = new Set(
+  `abbey art bar basilica bay beach bridge cafe cave central city district falls gallery gate grand great hall hill
+  historic history hotel house island lake memorial mosque new night old plaza quarter restaurant river road royal
+  san santa shrine station temple tower town trail valley viewpoint village`.split(/\s+/),
+);
+
 /** Returns the words equivalent to `word`, itself included. The first is the canonical one. */
 export function listSynonyms(word: string): string[] {
   return SYNONYMS_BY_WORD.get(word) ?? [word];
+}
+
+/** Tells whether `word` says what kind of place a name belongs to, rather than which one. */
+export function isGenericWord(word: string): boolean {
+  return word.length < MIN_DISTINCTIVE_LENGTH || SYNONYMS_BY_WORD.has(word) || GENERIC_WORDS.has(word);
 }

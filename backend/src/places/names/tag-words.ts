@@ -18,14 +18,19 @@ const TAG_SYNONYMS: Partial<Record<PlaceTag, string[]>> = {
 
 const TAGS_BY_PHRASE = new Map(
   FOOD_TAGS.flatMap((tag) =>
-    [tag.replaceAll('_', ' '), ...(TAG_SYNONYMS[tag] ?? [])].map((phrase) => [phrase, tag] as const),
+    [tag.replaceAll('_', ' '), ...(TAG_SYNONYMS[tag] ?? [])].map(
+      (phrase) => [phrase, tag] as const,
+    ),
   ),
 );
 
 /** Returns the tag of a lower-case cuisine or diet, such as "steak house" or "thai_restaurant". */
 export function findFoodTag(phrase: string): PlaceTag | undefined {
   const words = phrase.replaceAll('_', ' ');
-  return TAGS_BY_PHRASE.get(words) ?? TAGS_BY_PHRASE.get(words.replace(/ (restaurant|food|shop|room)s?$/, ''));
+  return (
+    TAGS_BY_PHRASE.get(words) ??
+    TAGS_BY_PHRASE.get(words.replace(/ (restaurant|food|shop|room)s?$/, ''))
+  );
 }
 
 export function listFoodTags(phrases: string[]): PlaceTag[] {

@@ -23,9 +23,7 @@ export function parseRecord<Schema extends z.ZodType>(
     error: (issue) => (issue.input === undefined ? 'is required' : undefined),
   });
   if (!result.success) {
-    throw new ImportError(
-      `${location}: ${result.error.issues.map(describeIssue).join('; ')}`,
-    );
+    throw new ImportError(`${location}: ${result.error.issues.map(describeIssue).join('; ')}`);
   }
   return result.data;
 }

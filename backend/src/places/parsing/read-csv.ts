@@ -80,7 +80,11 @@ export async function* readCsv<Schema extends z.ZodObject>(
   schema: Schema,
   reportShare?: ReportShare,
 ): AsyncGenerator<{ row: z.output<Schema>; lineNumber: number }> {
-  for await (const { cells, lineNumber } of readCsvCells(filePath, Object.keys(schema.shape), reportShare)) {
+  for await (const { cells, lineNumber } of readCsvCells(
+    filePath,
+    Object.keys(schema.shape),
+    reportShare,
+  )) {
     yield { row: parseRecord(schema, cells, `line ${lineNumber}`), lineNumber };
   }
 }

@@ -44,7 +44,10 @@ export function readText(filePath: string, reportShare?: ReportShare): Readable 
   return Readable.from(decodeFile(filePath, reportShare));
 }
 
-export async function* readLines(filePath: string, reportShare?: ReportShare): AsyncGenerator<string> {
+export async function* readLines(
+  filePath: string,
+  reportShare?: ReportShare,
+): AsyncGenerator<string> {
   const input = readText(filePath, reportShare);
   try {
     yield* createInterface({ input, crlfDelay: Infinity });

@@ -1,14 +1,17 @@
 import type { Coordinates, PlaceCategory } from '@daybyday/core';
 import { sql, type SQL } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { isGenericWord } from '../names/synonyms.ts';
 import { buildDistanceSql } from '../storage/geography.ts';
 import { buildCategorySql, buildSameNameSql, GROUP_ID_SQL } from '../storage/place-conditions.ts';
 import { joinWords, type QueryWord } from '../names/query-words.ts';
-import { buildSearchQuery, listCellScopes, TIER_SCOPES } from '../storage/search-terms.ts';
+import { CATALOGUE_SOURCE } from '../storage/place-record.ts';
+import { buildOverlapQuery, buildSearchQuery, listCellScopes, TIER_SCOPES } from '../storage/search-terms.ts';
 
 const CANDIDATES_PER_SOURCE = 40;
 /** Bounds the rows that are read from one scope for a very common word. */
 const MAX_SCANNED_ROW_COUNT = 2_000;
+const POPULAR_TIER_COUNT = 2;
 const MAX_SHORT_PREFIX_LENGTH = 2;
 const MIN_SELECTIVE_LENGTH = 5;
 
@@ -24,23 +27,28 @@ export type Candidate = {
   lng: number;
   popularity: number;
   searchNames: string;
+  isInCatalogue: boolean;
   hasSameName: boolean;
 };
 
+/** Orders rows by popularity, less a penalty for their distance from `near`. */
+export function buildRelevanceSql(near: Coordinates | undefined): SQL {
+  return near ? sql`popularity - 8 * ln(2000 + ${buildDistanceSql(near)}) DESC` : sql`popularity DESC`;
+}
+
 function selectBestRows(condition: SQL, { near, categories }: SearchFilter): SQL {
-  const order = near ? sql`popularity - 8 * ln(2000 + ${buildDistanceSql(near)})` : sql`popularity`;
   // MATERIALIZED hides the LIMIT from the planner, which would otherwise scan the table for it.
   return sql`(
     WITH matches AS MATERIALIZED (
       SELECT ${GROUP_ID_SQL} AS "groupId", category, lat, lng, popularity,
-        search_names AS "searchNames"
+        search_names AS "searchNames", source = ${CATALOGUE_SOURCE} AS "isInCatalogue"
       FROM gazetteer_places WHERE ${condition} AND ${buildCategorySql(categories)})
     SELECT * FROM (SELECT * FROM matches LIMIT ${MAX_SCANNED_ROW_COUNT}) AS scanned
-    ORDER BY ${order} DESC, "groupId" LIMIT ${CANDIDATES_PER_SOURCE})`;
+    ORDER BY ${buildRelevanceSql(near)}, "groupId" LIMIT ${CANDIDATES_PER_SOURCE})`;
 }
 
-function buildTermsSql(words: QueryWord[], scopes: string[]): SQL {
-  const query = scopes.map((scope) => `(${buildSearchQuery(words, scope)})`).join(' | ');
+function buildTermsSql(words: QueryWord[], scopes: string[], buildQuery = buildSearchQuery): SQL {
+  const query = scopes.map((scope) => `(${buildQuery(words, scope)})`).join(' | ');
   // The subquery hides the terms from the planner, which takes many terms for many matches.
   return sql`search_vector @@ (SELECT ${query}::tsquery)`;
 }
@@ -82,4 +90,18 @@ export async function findCandidates(
     statements.map((statement) => orm.execute<Candidate>(statement)),
   );
   return results.flatMap(({ rows }) => rows);
+}
+
+/** Returns the popular and the nearby places that have two of `words`, or one as their whole name. */
+export async function findOverlappingCandidates(orm: NodePgDatabase, words: QueryWord[], filter: SearchFilter): Promise<Candidate[]> {
+  const scopeLists = [TIER_SCOPES.slice(0, POPULAR_TIER_COUNT), ...(filter.near ? [listCellScopes(filter.near)] : [])];
+  const singleWordKeys = words.filter(({ text }) => !isGenericWord(text)).map(({ text }) => text);
+  const selections = [
+    ...scopeLists.map((scopes) => buildTermsSql(words, scopes, buildOverlapQuery)),
+    sql`name_keys && ${sql.param(singleWordKeys)}`,
+  ].map((condition) => selectBestRows(condition, filter));
+  const { rows } = await orm.execute<Candidate>(
+    sql`SELECT *, false AS "hasSameName" FROM (${sql.join(selections, sql` UNION ALL `)}) AS overlapping`,
+  );
+  return rows;
 }

@@ -1,8 +1,8 @@
-import { computeStraightDistanceM, type Coordinates } from '@daybyday/core';
+import { computeStraightDistanceM, type Coordinates, type PlaceCategory } from '@daybyday/core';
 import { collapseDoubleLetters } from '../names/normalize-name.ts';
 import { listSynonyms } from '../names/synonyms.ts';
 import { isSmallTown } from '../storage/place-record.ts';
-import type { Candidate } from './find-candidates.ts';
+import type { Candidate, SearchFilter } from './find-candidates.ts';
 import { joinWords, type QueryWord } from '../names/query-words.ts';
 
 // A candidate's score is the sum of up to 75 points for its name, 60 for its popularity and 45 for
@@ -19,6 +19,8 @@ const EXACT_NAME_POINTS = 75;
 /** A shorter query is more likely the start of a name than the whole of one. */
 const MIN_WHOLE_NAME_LENGTH = 4;
 const POINTS_PER_POPULARITY = 0.6;
+/** Ranks a catalogue destination above a larger city of the same name. */
+const DESTINATION_POINTS = 10;
 const PROXIMITY_STEPS = [
   { points: 10, halvingDistanceM: 3_000 },
   { points: 25, halvingDistanceM: 60_000 },
@@ -90,14 +92,43 @@ function scoreMatch(words: QueryWord[], candidate: Candidate): number {
   return bestScore;
 }
 
+function isJourneyEndpoint(category: PlaceCategory): boolean {
+  return category === 'city' || category === 'airport';
+}
+
+function isDistant(point: Coordinates, near: Coordinates | undefined): boolean {
+  return near !== undefined && computeStraightDistanceM(near, point) > DISTANT_PLACE_RADIUS_M;
+}
+
+export function isDistantPlace(candidate: Candidate, near: Coordinates | undefined): boolean {
+  return !isJourneyEndpoint(candidate.category) && isDistant(candidate, near);
+}
+
+/** An inexact match counts only around `near`, unless the search is for cities or airports. */
+export function isInFuzzyRange(point: Coordinates, { near, categories }: SearchFilter): boolean {
+  return !isDistant(point, near) || Boolean(categories?.length && categories.every(isJourneyEndpoint));
+}
+
 function scoreProximity(candidate: Candidate, near: Coordinates): number {
   const distanceM = computeStraightDistanceM(near, candidate);
-  const isDestination = candidate.category === 'city' || candidate.category === 'airport';
-  const penalty = !isDestination && distanceM > DISTANT_PLACE_RADIUS_M ? DISTANT_PLACE_PENALTY : 0;
+  const penalty = isDistantPlace(candidate, near) ? DISTANT_PLACE_PENALTY : 0;
   return PROXIMITY_STEPS.reduce(
     (sum, step) => sum + step.points * 0.5 ** (distanceM / step.halvingDistanceM),
     -penalty,
   );
+}
+
+/** Returns the part of the score that does not depend on the query's words. */
+export function scorePlace(candidate: Candidate, near: Coordinates | undefined): number {
+  return (
+    candidate.popularity * POINTS_PER_POPULARITY +
+    (candidate.isInCatalogue && candidate.category === 'city' ? DESTINATION_POINTS : 0) +
+    (near ? scoreProximity(candidate, near) : 0)
+  );
+}
+
+export function sortByScore(candidates: RankedCandidate[]): RankedCandidate[] {
+  return candidates.toSorted((first, second) => second.score - first.score);
 }
 
 /** Scores candidates by match, popularity and distance, and returns them best first. */
@@ -106,13 +137,5 @@ export function rankCandidates(
   words: QueryWord[],
   near: Coordinates | undefined,
 ): RankedCandidate[] {
-  return candidates
-    .map((candidate) => ({
-      ...candidate,
-      score:
-        scoreMatch(words, candidate) +
-        candidate.popularity * POINTS_PER_POPULARITY +
-        (near ? scoreProximity(candidate, near) : 0),
-    }))
-    .sort((first, second) => second.score - first.score);
+  return sortByScore(candidates.map((candidate) => ({ ...candidate, score: scoreMatch(words, candidate) + scorePlace(candidate, near) })));
 }

@@ -1,108 +1,87 @@
 import { isSameRegion } from '@daybyday/core';
+import { arrayContains } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
-import { correctWords } from './correct-words.ts';
-import { findCandidates, type SearchFilter } from './find-candidates.ts';
-import { findNamedCity } from './find-named-city.ts';
-import { loosenWords, parseQueryWords, type QueryWord } from '../names/query-words.ts';
-import { rankCandidates, type RankedCandidate } from './rank-candidates.ts';
-import { listSplitQueries } from './split-words.ts';
+import { parseQueryWords, type QueryWord } from '../names/query-words.ts';
+import { buildCategorySql, IS_OPERATING_SQL } from '../storage/place-conditions.ts';
+import { isSmallTown } from '../storage/place-record.ts';
+import { gazetteerPlaces } from '../storage/places.table.ts';
+import { buildRelevanceSql, type SearchFilter } from './find-candidates.ts';
+import { findNameMatches } from './find-name-matches.ts';
+import { findCity, findNamedCity } from './find-named-city.ts';
+import { findNearbyGroups } from './find-nearby-groups.ts';
+import { findPartialMatches } from './find-partial-matches.ts';
+import { parsePlaceKind } from './parse-place-kind.ts';
+import { isDistantPlace, isInFuzzyRange, type RankedCandidate } from './rank-candidates.ts';
 
-const MAX_SHORT_WORD_LENGTH = 6;
-const MIN_CONVINCING_MATCH_COUNT = 10;
-const MIN_CONVINCING_POPULARITY = 35;
-const MIN_FAMOUS_POPULARITY = 72;
-
-/** Towns have so many alternate names that a mistake, such as "barcalona", is often one of them. */
-function isAlternateTownName(word: QueryWord, match: RankedCandidate): boolean {
-  const [mainName] = match.searchNames.split('|', 1);
-  return (
-    match.category === 'city' &&
-    match.popularity < MIN_FAMOUS_POPULARITY &&
-    !mainName.includes(word.text)
-  );
+function listGroupIds(matches: RankedCandidate[]): string[] {
+  return matches.map((match) => match.groupId);
 }
 
-/** A short word with only a few obscure matches, such as "roem", may still be a typo. */
-function needsCorrection(words: QueryWord[], matches: RankedCandidate[]): boolean {
-  const isShortWord = words.length === 1 && words[0].text.length <= MAX_SHORT_WORD_LENGTH;
-  const isConvincing =
-    matches.length >= MIN_CONVINCING_MATCH_COUNT ||
-    matches.some((match) => match.popularity >= MIN_CONVINCING_POPULARITY);
-  return (
-    (isShortWord && !isConvincing) || matches.every((match) => isAlternateTownName(words[0], match))
-  );
+/** Lists the places of the category or tag that `words` name. Returns null if they name none. */
+async function findKindGroups(orm: NodePgDatabase, words: QueryWord[], { near, categories }: SearchFilter): Promise<string[] | null> {
+  const kind = parsePlaceKind(words);
+  const allowedCategories = kind?.categories.filter((category) => !categories?.length || categories.includes(category));
+  if (!near || !allowedCategories?.length) {
+    return null;
+  }
+  const tagCondition = kind?.tag && arrayContains(gazetteerPlaces.tags, [kind.tag]);
+  return findNearbyGroups(orm, {
+    near,
+    conditions: [buildCategorySql(allowedCategories), tagCondition, IS_OPERATING_SQL],
+    order: buildRelevanceSql(near),
+  });
 }
 
-/** Reads the query as if a space were missing, as in "newyork". */
-async function findSplitMatches(
-  orm: NodePgDatabase,
-  words: QueryWord[],
-  filter: SearchFilter,
-): Promise<RankedCandidate[]> {
-  const matches: RankedCandidate[] = [];
-  for (const splitWords of await listSplitQueries(orm, words)) {
-    const candidates = await findCandidates(orm, splitWords, filter);
-    matches.push(...rankCandidates(candidates, splitWords, filter.near));
-  }
-  return matches;
-}
-
-async function findMatches(
-  orm: NodePgDatabase,
-  words: QueryWord[],
-  filter: SearchFilter,
-): Promise<RankedCandidate[]> {
-  if (words.length === 0) {
-    return [];
-  }
-  const matches = rankCandidates(await findCandidates(orm, words, filter), words, filter.near);
-  if (!needsCorrection(words, matches)) {
-    return matches;
-  }
-  const looseWords = loosenWords(await correctWords(orm, words));
-  const looseMatches = await findCandidates(orm, looseWords, filter);
-  const hasCorrection = looseMatches.some(
-    ({ groupId }) => !matches.some((match) => match.groupId === groupId),
-  );
-  return [
-    ...rankCandidates([...matches, ...looseMatches], looseWords, filter.near),
-    ...(hasCorrection ? [] : await findSplitMatches(orm, words, filter)),
-  ].sort((first, second) => second.score - first.score);
+/** Reads the query as a kind of place, around `filter.near` or as in "hotels in Porto". */
+async function searchByKind(orm: NodePgDatabase, words: QueryWord[], filter: SearchFilter): Promise<string[] | null> {
+  const prepositionIndex = words.findIndex(({ text }) => text === 'in' || text === 'near');
+  const kindWords = words.slice(0, Math.max(0, prepositionIndex));
+  const namesCity = parsePlaceKind(kindWords) && !parsePlaceKind(words);
+  const city = namesCity && (await findCity(orm, words.slice(prepositionIndex + 1)));
+  return city ? findKindGroups(orm, kindWords, { ...filter, near: city }) : findKindGroups(orm, words, filter);
 }
 
 /** Reads the query as a place and its city, as in "Hotel Avenida, Lisboa". */
-async function findMatchesInNamedCity(
-  orm: NodePgDatabase,
-  words: QueryWord[],
-  filter: SearchFilter,
-): Promise<RankedCandidate[]> {
+async function findMatchesInNamedCity(orm: NodePgDatabase, words: QueryWord[], filter: SearchFilter): Promise<RankedCandidate[]> {
   const city = await findNamedCity(orm, words);
-  if (!city) {
+  // Most words are the name of some small town.
+  if (!city || (isSmallTown(city) && !isInFuzzyRange(city, filter))) {
     return [];
   }
-  const matches = await findMatches(orm, parseQueryWords(city.remainingQuery), {
-    ...filter,
-    near: city,
-  });
+  const matches = await findNameMatches(orm, city.remainingWords, { ...filter, near: city });
   return matches.filter((match) => isSameRegion(match, city));
 }
 
-/** Returns the ids of the groups that match `query`, best first. */
-export async function searchGroups(
-  orm: NodePgDatabase,
-  query: string,
-  filter: SearchFilter,
-): Promise<string[]> {
+/** Reads some words of the query as a city, a street address or additions to the name. */
+async function findMatchesWithExtraWords(orm: NodePgDatabase, query: string, filter: SearchFilter): Promise<RankedCandidate[]> {
   const words = parseQueryWords(query);
-  let matches = await findMatches(orm, words, filter);
-  if (matches.length === 0) {
-    matches = await findMatchesInNamedCity(orm, words, filter);
+  const [name] = query.split(/[,(]/);
+  const [cityMatches, nameMatches, partialMatches] = await Promise.all([
+    findMatchesInNamedCity(orm, words, filter),
+    name === query ? [] : findNameMatches(orm, parseQueryWords(name), filter),
+    findPartialMatches(orm, words, filter),
+  ]);
+  const otherMatches = [...nameMatches, ...partialMatches].filter((match) => isInFuzzyRange(match, filter));
+  const isCityInRange = cityMatches.some((match) => isInFuzzyRange(match, filter));
+  return isCityInRange || otherMatches.length === 0 ? cityMatches : otherMatches;
+}
+
+/** "LIS" and "LPPT" are an airport's codes, whereas "lis" may be the start of "Lisbon". */
+function hasAirportCode({ category, searchNames }: RankedCandidate, code: string): boolean {
+  return category === 'airport' && /^[A-Z]{3,4}$/.test(code) && searchNames.split('|').includes(code.toLowerCase());
+}
+
+/** Returns the ids of the groups that match `query`, best first. */
+export async function searchGroups(orm: NodePgDatabase, query: string, filter: SearchFilter): Promise<string[]> {
+  const words = parseQueryWords(query);
+  const [kindGroupIds, matches] = await Promise.all([searchByKind(orm, words, filter), findNameMatches(orm, words, filter)]);
+  const codeMatches = matches.filter((match) => hasAirportCode(match, query.trim()));
+  if (kindGroupIds) {
+    const nearbyMatches = matches.filter((match) => filter.near && isSameRegion(match, filter.near));
+    return [...listGroupIds(codeMatches), ...kindGroupIds, ...listGroupIds(nearbyMatches)];
   }
-  if (matches.length === 0 && query.includes(',')) {
-    // What follows the name is a street address.
-    matches = await findMatches(orm, parseQueryWords(query.split(',')[0]), filter);
-  }
-  // "LIS" is an IATA code, whereas "lis" may be the start of "Lisbon".
-  const codeMatches = matches.filter((match) => match.groupId === `airport:${query.trim()}`);
-  return [...codeMatches, ...matches].map((match) => match.groupId);
+  const extraMatches = matches.every((match) => isDistantPlace(match, filter.near))
+    ? await findMatchesWithExtraWords(orm, query, filter)
+    : [];
+  return listGroupIds([...codeMatches, ...extraMatches, ...matches]);
 }

@@ -7,6 +7,9 @@ export const GROUP_ID_SQL = sql<string>`coalesce(group_id, id)`;
 /** About what a Wikipedia article gives an imported place. */
 const MIN_NOTABLE_MUSEUM_POPULARITY = 25;
 
+/** Hours of just `off` or `closed` mark a place that has closed for good. */
+export const IS_OPERATING_SQL = sql<boolean>`coalesce(hours_expression, '') NOT IN ('off', 'closed')`;
+
 /** Any place serves for a meal or a stay. A sight needs evidence that travellers visit it. */
 export const IS_SUGGESTIBLE_SQL = sql<boolean>`(has_visitor_evidence
   OR category IN ('restaurant', 'cafe', 'bar', 'lodging')

@@ -11,24 +11,24 @@ import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { evaluateOpeningHours } from '../hours/evaluate-opening-hours.ts';
 import { FORMAT_CREDITS } from './format-credits.ts';
 import { buildPrecedenceSql } from './group-duplicates.ts';
-import { GROUP_ID_SQL, IS_SUGGESTIBLE_SQL } from './place-conditions.ts';
+import { GROUP_ID_SQL, IS_OPERATING_SQL, IS_SUGGESTIBLE_SQL } from './place-conditions.ts';
 import { IMPORT_SOURCE } from './place-record.ts';
 import { gazetteerPlaces } from './places.table.ts';
 
 const CURRENCIES: Partial<Record<string, string>> = countryToCurrency;
-
-const PERMANENTLY_CLOSED_HOURS = /^(off|closed)$/i;
 
 // The columns that serve the search are large, and no part of a place.
 const { searchNames, nameKeys, searchVector, ...STORED_COLUMNS } = getTableColumns(gazetteerPlaces);
 const PLACE_COLUMNS = {
   ...STORED_COLUMNS,
   groupId: GROUP_ID_SQL,
+  isOperating: IS_OPERATING_SQL,
   isSuggestible: IS_SUGGESTIBLE_SQL,
 };
 
 type PlaceRow = Pick<typeof gazetteerPlaces.$inferSelect, keyof typeof STORED_COLUMNS> & {
   groupId: string;
+  isOperating: boolean;
   isSuggestible: boolean;
 };
 
@@ -48,7 +48,10 @@ function getOpeningHours(
 ): OpeningHours | null {
   // Imported hours are more recent than bundled ones, but Wikivoyage's often omit closing days.
   const preferredRows = rows.filter((row) => row.source === IMPORT_SOURCE && !row.descriptionUrl);
-  for (const { hoursExpression, weekdayHours, countryCode } of new Set([...preferredRows, ...rows])) {
+  for (const { hoursExpression, weekdayHours, countryCode } of new Set([
+    ...preferredRows,
+    ...rows,
+  ])) {
     const hours = hoursExpression
       ? evaluateOpeningHours(
           hoursExpression,
@@ -95,7 +98,7 @@ function mergeRows(rows: PlaceRow[], date: LocalDate | undefined): GazetteerPlac
     destinationId: mainRow.destinationId,
     isSuggestible:
       rows.some((row) => row.isSuggestible) &&
-      !rows.some((row) => PERMANENTLY_CLOSED_HOURS.test(row.hoursExpression ?? '')),
+      rows.every((row) => row.isOperating),
   };
 }
 

@@ -8,7 +8,11 @@ const BATCH_SIZE = 1_000;
 
 export type CityClimate = Climate & Coordinates;
 
-async function upsertBatch(client: pg.Client, cities: Iterable<CityClimate>, importId: number): Promise<void> {
+async function upsertBatch(
+  client: pg.Client,
+  cities: Iterable<CityClimate>,
+  importId: number,
+): Promise<void> {
   await drizzle(client)
     .insert(climateNormals)
     .values(Array.from(cities, (city) => ({ ...city, importId, isBundled: false })))

@@ -5,7 +5,10 @@ import { insertPlaces } from './insert-places.ts';
 import { IMPORT_SOURCE, type PlaceRecords } from './place-record.ts';
 
 /** Building an index after a load is several times faster than updating it, but locks the table. */
-async function runWithoutIndexes<Result>(client: pg.Client, work: () => Promise<Result>): Promise<Result> {
+async function runWithoutIndexes<Result>(
+  client: pg.Client,
+  work: () => Promise<Result>,
+): Promise<Result> {
   const { rows: indexes } = await client.query<{ name: string; definition: string }>(`
     SELECT indexrelid::regclass AS name, pg_get_indexdef(indexrelid) AS definition
     FROM pg_index WHERE indrelid = 'gazetteer_places'::regclass AND NOT indisprimary`);
@@ -26,7 +29,10 @@ async function hasImportedPlaces(client: pg.Client): Promise<boolean> {
  * Runs `work`, which inserts and deletes places, and then updates the groups, indexes and statistics.
  * Call it inside `runBulkWrite`.
  */
-export async function changePlaces<Result>(client: pg.Client, work: () => Promise<Result>): Promise<Result> {
+export async function changePlaces<Result>(
+  client: pg.Client,
+  work: () => Promise<Result>,
+): Promise<Result> {
   const { rows } = await client.query<{ max: string | null }>(
     'SELECT max(write_order) FROM gazetteer_places',
   );

@@ -1,4 +1,9 @@
-import { placeFieldsSchema, type Interest, type PlaceCategory, type PlaceTag } from '@daybyday/core';
+import {
+  placeFieldsSchema,
+  type Interest,
+  type PlaceCategory,
+  type PlaceTag,
+} from '@daybyday/core';
 import { listFoodTags } from '../../names/tag-words.ts';
 import type { PlaceRecord } from '../../storage/place-record.ts';
 import type { OsmElement, OsmTags } from './osm-elements.ts';
@@ -65,7 +70,15 @@ const VISIT_MINUTES_BY_TOURISM = new Map([
 
 const VISITED_TOURISM = /^(museum|gallery|zoo|aquarium|theme_park|viewpoint)$/;
 /** `tourism=attraction` alone is put on anything, so one of these has to say what the place is. */
-const DESCRIPTIVE_KEYS = ['historic', 'heritage', 'amenity', 'leisure', 'natural', 'waterway', 'place'];
+const DESCRIPTIVE_KEYS = [
+  'historic',
+  'heritage',
+  'amenity',
+  'leisure',
+  'natural',
+  'waterway',
+  'place',
+];
 
 /** Mappers tag roads, towns, summits and the rides inside a park as attractions too. */
 function hasVisitorEvidence(tags: OsmTags): boolean {
@@ -80,7 +93,9 @@ function hasVisitorEvidence(tags: OsmTags): boolean {
 }
 
 function listPlaceTags(tags: OsmTags): PlaceTag[] {
-  const diets = ['vegetarian', 'vegan'].filter((diet) => /^(yes|only)$/.test(tags[`diet:${diet}`] ?? ''));
+  const diets = ['vegetarian', 'vegan'].filter((diet) =>
+    /^(yes|only)$/.test(tags[`diet:${diet}`] ?? ''),
+  );
   return listFoodTags([...(tags.cuisine?.toLowerCase().split(/\s*;\s*/) ?? []), ...diets]);
 }
 

@@ -5,11 +5,21 @@ import type { PlaceRecord } from '../../storage/place-record.ts';
 
 /** The `--country` and `--bbox` options. */
 export const importAreaSchema = z.object({
-  country: z.string().trim().toUpperCase().regex(/^[A-Z]{2}$/, 'must be an ISO 3166-1 alpha-2 code').optional(),
+  country: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .regex(/^[A-Z]{2}$/, 'must be an ISO 3166-1 alpha-2 code')
+    .optional(),
   bbox: z
     .string()
     .transform((text) => text.split(','))
-    .pipe(z.tuple([longitudeTextSchema, latitudeTextSchema, longitudeTextSchema, latitudeTextSchema], 'must be west,south,east,north'))
+    .pipe(
+      z.tuple(
+        [longitudeTextSchema, latitudeTextSchema, longitudeTextSchema, latitudeTextSchema],
+        'must be west,south,east,north',
+      ),
+    )
     .transform(([west, south, east, north]) => ({ west, south, east, north }))
     .refine(({ south, north }) => south < north, 'south must be less than north')
     .optional(),
@@ -21,11 +31,15 @@ type BoundingBox = NonNullable<ImportArea['bbox']>;
 function intersectsBox(bbox: BoundingBox, { west, south, east, north }: BoundingBox): boolean {
   const reachesWest = east >= bbox.west;
   const reachesEast = west <= bbox.east;
-  const hasCommonLongitude = bbox.west > bbox.east ? reachesWest || reachesEast : reachesWest && reachesEast;
+  const hasCommonLongitude =
+    bbox.west > bbox.east ? reachesWest || reachesEast : reachesWest && reachesEast;
   return hasCommonLongitude && north >= bbox.south && south <= bbox.north;
 }
 
-export function isInArea({ lat, lng, countryCode }: PlaceRecord, { country, bbox }: ImportArea): boolean {
+export function isInArea(
+  { lat, lng, countryCode }: PlaceRecord,
+  { country, bbox }: ImportArea,
+): boolean {
   return (
     (!country || countryCode === country) &&
     (!bbox || intersectsBox(bbox, { west: lng, south: lat, east: lng, north: lat }))
@@ -45,6 +59,8 @@ export function mayOverlapArea({ columns }: RowGroup, { country, bbox }: ImportA
     north: Number(statistics.get('bbox.ymax')?.max_value ?? 90),
   };
   const mayHaveCountry =
-    !country || (String(countries?.min_value ?? 'AA') <= country && country <= String(countries?.max_value ?? 'ZZ'));
+    !country ||
+    (String(countries?.min_value ?? 'AA') <= country &&
+      country <= String(countries?.max_value ?? 'ZZ'));
   return mayHaveCountry && (!bbox || intersectsBox(bbox, bounds));
 }

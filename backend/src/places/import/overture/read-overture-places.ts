@@ -1,7 +1,18 @@
 import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
-import { createTextSchema, latitudeSchema, longitudeSchema, placeFieldsSchema } from '@daybyday/core';
-import { asyncBufferFromFile, parquetMetadataAsync, parquetReadObjects, parquetSchema, type FileMetaData } from 'hyparquet';
+import {
+  createTextSchema,
+  latitudeSchema,
+  longitudeSchema,
+  placeFieldsSchema,
+} from '@daybyday/core';
+import {
+  asyncBufferFromFile,
+  parquetMetadataAsync,
+  parquetReadObjects,
+  parquetSchema,
+  type FileMetaData,
+} from 'hyparquet';
 import { compressors } from 'hyparquet-compressors';
 import { z } from 'zod';
 import { listFoodTags } from '../../names/tag-words.ts';
@@ -32,7 +43,13 @@ const rowSchema = z.object({
   taxonomy: z.object({ hierarchy: z.array(z.string()).nullish() }).nullish(),
   basic_category: z.string().nullish(),
   addresses: z
-    .array(z.object({ freeform: z.string().nullish(), locality: z.string().nullish(), country: z.string().nullish() }))
+    .array(
+      z.object({
+        freeform: z.string().nullish(),
+        locality: z.string().nullish(),
+        country: z.string().nullish(),
+      }),
+    )
     .nullish(),
   confidence: z.number().min(0).max(1).nullish(),
   operating_status: z.string().nullish(),
@@ -47,8 +64,11 @@ function convertRow(row: z.output<typeof rowSchema>): PlaceRecord | null {
   if (!category || confidence < MIN_CONFIDENCE || row.operating_status === 'permanently_closed') {
     return null;
   }
-  const [name, ...alternateNames] = [primary, ...Object.values(common ?? {}), ...(rules ?? []).map((rule) => rule.value)]
-    .flatMap((text) => placeFieldsSchema.shape.name.safeParse(text).data ?? []);
+  const [name, ...alternateNames] = [
+    primary,
+    ...Object.values(common ?? {}),
+    ...(rules ?? []).map((rule) => rule.value),
+  ].flatMap((text) => placeFieldsSchema.shape.name.safeParse(text).data ?? []);
   const { freeform, locality, country } = row.addresses?.[0] ?? {};
   const address = [freeform, locality].filter(Boolean).join(', ');
   const [lng, lat] = row.geometry.coordinates;
@@ -78,7 +98,11 @@ function listColumns(metadata: FileMetaData): string[] {
   return names.filter((name) => name in rowSchema.shape);
 }
 
-async function* readFilePlaces(filePath: string, area: ImportArea, reportShare: ReportShare): AsyncGenerator<PlaceRecord> {
+async function* readFilePlaces(
+  filePath: string,
+  area: ImportArea,
+  reportShare: ReportShare,
+): AsyncGenerator<PlaceRecord> {
   const file = await asyncBufferFromFile(filePath);
   const metadata = await parquetMetadataAsync(file);
   const options = { file, metadata, compressors, columns: listColumns(metadata) };
@@ -112,11 +136,17 @@ function listParquetFiles(directory: string): string[] {
 }
 
 /** Streams the travel-related places of a Parquet file, or of all those under a directory. */
-export async function* readOverturePlaces(path: string, area: ImportArea, reportShare: ReportShare): AsyncGenerator<PlaceRecord> {
+export async function* readOverturePlaces(
+  path: string,
+  area: ImportArea,
+  reportShare: ReportShare,
+): AsyncGenerator<PlaceRecord> {
   const filePaths = statSync(path).isDirectory() ? listParquetFiles(path) : [path];
   for (const [index, filePath] of filePaths.entries()) {
     try {
-      yield* readFilePlaces(filePath, area, (share) => reportShare((index + share) / filePaths.length));
+      yield* readFilePlaces(filePath, area, (share) =>
+        reportShare((index + share) / filePaths.length),
+      );
     } catch (error) {
       throw new ImportError(`${filePath} is not a whole Parquet file of Overture places`, error);
     }

@@ -28,7 +28,9 @@ const RULE = new RegExp(
 function convertClockRange(range: string, ...groups: (string | undefined)[]): string {
   const [startHour, startMinute, startSuffix, endHour, endMinute, endSuffix] = groups;
   const countMinutes = (hour?: string, minute = '0', suffix?: string): number =>
-    (suffix ? Number(hour) % 12 : Number(hour)) * 60 + Number(minute) + (suffix === 'pm' ? HALF_DAY_MINUTES : 0);
+    (suffix ? Number(hour) % 12 : Number(hour)) * 60 +
+    Number(minute) +
+    (suffix === 'pm' ? HALF_DAY_MINUTES : 0);
   if (!endSuffix && !(startMinute && endMinute && endHour?.length === 2)) {
     return range;
   }
@@ -47,7 +49,9 @@ function convertWord(word: string): string {
   if (dayNames.length === 1) {
     return capitalize(dayNames[0].slice(0, 2));
   }
-  return findMonthIndex(word) >= 0 ? capitalize(word.slice(0, 3)) : (TOKENS_BY_WORD.get(word) ?? word);
+  return findMonthIndex(word) >= 0
+    ? capitalize(word.slice(0, 3))
+    : (TOKENS_BY_WORD.get(word) ?? word);
 }
 
 /** Rewrites days, months and times as OpenStreetMap does, each followed by one space. */
@@ -70,7 +74,9 @@ function normalizeHours(text: string): string {
  * unless every word is understood, because a skipped remark could change the meaning.
  */
 export function convertListingHours(text: string): string | undefined {
-  const tokens = normalizeHours(text).replace(EXCEPTED_DAYS, '$2off $1').replace(TRAILING_DAYS, '$2$1');
+  const tokens = normalizeHours(text)
+    .replace(EXCEPTED_DAYS, '$2off $1')
+    .replace(TRAILING_DAYS, '$2$1');
   if (tokens.replace(RULE, '') !== '' || !tokens.includes(':')) {
     return undefined;
   }
@@ -78,8 +84,15 @@ export function convertListingHours(text: string): string | undefined {
   let months = '';
   for (const { groups = {} } of tokens.matchAll(RULE)) {
     months = groups.months ?? months;
-    const parts = groups.closedDays ? [groups.closedDays, 'off'] : [months, groups.days, groups.times];
-    rules.push(parts.filter(Boolean).map((part) => part.trim().replaceAll(' ', ',')).join(' '));
+    const parts = groups.closedDays
+      ? [groups.closedDays, 'off']
+      : [months, groups.days, groups.times];
+    rules.push(
+      parts
+        .filter(Boolean)
+        .map((part) => part.trim().replaceAll(' ', ','))
+        .join(' '),
+    );
   }
   // A bare "off" would close the place on every day.
   return rules.includes('off') ? undefined : rules.join('; ');

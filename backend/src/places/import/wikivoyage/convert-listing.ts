@@ -1,4 +1,8 @@
-import { MAX_PLACE_DESCRIPTION_LENGTH, placeFieldsSchema, type PlaceCategory } from '@daybyday/core';
+import {
+  MAX_PLACE_DESCRIPTION_LENGTH,
+  placeFieldsSchema,
+  type PlaceCategory,
+} from '@daybyday/core';
 import { decodeHTML } from 'entities';
 import parseWikitext from 'wtf_wikipedia';
 import { buildSlug } from '../../names/normalize-name.ts';
@@ -53,21 +57,34 @@ function truncateSentence(sentence: string): string {
 /** Returns null for a template that is no listing, or that lacks a name or coordinates. */
 export function convertListing(listing: Listing, article: ListingArticle): PlaceRecord | null {
   const { template = '' } = listing;
-  const type = ['listing', 'marker'].includes(template) ? (listing.type ?? '').toLowerCase() : template;
-  const rule = CATEGORY_RULES.find(([types, pattern]) => types.includes(type) && pattern.test(listing.name ?? ''));
+  const type = ['listing', 'marker'].includes(template)
+    ? (listing.type ?? '').toLowerCase()
+    : template;
+  const rule = CATEGORY_RULES.find(
+    ([types, pattern]) => types.includes(type) && pattern.test(listing.name ?? ''),
+  );
   const name = rule && placeFieldsSchema.shape.name.safeParse(convertToText(listing.name)).data;
-  const point = name && coordinatesTextSchema.safeParse({ lat: listing.lat, lng: listing.long }).data;
+  const point =
+    name && coordinatesTextSchema.safeParse({ lat: listing.lat, lng: listing.long }).data;
   if (!point || (point.lat === 0 && point.lng === 0)) {
     return null;
   }
   const [, , category] = rule;
-  const sentence = convertToText(parseWikitext(listing.content ?? '').sentence(0)?.text());
-  const idParts = [article.title, name].map((part) => [...buildSlug(part)].slice(0, MAX_ID_PART_LENGTH).join(''));
+  const sentence = convertToText(
+    parseWikitext(listing.content ?? '')
+      .sentence(0)
+      ?.text(),
+  );
+  const idParts = [article.title, name].map((part) =>
+    [...buildSlug(part)].slice(0, MAX_ID_PART_LENGTH).join(''),
+  );
   return {
     ...point,
     id: `wikivoyage:${idParts.join(':')}`,
     name,
-    alternateNames: convertToText(listing.alt).split(/[,;]/).flatMap((text) => placeFieldsSchema.shape.name.safeParse(text).data ?? []),
+    alternateNames: convertToText(listing.alt)
+      .split(/[,;]/)
+      .flatMap((text) => placeFieldsSchema.shape.name.safeParse(text).data ?? []),
     areaNames: article.title.split('/'),
     category,
     address: placeFieldsSchema.shape.address.safeParse(convertToText(listing.address)).data,

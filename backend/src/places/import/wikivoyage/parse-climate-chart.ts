@@ -23,12 +23,18 @@ function isPlausible({ highC, lowC, rainMm }: MonthlyClimate): boolean {
  * it has all 36 values. wtf_wikipedia's own parser ignores the units and turns a gap into 0.
  */
 export function parseClimateChart(wikitext: string): MonthlyClimate[] | null {
-  const [, ...parameters] = wikitext.toLowerCase().slice(2, -2).split('|').map((parameter) => parameter.split('=').map((part) => part.trim()));
+  const [, ...parameters] = wikitext
+    .toLowerCase()
+    .slice(2, -2)
+    .split('|')
+    .map((parameter) => parameter.split('=').map((part) => part.trim()));
   const namedValues = new Map(parameters.map(([name, value]) => [name, value]));
   const [, ...positionalValues] = parameters.filter((parts) => parts.length === 1).flat();
   const months = MONTH_NAMES.map((monthName, monthIndex) => {
     const [lowC, highC, rainMm] = ['low', 'high', 'precip'].map((field, fieldIndex) => {
-      const text = namedValues.get(monthName.slice(0, 3) + field) ?? positionalValues[monthIndex * 3 + fieldIndex];
+      const text =
+        namedValues.get(monthName.slice(0, 3) + field) ??
+        positionalValues[monthIndex * 3 + fieldIndex];
       return numberTextSchema.safeParse(text).data ?? NaN;
     });
     const month = { highC, lowC, rainMm };

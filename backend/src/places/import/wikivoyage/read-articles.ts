@@ -33,7 +33,10 @@ function createParser(onArticle: (article: Article) => void): SaxesParser {
 }
 
 /** Streams the articles of English Wikivoyage's XML dump. */
-export async function* readArticles(filePath: string, reportShare: ReportShare): AsyncGenerator<Article> {
+export async function* readArticles(
+  filePath: string,
+  reportShare: ReportShare,
+): AsyncGenerator<Article> {
   const articles: Article[] = [];
   const parser = createParser((article) => articles.push(article));
   for await (const chunk of readText(filePath, reportShare)) {

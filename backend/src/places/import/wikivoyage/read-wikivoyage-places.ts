@@ -37,7 +37,9 @@ export async function* readWikivoyagePlaces(
       wikitext: template.wikitext(),
     }));
     const isThemePark = THEME_PARK_INTRODUCTION.test(document.sentence(0)?.text() ?? '');
-    yield* templates.flatMap(({ parameters }) => convertListing(parameters, { title, isThemePark }) ?? []);
+    yield* templates.flatMap(
+      ({ parameters }) => convertListing(parameters, { title, isThemePark }) ?? [],
+    );
     const climate = findClimate(title, templates);
     if (climate) {
       // The clone does not keep the file's chunk in memory, as the slice that `title` is would.
