@@ -89,7 +89,8 @@ export class PlacesService {
     const { near, radiusM, interests = [], limit = DEFAULT_LIMIT } = query;
     const categories = query.categories?.length ? query.categories : VISITABLE_CATEGORIES;
     const bonus = sql`${SHARED_INTEREST_POINTS} * (interests && ${sql.param(interests)})::int`;
-    const groupIds = await selectGroupIds(this.database.orm,
+    const groupIds = await selectGroupIds(
+      this.database.orm,
       [buildRadiusSql(near, radiusM), buildCategorySql(categories), IS_SUGGESTIBLE_SQL],
       sql`popularity + ${bonus} DESC, ${buildDistanceSql(near)}`,
       limit,
@@ -143,7 +144,8 @@ export class PlacesService {
     const names = isAirport ? [name, `${name} airport`] : [name];
     const distance = near ? buildDistanceSql(near) : sql`0::float8`;
     const isLiteralMatch = sql`${name} = ANY(string_to_array(search_names, '|'))`;
-    const groupIds = await selectGroupIds(this.database.orm,
+    const groupIds = await selectGroupIds(
+      this.database.orm,
       [
         or(...names.map(buildSameNameSql)),
         buildCategorySql(query.categories),

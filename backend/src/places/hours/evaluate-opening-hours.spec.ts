@@ -38,11 +38,14 @@ describe('evaluateOpeningHours', () => {
     expect(hours).toMatchObject({ wed: '10:00-18:00', thu: 'closed' });
   });
 
-  it.each(['TH', 'TR', 'IN', null])('gives the weekly hours where the holidays of %s are unknown', (countryCode) => {
-    const hours = evaluateOpeningHours('Tu-Su 10:00-18:00; PH off', MONDAY, countryCode);
+  it.each(['TH', 'TR', 'IN', null])(
+    'gives the weekly hours where the holidays of %s are unknown',
+    (countryCode) => {
+      const hours = evaluateOpeningHours('Tu-Su 10:00-18:00; PH off', MONDAY, countryCode);
 
-    expect(hours).toMatchObject({ mon: 'closed', tue: '10:00-18:00', sun: '10:00-18:00' });
-  });
+      expect(hours).toMatchObject({ mon: 'closed', tue: '10:00-18:00', sun: '10:00-18:00' });
+    },
+  );
 
   it.each([
     'Tu-Su,PH 10:00-18:00',
@@ -52,7 +55,10 @@ describe('evaluateOpeningHours', () => {
     '10:00-18:00; Mo,PH,SH off',
     'Apr-Oct Tu-Su 10:00-18:00; SH Mo 10:00-18:00; Dec 25 off',
   ])('ignores the unknown holidays in "%s"', (expression) => {
-    expect(evaluateOpeningHours(expression, MONDAY, 'TH')).toMatchObject({ mon: 'closed', sun: '10:00-18:00' });
+    expect(evaluateOpeningHours(expression, MONDAY, 'TH')).toMatchObject({
+      mon: 'closed',
+      sun: '10:00-18:00',
+    });
   });
 
   it('leaves out a day whose hours are a comment', () => {

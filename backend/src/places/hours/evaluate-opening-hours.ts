@@ -116,7 +116,10 @@ function convertToWeekdayHours(intervals: Interval[], date: LocalDate): OpeningH
 
 /** Gives the ordinary hours where the library does not know the country's holidays. */
 function evaluateWithoutHolidays(expression: string, date: LocalDate): OpeningHours | null {
-  const ordinaryRules = expression.replace(HOLIDAY_IN_DAY_LIST, '').replace(HOLIDAY_RULE, '').replace(/^\s*;/, '');
+  const ordinaryRules = expression
+    .replace(HOLIDAY_IN_DAY_LIST, '')
+    .replace(HOLIDAY_RULE, '')
+    .replace(/^\s*;/, '');
   const hasOrdinaryHours = ordinaryRules !== expression && CLOCK_TIME.test(ordinaryRules);
   return hasOrdinaryHours ? evaluateOpeningHours(ordinaryRules, date, null) : null;
 }
@@ -143,7 +146,11 @@ export function evaluateOpeningHours(
     const intervals = runWithoutClockChange(date, () =>
       listIntervals(expression, date, countryCode),
     );
-    entry = { hours: intervals ? convertToWeekdayHours(intervals, date) : evaluateWithoutHolidays(expression, date) };
+    entry = {
+      hours: intervals
+        ? convertToWeekdayHours(intervals, date)
+        : evaluateWithoutHolidays(expression, date),
+    };
     hoursCache.set(cacheKey, entry);
   }
   return entry.hours;

@@ -47,5 +47,7 @@ export function listSynonyms(word: string): string[] {
 
 /** Tells whether `word` says what kind of place a name belongs to, rather than which one. */
 export function isGenericWord(word: string): boolean {
-  return word.length < MIN_DISTINCTIVE_LENGTH || SYNONYMS_BY_WORD.has(word) || GENERIC_WORDS.has(word);
+  return (
+    word.length < MIN_DISTINCTIVE_LENGTH || SYNONYMS_BY_WORD.has(word) || GENERIC_WORDS.has(word)
+  );
 }

@@ -6,7 +6,12 @@ import { buildDistanceSql } from '../storage/geography.ts';
 import { buildCategorySql, buildSameNameSql, GROUP_ID_SQL } from '../storage/place-conditions.ts';
 import { joinWords, type QueryWord } from '../names/query-words.ts';
 import { CATALOGUE_SOURCE } from '../storage/place-record.ts';
-import { buildOverlapQuery, buildSearchQuery, listCellScopes, TIER_SCOPES } from '../storage/search-terms.ts';
+import {
+  buildOverlapQuery,
+  buildSearchQuery,
+  listCellScopes,
+  TIER_SCOPES,
+} from '../storage/search-terms.ts';
 
 const CANDIDATES_PER_SOURCE = 40;
 /** Bounds the rows that are read from one scope for a very common word. */
@@ -33,7 +38,9 @@ export type Candidate = {
 
 /** Orders rows by popularity, less a penalty for their distance from `near`. */
 export function buildRelevanceSql(near: Coordinates | undefined): SQL {
-  return near ? sql`popularity - 8 * ln(2000 + ${buildDistanceSql(near)}) DESC` : sql`popularity DESC`;
+  return near
+    ? sql`popularity - 8 * ln(2000 + ${buildDistanceSql(near)}) DESC`
+    : sql`popularity DESC`;
 }
 
 function selectBestRows(condition: SQL, { near, categories }: SearchFilter): SQL {
@@ -93,8 +100,15 @@ export async function findCandidates(
 }
 
 /** Returns the popular and the nearby places that have two of `words`, or one as their whole name. */
-export async function findOverlappingCandidates(orm: NodePgDatabase, words: QueryWord[], filter: SearchFilter): Promise<Candidate[]> {
-  const scopeLists = [TIER_SCOPES.slice(0, POPULAR_TIER_COUNT), ...(filter.near ? [listCellScopes(filter.near)] : [])];
+export async function findOverlappingCandidates(
+  orm: NodePgDatabase,
+  words: QueryWord[],
+  filter: SearchFilter,
+): Promise<Candidate[]> {
+  const scopeLists = [
+    TIER_SCOPES.slice(0, POPULAR_TIER_COUNT),
+    ...(filter.near ? [listCellScopes(filter.near)] : []),
+  ];
   const singleWordKeys = words.filter(({ text }) => !isGenericWord(text)).map(({ text }) => text);
   const selections = [
     ...scopeLists.map((scopes) => buildTermsSql(words, scopes, buildOverlapQuery)),

@@ -2,7 +2,12 @@ import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { loosenWords, type QueryWord } from '../names/query-words.ts';
 import { correctWords } from './correct-words.ts';
 import { findCandidates, type SearchFilter } from './find-candidates.ts';
-import { isInFuzzyRange, rankCandidates, sortByScore, type RankedCandidate } from './rank-candidates.ts';
+import {
+  isInFuzzyRange,
+  rankCandidates,
+  sortByScore,
+  type RankedCandidate,
+} from './rank-candidates.ts';
 import { listSplitQueries } from './split-words.ts';
 
 const MAX_SHORT_WORD_LENGTH = 6;
@@ -13,19 +18,31 @@ const HIGH_POPULARITY_THRESHOLD = 72;
 /** Towns have so many alternate names that a typo, such as "barcalona", is often one of them. */
 function isAlternateTownName(word: QueryWord, match: RankedCandidate): boolean {
   const [mainName] = match.searchNames.split('|', 1);
-  return match.category === 'city' && match.popularity < HIGH_POPULARITY_THRESHOLD && !mainName.includes(word.text);
+  return (
+    match.category === 'city' &&
+    match.popularity < HIGH_POPULARITY_THRESHOLD &&
+    !mainName.includes(word.text)
+  );
 }
 
 /** A short word with only a few matches of low popularity, such as "roem", may still be a typo. */
 function needsCorrection(words: QueryWord[], matches: RankedCandidate[]): boolean {
   const isShortWord = words.length === 1 && words[0].text.length <= MAX_SHORT_WORD_LENGTH;
   const meetsThreshold =
-    matches.length >= MATCH_COUNT_THRESHOLD || matches.some((match) => match.popularity >= MEDIUM_POPULARITY_THRESHOLD);
-  return (isShortWord && !meetsThreshold) || matches.every((match) => isAlternateTownName(words[0], match));
+    matches.length >= MATCH_COUNT_THRESHOLD ||
+    matches.some((match) => match.popularity >= MEDIUM_POPULARITY_THRESHOLD);
+  return (
+    (isShortWord && !meetsThreshold) ||
+    matches.every((match) => isAlternateTownName(words[0], match))
+  );
 }
 
 /** Reads the query as if a space were missing, as in "newyork". */
-async function findSplitMatches(orm: NodePgDatabase, words: QueryWord[], filter: SearchFilter): Promise<RankedCandidate[]> {
+async function findSplitMatches(
+  orm: NodePgDatabase,
+  words: QueryWord[],
+  filter: SearchFilter,
+): Promise<RankedCandidate[]> {
   const matches: RankedCandidate[] = [];
   for (const splitWords of await listSplitQueries(orm, words)) {
     const candidates = await findCandidates(orm, splitWords, filter);
@@ -35,7 +52,11 @@ async function findSplitMatches(orm: NodePgDatabase, words: QueryWord[], filter:
 }
 
 /** Finds the places that match every word, with typos corrected if the words match too little. */
-export async function findNameMatches(orm: NodePgDatabase, words: QueryWord[], filter: SearchFilter): Promise<RankedCandidate[]> {
+export async function findNameMatches(
+  orm: NodePgDatabase,
+  words: QueryWord[],
+  filter: SearchFilter,
+): Promise<RankedCandidate[]> {
   if (words.length === 0) {
     return [];
   }
@@ -47,7 +68,9 @@ export async function findNameMatches(orm: NodePgDatabase, words: QueryWord[], f
   const looseMatches = (await findCandidates(orm, looseWords, filter)).filter(
     (match) => match.hasSameName || isInFuzzyRange(match, filter),
   );
-  const hasCorrection = looseMatches.some(({ groupId }) => !matches.some((match) => match.groupId === groupId));
+  const hasCorrection = looseMatches.some(
+    ({ groupId }) => !matches.some((match) => match.groupId === groupId),
+  );
   const splitMatches = hasCorrection ? [] : await findSplitMatches(orm, words, filter);
   return sortByScore([
     ...rankCandidates([...matches, ...looseMatches], looseWords, filter.near),

@@ -29,7 +29,10 @@ export async function findCity(orm: NodePgDatabase, words: QueryWord[]): Promise
 }
 
 /** Returns the city that the last or first words of a query name, with the other words. */
-export async function findNamedCity(orm: NodePgDatabase, words: QueryWord[]): Promise<(City & { remainingWords: QueryWord[] }) | null> {
+export async function findNamedCity(
+  orm: NodePgDatabase,
+  words: QueryWord[],
+): Promise<(City & { remainingWords: QueryWord[] }) | null> {
   for (const [start, wordCount] of CITY_POSITIONS.filter(([, count]) => count < words.length)) {
     const otherWords = [...words];
     const city = await findCity(orm, otherWords.splice(start, wordCount));

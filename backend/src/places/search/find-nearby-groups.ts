@@ -23,7 +23,12 @@ export async function findNearbyGroups(
 ): Promise<string[]> {
   let groupIds: string[] = [];
   for (const stepRadiusM of [...STEP_RADII_M.filter((step) => step < radiusM), radiusM]) {
-    groupIds = await selectGroupIds(orm, [buildRadiusSql(near, stepRadiusM), ...conditions], order, limit);
+    groupIds = await selectGroupIds(
+      orm,
+      [buildRadiusSql(near, stepRadiusM), ...conditions],
+      order,
+      limit,
+    );
     if (groupIds.length >= limit) {
       break;
     }

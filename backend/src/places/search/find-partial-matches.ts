@@ -12,7 +12,9 @@ const MIN_PARTIAL_OVERLAP = 0.55;
 /** Returns the share of the words of `name` and the query that both have, or 0 if it is no match. */
 function computeOverlap(words: QueryWord[], name: string): number {
   const nameWords = name.split(' ').filter((word) => !STOP_WORDS.has(word));
-  const sharedWords = nameWords.filter((nameWord) => words.some(({ text }) => listSynonyms(text).includes(nameWord)));
+  const sharedWords = nameWords.filter((nameWord) =>
+    words.some(({ text }) => listSynonyms(text).includes(nameWord)),
+  );
   const overlap = (2 * sharedWords.length) / (nameWords.length + words.length);
   const isDistinctive = !sharedWords.every(isGenericWord);
   const isMatch =
@@ -23,17 +25,24 @@ function computeOverlap(words: QueryWord[], name: string): number {
 }
 
 /** Finds the places whose name lacks some words of the query, as for "Hagia Sophia Grand Mosque". */
-export async function findPartialMatches(orm: NodePgDatabase, queryWords: QueryWord[], filter: SearchFilter): Promise<RankedCandidate[]> {
+export async function findPartialMatches(
+  orm: NodePgDatabase,
+  queryWords: QueryWord[],
+  filter: SearchFilter,
+): Promise<RankedCandidate[]> {
   const words = queryWords.filter(({ text }) => !STOP_WORDS.has(text)).slice(0, MAX_WORD_COUNT);
   if (words.length < 2) {
     return [];
   }
   // "Osaka Castle" is not a longer name for Osaka.
-  const isEligible = ({ category }: Candidate): boolean => category !== 'city' || Boolean(filter.categories?.includes('city'));
+  const isEligible = ({ category }: Candidate): boolean =>
+    category !== 'city' || Boolean(filter.categories?.includes('city'));
   const candidates = (await findOverlappingCandidates(orm, words, filter)).filter(isEligible);
   return sortByScore(
     candidates.flatMap((candidate) => {
-      const overlap = Math.max(...candidate.searchNames.split('|').map((name) => computeOverlap(words, name)));
+      const overlap = Math.max(
+        ...candidate.searchNames.split('|').map((name) => computeOverlap(words, name)),
+      );
       const score = overlap * MAX_OVERLAP_POINTS + scorePlace(candidate, filter.near);
       return overlap > 0 ? { ...candidate, score } : [];
     }),

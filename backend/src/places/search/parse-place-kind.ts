@@ -2,7 +2,9 @@ import type { PlaceCategory, PlaceTag } from '@daybyday/core';
 import type { QueryWord } from '../names/query-words.ts';
 import { findFoodTag } from '../names/tag-words.ts';
 
-const FILLER_WORDS = new Set('a the best good top near nearby me around here in place places'.split(' '));
+const FILLER_WORDS = new Set(
+  'a the best good top near nearby me around here in place places'.split(' '),
+);
 
 /** Each phrase also matches with a plural "s". */
 const CATEGORY_PHRASES: [PlaceCategory[], string[]][] = [
@@ -10,13 +12,19 @@ const CATEGORY_PHRASES: [PlaceCategory[], string[]][] = [
   [['cafe'], ['cafe', 'coffee', 'coffee shop', 'breakfast']],
   [['bar'], ['bar', 'pub', 'drink', 'nightlife']],
   [['lodging'], ['hotel', 'lodging', 'accommodation', 'to stay', 'where to stay']],
-  [['sight', 'museum', 'viewpoint', 'park'], ['sight', 'attraction', 'landmark', 'to see', 'to visit', 'things to do', 'things to see']],
+  [
+    ['sight', 'museum', 'viewpoint', 'park'],
+    ['sight', 'attraction', 'landmark', 'to see', 'to visit', 'things to do', 'things to see'],
+  ],
   [['museum'], ['museum', 'galleries']],
   [['park'], ['park', 'garden']],
   [['viewpoint'], ['viewpoint', 'view']],
   [['beach'], ['beach', 'beaches']],
   [['market'], ['market']],
-  [['shop', 'market'], ['shop', 'shopping']],
+  [
+    ['shop', 'market'],
+    ['shop', 'shopping'],
+  ],
   [['entertainment'], ['entertainment']],
   [['station'], ['station', 'train station', 'railway station']],
   [['airport'], ['airport']],
@@ -29,9 +37,14 @@ export interface PlaceKind {
 
 /** Returns the category or tag that a whole query names, such as "vegan restaurants near me". */
 export function parsePlaceKind(words: QueryWord[]): PlaceKind | undefined {
-  const phrase = words.map((word) => word.text).filter((text) => !FILLER_WORDS.has(text)).join(' ');
+  const phrase = words
+    .map((word) => word.text)
+    .filter((text) => !FILLER_WORDS.has(text))
+    .join(' ');
   const [categories] =
-    CATEGORY_PHRASES.find(([, phrases]) => phrases.some((singular) => [singular, `${singular}s`].includes(phrase))) ?? [];
+    CATEGORY_PHRASES.find(([, phrases]) =>
+      phrases.some((singular) => [singular, `${singular}s`].includes(phrase)),
+    ) ?? [];
   if (categories) {
     return { categories };
   }

@@ -106,7 +106,9 @@ export function isDistantPlace(candidate: Candidate, near: Coordinates | undefin
 
 /** An inexact match counts only around `near`, unless the search is for cities or airports. */
 export function isInFuzzyRange(point: Coordinates, { near, categories }: SearchFilter): boolean {
-  return !isDistant(point, near) || Boolean(categories?.length && categories.every(isJourneyEndpoint));
+  return (
+    !isDistant(point, near) || Boolean(categories?.length && categories.every(isJourneyEndpoint))
+  );
 }
 
 function scoreProximity(candidate: Candidate, near: Coordinates): number {
@@ -137,5 +139,10 @@ export function rankCandidates(
   words: QueryWord[],
   near: Coordinates | undefined,
 ): RankedCandidate[] {
-  return sortByScore(candidates.map((candidate) => ({ ...candidate, score: scoreMatch(words, candidate) + scorePlace(candidate, near) })));
+  return sortByScore(
+    candidates.map((candidate) => ({
+      ...candidate,
+      score: scoreMatch(words, candidate) + scorePlace(candidate, near),
+    })),
+  );
 }

@@ -18,9 +18,15 @@ function listGroupIds(matches: RankedCandidate[]): string[] {
 }
 
 /** Lists the places of the category or tag that `words` name. Returns null if they name none. */
-async function findKindGroups(orm: NodePgDatabase, words: QueryWord[], { near, categories }: SearchFilter): Promise<string[] | null> {
+async function findKindGroups(
+  orm: NodePgDatabase,
+  words: QueryWord[],
+  { near, categories }: SearchFilter,
+): Promise<string[] | null> {
   const kind = parsePlaceKind(words);
-  const allowedCategories = kind?.categories.filter((category) => !categories?.length || categories.includes(category));
+  const allowedCategories = kind?.categories.filter(
+    (category) => !categories?.length || categories.includes(category),
+  );
   if (!near || !allowedCategories?.length) {
     return null;
   }
@@ -33,16 +39,26 @@ async function findKindGroups(orm: NodePgDatabase, words: QueryWord[], { near, c
 }
 
 /** Reads the query as a kind of place, around `filter.near` or as in "hotels in Porto". */
-async function searchByKind(orm: NodePgDatabase, words: QueryWord[], filter: SearchFilter): Promise<string[] | null> {
+async function searchByKind(
+  orm: NodePgDatabase,
+  words: QueryWord[],
+  filter: SearchFilter,
+): Promise<string[] | null> {
   const prepositionIndex = words.findIndex(({ text }) => text === 'in' || text === 'near');
   const kindWords = words.slice(0, Math.max(0, prepositionIndex));
   const namesCity = parsePlaceKind(kindWords) && !parsePlaceKind(words);
   const city = namesCity && (await findCity(orm, words.slice(prepositionIndex + 1)));
-  return city ? findKindGroups(orm, kindWords, { ...filter, near: city }) : findKindGroups(orm, words, filter);
+  return city
+    ? findKindGroups(orm, kindWords, { ...filter, near: city })
+    : findKindGroups(orm, words, filter);
 }
 
 /** Reads the query as a place and its city, as in "Hotel Avenida, Lisboa". */
-async function findMatchesInNamedCity(orm: NodePgDatabase, words: QueryWord[], filter: SearchFilter): Promise<RankedCandidate[]> {
+async function findMatchesInNamedCity(
+  orm: NodePgDatabase,
+  words: QueryWord[],
+  filter: SearchFilter,
+): Promise<RankedCandidate[]> {
   const city = await findNamedCity(orm, words);
   // Most words are the name of some small town.
   if (!city || (isSmallTown(city) && !isInFuzzyRange(city, filter))) {
@@ -53,7 +69,11 @@ async function findMatchesInNamedCity(orm: NodePgDatabase, words: QueryWord[], f
 }
 
 /** Reads some words of the query as a city, a street address or additions to the name. */
-async function findMatchesWithExtraWords(orm: NodePgDatabase, query: string, filter: SearchFilter): Promise<RankedCandidate[]> {
+async function findMatchesWithExtraWords(
+  orm: NodePgDatabase,
+  query: string,
+  filter: SearchFilter,
+): Promise<RankedCandidate[]> {
   const words = parseQueryWords(query);
   const [name] = query.split(/[,(]/);
   const [cityMatches, nameMatches, partialMatches] = await Promise.all([
@@ -61,23 +81,38 @@ async function findMatchesWithExtraWords(orm: NodePgDatabase, query: string, fil
     name === query ? [] : findNameMatches(orm, parseQueryWords(name), filter),
     findPartialMatches(orm, words, filter),
   ]);
-  const otherMatches = [...nameMatches, ...partialMatches].filter((match) => isInFuzzyRange(match, filter));
+  const otherMatches = [...nameMatches, ...partialMatches].filter((match) =>
+    isInFuzzyRange(match, filter),
+  );
   const isCityInRange = cityMatches.some((match) => isInFuzzyRange(match, filter));
   return isCityInRange || otherMatches.length === 0 ? cityMatches : otherMatches;
 }
 
 /** "LIS" and "LPPT" are an airport's codes, whereas "lis" may be the start of "Lisbon". */
 function hasAirportCode({ category, searchNames }: RankedCandidate, code: string): boolean {
-  return category === 'airport' && /^[A-Z]{3,4}$/.test(code) && searchNames.split('|').includes(code.toLowerCase());
+  return (
+    category === 'airport' &&
+    /^[A-Z]{3,4}$/.test(code) &&
+    searchNames.split('|').includes(code.toLowerCase())
+  );
 }
 
 /** Returns the ids of the groups that match `query`, best first. */
-export async function searchGroups(orm: NodePgDatabase, query: string, filter: SearchFilter): Promise<string[]> {
+export async function searchGroups(
+  orm: NodePgDatabase,
+  query: string,
+  filter: SearchFilter,
+): Promise<string[]> {
   const words = parseQueryWords(query);
-  const [kindGroupIds, matches] = await Promise.all([searchByKind(orm, words, filter), findNameMatches(orm, words, filter)]);
+  const [kindGroupIds, matches] = await Promise.all([
+    searchByKind(orm, words, filter),
+    findNameMatches(orm, words, filter),
+  ]);
   const codeMatches = matches.filter((match) => hasAirportCode(match, query.trim()));
   if (kindGroupIds) {
-    const nearbyMatches = matches.filter((match) => filter.near && isSameRegion(match, filter.near));
+    const nearbyMatches = matches.filter(
+      (match) => filter.near && isSameRegion(match, filter.near),
+    );
     return [...listGroupIds(codeMatches), ...kindGroupIds, ...listGroupIds(nearbyMatches)];
   }
   const extraMatches = matches.every((match) => isDistantPlace(match, filter.near))

@@ -96,9 +96,7 @@ function mergeRows(rows: PlaceRow[], date: LocalDate | undefined): GazetteerPlac
     placeGroupIndex: mainRow.placeGroupIndex,
     district: mainRow.district,
     destinationId: mainRow.destinationId,
-    isSuggestible:
-      rows.some((row) => row.isSuggestible) &&
-      rows.every((row) => row.isOperating),
+    isSuggestible: rows.some((row) => row.isSuggestible) && rows.every((row) => row.isOperating),
   };
 }
 

@@ -78,7 +78,9 @@ export function buildSearchQuery(words: QueryWord[], scope: string): string {
 
 /** Returns a `tsquery` literal for the places of `scope` whose names have any two of `words`. */
 export function buildOverlapQuery(words: QueryWord[], scope: string): string {
-  const terms = words.map(({ variants }) => variants.map(({ indexWord }) => formatTerm(scope, indexWord, false)).join(' | '));
+  const terms = words.map(({ variants }) =>
+    variants.map(({ indexWord }) => formatTerm(scope, indexWord, false)).join(' | '),
+  );
   return terms
     .slice(0, -1)
     .map((term, index) => `(${term}) & (${terms.slice(index + 1).join(' | ')})`)

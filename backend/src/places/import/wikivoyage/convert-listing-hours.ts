@@ -20,9 +20,11 @@ const TIMES = String.raw`(?:\d\d:\d\d-\d\d:\d\d )+`;
 const TRAILING_DAYS = new RegExp(`^(${TIMES})(${DAYS})(?=$|off ${DAY})`);
 const EXCEPTED_DAYS = new RegExp(`except (${DAYS})(.*)`);
 const RULE = new RegExp(
-  `off (?<closedDays>${DAYS})|(?<months>[A-Z][a-z]{2}-[A-Z][a-z]{2} )?(?<days>${DAYS})?(?<times>${TIMES}|off )`,
+  `(?<closure>off ${DAYS}|${DAYS}off )|(?<months>[A-Z][a-z]{2}-[A-Z][a-z]{2} )?(?<days>${DAYS})?(?<times>${TIMES})`,
   'g',
 );
+/** In "closed M, Tu-Su 10:00-17:00", nothing marks where the closed days end. */
+const AMBIGUOUS_CLOSURE = new RegExp(`off ${DAY}(?:-${DAY})? ${DAYS}${TIMES}`);
 
 /** Converts the groups of a `CLOCK_RANGE` match. "9-5" is ambiguous, so it stays as it is. */
 function convertClockRange(range: string, ...groups: (string | undefined)[]): string {
@@ -69,31 +71,37 @@ function normalizeHours(text: string): string {
   return `${tokens} `.replace(/([\s,;.&]|(?<!\d):)+/g, ' ').trimStart();
 }
 
+function formatRule(parts: string[]): string {
+  return parts
+    .filter(Boolean)
+    .map((part) => part.trim().replaceAll(' ', ','))
+    .join(' ');
+}
+
 /**
  * Converts free text, such as "M-Th noon-9PM, closed Su", to OpenStreetMap syntax. Returns undefined
  * unless every word is understood, because a skipped remark could change the meaning.
  */
 export function convertListingHours(text: string): string | undefined {
-  const tokens = normalizeHours(text)
-    .replace(EXCEPTED_DAYS, '$2off $1')
-    .replace(TRAILING_DAYS, '$2$1');
-  if (tokens.replace(RULE, '') !== '' || !tokens.includes(':')) {
+  const clauses = text
+    .split(';')
+    .map((clause) =>
+      normalizeHours(clause).replace(EXCEPTED_DAYS, '$2off $1').replace(TRAILING_DAYS, '$2$1'),
+    );
+  if (clauses.some((clause) => clause.replace(RULE, '') !== '' || AMBIGUOUS_CLOSURE.test(clause))) {
     return undefined;
   }
-  const rules: string[] = [];
+  const openRules: string[] = [];
+  const closedRules: string[] = [];
   let months = '';
-  for (const { groups = {} } of tokens.matchAll(RULE)) {
+  for (const { groups = {} } of clauses.flatMap((clause) => [...clause.matchAll(RULE)])) {
     months = groups.months ?? months;
-    const parts = groups.closedDays
-      ? [groups.closedDays, 'off']
-      : [months, groups.days, groups.times];
-    rules.push(
-      parts
-        .filter(Boolean)
-        .map((part) => part.trim().replaceAll(' ', ','))
-        .join(' '),
-    );
+    if (groups.times) {
+      openRules.push(formatRule([months, groups.days, groups.times]));
+    } else {
+      closedRules.push(formatRule([groups.closure.replace('off ', ''), 'off']));
+    }
   }
-  // A bare "off" would close the place on every day.
-  return rules.includes('off') ? undefined : rules.join('; ');
+  // A later rule overrides an earlier one.
+  return openRules.length > 0 ? [...openRules, ...closedRules].join('; ') : undefined;
 }

@@ -29,7 +29,12 @@ const CATEGORY_RULES: [types: string[], name: RegExp, category: PlaceCategory][]
   [['see', 'do', 'buy'], /\b(market|bazaar|souk)\b/i, 'market'],
   [['eat', 'drink'], /\b(caf[eé]|coffee|bakery|tea ?house)/i, 'cafe'],
   [['go'], /\bairport\b/i, 'airport'],
-  [['go'], /./, 'station'],
+  [
+    ['go'],
+    /\b(station|terminal|port|pier|wharf|ferry|gare|stazione|estaci[oó]n)\b|bahnhof/i,
+    'station',
+  ],
+  [['go'], /./, 'other'],
   [['see'], /./, 'sight'],
   [['do'], /./, 'entertainment'],
   [['buy'], /./, 'shop'],
