@@ -1,4 +1,10 @@
-import type { Coordinates, GazetteerPlace, LocalDate, PlaceCategory } from '@daybyday/core';
+import type {
+  Coordinates,
+  DataCredit,
+  GazetteerPlace,
+  LocalDate,
+  PlaceCategory,
+} from '@daybyday/core';
 import type { AxiosInstance } from 'axios';
 
 const SEARCH_TIMEOUT_MS = 5_000;
@@ -24,4 +30,9 @@ export async function searchPlaces(
     timeout: SEARCH_TIMEOUT_MS,
   });
   return response.data;
+}
+
+/** Returns the sources that the server's operator has imported. */
+export async function fetchImportCredits(apiClient: AxiosInstance): Promise<DataCredit[]> {
+  return (await apiClient.get<DataCredit[]>('/places/credits')).data;
 }
