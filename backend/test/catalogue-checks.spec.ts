@@ -80,6 +80,7 @@ describe('compareCoordinates', () => {
     ['a distant homonym', {}, [buildReference(60)]],
     ['a common name', {}, [buildReference(4), buildReference(300)]],
     ['a station of the same name', {}, [buildReference(1, { category: 'station' })]],
+    ['a temple of the same deity', { tags: 'indoor|religious' }, [buildReference(4)]],
     ['a chain', cafe, [buildReference(1, cafe), buildReference(9, cafe)]],
     [
       'a branch on another street',

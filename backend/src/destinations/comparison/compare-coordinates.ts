@@ -55,9 +55,10 @@ function findErrorM(place: CataloguePlace, references: Reference[]): number | un
   const isNameUnique = references.every(
     (reference) => computeStraightDistanceM(reference, references[0]) <= getToleranceM(place),
   );
-  // An extract can hold only one branch of a chain, so a business's name never counts as unique.
+  // An extract can hold only one branch of a chain, or one of the temples of a deity.
   const canBeChain = haveCommonFamily(place.category, 'shop') || place.category === 'lodging';
-  const maxErrorM = isNameUnique && !canBeChain ? MAX_ERROR_M.uniqueName : MAX_ERROR_M.repeatedName;
+  const canHaveHomonyms = !isNameUnique || canBeChain || place.tags.includes('religious');
+  const maxErrorM = canHaveHomonyms ? MAX_ERROR_M.repeatedName : MAX_ERROR_M.uniqueName;
   if (isUnboundedSite(place) || (canBeChain && !isNameUnique)) {
     return undefined;
   }

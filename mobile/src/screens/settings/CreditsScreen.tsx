@@ -41,7 +41,7 @@ const BUNDLED_SOURCES: Source[] = [
   {
     name: 'OpenTravelData',
     use: 'Time zones of airports',
-    licence: 'CC BY 4.0',
+    licence: 'Creative Commons',
     url: 'https://github.com/opentraveldata/opentraveldata',
   },
 ];
