@@ -5,14 +5,14 @@ import { join } from 'node:path';
 const LAYERS = {
   'core/src': `
     time schemas travel opening-hours packing change-sets sync plan budget reminders today
-    trip-check places events trip-dates event-form scheduling proposals accounts`,
+    trip-check places events trip-dates event-form scheduling wording proposals accounts`,
   'backend/src': `
     config database common html background push mail rate-limits storage anthropic health
     users auth trips sync media places climate destinations booking-import guide members account`,
   'backend/src/places': 'names parsing hours storage search catalogue bundled import',
   'backend/src/destinations': 'storage loading comparison',
   'mobile/src': `
-    theme platform timing routes api format database sync media guide export session reminders
+    theme platform timing routes format api database sync media guide export session reminders
     context hooks components screens navigation`,
   'mobile/src/components': 'toast screen form event trip',
   'mobile/src/screens': `

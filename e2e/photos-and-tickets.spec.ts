@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { buildImage } from '../backend/test/support/test-media.ts';
-import { getButton, openTrip, signIn } from './support/actions.ts';
+import { getButton, getVisibleText, openTrip, signIn } from './support/actions.ts';
 import {
   createAccount,
   createCompanion,
@@ -18,8 +18,8 @@ async function pickImage(page: Page, buttonName: string, name: string, width: nu
   await (await fileChooser).setFiles({ name, mimeType: 'image/png', buffer });
 }
 
-async function goFromEventToPhotos(page: Page) {
-  await getButton(page, 'Back').click();
+async function openPhotos(page: Page) {
+  await openTrip(page, 'Lisbon');
   await getButton(page, 'More').click();
   await getButton(page, 'Photos').click();
 }
@@ -33,47 +33,68 @@ function waitForDownload(page: Page, variant: 'full' | 'thumbnail') {
   return page.waitForEvent('requestfinished', (request) => request.url().endsWith(`=${variant}`));
 }
 
-test("a photo and a ticket added offline open offline on a companion's device", async ({
-  page,
-  secondPage,
-}) => {
+function waitForUpload(page: Page, collection: 'photos' | 'attachments') {
+  return page.waitForResponse(
+    (response) => response.url().endsWith(`/${collection}`) && response.ok(),
+  );
+}
+
+/** Signs the owner in, cuts the network, and returns the session of a viewer. */
+async function startOffline(page: Page) {
   const owner = await createAccount();
   const tripId = await createTrip(owner, { events: [{ title: 'Castle', startTime: '10:00' }] });
   const companion = await createCompanion(owner, tripId, 'viewer');
   await signIn(page, owner);
+  await expect(getVisibleText(page, 'Synced')).toBeVisible();
+  await enableAirplaneMode(page);
+  return companion;
+}
+
+test('a photo added offline survives a restart', async ({ page }) => {
+  await startOffline(page);
+  await openPhotos(page);
+  await pickImage(page, 'Add photos', 'View.png', 1280);
+  await expect(getButton(page, 'Photo 1, Waiting')).toBeVisible();
+
+  await page.reload();
+
+  await expect(getButton(page, 'Photo 1, Waiting')).toBeVisible();
+});
+
+test("a photo added offline shows offline on a companion's device", async ({
+  page,
+  secondPage,
+}) => {
+  const companion = await startOffline(page);
+  await openPhotos(page);
+  await pickImage(page, 'Add photos', 'View.png', 1280);
+  await expect(getButton(page, 'Photo 1, Waiting')).toBeVisible();
+  await Promise.all([waitForUpload(page, 'photos'), disableAirplaneMode(page)]);
+
+  await Promise.all([waitForDownload(secondPage, 'thumbnail'), signIn(secondPage, companion)]);
+  await enableAirplaneMode(secondPage);
+  await openPhotos(secondPage);
+
+  const thumbnail = getButton(secondPage, 'Photo 1').locator('img');
+  await expect(thumbnail).toHaveJSProperty('naturalWidth', 640);
+});
+
+test("a ticket added offline opens offline on a companion's device", async ({
+  page,
+  secondPage,
+}) => {
+  const companion = await startOffline(page);
   await openEvent(page);
+  await getButton(page, 'Add ticket').click();
+  await pickImage(page, 'Choose a file', 'Entry.png', 300);
+  await expect(getButton(page, /^Entry\.png, On this phone/)).toBeVisible();
+  await Promise.all([waitForUpload(page, 'attachments'), disableAirplaneMode(page)]);
 
-  await test.step('add both in airplane mode', async () => {
-    await enableAirplaneMode(page);
-    await getButton(page, 'Add ticket').click();
-    await pickImage(page, 'Choose a file', 'Entry.png', 300);
-    await expect(getButton(page, /^Entry\.png, On this phone/)).toBeVisible();
-    await goFromEventToPhotos(page);
-    await pickImage(page, 'Add photos', 'View.png', 1280);
-    await expect(getButton(page, 'Photo 1, Waiting')).toBeVisible();
-  });
-
-  await test.step('restart, then reconnect', async () => {
-    await page.reload();
-    await expect(getButton(page, 'Photo 1, Waiting')).toBeVisible();
-    await disableAirplaneMode(page);
-    await expect(getButton(page, 'Photo 1')).toBeVisible();
-  });
-
-  await test.step('download both without opening the trip', async () => {
-    await Promise.all([
-      waitForDownload(secondPage, 'full'),
-      waitForDownload(secondPage, 'thumbnail'),
-      signIn(secondPage, companion),
-    ]);
-  });
-
+  await Promise.all([waitForDownload(secondPage, 'full'), signIn(secondPage, companion)]);
   await enableAirplaneMode(secondPage);
   await openEvent(secondPage);
   const viewer = secondPage.waitForEvent('popup');
   await getButton(secondPage, 'Entry.png, Available offline').click();
+
   await expect((await viewer).locator('img')).toHaveJSProperty('naturalWidth', 300);
-  await goFromEventToPhotos(secondPage);
-  const thumbnail = getButton(secondPage, 'Photo 1').locator('img');
-  await expect(thumbnail).toHaveJSProperty('naturalWidth', 640);
 });

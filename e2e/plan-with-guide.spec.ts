@@ -26,61 +26,80 @@ async function expectEventsOnDays(page: Page, titles: string[]) {
   }
 }
 
-test('a new user plans a trip with the guide, and finds it on a second device', async ({
-  page,
-  secondPage,
-}) => {
-  test.slow();
+/** Signs up and waits for a draft of Lisbon. Returns the account's address. */
+async function buildWithGuide(page: Page) {
   const email = createEmail();
-  const titles: string[] = [];
+  await signUp(page, email);
+  await fillNewTripForm(page);
+  await getButton(page, 'Build with guide').click();
+  await grantConsent(page);
+  await expect(getButton(page, 'Approve all')).toBeVisible();
+  return email;
+}
 
-  await test.step('sign up', async () => {
-    await signUp(page, email);
-    await expect(getHeading(page, 'No trips yet')).toBeVisible();
-  });
+/** Applies the first card of days 1 and 2, and returns their titles. */
+async function applyTwoCards(page: Page) {
+  const firstTitle = await decideCard(
+    getCards(page).filter({ hasText: 'Day 1 ·' }).first(),
+    'Approve',
+  );
+  const secondDayCard = getCards(page).filter({ hasText: 'Day 2 ·' }).first();
+  await expect(async () => {
+    await page.mouse.wheel(0, 400);
+    await expect(secondDayCard).toBeVisible({ timeout: 500 });
+  }).toPass();
+  const secondTitle = await decideCard(secondDayCard, 'Approve');
+  await getButton(page, 'Apply 2 changes').click();
+  await expect(getVisibleText(page, 'Applied 2 changes')).toBeVisible();
+  return [firstTitle, secondTitle];
+}
 
-  await test.step('get a draft of real places with distance, hours and reason', async () => {
-    await fillNewTripForm(page);
-    await getButton(page, 'Build with guide').click();
-    await grantConsent(page);
-    await expect(getButton(page, 'Approve all')).toBeVisible();
-    const hasText = /\d k?m from .+Open \d\d:\d\d–\d\d:\d\d.+\./;
-    await expect(getCards(page).filter({ hasText }).first()).toBeVisible();
-  });
+test('a new user gets a draft of real places with distance, hours and reason', async ({ page }) => {
+  await buildWithGuide(page);
 
-  await test.step('approve a card on each of two days, and apply them', async () => {
-    titles.push(await decideCard(getCards(page).filter({ hasText: 'Day 1 ·' }).first(), 'Approve'));
-    const secondDayCard = getCards(page).filter({ hasText: 'Day 2 ·' }).first();
-    await expect(async () => {
-      await page.mouse.wheel(0, 400);
-      await expect(secondDayCard).toBeVisible({ timeout: 500 });
-    }).toPass();
-    titles.push(await decideCard(secondDayCard, 'Approve'));
-    await getButton(page, 'Apply 2 changes').click();
-    await expect(getVisibleText(page, 'Applied 2 changes')).toBeVisible();
-    await expectEventsOnDays(page, titles);
-  });
+  const hasText = /\d k?m from .+\d\d:\d\d–\d\d:\d\d.+\./;
+  await expect(getCards(page).filter({ hasText }).first()).toBeVisible();
+});
 
-  await test.step('undo, and apply again', async () => {
-    await getButton(page, 'Undo').click();
-    await expect(getVisibleText(page, 'Nothing planned')).toHaveCount(3);
-    await getButton(page, 'Guide').click();
-    await getButton(page, 'Apply 2 changes').click();
-    await expectEventsOnDays(page, titles);
-  });
+test('the cards of a draft are applied to their own days', async ({ page }) => {
+  await buildWithGuide(page);
 
-  await test.step('relaunch', async () => {
-    await page.reload();
-    await expectEventsOnDays(page, titles);
-    await expect(getVisibleText(page, /· Synced/)).toBeVisible();
-  });
+  const titles = await applyTwoCards(page);
 
-  await test.step('open the trip and its conversation on a second device', async () => {
-    await secondPage.goto('/');
-    await submitSignInForm(secondPage, email);
-    await openTrip(secondPage, 'Lisbon');
-    await expectEventsOnDays(secondPage, titles);
-    await getButton(secondPage, 'Guide').click();
-    await expect(getVisibleText(secondPage, 'Already in your trip').first()).toBeVisible();
-  });
+  await expectEventsOnDays(page, titles);
+});
+
+test('undone cards can be applied again', async ({ page }) => {
+  await buildWithGuide(page);
+  const titles = await applyTwoCards(page);
+  await getButton(page, 'Undo').click();
+  await expect(getVisibleText(page, 'Nothing planned')).toHaveCount(3);
+
+  await getButton(page, 'Guide').click();
+  await getButton(page, 'Apply 2 changes').click();
+
+  await expectEventsOnDays(page, titles);
+});
+
+test('applied cards survive a restart', async ({ page }) => {
+  await buildWithGuide(page);
+  const titles = await applyTwoCards(page);
+
+  await page.reload();
+
+  await expectEventsOnDays(page, titles);
+});
+
+test('a second device knows which cards were applied', async ({ page, secondPage }) => {
+  const email = await buildWithGuide(page);
+  const titles = await applyTwoCards(page);
+  await expect(getVisibleText(page, /· Synced/)).toBeVisible();
+
+  await secondPage.goto('/');
+  await submitSignInForm(secondPage, email);
+  await openTrip(secondPage, 'Lisbon');
+  await expectEventsOnDays(secondPage, titles);
+  await getButton(secondPage, 'Guide').click();
+
+  await expect(getVisibleText(secondPage, 'Already in your trip').first()).toBeVisible();
 });

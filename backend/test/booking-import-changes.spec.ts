@@ -43,16 +43,16 @@ describe('importing a booking again', () => {
   ])('adds nothing when its event %s', async (_name, event) => {
     const result = await importInto([event], buildHtml(buildFlightReservation()));
 
-    expect(result).toEqual({ text: 'This booking is already in your trip.', drafts: [] });
+    expect(result).toEqual({ text: 'This booking is already in your trip.', proposalInputs: [] });
   });
 
   it('updates only the seat from a boarding pass', async () => {
-    const { drafts } = await importInto([OUTBOUND], BOARDING_PASS.replace('014A', '002F'));
+    const { proposalInputs } = await importInto([OUTBOUND], BOARDING_PASS.replace('014A', '002F'));
 
-    expect(drafts).toMatchObject([
+    expect(proposalInputs).toMatchObject([
       { action: 'update', eventId: OUTBOUND.id, booking: { seat: '2F' } },
     ]);
-    expect(drafts[0].event).toEqual({});
+    expect(proposalInputs[0].event).toEqual({});
   });
 
   it('proposes the new date, time and flight number of a schedule change', async () => {
@@ -62,12 +62,12 @@ describe('importing a booking again', () => {
       arrivalTime: '2027-06-04T14:40',
     };
 
-    const { drafts } = await importInto(
+    const { proposalInputs } = await importInto(
       [INBOUND, OUTBOUND],
       buildHtml(buildFlightReservation(flight)),
     );
 
-    expect(drafts).toMatchObject([
+    expect(proposalInputs).toMatchObject([
       {
         action: 'update',
         eventId: OUTBOUND.id,
@@ -79,31 +79,35 @@ describe('importing a booking again', () => {
   });
 
   it('adds a leg that only shares its code and day with an event', async () => {
-    const { drafts } = await importInto([{ ...INBOUND, dayIndex: 0 }], BOARDING_PASS);
+    const { proposalInputs } = await importInto([{ ...INBOUND, dayIndex: 0 }], BOARDING_PASS);
 
-    expect(drafts).toMatchObject([{ action: 'add' }]);
+    expect(proposalInputs).toMatchObject([{ action: 'add' }]);
   });
 
   it('puts the booking on the same flight when it was planned by hand', async () => {
     const event: EventInput = { type: 'flight', title: 'Fly to Lisbon', startTime: '07:25' };
 
-    const { drafts } = await importInto([event], buildHtml(buildFlightReservation()));
+    const { proposalInputs } = await importInto([event], buildHtml(buildFlightReservation()));
 
-    expect(drafts).toMatchObject([{ action: 'update', booking: { confirmationCode: 'K7P2QX' } }]);
+    expect(proposalInputs).toMatchObject([
+      { action: 'update', booking: { confirmationCode: 'K7P2QX' } },
+    ]);
   });
 
   it("does not overwrite a companion's separate booking of the same flight", async () => {
     const event = { ...OUTBOUND, booking: { confirmationCode: 'ZZ99ZZ' } };
 
-    expect((await importInto([event], BOARDING_PASS)).drafts).toMatchObject([{ action: 'add' }]);
+    expect((await importInto([event], BOARDING_PASS)).proposalInputs).toMatchObject([
+      { action: 'add' },
+    ]);
   });
 });
 
 describe('importing a cancellation', () => {
   it('proposes removing only the cancelled leg', async () => {
-    const { drafts } = await importInto([OUTBOUND, INBOUND], CANCELLATION);
+    const { proposalInputs } = await importInto([OUTBOUND, INBOUND], CANCELLATION);
 
-    expect(drafts).toMatchObject([{ action: 'remove', eventId: OUTBOUND.id }]);
+    expect(proposalInputs).toMatchObject([{ action: 'remove', eventId: OUTBOUND.id }]);
   });
 
   it('proposes removing every leg when it gives only the code', async () => {
@@ -113,9 +117,9 @@ describe('importing a cancellation', () => {
       reservationStatus: 'Cancelled',
     };
 
-    const { drafts } = await importInto([OUTBOUND, INBOUND], buildHtml(reservation));
+    const { proposalInputs } = await importInto([OUTBOUND, INBOUND], buildHtml(reservation));
 
-    expect(drafts).toMatchObject(
+    expect(proposalInputs).toMatchObject(
       [OUTBOUND, INBOUND].map(({ id }) => ({ action: 'remove', eventId: id })),
     );
   });
@@ -123,23 +127,25 @@ describe('importing a cancellation', () => {
   it('warns when the event has been rebooked for another date', async () => {
     const event = { ...OUTBOUND, dayIndex: 1, booking: { confirmationCode: 'K7P2QX' } };
 
-    const { drafts } = await importInto([event], CANCELLATION);
+    const { proposalInputs } = await importInto([event], CANCELLATION);
 
-    expect(drafts[0].sourceWarnings).toEqual([expect.stringContaining('another date')]);
+    expect(proposalInputs[0].sourceWarnings).toEqual([
+      { code: 'text', text: expect.stringContaining('another date') },
+    ]);
   });
 
   it('does not add a booking that arrives together with its cancellation', async () => {
     const { importFiles } = await createImporter(server);
 
-    expect((await importFiles(buildHtml(buildFlightReservation()), CANCELLATION)).drafts).toEqual(
-      [],
-    );
+    expect(
+      (await importFiles(buildHtml(buildFlightReservation()), CANCELLATION)).proposalInputs,
+    ).toEqual([]);
   });
 
   it('says so when the trip does not have the booking', async () => {
     expect(await importInto([], CANCELLATION)).toEqual({
       text: expect.stringContaining("isn't in your trip"),
-      drafts: [],
+      proposalInputs: [],
     });
   });
 });

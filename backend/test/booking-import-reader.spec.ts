@@ -25,7 +25,7 @@ async function importReading(
   trip: TripInput = {},
 ) {
   const { importFiles } = await createImporter(server, trip, [{ ...TOUR, ...booking }]);
-  return (await importFiles(source)).drafts[0];
+  return (await importFiles(source)).proposalInputs[0];
 }
 
 describe("checking a reader's values", () => {
@@ -34,27 +34,32 @@ describe("checking a reader's values", () => {
     [{ confirmationCode: 'KT-44' }, 'the code KT-44'],
     [{ seats: ['4C'] }, 'seat 4C'],
   ])('warns that %j is not in the text', async (booking, expectedText) => {
-    const draft = await importReading(booking, 'Voucher KT-4401, seat 14C');
+    const proposalInput = await importReading(booking, 'Voucher KT-4401, seat 14C');
 
-    expect(draft.sourceWarnings).toEqual([expect.stringContaining(expectedText)]);
+    expect(proposalInput.sourceWarnings).toEqual([
+      { code: 'text', text: expect.stringContaining(expectedText) },
+    ]);
   });
 
   it.each(['kt 4401, seat 014c', 'ＫＴ－４４０１　１４番Ｃ席'])(
     'finds the code and seat in "%s"',
     async (text) => {
-      const draft = await importReading({ confirmationCode: 'KT-4401', seats: ['14C'] }, text);
+      const proposalInput = await importReading(
+        { confirmationCode: 'KT-4401', seats: ['14C'] },
+        text,
+      );
 
-      expect(draft.sourceWarnings).toEqual([]);
+      expect(proposalInput.sourceWarnings).toEqual([]);
     },
   );
 
   it('has no text to check for a screenshot', async () => {
-    const draft = await importReading(
+    const proposalInput = await importReading(
       { confirmationCode: 'KT-4401' },
       await buildImage().png().toBuffer(),
     );
 
-    expect(draft.sourceWarnings).toEqual([]);
+    expect(proposalInput.sourceWarnings).toEqual([]);
   });
 
   it('reads an empty value as unknown', async () => {
@@ -67,11 +72,11 @@ describe("checking a reader's values", () => {
   });
 
   it('drops an invalid time and zone', async () => {
-    const draft = await importReading({
+    const proposalInput = await importReading({
       start: { date: '2027-06-04', time: '25:00', timezone: 'Lisbon' },
     });
 
-    expect(draft.event).toMatchObject({ startTime: null, startTimezone: undefined });
+    expect(proposalInput.event).toMatchObject({ startTime: null, startTimezone: undefined });
   });
 
   it('proposes nothing for an impossible date', async () => {
@@ -90,28 +95,34 @@ describe("completing a reader's dates", () => {
     ['12-30', '2027-12-30'],
     ['01-02', '2028-01-02'],
   ])('takes the year of %s from a trip over New Year', async (date, expectedDate) => {
-    const draft = await importReading({ start: { date } }, 'text', {
+    const proposalInput = await importReading({ start: { date } }, 'text', {
       startDate: '2027-12-29',
       dayCount: 7,
     });
 
-    expect(draft).toMatchObject({ date: expectedDate, sourceWarnings: [] });
+    expect(proposalInput).toMatchObject({ date: expectedDate, sourceWarnings: [] });
   });
 
   it('chooses the reading of an ambiguous date that fits the trip', async () => {
-    const draft = await importReading({
+    const proposalInput = await importReading({
       start: { date: '2027-04-06', isDateOrderAmbiguous: true },
     });
 
-    expect(draft).toMatchObject({ date: '2027-06-04', candidateDates: undefined });
+    expect(proposalInput).toMatchObject({ date: '2027-06-04', candidateDates: undefined });
   });
 
   it('offers both readings when both fit the trip', async () => {
     const start = { date: '2027-06-05', isDateOrderAmbiguous: true };
 
-    const draft = await importReading({ start }, 'text', { startDate: '2027-05-01', dayCount: 45 });
+    const proposalInput = await importReading({ start }, 'text', {
+      startDate: '2027-05-01',
+      dayCount: 45,
+    });
 
-    expect(draft).toMatchObject({ date: undefined, candidateDates: ['2027-05-06', '2027-06-05'] });
+    expect(proposalInput).toMatchObject({
+      date: undefined,
+      candidateDates: ['2027-05-06', '2027-06-05'],
+    });
   });
 });
 
@@ -127,12 +138,12 @@ describe('calling the reader', () => {
   it("adds the time to a barcode's flight without replacing its code", async () => {
     const start = { date: '2027-06-03', time: '07:25', airportCode: 'LHR' };
 
-    const draft = await importReading(
+    const proposalInput = await importReading(
       { type: 'flight', confirmationCode: '55120', start },
       `${BOARDING_PASS}\nOrder 55120`,
     );
 
-    expect(draft).toMatchObject({
+    expect(proposalInput).toMatchObject({
       event: { startTime: '07:25' },
       booking: { confirmationCode: 'K7P2QX' },
     });
@@ -149,7 +160,7 @@ describe('calling the reader', () => {
     const { importFiles, readBookings } = await createImporter(server);
     readBookings.mockRejectedValue(new Error('timeout'));
 
-    expect((await importFiles(BOARDING_PASS)).drafts).toHaveLength(1);
+    expect((await importFiles(BOARDING_PASS)).proposalInputs).toHaveLength(1);
   });
 
   it('refuses an attachment that the trip does not have', async () => {
@@ -165,7 +176,7 @@ describe('a message without attachments', () => {
 
     const result = await importMessage('Kayak tour on 4 June, booking ref KT-4401');
 
-    expect(result?.drafts).toMatchObject([{ booking: { sourceFileId: null } }]);
+    expect(result?.proposalInputs).toMatchObject([{ booking: { sourceFileId: null } }]);
   });
 
   it('is left to the guide when it is a question', async () => {

@@ -24,14 +24,17 @@ describe("times with another zone's offset", () => {
     ['07:25 to 10:05', '07:25'],
     ['12:25 to 15:05', '12:25'],
   ])('follow the text "%s"', async (body, startTime) => {
-    expect((await importFiles(buildHtml(reservation, body))).drafts).toMatchObject([
+    expect((await importFiles(buildHtml(reservation, body))).proposalInputs).toMatchObject([
       { event: { startTime }, sourceWarnings: [] },
     ]);
   });
 
   it('stay as written, with a warning, in markup that no text confirms', async () => {
-    expect((await importFiles(buildHtml(reservation))).drafts).toMatchObject([
-      { event: { startTime: '07:25' }, sourceWarnings: [expect.stringContaining('time zone')] },
+    expect((await importFiles(buildHtml(reservation))).proposalInputs).toMatchObject([
+      {
+        event: { startTime: '07:25' },
+        sourceWarnings: [{ code: 'text', text: expect.stringContaining('time zone') }],
+      },
     ]);
   });
 
@@ -42,10 +45,10 @@ describe("times with another zone's offset", () => {
       'DTEND;TZID=Europe/Berlin:20270603T141000',
     ]);
 
-    expect((await importFiles(calendar)).drafts).toMatchObject([
+    expect((await importFiles(calendar)).proposalInputs).toMatchObject([
       {
         event: { startTime: '10:00', durationMin: 190 },
-        sourceWarnings: [expect.stringContaining('time zone')],
+        sourceWarnings: [{ code: 'text', text: expect.stringContaining('time zone') }],
       },
     ]);
   });
@@ -63,14 +66,14 @@ describe('the zones of a flight', () => {
       'DTSTART:20270604T020000Z',
     ]).replace('VERSION:2.0', 'X-WR-TIMEZONE:America/Los_Angeles');
 
-    expect((await importFiles(calendar)).drafts).toMatchObject([
+    expect((await importFiles(calendar)).proposalInputs).toMatchObject([
       { date: '2027-06-03', event: { startTime: '22:00', startTimezone: 'America/New_York' } },
     ]);
   });
 
   it('get a warning if the gazetteer lacks an airport', async () => {
-    expect((await importFiles(unknownAirportHtml)).drafts).toMatchObject([
-      { sourceWarnings: [expect.stringContaining('time zone of QQZ')] },
+    expect((await importFiles(unknownAirportHtml)).proposalInputs).toMatchObject([
+      { sourceWarnings: [{ code: 'text', text: expect.stringContaining('time zone of QQZ') }] },
     ]);
   });
 
@@ -85,15 +88,19 @@ describe('the zones of a flight', () => {
     };
     const importer = await createImporter(server, { events: [flight] });
 
-    expect((await importer.importFiles(unknownAirportHtml)).drafts).toEqual([]);
+    expect((await importer.importFiles(unknownAirportHtml)).proposalInputs).toEqual([]);
   });
 
   it.each(['07:55', '22:05'])(
     'get a warning if no flight could land at %s',
     async (arrivalTime) => {
-      const { drafts } = await importFiles(buildHtml(buildFlightReservation({ arrivalTime })));
+      const { proposalInputs } = await importFiles(
+        buildHtml(buildFlightReservation({ arrivalTime })),
+      );
 
-      expect(drafts[0].sourceWarnings).toEqual([expect.stringContaining('distance')]);
+      expect(proposalInputs[0].sourceWarnings).toEqual([
+        { code: 'text', text: expect.stringContaining('distance') },
+      ]);
     },
   );
 });
@@ -102,11 +109,11 @@ describe('a stay', () => {
   it('keeps dates that are written as midnight UTC', async () => {
     const importer = await createImporter(server, { timezone: 'America/New_York' });
 
-    const { drafts } = await importer.importFiles(
+    const { proposalInputs } = await importer.importFiles(
       buildStayHtml('2027-06-04T00:00:00Z', '2027-06-05T00:00:00Z'),
     );
 
-    expect(drafts).toMatchObject([{ date: '2027-06-04', event: { startTime: null } }]);
+    expect(proposalInputs).toMatchObject([{ date: '2027-06-04', event: { startTime: null } }]);
   });
 
   it('is in the zone where the previous journey ends, if its own is unknown', async () => {
@@ -114,10 +121,10 @@ describe('a stay', () => {
       events: [{ type: 'flight', endPlace: MADRID_AIRPORT, endTimezone: 'Europe/Madrid' }],
     });
 
-    const { drafts } = await importer.importFiles(
+    const { proposalInputs } = await importer.importFiles(
       buildStayHtml('2027-06-04T15:00', '2027-06-05T11:00'),
     );
 
-    expect(drafts[0].event?.startTimezone).toBe('Europe/Madrid');
+    expect(proposalInputs[0].event?.startTimezone).toBe('Europe/Madrid');
   });
 });

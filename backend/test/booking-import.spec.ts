@@ -15,15 +15,15 @@ await loadTestGazetteer();
 const { importFiles } = await createImporter(server);
 afterAll(() => server.stopServer());
 
-async function importDraft(content: string) {
-  const { drafts } = await importFiles(content);
-  expect(drafts).toHaveLength(1);
-  return drafts[0];
+async function importProposal(content: string) {
+  const { proposalInputs } = await importFiles(content);
+  expect(proposalInputs).toHaveLength(1);
+  return proposalInputs[0];
 }
 
 describe('importing structured bookings', () => {
   it('proposes a flight with its date, code and seat', async () => {
-    expect(await importDraft(buildHtml(buildFlightReservation()))).toMatchObject({
+    expect(await importProposal(buildHtml(buildFlightReservation()))).toMatchObject({
       action: 'add',
       date: '2027-06-03',
       event: { type: 'flight', title: 'Flight TP 1351 from LHR to LIS', startTime: '07:25' },
@@ -53,7 +53,9 @@ describe('importing structured bookings', () => {
         arrivalTime,
       });
 
-      expect((await importDraft(buildHtml(reservation))).event?.durationMin).toBe(expectedMinutes);
+      expect((await importProposal(buildHtml(reservation))).event?.durationMin).toBe(
+        expectedMinutes,
+      );
     },
   );
 
@@ -62,15 +64,17 @@ describe('importing structured bookings', () => {
       buildFlightReservation({}, { airplaneSeat }),
     );
 
-    expect((await importDraft(buildHtml(reservations))).booking?.seat).toBe('14A, 14B');
+    expect((await importProposal(buildHtml(reservations))).booking?.seat).toBe('14A, 14B');
   });
 
   it("prefers the markup to a ticket's barcode for the same flight", async () => {
     const barcode = BOARDING_PASS.replace('K7P2QX', 'ZZ99ZZ').replace('154', '153');
 
-    const { drafts } = await importFiles(barcode, buildHtml(buildFlightReservation()));
+    const { proposalInputs } = await importFiles(barcode, buildHtml(buildFlightReservation()));
 
-    expect(drafts).toMatchObject([{ date: '2027-06-03', booking: { confirmationCode: 'K7P2QX' } }]);
+    expect(proposalInputs).toMatchObject([
+      { date: '2027-06-03', booking: { confirmationCode: 'K7P2QX' } },
+    ]);
   });
 
   it('proposes a stay at an unknown hotel without a place', async () => {
@@ -81,7 +85,7 @@ describe('importing structured bookings', () => {
       checkoutTime: '2027-06-05T11:00',
     };
 
-    expect(await importDraft(buildHtml(reservation))).toMatchObject({
+    expect(await importProposal(buildHtml(reservation))).toMatchObject({
       event: { type: 'lodging', title: 'Casa da Gaivota Azul', note: 'Rua Nova 4', nightCount: 2 },
       place: undefined,
       booking: {
@@ -98,33 +102,37 @@ describe('importing structured bookings', () => {
       dropoffTime: '2027-06-05T18:00',
     };
 
-    expect(await importDraft(buildHtml(reservation))).toMatchObject({
+    expect(await importProposal(buildHtml(reservation))).toMatchObject({
       event: { durationMin: 0 },
       booking: { checkOutTime: '2027-06-05T17:00:00.000Z' },
     });
   });
 
   it('warns of an arrival before the departure', async () => {
-    const draft = await importDraft(
+    const proposalInput = await importProposal(
       buildHtml(buildFlightReservation({ arrivalTime: '2027-06-02T10:05' })),
     );
 
-    expect(draft.sourceWarnings).toEqual([expect.stringContaining('end before it starts')]);
+    expect(proposalInput.sourceWarnings).toEqual([
+      { code: 'text', text: expect.stringContaining('end before it starts') },
+    ]);
   });
 
   it('keeps a date outside the trip and says so', async () => {
-    const { text, drafts } = await importFiles(
+    const { text, proposalInputs } = await importFiles(
       buildCalendar(['SUMMARY:Fado', 'DTSTART:20270607T210000']),
     );
 
-    expect(drafts).toMatchObject([{ date: '2027-06-07' }]);
+    expect(proposalInputs).toMatchObject([{ date: '2027-06-07' }]);
     expect(text).toContain('outside your trip');
   });
 
   it("warns when a barcode's day is outside the trip, as its year is a guess", async () => {
-    const draft = await importDraft(BOARDING_PASS.replace('154', '020'));
+    const proposalInput = await importProposal(BOARDING_PASS.replace('154', '020'));
 
-    expect(draft.sourceWarnings).toEqual([expect.stringContaining('which year')]);
+    expect(proposalInput.sourceWarnings).toEqual([
+      { code: 'text', text: expect.stringContaining('which year') },
+    ]);
   });
 
   it('returns ten cards at most and says how to get the rest', async () => {
@@ -133,18 +141,18 @@ describe('importing structured bookings', () => {
       `DTSTART:20270603T${10 + index}0000`,
     ]);
 
-    const { text, drafts } = await importFiles(buildCalendar(...events));
+    const { text, proposalInputs } = await importFiles(buildCalendar(...events));
 
-    expect(drafts).toHaveLength(10);
+    expect(proposalInputs).toHaveLength(10);
     expect(text).toContain('send the booking again');
   });
 
   it('cuts a title to the length that an event allows', async () => {
-    const draft = await importDraft(
+    const proposalInput = await importProposal(
       buildCalendar([`SUMMARY:${'x'.repeat(119)}🎭`, 'DTSTART:20270603T210000']),
     );
 
-    expect(draft.event?.title).toBe('x'.repeat(119));
+    expect(proposalInput.event?.title).toBe('x'.repeat(119));
   });
 
   it.each([
@@ -155,7 +163,7 @@ describe('importing structured bookings', () => {
   ])('cannot read %s', async (_name, content) => {
     expect(await importFiles(content)).toEqual({
       text: expect.stringMatching(/^Couldn't read this booking/),
-      drafts: [],
+      proposalInputs: [],
     });
   });
 });
@@ -170,23 +178,23 @@ describe('times that are marked as UTC', () => {
     ['07:25 to 10:05', '07:25'],
     ['8:25 am to 11:05 am', '08:25'],
   ])('follow the text "%s"', async (body, startTime) => {
-    expect(await importDraft(buildHtml(reservation, body))).toMatchObject({
+    expect(await importProposal(buildHtml(reservation, body))).toMatchObject({
       event: { startTime },
       sourceWarnings: [],
     });
   });
 
   it('get a warning in markup that no text confirms', async () => {
-    expect(await importDraft(buildHtml(reservation))).toMatchObject({
+    expect(await importProposal(buildHtml(reservation))).toMatchObject({
       event: { startTime: '08:25' },
-      sourceWarnings: [expect.stringContaining('UTC')],
+      sourceWarnings: [{ code: 'text', text: expect.stringContaining('UTC') }],
     });
   });
 
   it("move to the airport's date in a calendar", async () => {
     const calendar = buildCalendar(['SUMMARY:Flight NH 106 HND-LAX', 'DTSTART:20270603T153000Z']);
 
-    expect(await importDraft(calendar)).toMatchObject({
+    expect(await importProposal(calendar)).toMatchObject({
       date: '2027-06-04',
       event: { startTime: '00:30' },
       sourceWarnings: [],
@@ -201,7 +209,7 @@ describe('times that are marked as UTC', () => {
       'DESCRIPTION:18:00 to 20:45',
     ]);
 
-    expect(await importDraft(calendar)).toMatchObject({
+    expect(await importProposal(calendar)).toMatchObject({
       event: { startTime: '18:00', durationMin: 165 },
     });
   });

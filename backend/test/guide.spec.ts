@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createId, listPlanEvents } from '@daybyday/core';
-import { buildAddDraft } from '@daybyday/core/test/build-proposals';
+import { buildAddInput } from '@daybyday/core/test/build-proposals';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { DisabledGuideModel } from '../src/guide/disabled-guide-model.ts';
 import { buildCannedReply, FakeGuideModel } from './support/fake-guide-model.ts';
@@ -41,8 +41,11 @@ describe('POST /guide', () => {
   });
 
   it("takes a place's hours from the gazetteer, under any of its names", async () => {
-    const draft = buildAddDraft({ startTime: '20:00' }, { place: { name: 'Torre de Belem' } });
-    guideModel.buildReply = () => ({ text: 'It is open late.', drafts: [draft] });
+    const proposalInput = buildAddInput(
+      { startTime: '20:00' },
+      { place: { name: 'Torre de Belem' } },
+    );
+    guideModel.buildReply = () => ({ text: 'It is open late.', proposalInputs: [proposalInput] });
 
     const { proposals } = await (await startConversation(server)).askGuide();
 
@@ -55,8 +58,11 @@ describe('POST /guide', () => {
   });
 
   it('flags a place that the model invented', async () => {
-    const draft = buildAddDraft({}, { place: { id: 'place:invented', name: 'Belém Sky Tower' } });
-    guideModel.buildReply = () => ({ text: 'Try this.', drafts: [draft] });
+    const proposalInput = buildAddInput(
+      {},
+      { place: { id: 'place:invented', name: 'Belém Sky Tower' } },
+    );
+    guideModel.buildReply = () => ({ text: 'Try this.', proposalInputs: [proposalInput] });
 
     const { proposals } = await (await startConversation(server)).askGuide();
 
@@ -64,8 +70,8 @@ describe('POST /guide', () => {
   });
 
   it('says that it left out a draft that could never be applied', async () => {
-    const draft = { action: 'remove', eventId: createId(), reason: '' } as const;
-    guideModel.buildReply = () => ({ text: 'Skip it.', drafts: [draft] });
+    const proposalInput = { action: 'remove', eventId: createId(), reason: '' } as const;
+    guideModel.buildReply = () => ({ text: 'Skip it.', proposalInputs: [proposalInput] });
 
     const reply = await (await startConversation(server)).askGuide();
 
@@ -104,8 +110,8 @@ describe('POST /guide', () => {
 
   it.each([
     ['fails', () => Promise.reject(new Error('Overloaded'))],
-    ['returns no text', () => ({ text: '', drafts: [] })],
-    ['returns text that cannot be stored', () => ({ text: 'a\0', drafts: [] })],
+    ['returns no text', () => ({ text: '', proposalInputs: [] })],
+    ['returns text that cannot be stored', () => ({ text: 'a\0', proposalInputs: [] })],
   ])('is unavailable and stores nothing when the model %s', async (_, buildReply) => {
     guideModel.buildReply = buildReply;
     const { sendRequest, listReplies } = await startConversation(server);
@@ -146,7 +152,7 @@ describe('a draft of several replies', () => {
   beforeEach(() => {
     guideModel.buildReply = ({ plan, draftFromDayIndex = 0 }) => ({
       text: 'One more day.',
-      drafts: [buildAddDraft({}, { date: plan.days[draftFromDayIndex].date })],
+      proposalInputs: [buildAddInput({}, { date: plan.days[draftFromDayIndex].date })],
       nextDayIndex: draftFromDayIndex + 1,
     });
   });
@@ -199,7 +205,7 @@ describe('a draft of several replies', () => {
   });
 
   it('ends if the model makes no progress', async () => {
-    guideModel.buildReply = () => ({ text: 'Again.', drafts: [], nextDayIndex: 1 });
+    guideModel.buildReply = () => ({ text: 'Again.', proposalInputs: [], nextDayIndex: 1 });
 
     expect(await (await startConversation(server)).draftTrip()).toHaveLength(2);
   });

@@ -17,6 +17,7 @@ export * from './today/index.ts';
 export * from './travel/index.ts';
 export * from './trip-check/index.ts';
 export * from './trip-dates/index.ts';
+export * from './wording/index.ts';
 export * from './create-id.ts';
 export * from './format-text.ts';
 export * from './limits.ts';

@@ -7,7 +7,7 @@ import {
   type CardChoices,
   type GazetteerPlace,
   type ProposalCard,
-  type ProposalDraft,
+  type ProposalInput,
   type ProposedEvent,
   type TripState,
 } from '../src/index.ts';
@@ -29,7 +29,7 @@ function buildGazetteerPlace(place: typeof CASTLE, dayHours?: string): Gazetteer
   };
 }
 
-/** The places that a test draft can refer to by name. */
+/** The places that a test proposal input can refer to by name. */
 export const TEST_GAZETTEER = [
   buildGazetteerPlace(CASTLE, '09:00-18:00'),
   buildGazetteerPlace(CATHEDRAL),
@@ -38,10 +38,10 @@ export const TEST_GAZETTEER = [
 ];
 
 /** By default an hour at 10:00 on the default trip's first day. */
-export function buildAddDraft(
+export function buildAddInput(
   event: ProposedEvent = {},
-  fields: Partial<ProposalDraft> = {},
-): ProposalDraft {
+  fields: Partial<ProposalInput> = {},
+): ProposalInput {
   return {
     action: 'add',
     date: '2027-06-03',
@@ -51,21 +51,25 @@ export function buildAddDraft(
   };
 }
 
-export function validateDrafts(state: TripState, drafts: ProposalDraft[]) {
+export function validateInputs(state: TripState, proposalInputs: ProposalInput[]) {
   const gazetteerMatches = new Map(
     TEST_GAZETTEER.map((place) => [getReferenceKey({ name: place.name }), place]),
   );
-  return validateProposals(drafts, { state, gazetteerMatches, messageId: createId() });
+  return validateProposals(proposalInputs, { state, gazetteerMatches, messageId: createId() });
 }
 
 /** Returns the cards of one reply. */
 export function buildCards(
   state: TripState,
-  drafts: ProposalDraft[],
+  proposalInputs: ProposalInput[],
   status: ProposalCard['status'] = 'approved',
   choices?: CardChoices,
 ): ProposalCard[] {
-  return validateDrafts(state, drafts).proposals.map((proposal) => ({ proposal, status, choices }));
+  return validateInputs(state, proposalInputs).proposals.map((proposal) => ({
+    proposal,
+    status,
+    choices,
+  }));
 }
 
 export function applyCards(state: TripState, cards: ProposalCard[]) {

@@ -10,7 +10,7 @@ import { commitOps } from './build-trip.ts';
 /** Returns the ops of `result`, and throws if the edit was refused. */
 export function getOps(result: EditResult): Op[] {
   if (result.status === 'refused') {
-    throw new Error(`Expected the edit to be accepted, received reason ${result.reason}`);
+    throw new Error(`Expected the edit to be accepted, received reason ${result.error.code}`);
   }
   return result.ops;
 }

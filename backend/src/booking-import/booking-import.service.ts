@@ -1,7 +1,7 @@
 import {
   getTripPlan,
   MAX_PROPOSALS_PER_REPLY,
-  type ProposalDraft,
+  type ProposalInput,
   type Trip,
   type TripState,
 } from '@daybyday/core';
@@ -9,11 +9,11 @@ import { Inject, Injectable } from '@nestjs/common';
 import { ApiException } from '../common/api-exception.ts';
 import { MediaService, type MediaFile } from '../media/media.service.ts';
 import { BOOKING_READER, type BookingReader, type ExtractedBooking } from './booking-reader.ts';
-import { BookingResolver } from './drafts/booking-resolver.ts';
-import { buildDrafts } from './drafts/build-drafts.ts';
-import { checkAgainstSources } from './drafts/check-against-sources.ts';
-import { mergeBookings, supplementBookings } from './drafts/merge-bookings.ts';
-import type { ResolvedBooking } from './drafts/resolved-booking.ts';
+import { BookingResolver } from './proposals/booking-resolver.ts';
+import { buildProposalInputs } from './proposals/build-proposal-inputs.ts';
+import { checkAgainstSources } from './proposals/check-against-sources.ts';
+import { mergeBookings, supplementBookings } from './proposals/merge-bookings.ts';
+import type { ResolvedBooking } from './proposals/resolved-booking.ts';
 import type { Confirmation } from './files/read-document.ts';
 import { UnpackPool } from './files/unpack-pool.ts';
 import { formatReply, type FileOutcome } from './format-reply.ts';
@@ -30,7 +30,7 @@ export interface BookingImportRequest {
 
 export interface BookingImportResult {
   text: string;
-  drafts: ProposalDraft[];
+  proposalInputs: ProposalInput[];
 }
 
 interface SourceFile extends MediaFile {
@@ -72,10 +72,10 @@ export class BookingImportService {
     if (request.attachmentIds.length === 0 && bookings.length === 0) {
       return undefined;
     }
-    const result = buildDrafts(mergeBookings(bookings).sort(compareStartDates), plan);
+    const result = buildProposalInputs(mergeBookings(bookings).sort(compareStartDates), plan);
     return {
       text: formatReply(result, outcomes, plan),
-      drafts: result.drafts.slice(0, MAX_PROPOSALS_PER_REPLY),
+      proposalInputs: result.proposalInputs.slice(0, MAX_PROPOSALS_PER_REPLY),
     };
   }
 

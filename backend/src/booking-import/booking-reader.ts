@@ -48,7 +48,7 @@ export interface ExtractedBooking extends Partial<BookingDetails> {
   printedText?: string;
   /** True for a format in which local times are often marked as UTC or with the sender's offset. */
   isOffsetUnreliable?: boolean;
-  /** Doubts about the reading, in the user's words. */
+  /** Parse warnings, in the user's words. */
   warnings?: string[];
 }
 

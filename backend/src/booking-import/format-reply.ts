@@ -1,7 +1,7 @@
 import { formatCount, MAX_PROPOSALS_PER_REPLY, type ProposalAction } from '@daybyday/core';
 import type { TripDates } from './booking-reader.ts';
-import type { DraftResult } from './drafts/build-drafts.ts';
-import { countDaysOutside } from './drafts/resolve-dates.ts';
+import type { DraftResult } from './proposals/build-proposal-inputs.ts';
+import { countDaysOutside } from './proposals/resolve-dates.ts';
 
 export interface FileOutcome {
   fileName: string;
@@ -25,15 +25,15 @@ function describeFile({ fileName, hasBookings, problems }: FileOutcome, fileCoun
 }
 
 function describeDrafts(
-  { drafts, unchangedCount, unknownCancellationCount }: DraftResult,
+  { proposalInputs, unchangedCount, unknownCancellationCount }: DraftResult,
   trip: TripDates,
 ): (string | false)[] {
   const counts = NOUN_BY_ACTION.flatMap(([action, noun]) => {
-    const count = drafts.filter((draft) => draft.action === action).length;
+    const count = proposalInputs.filter((proposalInput) => proposalInput.action === action).length;
     return count > 0 ? [formatCount(count, noun)] : [];
   });
   const unchangedSubject =
-    drafts.length === 0
+    proposalInputs.length === 0
       ? 'This booking is'
       : `${formatCount(unchangedCount, 'other')} ${unchangedCount === 1 ? 'is' : 'are'}`;
   return [
@@ -41,11 +41,11 @@ function describeDrafts(
     unchangedCount > 0 && `${unchangedSubject} already in your trip.`,
     unknownCancellationCount > 0 &&
       "This cancels a booking that isn't in your trip, so there is nothing to remove.",
-    drafts.some(({ candidateDates }) => candidateDates) &&
+    proposalInputs.some(({ candidateDates }) => candidateDates) &&
       'A date can be read in two ways, so choose the right one.',
-    drafts.some(({ date }) => date && countDaysOutside(date, trip) > 0) &&
+    proposalInputs.some(({ date }) => date && countDaysOutside(date, trip) > 0) &&
       'A date is outside your trip: extend the trip or choose a day.',
-    drafts.length > MAX_PROPOSALS_PER_REPLY &&
+    proposalInputs.length > MAX_PROPOSALS_PER_REPLY &&
       `Here are the first ${MAX_PROPOSALS_PER_REPLY}. Apply them, then send the booking again for the rest.`,
   ];
 }

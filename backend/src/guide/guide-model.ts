@@ -1,4 +1,4 @@
-import type { GuideResponse, MonthlyClimate, Place, ProposalDraft, TripPlan } from '@daybyday/core';
+import type { GuideResponse, MonthlyClimate, Place, ProposalInput, TripPlan } from '@daybyday/core';
 import type { BookingReader } from '../booking-import/booking-reader.ts';
 import type { GuideTools } from './guide-tools.ts';
 
@@ -27,7 +27,7 @@ export interface GuideModelRequest extends GuideContext {
 
 export interface GuideReply {
   text: string;
-  drafts: ProposalDraft[];
+  proposalInputs: ProposalInput[];
   /** Set if the reply is part of a draft that has days left. */
   nextDayIndex?: number | null;
 }

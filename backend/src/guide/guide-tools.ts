@@ -10,17 +10,17 @@ import {
   type GazetteerPlace,
   type PlaceCategory,
   type PlaceReference,
-  type ProposalDraft,
+  type ProposalInput,
   type Stop,
   type TripPlan,
   type ValidationResult,
 } from '@daybyday/core';
 import type { PlacesService } from '../places/places.service.ts';
-import { buildMoveDraft } from './planning/build-move-draft.ts';
+import { buildMoveInput } from './planning/build-move-input.ts';
 import { assessDayLoad, type DayLoad } from './planning/day-load.ts';
 import { findSlot, type SlotResult } from './planning/find-slot.ts';
-import { listEvictionDrafts, listFixDrafts } from './planning/fix-issue.ts';
-import { matchDraftPlaces, matchPlace } from './planning/match-places.ts';
+import { listRemovalProposals, listFixProposals } from './planning/fix-issue.ts';
+import { matchInputPlaces, matchPlace } from './planning/match-places.ts';
 import { planDays, type PlanDaysRequest, type PlannedDays } from './planning/plan-days.ts';
 import { rankDays } from './planning/rank-days.ts';
 import {
@@ -43,7 +43,7 @@ export class GuideTools {
     this.plan = gazetteer.plan;
   }
 
-  /** Forgives prefixes and typos, and prefers places near where that day is spent. */
+  /** Matches word prefixes and one typo per word, and prefers places near where that day is spent. */
   searchPlaces(query: string, dayIndex = 0): Promise<GazetteerPlace[]> {
     const near = this.gazetteer.findLocation(dayIndex);
     const { date } = this.plan.days[dayIndex];
@@ -90,23 +90,26 @@ export class GuideTools {
   }
 
   /** Takes one unbooked visit off the day. */
-  lightenDay(dayIndex: number): Promise<ProposalDraft[]> {
-    return listEvictionDrafts(this.gazetteer, this.plan.days[dayIndex].events);
+  reduceDayLoad(dayIndex: number): Promise<ProposalInput[]> {
+    return listRemovalProposals(this.gazetteer, this.plan.days[dayIndex].events);
   }
 
-  /** Returns no draft if no better order exists, or if it needs more cards than a reply has. */
-  optimizeDay(dayIndex: number): { drafts: ProposalDraft[]; savedMinutes: number } {
+  /** Returns no proposal if no better order exists, or if it needs more cards than a reply has. */
+  optimizeDay(dayIndex: number): { proposalInputs: ProposalInput[]; savedMinutes: number } {
     const optimization = optimizeDay(this.gazetteer.state, this.plan.days[dayIndex].id);
     const { moves = [], savedMinutes = 0 } = optimization ?? {};
-    const drafts = moves.map(({ event, after }) =>
-      buildMoveDraft(event, after, 'Part of the shorter route.'),
+    const proposalInputs = moves.map(({ event, after }) =>
+      buildMoveInput(event, after, 'Part of the shorter route.'),
     );
-    return { drafts: drafts.length > MAX_PROPOSALS_PER_REPLY ? [] : drafts, savedMinutes };
+    return {
+      proposalInputs: proposalInputs.length > MAX_PROPOSALS_PER_REPLY ? [] : proposalInputs,
+      savedMinutes,
+    };
   }
 
   /** Fixes the issues in turn, each on the plan that the fixes before it leave. */
-  async fixIssues(issueIds: readonly string[]): Promise<ProposalDraft[]> {
-    const drafts: ProposalDraft[] = [];
+  async fixIssues(issueIds: readonly string[]): Promise<ProposalInput[]> {
+    const proposalInputs: ProposalInput[] = [];
     const openIssueIds = new Set(issueIds);
     let { gazetteer } = this;
     for (let stepCount = 0; stepCount < MAX_PROPOSALS_PER_REPLY; stepCount++) {
@@ -114,26 +117,26 @@ export class GuideTools {
       if (!issue) {
         break;
       }
-      const stepDrafts = await listFixDrafts(gazetteer, issue);
-      const result = await this.validateProposals([...drafts, ...stepDrafts]);
-      if (stepDrafts.length === 0 || result.discardedDrafts.length > 0) {
+      const stepDrafts = await listFixProposals(gazetteer, issue);
+      const result = await this.validateProposals([...proposalInputs, ...stepDrafts]);
+      if (stepDrafts.length === 0 || result.discardedInputs.length > 0) {
         openIssueIds.delete(issue.id);
       } else {
-        drafts.push(...stepDrafts);
+        proposalInputs.push(...stepDrafts);
         const state = projectProposals(this.gazetteer.state, result.proposals);
         gazetteer = new TripGazetteer(this.places, state);
       }
     }
-    return drafts;
+    return proposalInputs;
   }
 
   async validateProposals(
-    drafts: readonly ProposalDraft[],
+    proposalInputs: readonly ProposalInput[],
     messageId = createId(),
     groupId = messageId,
   ): Promise<ValidationResult> {
     const { state } = this.gazetteer;
-    const gazetteerMatches = await matchDraftPlaces(this.places, this.gazetteer, drafts);
-    return validateProposals(drafts, { state, gazetteerMatches, messageId, groupId });
+    const gazetteerMatches = await matchInputPlaces(this.places, this.gazetteer, proposalInputs);
+    return validateProposals(proposalInputs, { state, gazetteerMatches, messageId, groupId });
   }
 }

@@ -48,29 +48,31 @@ export class GuideService {
     const state = await this.tripStore.readState(tripId);
     assertRole(state, authorId, 'editor');
     assertDayIndex(state, draftFromDayIndex);
-    const draft = await this.conversations.getDraftProgress(request, draftFromDayIndex);
-    if (draft.storedReply && request.text === '') {
-      return draft.storedReply;
+    const proposalInput = await this.conversations.getDraftProgress(request, draftFromDayIndex);
+    if (proposalInput.storedReply && request.text === '') {
+      return proposalInput.storedReply;
     }
-    return this.quota.runWithinQuota(authorId, () => this.createReply(request, state, draft));
+    return this.quota.runWithinQuota(authorId, () =>
+      this.createReply(request, state, proposalInput),
+    );
   }
 
   private async createReply(
     request: AuthoredRequest,
     state: TripState,
-    draft: DraftProgress,
+    proposalInput: DraftProgress,
   ): Promise<GuideResponse> {
     const { tripId, authorId, text, attachmentIds, signal } = request;
     const requestedAt = new Date();
     const id = createId();
-    const { groupId = id, earlierProposals } = draft;
+    const { groupId = id, earlierProposals } = proposalInput;
     const context = await this.contextService.loadContext(
       projectProposals(state, earlierProposals),
     );
     const reply =
       (await this.importBookings(request, state)) ??
-      (await this.askModel({ ...request, text: text || draft.initialText }, context));
-    const validation = await context.tools.validateProposals(reply.drafts, id, groupId);
+      (await this.askModel({ ...request, text: text || proposalInput.initialText }, context));
+    const validation = await context.tools.validateProposals(reply.proposalInputs, id, groupId);
     if (signal.aborted) {
       throw new ApiException('guide_unavailable', 'The request was aborted', signal.reason);
     }
@@ -83,7 +85,7 @@ export class GuideService {
       userText: text,
       attachmentIds,
       requestedAt,
-      text: addDiscardNote(reply.text, validation.discardedDrafts.length),
+      text: addDiscardNote(reply.text, validation.discardedInputs.length),
       proposals: validation.proposals,
       nextDayIndex: reply.nextDayIndex ?? null,
       createdAt: new Date(),

@@ -2,7 +2,7 @@ import { createTextSchema, MAX_PROPOSALS_PER_REPLY } from '@daybyday/core';
 import type { GuideModelRequest, GuideReply } from './guide-model.ts';
 
 const MAX_REPLY_LENGTH = 8_000;
-/** Bounds the gazetteer look-ups, and leaves spares for the drafts that validation discards. */
+/** Bounds the gazetteer look-ups, and leaves spares for the inputs that validation discards. */
 const MAX_DRAFTS = 2 * MAX_PROPOSALS_PER_REPLY;
 
 const replyTextSchema = createTextSchema(MAX_REPLY_LENGTH).min(1);
@@ -16,7 +16,7 @@ export function normalizeReply(reply: GuideReply, request: GuideModelRequest): G
   return {
     text: replyTextSchema.parse(reply.text),
     // A draft only adds: the events of its earlier replies are not in the stored trip.
-    drafts: reply.drafts
+    proposalInputs: reply.proposalInputs
       .filter(({ action }) => draftFromDayIndex === undefined || action === 'add')
       .slice(0, MAX_DRAFTS),
     nextDayIndex: hasNextDay ? nextDayIndex : null,

@@ -1,6 +1,6 @@
-import type { Entity } from '@daybyday/core';
+import type { Entity, RecordByEntity } from '@daybyday/core';
 import { getTableColumns, getTableName } from 'drizzle-orm';
-import type { PgTable } from 'drizzle-orm/pg-core';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import * as tables from './trip-records.table.ts';
 import { trips } from './trips.table.ts';
 
@@ -27,17 +27,25 @@ function describeTable(table: PgTable): RecordTable {
   return { tableName: getTableName(table), columns };
 }
 
-/** The record reader and writer derive their SQL from this, so a new column needs no new query. */
-export const RECORD_TABLES: Record<Entity, RecordTable> = {
-  trip: describeTable(trips),
-  day: describeTable(tables.days),
-  place: describeTable(tables.tripPlaces),
-  event: describeTable(tables.events),
-  booking: describeTable(tables.bookings),
-  packingItem: describeTable(tables.packingItems),
-  expense: describeTable(tables.expenses),
-  photo: describeTable(tables.photos),
-  comment: describeTable(tables.comments),
-  attachment: describeTable(tables.attachments),
-  tripMember: describeTable(tables.tripMembers),
+/** A trip's own row has no `tripId`. */
+type TableWithFields<E extends Entity> = PgTable &
+  Record<Exclude<keyof RecordByEntity[E], 'tripId'>, PgColumn>;
+
+const TABLES: { [E in Entity]: TableWithFields<E> } = {
+  trip: trips,
+  day: tables.days,
+  place: tables.tripPlaces,
+  event: tables.events,
+  booking: tables.bookings,
+  packingItem: tables.packingItems,
+  expense: tables.expenses,
+  photo: tables.photos,
+  comment: tables.comments,
+  attachment: tables.attachments,
+  tripMember: tables.tripMembers,
 };
+
+/** The record reader and writer derive their SQL from this, so a new column needs no new query. */
+export const RECORD_TABLES = Object.fromEntries(
+  Object.entries(TABLES).map(([entity, table]) => [entity, describeTable(table)]),
+) as Record<Entity, RecordTable>;

@@ -10,7 +10,7 @@ const CANNED_EVENTS = [
 export function buildCannedReply({ plan }: GuideModelRequest): GuideReply {
   return {
     text: 'Here are three ideas.',
-    drafts: CANNED_EVENTS.map((event) => ({
+    proposalInputs: CANNED_EVENTS.map((event) => ({
       action: 'add',
       date: plan.startDate,
       event,

@@ -2,7 +2,7 @@ import type { TripInput } from '@daybyday/core/test/build-trip';
 import { vi } from 'vitest';
 import { BookingImportService } from '../../src/booking-import/booking-import.service.ts';
 import type { BookingReader, ExtractedBooking } from '../../src/booking-import/booking-reader.ts';
-import { BookingResolver } from '../../src/booking-import/drafts/booking-resolver.ts';
+import { BookingResolver } from '../../src/booking-import/proposals/booking-resolver.ts';
 import { UnpackPool } from '../../src/booking-import/files/unpack-pool.ts';
 import { MediaService } from '../../src/media/media.service.ts';
 import { PlacesService } from '../../src/places/places.service.ts';

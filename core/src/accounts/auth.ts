@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { GuideResponse } from '../proposals/index.ts';
-import { createTextSchema, type TripPullResponse } from '../schemas/index.ts';
+import { createTextSchema, type TripPullResponse, attachInputError } from '../schemas/index.ts';
 
 export const AUTH_PROVIDERS = ['apple', 'google', 'email'] as const;
 export type AuthProvider = (typeof AUTH_PROVIDERS)[number];
@@ -34,26 +34,25 @@ export const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
-  .max(254, 'That address is too long')
-  .regex(z.regexes.html5Email, 'Enter an email address like name@example.com')
-  .regex(/@.+\./, 'Enter an email address like name@example.com');
+  .max(254, { abort: true })
+  .refine(
+    (email) => z.regexes.html5Email.test(email) && /@.+\./.test(email),
+    attachInputError({ code: 'invalid_email' }),
+  );
 
-const passwordSchema = z
-  .string()
-  .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters`)
-  .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters`);
+const passwordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
 
 /** An emailed code, or a pasted invite link. Letter case, spaces and hyphens are ignored. */
 export const codeSchema = z
   .string()
-  .max(300, 'Enter the code from the email')
+  .max(300)
   .overwrite((code) =>
     (/(?:[?&]code=|\/join\/)([\w-]+)/i.exec(code)?.[1] ?? code)
       .normalize('NFKC')
       .replace(/[^a-z\d]/gi, '')
       .toUpperCase(),
   )
-  .min(1, 'Enter the code from the email');
+  .refine((code) => code !== '', attachInputError({ code: 'invalid_emailed_code' }));
 
 const displayNameSchema = createTextSchema(MAX_DISPLAY_NAME_LENGTH);
 const tokenSchema = createTextSchema(8_192).min(1);
@@ -98,6 +97,9 @@ export type PasswordResetRequest = z.infer<typeof passwordResetSchema>;
 
 /** `PATCH /users/me`. */
 export const userUpdateSchema = z.object({
-  displayName: displayNameSchema.min(1, 'Enter your name'),
+  displayName: displayNameSchema.refine(
+    (name) => name !== '',
+    attachInputError({ code: 'display_name_required' }),
+  ),
 });
 export type UserUpdateRequest = z.infer<typeof userUpdateSchema>;

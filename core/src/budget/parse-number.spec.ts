@@ -29,18 +29,18 @@ describe.each(['.', ','])(
     });
 
     it.each([
-      ['', 'EUR', 'as a number'],
-      ['ten', 'EUR', 'as a number'],
-      ['-5', 'EUR', 'as a number'],
-      ['1e3', 'EUR', 'as a number'],
-      ['1.2.3', 'EUR', 'as a number'],
-      ['$45', 'EUR', 'in EUR'],
-      ['0', 'EUR', 'above zero'],
-      ['12.3456', 'EUR', 'at most 2 decimals'],
-      ['15.5', 'JPY', 'no decimals'],
-      ['99999999999999', 'EUR', 'too large'],
-    ])('refuses %j in %s', (text, currency, cause) => {
-      expect(parseAmount(text, currency, separator).message).toContain(cause);
+      ['', 'EUR', 'unreadable_amount'],
+      ['ten', 'EUR', 'unreadable_amount'],
+      ['-5', 'EUR', 'unreadable_amount'],
+      ['1e3', 'EUR', 'unreadable_amount'],
+      ['1.2.3', 'EUR', 'unreadable_amount'],
+      ['$45', 'EUR', 'unreadable_amount'],
+      ['0', 'EUR', 'number_not_positive'],
+      ['12.3456', 'EUR', 'too_many_decimals'],
+      ['15.5', 'JPY', 'too_many_decimals'],
+      ['99999999999999', 'EUR', 'amount_too_large'],
+    ])('refuses %j in %s', (text, currency, expectedCode) => {
+      expect(parseAmount(text, currency, separator).error.code).toBe(expectedCode);
     });
   },
 );
@@ -57,7 +57,11 @@ describe('parseExchangeRate', () => {
   });
 
   it('names both readings of an ambiguous rate', () => {
-    expect(parseExchangeRate('1,085', '.').message).toBe('Is that 1085 or 1.085? Type it that way');
+    expect(parseExchangeRate('1,085', '.').error).toEqual({
+      code: 'ambiguous_number',
+      integerText: '1085',
+      fractionText: '1.085',
+    });
   });
 
   it('refuses zero', () => {

@@ -1,9 +1,8 @@
 import { MAX_AMOUNT_MINOR } from '../limits.ts';
-import { expenseFieldsSchema } from '../schemas/index.ts';
+import { expenseFieldsSchema, type InputError, type InvalidInput } from '../schemas/index.ts';
 import { convertToMinorUnits, getCurrencyExponent } from './currencies.ts';
 
-/** `message` is in the user's words. */
-export type ParsedNumber = { status: 'ok'; value: number } | { status: 'invalid'; message: string };
+export type ParsedNumber = { status: 'ok'; value: number } | InvalidInput;
 
 export type DecimalSeparator = '.' | ',';
 
@@ -37,8 +36,8 @@ function listReadings(text: string): Reading[] {
   });
 }
 
-function createInvalidResult(message: string): ParsedNumber {
-  return { status: 'invalid', message };
+function createInvalidResult(error: InputError): ParsedNumber {
+  return { status: 'invalid', error };
 }
 
 /** "1,500" has two readings. It is a fraction if it uses the device's separator, else ambiguous. */
@@ -48,11 +47,15 @@ function chooseReading(readings: Reading[], deviceSeparator: DecimalSeparator): 
   );
   if (smallest.value !== largest.value && smallest.decimalSeparator !== deviceSeparator) {
     const fractionText = String(smallest.value).replace('.', deviceSeparator);
-    return createInvalidResult(`Is that ${largest.value} or ${fractionText}? Type it that way`);
+    return createInvalidResult({
+      code: 'ambiguous_number',
+      integerText: String(largest.value),
+      fractionText,
+    });
   }
   return smallest.value > 0
     ? { status: 'ok', value: smallest.value }
-    : createInvalidResult('Enter a number above zero');
+    : createInvalidResult({ code: 'number_not_positive' });
 }
 
 /** Removes the code or the symbol of `currency`. Another currency's symbol stays, and is refused. */
@@ -73,7 +76,7 @@ export function parseAmount(
 ): ParsedNumber {
   const readings = listReadings(removeCurrencyAffix(normalizeDigits(text), currency));
   if (readings.length === 0) {
-    return createInvalidResult(`Enter the amount in ${currency} as a number`);
+    return createInvalidResult({ code: 'unreadable_amount', currency });
   }
   const exponent = getCurrencyExponent(currency);
   const possibleReadings = readings.filter(
@@ -81,9 +84,7 @@ export function parseAmount(
       decimalCount <= exponent || (readings.length === 1 && Number.isInteger(value)),
   );
   if (possibleReadings.length === 0) {
-    return createInvalidResult(
-      `${currency} amounts have ${exponent === 0 ? 'no' : `at most ${exponent}`} decimals`,
-    );
+    return createInvalidResult({ code: 'too_many_decimals', currency, maxDecimalCount: exponent });
   }
   const result = chooseReading(possibleReadings, deviceSeparator);
   if (result.status === 'invalid') {
@@ -92,7 +93,7 @@ export function parseAmount(
   const value = convertToMinorUnits(result.value, currency);
   return value <= MAX_AMOUNT_MINOR
     ? { status: 'ok', value }
-    : createInvalidResult('That amount is too large');
+    : createInvalidResult({ code: 'amount_too_large' });
 }
 
 export function parseExchangeRate(text: string, deviceSeparator: DecimalSeparator): ParsedNumber {
@@ -101,5 +102,5 @@ export function parseExchangeRate(text: string, deviceSeparator: DecimalSeparato
   );
   return readings.length > 0
     ? chooseReading(readings, deviceSeparator)
-    : createInvalidResult('Enter the rate as a number above zero');
+    : createInvalidResult({ code: 'unreadable_rate' });
 }

@@ -7,7 +7,7 @@ import {
   type LocalTime,
   type WallClock,
 } from '../time/index.ts';
-import { DEFAULT_TEXT_FORMATTERS } from '../trip-check/index.ts';
+import { formatDuration } from '../format-text.ts';
 import { isJourney } from '../travel/index.ts';
 import { EventBatch } from '../events/event-batch.ts';
 import { hasProvisionalZone } from '../events/mutable-event.ts';
@@ -65,7 +65,7 @@ export const EMPTY_BOOKING_VALUES: BookingFormValues = {
 };
 
 export function formatDurationText(minutes: number): string {
-  return minutes === 0 ? '' : DEFAULT_TEXT_FORMATTERS.formatDuration(minutes);
+  return minutes === 0 ? '' : formatDuration(minutes);
 }
 
 /** Returns the day `dayId` or, if a date change has removed it, the nearest remaining day. */

@@ -35,12 +35,15 @@ it.each([
 });
 
 it.each(['soon', '-5', '1.5', '1 30', '1:3', '1:75', '2 days', '1-2 h', 'h', '9'.repeat(100)])(
-  'gives examples for the unreadable "%s"',
+  'refuses the unreadable "%s"',
   (text) => {
-    expect(parseDuration(text).message).toBe('Write it like 45 min, 1h30 or 1.5 h');
+    expect(parseDuration(text).error).toEqual({ code: 'unreadable_duration' });
   },
 );
 
 it('does not guess whether a fraction is a decimal or minutes', () => {
-  expect(parseDuration('1.30 h').message).toBe('This can be read in two ways. Write it like 1h30');
+  expect(parseDuration('1.30 h').error).toEqual({
+    code: 'ambiguous_duration',
+    suggestedText: '1h30',
+  });
 });

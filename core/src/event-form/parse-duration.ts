@@ -1,7 +1,6 @@
-export type DurationResult =
-  | { status: 'ok'; minutes: number }
-  /** `message` is in the user's words. */
-  | { status: 'invalid'; message: string };
+import type { InvalidInput } from '../schemas/index.ts';
+
+export type DurationResult = { status: 'ok'; minutes: number } | InvalidInput;
 
 const MAX_TEXT_LENGTH = 40;
 const FRACTION_DIGITS: Record<string, string> = { '¼': '.25', '½': '.5', '¾': '.75' };
@@ -31,12 +30,12 @@ export function parseDuration(text: string): DurationResult {
     normalizedText.length <= MAX_TEXT_LENGTH &&
     (CLOCK_PATTERN.exec(normalizedText) ?? UNIT_PATTERN.exec(normalizedText));
   if (!match) {
-    return { status: 'invalid', message: 'Write it like 45 min, 1h30 or 1.5 h' };
+    return { status: 'invalid', error: { code: 'unreadable_duration' } };
   }
   const [, hoursText = '', minutesText = ''] = match;
   if (AMBIGUOUS_FRACTION.test(hoursText)) {
-    const message = `This can be read in two ways. Write it like ${hoursText.replace('.', 'h')}`;
-    return { status: 'invalid', message };
+    const suggestedText = hoursText.replace('.', 'h');
+    return { status: 'invalid', error: { code: 'ambiguous_duration', suggestedText } };
   }
   return { status: 'ok', minutes: Math.round(Number(hoursText) * 60) + Number(minutesText) };
 }

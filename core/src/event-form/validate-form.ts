@@ -1,35 +1,49 @@
 import { z } from 'zod';
-import { bookingFieldsSchema, eventFieldsSchema } from '../schemas/index.ts';
+import {
+  attachInputError,
+  bookingFieldsSchema,
+  eventFieldsSchema,
+  getInputError,
+  type InputError,
+} from '../schemas/index.ts';
 import { computeStraightDistanceM, isJourney } from '../travel/index.ts';
 import { parseDuration } from './parse-duration.ts';
 import { computeEventTiming } from './form-timing.ts';
-import { formatDurationText, type EventFormContext, type EventFormValues } from './form-values.ts';
+import { type EventFormContext, type EventFormValues } from './form-values.ts';
 
-type FormErrors = Partial<Record<keyof EventFormValues, string>>;
+type FormErrors = Partial<Record<keyof EventFormValues, InputError>>;
 
 /** 1,500 km/h, which no airliner averages. */
 const MAX_METERS_PER_MINUTE = 25_000;
 
-function findSchemaError(schema: z.ZodType, value: unknown): string | undefined {
-  return schema.safeParse(value).error?.issues[0].message;
+function findSchemaError(schema: z.ZodType, value: unknown): InputError | undefined {
+  const issue = schema.safeParse(value).error?.issues[0];
+  return issue && getInputError(issue);
 }
 
-function findDurationError(durationText: string): string | undefined {
+function findLengthError(durationMin: number): InputError | undefined {
+  return eventFieldsSchema.shape.durationMin.validate(durationMin)
+    ? undefined
+    : { code: 'duration_too_long' };
+}
+
+function findDurationError(durationText: string): InputError | undefined {
   const result = parseDuration(durationText);
-  return result.status === 'ok'
-    ? findSchemaError(eventFieldsSchema.shape.durationMin, result.minutes)
-    : result.message;
+  return result.status === 'ok' ? findLengthError(result.minutes) : result.error;
 }
 
 /** Without the distance check, the arrival time of a 26-hour journey would read as 2 hours. */
-function findArrivalError(context: EventFormContext, values: EventFormValues): string | undefined {
+function findArrivalError(
+  context: EventFormContext,
+  values: EventFormValues,
+): InputError | undefined {
   const { place, endPlace, arrivalTime } = values;
   const { durationMin } = computeEventTiming(context, values);
   const distanceM = place && endPlace ? computeStraightDistanceM(place, endPlace) : 0;
   if (arrivalTime !== null && distanceM > durationMin * MAX_METERS_PER_MINUTE) {
-    return `${formatDurationText(durationMin)} is too short for this distance. Check the times, or add each leg of a journey over 24 hours.`;
+    return { code: 'journey_too_fast', durationMin };
   }
-  return findSchemaError(eventFieldsSchema.shape.durationMin, durationMin);
+  return findLengthError(durationMin);
 }
 
 function findTimingErrors(context: EventFormContext, values: EventFormValues): FormErrors {
@@ -46,7 +60,7 @@ function findBookingErrors(values: EventFormValues): FormErrors {
     provider: findSchemaError(provider, values.provider),
     confirmationCode: findSchemaError(confirmationCode, values.confirmationCode),
     seat: findSchemaError(seat, values.seat),
-    checkOutTime: needsTime ? 'Choose a time' : undefined,
+    checkOutTime: needsTime ? { code: 'time_required' } : undefined,
   };
 }
 
@@ -61,9 +75,9 @@ export function createEventFormSchema(
       note: findSchemaError(eventFieldsSchema.shape.note, values.note),
       ...(values.isBooked && findBookingErrors(values)),
     };
-    for (const [fieldName, message] of Object.entries(errors)) {
-      if (message) {
-        refinement.addIssue({ code: 'custom', path: [fieldName], message });
+    for (const [fieldName, error] of Object.entries(errors)) {
+      if (error) {
+        refinement.addIssue({ code: 'custom', path: [fieldName], ...attachInputError(error) });
       }
     }
   });

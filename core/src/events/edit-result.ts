@@ -1,17 +1,8 @@
-import type { Op } from '../schemas/index.ts';
-
-export type RefusalReason =
-  | 'event_is_booked'
-  | 'booked_event_collision'
-  | 'past_midnight'
-  | 'invalid_dates'
-  | 'notes_too_long';
+import type { InputError, Op } from '../schemas/index.ts';
 
 export interface EditRefusal {
   status: 'refused';
-  reason: RefusalReason;
-  /** In the user's words. */
-  message: string;
+  error: InputError;
 }
 
 /** `ops` is empty when the edit changes nothing. */

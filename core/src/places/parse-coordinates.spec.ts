@@ -54,24 +54,24 @@ describe('parseCoordinates', () => {
   });
 
   it.each([
-    ['38,71', 'more than one way'],
-    ['38,7,9', 'more than one way'],
-    ['38 42 50 N', 'more than one way'],
-    [`38° 42' 50" N`, 'Paste a map link'],
-    ['151.2153, -33.8568', 'Latitude comes first'],
-    ['38.7, 190.2', 'Longitude must be'],
-    ['https://maps.app.goo.gl/AbCd123', 'no coordinates'],
-    ['geo:0,0?q=Lisbon', 'no coordinates'],
-    ['38.7 N, 9.1 S', 'Paste a map link'],
-    ['-38.7 N, 9.1 W', 'Paste a map link'],
-    [`38°72'N 9°08'W`, 'Paste a map link'],
-    ['38.7139', 'Paste a map link'],
-    ['Rua Augusta 24, 1100', 'Paste a map link'],
-    ['', 'Paste a map link'],
-  ])('explains why it rejects %j', (text, expectedMessage) => {
+    ['38,71', 'ambiguous_coordinates'],
+    ['38,7,9', 'ambiguous_coordinates'],
+    ['38 42 50 N', 'ambiguous_coordinates'],
+    [`38° 42' 50" N`, 'unreadable_coordinates'],
+    ['151.2153, -33.8568', 'latitude_out_of_range'],
+    ['38.7, 190.2', 'longitude_out_of_range'],
+    ['https://maps.app.goo.gl/AbCd123', 'link_without_coordinates'],
+    ['geo:0,0?q=Lisbon', 'link_without_coordinates'],
+    ['38.7 N, 9.1 S', 'unreadable_coordinates'],
+    ['-38.7 N, 9.1 W', 'unreadable_coordinates'],
+    [`38°72'N 9°08'W`, 'unreadable_coordinates'],
+    ['38.7139', 'unreadable_coordinates'],
+    ['Rua Augusta 24, 1100', 'unreadable_coordinates'],
+    ['', 'unreadable_coordinates'],
+  ])('explains why it rejects %j', (text, expectedCode) => {
     expect(parseCoordinates(text)).toEqual({
       status: 'invalid',
-      message: expect.stringContaining(expectedMessage),
+      error: { code: expectedCode },
     });
   });
 

@@ -1,10 +1,7 @@
-import type { Coordinates } from '../schemas/index.ts';
+import { type Coordinates, type InputError, type InvalidInput } from '../schemas/index.ts';
 import { findLinkCoordinates, isLink } from './parse-map-link.ts';
 
-export type CoordinatesResult =
-  | { status: 'ok'; coordinates: Coordinates }
-  /** `message` is in the user's words. */
-  | { status: 'invalid'; message: string };
+export type CoordinatesResult = { status: 'ok'; coordinates: Coordinates } | InvalidInput;
 
 interface Angle {
   degrees: number;
@@ -13,15 +10,6 @@ interface Angle {
 
 const MAX_LINK_LENGTH = 4_000;
 const MAX_PAIR_LENGTH = 120;
-
-const MESSAGES = {
-  unreadable: 'Paste a map link, or a latitude and longitude like 38.7139, -9.1335.',
-  ambiguous: 'These numbers can be read in more than one way. Write them like 38.7139, -9.1335.',
-  linkWithoutCoordinates:
-    'This link has no coordinates in it. Open it, press and hold the spot on the map, and copy the numbers shown.',
-  latitudeOutOfRange: 'Latitude comes first and must be between -90 and 90.',
-  longitudeOutOfRange: 'Longitude must be between -180 and 180.',
-};
 
 const NUMBER = String.raw`(\d+(?:[.,]\d+)?)`;
 /** Groups: axis label, hemisphere, sign, degrees, minutes, seconds, hemisphere. */
@@ -105,35 +93,37 @@ function listReadings(text: string): Coordinates[] {
   return Array.from(readingByKey.values());
 }
 
-function createFailure(cause: keyof typeof MESSAGES): CoordinatesResult {
-  return { status: 'invalid', message: MESSAGES[cause] };
+function createFailure(error: InputError): CoordinatesResult {
+  return { status: 'invalid', error };
 }
 
 function validateRange(coordinates: Coordinates): CoordinatesResult {
   if (Math.abs(coordinates.lat) > 90) {
-    return createFailure('latitudeOutOfRange');
+    return createFailure({ code: 'latitude_out_of_range' });
   }
   return Math.abs(coordinates.lng) > 180
-    ? createFailure('longitudeOutOfRange')
+    ? createFailure({ code: 'longitude_out_of_range' })
     : { status: 'ok', coordinates };
 }
 
 /** Reads decimal degrees, degrees with minutes and seconds, or a map link. */
 export function parseCoordinates(text: string): CoordinatesResult {
   if (text.length > MAX_LINK_LENGTH) {
-    return createFailure('unreadable');
+    return createFailure({ code: 'unreadable_coordinates' });
   }
   if (isLink(text)) {
     const coordinates = findLinkCoordinates(text);
-    return coordinates ? validateRange(coordinates) : createFailure('linkWithoutCoordinates');
+    return coordinates
+      ? validateRange(coordinates)
+      : createFailure({ code: 'link_without_coordinates' });
   }
   const pairText = normalizeText(text);
   const readings = pairText.length > MAX_PAIR_LENGTH ? [] : listReadings(pairText);
   if (readings.length === 0) {
-    return createFailure('unreadable');
+    return createFailure({ code: 'unreadable_coordinates' });
   }
   const mayBeOneAngle = parseAngle(pairText) !== null;
   return readings.length > 1 || mayBeOneAngle
-    ? createFailure('ambiguous')
+    ? createFailure({ code: 'ambiguous_coordinates' })
     : validateRange(readings[0]);
 }

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { applyCards, buildAddDraft, buildCards } from '../../test/build-proposals.ts';
+import { applyCards, buildAddInput, buildCards } from '../../test/build-proposals.ts';
 import { buildTripState, commitOps, tryUndo } from '../../test/build-trip.ts';
 import { summarizeDay } from '../../test/plan-summary.ts';
 import { buildCreateOp, type TripState } from '../change-sets/index.ts';
@@ -7,12 +7,12 @@ import { createId } from '../create-id.ts';
 import { buildUpdateEventOps } from '../events/index.ts';
 import { getTripPlan, listPlanEvents } from '../plan/index.ts';
 import { buildApplyOps } from './apply-cards.ts';
-import type { ProposalDraft } from './proposal.ts';
+import type { ProposalInput } from './proposal.ts';
 
 const eventId = createId();
 const state = buildTripState({ events: [{ id: eventId, title: 'Museum', startTime: '14:00' }] });
-const move: ProposalDraft = { action: 'move', eventId, date: '2027-06-04', reason: '' };
-const removal: ProposalDraft = { action: 'remove', eventId, reason: '' };
+const move: ProposalInput = { action: 'move', eventId, date: '2027-06-04', reason: '' };
+const removal: ProposalInput = { action: 'remove', eventId, reason: '' };
 
 function summarizeDays(tripState: TripState) {
   return getTripPlan(tripState).days.map(summarizeDay);
@@ -21,7 +21,7 @@ function summarizeDays(tripState: TripState) {
 describe('buildApplyOps', () => {
   it('applies only the approved cards', () => {
     const cards = [
-      ...buildCards(state, [buildAddDraft()]),
+      ...buildCards(state, [buildAddInput()]),
       ...buildCards(state, [move], 'rejected'),
       ...buildCards(state, [removal], 'pending'),
     ];
@@ -33,13 +33,13 @@ describe('buildApplyOps', () => {
   });
 
   it('builds no op for cards that are already applied', () => {
-    const cards = buildCards(state, [buildAddDraft(), move]);
+    const cards = buildCards(state, [buildAddInput(), move]);
 
     expect(buildApplyOps(applyCards(state, cards).state, cards)).toEqual([]);
   });
 
   it('applies the same cards again after Undo', () => {
-    const addition = buildAddDraft({}, { place: { name: 'Castle' }, booking: { seat: '4A' } });
+    const addition = buildAddInput({}, { place: { name: 'Castle' }, booking: { seat: '4A' } });
     const cards = buildCards(state, [addition, move]);
     const commit = applyCards(state, cards);
     const undo = tryUndo(commit.state, commit);
@@ -61,13 +61,13 @@ describe('buildApplyOps', () => {
   });
 
   it('skips a card with an unresolved place', () => {
-    const cards = buildCards(state, [buildAddDraft({}, { place: { name: 'Nowhere' } })]);
+    const cards = buildCards(state, [buildAddInput({}, { place: { name: 'Nowhere' } })]);
 
     expect(buildApplyOps(state, cards)).toEqual([]);
   });
 
   it('combines the changes of two replies to one event', () => {
-    const update: ProposalDraft = { ...removal, action: 'update', event: { title: 'Tiles' } };
+    const update: ProposalInput = { ...removal, action: 'update', event: { title: 'Tiles' } };
     const cards = [...buildCards(state, [move]), ...buildCards(state, [update])];
 
     expect(summarizeDays(applyCards(state, cards).state)).toEqual([[], ['14:00 Tiles'], []]);
@@ -80,15 +80,15 @@ describe('buildApplyOps', () => {
   });
 
   it('puts an event on the chosen day', () => {
-    const draft = buildAddDraft({}, { date: undefined, candidateDates: ['2027-06-05'] });
-    const cards = buildCards(state, [draft], 'approved', { date: '2027-06-05' });
+    const proposalInput = buildAddInput({}, { date: undefined, candidateDates: ['2027-06-05'] });
+    const cards = buildCards(state, [proposalInput], 'approved', { date: '2027-06-05' });
 
     expect(summarizeDays(applyCards(state, cards).state)[2]).toEqual(['10:00 Walk']);
   });
 
   it('extends the trip to an earlier date and keeps the other events on theirs', () => {
-    const draft = buildAddDraft({}, { date: '2027-06-02' });
-    const cards = buildCards(state, [draft], 'approved', { shouldExtendTrip: true });
+    const proposalInput = buildAddInput({}, { date: '2027-06-02' });
+    const cards = buildCards(state, [proposalInput], 'approved', { shouldExtendTrip: true });
 
     const days = summarizeDays(applyCards(state, cards).state);
 
@@ -99,7 +99,7 @@ describe('buildApplyOps', () => {
     const sourceFileId = createId();
     const upload = commitOps(state, [buildCreateOp(state, 'attachment', sourceFileId, {})]);
     const legs = ['08:00', '18:00'].map((startTime) =>
-      buildAddDraft({ startTime }, { booking: { sourceFileId } }),
+      buildAddInput({ startTime }, { booking: { sourceFileId } }),
     );
 
     it('keeps the file private by default', () => {

@@ -5,7 +5,7 @@ import type { PlanEvent } from '../plan/index.ts';
 import { eventFieldsSchema } from '../schemas/index.ts';
 import { isJourney } from '../travel/index.ts';
 import { summarizeEvent } from './event-summary.ts';
-import type { ProposalDraft, ProposalPayload, ProposedPlace } from './proposal.ts';
+import type { ProposalInput, ProposalPayload, ProposedPlace } from './proposal.ts';
 import { resolveReference, type GazetteerMatches } from './resolve-reference.ts';
 
 type PayloadPlaces = Pick<ProposalPayload, 'place' | 'endPlace' | 'unresolvedPlaceName'>;
@@ -17,15 +17,18 @@ function pickChangedPlace(
   return place && currentPlace && getPlaceKey(place) === getPlaceKey(currentPlace) ? null : place;
 }
 
-/** Resolves the places of `draft`, leaving out those that `target` already has. */
-export function resolveDraftPlaces(
+/** Resolves the places of `proposalInput`, leaving out those that `target` already has. */
+export function resolveInputPlaces(
   state: TripState,
   matches: GazetteerMatches,
-  draft: ProposalDraft,
+  proposalInput: ProposalInput,
   target?: PlanEvent,
 ): PayloadPlaces {
-  const type = draft.event?.type ?? target?.type ?? 'activity';
-  const references = [draft.place, isJourney({ type }) ? draft.endPlace : undefined];
+  const type = proposalInput.event?.type ?? target?.type ?? 'activity';
+  const references = [
+    proposalInput.place,
+    isJourney({ type }) ? proposalInput.endPlace : undefined,
+  ];
   const places = references.map((reference) =>
     reference ? resolveReference(state, matches, reference) : null,
   );
@@ -37,8 +40,11 @@ export function resolveDraftPlaces(
   };
 }
 
-export function buildAdditionPayload(draft: ProposalDraft, places: PayloadPlaces): ProposalPayload {
-  const { date = null, candidateDates, event = {}, booking } = draft;
+export function buildAdditionPayload(
+  proposalInput: ProposalInput,
+  places: PayloadPlaces,
+): ProposalPayload {
+  const { date = null, candidateDates, event = {}, booking } = proposalInput;
   const placeName = places.place?.name ?? places.unresolvedPlaceName;
   const title = event.title ?? eventFieldsSchema.shape.title.safeParse(placeName).data;
   return {
@@ -66,15 +72,18 @@ export function buildRemovalPayload(target: PlanEvent): ProposalPayload {
   };
 }
 
-/** Returns null if `draft` would leave `target` as it is. */
+/** Returns null if `proposalInput` would leave `target` as it is. */
 export function buildChangePayload(
-  draft: ProposalDraft,
+  proposalInput: ProposalInput,
   places: PayloadPlaces,
   target: PlanEvent,
 ): ProposalPayload | null {
-  const { candidateDates, date = candidateDates ? null : target.date } = draft;
-  const event = pickChanges(draft.event ?? {}, { ...target, startTimezone: target.startZone });
-  const booking = pickChanges(draft.booking ?? {}, target.booking);
+  const { candidateDates, date = candidateDates ? null : target.date } = proposalInput;
+  const event = pickChanges(proposalInput.event ?? {}, {
+    ...target,
+    startTimezone: target.startZone,
+  });
+  const booking = pickChanges(proposalInput.booking ?? {}, target.booking);
   const hasBookingChange = Object.keys(booking).length > 0;
   const hasChange =
     date !== target.date ||

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_ATTACHMENTS_PER_MESSAGE, MAX_GUIDE_MESSAGE_LENGTH, MAX_TRIP_DAYS } from '../limits.ts';
-import { createTextSchema, idSchema } from '../schemas/index.ts';
+import { attachInputError, createTextSchema, idSchema } from '../schemas/index.ts';
 import type { Proposal } from './proposal.ts';
 
 /** `POST /guide`. */
@@ -19,7 +19,7 @@ export const guideRequestSchema = z
   .refine(
     ({ text, attachmentIds, draftFromDayIndex }) =>
       text !== '' || attachmentIds.length > 0 || draftFromDayIndex !== undefined,
-    'Write a message or attach a file',
+    attachInputError({ code: 'message_required' }),
   );
 export type GuideRequest = z.infer<typeof guideRequestSchema>;
 

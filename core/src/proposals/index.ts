@@ -1,7 +1,6 @@
 export * from './apply-cards.ts';
 export { findCardBlocker, getCardDate, type CardBlocker } from './card-blocker.ts';
 export * from './guide-messages.ts';
-export * from './guide-prompts.ts';
 export * from './proposal-reviewer.ts';
 export * from './proposal.ts';
 export { getReferenceKey } from './resolve-reference.ts';

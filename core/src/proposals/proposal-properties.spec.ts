@@ -13,6 +13,7 @@ import {
   listNewOrWorseIssues,
   type TripIssue,
 } from '../trip-check/index.ts';
+import { describeIssue } from '../wording/index.ts';
 import { buildApplyOps } from './apply-cards.ts';
 import { ProposalReviewer } from './proposal-reviewer.ts';
 import { PROPOSAL_ACTIONS, type ProposalCard } from './proposal.ts';
@@ -38,7 +39,7 @@ const eventArbitrary = fc.record(
   },
   { requiredKeys: [] },
 );
-const draftArbitrary = fc.record(
+const inputArbitrary = fc.record(
   {
     action: fc.constantFrom('add', ...PROPOSAL_ACTIONS),
     eventIndex: fc.nat(6),
@@ -64,22 +65,22 @@ function findDate(state: TripState, dayOffset: number | undefined) {
 
 /** A random trip and the approved cards of `replyCount` random replies. */
 function createConversationArbitrary(replyCount: number) {
-  const replies = fc.array(fc.array(draftArbitrary, { minLength: 1, maxLength: 12 }), {
+  const replies = fc.array(fc.array(inputArbitrary, { minLength: 1, maxLength: 12 }), {
     minLength: replyCount,
     maxLength: replyCount,
   });
   const edits = fc.array(editArbitrary, { minLength: 6, maxLength: 20 });
-  return fc.tuple(edits, replies).map(([tripEdits, draftLists]) => {
+  return fc.tuple(edits, replies).map(([tripEdits, inputLists]) => {
     const state = tripEdits.reduce(
       (current, edit) => commitOps(current, buildRandomEditOps(current, edit)).state,
       buildTripState(),
     );
     const eventIds = Array.from(state.event.keys());
-    const cards = draftLists.flatMap((drafts) =>
+    const cards = inputLists.flatMap((proposalInputs) =>
       buildCards(
         state,
-        drafts.map(({ eventIndex, dayOffset, ...draft }) => ({
-          ...draft,
+        proposalInputs.map(({ eventIndex, dayOffset, ...proposalInput }) => ({
+          ...proposalInput,
           eventId: eventIds[eventIndex] ?? 'unknown',
           date: findDate(state, dayOffset),
           reason: '',
@@ -100,7 +101,7 @@ function getIssueKey({ kind, date, eventIds, excessMinutes }: TripIssue) {
   return JSON.stringify([kind, date, eventIds, excessMinutes]);
 }
 
-describe('arbitrary proposal drafts', () => {
+describe('arbitrary proposal inputs', () => {
   it('carry a warning for every issue that applying them creates', () => {
     const property = fc.property(createConversationArbitrary(1), ({ state, cards }) => {
       const expectedWarnings = listCreatedIssues(state, cards).map(

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { applyCards, buildAddDraft, buildCards } from '../../test/build-proposals.ts';
+import { applyCards, buildAddInput, buildCards } from '../../test/build-proposals.ts';
 import { buildTripState, commitOps } from '../../test/build-trip.ts';
 import { CATHEDRAL, LISBON_HOTEL } from '../../test/places.ts';
 import { getOps } from '../../test/plan-summary.ts';
@@ -8,12 +8,12 @@ import { createId } from '../create-id.ts';
 import { buildDateChangeOps } from '../trip-dates/index.ts';
 import { buildDeleteEventOps, buildUpdateEventOps } from '../events/index.ts';
 import { ProposalReviewer } from './proposal-reviewer.ts';
-import type { ProposalCard, ProposalDraft } from './proposal.ts';
+import type { ProposalCard, ProposalInput } from './proposal.ts';
 
 const eventId = createId();
 const state = buildTripState({ events: [{ id: eventId, startTime: '10:00', place: CATHEDRAL }] });
-const move: ProposalDraft = { action: 'move', eventId, event: { startTime: '15:00' }, reason: '' };
-const castleVisit = buildAddDraft({ startTime: '14:00' }, { place: { name: 'Castle' } });
+const move: ProposalInput = { action: 'move', eventId, event: { startTime: '15:00' }, reason: '' };
+const castleVisit = buildAddInput({ startTime: '14:00' }, { place: { name: 'Castle' } });
 
 function reviewFirstCard(tripState: TripState, cards: ProposalCard[]) {
   return new ProposalReviewer(tripState, cards).reviewCard(cards[0]);
@@ -33,7 +33,7 @@ describe('ProposalReviewer', () => {
   });
 
   it('measures from the last stop that has a place', () => {
-    const cards = buildCards(state, [castleVisit, buildAddDraft({ startTime: '12:00' })]);
+    const cards = buildCards(state, [castleVisit, buildAddInput({ startTime: '12:00' })]);
 
     expect(reviewFirstCard(state, cards).previousStop).toMatchObject({
       title: 'Cathedral',
@@ -63,7 +63,7 @@ describe('ProposalReviewer', () => {
   });
 
   it('warns on an approved card that depends on a card that is not approved', () => {
-    const [addition, dependency] = buildCards(state, [buildAddDraft(), move]);
+    const [addition, dependency] = buildCards(state, [buildAddInput(), move]);
 
     const review = reviewFirstCard(state, [addition, { ...dependency, status: 'pending' }]);
 
@@ -76,7 +76,7 @@ describe('ProposalReviewer', () => {
   ] as const)('%s card of another reply', (_, status, expectedCount) => {
     const cards = [
       ...buildCards(state, [castleVisit], 'pending'),
-      ...buildCards(state, [buildAddDraft({ startTime: '14:30' })], status),
+      ...buildCards(state, [buildAddInput({ startTime: '14:30' })], status),
     ];
 
     expect(reviewFirstCard(state, cards).issues).toHaveLength(expectedCount);
@@ -111,14 +111,14 @@ describe('ProposalReviewer', () => {
     ['2027-06-07', true],
     ['2027-12-01', false],
   ])('needs a date for a card on %s, with canExtendTrip %s', (date, canExtendTrip) => {
-    const cards = buildCards(state, [buildAddDraft({}, { date })]);
+    const cards = buildCards(state, [buildAddInput({}, { date })]);
 
     expect(reviewFirstCard(state, cards)).toMatchObject({ blocker: 'needs_date', canExtendTrip });
   });
 
   it('blocks the second of two extensions that together exceed the longest trip', () => {
-    const drafts = ['2027-07-10', '2027-04-25'].map((date) => buildAddDraft({}, { date }));
-    const cards = buildCards(state, drafts, 'approved', { shouldExtendTrip: true });
+    const proposalInputs = ['2027-07-10', '2027-04-25'].map((date) => buildAddInput({}, { date }));
+    const cards = buildCards(state, proposalInputs, 'approved', { shouldExtendTrip: true });
 
     const reviewer = new ProposalReviewer(state, cards);
 

@@ -1,24 +1,25 @@
 import type { TripState } from '../change-sets/index.ts';
 import type { TripPlan } from '../plan/index.ts';
+import type { CardNotice } from '../schemas/index.ts';
 import { isJourney, isSameRegion } from '../travel/index.ts';
-import { describeIssue } from '../trip-check/index.ts';
+import { describeIssue } from '../wording/index.ts';
 import type { CardBlocker } from './card-blocker.ts';
 import { summarizePayload } from './event-summary.ts';
 import { ProposalReviewer } from './proposal-reviewer.ts';
-import type { Proposal, ProposalCard, ProposalDraft, ProposalPayload } from './proposal.ts';
+import type { Proposal, ProposalCard, ProposalInput, ProposalPayload } from './proposal.ts';
 
-const BOOKED_EVENT_NOTICE = "This is booked. Changing the plan doesn't change your booking.";
-const OTHER_REGION_NOTICE = 'This is far from where you are that day.';
-
-/** A draft that was read from a booking has `sourceWarnings`, and follows that booking. */
-function listBookingNotices(draft: ProposalDraft, payload: ProposalPayload): string[] {
+/** A proposal input that was read from a booking has `sourceWarnings`, and follows that booking. */
+function listBookingNotices(proposalInput: ProposalInput, payload: ProposalPayload): CardNotice[] {
   const { before, date, event } = payload;
   const isRescheduled =
-    draft.action === 'remove' ||
+    proposalInput.action === 'remove' ||
     date !== before?.date ||
     'startTime' in event ||
     'nightCount' in event;
-  return draft.sourceWarnings ?? (before?.booking && isRescheduled ? [BOOKED_EVENT_NOTICE] : []);
+  return (
+    proposalInput.sourceWarnings ??
+    (before?.booking && isRescheduled ? [{ code: 'event_is_booked' }] : [])
+  );
 }
 
 /** The trip check cannot tell, because it allows a night's travel between two days. */
@@ -39,12 +40,12 @@ function isInOtherRegion(payload: ProposalPayload, plan: TripPlan): boolean {
 }
 
 export function listNotices(
-  draft: ProposalDraft,
+  proposalInput: ProposalInput,
   payload: ProposalPayload,
   plan: TripPlan,
-): string[] {
-  const notices = listBookingNotices(draft, payload);
-  return isInOtherRegion(payload, plan) ? [...notices, OTHER_REGION_NOTICE] : notices;
+): CardNotice[] {
+  const notices = listBookingNotices(proposalInput, payload);
+  return isInOtherRegion(payload, plan) ? [...notices, { code: 'other_region' }] : notices;
 }
 
 function describeBlocker(blocker: CardBlocker | null, { date }: ProposalPayload): string[] {

@@ -1,4 +1,4 @@
-import type { Fields } from '../schemas/index.ts';
+import type { CardNotice, Fields } from '../schemas/index.ts';
 import type { LocalDate } from '../time/index.ts';
 
 export const PROPOSAL_ACTIONS = ['add', 'move', 'remove', 'update'] as const;
@@ -28,7 +28,7 @@ export interface PlaceReference {
 }
 
 /** A change that a guide model or the booking import asks for, before it has been verified. */
-export interface ProposalDraft {
+export interface ProposalInput {
   action: ProposalAction;
   /** The event to move, remove or update. */
   eventId?: string;
@@ -41,9 +41,9 @@ export interface ProposalDraft {
   endPlace?: PlaceReference;
   booking?: ProposedBooking;
   reason: string;
-  /** Doubts about what was read from a booking's source, in the user's words. */
-  sourceWarnings?: string[];
-  /** True for each of several drafts of which the user is to approve one. */
+  /** Parse warnings from a booking's source. */
+  sourceWarnings?: CardNotice[];
+  /** True for each of several proposals of which the user is to approve one. */
   isAlternative?: boolean;
 }
 
@@ -90,7 +90,9 @@ export interface Proposal {
   /** Route distance from the previous stop. */
   distanceM: number | null;
   reason: string;
-  /** Cautions in the user's words that hold whatever else is approved. */
+  /** Absent from a proposal that version 1 stored. */
+  noticeCodes?: CardNotice[];
+  /** `noticeCodes` in English, for an app that does not know them. */
   notices: string[];
   /** The notices, what prevents approval, and the issues that approving the whole group creates. */
   warnings: string[];

@@ -15,7 +15,9 @@ function buildExtensionOps(state: TripState, range: DateRange): Op[] {
   }
   const result = buildDateChangeOps(state, { ...range, mode: 'keep_dates' });
   if (result.status === 'refused') {
-    throw new RangeError(`range must be a valid trip extension, received reason ${result.reason}`);
+    throw new RangeError(
+      `range must be a valid trip extension, received reason ${result.error.code}`,
+    );
   }
   return result.ops;
 }

@@ -1,38 +1,40 @@
 import { describe, expect, it } from 'vitest';
-import { buildAddDraft, validateDrafts } from '../../test/build-proposals.ts';
+import { buildAddInput, validateInputs } from '../../test/build-proposals.ts';
 import { buildTripState } from '../../test/build-trip.ts';
 import { CATHEDRAL } from '../../test/places.ts';
 import { createId } from '../create-id.ts';
-import type { ProposalDraft } from './proposal.ts';
+import type { ProposalInput } from './proposal.ts';
 
 const eventId = createId();
 const visit = { id: eventId, title: 'Cathedral', startTime: '10:00', place: CATHEDRAL };
 const state = buildTripState({ events: [visit] });
 
-function buildMoveDraft(startTime: string): ProposalDraft {
+function buildMoveInput(startTime: string): ProposalInput {
   return { action: 'move', eventId, event: { startTime }, reason: '' };
 }
 
 describe('validateProposals', () => {
   it('takes the place and its distance from the gazetteer', () => {
-    const draft = buildAddDraft({ startTime: '12:00' }, { place: { name: 'Castle' } });
+    const proposalInput = buildAddInput({ startTime: '12:00' }, { place: { name: 'Castle' } });
 
-    expect(validateDrafts(state, [draft]).proposals).toMatchObject([
+    expect(validateInputs(state, [proposalInput]).proposals).toMatchObject([
       { payload: { place: { providerPlaceId: 'test:Castle' } }, distanceM: 587, warnings: [] },
     ]);
   });
 
   it('resolves a place that only the trip has, in any letter case', () => {
     const ownState = buildTripState({ events: [{ place: { name: "Ana's flat" } }] });
-    const draft = buildAddDraft({}, { place: { name: " ana's FLAT" } });
+    const proposalInput = buildAddInput({}, { place: { name: " ana's FLAT" } });
 
-    expect(validateDrafts(ownState, [draft]).proposals[0].payload.place?.name).toBe("Ana's flat");
+    expect(validateInputs(ownState, [proposalInput]).proposals[0].payload.place?.name).toBe(
+      "Ana's flat",
+    );
   });
 
   it('flags a place that neither the gazetteer nor the trip has', () => {
-    const draft = buildAddDraft({}, { place: { id: 'invented', name: 'Tasca Azul' } });
+    const proposalInput = buildAddInput({}, { place: { id: 'invented', name: 'Tasca Azul' } });
 
-    expect(validateDrafts(state, [draft]).proposals).toMatchObject([
+    expect(validateInputs(state, [proposalInput]).proposals).toMatchObject([
       {
         payload: { place: null, unresolvedPlaceName: 'Tasca Azul' },
         warnings: ['Place not found'],
@@ -46,13 +48,13 @@ describe('validateProposals', () => {
     ['a closed place', '17:30', 60, 'Closes at 18:00, visit runs until 18:30'],
     ['an overloaded day', '12:00', 600, 'Day is 1 h over your pace'],
   ])('warns of %s', (_, startTime, durationMin, expectedWarning) => {
-    const draft = buildAddDraft({ startTime, durationMin }, { place: { name: 'Castle' } });
+    const proposalInput = buildAddInput({ startTime, durationMin }, { place: { name: 'Castle' } });
 
-    expect(validateDrafts(state, [draft]).proposals[0].warnings).toContain(expectedWarning);
+    expect(validateInputs(state, [proposalInput]).proposals[0].warnings).toContain(expectedWarning);
   });
 
   it('does not warn of a collision that another card of the reply resolves', () => {
-    const { proposals } = validateDrafts(state, [buildAddDraft(), buildMoveDraft('15:00')]);
+    const { proposals } = validateInputs(state, [buildAddInput(), buildMoveInput('15:00')]);
 
     expect(proposals.flatMap(({ warnings }) => warnings)).toEqual([]);
   });
@@ -60,7 +62,7 @@ describe('validateProposals', () => {
   it('warns that removing a stay leaves its night uncovered', () => {
     const stayState = buildTripState({ events: [{ id: eventId, type: 'lodging' }] });
 
-    const { proposals } = validateDrafts(stayState, [{ action: 'remove', eventId, reason: '' }]);
+    const { proposals } = validateInputs(stayState, [{ action: 'remove', eventId, reason: '' }]);
 
     expect(proposals[0].warnings).toEqual(['Nowhere to stay on Thursday night']);
   });
@@ -68,7 +70,7 @@ describe('validateProposals', () => {
   it('notes that moving a booked event does not move its booking', () => {
     const bookedState = buildTripState({ events: [{ ...visit, booking: {} }] });
 
-    const { proposals } = validateDrafts(bookedState, [buildMoveDraft('15:00')]);
+    const { proposals } = validateInputs(bookedState, [buildMoveInput('15:00')]);
 
     expect(proposals[0].notices).toEqual([expect.stringContaining('This is booked')]);
   });
@@ -76,48 +78,52 @@ describe('validateProposals', () => {
   it('keeps only the fields that an update changes', () => {
     const event = { title: 'Cathedral', durationMin: 90, note: undefined };
 
-    const { proposals } = validateDrafts(state, [{ action: 'update', eventId, event, reason: '' }]);
+    const { proposals } = validateInputs(state, [{ action: 'update', eventId, event, reason: '' }]);
 
     expect(proposals[0].payload.event).toStrictEqual({ durationMin: 90 });
   });
 
   it('titles an addition after its place by default', () => {
-    const draft = buildAddDraft({ title: undefined }, { place: { name: 'Castle' } });
+    const proposalInput = buildAddInput({ title: undefined }, { place: { name: 'Castle' } });
 
-    expect(validateDrafts(state, [draft]).proposals[0].payload.event.title).toBe('Castle');
+    expect(validateInputs(state, [proposalInput]).proposals[0].payload.event.title).toBe('Castle');
   });
 
-  it.each<[string, ProposalDraft]>([
-    ['an unknown event', { ...buildMoveDraft('15:00'), eventId: 'unknown' }],
-    ['a move that changes nothing', buildMoveDraft('10:00')],
-    ['an impossible time', buildAddDraft({ startTime: '25:00' })],
-    ['a negative duration', buildAddDraft({ durationMin: -5 })],
-    ['an impossible date', buildAddDraft({}, { date: '2027-02-30' })],
-    ['an unknown zone', buildAddDraft({ startTimezone: 'Mars/Olympus' })],
-    ['an addition without a title', buildAddDraft({ title: undefined })],
-    ['an existing event', buildAddDraft({ title: 'cathedral' }, { place: { name: 'Cathedral' } })],
-  ])('discards a draft with %s', (_, draft) => {
-    expect(validateDrafts(state, [draft])).toMatchObject({
+  it.each<[string, ProposalInput]>([
+    ['an unknown event', { ...buildMoveInput('15:00'), eventId: 'unknown' }],
+    ['a move that changes nothing', buildMoveInput('10:00')],
+    ['an impossible time', buildAddInput({ startTime: '25:00' })],
+    ['a negative duration', buildAddInput({ durationMin: -5 })],
+    ['an impossible date', buildAddInput({}, { date: '2027-02-30' })],
+    ['an unknown zone', buildAddInput({ startTimezone: 'Mars/Olympus' })],
+    ['an addition without a title', buildAddInput({ title: undefined })],
+    ['an existing event', buildAddInput({ title: 'cathedral' }, { place: { name: 'Cathedral' } })],
+  ])('discards a proposal input with %s', (_, proposalInput) => {
+    expect(validateInputs(state, [proposalInput])).toMatchObject({
       proposals: [],
-      discardedDrafts: [{ draftIndex: 0 }],
+      discardedInputs: [{ inputIndex: 0 }],
     });
   });
 
   it('discards a repeated addition', () => {
-    const { discardedDrafts } = validateDrafts(state, [buildAddDraft(), buildAddDraft()]);
+    const { discardedInputs } = validateInputs(state, [buildAddInput(), buildAddInput()]);
 
-    expect(discardedDrafts).toMatchObject([{ draftIndex: 1 }]);
+    expect(discardedInputs).toMatchObject([{ inputIndex: 1 }]);
   });
 
-  it('discards a second draft for one event', () => {
-    const drafts = [buildMoveDraft('15:00'), buildMoveDraft('16:00')];
+  it('discards a second proposal input for one event', () => {
+    const proposalInputs = [buildMoveInput('15:00'), buildMoveInput('16:00')];
 
-    expect(validateDrafts(state, drafts).discardedDrafts).toMatchObject([{ draftIndex: 1 }]);
+    expect(validateInputs(state, proposalInputs).discardedInputs).toMatchObject([
+      { inputIndex: 1 },
+    ]);
   });
 
   it('keeps at most ten proposals', () => {
-    const drafts = Array.from({ length: 12 }, (_, index) => buildAddDraft({ title: `${index}` }));
+    const proposalInputs = Array.from({ length: 12 }, (_, index) =>
+      buildAddInput({ title: `${index}` }),
+    );
 
-    expect(validateDrafts(state, drafts).proposals).toHaveLength(10);
+    expect(validateInputs(state, proposalInputs).proposals).toHaveLength(10);
   });
 });

@@ -3,16 +3,17 @@ import type { TripState } from '../change-sets/index.ts';
 import { createId } from '../create-id.ts';
 import { MAX_PROPOSALS_PER_REPLY } from '../limits.ts';
 import { findPlanEvent, getTripPlan, listPlanEvents } from '../plan/index.ts';
+import { describeCardNotice } from '../wording/index.ts';
 import {
   buildAdditionPayload,
   buildChangePayload,
   buildRemovalPayload,
-  resolveDraftPlaces,
+  resolveInputPlaces,
 } from './build-payload.ts';
-import { proposalDraftSchema } from './draft-schema.ts';
+import { proposalInputSchema } from './proposal-input-schema.ts';
 import { summarizePayload } from './event-summary.ts';
 import { addWarnings, listNotices } from './proposal-warnings.ts';
-import type { EventSummary, Proposal, ProposalDraft, ProposalPayload } from './proposal.ts';
+import type { EventSummary, Proposal, ProposalInput, ProposalPayload } from './proposal.ts';
 import type { GazetteerMatches } from './resolve-reference.ts';
 
 export interface ValidationContext {
@@ -23,18 +24,18 @@ export interface ValidationContext {
   groupId?: string;
 }
 
-export interface DiscardedDraft {
-  draftIndex: number;
-  /** In technical English, so that a model can correct its draft. */
+export interface DiscardedInput {
+  inputIndex: number;
+  /** In technical English, so that a model can correct its proposal input. */
   cause: string;
 }
 
 export interface ValidationResult {
   proposals: Proposal[];
-  discardedDrafts: DiscardedDraft[];
+  discardedInputs: DiscardedInput[];
 }
 
-type Discard = Pick<DiscardedDraft, 'cause'>;
+type Discard = Pick<DiscardedInput, 'cause'>;
 
 function isDuplicate(event: EventSummary, otherEvent: EventSummary): boolean {
   return (
@@ -48,10 +49,13 @@ function isDuplicate(event: EventSummary, otherEvent: EventSummary): boolean {
 
 function validateAddition(
   { state, gazetteerMatches }: ValidationContext,
-  draft: ProposalDraft,
+  proposalInput: ProposalInput,
   accepted: readonly Proposal[],
 ): ProposalPayload | Discard {
-  const payload = buildAdditionPayload(draft, resolveDraftPlaces(state, gazetteerMatches, draft));
+  const payload = buildAdditionPayload(
+    proposalInput,
+    resolveInputPlaces(state, gazetteerMatches, proposalInput),
+  );
   if (!payload.event.title) {
     return { cause: 'An addition needs a title' };
   }
@@ -61,81 +65,90 @@ function validateAddition(
     ...accepted.map((proposal) => summarizePayload(proposal.payload, proposal.payload.date)),
   ];
   return otherEvents.some((otherEvent) => isDuplicate(event, otherEvent))
-    ? { cause: 'The trip or an earlier draft already has this event' }
+    ? { cause: 'The trip or an earlier proposal input already has this event' }
     : payload;
 }
 
 function validateChange(
   { state, gazetteerMatches }: ValidationContext,
-  draft: ProposalDraft,
+  proposalInput: ProposalInput,
   accepted: readonly Proposal[],
 ): ProposalPayload | Discard {
-  const target = findPlanEvent(getTripPlan(state), draft.eventId ?? '');
+  const target = findPlanEvent(getTripPlan(state), proposalInput.eventId ?? '');
   if (!target) {
-    return { cause: `The trip has no event with eventId ${draft.eventId}` };
+    return { cause: `The trip has no event with eventId ${proposalInput.eventId}` };
   }
   const isRepeat = ({ payload, isAlternative }: Proposal): boolean =>
-    payload.eventId === target.id && !(isAlternative && draft.isAlternative);
+    payload.eventId === target.id && !(isAlternative && proposalInput.isAlternative);
   if (accepted.some(isRepeat)) {
-    return { cause: 'An earlier draft has the same eventId; put all changes in one draft' };
+    return {
+      cause:
+        'An earlier proposal input has the same eventId; put all changes in one proposal input',
+    };
   }
-  if (draft.action === 'remove') {
+  if (proposalInput.action === 'remove') {
     return buildRemovalPayload(target);
   }
-  const places = resolveDraftPlaces(state, gazetteerMatches, draft, target);
-  return buildChangePayload(draft, places, target) ?? { cause: 'The draft changes nothing' };
+  const places = resolveInputPlaces(state, gazetteerMatches, proposalInput, target);
+  return (
+    buildChangePayload(proposalInput, places, target) ?? {
+      cause: 'The proposal input changes nothing',
+    }
+  );
 }
 
-function validateDraft(
+function validateInput(
   context: ValidationContext,
-  input: ProposalDraft,
+  input: ProposalInput,
   accepted: readonly Proposal[],
 ): Proposal | Discard {
   if (accepted.length === MAX_PROPOSALS_PER_REPLY) {
     return { cause: `A reply has at most ${MAX_PROPOSALS_PER_REPLY} proposals` };
   }
-  const { data: draft, error } = proposalDraftSchema.safeParse(input);
+  const { data: proposalInput, error } = proposalInputSchema.safeParse(input);
   if (error) {
     return { cause: z.prettifyError(error) };
   }
-  const validate = draft.action === 'add' ? validateAddition : validateChange;
-  const payload = validate(context, draft, accepted);
+  const validate = proposalInput.action === 'add' ? validateAddition : validateChange;
+  const payload = validate(context, proposalInput, accepted);
   if ('cause' in payload) {
     return payload;
   }
   const { messageId, groupId = messageId } = context;
+  const noticeCodes = listNotices(proposalInput, payload, getTripPlan(context.state));
   return {
     id: createId(),
     messageId,
     groupId,
-    ...(draft.isAlternative && { isAlternative: true }),
-    action: draft.action,
+    ...(proposalInput.isAlternative && { isAlternative: true }),
+    action: proposalInput.action,
     payload,
     distanceM: null,
-    reason: draft.reason,
-    notices: listNotices(draft, payload, getTripPlan(context.state)),
+    reason: proposalInput.reason,
+    noticeCodes,
+    notices: noticeCodes.map(describeCardNotice),
     warnings: [],
     status: 'pending',
   };
 }
 
 /**
- * Turns drafts into proposals and discards those that could never be applied. Places, distances and
- * warnings come from the trip, the gazetteer and the trip check, never from a draft.
+ * Turns proposal inputs into proposals and discards those that could never be applied. Places, distances and
+ * warnings come from the trip, the gazetteer and the trip check, never from a proposal input.
  */
 export function validateProposals(
-  drafts: readonly ProposalDraft[],
+  proposalInputs: readonly ProposalInput[],
   context: ValidationContext,
 ): ValidationResult {
   const proposals: Proposal[] = [];
-  const discardedDrafts: DiscardedDraft[] = [];
-  drafts.forEach((draft, draftIndex) => {
-    const result = validateDraft(context, draft, proposals);
+  const discardedInputs: DiscardedInput[] = [];
+  proposalInputs.forEach((proposalInput, inputIndex) => {
+    const result = validateInput(context, proposalInput, proposals);
     if ('cause' in result) {
-      discardedDrafts.push({ draftIndex, ...result });
+      discardedInputs.push({ inputIndex, ...result });
     } else {
       proposals.push(result);
     }
   });
-  return { proposals: addWarnings(context.state, proposals), discardedDrafts };
+  return { proposals: addWarnings(context.state, proposals), discardedInputs };
 }

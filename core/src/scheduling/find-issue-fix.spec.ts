@@ -10,7 +10,7 @@ import {
 } from '../../test/places.ts';
 import { getTripPlan } from '../plan/index.ts';
 import { checkTrip } from '../trip-check/index.ts';
-import { describeFix } from './describe-fix.ts';
+import { describeFix } from '../wording/describe-fix.ts';
 import { findIssueFix } from './find-issue-fix.ts';
 
 const CASTLE_VISIT = { title: 'Castle', startTime: '10:00', durationMin: 90, place: CASTLE };

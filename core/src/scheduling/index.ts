@@ -1,4 +1,3 @@
-export * from './describe-fix.ts';
 export type { EventMove } from './event-moves.ts';
 export * from './event-stop.ts';
 export * from './find-issue-fix.ts';

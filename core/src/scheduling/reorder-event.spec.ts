@@ -147,20 +147,19 @@ describe('buildReorderOps', () => {
 
     expect(dragEvent(events, 2, 1).result).toEqual({
       status: 'refused',
-      reason: 'booked_event_collision',
-      message: "There's no room for C before B, which is booked.",
+      error: { code: 'booked_event_collision', title: 'C', bookedTitle: 'B' },
     });
   });
 
   it('refuses a drop that does not fit before midnight', () => {
     expect(dragEvent(buildEvents('09:00', '22:30'), 0, 1).result).toMatchObject({
-      reason: 'past_midnight',
+      error: { code: 'past_midnight' },
     });
   });
 
   it('refuses to retime a booked event', () => {
     const events = [{ startTime: '09:00', booking: {} }, { startTime: '15:00' }];
 
-    expect(dragEvent(events, 0, 1).result).toMatchObject({ reason: 'event_is_booked' });
+    expect(dragEvent(events, 0, 1).result).toMatchObject({ error: { code: 'event_is_booked' } });
   });
 });

@@ -15,11 +15,16 @@ import { assignSortOrders } from '../events/sort-order.ts';
 
 function createCollisionRefusal(draggedEvent: PlanEvent, blockedEvent: PlanEvent): EditRefusal {
   if (blockedEvent.booking) {
-    const message = `There's no room for ${draggedEvent.title} before ${blockedEvent.title}, which is booked.`;
-    return { status: 'refused', reason: 'booked_event_collision', message };
+    return {
+      status: 'refused',
+      error: {
+        code: 'booked_event_collision',
+        title: draggedEvent.title,
+        bookedTitle: blockedEvent.title,
+      },
+    };
   }
-  const message = `${blockedEvent.title} would run past midnight.`;
-  return { status: 'refused', reason: 'past_midnight', message };
+  return { status: 'refused', error: { code: 'past_midnight', title: blockedEvent.title } };
 }
 
 /** A check-in collides with nothing, so it shifts no event and starts no later than the next one. */
@@ -94,8 +99,7 @@ export function buildReorderOps(state: TripState, eventId: string, toIndex: numb
     return buildPositionOps(state, events, event, []);
   }
   if (event.booking) {
-    const message = `${event.title} is booked, so it keeps its time. Open it to change the time.`;
-    return { status: 'refused', reason: 'event_is_booked', message };
+    return { status: 'refused', error: { code: 'event_is_booked', title: event.title } };
   }
   const result = retimeEvents(timedEvents, event);
   return result.status === 'blocked'

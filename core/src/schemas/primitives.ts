@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { MAX_AMOUNT_MINOR, MAX_NOTE_LENGTH } from '../limits.ts';
 import { isValidTimezone, WEEKDAYS } from '../time/index.ts';
-
-// The messages in the schemas are shown beside form fields, so they are in the user's words.
+import { attachInputError, type InputError } from './input-error.ts';
 
 /** PostgreSQL cannot store NUL or an unpaired surrogate. */
 const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/u;
@@ -14,8 +13,15 @@ export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
-    .max(maxLength, `Use at most ${maxLength} characters`)
-    .refine((text) => !UNSTORABLE_CHARACTER.test(text), "Contains a character that can't be saved");
+    .max(maxLength)
+    .refine(
+      (text) => !UNSTORABLE_CHARACTER.test(text),
+      attachInputError({ code: 'unstorable_character' }),
+    );
+}
+
+export function createRequiredTextSchema(maxLength: number, emptyError: InputError): z.ZodString {
+  return createTextSchema(maxLength).refine((text) => text !== '', attachInputError(emptyError));
 }
 
 export const noteSchema = createTextSchema(MAX_NOTE_LENGTH).default('');
@@ -25,30 +31,44 @@ export const idSchema = z.guid().toLowerCase();
 export const optionalIdSchema = idSchema.nullable().default(null);
 
 export const dateSchema = z.iso
-  .date({ error: 'Choose a date', abort: true })
-  .refine((date) => date >= '1970' && date < '2200', 'Choose a date between 1970 and 2199');
+  .date({ abort: true })
+  .refine(
+    (date) => date >= '1970' && date < '2200',
+    attachInputError({ code: 'date_out_of_range' }),
+  );
 
-export const timeSchema = z.iso.time({ precision: -1, error: 'Choose a time' });
+export const timeSchema = z.iso.time({ precision: -1 });
 
 /** An instant, normalised to UTC with milliseconds so that the strings sort chronologically. */
 export const timestampSchema = z.iso
   .datetime({ offset: true })
-  .refine((timestamp) => timestamp >= '1969' && timestamp < '9999', 'Year is out of range')
+  .refine(
+    (timestamp) => timestamp >= '1969' && timestamp < '9999',
+    attachInputError({ code: 'year_out_of_range' }),
+  )
   .transform((timestamp) => new Date(timestamp).toISOString());
 
-export const timezoneSchema = z.string().max(64).refine(isValidTimezone, 'Choose a time zone');
+export const timezoneSchema = z
+  .string()
+  .max(64)
+  .refine(isValidTimezone, attachInputError({ code: 'timezone_required' }));
 export const optionalTimezoneSchema = timezoneSchema.nullable().default(null);
 
 export const currencySchema = z
   .string()
   .trim()
   .toUpperCase()
-  .regex(/^[A-Z]{3}$/, 'Choose a currency');
+  .refine(
+    (currency) => /^[A-Z]{3}$/.test(currency),
+    attachInputError({ code: 'currency_required' }),
+  );
 
 export const amountMinorSchema = z
   .int()
-  .min(-MAX_AMOUNT_MINOR, 'That amount is too large')
-  .max(MAX_AMOUNT_MINOR, 'That amount is too large');
+  .refine(
+    (amount) => Math.abs(amount) <= MAX_AMOUNT_MINOR,
+    attachInputError({ code: 'amount_too_large' }),
+  );
 
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);

@@ -156,7 +156,7 @@ describe('buildDateChangeOps', () => {
   it('refuses to cut notes that do not fit on one day', () => {
     expect(
       buildDateChangeOps(buildFiveDayState('x'.repeat(4_000)), FIRST_THREE_DAYS),
-    ).toMatchObject({ reason: 'notes_too_long' });
+    ).toMatchObject({ error: { code: 'notes_too_long' } });
   });
 
   it.each([

@@ -32,15 +32,13 @@ function findDateRefusal({ startDate, endDate }: DateChange): EditRefusal | null
   if (endDate < startDate) {
     return {
       status: 'refused',
-      reason: 'invalid_dates',
-      message: "A trip can't end before it starts.",
+      error: { code: 'end_before_start' },
     };
   }
   if (countDaysBetween(startDate, endDate) >= MAX_TRIP_DAYS) {
     return {
       status: 'refused',
-      reason: 'invalid_dates',
-      message: `A trip can last up to ${MAX_TRIP_DAYS} days.`,
+      error: { code: 'too_many_days', maxDayCount: MAX_TRIP_DAYS },
     };
   }
   return null;
@@ -145,8 +143,7 @@ export function buildDateChangeOps(
     mappings.filter(({ isRemoved }) => !isRemoved || action === 'move'),
   );
   if (targetDays.some(({ note }) => note.length > MAX_NOTE_LENGTH)) {
-    const message = "The notes of the removed days don't fit on one day. Shorten them first.";
-    return { status: 'refused', reason: 'notes_too_long', message };
+    return { status: 'refused', error: { code: 'notes_too_long' } };
   }
   const { startDate, endDate } = change;
   const removedMappings = mappings.filter(({ isRemoved }) => isRemoved);

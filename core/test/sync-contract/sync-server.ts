@@ -39,7 +39,7 @@ export interface SyncServer {
 export const FORBIDDEN = { statusCode: 403, errorCode: 'forbidden' };
 
 /** Every device's clock shows this time when it sends. Only differences from it reach a merge. */
-export const SENT_AT = '2027-05-03T12:30:00.000Z';
+const SENT_AT = '2027-05-03T12:30:00.000Z';
 
 export async function pushChangeSets(client: SyncClient, ...changeSets: ChangeSet[]) {
   return (await client.pushOps(buildSyncRequest(changeSets, SENT_AT))).results;

@@ -17,7 +17,7 @@ import {
 import { draftDayTrip, startDraft } from './replies/draft-days.ts';
 import { findMorePlaces, findPlaces, MORE_REQUEST } from './replies/find-places.ts';
 import { moveEvent, swapEvents } from './replies/move-event.ts';
-import { fixAllIssues, assessDay, lightenDay, optimizeDay } from './replies/review-plan.ts';
+import { fixAllIssues, assessDay, reduceDayLoad, optimizeDay } from './replies/review-plan.ts';
 
 interface Intent {
   pattern: RegExp;
@@ -35,7 +35,7 @@ const COMMANDS: Intent[] = [
   { pattern: /^(?:swap|switch) (.+) (?:and|with) (.+)/i, answer: swapEvents },
   {
     pattern: /^lighten\b|^make .+ (?:lighter|easier|(?:less|more) (?:busy|full|packed|relaxed))$/i,
-    answer: lightenDay,
+    answer: reduceDayLoad,
   },
   {
     pattern: /^(?:optimi[sz]e|reorder|rearrange)\b|\b(?:less (?:walking|travel)|best order)\b/i,
@@ -115,7 +115,7 @@ const QUESTIONS: Intent[] = [
     pattern: /^(?:thanks|thank you|great|perfect|cheers)\b/i,
     answer: () => ({
       text: "You're welcome. Ask whenever you want to change something.",
-      drafts: [],
+      proposalInputs: [],
     }),
   },
 ];

@@ -26,7 +26,7 @@ function describeAbilities(plan: TripPlan): GuideReply {
     .map((prompt) => `“${prompt}”`);
   return {
     text: `I can plan your days, find places near a stop, add, move, shorten or remove an event, tell you if a day is too busy, and read a booking that you paste or attach. Try ${formatList(examples, 'disjunction')}.`,
-    drafts: [],
+    proposalInputs: [],
   };
 }
 
@@ -63,7 +63,7 @@ export class RuleBasedGuideModel implements GuideModel {
         : await continueDraft(request, draftFromDayIndex);
     } catch (error) {
       if (error instanceof ClarificationError) {
-        return { text: error.message, drafts: [] };
+        return { text: error.message, proposalInputs: [] };
       }
       throw error;
     }

@@ -1,5 +1,6 @@
 import {
   ChangeSetRejection,
+  getInputError,
   UnknownTimezoneError,
   type ApiErrorBody,
   type ApiErrorCode,
@@ -7,6 +8,7 @@ import {
 } from '@daybyday/core';
 import { isAxiosError } from 'axios';
 import { ZodError } from 'zod';
+import { describeInputError } from '../format/describe-input-error';
 
 /** An error whose message is already in the user's words. */
 export class UserFacingError extends Error {
@@ -106,7 +108,7 @@ export function getErrorMessage(error: unknown): string {
     return "This phone doesn't know one of the trip's time zones. Install its system updates.";
   }
   if (error instanceof ZodError) {
-    return error.issues[0].message;
+    return describeInputError(getInputError(error.issues[0]));
   }
   if (isAxiosError(error) || error instanceof RequestError) {
     return getRequestFailureMessage(getApiErrorCode(error));

@@ -1,4 +1,11 @@
-import { capitalizeText, formatCount, type RecordLabel } from '@daybyday/core';
+import {
+  applyWording,
+  capitalizeText,
+  formatCount,
+  type Coded,
+  type RecordLabel,
+  type Wording,
+} from '@daybyday/core';
 import { describeRecord, type StoredText } from './describe-record';
 
 /**
@@ -41,16 +48,12 @@ interface ChangeParameters {
   cover_changed: { isRemoved: boolean };
 }
 
-type ChangeCode = keyof ChangeParameters;
-
-/** What a change set did, as a code with its parameters. */
-export type ChangeDescription<Code extends ChangeCode = ChangeCode> = {
-  [C in Code]: { code: C } & ChangeParameters[C];
-}[Code];
+/** What a change set did. */
+export type ChangeDescription = Coded<ChangeParameters>;
 
 const FILE_NOUNS = { photo: 'photo', attachment: 'ticket' };
 
-const CHANGE_WORDING: { [C in ChangeCode]: (description: ChangeDescription<C>) => string } = {
+const CHANGE_WORDING: Wording<ChangeParameters> = {
   text: ({ text }) => text,
   undone: ({ change }) => `Undo: ${describeChange(change)}`,
   added: ({ name }) => `Added ${name}`,
@@ -60,28 +63,28 @@ const CHANGE_WORDING: { [C in ChangeCode]: (description: ChangeDescription<C>) =
   saved: ({ name }) => `Saved ${name}`,
   record_restored: ({ label }) => `Restored ${describeRecord(label)}`,
   record_changed: ({ label }) => `Changed ${describeRecord(label)}`,
-  trip_created: () => 'Created the trip',
-  trip_edited: () => 'Edited the trip',
-  trip_deleted: () => 'Deleted the trip',
-  dates_changed: () => "Changed the trip's dates",
+  trip_created: 'Created the trip',
+  trip_edited: 'Edited the trip',
+  trip_deleted: 'Deleted the trip',
+  dates_changed: "Changed the trip's dates",
   day_note_changed: ({ dayNumber, isRemoved }) =>
     `${isRemoved ? 'Removed' : 'Saved'} the note for Day ${dayNumber}`,
   day_optimized: ({ dayNumber }) => `Optimised Day ${dayNumber}`,
   cards_applied: ({ count }) => `Applied ${formatCount(count, 'change')}`,
   booking_updated: ({ name }) => `Updated the booking for ${name}`,
   comment_added: ({ name }) => `Commented on ${name}`,
-  comment_deleted: () => 'Deleted your comment',
+  comment_deleted: 'Deleted your comment',
   visit_added: ({ name, dayNumber }) => `Added ${name} to Day ${dayNumber}`,
   place_unsaved: ({ name }) => `Removed ${name} from saved places`,
   items_added: ({ count }) => `Added ${formatCount(count, 'item')}`,
   item_packed: ({ name, isPacked }) => `${isPacked ? 'Packed' : 'Unpacked'} ${name}`,
-  budget_limit_changed: () => 'Changed the budget limit',
+  budget_limit_changed: 'Changed the budget limit',
   currency_changed: ({ currency }) => `Changed the currency to ${currency}`,
   expense_saved: ({ note, isNew }) => `${isNew ? 'Added' : 'Edited'} ${note || 'an expense'}`,
   expense_deleted: ({ note }) => `Deleted ${note || 'an expense'}`,
   payment_added: ({ payerName, recipientName, formattedAmount }) =>
     capitalizeText(`${payerName} paid ${recipientName} ${formattedAmount}`),
-  payment_deleted: () => 'Deleted a payment',
+  payment_deleted: 'Deleted a payment',
   files_added: ({ entity, count }) => `Added ${formatCount(count, FILE_NOUNS[entity])}`,
   file_deleted: ({ entity }) => `Deleted a ${FILE_NOUNS[entity]}`,
   caption_changed: ({ isRemoved }) => `${isRemoved ? 'Removed' : 'Saved'} a caption`,
@@ -89,8 +92,6 @@ const CHANGE_WORDING: { [C in ChangeCode]: (description: ChangeDescription<C>) =
 };
 
 /** Returns a change in the user's words and in the past tense, such as "Moved Tram 28". */
-export function describeChange<Code extends ChangeCode>(
-  description: ChangeDescription<Code>,
-): string {
-  return CHANGE_WORDING[description.code](description);
+export function describeChange(description: ChangeDescription): string {
+  return applyWording(CHANGE_WORDING, description);
 }

@@ -1,13 +1,16 @@
 import { getTripPlan, type ProposalCard } from '@daybyday/core';
-import { applyCards, buildAddDraft, buildCards } from '@daybyday/core/test/build-proposals';
+import { applyCards, buildAddInput, buildCards } from '@daybyday/core/test/build-proposals';
 import { buildTripState } from '@daybyday/core/test/build-trip';
 import { buildApplyRequest, findNextUndecidedCard, omitAlternatives } from './card-actions';
 
 const state = buildTripState();
 
 function buildReply(...statuses: ProposalCard['status'][]) {
-  const drafts = statuses.map((_, index) => buildAddDraft({ title: `Walk ${index}` }));
-  return buildCards(state, drafts).map((card, index) => ({ ...card, status: statuses[index] }));
+  const proposalInputs = statuses.map((_, index) => buildAddInput({ title: `Walk ${index}` }));
+  return buildCards(state, proposalInputs).map((card, index) => ({
+    ...card,
+    status: statuses[index],
+  }));
 }
 
 describe('findNextUndecidedCard', () => {
@@ -38,10 +41,10 @@ describe('findNextUndecidedCard', () => {
 
 describe('omitAlternatives', () => {
   it('keeps the approved card and the cards that are not its alternatives', () => {
-    const drafts = [true, true, false].map((isAlternative, index) =>
-      buildAddDraft({ title: `Walk ${index}` }, { isAlternative }),
+    const proposalInputs = [true, true, false].map((isAlternative, index) =>
+      buildAddInput({ title: `Walk ${index}` }, { isAlternative }),
     );
-    const cards = buildCards(state, drafts);
+    const cards = buildCards(state, proposalInputs);
 
     expect(omitAlternatives(cards, cards[0])).toEqual([cards[0], cards[2]]);
   });

@@ -6,9 +6,9 @@ import {
   type GuideMessage,
   type GuideRequest,
   type GuideResponse,
-  type ProposalDraft,
+  type ProposalInput,
 } from '@daybyday/core';
-import { validateDrafts } from '@daybyday/core/test/build-proposals';
+import { validateInputs } from '@daybyday/core/test/build-proposals';
 import { OWNER } from '@daybyday/core/test/build-trip';
 import { HttpError } from '@daybyday/core/test/in-memory-server';
 import type { UploadRequest } from '../../src/platform/file-services';
@@ -16,7 +16,7 @@ import { FakeBackend } from '../fake-backend';
 
 export interface Answer {
   text?: string;
-  drafts?: ProposalDraft[];
+  proposalInputs?: ProposalInput[];
   nextDayIndex?: number | null;
 }
 
@@ -72,7 +72,7 @@ export class FakeGuide {
   }
 
   private storeReply(request: GuideRequest, answer: Answer): GuideResponse {
-    const { text = 'Here you go.', drafts = [], nextDayIndex = null } = answer;
+    const { text = 'Here you go.', proposalInputs = [], nextDayIndex = null } = answer;
     const { tripId, attachmentIds, draftFromDayIndex } = request;
     const isDraftStep = draftFromDayIndex !== undefined;
     const buildMessage = (fields: Pick<GuideMessage, 'role' | 'text' | 'attachmentIds'>) => ({
@@ -82,7 +82,7 @@ export class FakeGuide {
       createdAt: new Date(this.replies.length * 1_000).toISOString(),
       ...fields,
     });
-    const { proposals } = validateDrafts(this.backend.getState(tripId), drafts);
+    const { proposals } = validateInputs(this.backend.getState(tripId), proposalInputs);
     const reply = {
       userMessage: isDraftStep
         ? null

@@ -1,4 +1,4 @@
-import { listPlanEvents, type ProposalDraft } from '@daybyday/core';
+import { listPlanEvents, type ProposalInput } from '@daybyday/core';
 import { OWNER } from '@daybyday/core/test/build-trip';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { createSettingsStore } from '../../src/session/settings-store';
@@ -47,9 +47,9 @@ export async function sendMessage(text = 'Any ideas?') {
   await pressControl('Send');
 }
 
-/** Renders the chat with one reply that proposes `drafts`. */
-export async function renderCards(drafts: ProposalDraft[], options: GuideOptions = {}) {
-  const app = await renderGuide({ ...options, guide: new FakeGuide({ drafts }) });
+/** Renders the chat with one reply that proposes `proposalInputs`. */
+export async function renderCards(proposalInputs: ProposalInput[], options: GuideOptions = {}) {
+  const app = await renderGuide({ ...options, guide: new FakeGuide({ proposalInputs }) });
   await sendMessage();
   await screen.findByText('Here you go.');
   return app;

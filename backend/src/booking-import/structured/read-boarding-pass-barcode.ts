@@ -1,7 +1,7 @@
 import { dateSchema, type LocalDate } from '@daybyday/core';
 import bcbp, { type Leg } from 'bcbp';
 import type { ExtractedBooking, TripDates } from '../booking-reader.ts';
-import { findNearestDate, listNearbyYears } from '../drafts/resolve-dates.ts';
+import { findNearestDate, listNearbyYears } from '../proposals/resolve-dates.ts';
 
 /** The fixed-width start of IATA Resolution 792 data: name, code, route, flight and day of year. */
 const BARCODE = /M[1-4].{21}[A-Z\d ]{7}[A-Z]{6}[A-Z\d ]{3}[\d ]{4}[A-Z ](?! {3})[\d ]{3}.*/g;

@@ -1,7 +1,7 @@
 import { isValidTimezone } from '@daybyday/core';
 import ICAL from 'ical.js';
 import type { BookingEndpoint, ExtractedBooking, TripDates } from '../booking-reader.ts';
-import { getOffsetMinutes } from '../drafts/localize-times.ts';
+import { getOffsetMinutes } from '../proposals/localize-times.ts';
 import { fillMissing } from '../fill-missing.ts';
 import { assertBookingCount } from '../import-limits.ts';
 import { findConfirmationCodes, findFlightNumber, findSeats } from '../text/find-codes.ts';

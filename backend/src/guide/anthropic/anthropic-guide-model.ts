@@ -1,6 +1,6 @@
 import Anthropic from '@anthropic-ai/sdk';
 import { betaZodOutputFormat } from '@anthropic-ai/sdk/helpers/beta/zod';
-import { findPlanEvent, type ProposalDraft, type TripPlan } from '@daybyday/core';
+import { findPlanEvent, type ProposalInput, type TripPlan } from '@daybyday/core';
 import { AnthropicBookingReader } from '../../booking-import/anthropic-booking-reader.ts';
 import type { BookingReadRequest, ExtractedBooking } from '../../booking-import/booking-reader.ts';
 import type { AppConfig } from '../../config/app-config.ts';
@@ -22,12 +22,15 @@ type AnthropicConfig = Pick<
 >;
 
 /** The model sees only the start of a long note, so its text never replaces one. */
-function appendToNote(plan: TripPlan, draft: ProposalDraft): ProposalDraft {
-  const currentNote = findPlanEvent(plan, draft.eventId ?? '')?.note;
-  if (!currentNote || draft.event?.note === undefined) {
-    return draft;
+function appendToNote(plan: TripPlan, proposalInput: ProposalInput): ProposalInput {
+  const currentNote = findPlanEvent(plan, proposalInput.eventId ?? '')?.note;
+  if (!currentNote || proposalInput.event?.note === undefined) {
+    return proposalInput;
   }
-  return { ...draft, event: { ...draft.event, note: `${currentNote}\n${draft.event.note}` } };
+  return {
+    ...proposalInput,
+    event: { ...proposalInput.event, note: `${currentNote}\n${proposalInput.event.note}` },
+  };
 }
 
 export class AnthropicGuideModel implements GuideModel {
@@ -63,10 +66,10 @@ export class AnthropicGuideModel implements GuideModel {
       },
       { signal },
     );
-    const { text, drafts, nextDate } = parseModelOutput(message, modelReplySchema);
+    const { text, proposalInputs, nextDate } = parseModelOutput(message, modelReplySchema);
     return {
       text,
-      drafts: drafts.map((draft) => appendToNote(plan, draft)),
+      proposalInputs: proposalInputs.map((proposalInput) => appendToNote(plan, proposalInput)),
       nextDayIndex: plan.days.find(({ date }) => date === nextDate)?.index,
     };
   }

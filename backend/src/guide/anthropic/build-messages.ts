@@ -6,7 +6,7 @@ import { buildDraftInstruction } from './guide-prompt.ts';
 
 function buildEarlierTurns({ userMessage, message, proposals }: GuideResponse): BetaMessageParam[] {
   const defaultText = userMessage ? 'Read the attached booking.' : 'Draft my trip.';
-  const reply = { text: message.text, drafts: proposals.map(describeProposal) };
+  const reply = { text: message.text, proposalInputs: proposals.map(describeProposal) };
   return [
     { role: 'user', content: userMessage?.text || defaultText },
     { role: 'assistant', content: serializeForModel(reply) },

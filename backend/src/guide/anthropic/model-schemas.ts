@@ -14,7 +14,7 @@ export const placeReferenceSchema = z.object({
 });
 
 /** It checks only types, so that one impossible value costs its card and not the whole reply. */
-export const modelDraftSchema = z.object({
+export const modelProposalSchema = z.object({
   action: z.enum(PROPOSAL_ACTIONS),
   reason: z.string(),
   eventId: z.string().optional().describe('The event to move, remove or update'),
@@ -38,7 +38,7 @@ export const modelDraftSchema = z.object({
 
 export const modelReplySchema = z.object({
   text: z.string(),
-  drafts: z.array(modelDraftSchema),
+  proposalInputs: z.array(modelProposalSchema),
   nextDate: z.string().nullable(),
 });
 

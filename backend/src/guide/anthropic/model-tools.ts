@@ -6,7 +6,7 @@ import { describeProposal } from './describe-trip.ts';
 import {
   categoriesSchema,
   coordinatesSchema,
-  modelDraftSchema,
+  modelProposalSchema,
   preferencesSchema,
   startLimitsShape,
 } from './model-schemas.ts';
@@ -44,7 +44,7 @@ function createPlanningTools({ plan, tools }: GuideContext): ModelTool[] {
     defineTool({
       name: 'plan_days',
       description:
-        'Plans as many whole days as one reply has cards for: nearby sights, lunch and dinner, timed around what is already there. Each stop has a draft that only lacks its reason.',
+        'Plans as many whole days as one reply has cards for: nearby sights, lunch and dinner, timed around what is already there. Each stop has a proposalInput that only lacks its reason.',
       inputSchema: z.object({
         fromDate: tripDateSchema,
         toDate: tripDateSchema.optional(),
@@ -97,17 +97,21 @@ function createCheckingTools({ plan, tools }: GuideContext): ModelTool[] {
     }),
     defineTool({
       name: 'fix_issues',
-      description: 'Gives the least disruptive drafts that remove issues of the trip check.',
+      description:
+        'Gives the least disruptive proposalInputs that remove issues of the trip check.',
       inputSchema: z.object({ issueIds: z.array(z.string()) }),
       run: ({ issueIds }) => tools.fixIssues(issueIds),
     }),
     defineTool({
       name: 'validate_proposals',
-      description: 'Shows the warnings that drafts would get, and why any would be discarded.',
-      inputSchema: z.object({ drafts: z.array(modelDraftSchema).max(MAX_PROPOSALS_PER_REPLY) }),
-      run: async ({ drafts }) => {
-        const { proposals, discardedDrafts } = await tools.validateProposals(drafts);
-        return { proposals: proposals.map(describeProposal), discardedDrafts };
+      description:
+        'Shows the warnings that proposalInputs would get, and why any would be discarded.',
+      inputSchema: z.object({
+        proposalInputs: z.array(modelProposalSchema).max(MAX_PROPOSALS_PER_REPLY),
+      }),
+      run: async ({ proposalInputs }) => {
+        const { proposals, discardedInputs } = await tools.validateProposals(proposalInputs);
+        return { proposals: proposals.map(describeProposal), discardedInputs };
       },
     }),
   ];

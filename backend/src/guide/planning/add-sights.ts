@@ -40,7 +40,7 @@ const ADJACENCY_BONUS = { maxKm: 0.6, points: 12 };
 const SHORTLIST_LENGTH = 6;
 /** A day trip is made once, so it may be somewhat longer than a day in town. */
 const DAY_TRIP_EXTRA_MINUTES = 60;
-/** On a free day, the main sight is worth crossing the city for. */
+/** The distance penalty for the main sight of a free day, low so that `score` exceeds it. */
 const POINTS_PER_KM_TO_MAIN_SIGHT = 0.7;
 const DAY_TRIP_PENALTY = 60;
 const MIN_DAYS_FOR_DAY_TRIP = 3;

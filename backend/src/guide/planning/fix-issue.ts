@@ -15,11 +15,11 @@ import {
   type DanglingFlightIssue,
   type NoLodgingIssue,
   type PlanEvent,
-  type ProposalDraft,
+  type ProposalInput,
   type TripIssue,
   type TripPlan,
 } from '@daybyday/core';
-import { buildMoveDraft } from './build-move-draft.ts';
+import { buildMoveInput } from './build-move-input.ts';
 import { MUST_SEE_POPULARITY } from './candidate.ts';
 import { findSlot } from './find-slot.ts';
 import { rankDays } from './rank-days.ts';
@@ -32,7 +32,7 @@ function countUncoveredNights(plan: TripPlan, issue: NoLodgingIssue): number {
     .findIndex((day) => !issues.some(({ dayId }) => dayId === day.id));
 }
 
-function buildStayDraft(plan: TripPlan, issue: NoLodgingIssue): ProposalDraft {
+function buildStayInput(plan: TripPlan, issue: NoLodgingIssue): ProposalInput {
   const nightCount = countUncoveredNights(plan, issue);
   if (issue.previousStay) {
     return {
@@ -51,13 +51,13 @@ function buildStayDraft(plan: TripPlan, issue: NoLodgingIssue): ProposalDraft {
 }
 
 /** A flight that lands on the trip's last day or later is the way home, and needs nothing. */
-function listTransferDrafts(plan: TripPlan, { event }: DanglingFlightIssue): ProposalDraft[] {
+function listTransferProposals(plan: TripPlan, { event }: DanglingFlightIssue): ProposalInput[] {
   if (!isTimedEvent(event)) {
     return [];
   }
   const exitInstant = event.endInstant + AIRPORT_BUFFER_MINUTES.after * MS_PER_MINUTE;
   const { date, time } = convertToWallClock(exitInstant, event.endZone);
-  const draft: ProposalDraft = {
+  const proposalInput: ProposalInput = {
     action: 'add',
     date,
     event: {
@@ -70,25 +70,25 @@ function listTransferDrafts(plan: TripPlan, { event }: DanglingFlightIssue): Pro
     place: event.endPlace ? { id: event.endPlace.id, name: event.endPlace.name } : undefined,
     reason: `Leaves ${AIRPORT_BUFFER_MINUTES.after} minutes for passports and bags.`,
   };
-  return date < plan.endDate ? [draft] : [];
+  return date < plan.endDate ? [proposalInput] : [];
 }
 
 /** Moves `event` to another day that has room for it, else removes it. */
-function buildEvictionDraft(gazetteer: TripGazetteer, event: PlanEvent): ProposalDraft {
+function buildRemovalProposal(gazetteer: TripGazetteer, event: PlanEvent): ProposalInput {
   const days = rankDays(gazetteer, undefined, event.place).filter(({ id }) => id !== event.dayId);
   const isMovable = days.length > 0 && event.type !== 'meal';
   const slot = isMovable ? findSlot(gazetteer.plan, days, convertEventToStop(event)) : undefined;
   if (slot?.status !== 'found') {
     return { action: 'remove', eventId: event.id, reason: 'No other day has room for it.' };
   }
-  return buildMoveDraft(event, slot, 'That day has room for it.');
+  return buildMoveInput(event, slot, 'That day has room for it.');
 }
 
 /** Takes the least popular unbooked visit of `events` off its day. Meals go last. */
-export async function listEvictionDrafts(
+export async function listRemovalProposals(
   gazetteer: TripGazetteer,
   events: readonly PlanEvent[],
-): Promise<ProposalDraft[]> {
+): Promise<ProposalInput[]> {
   const recordById = await gazetteer.findRecords(events.flatMap(({ place }) => place ?? []));
   // What the traveller saved or entered by hand counts as much as a must-see.
   const getPriority = ({ place }: PlanEvent): number =>
@@ -101,28 +101,28 @@ export async function listEvictionDrafts(
         getPriority(first) - getPriority(second) || second.durationMin - first.durationMin,
     );
   const event = visits.find(({ type }) => type !== 'meal') ?? visits.at(0);
-  return event ? [buildEvictionDraft(gazetteer, event)] : [];
+  return event ? [buildRemovalProposal(gazetteer, event)] : [];
 }
 
 /** Returns the next step towards removing `issue`; none if only a booking could change that. */
-export async function listFixDrafts(
+export async function listFixProposals(
   gazetteer: TripGazetteer,
   issue: TripIssue,
-): Promise<ProposalDraft[]> {
+): Promise<ProposalInput[]> {
   const { plan, state } = gazetteer;
   if (issue.kind === 'no_lodging') {
-    return [buildStayDraft(plan, issue)];
+    return [buildStayInput(plan, issue)];
   }
   if (issue.kind === 'dangling_flight') {
-    return listTransferDrafts(plan, issue);
+    return listTransferProposals(plan, issue);
   }
   const fix = findIssueFix(state, issue);
   if (fix) {
     const reason = `Fixes this: ${describeIssue(issue).message}.`;
     return fix.moves.map(({ event, after }, index) =>
-      buildMoveDraft(event, after, index === 0 ? reason : 'Starts later to make room.'),
+      buildMoveInput(event, after, index === 0 ? reason : 'Starts later to make room.'),
     );
   }
   const events = listPlanEvents(plan).filter(({ id }) => issue.eventIds.includes(id));
-  return listEvictionDrafts(gazetteer, events);
+  return listRemovalProposals(gazetteer, events);
 }

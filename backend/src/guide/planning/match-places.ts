@@ -6,7 +6,7 @@ import {
   type GazetteerPlace,
   type LocalDate,
   type PlaceReference,
-  type ProposalDraft,
+  type ProposalInput,
 } from '@daybyday/core';
 import type { PlacesService } from '../../places/places.service.ts';
 import type { TripGazetteer } from './trip-gazetteer.ts';
@@ -23,20 +23,20 @@ export async function matchPlace(
   return place ?? places.resolvePlace({ name, near, date });
 }
 
-/** Returns the gazetteer's answer to each place that `drafts` name, for `validateProposals`. */
-export async function matchDraftPlaces(
+/** Returns the gazetteer's answer to each place that `proposalInputs` name, for `validateProposals`. */
+export async function matchInputPlaces(
   places: PlacesService,
   gazetteer: TripGazetteer,
-  drafts: readonly ProposalDraft[],
+  proposalInputs: readonly ProposalInput[],
 ): Promise<Map<string, GazetteerPlace>> {
   const { plan } = gazetteer;
   const matches = new Map<string, GazetteerPlace>();
-  for (const draft of drafts) {
+  for (const proposalInput of proposalInputs) {
     const date =
-      dateSchema.safeParse(draft.date).data ??
-      findPlanEvent(plan, draft.eventId ?? '')?.date ??
+      dateSchema.safeParse(proposalInput.date).data ??
+      findPlanEvent(plan, proposalInput.eventId ?? '')?.date ??
       plan.startDate;
-    for (const reference of [draft.place, draft.endPlace]) {
+    for (const reference of [proposalInput.place, proposalInput.endPlace]) {
       const place = reference && (await matchPlace(places, gazetteer, reference, date));
       if (place) {
         matches.set(getReferenceKey(reference), place);

@@ -4,7 +4,7 @@ import {
   type Interest,
   type LocalTime,
   type Meal,
-  type ProposalDraft,
+  type ProposalInput,
   type ScheduledStop,
   type TravelEstimate,
 } from '@daybyday/core';
@@ -21,7 +21,7 @@ export const SUNSET_TITLE = 'Sunset';
 
 /** A timed stop with the facts from which a model writes its reason. */
 export interface PlannedStop {
-  draft: Omit<ProposalDraft, 'reason'>;
+  proposalInput: Omit<ProposalInput, 'reason'>;
   place: Candidate | null;
   meal?: Meal;
   sunsetTime?: LocalTime;
@@ -42,10 +42,10 @@ function formatTitle(planner: DayPlanner, { stop, startTime }: ScheduledStop<Gui
 }
 
 /** A stop with the id of one of the day's events changes that event. */
-function buildDraft(
+function buildProposalInput(
   planner: DayPlanner,
   scheduled: ScheduledStop<GuideStop>,
-): PlannedStop['draft'] {
+): PlannedStop['proposalInput'] {
   const { stop, startTime, timezone } = scheduled;
   const eventId = planner.day.events.find(({ id }) => id === stop.id)?.id;
   const maxTitleLength = eventFieldsSchema.shape.title.maxLength ?? undefined;
@@ -67,13 +67,13 @@ function buildDraft(
 export function listPlannedStops(planner: DayPlanner, preferences: Preferences): PlannedStop[] {
   return planner.scheduledStops.map((scheduled) => {
     const { place, meal, sunsetTime } = scheduled.stop;
-    const draft = buildDraft(planner, scheduled);
+    const proposalInput = buildProposalInput(planner, scheduled);
     if (!place) {
-      return { draft, place, meal, sharedInterests: [] };
+      return { proposalInput, place, meal, sharedInterests: [] };
     }
     const { previous } = planner.findNeighbors(scheduled.startTime);
     return {
-      draft,
+      proposalInput,
       place,
       meal,
       sunsetTime,

@@ -219,7 +219,7 @@ async function suggestAlternatives(
     if (!stop?.place) {
       break;
     }
-    stops.push({ ...stop, draft: { ...stop.draft, isAlternative: true } });
+    stops.push({ ...stop, proposalInput: { ...stop.proposalInput, isAlternative: true } });
     excludedPlaceIds.push(stop.place.id);
   }
   return stops;

@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema } from '../primitives.ts';
+import { createRequiredTextSchema, idSchema } from '../primitives.ts';
 import { declareEntity } from './declare-entity.ts';
 
 export const commentFieldsSchema = z.object({
   eventId: idSchema,
-  text: createTextSchema(1_000).min(1, 'Write a comment'),
+  text: createRequiredTextSchema(1_000, { code: 'comment_required' }),
 });
 
 export const comment = declareEntity({

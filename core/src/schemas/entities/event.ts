@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MINUTES_PER_DAY } from '../../time/index.ts';
 import {
-  createTextSchema,
+  createRequiredTextSchema,
   idSchema,
   noteSchema,
   optionalIdSchema,
@@ -19,13 +19,9 @@ const MAX_NIGHT_COUNT = 365;
 export const eventFieldsSchema = z.object({
   dayId: idSchema,
   type: z.enum(EVENT_TYPES).default('activity'),
-  title: createTextSchema(120).min(1, 'Give the event a title'),
+  title: createRequiredTextSchema(120, { code: 'event_title_required' }),
   startTime: timeSchema.nullable().default(null),
-  durationMin: z
-    .int('Use whole minutes')
-    .min(0, "A duration can't be negative")
-    .max(MINUTES_PER_DAY, 'An event lasts at most 24 hours')
-    .default(0),
+  durationMin: z.int().min(0).max(MINUTES_PER_DAY).default(0),
   placeId: optionalIdSchema,
   endPlaceId: optionalIdSchema,
   startTimezone: optionalTimezoneSchema,

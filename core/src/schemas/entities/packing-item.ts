@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { createTextSchema } from '../primitives.ts';
+import { createRequiredTextSchema, createTextSchema } from '../primitives.ts';
 import { declareEntity } from './declare-entity.ts';
 
 const packingItemFieldsSchema = z.object({
-  text: createTextSchema(200).min(1, 'Name the item'),
+  text: createRequiredTextSchema(200, { code: 'item_name_required' }),
   category: createTextSchema(40).default(''),
   checked: z.boolean().default(false),
 });

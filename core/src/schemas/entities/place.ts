@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  createRequiredTextSchema,
   createTextSchema,
   latitudeSchema,
   longitudeSchema,
@@ -10,7 +11,7 @@ import { declareEntity } from './declare-entity.ts';
 
 export const placeFieldsSchema = z.object({
   providerPlaceId: createTextSchema(200).nullable().default(null),
-  name: createTextSchema(200).min(1, 'Give the place a name'),
+  name: createRequiredTextSchema(200, { code: 'place_name_required' }),
   lat: latitudeSchema,
   lng: longitudeSchema,
   address: createTextSchema(500).default(''),

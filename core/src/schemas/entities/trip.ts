@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { MAX_TRAVELLERS } from '../../limits.ts';
 import {
   amountMinorSchema,
+  createRequiredTextSchema,
   createTextSchema,
   currencySchema,
   dateSchema,
@@ -17,7 +18,7 @@ export const PACES = ['relaxed', 'normal', 'packed'] as const;
 export type Pace = (typeof PACES)[number];
 
 export const tripFieldsSchema = z.object({
-  title: createTextSchema(80).min(1, 'Give the trip a title'),
+  title: createRequiredTextSchema(80, { code: 'trip_title_required' }),
   destination: createTextSchema(200).default(''),
   description: createTextSchema(2_000).default(''),
   destinationLat: latitudeSchema.nullable().default(null),

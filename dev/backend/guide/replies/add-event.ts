@@ -10,7 +10,7 @@ import {
   type Meal,
   type Place,
   type PlanEvent,
-  type ProposalDraft,
+  type ProposalInput,
   type StartLimits,
 } from '@daybyday/core';
 import { ClarificationError } from '../clarification.ts';
@@ -109,7 +109,7 @@ async function proposeAddition(
   const { date, startTime, note } = choosePosition(request, stop, dayIndex, target.time);
   const isUnknownPlace = !place && name !== '' && !isPlaceless(name);
   const title = formatTitle(addition);
-  const draft: ProposalDraft = {
+  const proposalInput: ProposalInput = {
     action: 'add',
     date,
     event: { type: meal ? 'meal' : 'activity', title, startTime, durationMin },
@@ -121,9 +121,11 @@ async function proposeAddition(
     ? `I couldn't find “${name}” among the places I know, so I can't check it. You can add it yourself from the card.`
     : joinSentences([
         `Here is ${title} on ${formatPosition(request.plan, { date, startTime })}.`,
-        note ? `${note} I left it without a time.` : await mentionWarnings(request, [draft]),
+        note
+          ? `${note} I left it without a time.`
+          : await mentionWarnings(request, [proposalInput]),
       ]);
-  return { text, drafts: [draft] };
+  return { text, proposalInputs: [proposalInput] };
 }
 
 /** `phrase` is what follows the verb: "Belém Tower on day 2 at 3pm". A planned sight is moved. */

@@ -18,7 +18,7 @@ function describeClimate({ cityName, monthName, highC, lowC, rainMm }: TripClima
 
 export function describeWeather({ climate }: GuideModelRequest): GuideReply {
   if (climate.length === 0) {
-    return { text: "I don't have weather averages for this destination.", drafts: [] };
+    return { text: "I don't have weather averages for this destination.", proposalInputs: [] };
   }
   const items = [
     climate.some(({ highC }) => highC >= HOT_DAY_C) && 'sun cream',
@@ -30,7 +30,7 @@ export function describeWeather({ climate }: GuideModelRequest): GuideReply {
     items.length > 0 && `Bring ${formatList(items)}.`,
     'These are monthly averages, not a forecast.',
   ]);
-  return { text, drafts: [] };
+  return { text, proposalInputs: [] };
 }
 
 function describeEvent(trip: Trip, event: PlanEvent): string {
@@ -42,7 +42,7 @@ function describeEvent(trip: Trip, event: PlanEvent): string {
 function listEvents(trip: Trip, events: readonly PlanEvent[], emptyText: string): GuideReply {
   const lines = events.slice(0, MAX_LISTED_ITEMS).map((event) => describeEvent(trip, event));
   const moreLines = events.length > lines.length ? ['The itinerary has the rest.'] : [];
-  return { text: [...lines, ...moreLines].join('\n') || emptyText, drafts: [] };
+  return { text: [...lines, ...moreLines].join('\n') || emptyText, proposalInputs: [] };
 }
 
 export function listBookings({ plan, text }: GuideModelRequest): GuideReply {
@@ -81,12 +81,18 @@ export async function describeOpeningHours(
   const place = event?.place ?? (await searchLocalPlaces(request, name, day.index)).at(0);
   const hours = place?.openingHours?.[getWeekday(day.date)];
   if (!hours) {
-    return { text: `I don't know the opening hours of ${place?.name ?? `“${name}”`}.`, drafts: [] };
+    return {
+      text: `I don't know the opening hours of ${place?.name ?? `“${name}”`}.`,
+      proposalInputs: [],
+    };
   }
   const ranges = formatList(hours.replaceAll('-', '–').split(',')).replace(
     /^00:00–(24|00):00$/,
     'all day',
   );
   const status = hours === 'closed' ? hours : `open ${ranges}`;
-  return { text: `${place.name} is ${status} on ${formatDay(plan, day.date)}.`, drafts: [] };
+  return {
+    text: `${place.name} is ${status} on ${formatDay(plan, day.date)}.`,
+    proposalInputs: [],
+  };
 }

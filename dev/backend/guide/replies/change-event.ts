@@ -7,7 +7,7 @@ import {
   MAX_PROPOSALS_PER_REPLY,
   type PlaceReference,
   type PlanEvent,
-  type ProposalDraft,
+  type ProposalInput,
   type ProposedEvent,
 } from '@daybyday/core';
 import { ClarificationError } from '../clarification.ts';
@@ -32,12 +32,17 @@ async function proposeUpdate(
 ): Promise<GuideReply> {
   const { error } = eventFieldsSchema.safeParse({ ...target, ...event });
   if (error) {
-    throw new ClarificationError(`${error.issues[0].message}.`);
+    throw new ClarificationError(
+      'durationMin' in event ? 'An event lasts at most 24 hours.' : 'That text is too long.',
+    );
   }
-  const drafts: ProposalDraft[] = [
+  const proposalInputs: ProposalInput[] = [
     { action: 'update', eventId: target.id, event, place, reason: 'As you asked.' },
   ];
-  return { text: joinSentences([summary, await mentionWarnings(request, drafts)]), drafts };
+  return {
+    text: joinSentences([summary, await mentionWarnings(request, proposalInputs)]),
+    proposalInputs,
+  };
 }
 
 /** Handles "make the castle 2 hours", "extend lunch by 30 min" and "make dinner shorter". */
@@ -51,7 +56,10 @@ export async function resizeEvent(request: GuideModelRequest): Promise<GuideRepl
     ? event.durationMin + sign * (minutes ?? DEFAULT_RESIZE_MINUTES)
     : minutes;
   if (durationMin === event.durationMin) {
-    return { text: `${event.title} already lasts ${formatDuration(durationMin)}.`, drafts: [] };
+    return {
+      text: `${event.title} already lasts ${formatDuration(durationMin)}.`,
+      proposalInputs: [],
+    };
   }
   const summary = `This makes ${event.title} ${formatDuration(durationMin)} instead of ${formatDuration(event.durationMin)}.`;
   return proposeUpdate(request, event, { durationMin }, summary);
@@ -98,7 +106,7 @@ export async function replacePlace(
   return proposeUpdate(request, event, { title }, summary, { id: place.id, name: place.name });
 }
 
-function buildRemovalDraft({ id, durationMin }: PlanEvent): ProposalDraft {
+function buildRemovalInput({ id, durationMin }: PlanEvent): ProposalInput {
   const reason = durationMin > 0 ? `Frees up ${formatDuration(durationMin)}.` : 'As you asked.';
   return { action: 'remove', eventId: id, reason };
 }
@@ -113,17 +121,20 @@ export async function removeEvents(
   if (days.length === 0 || time || !/^(?:everything|all)?$/i.test(rest)) {
     const event = await getNamedEvent(request, phrase);
     const text = `This removes ${event.title} from ${formatDay(plan, event.date)}.`;
-    return { text, drafts: [buildRemovalDraft(event)] };
+    return { text, proposalInputs: [buildRemovalInput(event)] };
   }
   const { earliestStart = '', latestStart = '24:00' } = partOfDay ?? {};
-  const drafts = days[0].events
+  const proposalInputs = days[0].events
     .filter((event) => isVisit(event) && !event.booking)
     .filter(
       ({ startTime }) => earliestStart <= (startTime ?? '') && (startTime ?? '') <= latestStart,
     )
     .slice(0, MAX_PROPOSALS_PER_REPLY)
-    .map(buildRemovalDraft);
+    .map(buildRemovalInput);
   const summary =
-    drafts.length > 0 ? 'Here is what I can take off' : 'There is nothing to take off';
-  return { text: `${summary} ${formatDay(plan, days[0].date)}. I leave bookings alone.`, drafts };
+    proposalInputs.length > 0 ? 'Here is what I can take off' : 'There is nothing to take off';
+  return {
+    text: `${summary} ${formatDay(plan, days[0].date)}. I leave bookings alone.`,
+    proposalInputs,
+  };
 }

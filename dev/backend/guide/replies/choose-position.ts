@@ -1,5 +1,5 @@
 import type { GuideContext } from '@daybyday/backend/guide/guide-model';
-import type { LocalDate, LocalTime, ProposalDraft, Stop, UnscheduledReason } from '@daybyday/core';
+import type { LocalDate, LocalTime, ProposalInput, Stop, UnscheduledReason } from '@daybyday/core';
 
 const NO_SLOT_NOTES: Record<UnscheduledReason, string> = {
   closed: "It isn't open long enough that day.",
@@ -32,12 +32,12 @@ export function choosePosition(
     : { date: slot.date, startTime: null, note: NO_SLOT_NOTES[slot.reason] };
 }
 
-/** Returns a sentence that points to the warnings of `drafts`, if they have any. */
+/** Returns a sentence that points to the warnings of `proposalInputs`, if they have any. */
 export async function mentionWarnings(
   { tools }: GuideContext,
-  drafts: ProposalDraft[],
+  proposalInputs: ProposalInput[],
 ): Promise<string | false> {
-  const { proposals } = await tools.validateProposals(drafts);
+  const { proposals } = await tools.validateProposals(proposalInputs);
   return (
     proposals.some(({ warnings }) => warnings.length > 0) && 'Check the warning before you approve.'
   );

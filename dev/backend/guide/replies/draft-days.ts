@@ -63,7 +63,7 @@ function buildDraftReply(
   const stops = days.flatMap((day) => day.stops);
   return {
     text: joinSentences([describeDays(request.plan, days), describeCoverage(request, days)]),
-    drafts: addReasons(stops, request.climate),
+    proposalInputs: addReasons(stops, request.climate),
     nextDayIndex,
   };
 }
@@ -109,11 +109,15 @@ export async function draftDayTrip(
     freeDays.findLast((day) => !place || isInVisitedRegion(request, place, day.index)) ??
     freeDays[0];
   const preferences = { keywords: [name.replace(/^the /i, '')] };
-  const draft = await planDays(request, { fromDayIndex: index, toDayIndex: index, preferences });
-  if (!draft.days[0].stops.some(({ matchedKeyword }) => matchedKeyword)) {
+  const proposalInput = await planDays(request, {
+    fromDayIndex: index,
+    toDayIndex: index,
+    preferences,
+  });
+  if (!proposalInput.days[0].stops.some(({ matchedKeyword }) => matchedKeyword)) {
     throw new ClarificationError(
       `I don't know enough places in “${name}” to plan a day there. Add your own, and I'll check the timing.`,
     );
   }
-  return buildDraftReply(request, draft);
+  return buildDraftReply(request, proposalInput);
 }

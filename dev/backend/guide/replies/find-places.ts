@@ -34,15 +34,15 @@ function describeSuggestions({ stops, otherPlaces }: Suggestions, { label }: Anc
       ? `You could try ${formatList(names, 'disjunction')}, but I can't fit that around your plans and the opening hours. Ask me to add it at a time you choose, or to make the day lighter.`
       : `I don't know any more places like that ${label ?? 'for this trip'}.`;
   }
-  const [{ meal, draft }] = stops;
+  const [{ meal, proposalInput }] = stops;
   const subject = joinSentences([meal && `for ${meal}`, label]) || 'for your trip';
-  const hint = draft.isAlternative
+  const hint = proposalInput.isAlternative
     ? 'Approve the one you like best.'
     : 'They fit together, so approve as many as you like.';
   return joinSentences([
     `${COUNT_PHRASES[stops.length - 1]} ${subject}.`,
     stops.length > 1 && hint,
-    stops.some((stop) => stop.draft.action === 'update') &&
+    stops.some((stop) => stop.proposalInput.action === 'update') &&
       `It would replace the ${meal} you have.`,
   ]);
 }
@@ -83,7 +83,7 @@ export async function findPlaces(
       kind.meal && suggestions.stops.length === 0 && mentionPlannedMeal(request, kind.meal, search),
       describeSuggestions(suggestions, anchor),
     ]),
-    drafts: addReasons(suggestions.stops, request.climate),
+    proposalInputs: addReasons(suggestions.stops, request.climate),
   };
 }
 

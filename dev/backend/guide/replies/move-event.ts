@@ -1,5 +1,5 @@
 import type { GuideModelRequest, GuideReply } from '@daybyday/backend/guide/guide-model';
-import { buildMoveDraft } from '@daybyday/backend/guide/planning/build-move-draft';
+import { buildMoveInput } from '@daybyday/backend/guide/planning/build-move-input';
 import { convertEventToStop, getPlanDay, shiftTime, type PlanEvent } from '@daybyday/core';
 import { ClarificationError } from '../clarification.ts';
 import { getNamedEvent } from '../language/match-events.ts';
@@ -32,12 +32,12 @@ async function proposeMove(
 ): Promise<GuideReply> {
   const target = formatPosition(request.plan, position);
   if (position.date === event.date && position.startTime === event.startTime) {
-    return { text: `${event.title} is already on ${target}.`, drafts: [] };
+    return { text: `${event.title} is already on ${target}.`, proposalInputs: [] };
   }
-  const drafts = [buildMoveDraft(event, position, reason)];
-  const caution = await mentionWarnings(request, drafts);
+  const proposalInputs = [buildMoveInput(event, position, reason)];
+  const caution = await mentionWarnings(request, proposalInputs);
   const summary = `This moves ${event.title} to ${target}.`;
-  return { text: joinSentences([summary, caution && position.note, caution]), drafts };
+  return { text: joinSentences([summary, caution && position.note, caution]), proposalInputs };
 }
 
 /** Handles "the castle 30 minutes later", and "lunch" after "postpone". */
@@ -105,10 +105,13 @@ export async function swapEvents(
 ): Promise<GuideReply> {
   const first = await getNamedEvent(request, firstName);
   const second = await getNamedEvent(request, secondName);
-  const drafts = [
-    buildMoveDraft(first, second, `Takes the slot of ${second.title}.`),
-    buildMoveDraft(second, first, `Takes the slot of ${first.title}.`),
+  const proposalInputs = [
+    buildMoveInput(first, second, `Takes the slot of ${second.title}.`),
+    buildMoveInput(second, first, `Takes the slot of ${first.title}.`),
   ];
   const summary = `Approve both cards to swap ${first.title} and ${second.title}.`;
-  return { text: joinSentences([summary, await mentionWarnings(request, drafts)]), drafts };
+  return {
+    text: joinSentences([summary, await mentionWarnings(request, proposalInputs)]),
+    proposalInputs,
+  };
 }

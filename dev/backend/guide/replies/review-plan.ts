@@ -41,7 +41,7 @@ export async function assessDay(request: GuideModelRequest): Promise<GuideReply>
   const issues = checkTrip(plan).filter(
     ({ dayId, severity }) => dayId === day.id && severity === 'warn',
   );
-  const drafts = await tools.fixIssues(issues.map(({ id }) => id));
+  const proposalInputs = await tools.fixIssues(issues.map(({ id }) => id));
   const text = joinSentences([
     `${formatDay(plan, day.date)} ${LOAD_DESCRIPTIONS[load.level]}.`,
     load.level === 'empty'
@@ -49,46 +49,46 @@ export async function assessDay(request: GuideModelRequest): Promise<GuideReply>
       : `It has ${formatCount(load.stopCount, 'stop')} and ${formatDuration(load.plannedMinutes)} planned, and a ${plan.pace} pace allows ${formatDuration(load.limitMinutes)}.`,
     load.travelMinutes > 0 && `Getting around adds about ${formatDuration(load.travelMinutes)}.`,
     ...load.timingProblems.slice(0, MAX_LISTED_PROBLEMS).map((problem) => `${problem}.`),
-    drafts.length > 0 && "Here is what I'd change.",
+    proposalInputs.length > 0 && "Here is what I'd change.",
   ]);
-  return { text, drafts };
+  return { text, proposalInputs };
 }
 
-export async function lightenDay(request: GuideModelRequest): Promise<GuideReply> {
+export async function reduceDayLoad(request: GuideModelRequest): Promise<GuideReply> {
   const day = chooseDay(request);
-  const drafts = await request.tools.lightenDay(day.index);
+  const proposalInputs = await request.tools.reduceDayLoad(day.index);
   const dayName = formatDay(request.plan, day.date);
   const text =
-    drafts.length > 0
+    proposalInputs.length > 0
       ? `This makes ${dayName} lighter.`
       : `${dayName} has no unbooked stop to take off.`;
-  return { text, drafts };
+  return { text, proposalInputs };
 }
 
 export function optimizeDay(request: GuideModelRequest): GuideReply {
   const day = chooseDay(request);
-  const { drafts, savedMinutes } = request.tools.optimizeDay(day.index);
+  const { proposalInputs, savedMinutes } = request.tools.optimizeDay(day.index);
   const dayName = formatDay(request.plan, day.date);
   const text =
-    drafts.length > 0
+    proposalInputs.length > 0
       ? `This order saves about ${formatDuration(savedMinutes)} of travel on ${dayName}. Approve all the cards together.`
       : `I couldn't find a shorter route for ${dayName}.`;
-  return { text, drafts };
+  return { text, proposalInputs };
 }
 
 export async function fixIssue(
   { tools }: GuideModelRequest,
   issue: TripIssue,
 ): Promise<GuideReply> {
-  const drafts = await tools.fixIssues([issue.id]);
-  if (drafts.length === 0) {
+  const proposalInputs = await tools.fixIssues([issue.id]);
+  if (proposalInputs.length === 0) {
     const text =
       NO_FIX_NOTES[issue.kind] ??
       "I can't fix that without changing a booking or a journey, so that one is up to you.";
-    return { text, drafts };
+    return { text, proposalInputs };
   }
   const note = issue.kind === 'no_lodging' && LODGING_NOTE;
-  return { text: joinSentences(['Here is the smallest change I found.', note]), drafts };
+  return { text: joinSentences(['Here is the smallest change I found.', note]), proposalInputs };
 }
 
 /** Fixes the issues of the day that the message names, else those of the whole trip. */
@@ -98,13 +98,13 @@ export async function fixAllIssues({ text, plan, tools }: GuideModelRequest): Pr
     ({ dayId, severity }) => severity !== 'info' && (days.length === 0 || dayId === days[0].id),
   );
   if (issues.length === 0) {
-    return { text: "I don't see any problem there.", drafts: [] };
+    return { text: "I don't see any problem there.", proposalInputs: [] };
   }
-  const drafts = await tools.fixIssues(issues.map(({ id }) => id));
+  const proposalInputs = await tools.fixIssues(issues.map(({ id }) => id));
   const summary = joinSentences([
     `I found ${formatCount(issues.length, 'problem')}.`,
     ...issues.slice(0, MAX_LISTED_PROBLEMS).map((issue) => `${describeIssue(issue).message}.`),
-    drafts.length > 0 ? "Here is what I'd change." : 'Only a change of booking would help.',
+    proposalInputs.length > 0 ? "Here is what I'd change." : 'Only a change of booking would help.',
   ]);
-  return { text: summary, drafts };
+  return { text: summary, proposalInputs };
 }

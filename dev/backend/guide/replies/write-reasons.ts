@@ -1,7 +1,7 @@
 import type { TripClimate } from '@daybyday/backend/guide/guide-model';
 import { MUST_SEE_POPULARITY, type Candidate } from '@daybyday/backend/guide/planning/candidate';
 import type { PlannedStop } from '@daybyday/backend/guide/planning/planned-stop';
-import type { Interest, PlaceCategory, ProposalDraft } from '@daybyday/core';
+import type { Interest, PlaceCategory, ProposalInput } from '@daybyday/core';
 import { SEAFOOD_KEYWORDS } from '../language/parse-subject.ts';
 
 const NOUN_IN_NAME =
@@ -65,8 +65,8 @@ function listOpenings(place: Candidate): string[] {
   return place.isSaved ? ['Your saved'] : (level?.adjectives ?? []);
 }
 
-function listTimingClauses({ place, draft }: PlacedStop, climate?: TripClimate): string[] {
-  const time = draft.event?.startTime ?? '';
+function listTimingClauses({ place, proposalInput }: PlacedStop, climate?: TripClimate): string[] {
+  const time = proposalInput.event?.startTime ?? '';
   const isIndoors = place.category === 'museum';
   const closedDays = Object.values(place.openingHours ?? {}).filter((hours) => hours === 'closed');
   const isHot = (climate?.highC ?? 0) >= HOT_DAY_C && time >= '12:30' && time < '16:00';
@@ -129,7 +129,7 @@ function writePlacelessReason({ meal }: PlannedStop): string {
 }
 
 /** Gives each stop a one-line reason, and avoids saying the same thing twice in a reply. */
-export function addReasons(stops: PlannedStop[], climate: TripClimate[]): ProposalDraft[] {
+export function addReasons(stops: PlannedStop[], climate: TripClimate[]): ProposalInput[] {
   const usedPhrases = new Set<string>();
   const choosePhrase = (phrases: string[]): string => {
     const phrase =
@@ -140,13 +140,13 @@ export function addReasons(stops: PlannedStop[], climate: TripClimate[]): Propos
   // With several cities or months, no one climate holds for every stop.
   const commonClimate = climate.length === 1 ? climate[0] : undefined;
   return stops.map((stop) => {
-    const { place, draft } = stop;
+    const { place, proposalInput } = stop;
     if (!place) {
-      return { ...draft, reason: writePlacelessReason(stop) };
+      return { ...proposalInput, reason: writePlacelessReason(stop) };
     }
     const clause = choosePhrase(listClauses({ ...stop, place }, commonClimate));
     return {
-      ...draft,
+      ...proposalInput,
       reason: `${pickVariant(listOpenings(place), place)} ${getNoun(place)}, ${clause}.`,
     };
   });

@@ -1,4 +1,4 @@
-import type { ParsedNumber } from '@daybyday/core';
+import { type ParsedNumber, attachInputError } from '@daybyday/core';
 import type { z } from 'zod';
 
 /** Returns the parsed value. If there is none, fails the form with an error on `fieldName`. */
@@ -8,7 +8,7 @@ export function readParsedNumber(
   context: z.RefinementCtx,
 ): number {
   if (result.status === 'invalid') {
-    context.addIssue({ code: 'custom', path: [fieldName], message: result.message });
+    context.addIssue({ code: 'custom', path: [fieldName], ...attachInputError(result.error) });
     return Number.NaN;
   }
   return result.value;

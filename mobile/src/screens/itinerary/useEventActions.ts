@@ -12,6 +12,7 @@ import { UserFacingError } from '../../api/errors';
 import { useRunAction } from '../../components';
 import { usePlatform } from '../../platform/PlatformContext';
 import { useCommitChangeSet } from '../../hooks/edit-hooks';
+import { describeInputError } from '../../format/describe-input-error';
 
 /** Each shows a refusal or a failure in a toast, and never rejects. */
 interface EventActions {
@@ -34,7 +35,7 @@ export function useEventActions(tripId: string): EventActions {
     const result = buildReorderOps(state, eventId, toIndex);
     if (result.status === 'refused') {
       haptics.triggerFeedback('warning');
-      throw new UserFacingError(result.message);
+      throw new UserFacingError(describeInputError(result.error));
     }
     return result.ops;
   }

@@ -1,11 +1,11 @@
-import { isLink, parseCoordinates, placeFieldsSchema } from '@daybyday/core';
+import { isLink, parseCoordinates, placeFieldsSchema, attachInputError } from '@daybyday/core';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 const coordinatesTextSchema = z.string().transform((text, context) => {
   const result = parseCoordinates(text);
   if (result.status === 'invalid') {
-    context.addIssue({ code: 'custom', message: result.message });
+    context.addIssue({ code: 'custom', ...attachInputError(result.error) });
     return z.NEVER;
   }
   return result.coordinates;

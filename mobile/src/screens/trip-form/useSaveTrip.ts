@@ -13,11 +13,12 @@ import { useCommitChangeSet } from '../../hooks/edit-hooks';
 import { askDateChange, type DateChangeAnswers } from './ask-date-change';
 import type { TripFormValues } from './trip-form-schema';
 import { useResolveDestination } from './useResolveDestination';
+import { describeInputError } from '../../format/describe-input-error';
 
 function buildDateOps(state: TripState, { change, removedDayAction }: DateChangeAnswers): Op[] {
   const result = buildDateChangeOps(state, change, removedDayAction);
   if (result.status === 'refused') {
-    throw new UserFacingError(result.message);
+    throw new UserFacingError(describeInputError(result.error));
   }
   return result.ops;
 }

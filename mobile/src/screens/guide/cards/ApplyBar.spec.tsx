@@ -1,4 +1,4 @@
-import { buildAddDraft } from '@daybyday/core/test/build-proposals';
+import { buildAddInput } from '@daybyday/core/test/build-proposals';
 import { act, screen } from '@testing-library/react-native';
 import {
   getCard,
@@ -10,9 +10,9 @@ import { setKeyboardVisible } from '../../../../test/keyboard';
 import { pressControl } from '../../../../test/render-actions';
 
 const DRAFTS = [
-  buildAddDraft({ title: 'Walk' }),
-  buildAddDraft({ title: 'Museum' }, { date: '2027-06-04' }),
-  buildAddDraft({ title: 'Tour', startTime: '14:00' }),
+  buildAddInput({ title: 'Walk' }),
+  buildAddInput({ title: 'Museum' }, { date: '2027-06-04' }),
+  buildAddInput({ title: 'Tour', startTime: '14:00' }),
 ];
 
 async function applyMuseumCard() {
@@ -121,7 +121,7 @@ it('leaves undone cards out when newer cards are applied', async () => {
   const { guide, listEvents, openGuide } = await applyMuseumCard();
   await pressControl('Undo');
   await openGuide();
-  guide.queueAnswer(() => ({ drafts: [buildAddDraft({ title: 'Beach' })] }));
+  guide.queueAnswer(() => ({ proposalInputs: [buildAddInput({ title: 'Beach' })] }));
   await sendMessage();
 
   await pressCardButton('Beach', 'Approve');
@@ -169,18 +169,18 @@ it('leaves the room above the keyboard to the message', async () => {
 });
 
 describe('with alternatives', () => {
-  const drafts = ['Ramiro', 'Time Out'].map((title) =>
-    buildAddDraft({ title }, { isAlternative: true }),
+  const proposalInputs = ['Ramiro', 'Time Out'].map((title) =>
+    buildAddInput({ title }, { isAlternative: true }),
   );
 
   it('offers no approval of several cards at once', async () => {
-    await renderCards(drafts);
+    await renderCards(proposalInputs);
 
     expect(screen.queryByRole('button', { name: /^Approve (all|Day)/ })).toBeNull();
   });
 
   it('applies only the one that was approved last', async () => {
-    const { listEvents } = await renderCards(drafts);
+    const { listEvents } = await renderCards(proposalInputs);
 
     await pressCardButton('Ramiro', 'Approve');
     await pressCardButton('Time Out', 'Approve');

@@ -1,9 +1,9 @@
-import { buildAddDraft } from '@daybyday/core/test/build-proposals';
+import { buildAddInput } from '@daybyday/core/test/build-proposals';
 import { screen } from '@testing-library/react-native';
 import { renderCards } from '../../../../test/guide/render-guide';
 import { pressControl } from '../../../../test/render-actions';
 
-const LATE_DRAFT = buildAddDraft({}, { date: '2027-06-07' });
+const LATE_DRAFT = buildAddInput({}, { date: '2027-06-07' });
 
 async function approveAndApply() {
   await pressControl('Approve');
@@ -39,7 +39,7 @@ it('puts the booking on a chosen day', async () => {
 });
 
 it('offers no extension beyond the maximum trip length', async () => {
-  await renderCards([buildAddDraft({}, { date: '2027-12-01' })]);
+  await renderCards([buildAddInput({}, { date: '2027-12-01' })]);
 
   expect(screen.getByRole('radio', { name: 'Choose a day' })).toBeOnTheScreen();
   expect(screen.queryByRole('radio', { name: 'Extend trip' })).toBeNull();
@@ -48,7 +48,7 @@ it('offers no extension beyond the maximum trip length', async () => {
 it('asks which reading of an ambiguous date is right', async () => {
   const candidateDates = ['2027-04-06', '2027-06-04'];
   const { listEvents } = await renderCards([
-    buildAddDraft({}, { date: undefined, candidateDates }),
+    buildAddInput({}, { date: undefined, candidateDates }),
   ]);
 
   await pressControl('Fri 4 Jun', 'radio');

@@ -1,5 +1,5 @@
-import { buildUpdateOps, createId, type ProposalDraft } from '@daybyday/core';
-import { buildAddDraft } from '@daybyday/core/test/build-proposals';
+import { buildUpdateOps, createId, type ProposalInput } from '@daybyday/core';
+import { buildAddInput } from '@daybyday/core/test/build-proposals';
 import { CATHEDRAL } from '@daybyday/core/test/places';
 import { screen } from '@testing-library/react-native';
 import { getCard, pressCardButton, renderCards } from '../../../../test/guide/render-guide';
@@ -7,8 +7,8 @@ import { pressControl } from '../../../../test/render-actions';
 
 const eventId = createId();
 const trip = { events: [{ id: eventId, title: 'Mass', startTime: '08:00', place: CATHEDRAL }] };
-const CASTLE_DRAFT = buildAddDraft({ title: 'Castle' }, { place: { name: 'Castle' } });
-const MOVE_DRAFT: ProposalDraft = {
+const CASTLE_DRAFT = buildAddInput({ title: 'Castle' }, { place: { name: 'Castle' } });
+const MOVE_DRAFT: ProposalInput = {
   action: 'move',
   eventId,
   date: '2027-06-04',
@@ -43,7 +43,7 @@ it('shows a note that an update clears', async () => {
 
 it("shows a flight's code, seat and local arrival time", async () => {
   await renderCards([
-    buildAddDraft(
+    buildAddInput(
       { type: 'flight', title: 'Lisbon to Madrid', durationMin: 80 },
       {
         endPlace: { name: 'Madrid airport' },
@@ -58,13 +58,15 @@ it("shows a flight's code, seat and local arrival time", async () => {
 });
 
 it('shows a doubt about the source of a booking', async () => {
-  await renderCards([buildAddDraft({}, { sourceWarnings: ['Check the seat'] })]);
+  await renderCards([
+    buildAddInput({}, { sourceWarnings: [{ code: 'text', text: 'Check the seat' }] }),
+  ]);
 
   expect(screen.getByText('Check the seat')).toBeOnTheScreen();
 });
 
 it('drops a warning when the card that causes it is rejected', async () => {
-  await renderCards([buildAddDraft(), buildAddDraft({ title: 'Tour', startTime: '10:30' })]);
+  await renderCards([buildAddInput(), buildAddInput({ title: 'Tour', startTime: '10:30' })]);
   expect(getCard('Walk').getByText(/overlap/i)).toBeOnTheScreen();
 
   await pressCardButton('Tour', 'Reject');
@@ -73,7 +75,7 @@ it('drops a warning when the card that causes it is rejected', async () => {
 });
 
 it('withdraws an approval on a second press', async () => {
-  await renderCards([buildAddDraft()]);
+  await renderCards([buildAddInput()]);
   await pressCardButton('Walk', 'Approve');
 
   await pressCardButton('Walk', 'Approved');
@@ -93,26 +95,26 @@ it('makes an approved card stale when its event changes', async () => {
 });
 
 describe('with a place that was not found', () => {
-  const draft = buildAddDraft(
+  const proposalInput = buildAddInput(
     { type: 'meal', title: 'Lunch', startTime: '13:00' },
     { date: '2027-06-04', place: { name: 'Tasca do Rio Azul' } },
   );
 
   it('cannot be approved', async () => {
-    await renderCards([draft]);
+    await renderCards([proposalInput]);
 
     expect(screen.getByText('Place not found')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^App(ly|rove)/ })).toBeNull();
   });
 
   it('names the place', async () => {
-    await renderCards([draft]);
+    await renderCards([proposalInput]);
 
     expect(screen.getByText(/Tasca do Rio Azul/)).toBeOnTheScreen();
   });
 
   it('is in the trip once the user has added it', async () => {
-    await renderCards([draft]);
+    await renderCards([proposalInput]);
 
     await pressCardButton('Lunch', 'Add it myself');
     await pressControl('Save');
@@ -121,7 +123,7 @@ describe('with a place that was not found', () => {
   });
 
   it("keeps a stay's nights when the user adds it", async () => {
-    const stay = buildAddDraft(
+    const stay = buildAddInput(
       { type: 'lodging', title: 'Inn', nightCount: 2 },
       { place: { name: 'Casa Azul' } },
     );
@@ -134,7 +136,7 @@ describe('with a place that was not found', () => {
   });
 
   it('opens the editor filled in', async () => {
-    const { navigation, getTrip } = await renderCards([draft]);
+    const { navigation, getTrip } = await renderCards([proposalInput]);
 
     await pressCardButton('Lunch', 'Add it myself');
 
@@ -142,7 +144,7 @@ describe('with a place that was not found', () => {
       name: 'EventEditor',
       params: {
         dayId: getTrip().plan.days[1].id,
-        prefill: { ...draft.event, placeName: 'Tasca do Rio Azul' },
+        prefill: { ...proposalInput.event, placeName: 'Tasca do Rio Azul' },
       },
     });
   });

@@ -1,5 +1,5 @@
 import { addDaysToDate } from '@daybyday/core';
-import { buildAddDraft } from '@daybyday/core/test/build-proposals';
+import { buildAddInput } from '@daybyday/core/test/build-proposals';
 import { act, screen } from '@testing-library/react-native';
 import { FakeGuide } from '../../../../test/guide/fake-guide';
 import { renderGuide, sendMessage } from '../../../../test/guide/render-guide';
@@ -10,7 +10,7 @@ import { flushUpdates } from '../../../../test/render-app';
 function buildStep(dayIndex: number) {
   const date = addDaysToDate('2027-06-03', dayIndex);
   return {
-    drafts: [buildAddDraft({ title: `Walk ${dayIndex + 1}` }, { date })],
+    proposalInputs: [buildAddInput({ title: `Walk ${dayIndex + 1}` }, { date })],
     nextDayIndex: dayIndex < 2 ? dayIndex + 1 : null,
   };
 }

@@ -1,5 +1,5 @@
 import { MAX_FILE_BYTES } from '@daybyday/core';
-import { buildAddDraft } from '@daybyday/core/test/build-proposals';
+import { buildAddInput } from '@daybyday/core/test/build-proposals';
 import { screen } from '@testing-library/react-native';
 import type { FakePlatform } from '../../../../test/fakes';
 import { getMessageField, renderGuide } from '../../../../test/guide/render-guide';
@@ -146,7 +146,7 @@ describe('the source file of a booking', () => {
   async function renderApprovedBooking() {
     const app = await renderGuide();
     app.guide.queueAnswer(({ attachmentIds: [sourceFileId] }) => ({
-      drafts: [buildAddDraft({}, { booking: { sourceFileId } })],
+      proposalInputs: [buildAddInput({}, { booking: { sourceFileId } })],
     }));
     await attachTicket(app.platform);
     await pressControl('Send');

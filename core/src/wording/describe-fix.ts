@@ -1,5 +1,5 @@
-import { DEFAULT_TEXT_FORMATTERS, type TextFormatters } from '../trip-check/index.ts';
-import type { IssueFix } from './find-issue-fix.ts';
+import { DEFAULT_TEXT_FORMATTERS, type TextFormatters } from './text-formatters.ts';
+import type { IssueFix } from '../scheduling/find-issue-fix.ts';
 
 export interface FixText {
   /** For the button, such as "Move to 11:40". */

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { buildTrip, type EventInput } from '../../test/build-trip.ts';
 import { CASTLE, TOWER } from '../../test/places.ts';
-import { checkTrip } from './check-trip.ts';
+import { checkTrip } from '../trip-check/check-trip.ts';
 import { describeIssue, type IssueText } from './describe-issue.ts';
 import { DEFAULT_TEXT_FORMATTERS } from './text-formatters.ts';
 

@@ -6,7 +6,8 @@ import {
   type PlanEvent,
   type TripPlan,
 } from '../plan/index.ts';
-import { checkTrip, describeIssue, type TripIssue } from '../trip-check/index.ts';
+import { checkTrip, type TripIssue } from '../trip-check/index.ts';
+import { describeIssue } from './describe-issue.ts';
 
 const WEATHER_PROMPT = "What's the weather like?";
 

@@ -8,7 +8,7 @@ import type {
   OverloadedDayIssue,
   TravelGapIssue,
   TripIssue,
-} from './trip-issue.ts';
+} from '../trip-check/trip-issue.ts';
 
 export interface IssueText {
   message: string;

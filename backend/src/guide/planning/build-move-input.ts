@@ -1,9 +1,9 @@
-import type { PlanEvent, ProposalDraft } from '@daybyday/core';
+import type { PlanEvent, ProposalInput } from '@daybyday/core';
 
-export function buildMoveDraft(
+export function buildMoveInput(
   event: PlanEvent,
   { date, startTime }: Pick<PlanEvent, 'date' | 'startTime'>,
   reason: string,
-): ProposalDraft {
+): ProposalInput {
   return { action: 'move', eventId: event.id, date, event: { startTime }, reason };
 }

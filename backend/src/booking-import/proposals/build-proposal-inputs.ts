@@ -2,13 +2,13 @@ import {
   listPlanEvents,
   type EventType,
   type PlanEvent,
-  type ProposalDraft,
+  type ProposalInput,
   type TripPlan,
 } from '@daybyday/core';
 import { fillMissing } from '../fill-missing.ts';
 import { buildEventFields, createPlaceReference, formatRoute } from './build-event-fields.ts';
-import { buildUpdateDrafts } from './build-update-drafts.ts';
-import { listSourceWarnings } from './list-source-warnings.ts';
+import { buildUpdateInputs } from './build-update-inputs.ts';
+import { createTextNotice, listSourceWarnings } from './list-source-warnings.ts';
 import { hasConfirmationCode, isBookedOnSameDate, matchEvents } from './match-events.ts';
 import type { ResolvedBooking } from './resolved-booking.ts';
 
@@ -16,7 +16,7 @@ const OTHER_DATE_WARNING = 'The cancellation is for another date. Check that it 
 const DEFAULT_DURATION_MINUTES: Partial<Record<EventType, number>> = { meal: 90, activity: 90 };
 
 export interface DraftResult {
-  drafts: ProposalDraft[];
+  proposalInputs: ProposalInput[];
   /** Bookings that the trip already has with the same values. */
   unchangedCount: number;
   /** Cancellations of bookings that the trip does not have. */
@@ -29,7 +29,7 @@ function getFallbackZone({ type, start }: ResolvedBooking, plan: TripPlan): stri
   return type === 'lodging' && previousEvent ? previousEvent.endZone : plan.timezone;
 }
 
-function buildAddDraft(source: ResolvedBooking, plan: TripPlan): ProposalDraft {
+function buildAddInput(source: ResolvedBooking, plan: TripPlan): ProposalInput {
   const { event, booking } = buildEventFields(source, getFallbackZone(source, plan));
   const { start, end, candidateDates, sourceFileId } = source;
   const durationMin = (start.time && DEFAULT_DURATION_MINUTES[source.type]) || 0;
@@ -55,11 +55,11 @@ function buildAddDraft(source: ResolvedBooking, plan: TripPlan): ProposalDraft {
 }
 
 /** A cancellation that names only its code applies to every leg with that code. */
-function buildRemoveDrafts(
+function buildRemovalInputs(
   source: ResolvedBooking,
   matchedEvent: PlanEvent | undefined,
   events: readonly PlanEvent[],
-): ProposalDraft[] {
+): ProposalInput[] {
   const isWholeBooking = !source.start.date && !formatRoute(source);
   return events
     .filter((event) =>
@@ -71,26 +71,35 @@ function buildRemoveDrafts(
       reason: 'This booking was cancelled.',
       sourceWarnings:
         isWholeBooking || isBookedOnSameDate(source, event)
-          ? source.warnings
-          : [...source.warnings, OTHER_DATE_WARNING],
+          ? source.warnings.map(createTextNotice)
+          : [...source.warnings, OTHER_DATE_WARNING].map(createTextNotice),
     }));
 }
 
 /** Compares `bookings` with the plan, and proposes an addition, an update or a removal for each. */
-export function buildDrafts(bookings: readonly ResolvedBooking[], plan: TripPlan): DraftResult {
+export function buildProposalInputs(
+  bookings: readonly ResolvedBooking[],
+  plan: TripPlan,
+): DraftResult {
   const events = listPlanEvents(plan);
   const eventByBooking = matchEvents(bookings, events);
-  const result: DraftResult = { drafts: [], unchangedCount: 0, unknownCancellationCount: 0 };
+  const result: DraftResult = {
+    proposalInputs: [],
+    unchangedCount: 0,
+    unknownCancellationCount: 0,
+  };
   for (const booking of bookings) {
     const event = eventByBooking.get(booking);
     if (booking.isCancelled) {
-      const drafts = buildRemoveDrafts(booking, event, events);
-      result.drafts.push(...drafts);
-      result.unknownCancellationCount += drafts.length === 0 ? 1 : 0;
+      const proposalInputs = buildRemovalInputs(booking, event, events);
+      result.proposalInputs.push(...proposalInputs);
+      result.unknownCancellationCount += proposalInputs.length === 0 ? 1 : 0;
     } else {
-      const drafts = event ? buildUpdateDrafts(booking, event) : [buildAddDraft(booking, plan)];
-      result.drafts.push(...drafts);
-      result.unchangedCount += drafts.length === 0 ? 1 : 0;
+      const proposalInputs = event
+        ? buildUpdateInputs(booking, event)
+        : [buildAddInput(booking, plan)];
+      result.proposalInputs.push(...proposalInputs);
+      result.unchangedCount += proposalInputs.length === 0 ? 1 : 0;
     }
   }
   return result;

@@ -1,3 +1,4 @@
+import { formatDuration } from '../format-text.ts';
 import { getWeekday, type LocalDate, type LocalTime, type Weekday } from '../time/index.ts';
 
 /** The phone passes formatters for its locale. */
@@ -17,15 +18,6 @@ const WEEKDAY_NAMES: Record<Weekday, string> = {
   sat: 'Saturday',
   sun: 'Sunday',
 };
-
-function formatDuration(totalMinutes: number): string {
-  const hours = Math.floor(totalMinutes / 60);
-  const minutes = totalMinutes % 60;
-  if (hours === 0) {
-    return `${minutes} min`;
-  }
-  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
-}
 
 /** English with a 24-hour clock. */
 export const DEFAULT_TEXT_FORMATTERS: TextFormatters = {

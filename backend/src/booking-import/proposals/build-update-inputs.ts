@@ -2,7 +2,7 @@ import {
   convertToWallClock,
   pickChanges,
   type PlanEvent,
-  type ProposalDraft,
+  type ProposalInput,
   type ProposedBooking,
 } from '@daybyday/core';
 import { fillMissing } from '../fill-missing.ts';
@@ -40,8 +40,8 @@ function addStoredZones(source: ResolvedBooking, stored: PlanEvent): ResolvedBoo
     : source;
 }
 
-/** Returns no draft if nothing differs. The user's own title, note and places stay as they are. */
-export function buildUpdateDrafts(source: ResolvedBooking, stored: PlanEvent): ProposalDraft[] {
+/** Returns no proposal input if nothing differs. The user's own title, note and places stay as they are. */
+export function buildUpdateInputs(source: ResolvedBooking, stored: PlanEvent): ProposalInput[] {
   const completedSource = addStoredZones(addStoredStayTimes(source, stored), stored);
   const fields = buildEventFields(completedSource, stored.startZone);
   const { type, title, note, ...schedule } = fields.event;

@@ -1,4 +1,4 @@
-import { computeStraightDistanceM, isJourney } from '@daybyday/core';
+import { computeStraightDistanceM, isJourney, type CardNotice } from '@daybyday/core';
 import { computeElapsedMinutes } from './build-event-fields.ts';
 import type { ResolvedBooking } from './resolved-booking.ts';
 
@@ -37,12 +37,18 @@ function findFlightWarning(
   return isPlausible ? undefined : FLIGHT_DURATION_WARNING;
 }
 
-/** Returns the doubts about how `booking` was read, and those that its values raise together. */
-export function listSourceWarnings(booking: ResolvedBooking, fallbackZone: string): string[] {
+export function createTextNotice(text: string): CardNotice {
+  return { code: 'text', text };
+}
+
+/** Returns the parse warnings of `booking`, and those that its values raise together. */
+export function listSourceWarnings(booking: ResolvedBooking, fallbackZone: string): CardNotice[] {
   const elapsedMinutes = computeElapsedMinutes(booking, fallbackZone);
   return [
     ...booking.warnings,
     hasReversedTimes(booking, elapsedMinutes) && REVERSED_TIMES_WARNING,
     booking.type === 'flight' && findFlightWarning(booking, elapsedMinutes),
-  ].filter((warning) => typeof warning === 'string');
+  ]
+    .filter((warning) => typeof warning === 'string')
+    .map(createTextNotice);
 }

@@ -5,8 +5,9 @@ import {
   dateSchema,
   eventFieldsSchema,
   placeFieldsSchema,
+  type CardNotice,
 } from '../schemas/index.ts';
-import { PROPOSAL_ACTIONS, type ProposalDraft } from './proposal.ts';
+import { PROPOSAL_ACTIONS, type ProposalInput } from './proposal.ts';
 
 const MAX_REASON_LENGTH = 500;
 
@@ -40,7 +41,7 @@ const placeReferenceSchema = z.object({
   name: placeFieldsSchema.shape.name,
 });
 
-export const proposalDraftSchema: z.ZodType<ProposalDraft> = z.object({
+export const proposalInputSchema: z.ZodType<ProposalInput> = z.object({
   action: z.enum(PROPOSAL_ACTIONS),
   eventId: z.string().optional(),
   date: dateSchema.optional(),
@@ -50,6 +51,6 @@ export const proposalDraftSchema: z.ZodType<ProposalDraft> = z.object({
   endPlace: placeReferenceSchema.optional(),
   booking: proposedBookingSchema.partial().optional(),
   reason: createTextSchema(MAX_REASON_LENGTH).catch(''),
-  sourceWarnings: z.array(z.string()).optional(),
+  sourceWarnings: z.array(z.custom<CardNotice>()).optional(),
   isAlternative: z.boolean().optional(),
 });

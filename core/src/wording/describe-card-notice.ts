@@ -1,0 +1,30 @@
+import {
+  applyWording,
+  type CardNotice,
+  type CardNoticeParameters,
+  type Wording,
+} from '../schemas/index.ts';
+
+const CARD_NOTICE_WORDING: Wording<CardNoticeParameters> = {
+  text: ({ text }) => text,
+  event_is_booked: "This is booked. Changing the plan doesn't change your booking.",
+  other_region: 'This is far from where you are that day.',
+};
+
+export function describeCardNotice(notice: CardNotice): string {
+  return applyWording(CARD_NOTICE_WORDING, notice);
+}
+
+/** Words a proposal's notices. The server's sentence stands in for a missing or unknown code. */
+export function describeCardNotices({
+  notices,
+  noticeCodes,
+}: {
+  notices: string[];
+  noticeCodes?: CardNotice[];
+}): string[] {
+  return notices.map((sentence, index) => {
+    const notice = noticeCodes?.[index];
+    return notice && notice.code in CARD_NOTICE_WORDING ? describeCardNotice(notice) : sentence;
+  });
+}

@@ -1,0 +1,7 @@
+// The phone words codes with these functions. They are in core because the guide's model reads the
+// same sentences, and a version 1 app expects them in a proposal.
+export * from './describe-card-notice.ts';
+export * from './describe-fix.ts';
+export * from './describe-issue.ts';
+export * from './guide-prompts.ts';
+export * from './text-formatters.ts';
