@@ -7,12 +7,7 @@ import type { TripState } from '../change-sets/index.ts';
 import { getTripPlan } from '../plan/index.ts';
 import { EVENT_TYPES } from '../schemas/index.ts';
 import { addDaysToDate } from '../time/index.ts';
-import {
-  checkTrip,
-  describeIssue,
-  listNewOrWorseIssues,
-  type TripIssue,
-} from '../trip-check/index.ts';
+import { checkTrip, listNewOrWorseIssues, type TripIssue } from '../trip-check/index.ts';
 import { describeIssue } from '../wording/index.ts';
 import { buildApplyOps } from './apply-cards.ts';
 import { ProposalReviewer } from './proposal-reviewer.ts';
