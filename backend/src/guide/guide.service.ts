@@ -48,30 +48,28 @@ export class GuideService {
     const state = await this.tripStore.readState(tripId);
     assertRole(state, authorId, 'editor');
     assertDayIndex(state, draftFromDayIndex);
-    const proposalInput = await this.conversations.getDraftProgress(request, draftFromDayIndex);
-    if (proposalInput.storedReply && request.text === '') {
-      return proposalInput.storedReply;
+    const draft = await this.conversations.getDraftProgress(request, draftFromDayIndex);
+    if (draft.storedReply && request.text === '') {
+      return draft.storedReply;
     }
-    return this.quota.runWithinQuota(authorId, () =>
-      this.createReply(request, state, proposalInput),
-    );
+    return this.quota.runWithinQuota(authorId, () => this.createReply(request, state, draft));
   }
 
   private async createReply(
     request: AuthoredRequest,
     state: TripState,
-    proposalInput: DraftProgress,
+    draft: DraftProgress,
   ): Promise<GuideResponse> {
     const { tripId, authorId, text, attachmentIds, signal } = request;
     const requestedAt = new Date();
     const id = createId();
-    const { groupId = id, earlierProposals } = proposalInput;
+    const { groupId = id, earlierProposals } = draft;
     const context = await this.contextService.loadContext(
       projectProposals(state, earlierProposals),
     );
     const reply =
       (await this.importBookings(request, state)) ??
-      (await this.askModel({ ...request, text: text || proposalInput.initialText }, context));
+      (await this.askModel({ ...request, text: text || draft.initialText }, context));
     const validation = await context.tools.validateProposals(reply.proposalInputs, id, groupId);
     if (signal.aborted) {
       throw new ApiException('guide_unavailable', 'The request was aborted', signal.reason);
