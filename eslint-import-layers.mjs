@@ -5,7 +5,7 @@ import { join } from 'node:path';
 const LAYERS = {
   'core/src': `
     time schemas travel opening-hours packing change-sets sync plan budget reminders today
-    trip-check places events trip-dates event-form scheduling wording proposals accounts`,
+    trip-check places events trip-dates route event-form scheduling wording proposals accounts`,
   'backend/src': `
     config database common html background push mail rate-limits storage anthropic health
     users auth trips sync media places climate destinations booking-import guide members account`,

@@ -9,6 +9,7 @@ export * from './places/index.ts';
 export * from './plan/index.ts';
 export * from './proposals/index.ts';
 export * from './reminders/index.ts';
+export * from './route/index.ts';
 export * from './scheduling/index.ts';
 export * from './schemas/index.ts';
 export * from './sync/index.ts';

@@ -55,20 +55,6 @@ function createReference(
   });
 }
 
-export const days = pgTable(
-  'days',
-  {
-    ...recordColumns,
-    date: date('date').notNull(),
-    index: integer('index').notNull(),
-    note: text('note').notNull(),
-  },
-  (table) => [
-    createRecordKey(table),
-    check('days_index_range', sql`${table.index} BETWEEN 0 AND 59`),
-  ],
-);
-
 export const tripPlaces = pgTable(
   'trip_places',
   {
@@ -89,6 +75,22 @@ export const tripPlaces = pgTable(
       'trip_places_coordinate_range',
       sql`abs(${table.lat}) <= 90 AND abs(${table.lng}) <= 180`,
     ),
+  ],
+);
+
+export const days = pgTable(
+  'days',
+  {
+    ...recordColumns,
+    date: date('date').notNull(),
+    index: integer('index').notNull(),
+    note: text('note').notNull(),
+    destinationPlaceId: uuid('destination_place_id'),
+  },
+  (table) => [
+    createRecordKey(table),
+    createReference(table, table.destinationPlaceId, tripPlaces),
+    check('days_index_range', sql`${table.index} BETWEEN 0 AND 59`),
   ],
 );
 

@@ -45,7 +45,7 @@ function hasDeletedRecord(transaction: MergeTransaction, entity: 'day' | 'place'
 
 /**
  * Moves each live event on a removed or unknown day to the nearest live day, and restores each
- * deleted place that a live event uses.
+ * deleted place that a live event or day uses.
  */
 export function repairReferences(transaction: MergeTransaction, ops: readonly Op[]): void {
   const isAnyEventAffected =
@@ -59,6 +59,11 @@ export function repairReferences(transaction: MergeTransaction, ops: readonly Op
       repairDayReference(transaction, event, ops);
       repairPlaceReference(transaction, event.placeId);
       repairPlaceReference(transaction, event.endPlaceId);
+    }
+  }
+  if (transaction.hasWritten('day') || transaction.hasWritten('place')) {
+    for (const day of listLiveRecords(transaction.state.day)) {
+      repairPlaceReference(transaction, day.destinationPlaceId);
     }
   }
 }

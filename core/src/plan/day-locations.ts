@@ -1,6 +1,6 @@
 import type { Coordinates, Trip } from '../schemas/index.ts';
 import { convertTimeToMinutes } from '../time/index.ts';
-import { isJourney, isSameRegion } from '../travel/index.ts';
+import { findNearestLocation, isJourney, isSameRegion } from '../travel/index.ts';
 import {
   findJourneyFromHome,
   findJourneyToHome,
@@ -23,8 +23,8 @@ export interface DayLocations {
   /** The previous day's `end`; null on the day of the journey from home. */
   start: DayLocation | null;
   /**
-   * The night's stay, else where a long journey other than the one home arrives, else `start`, else
-   * the trip's destination.
+   * The night's stay, else the day's destination, else where a long journey other than the one home
+   * arrives, else `start`, else the trip's destination.
    */
   end: DayLocation | null;
   /**
@@ -41,18 +41,26 @@ export function getDestinationCoordinates(trip: Trip): Coordinates | null {
   return lat === null || lng === null ? null : { lat, lng };
 }
 
+/** Returns the places of the route in order, or the trip's destination if it has no route. */
+export function listDestinations(trip: Trip, days: readonly PlanDay[]): Coordinates[] {
+  const routePlaces = new Set(days.flatMap(({ destination }) => destination ?? []));
+  const locations = routePlaces.size > 0 ? [...routePlaces] : [getDestinationCoordinates(trip)];
+  return locations.filter((location) => location !== null);
+}
+
 function createLocation({ lat, lng }: Coordinates, isTerminal = false): DayLocation {
   return { lat, lng, isTerminal };
 }
 
 function findArrivalLocation(
   journeys: PlanEvent[],
-  destination: Coordinates | null,
+  destinations: Coordinates[],
 ): DayLocation | null {
   const terminal = journeys.at(-1)?.endPlace;
   if (!terminal) {
     return null;
   }
+  const destination = findNearestLocation(terminal, destinations);
   return destination && isSameRegion(terminal, destination)
     ? createLocation(destination)
     : createLocation(terminal, true);
@@ -83,19 +91,19 @@ function isLateJourney({ startTime, durationMin }: PlanEvent): boolean {
 }
 
 /** Follows the stays and the long journeys from region to region. Returns an entry per day index. */
-export function deriveDayLocations(
-  days: readonly PlanDay[],
-  destination: Coordinates | null,
-): DayLocations[] {
-  const inboundJourney = findJourneyFromHome(days, destination);
-  const homeJourney = findJourneyToHome(days, destination, inboundJourney);
+export function deriveDayLocations(trip: Trip, days: readonly PlanDay[]): DayLocations[] {
+  const destinations = listDestinations(trip, days);
+  const inboundJourney = findJourneyFromHome(days, destinations);
+  const homeJourney = findJourneyToHome(days, destinations, inboundJourney);
   const stays = listNightStays({ days });
-  let end = destination && createLocation(destination);
+  let end = destinations.length > 0 ? createLocation(destinations[0]) : null;
   return days.map((day) => {
     const start = day.date === inboundJourney?.date ? null : end;
     const journeys = day.events.filter((event) => isLongJourney(event) && event !== homeJourney);
-    const lodging = stays[day.index]?.place;
-    end = lodging ? createLocation(lodging) : (findArrivalLocation(journeys, destination) ?? end);
+    const nightPlace = stays[day.index]?.place ?? (day === days.at(-1) ? null : day.destination);
+    end = nightPlace
+      ? createLocation(nightPlace)
+      : (findArrivalLocation(journeys, destinations) ?? end);
 
     const isAtHome =
       day.date < (inboundJourney?.date ?? day.date) || day.date > (homeJourney?.date ?? day.date);

@@ -1,6 +1,6 @@
 import type { Coordinates, Place } from '../schemas/index.ts';
 import { isJourney, isSameRegion } from '../travel/index.ts';
-import { getDestinationCoordinates } from './day-locations.ts';
+import { listDestinations } from './day-locations.ts';
 import { buildDayTimelines, type TimelineEntry } from './day-timeline.ts';
 import { listPlanEvents, type PlanDay, type PlanEvent, type TripPlan } from './trip-plan.ts';
 
@@ -26,10 +26,9 @@ function isStayOrActivity(event: PlanEvent): boolean {
   return !isJourney(event) && event.type !== 'meal';
 }
 
-/** Returns the destination, and one location in each other region with a stay or an activity. */
+/** Returns the destinations, and one location in each other region with a stay or an activity. */
 function listVisitedRegions(plan: TripPlan): Coordinates[] {
-  const destination = getDestinationCoordinates(plan);
-  const regions = destination ? [destination] : [];
+  const regions = listDestinations(plan, plan.days);
   for (const { place } of listPlanEvents(plan).filter(isStayOrActivity)) {
     if (place && !regions.some((region) => isSameRegion(region, place))) {
       regions.push(place);

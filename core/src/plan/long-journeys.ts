@@ -21,10 +21,14 @@ export function isInRegion(
   return Boolean(point && region && isSameRegion(point, region));
 }
 
-/** The first long journey comes from home if it starts far from the destination, before any stay. */
+function isNearAny(point: Coordinates | null, destinations: readonly Coordinates[]): boolean {
+  return destinations.some((destination) => isInRegion(point, destination));
+}
+
+/** The first long journey comes from home if it starts far from `destinations`, before any stay. */
 export function findJourneyFromHome(
   days: readonly PlanDay[],
-  destination: Coordinates | null,
+  destinations: readonly Coordinates[],
 ): PlanEvent | null {
   const events = days.flatMap((day) => day.events);
   const journey = events.find(isLongJourney);
@@ -32,15 +36,15 @@ export function findJourneyFromHome(
     return null;
   }
   const isInbound = journey.place
-    ? !isInRegion(journey.place, destination)
-    : journey.date === days[0].date || isInRegion(journey.endPlace, destination);
+    ? !isNearAny(journey.place, destinations)
+    : journey.date === days[0].date || isNearAny(journey.endPlace, destinations.slice(0, 1));
   return isInbound ? journey : null;
 }
 
 /** The last long journey leads home if no stay follows, and it is late or reverses the first. */
 export function findJourneyToHome(
   days: readonly PlanDay[],
-  destination: Coordinates | null,
+  destinations: readonly Coordinates[],
   inboundJourney: PlanEvent | null,
 ): PlanEvent | null {
   const events = days.flatMap((day) => day.events);
@@ -48,7 +52,7 @@ export function findJourneyToHome(
   if (
     !journey ||
     journey === inboundJourney ||
-    isInRegion(journey.endPlace, destination) ||
+    isNearAny(journey.endPlace, destinations) ||
     events.some(({ type, date }) => type === 'lodging' && date >= journey.date)
   ) {
     return null;

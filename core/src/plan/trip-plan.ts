@@ -2,11 +2,7 @@ import { dequal } from 'dequal';
 import { findTrip, listLiveRecords, type TripState } from '../change-sets/trip-state.ts';
 import type { Booking, Day, Place, Trip, TripEvent } from '../schemas/index.ts';
 import { convertToInstant, MS_PER_MINUTE, type Instant, type LocalDate } from '../time/index.ts';
-import {
-  deriveDayLocations,
-  getDestinationCoordinates,
-  type DayLocations,
-} from './day-locations.ts';
+import { deriveDayLocations, type DayLocations } from './day-locations.ts';
 
 interface EventRelations {
   /** The date of the event's day, which is its departure date. */
@@ -33,6 +29,8 @@ export type TimedPlanEvent = PlanEvent & {
 };
 
 export interface PlanDay extends Day {
+  /** Where the route plans the night. The last day has no night, and repeats the day before. */
+  destination: Place | null;
   events: readonly PlanEvent[];
 }
 
@@ -124,14 +122,15 @@ function groupEventsByDayId(state: TripState, trip: Trip): Map<string, PlanEvent
   return eventsByDayId;
 }
 
-function isSameDay(previousDay: PlanDay, day: Day, events: readonly PlanEvent[]): boolean {
+function isSameDay(previousDay: PlanDay, day: PlanDay): boolean {
   return (
     previousDay.id === day.id &&
     previousDay.revisionId === day.revisionId &&
     previousDay.date === day.date &&
     previousDay.note === day.note &&
-    previousDay.events.length === events.length &&
-    events.every((event, index) => event === previousDay.events[index])
+    previousDay.destination === day.destination &&
+    previousDay.events.length === day.events.length &&
+    day.events.every((event, index) => event === previousDay.events[index])
   );
 }
 
@@ -154,12 +153,17 @@ export function buildTripPlan(state: TripState, previousPlan?: TripPlan): TripPl
   const eventsByDayId = groupEventsByDayId(state, trip);
   const days = listLiveRecords(state.day)
     .sort((first, second) => first.index - second.index)
-    .map((day) => {
-      const events = sortEvents(eventsByDayId.get(day.id) ?? []);
+    .map((day, index, sortedDays) => {
+      const { destinationPlaceId } = sortedDays[Math.min(index, sortedDays.length - 2)] ?? day;
+      const planDay = {
+        ...day,
+        destination: state.place.get(destinationPlaceId ?? '') ?? null,
+        events: sortEvents(eventsByDayId.get(day.id) ?? []),
+      };
       const previousDay = previousPlan?.days[day.index];
-      return previousDay && isSameDay(previousDay, day, events) ? previousDay : { ...day, events };
+      return previousDay && isSameDay(previousDay, planDay) ? previousDay : planDay;
     });
-  const dayLocations = deriveDayLocations(days, getDestinationCoordinates(trip));
+  const dayLocations = deriveDayLocations(trip, days);
   const plan = { ...trip, days, dayLocations };
   return previousPlan && isSamePlan(previousPlan, plan) ? previousPlan : plan;
 }

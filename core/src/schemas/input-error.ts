@@ -42,6 +42,7 @@ export interface InputErrorParameters {
   event_is_booked: { title: string };
   booked_event_collision: { title: string; bookedTitle: string };
   past_midnight: { title: string };
+  event_outside_trip: { title: string };
 }
 
 /** Why a typed value or an edit is refused. The phone words it. */

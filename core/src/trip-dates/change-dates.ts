@@ -2,15 +2,20 @@ import {
   buildCreateOp,
   buildDeleteOp,
   buildUpdateOps,
-  listLiveRecords,
   type TripState,
 } from '../change-sets/index.ts';
 import { createId } from '../create-id.ts';
-import { MAX_NOTE_LENGTH, MAX_TRIP_DAYS } from '../limits.ts';
 import { getCheckOutDate, getTripPlan, type PlanDay, type PlanEvent } from '../plan/index.ts';
 import type { Op } from '../schemas/index.ts';
 import { countDaysBetween, listDates, type LocalDate } from '../time/index.ts';
-import type { EditRefusal, EditResult } from '../events/edit-result.ts';
+import type { EditResult } from '../events/edit-result.ts';
+import {
+  buildBookedDateOps,
+  buildDayDeletionOps,
+  findDateRefusal,
+  findNoteRefusal,
+  joinDayNotes,
+} from './day-ops.ts';
 import { mapDays, type DateChange, type DayMapping } from './preview-date-change.ts';
 import { SORT_ORDER_GAP } from '../events/sort-order.ts';
 
@@ -28,31 +33,12 @@ interface TargetDay {
   sourceDays: PlanDay[];
 }
 
-function findDateRefusal({ startDate, endDate }: DateChange): EditRefusal | null {
-  if (endDate < startDate) {
-    return {
-      status: 'refused',
-      error: { code: 'end_before_start' },
-    };
-  }
-  if (countDaysBetween(startDate, endDate) >= MAX_TRIP_DAYS) {
-    return {
-      status: 'refused',
-      error: { code: 'too_many_days', maxDayCount: MAX_TRIP_DAYS },
-    };
-  }
-  return null;
-}
-
 function listTargetDays(change: DateChange, mappings: DayMapping[]): TargetDay[] {
   return listDates(change.startDate, change.endDate).map((date, index) => {
     const sources = mappings.filter((mapping) => mapping.index === index);
     const keptDay = sources.find(({ isRemoved }) => !isRemoved)?.day;
     const sourceDays = sources.map(({ day }) => day);
-    const note = sourceDays
-      .map((day) => day.note)
-      .filter(Boolean)
-      .join('\n\n');
+    const note = joinDayNotes(sourceDays);
     return { id: keptDay?.id ?? createId(), date, index, note, keptDay, sourceDays };
   });
 }
@@ -93,35 +79,19 @@ function buildEventMoveOps(state: TripState, target: TargetDay, { mode }: DateCh
   });
 }
 
-/** Records the real date of each booking that has none, before its event leaves that date. */
-function buildBookedDateOps(state: TripState, target: TargetDay): Op[] {
-  return target.sourceDays
-    .filter((day) => day.date !== target.date)
-    .flatMap((day) => day.events)
-    .flatMap(({ booking, date }) =>
-      booking?.bookedDate === null
-        ? buildUpdateOps(state, 'booking', booking.id, { bookedDate: date })
-        : [],
-    );
-}
-
-/** Money that was spent is never deleted: an expense follows its day's events, or loses its day. */
+/** An expense follows its day's events, or loses its day. */
 function buildRemovalOps(
   state: TripState,
   removedMappings: DayMapping[],
   targetDays: TargetDay[],
   action: RemovedDayAction,
 ): Op[] {
-  const expenses = listLiveRecords(state.expense);
   return removedMappings.flatMap(({ day, index }) => {
     const dayId = action === 'move' ? targetDays[index].id : null;
     const deletedEvents = action === 'move' ? [] : day.events;
     return [
       ...deletedEvents.map((event) => buildDeleteOp(state, 'event', event.id)),
-      ...expenses
-        .filter((expense) => expense.dayId === day.id)
-        .flatMap((expense) => buildUpdateOps(state, 'expense', expense.id, { dayId })),
-      buildDeleteOp(state, 'day', day.id),
+      ...buildDayDeletionOps(state, day.id, dayId),
     ];
   });
 }
@@ -142,8 +112,9 @@ export function buildDateChangeOps(
     change,
     mappings.filter(({ isRemoved }) => !isRemoved || action === 'move'),
   );
-  if (targetDays.some(({ note }) => note.length > MAX_NOTE_LENGTH)) {
-    return { status: 'refused', error: { code: 'notes_too_long' } };
+  const noteRefusal = findNoteRefusal(targetDays);
+  if (noteRefusal) {
+    return noteRefusal;
   }
   const { startDate, endDate } = change;
   const removedMappings = mappings.filter(({ isRemoved }) => isRemoved);
@@ -152,7 +123,9 @@ export function buildDateChangeOps(
     ...targetDays.flatMap((target) => [
       ...buildDayOps(state, target),
       ...buildEventMoveOps(state, target, change),
-      ...buildBookedDateOps(state, target),
+      ...target.sourceDays
+        .flatMap((day) => day.events)
+        .flatMap((event) => buildBookedDateOps(state, event, target.date)),
     ]),
     ...buildRemovalOps(state, removedMappings, targetDays, action),
   ];

@@ -54,6 +54,7 @@ const INPUT_ERROR_WORDING: Wording<InputErrorParameters> = {
     `${title} is booked, so it keeps its time. Open it to change the time.`,
   booked_event_collision: ({ title, bookedTitle }) =>
     `There's no room for ${title} before ${bookedTitle}, which is booked.`,
+  event_outside_trip: ({ title }) => `${title} keeps its date, which would be outside the trip.`,
   past_midnight: ({ title }) => `${title} would run past midnight.`,
 };
 

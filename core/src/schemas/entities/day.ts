@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_TRIP_DAYS } from '../../limits.ts';
-import { dateSchema, noteSchema } from '../primitives.ts';
+import { dateSchema, noteSchema, optionalIdSchema } from '../primitives.ts';
 import { declareEntity } from './declare-entity.ts';
 
 export const dayFieldsSchema = z.object({
@@ -10,6 +10,8 @@ export const dayFieldsSchema = z.object({
     .min(0)
     .max(MAX_TRIP_DAYS - 1),
   note: noteSchema,
+  /** Where the night after this day is planned. */
+  destinationPlaceId: optionalIdSchema,
 });
 
 export const day = declareEntity({

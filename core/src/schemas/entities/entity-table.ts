@@ -14,8 +14,8 @@ import { trip } from './trip.ts';
 /** The entities that ops write. Each follows those that it refers to, as the server stores them in this order. */
 const WRITABLE_DECLARATIONS = {
   trip,
-  day,
   place,
+  day,
   event,
   booking,
   packingItem,

@@ -1,0 +1,2 @@
+ALTER TABLE "days" ADD COLUMN "destination_place_id" uuid;--> statement-breakpoint
+ALTER TABLE "days" ADD CONSTRAINT "days_trip_id_destination_place_id_trip_places_trip_id_id_fk" FOREIGN KEY ("trip_id","destination_place_id") REFERENCES "public"."trip_places"("trip_id","id") ON DELETE no action ON UPDATE no action;

@@ -1,0 +1,75 @@
+import { getNightCount, type PlanDay, type PlanEvent, type TripPlan } from '../plan/index.ts';
+import { countDaysBetween } from '../time/index.ts';
+import type { DayLayout } from './day-layouts.ts';
+
+export interface EventPlacement {
+  event: PlanEvent;
+  /** The index of its slot, or -1 if its day has none. */
+  slotIndex: number;
+  nightCount: number | null;
+}
+
+export interface LayoutPreview {
+  /** The fixed events that keep their date although their day moves or goes. */
+  heldEvents: PlanEvent[];
+  /** Those of `heldEvents` whose date would be outside the trip. */
+  blockingEvents: PlanEvent[];
+  /** The other events that change their date or their nights, or are deleted. */
+  movedEvents: PlanEvent[];
+}
+
+/** A booking, a flight or a timetabled journey moves only if the user asks for that. */
+export function hasFixedDate({ type, startTime, booking }: PlanEvent): boolean {
+  return booking !== null || type === 'flight' || (type === 'transport' && startTime !== null);
+}
+
+/** A stay follows its nights if they remain consecutive, and otherwise keeps its dates. */
+function placeStay(event: PlanEvent, day: PlanDay, layout: DayLayout): EventPlacement | undefined {
+  const checkOutIndex = day.index + getNightCount(event);
+  const indexes = layout.slots
+    .slice(0, -1)
+    .flatMap(({ nightIndex }, index) =>
+      nightIndex !== null && day.index <= nightIndex && nightIndex < checkOutIndex ? index : [],
+    );
+  if (indexes.length === 0) {
+    return undefined;
+  }
+  if (indexes.at(-1) !== indexes[0] + indexes.length - 1) {
+    const slotIndex = countDaysBetween(layout.startDate, day.date);
+    return layout.slots[slotIndex] && { event, slotIndex, nightCount: event.nightCount };
+  }
+  const nightCount = indexes.length === getNightCount(event) ? event.nightCount : indexes.length;
+  return { event, slotIndex: indexes[0], nightCount };
+}
+
+/** Returns where `layout` puts each event that it changes, fixed or not. */
+export function listChangedPlacements(plan: TripPlan, layout: DayLayout): EventPlacement[] {
+  return plan.days.flatMap((day) => {
+    const slotIndex = layout.slots.findIndex(({ sourceDays }) => sourceDays.includes(day));
+    const sameDateIndex = countDaysBetween(layout.startDate, day.date);
+    return day.events
+      .map((event) => {
+        const stayPlacement = event.type === 'lodging' ? placeStay(event, day, layout) : undefined;
+        return stayPlacement ?? { event, slotIndex, nightCount: event.nightCount };
+      })
+      .filter(
+        (placement) =>
+          placement.slotIndex === -1 ||
+          placement.slotIndex !== sameDateIndex ||
+          placement.nightCount !== placement.event.nightCount,
+      );
+  });
+}
+
+/** Tells what `layout` would affect, so that the screen can ask before it builds the ops. */
+export function previewLayout(plan: TripPlan, layout: DayLayout): LayoutPreview {
+  const events = listChangedPlacements(plan, layout).map(({ event }) => event);
+  const heldEvents = events.filter(hasFixedDate);
+  return {
+    heldEvents,
+    blockingEvents: heldEvents.filter(
+      ({ date }) => !layout.slots[countDaysBetween(layout.startDate, date)],
+    ),
+    movedEvents: events.filter((event) => !hasFixedDate(event)),
+  };
+}

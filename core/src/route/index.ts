@@ -1,0 +1,6 @@
+export * from './day-layouts.ts';
+export { previewLayout, type LayoutPreview } from './event-placements.ts';
+export * from './fit-route.ts';
+export * from './layout-ops.ts';
+export * from './route-layout.ts';
+export * from './route-stops.ts';

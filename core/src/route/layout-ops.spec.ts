@@ -1,0 +1,131 @@
+import { describe, expect, it } from 'vitest';
+import { commitOps, tryUndo, type EventInput } from '../../test/build-trip.ts';
+import { buildPlanAfter, getOps, summarizeDay } from '../../test/plan-summary.ts';
+import { buildRouteState, summarizeRoute } from '../../test/routes.ts';
+import { buildUpdateOps, type TripState } from '../change-sets/index.ts';
+import { getTripPlan, listPlanEvents, type TripPlan } from '../plan/index.ts';
+import {
+  createInsertionLayout,
+  createMoveLayout,
+  createRemovalLayout,
+  createSwapLayout,
+  type DayLayout,
+} from './day-layouts.ts';
+import { previewLayout } from './event-placements.ts';
+import { buildLayoutOps } from './layout-ops.ts';
+
+type CreateLayout = (plan: TripPlan) => DayLayout;
+
+const LETTERED_EVENTS = [...'ABCDE'].map((title, dayIndex) => ({ title, dayIndex }));
+
+const LAYOUTS = {
+  swap: (plan) => createSwapLayout(plan, plan.days[0].id, plan.days[1].id),
+  move: (plan) => createMoveLayout(plan, plan.days[0].id, plan.days[3].id),
+  insert: (plan) => createInsertionLayout(plan, 1),
+  prepend: (plan) => createInsertionLayout(plan, 0),
+  remove: (plan) => createRemovalLayout(plan, plan.days[1].id, false),
+  merge: (plan) => createRemovalLayout(plan, plan.days[2].id, true),
+  removeFirst: (plan) => createRemovalLayout(plan, plan.days[0].id, false),
+} satisfies Record<string, CreateLayout>;
+
+function buildState(events: EventInput[] = LETTERED_EVENTS) {
+  return buildRouteState('Tokyo 2, Kyoto 2', { events });
+}
+
+function applyLayout(state: TripState, createLayout: CreateLayout, options = {}) {
+  const layout = createLayout(getTripPlan(state));
+  return buildPlanAfter(state, getOps(buildLayoutOps(state, layout, options)));
+}
+
+describe('buildLayoutOps', () => {
+  it.each([
+    ['swap', '2027-04-01', 'B|A|C|D|E', 'Tokyo 2, Kyoto 2'],
+    ['move', '2027-04-01', 'B|C|D|A|E', 'Tokyo 1, Kyoto 2, Tokyo 1'],
+    ['insert', '2027-04-01', 'A||B|C|D|E', 'Tokyo 3, Kyoto 2'],
+    ['prepend', '2027-03-31', '|A|B|C|D|E', 'Tokyo 3, Kyoto 2'],
+    ['remove', '2027-04-01', 'A|C|D|E', 'Tokyo 1, Kyoto 2'],
+    ['merge', '2027-04-01', 'A|B|CD|E', 'Tokyo 2, Kyoto 1'],
+    ['removeFirst', '2027-04-02', 'B|C|D|E', 'Tokyo 1, Kyoto 2'],
+  ] as const)('%s gives a trip from %s with %s', (name, ...expectedTrip) => {
+    const plan = applyLayout(buildState(), LAYOUTS[name]);
+
+    const titles = plan.days.map((day) => summarizeDay(day).join('')).join('|');
+    expect([plan.startDate, titles, summarizeRoute(plan)]).toEqual(expectedTrip);
+  });
+
+  it.each(Object.entries(LAYOUTS))('reverts %s with one undo', (_, createLayout) => {
+    const state = buildState();
+    const commit = commitOps(
+      state,
+      getOps(buildLayoutOps(state, createLayout(getTripPlan(state)))),
+    );
+
+    const undo = tryUndo(commit.state, commit) as { state: TripState };
+
+    expect(getTripPlan(undo.state)).toEqual(getTripPlan(state));
+  });
+
+  it("moves a day's note with it", () => {
+    const state = buildState();
+    const noteOps = buildUpdateOps(state, 'day', getTripPlan(state).days[0].id, { note: 'Cash' });
+
+    const { days } = applyLayout(commitOps(state, noteOps).state, LAYOUTS.swap);
+
+    expect(days.map(({ note }) => note)).toEqual(['', 'Cash', '', '', '']);
+  });
+
+  it.each([
+    ['swap', 2],
+    ['move', 2],
+    ['insert', 3],
+    ['remove', 1],
+    ['removeFirst', 1],
+  ] as const)('after %s, a stay of 2 nights that is not booked has %i', (name, nightCount) => {
+    const { days } = applyLayout(buildState([{ type: 'lodging', nightCount: 2 }]), LAYOUTS[name]);
+
+    expect(days[0].events).toMatchObject([{ nightCount }]);
+  });
+
+  it('refuses a 61st day', () => {
+    const state = buildRouteState('Tokyo 59');
+
+    expect(buildLayoutOps(state, LAYOUTS.insert(getTripPlan(state)))).toMatchObject({
+      error: { code: 'too_many_days' },
+    });
+  });
+});
+
+describe.each<[string, EventInput]>([
+  ['a flight that is not booked', { type: 'flight' }],
+  ['a timetabled train', { type: 'transport', startTime: '09:00', durationMin: 140 }],
+  ['a booked visit', { booking: {} }],
+  ['a booked stay', { type: 'lodging', booking: {} }],
+])('%s', (_, event) => {
+  const state = buildState([{ ...event, dayIndex: 1 }]);
+
+  it.each(['swap', 'move', 'insert', 'remove'] as const)('keeps its date in a %s', (name) => {
+    expect(listPlanEvents(applyLayout(state, LAYOUTS[name]))).toMatchObject([
+      { date: '2027-04-02' },
+    ]);
+  });
+
+  it('is named in the preview', () => {
+    const plan = getTripPlan(state);
+
+    expect(previewLayout(plan, LAYOUTS.swap(plan)).heldEvents).toEqual(listPlanEvents(plan));
+  });
+
+  it('moves on request', () => {
+    const plan = applyLayout(state, LAYOUTS.swap, { movesFixedEvents: true });
+
+    expect(listPlanEvents(plan)).toMatchObject([{ date: '2027-04-01' }]);
+  });
+
+  it('stops a removal that would end the trip before it', () => {
+    const lastDayState = buildState([{ ...event, title: 'Last', dayIndex: 4 }]);
+
+    expect(buildLayoutOps(lastDayState, LAYOUTS.remove(getTripPlan(lastDayState)))).toMatchObject({
+      error: { code: 'event_outside_trip', title: 'Last' },
+    });
+  });
+});

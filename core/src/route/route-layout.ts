@@ -1,0 +1,84 @@
+import { buildUpdateOps, type TripState } from '../change-sets/index.ts';
+import { getPlaceKey, type PlaceInput } from '../places/index.ts';
+import { PlaceResolver } from '../places/place-resolver.ts';
+import { getTripPlan, type PlanDay, type TripPlan } from '../plan/index.ts';
+import type { Op } from '../schemas/index.ts';
+import type { DayLayout, DaySlot } from './day-layouts.ts';
+import { getArrivalDayIndex, type RouteStop } from './route-stops.ts';
+
+/** Returns the destination of a day. The last stop takes any day after the nights of `stops`. */
+export function findStopPlace(stops: readonly RouteStop[], dayIndex: number): PlaceInput | null {
+  const stop = stops.find((_, index) => dayIndex < getArrivalDayIndex(stops, index + 1));
+  return (stop ?? stops.at(-1))?.place ?? null;
+}
+
+/** Sets each day's destination, and changes neither dates nor events. No stops clear the route. */
+export function buildRouteOps(state: TripState, stops: readonly RouteStop[]): Op[] {
+  const places = new PlaceResolver(state);
+  const dayOps = getTripPlan(state).days.flatMap(({ id, index, destinationPlaceId }) =>
+    buildUpdateOps(state, 'day', id, {
+      destinationPlaceId: places.resolvePlaceId(findStopPlace(stops, index), destinationPlaceId),
+    }),
+  );
+  return [...places.createOps, ...dayOps];
+}
+
+/** The days of a stop that has lost nights are merged into its last one. */
+function listStopSlots({ place, nightCount }: RouteStop, days: readonly PlanDay[]): DaySlot[] {
+  return Array.from({ length: nightCount }, (_, offset) => ({
+    sourceDays: days.slice(offset, offset === nightCount - 1 ? undefined : offset + 1),
+    nightIndex: (days.at(offset) ?? days.at(-1))?.index ?? null,
+    destination: place,
+  }));
+}
+
+export interface EditedRouteStop extends RouteStop {
+  /** Its index in the route before the edit, which tells a loop's two visits to a place apart. */
+  previousIndex?: number;
+}
+
+/** Returns, per stop, its index in `previousStops`, or -1 if it is new. */
+function matchStops(
+  previousStops: readonly RouteStop[],
+  stops: readonly EditedRouteStop[],
+): number[] {
+  const indexes = stops.map(({ previousIndex = -1 }) => previousIndex);
+  stops.forEach(({ place }, stopIndex) => {
+    if (indexes[stopIndex] === -1) {
+      indexes[stopIndex] = previousStops.findIndex(
+        (stop, index) => !indexes.includes(index) && getPlaceKey(stop.place) === getPlaceKey(place),
+      );
+    }
+  });
+  return indexes;
+}
+
+/**
+ * Makes the trip as long as `stops`, and moves each day along with its stop in `previousStops`. The
+ * last day stays last, and any other day whose stop is gone keeps its date.
+ */
+export function createRouteLayout(
+  { days, startDate }: TripPlan,
+  previousStops: readonly RouteStop[],
+  stops: readonly EditedRouteStop[],
+): DayLayout {
+  const previousDays = previousStops.map((_, index) =>
+    days.slice(
+      getArrivalDayIndex(previousStops, index),
+      getArrivalDayIndex(previousStops, index + 1),
+    ),
+  );
+  const slots = matchStops(previousStops, stops).flatMap((previousIndex, index) =>
+    listStopSlots(stops[index], previousDays[previousIndex] ?? []),
+  );
+  slots.push({
+    sourceDays: days.slice(-1),
+    nightIndex: null,
+    destination: stops.at(-1)?.place ?? null,
+  });
+  const placedDays = new Set(slots.flatMap(({ sourceDays }) => sourceDays));
+  for (const day of days.filter((candidate) => !placedDays.has(candidate))) {
+    slots[Math.min(day.index, slots.length - 1)].sourceDays.push(day);
+  }
+  return { startDate, slots };
+}

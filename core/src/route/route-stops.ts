@@ -1,0 +1,50 @@
+import { getPlaceKey, type PlaceInput } from '../places/index.ts';
+import type { TripPlan } from '../plan/index.ts';
+
+/** Consecutive nights at one destination. */
+export interface RouteStop {
+  place: PlaceInput;
+  nightCount: number;
+}
+
+export function sumNights(stops: readonly { nightCount: number }[]): number {
+  return stops.reduce((sum, { nightCount }) => sum + nightCount, 0);
+}
+
+/** Joins each run of stops with one key into its first stop. */
+export function mergeAdjacentStops<Stop extends { nightCount: number }>(
+  stops: readonly Stop[],
+  getKey: (stop: Stop) => string,
+): Stop[] {
+  const mergedStops: Stop[] = [];
+  for (const stop of stops) {
+    const previousStop = mergedStops.at(-1);
+    if (previousStop && getKey(previousStop) === getKey(stop)) {
+      previousStop.nightCount += stop.nightCount;
+    } else {
+      mergedStops.push({ ...stop });
+    }
+  }
+  return mergedStops;
+}
+
+/**
+ * Returns the runs of nights with one destination; none if the trip has no route. A night without a
+ * destination belongs to the stop before it, else to the first.
+ */
+export function listRouteStops({ days }: Pick<TripPlan, 'days'>): RouteStop[] {
+  let place = days.find(({ destination }) => destination)?.destination;
+  const nights = days.flatMap((day) => {
+    place = day.destination ?? place;
+    return place ? { place, nightCount: day === days.at(-1) ? 0 : 1 } : [];
+  });
+  return mergeAdjacentStops(nights, (stop) => getPlaceKey(stop.place));
+}
+
+/** Returns the index of the day on which the stop at `stopIndex` is reached. */
+export function getArrivalDayIndex(
+  stops: readonly { nightCount: number }[],
+  stopIndex: number,
+): number {
+  return sumNights(stops.slice(0, stopIndex));
+}
