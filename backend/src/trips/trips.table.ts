@@ -1,4 +1,4 @@
-import { MEMBER_ROLES, PACES, REMOVAL_REASONS } from '@daybyday/core';
+import { MEMBER_ROLES, PACES, REMOVAL_REASONS, TRAVEL_MODES } from '@daybyday/core';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -19,6 +19,7 @@ import {
 import { users } from '../users/users.table.ts';
 
 export const pace = pgEnum('pace', PACES);
+export const travelMode = pgEnum('travel_mode', TRAVEL_MODES);
 export const memberRole = pgEnum('member_role', MEMBER_ROLES);
 export const removalReason = pgEnum('removal_reason', REMOVAL_REASONS);
 
@@ -51,6 +52,7 @@ export const trips = pgTable(
     timezone: text('timezone').notNull(),
     travellers: integer('travellers').notNull(),
     pace: pace('pace').notNull(),
+    travelMode: travelMode('travel_mode').notNull().default('transit'),
     interests: text('interests').array().notNull(),
     currency: text('currency').notNull(),
     budgetLimitMinor: bigint('budget_limit_minor', { mode: 'number' }),

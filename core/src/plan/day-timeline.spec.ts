@@ -114,7 +114,7 @@ describe('buildDayTimelines', () => {
 
     expect(listEntries({ startDate: '2027-06-02', events }, 1)).toMatchObject([
       { kind: 'arrival', time: '10:00' },
-      { kind: 'event', travel: estimateTravel(LISBON_AIRPORT, CASTLE) },
+      { kind: 'event', travel: estimateTravel(LISBON_AIRPORT, CASTLE, 'transit') },
     ]);
   });
 

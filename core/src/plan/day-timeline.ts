@@ -1,3 +1,4 @@
+import type { TravelMode } from '../schemas/index.ts';
 import { convertToWallClock, type LocalTime } from '../time/index.ts';
 import { estimateTravelBetweenEvents, isJourney, type TravelEstimate } from '../travel/index.ts';
 import { computePlannedMinutes } from './day-load.ts';
@@ -86,11 +87,15 @@ function orderEntries(day: PlanDay, carriedEntries: CarriedEntry[]): UnlinkedEnt
   ];
 }
 
-function createTimeline(day: PlanDay, carriedEntries: CarriedEntry[]): DayTimeline {
+function createTimeline(
+  day: PlanDay,
+  carriedEntries: CarriedEntry[],
+  travelMode: TravelMode,
+): DayTimeline {
   const entries = orderEntries(day, carriedEntries).map((entry, index, orderedEntries) => {
     const travel =
       index > 0 && entry.kind !== 'arrival'
-        ? estimateTravelBetweenEvents(orderedEntries[index - 1].event, entry.event)
+        ? estimateTravelBetweenEvents(orderedEntries[index - 1].event, entry.event, travelMode)
         : null;
     return { ...entry, travel: travel?.minutes ? travel : null };
   });
@@ -99,19 +104,24 @@ function createTimeline(day: PlanDay, carriedEntries: CarriedEntry[]): DayTimeli
 
 const timelineCache = new WeakMap<
   PlanDay,
-  { carriedEntries: CarriedEntry[]; timeline: DayTimeline }
+  { carriedEntries: CarriedEntry[]; travelMode: TravelMode; timeline: DayTimeline }
 >();
 
-function getTimeline(day: PlanDay, carriedEntries: CarriedEntry[]): DayTimeline {
+function getTimeline(
+  day: PlanDay,
+  carriedEntries: CarriedEntry[],
+  travelMode: TravelMode,
+): DayTimeline {
   const cached = timelineCache.get(day);
   if (
-    cached?.carriedEntries.length === carriedEntries.length &&
+    cached?.travelMode === travelMode &&
+    cached.carriedEntries.length === carriedEntries.length &&
     cached.carriedEntries.every(({ event }, index) => event === carriedEntries[index].event)
   ) {
     return cached.timeline;
   }
-  const timeline = createTimeline(day, carriedEntries);
-  timelineCache.set(day, { carriedEntries, timeline });
+  const timeline = createTimeline(day, carriedEntries, travelMode);
+  timelineCache.set(day, { carriedEntries, travelMode, timeline });
   return timeline;
 }
 
@@ -121,5 +131,5 @@ function getTimeline(day: PlanDay, carriedEntries: CarriedEntry[]): DayTimeline 
  */
 export function buildDayTimelines(plan: TripPlan): DayTimeline[] {
   const carriedEntries = listCarriedEntriesByDayIndex(plan);
-  return plan.days.map((day) => getTimeline(day, carriedEntries[day.index]));
+  return plan.days.map((day) => getTimeline(day, carriedEntries[day.index], plan.travelMode));
 }

@@ -42,5 +42,7 @@ export function findPreviousStop(
   const origin = previousEntry
     ? getFinalPlace(previousEntry.event)
     : getNightStays(plan)[timeline.day.index - 1]?.place;
-  return origin ? { title: origin.name, travel: estimateTravel(origin, event.place) } : null;
+  return origin
+    ? { title: origin.name, travel: estimateTravel(origin, event.place, plan.travelMode) }
+    : null;
 }

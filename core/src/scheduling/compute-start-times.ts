@@ -1,6 +1,5 @@
 import type { Coordinates } from '../schemas/index.ts';
 import { MS_PER_MINUTE, type Instant } from '../time/index.ts';
-import { estimateTravelMinutes } from '../travel/index.ts';
 
 /** Computed start times are multiples of this. Every current zone offset is one too. */
 const START_STEP_MS = 5 * MS_PER_MINUTE;
@@ -30,6 +29,11 @@ export interface ScheduleItem {
   bufferBeforeMin: number;
   bufferAfterMin: number;
 }
+
+export type GetTravelMinutes = (
+  origin: Coordinates | null,
+  destination: Coordinates | null,
+) => number;
 
 export type StartTimesResult =
   | { status: 'scheduled'; starts: Instant[] }
@@ -67,7 +71,7 @@ function findStart(timing: Timing, arrival: Instant, hasPreviousMoved: boolean):
  */
 export function computeStartTimes(
   items: readonly ScheduleItem[],
-  getTravelMinutes: typeof estimateTravelMinutes = estimateTravelMinutes,
+  getTravelMinutes: GetTravelMinutes,
 ): StartTimesResult {
   const starts: Instant[] = [];
   let latestEnd = -Infinity;

@@ -10,13 +10,14 @@ import {
   type TimedPlanEvent,
   type TripPlan,
 } from '../plan/index.ts';
-import type { Coordinates } from '../schemas/index.ts';
+import type { Coordinates, TravelMode } from '../schemas/index.ts';
 import type { Stop } from './stop.ts';
 
 /** What the plan already holds around one day, without the events that the stops replace. */
 export interface DayContext {
   day: PlanDay;
   dayCount: number;
+  travelMode: TravelMode;
   /** Planned minutes left before the day is overloaded, or more so than it was. */
   freeMinutes: number;
   /** The blocking events of all days, in time order. */
@@ -60,6 +61,7 @@ export function createDayContext(
   return {
     day,
     dayCount: days.length,
+    travelMode: plan.travelMode,
     freeMinutes: limitMinutes - computePlannedMinutes(day),
     fixedEvents,
     longJourneys: fixedEvents

@@ -41,6 +41,7 @@ function shiftEvent(
       .filter((other) => other.startInstant < earliestStart)
       .concat(previousEvent ?? []),
     movedEvent: event,
+    travelMode: plan.travelMode,
     earliestStart,
     laterEvents: otherEvents.filter((other) => other.startInstant >= earliestStart),
   });
@@ -83,7 +84,8 @@ function listCollisionCandidates(
   first: TimedPlanEvent,
   second: TimedPlanEvent,
 ): FixCandidate[] {
-  const leadMinutes = first.durationMin + estimateTravelMinutes(getFinalPlace(first), second.place);
+  const leadMinutes =
+    first.durationMin + estimateTravelMinutes(getFinalPlace(first), second.place, plan.travelMode);
   const freeSlotCandidates = [second, first].map(
     (event) => () => moveToFreeSlot(plan, event, getPlanDay(plan, event.dayId)),
   );

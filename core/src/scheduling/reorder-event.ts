@@ -8,6 +8,7 @@ import {
   type PlanEvent,
   type TimedPlanEvent,
 } from '../plan/index.ts';
+import type { TravelMode } from '../schemas/index.ts';
 import { shiftEvents, type EventStart, type ShiftResult } from './shift-events.ts';
 import { convertToInstant, convertToWallClock } from '../time/index.ts';
 import type { EditRefusal, EditResult } from '../events/edit-result.ts';
@@ -37,12 +38,17 @@ function limitCheckIn({ event, startTime }: EventStart, nextEvent?: TimedPlanEve
 }
 
 /** `timedEvents` is in the order after the drop. */
-function retimeEvents(timedEvents: TimedPlanEvent[], movedEvent: TimedPlanEvent): ShiftResult {
+function retimeEvents(
+  timedEvents: TimedPlanEvent[],
+  movedEvent: TimedPlanEvent,
+  travelMode: TravelMode,
+): ShiftResult {
   const index = timedEvents.indexOf(movedEvent);
   const isStay = movedEvent.type === 'lodging';
   const result = shiftEvents({
     earlierEvents: timedEvents.slice(0, index),
     movedEvent,
+    travelMode,
     earliestStart: Math.min(...timedEvents.map((event) => event.startInstant)),
     laterEvents: isStay ? [] : timedEvents.slice(index + 1).filter(isBlockingEvent),
   });
@@ -101,7 +107,7 @@ export function buildReorderOps(state: TripState, eventId: string, toIndex: numb
   if (event.booking) {
     return { status: 'refused', error: { code: 'event_is_booked', title: event.title } };
   }
-  const result = retimeEvents(timedEvents, event);
+  const result = retimeEvents(timedEvents, event, getTripPlan(state).travelMode);
   return result.status === 'blocked'
     ? createCollisionRefusal(event, result.event)
     : buildPositionOps(state, events, event, result.starts);

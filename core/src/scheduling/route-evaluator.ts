@@ -1,7 +1,11 @@
-import type { Coordinates } from '../schemas/index.ts';
+import type { Coordinates, TravelMode } from '../schemas/index.ts';
 import type { Instant } from '../time/index.ts';
 import { estimateTravelMinutes } from '../travel/index.ts';
-import { computeStartTimes, type ScheduleItem } from './compute-start-times.ts';
+import {
+  computeStartTimes,
+  type GetTravelMinutes,
+  type ScheduleItem,
+} from './compute-start-times.ts';
 import type { DayContext } from './day-context.ts';
 
 /** Measures and times the orders that a search tries for one day. */
@@ -13,7 +17,7 @@ export interface RouteEvaluator {
 }
 
 /** Returns `estimateTravelMinutes` with a cache, since a search asks for each pair many times. */
-function createTravelCache(): typeof estimateTravelMinutes {
+function createTravelCache(travelMode: TravelMode): GetTravelMinutes {
   const minutesByOrigin = new Map<Coordinates | null, Map<Coordinates | null, number>>();
   return (origin, destination) => {
     let minutesByDestination = minutesByOrigin.get(origin);
@@ -23,7 +27,7 @@ function createTravelCache(): typeof estimateTravelMinutes {
     }
     let minutes = minutesByDestination.get(destination);
     if (minutes === undefined) {
-      minutes = estimateTravelMinutes(origin, destination);
+      minutes = estimateTravelMinutes(origin, destination, travelMode);
       minutesByDestination.set(destination, minutes);
     }
     return minutes;
@@ -32,7 +36,7 @@ function createTravelCache(): typeof estimateTravelMinutes {
 
 export function createRouteEvaluator(context: DayContext): RouteEvaluator {
   const { day, fixedEvents, longJourneys, morningLodging, nightLodging } = context;
-  const getTravelMinutes = createTravelCache();
+  const getTravelMinutes = createTravelCache(context.travelMode);
   const otherDayEventIds = new Set(
     fixedEvents.filter((event) => event.dayId !== day.id).map((event) => event.id),
   );

@@ -53,7 +53,9 @@ function getStopSpan(context: DayContext, stop: Stop, limits: DayLimits): StartW
   const getTransferMs = (lodging: Coordinates | null): number => {
     const isReachedByJourney =
       hasJourney && lodging && stop.place && !isSameRegion(lodging, stop.place);
-    return isReachedByJourney ? 0 : estimateTravelMinutes(lodging, stop.place) * MS_PER_MINUTE;
+    return isReachedByJourney
+      ? 0
+      : estimateTravelMinutes(lodging, stop.place, context.travelMode) * MS_PER_MINUTE;
   };
   const endDate = latestEnd > earliestStart ? date : addDaysToDate(date, 1);
   return {

@@ -1,4 +1,5 @@
 import type { TimedPlanEvent } from '../plan/index.ts';
+import type { TravelMode } from '../schemas/index.ts';
 import {
   convertMinutesToInstant,
   convertToWallClock,
@@ -7,7 +8,7 @@ import {
   type Instant,
   type LocalTime,
 } from '../time/index.ts';
-import { getFinalPlace } from '../travel/index.ts';
+import { estimateTravelMinutes, getFinalPlace } from '../travel/index.ts';
 import {
   computeStartTimes,
   type ScheduleItem,
@@ -24,6 +25,7 @@ export interface ShiftRequest {
   earliestStart: Instant;
   /** These shift as far as a collision requires, unless they are booked. */
   laterEvents: readonly TimedPlanEvent[];
+  travelMode: TravelMode;
 }
 
 export interface EventStart {
@@ -70,7 +72,7 @@ function createLaterItem(event: TimedPlanEvent): ScheduleItem {
 
 /** Gives one event a new start on its day and makes room for it. */
 export function shiftEvents(request: ShiftRequest): ShiftResult {
-  const { earlierEvents, movedEvent, earliestStart, laterEvents } = request;
+  const { earlierEvents, movedEvent, earliestStart, laterEvents, travelMode } = request;
   const events = [...earlierEvents, movedEvent, ...laterEvents];
   const items = [
     ...earlierEvents.map((event) => createEventItem(event)),
@@ -80,7 +82,9 @@ export function shiftEvents(request: ShiftRequest): ShiftResult {
     }),
     ...laterEvents.map(createLaterItem),
   ];
-  const result = computeStartTimes(items);
+  const result = computeStartTimes(items, (origin, destination) =>
+    estimateTravelMinutes(origin, destination, travelMode),
+  );
   if (result.status === 'blocked') {
     return { status: 'blocked', event: events[items.indexOf(result.item)] };
   }

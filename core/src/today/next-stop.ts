@@ -1,4 +1,5 @@
 import type { PlanEvent, TimelineEntry } from '../plan/index.ts';
+import type { TravelMode } from '../schemas/index.ts';
 import {
   convertToWallClock,
   MS_PER_MINUTE,
@@ -45,9 +46,10 @@ function getLeadMinutes({ type, booking }: PlanEvent, startInstant: Instant): nu
 export function createNextStop(
   { entry, timeline: { day, entries }, startInstant }: EntryInterval,
   nightStays: readonly (PlanEvent | null)[],
+  travelMode: TravelMode,
 ): NextStop {
   const origin = entries[entries.indexOf(entry) - 1]?.event ?? nightStays[day.index - 1];
-  const travel = origin && estimateTravelBetweenEvents(origin, entry.event);
+  const travel = origin && estimateTravelBetweenEvents(origin, entry.event, travelMode);
   if (!travel?.minutes) {
     return { entry, date: day.date, travel: null, leaveBy: null };
   }

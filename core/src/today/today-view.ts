@@ -90,7 +90,7 @@ function buildAgenda(plan: TripPlan, day: PlanDay, clock: WallClock, now: Instan
     date: clock.date,
     day,
     current: listEntries(unfinished.filter(({ startInstant }) => startInstant <= now)).reverse(),
-    next: upcoming.length > 0 ? createNextStop(upcoming[0], stays) : null,
+    next: upcoming.length > 0 ? createNextStop(upcoming[0], stays, plan.travelMode) : null,
     later: listEntries(upcoming.slice(1).filter(isToday)),
     untimed: timelines[day.index].entries.filter(
       ({ time, event }) => time === null && event !== stays[nightIndex],

@@ -10,11 +10,28 @@ describe('estimateTravel', () => {
     [0.05, { mode: 'transit', minutes: 28, distanceM: 7_228 }],
     [1, { mode: 'drive', minutes: 127, distanceM: 144_553 }],
   ])('takes the fastest mode over %d degrees', (lat, expectedEstimate) => {
-    expect(estimateTravel({ lat: 0, lng: 0 }, { lat, lng: 0 })).toEqual(expectedEstimate);
+    expect(estimateTravel({ lat: 0, lng: 0 }, { lat, lng: 0 }, 'transit')).toEqual(
+      expectedEstimate,
+    );
+  });
+
+  it('drives from Geysir to Gullfoss in a quarter of an hour', () => {
+    const geysir = { lat: 64.3104, lng: -20.3024 };
+    const gullfoss = { lat: 64.3271, lng: -20.1199 };
+
+    expect(estimateTravel(geysir, gullfoss, 'car')).toMatchObject({ mode: 'drive', minutes: 16 });
+  });
+
+  it('walks where that is faster than the car', () => {
+    const estimate = estimateTravel({ lat: 0, lng: 0 }, { lat: 0.001, lng: 0 }, 'car');
+
+    expect(estimate).toMatchObject({ mode: 'walk', minutes: 2 });
   });
 
   it('takes the short way across the antimeridian', () => {
-    expect(estimateTravel({ lat: 0, lng: 179.5 }, { lat: 0, lng: -179.5 }).distanceM).toBe(144_553);
+    expect(
+      estimateTravel({ lat: 0, lng: 179.5 }, { lat: 0, lng: -179.5 }, 'transit').distanceM,
+    ).toBe(144_553);
   });
 });
 
@@ -22,20 +39,20 @@ describe('estimateTravelBetweenEvents', () => {
   it('starts from the end place of a journey', () => {
     const flight = { type: 'flight', place: MADRID_AIRPORT, endPlace: LISBON_AIRPORT } as const;
 
-    expect(estimateTravelBetweenEvents(flight, { place: CASTLE })).toEqual(
-      estimateTravel(LISBON_AIRPORT, CASTLE),
+    expect(estimateTravelBetweenEvents(flight, { place: CASTLE }, 'car')).toEqual(
+      estimateTravel(LISBON_AIRPORT, CASTLE, 'car'),
     );
   });
 
   it('has no estimate after a journey without an end place', () => {
     const flight = { type: 'flight', place: MADRID_AIRPORT, endPlace: null } as const;
 
-    expect(estimateTravelBetweenEvents(flight, { place: CASTLE })).toBeNull();
+    expect(estimateTravelBetweenEvents(flight, { place: CASTLE }, 'car')).toBeNull();
   });
 
   it('has no estimate to an event without a place', () => {
     const visit = { type: 'activity', place: CATHEDRAL, endPlace: null } as const;
 
-    expect(estimateTravelBetweenEvents(visit, { place: null })).toBeNull();
+    expect(estimateTravelBetweenEvents(visit, { place: null }, 'car')).toBeNull();
   });
 });

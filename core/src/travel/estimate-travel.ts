@@ -1,10 +1,10 @@
-import type { Coordinates, EventType } from '../schemas/index.ts';
+import type { Coordinates, EventType, TravelMode } from '../schemas/index.ts';
 import { computeRouteDistanceM } from './distance.ts';
 
-export type TravelMode = 'walk' | 'transit' | 'drive';
+export type LegMode = 'walk' | 'transit' | 'drive';
 
 export interface TravelEstimate {
-  mode: TravelMode;
+  mode: LegMode;
   minutes: number;
   /** The route distance. */
   distanceM: number;
@@ -16,19 +16,54 @@ interface EventPlaces<P extends Coordinates> {
   endPlace: P | null;
 }
 
-const TRAVEL_MODES = [
-  { mode: 'walk', overheadMinutes: 0, metersPerHour: 4_500 },
-  { mode: 'transit', overheadMinutes: 10, metersPerHour: 25_000 },
-  { mode: 'drive', overheadMinutes: 30, metersPerHour: 90_000 },
-] as const;
+interface TravelOption {
+  mode: LegMode;
+  computeMinutes: (distanceM: number) => number;
+}
 
-/** Returns the estimate for the fastest mode, with its time rounded up to a minute. */
-export function estimateTravel(origin: Coordinates, destination: Coordinates): TravelEstimate {
+const TOWN_DRIVE_DISTANCE_M = 3_000;
+
+function computeMinutesAtSpeed(distanceM: number, kilometersPerHour: number): number {
+  return (distanceM * 60) / (kilometersPerHour * 1_000);
+}
+
+const WALK: TravelOption = {
+  mode: 'walk',
+  computeMinutes: (distanceM) => computeMinutesAtSpeed(distanceM, 4.5),
+};
+const LOCAL_TRANSIT: TravelOption = {
+  mode: 'transit',
+  computeMinutes: (distanceM) => 10 + computeMinutesAtSpeed(distanceM, 25),
+};
+/** A long ride for a traveller without a car, who first has to reach the vehicle. */
+const INTERCITY_RIDE: TravelOption = {
+  mode: 'drive',
+  computeMinutes: (distanceM) => 30 + computeMinutesAtSpeed(distanceM, 90),
+};
+const CAR: TravelOption = {
+  mode: 'drive',
+  computeMinutes: (distanceM) =>
+    3 +
+    computeMinutesAtSpeed(Math.min(distanceM, TOWN_DRIVE_DISTANCE_M), 30) +
+    computeMinutesAtSpeed(Math.max(distanceM - TOWN_DRIVE_DISTANCE_M, 0), 80),
+};
+
+const OPTIONS_BY_TRAVEL_MODE: Record<TravelMode, TravelOption[]> = {
+  transit: [WALK, LOCAL_TRANSIT, INTERCITY_RIDE],
+  car: [WALK, CAR],
+};
+
+/** Returns the fastest option that `travelMode` has, with its time rounded up to a minute. */
+export function estimateTravel(
+  origin: Coordinates,
+  destination: Coordinates,
+  travelMode: TravelMode,
+): TravelEstimate {
   const distanceM = computeRouteDistanceM(origin, destination);
-  let fastestMode: TravelMode = 'walk';
+  let fastestMode: LegMode = 'walk';
   let leastMinutes = Infinity;
-  for (const { mode, overheadMinutes, metersPerHour } of TRAVEL_MODES) {
-    const minutes = overheadMinutes + (distanceM * 60) / metersPerHour;
+  for (const { mode, computeMinutes } of OPTIONS_BY_TRAVEL_MODE[travelMode]) {
+    const minutes = computeMinutes(distanceM);
     if (minutes < leastMinutes) {
       fastestMode = mode;
       leastMinutes = minutes;
@@ -41,8 +76,9 @@ export function estimateTravel(origin: Coordinates, destination: Coordinates): T
 export function estimateTravelMinutes(
   origin: Coordinates | null,
   destination: Coordinates | null,
+  travelMode: TravelMode,
 ): number {
-  return origin && destination ? estimateTravel(origin, destination).minutes : 0;
+  return origin && destination ? estimateTravel(origin, destination, travelMode).minutes : 0;
 }
 
 /** A journey is an event that ends somewhere else than it starts. */
@@ -59,7 +95,8 @@ export function getFinalPlace<P extends Coordinates>(event: EventPlaces<P>): P |
 export function estimateTravelBetweenEvents(
   previousEvent: EventPlaces<Coordinates>,
   nextEvent: { place: Coordinates | null },
+  travelMode: TravelMode,
 ): TravelEstimate | null {
   const origin = getFinalPlace(previousEvent);
-  return origin && nextEvent.place ? estimateTravel(origin, nextEvent.place) : null;
+  return origin && nextEvent.place ? estimateTravel(origin, nextEvent.place, travelMode) : null;
 }

@@ -5,6 +5,7 @@ import {
   type TimedPlanEvent,
   type TripPlan,
 } from '../plan/index.ts';
+import type { TravelMode } from '../schemas/index.ts';
 import { MS_PER_MINUTE } from '../time/index.ts';
 import { estimateTravelMinutes, getFinalPlace, isJourney } from '../travel/index.ts';
 import type { TravelGapIssue } from './trip-issue.ts';
@@ -22,9 +23,17 @@ function mapSegmentIndexByEventId(plan: TripPlan): Map<string, number> {
   return segmentIndexByEventId;
 }
 
-function checkGap(firstEvent: TimedPlanEvent, secondEvent: TimedPlanEvent): TravelGapIssue | null {
+function checkGap(
+  firstEvent: TimedPlanEvent,
+  secondEvent: TimedPlanEvent,
+  travelMode: TravelMode,
+): TravelGapIssue | null {
   const gapMinutes = (secondEvent.startInstant - firstEvent.endInstant) / MS_PER_MINUTE;
-  const travelMinutes = estimateTravelMinutes(getFinalPlace(firstEvent), secondEvent.place);
+  const travelMinutes = estimateTravelMinutes(
+    getFinalPlace(firstEvent),
+    secondEvent.place,
+    travelMode,
+  );
   // A negative gap is reported as an overlap.
   if (gapMinutes < 0 || gapMinutes >= travelMinutes) {
     return null;
@@ -50,7 +59,7 @@ export function findTravelGaps(plan: TripPlan): TravelGapIssue[] {
   const issues: TravelGapIssue[] = [];
   let previousEvent: TimedPlanEvent | undefined;
   for (const event of listBlockingEvents(plan)) {
-    const issue = previousEvent && checkGap(previousEvent, event);
+    const issue = previousEvent && checkGap(previousEvent, event, plan.travelMode);
     if (issue && segmentIndexes.get(issue.firstEvent.id) === segmentIndexes.get(event.id)) {
       issues.push(issue);
     }

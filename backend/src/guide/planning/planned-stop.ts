@@ -79,7 +79,10 @@ export function listPlannedStops(planner: DayPlanner, preferences: Preferences):
       sunsetTime,
       sharedInterests: listSharedInterests(place, preferences),
       matchedKeyword: findKeyword(place, preferences.keywords),
-      previousStop: previous && { name: previous.name, travel: estimateTravel(previous, place) },
+      previousStop: previous && {
+        name: previous.name,
+        travel: estimateTravel(previous, place, planner.plan.travelMode),
+      },
     };
   });
 }

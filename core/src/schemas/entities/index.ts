@@ -12,4 +12,4 @@ export {
   type MemberRole,
   type MemberStatus,
 } from './trip-member.ts';
-export { PACES, tripFieldsSchema, type Pace } from './trip.ts';
+export { PACES, TRAVEL_MODES, tripFieldsSchema, type Pace, type TravelMode } from './trip.ts';

@@ -17,6 +17,10 @@ import { declareEntity } from './declare-entity.ts';
 export const PACES = ['relaxed', 'normal', 'packed'] as const;
 export type Pace = (typeof PACES)[number];
 
+export const TRAVEL_MODES = ['transit', 'car'] as const;
+/** How the travellers get around between a trip's events. */
+export type TravelMode = (typeof TRAVEL_MODES)[number];
+
 export const tripFieldsSchema = z.object({
   title: createRequiredTextSchema(80, { code: 'trip_title_required' }),
   destination: createTextSchema(200).default(''),
@@ -28,6 +32,7 @@ export const tripFieldsSchema = z.object({
   timezone: timezoneSchema,
   travellers: z.int().min(1).max(MAX_TRAVELLERS).default(1),
   pace: z.enum(PACES).default('normal'),
+  travelMode: z.enum(TRAVEL_MODES).default('transit'),
   interests: z.array(createTextSchema(40)).max(20).default([]),
   currency: currencySchema,
   budgetLimitMinor: amountMinorSchema.min(0).nullable().default(null),
@@ -38,7 +43,7 @@ export const trip = declareEntity({
   fields: tripFieldsSchema,
   protectedFields: z.object({ ownerId: idSchema }),
   creatorField: 'ownerId',
-  enumFallbacks: { pace: 'normal' },
+  enumFallbacks: { pace: 'normal', travelMode: 'transit' },
   mergeUnits: [['currency', 'budgetLimitMinor']],
   canWrite: ({ ownerId }, userId, opType) => opType !== 'delete' || ownerId === userId,
 });

@@ -56,7 +56,9 @@ function mentionPlannedMeal(
   const event = plan.days
     .map((day) => findMealEvent(day, meal))
     .find((other, index) =>
-      near ? other?.place && estimateTravel(near, other.place).mode === 'walk' : index === dayIndex,
+      near
+        ? other?.place && estimateTravel(near, other.place, 'transit').mode === 'walk'
+        : index === dayIndex,
     );
   return event && `You already have ${event.title} on ${formatDay(plan, event.date)}.`;
 }

@@ -1,4 +1,4 @@
-import type { EventType, PlaceCategory, TravelMode } from '@daybyday/core';
+import type { EventType, PlaceCategory, LegMode } from '@daybyday/core';
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import Binoculars from 'lucide-react-native/icons/binoculars';
 import CarFront from 'lucide-react-native/icons/car-front';
@@ -47,7 +47,7 @@ const PLACE_CATEGORY_ICONS = new Map<string | null | undefined, IconComponent>([
   ['lodging', BedDouble],
 ] satisfies [PlaceCategory, IconComponent][]);
 
-export const TRAVEL_MODE_ICONS: Record<TravelMode, IconComponent> = {
+export const TRAVEL_MODE_ICONS: Record<LegMode, IconComponent> = {
   walk: Footprints,
   transit: TramFront,
   drive: CarFront,

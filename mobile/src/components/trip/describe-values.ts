@@ -69,6 +69,7 @@ const FIELDS: Record<string, [label: string, formatValue: FormatValue]> = {
   bookedDate: ['Booked for', formatDate],
   travellers: ['Travellers', String],
   pace: ['Pace', capitalizeText],
+  travelMode: ['Getting around', capitalizeText],
   interests: ['Interests', (interests: string[]) => interests.join(', ')],
   currency: ['Currency', String],
   budgetLimitMinor: ['Budget', formatAmount],

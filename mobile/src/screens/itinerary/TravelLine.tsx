@@ -1,4 +1,4 @@
-import type { TravelEstimate, TravelMode } from '@daybyday/core';
+import type { TravelEstimate, LegMode } from '@daybyday/core';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, Row, Text } from '../../components';
@@ -12,7 +12,7 @@ export interface TravelLineProps {
   isHidden?: boolean;
 }
 
-const MODE_LABELS: Record<TravelMode, string> = {
+const MODE_LABELS: Record<LegMode, string> = {
   walk: 'on foot',
   transit: 'by public transport',
   drive: 'by car',

@@ -10,7 +10,7 @@ import {
   type NextStop,
   type Place,
   type TimelineEntry,
-  type TravelMode,
+  type LegMode,
 } from '@daybyday/core';
 import { joinDetails, type Formatters } from '../../format';
 import { describeStart } from '../../format/describe-start';
@@ -26,7 +26,7 @@ export interface StopDescription {
   destination: Place | null;
 }
 
-const TRAVEL_NOUNS: Record<TravelMode, string> = {
+const TRAVEL_NOUNS: Record<LegMode, string> = {
   walk: 'walk',
   transit: 'by public transport',
   drive: 'drive',

@@ -31,6 +31,7 @@ function createDefaultValues({ timezone, currency }: RegionalSettings): TripForm
     travellers: 1,
     interests: [],
     pace: 'normal',
+    travelMode: 'transit',
     description: '',
     timezone,
     isTimezoneChosen: false,
