@@ -47,6 +47,10 @@ describe('GET /places', () => {
     expect(await getPlaces({ q: 'quelmar cas' })).toEqual([
       {
         ...near,
+        hoursRules: expect.arrayContaining([
+          expect.objectContaining({ dateRanges: [['10-01', '03-31']] }),
+        ]),
+        hasExactHours: false,
         id: castleId,
         name: 'Quélmar Castle',
         address: '1 Hill Road',

@@ -11,16 +11,24 @@ import { findNearestLocation, isSameRegion } from '../travel/index.ts';
 import type { PlaceInput } from './place-input.ts';
 
 export function convertGazetteerPlace(place: GazetteerPlace): Fields<'place'> {
-  const { id, name, lat, lng, address, openingHours, category, timezone } = place;
   return {
-    providerPlaceId: id,
-    name,
-    lat,
-    lng,
-    address,
-    openingHours,
-    category,
-    timezone,
+    providerPlaceId: place.id,
+    name: place.name,
+    lat: place.lat,
+    lng: place.lng,
+    address: place.address,
+    category: place.category,
+    timezone: place.timezone,
+    openingHours: place.openingHours,
+    hoursRules: place.hoursRules,
+    hasExactHours: place.hasExactHours,
+    description: place.description,
+    descriptionCredit: place.descriptionCredit,
+    tags: place.tags,
+    priceLevel: place.priceLevel,
+    visitMinutes: place.visitMinutes,
+    isApproximate: false,
+    mapUrl: null,
     savedByUser: false,
   };
 }

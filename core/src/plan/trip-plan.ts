@@ -1,7 +1,13 @@
 import { dequal } from 'dequal';
 import { findTrip, listLiveRecords, type TripState } from '../change-sets/trip-state.ts';
 import type { Booking, Day, Place, Trip, TripEvent } from '../schemas/index.ts';
-import { convertToInstant, MS_PER_MINUTE, type Instant, type LocalDate } from '../time/index.ts';
+import {
+  convertToInstant,
+  getTotalMinutes,
+  MS_PER_MINUTE,
+  type Instant,
+  type LocalDate,
+} from '../time/index.ts';
 import { deriveDayLocations, type DayLocations } from './day-locations.ts';
 
 interface EventRelations {
@@ -58,7 +64,8 @@ function createPlanEvent(event: TripEvent, relations: EventRelations): PlanEvent
     startZone,
     endZone: event.endTimezone ?? endPlace?.timezone ?? startZone,
     startInstant,
-    endInstant: startInstant === null ? null : startInstant + event.durationMin * MS_PER_MINUTE,
+    endInstant:
+      startInstant === null ? null : startInstant + getTotalMinutes(event) * MS_PER_MINUTE,
     ...event,
   };
 }

@@ -1,3 +1,4 @@
+import { pickWritableValues } from '../change-sets/index.ts';
 import type { PlanEvent } from '../plan/index.ts';
 import type { Booking } from '../schemas/index.ts';
 import type { LocalDate } from '../time/index.ts';
@@ -9,6 +10,7 @@ const EMPTY_SUMMARY: EventSummary = {
   title: '',
   startTime: null,
   durationMin: 0,
+  extraDayCount: 0,
   note: '',
   nightCount: null,
   startTimezone: null,
@@ -20,13 +22,13 @@ const EMPTY_SUMMARY: EventSummary = {
 
 /** Returns `place` without the fields of its record. */
 export function summarizePlace(place: ProposedPlace): ProposedPlace {
-  const { providerPlaceId, name, lat, lng, address, openingHours, category, timezone } = place;
-  return { providerPlaceId, name, lat, lng, address, openingHours, category, timezone };
+  const { savedByUser, ...values } = pickWritableValues('place', place);
+  return values as ProposedPlace;
 }
 
 function summarizeBooking(booking: Booking): ProposedBooking {
-  const { provider, confirmationCode, seat, checkInTime, checkOutTime, bookedDate } = booking;
-  return { provider, confirmationCode, seat, checkInTime, checkOutTime, bookedDate };
+  const { eventId, sourceFileId, ...values } = pickWritableValues('booking', booking);
+  return values;
 }
 
 export function summarizeEvent(event: PlanEvent): EventSummary {
@@ -36,6 +38,7 @@ export function summarizeEvent(event: PlanEvent): EventSummary {
     title: event.title,
     startTime: event.startTime,
     durationMin: event.durationMin,
+    extraDayCount: event.extraDayCount,
     note: event.note,
     nightCount: event.nightCount,
     startTimezone: event.startTimezone,

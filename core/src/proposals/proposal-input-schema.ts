@@ -20,6 +20,7 @@ const proposedEventSchema = z.object({
   title: event.title,
   startTime: event.startTime.unwrap(),
   durationMin: event.durationMin.unwrap(),
+  extraDayCount: event.extraDayCount.unwrap(),
   note: event.note.unwrap(),
   startTimezone: event.startTimezone.unwrap(),
   endTimezone: event.endTimezone.unwrap(),
@@ -34,6 +35,13 @@ const proposedBookingSchema = z.object({
   checkOutTime: booking.checkOutTime.unwrap(),
   sourceFileId: booking.sourceFileId.unwrap(),
   bookedDate: booking.bookedDate.unwrap(),
+  serviceNumber: booking.serviceNumber.unwrap(),
+  terminal: booking.terminal.unwrap(),
+  coach: booking.coach.unwrap(),
+  phone: booking.phone.unwrap(),
+  priceMinor: booking.priceMinor.unwrap(),
+  priceCurrency: booking.priceCurrency.unwrap(),
+  freeCancellationDate: booking.freeCancellationDate.unwrap(),
 });
 
 const placeReferenceSchema = z.object({

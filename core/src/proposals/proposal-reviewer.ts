@@ -1,3 +1,4 @@
+import { getOpeningHours } from '../opening-hours/index.ts';
 import type { TripState } from '../change-sets/index.ts';
 import { getWeekday } from '../time/index.ts';
 import type { TripIssue } from '../trip-check/index.ts';
@@ -28,7 +29,7 @@ export interface CardReview {
 }
 
 function findDayHours({ date, place }: EventSummary): string | null {
-  return (date && place?.openingHours?.[getWeekday(date)]) ?? null;
+  return (date && getOpeningHours(place, date)?.[getWeekday(date)]) ?? null;
 }
 
 /** Tells whether approving one of the two proposals withdraws the other. */

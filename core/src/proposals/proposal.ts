@@ -10,6 +10,7 @@ type EventDetails = Pick<
   | 'title'
   | 'startTime'
   | 'durationMin'
+  | 'extraDayCount'
   | 'note'
   | 'startTimezone'
   | 'endTimezone'

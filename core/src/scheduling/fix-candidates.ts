@@ -1,3 +1,4 @@
+import { getOpeningHours } from '../opening-hours/index.ts';
 import {
   computePlannedMinutes,
   getPlanDay,
@@ -106,7 +107,12 @@ function listOpenStarts(event: TimedPlanEvent): Instant[] {
   const { date, place, startInstant, startZone, durationMin } = event;
   return intersectWindows(
     listDateWindows(date, startZone),
-    listOpenWindows(place?.openingHours ?? {}, date, place?.timezone ?? startZone, durationMin),
+    listOpenWindows(
+      getOpeningHours(place, date) ?? {},
+      date,
+      place?.timezone ?? startZone,
+      durationMin,
+    ),
   )
     .map(({ earliest, latest }) =>
       startInstant < earliest ? roundUpStart(earliest) : roundDownStart(latest),

@@ -1,3 +1,4 @@
+import { getOpeningHours } from '../opening-hours/index.ts';
 import { type TimedPlanEvent, isLongJourney } from '../plan/index.ts';
 import type { Coordinates } from '../schemas/index.ts';
 import { convertToInstant, MS_PER_MINUTE } from '../time/index.ts';
@@ -59,11 +60,11 @@ export function listStopOpenWindows(context: DayContext, stop: Stop): StartWindo
   const { date } = context.day;
   const timezone = getStopTimezone(context, stop);
   const dateWindows = listDateWindows(date, timezone);
-  const { openingHours, timezone: placeTimezone } = stop.place ?? {};
+  const openingHours = getOpeningHours(stop.place, date);
   return openingHours
     ? intersectWindows(
         dateWindows,
-        listOpenWindows(openingHours, date, placeTimezone ?? timezone, stop.durationMin),
+        listOpenWindows(openingHours, date, stop.place?.timezone ?? timezone, stop.durationMin),
       )
     : dateWindows;
 }

@@ -1,4 +1,5 @@
-import type { Coordinates, OpeningHours } from '../schemas/index.ts';
+import type { PlaceHours } from '../opening-hours/index.ts';
+import type { Coordinates } from '../schemas/index.ts';
 import type { LocalTime } from '../time/index.ts';
 
 export interface StartLimits {
@@ -16,8 +17,7 @@ export const MEAL_WINDOWS: Record<Meal, Required<StartLimits>> = {
 };
 
 /** A trip's `Place` and a `GazetteerPlace` both fit. */
-export interface StopPlace extends Coordinates {
-  openingHours?: OpeningHours | null;
+export interface StopPlace extends Coordinates, PlaceHours {
   timezone?: string | null;
 }
 

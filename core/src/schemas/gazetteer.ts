@@ -1,4 +1,4 @@
-import type { Coordinates, OpeningHours } from './primitives.ts';
+import type { Coordinates, HoursRule, OpeningHours } from './primitives.ts';
 
 export const MAX_PLACE_DESCRIPTION_LENGTH = 120;
 
@@ -111,7 +111,12 @@ export interface GazetteerPlace extends Coordinates {
   name: string;
   /** For a city, its country, preceded by its region where that tells it from others. */
   address: string;
+  /** Those of the week from the request's date. `getOpeningHours` gives those of any date. */
   openingHours: OpeningHours | null;
+  /** Empty if every week has the same hours. */
+  hoursRules: HoursRule[];
+  /** False for the catalogue's hours, which are model-written. */
+  hasExactHours: boolean;
   category: PlaceCategory;
   timezone: string;
   /** The ISO 4217 code of a city's or an airport's country; null for other places. */
@@ -142,6 +147,8 @@ export interface GazetteerPlace extends Coordinates {
 
 /** The details of a place that no source describes, such as one of the user's own. */
 export const DEFAULT_PLACE_DETAILS = {
+  hoursRules: [],
+  hasExactHours: false,
   description: null,
   descriptionCredit: null,
   tags: [],

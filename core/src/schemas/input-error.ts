@@ -27,6 +27,7 @@ export interface InputErrorParameters {
   unreadable_coordinates: unknown;
   ambiguous_coordinates: unknown;
   link_without_coordinates: unknown;
+  unknown_map_link: unknown;
   latitude_out_of_range: unknown;
   longitude_out_of_range: unknown;
   end_before_start: unknown;

@@ -84,3 +84,20 @@ export interface Coordinates {
  */
 export const openingHoursSchema = z.partialRecord(z.enum(WEEKDAYS), z.string().regex(DAY_HOURS));
 export type OpeningHours = z.infer<typeof openingHoursSchema>;
+
+const ruleDateSchema = z.string().regex(/^(\d{4}-)?\d\d-\d\d$/);
+
+/** A season, a closed date or a holiday. It overrides earlier rules on the weekdays of `hours`. */
+const hoursRuleSchema = z.object({
+  /**
+   * First and last dates, as `YYYY-MM-DD`, or as `MM-DD` for every year, which may wrap around New
+   * Year. Null means always.
+   */
+  dateRanges: z
+    .array(z.tuple([ruleDateSchema, ruleDateSchema]))
+    .max(100)
+    .nullable(),
+  hours: openingHoursSchema,
+});
+export type HoursRule = z.infer<typeof hoursRuleSchema>;
+export const hoursRulesSchema = z.array(hoursRuleSchema).max(40);

@@ -1,4 +1,4 @@
-import { findClosure, type Visit } from '../opening-hours/index.ts';
+import { findClosure, getOpeningHours, type Visit } from '../opening-hours/index.ts';
 import {
   isTimedEvent,
   isVisit,
@@ -21,8 +21,12 @@ function convertToVisit(event: PlanEvent): Visit {
 
 function checkEvent(event: PlanEvent): ClosedPlaceIssue[] {
   const { place } = event;
-  const closure =
-    isVisit(event) && place?.openingHours && findClosure(place.openingHours, convertToVisit(event));
+  if (!place || !isVisit(event)) {
+    return [];
+  }
+  const visit = convertToVisit(event);
+  const openingHours = getOpeningHours(place, visit.date);
+  const closure = openingHours && findClosure(openingHours, visit);
   if (!closure) {
     return [];
   }

@@ -34,6 +34,8 @@ const INPUT_ERROR_WORDING: Wording<InputErrorParameters> = {
     'These numbers can be read in more than one way. Write them like 38.7139, -9.1335.',
   link_without_coordinates:
     'This link has no coordinates in it. Open it, press and hold the spot on the map, and copy the numbers shown.',
+  unknown_map_link:
+    'This is not a map link. Use Share in Google Maps or Apple Maps, or type the address.',
   latitude_out_of_range: 'Latitude comes first and must be between -90 and 90.',
   longitude_out_of_range: 'Longitude must be between -180 and 180.',
   end_before_start: "A trip can't end before it starts.",

@@ -5,6 +5,10 @@ const DAY = `(?:${OSM_WEEKDAYS.join('|')})`;
 const DAY_RANGE = `${DAY}(?:-${DAY})?`;
 const WEEKLY_RULE = new RegExp(`^(?:(${DAY_RANGE}(?:,${DAY_RANGE})*) )?(off|closed|[\\d:,-]+)$`);
 
+export const CLOSED_WEEK: OpeningHours = Object.fromEntries(
+  WEEKDAYS.map((weekday) => [weekday, 'closed']),
+);
+
 /** Expands "Fr-Mo" or "We". */
 function listWeekdays(dayRange: string): Weekday[] {
   const [firstIndex, lastIndex = firstIndex] = dayRange
@@ -14,22 +18,39 @@ function listWeekdays(dayRange: string): Weekday[] {
   return [...WEEKDAYS, ...WEEKDAYS].slice(firstIndex, endIndex);
 }
 
+/** Returns the hours of the weekdays that a rule such as "Tu-Su 09:00-17:00" or "Mo off" names. */
+export function parseWeeklyRule(rule: string): OpeningHours | null {
+  const match = WEEKLY_RULE.exec(rule);
+  if (!match) {
+    return null;
+  }
+  const [, dayRanges = 'Mo-Su', times] = match;
+  const weekdays = dayRanges.split(',').flatMap(listWeekdays);
+  return Object.fromEntries(
+    weekdays.map((weekday) => [weekday, times === 'off' ? 'closed' : times]),
+  );
+}
+
+export function splitRules(expression: string): string[] {
+  return expression
+    .replace(/;\s*$/, '')
+    .split(';')
+    .map((rule) => rule.trim().replaceAll(', ', ','));
+}
+
 /**
  * Parses an expression that has only weekdays and times, as most do, and returns null for any other.
  * The `opening_hours` library takes a millisecond for each, and ends Friday at midnight in
  * "Fr 18:00-02:00; Sa 12:00-02:00", which is not what mappers mean.
  */
 export function parseWeeklyHours(expression: string): OpeningHours | null {
-  const hours: OpeningHours = Object.fromEntries(WEEKDAYS.map((weekday) => [weekday, 'closed']));
-  for (const rule of expression.replace(/;\s*$/, '').split(';')) {
-    const match = WEEKLY_RULE.exec(rule.trim().replaceAll(', ', ','));
-    if (!match) {
+  const hours = { ...CLOSED_WEEK };
+  for (const rule of splitRules(expression)) {
+    const ruleHours = parseWeeklyRule(rule);
+    if (!ruleHours) {
       return null;
     }
-    const [, dayRanges = 'Mo-Su', times] = match;
-    for (const weekday of dayRanges.split(',').flatMap(listWeekdays)) {
-      hours[weekday] = times === 'off' ? 'closed' : times;
-    }
+    Object.assign(hours, ruleHours);
   }
   return openingHoursSchema.safeParse(hours).data ?? null;
 }

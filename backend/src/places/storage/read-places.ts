@@ -1,13 +1,9 @@
-import {
-  convertToWallClock,
-  type GazetteerPlace,
-  type LocalDate,
-  type OpeningHours,
-} from '@daybyday/core';
+import { convertToWallClock, type GazetteerPlace, type LocalDate } from '@daybyday/core';
 import lookUpTimezone from '@photostructure/tz-lookup';
 import countryToCurrency from 'country-to-currency';
 import { getTableColumns, sql } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { buildHoursRules } from '../hours/build-hours-rules.ts';
 import { evaluateOpeningHours } from '../hours/evaluate-opening-hours.ts';
 import { FORMAT_CREDITS } from './format-credits.ts';
 import { buildPrecedenceSql } from './group-duplicates.ts';
@@ -41,29 +37,24 @@ function selectGroupRows(orm: NodePgDatabase, groupIds: string[]): Promise<Place
     .orderBy(sql.raw(buildPrecedenceSql('gazetteer_places')));
 }
 
-function getOpeningHours(
+function getHours(
   rows: PlaceRow[],
-  timezone: string,
-  date: LocalDate | undefined,
-): OpeningHours | null {
+  date: LocalDate,
+): Pick<GazetteerPlace, 'openingHours' | 'hoursRules' | 'hasExactHours'> {
   // Imported hours are more recent than bundled ones, but Wikivoyage's often omit closing days.
-  const preferredRows = rows.filter((row) => row.source === IMPORT_SOURCE && !row.descriptionUrl);
-  for (const { hoursExpression, weekdayHours, countryCode } of new Set([
-    ...preferredRows,
-    ...rows,
-  ])) {
-    const hours = hoursExpression
-      ? evaluateOpeningHours(
-          hoursExpression,
-          date ?? convertToWallClock(Date.now(), timezone).date,
-          countryCode,
-        )
+  const exactRows = rows.filter((row) => row.source === IMPORT_SOURCE && !row.descriptionUrl);
+  for (const row of new Set([...exactRows, ...rows])) {
+    const { hoursExpression, weekdayHours, countryCode } = row;
+    const openingHours = hoursExpression
+      ? evaluateOpeningHours(hoursExpression, date, countryCode)
       : weekdayHours;
-    if (hours) {
-      return hours;
+    if (openingHours) {
+      const calendar = { year: Number(date.slice(0, 4)), countryCode };
+      const hoursRules = buildHoursRules(hoursExpression ?? '', calendar);
+      return { openingHours, hoursRules, hasExactHours: exactRows.includes(row) };
     }
   }
-  return null;
+  return { openingHours: null, hoursRules: [], hasExactHours: false };
 }
 
 /** The first row describes the place. The others supply its hours and the details that it lacks. */
@@ -79,7 +70,7 @@ function mergeRows(rows: PlaceRow[], date: LocalDate | undefined): GazetteerPlac
     lat,
     lng,
     address: rows.find((row) => row.address)?.address ?? '',
-    openingHours: getOpeningHours(rows, timezone, date),
+    ...getHours(rows, date ?? convertToWallClock(Date.now(), timezone).date),
     category,
     timezone,
     currency: hasCurrency ? (CURRENCIES[countryCode] ?? null) : null,

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import {
+  amountMinorSchema,
   createTextSchema,
+  currencySchema,
   dateSchema,
   idSchema,
   optionalIdSchema,
@@ -18,9 +20,20 @@ export const bookingFieldsSchema = z.object({
   sourceFileId: optionalIdSchema,
   /** The date that was booked. It does not follow the event to another date. */
   bookedDate: dateSchema.nullable().default(null),
+  /** The flight or train number. */
+  serviceNumber: createTextSchema(40).nullable().default(null),
+  /** The terminal or platform of departure. */
+  terminal: createTextSchema(40).nullable().default(null),
+  coach: createTextSchema(40).nullable().default(null),
+  phone: createTextSchema(40).nullable().default(null),
+  priceMinor: amountMinorSchema.nullable().default(null),
+  priceCurrency: currencySchema.nullable().default(null),
+  /** The last date on which cancelling costs nothing. */
+  freeCancellationDate: dateSchema.nullable().default(null),
 });
 
 export const booking = declareEntity({
   fields: bookingFieldsSchema,
+  mergeUnits: [['priceMinor', 'priceCurrency']],
   parent: { entity: 'event', idField: 'eventId', relation: 'part' },
 });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_TRIP_DAYS } from '../../limits.ts';
 import { MINUTES_PER_DAY } from '../../time/index.ts';
 import {
   createRequiredTextSchema,
@@ -22,6 +23,8 @@ export const eventFieldsSchema = z.object({
   title: createRequiredTextSchema(120, { code: 'event_title_required' }),
   startTime: timeSchema.nullable().default(null),
   durationMin: z.int().min(0).max(MINUTES_PER_DAY).default(0),
+  /** Whole days that a journey lasts beyond `durationMin`; see `getTotalMinutes`. */
+  extraDayCount: z.int().min(0).max(MAX_TRIP_DAYS).default(0),
   placeId: optionalIdSchema,
   endPlaceId: optionalIdSchema,
   startTimezone: optionalTimezoneSchema,

@@ -10,6 +10,7 @@ interface DescriptionContext {
   state: TripState;
   formatters: ValueFormatters;
   timezone: string | undefined;
+  lostValues: Conflict['lostValues'];
 }
 
 /** Each field has a value type of its own, which `Conflict` does not carry. */
@@ -33,6 +34,9 @@ const formatAmount: FormatValue = (amountMinor: number, { state, formatters }) =
   return trip && formatters.formatMoney(amountMinor, trip.currency);
 };
 
+const formatPrice: FormatValue = (priceMinor: number, { formatters, lostValues }) =>
+  formatters.formatMoney(priceMinor, String(lostValues.priceCurrency));
+
 /** The fields that mean something to a user, in the order in which they are shown. */
 const FIELDS: Record<string, [label: string, formatValue: FormatValue]> = {
   title: ['Title', formatText],
@@ -49,10 +53,12 @@ const FIELDS: Record<string, [label: string, formatValue: FormatValue]> = {
     'Duration',
     (minutes: number, { formatters }) => formatters.formatDuration(minutes),
   ],
+  extraDayCount: ['Extra days', String],
   nightCount: ['Nights', String],
   placeId: ['Place', formatPlace],
   endPlaceId: ['To', formatPlace],
   address: ['Address', formatText],
+  mapUrl: ['Map link', String],
   savedByUser: ['Saved', formatYesOrNo],
   timezone: ['Time zone', formatTimezone],
   startTimezone: ['Time zone', formatTimezone],
@@ -64,6 +70,12 @@ const FIELDS: Record<string, [label: string, formatValue: FormatValue]> = {
   provider: ['Booked with', formatText],
   confirmationCode: ['Confirmation code', String],
   seat: ['Seat', String],
+  serviceNumber: ['Number', String],
+  terminal: ['Terminal or platform', String],
+  coach: ['Coach', String],
+  phone: ['Phone', String],
+  priceMinor: ['Price', formatPrice],
+  freeCancellationDate: ['Free cancellation until', formatDate],
   checkInTime: ['Check-in', formatTimestamp],
   checkOutTime: ['Check-out', formatTimestamp],
   bookedDate: ['Booked for', formatDate],
@@ -104,7 +116,7 @@ export function describeLostValues(
   formatters: ValueFormatters,
 ): string[] {
   const { lostValues, keptValues } = conflict;
-  const context = { state, formatters, timezone: findTimezone(state, conflict) };
+  const context = { state, formatters, lostValues, timezone: findTimezone(state, conflict) };
   return Object.entries(FIELDS).flatMap(([name, [label, formatValue]]) => {
     const value = lostValues[name];
     if (value === undefined || dequal(value, keptValues?.[name])) {
