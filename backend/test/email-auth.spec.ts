@@ -2,9 +2,9 @@ import { afterAll, describe, expect, it } from 'vitest';
 import { DatabaseService } from '../src/database/database.service.ts';
 import { getUser } from '../src/users/user-queries.ts';
 import { createAccount, createEmail, signIn, signUp } from './support/test-accounts.ts';
-import { startTestServer } from './support/test-server.ts';
+import { startAccountsServer } from './support/accounts-server.ts';
 
-const server = await startTestServer();
+const server = await startAccountsServer();
 afterAll(() => server.stopServer());
 
 describe('sign-up', () => {
@@ -17,6 +17,7 @@ describe('sign-up', () => {
     expect(response.body).toEqual({
       id: account.id,
       email,
+      emailStatus: 'unconfirmed',
       displayName: 'Zoë',
       provider: 'email',
       createdAt: expect.any(String),

@@ -5,11 +5,11 @@ import { REVOCATION_CACHE_TTL_MS } from '../src/auth/sessions/revoked-session-ca
 import { sessions } from '../src/auth/sessions/sessions.table.ts';
 import { DatabaseService } from '../src/database/database.service.ts';
 import { createAccount, createClient, refreshSession, signIn } from './support/test-accounts.ts';
-import { startTestServer } from './support/test-server.ts';
+import { startAccountsServer } from './support/accounts-server.ts';
 
 const YEAR_MS = 365 * 24 * 60 * 60_000;
 
-const server = await startTestServer();
+const server = await startAccountsServer();
 const { orm } = server.application.get(DatabaseService);
 afterAll(() => server.stopServer());
 
@@ -132,7 +132,7 @@ describe('sign-out', () => {
   });
 
   it("revokes the access token on another server once that server's cache expires", async () => {
-    const otherServer = await startTestServer();
+    const otherServer = await startAccountsServer();
     onTestFinished(otherServer.stopServer);
     const account = await createAccount(otherServer);
     await account.http.get('/trips').expect(200);

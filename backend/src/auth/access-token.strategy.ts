@@ -26,6 +26,6 @@ export class AccessTokenStrategy extends PassportStrategy(Strategy) {
     if (await this.revokedSessions.isRevoked(claims.sid)) {
       throw new ApiException('unauthorized', "The access token's session was revoked");
     }
-    return { userId: claims.sub };
+    return { userId: claims.sub, sessionId: claims.sid };
   }
 }

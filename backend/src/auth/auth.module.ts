@@ -7,9 +7,13 @@ import { MailModule } from '../mail/mail.module.ts';
 import { RateLimitsModule } from '../rate-limits/rate-limits.module.ts';
 import { AccessTokenGuard } from './access-token.guard.ts';
 import { AccessTokenStrategy } from './access-token.strategy.ts';
+import { DisownEmailController } from './email/disown-email.controller.ts';
+import { DisownEmailService } from './email/disown-email.service.ts';
 import { EmailAuthController } from './email/email-auth.controller.ts';
 import { EmailAuthService } from './email/email-auth.service.ts';
+import { EmailCodesService } from './email/email-codes.service.ts';
 import { PasswordResetService } from './email/password-reset.service.ts';
+import { SignInAttemptsService } from './email/sign-in-attempts.service.ts';
 import { preventCaching } from './prevent-caching.ts';
 import { AppleClient } from './providers/apple-client.ts';
 import { AppleTokensService } from './providers/apple-tokens.service.ts';
@@ -32,19 +36,27 @@ import { SessionsService } from './sessions/sessions.service.ts';
     MailModule,
     RateLimitsModule,
   ],
-  controllers: [EmailAuthController, ProviderAuthController, SessionsController],
+  controllers: [
+    DisownEmailController,
+    EmailAuthController,
+    ProviderAuthController,
+    SessionsController,
+  ],
   providers: [
     AccessTokenStrategy,
     AppleClient,
     AppleTokensService,
+    DisownEmailService,
     EmailAuthService,
+    EmailCodesService,
     PasswordResetService,
     ProviderAuthService,
     RevokedSessionCache,
     SessionsService,
+    SignInAttemptsService,
     { provide: APP_GUARD, useClass: AccessTokenGuard },
   ],
-  exports: [AppleTokensService, SessionsService],
+  exports: [AppleTokensService, EmailCodesService, PasswordResetService, SessionsService],
 })
 export class AuthModule implements NestModule {
   configure(consumer: MiddlewareConsumer): void {

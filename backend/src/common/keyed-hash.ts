@@ -1,6 +1,13 @@
 import { createHmac } from 'node:crypto';
 
-type HashPurpose = 'refresh-token' | 'reset-code' | 'invite-code' | 'rate-limit';
+type HashPurpose =
+  | 'refresh-token'
+  | 'reset-code'
+  | 'email-code'
+  | 'disown-token'
+  | 'device-id'
+  | 'invite-code'
+  | 'rate-limit';
 
 /** Returns an HMAC of `value`, so that a copy of the database is not enough to guess short values. */
 export function computeKeyedHash(secret: string, purpose: HashPurpose, value: string): string {

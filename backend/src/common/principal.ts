@@ -1,3 +1,4 @@
 export interface Principal {
   userId: string;
+  sessionId: string;
 }

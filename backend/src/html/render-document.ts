@@ -2,7 +2,9 @@ import escapeHtml from 'escape-html';
 
 export type Block =
   | { kind: 'paragraph' | 'heading' | 'code'; text: string }
-  | { kind: 'button'; text: string; url: string };
+  | { kind: 'button' | 'link'; text: string; url: string }
+  /** A button that posts to the page's own URL. */
+  | { kind: 'submit'; text: string };
 
 /** An email or a web page. Every value is plain text, and rendering escapes it. */
 export interface TextDocument {
@@ -18,6 +20,8 @@ const STYLES = {
   title: 'margin:8px 0 16px;font-size:24px;line-height:1.25',
   heading: 'margin:24px 0 0;font-size:18px',
   code: 'padding:12px;border-radius:12px;background:#e2f3ec;font:600 24px ui-monospace,monospace;text-align:center',
+  link: 'color:#08785a;font-weight:600',
+  submit: 'width:100%;border:0;font:inherit;cursor:pointer',
   button:
     'display:block;padding:12px 24px;border-radius:24px;background:#08785a;color:#ffffff;font-weight:600;text-align:center;text-decoration:none',
 };
@@ -33,6 +37,10 @@ function renderBlock(block: Block): string {
       return `<p style="${STYLES.code}">${text}</p>`;
     case 'button':
       return `<p><a href="${escapeHtml(block.url)}" style="${STYLES.button}">${text}</a></p>`;
+    case 'link':
+      return `<p><a href="${escapeHtml(block.url)}" style="${STYLES.link}">${text}</a></p>`;
+    case 'submit':
+      return `<form method="post"><button style="${STYLES.submit};${STYLES.button}">${text}</button></form>`;
   }
 }
 
@@ -56,7 +64,7 @@ export function renderHtml({ title, blocks }: TextDocument): string {
 
 export function renderPlainText({ title, blocks }: TextDocument): string {
   const paragraphs = blocks.map((block) =>
-    block.kind === 'button' ? `${block.text}: ${block.url}` : block.text,
+    'url' in block ? `${block.text}: ${block.url}` : block.text,
   );
   return [title, ...paragraphs].join('\n\n');
 }

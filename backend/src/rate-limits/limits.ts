@@ -1,18 +1,46 @@
 import type { RateLimit } from './rate-limits.service.ts';
 
-/** Per email address. A successful sign-in or password reset clears the count. */
+/** Per pair of email address and client network. An address's known phones count as one network. */
 export const SIGN_IN_LIMIT: RateLimit = { name: 'sign-in', maxAttempts: 10, windowMinutes: 15 };
 
+/** Per email address, for all unknown phones together. One network cannot exhaust it. */
+export const UNKNOWN_DEVICE_LIMIT: RateLimit = {
+  name: 'unknown-device',
+  maxAttempts: 100,
+  windowMinutes: 60,
+};
+
+/** Per email address. A code outlasts the window, so an address at the limit holds a valid one. */
+export const RESET_MAIL_LIMIT: RateLimit = {
+  name: 'reset-mail',
+  maxAttempts: 5,
+  windowMinutes: 45,
+};
+
+/** Per user, for the current password that a change of password or address asks for. */
+export const PASSWORD_CHECK_LIMIT: RateLimit = {
+  name: 'password-check',
+  maxAttempts: 10,
+  windowMinutes: 15,
+};
+
+/** Per user. */
+export const EMAIL_CODE_SENDER_LIMIT: RateLimit = {
+  name: 'email-code-sender',
+  maxAttempts: 10,
+  windowMinutes: 24 * 60,
+};
+
 /** Per email address. */
-export const RESET_REQUEST_LIMIT: RateLimit = {
-  name: 'reset-request',
+export const EMAIL_CODE_RECIPIENT_LIMIT: RateLimit = {
+  name: 'email-code-recipient',
   maxAttempts: 5,
   windowMinutes: 60,
 };
 
-/** Per email address. */
-export const RESET_CONFIRM_LIMIT: RateLimit = {
-  name: 'reset-confirm',
+/** Per user. */
+export const EMAIL_CONFIRM_LIMIT: RateLimit = {
+  name: 'email-confirm',
   maxAttempts: 10,
   windowMinutes: 15,
 };

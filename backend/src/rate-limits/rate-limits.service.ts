@@ -41,6 +41,12 @@ export class RateLimitsService {
     }
   }
 
+  /** Counts an attempt, and returns whether it is within the limit. */
+  async tryAttempt(limit: RateLimit, subject: string): Promise<boolean> {
+    const { consumedPoints } = await this.getLimiter(limit).penalty(this.hashSubject(subject));
+    return consumedPoints <= limit.maxAttempts;
+  }
+
   async clearAttempts(limit: RateLimit, subject: string): Promise<void> {
     await this.getLimiter(limit).delete(this.hashSubject(subject));
   }

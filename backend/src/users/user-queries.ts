@@ -7,8 +7,9 @@ import { users } from './users.table.ts';
 
 export type UserRow = typeof users.$inferSelect;
 
-export function serializeUser({ id, email, displayName, provider, createdAt }: UserRow): User {
-  return { id, email, displayName, provider, createdAt: createdAt.toISOString() };
+export function serializeUser(user: UserRow): User {
+  const { id, email, emailStatus, displayName, provider, createdAt } = user;
+  return { id, email, emailStatus, displayName, provider, createdAt: createdAt.toISOString() };
 }
 
 function requireUser(rows: UserRow[]): UserRow {

@@ -2,6 +2,7 @@ import { startLocalInbox } from '../../../dev/backend/local-inbox.ts';
 import type { IdentityTokenRequest } from '../../../dev/backend/local-issuer-tokens.ts';
 import { startLocalIssuer } from '../../../dev/backend/local-issuer.ts';
 import { RecordingPushGateway } from '../../../dev/backend/recording-push-gateway.ts';
+import { findLatestCode, INVITE_OR_RESET_CODE } from '../../../dev/seed/read-latest-code.ts';
 import { BackgroundTasks } from '../../src/background/background-tasks.ts';
 import { DatabaseService } from '../../src/database/database.service.ts';
 import { createEmail } from './test-accounts.ts';
@@ -23,10 +24,8 @@ export async function startAccountsServer(environment: Record<string, string> = 
     return inbox.messages.filter((message) => message.to.includes(email));
   }
 
-  function getLatestCode(email: string) {
-    const code = listMessages(email)
-      .at(-1)
-      ?.text.match(/^[A-Z2-9]{4,5}-[A-Z2-9]{4,5}$/m)?.[0];
+  function getLatestCode(email: string, pattern = INVITE_OR_RESET_CODE) {
+    const code = findLatestCode(inbox.messages, email, pattern);
     if (!code) {
       throw new Error(`The inbox has no code for ${email}`);
     }

@@ -47,12 +47,21 @@ function buildGetRow(path: string, lastAdmitted: Actor, query = {}, status = 200
 
 /** An empty body gets as far as validation, which shows that the route asks for no access token. */
 function buildAuthRow(name: string): RouteAccess {
-  const path = `/auth/${name}`;
+  return buildEmptyRow('post', `/auth/${name}`, 'signedOut');
+}
+
+/** Sends no body, so a route that needs one answers an admitted actor with 400. */
+function buildEmptyRow(
+  method: 'post' | 'put',
+  path: string,
+  lastAdmitted: Actor,
+  status = 400,
+): RouteAccess {
   return {
-    route: `POST ${path}`,
-    lastAdmitted: 'signedOut',
-    status: 400,
-    sendRequest: ({ http }) => http.post(path).send({}),
+    route: `${method.toUpperCase()} ${path}`,
+    lastAdmitted,
+    status,
+    sendRequest: ({ http }) => http[method](path).send({}),
   };
 }
 
@@ -71,6 +80,12 @@ export const ROUTE_ACCESS_TABLE: RouteAccess[] = [
   buildGetRow('/trips', 'stranger'),
   buildGetRow('/users/me', 'stranger'),
   buildGetRow('/users/me/export', 'stranger'),
+  buildEmptyRow('put', '/users/me/password', 'stranger'),
+  buildEmptyRow('post', '/users/me/email', 'stranger'),
+  buildEmptyRow('post', '/users/me/email/resend', 'stranger', 204),
+  buildEmptyRow('post', '/users/me/email/confirm', 'stranger'),
+  buildGetRow('/disown-email', 'signedOut'),
+  buildEmptyRow('post', '/disown-email', 'signedOut', 200),
   {
     route: 'PATCH /users/me',
     lastAdmitted: 'stranger',

@@ -1,9 +1,17 @@
 import { z } from 'zod';
 import type { GuideResponse } from '../proposals/index.ts';
-import { createTextSchema, type TripPullResponse, attachInputError } from '../schemas/index.ts';
+import {
+  createTextSchema,
+  idSchema,
+  type TripPullResponse,
+  attachInputError,
+} from '../schemas/index.ts';
 
 export const AUTH_PROVIDERS = ['apple', 'google', 'email'] as const;
 export type AuthProvider = (typeof AUTH_PROVIDERS)[number];
+
+/** `disowned`: the address's holder has said that the account is not theirs. */
+export const EMAIL_STATUSES = ['confirmed', 'unconfirmed', 'disowned'] as const;
 
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 200;
@@ -12,6 +20,8 @@ export const MAX_DISPLAY_NAME_LENGTH = 60;
 export interface User {
   id: string;
   email: string;
+  /** Absent from a user that version 1 stored, which counts as `confirmed`. */
+  emailStatus?: (typeof EMAIL_STATUSES)[number];
   displayName: string;
   provider: AuthProvider;
   createdAt: string;
@@ -56,6 +66,8 @@ export const codeSchema = z
 
 const displayNameSchema = createTextSchema(MAX_DISPLAY_NAME_LENGTH);
 const tokenSchema = createTextSchema(8_192).min(1);
+/** A random id of the app's installation. Phones that have signed in before get their own attempts. */
+const deviceIdSchema = idSchema.optional();
 
 /** `POST /auth/email`. A missing or empty `displayName` is taken from the address. */
 export const emailAuthSchema = z.object({
@@ -63,6 +75,7 @@ export const emailAuthSchema = z.object({
   email: emailSchema,
   password: passwordSchema,
   displayName: displayNameSchema.optional(),
+  deviceId: deviceIdSchema,
 });
 export type EmailAuthRequest = z.infer<typeof emailAuthSchema>;
 
@@ -92,6 +105,7 @@ export const passwordResetSchema = z.object({
   email: emailSchema,
   code: codeSchema,
   password: passwordSchema,
+  deviceId: deviceIdSchema,
 });
 export type PasswordResetRequest = z.infer<typeof passwordResetSchema>;
 
@@ -103,3 +117,18 @@ export const userUpdateSchema = z.object({
   ),
 });
 export type UserUpdateRequest = z.infer<typeof userUpdateSchema>;
+
+/** `PUT /users/me/password`. */
+export const passwordChangeSchema = z.object({
+  currentPassword: passwordSchema,
+  newPassword: passwordSchema,
+});
+export type PasswordChangeRequest = z.infer<typeof passwordChangeSchema>;
+
+/** `POST /users/me/email`, which sends a code to `email`. */
+export const emailChangeSchema = z.object({ email: emailSchema, password: passwordSchema });
+export type EmailChangeRequest = z.infer<typeof emailChangeSchema>;
+
+/** `POST /users/me/email/confirm`. */
+export const emailConfirmationSchema = z.object({ code: codeSchema });
+export type EmailConfirmationRequest = z.infer<typeof emailConfirmationSchema>;

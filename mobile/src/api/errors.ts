@@ -52,7 +52,9 @@ const API_ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   server_outdated:
     'The server needs an update before this app can sync. Your changes are safe on this phone.',
   invalid_credentials: "Those sign-in details aren't right. Check them and try again.",
-  email_taken: 'That address already has an account. Sign in instead.',
+  wrong_password: "That isn't your current password.",
+  email_taken: 'That address already has an account. Sign in to it, or use another address.',
+  email_disowned: "That address's owner asked us to stop writing to it. Use another address.",
   invalid_code: 'That code is wrong or has expired.',
   provider_unavailable: "That way of signing in isn't available right now. Try again later.",
   already_member: 'That person is already on this trip.',

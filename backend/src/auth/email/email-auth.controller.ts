@@ -7,7 +7,7 @@ import {
   type PasswordResetRequest,
   type ResetCodeRequest,
 } from '@daybyday/core';
-import { Body, Controller, HttpCode, Post, UseGuards } from '@nestjs/common';
+import { Body, Controller, HttpCode, Ip, Post, UseGuards } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { IpRateLimitGuard } from '../../rate-limits/ip-rate-limit.guard.ts';
 import { Public } from '../../common/public.decorator.ts';
@@ -28,10 +28,11 @@ export class EmailAuthController {
   @ApiOperation({ summary: 'Sign in or sign up with an email address and a password' })
   authenticateUser(
     @Body({ schema: emailAuthSchema }) request: EmailAuthRequest,
+    @Ip() ipAddress: string,
   ): Promise<AuthResponse> {
     return request.mode === 'signUp'
       ? this.emailAuth.signUp(request)
-      : this.emailAuth.signIn(request);
+      : this.emailAuth.signIn(request, ipAddress);
   }
 
   @Post('password-reset/request')
@@ -48,7 +49,8 @@ export class EmailAuthController {
   @ApiOperation({ summary: 'Set a new password with a reset code, and sign in' })
   resetPassword(
     @Body({ schema: passwordResetSchema }) request: PasswordResetRequest,
+    @Ip() ipAddress: string,
   ): Promise<AuthResponse> {
-    return this.passwordReset.resetPassword(request);
+    return this.passwordReset.resetPassword(request, ipAddress);
   }
 }

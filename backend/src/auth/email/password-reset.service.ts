@@ -7,11 +7,7 @@ import { APP_CONFIG, type AppConfig } from '../../config/app-config.ts';
 import { DatabaseService, type Transaction } from '../../database/database.service.ts';
 import type { TextDocument } from '../../html/render-document.ts';
 import { MailService } from '../../mail/mail.service.ts';
-import {
-  RESET_CONFIRM_LIMIT,
-  RESET_REQUEST_LIMIT,
-  SIGN_IN_LIMIT,
-} from '../../rate-limits/limits.ts';
+import { RESET_MAIL_LIMIT } from '../../rate-limits/limits.ts';
 import { RateLimitsService } from '../../rate-limits/rate-limits.service.ts';
 import { findUserBySubject, type UserRow } from '../../users/user-queries.ts';
 import { users } from '../../users/users.table.ts';
@@ -21,9 +17,11 @@ import { computeKeyedHash } from '../../common/keyed-hash.ts';
 import { SessionsService } from '../sessions/sessions.service.ts';
 import { hashPassword } from './password-hash.ts';
 import { resetCodes } from './reset-codes.table.ts';
+import { SignInAttemptsService } from './sign-in-attempts.service.ts';
 
-const RESET_CODE_LENGTH = 8;
-const RESET_CODE_TTL_MINUTES = 30;
+/** 31^10 codes need no limit per address, which anyone could exhaust to lock its owner out. */
+const RESET_CODE_LENGTH = 10;
+const RESET_CODE_TTL_MINUTES = 60;
 
 function buildResetMail(code: string): TextDocument {
   return {
@@ -51,28 +49,45 @@ export class PasswordResetService {
     private readonly mail: MailService,
     private readonly rateLimits: RateLimitsService,
     private readonly sessions: SessionsService,
+    private readonly signInAttempts: SignInAttemptsService,
   ) {}
 
   /** Returns before looking `email` up, so neither timing nor a mail error reveals an account. */
   async requestCode(email: string): Promise<void> {
-    await this.rateLimits.consumeAttempt(RESET_REQUEST_LIMIT, email);
-    this.backgroundTasks.startTask('password reset mail', () => this.sendCode(email));
+    if (await this.rateLimits.tryAttempt(RESET_MAIL_LIMIT, email)) {
+      this.backgroundTasks.startTask('password reset mail', () => this.sendCode(email));
+    }
   }
 
   /** Sets the password, revokes every session of the account and starts a new one. */
-  async resetPassword({ email, code, password }: PasswordResetRequest): Promise<AuthResponse> {
-    await this.rateLimits.consumeAttempt(RESET_CONFIRM_LIMIT, email);
+  async resetPassword(
+    { email, code, password, deviceId }: PasswordResetRequest,
+    ipAddress: string,
+  ): Promise<AuthResponse> {
     const passwordHash = await hashPassword(password);
     return this.database.runInTransaction(async (transaction) => {
       const user = await this.consumeCode(transaction, email, code);
       if (!user) {
         throw new ApiException('invalid_code', 'code is unknown, expired or already used');
       }
-      await transaction.orm.update(users).set({ passwordHash }).where(eq(users.id, user.id));
+      // The code has shown that the user reads this address.
+      const changes = { passwordHash, emailStatus: 'confirmed' } as const;
+      await transaction.orm.update(users).set(changes).where(eq(users.id, user.id));
       await this.sessions.revokeUserSessions(transaction, user.id);
-      transaction.runAfterCommit(() => this.rateLimits.clearAttempts(SIGN_IN_LIMIT, email));
-      return this.sessions.createSession(transaction, user);
+      await this.signInAttempts.deleteKnownDevices(transaction, user.id);
+      await this.signInAttempts.addKnownDevice(transaction, user.id, deviceId);
+      transaction.runAfterCommit(() =>
+        this.signInAttempts.clearAttempts({ email, deviceId, ipAddress }),
+      );
+      return this.sessions.createSession(transaction, { ...user, ...changes });
     });
+  }
+
+  /** Deletes the user's codes, lets their address ask for new ones, and returns the deleted count. */
+  async revokeCodes(transaction: Transaction, { id, email }: UserRow): Promise<number> {
+    const { rowCount } = await transaction.orm.delete(resetCodes).where(eq(resetCodes.userId, id));
+    transaction.runAfterCommit(() => this.rateLimits.clearAttempts(RESET_MAIL_LIMIT, email));
+    return rowCount ?? 0;
   }
 
   /** Earlier codes stay valid, because a slow first email is the usual reason to ask again. */
@@ -94,11 +109,11 @@ export class PasswordResetService {
 
   /** If `code` is valid for `email`, deletes all of that user's codes and returns the locked user. */
   private async consumeCode(
-    { orm }: Transaction,
+    transaction: Transaction,
     email: string,
     code: string,
   ): Promise<UserRow | undefined> {
-    const [match] = await orm
+    const [match] = await transaction.orm
       .select({ user: users })
       .from(users)
       .innerJoin(resetCodes, eq(resetCodes.userId, users.id))
@@ -115,8 +130,7 @@ export class PasswordResetService {
       return undefined;
     }
     // No row is left if a concurrent reset held the lock first.
-    const { rowCount } = await orm.delete(resetCodes).where(eq(resetCodes.userId, match.user.id));
-    return rowCount ? match.user : undefined;
+    return (await this.revokeCodes(transaction, match.user)) > 0 ? match.user : undefined;
   }
 
   private hashCode(code: string): string {

@@ -2,7 +2,7 @@ import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { idSchema, type AuthResponse } from '@daybyday/core';
 import { Inject, Injectable } from '@nestjs/common';
 import { JwtService } from '@nestjs/jwt';
-import { and, eq, isNull, not, or, sql } from 'drizzle-orm';
+import { and, eq, isNull, ne, not, or, sql } from 'drizzle-orm';
 import { ApiException } from '../../common/api-exception.ts';
 import { APP_CONFIG, type AppConfig } from '../../config/app-config.ts';
 import { DatabaseService, type Transaction } from '../../database/database.service.ts';
@@ -108,11 +108,16 @@ export class SessionsService {
     }
   }
 
-  async revokeUserSessions(transaction: Transaction, userId: string): Promise<void> {
+  async revokeUserSessions(
+    transaction: Transaction,
+    userId: string,
+    keptSessionId?: string,
+  ): Promise<void> {
+    const isNotKept = keptSessionId ? ne(sessions.id, keptSessionId) : undefined;
     await transaction.orm
       .update(sessions)
       .set({ revokedAt: sql`now()` })
-      .where(and(eq(sessions.userId, userId), isNull(sessions.revokedAt)));
+      .where(and(eq(sessions.userId, userId), isNull(sessions.revokedAt), isNotKept));
     transaction.runAfterCommit(() => this.revokedSessions.clearCache());
   }
 
