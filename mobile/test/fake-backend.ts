@@ -133,6 +133,7 @@ export class FakeBackend extends FakeHttpServer {
     this.addPublicRoute('POST /auth/sign-out', ({ body }) => {
       this.usersByRefreshToken.delete(body.refreshToken);
     });
+    this.addRoute('GET /users/me', ({ user }) => user);
     this.addRoute('PATCH /users/me', ({ user, body }) => Object.assign(user, body));
     this.addRoute('DELETE /users/me', ({ user }) => {
       this.usersByEmail.delete(user.email);

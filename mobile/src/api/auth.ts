@@ -10,6 +10,7 @@ import type {
   UserUpdateRequest,
 } from '@daybyday/core';
 import type { AxiosInstance } from 'axios';
+import { getApiErrorCode } from './errors';
 
 /** The request body of each route under `/auth` that issues tokens. */
 export interface TokenRequestByRoute {
@@ -49,6 +50,14 @@ export async function updateCurrentUser(
   return (await apiClient.patch<User>('/users/me', request)).data;
 }
 
+/** Repeats an unanswered request once. If the first one arrived, the repeat rejects with `account_deleted`. */
 export async function deleteCurrentUser(apiClient: AxiosInstance): Promise<void> {
-  await apiClient.delete('/users/me');
+  try {
+    await apiClient.delete('/users/me');
+  } catch (error) {
+    if (getApiErrorCode(error)) {
+      throw error;
+    }
+    await apiClient.delete('/users/me');
+  }
 }

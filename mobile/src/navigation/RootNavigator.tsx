@@ -1,5 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { ChangeEmailScreen } from '../screens/auth/ChangeEmailScreen';
+import { ChangePasswordScreen } from '../screens/auth/ChangePasswordScreen';
+import { ConfirmEmailScreen } from '../screens/auth/ConfirmEmailScreen';
 import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { BudgetScreen } from '../screens/budget/BudgetScreen';
@@ -48,6 +51,9 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactEle
           <Stack.Screen name="Export" component={ExportScreen} />
           <Stack.Screen name="NewTrip" component={NewTripScreen} />
           <Stack.Screen name="ShareTarget" component={ShareTargetScreen} />
+          <Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
+          <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
+          <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           <Stack.Screen name="Credits" component={CreditsScreen} />
           <Stack.Group screenOptions={{ presentation: 'modal' }} screenLayout={renderEditorLayout}>

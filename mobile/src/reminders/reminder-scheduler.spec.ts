@@ -115,7 +115,7 @@ describe('triggers', () => {
   it('follows the default offset', async () => {
     const { phone, waitForDelay, listFireTimes } = await setUpScheduler();
 
-    phone.services.settings.getState().setDefaultReminderOffset(60);
+    phone.services.settings.getState().updateReminders(OWNER.id, { defaultReminderOffsetMin: 60 });
     await waitForDelay();
 
     expect(listFireTimes()).toEqual(['06-03T13:00']);
@@ -137,7 +137,10 @@ describe('cancellation', () => {
     ['the user signs out', (phone: TestPhone) => phone.services.session.signOut()],
     [
       'reminders are turned off',
-      (phone: TestPhone) => phone.services.settings.getState().setRemindersEnabled(false),
+      (phone: TestPhone) =>
+        phone.services.settings
+          .getState()
+          .updateReminders(OWNER.id, { areRemindersEnabled: false }),
     ],
   ])('cancels when %s', async (_, runAction) => {
     const { phone, waitForDelay, listFireTimes } = await setUpScheduler();

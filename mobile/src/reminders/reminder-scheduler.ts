@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { PlatformServices } from '../platform/platform-services';
 import type { PermissionStatus, ScheduledNotification } from '../platform/schedule-services';
 import type { Session, SessionState } from '../session/session';
-import type { SettingsStore } from '../session/settings-store';
+import { getReminderPreferences, type SettingsStore } from '../session/settings-store';
 import type { UserData } from '../session/user-data';
 import type { Clock } from '../timing/clock';
 import { coalesceRuns } from '../timing/coalesce-runs';
@@ -115,12 +115,12 @@ export class ReminderScheduler {
     ]);
     this.store.setState({ permission, canScheduleExactly });
 
-    const { areRemindersEnabled, defaultReminderOffsetMin } = settings.getState();
+    const preferences = userData && getReminderPreferences(settings.getState(), userData.userId);
     const expected =
-      userData && areRemindersEnabled
+      userData && preferences?.areRemindersEnabled
         ? await listExpectedNotifications(userData, {
             now: clock.getTime(),
-            defaultOffsetMin: defaultReminderOffsetMin,
+            defaultOffsetMin: preferences.defaultReminderOffsetMin,
             regionalSettings: platform.device.getRegionalSettings(),
             isExact: canScheduleExactly,
           })

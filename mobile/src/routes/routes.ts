@@ -35,6 +35,9 @@ export type RootParamList = {
   JoinTrip: { code?: string } | undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   NewTrip: undefined;
+  ConfirmEmail: undefined;
+  ChangeEmail: undefined;
+  ChangePassword: undefined;
   DeleteAccount: undefined;
   Credits: undefined;
   ShareTarget: { share: IncomingShare };

@@ -9,6 +9,7 @@ import {
 import { NEW_TRIP_FIELDS, setUpSharedTrip, TRIP_ID } from '../../test/sync/shared-trip';
 import { MIGRATIONS } from '../database/migrations/migrate-database';
 import { getTripDirectory } from '../database/user-files';
+import { getReminderPreferences } from './settings-store';
 
 describe('a session', () => {
   it('opens offline with an expired access token and shows the stored trips', async () => {
@@ -115,6 +116,18 @@ describe('a session', () => {
     expect(phone.sessionState.user).toMatchObject(COMPANION);
   });
 
+  it('names the same device in every password sign-in, also after a restart', async () => {
+    const { backend, phone } = await setUpSharedTrip();
+    await phone.services.session.signOut();
+    await phone.restartApp();
+
+    await phone.signIn(OWNER);
+
+    const [first, second] = backend.listRequests('POST /auth/email').map(({ body }) => body);
+    expect(first.deviceId).toEqual(expect.any(String));
+    expect(second.deviceId).toBe(first.deviceId);
+  });
+
   it('keeps a changed name across a restart', async () => {
     const { phone } = await setUpSharedTrip();
 
@@ -184,10 +197,21 @@ describe('deleting the account', () => {
     expect(otherPhone.platform.database.databasesByFileName.size).toBe(0);
   });
 
-  it('wipes the phone at the next poll if the response was lost', async () => {
+  it('succeeds if the response was lost', async () => {
+    const { phone } = await setUpSharedTrip();
+    const dropFirstResponse = jest.fn(phone.interceptRequest).mockImplementationOnce(DROP_RESPONSE);
+    phone.interceptRequest = interceptRoute('DELETE /users/me', dropFirstResponse);
+
+    await phone.services.session.deleteAccount();
+
+    expect(phone.sessionState).toEqual({ status: 'signedOut', isExpired: false });
+    expect(phone.platform.database.databasesByFileName.size).toBe(0);
+  });
+
+  it('says that the outcome is unknown if every response is lost, and wipes at the next poll', async () => {
     const { clock, phone } = await setUpSharedTrip();
     phone.interceptRequest = interceptRoute('DELETE /users/me', DROP_RESPONSE);
-    await expect(phone.services.session.deleteAccount()).rejects.toThrow();
+    await expect(phone.services.session.deleteAccount()).rejects.toThrow('may or may not');
 
     await clock.advanceTime(30_000);
 
@@ -215,16 +239,72 @@ describe('deleting the account', () => {
   });
 });
 
-describe('device settings', () => {
+describe('reminder preferences', () => {
+  const DEFAULTS = { areRemindersEnabled: true, defaultReminderOffsetMin: 30 };
+  const CUSTOM = { areRemindersEnabled: false, defaultReminderOffsetMin: 60 };
+
+  function getPreferences(phone, user) {
+    return getReminderPreferences(phone.services.settings.getState(), user.id);
+  }
+
+  async function upgradeFromVersion1(phone) {
+    const state = { ...CUSTOM, aiConsentUserIds: [OWNER.id] };
+    await phone.platform.settingsStorage.setItem('settings', JSON.stringify({ state, version: 0 }));
+    await phone.restartApp();
+  }
+
+  async function switchUser(phone, user) {
+    await phone.services.session.signOut();
+    await phone.signIn(user);
+  }
+
   it('keep a change across a restart, beside the defaults', async () => {
     const { phone } = await setUpSharedTrip();
 
-    phone.services.settings.getState().setRemindersEnabled(false);
+    phone.services.settings.getState().updateReminders(OWNER.id, { areRemindersEnabled: false });
     await phone.restartApp();
 
-    expect(phone.services.settings.getState()).toMatchObject({
-      areRemindersEnabled: false,
-      defaultReminderOffsetMin: 30,
-    });
+    expect(getPreferences(phone, OWNER)).toEqual({ ...DEFAULTS, areRemindersEnabled: false });
+  });
+
+  it("do not reach the phone's next user", async () => {
+    const { phone } = await setUpSharedTrip();
+    phone.services.settings.getState().updateReminders(OWNER.id, CUSTOM);
+
+    await switchUser(phone, COMPANION);
+
+    expect(getPreferences(phone, COMPANION)).toEqual(DEFAULTS);
+  });
+
+  it('are deleted with the account', async () => {
+    const { services } = (await setUpSharedTrip()).phone;
+    services.settings.getState().updateReminders(OWNER.id, CUSTOM);
+
+    await services.session.deleteAccount();
+
+    expect(services.settings.getState().remindersByUserId).toEqual({});
+  });
+
+  it('of version 1 stay with the signed-in user, as does their consent, and skip a new user', async () => {
+    const { phone } = await setUpSharedTrip();
+
+    await upgradeFromVersion1(phone);
+    await switchUser(phone, COMPANION);
+
+    expect(getPreferences(phone, OWNER)).toEqual(CUSTOM);
+    expect(getPreferences(phone, COMPANION)).toEqual(DEFAULTS);
+    expect(phone.services.settings.getState().aiConsentUserIds).toEqual([OWNER.id]);
+  });
+
+  it('of version 1 wait for a returning user if nobody is signed in', async () => {
+    const { phone } = await setUpSharedTrip();
+    await phone.services.session.signOut();
+
+    await upgradeFromVersion1(phone);
+    await switchUser(phone, COMPANION);
+    await switchUser(phone, OWNER);
+
+    expect(getPreferences(phone, OWNER)).toEqual(CUSTOM);
+    expect(getPreferences(phone, COMPANION)).toEqual(DEFAULTS);
   });
 });

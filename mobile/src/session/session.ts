@@ -1,12 +1,14 @@
 import type {
   AppleAuthRequest,
   EmailAuthRequest,
+  EmailConfirmationRequest,
   GoogleAuthRequest,
   PasswordResetRequest,
   User,
   UserUpdateRequest,
 } from '@daybyday/core';
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import pLimit from 'p-limit';
 import {
   deleteCurrentUser,
@@ -15,7 +17,8 @@ import {
   updateCurrentUser,
   type TokenRequestByRoute,
 } from '../api/auth';
-import { getErrorMessage } from '../api/errors';
+import { getApiErrorCode, getErrorMessage, UserFacingError } from '../api/errors';
+import { confirmEmail, fetchCurrentUser } from '../api/users';
 import type { TokenStore } from './token-store';
 import {
   deleteUserData,
@@ -42,6 +45,9 @@ interface SessionDependencies extends UserDataDependencies {
   tokens: TokenStore;
 }
 
+const UNCONFIRMED_DELETION_MESSAGE =
+  "No answer from the server, so your account may or may not be deleted. If it is, you'll be signed out when you reconnect.";
+
 export function getSignedInState(state: SessionState): SignedInState {
   if (state.status !== 'signedIn') {
     throw new Error(`Session status must be signedIn, received ${state.status}`);
@@ -65,6 +71,7 @@ export class Session {
     return this.enqueueTransition(async () => {
       const [auth] = await Promise.all([tokens.restoreAuth(), settings.persist.rehydrate()]);
       if (auth) {
+        settings.getState().initializeReminders(auth.user.id, true);
         await this.enterSignedInState(auth.user);
       } else {
         await this.enterState({ status: 'signedOut', isExpired: false });
@@ -78,7 +85,8 @@ export class Session {
   }
 
   signInWithEmail(request: EmailAuthRequest): Promise<void> {
-    return this.signIn('email', request);
+    const deviceId = this.dependencies.settings.getState().ensureDeviceId();
+    return this.signIn('email', { ...request, deviceId });
   }
 
   signInWithApple(request: AppleAuthRequest): Promise<void> {
@@ -91,15 +99,23 @@ export class Session {
 
   /** Sets the new password and signs in with it. */
   resetPassword(request: PasswordResetRequest): Promise<void> {
-    return this.signIn('password-reset/confirm', request);
+    const deviceId = this.dependencies.settings.getState().ensureDeviceId();
+    return this.signIn('password-reset/confirm', { ...request, deviceId });
   }
 
   async updateUser(request: UserUpdateRequest): Promise<void> {
-    const user = await updateCurrentUser(this.dependencies.apiClient, request);
-    await this.dependencies.tokens.saveUser(user);
-    this.store.setState((state) =>
-      state.status === 'signedIn' && state.user.id === user.id ? { ...state, user } : state,
-    );
+    await this.saveUser(await updateCurrentUser(this.dependencies.apiClient, request));
+  }
+
+  async confirmEmail(request: EmailConfirmationRequest): Promise<void> {
+    await this.saveUser(await confirmEmail(this.dependencies.apiClient, request));
+  }
+
+  /** Reads what another phone, or the holder of the user's address, has changed. */
+  async refreshUser(): Promise<User> {
+    const user = await fetchCurrentUser(this.dependencies.apiClient);
+    await this.saveUser(user);
+    return user;
   }
 
   async signOut(): Promise<void> {
@@ -115,7 +131,14 @@ export class Session {
   /** Deletes the account on the server, then everything that this device holds of it. */
   async deleteAccount(): Promise<void> {
     const { user } = getSignedInState(this.store.getState());
-    await deleteCurrentUser(this.dependencies.apiClient);
+    try {
+      await deleteCurrentUser(this.dependencies.apiClient);
+    } catch (error) {
+      const errorCode = getApiErrorCode(error);
+      if (errorCode !== 'account_deleted') {
+        throw errorCode ? error : new UserFacingError(UNCONFIRMED_DELETION_MESSAGE, error);
+      }
+    }
     await this.deleteLocalAccount(user.id);
   }
 
@@ -124,7 +147,7 @@ export class Session {
     const { platform, settings, tokens } = this.dependencies;
     return this.enqueueTransition(async () => {
       await this.enterState({ status: 'signedOut', isExpired: false });
-      settings.getState().setAiConsent(userId, false);
+      settings.getState().deleteUserSettings(userId);
       await deleteUserData(platform, userId);
       await tokens.deleteAuth();
     });
@@ -150,6 +173,15 @@ export class Session {
     });
   }
 
+  private async saveUser(user: User): Promise<void> {
+    await this.dependencies.tokens.saveUser(user);
+    this.store.setState((state) =>
+      state.status === 'signedIn' && state.user.id === user.id && !shallow(state.user, user)
+        ? { ...state, user }
+        : state,
+    );
+  }
+
   private async leaveSignedInState(): Promise<void> {
     if (this.store.getState().status === 'signedIn') {
       await this.enterState({ status: 'loading' });
@@ -160,6 +192,8 @@ export class Session {
     await this.leaveSignedInState();
     try {
       const userData = await openUserData(this.dependencies, user);
+      const hasStoredTrips = userData.trips.store.getState().summaries.length > 0;
+      this.dependencies.settings.getState().initializeReminders(user.id, hasStoredTrips);
       await this.enterState({ status: 'signedIn', user, userData });
     } catch (error) {
       await this.enterState({ status: 'failed', errorMessage: getErrorMessage(error) });

@@ -21,6 +21,7 @@ import { getTripDirectory, getUserDirectory } from '../database/user-files';
 
 /** The stores of one signed-in user. Nothing in them is shared with another user. */
 export interface UserData {
+  userId: string;
   trips: TripStore;
   sync: SyncEngine;
   notices: NoticeStore;
@@ -97,7 +98,7 @@ export async function openUserData(
     abortController.abort();
     return database.closeConnection();
   }
-  return { trips, sync, notices, deviceValues, media, conversations, closeStores };
+  return { userId: user.id, trips, sync, notices, deviceValues, media, conversations, closeStores };
 }
 
 /** Deletes the user's database and files. Their stores must be closed. */

@@ -7,29 +7,20 @@ import {
   FormTextField,
   getNextFieldProps,
   Text,
-  useBusyAction,
   useFormSubmit,
-  useShowToast,
   useZodForm,
 } from '../../components';
 import { useAppServices } from '../../context/AppServicesContext';
+import { ResendCodeButton } from './ResendCodeButton';
 import { usePasswordInputProps } from './usePasswordInputProps';
 
 export function NewPasswordForm({ email }: { email: string }): ReactElement {
   const { apiClient, session } = useAppServices();
-  const showToast = useShowToast();
   const passwordProps = usePasswordInputProps({ isNew: true });
   const form = useZodForm(passwordResetSchema, { email, code: '', password: '' });
   const { submitForm, isSubmitting, errorBanner } = useFormSubmit(form, (request) =>
     session.resetPassword(request),
   );
-  const { runAction, isBusy: isResending } = useBusyAction();
-
-  async function resendCode(): Promise<void> {
-    await requestResetCode(apiClient, { email });
-    showToast({ message: 'Check your email for a new code' });
-  }
-
   return (
     <>
       <Text color="textSecondary">
@@ -53,12 +44,7 @@ export function NewPasswordForm({ email }: { email: string }): ReactElement {
       />
       {errorBanner}
       <Button label="Save and sign in" size="large" isBusy={isSubmitting} onPress={submitForm} />
-      <Button
-        label="Send a new code"
-        variant="text"
-        isBusy={isResending}
-        onPress={() => runAction(resendCode)}
-      />
+      <ResendCodeButton resendCode={() => requestResetCode(apiClient, { email })} />
     </>
   );
 }

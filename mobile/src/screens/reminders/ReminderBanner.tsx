@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { Banner, useRunAction, type BannerProps } from '../../components';
 import { useAppServices } from '../../context/AppServicesContext';
 import { usePlatform } from '../../platform/PlatformContext';
-import { useSettings } from '../../hooks/session-hooks';
+import { useReminderPreferences } from '../../hooks/session-hooks';
 import type { ReminderStatus } from '../../reminders/reminder-scheduler';
 
 type ReminderProblem = 'undetermined' | 'denied' | 'failed' | 'inexact';
@@ -57,7 +57,7 @@ function findProblem(status: ReminderStatus): ReminderProblem | null {
 export function ReminderBanner({ isDenialHidden }: ReminderBannerProps): ReactElement | null {
   const { device, notifications } = usePlatform();
   const { reminders } = useAppServices();
-  const { areRemindersEnabled } = useSettings();
+  const { areRemindersEnabled } = useReminderPreferences();
   const problem = useStore(reminders.store, findProblem);
   const runAction = useRunAction();
   if (!areRemindersEnabled || !problem || (problem === 'denied' && isDenialHidden)) {

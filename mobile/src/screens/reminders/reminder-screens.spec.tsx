@@ -1,3 +1,4 @@
+import { OWNER } from '@daybyday/core/test/build-trip';
 import { createId } from '@daybyday/core';
 import { act, screen } from '@testing-library/react-native';
 import { createFakePlatform } from '../../../test/fakes';
@@ -50,7 +51,9 @@ describe('Settings', () => {
     await pressControl(/^Default reminder/);
     await pressControl('1 h before', 'radio');
 
-    expect(services.settings.getState().defaultReminderOffsetMin).toBe(60);
+    expect(services.settings.getState().remindersByUserId[OWNER.id].defaultReminderOffsetMin).toBe(
+      60,
+    );
   });
 
   it('turns reminders off', async () => {
@@ -58,7 +61,9 @@ describe('Settings', () => {
 
     await pressControl('Event reminders', 'switch');
 
-    expect(services.settings.getState().areRemindersEnabled).toBe(false);
+    expect(services.settings.getState().remindersByUserId[OWNER.id].areRemindersEnabled).toBe(
+      false,
+    );
   });
 
   it('links to the system settings once the prompt is denied', async () => {

@@ -3,11 +3,13 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
 import { Card, ListRow, SectionHeader, SelectSheet, SwitchRow } from '../../components';
 import { formatReminderOffset, REMINDER_OFFSETS } from '../../format';
-import { useSettings } from '../../hooks/session-hooks';
+import { useReminderPreferences, useSettings, useUser } from '../../hooks/session-hooks';
 import { ReminderBanner } from '../reminders/ReminderBanner';
 
 export function ReminderSettings(): ReactElement {
-  const settings = useSettings();
+  const userId = useUser().id;
+  const { updateReminders } = useSettings();
+  const preferences = useReminderPreferences();
   const [isChoosingOffset, setIsChoosingOffset] = useState(false);
   return (
     <>
@@ -18,14 +20,14 @@ export function ReminderSettings(): ReactElement {
           icon={Bell}
           title="Event reminders"
           subtitle="For events with a time"
-          value={settings.areRemindersEnabled}
-          onChange={settings.setRemindersEnabled}
+          value={preferences.areRemindersEnabled}
+          onChange={(areRemindersEnabled) => updateReminders(userId, { areRemindersEnabled })}
         />
-        {settings.areRemindersEnabled && (
+        {preferences.areRemindersEnabled && (
           <ListRow
             icon={Clock}
             title="Default reminder"
-            subtitle={formatReminderOffset(settings.defaultReminderOffsetMin)}
+            subtitle={formatReminderOffset(preferences.defaultReminderOffsetMin)}
             hasChevron
             onPress={() => setIsChoosingOffset(true)}
           />
@@ -35,8 +37,10 @@ export function ReminderSettings(): ReactElement {
         isOpen={isChoosingOffset}
         title="Default reminder"
         options={REMINDER_OFFSETS.map((value) => ({ value, label: formatReminderOffset(value) }))}
-        value={settings.defaultReminderOffsetMin}
-        onChange={settings.setDefaultReminderOffset}
+        value={preferences.defaultReminderOffsetMin}
+        onChange={(defaultReminderOffsetMin) =>
+          updateReminders(userId, { defaultReminderOffsetMin })
+        }
         onClose={() => setIsChoosingOffset(false)}
       />
     </>

@@ -20,8 +20,10 @@ import { useAppServices } from '../../context/AppServicesContext';
 import { formatCount } from '../../format';
 import { useConfirm, type Confirmation } from '../../hooks/useConfirm';
 import { useUnsyncedEditCount } from '../../hooks/sync-hooks';
-import { useUser } from '../../hooks/session-hooks';
+import { useIsEmailConfirmed, useUser } from '../../hooks/session-hooks';
+import { EmailBanner } from '../auth/EmailBanner';
 import { ConsentRow } from '../guide/ConsentRow';
+import { CredentialRows } from './CredentialRows';
 import { NameSheet } from './NameSheet';
 import { ReminderSettings } from './ReminderSettings';
 import { useExportData } from './useExportData';
@@ -52,6 +54,7 @@ export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
   const { session } = useAppServices();
   const user = useUser();
+  const isEmailConfirmed = useIsEmailConfirmed();
   const unsyncedCount = useUnsyncedEditCount();
   const confirmAction = useConfirm();
   const exportData = useExportData();
@@ -67,6 +70,7 @@ export function SettingsScreen(): ReactElement {
 
   return (
     <Screen title="Settings" subtitle={`Signed in with ${PROVIDER_NAMES[user.provider]}`}>
+      {!isEmailConfirmed && <EmailBanner />}
       <Card padding="rows">
         <ListRow
           title={user.displayName}
@@ -76,6 +80,7 @@ export function SettingsScreen(): ReactElement {
           trailing={<Icon icon={Pencil} color="textSecondary" size={18} />}
           onPress={() => setIsEditingName(true)}
         />
+        {user.provider === 'email' && <CredentialRows />}
       </Card>
       <ReminderSettings />
       <SectionHeader title="Your data" />

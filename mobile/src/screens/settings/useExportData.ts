@@ -3,14 +3,14 @@ import { useShowToast } from '../../components';
 import { useAppServices } from '../../context/AppServicesContext';
 import { usePlatform } from '../../platform/PlatformContext';
 import { useIsOnline } from '../../hooks/sync-hooks';
-import { useSettings, useUser, useUserData } from '../../hooks/session-hooks';
+import { useReminderPreferences, useUser, useUserData } from '../../hooks/session-hooks';
 import { collectTripData } from './collect-trip-data';
 
 /** Returns a function that offers all of the user's data to the share sheet as one JSON file. */
 export function useExportData(): () => Promise<void> {
   const { files, shares } = usePlatform();
   const { apiClient } = useAppServices();
-  const { areRemindersEnabled, defaultReminderOffsetMin } = useSettings();
+  const { areRemindersEnabled, defaultReminderOffsetMin } = useReminderPreferences();
   const user = useUser();
   const userData = useUserData();
   const isOnline = useIsOnline();

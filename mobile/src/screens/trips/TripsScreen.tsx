@@ -3,6 +3,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Luggage from 'lucide-react-native/icons/luggage';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   Button,
   EmptyState,
@@ -17,7 +18,9 @@ import {
 import { useIsFirstSyncRunning, useSyncErrorMessage } from '../../hooks/sync-hooks';
 import { useNow } from '../../hooks/useNow';
 import { useTrips } from '../../hooks/trip-list-hooks';
-import { useUserData } from '../../hooks/session-hooks';
+import { useIsEmailConfirmed, useUserData } from '../../hooks/session-hooks';
+import { SPACING } from '../../theme';
+import { EmailBanner } from '../auth/EmailBanner';
 import { getTripTiming } from './trip-timing';
 import { TripCard, type TripCardProps } from './TripCard';
 
@@ -91,6 +94,7 @@ function EmptyTripList(): ReactElement {
 function TripList({ cards }: { cards: TripCardProps[] }): ReactElement {
   const { sync } = useUserData();
   const { runAction, isBusy: isRefreshing } = useBusyAction();
+  const isEmailConfirmed = useIsEmailConfirmed();
   const upcomingCards = cards.filter(({ timing }) => !timing.isPast);
   const pastCards = cards.filter(({ timing }) => timing.isPast).reverse();
   const items: TripListItem[] =
@@ -110,6 +114,8 @@ function TripList({ cards }: { cards: TripCardProps[] }): ReactElement {
           typeof item === 'string' ? <SectionHeader title={item} /> : <TripCard {...item} />
         }
         maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={isEmailConfirmed ? null : EmailBanner}
+        ListHeaderComponentStyle={styles.listHeader}
         ListFooterComponent={JoinButton}
         refreshing={isRefreshing}
         onRefresh={() => runAction(() => sync.syncAllTrips())}
@@ -120,11 +126,13 @@ function TripList({ cards }: { cards: TripCardProps[] }): ReactElement {
 
 export function TripsScreen(): ReactElement {
   const now = useNow();
+  const isEmailConfirmed = useIsEmailConfirmed();
   const cards = useTrips().map((trip) => ({ trip, timing: getTripTiming(trip, now) }));
   return (
     <ScreenBannerContext value={<SyncNoticeBanner />}>
       {cards.length === 0 ? (
         <Screen title="Trips">
+          {!isEmailConfirmed && <EmailBanner />}
           <EmptyTripList />
         </Screen>
       ) : (
@@ -133,3 +141,7 @@ export function TripsScreen(): ReactElement {
     </ScreenBannerContext>
   );
 }
+
+const styles = StyleSheet.create({
+  listHeader: { paddingBottom: SPACING.md },
+});

@@ -14,7 +14,7 @@ import {
   useFormatters,
   type EventBoundary,
 } from '../../../format';
-import { useSettings } from '../../../hooks/session-hooks';
+import { useReminderPreferences } from '../../../hooks/session-hooks';
 import type { EventProps } from './event-props';
 
 /** "AM" and "PM" are small, so that two times fit side by side. */
@@ -61,7 +61,7 @@ function Detail({ icon, text }: { icon: IconComponent; text: string }): ReactEle
 }
 
 function Reminder({ event }: EventProps): ReactElement {
-  const { areRemindersEnabled, defaultReminderOffsetMin } = useSettings();
+  const { areRemindersEnabled, defaultReminderOffsetMin } = useReminderPreferences();
   const offsetText = formatReminderOffset(event.reminderOffsetMin ?? defaultReminderOffsetMin);
   return areRemindersEnabled ? (
     <Detail icon={Bell} text={`Reminder ${offsetText.toLowerCase()}`} />

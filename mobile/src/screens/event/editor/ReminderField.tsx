@@ -2,11 +2,11 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import { SelectField } from '../../../components';
 import { formatReminderOffset, REMINDER_OFFSETS } from '../../../format';
-import { useSettings } from '../../../hooks/session-hooks';
+import { useReminderPreferences } from '../../../hooks/session-hooks';
 import type { EventFormProps } from './useEventForm';
 
 export function ReminderField({ form }: EventFormProps): ReactElement {
-  const { areRemindersEnabled, defaultReminderOffsetMin } = useSettings();
+  const { areRemindersEnabled, defaultReminderOffsetMin } = useReminderPreferences();
   const selectedOffset = form.values.reminderOffsetMin;
   // The guide can set an offset that is not in the list.
   const offsets = Array.from(new Set([null, ...REMINDER_OFFSETS, selectedOffset]));
