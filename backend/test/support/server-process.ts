@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import type { Readable } from 'node:stream';
+import { startLocalInbox } from '../../../dev/backend/local-inbox.ts';
 
 const MAIN_PATH = join(import.meta.dirname, '../../dist/main.js');
 
@@ -14,7 +15,6 @@ const DEFAULT_ENVIRONMENT = {
   JWT_SECRET: randomBytes(32).toString('hex'),
   ACCESS_TOKEN_TTL_SECONDS: '86400',
   PUBLIC_URL: 'https://api.example.com',
-  SMTP_URL: 'smtp://mail.invalid',
   MAIL_FROM: 'Day By Day Trip <hello@example.com>',
   // Set, so that a key in backend/.env is not used.
   ANTHROPIC_API_KEY: '',
@@ -42,11 +42,12 @@ async function readListeningUrl(logStream: Readable): Promise<string> {
 export async function startServerProcess(
   environment: { DATABASE_URL: string; MEDIA_DIRECTORY: string } & NodeJS.ProcessEnv,
 ): Promise<ServerProcess> {
+  const inbox = await startLocalInbox();
   const child = spawn(process.execPath, [MAIN_PATH], {
-    env: { ...DEFAULT_ENVIRONMENT, ...environment },
+    env: { ...DEFAULT_ENVIRONMENT, SMTP_URL: inbox.smtpUrl, ...environment },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-  const exitPromise = once(child, 'exit');
+  const exitPromise = once(child, 'exit').finally(inbox.stopInbox);
   const url = await readListeningUrl(child.stdout);
   child.stdout.resume();
   return {
