@@ -23,7 +23,10 @@ function buildRecordsSql(entity: Entity): string {
     return `SELECT ${fields}, id AS "tripId", version FROM trips WHERE id = $1 AND version > $2`;
   }
   const recordsSql = `SELECT ${fields} FROM ${tableName} WHERE trip_id = $1 AND version > $2`;
-  // This condition is `canReadRecord` in SQL.
+  // These conditions are `canReadRecord` in SQL.
+  if (getDeclaration(entity).isPrivate) {
+    return `${recordsSql} AND ($3::uuid IS NULL OR author_id = $3)`;
+  }
   return getDeclaration(entity).isShared
     ? `${recordsSql} AND ($3::uuid IS NULL OR was_shared OR author_id = $3)`
     : recordsSql;

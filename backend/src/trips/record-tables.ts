@@ -43,6 +43,7 @@ const TABLES: { [E in Entity]: TableWithFields<E> } = {
   comment: tables.comments,
   attachment: tables.attachments,
   tripMember: tables.tripMembers,
+  lostValue: tables.lostValues,
 };
 
 /** The record reader and writer derive their SQL from this, so a new column needs no new query. */

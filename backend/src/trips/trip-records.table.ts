@@ -180,6 +180,7 @@ export const expenses = pgTable(
     exchangeRate: doublePrecision('exchange_rate'),
     paidByMemberId: uuid('paid_by_member_id'),
     splitMemberIds: uuid('split_member_ids').array().notNull(),
+    settlementIndex: integer('settlement_index'),
   },
   (table) => [createRecordKey(table)],
 );
@@ -235,4 +236,19 @@ export const tripMembers = pgTable(
       .on(table.userId, table.tripId)
       .where(sql`${table.status} = 'active'`),
   ],
+);
+
+export const lostValues = pgTable(
+  'lost_values',
+  {
+    ...recordColumns,
+    kind: text('kind').notNull(),
+    recordEntity: text('record_entity').notNull(),
+    recordId: uuid('record_id').notNull(),
+    lostValues: jsonb('lost_values').notNull(),
+    keptValues: jsonb('kept_values'),
+    winnerId: uuid('winner_id').notNull(),
+    authorId: uuid('author_id').notNull(),
+  },
+  (table) => [createRecordKey(table)],
 );

@@ -32,6 +32,7 @@ export const revisionColumns = {
   updatedAt: timestamp('updated_at', { withTimezone: true }).notNull(),
   updatedBy: uuid('updated_by').notNull(),
   fieldUpdatedAt: jsonb('field_updated_at').notNull(),
+  fieldRevisions: jsonb('field_revisions'),
 };
 
 export const trips = pgTable(

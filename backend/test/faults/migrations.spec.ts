@@ -5,6 +5,7 @@ import { ENTITIES } from '@daybyday/core';
 import { JwtService } from '@nestjs/jwt';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { migrateDatabase, MIGRATIONS_DIRECTORY } from '../../src/database/migrate-database.ts';
+import { RECORD_TABLES } from '../../src/trips/record-tables.ts';
 import { createTestDatabase } from '../support/test-database.ts';
 import { startTestServer } from '../support/test-server.ts';
 import { insertSampleRows, readAllRows, SAMPLE_ID } from './support/sample-rows.ts';
@@ -46,8 +47,11 @@ describe('migrateDatabase', () => {
       await migrateDatabase(databaseUrl);
 
       expect(await readAllRows(databaseUrl)).toMatchObject(expectedRows);
+      const storedEntities = ENTITIES.filter(
+        (entity) => RECORD_TABLES[entity].tableName in expectedRows,
+      );
       expect(await pullSampleRecords(databaseUrl)).toMatchObject(
-        Object.fromEntries(ENTITIES.map((entity) => [entity, [{ id: SAMPLE_ID }]])),
+        Object.fromEntries(storedEntities.map((entity) => [entity, [{ id: SAMPLE_ID }]])),
       );
     },
   );

@@ -14,7 +14,6 @@ export function isOpAuthorized({ state, revision }: MergeTransaction, op: Op): b
 
 /** Applies the per-record rule. The caller has already checked that `userId` is a member. */
 export function canReadRecord(entity: Entity, record: FieldValues, userId: string): boolean {
-  return (
-    !getDeclaration(entity).isShared || record.wasShared === true || record.authorId === userId
-  );
+  const { isPrivate, isShared } = getDeclaration(entity);
+  return !(isPrivate || isShared) || record.wasShared === true || record.authorId === userId;
 }

@@ -3,6 +3,12 @@ import type { Declarations, Entity, WritableEntity } from './entities/index.ts';
 
 export type FieldValues = Record<string, unknown>;
 
+/** Identifies a write: the id of its change set, and that set's author. */
+export interface FieldRevision {
+  id: string;
+  authorId: string;
+}
+
 export type RecordMetadata = {
   id: string;
   tripId: string;
@@ -14,6 +20,11 @@ export type RecordMetadata = {
   updatedBy: string;
   /** Write time per field. A field that is absent has not changed since `createdAt`. */
   fieldUpdatedAt: Record<string, string>;
+  /**
+   * The last write per field, and under `createdAt` the write of every field that is not listed.
+   * Null or absent if neither is known, as in a record of version 1. See `getFieldRevision`.
+   */
+  fieldRevisions?: Record<string, FieldRevision> | null;
 };
 
 export type Fields<E extends Entity> = z.output<Declarations[E]['fields']>;
@@ -35,4 +46,5 @@ export type Expense = RecordByEntity['expense'];
 export type Photo = RecordByEntity['photo'];
 export type EventComment = RecordByEntity['comment'];
 export type Attachment = RecordByEntity['attachment'];
+export type LostValue = RecordByEntity['lostValue'];
 export type TripMember = RecordByEntity['tripMember'];

@@ -19,6 +19,7 @@ function describeParent({ parent }: RecordLabel): string {
 const RECORD_WORDING: Record<Entity, DescribeLabel> = {
   trip: () => 'the trip details',
   tripMember: () => 'the trip details',
+  lostValue: () => 'a notice',
   day: ({ name }) => (name ? `Day ${name}` : 'a day'),
   event: quoteNameOr('an event'),
   place: quoteNameOr('a place'),

@@ -31,6 +31,8 @@ export interface EntityDeclaration<
   parent?: ParentDeclaration<keyof Values & string>;
   /** Groups of fields that are written together, and win or lose a merge together. */
   mergeUnits?: readonly (readonly (keyof Values & string)[])[];
+  /** Only a record's `authorId` ever reads it. */
+  isPrivate?: boolean;
   /**
    * Makes a record private to its `authorId` until this has held once, which its protected field
    * `wasShared` records. Without it, every member reads every record.

@@ -5,6 +5,7 @@ import { day } from './day.ts';
 import type { EntityDeclaration, ParentDeclaration } from './declare-entity.ts';
 import { event } from './event.ts';
 import { expense } from './expense.ts';
+import { lostValue } from './lost-value.ts';
 import { packingItem } from './packing-item.ts';
 import { photo } from './photo.ts';
 import { place } from './place.ts';
@@ -26,7 +27,7 @@ const WRITABLE_DECLARATIONS = {
 };
 
 /** The entities that only the server writes. */
-const SERVER_DECLARATIONS = { tripMember };
+const SERVER_DECLARATIONS = { tripMember, lostValue };
 
 const DECLARATIONS = { ...WRITABLE_DECLARATIONS, ...SERVER_DECLARATIONS };
 

@@ -21,6 +21,8 @@ export const expenseFieldsSchema = z.object({
   exchangeRate: z.number().min(1e-9).max(1e9).nullable().default(null),
   paidByMemberId: optionalIdSchema,
   splitMemberIds: z.array(idSchema).max(100).default([]),
+  /** Numbers the repayments from one member to another. Concurrent ones get the same number. */
+  settlementIndex: z.int32().min(0).nullable().default(null),
 });
 
 export const expense = declareEntity({

@@ -4,6 +4,7 @@ export { dayFieldsSchema } from './day.ts';
 export * from './entity-table.ts';
 export { EVENT_TYPES, eventFieldsSchema, type EventType } from './event.ts';
 export { expenseFieldsSchema } from './expense.ts';
+export type { ConflictKind } from './lost-value.ts';
 export { photoFieldsSchema } from './photo.ts';
 export { placeFieldsSchema } from './place.ts';
 export {

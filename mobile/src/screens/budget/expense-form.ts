@@ -26,12 +26,16 @@ const formFieldsSchema = z.object({
 });
 
 export type ExpenseFormValues = z.infer<typeof formFieldsSchema>;
-export type ExpenseFormControl = Control<ExpenseFormValues, unknown, Fields<'expense'>>;
+export type ExpenseFormControl = Control<
+  ExpenseFormValues,
+  unknown,
+  Omit<Fields<'expense'>, 'settlementIndex'>
+>;
 
 export function createExpenseFormSchema(
   tripCurrency: string,
   decimalSeparator: DecimalSeparator,
-): z.ZodType<Fields<'expense'>, ExpenseFormValues> {
+): z.ZodType<Omit<Fields<'expense'>, 'settlementIndex'>, ExpenseFormValues> {
   return formFieldsSchema.transform(({ amount, currency, rate, ...fields }, context) => {
     const amountMinor = readParsedNumber(
       parseAmount(amount, currency, decimalSeparator),
