@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
+import { prepareDatabase } from '@daybyday/backend/prepare-database';
 import { startLocalInbox } from '../backend/local-inbox.ts';
 import { startLocalIssuer } from '../backend/local-issuer.ts';
 import { seedDatabase } from '../seed/seed-database.ts';
@@ -8,7 +9,7 @@ import { assertPortsFree } from './assert-ports-free.ts';
 import { readDevSettings, REPOSITORY_ROOT, type DevSettings } from './dev-settings.ts';
 import { ensureDatabase } from './ensure-database.ts';
 import { SetupError } from './setup-error.ts';
-import { startProcesses } from './start-processes.ts';
+import { compileBackend, startProcesses } from './start-processes.ts';
 
 const POLL_INTERVAL_MS = 250;
 
@@ -37,12 +38,9 @@ ${loginLines.join('\n')}
 `);
 }
 
-async function runDevEnvironment(): Promise<void> {
-  const settings = readDevSettings();
+async function startServers(settings: DevSettings): Promise<void> {
   const { host, ports } = settings;
-  await assertPortsFree(host, ports);
-  await ensureDatabase(settings.databaseUrl);
-
+  await compileBackend();
   const inbox = await startLocalInbox({ host, httpPort: ports.INBOX_PORT });
   const issuer = await startLocalIssuer({ host });
   const apiUrl = `http://${host}:${ports.PORT}`;
@@ -68,6 +66,14 @@ async function runDevEnvironment(): Promise<void> {
 
   await Promise.all([waitUntilServing(`${apiUrl}/health`), waitUntilServing(previewUrl)]);
   await seedDatabase(apiUrl, inbox.url).catch((error) => console.error(`Seeding failed: ${error}`));
+}
+
+async function runDevEnvironment(): Promise<void> {
+  const settings = readDevSettings();
+  await assertPortsFree(settings.host, settings.ports);
+  await ensureDatabase(settings.databaseUrl);
+  // The first load of the gazetteer takes longest, so it does not wait for the backend to compile.
+  await Promise.all([startServers(settings), prepareDatabase(settings.databaseUrl)]);
   printSummary(settings);
 }
 

@@ -1,10 +1,19 @@
 import { join } from 'node:path';
 import { concurrently, type ConcurrentlyResult } from 'concurrently';
 import { REPOSITORY_ROOT, type DevSettings } from './dev-settings.ts';
+import { SetupError } from './setup-error.ts';
 
 export interface ProcessEnvironments {
   backend: NodeJS.ProcessEnv;
   preview: NodeJS.ProcessEnv;
+}
+
+/** Emits the backend without checking types, which the watching compiler does afterwards. */
+export async function compileBackend(): Promise<void> {
+  const { result } = concurrently(['tsc --build backend --noCheck'], { cwd: REPOSITORY_ROOT, raw: true });
+  await result.catch(() => {
+    throw new SetupError('The backend does not compile.');
+  });
 }
 
 /** Starts the compiler, the backend, the preview and Metro. When one exits, all are stopped. */

@@ -1,7 +1,6 @@
-import { readFile } from 'node:fs/promises';
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
-import { readLines } from '../parsing/read-text.ts';
 import type { PlaceRecord } from '../storage/place-record.ts';
 import { AreaCollector, type City } from './area-collector.ts';
 import { listCountryNames } from './country-names.ts';
@@ -59,9 +58,9 @@ function parseCity(line: string, regionNames: Map<string, string>): City {
 }
 
 /** Counts the cities of each `<country code> <name>`. */
-async function countCityNames(): Promise<Map<string, number>> {
+function countCityNames(lines: string[]): Map<string, number> {
   const counts = new Map<string, number>();
-  for await (const line of readLines(CITIES_FILE_PATH)) {
+  for (const line of lines) {
     const [, name, , , , , , , countryCode] = line.split('\t', 9);
     const key = `${countryCode} ${name}`;
     counts.set(key, (counts.get(key) ?? 0) + 1);
@@ -70,14 +69,15 @@ async function countCityNames(): Promise<Map<string, number>> {
 }
 
 /** Returns the world's cities, then its countries and regions. */
-export async function* readCities(): AsyncGenerator<PlaceRecord> {
+export function* readCities(): Generator<PlaceRecord> {
   const regions: { code: string; name: string }[] = JSON.parse(
-    await readFile(REGIONS_FILE_PATH, 'utf8'),
+    readFileSync(REGIONS_FILE_PATH, 'utf8'),
   );
   const regionNames = new Map(regions.map(({ code, name }) => [code, name]));
-  const nameCounts = await countCityNames();
+  const lines = readFileSync(CITIES_FILE_PATH, 'utf8').trimEnd().split('\n');
+  const nameCounts = countCityNames(lines);
   const areas = new AreaCollector();
-  for await (const line of readLines(CITIES_FILE_PATH)) {
+  for (const line of lines) {
     const city = parseCity(line, regionNames);
     if (city.regionName && nameCounts.get(`${city.countryCode} ${city.name}`) !== 1) {
       city.address = `${city.regionName}, ${city.address}`;

@@ -32,6 +32,14 @@ describe('evaluateOpeningHours', () => {
     expect(hours).toMatchObject({ sat: '09:00-21:00', sun: '09:00-21:00', mon: '09:00-18:00' });
   });
 
+  it.each([
+    ['2027-12-20', { sat: 'closed', sun: '10:00-18:00' }],
+    ['2027-12-27', { fri: '10:00-18:00', sat: 'closed' }],
+    [MONDAY, { sat: '10:00-18:00' }],
+  ])('closes on the fixed dates in the week from %s', (date, expected) => {
+    expect(evaluateOpeningHours('10:00-18:00; Dec 25 off; Jan 01 off', date, null)).toMatchObject(expected);
+  });
+
   it("closes on the country's public holiday", () => {
     const hours = evaluateOpeningHours('10:00-18:00; PH off', MONDAY, 'PT');
 

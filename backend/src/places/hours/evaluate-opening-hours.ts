@@ -12,12 +12,14 @@ import {
 } from '@daybyday/core';
 import { LRUCache } from 'lru-cache';
 import OsmOpeningHours, { type nominatim_object } from 'opening_hours';
+import { findMonthIndex } from '../parsing/month-names.ts';
 import { parseWeeklyHours } from './parse-weekly-hours.ts';
 
 /** Times that follow the sun, which the library would replace with 06:00 and 18:00. */
 const SOLAR_TIME = /sunrise|sunset|dawn|dusk/i;
 /** Without one the library guesses: "9-5" would end at 05:00, and "Tu-Su" would never close. */
 const CLOCK_TIME = /\d[:.h]\d\d|\d\s*[ap]m|24\/7/i;
+const CLOSED_DATE_RULE = /; ([A-Z][a-z]{2}) \d\d(?:-\d\d)? off(?=;|$)/g;
 const HOLIDAY_IN_DAY_LIST = /(?<=\b(Mo|Tu|We|Th|Fr|Sa|Su))(,\s*[PS]H)+|\b[PS]H,\s*/g;
 const HOLIDAY_RULE = /(^|[;,])\s*[PS]H\b[^;]*/g;
 
@@ -114,6 +116,15 @@ function convertToWeekdayHours(intervals: Interval[], date: LocalDate): OpeningH
     : null;
 }
 
+/** Drops rules such as "Dec 25 off" outside the week's months, which leaves most hours weekly. */
+function removeOtherMonthsClosures(expression: string, date: LocalDate): string {
+  return expression.replace(CLOSED_DATE_RULE, (rule, monthName: string) => {
+    const monthIndex = findMonthIndex(monthName.toLowerCase());
+    const weekMonthIndexes = [0, WEEKDAYS.length].map((day) => getLocalMidnight(date, day).getMonth());
+    return monthIndex < 0 || weekMonthIndexes.includes(monthIndex) ? rule : '';
+  });
+}
+
 /** Gives the ordinary hours where the library does not know the country's holidays. */
 function evaluateWithoutHolidays(expression: string, date: LocalDate): OpeningHours | null {
   const ordinaryRules = expression
@@ -133,7 +144,7 @@ export function evaluateOpeningHours(
   date: LocalDate,
   countryCode: string | null,
 ): OpeningHours | null {
-  const weeklyHours = parseWeeklyHours(expression);
+  const weeklyHours = parseWeeklyHours(removeOtherMonthsClosures(expression, date));
   if (weeklyHours) {
     return weeklyHours;
   }

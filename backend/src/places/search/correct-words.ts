@@ -1,7 +1,9 @@
-import { sql } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { collapseDoubleLetters } from '../names/normalize-name.ts';
 import type { QueryWord, WordVariant } from '../names/query-words.ts';
+import { isGenericWord } from '../names/synonyms.ts';
+import { gazetteerWords } from '../storage/places.table.ts';
 
 /** A shorter word is one edit away from too many others. */
 const MIN_CORRECTED_LENGTH = 4;
@@ -44,12 +46,22 @@ async function findCorrections(orm: NodePgDatabase, word: QueryWord): Promise<Wo
   return rows.map(({ edit }) => ({ indexWord: edit, isPrefix }));
 }
 
-/** Adds to each word the known words that are one typo away from it. */
+/** Returns those of `texts` that are a word of some place's name. */
+export async function selectKnownWords(orm: NodePgDatabase, texts: string[]): Promise<string[]> {
+  const rows = await orm.select().from(gazetteerWords).where(inArray(gazetteerWords.word, texts.map(collapseDoubleLetters)));
+  return texts.filter((text) => rows.some(({ word }) => word === collapseDoubleLetters(text)));
+}
+
+/** Adds the known words that are one typo away: to the unknown words, or to all if all are known. */
 export async function correctWords(orm: NodePgDatabase, words: QueryWord[]): Promise<QueryWord[]> {
-  const correctedWords: QueryWord[] = [];
-  for (const word of words) {
-    const corrections = await findCorrections(orm, word);
-    correctedWords.push({ ...word, variants: [...word.variants, ...corrections] });
-  }
-  return correctedWords;
+  const texts = words.map((word) => word.text).filter((text) => !isGenericWord(text));
+  const knownTexts = texts.length > 1 ? await selectKnownWords(orm, texts) : [];
+  const unknownTexts = texts.filter((text) => !knownTexts.includes(text));
+  const correctableTexts = unknownTexts.length > 0 ? unknownTexts : texts;
+  return Promise.all(
+    words.map(async (word) => {
+      const corrections = correctableTexts.includes(word.text) ? await findCorrections(orm, word) : [];
+      return { ...word, variants: [...word.variants, ...corrections] };
+    }),
+  );
 }

@@ -38,7 +38,7 @@ function needsCorrection(words: QueryWord[], matches: RankedCandidate[]): boolea
 }
 
 /** Reads the query as if a space were missing, as in "newyork". */
-async function findSplitMatches(
+export async function findSplitMatches(
   orm: NodePgDatabase,
   words: QueryWord[],
   filter: SearchFilter,
@@ -48,7 +48,7 @@ async function findSplitMatches(
     const candidates = await findCandidates(orm, splitWords, filter);
     matches.push(...rankCandidates(candidates, splitWords, filter.near));
   }
-  return matches;
+  return sortByScore(matches.filter((match) => match.hasSameName || isInFuzzyRange(match, filter)));
 }
 
 /** Finds the places that match every word, with typos corrected if the words match too little. */
@@ -71,9 +71,9 @@ export async function findNameMatches(
   const hasCorrection = looseMatches.some(
     ({ groupId }) => !matches.some((match) => match.groupId === groupId),
   );
-  const splitMatches = hasCorrection ? [] : await findSplitMatches(orm, words, filter);
+  const splitMatches = hasCorrection || words.length > 1 ? [] : await findSplitMatches(orm, words, filter);
   return sortByScore([
     ...rankCandidates([...matches, ...looseMatches], looseWords, filter.near),
-    ...splitMatches.filter((match) => match.hasSameName || isInFuzzyRange(match, filter)),
+    ...splitMatches,
   ]);
 }

@@ -2,7 +2,7 @@ import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type { QueryWord } from '../names/query-words.ts';
 import { isGenericWord, listSynonyms, STOP_WORDS } from '../names/synonyms.ts';
 import { findOverlappingCandidates, type Candidate, type SearchFilter } from './find-candidates.ts';
-import { scorePlace, sortByScore, type RankedCandidate } from './rank-candidates.ts';
+import { isInFuzzyRange, scorePlace, sortByScore, type RankedCandidate } from './rank-candidates.ts';
 
 const MAX_WORD_COUNT = 7;
 const MAX_OVERLAP_POINTS = 150;
@@ -44,7 +44,7 @@ export async function findPartialMatches(
         ...candidate.searchNames.split('|').map((name) => computeOverlap(words, name)),
       );
       const score = overlap * MAX_OVERLAP_POINTS + scorePlace(candidate, filter.near);
-      return overlap > 0 ? { ...candidate, score } : [];
+      return overlap > 0 && isInFuzzyRange(candidate, filter) ? { ...candidate, score } : [];
     }),
   );
 }

@@ -6,7 +6,7 @@ import { buildCategorySql, IS_OPERATING_SQL } from '../storage/place-conditions.
 import { isSmallTown } from '../storage/place-record.ts';
 import { gazetteerPlaces } from '../storage/places.table.ts';
 import { buildRelevanceSql, type SearchFilter } from './find-candidates.ts';
-import { findNameMatches } from './find-name-matches.ts';
+import { findNameMatches, findSplitMatches } from './find-name-matches.ts';
 import { findCity, findNamedCity } from './find-named-city.ts';
 import { findNearbyGroups } from './find-nearby-groups.ts';
 import { findPartialMatches } from './find-partial-matches.ts';
@@ -68,24 +68,23 @@ async function findMatchesInNamedCity(
   return matches.filter((match) => isSameRegion(match, city));
 }
 
-/** Reads some words of the query as a city, a street address or additions to the name. */
-async function findMatchesWithExtraWords(
-  orm: NodePgDatabase,
-  query: string,
-  filter: SearchFilter,
-): Promise<RankedCandidate[]> {
+/** Tries other readings of a query of several words, until one of them matches. */
+async function findFallbackMatches(orm: NodePgDatabase, query: string, filter: SearchFilter): Promise<RankedCandidate[]> {
   const words = parseQueryWords(query);
+  // Without a point, part of a name matches too many places to be tried first.
+  const strategies = filter.near
+    ? [findPartialMatches, findSplitMatches, findMatchesInNamedCity]
+    : [findSplitMatches, findMatchesInNamedCity, findPartialMatches];
+  for (const findMatches of strategies) {
+    const matches = await findMatches(orm, words, filter);
+    if (matches.length > 0) {
+      return matches;
+    }
+  }
+  // What follows the name is a street address or a remark.
   const [name] = query.split(/[,(]/);
-  const [cityMatches, nameMatches, partialMatches] = await Promise.all([
-    findMatchesInNamedCity(orm, words, filter),
-    name === query ? [] : findNameMatches(orm, parseQueryWords(name), filter),
-    findPartialMatches(orm, words, filter),
-  ]);
-  const otherMatches = [...nameMatches, ...partialMatches].filter((match) =>
-    isInFuzzyRange(match, filter),
-  );
-  const isCityInRange = cityMatches.some((match) => isInFuzzyRange(match, filter));
-  return isCityInRange || otherMatches.length === 0 ? cityMatches : otherMatches;
+  const matches = name === query ? [] : await findNameMatches(orm, parseQueryWords(name), filter);
+  return matches.filter((match) => isInFuzzyRange(match, filter));
 }
 
 /** "LIS" and "LPPT" are an airport's codes, whereas "lis" may be the start of "Lisbon". */
@@ -115,8 +114,8 @@ export async function searchGroups(
     );
     return [...listGroupIds(codeMatches), ...kindGroupIds, ...listGroupIds(nearbyMatches)];
   }
-  const extraMatches = matches.every((match) => isDistantPlace(match, filter.near))
-    ? await findMatchesWithExtraWords(orm, query, filter)
-    : [];
-  return listGroupIds([...codeMatches, ...extraMatches, ...matches]);
+  const needsFallback = words.length > 1 && matches.every((match) => isDistantPlace(match, filter.near));
+  const fallbackMatches = needsFallback ? await findFallbackMatches(orm, query, filter) : [];
+  const nearbyMatches = fallbackMatches.filter((match) => isInFuzzyRange(match, filter));
+  return listGroupIds([...codeMatches, ...nearbyMatches, ...matches, ...fallbackMatches]);
 }

@@ -1,8 +1,7 @@
-import { inArray } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
-import { collapseDoubleLetters } from '../names/normalize-name.ts';
-import { gazetteerWords } from '../storage/places.table.ts';
 import { joinWords, parseQueryWords, type QueryWord } from '../names/query-words.ts';
+import { isGenericWord } from '../names/synonyms.ts';
+import { selectKnownWords } from './correct-words.ts';
 
 const MIN_PART_LENGTH = 2;
 const MAX_SPLIT_COUNT = 4;
@@ -28,15 +27,10 @@ export async function listSplitQueries(
   orm: NodePgDatabase,
   words: QueryWord[],
 ): Promise<QueryWord[][]> {
-  const splits = words.flatMap(listSplits);
-  const indexWords = splits.flatMap(({ parts }) => parts.map(collapseDoubleLetters));
-  const rows = await orm
-    .select()
-    .from(gazetteerWords)
-    .where(inArray(gazetteerWords.word, indexWords));
-  const knownWords = new Set(rows.map((row) => row.word));
+  const splits = words.filter(({ text }) => !isGenericWord(text)).flatMap(listSplits);
+  const knownParts = await selectKnownWords(orm, splits.flatMap(({ parts }) => parts));
   return splits
-    .filter(({ parts }) => parts.every((part) => knownWords.has(collapseDoubleLetters(part))))
+    .filter(({ parts }) => parts.every((part) => knownParts.includes(part)))
     .sort((first, second) => getShorterLength(second) - getShorterLength(first))
     .slice(0, MAX_SPLIT_COUNT)
     .map(({ word, parts }) =>
