@@ -42,6 +42,8 @@ export class DatabaseService implements OnApplicationShutdown {
       max: config.DATABASE_POOL_SIZE,
       // Queries that a transaction starts together run in order, and share one round trip.
       pipeline: true,
+      // On a large gazetteer, compiling a search would take 30 times as long as running it.
+      options: '-c jit=off',
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       // PostgreSQL enforces these three, so they free the locks of a frozen process too.
       lock_timeout: config.DATABASE_LOCK_TIMEOUT_MS,

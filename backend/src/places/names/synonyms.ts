@@ -33,12 +33,13 @@ export const STOP_WORDS = new Set(
 );
 
 const MIN_DISTINCTIVE_LENGTH = 3;
-/** The words of `SYNONYM_GROUPS` are generic too. */
-const GENERIC_WORDS = new Set(
-  `abbey art bar basilica bay beach bridge cafe cave central city district falls gallery gate grand great hall hill
+const MIN_COMPLETED_LENGTH = 5;
+const GENERIC_WORDS = new Set([
+  ...SYNONYM_GROUPS.flat(),
+  ...`abbey art bar basilica bay beach bridge cafe cave central city district falls gallery gate grand great hall hill
   historic history hotel house island lake memorial mosque new night old plaza quarter restaurant river road royal
   san santa shrine station temple tower town trail valley viewpoint village`.split(/\s+/),
-);
+]);
 
 /** Returns the words equivalent to `word`, itself included. The first is the canonical one. */
 export function listSynonyms(word: string): string[] {
@@ -48,6 +49,11 @@ export function listSynonyms(word: string): string[] {
 /** Tells whether `word` says what kind of place a name belongs to, rather than which one. */
 export function isGenericWord(word: string): boolean {
   return (
-    word.length < MIN_DISTINCTIVE_LENGTH || SYNONYMS_BY_WORD.has(word) || GENERIC_WORDS.has(word)
+    word.length < MIN_DISTINCTIVE_LENGTH || GENERIC_WORDS.has(word)
   );
+}
+
+/** Returns the generic words that start with `prefix`, if it is long enough to mean one of them. */
+export function listGenericCompletions(prefix: string): string[] {
+  return prefix.length < MIN_COMPLETED_LENGTH ? [] : [...GENERIC_WORDS].filter((word) => word.startsWith(prefix));
 }

@@ -1,7 +1,8 @@
 import type { Coordinates, PlaceCategory } from '@daybyday/core';
 import { sql, type SQL } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
-import { isGenericWord } from '../names/synonyms.ts';
+import { collapseDoubleLetters } from '../names/normalize-name.ts';
+import { isGenericWord, listGenericCompletions } from '../names/synonyms.ts';
 import { buildDistanceSql } from '../storage/geography.ts';
 import { buildCategorySql, buildSameNameSql, GROUP_ID_SQL } from '../storage/place-conditions.ts';
 import { joinWords, type QueryWord } from '../names/query-words.ts';
@@ -18,7 +19,7 @@ const CANDIDATES_PER_SOURCE = 40;
 const MAX_SCANNED_ROW_COUNT = 2_000;
 const POPULAR_TIER_COUNT = 2;
 const MAX_SHORT_PREFIX_LENGTH = 2;
-const MIN_SELECTIVE_LENGTH = 5;
+const MIN_SELECTIVE_LENGTH = 4;
 
 export interface SearchFilter {
   near?: Coordinates;
@@ -60,19 +61,44 @@ function buildTermsSql(words: QueryWord[], scopes: string[], buildQuery = buildS
   return sql`search_vector @@ (SELECT ${query}::tsquery)`;
 }
 
+function endsInShortPrefix(words: QueryWord[]): boolean {
+  return words[words.length - 1].text.length <= MAX_SHORT_PREFIX_LENGTH;
+}
+
+function hasSelectiveWord(words: QueryWord[]): boolean {
+  return words.some(({ text }) => text.length >= MIN_SELECTIVE_LENGTH && !isGenericWord(text));
+}
+
 function buildMatchSql(words: QueryWord[], scopes: string[]): SQL {
   const finishedWords = words.slice(0, -1);
-  const endsInShortPrefix = words[words.length - 1].text.length <= MAX_SHORT_PREFIX_LENGTH;
-  if (endsInShortPrefix && joinWords(finishedWords).length >= MIN_SELECTIVE_LENGTH) {
-    // For "royal l", it is faster to test each "royal" than to look up every word that starts with
-    // "l". IS TRUE keeps a condition out of the index scan.
+  if (endsInShortPrefix(words) && hasSelectiveWord(finishedWords)) {
+    // For "sintra p", it is faster to test each "sintra" than to look up every word that starts with
+    // "p". IS TRUE keeps a condition out of the index scan.
     return sql`${buildTermsSql(finishedWords, scopes)} AND (${buildTermsSql(words, scopes)}) IS TRUE`;
   }
   return buildTermsSql(words, scopes);
 }
 
+function requireWholeWord({ text, variants }: QueryWord): QueryWord {
+  const indexWords = [...variants.map((variant) => variant.indexWord), ...listGenericCompletions(text).map(collapseDoubleLetters)];
+  return { text, variants: indexWords.map((indexWord) => ({ indexWord, isPrefix: false })) };
+}
+
 /**
- * Returns the places worth ranking: those with exactly that name, the most popular matches, and the
+ * The lowest tier can hold millions of rows. GIN skips through the rows of a whole word but reads all
+ * those of a prefix, so there a prefix is kept only if it is the query's only one and is selective.
+ */
+function limitPrefixes(words: QueryWord[]): QueryWord[] {
+  const { text } = words[words.length - 1];
+  const prefixCount = words.flatMap((word) => word.variants).filter((variant) => variant.isPrefix).length;
+  const isCommonPrefix =
+    isGenericWord(text) || listGenericCompletions(text).length > 0;
+  const isSelective = endsInShortPrefix(words) ? hasSelectiveWord(words) : !isCommonPrefix;
+  return words.length === 1 || (prefixCount === 1 && isSelective) ? words : words.map(requireWholeWord);
+}
+
+/**
+ * Returns the candidates for ranking: those with exactly that name, the most popular matches, and the
  * best matches around `near`. A tier is read only if the tiers before it have too few matches.
  */
 export async function findCandidates(
@@ -81,7 +107,10 @@ export async function findCandidates(
   filter: SearchFilter,
 ): Promise<Candidate[]> {
   const name = joinWords(words);
-  const tiers = TIER_SCOPES.map((scope) => selectBestRows(buildMatchSql(words, [scope]), filter));
+  const tiers = TIER_SCOPES.map((scope) => {
+    const tierWords = scope === TIER_SCOPES.at(-1) ? limitPrefixes(words) : words;
+    return selectBestRows(buildMatchSql(tierWords, [scope]), filter);
+  });
   const popularMatches = sql`(${sql.join(tiers, sql` UNION ALL `)} LIMIT ${CANDIDATES_PER_SOURCE})`;
   const statements = [
     sql`
