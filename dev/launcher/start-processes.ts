@@ -10,7 +10,10 @@ export interface ProcessEnvironments {
 
 /** Emits the backend without checking types, which the watching compiler does afterwards. */
 export async function compileBackend(): Promise<void> {
-  const { result } = concurrently(['tsc --build backend --noCheck'], { cwd: REPOSITORY_ROOT, raw: true });
+  const { result } = concurrently(['tsc --build backend --noCheck'], {
+    cwd: REPOSITORY_ROOT,
+    raw: true,
+  });
   await result.catch(() => {
     throw new SetupError('The backend does not compile.');
   });

@@ -11,7 +11,8 @@ import type { GeonamesIndex, GeonamesPlace } from './geonames-index.ts';
 
 /** Makes search return one place for both, under the id that trips already store. */
 function mergeWithGeonames(record: PlaceRecord, place: GeonamesPlace | undefined): PlaceRecord {
-  return place && place.id !== record.id ? { ...record, groupId: place.id } : record;
+  const id = record.id === place?.id ? `${record.id}:catalogue` : record.id;
+  return { ...record, id, groupId: place?.id };
 }
 
 export function buildDestinationRecord(row: DestinationRow, geonames: GeonamesIndex): PlaceRecord {

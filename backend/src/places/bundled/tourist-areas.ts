@@ -1,4 +1,4 @@
-/** Destinations that are neither a city nor an administrative region, by GeoNames' main town. */
+/** Islands and areas that neither GeoNames nor the catalogue's destinations have, by main town. */
 export const TOURIST_AREA_NAMES: Partial<Record<string, string[]>> = {
   'CL Hanga Roa': ['Easter Island', 'Rapa Nui'],
   'ES Arrecife': ['Lanzarote'],
@@ -8,24 +8,12 @@ export const TOURIST_AREA_NAMES: Partial<Record<string, string[]>> = {
   'ES Puerto del Rosario': ['Fuerteventura'],
   'ES Santa Cruz de Tenerife': ['Tenerife'],
   'FR Nice': ['French Riviera', "Côte d'Azur"],
-  'GB Cirencester': ['Cotswolds'],
-  'GB Portree': ['Isle of Skye'],
-  'GB Windermere': ['Lake District'],
   'GR Firá': ['Santorini'],
-  'ID Mataram': ['Lombok'],
   'IT Amalfi': ['Amalfi Coast'],
   'IT Como': ['Lake Como'],
   "IT Cortina d'Ampezzo": ['Dolomites'],
   'IT Monterosso al Mare': ['Cinque Terre'],
-  'MY Kuah': ['Langkawi'],
-  'NO Svolvær': ['Lofoten'],
-  'PF Papeete': ['Tahiti'],
-  'PF Vaitape': ['Bora Bora'],
   'PH Puerto Princesa': ['Palawan'],
   'PT Faro': ['Algarve'],
-  'TR Göreme': ['Cappadocia'],
-  'US Hilo': ['Big Island'],
   'US Honolulu': ['Oahu'],
-  'US Kahului': ['Maui'],
-  'US Lihue': ['Kauai'],
 };

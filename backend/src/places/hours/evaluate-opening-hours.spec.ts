@@ -37,7 +37,9 @@ describe('evaluateOpeningHours', () => {
     ['2027-12-27', { fri: '10:00-18:00', sat: 'closed' }],
     [MONDAY, { sat: '10:00-18:00' }],
   ])('closes on the fixed dates in the week from %s', (date, expected) => {
-    expect(evaluateOpeningHours('10:00-18:00; Dec 25 off; Jan 01 off', date, null)).toMatchObject(expected);
+    expect(evaluateOpeningHours('10:00-18:00; Dec 25 off; Jan 01 off', date, null)).toMatchObject(
+      expected,
+    );
   });
 
   it("closes on the country's public holiday", () => {

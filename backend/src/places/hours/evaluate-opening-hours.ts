@@ -120,7 +120,9 @@ function convertToWeekdayHours(intervals: Interval[], date: LocalDate): OpeningH
 function removeOtherMonthsClosures(expression: string, date: LocalDate): string {
   return expression.replace(CLOSED_DATE_RULE, (rule, monthName: string) => {
     const monthIndex = findMonthIndex(monthName.toLowerCase());
-    const weekMonthIndexes = [0, WEEKDAYS.length].map((day) => getLocalMidnight(date, day).getMonth());
+    const weekMonthIndexes = [0, WEEKDAYS.length].map((day) =>
+      getLocalMidnight(date, day).getMonth(),
+    );
     return monthIndex < 0 || weekMonthIndexes.includes(monthIndex) ? rule : '';
   });
 }

@@ -48,12 +48,12 @@ export function listSynonyms(word: string): string[] {
 
 /** Tells whether `word` says what kind of place a name belongs to, rather than which one. */
 export function isGenericWord(word: string): boolean {
-  return (
-    word.length < MIN_DISTINCTIVE_LENGTH || GENERIC_WORDS.has(word)
-  );
+  return word.length < MIN_DISTINCTIVE_LENGTH || GENERIC_WORDS.has(word);
 }
 
 /** Returns the generic words that start with `prefix`, if it is long enough to mean one of them. */
 export function listGenericCompletions(prefix: string): string[] {
-  return prefix.length < MIN_COMPLETED_LENGTH ? [] : [...GENERIC_WORDS].filter((word) => word.startsWith(prefix));
+  return prefix.length < MIN_COMPLETED_LENGTH
+    ? []
+    : [...GENERIC_WORDS].filter((word) => word.startsWith(prefix));
 }

@@ -48,7 +48,10 @@ async function findCorrections(orm: NodePgDatabase, word: QueryWord): Promise<Wo
 
 /** Returns those of `texts` that are a word of some place's name. */
 export async function selectKnownWords(orm: NodePgDatabase, texts: string[]): Promise<string[]> {
-  const rows = await orm.select().from(gazetteerWords).where(inArray(gazetteerWords.word, texts.map(collapseDoubleLetters)));
+  const rows = await orm
+    .select()
+    .from(gazetteerWords)
+    .where(inArray(gazetteerWords.word, texts.map(collapseDoubleLetters)));
   return texts.filter((text) => rows.some(({ word }) => word === collapseDoubleLetters(text)));
 }
 
@@ -60,7 +63,9 @@ export async function correctWords(orm: NodePgDatabase, words: QueryWord[]): Pro
   const correctableTexts = unknownTexts.length > 0 ? unknownTexts : texts;
   return Promise.all(
     words.map(async (word) => {
-      const corrections = correctableTexts.includes(word.text) ? await findCorrections(orm, word) : [];
+      const corrections = correctableTexts.includes(word.text)
+        ? await findCorrections(orm, word)
+        : [];
       return { ...word, variants: [...word.variants, ...corrections] };
     }),
   );

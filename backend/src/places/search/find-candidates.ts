@@ -80,7 +80,10 @@ function buildMatchSql(words: QueryWord[], scopes: string[]): SQL {
 }
 
 function requireWholeWord({ text, variants }: QueryWord): QueryWord {
-  const indexWords = [...variants.map((variant) => variant.indexWord), ...listGenericCompletions(text).map(collapseDoubleLetters)];
+  const indexWords = [
+    ...variants.map((variant) => variant.indexWord),
+    ...listGenericCompletions(text).map(collapseDoubleLetters),
+  ];
   return { text, variants: indexWords.map((indexWord) => ({ indexWord, isPrefix: false })) };
 }
 
@@ -90,11 +93,14 @@ function requireWholeWord({ text, variants }: QueryWord): QueryWord {
  */
 function limitPrefixes(words: QueryWord[]): QueryWord[] {
   const { text } = words[words.length - 1];
-  const prefixCount = words.flatMap((word) => word.variants).filter((variant) => variant.isPrefix).length;
-  const isCommonPrefix =
-    isGenericWord(text) || listGenericCompletions(text).length > 0;
+  const prefixCount = words
+    .flatMap((word) => word.variants)
+    .filter((variant) => variant.isPrefix).length;
+  const isCommonPrefix = isGenericWord(text) || listGenericCompletions(text).length > 0;
   const isSelective = endsInShortPrefix(words) ? hasSelectiveWord(words) : !isCommonPrefix;
-  return words.length === 1 || (prefixCount === 1 && isSelective) ? words : words.map(requireWholeWord);
+  return words.length === 1 || (prefixCount === 1 && isSelective)
+    ? words
+    : words.map(requireWholeWord);
 }
 
 /**

@@ -71,7 +71,8 @@ export async function findNameMatches(
   const hasCorrection = looseMatches.some(
     ({ groupId }) => !matches.some((match) => match.groupId === groupId),
   );
-  const splitMatches = hasCorrection || words.length > 1 ? [] : await findSplitMatches(orm, words, filter);
+  const splitMatches =
+    hasCorrection || words.length > 1 ? [] : await findSplitMatches(orm, words, filter);
   return sortByScore([
     ...rankCandidates([...matches, ...looseMatches], looseWords, filter.near),
     ...splitMatches,

@@ -2,7 +2,12 @@ import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type { QueryWord } from '../names/query-words.ts';
 import { isGenericWord, listSynonyms, STOP_WORDS } from '../names/synonyms.ts';
 import { findOverlappingCandidates, type Candidate, type SearchFilter } from './find-candidates.ts';
-import { isInFuzzyRange, scorePlace, sortByScore, type RankedCandidate } from './rank-candidates.ts';
+import {
+  isInFuzzyRange,
+  scorePlace,
+  sortByScore,
+  type RankedCandidate,
+} from './rank-candidates.ts';
 
 const MAX_WORD_COUNT = 7;
 const MAX_OVERLAP_POINTS = 150;

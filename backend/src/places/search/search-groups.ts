@@ -69,7 +69,11 @@ async function findMatchesInNamedCity(
 }
 
 /** Tries other readings of a query of several words, until one of them matches. */
-async function findFallbackMatches(orm: NodePgDatabase, query: string, filter: SearchFilter): Promise<RankedCandidate[]> {
+async function findFallbackMatches(
+  orm: NodePgDatabase,
+  query: string,
+  filter: SearchFilter,
+): Promise<RankedCandidate[]> {
   const words = parseQueryWords(query);
   // Without a point, part of a name matches too many places to be tried first.
   const strategies = filter.near
@@ -114,7 +118,8 @@ export async function searchGroups(
     );
     return [...listGroupIds(codeMatches), ...kindGroupIds, ...listGroupIds(nearbyMatches)];
   }
-  const needsFallback = words.length > 1 && matches.every((match) => isDistantPlace(match, filter.near));
+  const needsFallback =
+    words.length > 1 && matches.every((match) => isDistantPlace(match, filter.near));
   const fallbackMatches = needsFallback ? await findFallbackMatches(orm, query, filter) : [];
   const nearbyMatches = fallbackMatches.filter((match) => isInFuzzyRange(match, filter));
   return listGroupIds([...codeMatches, ...nearbyMatches, ...matches, ...fallbackMatches]);

@@ -28,7 +28,10 @@ export async function listSplitQueries(
   words: QueryWord[],
 ): Promise<QueryWord[][]> {
   const splits = words.filter(({ text }) => !isGenericWord(text)).flatMap(listSplits);
-  const knownParts = await selectKnownWords(orm, splits.flatMap(({ parts }) => parts));
+  const knownParts = await selectKnownWords(
+    orm,
+    splits.flatMap(({ parts }) => parts),
+  );
   return splits
     .filter(({ parts }) => parts.every((part) => knownParts.includes(part)))
     .sort((first, second) => getShorterLength(second) - getShorterLength(first))
