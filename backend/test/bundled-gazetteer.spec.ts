@@ -40,8 +40,8 @@ describe('the bundled gazetteer', () => {
     ['Lisboa', 'Lisbon', 'Portugal'],
     ['Lisbon, Portugal', 'Lisbon', 'Portugal'],
     ['lis', 'Lisbon', 'Portugal'],
-    ['new york', 'New York City', 'United States'],
-    ['NYC', 'New York City', 'United States'],
+    ['new york', 'New York', 'United States'],
+    ['NYC', 'New York', 'United States'],
     ['St Petersburg', 'Saint Petersburg', 'Russia'],
     ['東京', 'Tokyo', 'Japan'],
     ['Москва', 'Moscow', 'Russia'],
@@ -93,7 +93,9 @@ describe('the bundled gazetteer', () => {
     const releasedIds = gunzipSync(readFileSync(RELEASED_IDS_URL)).toString().trim().split('\n');
 
     const { rows } = await runWithClient(database.url, (client) =>
-      client.query('SELECT unnest($1::text[]) AS id EXCEPT SELECT id FROM gazetteer_places', [releasedIds]),
+      client.query('SELECT unnest($1::text[]) AS id EXCEPT SELECT id FROM gazetteer_places', [
+        releasedIds,
+      ]),
     );
 
     expect(rows).toEqual([]);

@@ -83,7 +83,7 @@ export function buildPlaceRecords(
     category: place.category,
     lat: place.lat,
     lng: place.lng,
-    areaNames: [name, ...alternate_names, place.district, ...listCountryNames(country)],
+    areaNames: [name, ...alternate_names, ...listCountryNames(country)],
     address: place.address,
     district: place.district,
     interests: place.interests,
