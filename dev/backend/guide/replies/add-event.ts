@@ -80,11 +80,17 @@ function findPlannedVisit(
   return listPlanEvents(plan).find((event) => place && !meal && event.place?.name === place.name);
 }
 
-async function assertSinglePlace(request: GuideModelRequest, name: string): Promise<void> {
+/** Search tolerates extra words, so it can answer a list of two places with the second one. */
+async function assertSinglePlace(
+  request: GuideModelRequest,
+  { name, place }: Addition,
+): Promise<void> {
   const [firstName, secondName] = name.split(/,| and /);
-  const [place] = secondName ? await searchLocalPlaces(request, firstName) : [];
-  if (place) {
-    throw new ClarificationError(`I add one place at a time. Start with “Add ${place.name}”.`);
+  const places = secondName ? await searchLocalPlaces(request, firstName) : [];
+  const isOneName =
+    /,| and | & /.test(place?.name ?? '') || places.some((match) => match.name === place?.name);
+  if (places.length > 0 && !isOneName) {
+    throw new ClarificationError(`I add one place at a time. Start with “Add ${places[0].name}”.`);
   }
 }
 
@@ -146,8 +152,6 @@ export async function addEvent(request: GuideModelRequest, phrase: string): Prom
   if (plannedVisit) {
     return moveToTarget(request, plannedVisit, target);
   }
-  if (!place) {
-    await assertSinglePlace(request, name);
-  }
+  await assertSinglePlace(request, addition);
   return proposeAddition(request, addition, target, duration.value);
 }
