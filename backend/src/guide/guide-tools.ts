@@ -96,7 +96,7 @@ export class GuideTools {
 
   /** Returns no proposal if no better order exists, or if it needs more cards than a reply has. */
   optimizeDay(dayIndex: number): { proposalInputs: ProposalInput[]; savedMinutes: number } {
-    const optimization = optimizeDay(this.gazetteer.state, this.plan.days[dayIndex].id);
+    const optimization = optimizeDay(this.gazetteer.state, this.plan.days[dayIndex].id, Date.now());
     const { moves = [], savedMinutes = 0 } = optimization ?? {};
     const proposalInputs = moves.map(({ event, after }) =>
       buildMoveInput(event, after, 'Part of the shorter route.'),

@@ -37,6 +37,7 @@ const TABLES: { [E in Entity]: TableWithFields<E> } = {
   place: tables.tripPlaces,
   event: tables.events,
   booking: tables.bookings,
+  issueDismissal: tables.issueDismissals,
   packingItem: tables.packingItems,
   expense: tables.expenses,
   photo: tables.photos,

@@ -119,6 +119,7 @@ export const events = pgTable(
     endTimezone: text('end_timezone'),
     nightCount: integer('night_count'),
     note: text('note').notNull(),
+    legOverrides: jsonb('leg_overrides').notNull().default([]),
     reminderOffsetMin: integer('reminder_offset_min'),
     sortOrder: integer('sort_order').notNull(),
   },
@@ -153,6 +154,16 @@ export const bookings = pgTable(
     freeCancellationDate: date('free_cancellation_date'),
   },
   (table) => [createRecordKey(table), createReference(table, table.eventId, events)],
+);
+
+export const issueDismissals = pgTable(
+  'issue_dismissals',
+  {
+    ...recordColumns,
+    issueKey: text('issue_key').notNull(),
+    excessMinutes: doublePrecision('excess_minutes').notNull(),
+  },
+  (table) => [createRecordKey(table)],
 );
 
 export const packingItems = pgTable(

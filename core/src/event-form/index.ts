@@ -9,4 +9,5 @@ export {
   type EventFormContext,
   type EventFormValues,
 } from './form-values.ts';
+export * from './leg-form-schema.ts';
 export * from './validate-form.ts';

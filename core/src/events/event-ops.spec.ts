@@ -239,4 +239,11 @@ describe('buildDeleteEventOps', () => {
       'B',
     ]);
   });
+
+  it('deletes an event whose checkInTime is the first instant of 1969', () => {
+    const booking = { checkInTime: '1969-01-01T00:00:00+14:00' };
+    const state = buildTripState({ events: [{ id, booking }] });
+
+    expect(buildPlanAfter(state, buildDeleteEventOps(state, id)).days[0].events).toEqual([]);
+  });
 });

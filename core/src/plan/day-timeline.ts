@@ -1,9 +1,10 @@
 import type { TravelMode } from '../schemas/index.ts';
 import { convertToWallClock, type LocalTime } from '../time/index.ts';
-import { estimateTravelBetweenEvents, isJourney, type TravelEstimate } from '../travel/index.ts';
+import { changesLocation, findLeg, getFinalPlace, isJourney, type Leg } from '../travel/index.ts';
 import { computePlannedMinutes } from './day-load.ts';
 import { listEventsInDisplayOrder } from './display-order.ts';
 import { getNightCount } from './night-stays.ts';
+import { planCheckOut } from './plan-check-out.ts';
 import { getEventEnd, isBlockingEvent } from './plan-queries.ts';
 import {
   isTimedEvent,
@@ -23,14 +24,16 @@ type UnlinkedEntry = CarriedEntry | { kind: 'event'; event: PlanEvent; time: Loc
 
 /** An event has at most one entry per day, so `event.id` is a key within a day. */
 export type TimelineEntry = UnlinkedEntry & {
-  /** From the previous entry. Null without both places, or when they are the same. */
-  travel: TravelEstimate | null;
+  /** From the last known place, which in the morning is last night's stay. */
+  travel: Leg | null;
 };
 
 export interface DayTimeline {
   day: PlanDay;
   entries: readonly TimelineEntry[];
   plannedMinutes: number;
+  /** The sum of the legs by car. */
+  drivingMinutes: number;
 }
 
 function createStayEntry(stay: PlanEvent, day: PlanDay, dayOffset: number): CarriedEntry {
@@ -87,19 +90,44 @@ function orderEntries(day: PlanDay, carriedEntries: CarriedEntry[]): UnlinkedEnt
   ];
 }
 
+/** Gives the check-out that opens `entries` the time and the index from `planCheckOut`. */
+function adjustCheckOut(
+  entries: UnlinkedEntry[],
+  day: PlanDay,
+  travelMode: TravelMode,
+): UnlinkedEntry[] {
+  const [checkOut, ...otherEntries] = entries;
+  if (checkOut?.kind !== 'check_out' || checkOut.time === null) {
+    return entries;
+  }
+  const { previousEvent, time } = planCheckOut(checkOut.event, day, checkOut.time, travelMode);
+  const previousIndex = otherEntries.findIndex(({ event }) => event === previousEvent);
+  otherEntries.splice(previousIndex + 1, 0, { ...checkOut, time });
+  return otherEntries;
+}
+
+function linkEntries(entries: UnlinkedEntry[], travelMode: TravelMode): TimelineEntry[] {
+  let origin =
+    entries.find(({ kind }) => kind === 'check_out' || kind === 'stay')?.event.place ?? null;
+  return entries.map((entry) => {
+    const travel = entry.kind === 'arrival' ? null : findLeg(origin, entry.event, travelMode);
+    origin = changesLocation(entry.event) ? getFinalPlace(entry.event) : origin;
+    return { ...entry, travel };
+  });
+}
+
 function createTimeline(
   day: PlanDay,
   carriedEntries: CarriedEntry[],
   travelMode: TravelMode,
 ): DayTimeline {
-  const entries = orderEntries(day, carriedEntries).map((entry, index, orderedEntries) => {
-    const travel =
-      index > 0 && entry.kind !== 'arrival'
-        ? estimateTravelBetweenEvents(orderedEntries[index - 1].event, entry.event, travelMode)
-        : null;
-    return { ...entry, travel: travel?.minutes ? travel : null };
-  });
-  return { day, entries, plannedMinutes: computePlannedMinutes(day) };
+  const orderedEntries = adjustCheckOut(orderEntries(day, carriedEntries), day, travelMode);
+  const entries = linkEntries(orderedEntries, travelMode);
+  const drivingMinutes = entries.reduce(
+    (minutes, { travel }) => minutes + (travel?.mode === 'drive' ? travel.minutes : 0),
+    0,
+  );
+  return { day, entries, plannedMinutes: computePlannedMinutes(day), drivingMinutes };
 }
 
 const timelineCache = new WeakMap<

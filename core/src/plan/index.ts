@@ -1,3 +1,4 @@
+export * from './arrival-lead.ts';
 export * from './booking-date.ts';
 export * from './day-load.ts';
 export * from './day-locations.ts';

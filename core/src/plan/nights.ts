@@ -9,7 +9,7 @@ import { getNightCount } from './night-stays.ts';
 import { isTimedEvent, type PlanEvent } from './trip-plan.ts';
 
 /** A traveller who is under way at 03:00 needs no bed that night. */
-const NIGHT_CUTOFF_MINUTE = 3 * 60;
+export const NIGHT_CUTOFF_MINUTE = 3 * 60;
 /** A departure after midnight covers the night before; crossing the date line can cover two. */
 const JOURNEY_NIGHT_OFFSETS = [-1, 0, 1];
 

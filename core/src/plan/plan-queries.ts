@@ -33,6 +33,11 @@ export function isVisit(event: PlanEvent): boolean {
   return event.type !== 'lodging' && !isJourney(event);
 }
 
+/** A booked event or a journey never moves to make room: a train leaves on time, booked or not. */
+export function hasFixedTime(event: PlanEvent): boolean {
+  return event.booking !== null || isJourney(event);
+}
+
 /** A blocking event occupies the traveller's time: it is timed, and is not a stay. */
 export function isBlockingEvent(event: PlanEvent): event is TimedPlanEvent {
   return event.type !== 'lodging' && isTimedEvent(event);

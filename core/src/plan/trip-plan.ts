@@ -1,6 +1,6 @@
 import { dequal } from 'dequal';
 import { findTrip, listLiveRecords, type TripState } from '../change-sets/trip-state.ts';
-import type { Booking, Day, Place, Trip, TripEvent } from '../schemas/index.ts';
+import type { Booking, Day, Place, RecordByEntity, Trip, TripEvent } from '../schemas/index.ts';
 import {
   convertToInstant,
   getTotalMinutes,
@@ -45,6 +45,7 @@ export interface TripPlan extends Trip {
   days: readonly PlanDay[];
   /** Per day index. */
   dayLocations: readonly DayLocations[];
+  issueDismissals: readonly RecordByEntity['issueDismissal'][];
 }
 
 export function isTimedEvent(event: PlanEvent): event is TimedPlanEvent {
@@ -171,7 +172,12 @@ export function buildTripPlan(state: TripState, previousPlan?: TripPlan): TripPl
       return previousDay && isSameDay(previousDay, planDay) ? previousDay : planDay;
     });
   const dayLocations = deriveDayLocations(trip, days);
-  const plan = { ...trip, days, dayLocations };
+  const plan = {
+    ...trip,
+    days,
+    dayLocations,
+    issueDismissals: listLiveRecords(state.issueDismissal),
+  };
   return previousPlan && isSamePlan(previousPlan, plan) ? previousPlan : plan;
 }
 

@@ -5,7 +5,13 @@ import {
   type TripPlan,
 } from '../plan/index.ts';
 import { memoizeByIdentity } from '../plan/memoize-by-identity.ts';
-import { estimateTravel, getFinalPlace, isJourney, type TravelEstimate } from '../travel/index.ts';
+import {
+  findLeg,
+  getFinalPlace,
+  isJourney,
+  type TravelEstimate,
+  type TravelLocation,
+} from '../travel/index.ts';
 import type { EventSummary } from './proposal.ts';
 
 export interface PreviousStop {
@@ -42,7 +48,6 @@ export function findPreviousStop(
   const origin = previousEntry
     ? getFinalPlace(previousEntry.event)
     : getNightStays(plan)[timeline.day.index - 1]?.place;
-  return origin
-    ? { title: origin.name, travel: estimateTravel(origin, event.place, plan.travelMode) }
-    : null;
+  const travel = findLeg<TravelLocation>(origin ?? null, event, plan.travelMode);
+  return origin && travel ? { title: origin.name, travel } : null;
 }

@@ -64,7 +64,7 @@ describe('validateProposals', () => {
 
     const { proposals } = validateInputs(stayState, [{ action: 'remove', eventId, reason: '' }]);
 
-    expect(proposals[0].warnings).toEqual(['Nowhere to stay on Thursday night']);
+    expect(proposals[0].warnings).toEqual(['Nowhere to stay for 2 nights, 3 Jun to 5 Jun']);
   });
 
   it('notes that moving a booked event does not move its booking', () => {

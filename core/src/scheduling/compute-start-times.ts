@@ -1,4 +1,4 @@
-import type { Coordinates } from '../schemas/index.ts';
+import type { Coordinates, LegOverride } from '../schemas/index.ts';
 import { MS_PER_MINUTE, type Instant } from '../time/index.ts';
 
 /** Computed start times are multiples of this. Every current zone offset is one too. */
@@ -25,6 +25,8 @@ export interface ScheduleItem {
   startLocation: Coordinates | null;
   /** `'previous'` leaves the traveller where the item before ended; null is unknown. */
   endLocation: Coordinates | null | 'previous';
+  /** Those of the event that the item stands for. */
+  legOverrides: readonly LegOverride[] | undefined;
   /** Time kept free around the item, besides travel. */
   bufferBeforeMin: number;
   bufferAfterMin: number;
@@ -33,6 +35,7 @@ export interface ScheduleItem {
 export type GetTravelMinutes = (
   origin: Coordinates | null,
   destination: Coordinates | null,
+  legOverrides?: readonly LegOverride[],
 ) => number;
 
 export type StartTimesResult =
@@ -48,9 +51,8 @@ export function roundDownStart(instant: Instant): Instant {
   return Math.floor(instant / START_STEP_MS) * START_STEP_MS;
 }
 
-function findStart(timing: Timing, arrival: Instant, hasPreviousMoved: boolean): Instant | null {
-  // A collision between two items that have not moved was there before, and is left as it is.
-  if (timing.kind !== 'free' && (!hasPreviousMoved || arrival <= timing.start)) {
+function findStart(timing: Timing, arrival: Instant): Instant | null {
+  if (timing.kind !== 'free' && arrival <= timing.start) {
     return timing.start;
   }
   if (timing.kind === 'fixed') {
@@ -77,11 +79,18 @@ export function computeStartTimes(
   let latestEnd = -Infinity;
   let departure = -Infinity;
   let location: Coordinates | null = null;
+  let locationEnd = -Infinity;
   let hasPreviousMoved = false;
+  /** When the traveller can leave `location`, if the item there has moved. */
+  let movedOriginDeparture = -Infinity;
 
   for (const item of items) {
-    const leadMinutes = getTravelMinutes(location, item.startLocation) + item.bufferBeforeMin;
-    const start = findStart(item.timing, departure + leadMinutes * MS_PER_MINUTE, hasPreviousMoved);
+    const leadMinutes =
+      getTravelMinutes(location, item.startLocation, item.legOverrides) + item.bufferBeforeMin;
+    // A collision between two items that have not moved was there before, and is left as it is.
+    const bindingDeparture =
+      item.timing.kind === 'free' || hasPreviousMoved ? departure : movedOriginDeparture;
+    const start = findStart(item.timing, bindingDeparture + leadMinutes * MS_PER_MINUTE);
     if (start === null) {
       return { status: 'blocked', item };
     }
@@ -92,7 +101,11 @@ export function computeStartTimes(
     if (end >= latestEnd) {
       latestEnd = end;
       departure = end + item.bufferAfterMin * MS_PER_MINUTE;
-      location = item.endLocation === 'previous' ? location : item.endLocation;
+    }
+    if (item.endLocation !== 'previous' && end >= locationEnd) {
+      location = item.endLocation;
+      locationEnd = end;
+      movedOriginDeparture = hasPreviousMoved ? end : -Infinity;
     }
   }
   return { status: 'scheduled', starts };

@@ -1,6 +1,6 @@
 import type { PlanEvent } from '../plan/index.ts';
 import { shiftTime, type LocalTime } from '../time/index.ts';
-import { MEAL_WINDOWS, type StartLimits, type Stop } from './stop.ts';
+import { findMealWindow, type StartLimits, type Stop } from './stop.ts';
 
 const EVENING_START_TIME = '18:00';
 /** How far a meal outside the usual windows, such as afternoon tea, may move. */
@@ -8,9 +8,7 @@ const MEAL_TOLERANCE_MINUTES = 45;
 
 function getMealLimits(startTime: LocalTime): StartLimits {
   return (
-    Object.values(MEAL_WINDOWS).find(
-      ({ earliestStart, latestStart }) => earliestStart <= startTime && startTime <= latestStart,
-    ) ?? {
+    findMealWindow(startTime) ?? {
       earliestStart: shiftTime(startTime, -MEAL_TOLERANCE_MINUTES),
       latestStart: shiftTime(startTime, MEAL_TOLERANCE_MINUTES),
     }
@@ -34,6 +32,6 @@ function getStartLimits({ type, startTime }: PlanEvent): StartLimits {
  * and an evening event starts no earlier than it does.
  */
 export function convertEventToStop(event: PlanEvent): Stop {
-  const { id, durationMin, place, startZone } = event;
-  return { id, durationMin, place, timezone: startZone, ...getStartLimits(event) };
+  const { id, durationMin, place, startZone, legOverrides } = event;
+  return { id, durationMin, place, legOverrides, timezone: startZone, ...getStartLimits(event) };
 }

@@ -21,11 +21,12 @@ const MUSEUM_VISIT = {
   place: { ...CASTLE, openingHours: buildDailyHours('10:00-18:00') },
 };
 
-function findFirstWarningFix(events: EventInput[]) {
+function findFirstWarningFix(events: EventInput[], now = '2027-01-01T00:00Z') {
   const state = buildTripState({ events });
   return findIssueFix(
     state,
     checkTrip(getTripPlan(state)).find(({ severity }) => severity === 'warn')!,
+    Date.parse(now),
   );
 }
 
@@ -54,6 +55,19 @@ describe('findIssueFix', () => {
     [
       'an overlap with a later booking',
       [CASTLE_VISIT, { ...CATHEDRAL_VISIT, booking: {} }],
+      'Start Castle at 09:20.',
+    ],
+    [
+      'an overlap with an unbooked train, without delaying it',
+      [CASTLE_VISIT, { type: 'transport', startTime: '11:00' }],
+      'Start Castle at 09:30.',
+    ],
+    [
+      'an overlap with a booking whose checkInTime is in 1969',
+      [
+        CASTLE_VISIT,
+        { ...CATHEDRAL_VISIT, booking: { checkInTime: '1969-01-01T00:00:00+14:00' }, sortOrder: 0 },
+      ],
       'Start Castle at 09:20.',
     ],
     [
@@ -93,6 +107,7 @@ describe('findIssueFix', () => {
         { ...CATHEDRAL_VISIT, booking: {} },
       ],
     ],
+    ['untangle 2,000 events at one time', Array(2_000).fill({ startTime: '10:00' })],
     [
       'move a flight',
       [
@@ -116,6 +131,32 @@ describe('findIssueFix', () => {
     ],
   ])('offers nothing that would %s', (_, events) => {
     expect(findFirstWarningFix(events)).toBeNull();
+  });
+});
+
+describe('findIssueFix during the trip', () => {
+  const NOW = '2027-06-05T10:30+01:00';
+
+  it('moves nothing to yesterday', () => {
+    const events = [
+      { dayIndex: 2, durationMin: 550 },
+      { dayIndex: 2, durationMin: 120 },
+    ];
+
+    expect(findFirstWarningFix(events, NOW)).toBeNull();
+  });
+
+  it('moves nothing to earlier today', () => {
+    const events = [
+      { ...CASTLE_VISIT, dayIndex: 2 },
+      { ...CATHEDRAL_VISIT, dayIndex: 2, booking: {} },
+    ];
+
+    expect(findFirstWarningFix(events, NOW)?.moves[0].after.startTime).toBe('12:10');
+  });
+
+  it('moves no event that is over', () => {
+    expect(findFirstWarningFix([CASTLE_VISIT, { durationMin: 550, booking: {} }], NOW)).toBeNull();
   });
 });
 

@@ -11,7 +11,7 @@ import {
   type TimedPlanEvent,
   type TripPlan,
 } from '../plan/index.ts';
-import { MS_PER_MINUTE, type Instant } from '../time/index.ts';
+import { convertToWallClock, MS_PER_MINUTE, type Instant } from '../time/index.ts';
 import { estimateTravelMinutes, getFinalPlace } from '../travel/index.ts';
 import type { OverloadedDayIssue, TripIssue } from '../trip-check/index.ts';
 import { roundDownStart, roundUpStart } from './compute-start-times.ts';
@@ -23,6 +23,11 @@ import { intersectWindows, listDateWindows, listOpenWindows } from './start-wind
 
 /** Computes the moves of one possible fix when called; none if it does not apply. */
 export type FixCandidate = () => EventMove[];
+
+interface FixContext {
+  plan: TripPlan;
+  now: Instant;
+}
 
 const MAX_DAY_DISTANCE = 3;
 /** More added travel than this means that the other day is spent somewhere else. */
@@ -37,29 +42,32 @@ function shiftEvent(
 ): EventMove[] {
   const dayEvents = getPlanDay(plan, event.dayId).events.filter(isBlockingEvent);
   const otherEvents = dayEvents.filter(({ id }) => id !== event.id && id !== previousEvent?.id);
-  const result = shiftEvents({
-    earlierEvents: otherEvents
+  const order = [
+    ...otherEvents
       .filter((other) => other.startInstant < earliestStart)
       .concat(previousEvent ?? []),
-    movedEvent: event,
-    travelMode: plan.travelMode,
-    earliestStart,
-    laterEvents: otherEvents.filter((other) => other.startInstant >= earliestStart),
-  });
+    event,
+    ...otherEvents.filter((other) => other.startInstant >= earliestStart),
+  ];
+  const result = shiftEvents(order, new Map([[event, earliestStart]]), plan.travelMode);
   return result.status === 'scheduled'
     ? result.starts.map((start) => createMove(start.event, { startTime: start.startTime }))
     : [];
 }
 
-function moveToFreeSlot(plan: TripPlan, event: PlanEvent, day: PlanDay): EventMove[] {
+function moveToFreeSlot({ plan, now }: FixContext, event: PlanEvent, day: PlanDay): EventMove[] {
   const addedMinutes = day.id === event.dayId ? 0 : event.durationMin;
   const isDayFull =
     addedMinutes > 0 && computePlannedMinutes(day) + addedMinutes > PACE_LIMIT_MINUTES[plan.pace];
   if (!isVisit(event) || event.booking || isDayFull) {
     return [];
   }
+  const stop = convertEventToStop(event);
+  const { date, time } = convertToWallClock(now, event.startZone);
+  const earliestStart =
+    date === day.date && time > (stop.earliestStart ?? '') ? time : stop.earliestStart;
   const { scheduled, addedTravelMinutes } = scheduleDay(plan, day.index, [
-    convertEventToStop(event),
+    { ...stop, earliestStart },
   ]);
   if (
     scheduled.length === 0 ||
@@ -72,23 +80,26 @@ function moveToFreeSlot(plan: TripPlan, event: PlanEvent, day: PlanDay): EventMo
 }
 
 /** Returns the moves of `event` to the days around its own, nearest first. */
-function listOtherDayCandidates(plan: TripPlan, event: PlanEvent): FixCandidate[] {
+function listOtherDayCandidates(context: FixContext, event: PlanEvent): FixCandidate[] {
+  const { plan } = context;
   const { index } = getPlanDay(plan, event.dayId);
   return Array.from({ length: MAX_DAY_DISTANCE }, (_, offset) => offset + 1)
     .flatMap((distance) => [plan.days[index + distance], plan.days[index - distance]])
     .filter(Boolean)
-    .map((day) => () => moveToFreeSlot(plan, event, day));
+    .map((day) => () => moveToFreeSlot(context, event, day));
 }
 
 function listCollisionCandidates(
-  plan: TripPlan,
+  context: FixContext,
   first: TimedPlanEvent,
   second: TimedPlanEvent,
 ): FixCandidate[] {
+  const { plan } = context;
   const leadMinutes =
-    first.durationMin + estimateTravelMinutes(getFinalPlace(first), second.place, plan.travelMode);
+    first.durationMin +
+    estimateTravelMinutes(getFinalPlace(first), second.place, plan.travelMode, second.legOverrides);
   const freeSlotCandidates = [second, first].map(
-    (event) => () => moveToFreeSlot(plan, event, getPlanDay(plan, event.dayId)),
+    (event) => () => moveToFreeSlot(context, event, getPlanDay(plan, event.dayId)),
   );
   // Only the search for a free slot leaves time at the airport.
   if (first.type === 'flight' || second.type === 'flight') {
@@ -120,35 +131,39 @@ function listOpenStarts(event: TimedPlanEvent): Instant[] {
     .sort((first, second) => Math.abs(first - startInstant) - Math.abs(second - startInstant));
 }
 
-function listClosedPlaceCandidates(plan: TripPlan, event: PlanEvent): FixCandidate[] {
+function listClosedPlaceCandidates(context: FixContext, event: PlanEvent): FixCandidate[] {
+  const { plan } = context;
   const shiftCandidates = isTimedEvent(event)
     ? listOpenStarts(event).map((start) => () => shiftEvent(plan, event, start))
     : [];
   return [
     ...shiftCandidates,
-    () => moveToFreeSlot(plan, event, getPlanDay(plan, event.dayId)),
-    ...listOtherDayCandidates(plan, event),
+    () => moveToFreeSlot(context, event, getPlanDay(plan, event.dayId)),
+    ...listOtherDayCandidates(context, event),
   ];
 }
 
 /** Moves the shortest visit that is long enough. Meals stay, because every day needs its own. */
-function listOverloadCandidates(plan: TripPlan, issue: OverloadedDayIssue): FixCandidate[] {
+function listOverloadCandidates(context: FixContext, issue: OverloadedDayIssue): FixCandidate[] {
+  const { plan } = context;
   return getPlanDay(plan, issue.dayId)
     .events.filter((event) => event.type !== 'meal' && event.durationMin >= issue.excessMinutes)
     .sort((first, second) => first.durationMin - second.durationMin)
-    .flatMap((event) => listOtherDayCandidates(plan, event));
+    .flatMap((event) => listOtherDayCandidates(context, event));
 }
 
 /** Returns the possible fixes of `issue`, least disruptive first. They are not yet verified. */
-export function listFixCandidates(plan: TripPlan, issue: TripIssue): FixCandidate[] {
+export function listFixCandidates(context: FixContext, issue: TripIssue): FixCandidate[] {
   switch (issue.kind) {
     case 'overlap':
     case 'travel_gap':
-      return listCollisionCandidates(plan, issue.firstEvent, issue.secondEvent);
+      return issue.eventIds.length === 2
+        ? listCollisionCandidates(context, issue.firstEvent, issue.secondEvent)
+        : [];
     case 'closed_place':
-      return listClosedPlaceCandidates(plan, issue.event);
+      return listClosedPlaceCandidates(context, issue.event);
     case 'overloaded_day':
-      return listOverloadCandidates(plan, issue);
+      return listOverloadCandidates(context, issue);
     default:
       return [];
   }

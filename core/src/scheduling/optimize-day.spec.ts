@@ -6,7 +6,7 @@ import { getTripPlan } from '../plan/index.ts';
 import { optimizeDay } from './optimize-day.ts';
 
 /** The events A to D go back and forth between the castle and the tower. */
-function optimizeAlternatingDay(overrides: Record<string, EventInput> = {}) {
+function optimizeAlternatingDay(overrides: Record<string, EventInput> = {}, now = 0) {
   const events = ['09:00', '11:00', '13:00', '15:00'].map((startTime, index) => ({
     title: 'ABCD'[index],
     startTime,
@@ -14,7 +14,7 @@ function optimizeAlternatingDay(overrides: Record<string, EventInput> = {}) {
     ...overrides['ABCD'[index]],
   }));
   const state = buildTripState({ events });
-  const optimization = optimizeDay(state, getTripPlan(state).days[0].id);
+  const optimization = optimizeDay(state, getTripPlan(state).days[0].id, now);
   return {
     optimization,
     summary: summarizeDay(buildPlanAfter(state, optimization?.ops ?? []).days[0]),
@@ -56,6 +56,12 @@ describe('optimizeDay', () => {
   it('returns null for an empty day', () => {
     const state = buildTripState();
 
-    expect(optimizeDay(state, getTripPlan(state).days[0].id)).toBeNull();
+    expect(optimizeDay(state, getTripPlan(state).days[0].id, 0)).toBeNull();
+  });
+
+  it('leaves the events that have started as they are', () => {
+    const { summary } = optimizeAlternatingDay({}, Date.parse('2027-06-03T11:30+01:00'));
+
+    expect(summary).toEqual(['09:00 A', '11:00 B', '12:00 D', '13:35 C']);
   });
 });

@@ -7,13 +7,13 @@ import {
   type TimedPlanEvent,
 } from '../plan/index.ts';
 import type { Op } from '../schemas/index.ts';
-import { convertToWallClock, MS_PER_MINUTE } from '../time/index.ts';
+import { convertToWallClock, MS_PER_MINUTE, type Instant } from '../time/index.ts';
 import type { ScheduleItem } from './compute-start-times.ts';
 import { createDayContext, type DayContext } from './day-context.ts';
 import { buildVerifiedMoveOps, createMove, type EventMove } from './event-moves.ts';
 import { convertEventToStop } from './event-stop.ts';
 import { createRouteEvaluator, type RouteEvaluator } from './route-evaluator.ts';
-import { improveOrder, insertItem, type CostFunction } from './route-search.ts';
+import { improveOrder, insertItem, MAX_ORDER_LENGTH, type CostFunction } from './route-search.ts';
 import { createStopItem, listFixedItems } from './schedule-items.ts';
 
 /** A day that left no time for travel can only be put in order if it may end somewhat later. */
@@ -28,20 +28,29 @@ export interface DayOptimization {
 }
 
 /** An event with neither a place nor a meal window, such as a call, has its time for a reason. */
-function isMovable(event: TimedPlanEvent): boolean {
-  return isVisit(event) && !event.booking && (event.place !== null || event.type === 'meal');
+function isMovable(event: TimedPlanEvent, now: Instant): boolean {
+  return (
+    event.startInstant > now &&
+    isVisit(event) &&
+    !event.booking &&
+    (event.place !== null || event.type === 'meal')
+  );
 }
 
-function listCurrentItems(context: DayContext, dayEvents: TimedPlanEvent[]): ScheduleItem[] {
+function listCurrentItems(
+  context: DayContext,
+  dayEvents: TimedPlanEvent[],
+  now: Instant,
+): ScheduleItem[] {
   const span = {
-    earliest: dayEvents[0].startInstant,
+    earliest: Math.max(dayEvents[0].startInstant, now),
     latest: Math.max(...dayEvents.map((event) => event.endInstant)) + END_TOLERANCE_MS,
   };
   const startById = new Map(
     [...context.fixedEvents, ...dayEvents].map((event) => [event.id, event.startInstant]),
   );
   const stopItems = dayEvents
-    .filter(isMovable)
+    .filter((event) => isMovable(event, now))
     .map((event) => createStopItem(context, convertEventToStop(event), span));
   return [...listFixedItems(context, span), ...stopItems].sort(
     (first, second) => (startById.get(first.id) ?? 0) - (startById.get(second.id) ?? 0),
@@ -68,20 +77,20 @@ function findShortestOrder(
 }
 
 /**
- * Reorders the day's timed, unbooked visits for less travel. Returns null unless it finds an order
- * that saves time and adds no issue.
+ * Reorders the day's timed, unbooked visits after `now` for less travel. Returns null unless it
+ * finds an order that saves time and adds no issue.
  */
-export function optimizeDay(state: TripState, dayId: string): DayOptimization | null {
+export function optimizeDay(state: TripState, dayId: string, now: Instant): DayOptimization | null {
   const plan = getTripPlan(state);
   const day = getPlanDay(plan, dayId);
   const dayEvents = day.events.filter(isBlockingEvent);
-  const movableEvents = dayEvents.filter(isMovable);
-  if (movableEvents.length === 0) {
+  const movableEvents = dayEvents.filter((event) => isMovable(event, now));
+  if (movableEvents.length === 0 || dayEvents.length > MAX_ORDER_LENGTH) {
     return null;
   }
   const context = createDayContext(plan, day.index, movableEvents.map(convertEventToStop));
   const evaluator = createRouteEvaluator(context);
-  const currentOrder = listCurrentItems(context, dayEvents);
+  const currentOrder = listCurrentItems(context, dayEvents, now);
   const order = findShortestOrder(currentOrder, evaluator);
   const starts = evaluator.computeStarts(order);
   const travelMinutesBefore = evaluator.computeTravelMinutes(currentOrder);

@@ -31,23 +31,81 @@ describe('buildReorderOps', () => {
   it('starts the event after its predecessor and the travel, rounded up to 5 minutes', () => {
     const events = [
       { startTime: '09:00', place: TOWER },
-      { startTime: '11:00', place: CASTLE },
+      { startTime: '10:00', place: CASTLE },
     ];
 
-    expect(summarizeDrag(events, 0, 1)).toEqual(['11:00 B', '12:35 A']);
+    expect(summarizeDrag(events, 0, 1)).toEqual(['09:00 B', '10:35 A']);
   });
 
-  it("gives an event dropped first the day's earliest start", () => {
-    expect(summarizeDrag(buildEvents('09:02', '15:00'), 1, 0)).toEqual(['09:02 B', '10:05 A']);
+  it.each([
+    ['down', 0, 1],
+    ['up', 1, 0],
+  ])('swaps the times of two visits when one is dragged %s', (_, fromIndex, toIndex) => {
+    expect(summarizeDrag(buildEvents('09:00', '15:00'), fromIndex, toIndex)).toEqual([
+      '09:00 B',
+      '15:00 A',
+    ]);
+  });
+
+  it('moves the events that it passes into the freed slots', () => {
+    expect(summarizeDrag(buildEvents('09:00', '11:00', '15:00'), 0, 2)).toEqual([
+      '09:00 B',
+      '11:00 C',
+      '15:00 A',
+    ]);
+  });
+
+  it('keeps lunch at lunchtime', () => {
+    const events: EventInput[] = [{ startTime: '09:00' }, { type: 'meal', startTime: '12:30' }];
+
+    expect(summarizeDrag(events, 0, 1)).toEqual(['12:30 B', '13:30 A']);
   });
 
   it('shifts later events only as far as a collision requires', () => {
-    expect(summarizeDrag(buildEvents('09:00', '10:30', '14:00', '18:00'), 3, 1)).toEqual([
-      '09:00 A',
-      '10:00 D',
-      '11:00 B',
-      '14:00 C',
-    ]);
+    const events = [
+      { startTime: '09:00', place: TOWER },
+      { startTime: '10:35', place: CASTLE },
+      { startTime: '11:35', place: CASTLE },
+      { startTime: '18:00' },
+    ];
+
+    expect(summarizeDrag(events, 1, 0)).toEqual(['09:00 B', '10:35 A', '12:10 C', '18:00 D']);
+  });
+
+  it.each(['flight', 'transport'] as const)('never moves an unbooked %s', (type) => {
+    const events = [
+      { startTime: '09:00', durationMin: 120, place: TOWER },
+      { startTime: '11:40', durationMin: 30, place: CASTLE },
+      { type, startTime: '13:30' },
+    ];
+
+    expect(summarizeDrag(events, 0, 1).at(-1)).toBe('13:30 C');
+  });
+
+  it('leaves the time at the airport before a flight', () => {
+    const events: EventInput[] = [{ type: 'flight', startTime: '13:30' }, { startTime: '18:00' }];
+
+    expect(summarizeDrag(events, 1, 0)).toEqual(['10:30 B', '13:30 A']);
+  });
+
+  it('refuses a drop that does not fit before an unbooked train', () => {
+    const events: EventInput[] = [
+      { startTime: '09:00' },
+      { type: 'transport', startTime: '10:30' },
+      { startTime: '15:00' },
+    ];
+
+    expect(dragEvent(events, 2, 1).result).toMatchObject({
+      error: { code: 'journey_collision', journeyTitle: 'B' },
+    });
+  });
+
+  it('refuses to retime an unbooked flight', () => {
+    const events: EventInput[] = [{ type: 'flight', startTime: '09:00' }, { startTime: '15:00' }];
+
+    expect(dragEvent(events, 0, 1).result).toMatchObject({
+      error: { code: 'event_is_timetabled' },
+    });
   });
 
   it('leaves an unrelated overlap as it is', () => {
@@ -75,8 +133,8 @@ describe('buildReorderOps', () => {
     ]);
   });
 
-  it('writes only the dragged event when nothing collides', () => {
-    expect(getOps(dragEvent(buildEvents('09:00', '15:00', '18:00'), 2, 1).result)).toHaveLength(1);
+  it('writes only the events that change their index', () => {
+    expect(getOps(dragEvent(buildEvents('09:00', '15:00', '18:00'), 2, 1).result)).toHaveLength(2);
   });
 
   it('writes nothing for a drop at the same index', () => {
@@ -90,7 +148,7 @@ describe('buildReorderOps', () => {
       { startTime: '15:00' },
     ];
 
-    expect(summarizeDrag(events, 2, 1)).toEqual(['09:00 A', '10:00 C', '12:00 B']);
+    expect(summarizeDrag(events, 2, 1)).toEqual(['09:00 A', '11:00 C', '12:00 B']);
   });
 
   it('lets an event run across a booked check-in', () => {
@@ -126,13 +184,13 @@ describe('buildReorderOps', () => {
   it("writes the new time on the event's own wall clock", () => {
     const events = [{ startTime: '08:00', startTimezone: 'Europe/Madrid' }, { startTime: '12:00' }];
 
-    expect(summarizeDrag(events, 0, 1)).toEqual(['12:00 B', '14:00 A']);
+    expect(summarizeDrag(events, 0, 1)).toEqual(['07:00 B', '13:00 A']);
   });
 
   it('skips the repeated hour when the clocks go back', () => {
     const trip = { startDate: '2027-10-31', timezone: 'Europe/Madrid' };
 
-    expect(summarizeDrag(buildEvents('00:30', '02:15'), 0, 1, trip)).toEqual([
+    expect(summarizeDrag(buildEvents('02:15', '02:30'), 0, 1, trip)).toEqual([
       '02:15 B',
       '03:00 A',
     ]);
@@ -152,7 +210,7 @@ describe('buildReorderOps', () => {
   });
 
   it('refuses a drop that does not fit before midnight', () => {
-    expect(dragEvent(buildEvents('09:00', '22:30'), 0, 1).result).toMatchObject({
+    expect(dragEvent(buildEvents('22:15', '22:30'), 0, 1).result).toMatchObject({
       error: { code: 'past_midnight' },
     });
   });

@@ -2,30 +2,35 @@ import { buildUpdateOps, type TripState } from '../change-sets/index.ts';
 import {
   getPlanDay,
   getTripPlan,
-  isBlockingEvent,
+  isLongJourney,
   isTimedEvent,
   listEventsInDisplayOrder,
   type PlanEvent,
   type TimedPlanEvent,
 } from '../plan/index.ts';
-import type { TravelMode } from '../schemas/index.ts';
+import type { InputError, TravelMode } from '../schemas/index.ts';
+import { isJourney } from '../travel/index.ts';
+import { assignSlots, type Reordering } from './assign-slots.ts';
 import { shiftEvents, type EventStart, type ShiftResult } from './shift-events.ts';
 import { convertToInstant, convertToWallClock } from '../time/index.ts';
-import type { EditRefusal, EditResult } from '../events/edit-result.ts';
+import type { EditResult } from '../events/edit-result.ts';
 import { assignSortOrders } from '../events/sort-order.ts';
 
-function createCollisionRefusal(draggedEvent: PlanEvent, blockedEvent: PlanEvent): EditRefusal {
-  if (blockedEvent.booking) {
-    return {
-      status: 'refused',
-      error: {
-        code: 'booked_event_collision',
-        title: draggedEvent.title,
-        bookedTitle: blockedEvent.title,
-      },
-    };
+/** A taxi or a transfer can be given a new time by dragging it, but a flight or a train cannot. */
+function findDragError(event: PlanEvent): InputError | null {
+  if (event.booking) {
+    return { code: 'event_is_booked', title: event.title };
   }
-  return { status: 'refused', error: { code: 'past_midnight', title: blockedEvent.title } };
+  return isLongJourney(event) ? { code: 'event_is_timetabled', title: event.title } : null;
+}
+
+function createCollisionError({ id, title }: PlanEvent, blockedEvent: PlanEvent): InputError {
+  if (blockedEvent.booking) {
+    return { code: 'booked_event_collision', title, bookedTitle: blockedEvent.title };
+  }
+  return isJourney(blockedEvent) && blockedEvent.id !== id
+    ? { code: 'journey_collision', title, journeyTitle: blockedEvent.title }
+    : { code: 'past_midnight', title: blockedEvent.title };
 }
 
 /** A check-in collides with nothing, so it shifts no event and starts no later than the next one. */
@@ -37,25 +42,17 @@ function limitCheckIn({ event, startTime }: EventStart, nextEvent?: TimedPlanEve
   return { event, startTime: convertToWallClock(start, event.startZone).time };
 }
 
-/** `timedEvents` is in the order after the drop. */
-function retimeEvents(
-  timedEvents: TimedPlanEvent[],
-  movedEvent: TimedPlanEvent,
-  travelMode: TravelMode,
-): ShiftResult {
-  const index = timedEvents.indexOf(movedEvent);
-  const isStay = movedEvent.type === 'lodging';
-  const result = shiftEvents({
-    earlierEvents: timedEvents.slice(0, index),
-    movedEvent,
-    travelMode,
-    earliestStart: Math.min(...timedEvents.map((event) => event.startInstant)),
-    laterEvents: isStay ? [] : timedEvents.slice(index + 1).filter(isBlockingEvent),
-  });
-  if (result.status === 'scheduled' && isStay) {
-    return { ...result, starts: [limitCheckIn(result.starts[0], timedEvents[index + 1])] };
+function retimeEvents(reordering: Reordering, travelMode: TravelMode): ShiftResult {
+  const { previousOrder, order, draggedEvent } = reordering;
+  if (draggedEvent.type !== 'lodging') {
+    return shiftEvents(order, assignSlots(reordering, travelMode), travelMode);
   }
-  return result;
+  const nextIndex = order.indexOf(draggedEvent) + 1;
+  const earliestStarts = new Map([[draggedEvent, previousOrder[0].startInstant]]);
+  const result = shiftEvents(order.slice(0, nextIndex), earliestStarts, travelMode);
+  return result.status === 'scheduled'
+    ? { ...result, starts: [limitCheckIn(result.starts[0], order[nextIndex])] }
+    : result;
 }
 
 function buildPositionOps(
@@ -97,18 +94,18 @@ export function buildReorderOps(state: TripState, eventId: string, toIndex: numb
   const [event] = events.splice(fromIndex, 1);
   events.splice(toIndex, 0, event);
 
-  const timedEvents = events.filter(isTimedEvent);
-  if (
-    !isTimedEvent(event) ||
-    timedEvents.indexOf(event) === previousEvents.filter(isTimedEvent).indexOf(event)
-  ) {
+  const order = events.filter(isTimedEvent);
+  const previousOrder = previousEvents.filter(isTimedEvent);
+  if (!isTimedEvent(event) || order.indexOf(event) === previousOrder.indexOf(event)) {
     return buildPositionOps(state, events, event, []);
   }
-  if (event.booking) {
-    return { status: 'refused', error: { code: 'event_is_booked', title: event.title } };
+  const error = findDragError(event);
+  if (error) {
+    return { status: 'refused', error };
   }
-  const result = retimeEvents(timedEvents, event, getTripPlan(state).travelMode);
+  const { travelMode } = getTripPlan(state);
+  const result = retimeEvents({ previousOrder, order, draggedEvent: event }, travelMode);
   return result.status === 'blocked'
-    ? createCollisionRefusal(event, result.event)
+    ? { status: 'refused', error: createCollisionError(event, result.event) }
     : buildPositionOps(state, events, event, result.starts);
 }

@@ -19,7 +19,10 @@ export interface RouteEvaluator {
 /** Returns `estimateTravelMinutes` with a cache, since a search asks for each pair many times. */
 function createTravelCache(travelMode: TravelMode): GetTravelMinutes {
   const minutesByOrigin = new Map<Coordinates | null, Map<Coordinates | null, number>>();
-  return (origin, destination) => {
+  return (origin, destination, legOverrides) => {
+    if (legOverrides?.length) {
+      return estimateTravelMinutes(origin, destination, travelMode, legOverrides);
+    }
     let minutesByDestination = minutesByOrigin.get(origin);
     if (!minutesByDestination) {
       minutesByDestination = new Map();
@@ -46,9 +49,9 @@ export function createRouteEvaluator(context: DayContext): RouteEvaluator {
     computeTravelMinutes(order) {
       let location: Coordinates | null = origin;
       let minutes = 0;
-      for (const { id, startLocation, endLocation } of order) {
+      for (const { id, startLocation, endLocation, legOverrides } of order) {
         if (!otherDayEventIds.has(id)) {
-          minutes += getTravelMinutes(location, startLocation);
+          minutes += getTravelMinutes(location, startLocation, legOverrides);
           location = endLocation === 'previous' ? location : endLocation;
         }
       }

@@ -3,7 +3,8 @@ import type { ScheduleItem } from './compute-start-times.ts';
 /** Returns the cost of an order; Infinity if it cannot be timed or cannot get below `costLimit`. */
 export type CostFunction = (order: readonly ScheduleItem[], costLimit: number) => number;
 
-/** These two bound the search on a day with very many events. */
+/** These three bound the search on a day with very many events. */
+export const MAX_ORDER_LENGTH = 200;
 const MAX_PASS_COUNT = 8;
 const MAX_MOVE_DISTANCE = 16;
 
@@ -38,6 +39,9 @@ export function insertItem(
   item: ScheduleItem,
   computeCost: CostFunction,
 ): ScheduleItem[] | null {
+  if (order.length >= MAX_ORDER_LENGTH) {
+    return null;
+  }
   const orders = Array.from({ length: order.length + 1 }, (_, offset) =>
     insertAt(order, item, order.length - offset),
   );

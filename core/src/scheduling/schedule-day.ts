@@ -18,9 +18,8 @@ import {
   listFixedItems,
   listStopOpenWindows,
 } from './schedule-items.ts';
-import type { DayLimits, Stop } from './stop.ts';
+import { DEFAULT_DAY_START, type DayLimits, type Stop } from './stop.ts';
 
-const DEFAULT_EARLIEST_START = '09:00';
 const DEFAULT_LATEST_END = '23:00';
 const NOON = '12:00';
 /** Finishing the sightseeing 20 minutes sooner is worth one more minute of travel. */
@@ -46,7 +45,7 @@ export interface DaySchedule<S extends Stop = Stop> {
 
 /** Returns the period for `stop` that leaves time to come from the lodging and to go back. */
 function getStopSpan(context: DayContext, stop: Stop, limits: DayLimits): StartWindow {
-  const { earliestStart = DEFAULT_EARLIEST_START, latestEnd = DEFAULT_LATEST_END } = limits;
+  const { earliestStart = DEFAULT_DAY_START, latestEnd = DEFAULT_LATEST_END } = limits;
   const { date, events } = context.day;
   const timezone = getStopTimezone(context, stop);
   const hasJourney = context.longJourneys.length > 0 || events.some(isJourney);

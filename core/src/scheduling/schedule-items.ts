@@ -4,6 +4,7 @@ import type { Coordinates } from '../schemas/index.ts';
 import { convertToInstant, MS_PER_MINUTE } from '../time/index.ts';
 import {
   AIRPORT_BUFFER_MINUTES,
+  changesLocation,
   isJourney,
   STATION_BUFFER_MINUTES,
   UNKNOWN_TRANSFER_MINUTES,
@@ -17,7 +18,7 @@ import { MEAL_WINDOWS, type Stop } from './stop.ts';
 
 function createFixedItem(event: TimedPlanEvent): ScheduleItem {
   if (!isJourney(event)) {
-    return { ...createEventItem(event), endLocation: event.place ?? 'previous' };
+    return createEventItem(event);
   }
   const buffers = event.type === 'flight' ? AIRPORT_BUFFER_MINUTES : STATION_BUFFER_MINUTES;
   const transferMinutes = isLongJourney(event) ? UNKNOWN_TRANSFER_MINUTES : 0;
@@ -33,13 +34,14 @@ export function listFixedItems(
   { day, fixedEvents }: DayContext,
   span: StartWindow,
 ): ScheduleItem[] {
-  const earlierEvents = fixedEvents.filter((event) => event.endInstant < span.earliest);
+  const locatedEvents = fixedEvents.filter(changesLocation);
+  const earlierEvents = locatedEvents.filter((event) => event.endInstant < span.earliest);
   const previousEvent = earlierEvents.reduce<TimedPlanEvent | undefined>(
     (latestEvent, event) =>
       latestEvent && latestEvent.endInstant > event.endInstant ? latestEvent : event,
     undefined,
   );
-  const nextEvent = fixedEvents.find((event) => event.startInstant > span.latest);
+  const nextEvent = locatedEvents.find((event) => event.startInstant > span.latest);
   return fixedEvents
     .filter(
       (event) =>
@@ -94,6 +96,7 @@ export function createStopItem(context: DayContext, stop: Stop, span: StartWindo
     timing: { kind: 'free', windows },
     startLocation: stop.place,
     endLocation: stop.place ?? 'previous',
+    legOverrides: stop.legOverrides,
     bufferBeforeMin: 0,
     bufferAfterMin: 0,
   };

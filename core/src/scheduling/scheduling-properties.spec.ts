@@ -116,7 +116,7 @@ describe('on any trip', () => {
     const property = fc.property(trips, (trip) => {
       const state = buildTripState(trip);
       const issue = checkTrip(getTripPlan(state)).find(({ severity }) => severity === 'warn');
-      const fix = issue && findIssueFix(state, issue);
+      const fix = issue && findIssueFix(state, issue, 0);
       fc.pre(!!fix);
 
       expect(checkTrip(buildPlanAfter(state, fix.ops)).map(({ id }) => id)).not.toContain(issue.id);
@@ -129,7 +129,7 @@ describe('on any trip', () => {
   it('optimizeDay raises no issue', () => {
     const property = fc.property(trips, (trip) => {
       const state = buildTripState(trip);
-      const optimization = optimizeDay(state, getTripPlan(state).days[1].id);
+      const optimization = optimizeDay(state, getTripPlan(state).days[1].id, 0);
       fc.pre(optimization !== null);
 
       expect(listRaisedIssueIds(state, optimization.ops)).toEqual([]);

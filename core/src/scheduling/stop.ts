@@ -1,11 +1,13 @@
 import type { PlaceHours } from '../opening-hours/index.ts';
-import type { Coordinates } from '../schemas/index.ts';
+import type { Coordinates, LegOverride } from '../schemas/index.ts';
 import type { LocalTime } from '../time/index.ts';
 
 export interface StartLimits {
   earliestStart?: LocalTime;
   latestStart?: LocalTime;
 }
+
+export const DEFAULT_DAY_START = '09:00';
 
 export const MEALS = ['breakfast', 'lunch', 'dinner'] as const;
 export type Meal = (typeof MEALS)[number];
@@ -15,6 +17,12 @@ export const MEAL_WINDOWS: Record<Meal, Required<StartLimits>> = {
   lunch: { earliestStart: '12:00', latestStart: '14:30' },
   dinner: { earliestStart: '19:00', latestStart: '21:30' },
 };
+
+export function findMealWindow(startTime: LocalTime): Required<StartLimits> | undefined {
+  return Object.values(MEAL_WINDOWS).find(
+    ({ earliestStart, latestStart }) => earliestStart <= startTime && startTime <= latestStart,
+  );
+}
 
 /** A trip's `Place` and a `GazetteerPlace` both fit. */
 export interface StopPlace extends Coordinates, PlaceHours {
@@ -31,6 +39,7 @@ export interface Stop extends StartLimits {
   /** For a stop without a place: the region in which it happens, on a day with a long journey. */
   region?: Coordinates;
   meal?: Meal;
+  legOverrides?: readonly LegOverride[];
   /** The zone of the resulting start time; by default the place's. */
   timezone?: string;
 }

@@ -6,6 +6,7 @@ export * from './destinations.ts';
 export * from './entities/index.ts';
 export * from './gazetteer.ts';
 export * from './input-error.ts';
+export * from './leg-override.ts';
 export * from './map-url.ts';
 export * from './primitives.ts';
 export * from './record-defaults.ts';

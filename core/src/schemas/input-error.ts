@@ -41,6 +41,9 @@ export interface InputErrorParameters {
   journey_too_fast: { durationMin: number };
   too_many_days: { maxDayCount: number };
   event_is_booked: { title: string };
+  leg_too_long: unknown;
+  event_is_timetabled: { title: string };
+  journey_collision: { title: string; journeyTitle: string };
   booked_event_collision: { title: string; bookedTitle: string };
   past_midnight: { title: string };
   event_outside_trip: { title: string };

@@ -39,14 +39,17 @@ export const dateSchema = z.iso
 
 export const timeSchema = z.iso.time({ precision: -1 });
 
-/** An instant, normalised to UTC with milliseconds so that the strings sort chronologically. */
+/**
+ * An instant, normalised to UTC with milliseconds so that the strings sort chronologically. The range
+ * holds the years 1969 to 9998 at any offset, and is checked last, so that a result parses again.
+ */
 export const timestampSchema = z.iso
   .datetime({ offset: true })
+  .transform((timestamp) => new Date(timestamp).toISOString())
   .refine(
-    (timestamp) => timestamp >= '1969' && timestamp < '9999',
+    (timestamp) => timestamp >= '1968-12-31' && timestamp < '9999-01-02',
     attachInputError({ code: 'year_out_of_range' }),
-  )
-  .transform((timestamp) => new Date(timestamp).toISOString());
+  );
 
 export const timezoneSchema = z
   .string()

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import type { EventInput } from '../../test/build-trip.ts';
-import { CASTLE, CATHEDRAL } from '../../test/places.ts';
+import { CASTLE, CATHEDRAL, TOWER } from '../../test/places.ts';
 import { buildAgenda } from '../../test/today-summary.ts';
 
 /** The event starts at 15:00, an 8-minute walk from `origin`. */
@@ -49,4 +49,35 @@ it("starts the day from the previous night's stay", () => {
   ];
 
   expect(buildAgenda({ events }, '2027-06-04T08:00+01:00').next?.leaveBy?.time).toBe('09:52');
+});
+
+it.each<[string, EventInput]>([
+  ['an event without a place', { startTime: '10:00', durationMin: 30 }],
+  ['an untimed idea', { place: TOWER }],
+])('counts from the last known place, past %s', (_, event) => {
+  const events = [
+    { startTime: '09:00', place: CASTLE },
+    event,
+    { startTime: '15:00', place: CATHEDRAL },
+  ];
+
+  expect(buildAgenda({ events }, '2027-06-03T11:00+01:00').next).toMatchObject({
+    travel: { origin: { name: 'Castle' } },
+    leaveBy: { time: '14:52' },
+  });
+});
+
+it('gives the outbound flight a check-in time without an origin', () => {
+  const events: EventInput[] = [{ type: 'flight', startTime: '15:00' }];
+
+  expect(buildAgenda({ events }, '2027-06-03T11:00+01:00').next?.checkInBy?.time).toBe('13:00');
+});
+
+it('gives a connection no check-in time from before the landing', () => {
+  const events: EventInput[] = [
+    { type: 'flight', startTime: '10:30' },
+    { type: 'flight', startTime: '12:30' },
+  ];
+
+  expect(buildAgenda({ events }, '2027-06-03T11:00+01:00').next?.checkInBy).toBeNull();
 });

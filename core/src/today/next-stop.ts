@@ -1,4 +1,9 @@
-import type { PlanEvent, TimelineEntry } from '../plan/index.ts';
+import {
+  getArrivalLeadMinutes,
+  isTimedEvent,
+  type PlanEvent,
+  type TimelineEntry,
+} from '../plan/index.ts';
 import type { TravelMode } from '../schemas/index.ts';
 import {
   convertToWallClock,
@@ -7,39 +12,31 @@ import {
   type LocalDate,
   type WallClock,
 } from '../time/index.ts';
-import {
-  AIRPORT_BUFFER_MINUTES,
-  estimateTravelBetweenEvents,
-  type TravelEstimate,
-} from '../travel/index.ts';
+import { changesLocation, findLeg, getFinalPlace, isJourney, type Leg } from '../travel/index.ts';
 import type { EntryInterval } from './entry-intervals.ts';
 
-/** A check-in time that is earlier than this is when online check-in opens. */
-const MAX_CHECK_IN_LEAD_MINUTES = 240;
-
-/** The latest time to leave, on the wall clock of the origin. */
-interface Departure extends WallClock {
+interface Deadline extends WallClock {
   instant: Instant;
-  /** How long before the start the traveller then arrives. */
-  leadMinutes: number;
 }
 
 export interface NextStop {
   entry: TimelineEntry;
   date: LocalDate;
-  /** From the previous entry, or for a day's first entry from the previous night's stay. */
-  travel: TravelEstimate | null;
-  /** Null without `travel`, and for a check-in that waits for the entry before it. */
-  leaveBy: Departure | null;
+  /** From the last known place, which in the morning is the previous night's stay. */
+  travel: Leg | null;
+  /** On the origin's clock. Null without `travel`, and for a check-in that waits for an entry. */
+  leaveBy: Deadline | null;
+  /** Null if the traveller need not be there before the start, or arrives on a connection. */
+  checkInBy: Deadline | null;
 }
 
-function getLeadMinutes({ type, booking }: PlanEvent, startInstant: Instant): number {
-  const defaultMinutes = type === 'flight' ? AIRPORT_BUFFER_MINUTES.before : 0;
-  if (type === 'lodging' || !booking?.checkInTime) {
-    return defaultMinutes;
-  }
-  const minutes = Math.ceil((startInstant - Date.parse(booking.checkInTime)) / MS_PER_MINUTE);
-  return minutes > 0 && minutes <= MAX_CHECK_IN_LEAD_MINUTES ? minutes : defaultMinutes;
+function createDeadline(instant: Instant, timezone: string): Deadline {
+  return { ...convertToWallClock(instant, timezone), instant };
+}
+
+/** An untimed visit is only an idea, but an untimed journey or check-out does take place. */
+function locatesTraveller({ kind, event, time }: TimelineEntry): boolean {
+  return changesLocation(event) && (time !== null || kind !== 'event' || isJourney(event));
 }
 
 /** `nightStays` is the result of `listNightStays`. */
@@ -48,16 +45,22 @@ export function createNextStop(
   nightStays: readonly (PlanEvent | null)[],
   travelMode: TravelMode,
 ): NextStop {
-  const origin = entries[entries.indexOf(entry) - 1]?.event ?? nightStays[day.index - 1];
-  const travel = origin && estimateTravelBetweenEvents(origin, entry.event, travelMode);
-  if (!travel?.minutes) {
-    return { entry, date: day.date, travel: null, leaveBy: null };
+  const { event } = entry;
+  const previousEntry = entries.slice(0, entries.indexOf(entry)).filter(locatesTraveller).at(-1);
+  const origin = previousEntry?.event ?? nightStays[day.index - 1] ?? null;
+  const travel = origin && findLeg(getFinalPlace(origin), event, travelMode);
+  if (!isTimedEvent(event) || startInstant !== event.startInstant) {
+    return { entry, date: day.date, travel, leaveBy: null, checkInBy: null };
   }
-  if (startInstant !== entry.event.startInstant) {
-    return { entry, date: day.date, travel, leaveBy: null };
-  }
-  const leadMinutes = getLeadMinutes(entry.event, startInstant);
-  const instant = startInstant - (leadMinutes + travel.minutes) * MS_PER_MINUTE;
-  const leaveBy = { ...convertToWallClock(instant, origin.endZone), instant, leadMinutes };
-  return { entry, date: day.date, travel, leaveBy };
+  const arrival = startInstant - getArrivalLeadMinutes(event) * MS_PER_MINUTE;
+  const isConnection = origin?.type === 'flight' && (origin.endInstant ?? arrival) > arrival;
+  return {
+    entry,
+    date: day.date,
+    travel,
+    leaveBy:
+      origin && travel && createDeadline(arrival - travel.minutes * MS_PER_MINUTE, origin.endZone),
+    checkInBy:
+      arrival < startInstant && !isConnection ? createDeadline(arrival, event.startZone) : null,
+  };
 }

@@ -5,6 +5,15 @@ const RADIANS_PER_DEGREE = Math.PI / 180;
 const ROUTE_DETOUR_FACTOR = 1.3;
 /** Wide enough to hold a city and its outlying airports. */
 const REGION_RADIUS_M = 100_000;
+/** How far from its centre a town's own places are taken to lie. */
+const TOWN_RADIUS_M = 20_000;
+
+export interface TravelLocation extends Coordinates {
+  /** Leg overrides name a trip's place by this. */
+  id?: string;
+  /** The coordinates are those of the town. */
+  isApproximate?: boolean;
+}
 
 /** Returns the great-circle distance, by the haversine formula. */
 export function computeStraightDistanceM(origin: Coordinates, destination: Coordinates): number {
@@ -23,6 +32,14 @@ export function computeRouteDistanceM(origin: Coordinates, destination: Coordina
 
 export function isSameRegion(first: Coordinates, second: Coordinates): boolean {
   return computeStraightDistanceM(first, second) <= REGION_RADIUS_M;
+}
+
+/** Tells whether one location is approximate and the other in its town, at an unknown distance. */
+export function isWithinApproximateTown(first: TravelLocation, second: TravelLocation): boolean {
+  return (
+    Boolean(first.isApproximate || second.isApproximate) &&
+    computeStraightDistanceM(first, second) <= TOWN_RADIUS_M
+  );
 }
 
 export function findNearestLocation<L extends Coordinates>(

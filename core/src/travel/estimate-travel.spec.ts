@@ -1,6 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { CASTLE, CATHEDRAL, LISBON_AIRPORT, MADRID_AIRPORT } from '../../test/places.ts';
-import { estimateTravel, estimateTravelBetweenEvents } from './estimate-travel.ts';
+import { estimateTravel } from './estimate-travel.ts';
 
 describe('estimateTravel', () => {
   // One degree of latitude is 111,195 m, so the route is 144,553 m.
@@ -8,7 +7,7 @@ describe('estimateTravel', () => {
     [0, { mode: 'walk', minutes: 0, distanceM: 0 }],
     [0.005, { mode: 'walk', minutes: 10, distanceM: 723 }],
     [0.05, { mode: 'transit', minutes: 28, distanceM: 7_228 }],
-    [1, { mode: 'drive', minutes: 127, distanceM: 144_553 }],
+    [1, { mode: 'transit', minutes: 127, distanceM: 144_553 }],
   ])('takes the fastest mode over %d degrees', (lat, expectedEstimate) => {
     expect(estimateTravel({ lat: 0, lng: 0 }, { lat, lng: 0 }, 'transit')).toEqual(
       expectedEstimate,
@@ -32,27 +31,5 @@ describe('estimateTravel', () => {
     expect(
       estimateTravel({ lat: 0, lng: 179.5 }, { lat: 0, lng: -179.5 }, 'transit').distanceM,
     ).toBe(144_553);
-  });
-});
-
-describe('estimateTravelBetweenEvents', () => {
-  it('starts from the end place of a journey', () => {
-    const flight = { type: 'flight', place: MADRID_AIRPORT, endPlace: LISBON_AIRPORT } as const;
-
-    expect(estimateTravelBetweenEvents(flight, { place: CASTLE }, 'car')).toEqual(
-      estimateTravel(LISBON_AIRPORT, CASTLE, 'car'),
-    );
-  });
-
-  it('has no estimate after a journey without an end place', () => {
-    const flight = { type: 'flight', place: MADRID_AIRPORT, endPlace: null } as const;
-
-    expect(estimateTravelBetweenEvents(flight, { place: CASTLE }, 'car')).toBeNull();
-  });
-
-  it('has no estimate to an event without a place', () => {
-    const visit = { type: 'activity', place: CATHEDRAL, endPlace: null } as const;
-
-    expect(estimateTravelBetweenEvents(visit, { place: null }, 'car')).toBeNull();
   });
 });

@@ -1,7 +1,5 @@
-import type { Coordinates, EventType, TravelMode } from '../schemas/index.ts';
+import type { Coordinates, EventType, LegMode, TravelMode } from '../schemas/index.ts';
 import { computeRouteDistanceM } from './distance.ts';
-
-export type LegMode = 'walk' | 'transit' | 'drive';
 
 export interface TravelEstimate {
   mode: LegMode;
@@ -35,9 +33,8 @@ const LOCAL_TRANSIT: TravelOption = {
   mode: 'transit',
   computeMinutes: (distanceM) => 10 + computeMinutesAtSpeed(distanceM, 25),
 };
-/** A long ride for a traveller without a car, who first has to reach the vehicle. */
-const INTERCITY_RIDE: TravelOption = {
-  mode: 'drive',
+const INTERCITY_TRANSIT: TravelOption = {
+  mode: 'transit',
   computeMinutes: (distanceM) => 30 + computeMinutesAtSpeed(distanceM, 90),
 };
 const CAR: TravelOption = {
@@ -49,20 +46,25 @@ const CAR: TravelOption = {
 };
 
 const OPTIONS_BY_TRAVEL_MODE: Record<TravelMode, TravelOption[]> = {
-  transit: [WALK, LOCAL_TRANSIT, INTERCITY_RIDE],
+  transit: [WALK, LOCAL_TRANSIT, INTERCITY_TRANSIT],
   car: [WALK, CAR],
 };
 
-/** Returns the fastest option that `travelMode` has, with its time rounded up to a minute. */
-export function estimateTravel(
+const OPTIONS_BY_LEG_MODE: Record<LegMode, TravelOption[]> = {
+  walk: [WALK],
+  transit: [LOCAL_TRANSIT, INTERCITY_TRANSIT],
+  drive: [CAR],
+};
+
+function estimateFastestOption(
   origin: Coordinates,
   destination: Coordinates,
-  travelMode: TravelMode,
+  options: TravelOption[],
 ): TravelEstimate {
   const distanceM = computeRouteDistanceM(origin, destination);
   let fastestMode: LegMode = 'walk';
   let leastMinutes = Infinity;
-  for (const { mode, computeMinutes } of OPTIONS_BY_TRAVEL_MODE[travelMode]) {
+  for (const { mode, computeMinutes } of options) {
     const minutes = computeMinutes(distanceM);
     if (minutes < leastMinutes) {
       fastestMode = mode;
@@ -72,13 +74,21 @@ export function estimateTravel(
   return { mode: fastestMode, minutes: Math.ceil(leastMinutes), distanceM };
 }
 
-/** Returns the estimated travel time rounded up to a minute, or 0 if either end is unknown. */
-export function estimateTravelMinutes(
-  origin: Coordinates | null,
-  destination: Coordinates | null,
+/** Returns the fastest option that `travelMode` has, with its time rounded up to a minute. */
+export function estimateTravel(
+  origin: Coordinates,
+  destination: Coordinates,
   travelMode: TravelMode,
-): number {
-  return origin && destination ? estimateTravel(origin, destination, travelMode).minutes : 0;
+): TravelEstimate {
+  return estimateFastestOption(origin, destination, OPTIONS_BY_TRAVEL_MODE[travelMode]);
+}
+
+export function estimateTravelByMode(
+  origin: Coordinates,
+  destination: Coordinates,
+  legMode: LegMode,
+): TravelEstimate {
+  return estimateFastestOption(origin, destination, OPTIONS_BY_LEG_MODE[legMode]);
 }
 
 /** A journey is an event that ends somewhere else than it starts. */
@@ -91,12 +101,7 @@ export function getFinalPlace<P extends Coordinates>(event: EventPlaces<P>): P |
   return isJourney(event) ? event.endPlace : event.place;
 }
 
-/** Returns null unless both the end of `previousEvent` and the start of `nextEvent` have a place. */
-export function estimateTravelBetweenEvents(
-  previousEvent: EventPlaces<Coordinates>,
-  nextEvent: { place: Coordinates | null },
-  travelMode: TravelMode,
-): TravelEstimate | null {
-  const origin = getFinalPlace(previousEvent);
-  return origin && nextEvent.place ? estimateTravel(origin, nextEvent.place, travelMode) : null;
+/** A visit without a place, such as lunch, leaves the traveller at the last known one. */
+export function changesLocation(event: EventPlaces<Coordinates>): boolean {
+  return event.place !== null || isJourney(event) || event.type === 'lodging';
 }

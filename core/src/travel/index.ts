@@ -1,3 +1,4 @@
 export * from './distance.ts';
 export * from './estimate-travel.ts';
+export * from './find-leg.ts';
 export * from './journey-buffers.ts';

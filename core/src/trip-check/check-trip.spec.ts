@@ -24,6 +24,20 @@ describe('checkTrip', () => {
 
     expect(issues.map(({ kind }) => kind)).toEqual(['no_lodging', 'overlap', 'dangling_flight']);
   });
+
+  it('reports 2,000 events at one time as one overlap', () => {
+    const trip = buildTrip({ dayCount: 1, events: Array(2_000).fill({ startTime: '10:00' }) });
+
+    expect(checkTrip(trip).map(({ kind }) => kind)).toEqual(['overlap', 'overloaded_day']);
+  });
+
+  it('reports at most 20 issues of one kind on one day', () => {
+    const closedVisit = { durationMin: 0, place: { openingHours: { thu: 'closed' } } };
+
+    expect(checkTrip(buildTrip({ dayCount: 1, events: Array(50).fill(closedVisit) }))).toHaveLength(
+      20,
+    );
+  });
 });
 
 describe('countBadgeIssues', () => {

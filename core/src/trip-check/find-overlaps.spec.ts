@@ -65,6 +65,13 @@ describe('findOverlaps', () => {
       'one clock time in two zones',
       [{ startTime: '10:00' }, { startTime: '10:00', startTimezone: 'Europe/Madrid' }],
     ],
+    [
+      'dinner on a sleeper train',
+      [
+        { type: 'transport', startTime: '19:00', durationMin: 720 },
+        { type: 'meal', startTime: '20:00' },
+      ],
+    ],
     ['untimed events', [{}, {}]],
   ])('accepts %s', (_, events) => {
     expect(findOverlaps(buildTrip({ events }))).toEqual([]);

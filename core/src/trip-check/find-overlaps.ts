@@ -1,6 +1,15 @@
-import { listBlockingEvents, type TimedPlanEvent, type TripPlan } from '../plan/index.ts';
+import {
+  isOvernightJourney,
+  isVisit,
+  listBlockingEvents,
+  type TimedPlanEvent,
+  type TripPlan,
+} from '../plan/index.ts';
 import { MS_PER_MINUTE } from '../time/index.ts';
 import type { OverlapIssue } from './trip-issue.ts';
+
+/** A day on which more events than this start during another has one issue for all of them. */
+const MAX_SEPARATE_OVERLAPS = 10;
 
 function createIssue(firstEvent: TimedPlanEvent, secondEvent: TimedPlanEvent): OverlapIssue {
   const eventIds = [firstEvent.id, secondEvent.id];
@@ -18,16 +27,56 @@ function createIssue(firstEvent: TimedPlanEvent, secondEvent: TimedPlanEvent): O
   };
 }
 
+/** Dinner on a sleeper train, or a day ashore on a cruise, is part of that journey. */
+function isOnBoard(event: TimedPlanEvent, journey: TimedPlanEvent): boolean {
+  return (
+    journey.type === 'transport' &&
+    isVisit(event) &&
+    event.endInstant <= journey.endInstant &&
+    (journey.extraDayCount > 0 || (!event.place && isOvernightJourney(journey)))
+  );
+}
+
+/** Pairs each event that starts during others with the one of those that ends last. */
+function groupOverlapsByDay(events: readonly TimedPlanEvent[]): OverlapIssue[][] {
+  const issuesByDayId = new Map<string, OverlapIssue[]>();
+  let [latestEvent] = events;
+  for (const event of events.slice(1)) {
+    if (event.startInstant < latestEvent.endInstant && !isOnBoard(event, latestEvent)) {
+      const issues = issuesByDayId.get(event.dayId) ?? [];
+      issues.push(createIssue(latestEvent, event));
+      issuesByDayId.set(event.dayId, issues);
+    }
+    latestEvent = event.endInstant > latestEvent.endInstant ? event : latestEvent;
+  }
+  return [...issuesByDayId.values()];
+}
+
+function listEarlierOverlaps(
+  events: readonly TimedPlanEvent[],
+  event: TimedPlanEvent,
+): OverlapIssue[] {
+  return events
+    .slice(0, events.indexOf(event))
+    .filter(({ endInstant }) => event.startInstant < endInstant)
+    .map((earlierEvent) => createIssue(earlierEvent, event));
+}
+
+function combineIssues(issues: readonly OverlapIssue[]): OverlapIssue {
+  return {
+    ...issues[0],
+    id: `overlap:${issues[0].dayId}`,
+    eventIds: [...new Set(issues.flatMap((issue) => issue.eventIds))],
+    excessMinutes: issues.reduce((minutes, issue) => minutes + issue.excessMinutes, 0),
+  };
+}
+
 /** Finds each pair of events in which each starts before the other ends, across days and zones. */
 export function findOverlaps(plan: TripPlan): OverlapIssue[] {
   const events = listBlockingEvents(plan);
-  const issues: OverlapIssue[] = [];
-  events.forEach((event, index) => {
-    let laterIndex = index + 1;
-    while (laterIndex < events.length && events[laterIndex].startInstant < event.endInstant) {
-      issues.push(createIssue(event, events[laterIndex]));
-      laterIndex++;
-    }
-  });
-  return issues;
+  return groupOverlapsByDay(events).flatMap((issues) =>
+    issues.length > MAX_SEPARATE_OVERLAPS
+      ? combineIssues(issues)
+      : issues.flatMap(({ secondEvent }) => listEarlierOverlaps(events, secondEvent)),
+  );
 }

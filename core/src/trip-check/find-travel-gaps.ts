@@ -7,8 +7,13 @@ import {
 } from '../plan/index.ts';
 import type { TravelMode } from '../schemas/index.ts';
 import { MS_PER_MINUTE } from '../time/index.ts';
-import { estimateTravelMinutes, getFinalPlace, isJourney } from '../travel/index.ts';
+import { changesLocation, findLeg, getFinalPlace, isJourney } from '../travel/index.ts';
 import type { TravelGapIssue } from './trip-issue.ts';
+
+/** The shortest connection that airlines sell. */
+const MIN_BOARDING_MINUTES = 30;
+/** A visit this near to the flight's place is at the airport, and may be its check-in. */
+const AIRPORT_RADIUS_M = 3_000;
 
 /** Splits the plan into segments at each untimed journey, across which no estimate is valid. */
 function mapSegmentIndexByEventId(plan: TripPlan): Map<string, number> {
@@ -29,13 +34,14 @@ function checkGap(
   travelMode: TravelMode,
 ): TravelGapIssue | null {
   const gapMinutes = (secondEvent.startInstant - firstEvent.endInstant) / MS_PER_MINUTE;
-  const travelMinutes = estimateTravelMinutes(
-    getFinalPlace(firstEvent),
-    secondEvent.place,
-    travelMode,
-  );
+  const { minutes: travelMinutes = 0, distanceM = 0 } =
+    findLeg(getFinalPlace(firstEvent), secondEvent, travelMode) ?? {};
+  const needsBoardingTime =
+    secondEvent.type === 'flight' && (isJourney(firstEvent) || distanceM > AIRPORT_RADIUS_M);
+  const boardingMinutes = needsBoardingTime ? MIN_BOARDING_MINUTES : 0;
+  const excessMinutes = travelMinutes + boardingMinutes - gapMinutes;
   // A negative gap is reported as an overlap.
-  if (gapMinutes < 0 || gapMinutes >= travelMinutes) {
+  if (gapMinutes < 0 || excessMinutes <= 0) {
     return null;
   }
   return {
@@ -45,26 +51,30 @@ function checkGap(
     dayId: secondEvent.dayId,
     date: secondEvent.date,
     eventIds: [firstEvent.id, secondEvent.id],
-    excessMinutes: travelMinutes - gapMinutes,
+    excessMinutes,
     firstEvent,
     secondEvent,
     gapMinutes,
     travelMinutes,
+    boardingMinutes,
   };
 }
 
-/** Finds each event that cannot be reached in time from the event that ends last before it. */
+/**
+ * Finds each event that cannot be reached in time from the last known place. Visits without a place
+ * may happen on the way, so their time counts as part of the gap.
+ */
 export function findTravelGaps(plan: TripPlan): TravelGapIssue[] {
   const segmentIndexes = mapSegmentIndexByEventId(plan);
   const issues: TravelGapIssue[] = [];
-  let previousEvent: TimedPlanEvent | undefined;
-  for (const event of listBlockingEvents(plan)) {
-    const issue = previousEvent && checkGap(previousEvent, event, plan.travelMode);
+  let origin: TimedPlanEvent | undefined;
+  for (const event of listBlockingEvents(plan).filter(changesLocation)) {
+    const issue = origin && checkGap(origin, event, plan.travelMode);
     if (issue && segmentIndexes.get(issue.firstEvent.id) === segmentIndexes.get(event.id)) {
       issues.push(issue);
     }
-    if (!previousEvent || event.endInstant >= previousEvent.endInstant) {
-      previousEvent = event;
+    if (!origin || event.endInstant >= origin.endInstant) {
+      origin = event;
     }
   }
   return issues;

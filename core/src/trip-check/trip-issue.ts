@@ -1,5 +1,5 @@
 import type { Closure } from '../opening-hours/index.ts';
-import type { PlanEvent, TimedPlanEvent } from '../plan/index.ts';
+import type { PlanDay, PlanEvent, TimedPlanEvent } from '../plan/index.ts';
 import type { Pace } from '../schemas/index.ts';
 import type { LocalDate } from '../time/index.ts';
 
@@ -18,7 +18,9 @@ interface IssueBase {
 
 export interface NoLodgingIssue extends IssueBase {
   kind: 'no_lodging';
-  /** The stay of the night before. */
+  /** The consecutive days whose nights have no stay. `dayId` is the first. */
+  nights: PlanDay[];
+  /** The stay of the night before, if it is at the same destination. */
   previousStay: PlanEvent | null;
 }
 
@@ -28,6 +30,7 @@ export interface OverloadedDayIssue extends IssueBase {
   pace: Pace;
 }
 
+/** On a day with very many overlaps, one issue holds all their `eventIds` and the first pair. */
 export interface OverlapIssue extends IssueBase {
   kind: 'overlap';
   firstEvent: TimedPlanEvent;
@@ -40,6 +43,8 @@ export interface TravelGapIssue extends IssueBase {
   secondEvent: TimedPlanEvent;
   gapMinutes: number;
   travelMinutes: number;
+  /** The least time at the airport, if `secondEvent` is a flight that needs it. */
+  boardingMinutes: number;
 }
 
 export interface ClosedPlaceIssue extends IssueBase {
@@ -54,7 +59,17 @@ export interface DanglingFlightIssue extends IssueBase {
   event: PlanEvent;
 }
 
+export interface BookingMismatchIssue extends IssueBase {
+  kind: 'booking_mismatch';
+  event: PlanEvent;
+  /** Whether `plannedDate` is the event's date, its check-out date or the trip's last date. */
+  reason: 'other_date' | 'other_check_out' | 'ends_after_trip';
+  bookedDate: LocalDate;
+  plannedDate: LocalDate;
+}
+
 export type TripIssue =
+  | BookingMismatchIssue
   | NoLodgingIssue
   | OverloadedDayIssue
   | OverlapIssue

@@ -63,6 +63,24 @@ describe('describeIssue', () => {
       { detail: 'You have 11 h 30 min planned, 1 h 30 min too much.' },
     ],
     [
+      'a short connection',
+      [
+        { type: 'flight', title: 'EK 2', startTime: '10:00' },
+        { type: 'flight', title: 'EK 354', startTime: '11:05' },
+      ],
+      { message: 'Not enough time to catch EK 354 after EK 2' },
+    ],
+    [
+      'a booking for another date',
+      [{ title: 'Fado', booking: { bookedDate: '2027-05-27' } }],
+      { message: 'Fado is booked for 27 May', detail: 'Your plan has it on 3 Jun.' },
+    ],
+    [
+      'a crowded day',
+      Array(30).fill({ startTime: '10:00' }),
+      { message: '30 events overlap on Thursday' },
+    ],
+    [
       'a dangling flight',
       [{ type: 'flight', title: 'TP 1350' }],
       { message: 'Nothing planned after TP 1350' },
@@ -83,5 +101,11 @@ describe('describeIssue', () => {
     };
 
     expect(describeIssue(issue, formatters).message).toBe('The Tile Museum closes at 18h00');
+  });
+
+  it('names a run of nights by its dates', () => {
+    const [issue] = checkTrip(buildTrip({ dayCount: 14 }));
+
+    expect(describeIssue(issue).message).toBe('Nowhere to stay for 13 nights, 3 Jun to 16 Jun');
   });
 });

@@ -1,6 +1,8 @@
 import { getEventEnd, getNightCount, isTimedEvent } from '../plan/index.ts';
+import { addDaysToDate } from '../time/index.ts';
 import { DEFAULT_TEXT_FORMATTERS, type TextFormatters } from './text-formatters.ts';
 import type {
+  BookingMismatchIssue,
   ClosedPlaceIssue,
   DanglingFlightIssue,
   NoLodgingIssue,
@@ -19,20 +21,48 @@ export interface IssueText {
   shortMessage: string;
 }
 
-function describeNoLodging(
-  { date, previousStay }: NoLodgingIssue,
-  { formatWeekday }: TextFormatters,
+const BOOKING_MISMATCH_WORDING = {
+  other_date: { preposition: 'for', plannedText: 'Your plan has it on' },
+  other_check_out: { preposition: 'until', plannedText: 'Your plan has you check out on' },
+  ends_after_trip: { preposition: 'until', plannedText: 'Your trip ends on' },
+};
+
+function describeNights(
+  { nights, date }: NoLodgingIssue,
+  { formatDate, formatWeekday }: TextFormatters,
+): string {
+  return nights.length === 1
+    ? `on ${formatWeekday(date)} night`
+    : `for ${nights.length} nights, ${formatDate(date)} to ${formatDate(addDaysToDate(date, nights.length))}`;
+}
+
+function suggestStay({ nights, previousStay }: NoLodgingIssue): string {
+  if (!previousStay) {
+    return `Add a stay for ${nights.length === 1 ? 'that night' : 'those nights'}.`;
+  }
+  const oneNight = getNightCount(previousStay) === 1 ? 'a second night' : 'another night';
+  const extension = nights.length === 1 ? oneNight : `${nights.length} more nights`;
+  return `Add a stay, or ${extension} at ${previousStay.title}.`;
+}
+
+function describeNoLodging(issue: NoLodgingIssue, formatters: TextFormatters): IssueText {
+  const { destination } = issue.nights[0];
+  const location = destination ? ` in ${destination.name}` : '';
+  const message = `Nowhere to stay${location} ${describeNights(issue, formatters)}`;
+  return { message, detail: null, suggestion: suggestStay(issue), shortMessage: message };
+}
+
+function describeBookingMismatch(
+  issue: BookingMismatchIssue,
+  { formatDate }: TextFormatters,
 ): IssueText {
-  const message = `Nowhere to stay on ${formatWeekday(date)} night`;
-  const extension =
-    previousStay && getNightCount(previousStay) === 1 ? 'a second night' : 'another night';
+  const { preposition, plannedText } = BOOKING_MISMATCH_WORDING[issue.reason];
+  const bookedText = `${preposition} ${formatDate(issue.bookedDate)}`;
   return {
-    message,
-    detail: null,
-    suggestion: previousStay
-      ? `Add a stay, or ${extension} at ${previousStay.title}.`
-      : 'Add a stay for that night.',
-    shortMessage: message,
+    message: `${issue.event.title} is booked ${bookedText}`,
+    detail: `${plannedText} ${formatDate(issue.plannedDate)}.`,
+    suggestion: 'Change the booking with the provider, then update it here.',
+    shortMessage: `Booked ${bookedText}`,
   };
 }
 
@@ -50,9 +80,14 @@ function describeOverloadedDay(
 }
 
 function describeOverlap(
-  { firstEvent, secondEvent, excessMinutes }: OverlapIssue,
-  { formatDuration }: TextFormatters,
+  { firstEvent, secondEvent, excessMinutes, eventIds, date }: OverlapIssue,
+  { formatDuration, formatWeekday }: TextFormatters,
 ): IssueText {
+  if (eventIds.length > 2) {
+    const summary = `${eventIds.length} events overlap on ${formatWeekday(date)}`;
+    const suggestion = 'Give them times of their own, or move some to other days.';
+    return { message: summary, detail: null, suggestion, shortMessage: summary };
+  }
   const amount = excessMinutes > 0 ? ` by ${formatDuration(excessMinutes)}` : '';
   const message = `${firstEvent.title} overlaps ${secondEvent.title}${amount}`;
   return {
@@ -68,7 +103,16 @@ function describeOverlap(
 
 function describeTravelGap(issue: TravelGapIssue, { formatDuration }: TextFormatters): IssueText {
   const gap = formatDuration(issue.gapMinutes);
-  const travel = formatDuration(issue.travelMinutes);
+  const travel = formatDuration(issue.travelMinutes + issue.boardingMinutes);
+  if (issue.boardingMinutes > 0) {
+    return {
+      message: `Not enough time to catch ${issue.secondEvent.title} after ${issue.firstEvent.title}`,
+      detail: `You have ${gap} and need at least ${travel} to reach the gate.`,
+      suggestion:
+        issue.firstEvent.type === 'flight' ? 'Look for a longer connection.' : 'Set off earlier.',
+      shortMessage: `${issue.gapMinutes === 0 ? 'No time' : `Only ${gap}`} to catch the flight`,
+    };
+  }
   return {
     message: `Not enough time to get from ${issue.firstEvent.title} to ${issue.secondEvent.title}`,
     detail: `You have ${gap} and it takes about ${travel}.`,
@@ -123,6 +167,8 @@ export function describeIssue(
   formatters: TextFormatters = DEFAULT_TEXT_FORMATTERS,
 ): IssueText {
   switch (issue.kind) {
+    case 'booking_mismatch':
+      return describeBookingMismatch(issue, formatters);
     case 'no_lodging':
       return describeNoLodging(issue, formatters);
     case 'overloaded_day':

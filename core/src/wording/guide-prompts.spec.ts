@@ -24,8 +24,11 @@ describe('listSuggestedPrompts', () => {
 
 describe('findPromptIssue', () => {
   it('tells apart the issues of two days with the same weekday', () => {
-    const plan = buildTrip({ dayCount: 10 });
-    const issue = checkTrip(plan)[7];
+    const plan = buildTrip({
+      dayCount: 9,
+      events: [{ type: 'lodging', dayIndex: 1, nightCount: 6 }],
+    });
+    const issue = checkTrip(plan)[1];
 
     expect(findPromptIssue(plan, buildIssuePrompt(plan, issue))).toBe(issue);
   });

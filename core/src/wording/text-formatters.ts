@@ -6,6 +6,8 @@ export interface TextFormatters {
   formatTime: (time: LocalTime) => string;
   /** Returns the full name of the date's weekday. */
   formatWeekday: (date: LocalDate) => string;
+  /** Returns the day and the month. */
+  formatDate: (date: LocalDate) => string;
   formatDuration: (minutes: number) => string;
 }
 
@@ -19,9 +21,12 @@ const WEEKDAY_NAMES: Record<Weekday, string> = {
   sun: 'Sunday',
 };
 
+const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+
 /** English with a 24-hour clock. */
 export const DEFAULT_TEXT_FORMATTERS: TextFormatters = {
   formatTime: (time) => time,
   formatWeekday: (date) => WEEKDAY_NAMES[getWeekday(date)],
+  formatDate: (date) => `${Number(date.slice(8))} ${MONTH_NAMES[Number(date.slice(5, 7)) - 1]}`,
   formatDuration,
 };

@@ -28,6 +28,9 @@ interface ChangeParameters {
   dates_changed: unknown;
   day_note_changed: { dayNumber: number; isRemoved: boolean };
   day_optimized: { dayNumber: number };
+  leg_changed: { name: string };
+  issue_dismissed: unknown;
+  issue_restored: unknown;
   cards_applied: { count: number };
   booking_updated: { name: string };
   comment_added: { name: string };
@@ -70,6 +73,9 @@ const CHANGE_WORDING: Wording<ChangeParameters> = {
   day_note_changed: ({ dayNumber, isRemoved }) =>
     `${isRemoved ? 'Removed' : 'Saved'} the note for Day ${dayNumber}`,
   day_optimized: ({ dayNumber }) => `Optimised Day ${dayNumber}`,
+  leg_changed: ({ name }) => `Changed the travel to ${name}`,
+  issue_dismissed: 'Dismissed an issue',
+  issue_restored: 'Brought back an issue',
   cards_applied: ({ count }) => `Applied ${formatCount(count, 'change')}`,
   booking_updated: ({ name }) => `Updated the booking for ${name}`,
   comment_added: ({ name }) => `Commented on ${name}`,

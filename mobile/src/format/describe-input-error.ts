@@ -54,6 +54,10 @@ const INPUT_ERROR_WORDING: Wording<InputErrorParameters> = {
   too_many_days: ({ maxDayCount }) => `A trip can last up to ${maxDayCount} days.`,
   event_is_booked: ({ title }) =>
     `${title} is booked, so it keeps its time. Open it to change the time.`,
+  leg_too_long: 'Add travel of over 24 hours as a transport event',
+  event_is_timetabled: ({ title }) => `${title} leaves at a set time. Open it to change the time.`,
+  journey_collision: ({ title, journeyTitle }) =>
+    `There's no room for ${title} before ${journeyTitle} leaves.`,
   booked_event_collision: ({ title, bookedTitle }) =>
     `There's no room for ${title} before ${bookedTitle}, which is booked.`,
   event_outside_trip: ({ title }) => `${title} keeps its date, which would be outside the trip.`,

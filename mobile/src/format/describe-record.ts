@@ -23,6 +23,7 @@ const RECORD_WORDING: Record<Entity, DescribeLabel> = {
   day: ({ name }) => (name ? `Day ${name}` : 'a day'),
   event: quoteNameOr('an event'),
   place: quoteNameOr('a place'),
+  issueDismissal: () => 'a dismissed Trip check issue',
   packingItem: quoteNameOr('a packing item'),
   expense: quoteNameOr('an expense'),
   photo: quoteNameOr('a photo'),

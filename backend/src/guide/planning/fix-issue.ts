@@ -1,12 +1,10 @@
 import {
   AIRPORT_BUFFER_MINUTES,
-  checkTrip,
   convertEventToStop,
   convertToWallClock,
   describeIssue,
   findIssueFix,
   getNightCount,
-  getPlanDay,
   isTimedEvent,
   isVisit,
   listPlanEvents,
@@ -25,15 +23,8 @@ import { findSlot } from './find-slot.ts';
 import { rankDays } from './rank-days.ts';
 import type { TripGazetteer } from './trip-gazetteer.ts';
 
-function countUncoveredNights(plan: TripPlan, issue: NoLodgingIssue): number {
-  const issues = checkTrip(plan).filter(({ kind }) => kind === 'no_lodging');
-  return plan.days
-    .slice(getPlanDay(plan, issue.dayId).index)
-    .findIndex((day) => !issues.some(({ dayId }) => dayId === day.id));
-}
-
-function buildStayInput(plan: TripPlan, issue: NoLodgingIssue): ProposalInput {
-  const nightCount = countUncoveredNights(plan, issue);
+function buildStayInput(issue: NoLodgingIssue): ProposalInput {
+  const nightCount = issue.nights.length;
   if (issue.previousStay) {
     return {
       action: 'update',
@@ -111,12 +102,12 @@ export async function listFixProposals(
 ): Promise<ProposalInput[]> {
   const { plan, state } = gazetteer;
   if (issue.kind === 'no_lodging') {
-    return [buildStayInput(plan, issue)];
+    return [buildStayInput(issue)];
   }
   if (issue.kind === 'dangling_flight') {
     return listTransferProposals(plan, issue);
   }
-  const fix = findIssueFix(state, issue);
+  const fix = findIssueFix(state, issue, Date.now());
   if (fix) {
     const reason = `Fixes this: ${describeIssue(issue).message}.`;
     return fix.moves.map(({ event, after }, index) =>

@@ -5,6 +5,7 @@ import { day } from './day.ts';
 import type { EntityDeclaration, ParentDeclaration } from './declare-entity.ts';
 import { event } from './event.ts';
 import { expense } from './expense.ts';
+import { issueDismissal } from './issue-dismissal.ts';
 import { lostValue } from './lost-value.ts';
 import { packingItem } from './packing-item.ts';
 import { photo } from './photo.ts';
@@ -19,6 +20,7 @@ const WRITABLE_DECLARATIONS = {
   day,
   event,
   booking,
+  issueDismissal,
   packingItem,
   expense,
   photo,

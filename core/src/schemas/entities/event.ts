@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { MAX_TRIP_DAYS } from '../../limits.ts';
 import { MINUTES_PER_DAY } from '../../time/index.ts';
+import { legOverrideSchema } from '../leg-override.ts';
 import {
   createRequiredTextSchema,
   idSchema,
@@ -31,6 +32,8 @@ export const eventFieldsSchema = z.object({
   endTimezone: optionalTimezoneSchema,
   /** Nights that a lodging event covers; null means one. */
   nightCount: z.int().min(1).max(MAX_NIGHT_COUNT).nullable().default(null),
+  /** One per origin, since a stay is reached from another place on each of its days. */
+  legOverrides: z.array(legOverrideSchema).max(MAX_TRIP_DAYS).default([]),
   note: noteSchema,
   /** Null means the device's default offset. */
   reminderOffsetMin: z.int().min(0).max(MAX_REMINDER_OFFSET_MINUTES).nullable().default(null),
@@ -39,7 +42,7 @@ export const eventFieldsSchema = z.object({
 
 export const event = declareEntity({
   fields: eventFieldsSchema,
-  enumFallbacks: { type: 'other' },
+  enumFallbacks: { type: 'other', legOverrides: [] },
   // A position is never half of one edit and half of another.
   mergeUnits: [['dayId', 'startTime', 'sortOrder']],
   getName: ({ title }) => title,

@@ -1,4 +1,4 @@
-import { findTrip, type Conflict, type TripState } from '@daybyday/core';
+import { findTrip, type Conflict, type LegOverride, type TripState } from '@daybyday/core';
 import { dequal } from 'dequal';
 import { capitalizeText, formatTimezone, type Formatters } from '../../format';
 
@@ -66,6 +66,13 @@ const FIELDS: Record<string, [label: string, formatValue: FormatValue]> = {
   reminderOffsetMin: [
     'Reminder',
     (minutes: number, { formatters }) => `${formatters.formatDuration(minutes)} before`,
+  ],
+  legOverrides: [
+    'Travel there',
+    (overrides: LegOverride[], { formatters }) =>
+      overrides
+        .map(({ mode, minutes }) => (minutes === null ? mode : formatters.formatDuration(minutes)))
+        .join(', '),
   ],
   provider: ['Booked with', formatText],
   confirmationCode: ['Confirmation code', String],

@@ -10,6 +10,7 @@ import { SPACING } from '../../theme';
 import { DaySection } from './DaySection';
 import { DaySheets, type DaySheetState } from './DaySheets';
 import { EmptyPlanCard } from './EmptyPlanCard';
+import { LegSheet, type EventLeg } from './LegSheet';
 import type { DayListRef } from './useDayScroll';
 
 export interface DayListProps {
@@ -31,6 +32,7 @@ export const DayList = memo(function DayList(props: DayListProps): ReactElement 
   const timelines = useMemo(() => buildDayTimelines(plan), [plan]);
   const averageHighs = useAverageHighTemperatures(plan);
   const [sheetState, setSheetState] = useState<DaySheetState | null>(null);
+  const [editedLeg, setEditedLeg] = useState<EventLeg | null>(null);
   const [listHeight, setListHeight] = useState(0);
   const canEdit = useCanEdit(plan.id);
   const lastIndex = timelines.length - 1;
@@ -69,6 +71,7 @@ export const DayList = memo(function DayList(props: DayListProps): ReactElement 
               averageHighC={averageHighs[index]}
               listRef={listRef}
               onOpenSheet={setSheetState}
+              onEditLeg={setEditedLeg}
             />
             {index === lastIndex && canEdit && !isPlanEmpty && (
               <Text variant="caption" align="center" style={styles.hint}>
@@ -86,6 +89,7 @@ export const DayList = memo(function DayList(props: DayListProps): ReactElement 
         onRefresh={() => runAction(() => sync.syncTrip(plan.id))}
       />
       {sheetState && <DaySheets tripId={plan.id} state={sheetState} onChange={setSheetState} />}
+      {editedLeg && <LegSheet {...editedLeg} onClose={() => setEditedLeg(null)} />}
     </Stack>
   );
 });

@@ -10,6 +10,7 @@ import { useCanEdit } from '../../hooks/trip-list-hooks';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme';
 import { DayNote } from './DayNote';
 import type { DaySheetState } from './DaySheets';
+import type { EventLeg } from './LegSheet';
 import { SortableEntries } from './SortableEntries';
 import { TimelineRow } from './TimelineRow';
 import { TravelLine } from './TravelLine';
@@ -23,6 +24,7 @@ export interface DaySectionProps {
   averageHighC: number | undefined;
   listRef: DayListRef;
   onOpenSheet: (state: DaySheetState) => void;
+  onEditLeg: (eventLeg: EventLeg) => void;
 }
 
 interface DayFooterProps extends Pick<DaySectionProps, 'tripId' | 'onOpenSheet'> {
@@ -52,12 +54,13 @@ function DayFooter({ day, tripId, onOpenSheet }: DayFooterProps): ReactElement {
 }
 
 export const DaySection = memo(function DaySection(props: DaySectionProps): ReactElement {
-  const { timeline, tripId, tripTimezone, averageHighC, listRef, onOpenSheet } = props;
-  const { day, entries, plannedMinutes } = timeline;
+  const { timeline, tripId, tripTimezone, averageHighC, listRef, onOpenSheet, onEditLeg } = props;
+  const { day, entries, plannedMinutes, drivingMinutes } = timeline;
   const { formatDayTitle, formatDuration, formatTemperature } = useFormatters();
   const canEdit = useCanEdit(tripId);
   const detail = joinDetails(
     plannedMinutes > 0 && formatDuration(plannedMinutes),
+    drivingMinutes > 0 && `${formatDuration(drivingMinutes)} driving`,
     averageHighC !== undefined && `usually ${formatTemperature(averageHighC)}`,
   );
   return (
@@ -80,13 +83,16 @@ export const DaySection = memo(function DaySection(props: DaySectionProps): Reac
               tripId={tripId}
               tripTimezone={tripTimezone}
               listRef={listRef}
+              onEditLeg={onEditLeg}
             />
             <DayFooter day={day} tripId={tripId} onOpenSheet={onOpenSheet} />
           </>
         ) : (
-          entries.map((entry) => (
+          entries.map((entry, index) => (
             <Stack key={entry.event.id}>
-              {entry.travel && <TravelLine travel={entry.travel} />}
+              {entry.travel && (
+                <TravelLine travel={entry.travel} previousEntry={entries[index - 1]} />
+              )}
               <TimelineRow entry={entry} tripId={tripId} tripTimezone={tripTimezone} />
             </Stack>
           ))

@@ -45,7 +45,7 @@ describe('HeaderActions', () => {
 
     await deleteStay();
 
-    expect(await screen.findByLabelText('Check, 2 issues')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Check, 1 issue')).toBeOnTheScreen();
   });
 
   it('undoes the latest change from More', async () => {

@@ -6,6 +6,7 @@ import { usePlatform } from '../../platform/PlatformContext';
 import { useFormatters } from '../../format';
 import { useCommitChangeSet } from '../../hooks/edit-hooks';
 import { useTripState } from '../../hooks/open-trip-hooks';
+import { useNow } from '../../hooks/useNow';
 
 export interface OptimizeDaySheetProps {
   tripId: string;
@@ -39,9 +40,10 @@ export function OptimizeDaySheet({ tripId, day, onClose }: OptimizeDaySheetProps
   const state = useTripState(tripId);
   const commitChangeSet = useCommitChangeSet(tripId);
   const runAction = useRunAction();
+  const now = useNow();
   const optimization = useMemo(
-    () => (state.day.get(day.id)?.isDeleted === false ? optimizeDay(state, day.id) : null),
-    [state, day.id],
+    () => (state.day.get(day.id)?.isDeleted === false ? optimizeDay(state, day.id, now) : null),
+    [state, day.id, now],
   );
 
   async function applyOptimization({ ops }: DayOptimization): Promise<void> {

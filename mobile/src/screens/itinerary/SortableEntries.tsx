@@ -5,6 +5,7 @@ import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables
 import { usePlatform } from '../../platform/PlatformContext';
 import { ANIMATION_DURATION_MS, RADII, SPACING, useTheme } from '../../theme';
 import { DRAG_ACTIVATION_DELAY_MS, EditableRow } from './EditableRow';
+import type { EventLeg } from './LegSheet';
 import { TimelineRow } from './TimelineRow';
 import { TravelLine } from './TravelLine';
 import type { DayListRef } from './useDayScroll';
@@ -15,6 +16,7 @@ export interface SortableEntriesProps {
   tripId: string;
   tripTimezone: string;
   listRef: DayListRef;
+  onEditLeg: (eventLeg: EventLeg) => void;
 }
 
 interface PendingDrop {
@@ -33,7 +35,7 @@ function listOwnEventIds(entries: readonly TimelineEntry[]): string[] {
 export const SortableEntries = memo(function SortableEntries(
   props: SortableEntriesProps,
 ): ReactElement {
-  const { entries, tripId, tripTimezone, listRef } = props;
+  const { entries, tripId, tripTimezone, listRef, onEditLeg } = props;
   const { colors } = useTheme();
   const { haptics } = usePlatform();
   const { moveEvent } = useEventActions(tripId);
@@ -66,10 +68,18 @@ export const SortableEntries = memo(function SortableEntries(
   }
 
   function renderEntry({ item: entry }: { item: TimelineEntry }): ReactElement {
+    const { event, travel: leg } = entry;
     const rowProps = { entry, tripId, tripTimezone };
     return (
       <View>
-        {entry.travel && <TravelLine travel={entry.travel} isHidden={isDragging} />}
+        {leg && (
+          <TravelLine
+            travel={leg}
+            previousEntry={entries[entries.indexOf(entry) - 1]}
+            isHidden={isDragging || pendingDrop !== null}
+            onPress={() => onEditLeg({ event, leg })}
+          />
+        )}
         {entry.kind === 'event' ? (
           <Sortable.Handle style={[styles.handle, { backgroundColor: colors.surface }]}>
             <EditableRow

@@ -1,15 +1,19 @@
-import type { TravelEstimate, LegMode } from '@daybyday/core';
+import { getFinalPlace, type Leg, type LegMode, type TimelineEntry } from '@daybyday/core';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Icon, Row, Text } from '../../components';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text, Touchable } from '../../components';
 import { TRAVEL_MODE_ICONS, useTimeColumnWidth } from '../../components/event';
 import { joinDetails, useFormatters } from '../../format';
 import { SPACING } from '../../theme';
 
 export interface TravelLineProps {
-  travel: TravelEstimate;
+  travel: Leg;
+  /** The row above. The line names its origin unless that row shows it. */
+  previousEntry: TimelineEntry | undefined;
   /** Hides the line and keeps its space. */
   isHidden?: boolean;
+  onPress?: () => void;
 }
 
 const MODE_LABELS: Record<LegMode, string> = {
@@ -18,28 +22,63 @@ const MODE_LABELS: Record<LegMode, string> = {
   drive: 'by car',
 };
 
-export function TravelLine({ travel, isHidden }: TravelLineProps): ReactElement {
+export function TravelLine({
+  travel,
+  previousEntry,
+  isHidden,
+  onPress,
+}: TravelLineProps): ReactElement {
   const { formatDistance, formatDuration } = useFormatters();
   const duration = formatDuration(travel.minutes);
-  const distance = formatDistance(travel.distanceM);
+  const isOriginAbove = previousEntry && getFinalPlace(previousEntry.event) === travel.origin;
+  const route =
+    formatDistance(travel.distanceM) + (isOriginAbove ? '' : ` from ${travel.origin.name}`);
+  const label = `About ${duration} ${MODE_LABELS[travel.mode]}, ${route}`;
   const timeWidth = useTimeColumnWidth();
   const marginLeft = timeWidth === null ? 0 : timeWidth + SPACING.md;
-  return (
-    <Row
-      accessible
-      aria-label={`About ${duration} ${MODE_LABELS[travel.mode]}, ${distance}`}
-      style={[styles.line, { marginLeft }, isHidden && styles.hidden]}
-    >
-      <Icon icon={TRAVEL_MODE_ICONS[travel.mode]} color="textSecondary" size={16} />
-      <Text variant="meta" style={styles.text}>
-        {joinDetails(duration, distance)}
+  const style = [styles.line, { marginLeft }, isHidden && styles.hidden];
+  const content = (
+    <>
+      <Icon
+        icon={TRAVEL_MODE_ICONS[travel.mode]}
+        color={travel.override ? 'accent' : 'textSecondary'}
+        size={16}
+      />
+      <Text variant="meta" numberOfLines={1} style={styles.text}>
+        {joinDetails(duration, route)}
       </Text>
-    </Row>
+    </>
+  );
+  if (!onPress) {
+    return (
+      <View accessible aria-label={label} style={style}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      aria-label={label}
+      accessibilityHint="Changes how you travel, or how long it takes"
+      style={[style, styles.button]}
+      onPress={onPress}
+    >
+      {content}
+      <Icon icon={ChevronDown} color="textSecondary" size={16} />
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { paddingLeft: SPACING.md, paddingVertical: 2 },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    paddingLeft: SPACING.md,
+    paddingVertical: 2,
+  },
+  // The touch target reaches into the padding of the rows around it, which keeps the line low.
+  button: { marginVertical: -SPACING.sm, zIndex: 1 },
   hidden: { opacity: 0 },
   text: { flexShrink: 1 },
 });

@@ -38,7 +38,9 @@ describe('during a trip', () => {
 
     expect(screen.getByText('Thu 3 Jun · Day 1 of 3')).toBeOnTheScreen();
     expect(getCard('Casa').getByText('Next · leave by 14:52')).toBeOnTheScreen();
-    expect(getCard('Casa').getByText('Check in from 15:00 · 8 min walk')).toBeOnTheScreen();
+    expect(
+      getCard('Casa').getByText('Check in from 15:00 · 8 min walk from Castle'),
+    ).toBeOnTheScreen();
   });
 
   it.each([

@@ -6,11 +6,12 @@ import {
   isTimedEvent,
   isVisit,
   type Instant,
+  type LegMode,
   type LocalDate,
   type NextStop,
   type Place,
   type TimelineEntry,
-  type LegMode,
+  type WallClock,
 } from '@daybyday/core';
 import { joinDetails, type Formatters } from '../../format';
 import { describeStart } from '../../format/describe-start';
@@ -69,6 +70,18 @@ function describeDay(date: LocalDate, today: LocalDate, formatters: Formatters):
   return dayOffset === 1 ? 'Tomorrow' : formatters.formatDayAndDate(date);
 }
 
+/** Names the weekday if it is not that of `eventDate`. */
+function describeDeadline(
+  deadline: WallClock,
+  eventDate: LocalDate,
+  formatters: Formatters,
+): string {
+  const time = formatters.formatTime(deadline.time);
+  return deadline.date === eventDate
+    ? time
+    : `${time} on ${formatters.formatWeekday(deadline.date)}`;
+}
+
 function describeLeaveBy(
   { leaveBy, date }: NextStop,
   now: Instant,
@@ -80,8 +93,7 @@ function describeLeaveBy(
   if (leaveBy.instant <= now) {
     return 'leave now';
   }
-  const text = `leave by ${formatters.formatTime(leaveBy.time)}`;
-  return leaveBy.date === date ? text : `${text} on ${formatters.formatWeekday(leaveBy.date)}`;
+  return `leave by ${describeDeadline(leaveBy, date, formatters)}`;
 }
 
 export function describeNextStop(
@@ -89,7 +101,7 @@ export function describeNextStop(
   { today, now }: { today: LocalDate; now: Instant },
   formatters: Formatters,
 ): StopDescription {
-  const { entry, date, travel, leaveBy } = stop;
+  const { entry, date, travel } = stop;
   const { formatDuration } = formatters;
   return {
     entry,
@@ -99,8 +111,9 @@ export function describeNextStop(
     ),
     timing: joinDetails(
       describeTime(entry, formatters),
-      travel && `${formatDuration(travel.minutes)} ${TRAVEL_NOUNS[travel.mode]}`,
-      leaveBy?.leadMinutes ? `be there ${formatDuration(leaveBy.leadMinutes)} early` : null,
+      stop.checkInBy && `check in by ${describeDeadline(stop.checkInBy, date, formatters)}`,
+      travel &&
+        `${formatDuration(travel.minutes)} ${TRAVEL_NOUNS[travel.mode]} from ${travel.origin.name}`,
     ),
     destination: entry.event.place,
   };

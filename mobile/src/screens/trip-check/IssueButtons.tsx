@@ -1,4 +1,5 @@
 import {
+  buildDismissIssueOps,
   buildIssuePrompt,
   describeFix,
   type IssueFix,
@@ -6,13 +7,15 @@ import {
   type TripIssue,
   type TripPlan,
 } from '@daybyday/core';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, useBusyAction, type ButtonProps } from '../../components';
+import { Button, IconButton, useBusyAction, type ButtonProps } from '../../components';
 import { usePlatform } from '../../platform/PlatformContext';
 import { useFormatters } from '../../format';
 import { useCommitChangeSet } from '../../hooks/edit-hooks';
+import { SPACING } from '../../theme';
 import { getManualFix } from './manual-fix';
 
 interface IssueProps {
@@ -55,7 +58,7 @@ export function ManualFixButton({ plan, issue }: IssueProps): ReactElement {
     if (routeName === 'Itinerary') {
       navigation.dispatch(StackActions.popTo(routeName, params));
     } else {
-      navigation.navigate(routeName, params);
+      navigation.dispatch(CommonActions.navigate(routeName, params));
     }
   }
 
@@ -83,6 +86,31 @@ export function AskGuideButton({ plan, issue }: IssueProps): ReactElement {
   return <CardButton label="Ask guide to fix" variant="outline" onPress={askGuide} />;
 }
 
+export function DismissButton({ plan, issue }: IssueProps): ReactElement {
+  const commitChangeSet = useCommitChangeSet(plan.id);
+  const { runAction, isBusy } = useBusyAction();
+
+  async function dismissIssue(): Promise<void> {
+    await commitChangeSet({
+      description: { code: 'issue_dismissed' },
+      buildOps: (state) => buildDismissIssueOps(state, issue),
+    });
+  }
+
+  return (
+    <IconButton
+      icon={X}
+      label="Dismiss issue"
+      accessibilityHint="Hides it for everyone on the trip, unless it gets worse"
+      variant="plain"
+      style={styles.dismissButton}
+      isDisabled={isBusy}
+      onPress={() => runAction(dismissIssue)}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
+  dismissButton: { marginTop: -SPACING.sm, marginRight: -SPACING.sm },
   button: { flexGrow: 1, minWidth: '44%' },
 });

@@ -13,8 +13,15 @@ import { Card, IconTile, Row, Stack, Text } from '../../components';
 import { MoveList } from '../../components/event';
 import { capitalizeText, joinDetails, useFormatters } from '../../format';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
+import { useNow } from '../../hooks/useNow';
 import { ISSUE_ICONS, SEVERITY_STYLES } from './issue-styles';
-import { AskGuideButton, ExtendStayButton, FixButton, ManualFixButton } from './IssueButtons';
+import {
+  AskGuideButton,
+  DismissButton,
+  ExtendStayButton,
+  FixButton,
+  ManualFixButton,
+} from './IssueButtons';
 
 export interface IssueCardProps {
   issue: TripIssue;
@@ -27,20 +34,26 @@ export interface IssueCardProps {
 export function IssueCard({ issue, plan, state }: IssueCardProps): ReactElement {
   const formatters = useFormatters();
   const canEdit = useCanEdit(plan.id);
-  const fix = useMemo(() => findIssueFix(state, issue), [state, issue]);
+  const now = useNow();
+  const fix = useMemo(() => findIssueFix(state, issue, now), [state, issue, now]);
   const { noun, tone } = SEVERITY_STYLES[issue.severity];
   const issueText = describeIssue(issue, formatters);
   const { suggestion } = fix ? describeFix(fix, formatters) : issueText;
   const dayLabel = `Day ${getPlanDay(plan, issue.dayId).index + 1}`;
   return (
     <Card gap="md">
-      <Row accessible gap="md" align="flex-start">
-        <IconTile icon={ISSUE_ICONS[issue.kind]} tone={tone} />
-        <Stack isFlexible style={styles.text}>
-          <Text variant="meta">{joinDetails(capitalizeText(noun), dayLabel)}</Text>
-          <Text variant="bodyStrong">{issueText.message}</Text>
-          <Text variant="caption">{[issueText.detail, suggestion].filter(Boolean).join(' ')}</Text>
-        </Stack>
+      <Row gap={undefined} align="flex-start">
+        <Row accessible isFlexible gap="md" align="flex-start">
+          <IconTile icon={ISSUE_ICONS[issue.kind]} tone={tone} />
+          <Stack isFlexible style={styles.text}>
+            <Text variant="meta">{joinDetails(capitalizeText(noun), dayLabel)}</Text>
+            <Text variant="bodyStrong">{issueText.message}</Text>
+            <Text variant="caption">
+              {[issueText.detail, suggestion].filter(Boolean).join(' ')}
+            </Text>
+          </Stack>
+        </Row>
+        {canEdit && <DismissButton plan={plan} issue={issue} />}
       </Row>
       {fix && fix.moves.length > 1 && <MoveList moves={fix.moves} />}
       {canEdit && (
@@ -53,7 +66,7 @@ export function IssueCard({ issue, plan, state }: IssueCardProps): ReactElement 
           {issue.kind === 'no_lodging' && issue.previousStay && (
             <ExtendStayButton stay={issue.previousStay} />
           )}
-          <AskGuideButton plan={plan} issue={issue} />
+          {issue.kind !== 'booking_mismatch' && <AskGuideButton plan={plan} issue={issue} />}
         </Row>
       )}
     </Card>

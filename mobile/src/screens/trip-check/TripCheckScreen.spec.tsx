@@ -20,7 +20,7 @@ describe('TripCheckScreen', () => {
   it('counts the issues by severity', async () => {
     await renderScreen('TripCheck', { trip: { events: OVERLAPPING_EVENTS } });
 
-    expect(screen.getByText('2 problems · 1 warning')).toBeOnTheScreen();
+    expect(screen.getByText('1 problem · 1 warning')).toBeOnTheScreen();
   });
 
   it("shows an issue's severity, day, message and fix", async () => {

@@ -1,4 +1,4 @@
-import { checkTrip, countBadgeIssues, type TripIssue } from '@daybyday/core';
+import { checkTrip, countBadgeIssues, listDismissedIssues, type TripIssue } from '@daybyday/core';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -7,6 +7,7 @@ import { formatCount, joinDetails } from '../../format';
 import { useTripPlan, useTripState } from '../../hooks/open-trip-hooks';
 import type { RouteProps } from '../../routes/routes';
 import { SPACING } from '../../theme';
+import { DismissedIssues } from './DismissedIssues';
 import { SEVERITY_STYLES } from './issue-styles';
 import { IssueCard } from './IssueCard';
 
@@ -30,7 +31,8 @@ export function TripCheckScreen({ route, navigation }: RouteProps<'TripCheck'>):
   const plan = useTripPlan(tripId);
   const state = useTripState(tripId);
   const issues = checkTrip(plan);
-  if (issues.length === 0) {
+  const dismissedIssues = listDismissedIssues(plan);
+  if (issues.length === 0 && dismissedIssues.length === 0) {
     return (
       <Screen title="Trip check" subtitle={plan.title}>
         <EmptyState {...ALL_CLEAR}>
@@ -43,15 +45,26 @@ export function TripCheckScreen({ route, navigation }: RouteProps<'TripCheck'>):
       </Screen>
     );
   }
+  const clearMessage =
+    dismissedIssues.length > 0
+      ? 'Nothing to fix, apart from what was dismissed.'
+      : ALL_CLEAR.message;
   const hasOnlyNotes = countBadgeIssues(issues) === 0;
   return (
-    <Screen title="Trip check" subtitle={summarizeIssues(issues)} body="fixed">
+    <Screen title="Trip check" subtitle={summarizeIssues(issues) || plan.title} body="fixed">
       <ScreenList
         data={issues}
         keyExtractor={(issue) => issue.id}
         renderItem={({ item }) => <IssueCard issue={item} plan={plan} state={state} />}
-        ListHeaderComponent={hasOnlyNotes ? <Banner tone="accent" {...ALL_CLEAR} /> : null}
+        ListHeaderComponent={
+          hasOnlyNotes ? <Banner tone="accent" {...ALL_CLEAR} message={clearMessage} /> : null
+        }
         ListHeaderComponentStyle={styles.header}
+        ListFooterComponent={
+          dismissedIssues.length > 0 ? (
+            <DismissedIssues tripId={tripId} issues={dismissedIssues} />
+          ) : null
+        }
         maintainVisibleContentPosition={{ disabled: true }}
       />
     </Screen>

@@ -1,5 +1,6 @@
 import type { IssueKind, IssueSeverity } from '@daybyday/core';
 import BedDouble from 'lucide-react-native/icons/bed-double';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Clock from 'lucide-react-native/icons/clock';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Gauge from 'lucide-react-native/icons/gauge';
@@ -16,6 +17,7 @@ export const SEVERITY_STYLES: Record<IssueSeverity, { noun: string; tone: Tone }
 
 export const ISSUE_ICONS: Record<IssueKind, IconComponent> = {
   no_lodging: BedDouble,
+  booking_mismatch: CalendarX,
   overloaded_day: Gauge,
   overlap: Layers,
   travel_gap: Footprints,

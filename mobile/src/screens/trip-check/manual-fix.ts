@@ -10,6 +10,7 @@ import type { RootParamList } from '../../routes/routes';
 /** The screen on which the user fixes an issue that has no one-tap fix. */
 export type ManualFix = { label: string } & (
   | { routeName: 'EventEditor'; params: RootParamList['EventEditor'] }
+  | { routeName: 'EventDetail'; params: RootParamList['EventDetail'] }
   | { routeName: 'Itinerary'; params: RootParamList['Itinerary'] }
 );
 
@@ -38,9 +39,19 @@ export function getManualFix(plan: TripPlan, issue: TripIssue): ManualFix {
   const { dayId } = issue;
   switch (issue.kind) {
     case 'no_lodging':
-      return createEditorFix('Add a stay', { tripId, dayId, prefill: { type: 'lodging' } });
+      return createEditorFix('Add a stay', {
+        tripId,
+        dayId,
+        prefill: { type: 'lodging', nightCount: issue.nights.length },
+      });
     case 'dangling_flight':
       return createTransferFix(plan, issue.event);
+    case 'booking_mismatch':
+      return {
+        label: 'Open the booking',
+        routeName: 'EventDetail',
+        params: { tripId, eventId: issue.event.id },
+      };
     case 'closed_place':
       return createEditorFix('Edit event', { tripId, eventId: issue.event.id });
     default:

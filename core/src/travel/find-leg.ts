@@ -1,0 +1,47 @@
+import type { LegOverride, Place, TravelMode } from '../schemas/index.ts';
+import { isWithinApproximateTown, type TravelLocation } from './distance.ts';
+import { estimateTravel, estimateTravelByMode, type TravelEstimate } from './estimate-travel.ts';
+
+/** The travel that reaches an event. */
+export interface Leg<L extends TravelLocation = Place> extends TravelEstimate {
+  origin: L;
+  destination: L;
+  override: LegOverride | null;
+}
+
+interface LegTarget<L extends TravelLocation> {
+  place: L | null;
+  legOverrides?: readonly LegOverride[];
+}
+
+/** Returns null if either end is unknown, or if no distance is known to separate them. */
+export function findLeg<L extends TravelLocation>(
+  origin: L | null,
+  { place: destination, legOverrides }: LegTarget<L>,
+  travelMode: TravelMode,
+): Leg<L> | null {
+  if (!origin || !destination || isWithinApproximateTown(origin, destination)) {
+    return null;
+  }
+  const override =
+    legOverrides?.find(
+      ({ originPlaceId, destinationPlaceId }) =>
+        originPlaceId === origin.id && destinationPlaceId === destination.id,
+    ) ?? null;
+  const { mode, minutes, distanceM } = override
+    ? estimateTravelByMode(origin, destination, override.mode)
+    : estimateTravel(origin, destination, travelMode);
+  return distanceM === 0
+    ? null
+    : { mode, minutes: override?.minutes ?? minutes, distanceM, origin, destination, override };
+}
+
+/** Returns the travel time rounded up to a minute, or 0 if the distance is unknown. */
+export function estimateTravelMinutes(
+  origin: TravelLocation | null,
+  destination: TravelLocation | null,
+  travelMode: TravelMode,
+  legOverrides?: readonly LegOverride[],
+): number {
+  return findLeg(origin, { place: destination, legOverrides }, travelMode)?.minutes ?? 0;
+}
