@@ -1,12 +1,15 @@
+import { pipeline } from 'node:stream/promises';
 import {
   userUpdateSchema,
   type AccountExport,
   type User,
   type UserUpdateRequest,
 } from '@daybyday/core';
-import { Body, Controller, Delete, Get, HttpCode, Patch } from '@nestjs/common';
-import { ApiOperation } from '@nestjs/swagger';
+import { Body, Controller, Delete, Get, HttpCode, Patch, Res } from '@nestjs/common';
+import { ApiOperation, ApiProduces } from '@nestjs/swagger';
+import type { Response } from 'express';
 import { UserId } from '../common/user-id.decorator.ts';
+import { AccountArchiveService } from './account-archive.service.ts';
 import { AccountDeletionService } from './account-deletion.service.ts';
 import { AccountExportService } from './account-export.service.ts';
 import { ProfileService } from './profile.service.ts';
@@ -14,6 +17,7 @@ import { ProfileService } from './profile.service.ts';
 @Controller('users/me')
 export class AccountController {
   constructor(
+    private readonly accountArchive: AccountArchiveService,
     private readonly accountDeletion: AccountDeletionService,
     private readonly accountExport: AccountExportService,
     private readonly profileService: ProfileService,
@@ -38,6 +42,20 @@ export class AccountController {
   @ApiOperation({ summary: "Export the user's data" })
   exportAccount(@UserId() userId: string): Promise<AccountExport> {
     return this.accountExport.exportAccount(userId);
+  }
+
+  @Get('archive')
+  @ApiProduces('application/zip')
+  @ApiOperation({ summary: "Export the user's data, photos and files as a ZIP" })
+  async downloadArchive(@UserId() userId: string, @Res() response: Response): Promise<void> {
+    const { stream, byteCount } = await this.accountArchive.createArchive(userId);
+    response.attachment('day-by-day-trip.zip').setHeader('Content-Length', byteCount);
+    await pipeline(stream, response).catch((error: NodeJS.ErrnoException) => {
+      const isCancelledByClient = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+      if (!isCancelledByClient) {
+        throw error;
+      }
+    });
   }
 
   @Delete()

@@ -2,7 +2,9 @@ import { Module } from '@nestjs/common';
 import { AuthModule } from '../auth/auth.module.ts';
 import { MediaModule } from '../media/media.module.ts';
 import { RateLimitsModule } from '../rate-limits/rate-limits.module.ts';
+import { MediaStorageModule } from '../storage/media-storage.module.ts';
 import { TripsModule } from '../trips/trips.module.ts';
+import { AccountArchiveService } from './account-archive.service.ts';
 import { AccountDeletionService } from './account-deletion.service.ts';
 import { AccountExportService } from './account-export.service.ts';
 import { CredentialsController } from './credentials.controller.ts';
@@ -12,8 +14,14 @@ import { AccountController } from './account.controller.ts';
 import { ProfileService } from './profile.service.ts';
 
 @Module({
-  imports: [AuthModule, MediaModule, RateLimitsModule, TripsModule],
+  imports: [AuthModule, MediaModule, MediaStorageModule, RateLimitsModule, TripsModule],
   controllers: [DeletionPageController, AccountController, CredentialsController],
-  providers: [AccountDeletionService, AccountExportService, CredentialsService, ProfileService],
+  providers: [
+    AccountArchiveService,
+    AccountDeletionService,
+    AccountExportService,
+    CredentialsService,
+    ProfileService,
+  ],
 })
 export class AccountModule {}

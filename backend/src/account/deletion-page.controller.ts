@@ -11,7 +11,7 @@ function buildDeletionPage(contactAddress: string): TextDocument {
     blocks: [
       {
         kind: 'paragraph',
-        text: "Open Day By Day Trip, go to Settings, choose “Delete account” and confirm. It takes effect at once and can't be undone. To keep a copy, choose “Export all data” first.",
+        text: "Open Day By Day Trip, go to Settings, choose “Delete account” and confirm. It takes effect at once and can't be undone. To keep a copy, choose “Export with photos and tickets” first.",
       },
       { kind: 'heading', text: 'What is deleted' },
       {

@@ -12,6 +12,7 @@ import { assertRole } from '../trips/assert-role.ts';
 import { TripStore } from '../trips/trip-store.ts';
 import { convertPhoto } from './convert-photo.ts';
 import { detectMime } from './detect-mime.ts';
+import { eraseImageLocation } from './erase-image-location.ts';
 import { createStorageKey, MediaStorage, type MediaEntity } from '../storage/media-storage.ts';
 
 export interface Upload {
@@ -63,6 +64,7 @@ export class MediaUploadService {
 
   async storeAttachment(upload: Upload, fileName: string): Promise<UploadResponse> {
     const mime = await detectMime(upload.bytes);
+    const bytes = await eraseImageLocation(upload.bytes);
     return this.storeOnce('attachment', upload, async (state, storageKey) => {
       const attachment = state.attachment.get(upload.id) ?? {
         ...createMetadata(state, upload),
@@ -71,7 +73,7 @@ export class MediaUploadService {
         eventId: null,
         wasShared: false,
       };
-      await this.storage.writeFile(storageKey, 'full', upload.bytes);
+      await this.storage.writeFile(storageKey, 'full', bytes);
       return upsertRecords(state, { attachment: [{ ...attachment, mime, storageKey }] });
     });
   }

@@ -9,6 +9,7 @@ import { ApiException } from '../common/api-exception.ts';
 import { assertRole } from '../trips/assert-role.ts';
 import { TripStore, type LockedTrip } from '../trips/trip-store.ts';
 import { MediaStorage, type MediaVariant } from '../storage/media-storage.ts';
+import { eraseImageLocation } from './erase-image-location.ts';
 
 export interface MediaFile {
   bytes: Buffer;
@@ -52,7 +53,8 @@ export class MediaService {
       throw new ApiException('not_found', `The trip has no file with id ${attachmentId}`);
     }
     const bytes = await this.storage.readFile(attachment.storageKey, 'full');
-    return { bytes, fileName: attachment.fileName };
+    // Version 1 stored images with their location.
+    return { bytes: await eraseImageLocation(bytes), fileName: attachment.fileName };
   }
 
   /** Erases the attachments of `userId` that are not tickets. Their files go after the commit. */

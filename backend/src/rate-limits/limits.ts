@@ -57,3 +57,6 @@ export const INVITE_RECIPIENT_LIMIT: RateLimit = {
 
 /** Per user. */
 export const REDEEM_LIMIT: RateLimit = { name: 'redeem', maxAttempts: 10, windowMinutes: 15 };
+
+/** Per user. */
+export const ARCHIVE_LIMIT: RateLimit = { name: 'archive', maxAttempts: 5, windowMinutes: 15 };

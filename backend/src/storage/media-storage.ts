@@ -1,4 +1,4 @@
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { Inject, Injectable, Logger } from '@nestjs/common';
 import { ApiException } from '../common/api-exception.ts';
@@ -41,6 +41,18 @@ export class MediaStorage {
     try {
       return await readFile(this.getPath(storageKey, variant));
     } catch (error) {
+      throw new ApiException('service_unavailable', 'Media storage is not readable', error);
+    }
+  }
+
+  /** Returns undefined if the file does not exist. */
+  async findFileSize(storageKey: string, variant: MediaVariant): Promise<number | undefined> {
+    try {
+      return (await stat(this.getPath(storageKey, variant))).size;
+    } catch (error) {
+      if ((error as NodeJS.ErrnoException).code === 'ENOENT') {
+        return undefined;
+      }
       throw new ApiException('service_unavailable', 'Media storage is not readable', error);
     }
   }

@@ -80,6 +80,7 @@ export const ROUTE_ACCESS_TABLE: RouteAccess[] = [
   buildGetRow('/trips', 'stranger'),
   buildGetRow('/users/me', 'stranger'),
   buildGetRow('/users/me/export', 'stranger'),
+  buildGetRow('/users/me/archive', 'stranger'),
   buildEmptyRow('put', '/users/me/password', 'stranger'),
   buildEmptyRow('post', '/users/me/email', 'stranger'),
   buildEmptyRow('post', '/users/me/email/resend', 'stranger', 204),

@@ -6,6 +6,7 @@ import {
   type TripPullResponse,
   attachInputError,
 } from '../schemas/index.ts';
+import type { ExportedTrip } from './export-trip.ts';
 
 export const AUTH_PROVIDERS = ['apple', 'google', 'email'] as const;
 export type AuthProvider = (typeof AUTH_PROVIDERS)[number];
@@ -37,6 +38,8 @@ export interface AuthResponse {
 export interface AccountExport {
   user: User;
   trips: TripPullResponse[];
+  /** What the user wrote in the trips that they have left. */
+  formerTrips: ExportedTrip[];
   guideMessages: GuideResponse[];
 }
 
