@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
+import { CONFIRMATION_CODE } from '../dev/seed/read-latest-code.ts';
 import {
   fillField,
   fillNewTripForm,
@@ -6,6 +8,7 @@ import {
   getHeading,
   getVisibleText,
   signIn,
+  signUp,
   submitSignInForm,
   waitForCode,
 } from './support/actions.ts';
@@ -67,4 +70,48 @@ test('Export all data offers a JSON file with every trip, including one just mad
     { title: 'Lisbon', events: [] },
     { title: 'Porto', events: [{ title: 'River cruise' }] },
   ]);
+});
+
+test('a mistyped address is disowned by its holder and replaced by the user', async ({
+  page,
+  secondPage,
+}) => {
+  const [mistypedEmail, email] = [`${randomUUID()}@example.com`, `${randomUUID()}@example.com`];
+  await signUp(page, mistypedEmail);
+  await expect(getVisibleText(page, `We sent a code to ${mistypedEmail}`)).toBeVisible();
+
+  const disownPath = await waitForCode(mistypedEmail, /\/disown-email\S+/);
+  await secondPage.goto(process.env.E2E_API_URL + disownPath);
+  await getButton(secondPage, 'Remove my address').click();
+  await expect(getHeading(secondPage, 'Your address was removed')).toBeVisible();
+
+  await page.reload();
+  await expect(getVisibleText(page, 'needs another address')).toBeVisible();
+  await getButton(page, 'Change address').click();
+  await fillField(page, 'New email', email);
+  await fillField(page, 'Password', PASSWORD);
+  await getButton(page, 'Send code').click();
+  await fillField(page, 'Code', await waitForCode(email, CONFIRMATION_CODE));
+  await getButton(page, 'Confirm').click();
+
+  await expect(getHeading(page, 'No trips yet')).toBeVisible();
+  await expect(getButton(page, 'Change address')).toBeHidden();
+});
+
+test('Delete account leads to a ZIP of the trips', async ({ page }) => {
+  const account = await createAccount();
+  await createTrip(account, { title: 'Porto' });
+  await signIn(page, account);
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await getButton(page, 'Delete account').click();
+  await getButton(page, /^Keep a copy first/).click();
+  await getButton(page, 'Create ZIP file').click();
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, 'Save').click(),
+  ]);
+
+  expect(download.suggestedFilename()).toMatch(/\.zip$/);
+  expect(await readFile(await download.path(), 'utf8')).toMatch(/^PK.*Trips\/Porto/s);
 });

@@ -72,9 +72,9 @@ export async function openTrip(page: Page, title: string) {
   await expect(getButton(page, 'Back')).toBeVisible();
 }
 
-/** Waits for an invite or a reset message to `email`, and returns its code. */
-export async function waitForCode(email: string) {
-  const readCode = () => readLatestCode(process.env.E2E_INBOX_URL, email);
+/** Waits for a message to `email` and returns its code, by default an invite's or a reset's. */
+export async function waitForCode(email: string, pattern?: RegExp) {
+  const readCode = () => readLatestCode(process.env.E2E_INBOX_URL, email, pattern);
   await expect.poll(readCode).toBeDefined();
   return (await readCode())!;
 }

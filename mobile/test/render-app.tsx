@@ -40,13 +40,7 @@ const DEFAULT_NOW = '2027-05-22T09:00:00Z';
 /** The tab navigator updates its state on a timer after it mounts or changes tab. */
 export const TAB_TRANSITION_MS = 60;
 const TAB_NAMES = ['Trips', 'Today', 'Settings'];
-const TRIPLESS_ROUTES = [
-  'ShareTarget',
-  'ChangeEmail',
-  'ChangePassword',
-  'DeleteAccount',
-  'JoinTrip',
-];
+const TRIPLESS_ROUTES = ['ShareTarget', 'ArchiveExport', 'DeleteAccount', 'JoinTrip'];
 const FOREGROUND_APP_STATE = { currentState: 'active', addEventListener: () => ({ remove() {} }) };
 /** No timer starts a sync in the middle of a test; the test calls `syncTrips`. */
 const CLOCK_WITHOUT_TIMERS = { getTime: () => Date.now(), startTimer: () => () => {} };

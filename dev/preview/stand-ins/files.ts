@@ -67,6 +67,23 @@ export async function createFileService(): Promise<FileService> {
       }
       return { status: response.status, body: '' };
     },
+    async downloadToCache({ url, headers, signal, fileName, mime, onProgress }) {
+      const response = await fetch(url, { headers, signal });
+      if (response.status !== 200) {
+        return { status: response.status, file: null };
+      }
+      const totalBytes = Number(response.headers.get('Content-Length'));
+      let receivedBytes = 0;
+      const counter = new TransformStream<Uint8Array>({
+        transform(chunk, controller) {
+          receivedBytes += chunk.length;
+          onProgress({ receivedBytes, totalBytes });
+          controller.enqueue(chunk);
+        },
+      });
+      const blob = await new Response(response.body?.pipeThrough(counter)).blob();
+      return { status: 200, file: convertToLocalFile(new File([blob], fileName, { type: mime })) };
+    },
     async viewFile(path) {
       window.open(getExistingFile(urlsByPath, path));
     },

@@ -1,7 +1,15 @@
 import { createBufferedEmitter } from '../../../mobile/src/platform/buffered-emitter';
-import type { IncomingShare, ShareService } from '../../../mobile/src/platform/file-services';
+import type {
+  IncomingShare,
+  LocalFile,
+  ShareService,
+} from '../../../mobile/src/platform/file-services';
 import { createElement } from './dom';
 import { convertToLocalFile } from './local-files';
+
+function downloadFile(file: LocalFile): void {
+  createElement('a', { href: file.uri, download: file.name }).click();
+}
 
 /** An outgoing share is a download. A file or text dropped on the page is an incoming share. */
 export function createShareService(): ShareService {
@@ -20,7 +28,11 @@ export function createShareService(): ShareService {
   });
 
   return {
-    shareFile: async (file) => createElement('a', { href: file.uri, download: file.name }).click(),
+    shareFile: async (file) => downloadFile(file),
+    async saveFile(file) {
+      downloadFile(file);
+      return true;
+    },
     subscribeToIncomingShares: incomingShares.addListener,
   };
 }

@@ -28,3 +28,8 @@ export function listSearchWords(text: string): string[] {
     .split(/[\s,.'’/()_-]+/)
     .filter(Boolean);
 }
+
+/** "840 kB" or "126 MB". */
+export function formatFileSize(byteCount: number): string {
+  return byteCount < 1e6 ? `${Math.ceil(byteCount / 1e3)} kB` : `${Math.round(byteCount / 1e6)} MB`;
+}

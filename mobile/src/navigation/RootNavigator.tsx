@@ -20,6 +20,7 @@ import { PeopleScreen } from '../screens/people/PeopleScreen';
 import { PhotoViewerScreen } from '../screens/photos/PhotoViewerScreen';
 import { PhotosScreen } from '../screens/photos/PhotosScreen';
 import { SavedPlacesScreen } from '../screens/saved-places/SavedPlacesScreen';
+import { ArchiveExportScreen } from '../screens/settings/ArchiveExportScreen';
 import { CreditsScreen } from '../screens/settings/CreditsScreen';
 import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
 import { TripCheckScreen } from '../screens/trip-check/TripCheckScreen';
@@ -54,6 +55,7 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactEle
           <Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
           <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
           <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+          <Stack.Screen name="ArchiveExport" component={ArchiveExportScreen} />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           <Stack.Screen name="Credits" component={CreditsScreen} />
           <Stack.Group screenOptions={{ presentation: 'modal' }} screenLayout={renderEditorLayout}>

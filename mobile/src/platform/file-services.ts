@@ -27,6 +27,27 @@ export interface TransferResponse {
   body: string;
 }
 
+export interface DownloadProgress {
+  receivedBytes: number;
+  /** Zero or negative if the response does not state its length. */
+  totalBytes: number;
+}
+
+export interface CacheDownloadRequest {
+  url: string;
+  headers: Record<string, string>;
+  fileName: string;
+  mime: string;
+  signal: AbortSignal;
+  onProgress: (progress: DownloadProgress) => void;
+}
+
+export interface CacheDownloadResponse {
+  status: number;
+  /** Null unless `status` is 200. */
+  file: LocalFile | null;
+}
+
 /** Files in the app's own storage. Writing a file creates its parent directories. */
 export interface FileService {
   copyToStorage(sourceUri: string, relativePath: string): Promise<void>;
@@ -48,6 +69,11 @@ export interface FileService {
   uploadFile(request: UploadRequest): Promise<TransferResponse>;
   /** Like `uploadFile`. The file exists afterwards only if it arrived whole with status 200. */
   downloadFile(request: TransferRequest): Promise<TransferResponse>;
+  /**
+   * Downloads a file of any size to where the share sheet can read it, in place of the previous one.
+   * Rejects if the download stalls or `signal` aborts it.
+   */
+  downloadToCache(request: CacheDownloadRequest): Promise<CacheDownloadResponse>;
   /** Opens a stored file in the system's viewer. */
   viewFile(relativePath: string, mime: string): Promise<void>;
 }
@@ -68,6 +94,8 @@ export type IncomingShare = { kind: 'text'; text: string } | { kind: 'file'; fil
 export interface ShareService {
   /** Opens the share sheet. Also resolves if the user cancels. */
   shareFile(file: LocalFile): Promise<void>;
+  /** Asks where to save a copy of `file`. Resolves with false if the user cancels. */
+  saveFile(file: LocalFile): Promise<boolean>;
   /** Reports what other apps share to this one, including the share that launched it. */
   subscribeToIncomingShares(listener: (share: IncomingShare) => void): () => void;
 }

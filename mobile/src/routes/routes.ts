@@ -38,6 +38,7 @@ export type RootParamList = {
   ConfirmEmail: undefined;
   ChangeEmail: undefined;
   ChangePassword: undefined;
+  ArchiveExport: undefined;
   DeleteAccount: undefined;
   Credits: undefined;
   ShareTarget: { share: IncomingShare };

@@ -35,16 +35,23 @@ export function createFakePickers(): FakePickers {
 
 export interface FakeShares extends ShareService {
   sharedFiles: (LocalFile & { content: string })[];
+  savedFiles: FakeShares['sharedFiles'];
   receiveShare(share: IncomingShare): void;
 }
 
 export function createFakeShares(files: FakeFiles): FakeShares {
   const incomingShares = createBufferedEmitter<IncomingShare>();
   const sharedFiles: FakeShares['sharedFiles'] = [];
+  const savedFiles: FakeShares['sharedFiles'] = [];
   return {
     sharedFiles,
+    savedFiles,
     receiveShare: incomingShares.emitValue,
     subscribeToIncomingShares: incomingShares.addListener,
+    async saveFile(file) {
+      savedFiles.push({ ...file, content: files.readFile(file.uri) });
+      return true;
+    },
     async shareFile(file) {
       sharedFiles.push({ ...file, content: files.readFile(file.uri) });
     },

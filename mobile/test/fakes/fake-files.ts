@@ -1,4 +1,5 @@
 import type {
+  CacheDownloadRequest,
   FileService,
   LocalFile,
   TransferRequest,
@@ -19,6 +20,7 @@ export interface FakeFiles extends FileService {
   /** Replace these to control the server's answer. A download's `body` becomes the file. */
   respondToUpload(request: UploadRequest): Promise<TransferResponse>;
   respondToDownload(request: TransferRequest): Promise<TransferResponse>;
+  respondToCacheDownload(request: CacheDownloadRequest): Promise<TransferResponse>;
   /** Creates a file outside the app's storage, as a picker or another app does. */
   createTemporaryFile(name: string, mime: string, content?: string): LocalFile;
   readFile(uri: string): string;
@@ -44,6 +46,7 @@ export function createFakeFiles(network: FakeNetwork): FakeFiles {
       body: JSON.stringify({ id, storageKey: `media/${id}` }),
     }),
     respondToDownload: async () => ({ status: 200, body: 'downloaded content' }),
+    respondToCacheDownload: async () => ({ status: 200, body: 'downloaded content' }),
     createTemporaryFile(name, mime, content = 'file content') {
       const uri = `file:///cache/${temporaryFiles.size}/${encodeURIComponent(name)}`;
       temporaryFiles.set(uri, content);
@@ -81,6 +84,13 @@ export function createFakeFiles(network: FakeNetwork): FakeFiles {
         storedFiles.set(request.relativePath, body);
       }
       return { status, body: '' };
+    },
+    async downloadToCache(request) {
+      assertOnline();
+      const { status, body } = await fake.respondToCacheDownload(request);
+      const file =
+        status === 200 ? fake.createTemporaryFile(request.fileName, request.mime, body) : null;
+      return { status, file };
     },
     async viewFile(relativePath) {
       getExistingFile(storedFiles, relativePath);

@@ -6,13 +6,26 @@ import {
   stopDownload,
 } from '@dr.pogodin/react-native-fs';
 import pTimeout from 'p-timeout';
-import type { TransferRequest, TransferResponse, UploadRequest } from '../file-services';
+import type {
+  CacheDownloadRequest,
+  CacheDownloadResponse,
+  TransferRequest,
+  TransferResponse,
+  UploadRequest,
+} from '../file-services';
 import {
   convertPathToUri,
   deleteIfPresent,
+  FILE_CACHE_DIRECTORY,
   getStoragePath,
   prepareDestination,
 } from './file-paths';
+import { describeFile } from './local-files';
+
+const DOWNLOAD_DIRECTORY = `${FILE_CACHE_DIRECTORY}/download`;
+const IDLE_TIMEOUT_MS = 60_000;
+const MAX_DOWNLOAD_DURATION_MS = 24 * 60 * 60_000;
+const PROGRESS_INTERVAL_MS = 250;
 
 export async function uploadFile(request: UploadRequest): Promise<TransferResponse> {
   const body = new FormData();
@@ -59,5 +72,53 @@ export async function downloadFile(request: TransferRequest): Promise<TransferRe
     throw error;
   } finally {
     await deleteIfPresent(temporaryPath);
+  }
+}
+
+/** Resolves with the HTTP status. */
+function runCacheDownload(
+  { url, headers, signal, onProgress }: CacheDownloadRequest,
+  path: string,
+): Promise<number> {
+  return new Promise((resolve, reject) => {
+    const { jobId, promise } = startDownload({
+      fromUrl: url,
+      toFile: path,
+      headers,
+      cacheable: false,
+      connectionTimeout: IDLE_TIMEOUT_MS,
+      readTimeout: IDLE_TIMEOUT_MS,
+      // iOS applies this to foreground downloads too.
+      backgroundTimeout: MAX_DOWNLOAD_DURATION_MS,
+      progressInterval: PROGRESS_INTERVAL_MS,
+      progress: ({ bytesWritten, contentLength }) =>
+        onProgress({ receivedBytes: bytesWritten, totalBytes: contentLength }),
+      // iOS calls this instead of settling `promise`.
+      resumable: () => reject(new Error('The download was interrupted')),
+    });
+    promise.then(({ statusCode }) => resolve(statusCode), reject);
+
+    function abortDownload(): void {
+      stopDownload(jobId);
+      reject(new Error('The download was aborted'));
+    }
+    signal.addEventListener('abort', abortDownload);
+    if (signal.aborted) {
+      abortDownload();
+    }
+  });
+}
+
+export async function downloadToCache(
+  request: CacheDownloadRequest,
+): Promise<CacheDownloadResponse> {
+  await deleteIfPresent(DOWNLOAD_DIRECTORY);
+  const path = await prepareDestination(`${DOWNLOAD_DIRECTORY}/${createId()}/${request.fileName}`);
+  try {
+    const status = await runCacheDownload(request, path);
+    return { status, file: status === 200 ? await describeFile(path, request.mime) : null };
+  } catch (error) {
+    await deleteIfPresent(path);
+    throw error;
   }
 }

@@ -93,14 +93,14 @@ describe('storage', () => {
   });
 });
 
-describe('download', () => {
-  function simulateDownload(getResult) {
-    fileSystem.downloadFile.mockImplementation(({ toFile }) => {
-      fileSystem.contentsByPath.set(toFile, 'bytes');
-      return { jobId: 7, promise: getResult() };
-    });
-  }
+function simulateDownload(getResult) {
+  fileSystem.downloadFile.mockImplementation((options) => {
+    fileSystem.contentsByPath.set(options.toFile, 'bytes');
+    return { jobId: 7, promise: getResult(options) };
+  });
+}
 
+describe('download', () => {
   it.each([
     [200, [STORED_PATH]],
     [403, []],
@@ -122,6 +122,56 @@ describe('download', () => {
     simulateDownload(() => new Promise(() => {}));
 
     await expect(files.downloadFile(REQUEST)).rejects.toThrow('timed out');
+    expect(fileSystem.stopDownload).toHaveBeenCalledWith(7);
+  });
+});
+
+describe('download to the cache', () => {
+  function downloadToCache(fields = {}) {
+    const { signal } = new AbortController();
+    return files.downloadToCache({
+      ...REQUEST,
+      fileName: 'a.zip',
+      mime: 'application/zip',
+      signal,
+      ...fields,
+    });
+  }
+
+  it('reports its progress', async () => {
+    const onProgress = jest.fn();
+    simulateDownload(async ({ progress }) => {
+      progress({ bytesWritten: 2, contentLength: 5 });
+      return { statusCode: 200 };
+    });
+
+    await downloadToCache({ onProgress });
+
+    expect(onProgress).toHaveBeenCalledWith({ receivedBytes: 2, totalBytes: 5 });
+  });
+
+  it('replaces the previous download', async () => {
+    simulateDownload(async () => ({ statusCode: 200 }));
+    await downloadToCache();
+
+    const { file } = await downloadToCache({ fileName: 'b.zip' });
+
+    expect(file).toMatchObject({ name: 'b.zip', sizeBytes: 5 });
+    expect(fileSystem.contentsByPath.size).toBe(1);
+  });
+
+  it('rejects and leaves no partial file after an interruption on iOS', async () => {
+    simulateDownload(({ resumable }) => new Promise(() => resumable()));
+
+    await expect(downloadToCache()).rejects.toThrow('interrupted');
+    expect(fileSystem.contentsByPath.size).toBe(0);
+  });
+
+  it('stops when it is aborted', async () => {
+    const controller = new AbortController();
+    simulateDownload(() => new Promise(() => setTimeout(() => controller.abort())));
+
+    await expect(downloadToCache({ signal: controller.signal })).rejects.toThrow('aborted');
     expect(fileSystem.stopDownload).toHaveBeenCalledWith(7);
   });
 });

@@ -16,7 +16,7 @@ import {
   prepareCachePath,
   prepareDestination,
 } from './file-paths';
-import { downloadFile, uploadFile } from './file-transfers';
+import { downloadFile, downloadToCache, uploadFile } from './file-transfers';
 import { getExtensionForMime } from './file-types';
 import { describeFile } from './local-files';
 
@@ -56,6 +56,7 @@ export const files: FileService = {
   clearCache: () => deleteIfPresent(FILE_CACHE_DIRECTORY),
   uploadFile,
   downloadFile,
+  downloadToCache,
   async viewFile(relativePath, mime) {
     // Viewers show the file's name, and iOS takes the type from its extension alone.
     const previewPath = await prepareDestination(

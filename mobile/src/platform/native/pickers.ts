@@ -42,6 +42,10 @@ function getTicketTypes(): string[] {
   return [types.pdf, ...imageTypes];
 }
 
+export function isPickerCancellation(error: unknown): boolean {
+  return isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED;
+}
+
 export const pickers: PickerService = {
   pickPhotos: async (maxCount) =>
     readPhotos(await launchImageLibrary({ ...PHOTO_OPTIONS, selectionLimit: maxCount })),
@@ -51,7 +55,7 @@ export const pickers: PickerService = {
       const [file] = await pick({ type: purpose === 'ticket' ? getTicketTypes() : types.allFiles });
       return [await importExternalFile(file)];
     } catch (error) {
-      if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+      if (isPickerCancellation(error)) {
         return [];
       }
       throw error;

@@ -13,7 +13,11 @@ function buildAndroidLink(parameters) {
 
 function launchApp(os, initialUrl = null) {
   const RNShare = { getConstants: () => ({}), open: async () => ({ success: false }) };
-  const { createShareService } = loadAdapter('shares', { os, nativeModules: { RNShare } });
+  const RNDocumentPicker = { writeDocuments: jest.fn() };
+  const { createShareService } = loadAdapter('shares', {
+    os,
+    nativeModules: { RNShare, RNDocumentPicker },
+  });
   const { Alert, Linking } = getReactNative();
   const { contentsByPath } = jest.requireMock('@dr.pogodin/react-native-fs');
   contentsByPath.set(INBOX_PATH, 'email').set(CONTENT_URI, '%PDF');
@@ -21,6 +25,7 @@ function launchApp(os, initialUrl = null) {
   const service = createShareService();
   return {
     service,
+    writeDocuments: RNDocumentPicker.writeDocuments,
     contentsByPath,
     alert: jest.spyOn(Alert, 'alert').mockImplementation(),
     openUrl: (url) => Linking.addEventListener.mock.lastCall[1]({ url }),
@@ -38,6 +43,32 @@ it('resolves when the user cancels the share sheet', async () => {
   const file = { uri: 'file:///caches/trip.pdf', mime: 'application/pdf' };
 
   await expect(launchApp('ios').service.shareFile(file)).resolves.toBeUndefined();
+});
+
+describe('saving a file', () => {
+  const file = { uri: 'file:///caches/a.zip', name: 'a.zip', mime: 'application/zip' };
+
+  it('copies it, so that it can still be shared', async () => {
+    const { service, writeDocuments } = launchApp('ios');
+    writeDocuments.mockResolvedValue([{ error: null }]);
+
+    expect(await service.saveFile(file)).toBe(true);
+    expect(writeDocuments.mock.lastCall[0]).toMatchObject({ sourceUris: [file.uri], copy: true });
+  });
+
+  it('resolves with false when the user cancels', async () => {
+    const { service, writeDocuments } = launchApp('ios');
+    writeDocuments.mockRejectedValue(Object.assign(new Error(), { code: 'OPERATION_CANCELED' }));
+
+    expect(await service.saveFile(file)).toBe(false);
+  });
+
+  it('rejects when the result reports a failed write', async () => {
+    const { service, writeDocuments } = launchApp('ios');
+    writeDocuments.mockResolvedValue([{ error: 'ENOSPC' }]);
+
+    await expect(service.saveFile(file)).rejects.toThrow('ENOSPC');
+  });
 });
 
 it.each(['ios', 'android'])('ignores an invite link on %s', async (os) => {

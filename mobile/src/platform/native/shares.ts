@@ -1,9 +1,31 @@
+import { saveDocuments } from '@react-native-documents/picker';
 import { Linking } from 'react-native';
 import Share from 'react-native-share';
 import { createBufferedEmitter } from '../buffered-emitter';
-import type { IncomingShare, ShareService } from '../file-services';
+import type { IncomingShare, LocalFile, ShareService } from '../file-services';
 import { showDialog } from './dialogs';
 import { readIncomingShare } from './incoming-shares';
+import { isPickerCancellation } from './pickers';
+
+async function saveFile({ uri, name, mime }: LocalFile): Promise<boolean> {
+  try {
+    const [result] = await saveDocuments({
+      sourceUris: [uri],
+      fileName: name,
+      mimeType: mime,
+      copy: true,
+    });
+    if (result.error) {
+      throw new Error(`saveDocuments failed: ${result.error}`);
+    }
+    return true;
+  } catch (error) {
+    if (isPickerCancellation(error)) {
+      return false;
+    }
+    throw error;
+  }
+}
 
 export function createShareService(): ShareService {
   const incomingShares = createBufferedEmitter<IncomingShare>();
@@ -37,6 +59,7 @@ export function createShareService(): ShareService {
     async shareFile({ uri, mime }) {
       await Share.open({ url: uri, type: mime, failOnCancel: false });
     },
+    saveFile,
     subscribeToIncomingShares(listener) {
       // Android can start a new activity, with a new initial URL, in a running JavaScript runtime.
       handleInitialUrl();

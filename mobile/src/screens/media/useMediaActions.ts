@@ -1,19 +1,22 @@
 import { UserFacingError } from '../../api/errors';
 import { useBusyAction, useRunAction } from '../../components';
+import type { LocalFile } from '../../platform/file-services';
 import { usePlatform } from '../../platform/PlatformContext';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useUserData } from '../../hooks/session-hooks';
 import { getMediaNoun, type MediaItem } from '../../media/media-items';
+import { useSaveFile } from './useSaveFile';
 
 /** Each action shows a toast if it fails. */
 interface MediaActions {
   /** Opens the file in the system's viewer. */
   openItem: (item: MediaItem) => Promise<void>;
   shareItem: (item: MediaItem) => Promise<void>;
+  saveItem: (item: MediaItem) => Promise<void>;
   retryUpload: (item: MediaItem) => Promise<void>;
   /** Asks first, and calls `onConfirm` before the item leaves the trip. */
   deleteItem: (item: MediaItem, onConfirm?: () => void) => Promise<void>;
-  /** True while `openItem` or `shareItem` runs, which may include a download. */
+  /** True while `openItem`, `shareItem` or `saveItem` runs, which may include a download. */
   isOpening: boolean;
 }
 
@@ -22,6 +25,7 @@ export function useMediaActions(): MediaActions {
   const { files, editor } = useUserData().media;
   const confirmAction = useConfirm();
   const runAction = useRunAction();
+  const saveFile = useSaveFile();
   const openAction = useBusyAction();
 
   async function ensureFile(item: MediaItem): Promise<string> {
@@ -42,9 +46,8 @@ export function useMediaActions(): MediaActions {
     });
   }
 
-  async function shareItem(item: MediaItem): Promise<void> {
-    const file = await platform.files.copyToCache(await ensureFile(item), item.fileName, item.mime);
-    await platform.shares.shareFile(file);
+  async function copyItem(item: MediaItem): Promise<LocalFile> {
+    return platform.files.copyToCache(await ensureFile(item), item.fileName, item.mime);
   }
 
   async function deleteItem(item: MediaItem, onConfirm?: () => void): Promise<void> {
@@ -63,7 +66,9 @@ export function useMediaActions(): MediaActions {
 
   return {
     openItem: (item) => openAction.runAction(() => viewItem(item)),
-    shareItem: (item) => openAction.runAction(() => shareItem(item)),
+    shareItem: (item) =>
+      openAction.runAction(async () => platform.shares.shareFile(await copyItem(item))),
+    saveItem: (item) => openAction.runAction(async () => saveFile(await copyItem(item))),
     retryUpload: (item) => runAction(() => editor.retryUpload(item)),
     deleteItem,
     isOpening: openAction.isBusy,

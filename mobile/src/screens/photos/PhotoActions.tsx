@@ -1,5 +1,6 @@
 import { buildUpdateOps } from '@daybyday/core';
 import { useNavigation } from '@react-navigation/native';
+import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
 import Star from 'lucide-react-native/icons/star';
 import StarOff from 'lucide-react-native/icons/star-off';
@@ -21,7 +22,7 @@ export function PhotoActions({ photo, isCover }: PhotoActionsProps): ReactElemen
   const canEdit = useCanEdit(photo.tripId);
   const commitChangeSet = useCommitChangeSet(photo.tripId);
   const runAction = useRunAction();
-  const { shareItem, deleteItem, isOpening } = useMediaActions();
+  const { shareItem, saveItem, deleteItem, isOpening } = useMediaActions();
 
   function toggleCover(): Promise<unknown> {
     const coverPhotoId = isCover ? null : photo.id;
@@ -38,6 +39,12 @@ export function PhotoActions({ photo, isCover }: PhotoActionsProps): ReactElemen
         label="Share"
         isDisabled={isOpening}
         onPress={() => shareItem(photo)}
+      />
+      <IconButton
+        icon={Download}
+        label="Save a copy"
+        isDisabled={isOpening}
+        onPress={() => saveItem(photo)}
       />
       {canEdit && photo.hasRecord && (
         <Button

@@ -108,6 +108,14 @@ it('shares the full photo', async () => {
   ]);
 });
 
+it('saves a copy of the full photo', async () => {
+  const { platform } = await renderViewer();
+
+  await pressControl('Save a copy');
+
+  expect(platform.shares.savedFiles).toMatchObject([{ name: 'Photo.jpg', content: 'tram' }]);
+});
+
 it('asks before it deletes', async () => {
   const { getTrip, photoId, platform } = await renderViewer();
 

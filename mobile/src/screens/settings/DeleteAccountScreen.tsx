@@ -1,7 +1,17 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import FolderArchive from 'lucide-react-native/icons/folder-archive';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { Banner, Button, Card, Screen, SectionHeader, Text, useBusyAction } from '../../components';
+import {
+  Banner,
+  Button,
+  Card,
+  ListRow,
+  Screen,
+  SectionHeader,
+  Text,
+  useBusyAction,
+} from '../../components';
 import { useAppServices } from '../../context/AppServicesContext';
 import type { TripSummary } from '../../database/trip-types';
 import { formatCount } from '../../format';
@@ -9,13 +19,14 @@ import { useConfirm } from '../../hooks/useConfirm';
 import { useIsOnline } from '../../hooks/sync-hooks';
 import { useTripSummaries } from '../../hooks/trip-list-hooks';
 import { useUser, useUserData } from '../../hooks/session-hooks';
+import type { RouteProps } from '../../routes/routes';
 import { OwnedTripRow } from './OwnedTripRow';
 
 function isOwnedTrip({ role }: TripSummary): boolean {
   return role === 'owner';
 }
 
-export function DeleteAccountScreen(): ReactElement {
+export function DeleteAccountScreen({ navigation }: RouteProps<'DeleteAccount'>): ReactElement {
   const { session } = useAppServices();
   const { sync, trips } = useUserData();
   const user = useUser();
@@ -53,12 +64,20 @@ export function DeleteAccountScreen(): ReactElement {
   return (
     <Screen title="Delete account" subtitle={user.email} footer={footer}>
       {!isOnline && <Banner icon={CloudOff} message="Deleting your account needs a connection." />}
-      <Card gap="sm">
+      <Card>
         <Text>
           This deletes your account, your guide conversations, and the trips you own with their
           photos and files. You also leave the trips you were invited to.
         </Text>
-        <Text color="textSecondary">To keep a copy, use Export all data in Settings first.</Text>
+      </Card>
+      <Card padding="rows">
+        <ListRow
+          icon={FolderArchive}
+          title="Keep a copy first"
+          subtitle="Export your trips, photos and tickets"
+          hasChevron
+          onPress={() => navigation.navigate('ArchiveExport')}
+        />
       </Card>
       {ownedTrips.length > 0 && (
         <>

@@ -2,6 +2,7 @@ import type { AuthProvider } from '@daybyday/core';
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Download from 'lucide-react-native/icons/download';
+import FolderArchive from 'lucide-react-native/icons/folder-archive';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -92,6 +93,13 @@ export function SettingsScreen(): ReactElement {
           subtitle={exportAction.isBusy ? 'Preparing your file…' : 'Every trip, as one JSON file'}
           isDisabled={exportAction.isBusy}
           onPress={() => exportAction.runAction(exportData)}
+        />
+        <ListRow
+          icon={FolderArchive}
+          title="Export with photos and tickets"
+          subtitle="Everything, as one ZIP file"
+          hasChevron
+          onPress={() => navigation.navigate('ArchiveExport')}
         />
         <ListRow
           icon={Trash}

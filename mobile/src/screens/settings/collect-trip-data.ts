@@ -1,37 +1,19 @@
 import {
   EMPTY_TRIP_STATE,
-  ENTITIES,
+  exportTrip,
   upsertRecords,
   type AccountExport,
+  type ExportedTrip,
   type GuideResponse,
-  type TripRecord,
   type TripState,
 } from '@daybyday/core';
 import { GUIDE_REPLIES } from '../../guide/guide-values';
 import type { UserData } from '../../session/user-data';
 
-/** A trip's own fields, and one array per entity: `days`, `events`, `bookings` and so on. */
-type ExportedTrip = { id: string } & Record<string, unknown>;
-
 export interface TripData {
   trips: ExportedTrip[];
+  formerTrips: ExportedTrip[];
   guideMessages: GuideResponse[];
-}
-
-/** Leaves out tombstones and the fields that only sync uses. */
-function exportRecords(records: Iterable<TripRecord>): { id: string }[] {
-  return Array.from(records)
-    .filter((record) => !record.isDeleted)
-    .map(({ tripId, revisionId, isDeleted, fieldUpdatedAt, ...fields }) => fields);
-}
-
-function exportTrip(state: TripState): ExportedTrip {
-  const [trip] = exportRecords(state.trip.values());
-  const lists = ENTITIES.filter((entity) => entity !== 'trip').map((entity) => [
-    `${entity}s`,
-    exportRecords(state[entity].values()),
-  ]);
-  return { ...trip, ...Object.fromEntries(lists) };
 }
 
 async function loadTripStates({ trips }: UserData): Promise<TripState[]> {
@@ -56,7 +38,9 @@ export async function collectTripData(
 ): Promise<TripData> {
   const serverTrips =
     serverExport?.trips.map(({ records }) => upsertRecords(EMPTY_TRIP_STATE, records)) ?? [];
-  const trips = [...serverTrips, ...(await loadTripStates(userData))].map(exportTrip);
+  const trips = [...serverTrips, ...(await loadTripStates(userData))].map((state) =>
+    exportTrip(state),
+  );
   const storedReplies = await userData.deviceValues.listValuesOfAllTrips(GUIDE_REPLIES);
   const replies = [
     ...(serverExport?.guideMessages ?? []),
@@ -64,6 +48,7 @@ export async function collectTripData(
   ];
   return {
     trips: keepLastPerId(trips, ({ id }) => id),
+    formerTrips: serverExport?.formerTrips ?? [],
     guideMessages: keepLastPerId(replies, ({ message }) => message.id),
   };
 }

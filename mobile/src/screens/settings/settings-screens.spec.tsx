@@ -70,11 +70,13 @@ describe('SettingsScreen', () => {
     const tripIds = [tripId, backend.addTrip({ title: 'Porto' })];
     backend.addRoute('GET /users/me/export', ({ user }) => ({
       trips: tripIds.map((id) => backend.server.pullTrip(user.id, id)),
+      formerTrips: [{ title: 'Faro' }],
       guideMessages: [GUIDE_REPLY],
     }));
 
     expect(await exportData(platform)).toMatchObject({
       trips: [{ title: 'Renamed' }, { title: 'Porto' }],
+      formerTrips: [{ title: 'Faro' }],
       guideMessages: [GUIDE_REPLY],
     });
   });

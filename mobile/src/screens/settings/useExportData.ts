@@ -5,6 +5,7 @@ import { usePlatform } from '../../platform/PlatformContext';
 import { useIsOnline } from '../../hooks/sync-hooks';
 import { useReminderPreferences, useUser, useUserData } from '../../hooks/session-hooks';
 import { collectTripData } from './collect-trip-data';
+import { createExportFileName } from './export-file-name';
 
 /** Returns a function that offers all of the user's data to the share sheet as one JSON file. */
 export function useExportData(): () => Promise<void> {
@@ -25,7 +26,7 @@ export function useExportData(): () => Promise<void> {
       settings: { areRemindersEnabled, defaultReminderOffsetMin },
       ...(await collectTripData(userData, serverExport)),
     };
-    const fileName = `day-by-day-trip-${data.exportedAt.slice(0, 10)}.json`;
+    const fileName = createExportFileName('json');
     const json = JSON.stringify(data, null, 2);
     await shares.shareFile(await files.writeCacheFile(fileName, json, 'application/json'));
     if (!serverExport) {
