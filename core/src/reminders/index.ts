@@ -1,1 +1,2 @@
+export { limitReminders, type ReminderPriority } from './limit-reminders.ts';
 export * from './list-reminders.ts';

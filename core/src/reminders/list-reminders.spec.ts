@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { buildTrip, type TripInput } from '../../test/build-trip.ts';
 import { NEW_YORK_FLIGHT } from '../../test/places.ts';
-import { listReminders } from './list-reminders.ts';
+import { getLateFireAt, listReminders } from './list-reminders.ts';
 
 const BEFORE_TRIP = '2027-01-01T00:00Z';
 
@@ -44,23 +44,13 @@ it('gives an untimed event no reminder', () => {
   expect(listFireTimes({ events: [{ reminderOffsetMin: 10 }] })).toEqual([]);
 });
 
-it('omits a reminder whose time has come', () => {
-  expect(listFireTimes({ events: [{ startTime: '15:00' }] }, '2027-06-03T13:30Z')).toEqual([]);
+it('omits the reminder of an event that has started', () => {
+  expect(listFireTimes({ events: [{ startTime: '15:00' }] }, '2027-06-03T14:00Z')).toEqual([]);
 });
 
-it('keeps 48 of 105 reminders: the booked events, then the nearest', () => {
-  const events = Array.from({ length: 105 }, (_, index) => ({
-    title: String(index),
-    dayIndex: Math.floor(index / 7),
-    startTime: `1${index % 7}:00`,
-    booking: index >= 103 ? {} : undefined,
-  }));
+it('moves a missed reminder of a day before to an hour before', () => {
+  const now = Date.parse('2027-06-03T08:00Z');
+  const trip = buildTrip({ events: [{ startTime: '15:00', reminderOffsetMin: 1_440 }] });
 
-  const reminders = listReminders(buildTrip({ dayCount: 15, events }), 30, Date.parse(BEFORE_TRIP));
-
-  expect(reminders.map(({ event }) => Number(event.title))).toEqual([
-    103,
-    104,
-    ...Array.from({ length: 46 }, (_, index) => index),
-  ]);
+  expect(getLateFireAt(listReminders(trip, 30, now)[0], now)).toBe(Date.parse('2027-06-03T13:00Z'));
 });

@@ -1,36 +1,38 @@
 import { isTimedEvent, listPlanEvents, type TimedPlanEvent, type TripPlan } from '../plan/index.ts';
 import { MS_PER_MINUTE, type Instant } from '../time/index.ts';
+import {
+  limitReminders,
+  MAX_SCHEDULED_REMINDERS,
+  type ReminderPriority,
+} from './limit-reminders.ts';
 
-/** Android holds 50 pending notifications per app, and iOS 64. */
-const MAX_SCHEDULED_REMINDERS = 48;
-
-export interface ReminderPriority {
-  fireAt: Instant;
-  isBooked: boolean;
-}
+/** The system refuses a time that passes while the notification is being scheduled. */
+const LATE_REMINDER_DELAY_MS = 10_000;
+const MAX_LATE_REMINDER_OFFSET_MS = 60 * MS_PER_MINUTE;
 
 export interface Reminder extends ReminderPriority {
   event: TimedPlanEvent;
 }
 
-/** Returns as many of `reminders` as a phone can hold: those of booked events, then the nearest. */
-export function limitReminders<R extends ReminderPriority>(reminders: readonly R[]): R[] {
-  return [...reminders]
-    .sort(
-      (first, second) =>
-        Number(second.isBooked) - Number(first.isBooked) || first.fireAt - second.fireAt,
-    )
-    .slice(0, MAX_SCHEDULED_REMINDERS);
-}
-
-/** Returns the reminders of `plan` that fire after `now`, limited by `limitReminders`. */
+/**
+ * Returns the reminders that a phone needs at `now`: those whose `fireAt` has passed although their
+ * event is still ahead, those that `limitReminders` keeps, and the first that it omits.
+ */
 export function listReminders(plan: TripPlan, defaultOffsetMin: number, now: Instant): Reminder[] {
   const reminders = listPlanEvents(plan)
     .filter(isTimedEvent)
+    .filter((event) => event.startInstant > now)
     .map((event) => ({
       event,
       fireAt: event.startInstant - (event.reminderOffsetMin ?? defaultOffsetMin) * MS_PER_MINUTE,
       isBooked: event.booking !== null,
     }));
-  return limitReminders(reminders.filter(({ fireAt }) => fireAt > now));
+  const overdue = reminders.filter(({ fireAt }) => fireAt <= now).slice(0, MAX_SCHEDULED_REMINDERS);
+  const { kept, renewal } = limitReminders(reminders.filter(({ fireAt }) => fireAt > now));
+  return overdue.concat(kept, renewal?.firstOmitted ?? []);
+}
+
+/** Returns when a reminder fires that was set after its `fireAt`: an hour before, else at once. */
+export function getLateFireAt({ event }: Reminder, now: Instant): Instant {
+  return Math.max(event.startInstant - MAX_LATE_REMINDER_OFFSET_MS, now + LATE_REMINDER_DELAY_MS);
 }

@@ -1,5 +1,6 @@
 import {
   convertToWallClock,
+  getLateFireAt,
   hasCertainlyEnded,
   limitReminders,
   listReminders,
@@ -27,9 +28,17 @@ interface ReminderOptions {
 
 interface FormattedReminder extends ReminderPriority {
   content: Omit<ScheduledNotification, 'fireAt' | 'isExact'>;
+  /** Replaces `fireAt` if that had passed when this phone first saw the reminder. */
+  lateFireAt?: Instant;
 }
 
-/** Spares a launch from reading the events of trips that have not changed. */
+const RENEWAL_CONTENT = {
+  id: 'renewal',
+  title: 'Keep your reminders coming',
+  body: 'Open Day By Day to set the reminders for your next events.',
+};
+
+/** Spares a launch from reading unchanged trips, and tells a fired reminder from a missed one. */
 const REMINDER_CACHE: DeviceValueKind<{ key: string; reminders: FormattedReminder[] }> = {
   name: 'reminderCache',
 };
@@ -63,6 +72,18 @@ function ignoreUnknownTimezone(error: unknown): undefined {
   }
 }
 
+/** An overdue reminder that is in `cachedReminders` has been scheduled, and must not fire again. */
+function addLateFireAt(
+  reminder: FormattedReminder,
+  lateFireAt: Instant,
+  cachedReminders: readonly FormattedReminder[] = [],
+): FormattedReminder {
+  const cached = cachedReminders.find(
+    ({ content, fireAt }) => content.id === reminder.content.id && fireAt === reminder.fireAt,
+  );
+  return { ...(cached ?? { lateFireAt }), ...reminder };
+}
+
 async function readTripReminders(
   { trips, deviceValues }: UserData,
   summary: TripSummary,
@@ -84,9 +105,12 @@ async function readTripReminders(
     return [];
   }
   const formatters = createFormatters(regionalSettings);
-  const reminders = listReminders(trip.plan, defaultOffsetMin, now).map((reminder) =>
-    formatReminder(tripId, reminder, formatters),
-  );
+  const reminders = listReminders(trip.plan, defaultOffsetMin, now).map((reminder) => {
+    const formatted = formatReminder(tripId, reminder, formatters);
+    return reminder.fireAt > now
+      ? formatted
+      : addLateFireAt(formatted, getLateFireAt(reminder, now), cached?.reminders);
+  });
   const entry = { key, reminders };
   try {
     if (!dequal(cached, entry)) {
@@ -111,5 +135,15 @@ export async function listExpectedNotifications(
   for (const summary of summaries.filter(({ trip }) => !hasCertainlyEnded(trip, now))) {
     reminders.push(...(await readTripReminders(userData, summary, options)));
   }
-  return limitReminders(reminders).map(({ content, fireAt }) => ({ ...content, fireAt, isExact }));
+  const { kept, renewal } = limitReminders(
+    reminders
+      .map((reminder) => ({ ...reminder, fireAt: reminder.lateFireAt ?? reminder.fireAt }))
+      .filter(({ fireAt }) => fireAt > now),
+  );
+  const notifications = kept.map(({ content, fireAt }) => ({ ...content, fireAt, isExact }));
+  if (renewal) {
+    const { firstOmitted, fireAt } = renewal;
+    notifications.push({ ...firstOmitted.content, ...RENEWAL_CONTENT, fireAt, isExact });
+  }
+  return notifications;
 }

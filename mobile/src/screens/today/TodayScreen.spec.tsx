@@ -43,6 +43,13 @@ describe('during a trip', () => {
     ).toBeOnTheScreen();
   });
 
+  it("shows the outbound flight's check-in time", async () => {
+    const events = [{ type: 'flight', title: 'TP 1350', startTime: '15:00' }];
+    await renderToday('09:00', { trip: { events } });
+
+    expect(getCard('TP 1350').getByText(/check in by 13:00/)).toBeOnTheScreen();
+  });
+
   it.each([
     ['13:00', 'Lunch', 'Now · until 13:30'],
     ['14:55', 'Casa', 'Next · leave now'],

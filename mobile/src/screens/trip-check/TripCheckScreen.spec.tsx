@@ -111,6 +111,32 @@ describe('TripCheckScreen', () => {
     });
   });
 
+  it('is all clear once its only issue is dismissed', async () => {
+    await renderDay(OVERLAPPING_EVENTS);
+
+    await pressControl('Dismiss issue');
+
+    expect(screen.getByText('All clear')).toBeOnTheScreen();
+  });
+
+  it('brings back a dismissed issue', async () => {
+    await renderDay(OVERLAPPING_EVENTS);
+    await pressControl('Dismiss issue');
+
+    await pressControl('Show 1 dismissed issue');
+    await pressControl('Bring back');
+
+    expect(screen.getByText('1 warning')).toBeOnTheScreen();
+  });
+
+  it('opens a booking that is for another date', async () => {
+    const { navigation } = await renderDay([{ booking: { bookedDate: '2027-05-27' } }]);
+
+    await pressControl('Open the booking');
+
+    expect(navigation.getCurrentRoute().name).toBe('EventDetail');
+  });
+
   it('hands the issue to the guide', async () => {
     const { navigation } = await renderDay(OVERLAPPING_EVENTS);
 
@@ -126,6 +152,6 @@ describe('TripCheckScreen', () => {
     await renderDay(OVERLAPPING_EVENTS, { role: 'viewer' });
 
     expect(screen.getByText('Castle overlaps Cathedral by 30 min')).toBeOnTheScreen();
-    expect(screen.queryByLabelText(/^(Move to|Ask guide)/)).toBeNull();
+    expect(screen.queryByLabelText(/^(Move to|Ask guide|Dismiss)/)).toBeNull();
   });
 });

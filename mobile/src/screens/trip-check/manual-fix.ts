@@ -1,6 +1,7 @@
 import {
   getEventEnd,
   isTimedEvent,
+  type BookingMismatchIssue,
   type PlanEvent,
   type TripIssue,
   type TripPlan,
@@ -34,6 +35,14 @@ function createTransferFix(plan: TripPlan, flight: PlanEvent): ManualFix {
   });
 }
 
+/** The event's screen confirms a new booked date; nights and check-out are changed in the editor. */
+function createBookingFix({ event, reason }: BookingMismatchIssue): ManualFix {
+  const params = { tripId: event.tripId, eventId: event.id };
+  return reason === 'other_date'
+    ? { label: 'Open the booking', routeName: 'EventDetail', params }
+    : createEditorFix('Edit the booking', params);
+}
+
 export function getManualFix(plan: TripPlan, issue: TripIssue): ManualFix {
   const tripId = plan.id;
   const { dayId } = issue;
@@ -47,11 +56,7 @@ export function getManualFix(plan: TripPlan, issue: TripIssue): ManualFix {
     case 'dangling_flight':
       return createTransferFix(plan, issue.event);
     case 'booking_mismatch':
-      return {
-        label: 'Open the booking',
-        routeName: 'EventDetail',
-        params: { tripId, eventId: issue.event.id },
-      };
+      return createBookingFix(issue);
     case 'closed_place':
       return createEditorFix('Edit event', { tripId, eventId: issue.event.id });
     default:
