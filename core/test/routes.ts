@@ -1,4 +1,4 @@
-import { buildRouteOps, listRouteStops, type TripPlan } from '../src/index.ts';
+import { buildRouteOps, listRouteStops, type TripPlan, type TripState } from '../src/index.ts';
 import { buildTripState, commitOps, type TripInput } from './build-trip.ts';
 
 function buildCity(name: string, lat: number, lng: number, timezone = 'Asia/Tokyo') {
@@ -26,10 +26,10 @@ export function summarizeRoute(plan: TripPlan) {
     .join(', ');
 }
 
-/** A trip to Japan from 1 April 2027 that is as long as `routeText`. */
-export function buildRouteState(routeText: string, input: TripInput = {}) {
+/** A trip to Japan from 1 April 2027 that is as long as `routeText`, and the ops of its route. */
+export function buildRouteTrip(routeText: string, input: TripInput = {}) {
   const stops = parseStops(routeText);
-  const state = buildTripState({
+  const trip = {
     title: 'Japan',
     destination: 'Japan',
     destinationLat: CITIES.Tokyo.lat,
@@ -38,6 +38,12 @@ export function buildRouteState(routeText: string, input: TripInput = {}) {
     startDate: '2027-04-01',
     dayCount: stops.reduce((sum, { nightCount }) => sum + nightCount, 1),
     ...input,
-  });
-  return commitOps(state, buildRouteOps(state, stops)).state;
+  };
+  return { trip, buildOps: (state: TripState) => buildRouteOps(state, stops) };
+}
+
+export function buildRouteState(...parameters: Parameters<typeof buildRouteTrip>) {
+  const { trip, buildOps } = buildRouteTrip(...parameters);
+  const state = buildTripState(trip);
+  return commitOps(state, buildOps(state)).state;
 }

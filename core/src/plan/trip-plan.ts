@@ -8,6 +8,7 @@ import {
   type Instant,
   type LocalDate,
 } from '../time/index.ts';
+import { listDayDestinations } from './day-destinations.ts';
 import { deriveDayLocations, type DayLocations } from './day-locations.ts';
 
 interface EventRelations {
@@ -159,18 +160,11 @@ export function buildTripPlan(state: TripState, previousPlan?: TripPlan): TripPl
     throw new RangeError('state must contain a live trip record');
   }
   const eventsByDayId = groupEventsByDayId(state, trip);
-  const days = listLiveRecords(state.day)
-    .sort((first, second) => first.index - second.index)
-    .map((day, index, sortedDays) => {
-      const { destinationPlaceId } = sortedDays[Math.min(index, sortedDays.length - 2)] ?? day;
-      const planDay = {
-        ...day,
-        destination: state.place.get(destinationPlaceId ?? '') ?? null,
-        events: sortEvents(eventsByDayId.get(day.id) ?? []),
-      };
-      const previousDay = previousPlan?.days[day.index];
-      return previousDay && isSameDay(previousDay, planDay) ? previousDay : planDay;
-    });
+  const days = listDayDestinations(state).map(({ day, destination }) => {
+    const planDay = { ...day, destination, events: sortEvents(eventsByDayId.get(day.id) ?? []) };
+    const previousDay = previousPlan?.days[day.index];
+    return previousDay && isSameDay(previousDay, planDay) ? previousDay : planDay;
+  });
   const dayLocations = deriveDayLocations(trip, days);
   const plan = {
     ...trip,

@@ -4,7 +4,7 @@ import type { DayLayout } from './day-layouts.ts';
 
 export interface EventPlacement {
   event: PlanEvent;
-  /** The index of its slot, or -1 if its day has none. */
+  /** The index of its slot, or -1 if the event is deleted. */
   slotIndex: number;
   nightCount: number | null;
 }
@@ -14,8 +14,10 @@ export interface LayoutPreview {
   heldEvents: PlanEvent[];
   /** Those of `heldEvents` whose date would be outside the trip. */
   blockingEvents: PlanEvent[];
-  /** The other events that change their date or their nights, or are deleted. */
+  /** The other events that change their date or their nights. */
   movedEvents: PlanEvent[];
+  /** The events of the days without a slot. A fixed event is never deleted. */
+  deletedEvents: PlanEvent[];
 }
 
 /** A booking, a flight or a timetabled journey moves only if the user asks for that. */
@@ -45,10 +47,12 @@ function placeStay(event: PlanEvent, day: PlanDay, layout: DayLayout): EventPlac
 /** Returns where `layout` puts each event that it changes, fixed or not. */
 export function listChangedPlacements(plan: TripPlan, layout: DayLayout): EventPlacement[] {
   return plan.days.flatMap((day) => {
-    const slotIndex = layout.slots.findIndex(({ sourceDays }) => sourceDays.includes(day));
+    const daySlotIndex = layout.slots.findIndex(({ sourceDays }) => sourceDays.includes(day));
     const sameDateIndex = countDaysBetween(layout.startDate, day.date);
+    const nearestIndex = Math.min(Math.max(sameDateIndex, 0), layout.slots.length - 1);
     return day.events
       .map((event) => {
+        const slotIndex = daySlotIndex === -1 && hasFixedDate(event) ? nearestIndex : daySlotIndex;
         const stayPlacement = event.type === 'lodging' ? placeStay(event, day, layout) : undefined;
         return stayPlacement ?? { event, slotIndex, nightCount: event.nightCount };
       })
@@ -63,7 +67,8 @@ export function listChangedPlacements(plan: TripPlan, layout: DayLayout): EventP
 
 /** Tells what `layout` would affect, so that the screen can ask before it builds the ops. */
 export function previewLayout(plan: TripPlan, layout: DayLayout): LayoutPreview {
-  const events = listChangedPlacements(plan, layout).map(({ event }) => event);
+  const placements = listChangedPlacements(plan, layout);
+  const events = placements.flatMap(({ event, slotIndex }) => (slotIndex === -1 ? [] : event));
   const heldEvents = events.filter(hasFixedDate);
   return {
     heldEvents,
@@ -71,5 +76,6 @@ export function previewLayout(plan: TripPlan, layout: DayLayout): LayoutPreview 
       ({ date }) => !layout.slots[countDaysBetween(layout.startDate, date)],
     ),
     movedEvents: events.filter((event) => !hasFixedDate(event)),
+    deletedEvents: placements.flatMap(({ event, slotIndex }) => (slotIndex === -1 ? event : [])),
   };
 }

@@ -121,6 +121,12 @@ describe.each<[string, EventInput]>([
     expect(listPlanEvents(plan)).toMatchObject([{ date: '2027-04-01' }]);
   });
 
+  it('is not deleted with its day', () => {
+    const plan = applyLayout(state, LAYOUTS.remove, { movesFixedEvents: true });
+
+    expect(listPlanEvents(plan)).toHaveLength(1);
+  });
+
   it('stops a removal that would end the trip before it', () => {
     const lastDayState = buildState([{ ...event, title: 'Last', dayIndex: 4 }]);
 

@@ -1,27 +1,7 @@
-import { buildUpdateOps, type TripState } from '../change-sets/index.ts';
-import { getPlaceKey, type PlaceInput } from '../places/index.ts';
-import { PlaceResolver } from '../places/place-resolver.ts';
-import { getTripPlan, type PlanDay, type TripPlan } from '../plan/index.ts';
-import type { Op } from '../schemas/index.ts';
+import { getPlaceKey } from '../places/index.ts';
+import type { PlanDay, TripPlan } from '../plan/index.ts';
 import type { DayLayout, DaySlot } from './day-layouts.ts';
 import { getArrivalDayIndex, type RouteStop } from './route-stops.ts';
-
-/** Returns the destination of a day. The last stop takes any day after the nights of `stops`. */
-export function findStopPlace(stops: readonly RouteStop[], dayIndex: number): PlaceInput | null {
-  const stop = stops.find((_, index) => dayIndex < getArrivalDayIndex(stops, index + 1));
-  return (stop ?? stops.at(-1))?.place ?? null;
-}
-
-/** Sets each day's destination, and changes neither dates nor events. No stops clear the route. */
-export function buildRouteOps(state: TripState, stops: readonly RouteStop[]): Op[] {
-  const places = new PlaceResolver(state);
-  const dayOps = getTripPlan(state).days.flatMap(({ id, index, destinationPlaceId }) =>
-    buildUpdateOps(state, 'day', id, {
-      destinationPlaceId: places.resolvePlaceId(findStopPlace(stops, index), destinationPlaceId),
-    }),
-  );
-  return [...places.createOps, ...dayOps];
-}
 
 /** The days of a stop that has lost nights are merged into its last one. */
 function listStopSlots({ place, nightCount }: RouteStop, days: readonly PlanDay[]): DaySlot[] {
@@ -55,7 +35,8 @@ function matchStops(
 
 /**
  * Makes the trip as long as `stops`, and moves each day along with its stop in `previousStops`. The
- * last day stays last, and any other day whose stop is gone keeps its date.
+ * last day stays last, and any other day whose stop is gone keeps its date. Without `previousStops`,
+ * every day keeps its date.
  */
 export function createRouteLayout(
   { days, startDate }: TripPlan,
@@ -72,7 +53,7 @@ export function createRouteLayout(
     listStopSlots(stops[index], previousDays[previousIndex] ?? []),
   );
   slots.push({
-    sourceDays: days.slice(-1),
+    sourceDays: previousStops.length > 0 ? days.slice(-1) : [],
     nightIndex: null,
     destination: stops.at(-1)?.place ?? null,
   });

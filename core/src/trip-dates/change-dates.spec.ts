@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { buildTripState, commitOps, tryUndo } from '../../test/build-trip.ts';
 import { buildPlanAfter, getOps, summarizeDay } from '../../test/plan-summary.ts';
+import { buildRouteState } from '../../test/routes.ts';
 import {
   buildCreateOp,
   buildUpdateOps,
@@ -129,16 +130,34 @@ describe('buildDateChangeOps', () => {
     expect(expenses).toMatchObject([{ dayId: days[2].id }]);
   });
 
-  it('keeps the check-out date of a stay whose first days are removed', () => {
-    const state = buildTripState({
-      startDate: '2027-06-01',
-      dayCount: 5,
-      events: [{ type: 'lodging', nightCount: 3 }],
+  it.each(['move', 'delete'] as const)(
+    'keeps the nights that are left of a stay on a day to %s',
+    (action) => {
+      const state = buildTripState({
+        startDate: '2027-06-01',
+        dayCount: 5,
+        events: [{ type: 'lodging', nightCount: 3 }],
+      });
+
+      const plan = buildPlanAfter(
+        state,
+        getOps(buildDateChangeOps(state, LAST_THREE_DAYS, action)),
+      );
+
+      expect(plan.days[0].events[0].nightCount).toBe(1);
+    },
+  );
+
+  it('gives added days the nearest destination', () => {
+    const { days } = changeDates(buildRouteState('Tokyo 1, Kyoto 1'), {
+      startDate: '2027-03-31',
+      endDate: '2027-04-05',
+      mode: 'keep_dates',
     });
 
-    const plan = buildPlanAfter(state, getOps(buildDateChangeOps(state, LAST_THREE_DAYS)));
-
-    expect(plan.days[0].events[0].nightCount).toBe(1);
+    expect(days.map(({ destination }) => destination?.name).join(' ')).toBe(
+      'Tokyo Tokyo Kyoto Kyoto Kyoto Kyoto',
+    );
   });
 
   it('deletes the events of removed days on request', () => {

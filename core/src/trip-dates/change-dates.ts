@@ -16,7 +16,12 @@ import {
   findNoteRefusal,
   joinDayNotes,
 } from './day-ops.ts';
-import { mapDays, type DateChange, type DayMapping } from './preview-date-change.ts';
+import {
+  isShortenedStay,
+  mapDays,
+  type DateChange,
+  type DayMapping,
+} from './preview-date-change.ts';
 import { SORT_ORDER_GAP } from '../events/sort-order.ts';
 
 /** What happens to the events and notes of the days that a date change removes. */
@@ -27,40 +32,60 @@ interface TargetDay {
   date: LocalDate;
   index: number;
   note: string;
+  destinationPlaceId: string | null;
   /** The existing day that becomes this one. */
   keptDay: PlanDay | undefined;
   /** `keptDay` and the removed days that are merged into it, in their old order. */
   sourceDays: PlanDay[];
 }
 
-function listTargetDays(change: DateChange, mappings: DayMapping[]): TargetDay[] {
+/** Returns what outlives the deletion of `day`: the stays that have nights left. */
+function keepShortenedStays(day: PlanDay, change: DateChange): PlanDay {
+  return { ...day, note: '', events: day.events.filter((event) => isShortenedStay(event, change)) };
+}
+
+function listTargetDays(
+  change: DateChange,
+  mappings: DayMapping[],
+  action: RemovedDayAction,
+): TargetDay[] {
   return listDates(change.startDate, change.endDate).map((date, index) => {
     const sources = mappings.filter((mapping) => mapping.index === index);
     const keptDay = sources.find(({ isRemoved }) => !isRemoved)?.day;
-    const sourceDays = sources.map(({ day }) => day);
-    const note = joinDayNotes(sourceDays);
-    return { id: keptDay?.id ?? createId(), date, index, note, keptDay, sourceDays };
+    const sourceDays = sources.map(({ day, isRemoved }) =>
+      isRemoved && action === 'delete' ? keepShortenedStays(day, change) : day,
+    );
+    // A new day takes the destination of the nearest old one.
+    const { destination } =
+      keptDay ?? mappings[index < mappings[0].index ? 0 : mappings.length - 1].day;
+    return {
+      id: keptDay?.id ?? createId(),
+      date,
+      index,
+      note: joinDayNotes(sourceDays),
+      destinationPlaceId: destination?.id ?? null,
+      keptDay,
+      sourceDays,
+    };
   });
 }
 
-function buildDayOps(state: TripState, { id, date, index, note, keptDay }: TargetDay): Op[] {
-  return keptDay
-    ? buildUpdateOps(state, 'day', id, { date, index, note })
-    : [buildCreateOp(state, 'day', id, { date, index, note })];
+function listSourceEvents({ sourceDays }: TargetDay): PlanEvent[] {
+  return sourceDays.flatMap((day) => day.events);
 }
 
-/** A stay that is under way on `date`, the trip's new first day, keeps its check-out date. */
-function countRemainingNights(event: PlanEvent, date: LocalDate): number | null {
-  const isOngoing = event.type === 'lodging' && event.date < date && date < getCheckOutDate(event);
-  return isOngoing ? countDaysBetween(date, getCheckOutDate(event)) : event.nightCount;
+function buildDayOps(state: TripState, { id, keptDay, sourceDays, ...fields }: TargetDay): Op[] {
+  return keptDay
+    ? buildUpdateOps(state, 'day', id, fields)
+    : [buildCreateOp(state, 'day', id, fields)];
 }
 
 /** Puts the events of earlier removed days before the day's own, and those of later ones after. */
-function buildEventMoveOps(state: TripState, target: TargetDay, { mode }: DateChange): Op[] {
+function buildEventMoveOps(state: TripState, target: TargetDay, change: DateChange): Op[] {
   if (target.sourceDays.every((day) => day === target.keptDay)) {
     return [];
   }
-  const events = target.sourceDays.flatMap((day) => day.events);
+  const events = listSourceEvents(target);
   const keptSortOrders = target.keptDay?.events.map((event) => event.sortOrder) ?? [];
   const keptIndex = events.findIndex((event) => event.dayId === target.id);
   const lowestSortOrder = Math.min(0, ...keptSortOrders);
@@ -73,8 +98,9 @@ function buildEventMoveOps(state: TripState, target: TargetDay, { mode }: DateCh
     return buildUpdateOps(state, 'event', event.id, {
       dayId: target.id,
       sortOrder: baseSortOrder + (index - keptIndex) * SORT_ORDER_GAP,
-      nightCount:
-        mode === 'keep_dates' ? countRemainingNights(event, target.date) : event.nightCount,
+      nightCount: isShortenedStay(event, change)
+        ? countDaysBetween(target.date, getCheckOutDate(event))
+        : event.nightCount,
     }).map((op) => ({ ...op, dayDate: target.date }));
   });
 }
@@ -86,9 +112,10 @@ function buildRemovalOps(
   targetDays: TargetDay[],
   action: RemovedDayAction,
 ): Op[] {
+  const keptEvents = new Set(targetDays.flatMap(listSourceEvents));
   return removedMappings.flatMap(({ day, index }) => {
     const dayId = action === 'move' ? targetDays[index].id : null;
-    const deletedEvents = action === 'move' ? [] : day.events;
+    const deletedEvents = day.events.filter((event) => !keptEvents.has(event));
     return [
       ...deletedEvents.map((event) => buildDeleteOp(state, 'event', event.id)),
       ...buildDayDeletionOps(state, day.id, dayId),
@@ -108,10 +135,7 @@ export function buildDateChangeOps(
   }
   const plan = getTripPlan(state);
   const mappings = mapDays(plan, change);
-  const targetDays = listTargetDays(
-    change,
-    mappings.filter(({ isRemoved }) => !isRemoved || action === 'move'),
-  );
+  const targetDays = listTargetDays(change, mappings, action);
   const noteRefusal = findNoteRefusal(targetDays);
   if (noteRefusal) {
     return noteRefusal;
@@ -123,9 +147,7 @@ export function buildDateChangeOps(
     ...targetDays.flatMap((target) => [
       ...buildDayOps(state, target),
       ...buildEventMoveOps(state, target, change),
-      ...target.sourceDays
-        .flatMap((day) => day.events)
-        .flatMap((event) => buildBookedDateOps(state, event, target.date)),
+      ...listSourceEvents(target).flatMap((event) => buildBookedDateOps(state, event, target.date)),
     ]),
     ...buildRemovalOps(state, removedMappings, targetDays, action),
   ];

@@ -1,4 +1,4 @@
-import type { PlanDay, PlanEvent, TripPlan } from '../plan/index.ts';
+import { getCheckOutDate, type PlanDay, type PlanEvent, type TripPlan } from '../plan/index.ts';
 import { countDaysBetween, listDates, type LocalDate } from '../time/index.ts';
 
 export interface DateChange {
@@ -10,9 +10,11 @@ export interface DateChange {
 
 export interface DateChangePreview {
   removedDays: PlanDay[];
-  /** The events on `removedDays`. */
+  /** The stays on `removedDays` that last into the new dates. They keep their remaining nights. */
+  shortenedStays: PlanEvent[];
+  /** The other events on `removedDays`. */
   affectedEvents: PlanEvent[];
-  /** True if a removed day has an event or a note, so the user must choose to move or delete. */
+  /** True if an event or a note is affected, so the user must choose to move or delete. */
   needsChoice: boolean;
   /** The booked events that, unless deleted, end up on another date than their booking's. */
   mismatchedBookedEvents: PlanEvent[];
@@ -35,14 +37,27 @@ export function mapDays(plan: TripPlan, { startDate, endDate, mode }: DateChange
   });
 }
 
+/** Tells whether `event` is a stay that is under way on the trip's new first day. */
+export function isShortenedStay(event: PlanEvent, { mode, startDate }: DateChange): boolean {
+  return (
+    mode === 'keep_dates' &&
+    event.type === 'lodging' &&
+    event.date < startDate &&
+    startDate < getCheckOutDate(event)
+  );
+}
+
 /** Tells what `change` would affect, so that the screen can ask before it builds the ops. */
 export function previewDateChange(plan: TripPlan, change: DateChange): DateChangePreview {
   const mappings = mapDays(plan, change);
   const removedDays = mappings.filter(({ isRemoved }) => isRemoved).map(({ day }) => day);
+  const events = removedDays.flatMap((day) => day.events);
+  const affectedEvents = events.filter((event) => !isShortenedStay(event, change));
   return {
     removedDays,
-    affectedEvents: removedDays.flatMap((day) => day.events),
-    needsChoice: removedDays.some((day) => day.events.length > 0 || day.note !== ''),
+    shortenedStays: events.filter((event) => isShortenedStay(event, change)),
+    affectedEvents,
+    needsChoice: affectedEvents.length > 0 || removedDays.some((day) => day.note !== ''),
     mismatchedBookedEvents: mappings.flatMap(({ day, date }) =>
       day.events.filter(({ booking }) => booking && (booking.bookedDate ?? day.date) !== date),
     ),

@@ -6,12 +6,19 @@ import { Text } from './Text';
 
 export interface SectionHeaderProps {
   title: string;
+  /** On a line of its own, below the title. */
+  subtitle?: string;
   /** Monospace text at the end of the row. */
   detail?: string;
   action?: ReactNode;
 }
 
-export function SectionHeader({ title, detail, action }: SectionHeaderProps): ReactElement {
+export function SectionHeader({
+  title,
+  subtitle,
+  detail,
+  action,
+}: SectionHeaderProps): ReactElement {
   return (
     <Row style={styles.header}>
       <Row isFlexible shouldWrap gap="xs" justify="space-between">
@@ -19,6 +26,11 @@ export function SectionHeader({ title, detail, action }: SectionHeaderProps): Re
           {title}
         </Text>
         {detail ? <Text variant="meta">{detail}</Text> : null}
+        {subtitle ? (
+          <Text variant="captionStrong" color="accent" style={styles.subtitle}>
+            {subtitle}
+          </Text>
+        ) : null}
       </Row>
       {action}
     </Row>
@@ -27,4 +39,5 @@ export function SectionHeader({ title, detail, action }: SectionHeaderProps): Re
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.xs },
+  subtitle: { width: '100%' },
 });

@@ -16,18 +16,20 @@ interface SummaryRow {
   version: number;
   role: MemberRole;
   json: string;
+  stopNames: string;
   pendingCount: number;
 }
 
 export async function readTripSummaries(database: UserDatabase): Promise<TripSummary[]> {
   const rows = await database.queryRows<SummaryRow>(
-    `SELECT trip_id AS id, version, role, json,
+    `SELECT trip_id AS id, version, role, json, stop_names AS stopNames,
        (SELECT COUNT(*) FROM pending_ops WHERE pending_ops.trip_id = trips.trip_id) AS pendingCount
      FROM trips`,
   );
-  return rows.map(({ json, ...summary }) => ({
+  return rows.map(({ json, stopNames, ...summary }) => ({
     ...summary,
     trip: applyDefaults('trip', JSON.parse(json)),
+    stopNames: JSON.parse(stopNames),
   }));
 }
 

@@ -12,10 +12,16 @@ const TRIP_TABLES = [
   'device_values',
 ] as const;
 
-export function buildSummaryUpsert({ id, version, role, trip }: TripSummary): SqlStatement {
+export function buildSummaryUpsert({
+  id,
+  version,
+  role,
+  trip,
+  stopNames,
+}: TripSummary): SqlStatement {
   return {
-    sql: 'INSERT OR REPLACE INTO trips (trip_id, version, role, json) VALUES (?, ?, ?, ?)',
-    parameters: [id, version, role, JSON.stringify(trip)],
+    sql: 'INSERT OR REPLACE INTO trips (trip_id, version, role, json, stop_names) VALUES (?, ?, ?, ?, ?)',
+    parameters: [id, version, role, JSON.stringify(trip), JSON.stringify(stopNames)],
   };
 }
 

@@ -1,5 +1,5 @@
 import {
-  buildCreateTripOps,
+  buildCreateTripWithRouteOps,
   buildDeleteOp,
   ChangeSetRejection,
   createChangeSet,
@@ -8,6 +8,7 @@ import {
   type ChangeSetSource,
   type FieldsInput,
   type Op,
+  type RouteStop,
   type TripPlan,
   type TripState,
 } from '@daybyday/core';
@@ -72,9 +73,9 @@ export class TripStore {
   }
 
   /** Returns the id of the new trip. */
-  async createTrip(fields: FieldsInput<'trip'>): Promise<string> {
+  async createTrip(fields: FieldsInput<'trip'>, stops: readonly RouteStop[] = []): Promise<string> {
     const tripId = createId();
-    const ops = buildCreateTripOps(tripId, fields);
+    const ops = buildCreateTripWithRouteOps(tripId, fields, stops);
     await this.dependencies.database.runExclusive(() =>
       this.commitOps(tripId, ops, { description: { code: 'trip_created' }, isUndoable: false }),
     );

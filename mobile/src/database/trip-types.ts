@@ -14,6 +14,8 @@ export interface TripSummary {
   id: string;
   /** Includes the pending edits. */
   trip: Trip;
+  /** The destinations of its route, in order. */
+  stopNames: string[];
   role: MemberRole;
   pendingCount: number;
   /** The version of the last pull; 0 before the first. */

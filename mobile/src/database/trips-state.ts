@@ -1,4 +1,4 @@
-import { findMemberRole, getTripPlan } from '@daybyday/core';
+import { findMemberRole, getTripPlan, listStopNames } from '@daybyday/core';
 import { listAppliedChanges, listUndoableChanges } from './trip-replica';
 import type { LastChange, OpenTrip, TripReplica, TripSummary } from './trip-types';
 
@@ -31,7 +31,14 @@ export function createTripSummary(replica: TripReplica, userId: string): TripSum
     throw new RangeError(`replica.state has no trip with id ${tripId}`);
   }
   const role = findMemberRole(state, userId) ?? 'viewer';
-  return { id: tripId, trip, role, version, pendingCount: pendingOps.length };
+  return {
+    id: tripId,
+    trip,
+    stopNames: listStopNames(state),
+    role,
+    version,
+    pendingCount: pendingOps.length,
+  };
 }
 
 function getAppliedIds(

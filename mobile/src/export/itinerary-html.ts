@@ -2,6 +2,7 @@ import {
   buildDayTimelines,
   isJourney,
   isVisit,
+  listRouteStops,
   type DayTimeline,
   type PlanEvent,
   type TimelineEntry,
@@ -9,6 +10,7 @@ import {
 } from '@daybyday/core';
 import escapeHtml from 'escape-html';
 import { describeEntry } from '../format/describe-entry';
+import { describeDayDestination, formatRoute } from '../format/describe-route';
 import { formatCount, formatTimezone, joinDetails, type Formatters } from '../format';
 import { formatPlace, listBookingLines, listBoundaryLines } from './event-details';
 import { PRINT_STYLES } from './print-styles';
@@ -60,19 +62,18 @@ function renderEntry(entry: TimelineEntry, tripTimezone: string, formatters: For
   );
 }
 
-function renderDay(
-  { day, entries }: DayTimeline,
-  tripTimezone: string,
-  formatters: Formatters,
-): string {
+function renderDay({ day, entries }: DayTimeline, plan: TripPlan, formatters: Formatters): string {
   const noteText = day.note || (entries.length === 0 && 'Nothing planned');
-  const date = escapeHtml(formatters.formatFullDate(day.date));
+  const heading = joinDetails(
+    formatters.formatFullDate(day.date),
+    describeDayDestination(plan, day),
+  );
   return `<table class="${entries.length <= MAX_UNBROKEN_ENTRY_COUNT ? 'short' : ''}">
 <colgroup><col class="when"><col><col class="reference"></colgroup>
-<thead><tr><th>Day ${day.index + 1}</th><th colspan="2">${date}</th></tr></thead>
+<thead><tr><th>Day ${day.index + 1}</th><th colspan="2">${escapeHtml(heading)}</th></tr></thead>
 <tbody>
 ${noteText ? renderRow([], [renderLine('note', noteText)], []) : ''}
-${entries.map((entry) => renderEntry(entry, tripTimezone, formatters)).join('\n')}
+${entries.map((entry) => renderEntry(entry, plan.timezone, formatters)).join('\n')}
 </tbody>
 </table>`;
 }
@@ -85,13 +86,14 @@ export function renderItineraryHtml(plan: TripPlan, formatters: Formatters): str
     formatters.formatDateRange(plan.startDate, plan.endDate, { hasYear: true }),
     formatCount(plan.travellers, 'traveller'),
   );
-  const days = buildDayTimelines(plan).map((day) => renderDay(day, plan.timezone, formatters));
+  const days = buildDayTimelines(plan).map((day) => renderDay(day, plan, formatters));
   return `<!doctype html>
 <html lang="en">
 <head><meta charset="utf-8"><title>${title}</title><style>${PRINT_STYLES}</style></head>
 <body>
 <h1>${title}</h1>
 ${renderLine('summary', summary)}
+${renderLine('summary', formatRoute(listRouteStops(plan).map(({ place }) => place.name)))}
 ${renderLine('detail', `Times are in ${formatTimezone(plan.timezone)} unless marked.`)}
 ${days.join('\n')}
 </body>

@@ -31,6 +31,11 @@ interface ChangeParameters {
   leg_changed: { name: string };
   issue_dismissed: unknown;
   issue_restored: unknown;
+  days_swapped: { dayNumber: number; otherDayNumber: number };
+  day_moved: { dayNumber: number; otherDayNumber: number };
+  day_inserted: { dayNumber: number };
+  day_removed: { dayNumber: number };
+  route_changed: unknown;
   cards_applied: { count: number };
   booking_updated: { name: string };
   comment_added: { name: string };
@@ -76,6 +81,12 @@ const CHANGE_WORDING: Wording<ChangeParameters> = {
   leg_changed: ({ name }) => `Changed the travel to ${name}`,
   issue_dismissed: 'Dismissed an issue',
   issue_restored: 'Brought back an issue',
+  days_swapped: ({ dayNumber, otherDayNumber }) =>
+    `Swapped Day ${dayNumber} and Day ${otherDayNumber}`,
+  day_moved: ({ dayNumber, otherDayNumber }) => `Moved Day ${dayNumber} to Day ${otherDayNumber}`,
+  day_inserted: ({ dayNumber }) => `Added a new Day ${dayNumber}`,
+  day_removed: ({ dayNumber }) => `Removed Day ${dayNumber}`,
+  route_changed: 'Changed the route',
   cards_applied: ({ count }) => `Applied ${formatCount(count, 'change')}`,
   booking_updated: ({ name }) => `Updated the booking for ${name}`,
   comment_added: ({ name }) => `Commented on ${name}`,

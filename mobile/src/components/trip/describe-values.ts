@@ -43,6 +43,7 @@ const FIELDS: Record<string, [label: string, formatValue: FormatValue]> = {
   name: ['Name', formatText],
   text: ['Text', formatText],
   destination: ['Destination', formatText],
+  destinationPlaceId: ['Destination', formatPlace],
   type: ['Type', capitalizeText],
   category: ['Category', capitalizeText],
   dayId: ['Day', formatDay],

@@ -1,12 +1,13 @@
 import type { SqlDatabase, SqlStatement } from '../../platform/storage-services';
 import { createTables } from './0001-create-tables';
 import { storeCodes } from './0002-store-codes';
+import { addStopNames } from './0003-add-stop-names';
 
 /** Returns the statements of one upgrade. It may read the database, and never writes to it. */
 type Migration = (connection: SqlDatabase) => Promise<SqlStatement[]>;
 
 /** Entry N takes a database from `user_version` N to N + 1. Never edit a released entry. */
-export const MIGRATIONS: readonly Migration[] = [createTables, storeCodes];
+export const MIGRATIONS: readonly Migration[] = [createTables, storeCodes, addStopNames];
 
 /** Applies each missing migration in one batch, so an interrupted upgrade resumes where it stopped. */
 export async function migrateDatabase(

@@ -3,6 +3,7 @@ import type { ViewToken } from '@shopify/flash-list';
 import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScreenList, Stack, Text, useBusyAction, useScreenContentStyle } from '../../components';
+import { describeDayDestination } from '../../format/describe-route';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
 import { useUserData } from '../../hooks/session-hooks';
 import { useAverageHighTemperatures } from '../../hooks/useAverageHighTemperatures';
@@ -68,6 +69,7 @@ export const DayList = memo(function DayList(props: DayListProps): ReactElement 
               timeline={item}
               tripId={plan.id}
               tripTimezone={plan.timezone}
+              destinationText={describeDayDestination(plan, item.day)}
               averageHighC={averageHighs[index]}
               listRef={listRef}
               onOpenSheet={setSheetState}

@@ -21,6 +21,7 @@ export interface DaySectionProps {
   timeline: DayTimeline;
   tripId: string;
   tripTimezone: string;
+  destinationText: string;
   averageHighC: number | undefined;
   listRef: DayListRef;
   onOpenSheet: (state: DaySheetState) => void;
@@ -54,7 +55,16 @@ function DayFooter({ day, tripId, onOpenSheet }: DayFooterProps): ReactElement {
 }
 
 export const DaySection = memo(function DaySection(props: DaySectionProps): ReactElement {
-  const { timeline, tripId, tripTimezone, averageHighC, listRef, onOpenSheet, onEditLeg } = props;
+  const {
+    timeline,
+    tripId,
+    tripTimezone,
+    destinationText,
+    averageHighC,
+    listRef,
+    onOpenSheet,
+    onEditLeg,
+  } = props;
   const { day, entries, plannedMinutes, drivingMinutes } = timeline;
   const { formatDayTitle, formatDuration, formatTemperature } = useFormatters();
   const canEdit = useCanEdit(tripId);
@@ -65,7 +75,7 @@ export const DaySection = memo(function DaySection(props: DaySectionProps): Reac
   );
   return (
     <Stack gap="sm">
-      <SectionHeader title={formatDayTitle(day)} detail={detail} />
+      <SectionHeader title={formatDayTitle(day)} subtitle={destinationText} detail={detail} />
       {/* The list recycles this component, so the key resets the drag and swipe state. */}
       <Card key={day.id} padding="rows">
         {day.note ? (

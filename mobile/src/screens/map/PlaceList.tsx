@@ -4,13 +4,16 @@ import {
   type DayRoute,
   type LocalTime,
   type RoutePoint,
+  type TripPlan,
 } from '@daybyday/core';
 import type { ReactElement } from 'react';
 import { Card, ListRow, ScreenList, SectionHeader, Stack } from '../../components';
 import { getEventIcon } from '../../components/event';
 import { joinDetails, useFormatters } from '../../format';
+import { describeDayDestination } from '../../format/describe-route';
 
 export interface PlaceListProps {
+  plan: TripPlan;
   dayRoutes: DayRoute[];
   onOpenEvent: (eventId: string) => void;
 }
@@ -42,7 +45,7 @@ function PlaceRow({ point, onOpenEvent }: PlaceRowProps): ReactElement {
 }
 
 /** The map's places as text, by day and in the order of the route. */
-export function PlaceList({ dayRoutes, onOpenEvent }: PlaceListProps): ReactElement {
+export function PlaceList({ plan, dayRoutes, onOpenEvent }: PlaceListProps): ReactElement {
   const { formatDayTitle } = useFormatters();
   return (
     <ScreenList
@@ -50,7 +53,7 @@ export function PlaceList({ dayRoutes, onOpenEvent }: PlaceListProps): ReactElem
       keyExtractor={({ day }) => day.id}
       renderItem={({ item: { day, points } }) => (
         <Stack gap="sm">
-          <SectionHeader title={formatDayTitle(day)} />
+          <SectionHeader title={formatDayTitle(day)} subtitle={describeDayDestination(plan, day)} />
           <Card padding="rows">
             {points.map((point, index) => (
               <PlaceRow key={index} point={point} onOpenEvent={onOpenEvent} />

@@ -1,12 +1,11 @@
 import type { DayRoute } from '@daybyday/core';
-import { useContext, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { ActionMenu, BodyInsetContext, Card, type MenuAction } from '../../components';
+import { useMemo, useState, type ReactElement } from 'react';
+import { ActionMenu, type MenuAction } from '../../components';
 import { getEventIcon } from '../../components/event';
 import { usePlatform } from '../../platform/PlatformContext';
 import { joinDetails, useFormatters } from '../../format';
-import { SPACING } from '../../theme';
 import { buildPolylines, type PlacePin } from './map-overlays';
+import { MapCard } from './MapCard';
 
 export interface RouteMapProps {
   dayRoutes: DayRoute[];
@@ -18,7 +17,6 @@ export interface RouteMapProps {
 export function RouteMap({ dayRoutes, pins, onOpenEvent }: RouteMapProps): ReactElement {
   const { MapView } = usePlatform();
   const { formatDayAndDate, formatTime } = useFormatters();
-  const marginBottom = useContext(BodyInsetContext);
   const polylines = useMemo(() => buildPolylines(dayRoutes), [dayRoutes]);
   const [menu, setMenu] = useState<{ pin: PlacePin; isOpen: boolean } | null>(null);
 
@@ -44,7 +42,7 @@ export function RouteMap({ dayRoutes, pins, onOpenEvent }: RouteMapProps): React
   }
 
   return (
-    <Card padding="none" isFlexible style={[styles.card, { marginBottom }]}>
+    <MapCard>
       <MapView pins={pins} routes={polylines} initialCenter={null} onPinPress={openPin} />
       {menu && (
         <ActionMenu
@@ -54,10 +52,6 @@ export function RouteMap({ dayRoutes, pins, onOpenEvent }: RouteMapProps): React
           onClose={() => setMenu({ ...menu, isOpen: false })}
         />
       )}
-    </Card>
+    </MapCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { marginHorizontal: SPACING.lg, marginTop: SPACING.xs },
-});

@@ -1,4 +1,4 @@
-import { buildDayRoutes } from '@daybyday/core';
+import { buildDayRoutes, listRouteStops } from '@daybyday/core';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -8,9 +8,11 @@ import { Banner, EmptyState, IconButton, Screen, type BannerProps } from '../../
 import { DayStrip } from '../../components/event';
 import { usePlatform } from '../../platform/PlatformContext';
 import { formatCount, joinDetails } from '../../format';
+import { describeDayDestination } from '../../format/describe-route';
 import { useIsOnline } from '../../hooks/sync-hooks';
 import { useTripPlan } from '../../hooks/open-trip-hooks';
 import type { RouteProps } from '../../routes/routes';
+import { DestinationMap } from './DestinationMap';
 import { buildPins } from './map-overlays';
 import { PlaceList } from './PlaceList';
 import { RouteMap } from './RouteMap';
@@ -38,11 +40,19 @@ export function TripMapScreen({ route, navigation }: RouteProps<'TripMap'>): Rea
     [plan, dayIndex],
   );
   const pins = useMemo(() => buildPins(dayRoutes), [dayRoutes]);
+  const stops = useMemo(
+    () => listRouteStops({ days: dayRoutes.map(({ day }) => day) }),
+    [dayRoutes],
+  );
   const hasPlaces = pins.length > 0;
+  const showsDestinations = !hasPlaces && !notice && stops.length > 0;
   const openEvent = (eventId: string): void =>
     navigation.navigate('EventDetail', { tripId, eventId });
 
   function renderBody(): ReactElement {
+    if (showsDestinations) {
+      return <DestinationMap stops={stops} />;
+    }
     if (!hasPlaces) {
       return (
         <EmptyState
@@ -53,7 +63,7 @@ export function TripMapScreen({ route, navigation }: RouteProps<'TripMap'>): Rea
       );
     }
     if (notice || prefersList) {
-      return <PlaceList key={dayIndex} dayRoutes={dayRoutes} onOpenEvent={openEvent} />;
+      return <PlaceList key={dayIndex} plan={plan} dayRoutes={dayRoutes} onOpenEvent={openEvent} />;
     }
     return <RouteMap dayRoutes={dayRoutes} pins={pins} onOpenEvent={openEvent} />;
   }
@@ -63,9 +73,10 @@ export function TripMapScreen({ route, navigation }: RouteProps<'TripMap'>): Rea
       title="Map"
       subtitle={joinDetails(
         dayIndex === null ? plan.title : `Day ${dayIndex + 1}`,
+        dayIndex !== null && describeDayDestination(plan, plan.days[dayIndex]),
         hasPlaces && formatCount(pins.length, 'place'),
       )}
-      body={hasPlaces ? 'fixed' : 'scroll'}
+      body={hasPlaces || showsDestinations ? 'fixed' : 'scroll'}
       action={
         !notice &&
         hasPlaces && (

@@ -10,6 +10,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { Chip, ChipGroup, Screen, SyncBadge, TripGate } from '../../components';
 import { joinDetails, useFormatters } from '../../format';
+import { describeDayDestination } from '../../format/describe-route';
 import { useNow } from '../../hooks/useNow';
 import { useTripPlan } from '../../hooks/open-trip-hooks';
 import { useTrips } from '../../hooks/trip-list-hooks';
@@ -42,7 +43,12 @@ function LoadedTrip({ tripIds, now, toolbar }: CandidateProps): ReactElement {
   if (view.phase === 'after') {
     return <FirstUnfinishedTrip tripIds={tripIds.slice(1)} now={now} toolbar={toolbar} />;
   }
-  const dayLabel = view.phase === 'during' && `Day ${view.day.index + 1} of ${plan.days.length}`;
+  const dayLabel =
+    view.phase === 'during' &&
+    joinDetails(
+      `Day ${view.day.index + 1} of ${plan.days.length}`,
+      describeDayDestination(plan, view.day),
+    );
   return (
     <Screen
       title="Today"

@@ -6,8 +6,8 @@ import { renderScreen } from '../../../test/render-app';
 /** 3 to 7 June, with an event on the 4th and one on the 7th. */
 const PLANNED_TRIP = { dayCount: 5, events: [{ dayIndex: 1 }, { dayIndex: 4 }] };
 
-async function changeDates({ startDate = '2027-06-03', endDate, answers }) {
-  const app = await renderScreen('EditTrip', { trip: PLANNED_TRIP });
+async function changeDates({ startDate = '2027-06-03', endDate, answers, trip = PLANNED_TRIP }) {
+  const app = await renderScreen('EditTrip', { trip });
   answers.forEach((answer) => app.platform.dialogs.pressButton(answer));
   await pickDateTime('Start', startDate);
   await pickDateTime('End', endDate);
@@ -86,6 +86,44 @@ describe('EditTripScreen', () => {
     const { listEventDates } = await changeDates({ endDate: '2027-06-05', answers: [answer] });
 
     expect(listEventDates()).toEqual(expectedDates);
+  });
+
+  it('keeps the length of the trip when only its start changes', async () => {
+    const { getTrip } = await renderScreen('EditTrip', {
+      trip: { startDate: '2027-06-08', dayCount: 10 },
+    });
+
+    await pickDateTime('Start', '2027-06-15');
+    await pressControl('Save');
+
+    expect(getTrip().plan).toMatchObject({ startDate: '2027-06-15', endDate: '2027-06-24' });
+  });
+
+  it('names the bookings on the days that it removes', async () => {
+    const flight = { type: 'flight', title: 'Flight home', dayIndex: 2, booking: {} };
+
+    const { platform } = await changeDates({
+      trip: { events: [flight] },
+      endDate: '2027-06-04',
+      answers: ['Cancel'],
+    });
+
+    expect(platform.dialogs.requests[0].message).toMatch(/Booked:\nFlight home · Sat,? 5 Jun/);
+  });
+
+  it("keeps a hotel's remaining nights when its first day is deleted", async () => {
+    const stay = { type: 'lodging', title: 'Hotel', nightCount: 2, booking: {} };
+
+    const { getTrip } = await changeDates({
+      trip: { events: [stay, { title: 'Castle' }] },
+      startDate: '2027-06-04',
+      endDate: '2027-06-05',
+      answers: ['Keep events on their dates', 'Delete'],
+    });
+
+    expect(listPlanEvents(getTrip().plan)).toMatchObject([
+      { title: 'Hotel', date: '2027-06-04', nightCount: 1 },
+    ]);
   });
 
   it('adds days without a question', async () => {

@@ -25,14 +25,15 @@ export function TripDateFields({ form }: TripFormProps): ReactElement {
   const today = convertToWallClock(useNow(), timezone).date;
   const fieldStyle = { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * useWindowDimensions().fontScale };
 
-  /** Keeps the end date if it is still valid, and otherwise keeps the trip's length. */
+  /** Keeps the trip's length. The first start date keeps an end date that was chosen before it. */
   function changeStartDate(date: LocalDate): void {
-    const isEndDateValid = date <= endDate && countDaysBetween(date, endDate) < MAX_TRIP_DAYS;
+    const keepsEndDate =
+      !startDate && date <= endDate && countDaysBetween(date, endDate) < MAX_TRIP_DAYS;
     const nightCount =
       startDate && endDate ? countDaysBetween(startDate, endDate) : DEFAULT_NIGHT_COUNT;
     setFormValues(form, {
       startDate: date,
-      endDate: isEndDateValid ? endDate : addDaysToDate(date, nightCount),
+      endDate: keepsEndDate ? endDate : addDaysToDate(date, nightCount),
     });
   }
 

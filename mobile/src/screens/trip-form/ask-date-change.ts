@@ -1,10 +1,13 @@
 import {
   previewDateChange,
   type DateChange,
+  type DateChangePreview,
+  type PlanEvent,
   type RemovedDayAction,
   type TripPlan,
 } from '@daybyday/core';
-import { formatCount } from '../../format';
+import { formatCount, type Formatters } from '../../format';
+import { listEventLines } from '../../format/describe-route';
 import type { DialogService } from '../../platform/device-services';
 
 export interface DateChangeAnswers {
@@ -39,27 +42,40 @@ async function askMode(
   });
 }
 
+function describeEvents(heading: string, events: PlanEvent[], formatters: Formatters): string[] {
+  return events.length === 0 ? [] : [[heading, ...listEventLines(events, formatters)].join('\n')];
+}
+
 async function askRemovedDayAction(
   dialogs: DialogService,
-  plan: TripPlan,
-  change: DateChange,
+  { needsChoice, removedDays, affectedEvents, shortenedStays }: DateChangePreview,
+  formatters: Formatters,
 ): Promise<RemovedDayAction | null> {
-  const { needsChoice, removedDays, affectedEvents } = previewDateChange(plan, change);
-  if (!needsChoice) {
+  if (!needsChoice && shortenedStays.length === 0) {
     return 'move';
   }
   const noteCount = removedDays.filter((day) => day.note !== '').length;
   const contents = [
     affectedEvents.length > 0 && formatCount(affectedEvents.length, 'event'),
     noteCount > 0 && formatCount(noteCount, 'note'),
+  ].filter(Boolean);
+  const bookedEvents = affectedEvents.filter(({ booking }) => booking);
+  const otherEvents = affectedEvents.filter(({ booking }) => !booking);
+  const paragraphs = [
+    ...(needsChoice ? [`What should happen to the ${contents.join(' and ')} there?`] : []),
+    ...describeEvents('Booked:', bookedEvents, formatters),
+    ...describeEvents('Not booked:', otherEvents, formatters),
+    ...describeEvents('The remaining nights stay in the plan:', shortenedStays, formatters),
   ];
-  return dialogs.showDialog({
+  return dialogs.showDialog<RemovedDayAction>({
     title: `The new dates remove ${formatCount(removedDays.length, 'day')}`,
-    message: `What should happen to the ${contents.filter(Boolean).join(' and ')} there?`,
-    actions: [
-      { label: 'Delete', value: 'delete', isDestructive: true },
-      { label: 'Move to the nearest day', value: 'move' },
-    ],
+    message: paragraphs.join('\n\n'),
+    actions: needsChoice
+      ? [
+          { label: 'Delete', value: 'delete', isDestructive: true },
+          { label: 'Move to the nearest day', value: 'move' },
+        ]
+      : [{ label: 'Change the dates', value: 'move' }],
   });
 }
 
@@ -68,12 +84,14 @@ export async function askDateChange(
   dialogs: DialogService,
   plan: TripPlan,
   dates: TripDates,
+  formatters: Formatters,
 ): Promise<DateChangeAnswers | null> {
   const mode = await askMode(dialogs, plan, dates);
   if (!mode) {
     return null;
   }
   const change = { ...dates, mode };
-  const removedDayAction = await askRemovedDayAction(dialogs, plan, change);
+  const preview = previewDateChange(plan, change);
+  const removedDayAction = await askRemovedDayAction(dialogs, preview, formatters);
   return removedDayAction && { change, removedDayAction };
 }

@@ -8,6 +8,7 @@ import {
   type TripState,
 } from '@daybyday/core';
 import { UserFacingError } from '../../api/errors';
+import { useFormatters } from '../../format';
 import { usePlatform } from '../../platform/PlatformContext';
 import { useCommitChangeSet } from '../../hooks/edit-hooks';
 import { askDateChange, type DateChangeAnswers } from './ask-date-change';
@@ -32,6 +33,7 @@ export function useSaveTrip(
   initialValues: TripFormValues,
 ): (values: TripFormValues) => Promise<boolean> {
   const { dialogs } = usePlatform();
+  const formatters = useFormatters();
   const commitChangeSet = useCommitChangeSet(plan.id);
   const resolveDestination = useResolveDestination();
 
@@ -46,7 +48,9 @@ export function useSaveTrip(
 
     const hasNewZone = details.timezone !== initialValues.timezone;
     const hasNewDates = startDate !== initialValues.startDate || endDate !== initialValues.endDate;
-    const answers = hasNewDates ? await askDateChange(dialogs, plan, { startDate, endDate }) : null;
+    const answers = hasNewDates
+      ? await askDateChange(dialogs, plan, { startDate, endDate }, formatters)
+      : null;
     if (hasNewDates && !answers) {
       return false;
     }

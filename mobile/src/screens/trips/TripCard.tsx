@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Row, Stack, SyncBadge, Text, Touchable } from '../../components';
 import { formatCount, joinDetails, useFormatters } from '../../format';
+import { formatRoute } from '../../format/describe-route';
+import { useTripStore } from '../../hooks/trip-list-hooks';
 import { SPACING } from '../../theme';
 import type { TripTiming } from './trip-timing';
 import { TripCover } from './TripCover';
@@ -18,6 +20,10 @@ const NO_BREAK_SPACE = '\u00a0';
 export function TripCard({ trip, timing }: TripCardProps): ReactElement {
   const navigation = useNavigation();
   const { formatDateRange } = useFormatters();
+  const routeText = useTripStore(({ summariesById }) =>
+    formatRoute(summariesById.get(trip.id)?.stopNames ?? []),
+  );
+  const destinationText = routeText || trip.destination;
   return (
     <Touchable onPress={() => navigation.navigate('Itinerary', { tripId: trip.id })}>
       <Card padding="none">
@@ -29,9 +35,9 @@ export function TripCard({ trip, timing }: TripCardProps): ReactElement {
             </Text>
             <SyncBadge tripId={trip.id} />
           </Row>
-          {trip.destination !== '' && trip.destination !== trip.title && (
-            <Text variant="caption" numberOfLines={1}>
-              {trip.destination}
+          {destinationText !== '' && destinationText !== trip.title && (
+            <Text variant="caption" numberOfLines={2}>
+              {destinationText}
             </Text>
           )}
           <Text variant="meta">
