@@ -9,6 +9,10 @@ async function signIn() {
 }
 
 describe('a version 1 server after the upgrade', () => {
+  it('asks no existing user to confirm their address', async () => {
+    expect((await signIn()).auth.user.emailStatus).toBe('confirmed');
+  });
+
   it('serves every record', async () => {
     const session = await signIn();
 

@@ -8,10 +8,12 @@ import {
 } from '@daybyday/core';
 
 function isWrittenBy(record: TripRecord, userId: string | null): boolean {
-  return record.updatedBy === userId || ('authorId' in record && record.authorId === userId);
+  const writerIds = Object.values(record.fieldRevisions ?? {}).map(({ authorId }) => authorId);
+  const creatorId = 'authorId' in record ? record.authorId : undefined;
+  return [...writerIds, creatorId, record.updatedBy].some((id) => id === userId);
 }
 
-/** Returns the trip's title and what a former member wrote, without anything written since they left. */
+/** Returns the trip's title and the records that a former member wrote in, without later writes. */
 export function exportFormerTrip(
   state: TripState,
   { userId, updatedAt: leftAt }: TripMember,

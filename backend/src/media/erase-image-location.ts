@@ -10,9 +10,10 @@ const INLINE_VALUE_BYTES = 4;
 const TYPE_BYTES = [0, 1, 1, 2, 4, 8, 1, 1, 2, 4, 8, 4, 8];
 
 // These bound the work for a corrupt file. Each is several times what a camera writes.
-const MAX_EXIF_BLOCKS = 16;
+const MAX_METADATA_BLOCKS = 16;
 const MAX_DIRECTORY_ENTRIES = 256;
 const MAX_GPS_VALUE_BYTES = 1_024;
+const MAX_PNG_CHUNKS = 20_000;
 
 const PNG_SIGNATURE_BYTES = 8;
 /** Matches from the type of a text chunk that holds XMP or Exif, which may be compressed. */
@@ -63,7 +64,7 @@ function eraseExifLocations(image: Buffer): void {
   let blockCount = 0;
   for (const { index } of image.toString('latin1').matchAll(TIFF_HEADER)) {
     eraseGpsDirectory(image.subarray(index));
-    if (++blockCount === MAX_EXIF_BLOCKS) {
+    if (++blockCount === MAX_METADATA_BLOCKS) {
       return;
     }
   }
@@ -73,7 +74,7 @@ function eraseExifLocations(image: Buffer): void {
 function eraseXmpProperties(image: Buffer): void {
   const endTag = '</rdf:RDF>';
   let startIndex = image.indexOf('<rdf:RDF');
-  while (startIndex !== -1) {
+  for (let count = 0; count < MAX_METADATA_BLOCKS && startIndex !== -1; count++) {
     const endIndex = image.indexOf(endTag, startIndex);
     if (endIndex === -1) {
       return;
@@ -93,7 +94,7 @@ function eraseXmpProperties(image: Buffer): void {
  */
 function erasePngProfiles(image: Buffer): void {
   let offset = PNG_SIGNATURE_BYTES;
-  while (offset + 12 <= image.length) {
+  for (let count = 0; count < MAX_PNG_CHUNKS && offset + 12 <= image.length; count++) {
     const checksumOffset = offset + 8 + image.readUInt32BE(offset);
     if (checksumOffset + 4 > image.length) {
       return;
