@@ -70,6 +70,12 @@ describe('importing NDJSON', () => {
     expect(await listPlaces()).toMatchObject([{ lat, address: '' }]);
   });
 
+  it('normalises the spaces of a name and the case of a tag', async () => {
+    await importLines(buildLine({ name: 'Ice\u00a0\nBar', tags: [' Vegan'] }));
+
+    expect(await listPlaces()).toMatchObject([{ name: 'Ice Bar', tags: ['vegan'] }]);
+  });
+
   it('updates a record that is imported again', async () => {
     await importLines(buildLine({ id: 'ice-2' }));
 

@@ -15,7 +15,8 @@ import { readLines, type ReportShare } from '../parsing/read-text.ts';
 
 const BUNDLED_ID = /^(city|region|country|airport|place):/;
 
-const nameSchema = createTextSchema(200).normalize().min(1, 'must not be empty');
+const nameSchema = createTextSchema(200).normalize().overwrite((name) => name.replace(/\s+/g, ' ')).min(1, 'must not be empty');
+const keywordSchema = z.string().normalize('NFKC').trim().toLowerCase();
 const numberSchema = z.union([z.number(), numberTextSchema], 'must be a number');
 
 /** Accepts "9:00 – 17:00" and "Closed" beside the canonical forms. */
@@ -44,12 +45,12 @@ const recordSchema = z.object({
   name: nameSchema,
   lat: numberSchema.pipe(latitudeSchema),
   lng: numberSchema.pipe(longitudeSchema),
-  category: z.string().trim().toLowerCase().pipe(z.enum(PLACE_CATEGORIES)).default('other'),
+  category: keywordSchema.pipe(z.enum(PLACE_CATEGORIES)).default('other'),
   address: createTextSchema(500).optional(),
   openingHours: weekdayHoursSchema.optional(),
   alternateNames: z.array(nameSchema).max(500).optional(),
-  interests: z.array(z.enum(INTERESTS)).optional(),
-  tags: z.array(z.enum(PLACE_TAGS)).optional(),
+  interests: z.array(keywordSchema.pipe(z.enum(INTERESTS))).optional(),
+  tags: z.array(keywordSchema.pipe(z.enum(PLACE_TAGS))).optional(),
   visitMinutes: numberSchema.pipe(z.int().min(0).max(1_440)).optional(),
   popularity: numberSchema.pipe(z.number().min(0)).transform(convertSitelinkCount).optional(),
 });
