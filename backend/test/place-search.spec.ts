@@ -16,6 +16,7 @@ await insertTestPlaces([
   { ...near, name: 'Vexmoor', category: 'city', popularity: 60 },
   { ...near, name: 'Ondra Sivel', alternateNames: ['Gongrel'] },
   { ...near, name: 'Tarnak Outer Market', category: 'market' },
+  { ...near, name: 'Veilmoor Fall' },
   { ...near, name: 'Kelp', category: 'restaurant', tags: ['vegetarian'], popularity: 40 },
   { ...near, name: 'Harpoon', category: 'restaurant', tags: ['seafood'], popularity: 50 },
   { ...near, name: 'Wreck', category: 'restaurant', openingHours: 'off' },
@@ -52,6 +53,10 @@ describe('a query with extra words', () => {
 });
 
 describe('a query with a typo', () => {
+  it('matches the singular of a generic word', async () => {
+    expect(await searchNames('Veilmoor Falls')).toEqual(['Veilmoor Fall']);
+  });
+
   it('matches nothing far from the point', async () => {
     expect(await searchNames('Brindoal')).toEqual([]);
   });

@@ -101,7 +101,8 @@ describe('GET /places', () => {
   it.each([
     ['quelmargardens', 'Quelmar Gardens'],
     ['dateline rock', 'Date Line Rock'],
-  ])('tolerates the missing space in "%s"', async (q, name) => {
+    ['quel mar gardens', 'Quelmar Gardens'],
+  ])('tolerates the missing or extra space in "%s"', async (q, name) => {
     expect(listNames(await getPlaces({ q }))).toEqual([name]);
   });
 

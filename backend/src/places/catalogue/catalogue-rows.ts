@@ -30,7 +30,7 @@ function createIntegerSchema(min: number, max: number): z.ZodType<number, string
   return numberTextSchema.pipe(z.int().min(min).max(max));
 }
 
-export const monthlyValuesSchema = z
+const monthlyValuesSchema = z
   .string()
   .transform((values) => values.trim().split(/\s+/))
   .pipe(z.array(numberTextSchema).length(12));

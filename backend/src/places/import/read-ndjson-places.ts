@@ -15,7 +15,10 @@ import { readLines, type ReportShare } from '../parsing/read-text.ts';
 
 const BUNDLED_ID = /^(city|region|country|airport|place):/;
 
-const nameSchema = createTextSchema(200).normalize().overwrite((name) => name.replace(/\s+/g, ' ')).min(1, 'must not be empty');
+const nameSchema = createTextSchema(200)
+  .normalize()
+  .overwrite((name) => name.replace(/\s+/g, ' '))
+  .min(1, 'must not be empty');
 const keywordSchema = z.string().normalize('NFKC').trim().toLowerCase();
 const numberSchema = z.union([z.number(), numberTextSchema], 'must be a number');
 

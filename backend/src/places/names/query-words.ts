@@ -4,6 +4,7 @@ import { listSynonyms, STOP_WORDS } from './synonyms.ts';
 const MAX_QUERY_LENGTH = 120;
 const MAX_WORD_COUNT = 12;
 const MIN_ABBREVIATION_LENGTH = 3;
+const PLURAL_SUFFIX = /(?<=[a-z]{4})s$/;
 
 /** One way in which a typed word can match a word of a name. */
 export interface WordVariant {
@@ -32,11 +33,14 @@ export function parseQueryWords(query: string): QueryWord[] {
   }));
 }
 
-/** Drops stop words and lets each word be abbreviated, as in "the jeron monast". */
+/** Drops stop words and matches each word as a prefix without a plural "s", as in "the jeron monast". */
 export function loosenWords(words: QueryWord[]): QueryWord[] {
   const distinctiveWords = words.filter(({ text }) => !STOP_WORDS.has(text));
   return (distinctiveWords.length > 0 ? distinctiveWords : words).map(({ text, variants }) => {
-    const abbreviation = { indexWord: collapseDoubleLetters(text), isPrefix: true };
+    const abbreviation = {
+      indexWord: collapseDoubleLetters(text.replace(PLURAL_SUFFIX, '')),
+      isPrefix: true,
+    };
     return {
       text,
       variants: text.length < MIN_ABBREVIATION_LENGTH ? variants : [...variants, abbreviation],

@@ -8,7 +8,7 @@ import {
   sortByScore,
   type RankedCandidate,
 } from './rank-candidates.ts';
-import { listSplitQueries } from './split-words.ts';
+import { listRespacedQueries } from './respace-words.ts';
 
 const MAX_SHORT_WORD_LENGTH = 6;
 const MATCH_COUNT_THRESHOLD = 10;
@@ -37,16 +37,16 @@ function needsCorrection(words: QueryWord[], matches: RankedCandidate[]): boolea
   );
 }
 
-/** Reads the query as if a space were missing, as in "newyork". */
-export async function findSplitMatches(
+/** Reads the query as if a space were missing or extra, as in "newyork" and "sky tree". */
+export async function findRespacedMatches(
   orm: NodePgDatabase,
   words: QueryWord[],
   filter: SearchFilter,
 ): Promise<RankedCandidate[]> {
   const matches: RankedCandidate[] = [];
-  for (const splitWords of await listSplitQueries(orm, words)) {
-    const candidates = await findCandidates(orm, splitWords, filter);
-    matches.push(...rankCandidates(candidates, splitWords, filter.near));
+  for (const respacedWords of await listRespacedQueries(orm, words)) {
+    const candidates = await findCandidates(orm, respacedWords, filter);
+    matches.push(...rankCandidates(candidates, respacedWords, filter.near));
   }
   return sortByScore(matches.filter((match) => match.hasSameName || isInFuzzyRange(match, filter)));
 }
@@ -71,10 +71,10 @@ export async function findNameMatches(
   const hasCorrection = looseMatches.some(
     ({ groupId }) => !matches.some((match) => match.groupId === groupId),
   );
-  const splitMatches =
-    hasCorrection || words.length > 1 ? [] : await findSplitMatches(orm, words, filter);
+  const respacedMatches =
+    hasCorrection || words.length > 1 ? [] : await findRespacedMatches(orm, words, filter);
   return sortByScore([
     ...rankCandidates([...matches, ...looseMatches], looseWords, filter.near),
-    ...splitMatches,
+    ...respacedMatches,
   ]);
 }

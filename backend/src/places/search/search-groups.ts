@@ -6,7 +6,7 @@ import { buildCategorySql, IS_OPERATING_SQL } from '../storage/place-conditions.
 import { isSmallTown } from '../storage/place-record.ts';
 import { gazetteerPlaces } from '../storage/places.table.ts';
 import { buildRelevanceSql, type SearchFilter } from './find-candidates.ts';
-import { findNameMatches, findSplitMatches } from './find-name-matches.ts';
+import { findNameMatches, findRespacedMatches } from './find-name-matches.ts';
 import { findCity, findNamedCity } from './find-named-city.ts';
 import { findNearbyGroups } from './find-nearby-groups.ts';
 import { findPartialMatches } from './find-partial-matches.ts';
@@ -77,8 +77,8 @@ async function findFallbackMatches(
   const words = parseQueryWords(query);
   // Without a point, part of a name matches too many places to be tried first.
   const strategies = filter.near
-    ? [findPartialMatches, findSplitMatches, findMatchesInNamedCity]
-    : [findSplitMatches, findMatchesInNamedCity, findPartialMatches];
+    ? [findPartialMatches, findRespacedMatches, findMatchesInNamedCity]
+    : [findRespacedMatches, findMatchesInNamedCity, findPartialMatches];
   for (const findMatches of strategies) {
     const matches = await findMatches(orm, words, filter);
     if (matches.length > 0) {
