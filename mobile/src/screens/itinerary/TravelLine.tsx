@@ -31,9 +31,9 @@ export function TravelLine({
   const { formatDistance, formatDuration } = useFormatters();
   const duration = formatDuration(travel.minutes);
   const isOriginAbove = previousEntry && getFinalPlace(previousEntry.event) === travel.origin;
-  const route =
-    formatDistance(travel.distanceM) + (isOriginAbove ? '' : ` from ${travel.origin.name}`);
-  const label = `About ${duration} ${MODE_LABELS[travel.mode]}, ${route}`;
+  const distance = formatDistance(travel.distanceM);
+  const originText = isOriginAbove ? '' : ` from ${travel.origin.name}`;
+  const label = `About ${duration} ${MODE_LABELS[travel.mode]}${originText}, ${distance}`;
   const timeWidth = useTimeColumnWidth();
   const marginLeft = timeWidth === null ? 0 : timeWidth + SPACING.md;
   const style = [styles.line, { marginLeft }, isHidden && styles.hidden];
@@ -45,7 +45,7 @@ export function TravelLine({
         size={16}
       />
       <Text variant="meta" numberOfLines={1} style={styles.text}>
-        {joinDetails(duration, route)}
+        {originText ? duration + originText : joinDetails(duration, distance)}
       </Text>
     </>
   );

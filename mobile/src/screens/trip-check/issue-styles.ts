@@ -2,10 +2,10 @@ import type { IssueKind, IssueSeverity } from '@daybyday/core';
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Clock from 'lucide-react-native/icons/clock';
-import Footprints from 'lucide-react-native/icons/footprints';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Layers from 'lucide-react-native/icons/layers';
 import PlaneLanding from 'lucide-react-native/icons/plane-landing';
+import Timer from 'lucide-react-native/icons/timer';
 import type { IconComponent } from '../../components';
 import type { Tone } from '../../theme';
 
@@ -20,7 +20,7 @@ export const ISSUE_ICONS: Record<IssueKind, IconComponent> = {
   booking_mismatch: CalendarX,
   overloaded_day: Gauge,
   overlap: Layers,
-  travel_gap: Footprints,
+  travel_gap: Timer,
   closed_place: Clock,
   dangling_flight: PlaneLanding,
 };
