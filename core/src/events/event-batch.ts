@@ -117,7 +117,10 @@ export class EventBatch {
       (event) => type !== 'lodging' && startTime !== null && (event.startTime ?? '') > startTime,
     );
     let previousEvent = laterIndex === -1 ? siblings.at(-1) : siblings[laterIndex - 1];
-    const dayIndex = getPlanDay(this.plan, dayId).index;
+    const { index: dayIndex, destination } = getPlanDay(this.plan, dayId);
+    if (!previousEvent && destination?.timezone) {
+      return siblings.length > 0 ? siblings[0].startTimezone : destination.timezone;
+    }
     for (let index = dayIndex - 1; !previousEvent && index >= 0; index--) {
       previousEvent = listZoneSources(this.getDayEvents(this.plan.days[index].id)).at(-1);
     }

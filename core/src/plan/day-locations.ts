@@ -36,7 +36,9 @@ export interface DayLocations {
   main: Coordinates | null;
 }
 
-export function getDestinationCoordinates(trip: Trip): Coordinates | null {
+export function getDestinationCoordinates(
+  trip: Pick<Trip, 'destinationLat' | 'destinationLng'>,
+): Coordinates | null {
   const { destinationLat: lat, destinationLng: lng } = trip;
   return lat === null || lng === null ? null : { lat, lng };
 }

@@ -1,4 +1,10 @@
-import { getNightCount, type PlanDay, type PlanEvent, type TripPlan } from '../plan/index.ts';
+import {
+  getNightCount,
+  hasFixedTime,
+  type PlanDay,
+  type PlanEvent,
+  type TripPlan,
+} from '../plan/index.ts';
 import { countDaysBetween } from '../time/index.ts';
 import type { DayLayout } from './day-layouts.ts';
 
@@ -18,11 +24,6 @@ export interface LayoutPreview {
   movedEvents: PlanEvent[];
   /** The events of the days without a slot. A fixed event is never deleted. */
   deletedEvents: PlanEvent[];
-}
-
-/** A booking, a flight or a timetabled journey moves only if the user asks for that. */
-export function hasFixedDate({ type, startTime, booking }: PlanEvent): boolean {
-  return booking !== null || type === 'flight' || (type === 'transport' && startTime !== null);
 }
 
 /** A stay follows its nights if they remain consecutive, and otherwise keeps its dates. */
@@ -52,7 +53,7 @@ export function listChangedPlacements(plan: TripPlan, layout: DayLayout): EventP
     const nearestIndex = Math.min(Math.max(sameDateIndex, 0), layout.slots.length - 1);
     return day.events
       .map((event) => {
-        const slotIndex = daySlotIndex === -1 && hasFixedDate(event) ? nearestIndex : daySlotIndex;
+        const slotIndex = daySlotIndex === -1 && hasFixedTime(event) ? nearestIndex : daySlotIndex;
         const stayPlacement = event.type === 'lodging' ? placeStay(event, day, layout) : undefined;
         return stayPlacement ?? { event, slotIndex, nightCount: event.nightCount };
       })
@@ -69,13 +70,13 @@ export function listChangedPlacements(plan: TripPlan, layout: DayLayout): EventP
 export function previewLayout(plan: TripPlan, layout: DayLayout): LayoutPreview {
   const placements = listChangedPlacements(plan, layout);
   const events = placements.flatMap(({ event, slotIndex }) => (slotIndex === -1 ? [] : event));
-  const heldEvents = events.filter(hasFixedDate);
+  const heldEvents = events.filter(hasFixedTime);
   return {
     heldEvents,
     blockingEvents: heldEvents.filter(
       ({ date }) => !layout.slots[countDaysBetween(layout.startDate, date)],
     ),
-    movedEvents: events.filter((event) => !hasFixedDate(event)),
+    movedEvents: events.filter((event) => !hasFixedTime(event)),
     deletedEvents: placements.flatMap(({ event, slotIndex }) => (slotIndex === -1 ? event : [])),
   };
 }

@@ -7,7 +7,7 @@ import {
 import { createId } from '../create-id.ts';
 import type { EditResult } from '../events/index.ts';
 import { PlaceResolver } from '../places/place-resolver.ts';
-import { getTripPlan } from '../plan/index.ts';
+import { getTripPlan, hasFixedTime } from '../plan/index.ts';
 import type { Fields, Op } from '../schemas/index.ts';
 import { addDaysToDate } from '../time/index.ts';
 import {
@@ -18,12 +18,7 @@ import {
   joinDayNotes,
 } from '../trip-dates/day-ops.ts';
 import type { DayLayout } from './day-layouts.ts';
-import {
-  hasFixedDate,
-  listChangedPlacements,
-  previewLayout,
-  type EventPlacement,
-} from './event-placements.ts';
+import { listChangedPlacements, previewLayout, type EventPlacement } from './event-placements.ts';
 
 type TargetDay = Fields<'day'> & { id: string };
 
@@ -47,7 +42,7 @@ function buildPlacementOps(
 
 /**
  * Returns the ops of `layout`, for one change set. A day record stays with its date, and events,
- * notes and destinations move between the records. Events with a fixed date keep it, unless
+ * notes and destinations move between the records. Bookings and journeys keep their dates, unless
  * `movesFixedEvents` is set.
  */
 export function buildLayoutOps(
@@ -90,7 +85,7 @@ export function buildLayoutOps(
         : buildCreateOp(state, 'day', id, fields),
     ),
     ...listChangedPlacements(plan, layout)
-      .filter(({ event }) => movesFixedEvents || !hasFixedDate(event))
+      .filter(({ event }) => movesFixedEvents || !hasFixedTime(event))
       .flatMap((placement) => buildPlacementOps(state, placement, targetDays)),
     ...plan.days
       .filter(({ date }) => date < startDate || date > endDate)

@@ -22,11 +22,15 @@ function matchStops(
   previousStops: readonly RouteStop[],
   stops: readonly EditedRouteStop[],
 ): number[] {
-  const indexes = stops.map(({ previousIndex = -1 }) => previousIndex);
+  const previousKeys = previousStops.map(({ place }) => getPlaceKey(place));
+  // A companion's edit can have put another place at `previousIndex`.
+  const indexes = stops.map(({ place, previousIndex = -1 }) =>
+    previousKeys[previousIndex] === getPlaceKey(place) ? previousIndex : -1,
+  );
   stops.forEach(({ place }, stopIndex) => {
     if (indexes[stopIndex] === -1) {
-      indexes[stopIndex] = previousStops.findIndex(
-        (stop, index) => !indexes.includes(index) && getPlaceKey(stop.place) === getPlaceKey(place),
+      indexes[stopIndex] = previousKeys.findIndex(
+        (key, index) => key === getPlaceKey(place) && !indexes.includes(index),
       );
     }
   });

@@ -70,6 +70,7 @@ export function createDayContext(
     morningLodging: stays[dayIndex - 1]?.place ?? null,
     nightLodging: stays[dayIndex]?.place ?? null,
     defaultLocation: stopPlace ?? plan.dayLocations[dayIndex].main,
-    defaultTimezone: stopPlace?.timezone ?? localEvent?.startZone ?? plan.timezone,
+    defaultTimezone:
+      stopPlace?.timezone ?? localEvent?.startZone ?? day.destination?.timezone ?? plan.timezone,
   };
 }

@@ -1,5 +1,6 @@
 import {
   buildDayTimelines,
+  getEventEnd,
   isBlockingEvent,
   listBlockingEvents,
   listNightStays,
@@ -46,7 +47,7 @@ export interface Agenda {
 
 export type TodayView = Countdown | Agenda | { phase: 'after' };
 
-function getCurrentZone(
+function getEventZone(
   plan: TripPlan,
   lastStartedEvent: TimedPlanEvent | undefined,
   now: Instant,
@@ -55,6 +56,20 @@ function getCurrentZone(
     return plan.days[0].events.find(isBlockingEvent)?.startZone ?? plan.timezone;
   }
   return now < lastStartedEvent.endInstant ? lastStartedEvent.startZone : lastStartedEvent.endZone;
+}
+
+/** A day on which nothing has started or ended yet is in the zone of last night's destination. */
+function getCurrentZone(
+  plan: TripPlan,
+  lastStartedEvent: TimedPlanEvent | undefined,
+  now: Instant,
+): string {
+  const eventZone = getEventZone(plan, lastStartedEvent, now);
+  const { date } = convertToWallClock(now, eventZone);
+  if (lastStartedEvent && getEventEnd(lastStartedEvent).date >= date) {
+    return eventZone;
+  }
+  return plan.days[countDaysBetween(plan.startDate, date) - 1]?.destination?.timezone ?? eventZone;
 }
 
 function createStayEntry(stay: PlanEvent | null, night: PlanDay): TimelineEntry | null {

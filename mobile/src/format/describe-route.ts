@@ -4,6 +4,11 @@ import { joinDetails } from './text';
 
 const MAX_LISTED_EVENT_COUNT = 8;
 
+/** "Lisbon" for "Lisbon, Portugal". */
+export function getDestinationName(destination: string): string {
+  return destination.split(',')[0].trim();
+}
+
 export function formatRoute(stopNames: readonly string[]): string {
   return stopNames.join(' → ');
 }

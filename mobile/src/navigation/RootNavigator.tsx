@@ -19,6 +19,8 @@ import { JoinTripScreen } from '../screens/people/JoinTripScreen';
 import { PeopleScreen } from '../screens/people/PeopleScreen';
 import { PhotoViewerScreen } from '../screens/photos/PhotoViewerScreen';
 import { PhotosScreen } from '../screens/photos/PhotosScreen';
+import { NewTripRouteScreen } from '../screens/route/NewTripRouteScreen';
+import { RouteScreen } from '../screens/route/RouteScreen';
 import { SavedPlacesScreen } from '../screens/saved-places/SavedPlacesScreen';
 import { ArchiveExportScreen } from '../screens/settings/ArchiveExportScreen';
 import { CreditsScreen } from '../screens/settings/CreditsScreen';
@@ -51,6 +53,8 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactEle
           <Stack.Screen name="People" component={PeopleScreen} />
           <Stack.Screen name="Export" component={ExportScreen} />
           <Stack.Screen name="NewTrip" component={NewTripScreen} />
+          <Stack.Screen name="NewTripRoute" component={NewTripRouteScreen} />
+          <Stack.Screen name="Route" component={RouteScreen} layout={renderEditorLayout} />
           <Stack.Screen name="ShareTarget" component={ShareTargetScreen} />
           <Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
           <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />

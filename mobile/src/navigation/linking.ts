@@ -13,6 +13,7 @@ export const LINKING: LinkingOptions<RootParamList> = {
       EventDetail: 'trips/:tripId/events/:eventId',
       TripCheck: 'trips/:tripId/check',
       TripMap: 'trips/:tripId/map',
+      Route: 'trips/:tripId/route',
       People: 'trips/:tripId/people',
       Packing: 'trips/:tripId/packing',
       Budget: 'trips/:tripId/budget',

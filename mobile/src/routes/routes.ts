@@ -1,4 +1,4 @@
-import type { EventType, LocalTime } from '@daybyday/core';
+import type { EventType, Fields, LocalTime, RouteStop } from '@daybyday/core';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { IncomingShare } from '../platform/file-services';
@@ -39,11 +39,17 @@ export type RootParamList = {
   ChangeEmail: undefined;
   ChangePassword: undefined;
   ArchiveExport: undefined;
+  NewTripRoute: {
+    fields: Omit<Fields<'trip'>, 'budgetLimitMinor' | 'coverPhotoId'>;
+    stops: RouteStop[];
+    isTimezoneChosen: boolean;
+  };
   DeleteAccount: undefined;
   Credits: undefined;
   ShareTarget: { share: IncomingShare };
   Itinerary: TripParams & { dayId?: string };
   EditTrip: TripParams;
+  Route: TripParams;
   EventDetail: TripParams & { eventId: string };
   EventEditor: TripParams & ({ eventId: string } | { dayId: string; prefill?: EventPrefill });
   TripCheck: TripParams;

@@ -5,6 +5,7 @@ import { joinDetails, useFormatters } from '../../format';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
 import { useTripPlan } from '../../hooks/open-trip-hooks';
 import type { RouteProps } from '../../routes/routes';
+import { DestinationBanner } from '../trip-form/DestinationBanner';
 import { DayList } from './DayList';
 import { HeaderActions } from './HeaderActions';
 import { useDayScroll } from './useDayScroll';
@@ -23,6 +24,7 @@ export function ItineraryScreen({ route }: RouteProps<'Itinerary'>): ReactElemen
       body="fixed"
       toolbar={
         <>
+          {canEdit && <DestinationBanner plan={plan} />}
           <HeaderActions tripId={tripId} />
           <DayStrip
             startDate={plan.startDate}

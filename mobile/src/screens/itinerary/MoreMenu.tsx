@@ -3,6 +3,7 @@ import Backpack from 'lucide-react-native/icons/backpack';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Images from 'lucide-react-native/icons/images';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Route from 'lucide-react-native/icons/route';
 import Share from 'lucide-react-native/icons/share';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Users from 'lucide-react-native/icons/users';
@@ -20,6 +21,7 @@ export interface MoreMenuProps {
 }
 
 const LINKS = [
+  { label: 'Route', icon: Route, routeName: 'Route' },
   { label: 'Packing', icon: Backpack, routeName: 'Packing' },
   { label: 'Budget', icon: Wallet, routeName: 'Budget' },
   { label: 'Photos', icon: Images, routeName: 'Photos' },

@@ -6,8 +6,9 @@ import { Keyboard } from 'react-native';
 import { Card, ListRow, Stack, TextField } from '../../components';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { formatCount } from '../../format';
+import { getDestinationName } from '../../format/describe-route';
 import { usePlaceSearch, type PlaceSearchResult } from '../../hooks/usePlaceSearch';
-import { formatCity, getCityValues, suggestTitle } from './destination';
+import { formatCity, getCityValues } from './destination';
 import { setFormValues, type TripFormProps, type TripFormValues } from './trip-form-schema';
 
 export interface DestinationFieldProps extends TripFormProps {
@@ -40,15 +41,20 @@ export function DestinationField({
 
   /** The title follows the destination until the user writes their own. */
   function changeDestination(values: Partial<TripFormValues>): void {
-    if (['', suggestTitle(destination)].includes(form.getValues('title'))) {
-      setFormValues(form, { title: suggestTitle(values.destination ?? '') });
+    if (['', getDestinationName(destination)].includes(form.getValues('title'))) {
+      setFormValues(form, { title: getDestinationName(values.destination ?? '') });
     }
     setFormValues(form, values);
   }
 
   function changeText(text: string): void {
     setQuery(text);
-    changeDestination({ destination: text, destinationLat: null, destinationLng: null });
+    changeDestination({
+      destination: text,
+      destinationLat: null,
+      destinationLng: null,
+      destinationPlace: null,
+    });
   }
 
   function selectCity(city: GazetteerPlace): void {

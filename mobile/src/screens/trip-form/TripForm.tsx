@@ -1,5 +1,5 @@
 import { PACE_LIMIT_MINUTES, PACES } from '@daybyday/core';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { FormField, FormTextField, SegmentedControl, TimezoneField } from '../../components';
 import { capitalizeText } from '../../format';
 import { DestinationField, type DestinationFieldProps } from './DestinationField';
@@ -13,13 +13,23 @@ const PACE_OPTIONS = PACES.map((pace) => ({
   description: `Up to ${PACE_LIMIT_MINUTES[pace] / 60} hours of plans a day`,
 }));
 
-export function TripForm({ form, onDestinationFocusChange }: DestinationFieldProps): ReactElement {
+interface TripFormFieldsProps extends DestinationFieldProps {
+  /** Follows the dates. */
+  routeButton?: ReactNode;
+}
+
+export function TripForm({
+  form,
+  routeButton,
+  onDestinationFocusChange,
+}: TripFormFieldsProps): ReactElement {
   const { control } = form;
   return (
     <>
       <DestinationField form={form} onDestinationFocusChange={onDestinationFocusChange} />
       <FormTextField control={control} name="title" label="Title" placeholder="Name your trip" />
       <TripDateFields form={form} />
+      {routeButton}
       <FormField
         control={control}
         name="interests"

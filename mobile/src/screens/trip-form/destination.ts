@@ -1,4 +1,4 @@
-import { isSameRegion, type GazetteerPlace } from '@daybyday/core';
+import { isSameRegion, type GazetteerPlace, type Trip } from '@daybyday/core';
 import { listSearchWords } from '../../format';
 import type { TripFormValues } from './trip-form-schema';
 
@@ -10,9 +10,10 @@ export function formatCity({ name, address }: GazetteerPlace): string {
   return address === '' ? name : `${name}, ${address}`;
 }
 
-/** "Lisbon" for "Lisbon, Portugal". */
-export function suggestTitle(destination: string): string {
-  return destination.split(',')[0].trim();
+export function getDestinationFields(
+  city: GazetteerPlace,
+): Pick<Trip, 'destination' | 'destinationLat' | 'destinationLng'> {
+  return { destination: formatCity(city), destinationLat: city.lat, destinationLng: city.lng };
 }
 
 /** Returns the form values that follow from choosing `city` as the destination. */
@@ -21,9 +22,8 @@ export function getCityValues(
   isTimezoneChosen = false,
 ): Partial<TripFormValues> {
   return {
-    destination: formatCity(city),
-    destinationLat: city.lat,
-    destinationLng: city.lng,
+    ...getDestinationFields(city),
+    destinationPlace: city,
     ...(!isTimezoneChosen && { timezone: city.timezone }),
     ...(city.currency !== null && { currency: city.currency }),
   };

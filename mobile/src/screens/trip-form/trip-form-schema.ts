@@ -1,4 +1,9 @@
-import { countDaysBetween, MAX_TRIP_DAYS, tripFieldsSchema } from '@daybyday/core';
+import {
+  countDaysBetween,
+  MAX_TRIP_DAYS,
+  tripFieldsSchema,
+  type GazetteerPlace,
+} from '@daybyday/core';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -7,6 +12,8 @@ export const tripFormSchema = tripFieldsSchema
   .extend({
     /** The user picked the zone, so the destination no longer sets it. */
     isTimezoneChosen: z.boolean().default(false),
+    /** The search result that the destination was taken from. */
+    destinationPlace: z.custom<GazetteerPlace>().nullable().default(null),
   })
   .superRefine(({ startDate, endDate }, context) => {
     const dayCount = countDaysBetween(startDate, endDate) + 1;

@@ -40,7 +40,7 @@ export function useSaveTrip(
   return async (values) => {
     const { destination, destinationLat, destinationLng } = initialValues;
     // The currency is left out, because changing it converts the trip's expenses at a given rate.
-    const { startDate, endDate, currency, isTimezoneChosen, ...details } =
+    const { startDate, endDate, currency, isTimezoneChosen, destinationPlace, ...details } =
       values.destination === destination && values.destinationLat === null
         ? { ...values, destinationLat, destinationLng }
         : await resolveDestination(values);

@@ -1,0 +1,39 @@
+import type { Page } from '@playwright/test';
+import { fillField, getButton, getVisibleText, pickDateTime, signIn } from './support/actions.ts';
+import { createAccount, enableAirplaneMode, expect, START_DATE, test } from './support/fixtures.ts';
+
+async function openRouteStep(page: Page, country: string, endDate: string) {
+  await signIn(page, await createAccount());
+  await getButton(page, 'New trip').click();
+  await fillField(page, 'Destination', country);
+  await getButton(page, country).click();
+  await pickDateTime(page, 'Start', START_DATE);
+  await pickDateTime(page, 'End', endDate);
+  await getButton(page, 'Choose a route').click();
+}
+
+test("a trip to Japan takes the catalogue's route, which is then changed offline", async ({
+  page,
+}) => {
+  await openRouteStep(page, 'Japan', '2094-06-15');
+  await expect(getVisibleText(page, /^Train · about/)).toHaveCount(3);
+  await getButton(page, 'Start empty').click();
+
+  await enableAirplaneMode(page);
+  await getButton(page, 'More').click();
+  await getButton(page, 'Route').click();
+  await getButton(page, /^Osaka · /).click();
+  await getButton(page, 'Visit earlier').click();
+  await getButton(page, 'Save').click();
+  await getButton(page, 'More').waitFor();
+  await getButton(page, 'Back').click();
+
+  await expect(getVisibleText(page, 'Tokyo → Hakone → Osaka → Kyoto')).toBeVisible();
+});
+
+test('nine days in Iceland drive the whole ring road', async ({ page }) => {
+  await openRouteStep(page, 'Iceland', '2094-06-11');
+
+  await expect(getButton(page, /^Akureyri · /)).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'By car' })).toBeChecked();
+});

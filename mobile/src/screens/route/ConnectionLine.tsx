@@ -1,0 +1,91 @@
+import {
+  computeStraightDistanceM,
+  estimateTravel,
+  type ConnectionMode,
+  type PlaceInput,
+  type TravelMode,
+} from '@daybyday/core';
+import BusFront from 'lucide-react-native/icons/bus-front';
+import CarFront from 'lucide-react-native/icons/car-front';
+import MoveDown from 'lucide-react-native/icons/move-down';
+import Plane from 'lucide-react-native/icons/plane';
+import Ship from 'lucide-react-native/icons/ship';
+import TrainFront from 'lucide-react-native/icons/train-front';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, Row, Text, type IconComponent } from '../../components';
+import { capitalizeText, joinDetails, useFormatters } from '../../format';
+import { SPACING, useTheme } from '../../theme';
+import { findConnection, type RouteCatalogue } from './route-catalogue';
+import { DOT_CENTER_X } from './StopRow';
+
+export interface ConnectionLineProps {
+  from: PlaceInput;
+  to: PlaceInput;
+  catalogue: RouteCatalogue;
+  travelMode: TravelMode;
+  /** Hides the line and keeps its space. */
+  isHidden: boolean;
+}
+
+const MODE_ICONS: Record<ConnectionMode, IconComponent> = {
+  train: TrainFront,
+  bus: BusFront,
+  car: CarFront,
+  ferry: Ship,
+  flight: Plane,
+};
+const ESTIMATE_STEP_MINUTES = 15;
+
+/** By car, an estimated drive replaces a train, a bus or an unknown connection. */
+function chooseConnection({
+  from,
+  to,
+  catalogue,
+  travelMode,
+}: ConnectionLineProps): ReturnType<typeof findConnection> {
+  const connection = findConnection(catalogue, from, to);
+  if (travelMode === 'transit' || (connection && !['train', 'bus'].includes(connection.mode))) {
+    return connection;
+  }
+  const stepCount = Math.ceil(estimateTravel(from, to, 'car').minutes / ESTIMATE_STEP_MINUTES);
+  return { mode: 'car', minutes: stepCount * ESTIMATE_STEP_MINUTES };
+}
+
+export function ConnectionLine(props: ConnectionLineProps): ReactElement {
+  const { colors } = useTheme();
+  const { formatDistance, formatDuration } = useFormatters();
+  const connection = chooseConnection(props);
+  return (
+    <Row
+      aria-hidden={props.isHidden}
+      gap="xs"
+      style={[styles.line, { borderColor: colors.border }, props.isHidden && styles.hidden]}
+    >
+      <Icon
+        icon={connection ? MODE_ICONS[connection.mode] : MoveDown}
+        color="textSecondary"
+        size={14}
+      />
+      <Text variant="meta" style={styles.text}>
+        {connection
+          ? joinDetails(
+              capitalizeText(connection.mode),
+              `about ${formatDuration(connection.minutes)}`,
+            )
+          : `${formatDistance(computeStraightDistanceM(props.from, props.to))} apart`}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    marginLeft: DOT_CENTER_X - 1,
+    paddingLeft: SPACING.md,
+    paddingVertical: 2,
+    borderLeftWidth: 2,
+  },
+  hidden: { opacity: 0 },
+  text: { flexShrink: 1 },
+});

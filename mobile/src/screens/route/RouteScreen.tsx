@@ -1,0 +1,77 @@
+import {
+  getDestinationCoordinates,
+  listRouteStops,
+  type RouteStop,
+  type TripPlan,
+} from '@daybyday/core';
+import { useState, type ReactElement } from 'react';
+import { Button, useBusyAction, useDiscardPrompt } from '../../components';
+import { getDestinationName } from '../../format/describe-route';
+import { useTripPlan } from '../../hooks/open-trip-hooks';
+import { useCanEdit } from '../../hooks/trip-list-hooks';
+import type { RouteProps } from '../../routes/routes';
+import { hasSamePlaces, listImpliedStops, type RouteCatalogue } from './route-catalogue';
+import { createRouteDraft, type RouteDraft } from './route-draft';
+import { RouteEditor } from './RouteEditor';
+import { useStoredCatalogue } from './stored-catalogue';
+import { useConfirmEndDate } from './useConfirmEndDate';
+import { useSaveRoute } from './useSaveRoute';
+
+/** A trip without a route spends every night at its destination. */
+function listDefaultStops(plan: TripPlan, { place, routes }: RouteCatalogue): RouteStop[] {
+  const nightCount = plan.days.length - 1;
+  if (place) {
+    return listImpliedStops(place, routes, nightCount);
+  }
+  const coordinates = getDestinationCoordinates(plan);
+  const details = {
+    providerPlaceId: null,
+    name: getDestinationName(plan.destination) || plan.title,
+    timezone: plan.timezone,
+  };
+  return coordinates
+    ? [{ place: { ...coordinates, ...details, category: 'city' }, nightCount }]
+    : [];
+}
+
+export function RouteScreen({ route, navigation }: RouteProps<'Route'>): ReactElement {
+  const plan = useTripPlan(route.params.tripId);
+  const canEdit = useCanEdit(plan.id);
+  const { runAction, isBusy } = useBusyAction();
+  const [editedDraft, setEditedDraft] = useState<RouteDraft>();
+  const savedStops = listRouteStops(plan).map((stop, previousIndex) => ({
+    ...stop,
+    previousIndex,
+  }));
+  const catalogue = useStoredCatalogue(plan, editedDraft?.stops ?? savedStops);
+  const initialStops = savedStops.length > 0 ? savedStops : listDefaultStops(plan, catalogue);
+  const draft = editedDraft ?? createRouteDraft(initialStops, plan.travelMode);
+  const confirmEndDate = useConfirmEndDate(plan, draft, setEditedDraft);
+  const allowLeaving = useDiscardPrompt(editedDraft !== undefined);
+  const saveRoute = useSaveRoute(plan);
+
+  async function saveDraft(): Promise<void> {
+    const endDate = await confirmEndDate();
+    const needsNoRoute =
+      savedStops.length === 0 &&
+      endDate === plan.endDate &&
+      hasSamePlaces(draft.stops, initialStops);
+    if (endDate && (await saveRoute(needsNoRoute ? { ...draft, stops: [] } : draft))) {
+      allowLeaving();
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <RouteEditor
+      trip={plan}
+      draft={draft}
+      catalogue={catalogue}
+      canEdit={canEdit}
+      buttons={
+        <Button label="Save" size="large" isBusy={isBusy} onPress={() => runAction(saveDraft)} />
+      }
+      onChange={setEditedDraft}
+    />
+  );
+}

@@ -1,0 +1,132 @@
+import { addDaysToDate, getArrivalDayIndex, type LocalDate } from '@daybyday/core';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Sortable from 'react-native-sortables';
+import { ActionMenu, type MenuAction } from '../../components';
+import { useFormatters } from '../../format';
+import { usePlatform } from '../../platform/PlatformContext';
+import { ANIMATION_DURATION_MS, getDayColor } from '../../theme';
+import { ConnectionLine } from './ConnectionLine';
+import type { RouteCatalogue } from './route-catalogue';
+import type { DraftStop, RouteDraft } from './route-draft';
+import { StopRow } from './StopRow';
+
+export interface StopListProps {
+  draft: RouteDraft;
+  catalogue: RouteCatalogue;
+  startDate: LocalDate;
+  canEdit: boolean;
+  canAddNight: boolean;
+  onChange: (stops: DraftStop[]) => void;
+}
+
+/** The stops in order. Drag one by its handle, or press it for a menu that moves or removes it. */
+export function StopList({
+  draft,
+  catalogue,
+  startDate,
+  onChange,
+  ...rowProps
+}: StopListProps): ReactElement {
+  const { stops, travelMode } = draft;
+  const { haptics } = usePlatform();
+  const { formatDateRange } = useFormatters();
+  const [isDragging, setIsDragging] = useState(false);
+  const [menu, setMenu] = useState<{ stop: DraftStop; isOpen: boolean } | null>(null);
+  const listOtherStops = ({ key }: DraftStop): DraftStop[] =>
+    stops.filter((stop) => stop.key !== key);
+  const getArrivalDate = (index: number): LocalDate =>
+    addDaysToDate(startDate, getArrivalDayIndex(stops, index));
+
+  function placeStop(stop: DraftStop, index: number): void {
+    const nextStops = listOtherStops(stop);
+    nextStops.splice(index, 0, stop);
+    onChange(nextStops);
+  }
+
+  function listMenuActions(stop: DraftStop): MenuAction[] {
+    const index = stops.findIndex(({ key }) => key === stop.key);
+    return [
+      {
+        label: 'Visit earlier',
+        icon: ArrowUp,
+        isDisabled: index === 0,
+        onPress: () => placeStop(stop, index - 1),
+      },
+      {
+        label: 'Visit later',
+        icon: ArrowDown,
+        isDisabled: index === stops.length - 1,
+        onPress: () => placeStop(stop, index + 1),
+      },
+      {
+        label: 'Remove from the route',
+        icon: Trash,
+        isDestructive: true,
+        onPress: () => onChange(listOtherStops(stop)),
+      },
+    ];
+  }
+
+  function renderStop({ item: stop, index }: { item: DraftStop; index: number }): ReactElement {
+    const nextStop = stops.at(index + 1);
+    return (
+      <View>
+        <StopRow
+          {...rowProps}
+          stop={stop}
+          color={getDayColor(index)}
+          dateText={formatDateRange(getArrivalDate(index), getArrivalDate(index + 1))}
+          onOpenMenu={() => setMenu({ stop, isOpen: true })}
+          onChangeNights={(nightCount) => placeStop({ ...stop, nightCount }, index)}
+          onRemove={() => onChange(listOtherStops(stop))}
+        />
+        {nextStop && (
+          <ConnectionLine
+            from={stop.place}
+            to={nextStop.place}
+            catalogue={catalogue}
+            travelMode={travelMode}
+            isHidden={isDragging}
+          />
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <Sortable.Grid
+        data={stops}
+        renderItem={renderStop}
+        sortEnabled={rowProps.canEdit}
+        customHandle
+        overDrag="vertical"
+        enableActiveItemSnap={false}
+        activeItemScale={1.03}
+        itemEntering={null}
+        itemExiting={null}
+        dropAnimationDuration={ANIMATION_DURATION_MS}
+        onDragStart={() => setIsDragging(true)}
+        onOrderChange={() => haptics.triggerFeedback('selection')}
+        onDragEnd={({ data, fromIndex, toIndex }) => {
+          setIsDragging(false);
+          if (fromIndex !== toIndex) {
+            onChange(data);
+          }
+        }}
+      />
+      {menu && (
+        <ActionMenu
+          isOpen={menu.isOpen}
+          title={menu.stop.place.name}
+          actions={listMenuActions(menu.stop)}
+          onClose={() => setMenu({ ...menu, isOpen: false })}
+        />
+      )}
+    </>
+  );
+}

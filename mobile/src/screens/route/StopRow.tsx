@@ -1,0 +1,123 @@
+import type { RouteStop } from '@daybyday/core';
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import Sortable from 'react-native-sortables';
+import { Icon, IconButton, Row, Text, Touchable } from '../../components';
+import { formatCount, joinDetails } from '../../format';
+import { MIN_TOUCH_SIZE, RADII, SPACING, useTheme } from '../../theme';
+
+export interface StopRowProps {
+  stop: RouteStop;
+  color: string;
+  dateText: string;
+  canEdit: boolean;
+  canAddNight: boolean;
+  onOpenMenu: () => void;
+  onChangeNights: (nightCount: number) => void;
+  onRemove: () => void;
+}
+
+const DOT_SIZE = 10;
+export const DOT_CENTER_X = MIN_TOUCH_SIZE - SPACING.sm - DOT_SIZE / 2;
+
+export function StopRow({
+  stop,
+  color,
+  dateText,
+  canEdit,
+  canAddNight,
+  ...handlers
+}: StopRowProps): ReactElement {
+  const { colors } = useTheme();
+  const { place, nightCount } = stop;
+  const nightText = formatCount(nightCount, 'night');
+  const buttonStyle = { borderWidth: 1, borderColor: colors.border };
+  const nameAndDates = (
+    <>
+      <Text variant="bodyStrong">{place.name}</Text>
+      <Text variant="meta">{dateText}</Text>
+    </>
+  );
+
+  function changeNights(nextCount: number): void {
+    handlers.onChangeNights(nextCount);
+    AccessibilityInfo.announceForAccessibility(`${place.name}: ${formatCount(nextCount, 'night')}`);
+  }
+
+  return (
+    <Row
+      shouldWrap
+      gap={undefined}
+      justify="flex-end"
+      style={[styles.row, { backgroundColor: colors.surface }]}
+    >
+      <Sortable.Handle style={styles.handle}>
+        {canEdit && <Icon icon={GripVertical} color="textSecondary" size={18} />}
+        <View style={[styles.dot, { backgroundColor: color }]} />
+      </Sortable.Handle>
+      {canEdit ? (
+        <Touchable
+          aria-label={joinDetails(place.name, dateText, nightText)}
+          style={styles.name}
+          onPress={handlers.onOpenMenu}
+        >
+          {nameAndDates}
+        </Touchable>
+      ) : (
+        <View accessible style={styles.name}>
+          {nameAndDates}
+        </View>
+      )}
+      <Row gap={undefined}>
+        {canEdit &&
+          (nightCount > 1 ? (
+            <IconButton
+              icon={Minus}
+              label={`Fewer nights in ${place.name}`}
+              style={buttonStyle}
+              onPress={() => changeNights(nightCount - 1)}
+            />
+          ) : (
+            <IconButton
+              icon={Trash}
+              label={`Remove ${place.name}`}
+              style={buttonStyle}
+              onPress={handlers.onRemove}
+            />
+          ))}
+        <Text variant="meta" color="textPrimary" align="center" style={styles.nights}>
+          {nightText}
+        </Text>
+        {canEdit && (
+          <IconButton
+            icon={Plus}
+            label={`More nights in ${place.name}`}
+            isDisabled={!canAddNight}
+            style={buttonStyle}
+            onPress={() => changeNights(nightCount + 1)}
+          />
+        )}
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { borderRadius: RADII.sm },
+  handle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACING.xs,
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    paddingRight: SPACING.sm,
+  },
+  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: RADII.pill },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 96, justifyContent: 'center' },
+  nights: { minWidth: 72 },
+});
