@@ -104,6 +104,18 @@ describe('a changed destination file', () => {
     expect(await listPlaceIds()).toContain('fort');
   });
 
+  it('takes over an id that another source had', async () => {
+    await insertTestPlaces(
+      [{ id: 'place:alba:quay', name: 'Quay', lat: 1, lng: 1 }],
+      'cities',
+      database.url,
+    );
+
+    await loadDestination(['Quay']);
+
+    expect(await listPlaceIds()).toContain('place:alba:quay');
+  });
+
   it('is refused with its name and the line of a bad row', async () => {
     await expect(loadDestination(['Pier', ''])).rejects.toThrow(/alba\.csv: line 3: name/);
   });

@@ -73,7 +73,9 @@ async function runDevEnvironment(): Promise<void> {
   await assertPortsFree(settings.host, settings.ports);
   await ensureDatabase(settings.databaseUrl);
   // The first load of the gazetteer takes longest, so it does not wait for the backend to compile.
-  await Promise.all([startServers(settings), prepareDatabase(settings.databaseUrl)]);
+  // If it fails, the backend repeats it and reports the error.
+  const preparation = prepareDatabase(settings.databaseUrl).catch(() => undefined);
+  await Promise.all([startServers(settings), preparation]);
   printSummary(settings);
 }
 

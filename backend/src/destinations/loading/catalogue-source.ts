@@ -70,15 +70,10 @@ async function writeCatalogue(client: pg.Client, catalogue: Catalogue): Promise<
       catalogue.places.filter((place) => place.destinationSlug === row.slug),
     ),
   );
-  // The last record with an id is kept, and an area's first route is its default.
-  const cityRecordsById = new Map(
-    [...destinationRecords, ...areaRecords.toReversed()].map((record) => [record.id, record]),
-  );
-  await client.query('DELETE FROM gazetteer_places WHERE id = ANY($1)', [
-    [...cityRecordsById.keys()],
-  ]);
   await replacePlaces(client, CATALOGUE_SOURCE, [
-    ...cityRecordsById.values(),
+    ...destinationRecords,
+    // The last record with an id is kept, and an area's first route is its default.
+    ...areaRecords.toReversed(),
     ...placeRecords,
     ...(await readUncataloguedPlaces(catalogue)),
   ]);

@@ -45,7 +45,8 @@ function buildConflictClause({ columnNames }: Batch): string {
   const ownNames = columnNames.filter((name) => name !== 'group_id');
   const listColumns = (prefix: string): string => ownNames.map((name) => prefix + name).join(', ');
   return `ON CONFLICT (id) DO UPDATE
-    SET (${listColumns('')}) = (${listColumns('excluded.')}), write_order = DEFAULT, group_id = NULL
+    SET (${listColumns('')}) = (${listColumns('excluded.')}), write_order = DEFAULT,
+      group_id = excluded.group_id
     WHERE (${listColumns('stored.')}) IS DISTINCT FROM (${listColumns('excluded.')})`;
 }
 
@@ -56,15 +57,12 @@ async function insertBatch(client: pg.Client, batch: Batch, importId?: number): 
        import_places AS (INSERT INTO gazetteer_import_places SELECT $3, unnest($4::text[]))
      INSERT INTO gazetteer_places AS stored (${columns})
      SELECT ${columns} FROM json_populate_recordset(NULL::gazetteer_places, $1)
-     ${importId ? buildConflictClause(batch) : ''}`,
+     ${buildConflictClause(batch)}`,
     [batch.rowsJson, batch.words, importId, importId ? batch.ids : []],
   );
 }
 
-/**
- * Inserts `records` and their words. With an `importId` it updates the rows that have their ids, and
- * otherwise the ids must be new. Call it inside `changePlaces`.
- */
+/** Inserts `records`, or updates the rows that have their ids. Call it inside `changePlaces`. */
 export async function insertPlaces(
   client: pg.Client,
   source: string,
