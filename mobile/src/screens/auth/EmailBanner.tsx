@@ -10,16 +10,13 @@ export function EmailBanner(): ReactElement {
   const navigation = useNavigation();
   const { email, emailStatus } = useUser();
   useUserRefresh();
-  const changeAction = {
-    label: 'Change address',
-    onPress: () => navigation.navigate('ChangeEmail'),
-  };
+  const changeAddress = (): void => navigation.navigate('ChangeEmail');
   if (emailStatus === 'disowned') {
     return (
       <Banner
         title="Your account needs another address"
         message={`The owner of ${email} says it isn't yours. Until you change it, you can't reset your password.`}
-        action={changeAction}
+        action={{ label: 'Change address', onPress: changeAddress }}
       />
     );
   }
@@ -36,7 +33,7 @@ export function EmailBanner(): ReactElement {
           variant="surface"
           onPress={() => navigation.navigate('ConfirmEmail')}
         />
-        <Button variant="text" {...changeAction} />
+        <Button label="Change" aria-label="Change address" variant="text" onPress={changeAddress} />
       </Row>
     </Banner>
   );

@@ -17,12 +17,24 @@ interface PhotoActionsProps {
   isCover: boolean;
 }
 
+export function SavePhotoButton({ photo }: { photo: MediaItem }): ReactElement {
+  const { saveItem, isOpening } = useMediaActions();
+  return (
+    <IconButton
+      icon={Download}
+      label="Save a copy"
+      isDisabled={isOpening}
+      onPress={() => saveItem(photo)}
+    />
+  );
+}
+
 export function PhotoActions({ photo, isCover }: PhotoActionsProps): ReactElement {
   const navigation = useNavigation();
   const canEdit = useCanEdit(photo.tripId);
   const commitChangeSet = useCommitChangeSet(photo.tripId);
   const runAction = useRunAction();
-  const { shareItem, saveItem, deleteItem, isOpening } = useMediaActions();
+  const { shareItem, deleteItem, isOpening } = useMediaActions();
 
   function toggleCover(): Promise<unknown> {
     const coverPhotoId = isCover ? null : photo.id;
@@ -39,12 +51,6 @@ export function PhotoActions({ photo, isCover }: PhotoActionsProps): ReactElemen
         label="Share"
         isDisabled={isOpening}
         onPress={() => shareItem(photo)}
-      />
-      <IconButton
-        icon={Download}
-        label="Save a copy"
-        isDisabled={isOpening}
-        onPress={() => saveItem(photo)}
       />
       {canEdit && photo.hasRecord && (
         <Button

@@ -67,7 +67,7 @@ function FileActions({ file }: { file: LocalFile }): ReactElement {
         tone="accent"
         icon={FolderArchive}
         title={`Your file is ready (${formatFileSize(file.sizeBytes)})`}
-        message="Save or share it now. The app doesn't keep it."
+        message="Save or share it before you leave this screen."
       />
       <Button
         label="Save"
