@@ -1,7 +1,7 @@
 import {
   getNightCount,
   hasFixedTime,
-  type PlanDay,
+  getPlanDay,
   type PlanEvent,
   type TripPlan,
 } from '../plan/index.ts';
@@ -27,7 +27,12 @@ export interface LayoutPreview {
 }
 
 /** A stay follows its nights if they remain consecutive, and otherwise keeps its dates. */
-function placeStay(event: PlanEvent, day: PlanDay, layout: DayLayout): EventPlacement | undefined {
+function placeStay(
+  event: PlanEvent,
+  plan: TripPlan,
+  layout: DayLayout,
+): EventPlacement | undefined {
+  const day = getPlanDay(plan, event.dayId);
   const checkOutIndex = day.index + getNightCount(event);
   const indexes = layout.slots
     .slice(0, -1)
@@ -41,8 +46,13 @@ function placeStay(event: PlanEvent, day: PlanDay, layout: DayLayout): EventPlac
     const slotIndex = countDaysBetween(layout.startDate, day.date);
     return layout.slots[slotIndex] && { event, slotIndex, nightCount: event.nightCount };
   }
-  const nightCount = indexes.length === getNightCount(event) ? event.nightCount : indexes.length;
-  return { event, slotIndex: indexes[0], nightCount };
+  const nightCountAfterTrip = Math.max(0, checkOutIndex - (plan.days.length - 1));
+  const nightCount = indexes.length + nightCountAfterTrip;
+  return {
+    event,
+    slotIndex: indexes[0],
+    nightCount: nightCount === getNightCount(event) ? event.nightCount : nightCount,
+  };
 }
 
 /** Returns where `layout` puts each event that it changes, fixed or not. */
@@ -54,7 +64,7 @@ export function listChangedPlacements(plan: TripPlan, layout: DayLayout): EventP
     return day.events
       .map((event) => {
         const slotIndex = daySlotIndex === -1 && hasFixedTime(event) ? nearestIndex : daySlotIndex;
-        const stayPlacement = event.type === 'lodging' ? placeStay(event, day, layout) : undefined;
+        const stayPlacement = event.type === 'lodging' ? placeStay(event, plan, layout) : undefined;
         return stayPlacement ?? { event, slotIndex, nightCount: event.nightCount };
       })
       .filter(

@@ -86,6 +86,12 @@ describe('buildLayoutOps', () => {
     expect(days[0].events).toMatchObject([{ nightCount }]);
   });
 
+  it("keeps a stay's nights after the end of the trip", () => {
+    const { days } = applyLayout(buildState([{ type: 'lodging', nightCount: 7 }]), LAYOUTS.swap);
+
+    expect(days[0].events).toMatchObject([{ nightCount: 7 }]);
+  });
+
   it('refuses a 61st day', () => {
     const state = buildRouteState('Tokyo 59');
 

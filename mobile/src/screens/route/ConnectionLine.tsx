@@ -35,7 +35,7 @@ const MODE_ICONS: Record<ConnectionMode, IconComponent> = {
   ferry: Ship,
   flight: Plane,
 };
-const ESTIMATE_STEP_MINUTES = 15;
+const ROUNDING_MINUTES = 5;
 
 /** By car, an estimated drive replaces a train, a bus or an unknown connection. */
 function chooseConnection({
@@ -48,8 +48,11 @@ function chooseConnection({
   if (travelMode === 'transit' || (connection && !['train', 'bus'].includes(connection.mode))) {
     return connection;
   }
-  const stepCount = Math.ceil(estimateTravel(from, to, 'car').minutes / ESTIMATE_STEP_MINUTES);
-  return { mode: 'car', minutes: stepCount * ESTIMATE_STEP_MINUTES };
+  return { mode: 'car', minutes: estimateTravel(from, to, 'car').minutes };
+}
+
+function roundMinutes(minutes: number): number {
+  return Math.ceil(minutes / ROUNDING_MINUTES) * ROUNDING_MINUTES;
 }
 
 export function ConnectionLine(props: ConnectionLineProps): ReactElement {
@@ -71,7 +74,7 @@ export function ConnectionLine(props: ConnectionLineProps): ReactElement {
         {connection
           ? joinDetails(
               capitalizeText(connection.mode),
-              `about ${formatDuration(connection.minutes)}`,
+              `about ${formatDuration(roundMinutes(connection.minutes))}`,
             )
           : `${formatDistance(computeStraightDistanceM(props.from, props.to))} apart`}
       </Text>

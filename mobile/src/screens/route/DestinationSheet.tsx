@@ -9,7 +9,7 @@ import { ScrollView } from 'react-native';
 import { BottomSheet, Card, ListRow, SearchInput, Text } from '../../components';
 import { filterOptions } from '../../components/form/filter-options';
 import { usePlaceSearch, type PlaceSearchResult } from '../../hooks/usePlaceSearch';
-import type { RouteCatalogue } from './route-catalogue';
+import { hasStopAt, type RouteCatalogue } from './route-catalogue';
 
 export interface DestinationSheetProps {
   stops: readonly RouteStop[];
@@ -40,7 +40,9 @@ export function DestinationSheet({
     near: center && { lat: center.lat, lng: center.lng },
   });
   const knownOptions = [
-    ...catalogue.destinations.map(({ place }): PlaceInput => convertGazetteerPlace(place)),
+    ...catalogue.destinations
+      .filter(({ place }) => !hasStopAt(stops, place))
+      .map(({ place }): PlaceInput => convertGazetteerPlace(place)),
     ...stops.map(({ place }) => place),
   ].map((place) => ({ value: place, label: place.name }));
   const matches = [

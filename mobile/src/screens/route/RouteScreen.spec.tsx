@@ -52,6 +52,16 @@ describe('RouteScreen', () => {
     expect(listPlanEvents(getTrip().plan)).toMatchObject([{ date }]);
   });
 
+  it('says what becomes of the events of a stop that is dropped', async () => {
+    const { platform } = await openRoute({ events: [{ dayIndex: 0 }] });
+    platform.dialogs.pressButton('Change the route');
+
+    await pressControl('West', 'radio');
+    await pressControl('Save');
+
+    expect(platform.dialogs.requests[0].message).toMatch(/^Your plans in Tokyo stay in the trip/);
+  });
+
   it('lengthens the trip for an extra night once the user agrees', async () => {
     const { platform, getRoute } = await openRoute();
     platform.dialogs.pressButton('End on Thu 8 Apr');

@@ -6,7 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
-import { Icon, IconButton, Row, Text, Touchable } from '../../components';
+import { Icon, Row, Text, Touchable, type IconButtonProps } from '../../components';
 import { formatCount, joinDetails } from '../../format';
 import { MIN_TOUCH_SIZE, RADII, SPACING, useTheme } from '../../theme';
 
@@ -24,6 +24,18 @@ export interface StopRowProps {
 const DOT_SIZE = 10;
 export const DOT_CENTER_X = MIN_TOUCH_SIZE - SPACING.sm - DOT_SIZE / 2;
 
+/** Smaller than an `IconButton` to the eye, with the same touch target. */
+function StepButton({ icon, label, ...props }: Omit<IconButtonProps, 'variant'>): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Touchable aria-label={label} style={styles.stepTarget} {...props}>
+      <View style={[styles.stepCircle, { borderColor: colors.border }]}>
+        <Icon icon={icon} color="textPrimary" size={16} />
+      </View>
+    </Touchable>
+  );
+}
+
 export function StopRow({
   stop,
   color,
@@ -35,7 +47,6 @@ export function StopRow({
   const { colors } = useTheme();
   const { place, nightCount } = stop;
   const nightText = formatCount(nightCount, 'night');
-  const buttonStyle = { borderWidth: 1, borderColor: colors.border };
   const nameAndDates = (
     <>
       <Text variant="bodyStrong">{place.name}</Text>
@@ -75,29 +86,22 @@ export function StopRow({
       <Row gap={undefined}>
         {canEdit &&
           (nightCount > 1 ? (
-            <IconButton
+            <StepButton
               icon={Minus}
               label={`Fewer nights in ${place.name}`}
-              style={buttonStyle}
               onPress={() => changeNights(nightCount - 1)}
             />
           ) : (
-            <IconButton
-              icon={Trash}
-              label={`Remove ${place.name}`}
-              style={buttonStyle}
-              onPress={handlers.onRemove}
-            />
+            <StepButton icon={Trash} label={`Remove ${place.name}`} onPress={handlers.onRemove} />
           ))}
         <Text variant="meta" color="textPrimary" align="center" style={styles.nights}>
           {nightText}
         </Text>
         {canEdit && (
-          <IconButton
+          <StepButton
             icon={Plus}
             label={`More nights in ${place.name}`}
             isDisabled={!canAddNight}
-            style={buttonStyle}
             onPress={() => changeNights(nightCount + 1)}
           />
         )}
@@ -119,5 +123,7 @@ const styles = StyleSheet.create({
   },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: RADII.pill },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 96, justifyContent: 'center' },
-  nights: { minWidth: 72 },
+  nights: { minWidth: 66 },
+  stepTarget: { alignItems: 'center', justifyContent: 'center', width: MIN_TOUCH_SIZE },
+  stepCircle: { padding: SPACING.sm, borderWidth: 1, borderRadius: RADII.pill },
 });

@@ -41,6 +41,7 @@ export const EMPTY_CATALOGUE: RouteCatalogue = {
 };
 
 const AREA_ID_PATTERN = /^(country|region):/;
+const MAX_NEARBY_COUNT = 8;
 const MAX_OFTEN_ADDED_COUNT = 5;
 
 function getPairKey(fromPlaceId: string, toPlaceId: string): string {
@@ -120,7 +121,7 @@ export function listRouteChoices(
   );
 }
 
-/** Returns the stops of other routes that are nearest to `stops`. */
+/** Of the other routes' stops that are nearest to `stops`, returns the best known. */
 export function listOftenAdded(
   { destinations }: RouteCatalogue,
   stops: readonly RouteStop[],
@@ -130,5 +131,7 @@ export function listOftenAdded(
   return destinations
     .filter(({ place }) => !hasStopAt(stops, place))
     .sort((first, second) => computeDistanceM(first) - computeDistanceM(second))
+    .slice(0, MAX_NEARBY_COUNT)
+    .sort((first, second) => second.place.popularity - first.place.popularity)
     .slice(0, MAX_OFTEN_ADDED_COUNT);
 }

@@ -2,6 +2,7 @@ import {
   buildRouteOps,
   buildUpdateOps,
   createRouteLayout,
+  getPlaceKey,
   getTripPlan,
   listPlanEvents,
   listRouteStops,
@@ -26,6 +27,19 @@ function buildTripOps(state: TripState, draft: RouteDraft): Op[] {
   return buildUpdateOps(state, 'trip', plan.id, { travelMode: draft.travelMode, timezone });
 }
 
+/** Names the destinations that have events and are not among `stops`; empty if there is none. */
+function describeLeftoverPlans({ days }: TripPlan, stops: RouteDraft['stops']): string {
+  const placeKeys = stops.map(({ place }) => getPlaceKey(place));
+  const names = days.flatMap(({ destination, events }) =>
+    destination && events.length > 0 && !placeKeys.includes(getPlaceKey(destination))
+      ? destination.name
+      : [],
+  );
+  return names.length === 0
+    ? ''
+    : `Your plans in ${[...new Set(names)].join(' and ')} stay in the trip, for you to move or delete.`;
+}
+
 /** Returns a function that saves a route as one change set. It resolves false if the user cancels. */
 export function useSaveRoute(plan: TripPlan): (draft: RouteDraft) => Promise<boolean> {
   const { dialogs } = usePlatform();
@@ -33,20 +47,27 @@ export function useSaveRoute(plan: TripPlan): (draft: RouteDraft) => Promise<boo
   const commitLayout = useCommitLayout(plan);
 
   async function askAboutPlans({ stops }: RouteDraft): Promise<'move' | 'keep' | null> {
-    const { movedEvents } = previewLayout(
-      plan,
-      createRouteLayout(plan, listRouteStops(plan), stops),
-    );
-    if (movedEvents.length === 0 || listRouteStops(plan).length === 0) {
+    const previousStops = listRouteStops(plan);
+    const { movedEvents } = previewLayout(plan, createRouteLayout(plan, previousStops, stops));
+    const leftoverText = describeLeftoverPlans(plan, stops);
+    if (movedEvents.length > 0 && previousStops.length > 0) {
+      const eventText = formatCount(movedEvents.length, 'event');
+      return dialogs.showDialog({
+        title: 'Move your plans with the route?',
+        message: `That changes the date or the nights of ${eventText}. ${leftoverText}`.trim(),
+        actions: [
+          { label: 'Keep events on their dates', value: 'keep' },
+          { label: 'Move the plans', value: 'move' },
+        ],
+      });
+    }
+    if (leftoverText === '') {
       return 'move';
     }
     return dialogs.showDialog({
-      title: 'Move your plans with the route?',
-      message: `To stay with their destinations, ${formatCount(movedEvents.length, 'event')} would change date.`,
-      actions: [
-        { label: 'Keep events on their dates', value: 'keep' },
-        { label: 'Move the plans', value: 'move' },
-      ],
+      title: 'Change the route?',
+      message: leftoverText,
+      actions: [{ label: 'Change the route', value: 'move' }],
     });
   }
 

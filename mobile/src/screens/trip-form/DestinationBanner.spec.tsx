@@ -1,7 +1,7 @@
 import { listPlanEvents } from '@daybyday/core';
 import { screen } from '@testing-library/react-native';
 import { fillField, pickDateTime, pressControl } from '../../../test/render-actions';
-import { renderApp, renderScreen } from '../../../test/render-app';
+import { flushUpdates, renderApp, renderScreen } from '../../../test/render-app';
 import { createCatalogueBackend } from '../../../test/route/fake-catalogue';
 
 function openUnlocatedTrip(destination) {
@@ -15,6 +15,12 @@ function openUnlocatedTrip(destination) {
   return renderScreen('Itinerary', { trip, backend: createCatalogueBackend() });
 }
 
+async function createTrip(destination) {
+  await fillField('Destination', destination);
+  await pickDateTime('Start', '2027-06-03');
+  await pressControl('Start empty');
+}
+
 describe('a destination that was typed offline', () => {
   it('is located on reconnecting, and its zone is offered', async () => {
     const { setOnline, getUserData } = await renderApp({
@@ -22,9 +28,7 @@ describe('a destination that was typed offline', () => {
       route: { name: 'NewTrip' },
     });
     await setOnline(false);
-    await fillField('Destination', 'Tokyo');
-    await pickDateTime('Start', '2027-06-03');
-    await pressControl('Start empty');
+    await createTrip('Tokyo');
 
     await setOnline(true);
 
@@ -52,6 +56,19 @@ describe('a destination that was typed offline', () => {
 
     expect(screen.queryByRole('button', { name: 'Use Tokyo time' })).toBeNull();
     expect(getTrip().plan.timezone).toBe('America/New_York');
+  });
+
+  it('is not offered a city that the user has just declined', async () => {
+    const { platform } = await renderApp({
+      backend: createCatalogueBackend(),
+      route: { name: 'NewTrip' },
+    });
+    platform.dialogs.pressButton('Keep what I typed');
+
+    await createTrip('Tokyo and around');
+    await flushUpdates(100);
+
+    expect(screen.queryByText(/^Did you mean/)).toBeNull();
   });
 
   it('is not located by an uncertain match until the user agrees', async () => {

@@ -4,7 +4,7 @@ import {
   type GazetteerPlace,
   type TripPlan,
 } from '@daybyday/core';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import Globe from 'lucide-react-native/icons/globe';
 import type { ReactElement } from 'react';
 import { searchPlaces } from '../../api/places';
@@ -16,7 +16,12 @@ import { useCommitChangeSet } from '../../hooks/edit-hooks';
 import { useUserData } from '../../hooks/session-hooks';
 import { useIsOnline } from '../../hooks/sync-hooks';
 import { useDeviceValues } from '../../hooks/useDeviceValues';
-import { formatCity, getDestinationFields, isUnambiguousMatch } from './destination';
+import {
+  formatCity,
+  getDeclinedQueryKey,
+  getDestinationFields,
+  isUnambiguousMatch,
+} from './destination';
 
 /** By the trip's destination text: the city to offer, or null once there is nothing to ask. */
 const OFFERED_CITIES: DeviceValueKind<GazetteerPlace | null> = { name: 'offeredCities' };
@@ -31,6 +36,7 @@ export function DestinationBanner({ plan }: { plan: TripPlan }): ReactElement | 
   const { deviceValues } = useUserData();
   const commitChangeSet = useCommitChangeSet(tripId);
   const runAction = useRunAction();
+  const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const offeredCities = useDeviceValues(tripId, OFFERED_CITIES);
   const isLocated = plan.destinationLat !== null;
@@ -55,7 +61,7 @@ export function DestinationBanner({ plan }: { plan: TripPlan }): ReactElement | 
         buildDeviceWrites: () => [putDeviceValue(OFFERED_CITIES, formatCity(city), city)],
       });
     } else {
-      await storeOffer(city);
+      await storeOffer(queryClient.getQueryData(getDeclinedQueryKey(destination)) ? null : city);
     }
     return city;
   }

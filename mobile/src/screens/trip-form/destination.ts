@@ -6,6 +6,11 @@ import type { TripFormValues } from './trip-form-schema';
 const MIN_UNAMBIGUOUS_POPULARITY = 40;
 const MIN_POPULARITY_MARGIN = 20;
 
+/** Marks, in the query cache, a text for which the user has just declined the suggested city. */
+export function getDeclinedQueryKey(destination: string): string[] {
+  return ['declinedDestination', destination];
+}
+
 export function formatCity({ name, address }: GazetteerPlace): string {
   return address === '' ? name : `${name}, ${address}`;
 }

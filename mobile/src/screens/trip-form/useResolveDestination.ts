@@ -1,8 +1,9 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { searchPlaces } from '../../api/places';
 import { useAppServices } from '../../context/AppServicesContext';
 import { usePlatform } from '../../platform/PlatformContext';
 import { useIsOnline } from '../../hooks/sync-hooks';
-import { formatCity, getCityValues, isUnambiguousMatch } from './destination';
+import { formatCity, getCityValues, getDeclinedQueryKey, isUnambiguousMatch } from './destination';
 import type { TripFormValues } from './trip-form-schema';
 
 /**
@@ -12,6 +13,7 @@ import type { TripFormValues } from './trip-form-schema';
 export function useResolveDestination(): (values: TripFormValues) => Promise<TripFormValues> {
   const { apiClient } = useAppServices();
   const { dialogs } = usePlatform();
+  const queryClient = useQueryClient();
   const isOnline = useIsOnline();
 
   return async (values) => {
@@ -34,6 +36,7 @@ export function useResolveDestination(): (values: TripFormValues) => Promise<Tri
         cancelLabel: 'Keep what I typed',
         actions: [{ label: `Use ${city.name}`, value: 'accept' }],
       })) === 'accept';
+    queryClient.setQueryData(getDeclinedQueryKey(destination), !isAccepted);
     return isAccepted ? { ...values, ...getCityValues(city, isTimezoneChosen) } : values;
   };
 }
