@@ -16,7 +16,7 @@ const LAYERS = {
     context hooks components screens navigation`,
   'mobile/src/components': 'toast screen form event trip',
   'mobile/src/screens': `
-    auth people reminders media photos tickets packing budget export map trips route trip-form
+    auth people reminders media photos tickets notices packing budget export map trips route trip-form
     trip-check place-picker saved-places itinerary event guide share today settings`,
 };
 

@@ -10,6 +10,9 @@ export const MAX_OPS_PER_CHANGE_SET = 5_000;
 export const MAX_CHANGE_SET_BYTES = 1_500_000;
 export const MAX_OPS_PER_SYNC_REQUEST = 500;
 export const MAX_SYNC_REQUEST_BYTES = 4_000_000;
+/** Counts record writes and conflicts. One op can cause thousands, through an event's children. */
+export const MAX_WRITES_PER_SYNC_REQUEST = 30_000;
+export const MAX_CONFLICT_CHARACTERS_PER_RESPONSE = 500_000;
 
 export const MAX_FILE_BYTES = 10 * 1024 * 1024;
 export const MAX_GUIDE_MESSAGE_LENGTH = 2_000;

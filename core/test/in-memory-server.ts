@@ -5,6 +5,7 @@ import {
   ENTITIES,
   findMemberRole,
   findTrip,
+  getRequiredRole,
   isTripCreationRequest,
   listForbiddenChangeSets,
   listLiveRecords,
@@ -90,7 +91,7 @@ export class InMemoryServer {
     const isRetry = request.ops.length > 0 && processed.newChangeSets.length === 0;
     const isNewTrip = trip.state.trip.size === 0 && isTripCreationRequest(request);
     const role = findRole(trip.state, author.id);
-    if (!isRetry && role === 'viewer') {
+    if (!isRetry && role === 'viewer' && getRequiredRole(request) === 'editor') {
       this.saveChangeSets(tripId, author.id, listForbiddenChangeSets(request, storedOutcomes));
       throw new HttpError(403, 'forbidden');
     }

@@ -1,5 +1,6 @@
 import {
   findMemberRole,
+  getRequiredRole,
   isTripCreationRequest,
   listForbiddenChangeSets,
   listReferencedChangeSetIds,
@@ -62,7 +63,8 @@ export class SyncService {
     // A retry gets its first results even if the author has lost the right to edit since.
     const isRetry =
       request.ops.length > 0 && request.ops.every((op) => storedIds.has(op.changeSetId));
-    if (!isRetry && findMemberRole(trip.state, userId) === 'viewer') {
+    const requiredRole = getRequiredRole(request);
+    if (!isRetry && requiredRole === 'editor' && findMemberRole(trip.state, userId) === 'viewer') {
       await insertChangeSets(trip, userId, listForbiddenChangeSets(request, storedOutcomes));
       return null;
     }
@@ -73,7 +75,7 @@ export class SyncService {
     if (!isRetry && isNewTrip) {
       author = await authorizeTripCreation(trip, userId);
     } else if (!isRetry) {
-      assertRole(trip.state, userId, 'editor');
+      assertRole(trip.state, userId, requiredRole);
     }
 
     const { state, results, newChangeSets } = processSyncRequest(trip.state, request, {

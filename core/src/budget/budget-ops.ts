@@ -18,7 +18,8 @@ import {
 
 /**
  * Records that `debt` was paid. The id is derived from the payment, so it counts once when the
- * debtor and the creditor both record it offline.
+ * debtor and the creditor both record it offline. If their amounts differ, `settlementIndex` lets
+ * `findDuplicateSettlements` find the pair.
  */
 export function buildSettlementOps(state: TripState, debt: Debt): Op[] {
   const { debtorId, creditorId, amountMinor } = debt;
@@ -29,12 +30,18 @@ export function buildSettlementOps(state: TripState, debt: Debt): Op[] {
   while (state.expense.get(derivePaymentId(sequence))?.isDeleted === false) {
     sequence++;
   }
+  const earlierIndexes = listLiveRecords(state.expense)
+    .filter(
+      (expense) => expense.paidByMemberId === debtorId && expense.splitMemberIds[0] === creditorId,
+    )
+    .flatMap(({ settlementIndex }) => settlementIndex ?? []);
   return [
     buildCreateOp(state, 'expense', derivePaymentId(sequence), {
       ...buildExpenseAmounts({ amountMinor, currency }, currency),
       category: SETTLEMENT_CATEGORY,
       paidByMemberId: debtorId,
       splitMemberIds: [creditorId],
+      settlementIndex: Math.max(-1, ...earlierIndexes) + 1,
     }),
   ];
 }

@@ -163,6 +163,6 @@ describe("changing the trip's currency", () => {
 
     const mergedState = commitOps(changeCurrency(state, 'JPY', 160), limitOps).state;
 
-    expect(getTripPlan(mergedState)).toMatchObject({ currency: 'EUR', budgetLimitMinor: 50000 });
+    expect(getTripPlan(mergedState)).toMatchObject({ currency: 'JPY', budgetLimitMinor: null });
   });
 });

@@ -13,9 +13,9 @@ describe('buildUpdateOps', () => {
     expect(buildCastleEdit({ title: 'Castle', note: undefined })).toEqual([]);
   });
 
-  it("writes an event's whole position, with the date of its day", () => {
-    expect(buildCastleEdit({ startTime: '15:00' })).toMatchObject([
-      { after: { dayId: DAY_IDS[0], startTime: '15:00', sortOrder: 1024 }, dayDate: '2027-06-03' },
+  it("adds the date of an event's new day", () => {
+    expect(buildCastleEdit({ dayId: DAY_IDS[1] })).toMatchObject([
+      { after: { dayId: DAY_IDS[1] }, dayDate: '2027-06-04' },
     ]);
   });
 });

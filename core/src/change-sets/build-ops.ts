@@ -96,6 +96,7 @@ export interface ChangeSetInput {
   ops?: readonly Op[];
   source?: ChangeSetSource;
   undoneChangeSetId?: string;
+  dismissedIds?: readonly string[];
 }
 
 /**

@@ -31,3 +31,21 @@ export function hasValues(record: object, values: FieldValues): boolean {
 export function getMergeUnit(entity: WritableEntity, fieldName: string): readonly string[] {
   return getDeclaration(entity).mergeUnits?.find((unit) => unit.includes(fieldName)) ?? [fieldName];
 }
+
+/** Returns the entries of `source` for `fieldNames` and for the rest of their merge units. */
+export function pickMergeUnits(
+  entity: WritableEntity,
+  source: object,
+  fieldNames: readonly string[],
+): FieldValues {
+  return pickValues(
+    source,
+    fieldNames.flatMap((name) => getMergeUnit(entity, name)),
+  );
+}
+
+/** Whether `values` has a field that the entity's `derivedFields` does not list. */
+export function hasReportableValues(entity: WritableEntity, values: FieldValues): boolean {
+  const { derivedFields = [] } = getDeclaration(entity);
+  return Object.keys(values).some((name) => !derivedFields.includes(name));
+}

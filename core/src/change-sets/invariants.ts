@@ -2,7 +2,7 @@ import { MAX_RECORDS_PER_TRIP } from '../limits.ts';
 import type { Op, Trip } from '../schemas/index.ts';
 import { addDaysToDate, countDaysBetween } from '../time/index.ts';
 import { hasValues } from './field-values.ts';
-import { findDeleteConflicts } from './merge-delete.ts';
+import { findDiscardedEdits } from './merge-delete.ts';
 import { ChangeSetRejection, type MergeTransaction } from './merge-transaction.ts';
 import { countRecords, listLiveRecords, type TripState } from './trip-state.ts';
 
@@ -24,7 +24,7 @@ function isOpOutdated(state: TripState, op: Op): boolean {
   }
   return op.op === 'update'
     ? !hasValues(storedRecord, op.before ?? {})
-    : findDeleteConflicts(state, op, storedRecord).length > 0;
+    : findDiscardedEdits(state, op, storedRecord).length > 0;
 }
 
 /** A date change cannot be merged per field, so any concurrent edit to its records rejects it. */
@@ -61,8 +61,10 @@ export function assertInvariants(transaction: MergeTransaction, trip: Trip): voi
   if (transaction.hasWritten('booking') && hasDuplicateBooking(state)) {
     throw new ChangeSetRejection('duplicate_booking');
   }
-  const hasAddedRecord = transaction.previousRecords.some(({ record }) => record === null);
-  if (hasAddedRecord && countRecords(state) > MAX_RECORDS_PER_TRIP) {
+}
+
+export function assertRecordLimit(initialState: TripState, state: TripState): void {
+  if (countRecords(state) > Math.max(countRecords(initialState), MAX_RECORDS_PER_TRIP)) {
     throw new ChangeSetRejection('too_many_records');
   }
 }

@@ -1,14 +1,17 @@
 import type { ChangeSet, Conflict, RejectionCode } from '../schemas/index.ts';
-import { assertDateChangeIsCurrent, assertInvariants } from './invariants.ts';
+import { assertDateChangeIsCurrent, assertInvariants, assertRecordLimit } from './invariants.ts';
+import { mergeDismissals, undoLostValues } from './merge-dismissals.ts';
 import { mergeOp } from './merge-op.ts';
 import {
   ChangeSetRejection,
   MergeTransaction,
   type Author,
   type PreviousRecord,
+  type WriteQuota,
 } from './merge-transaction.ts';
 import { mergeUndo } from './merge-undo.ts';
 import { repairReferences } from './repair-references.ts';
+import { storeLostValues } from './store-lost-values.ts';
 import type { TripState } from './trip-state.ts';
 
 export interface MergeContext {
@@ -17,6 +20,10 @@ export interface MergeContext {
   time: string;
   /** For an undo, the `previousRecords` that merging the undone set returned. */
   undoneRecords?: readonly PreviousRecord[];
+  /** Only the server stores `lostValue` records, because only its result is final. */
+  shouldStoreLostValues?: boolean;
+  /** Unlimited by default. */
+  writeQuota?: WriteQuota;
 }
 
 export type MergeResult =
@@ -39,8 +46,10 @@ function runMerge(
   if (changeSet.undoneChangeSetId === null) {
     assertDateChangeIsCurrent(transaction.state, changeSet.ops);
     changeSet.ops.forEach((op) => mergeOp(transaction, op));
+    mergeDismissals(transaction, changeSet.dismissedIds ?? []);
   } else {
     mergeUndo(transaction, changeSet.undoneChangeSetId, context.undoneRecords);
+    undoLostValues(transaction, changeSet.undoneChangeSetId);
   }
   const trip = transaction.state.trip.get(changeSet.tripId);
   if (!trip) {
@@ -48,6 +57,9 @@ function runMerge(
   }
   assertInvariants(transaction, trip);
   repairReferences(transaction, changeSet.ops);
+  if (context.shouldStoreLostValues) {
+    storeLostValues(transaction, changeSet.ops);
+  }
 }
 
 /**
@@ -59,14 +71,12 @@ export function mergeChangeSet(
   changeSet: ChangeSet,
   context: MergeContext,
 ): MergeResult {
-  const transaction = new MergeTransaction(state, {
-    tripId: changeSet.tripId,
-    changeSetId: changeSet.id,
-    author: context.author,
-    time: context.time,
-  });
+  const { author, time, writeQuota } = context;
+  const revision = { tripId: changeSet.tripId, changeSetId: changeSet.id, author, time };
+  const transaction = new MergeTransaction(state, revision, writeQuota);
   try {
     runMerge(transaction, changeSet, context);
+    assertRecordLimit(state, transaction.state);
   } catch (error) {
     if (error instanceof ChangeSetRejection) {
       return { status: 'rejected', errorCode: error.errorCode };

@@ -1,7 +1,9 @@
 import { NIL } from 'uuid';
 import { applyDefaults, getDeclaration, type Op, type TripRecord } from '../schemas/index.ts';
+import { listDifferentFields, pickMergeUnits, pickValues } from './field-values.ts';
 import type { MergeTransaction } from './merge-transaction.ts';
-import { listChildren } from './relations.ts';
+import { getParentReference, listChildren } from './relations.ts';
+import type { TripState } from './trip-state.ts';
 
 /** The first owner's member id is the trip's id, so an expense can name it before any sync. */
 function createOwnerMember(transaction: MergeTransaction): void {
@@ -28,6 +30,40 @@ export function isUploadPlaceholder(record: TripRecord): boolean {
   return record.revisionId === NIL;
 }
 
+/** A value that comes back unchanged keeps its revision, and so its author. */
+function getRestoredRevisions(
+  transaction: MergeTransaction,
+  op: Op,
+  tombstone: TripRecord,
+): TripRecord['fieldRevisions'] {
+  const changedFields = listDifferentFields(tombstone, op.after ?? {});
+  const entries = changedFields.map((name) => [name, transaction.createFieldRevision()]);
+  return { ...tombstone.fieldRevisions, ...Object.fromEntries(entries) };
+}
+
+/**
+ * Turns the create `op` into an update if a companion has created the record first. For a part, the
+ * update writes the fields that the author filled in to the part that the parent has. For a restored
+ * record, it writes those that the author changed while restoring it.
+ */
+export function resolveRepeatedCreate(state: TripState, op: Op): Op {
+  const values = op.after ?? {};
+  const parent = getParentReference(op.entity, values);
+  const part =
+    parent && listChildren(state, parent, 'part').find(({ entity }) => entity === op.entity);
+  if (part) {
+    const defaults = applyDefaults(op.entity, {});
+    const filledValues = pickValues(values, listDifferentFields(defaults, values));
+    const after = pickMergeUnits(op.entity, values, listDifferentFields(part.record, filledValues));
+    return { op: 'update', entity: op.entity, id: part.record.id, before: defaults, after };
+  }
+  if (op.baseRevisionIds && state[op.entity].get(op.id)?.isDeleted === false) {
+    const after = pickMergeUnits(op.entity, values, Object.keys(op.baseRevisionIds));
+    return { ...op, op: 'update', before: {}, after };
+  }
+  return op;
+}
+
 /** Adds the record, or fills its tombstone or placeholder. Does nothing to any other record. */
 export function mergeCreate(transaction: MergeTransaction, op: Op): void {
   const storedRecord = transaction.state[op.entity].get(op.id);
@@ -41,6 +77,9 @@ export function mergeCreate(transaction: MergeTransaction, op: Op): void {
     ...storedRecord,
     ...op.after,
     ...transaction.createMetadata(op.id),
+    ...(storedRecord?.isDeleted && {
+      fieldRevisions: getRestoredRevisions(transaction, op, storedRecord),
+    }),
   });
   transaction.putRecord(op.entity, record as TripRecord);
   if (op.entity === 'trip') {

@@ -1,45 +1,61 @@
-import type { Conflict, FieldValues, Op, TripRecord, WritableEntity } from '../schemas/index.ts';
-import { hasValues, listDifferentFields, pickValues, pickWritableValues } from './field-values.ts';
+import type { Conflict, FieldValues, Op, TripRecord } from '../schemas/index.ts';
+import { getFieldAuthorId } from './field-revisions.ts';
+import { listDifferentFields, pickMergeUnits, pickWritableValues } from './field-values.ts';
 import type { MergeTransaction } from './merge-transaction.ts';
-import { listChildren } from './relations.ts';
+import { listChildren, type EntityRecord } from './relations.ts';
 import type { TripState } from './trip-state.ts';
 
-function createConflict(entity: WritableEntity, id: string, lostValues: FieldValues): Conflict {
-  return { kind: 'deleted', entity, id, loser: 'stored', keptValues: null, lostValues };
-}
+type UnseenEdit = Pick<Conflict, 'entity' | 'id' | 'lostValues' | 'loserId'>;
 
-/** Returns a conflict for each child and part that the author of the delete `op` had not seen. */
-function findUnseenChildren(state: TripState, op: Op): Conflict[] {
-  const seenChildIds = op.before?.childIds as string[] | undefined;
-  const unseenChildren = listChildren(state, op).filter(
-    ({ record }) => seenChildIds !== undefined && !seenChildIds.includes(record.id),
-  );
-  const unseenParts = listChildren(state, op, 'part').filter(({ entity, record }) => {
-    const seenValues = op.before?.[entity] as FieldValues | null | undefined;
-    return !(seenValues && hasValues(record, seenValues));
-  });
-  return [...unseenChildren, ...unseenParts].map(({ entity, record }) =>
-    createConflict(entity, record.id, pickWritableValues(entity, record)),
-  );
-}
-
-/** Returns the concurrent edits that the delete `op` discards. */
-export function findDeleteConflicts(
-  state: TripState,
-  op: Op,
-  storedRecord: TripRecord,
-): Conflict[] {
-  const before = op.before ?? {};
-  const conflicts = findUnseenChildren(state, op);
-  const editedFields = listDifferentFields(storedRecord, pickWritableValues(op.entity, before));
-  if (editedFields.length > 0) {
-    conflicts.unshift(createConflict(op.entity, op.id, pickValues(storedRecord, editedFields)));
+/** Returns, per author, the values that differ from `seenValues`; all values if none were seen. */
+function listUnseenEdits(
+  { entity, record }: EntityRecord,
+  seenValues?: FieldValues | null,
+): UnseenEdit[] {
+  const fieldNames = seenValues
+    ? listDifferentFields(record, pickWritableValues(entity, seenValues))
+    : Object.keys(pickWritableValues(entity, record));
+  const valuesByAuthorId = new Map<string, FieldValues>();
+  for (const name of fieldNames) {
+    const authorId = getFieldAuthorId(record, name);
+    const unitValues = pickMergeUnits(entity, record, [name]);
+    valuesByAuthorId.set(authorId, { ...valuesByAuthorId.get(authorId), ...unitValues });
   }
-  return conflicts;
+  return Array.from(valuesByAuthorId, ([loserId, lostValues]) => ({
+    entity,
+    id: record.id,
+    lostValues,
+    loserId,
+  }));
+}
+
+/** Returns the concurrent edits, children and parts that the delete `op` discards. */
+export function findDiscardedEdits(state: TripState, op: Op, record: TripRecord): UnseenEdit[] {
+  const before = op.before ?? {};
+  const seenChildIds = new Set(before.childIds as string[] | undefined);
+  const unseenChildren = before.childIds
+    ? listChildren(state, op).filter((child) => !seenChildIds.has(child.record.id))
+    : [];
+  return [
+    ...listUnseenEdits({ entity: op.entity, record }, before),
+    ...unseenChildren.flatMap((child) => listUnseenEdits(child)),
+    ...listChildren(state, op, 'part').flatMap((part) =>
+      listUnseenEdits(part, before[part.entity] as FieldValues | null | undefined),
+    ),
+  ];
 }
 
 /** Leaves a tombstone. The record's parts and children stay live, hidden with it. */
 export function mergeDelete(transaction: MergeTransaction, op: Op, storedRecord: TripRecord): void {
-  transaction.conflicts.push(...findDeleteConflicts(transaction.state, op, storedRecord));
+  const winnerId = transaction.revision.author.id;
+  for (const edit of findDiscardedEdits(transaction.state, op, storedRecord)) {
+    transaction.addConflict({
+      ...edit,
+      kind: 'deleted',
+      loser: 'stored',
+      keptValues: null,
+      winnerId,
+    });
+  }
   transaction.reviseRecord(op.entity, storedRecord, { isDeleted: true });
 }

@@ -1,9 +1,10 @@
 import { getDeclaration, type Op, type TripRecord } from '../schemas/index.ts';
 import { isOpAuthorized } from './authorize-op.ts';
-import { mergeCreate } from './merge-create.ts';
+import { pickValues } from './field-values.ts';
+import { mergeCreate, resolveRepeatedCreate } from './merge-create.ts';
 import { mergeDelete } from './merge-delete.ts';
 import { ChangeSetRejection, type MergeTransaction } from './merge-transaction.ts';
-import { mergeUpdate } from './merge-update.ts';
+import { listChangedUnits, mergeUpdate } from './merge-update.ts';
 import { findParent, getParentReference, type EntityRecord } from './relations.ts';
 import type { TripState } from './trip-state.ts';
 
@@ -18,20 +19,24 @@ function findOpParent(state: TripState, op: Op): EntityRecord | undefined {
 }
 
 /** A delete wins over an edit that arrives after it, and the edit's values are reported. */
-function discardOp(transaction: MergeTransaction, { entity, id, after }: Op): void {
-  if (after) {
-    transaction.conflicts.push({
-      kind: 'deleted',
-      entity,
-      id,
-      loser: 'submitted',
-      keptValues: null,
-      lostValues: after,
-    });
-  }
+function discardOp(transaction: MergeTransaction, op: Op, tombstone: TripRecord): void {
+  transaction.addConflict({
+    kind: 'deleted',
+    entity: op.entity,
+    id: op.id,
+    loser: 'submitted',
+    keptValues: null,
+    lostValues: pickValues(op.after ?? {}, listChangedUnits(op).flat()),
+    winnerId: tombstone.updatedBy,
+    loserId: transaction.revision.author.id,
+  });
 }
 
-export function mergeOp(transaction: MergeTransaction, op: Op): void {
+export function mergeOp(transaction: MergeTransaction, submittedOp: Op): void {
+  const op =
+    submittedOp.op === 'create'
+      ? resolveRepeatedCreate(transaction.state, submittedOp)
+      : submittedOp;
   if (!isOpAuthorized(transaction, op)) {
     throw new ChangeSetRejection('forbidden');
   }
@@ -41,10 +46,10 @@ export function mergeOp(transaction: MergeTransaction, op: Op): void {
   }
   const parent = findOpParent(transaction.state, op);
   // A delete also reaches a hidden record, so that it does not come back with its parent.
-  const isHiddenByParent = parent?.record.isDeleted && op.op !== 'delete';
-
-  if (isHiddenByParent || (storedRecord?.isDeleted && op.op !== 'create')) {
-    discardOp(transaction, op);
+  if (parent?.record.isDeleted && op.op !== 'delete') {
+    discardOp(transaction, op, parent.record);
+  } else if (storedRecord?.isDeleted && op.op !== 'create') {
+    discardOp(transaction, op, storedRecord);
   } else if (!storedRecord || op.op === 'create') {
     mergeCreate(transaction, op);
   } else if (op.op === 'update') {

@@ -1,10 +1,13 @@
 import type {
   Conflict,
   Entity,
+  FieldRevision,
   RecordMetadata,
   RejectionCode,
   TripRecord,
 } from '../schemas/index.ts';
+import { hasReportableValues } from './field-values.ts';
+import { updateChildIndex } from './relations.ts';
 import type { TripState } from './trip-state.ts';
 
 export interface Author {
@@ -37,18 +40,42 @@ export interface Revision {
   time: string;
 }
 
+/** The record writes and conflicts that the sets of one request may still cause. */
+export interface WriteQuota {
+  remainingCount: number;
+}
+
 /** Collects the writes of one change set on a copy of the trip's state. */
 export class MergeTransaction {
   state: TripState;
   readonly revision: Revision;
-  readonly conflicts: Conflict[] = [];
   readonly previousRecords: PreviousRecord[] = [];
   private readonly initialState: TripState;
+  private readonly writeQuota: WriteQuota;
+  private readonly conflictsByKey = new Map<string, Conflict>();
 
-  constructor(initialState: TripState, revision: Revision) {
+  constructor(
+    initialState: TripState,
+    revision: Revision,
+    writeQuota: WriteQuota = { remainingCount: Infinity },
+  ) {
     this.initialState = initialState;
     this.state = initialState;
     this.revision = revision;
+    this.writeQuota = writeQuota;
+  }
+
+  get conflicts(): Conflict[] {
+    return Array.from(this.conflictsByKey.values());
+  }
+
+  /** Of several conflicts on the same fields, keeps the last. Ignores one on `derivedFields` alone. */
+  addConflict(conflict: Conflict): void {
+    this.consumeWriteQuota();
+    const { entity, id, loser, lostValues } = conflict;
+    if (hasReportableValues(entity, lostValues)) {
+      this.conflictsByKey.set([entity, id, loser, Object.keys(lostValues)].join('/'), conflict);
+    }
   }
 
   hasWritten(entity: Entity): boolean {
@@ -63,20 +90,27 @@ export class MergeTransaction {
 
   /** Stores `record` as given, without changing its revision. */
   putRecord(entity: Entity, record: TripRecord): void {
+    this.consumeWriteQuota();
     if (!this.hasWritten(entity)) {
       this.state = { ...this.state, [entity]: new Map<string, TripRecord>(this.state[entity]) };
     }
     const recordsById = this.state[entity] as Map<string, TripRecord>;
     const initialRecord = this.initialState[entity].get(record.id);
-    if (recordsById.get(record.id) === initialRecord) {
+    // A dismissal must not block an undo, so `undoLostValues` handles that entity.
+    if (entity !== 'lostValue' && recordsById.get(record.id) === initialRecord) {
       this.previousRecords.push({ entity, id: record.id, record: initialRecord ?? null });
     }
     recordsById.set(record.id, record);
+    updateChildIndex(recordsById, entity, record);
   }
 
   /** Stores `record` with `changes` applied and this change set as its revision. */
   reviseRecord(entity: Entity, record: TripRecord, changes: object = {}): void {
     this.putRecord(entity, { ...record, ...changes, ...this.getRevisionFields() });
+  }
+
+  createFieldRevision(): FieldRevision {
+    return { id: this.revision.changeSetId, authorId: this.revision.author.id };
   }
 
   createMetadata(id: string): RecordMetadata {
@@ -88,7 +122,15 @@ export class MergeTransaction {
       createdAt: time,
       fieldUpdatedAt: {},
       ...this.getRevisionFields(),
+      fieldRevisions: { createdAt: this.createFieldRevision() },
     };
+  }
+
+  private consumeWriteQuota(): void {
+    this.writeQuota.remainingCount -= 1;
+    if (this.writeQuota.remainingCount < 0) {
+      throw new ChangeSetRejection('too_many_records');
+    }
   }
 
   private getRevisionFields(): Pick<RecordMetadata, 'revisionId' | 'updatedAt' | 'updatedBy'> {

@@ -75,7 +75,13 @@ function restoreRecord(
 ): TripRecord {
   const { revisionId, isDeleted, createdAt, updatedAt, updatedBy, fieldUpdatedAt } = previousRecord;
   const metadata = { revisionId, isDeleted, createdAt, updatedAt, updatedBy, fieldUpdatedAt };
-  return { ...storedRecord, ...pickWritableValues(entity, previousRecord), ...metadata };
+  const fieldRevisions = previousRecord.fieldRevisions ?? null;
+  return {
+    ...storedRecord,
+    ...pickWritableValues(entity, previousRecord),
+    ...metadata,
+    fieldRevisions,
+  };
 }
 
 /** Restores `previousRecords` with their earlier revisions, so the set before can be undone next. */

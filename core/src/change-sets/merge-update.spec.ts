@@ -86,14 +86,23 @@ describe('an update', () => {
     expect(state.event.get(CASTLE_ID)).toMatchObject({ title: 'Ferry', note: 'Go early' });
   });
 
-  it("merges an event's day, time and order as one unit", () => {
+  it("keeps a concurrent move when version 1 sends a new time with the event's old day", () => {
     const storedState = applyCompanionOps(buildCastleEdit({ dayId: DAY_IDS[1] }));
+    const [op] = buildCastleEdit({ startTime: '15:00' });
+    const position = { dayId: DAY_IDS[0], sortOrder: 1024 };
+    const ops = [
+      { ...op, before: { ...op.before, ...position }, after: { ...op.after, ...position } },
+    ];
 
-    const { state } = commitOps(storedState, buildCastleEdit({ startTime: '15:00' }), {
-      time: LATER_TIME,
-    });
+    const { state } = commitOps(storedState, ops, { time: LATER_TIME });
 
-    expect(state.event.get(CASTLE_ID)).toMatchObject({ dayId: DAY_IDS[0], startTime: '15:00' });
+    expect(state.event.get(CASTLE_ID)).toMatchObject({ dayId: DAY_IDS[1], startTime: '15:00' });
+  });
+
+  it('reports no conflict over the order alone', () => {
+    const storedState = applyCompanionOps(buildCastleEdit({ sortOrder: 1 }));
+
+    expect(commitOps(storedState, buildCastleEdit({ sortOrder: 2 })).conflicts).toEqual([]);
   });
 
   it("merges an expense's amounts and rate as one unit", () => {

@@ -6,7 +6,7 @@ import {
   type TripRecord,
   type WritableEntity,
 } from '../schemas/index.ts';
-import { listLiveRecords, type TripState } from './trip-state.ts';
+import type { TripState } from './trip-state.ts';
 
 export interface RecordReference {
   entity: WritableEntity;
@@ -39,6 +39,30 @@ export function findParent(
   return reference && record && { entity: reference.entity, record };
 }
 
+type RecordMap = ReadonlyMap<string, TripRecord>;
+
+/** Per record map, the ids that have or had each parent id. Built on first use. */
+const childIndexes = new WeakMap<RecordMap, Map<string, Set<string>>>();
+
+/** Call this after setting `record` in a map that is modified in place. */
+export function updateChildIndex(recordsById: RecordMap, entity: Entity, record: TripRecord): void {
+  const index = childIndexes.get(recordsById);
+  const parentId = index && getParentReference(entity, record)?.id;
+  if (index && parentId) {
+    index.set(parentId, (index.get(parentId) ?? new Set<string>()).add(record.id));
+  }
+}
+
+function listIndexedChildren(state: TripState, entity: Entity, parentId: string): TripRecord[] {
+  const recordsById: RecordMap = state[entity];
+  if (!childIndexes.has(recordsById)) {
+    childIndexes.set(recordsById, new Map());
+    recordsById.forEach((record) => updateChildIndex(recordsById, entity, record));
+  }
+  const ids = childIndexes.get(recordsById)?.get(parentId) ?? [];
+  return Array.from(ids).flatMap((id) => recordsById.get(id) ?? []);
+}
+
 /** Returns the live records that have `parent` as their parent, in `relation`. */
 export function listChildren(
   state: TripState,
@@ -46,8 +70,8 @@ export function listChildren(
   relation: 'part' | 'child' = 'child',
 ): EntityRecord[] {
   return listChildEntities(parent.entity, relation).flatMap((entity) =>
-    listLiveRecords<TripRecord>(state[entity])
-      .filter((record) => getParentReference(entity, record)?.id === parent.id)
+    listIndexedChildren(state, entity, parent.id)
+      .filter((record) => !record.isDeleted && getParentReference(entity, record)?.id === parent.id)
       .map((record) => ({ entity, record })),
   );
 }

@@ -1,5 +1,6 @@
 import type { Day, Op, TripEvent } from '../schemas/index.ts';
 import { countDaysBetween, type LocalDate } from '../time/index.ts';
+import { getFieldAuthorId } from './field-revisions.ts';
 import { ChangeSetRejection, type MergeTransaction } from './merge-transaction.ts';
 import { listLiveRecords } from './trip-state.ts';
 
@@ -11,16 +12,36 @@ function findNearestDay(transaction: MergeTransaction, date: LocalDate | undefin
   return days[Math.min(Math.max(dayIndex, 0), days.length - 1)];
 }
 
+/** `datesByDayId` holds the dates that the set's author saw for the days that its ops name. */
 function repairDayReference(
   transaction: MergeTransaction,
   event: TripEvent,
-  ops: readonly Op[],
+  datesByDayId: ReadonlyMap<unknown, LocalDate | undefined>,
 ): void {
   const day = transaction.state.day.get(event.dayId);
-  if (!day || day.isDeleted) {
-    const date =
-      ops.find((op) => op.after?.dayId === event.dayId && op.dayDate)?.dayDate ?? day?.date;
-    transaction.reviseRecord('event', event, { dayId: findNearestDay(transaction, date).id });
+  const isDayLive = day?.isDeleted === false;
+  // A set that changes the dates itself names its days by their earlier dates.
+  if (isDayLive && transaction.hasWritten('day')) {
+    return;
+  }
+  const chosenDate = datesByDayId.get(event.dayId) ?? day?.date;
+  const keptDay = isDayLive ? day : findNearestDay(transaction, chosenDate);
+  if (!isDayLive) {
+    transaction.reviseRecord('event', event, { dayId: keptDay.id });
+  }
+  if (chosenDate !== undefined && chosenDate !== keptDay.date) {
+    const { author } = transaction.revision;
+    const loserId = getFieldAuthorId(event, 'dayId');
+    transaction.addConflict({
+      kind: 'moved',
+      entity: 'event',
+      id: event.id,
+      loser: loserId === author.id ? 'submitted' : 'stored',
+      keptValues: { dayId: keptDay.id, dayDate: keptDay.date },
+      lostValues: { dayId: event.dayId, dayDate: chosenDate },
+      winnerId: day?.updatedBy ?? author.id,
+      loserId,
+    });
   }
 }
 
@@ -53,10 +74,13 @@ export function repairReferences(transaction: MergeTransaction, ops: readonly Op
   const eventIds = isAnyEventAffected
     ? Array.from(transaction.state.event.keys())
     : transaction.listWrittenIds('event');
+  const datesByDayId = new Map(
+    ops.filter((op) => op.dayDate).map((op) => [op.after?.dayId, op.dayDate]),
+  );
   for (const eventId of eventIds) {
     const event = transaction.state.event.get(eventId);
     if (event && !event.isDeleted) {
-      repairDayReference(transaction, event, ops);
+      repairDayReference(transaction, event, datesByDayId);
       repairPlaceReference(transaction, event.placeId);
       repairPlaceReference(transaction, event.endPlaceId);
     }

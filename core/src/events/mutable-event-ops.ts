@@ -4,7 +4,6 @@ import {
   buildUpdateOps,
   type TripState,
 } from '../change-sets/index.ts';
-import { createId } from '../create-id.ts';
 import { bookingFieldsSchema, type Booking, type Op } from '../schemas/index.ts';
 import type { MutableEvent } from './mutable-event.ts';
 
@@ -20,9 +19,8 @@ function buildBookingOps(state: TripState, event: MutableEvent, storedBooking?: 
   if (storedBooking) {
     return buildUpdateOps(state, 'booking', storedBooking.id, fields);
   }
-  // A booking created with its event shares its id, so adding that event twice makes one booking.
-  const bookingId = isLiveEvent(state, event.id) ? createId() : event.id;
-  return [buildCreateOp(state, 'booking', bookingId, fields)];
+  // A booking shares its event's id, so two that are added concurrently merge into one.
+  return [buildCreateOp(state, 'booking', event.id, fields)];
 }
 
 /** Returns the ops that turn the stored record and its `storedBooking` into `event`. */

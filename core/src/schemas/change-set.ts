@@ -1,6 +1,6 @@
 import { NIL } from 'uuid';
 import { z } from 'zod';
-import { MAX_OPS_PER_CHANGE_SET } from '../limits.ts';
+import { MAX_OPS_PER_CHANGE_SET, MAX_RECORDS_PER_TRIP } from '../limits.ts';
 import type { LocalDate } from '../time/index.ts';
 import type { OpType } from './entities/declare-entity.ts';
 import {
@@ -24,6 +24,11 @@ export interface Op {
   after: FieldValues | null;
   /** The date of `after.dayId`. It locates the event if that day has been removed. */
   dayDate?: LocalDate;
+  /**
+   * Per field, the id of the last write that the author had seen; null if it had no revision. For a
+   * field that is absent, the merge compares values.
+   */
+  baseRevisionIds?: Record<string, string | null>;
 }
 
 export const CHANGE_SET_SOURCES = ['user', 'guide'] as const;
@@ -38,6 +43,8 @@ export interface ChangeSet {
   appliedAt: string;
   /** Makes this set an undo of that set. An undo restores saved records and ignores `ops`. */
   undoneChangeSetId: string | null;
+  /** The author's `lostValue` records that this set removes. */
+  dismissedIds?: string[];
 }
 
 /** Makes every field optional and removes defaults, which would overwrite unchanged fields. */
@@ -53,7 +60,16 @@ function createPartialSchema(entity: WritableEntity): z.ZodObject {
 
 function createOpSchema(entity: WritableEntity): z.ZodDiscriminatedUnion<z.ZodObject[]> {
   const { fields, parent } = getDeclaration(entity);
-  const target = { entity: z.literal(entity), id: idSchema, dayDate: dateSchema.optional() };
+  const revisionIds = Object.keys(fields.shape).map((name) => [
+    name,
+    z.exactOptional(idSchema.nullable()),
+  ]);
+  const target = {
+    entity: z.literal(entity),
+    id: idSchema,
+    dayDate: dateSchema.optional(),
+    baseRevisionIds: z.object(Object.fromEntries(revisionIds)).optional(),
+  };
   const noValues = z.null().catch(null).default(null);
   const partialValues = createPartialSchema(entity);
   const hasFixedParent = parent && !fields.shape[parent.idField].safeParse(null).success;
@@ -98,4 +114,5 @@ export const changeSetSchema: z.ZodType<ChangeSet> = z.object({
   ops: z.array(z.unknown()).max(MAX_OPS_PER_CHANGE_SET).pipe(z.array(opSchema)),
   appliedAt: timestampSchema,
   undoneChangeSetId: idSchema.nullable().default(null),
+  dismissedIds: z.array(idSchema).max(MAX_RECORDS_PER_TRIP).optional(),
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_OPS_PER_SYNC_REQUEST } from '../limits.ts';
-import type { MemberRole, WritableEntity } from './entities/index.ts';
+import type { ConflictKind, MemberRole, WritableEntity } from './entities/index.ts';
 import { idSchema, timestampSchema } from './primitives.ts';
 import type { FieldValues, TripRecords } from './records.ts';
 
@@ -38,14 +38,17 @@ export type RejectionCode =
 
 /** Two concurrent writes to one record. `lostValues` is what the banner offers. */
 export interface Conflict {
-  /** `overwritten`: the later edit won. `deleted`: a delete of the record or its event won. */
-  kind: 'overwritten' | 'deleted';
+  kind: ConflictKind;
   entity: WritableEntity;
   id: string;
   /** Whether `lostValues` came from the submitted change set or from the stored record. */
   loser: 'submitted' | 'stored';
   keptValues: FieldValues | null;
+  /** For the kind `moved`, both hold `dayId` and its `dayDate`. */
   lostValues: FieldValues;
+  /** The authors of the edit that won and of `lostValues`. */
+  winnerId: string;
+  loserId: string;
 }
 
 export interface SyncResult {

@@ -1,9 +1,11 @@
 import {
+  isDismissal,
   mergeChangeSet,
   type Author,
   type PreviousRecord,
   type TripState,
 } from '../change-sets/index.ts';
+import { MAX_WRITES_PER_SYNC_REQUEST } from '../limits.ts';
 import {
   changeSetSchema,
   type ChangeSet,
@@ -13,6 +15,7 @@ import {
   type SyncResult,
 } from '../schemas/index.ts';
 import type { Instant } from '../time/index.ts';
+import { createConflictLimiter } from './limit-conflicts.ts';
 
 /** What a server keeps of a change set, to answer a retry and to undo it. */
 export interface ChangeSetOutcome {
@@ -77,6 +80,12 @@ export function isTripCreationRequest(request: ParsedSyncRequest): boolean {
   );
 }
 
+/** Returns the lowest role that may send `request`. */
+export function getRequiredRole({ ops }: ParsedSyncRequest): 'viewer' | 'editor' {
+  const hasOnlyDismissals = ops.every(({ changeSet }) => changeSet && isDismissal(changeSet));
+  return ops.length > 0 && hasOnlyDismissals ? 'viewer' : 'editor';
+}
+
 /** Converts `appliedAt` from the device's clock to the server's, and caps it at `serverTime`. */
 function correctTime(appliedAt: string, sentAt: string, serverTime: Instant): string {
   const ageMs = Math.max(Date.parse(sentAt) - Date.parse(appliedAt), 0);
@@ -123,12 +132,16 @@ export function processSyncRequest(
   let state = initialState;
   const outcomeById = new Map(context.storedOutcomes.map((outcome) => [outcome.id, outcome]));
   const newChangeSets: ProcessedChangeSet[] = [];
+  const writeQuota = { remainingCount: MAX_WRITES_PER_SYNC_REQUEST };
+  const limitConflicts = createConflictLimiter();
 
   function mergeIntoState(changeSet: ChangeSet): ChangeSetOutcome {
     const result = mergeChangeSet(state, changeSet, {
       author: context.author,
       time: correctTime(changeSet.appliedAt, request.sentAt, context.serverTime),
       undoneRecords: outcomeById.get(changeSet.undoneChangeSetId ?? '')?.previousRecords,
+      shouldStoreLostValues: true,
+      writeQuota,
     });
     if (result.status === 'rejected') {
       return createRejectedOutcome(changeSet.id, result.errorCode);
@@ -139,11 +152,14 @@ export function processSyncRequest(
   }
 
   const results = request.ops.map(({ id, changeSetId, changeSet }) => {
-    let outcome = outcomeById.get(changeSetId);
-    if (!outcome) {
-      outcome = changeSet
+    const storedOutcome = outcomeById.get(changeSetId);
+    const fullOutcome =
+      storedOutcome ??
+      (changeSet
         ? mergeIntoState(changeSet)
-        : createRejectedOutcome(changeSetId, 'invalid_change_set');
+        : createRejectedOutcome(changeSetId, 'invalid_change_set'));
+    const outcome = { ...fullOutcome, conflicts: limitConflicts(fullOutcome.conflicts) };
+    if (!storedOutcome) {
       outcomeById.set(changeSetId, outcome);
       newChangeSets.push({ ...outcome, changeSet });
     }

@@ -1,4 +1,5 @@
 import {
+  addBaseRevisionIds,
   buildCreateTripWithRouteOps,
   buildDeleteOp,
   ChangeSetRejection,
@@ -35,6 +36,8 @@ interface CommitOptions {
   isSilent?: boolean;
   /** True by default. */
   isUndoable?: boolean;
+  /** The user's `lostValue` records that this change resolves. */
+  dismissedIds?: readonly string[];
   /** Returns device-only values to store in the same batch as the change set. */
   buildDeviceWrites?: (changeSetId: string) => readonly DeviceWrite[];
 }
@@ -42,6 +45,8 @@ interface CommitOptions {
 export interface CommitRequest extends CommitOptions {
   /** Receives the trip as it is after every earlier commit. */
   buildOps: (state: TripState, plan: TripPlan) => readonly Op[];
+  /** The trip that the user saw when they began the edit; the current one by default. */
+  baseState?: TripState;
 }
 
 interface TripStoreDependencies extends UndoDependencies {
@@ -65,9 +70,12 @@ export class TripStore {
   }
 
   /** Returns the id of the new change set, or null if `buildOps` returns no ops. */
-  commitChangeSet(tripId: string, { buildOps, ...options }: CommitRequest): Promise<string | null> {
+  commitChangeSet(
+    tripId: string,
+    { buildOps, baseState, ...options }: CommitRequest,
+  ): Promise<string | null> {
     return this.editTrip(tripId, async ({ state, plan }) => {
-      const ops = buildOps(state, plan);
+      const ops = addBaseRevisionIds(buildOps(state, plan), state, baseState);
       return ops.length === 0 ? null : this.commitOps(tripId, ops, options);
     });
   }
@@ -88,6 +96,17 @@ export class TripStore {
       isUndoable: false,
       buildOps: (state) => [buildDeleteOp(state, 'trip', tripId)],
     });
+  }
+
+  /** Unlike an edit, this is open to a viewer. */
+  async dismissLostValues(tripId: string, dismissedIds: readonly string[]): Promise<void> {
+    await this.dependencies.database.runExclusive(() =>
+      this.commitOps(tripId, [], {
+        description: { code: 'notices_dismissed' },
+        isUndoable: false,
+        dismissedIds,
+      }),
+    );
   }
 
   undoLatestChange(tripId: string): Promise<UndoResult> {
@@ -123,7 +142,9 @@ export class TripStore {
         throw new ChangeSetRejection('unknown_trip');
       }
       if (trip.role === 'viewer') {
-        throw new UserFacingError("You can view this trip, but you can't edit it.");
+        throw new UserFacingError(
+          "You can view this trip, but you can't edit it. Ask its owner to make you an editor.",
+        );
       }
       return applyEdit(trip);
     });
@@ -132,13 +153,26 @@ export class TripStore {
   private async commitOps(
     tripId: string,
     ops: readonly Op[],
-    { description, source, isSilent, isUndoable = true, buildDeviceWrites }: CommitOptions,
+    {
+      description,
+      source,
+      isSilent,
+      isUndoable = true,
+      dismissedIds,
+      buildDeviceWrites,
+    }: CommitOptions,
   ): Promise<string> {
     const { replicas, deviceValues, clock, onOpQueued } = this.dependencies;
     if (ops.length > MAX_OPS_PER_CHANGE_SET) {
       throw new UserFacingError(TOO_LARGE_MESSAGE);
     }
-    const changeSet = createChangeSet({ tripId, ops, source, appliedAt: getTimestamp(clock) });
+    const changeSet = createChangeSet({
+      tripId,
+      ops,
+      source,
+      dismissedIds,
+      appliedAt: getTimestamp(clock),
+    });
     const { id } = changeSet;
     const pendingOp = { changeSet, description };
     const replica = appendPendingOps(

@@ -2,7 +2,9 @@ import {
   listDifferentFields,
   pickValues,
   type Conflict,
+  type FieldValues,
   type PreviousRecord,
+  type TripRecord,
   type TripState,
 } from '@daybyday/core';
 import type { UndoPatch } from './trip-types';
@@ -22,6 +24,20 @@ export function createUndoPatches(
   });
 }
 
+/** Like its values, the revisions of the fields that the undone set did not write stay as stored. */
+function applyPatch(storedRecord: TripRecord, values: FieldValues): TripRecord {
+  const record = { ...storedRecord, ...values };
+  const otherRevisions = Object.entries(storedRecord.fieldRevisions ?? {}).filter(
+    ([, revision]) => revision.id !== storedRecord.revisionId,
+  );
+  return otherRevisions.length === 0
+    ? record
+    : {
+        ...record,
+        fieldRevisions: { ...record.fieldRevisions, ...Object.fromEntries(otherRevisions) },
+      };
+}
+
 /** Returns the records that undoing the change set of `patches` restores in `state`. */
 export function getPreviousRecords(
   state: TripState,
@@ -29,7 +45,7 @@ export function getPreviousRecords(
 ): PreviousRecord[] {
   return patches.map(({ entity, id, values }) => {
     const storedRecord = state[entity].get(id);
-    return { entity, id, record: storedRecord && values ? { ...storedRecord, ...values } : null };
+    return { entity, id, record: storedRecord && values ? applyPatch(storedRecord, values) : null };
   });
 }
 

@@ -50,6 +50,8 @@ interface ChangeParameters {
   expense_deleted: { note: string };
   payment_added: { payerName: string; recipientName: string; formattedAmount: string };
   payment_deleted: unknown;
+  payments_confirmed: unknown;
+  notices_dismissed: unknown;
   files_added: { entity: keyof typeof FILE_NOUNS; count: number };
   file_deleted: { entity: keyof typeof FILE_NOUNS };
   caption_changed: { isRemoved: boolean };
@@ -102,6 +104,8 @@ const CHANGE_WORDING: Wording<ChangeParameters> = {
   payment_added: ({ payerName, recipientName, formattedAmount }) =>
     capitalizeText(`${payerName} paid ${recipientName} ${formattedAmount}`),
   payment_deleted: 'Deleted a payment',
+  payments_confirmed: 'Kept the payments as separate',
+  notices_dismissed: 'Dismissed a notice',
   files_added: ({ entity, count }) => `Added ${formatCount(count, FILE_NOUNS[entity])}`,
   file_deleted: ({ entity }) => `Deleted a ${FILE_NOUNS[entity]}`,
   caption_changed: ({ isRemoved }) => `${isRemoved ? 'Removed' : 'Saved'} a caption`,

@@ -1,8 +1,8 @@
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import type { CommitRequest } from '../database/trip-store';
 import { type LastChange, type Change } from '../database/trip-types';
 import type { UndoResult } from '../database/undo-change';
-import { useOpenTrip } from './open-trip-hooks';
+import { useOpenTrip, useTripState } from './open-trip-hooks';
 import { useUserData } from './session-hooks';
 import { useTripStore } from './trip-list-hooks';
 
@@ -12,6 +12,16 @@ export function useCommitChangeSet(
 ): (request: CommitRequest) => Promise<string | null> {
   const { trips } = useUserData();
   return useCallback((request) => trips.commitChangeSet(tripId, request), [trips, tripId]);
+}
+
+/**
+ * `useCommitChangeSet` for a form that edits a record. A companion's value that arrives after the
+ * form has mounted counts as unseen, so saving over it is a conflict. The trip must be loaded.
+ */
+export function useCommitForm(tripId: string): (request: CommitRequest) => Promise<string | null> {
+  const commitChangeSet = useCommitChangeSet(tripId);
+  const [baseState] = useState(useTripState(tripId));
+  return (request) => commitChangeSet({ ...request, baseState });
 }
 
 /** Returns the latest commit until it is dismissed, undone or rejected. */

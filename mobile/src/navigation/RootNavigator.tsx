@@ -14,6 +14,7 @@ import { GuideScreen } from '../screens/guide/GuideScreen';
 import { ShareTargetScreen } from '../screens/share/ShareTargetScreen';
 import { ItineraryScreen } from '../screens/itinerary/ItineraryScreen';
 import { TripMapScreen } from '../screens/map/TripMapScreen';
+import { NoticesScreen } from '../screens/notices/NoticesScreen';
 import { PackingScreen } from '../screens/packing/PackingScreen';
 import { JoinTripScreen } from '../screens/people/JoinTripScreen';
 import { PeopleScreen } from '../screens/people/PeopleScreen';
@@ -45,6 +46,7 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactEle
           <Stack.Screen name="Guide" component={GuideScreen} />
           <Stack.Screen name="TripCheck" component={TripCheckScreen} />
           <Stack.Screen name="TripMap" component={TripMapScreen} />
+          <Stack.Screen name="Notices" component={NoticesScreen} />
           <Stack.Screen name="Packing" component={PackingScreen} />
           <Stack.Screen name="Budget" component={BudgetScreen} />
           <Stack.Screen name="Photos" component={PhotosScreen} />

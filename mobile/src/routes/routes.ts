@@ -46,6 +46,8 @@ export type RootParamList = {
   };
   DeleteAccount: undefined;
   Credits: undefined;
+  /** Not `tripId`, since a notice can outlive its trip. Lists every trip's notices by default. */
+  Notices: { filterTripId?: string };
   ShareTarget: { share: IncomingShare };
   Itinerary: TripParams & { dayId?: string };
   EditTrip: TripParams;

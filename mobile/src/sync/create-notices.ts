@@ -1,28 +1,26 @@
 import {
+  applyDefaults,
   createId,
-  getRecordLabel,
-  type Conflict,
-  type RecordLabel,
-  type RejectionCode,
+  findMemberRole,
+  pickChanges,
   type RemovalReason,
-  type TripState,
 } from '@daybyday/core';
 import type { PendingOp, TripReplica, TripSummary } from '../database/trip-types';
-import { listTypedTexts } from './describe-notice';
-import { findConflictParent } from './lost-values';
+import { createConflictNotice, listLostValueNotices } from './conflict-notices';
 import type { RefusedEdit, SyncNotice } from './notice-types';
 import type { AnsweredOp } from './push-batch';
 
-export function createRefusedEdit({ changeSet, description }: PendingOp): RefusedEdit {
-  const texts = new Set(changeSet.ops.flatMap((op) => listTypedTexts(op.after ?? {})));
-  return { changeSetId: changeSet.id, description, texts: Array.from(texts) };
+export interface NoticeChanges {
+  addedNotices: SyncNotice[];
+  deletedIds: string[];
 }
 
-function getConflictLabel(state: TripState, conflict: Conflict): RecordLabel {
-  const parent = findConflictParent(state, conflict);
-  return conflict.kind === 'deleted' && parent?.record.isDeleted
-    ? getRecordLabel(state, parent.entity, parent.record.id)
-    : getRecordLabel(state, conflict.entity, conflict.id);
+export function createRefusedEdit({ changeSet, description }: PendingOp): RefusedEdit {
+  const records = changeSet.ops.flatMap(({ op, entity, id, after, dayDate }) => {
+    const values = op === 'create' && after ? pickChanges(after, applyDefaults(entity, {})) : after;
+    return values ? { id, values: { ...values, dayDate } } : [];
+  });
+  return { changeSetId: changeSet.id, description, records };
 }
 
 /** Leaves out each set that the user undid and that is indeed not in effect, and its undo. */
@@ -38,35 +36,65 @@ function listReportableOps(replica: TripReplica, answeredOps: readonly AnsweredO
   );
 }
 
-/**
- * Returns one notice per conflict, and one per reason for rejection. `replica` is the trip after
- * the pull that followed `answeredOps`.
- */
-export function createResultNotices(
+/** Returns one notice per companion's value that the user replaced, and one per reason for rejection. */
+function createResultNotices(
   replica: TripReplica,
   answeredOps: readonly AnsweredOp[],
+  userId: string,
 ): SyncNotice[] {
   const { tripId, pulledState } = replica;
-  const tripFields = { tripId, tripTitle: pulledState.trip.get(tripId)?.title ?? '' };
+  const tripTitle = pulledState.trip.get(tripId)?.title ?? '';
   const reportableOps = listReportableOps(replica, answeredOps);
 
-  // A value that the user's later edit replaced is reported too, because that edit can be undone.
-  const conflicts = reportableOps.flatMap(({ result }) => result.conflicts);
-  const conflictNotices = conflicts.map((conflict): SyncNotice => {
-    const recordLabel = getConflictLabel(pulledState, conflict);
-    return { ...tripFields, id: createId(), kind: 'conflict', conflict, recordLabel };
-  });
+  // The user's own values arrive as `lostValue` records, unless a version 1 server merged the set.
+  const conflictNotices = reportableOps
+    .flatMap(({ result }) => result.conflicts)
+    .filter(({ loserId }) => loserId !== userId)
+    .map((conflict) => createConflictNotice(replica, conflict));
 
-  const reasons = new Set<RejectionCode>(
-    reportableOps.flatMap(({ result }) => result.errorCode ?? []),
-  );
-  const refusalNotices = Array.from(reasons, (reason): SyncNotice => {
+  const isViewer = findMemberRole(pulledState, userId) === 'viewer';
+  const errorCodes = new Set(reportableOps.flatMap(({ result }) => result.errorCode ?? []));
+  const refusalNotices = Array.from(errorCodes, (errorCode): SyncNotice => {
     const edits = reportableOps
-      .filter(({ result }) => result.errorCode === reason)
+      .filter(({ result }) => result.errorCode === errorCode)
       .map(createRefusedEdit);
-    return { ...tripFields, id: createId(), kind: 'refused', reason, edits };
+    const reason = errorCode === 'forbidden' && isViewer ? 'viewer' : errorCode;
+    return { id: createId(), tripId, tripTitle, kind: 'refused', reason, edits };
   });
   return [...conflictNotices, ...refusalNotices];
+}
+
+/** A pull proves that the user is a member again, so of a removal only its refused edits remain. */
+function convertRemovalNotice(notice: SyncNotice): SyncNotice[] {
+  return notice.kind === 'tripRemoved' && notice.edits.length > 0
+    ? [{ ...notice, id: createId(), kind: 'refused', reason: 'not_member' }]
+    : [];
+}
+
+/** `replica` is the trip after the pull that followed `answeredOps`. */
+export function computeNoticeChanges(
+  storedNotices: readonly SyncNotice[],
+  replica: TripReplica,
+  answeredOps: readonly AnsweredOp[],
+  userId: string,
+): NoticeChanges {
+  const tripNotices = storedNotices.filter(({ tripId }) => tripId === replica.tripId);
+  const storedIds = new Set(tripNotices.map(({ id }) => id));
+  const lostValueNotices = listLostValueNotices(replica);
+  const currentIds = new Set(lostValueNotices.map(({ id }) => id));
+  const outdatedNotices = tripNotices.filter((notice) =>
+    notice.kind === 'conflict'
+      ? notice.lostValueIds && !currentIds.has(notice.id)
+      : notice.kind === 'tripRemoved',
+  );
+  return {
+    addedNotices: [
+      ...tripNotices.flatMap(convertRemovalNotice),
+      ...lostValueNotices.filter(({ id }) => !storedIds.has(id)),
+      ...createResultNotices(replica, answeredOps, userId),
+    ],
+    deletedIds: outdatedNotices.map(({ id }) => id),
+  };
 }
 
 /** Returns no notice if the user left or deleted the trip and no edit of theirs was refused. */

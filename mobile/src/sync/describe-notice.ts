@@ -1,32 +1,23 @@
-import type { FieldValues, RemovalReason } from '@daybyday/core';
+import { capitalizeText, type RemovalReason } from '@daybyday/core';
 import { REJECTION_MESSAGES } from '../api/errors';
 import { describeRecord } from '../format/describe-record';
-import type { ConflictNotice, RefusedEdit, RemovalNotice, SyncNotice } from './notice-types';
+import type {
+  ConflictNotice,
+  RefusalReason,
+  RefusedEdit,
+  RemovalNotice,
+  SyncNotice,
+} from './notice-types';
 
-const TYPED_FIELDS = [
-  'title',
-  'name',
-  'destination',
-  'description',
-  'text',
-  'note',
-  'caption',
-  'provider',
-  'confirmationCode',
-  'seat',
-  'fileName',
-];
+const REFUSAL_MESSAGES: Record<RefusalReason, string> = {
+  ...REJECTION_MESSAGES,
+  viewer: "The trip's owner made you a viewer before your phone could sync.",
+  not_member: "You weren't one of the trip's travellers when your phone synced.",
+};
 
 export interface NoticeText {
   title: string;
   message: string;
-}
-
-/** Returns the non-empty values of the fields that hold the user's own text. */
-export function listTypedTexts(values: FieldValues): string[] {
-  return TYPED_FIELDS.map((name) => values[name]).filter(
-    (value): value is string => typeof value === 'string' && value !== '',
-  );
 }
 
 function describeRefusedEdits(edits: readonly RefusedEdit[]): string {
@@ -35,18 +26,33 @@ function describeRefusedEdits(edits: readonly RefusedEdit[]): string {
     : `${edits.length} of your changes weren't saved`;
 }
 
-function describeConflict({ conflict, recordLabel }: ConflictNotice): NoticeText {
+function describeConflict({ conflict, recordLabel, otherUserName }: ConflictNotice): NoticeText {
+  const { kind, loser, winnerId, loserId } = conflict;
   const recordName = describeRecord(recordLabel);
-  const isOwnEditLost = conflict.loser === 'submitted';
-  if (conflict.kind === 'overwritten') {
-    return {
-      title: `Someone else also changed ${recordName}`,
-      message: `${isOwnEditLost ? 'Their' : 'Your'} change came later, so it was kept.`,
-    };
+  const otherName = otherUserName || 'Someone else';
+  if (loser === 'stored') {
+    return kind === 'deleted'
+      ? { title: `You deleted ${recordName}`, message: `${otherName} had just changed it.` }
+      : { title: `${otherName} also changed ${recordName}`, message: 'Your change was kept.' };
   }
-  return isOwnEditLost
-    ? { title: `Someone else deleted ${recordName}`, message: "Your change to it wasn't kept." }
-    : { title: `You deleted ${recordName}`, message: 'Someone else had just changed it.' };
+  // A conflict that version 1 stored has neither id.
+  const winnerName = loserId && winnerId === loserId ? 'You' : otherName;
+  switch (kind) {
+    case 'deleted':
+      return {
+        title: `${winnerName} deleted ${recordName}`,
+        message: "Your change to it wasn't kept.",
+      };
+    case 'moved':
+      return {
+        title: `${capitalizeText(recordName)} is now on another date`,
+        message: `${winnerName} changed the trip's days.`,
+      };
+    case 'overwritten':
+      return winnerName === 'You'
+        ? { title: `You changed ${recordName} twice`, message: 'Your other change was kept.' }
+        : { title: `${winnerName} also changed ${recordName}`, message: 'Their change was kept.' };
+  }
 }
 
 function describeRemoval({ reason, tripTitle, edits }: RemovalNotice): NoticeText {
@@ -66,7 +72,7 @@ export function describeNotice(notice: SyncNotice): NoticeText {
     case 'refused':
       return {
         title: describeRefusedEdits(notice.edits),
-        message: REJECTION_MESSAGES[notice.reason],
+        message: REFUSAL_MESSAGES[notice.reason],
       };
     case 'tripRemoved':
       return describeRemoval(notice);

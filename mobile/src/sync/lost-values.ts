@@ -2,15 +2,30 @@ import {
   buildCreateOp,
   buildUpdateOps,
   findParent,
+  findTrip,
+  getDeclaration,
   listChildren,
   type Conflict,
   type EntityRecord,
   type FieldsInput,
+  type FieldValues,
   type Op,
   type TripRecord,
   type TripState,
   type WritableEntity,
 } from '@daybyday/core';
+
+/** The free texts of which both versions can be kept, and what separates the two. */
+const TEXT_SEPARATORS: Record<string, string | undefined> = {
+  'trip.description': '\n\n',
+  'day.note': '\n\n',
+  'event.note': '\n\n',
+  'photo.caption': '\n',
+  'event.title': ' / ',
+  'expense.note': ' / ',
+  'booking.confirmationCode': ' / ',
+  'booking.seat': ', ',
+};
 
 export function findConflictParent(
   state: TripState,
@@ -19,11 +34,30 @@ export function findConflictParent(
   return findParent(state, entity, { ...state[entity].get(id), ...lostValues });
 }
 
-/** A day comes back only with the trip's dates, and a currency changes only with its amounts. */
-export function canApplyLostValues({ kind, entity, lostValues }: Conflict): boolean {
-  const isDeletedDay = kind === 'deleted' && entity === 'day';
-  const isCurrencyChange = entity === 'trip' && 'currency' in lostValues;
-  return !isDeletedDay && !isCurrencyChange;
+/** Days and dates change only together, and a currency changes only with its amounts. */
+export function canApplyLostValues(state: TripState, conflict: Conflict): boolean {
+  const { kind, entity, id, lostValues } = conflict;
+  if (entity === 'trip') {
+    const { startDate, endDate, currency } = lostValues;
+    return !startDate && !endDate && (!currency || currency === findTrip(state)?.currency);
+  }
+  return kind !== 'moved' && !(entity === 'day' && state.day.get(id)?.isDeleted);
+}
+
+/** Returns the current text followed by the lost one; undefined if that is not a valid value. */
+export function combineTexts(state: TripState, conflict: Conflict): FieldValues | undefined {
+  const { kind, entity, id, lostValues } = conflict;
+  const [fieldName] = Object.keys(lostValues);
+  const separator = TEXT_SEPARATORS[`${entity}.${fieldName}`];
+  const record: FieldValues | undefined = state[entity].get(id);
+  const currentText = String(record?.[fieldName] ?? '');
+  const lostText = String(lostValues[fieldName] ?? '');
+  if (kind !== 'overwritten' || !separator || !currentText || currentText.endsWith(lostText)) {
+    return undefined;
+  }
+  const text = currentText + separator + lostText;
+  const isValid = getDeclaration(entity).fields.shape[fieldName].validate(text);
+  return isValid ? { [fieldName]: text } : undefined;
 }
 
 function buildCreateOpFromValues(

@@ -1,5 +1,6 @@
 import {
   buildSyncRequest,
+  isDismissal,
   MAX_OPS_PER_SYNC_REQUEST,
   type SyncRequest,
   type SyncResult,
@@ -16,13 +17,17 @@ export interface AnsweredOp extends PendingOp {
   result: SyncResult;
 }
 
-/** Returns the oldest ops that fit in one request. A set above `MAX_BATCH_BYTES` goes alone. */
+/**
+ * Returns the oldest ops that fit in one request. A set above `MAX_BATCH_BYTES` goes alone.
+ * Dismissals go apart from edits, because the server refuses a viewer's request whole.
+ */
 export function selectBatch(pendingOps: readonly PendingOp[]): PendingOp[] {
   const batch: PendingOp[] = [];
   let byteCount = 0;
   for (const pendingOp of pendingOps.slice(0, MAX_OPS_PER_SYNC_REQUEST)) {
     byteCount += getByteLength(JSON.stringify(pendingOp.changeSet));
-    if (batch.length > 0 && byteCount > MAX_BATCH_BYTES) {
+    const isSameKind = isDismissal(pendingOp.changeSet) === isDismissal(pendingOps[0].changeSet);
+    if (!isSameKind || (batch.length > 0 && byteCount > MAX_BATCH_BYTES)) {
       break;
     }
     batch.push(pendingOp);

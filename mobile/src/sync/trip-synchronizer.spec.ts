@@ -111,7 +111,11 @@ describe('a member who loses access', () => {
 
     expect(phone.summaries).toMatchObject([{ role: 'viewer', pendingCount: 0 }]);
     expect(phone.notices).toMatchObject([
-      { kind: 'refused', reason: 'forbidden', edits: [{ texts: ['Bring cash'] }] },
+      {
+        kind: 'refused',
+        reason: 'viewer',
+        edits: [{ records: [{ values: { note: 'Bring cash' } }] }],
+      },
     ]);
   });
 
@@ -125,7 +129,9 @@ describe('a member who loses access', () => {
 
     await phone.syncTrip();
 
-    expect(phone.notices).toMatchObject([{ edits: [{ texts: ['Too late'] }] }]);
+    expect(phone.notices).toMatchObject([
+      { edits: [{ records: [{ values: { title: 'Too late' } }] }] },
+    ]);
   });
 
   it('by removal is told why, with the refused text', async () => {
@@ -134,7 +140,9 @@ describe('a member who loses access', () => {
 
     await phone.sync.syncAllTrips();
 
-    expect(phone.notices).toMatchObject([{ edits: [{ texts: ['Bring cash'] }] }]);
+    expect(phone.notices).toMatchObject([
+      { edits: [{ records: [{ values: { note: 'Bring cash' } }] }] },
+    ]);
     expect(describeNotice(phone.notices[0])).toEqual({
       title: 'You were removed from “Lisbon”',
       message: "The trip is no longer on this phone. One of your changes wasn't saved.",

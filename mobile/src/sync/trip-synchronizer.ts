@@ -9,7 +9,7 @@ import { buildAttemptsIncrement } from '../database/trip-statements';
 import type { UserDatabase } from '../database/user-database';
 import { applyPull, type Pull } from './apply-pull';
 import { getTimestamp, type Clock } from '../timing/clock';
-import { createRefusedEdit, createRemovalNotices, createResultNotices } from './create-notices';
+import { computeNoticeChanges, createRefusedEdit, createRemovalNotices } from './create-notices';
 import { buildNoticeDeletes, buildNoticeInserts } from './notice-rows';
 import type { NoticeStore } from './notice-store';
 import { pushBatch, selectBatch, type AnsweredOp } from './push-batch';
@@ -104,12 +104,18 @@ export class TripSynchronizer {
       }
       const update = applyPull(await replicas.readReplica(tripId), answeredOps, pull);
       const replica = createReplica(update.storedTrip, replicas.author);
-      const newNotices = createResultNotices(replica, answeredOps);
+      const { addedNotices, deletedIds } = computeNoticeChanges(
+        notices.store.getState().notices,
+        replica,
+        answeredOps,
+        replicas.author.id,
+      );
       await replicas.saveReplica(replica, [
         ...update.statements,
-        ...newNotices.flatMap(buildNoticeInserts),
+        ...deletedIds.flatMap(buildNoticeDeletes),
+        ...addedNotices.flatMap(buildNoticeInserts),
       ]);
-      notices.publishNotices(newNotices);
+      notices.publishNotices(addedNotices, deletedIds);
     });
   }
 

@@ -16,5 +16,6 @@ export const dayFieldsSchema = z.object({
 
 export const day = declareEntity({
   fields: dayFieldsSchema,
+  derivedFields: ['date', 'index'],
   getName: ({ index }) => String(index + 1),
 });

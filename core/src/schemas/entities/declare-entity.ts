@@ -31,6 +31,10 @@ export interface EntityDeclaration<
   parent?: ParentDeclaration<keyof Values & string>;
   /** Groups of fields that are written together, and win or lose a merge together. */
   mergeUnits?: readonly (readonly (keyof Values & string)[])[];
+  /** Within a merge unit, an edit that changes one of these wins over a later one that does not. */
+  priorityFields?: readonly (keyof Values & string)[];
+  /** Fields that code computes. They merge as usual, but their loss alone is not reported. */
+  derivedFields?: readonly (keyof Values & string)[];
   /** Only a record's `authorId` ever reads it. */
   isPrivate?: boolean;
   /**

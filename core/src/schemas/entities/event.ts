@@ -43,7 +43,6 @@ export const eventFieldsSchema = z.object({
 export const event = declareEntity({
   fields: eventFieldsSchema,
   enumFallbacks: { type: 'other', legOverrides: [] },
-  // A position is never half of one edit and half of another.
-  mergeUnits: [['dayId', 'startTime', 'sortOrder']],
+  derivedFields: ['sortOrder'],
   getName: ({ title }) => title,
 });

@@ -18,7 +18,7 @@ export const lostValue = declareEntity({
     recordEntity: z.string(),
     recordId: idSchema,
     lostValues: valuesSchema.default({}),
-    /** Texts are truncated, because the record itself holds them. Null if a delete won. */
+    /** Abbreviated, because the record itself holds them. Null if a delete won. */
     keptValues: valuesSchema.nullable().default(null),
     /** The user whose edit won. */
     winnerId: idSchema,

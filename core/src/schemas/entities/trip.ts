@@ -45,5 +45,7 @@ export const trip = declareEntity({
   creatorField: 'ownerId',
   enumFallbacks: { pace: 'normal', travelMode: 'transit' },
   mergeUnits: [['currency', 'budgetLimitMinor']],
+  // The set that changes the currency also converts every expense.
+  priorityFields: ['currency'],
   canWrite: ({ ownerId }, userId, opType) => opType !== 'delete' || ownerId === userId,
 });

@@ -24,15 +24,19 @@ const formatDate: FormatValue = (date: string, { formatters }) => formatters.for
 const formatTimestamp: FormatValue = (timestamp: string, { formatters, timezone }) =>
   formatters.formatInstant(Date.parse(timestamp), timezone);
 
-const formatDay: FormatValue = (id: string, { state, formatters }) => {
-  const day = state.day.get(id);
-  return day && formatters.formatDayAndDate(day.date);
+const formatDay: FormatValue = (id: string, { state, formatters, lostValues }) => {
+  const date = lostValues.dayDate ?? state.day.get(id)?.date;
+  return typeof date === 'string' ? formatters.formatDayAndDate(date) : undefined;
 };
 
-const formatAmount: FormatValue = (amountMinor: number, { state, formatters }) => {
-  const trip = findTrip(state);
-  return trip && formatters.formatMoney(amountMinor, trip.currency);
+/** Amounts come with the trip's currency of that time, except in a version 1 expense. */
+const formatAmount: FormatValue = (amountMinor: number, { state, formatters, lostValues }) => {
+  const currency = lostValues.amountCurrency ?? lostValues.currency ?? findTrip(state)?.currency;
+  return typeof currency === 'string' ? formatters.formatMoney(amountMinor, currency) : undefined;
 };
+
+const formatPaidAmount: FormatValue = (amountMinor: number, { formatters, lostValues }) =>
+  formatters.formatMoney(amountMinor, String(lostValues.originalCurrency));
 
 const formatPrice: FormatValue = (priceMinor: number, { formatters, lostValues }) =>
   formatters.formatMoney(priceMinor, String(lostValues.priceCurrency));
@@ -94,6 +98,8 @@ const FIELDS: Record<string, [label: string, formatValue: FormatValue]> = {
   currency: ['Currency', String],
   budgetLimitMinor: ['Budget', formatAmount],
   amountMinor: ['Amount', formatAmount],
+  originalAmountMinor: ['Paid', formatPaidAmount],
+  exchangeRate: ['Rate', String],
   paidByMemberId: ['Paid by', formatMember],
   splitMemberIds: [
     'Split between',
@@ -112,19 +118,18 @@ function isEmptyValue(value: unknown): boolean {
 }
 
 /** A booking's times are on the wall clock of its event. */
-function findTimezone(state: TripState, { id }: Conflict): string | undefined {
+function findTimezone(state: TripState, id: string): string | undefined {
   const event = state.event.get(state.booking.get(id)?.eventId ?? '');
   return event?.startTimezone ?? findTrip(state)?.timezone;
 }
 
-/** Returns a line such as `Start: 15:00` for each value that `conflict` discarded. */
+/** Returns a line such as `Start: 15:00` for each of `lostValues` that differs from `keptValues`. */
 export function describeLostValues(
-  conflict: Conflict,
+  { id, lostValues, keptValues }: Pick<Conflict, 'id' | 'lostValues' | 'keptValues'>,
   state: TripState,
   formatters: ValueFormatters,
 ): string[] {
-  const { lostValues, keptValues } = conflict;
-  const context = { state, formatters, lostValues, timezone: findTimezone(state, conflict) };
+  const context = { state, formatters, lostValues, timezone: findTimezone(state, id) };
   return Object.entries(FIELDS).flatMap(([name, [label, formatValue]]) => {
     const value = lostValues[name];
     if (value === undefined || dequal(value, keptValues?.[name])) {

@@ -1,4 +1,4 @@
-import { buildDeleteOp, buildUpdateOps, createId } from '@daybyday/core';
+import { buildCreateOp, buildDeleteOp, buildUpdateOps, createId } from '@daybyday/core';
 import { COMPANION } from '@daybyday/core/test/build-trip';
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
@@ -33,7 +33,15 @@ async function setUpTrip() {
 
 async function setUpRefusedEdit() {
   const app = await setUpTrip();
-  await app.editOnPhone({ note: 'Bring cash' });
+  await app.editOnPhone({ startTime: '13:30', note: 'Bring cash' });
+  await act(() =>
+    app
+      .getUserData()
+      .trips.commitChangeSet(app.tripId, {
+        description: { code: 'added', name: 'Taxi' },
+        buildOps: (state) => [buildCreateOp(state, 'expense', createId(), { amountMinor: 1850 })],
+      }),
+  );
   app.backend.server.setMember(app.tripId, COMPANION, 'viewer');
   await app.syncTrips();
   return app;
@@ -58,7 +66,7 @@ describe('SyncNoticeBanner', () => {
     await setUpConflict();
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-      expect.stringContaining('Someone else also changed “Lunch”'),
+      expect.stringContaining('Alex also changed “Lunch”'),
     );
   });
 
@@ -68,6 +76,14 @@ describe('SyncNoticeBanner', () => {
     await pressControl('Use my version');
 
     expect(getEvent().note).toBe('Bring cash');
+  });
+
+  it('keeps both texts when asked', async () => {
+    const { getEvent } = await setUpConflict();
+
+    await pressControl('Keep both');
+
+    expect(getEvent().note).toBe('Cards only\n\nBring cash');
   });
 
   it('keeps the value that won when dismissed', async () => {
@@ -93,15 +109,17 @@ describe('SyncNoticeBanner', () => {
   it('says why an edit was refused', async () => {
     await setUpRefusedEdit();
 
-    expect(screen.getByText(/don't have permission/)).toBeOnTheScreen();
+    expect(screen.getByText(/owner made you a viewer/)).toBeOnTheScreen();
   });
 
-  it('copies the typed text of a refused edit', async () => {
+  it('copies every value of the refused edits', async () => {
     const { platform } = await setUpRefusedEdit();
 
     await pressControl('Copy my changes');
 
-    expect(platform.clipboard.text).toBe('Edited Lunch\n“Bring cash”');
+    expect(platform.clipboard.text).toBe(
+      'Edited Lunch\nStart: 13:30\nNote: “Bring cash”\nAdded Taxi\nAmount: €18.50',
+    );
   });
 
   it('tells a removed member why the trip is gone', async () => {

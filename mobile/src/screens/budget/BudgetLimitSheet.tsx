@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { BottomSheet, Button, FormTextField, useFormSubmit, useZodForm } from '../../components';
 import { useMoneyFormatter } from '../../format';
-import { useCommitChangeSet } from '../../hooks/edit-hooks';
+import { useCommitForm } from '../../hooks/edit-hooks';
 import { readParsedNumber } from './read-parsed-number';
 
 export interface BudgetSheetProps {
@@ -14,7 +14,7 @@ export interface BudgetSheetProps {
 
 function BudgetLimitForm({ trip, onClose }: Omit<BudgetSheetProps, 'isOpen'>): ReactElement {
   const { id: tripId, currency } = trip;
-  const commitChangeSet = useCommitChangeSet(tripId);
+  const commitChangeSet = useCommitForm(tripId);
   const { decimalSeparator, formatAmountInput } = useMoneyFormatter();
   const schema = z.object({ limit: z.string().trim() }).transform(({ limit }, context) => ({
     budgetLimitMinor:
@@ -25,10 +25,12 @@ function BudgetLimitForm({ trip, onClose }: Omit<BudgetSheetProps, 'isOpen'>): R
   const form = useZodForm(schema, {
     limit: trip.budgetLimitMinor === null ? '' : formatAmountInput(trip.budgetLimitMinor, currency),
   });
+  const { isDirty } = form.formState;
   const { submitForm, isSubmitting, errorBanner } = useFormSubmit(form, async (values) => {
     await commitChangeSet({
       description: { code: 'budget_limit_changed' },
-      buildOps: (state) => buildUpdateOps(state, 'trip', tripId, values),
+      // An unchanged limit must not overwrite one that a companion set in the meantime.
+      buildOps: (state) => (isDirty ? buildUpdateOps(state, 'trip', tripId, values) : []),
     });
     onClose();
   });

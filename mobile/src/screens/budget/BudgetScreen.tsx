@@ -1,4 +1,4 @@
-import { listDebts, summarizeBudget } from '@daybyday/core';
+import { findDuplicateSettlements, listDebts, summarizeBudget } from '@daybyday/core';
 import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useMemo, type ReactElement } from 'react';
@@ -11,6 +11,7 @@ import type { RouteProps } from '../../routes/routes';
 import { SPACING } from '../../theme';
 import { BudgetTotalCard } from './BudgetTotalCard';
 import { DebtsCard } from './DebtsCard';
+import { DuplicatePaymentBanner } from './DuplicatePaymentBanner';
 import { ExpenseSection, type ExpenseSectionProps } from './ExpenseSection';
 
 export function BudgetScreen({ route, navigation }: RouteProps<'Budget'>): ReactElement {
@@ -39,6 +40,9 @@ export function BudgetScreen({ route, navigation }: RouteProps<'Budget'>): React
           message={`The trip's currency changed. The totals leave out ${formatCount(summary.missingRateCount, 'expense')} marked “Needs a rate”.`}
         />
       )}
+      {findDuplicateSettlements(summary.settlements).map((payments) => (
+        <DuplicatePaymentBanner key={payments[0].id} trip={plan} payments={payments} />
+      ))}
       {debts.length > 0 && <DebtsCard trip={plan} debts={debts} />}
     </Stack>
   );

@@ -10,7 +10,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDiscardPrompt, useFormSubmit, useZodForm, type FormSubmission } from '../../components';
 import { useMoneyFormatter } from '../../format';
-import { useCommitChangeSet } from '../../hooks/edit-hooks';
+import { useCommitForm } from '../../hooks/edit-hooks';
 import { useNow } from '../../hooks/useNow';
 import { useTripState } from '../../hooks/open-trip-hooks';
 import {
@@ -45,7 +45,7 @@ function useNewExpenseValues(plan: TripPlan): ExpenseFormValues {
 
 export function useExpenseForm(plan: TripPlan, expenseId: string | undefined): ExpenseForm {
   const navigation = useNavigation();
-  const commitChangeSet = useCommitChangeSet(plan.id);
+  const commitChangeSet = useCommitForm(plan.id);
   const formatter = useMoneyFormatter();
   // Comparing with the state at opening leaves alone the fields that a companion edits meanwhile.
   const [initialState] = useState(useTripState(plan.id));

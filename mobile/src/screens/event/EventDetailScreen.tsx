@@ -84,7 +84,9 @@ export function EventDetailScreen({ route, navigation }: RouteProps<'EventDetail
       {event.note !== '' && <NoteCard label="Note" text={event.note} />}
       <EventTickets tripId={tripId} eventId={eventId} />
       <CommentList event={event} />
-      {canEdit && <CommentComposer event={event} form={commentForm} />}
+      {(canEdit || commentForm.formState.isDirty) && (
+        <CommentComposer event={event} form={commentForm} />
+      )}
       {canEdit && (
         <Button
           label="Delete event"

@@ -1,5 +1,5 @@
 import { buildUpdateOps, dayFieldsSchema, type PlanDay } from '@daybyday/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import {
   BottomSheet,
   Button,
@@ -12,7 +12,8 @@ import {
 } from '../../components';
 import { useFormatters } from '../../format';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
-import { useCommitChangeSet } from '../../hooks/edit-hooks';
+import { useCommitForm } from '../../hooks/edit-hooks';
+import { useTripState } from '../../hooks/open-trip-hooks';
 
 export interface DayNoteSheetProps {
   tripId: string;
@@ -25,13 +26,15 @@ const noteFormSchema = dayFieldsSchema.pick({ note: true });
 /** Edits a day's note, or shows all of it to a viewer. */
 export function DayNoteSheet({ tripId, day, onClose }: DayNoteSheetProps): ReactElement {
   const canEdit = useCanEdit(tripId);
-  const commitChangeSet = useCommitChangeSet(tripId);
+  const commitChangeSet = useCommitForm(tripId);
   const { formatDayTitle } = useFormatters();
-  const form = useZodForm(noteFormSchema, { note: day.note });
+  // `day` is as old as the menu that opened this sheet.
+  const [initialNote] = useState(useTripState(tripId).day.get(day.id)?.note ?? '');
+  const form = useZodForm(noteFormSchema, { note: initialNote });
   const requestClose = useConfirmedClose(form.formState.isDirty, onClose);
   const { submitForm, isSubmitting, errorBanner } = useFormSubmit(form, async ({ note }) => {
     // An unchanged note must not overwrite one that a companion wrote in the meantime.
-    if (note !== day.note) {
+    if (note !== initialNote) {
       await commitChangeSet({
         description: { code: 'day_note_changed', dayNumber: day.index + 1, isRemoved: !note },
         buildOps: (state) => buildUpdateOps(state, 'day', day.id, { note }),
@@ -42,7 +45,7 @@ export function DayNoteSheet({ tripId, day, onClose }: DayNoteSheetProps): React
 
   return (
     <BottomSheet isOpen title={formatDayTitle(day)} onClose={requestClose}>
-      {canEdit ? (
+      {canEdit || form.formState.isDirty ? (
         <>
           <FormTextField
             control={form.control}

@@ -22,7 +22,7 @@ import {
   useZodForm,
 } from '../../components';
 import { useFormatters } from '../../format';
-import { useCommitChangeSet } from '../../hooks/edit-hooks';
+import { useCommitForm } from '../../hooks/edit-hooks';
 
 export interface EventLeg {
   /** The event that `leg` reaches. */
@@ -42,7 +42,7 @@ const MODE_OPTIONS: { label: string; value: LegMode }[] = [
 
 /** Replaces the estimate of one leg with another mode or with the user's own time. */
 export function LegSheet({ event, leg, onClose }: LegSheetProps): ReactElement {
-  const commitChangeSet = useCommitChangeSet(event.tripId);
+  const commitChangeSet = useCommitForm(event.tripId);
   const runAction = useRunAction();
   const { formatDuration } = useFormatters();
   const ownMinutes = leg.override?.minutes ?? null;

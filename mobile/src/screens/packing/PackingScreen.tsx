@@ -1,13 +1,12 @@
 import { groupPackingItems } from '@daybyday/core';
 import Backpack from 'lucide-react-native/icons/backpack';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Card, EmptyState, Screen, ScreenList, useBusyAction } from '../../components';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
 import { useLiveRecords, useTripPlan } from '../../hooks/open-trip-hooks';
 import type { RouteProps } from '../../routes/routes';
 import { SPACING } from '../../theme';
-import { ESSENTIAL_ITEMS } from './essential-items';
 import { PackingEntry } from './PackingEntry';
 import { PackingProgress } from './PackingProgress';
 import { PackingSection } from './PackingSection';
@@ -19,14 +18,17 @@ export function PackingScreen({ route }: RouteProps<'Packing'>): ReactElement {
   const canEdit = useCanEdit(tripId);
   const items = useLiveRecords(tripId, 'packingItem');
   const groups = useMemo(() => groupPackingItems(items), [items]);
-  const { addItems } = usePackingActions(tripId);
+  const [text, setText] = useState('');
+  const { addEssentials } = usePackingActions(tripId);
   const { runAction, isBusy } = useBusyAction();
   return (
     <Screen
       title="Packing"
       subtitle={title}
       body="fixed"
-      footer={canEdit && <PackingEntry tripId={tripId} />}
+      footer={
+        (canEdit || text !== '') && <PackingEntry tripId={tripId} text={text} setText={setText} />
+      }
     >
       <ScreenList
         data={groups}
@@ -55,7 +57,7 @@ export function PackingScreen({ route }: RouteProps<'Packing'>): ReactElement {
                 label="Add the essentials"
                 variant="tonal"
                 isBusy={isBusy}
-                onPress={() => runAction(() => addItems(ESSENTIAL_ITEMS))}
+                onPress={() => runAction(addEssentials)}
               />
             )}
           </EmptyState>

@@ -8,7 +8,7 @@ import {
   useFormSubmit,
   useZodForm,
 } from '../../components';
-import { useCommitChangeSet } from '../../hooks/edit-hooks';
+import { useCommitForm } from '../../hooks/edit-hooks';
 import type { MediaItem } from '../../media/media-items';
 
 interface CaptionSheetProps {
@@ -17,7 +17,7 @@ interface CaptionSheetProps {
 }
 
 export function CaptionSheet({ photo, onClose }: CaptionSheetProps): ReactElement {
-  const commitChangeSet = useCommitChangeSet(photo.tripId);
+  const commitChangeSet = useCommitForm(photo.tripId);
   const form = useZodForm(photoFieldsSchema, { caption: photo.caption });
   const { isDirty } = form.formState;
   const requestClose = useConfirmedClose(isDirty, onClose);

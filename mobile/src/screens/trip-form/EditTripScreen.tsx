@@ -55,7 +55,7 @@ export function EditTripScreen({ route, navigation }: RouteProps<'EditTrip'>): R
     }
   }
 
-  if (role === 'viewer') {
+  if (role === 'viewer' && !form.formState.isDirty) {
     return (
       <Screen title="Edit trip" subtitle={plan.title}>
         <Banner

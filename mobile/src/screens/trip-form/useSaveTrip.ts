@@ -10,7 +10,7 @@ import {
 import { UserFacingError } from '../../api/errors';
 import { useFormatters } from '../../format';
 import { usePlatform } from '../../platform/PlatformContext';
-import { useCommitChangeSet } from '../../hooks/edit-hooks';
+import { useCommitForm } from '../../hooks/edit-hooks';
 import { askDateChange, type DateChangeAnswers } from './ask-date-change';
 import type { TripFormValues } from './trip-form-schema';
 import { useResolveDestination } from './useResolveDestination';
@@ -34,7 +34,7 @@ export function useSaveTrip(
 ): (values: TripFormValues) => Promise<boolean> {
   const { dialogs } = usePlatform();
   const formatters = useFormatters();
-  const commitChangeSet = useCommitChangeSet(plan.id);
+  const commitChangeSet = useCommitForm(plan.id);
   const resolveDestination = useResolveDestination();
 
   return async (values) => {

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { listLiveRecords, listPlanEvents } from '@daybyday/core';
+import { EMPTY_TRIP_STATE, listLiveRecords, listPlanEvents, upsertRecords } from '@daybyday/core';
 import { dequal } from 'dequal';
 import { findLostEdits } from './find-lost-edits';
 import { SeededRandom } from './seeded-random';
@@ -13,11 +13,16 @@ export function listSeeds() {
   return Array.from({ length: seedCount }, (_, index) => firstSeed + index);
 }
 
-async function assertConvergence({ backend, phones, tripId }: Simulation) {
+async function assertConvergence(simulation: Simulation) {
+  const { backend, phones, tripId } = simulation;
   for (const [index, phone] of phones.entries()) {
     const { state, plan } = (await phone.trips.loadTrip(tripId))!;
     assert.equal(phone.summaries[0].pendingCount, 0, `Phone ${index} still has pending ops`);
-    assert.ok(dequal(state, backend.getState(tripId)), `Phone ${index} differs from the server`);
+    const { records } = backend.server.pullTrip(simulation.getUser(phone).id, tripId);
+    assert.ok(
+      dequal(state, upsertRecords(EMPTY_TRIP_STATE, records)),
+      `Phone ${index} differs from the server`,
+    );
     assert.equal(
       listPlanEvents(plan).length,
       listLiveRecords(state.event).length,

@@ -1,96 +1,155 @@
-import type { ChangeSet, FieldValues, Op, ProcessedChangeSet, TripState } from '@daybyday/core';
+import {
+  applyDefaults,
+  getDeclaration,
+  getParentReference,
+  listDifferentFields,
+  type Op,
+  type ProcessedChangeSet,
+  type TripState,
+} from '@daybyday/core';
 import { dequal } from 'dequal/lite';
 import type { SyncNotice } from '../../../src/sync/notice-types';
-import { isVisibleRecord } from './random-edits';
+import { isVisibleRecord } from './declared-edits';
+
+/** An edit that a phone reported as saved. */
+export interface SavedChangeSet {
+  id: string;
+  authorId: string;
+  phoneIndex: number;
+  ops: readonly Op[];
+  /** The phone's state at the commit. */
+  state: TripState;
+  /** What the author saw: for a form, the state when it opened. */
+  seenState: TripState;
+}
 
 export interface SimulationHistory {
-  /** The edits that a phone reported as saved. */
-  savedChangeSets: Pick<ChangeSet, 'id' | 'ops'>[];
+  savedChangeSets: SavedChangeSet[];
   /** The ids of the edits that a phone reported as undone. */
   requestedUndoIds: Set<string>;
-  notices: SyncNotice[];
+  /** The notices that a user acted on, or that are on their phones at the end. */
+  notices: (SyncNotice & { readerId: string })[];
   /** In the order of arrival. */
   serverLog: readonly ProcessedChangeSet[];
   finalState: TripState;
 }
 
-/** Whether `laterOp` replaced or deleted the value while its author had that value on screen. */
-function isReplacedBy(laterOp: Op, op: Op, fieldName: string) {
-  const before = laterOp.before ?? {};
-  const value = op.after?.[fieldName];
-  if (laterOp.id === op.id) {
-    return dequal(before[fieldName], value);
-  }
-  const deletedBooking = op.entity === 'booking' ? (before.booking as FieldValues) : undefined;
-  const deletedChildIds = (before.childIds ?? []) as string[];
-  return dequal(deletedBooking?.[fieldName], value) || deletedChildIds.includes(op.id);
+interface WrittenValue {
+  op: Op;
+  fieldName: string;
+  phoneIndex: number;
 }
 
-function isValueAccountedFor(
-  history: SimulationHistory,
-  op: Op,
-  fieldName: string,
-  laterOps: Op[],
-) {
-  const value = op.after?.[fieldName];
-  const record = history.finalState[op.entity].get(op.id);
-  const isPresent =
-    record && isVisibleRecord(history.finalState, record) && dequal(record[fieldName], value);
-  const isReported = history.notices.some(
+/** Leaves out the values that the user did not choose: defaults, derived and repeated ones. */
+function listWrittenValues({ state, phoneIndex }: SavedChangeSet, op: Op): WrittenValue[] {
+  const { derivedFields = [], parent } = getDeclaration(op.entity);
+  const values = op.after ?? {};
+  const filledFields = listDifferentFields(applyDefaults(op.entity, {}), values);
+  return listDifferentFields(state[op.entity].get(op.id) ?? {}, values)
+    .filter((name) => op.op === 'update' || filledFields.includes(name))
+    .filter((name) => !derivedFields.includes(name) && name !== parent?.idField)
+    .map((fieldName) => ({ op, fieldName, phoneIndex }));
+}
+
+function isValueVisible(state: TripState, { op, fieldName }: WrittenValue) {
+  const record = state[op.entity].get(op.id);
+  return (
+    record &&
+    isVisibleRecord(state, op.entity, record) &&
+    dequal(record[fieldName], op.after?.[fieldName])
+  );
+}
+
+/** Whether `laterSet` replaced or deleted the value after its author had seen or typed it. */
+function isReplacedBy(laterSet: SavedChangeSet, value: WrittenValue) {
+  const seenState = laterSet.phoneIndex === value.phoneIndex ? laterSet.state : laterSet.seenState;
+  const { entity, id } = value.op;
+  const parent = getParentReference(entity, seenState[entity].get(id) ?? {});
+  const isReplacement = (op: Op) =>
+    op.entity === entity && op.id === id
+      ? !op.after || value.fieldName in op.after
+      : op.op === 'delete' && op.entity === parent?.entity && op.id === parent.id;
+  return isValueVisible(seenState, value) && laterSet.ops.some(isReplacement);
+}
+
+/** If several users wrote the same value, one of them must have been told. */
+function isReportedToAuthor(history: SimulationHistory, { op, fieldName }: WrittenValue) {
+  const isSameValue = (target: Pick<Op, 'entity' | 'id'>, values: Op['after']) =>
+    target.entity === op.entity &&
+    target.id === op.id &&
+    dequal(values?.[fieldName], op.after?.[fieldName]);
+  const authorIds = history.savedChangeSets
+    .filter(({ ops }) => ops.some((otherOp) => isSameValue(otherOp, otherOp.after)))
+    .map(({ authorId }) => authorId);
+  return history.notices.some(
     (notice) =>
       notice.kind === 'conflict' &&
-      notice.conflict.id === op.id &&
-      dequal(notice.conflict.lostValues[fieldName], value),
+      notice.conflict.loser === 'submitted' &&
+      authorIds.includes(notice.readerId) &&
+      isSameValue(notice.conflict, notice.conflict.lostValues),
   );
-  return (
-    isPresent || isReported || laterOps.some((laterOp) => isReplacedBy(laterOp, op, fieldName))
-  );
-}
-
-/** A deleted record may return by a later create, or by the undo of a concurrent delete. */
-function isDeleteAccountedFor(history: SimulationHistory, op: Op, laterOps: Op[]) {
-  const record = history.finalState[op.entity].get(op.id);
-  const undoneOps = history.savedChangeSets
-    .filter(({ id }) => history.requestedUndoIds.has(id))
-    .flatMap(({ ops }) => ops);
-  return (
-    !record ||
-    !isVisibleRecord(history.finalState, record) ||
-    laterOps.some((laterOp) => laterOp.id === op.id && laterOp.op === 'create') ||
-    undoneOps.some((undoneOp) => undoneOp.id === op.id && undoneOp.op === 'delete')
-  );
-}
-
-function listLostParts(history: SimulationHistory, op: Op, laterOps: Op[]) {
-  if (!op.after) {
-    return isDeleteAccountedFor(history, op, laterOps) ? [] : [`delete ${op.entity} ${op.id}`];
-  }
-  // The merge itself rewrites `dayId` when the day is removed.
-  return Object.keys(op.after)
-    .filter((name) => name !== 'dayId' && !isValueAccountedFor(history, op, name, laterOps))
-    .map((name) => `${op.op} ${op.entity} ${op.id}: ${name} = ${op.after?.[name]}`);
 }
 
 /**
- * Describes each saved value that is not in the final trip, although nobody undid it, replaced it
- * on purpose, or was told about it.
+ * A deleted record may return by a later create or by the undo of a concurrent delete, and a place
+ * returns while anything uses it.
+ */
+function isDeleteAccountedFor(history: SimulationHistory, op: Op, laterSets: SavedChangeSet[]) {
+  const record = history.finalState[op.entity].get(op.id);
+  const hasOp = (sets: SavedChangeSet[], opType: Op['op']) =>
+    sets.some(({ ops }) => ops.some((otherOp) => otherOp.id === op.id && otherOp.op === opType));
+  return (
+    !record ||
+    !isVisibleRecord(history.finalState, op.entity, record) ||
+    op.entity === 'place' ||
+    hasOp(laterSets, 'create') ||
+    hasOp(
+      history.savedChangeSets.filter(({ id }) => history.requestedUndoIds.has(id)),
+      'delete',
+    )
+  );
+}
+
+function listLostParts(
+  history: SimulationHistory,
+  savedSet: SavedChangeSet,
+  laterSets: SavedChangeSet[],
+) {
+  return savedSet.ops.flatMap((op) => {
+    if (!op.after) {
+      return isDeleteAccountedFor(history, op, laterSets) ? [] : `delete ${op.entity} ${op.id}`;
+    }
+    return listWrittenValues(savedSet, op)
+      .filter((value) => !isValueVisible(history.finalState, value))
+      .filter((value) => !isReportedToAuthor(history, value))
+      .filter((value) => !laterSets.some((laterSet) => isReplacedBy(laterSet, value)))
+      .map(
+        ({ fieldName }) =>
+          `${op.op} ${op.entity} ${op.id}: ${fieldName} = ${op.after?.[fieldName]}`,
+      );
+  });
+}
+
+/**
+ * Describes each saved value that is not in the final trip, although nobody undid it or replaced
+ * it on purpose, and its own author was not told about it.
  */
 export function findLostEdits(history: SimulationHistory): string[] {
-  const appliedSets = history.serverLog
-    .filter(({ status }) => status === 'applied')
-    .flatMap(({ changeSet }) => changeSet ?? []);
-  const undoneIds = new Set(appliedSets.map((changeSet) => changeSet.undoneChangeSetId));
-  const effectiveSets = appliedSets.filter(({ id }) => !undoneIds.has(id));
+  const appliedSets = history.serverLog.filter(({ status }) => status === 'applied');
+  const undoneIds = new Set(appliedSets.map(({ changeSet }) => changeSet?.undoneChangeSetId));
+  const effectiveSets = appliedSets
+    .filter(({ id }) => !undoneIds.has(id))
+    .flatMap(({ id }) => history.savedChangeSets.filter((savedSet) => savedSet.id === id));
   const refusedIds = history.notices
     .flatMap((notice) => (notice.kind === 'conflict' ? [] : notice.edits))
     .map((edit) => edit.changeSetId);
 
-  return history.savedChangeSets.flatMap(({ id, ops }) => {
-    const logIndex = effectiveSets.findIndex((changeSet) => changeSet.id === id);
+  return history.savedChangeSets.flatMap((savedSet) => {
+    const { id } = savedSet;
+    const logIndex = effectiveSets.indexOf(savedSet);
     if (logIndex === -1) {
       return history.requestedUndoIds.has(id) || refusedIds.includes(id) ? [] : `change set ${id}`;
     }
-    const laterOps = effectiveSets.slice(logIndex).flatMap((changeSet) => changeSet.ops);
-    return ops.flatMap((op) => listLostParts(history, op, laterOps));
+    return listLostParts(history, savedSet, effectiveSets.slice(logIndex + 1));
   });
 }

@@ -1,12 +1,13 @@
-import { ChangeSetRejection, createId, type Op, type TripState } from '@daybyday/core';
+import { ChangeSetRejection, createId, type TripState } from '@daybyday/core';
 import { COMPANION, OWNER } from '@daybyday/core/test/build-trip';
 import { UserFacingError } from '../../../src/api/errors';
-import { buildLostValueOps, canApplyLostValues } from '../../../src/sync/lost-values';
+import type { CommitRequest } from '../../../src/database/trip-store';
+import { buildLostValueOps, canApplyLostValues, combineTexts } from '../../../src/sync/lost-values';
 import { FakeBackend } from '../../fake-backend';
 import { FakeClock } from '../fake-clock';
 import { DROP_REQUEST, DROP_RESPONSE, respondWith } from '../request-faults';
 import { FORWARD_ALL, TestPhone, type RequestInterceptor } from '../test-phone';
-import type { SimulationHistory } from './find-lost-edits';
+import type { SavedChangeSet, SimulationHistory } from './find-lost-edits';
 import { buildRandomOps } from './random-edits';
 import type { SeededRandom } from './seeded-random';
 
@@ -30,13 +31,21 @@ export class Simulation {
   readonly backend = new FakeBackend(this.clock.getTime);
   readonly phones = [0, 1, 2].map(() => new TestPhone(this.backend, this.clock));
   private readonly random: SeededRandom;
-  private readonly savedChangeSets: SimulationHistory['savedChangeSets'] = [];
+  private readonly savedChangeSets: SavedChangeSet[] = [];
+  private readonly handledNotices: SimulationHistory['notices'] = [];
+  /** Per phone, the state when its form opened. */
+  private readonly formStates = new Map<TestPhone, TripState>();
   private readonly requestedUndoIds = new Set<string>();
 
   private readonly actions = expandWeights<PhoneAction>([
-    [30, (phone) => this.commitEdit(phone, (state) => buildRandomOps(state, this.random))],
+    [
+      24,
+      (phone) =>
+        this.commitEdit(phone, { buildOps: (state) => buildRandomOps(state, this.random) }),
+    ],
+    [8, (phone) => this.saveAndReopenForm(phone)],
     [5, (phone) => this.undoEdit(phone)],
-    [4, (phone) => this.applyLostValues(phone)],
+    [4, (phone) => this.handleNotice(phone)],
     [7, () => this.clock.advanceTime(this.random.getInteger(MAX_PAUSE_MS))],
     [4, (phone) => phone.setOnline(!phone.platform.network.isOnline)],
     [2, (phone) => phone.restartApp()],
@@ -57,16 +66,16 @@ export class Simulation {
     this.random = random;
   }
 
-  /** The owner uses two of the phones, and the companion the third. */
   async startPhones() {
     this.backend.addTrip({
       id: this.tripId,
       events: [{ startTime: '10:00', place: {} }, { booking: {} }, { dayIndex: 2 }],
     });
     this.backend.server.setMember(this.tripId, COMPANION, 'editor');
-    for (const [index, phone] of this.phones.entries()) {
+    for (const phone of this.phones) {
       phone.clockOffsetMs = this.random.getInteger(2 * MAX_CLOCK_SKEW_MS) - MAX_CLOCK_SKEW_MS;
-      await phone.signIn(index < 2 ? OWNER : COMPANION);
+      await phone.signIn(this.getUser(phone));
+      await this.openForm(phone);
       phone.interceptRequest = this.sendWithFaults;
     }
   }
@@ -95,7 +104,7 @@ export class Simulation {
     return {
       savedChangeSets: this.savedChangeSets,
       requestedUndoIds: this.requestedUndoIds,
-      notices: this.phones.flatMap((phone) => phone.notices),
+      notices: [...this.handledNotices, ...this.phones.flatMap((phone) => this.listNotices(phone))],
       serverLog: changeSets,
       finalState: state,
     };
@@ -108,20 +117,45 @@ export class Simulation {
     }
   }
 
-  private async commitEdit(phone: TestPhone, buildOps: (state: TripState) => Op[]) {
-    let ops: Op[] = [];
+  /** The owner uses two of the phones, and the companion the third. */
+  getUser(phone: TestPhone) {
+    return this.phones.indexOf(phone) < 2 ? OWNER : COMPANION;
+  }
+
+  private listNotices(phone: TestPhone) {
+    return phone.notices.map((notice) => ({ ...notice, readerId: this.getUser(phone).id }));
+  }
+
+  private async commitEdit(phone: TestPhone, request: Omit<CommitRequest, 'description'>) {
+    let edit: Pick<SavedChangeSet, 'ops' | 'state' | 'seenState'>;
     const id = await phone.trips.commitChangeSet(this.tripId, {
+      ...request,
       description: { code: 'text', text: 'Edited' },
-      buildOps: (state) => {
-        const allOps = buildOps(state);
-        // A create that restores a tombstone repeats old values, which are not this user's edit.
-        ops = allOps.filter(({ op, entity, id }) => op !== 'create' || !state[entity].has(id));
-        return allOps;
+      buildOps: (state, plan) => {
+        edit = { ops: request.buildOps(state, plan), state, seenState: request.baseState ?? state };
+        return edit.ops;
       },
     });
     if (id) {
-      this.savedChangeSets.push({ id, ops });
+      this.savedChangeSets.push({
+        ...edit!,
+        id,
+        authorId: this.getUser(phone).id,
+        phoneIndex: this.phones.indexOf(phone),
+      });
     }
+  }
+
+  private async openForm(phone: TestPhone) {
+    this.formStates.set(phone, (await phone.trips.loadTrip(this.tripId))!.state);
+  }
+
+  private async saveAndReopenForm(phone: TestPhone) {
+    await this.commitEdit(phone, {
+      baseState: this.formStates.get(phone),
+      buildOps: (state) => buildRandomOps(state, this.random, true),
+    });
+    await this.openForm(phone);
   }
 
   private async undoEdit(phone: TestPhone) {
@@ -134,11 +168,28 @@ export class Simulation {
     }
   }
 
-  private async applyLostValues(phone: TestPhone) {
-    const notice = this.random.pickItem(phone.notices);
-    if (notice?.kind === 'conflict' && canApplyLostValues(notice.conflict)) {
-      await this.commitEdit(phone, (state) => buildLostValueOps(state, notice.conflict));
+  /** Dismisses a notice, restores its values or keeps both texts. */
+  private async handleNotice(phone: TestPhone) {
+    const notice = this.random.pickItem(this.listNotices(phone));
+    if (!notice) {
+      return;
     }
+    this.handledNotices.push(notice);
+    const choice = this.random.pickItem(['dismiss', 'restore', 'restore', 'combine']);
+    if (notice.kind !== 'conflict' || choice === 'dismiss') {
+      return phone.userData.notices.dismissNotices([notice]);
+    }
+    const { conflict, lostValueIds } = notice;
+    await this.commitEdit(phone, {
+      dismissedIds: lostValueIds,
+      buildOps: (state) => {
+        const lostValues =
+          (choice === 'combine' && combineTexts(state, conflict)) || conflict.lostValues;
+        return canApplyLostValues(state, conflict)
+          ? buildLostValueOps(state, { ...conflict, lostValues })
+          : [];
+      },
+    });
   }
 
   private changeCompanionRole() {

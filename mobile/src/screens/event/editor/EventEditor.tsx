@@ -16,7 +16,7 @@ import {
 } from '../../../components';
 import { useFormatters } from '../../../format';
 import { useCanEdit } from '../../../hooks/trip-list-hooks';
-import { useCommitChangeSet } from '../../../hooks/edit-hooks';
+import { useCommitForm } from '../../../hooks/edit-hooks';
 import { EventFields } from './EventFields';
 import { useEventForm } from './useEventForm';
 
@@ -39,7 +39,7 @@ export function EventEditor({
   const form = useEventForm(context, initialValues);
   const { isDirty, errors } = form.formState;
   const canEdit = useCanEdit(form.plan.id);
-  const commitChangeSet = useCommitChangeSet(form.plan.id);
+  const commitChangeSet = useCommitForm(form.plan.id);
   const allowLeaving = useDiscardPrompt(isDirty);
   const isDeleted = !isNew && !findPlanEvent(form.plan, context.eventId);
 

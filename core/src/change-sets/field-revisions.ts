@@ -1,0 +1,45 @@
+import type { FieldRevision, Op, TripRecord } from '../schemas/index.ts';
+import { listDifferentFields } from './field-values.ts';
+import type { TripState } from './trip-state.ts';
+
+/** Returns the write that gave the field its value; undefined if version 1 merged that write. */
+export function getFieldRevision(record: TripRecord, fieldName: string): FieldRevision | undefined {
+  return record.fieldRevisions?.[fieldName] ?? record.fieldRevisions?.createdAt;
+}
+
+/** Falls back on the record's last editor if the field has no revision. */
+export function getFieldAuthorId(record: TripRecord, fieldName: string): string {
+  return getFieldRevision(record, fieldName)?.authorId ?? record.updatedBy;
+}
+
+/**
+ * Returns the fields for which `op` was built from `record`. An update's other fields come from an
+ * older state whose revisions are unknown. A create lists what it changes in the tombstone.
+ */
+function listBasedFields({ op, before, after }: Op, record: TripRecord): string[] {
+  if (op === 'create') {
+    return record.isDeleted ? listDifferentFields(record, after ?? {}) : [];
+  }
+  const outdatedFields = listDifferentFields(record, before ?? {});
+  return Object.keys(after ?? {}).filter((name) => !outdatedFields.includes(name));
+}
+
+/**
+ * Sets `baseRevisionIds` on `ops`, which are about to be merged into `state`. `baseState` is what
+ * their author saw: for a form, the trip when it opened.
+ */
+export function addBaseRevisionIds(
+  ops: readonly Op[],
+  state: TripState,
+  baseState: TripState = state,
+): Op[] {
+  return ops.map((op) => {
+    const record = state[op.entity].get(op.id);
+    const baseRecord = baseState[op.entity].get(op.id);
+    const entries = (record ? listBasedFields(op, record) : []).map((name) => [
+      name,
+      (baseRecord && getFieldRevision(baseRecord, name)?.id) ?? null,
+    ]);
+    return entries.length > 0 ? { ...op, baseRevisionIds: Object.fromEntries(entries) } : op;
+  });
+}
