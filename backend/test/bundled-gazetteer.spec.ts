@@ -73,6 +73,27 @@ describe('the bundled gazetteer', () => {
     expect(place.name).toBe(name);
   });
 
+  it.each([
+    ['Hagia Sophia Grand Mosque', 'Istanbul', { name: 'Hagia Sophia' }],
+    ['Lama Temple (Yonghegong)', 'Beijing', { name: 'Lama Temple' }],
+    ['Osaka Castle', 'Tokyo', { name: 'Osaka Castle' }],
+    ['Trevi Fountain', 'Rome', { name: 'Trevi Fountain' }],
+    ['restaurants', 'Porto', { category: 'restaurant', destinationId: 'porto' }],
+    ['hotel', 'Porto', { category: 'lodging', destinationId: 'porto' }],
+    [
+      'vegetarian',
+      'Porto',
+      { tags: expect.arrayContaining(['vegetarian']), destinationId: 'porto' },
+    ],
+    ['EDDF', 'Cairo', { id: 'airport:FRA' }],
+  ])('answers "%s" in %s', async (q, cityName, expected) => {
+    const [{ lat, lng }] = await getPlaces({ q: cityName });
+
+    const [place] = await getPlaces({ q, lat, lng });
+
+    expect(place).toMatchObject(expected);
+  });
+
   it.each(['LIS', 'lisbon airport'])('answers "%s" with the airport', async (q) => {
     const [place] = await getPlaces({ q });
 

@@ -1,11 +1,8 @@
-import { readdirSync } from 'node:fs';
-import { basename, join } from 'node:path';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import type { PgInsertValue, PgTable } from 'drizzle-orm/pg-core';
 import type pg from 'pg';
 import type { BundledSource } from '../../places/bundled/load-bundled-sources.ts';
 import { CITIES_SOURCE } from '../../places/bundled/place-sources.ts';
-import { readDestinations } from '../../places/bundled/read-destinations.ts';
 import {
   CATALOGUE_DIRECTORY,
   listCatalogueFiles,
@@ -13,7 +10,7 @@ import {
   type Catalogue,
 } from '../../places/catalogue/read-catalogue.ts';
 import { ImportError } from '../../places/parsing/import-error.ts';
-import { CATALOGUE_SOURCE, type PlaceRecord } from '../../places/storage/place-record.ts';
+import { CATALOGUE_SOURCE } from '../../places/storage/place-record.ts';
 import { replacePlaces } from '../../places/storage/write-places.ts';
 import {
   destinationConnections,
@@ -39,19 +36,6 @@ async function replaceTableRows<Table extends PgTable>(
   }
 }
 
-/** Reads the files of `backend/data/places` whose destination the catalogue lacks. */
-async function readUncataloguedPlaces(catalogue: Catalogue): Promise<PlaceRecord[]> {
-  const directory = join(CATALOGUE_DIRECTORY, '../places');
-  const filePaths = readdirSync(directory)
-    .filter((name) => !catalogue.destinations.some(({ slug }) => slug === basename(name, '.csv')))
-    .map((name) => join(directory, name));
-  const records: PlaceRecord[] = [];
-  for await (const record of readDestinations(filePaths)) {
-    records.push({ ...record, hasVisitorEvidence: true });
-  }
-  return records;
-}
-
 async function writeCatalogue(client: pg.Client, catalogue: Catalogue): Promise<void> {
   const geonames = await GeonamesIndex.load(client, [
     ...catalogue.destinations.flatMap((row) => [row.name, ...row.alternate_names]),
@@ -75,7 +59,6 @@ async function writeCatalogue(client: pg.Client, catalogue: Catalogue): Promise<
     // The last record with an id is kept, and an area's first route is its default.
     ...areaRecords.toReversed(),
     ...placeRecords,
-    ...(await readUncataloguedPlaces(catalogue)),
   ]);
   await replaceTableRows(
     client,

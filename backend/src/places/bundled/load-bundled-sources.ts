@@ -8,7 +8,7 @@ import { changePlaces } from '../storage/write-places.ts';
 import { bundledSources } from './bundled-sources.table.ts';
 
 /** Raise this when the code derives different rows from the same files, to load them again. */
-const ROW_FORMAT_VERSION = 5;
+const ROW_FORMAT_VERSION = 6;
 
 export interface BundledSource {
   name: string;
