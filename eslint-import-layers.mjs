@@ -17,7 +17,7 @@ const LAYERS = {
   'mobile/src/components': 'toast screen form event trip',
   'mobile/src/screens': `
     auth people reminders media photos tickets notices packing budget export map trips route trip-form
-    trip-check place-picker saved-places itinerary event guide share today settings`,
+    trip-check place-picker saved-places bookings itinerary event guide share today settings`,
 };
 
 function listDirectoryNames(parentPath) {

@@ -15,11 +15,14 @@ export function openEventForm(event: EventInput = {}, trip: TripInput = {}) {
   const events = [...(trip.events ?? []), { id: eventId, ...event }];
   const state = buildTripState({ ...trip, events });
   const plan = getTripPlan(state);
-  const context = { state, eventId };
-  const values = convertEventToFormValues(state, findPlanEvent(plan, eventId)!);
+  const context = { state, eventId, decimalSeparator: '.' as const };
+  const values = convertEventToFormValues(context, findPlanEvent(plan, eventId)!);
 
   function buildOps(changes: FormChanges, currentState = state) {
-    return buildEventFormOps({ state: currentState, eventId }, values, { ...values, ...changes });
+    return buildEventFormOps({ ...context, state: currentState }, values, {
+      ...values,
+      ...changes,
+    });
   }
 
   /** Returns the event after `changes` are saved on `currentState`. */

@@ -1,6 +1,6 @@
 import { MAX_AMOUNT_MINOR } from '../limits.ts';
 import { expenseFieldsSchema, type InputError, type InvalidInput } from '../schemas/index.ts';
-import { convertToMinorUnits, getCurrencyExponent } from './currencies.ts';
+import { convertToMinorUnits, convertToMajorUnits, getCurrencyExponent } from './currencies.ts';
 
 export type ParsedNumber = { status: 'ok'; value: number } | InvalidInput;
 
@@ -103,4 +103,15 @@ export function parseExchangeRate(text: string, deviceSeparator: DecimalSeparato
   return readings.length > 0
     ? chooseReading(readings, deviceSeparator)
     : createInvalidResult({ code: 'unreadable_rate' });
+}
+
+/** Returns an amount as the user would type it: no symbol, no grouping, and no decimals if whole. */
+export function formatAmountInput(
+  amountMinor: number,
+  currency: string,
+  separator: DecimalSeparator,
+): string {
+  const amount = convertToMajorUnits(amountMinor, currency);
+  const decimalCount = Number.isInteger(amount) ? 0 : getCurrencyExponent(currency);
+  return amount.toFixed(decimalCount).replace('.', separator);
 }

@@ -5,7 +5,7 @@ import {
   getEndPlaceChanges,
   getPlaceChanges,
   getStartTimeChanges,
-  getTypeChanges,
+  getKindChanges,
 } from './form-changes.ts';
 import { computeEventTiming } from './form-timing.ts';
 
@@ -14,13 +14,13 @@ const RESTAURANT = { ...TOWER, name: 'Ramiro', category: 'restaurant' };
 it('replaces a title that only named the previous place', () => {
   const form = openEventForm({ title: 'Castle', place: CASTLE });
 
-  expect(getPlaceChanges(form, { place: TOWER }).title).toBe('Tower');
+  expect(getPlaceChanges(form, TOWER).title).toBe('Tower');
 });
 
 it('keeps a typed title, its type and its duration when a place is picked', () => {
   const form = openEventForm({ title: 'Cooking class', durationMin: 200 });
 
-  const event = form.saveChanges(getPlaceChanges(form, { place: RESTAURANT }));
+  const event = form.saveChanges(getPlaceChanges(form, RESTAURANT));
 
   expect(event).toMatchObject({ title: 'Cooking class', type: 'activity', durationMin: 200 });
 });
@@ -29,7 +29,7 @@ it('makes an untitled activity at a restaurant a meal of the usual length', () =
   const form = openEventForm({ durationMin: 0 });
   form.values.title = '';
 
-  const changes = getPlaceChanges(form, { place: RESTAURANT });
+  const changes = getPlaceChanges(form, RESTAURANT);
 
   expect(changes).toMatchObject({ type: 'meal', durationText: '1 h 15 min' });
 });
@@ -38,7 +38,7 @@ it("cuts a long place name to a title's length between characters", () => {
   const form = openEventForm({ title: 'Castle', place: CASTLE });
   const place = { ...TOWER, name: `${'a'.repeat(119)}🏰` };
 
-  expect(getPlaceChanges(form, { place }).title).toBe('a'.repeat(119));
+  expect(getPlaceChanges(form, place).title).toBe('a'.repeat(119));
 });
 
 it('keeps the printed arrival time when the flight gets a destination in another zone', () => {
@@ -58,7 +58,7 @@ it('keeps the arrival zone when the destination is removed', () => {
 });
 
 it.each([
-  ['becomes an activity', (form) => getTypeChanges(form, 'activity')],
+  ['becomes an activity', (form) => getKindChanges(form, 'activity')],
   ['loses its departure time', (form) => getStartTimeChanges(form, null)],
 ])('keeps the duration of a typed arrival when the journey %s', (_, getChanges) => {
   const form = openEventForm({ type: 'transport', startTime: '10:00' });

@@ -1,13 +1,14 @@
 import { findBooking, hasValues, pickValues } from '../change-sets/index.ts';
 import { findPlanEvent, getTripPlan, type PlanEvent } from '../plan/index.ts';
 import type { Op } from '../schemas/index.ts';
-import { addDaysToDate, type LocalDate } from '../time/index.ts';
+import { addDaysToDate, splitTotalMinutes } from '../time/index.ts';
 import { isJourney } from '../travel/index.ts';
 import { convertToTimestamp } from '../events/booking-ops.ts';
 import type { BookingInput, EventChanges, NewEvent } from '../events/event-input.ts';
 import { buildAddEventOps, buildUpdateEventOps } from '../events/event-ops.ts';
 import { pickChanges } from '../change-sets/pick-changes.ts';
-import { computeEventTiming } from './form-timing.ts';
+import { computeEventTiming, type EventTiming } from './form-timing.ts';
+import { parsePrice } from './parse-price.ts';
 import {
   convertEventToFormValues,
   EMPTY_BOOKING_VALUES,
@@ -18,10 +19,13 @@ import {
 
 /** A booking's times are counted from `bookedDate`, so they stay when its event moves. */
 function convertValuesToBooking(
+  context: EventFormContext,
   values: EventFormValues,
-  bookedDate: LocalDate,
-  timezone: string,
+  { day, startZone, endZone }: EventTiming,
 ): BookingInput {
+  const bookedDate = findBooking(context.state, context.eventId)?.bookedDate ?? day.date;
+  const priceResult = parsePrice(context, values);
+  const checkOutZone = values.isRental ? endZone : startZone;
   const { startTime, checkOutTime } = values;
   const isStay = values.type === 'lodging';
   const checkInTime = isStay ? startTime : values.checkInTime;
@@ -31,23 +35,29 @@ function convertValuesToBooking(
     provider: values.provider.trim(),
     confirmationCode: values.confirmationCode.trim(),
     seat: values.seat.trim() || null,
-    checkInTime: checkInTime && convertToTimestamp(checkInDate, checkInTime, timezone),
+    serviceNumber: values.serviceNumber.trim() || null,
+    terminal: values.terminal.trim() || null,
+    coach: values.coach.trim() || null,
+    phone: values.phone.trim() || null,
+    ...(priceResult.status === 'ok' && priceResult.price),
+    freeCancellationDate: values.freeCancellationDate,
+    checkInTime: checkInTime && convertToTimestamp(checkInDate, checkInTime, startZone),
     checkOutTime:
-      checkOutDate && checkOutTime && convertToTimestamp(checkOutDate, checkOutTime, timezone),
+      checkOutDate && checkOutTime && convertToTimestamp(checkOutDate, checkOutTime, checkOutZone),
   };
 }
 
 /** Leaves out the values that do not apply to the event's type. */
 function convertValuesToEvent(context: EventFormContext, values: EventFormValues): NewEvent {
   const { type, startTime, place, reminderOffsetMin } = values;
-  const { day, startTimezone, startZone, durationMin } = computeEventTiming(context, values);
-  const bookedDate = findBooking(context.state, context.eventId)?.bookedDate ?? day.date;
+  const timing = computeEventTiming(context, values);
+  const { day, startTimezone, durationMin } = timing;
   return {
     type,
     title: values.title.trim(),
     dayId: day.id,
     startTime,
-    durationMin: type === 'lodging' ? 0 : durationMin,
+    ...splitTotalMinutes(type === 'lodging' || values.isRental ? 0 : durationMin),
     place,
     endPlace: isJourney(values) ? values.endPlace : null,
     startTimezone,
@@ -55,7 +65,7 @@ function convertValuesToEvent(context: EventFormContext, values: EventFormValues
     nightCount: type === 'lodging' ? values.nightCount : null,
     note: values.note.trim(),
     reminderOffsetMin,
-    booking: values.isBooked ? convertValuesToBooking(values, bookedDate, startZone) : null,
+    booking: values.isBooked ? convertValuesToBooking(context, values, timing) : null,
   };
 }
 
@@ -82,7 +92,7 @@ function buildEditOps(
   event: PlanEvent,
   editedValues: Partial<EventFormValues>,
 ): Op[] {
-  const storedValues = convertEventToFormValues(context.state, event);
+  const storedValues = convertEventToFormValues(context, event);
   const changes = listEventChanges(
     convertValuesToEvent(context, storedValues),
     convertValuesToEvent(context, { ...storedValues, ...editedValues }),

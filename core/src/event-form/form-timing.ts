@@ -1,3 +1,4 @@
+import { MAX_TRIP_DAYS } from '../limits.ts';
 import { getTripPlan, type PlanDay } from '../plan/index.ts';
 import {
   addDaysToDate,
@@ -25,28 +26,22 @@ export interface EventTiming {
   startTimezone: string | null;
   startZone: string;
   endZone: string;
-  /** 0 while the duration is unreadable. */
+  /** The whole length, which for a journey can exceed a day. 0 while it is unreadable. */
   durationMin: number;
   /** In `endZone`. Null without a start time or a valid duration. */
   end: WallClock | null;
 }
 
 /**
- * An event lasts at most a day, so a journey arrives when the clock in `endZone` next shows
- * `arrivalTime`. That needs no arrival date, overnight or across the date line.
+ * Without an arrival date, a journey arrives when the clock in `endZone` next shows `arrivalTime`,
+ * which is right for any of up to a day, overnight or across the date line.
  */
-function countMinutesToArrival(
-  departure: Instant,
-  arrivalTime: LocalTime,
-  endZone: string,
-): number {
+function findNextArrival(departure: Instant, arrivalTime: LocalTime, endZone: string): Instant {
   const { date } = convertToWallClock(departure, endZone);
   const sameDateArrival = convertToInstant(date, arrivalTime, endZone);
-  const arrival =
-    sameDateArrival > departure
-      ? sameDateArrival
-      : convertToInstant(addDaysToDate(date, 1), arrivalTime, endZone);
-  return (arrival - departure) / MS_PER_MINUTE;
+  return sameDateArrival > departure
+    ? sameDateArrival
+    : convertToInstant(addDaysToDate(date, 1), arrivalTime, endZone);
 }
 
 function readDurationMinutes(durationText: string): number {
@@ -54,11 +49,15 @@ function readDurationMinutes(durationText: string): number {
   return result.status === 'ok' ? result.minutes : 0;
 }
 
+export function getMaxMinutes(values: EventFormValues): number {
+  return (isJourney(values) ? MAX_TRIP_DAYS : 1) * MINUTES_PER_DAY;
+}
+
 export function computeEventTiming(
   context: EventFormContext,
   values: EventFormValues,
 ): EventTiming {
-  const { type, startTime, arrivalTime, place, endPlace } = values;
+  const { type, startTime, arrivalTime, arrivalDayOffset, place, endPlace } = values;
   const day = getNearestDay(context.state, values.dayId);
   const startTimezone =
     values.startTimezone ??
@@ -69,11 +68,15 @@ export function computeEventTiming(
     ? (values.endTimezone ?? endPlace?.timezone ?? startZone)
     : startZone;
   const start = startTime === null ? null : convertToInstant(day.date, startTime, startZone);
-  const durationMin =
-    isJourney(values) && start !== null && arrivalTime !== null
-      ? countMinutesToArrival(start, arrivalTime, endZone)
-      : readDurationMinutes(values.durationText);
-  const hasEnd = start !== null && durationMin > 0 && durationMin <= MINUTES_PER_DAY;
+  let durationMin = readDurationMinutes(values.durationText);
+  if (isJourney(values) && start !== null && arrivalTime !== null) {
+    const arrival =
+      arrivalDayOffset === null
+        ? findNextArrival(start, arrivalTime, endZone)
+        : convertToInstant(addDaysToDate(day.date, arrivalDayOffset), arrivalTime, endZone);
+    durationMin = (arrival - start) / MS_PER_MINUTE;
+  }
+  const hasEnd = start !== null && durationMin > 0 && durationMin <= getMaxMinutes(values);
   const end = hasEnd ? convertToWallClock(start + durationMin * MS_PER_MINUTE, endZone) : null;
   return { day, startTimezone, startZone, endZone, durationMin, end };
 }

@@ -1,8 +1,17 @@
+import { formatAmountInput, type DecimalSeparator } from '../budget/index.ts';
 import type { TripState } from '../change-sets/index.ts';
-import { getNightCount, getTripPlan, type PlanDay, type PlanEvent } from '../plan/index.ts';
+import {
+  findReturnEvent,
+  getNightCount,
+  getTripPlan,
+  isRental,
+  type PlanDay,
+  type PlanEvent,
+} from '../plan/index.ts';
 import type { EventType } from '../schemas/index.ts';
 import {
   convertToWallClock,
+  getTotalMinutes,
   type LocalDate,
   type LocalTime,
   type WallClock,
@@ -20,6 +29,14 @@ export interface BookingFormValues {
   provider: string;
   confirmationCode: string;
   seat: string;
+  serviceNumber: string;
+  terminal: string;
+  coach: string;
+  phone: string;
+  priceText: string;
+  /** Null follows the trip. */
+  priceCurrency: string | null;
+  freeCancellationDate: LocalDate | null;
   /** Not for a stay, whose check-in time is its start. */
   checkInTime: LocalTime | null;
   /** The last date of a booking that is not a stay, such as a hire car. */
@@ -31,12 +48,16 @@ export interface BookingFormValues {
 /** An event as the user enters it: times on the wall clock, and the duration as text. */
 export interface EventFormValues extends BookingFormValues {
   type: EventType;
+  /** Makes transport a hire car, which is returned at `endPlace`. */
+  isRental: boolean;
   title: string;
   dayId: string;
   startTime: LocalTime | null;
   durationText: string;
   /** A journey's arrival as printed on the ticket. While null, `durationText` sets the arrival. */
   arrivalTime: LocalTime | null;
+  /** Days from the departure date to the arrival date. Null takes the first possible arrival. */
+  arrivalDayOffset: number | null;
   place: PlaceInput | null;
   endPlace: PlaceInput | null;
   /** Null follows the place, else the previous event. */
@@ -52,6 +73,7 @@ export interface EventFormContext {
   state: TripState;
   /** The id of the edited event, or the one that the new event will get. */
   eventId: string;
+  decimalSeparator: DecimalSeparator;
 }
 
 export const EMPTY_BOOKING_VALUES: BookingFormValues = {
@@ -59,6 +81,13 @@ export const EMPTY_BOOKING_VALUES: BookingFormValues = {
   provider: '',
   confirmationCode: '',
   seat: '',
+  serviceNumber: '',
+  terminal: '',
+  coach: '',
+  phone: '',
+  priceText: '',
+  priceCurrency: null,
+  freeCancellationDate: null,
   checkInTime: null,
   returnDate: null,
   checkOutTime: null,
@@ -98,11 +127,13 @@ export function createEmptyFormValues(dayId: string): EventFormValues {
   return {
     ...EMPTY_BOOKING_VALUES,
     type: 'activity',
+    isRental: false,
     title: '',
     dayId,
     startTime: null,
     durationText: '',
     arrivalTime: null,
+    arrivalDayOffset: null,
     place: null,
     endPlace: null,
     startTimezone: null,
@@ -113,19 +144,31 @@ export function createEmptyFormValues(dayId: string): EventFormValues {
   };
 }
 
-function convertBookingToValues({ type, booking, startZone }: PlanEvent): BookingFormValues {
+function convertBookingToValues(context: EventFormContext, event: PlanEvent): BookingFormValues {
+  const { type, booking, startZone } = event;
   if (!booking) {
     return EMPTY_BOOKING_VALUES;
   }
-  const readTimestamp = (timestamp: string | null): WallClock | null =>
-    timestamp === null ? null : convertToWallClock(Date.parse(timestamp), startZone);
-  const checkOut = readTimestamp(booking.checkOutTime);
+  const readTimestamp = (timestamp: string | null, timezone = startZone): WallClock | null =>
+    timestamp === null ? null : convertToWallClock(Date.parse(timestamp), timezone);
+  const { priceMinor, priceCurrency } = booking;
+  const checkOut = readTimestamp(booking.checkOutTime, findReturnEvent(event)?.startZone);
   const isStay = type === 'lodging';
   return {
     isBooked: true,
     provider: booking.provider,
     confirmationCode: booking.confirmationCode,
     seat: booking.seat ?? '',
+    serviceNumber: booking.serviceNumber ?? '',
+    terminal: booking.terminal ?? '',
+    coach: booking.coach ?? '',
+    phone: booking.phone ?? '',
+    priceText:
+      priceMinor && priceCurrency
+        ? formatAmountInput(priceMinor, priceCurrency, context.decimalSeparator)
+        : '',
+    priceCurrency,
+    freeCancellationDate: booking.freeCancellationDate,
     checkInTime: isStay ? null : (readTimestamp(booking.checkInTime)?.time ?? null),
     returnDate: isStay ? null : (checkOut?.date ?? null),
     checkOutTime: checkOut?.time ?? null,
@@ -133,28 +176,33 @@ function convertBookingToValues({ type, booking, startZone }: PlanEvent): Bookin
 }
 
 /** An event that only inherited its zone inherits again when it gets another day or time. */
-function isZoneInherited(state: TripState, event: PlanEvent): boolean {
+function isZoneInherited(context: EventFormContext, event: PlanEvent): boolean {
   const inheritedZone =
-    findInheritedTimezone({ state, eventId: event.id }, event) ?? getTripPlan(state).timezone;
+    findInheritedTimezone(context, event) ?? getTripPlan(context.state).timezone;
   return (
     hasProvisionalZone(event) ||
     (!event.place && !isJourney(event) && event.startZone === inheritedZone)
   );
 }
 
-export function convertEventToFormValues(state: TripState, event: PlanEvent): EventFormValues {
+export function convertEventToFormValues(
+  context: EventFormContext,
+  event: PlanEvent,
+): EventFormValues {
   const { type, title, dayId, startTime, place, endPlace, endTimezone } = event;
   return {
-    ...convertBookingToValues(event),
+    ...convertBookingToValues(context, event),
     type,
+    isRental: isRental(event),
     title,
     dayId,
     startTime,
-    durationText: formatDurationText(event.durationMin),
+    durationText: formatDurationText(getTotalMinutes(event)),
     arrivalTime: null,
+    arrivalDayOffset: null,
     place,
-    endPlace,
-    startTimezone: isZoneInherited(state, event) ? null : event.startZone,
+    endPlace: isRental(event) ? event.returnPlace : endPlace,
+    startTimezone: isZoneInherited(context, event) ? null : event.startZone,
     endTimezone,
     nightCount: getNightCount(event),
     note: event.note,

@@ -1,5 +1,11 @@
 import { buildUpdateOps, type TripState } from '../change-sets/index.ts';
-import { findPlanEvent, getCheckOutDate, getTripPlan, listPlanEvents } from '../plan/index.ts';
+import {
+  findPlanEvent,
+  getCheckOutDate,
+  getTripPlan,
+  listPlanEvents,
+  type PlanEvent,
+} from '../plan/index.ts';
 import type { Op } from '../schemas/index.ts';
 import {
   addDaysToDate,
@@ -34,6 +40,21 @@ export function buildRebookOps(state: TripState, eventId: string): Op[] {
   });
 }
 
+/** Keeps the check-in and check-out of `event` on the same wall clock in `timezone`. */
+export function buildSameClockOps(state: TripState, event: PlanEvent, timezone: string): Op[] {
+  const { booking, startZone } = event;
+  const replaceZone = (timestamp: string): string => {
+    const { date, time } = convertToWallClock(Date.parse(timestamp), startZone);
+    return convertToTimestamp(date, time, timezone);
+  };
+  return booking
+    ? buildUpdateOps(state, 'booking', booking.id, {
+        checkInTime: booking.checkInTime && replaceZone(booking.checkInTime),
+        checkOutTime: booking.checkOutTime && replaceZone(booking.checkOutTime),
+      })
+    : [];
+}
+
 /**
  * Keeps check-in and check-out on the same wall clock for the events that follow the trip's zone,
  * when that becomes `timezone`. Skips the events that `otherOps`, of the same change set, delete.
@@ -41,16 +62,7 @@ export function buildRebookOps(state: TripState, eventId: string): Op[] {
 export function buildBookingZoneOps(state: TripState, timezone: string, otherOps: Op[]): Op[] {
   const plan = getTripPlan(state);
   const deletedIds = new Set(otherOps.filter(({ op }) => op === 'delete').map(({ id }) => id));
-  const replaceZone = (timestamp: string): string => {
-    const { date, time } = convertToWallClock(Date.parse(timestamp), plan.timezone);
-    return convertToTimestamp(date, time, timezone);
-  };
-  return listPlanEvents(plan).flatMap(({ id, startTimezone, booking }) =>
-    booking && startTimezone === null && !deletedIds.has(id)
-      ? buildUpdateOps(state, 'booking', booking.id, {
-          checkInTime: booking.checkInTime && replaceZone(booking.checkInTime),
-          checkOutTime: booking.checkOutTime && replaceZone(booking.checkOutTime),
-        })
-      : [],
-  );
+  return listPlanEvents(plan)
+    .filter(({ id, startTimezone }) => startTimezone === null && !deletedIds.has(id))
+    .flatMap((event) => buildSameClockOps(state, event, timezone));
 }

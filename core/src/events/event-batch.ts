@@ -21,6 +21,7 @@ import {
 } from './mutable-event.ts';
 import type { EventChanges, EventPosition, NewEvent } from './event-input.ts';
 import { PlaceResolver } from '../places/place-resolver.ts';
+import { suggestFlightReminderMinutes } from './flight-reminder.ts';
 import { assignSortOrders } from './sort-order.ts';
 
 /**
@@ -54,10 +55,15 @@ export class EventBatch {
     const { dayId, title } = changes;
     // Parsed once for its defaults, since `applyChanges` sets the day and the title of each event.
     this.defaultFields ??= eventFieldsSchema.parse({ dayId, title });
+    const day = getPlanDay(this.plan, dayId);
     const event: MutableEvent = {
       ...this.defaultFields,
       id,
-      date: getPlanDay(this.plan, dayId).date,
+      date: day.date,
+      reminderOffsetMin:
+        changes.type === 'flight'
+          ? suggestFlightReminderMinutes(this.plan, day, changes.place)
+          : null,
       startInstant: null,
       endPlaceTimezone: null,
       booking: null,

@@ -1,4 +1,5 @@
 export { buildBookingZoneOps, buildRebookOps } from './booking-ops.ts';
+export * from './edit-place-ops.ts';
 export * from './edit-result.ts';
 export * from './event-batch.ts';
 export * from './event-input.ts';

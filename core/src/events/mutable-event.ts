@@ -1,5 +1,5 @@
 import { pickWritableValues } from '../change-sets/index.ts';
-import { getNightCount, type PlanEvent } from '../plan/index.ts';
+import { getNightCount, isRental, type PlanEvent } from '../plan/index.ts';
 import type { Fields } from '../schemas/index.ts';
 import {
   convertToWallClock,
@@ -25,7 +25,9 @@ export function createMutableEvent(event: PlanEvent): MutableEvent {
 
 /** Returns the zone in which `event` ends; null is the trip's. */
 export function getEndTimezone(event: MutableEvent): string | null {
-  return event.endTimezone ?? event.endPlaceTimezone ?? event.startTimezone;
+  return isRental(event)
+    ? event.startTimezone
+    : (event.endTimezone ?? event.endPlaceTimezone ?? event.startTimezone);
 }
 
 /** Without a time, a place or a booking, an event's zone was never shown to the user. */

@@ -6,6 +6,7 @@ interface TitleSource {
   type: EventType;
   place: PlaceInput | null;
   endPlace?: PlaceInput | null;
+  isRental?: boolean;
 }
 
 /** An airport's address starts with its city. */
@@ -25,6 +26,9 @@ function describeJourney({ type, place, endPlace }: TitleSource): string {
 
 /** Returns "New York to Lisbon" for a journey and otherwise the place's name; '' without a place. */
 export function suggestEventTitle(event: TitleSource): string {
+  if (event.isRental) {
+    return 'Hire car';
+  }
   const title = isJourney(event) ? describeJourney(event) : (event.place?.name ?? '');
   // The cut must not leave half of a surrogate pair, which cannot be stored.
   return title

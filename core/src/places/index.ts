@@ -1,5 +1,7 @@
 export * from './parse-coordinates.ts';
 export { isLink } from './parse-map-link.ts';
+export * from './parse-shared-place.ts';
+export * from './towns.ts';
 export * from './place-input.ts';
 export * from './place-ops.ts';
 export { CATEGORY_VISIT_MINUTES, getPlaceCategory } from './visit-defaults.ts';

@@ -39,7 +39,7 @@ export function getPlaceKey({ providerPlaceId, name, lat, lng, address = '' }: P
 }
 
 /** Companions who are offline can each add a copy of one place. */
-function listCopies(state: TripState, place: PlaceInput): Place[] {
+export function listPlaceCopies(state: TripState, place: PlaceInput): Place[] {
   const key = getPlaceKey(place);
   return listLiveRecords(state.place).filter((copy) => getPlaceKey(copy) === key);
 }
@@ -54,7 +54,7 @@ function listEventPlaces({ place, endPlace }: PlanEvent): Place[] {
 
 /** Returns the trip's copy of `place`; a saved one is preferred. */
 export function findTripPlace(state: TripState, place: PlaceInput): Place | undefined {
-  const copies = listCopies(state, place);
+  const copies = listPlaceCopies(state, place);
   return copies.find((copy) => copy.savedByUser) ?? copies[0];
 }
 
@@ -101,6 +101,6 @@ export function buildSavePlaceOps(state: TripState, place: PlaceInput): Op[] {
 /** Covers every copy of the place. The records stay, because events may use them. */
 export function buildUnsavePlaceOps(state: TripState, placeId: string): Op[] {
   const place = state.place.get(placeId);
-  const copies = place ? listCopies(state, place) : [];
+  const copies = place ? listPlaceCopies(state, place) : [];
   return copies.flatMap(({ id }) => buildUpdateOps(state, 'place', id, { savedByUser: false }));
 }

@@ -39,5 +39,8 @@ export function getPlaceCategory(place: PlaceInput): PlaceCategory {
 export function getVisitDefaults(place: PlaceInput): VisitDefaults {
   const category = getPlaceCategory(place);
   const type = CATEGORY_EVENT_TYPES[category] ?? 'activity';
-  return { type, durationMin: type === 'lodging' ? 0 : CATEGORY_VISIT_MINUTES[category] };
+  return {
+    type,
+    durationMin: type === 'lodging' ? 0 : (place.visitMinutes ?? CATEGORY_VISIT_MINUTES[category]),
+  };
 }

@@ -1,4 +1,5 @@
 import type { Coordinates } from '../schemas/index.ts';
+import { getTotalMinutes } from '../time/index.ts';
 import { isJourney, isSameRegion } from '../travel/index.ts';
 import type { PlanDay, PlanEvent } from './trip-plan.ts';
 
@@ -11,7 +12,7 @@ export function isLongJourney(event: PlanEvent): boolean {
   }
   return event.place && event.endPlace
     ? !isSameRegion(event.place, event.endPlace)
-    : event.durationMin >= LONG_JOURNEY_MINUTES;
+    : getTotalMinutes(event) >= LONG_JOURNEY_MINUTES;
 }
 
 export function isInRegion(

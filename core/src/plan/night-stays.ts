@@ -1,4 +1,4 @@
-import type { PlanEvent, TripPlan } from './trip-plan.ts';
+import type { PlanDay, PlanEvent, TripPlan } from './trip-plan.ts';
 
 export function getNightCount(stay: { nightCount: number | null }): number {
   return stay.nightCount ?? 1;
@@ -13,4 +13,15 @@ export function listNightStays(plan: Pick<TripPlan, 'days'>): (PlanEvent | null)
     }
   }
   return stays;
+}
+
+/** Counts the nights from `day` until the next stay, the next destination or the trip's end. */
+export function suggestNightCount(plan: TripPlan, day: PlanDay): number {
+  const checkOutDay = plan.days
+    .slice(day.index + 1)
+    .find(
+      ({ events, destination }) =>
+        destination !== day.destination || events.some(({ type }) => type === 'lodging'),
+    );
+  return Math.max((checkOutDay?.index ?? plan.days.length - 1) - day.index, 1);
 }

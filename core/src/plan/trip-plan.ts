@@ -10,6 +10,7 @@ import {
 } from '../time/index.ts';
 import { listDayDestinations } from './day-destinations.ts';
 import { deriveDayLocations, type DayLocations } from './day-locations.ts';
+import { isRental } from './rentals.ts';
 
 interface EventRelations {
   /** The date of the event's day, which is its departure date. */
@@ -27,6 +28,10 @@ export interface PlanEvent extends TripEvent, EventRelations {
   endZone: string;
   startInstant: Instant | null;
   endInstant: Instant | null;
+  /** A hire car's stored end place. Its `endPlace` is `place`, since a pick-up goes nowhere. */
+  returnPlace: Place | null;
+  /** Set only by `findReturnEvent`. */
+  isReturn?: boolean;
 }
 
 export type TimedPlanEvent = PlanEvent & {
@@ -57,14 +62,16 @@ function createPlanEvent(event: TripEvent, relations: EventRelations): PlanEvent
   const { date, place, endPlace, booking, startZone } = relations;
   const startInstant =
     event.startTime === null ? null : convertToInstant(date, event.startTime, startZone);
+  const isPickUp = isRental({ type: event.type, booking });
   // With the spread first, V8 gives each event a hidden class of its own, which slows every read.
   return {
     date,
     place,
-    endPlace,
+    endPlace: isPickUp ? place : endPlace,
+    returnPlace: isPickUp ? endPlace : null,
     booking,
     startZone,
-    endZone: event.endTimezone ?? endPlace?.timezone ?? startZone,
+    endZone: isPickUp ? startZone : (event.endTimezone ?? endPlace?.timezone ?? startZone),
     startInstant,
     endInstant:
       startInstant === null ? null : startInstant + getTotalMinutes(event) * MS_PER_MINUTE,

@@ -1,10 +1,11 @@
 import type { PlanDay, TripPlan } from '../plan/index.ts';
 import { scheduleDay, type UnscheduledReason } from './schedule-day.ts';
 import { MEAL_WINDOWS, type StartLimits } from './stop.ts';
-import type { Place, PlaceCategory } from '../schemas/index.ts';
+import type { PlaceCategory } from '../schemas/index.ts';
 import { convertToWallClock, type Instant } from '../time/index.ts';
 import type { NewEvent } from '../events/event-input.ts';
 import { suggestEventTitle } from '../events/suggest-title.ts';
+import type { PlaceInput } from '../places/place-input.ts';
 import { getPlaceCategory, getVisitDefaults } from '../places/visit-defaults.ts';
 
 export interface PlannedVisit {
@@ -36,7 +37,12 @@ function hasMealInRange(day: PlanDay, { earliestStart, latestStart }: StartRange
 }
 
 /** Leaves out the meals that the day already has, and the part of today that has passed. */
-function listStartRanges(plan: TripPlan, day: PlanDay, place: Place, now: Instant): StartRange[] {
+function listStartRanges(
+  plan: TripPlan,
+  day: PlanDay,
+  place: PlaceInput,
+  now: Instant,
+): StartRange[] {
   const category = getPlaceCategory(place);
   const { date, time } = convertToWallClock(now, place.timezone ?? plan.timezone);
   return (CATEGORY_START_RANGES[category] ?? [DAYTIME_RANGE])
@@ -47,8 +53,17 @@ function listStartRanges(plan: TripPlan, day: PlanDay, place: Place, now: Instan
     .filter(({ earliestStart, latestStart }) => earliestStart <= latestStart);
 }
 
-/** Returns an event at `place` in a free slot of `day` that suits the place; nothing else moves. */
-export function planVisit(plan: TripPlan, day: PlanDay, place: Place, now: Instant): PlannedVisit {
+/**
+ * Returns an event at `place` in a free slot of `day` that suits the place; nothing else moves. The
+ * slot of the event `eventId` counts as free.
+ */
+export function planVisit(
+  plan: TripPlan,
+  day: PlanDay,
+  place: PlaceInput,
+  now: Instant,
+  eventId = '',
+): PlannedVisit {
   const { type, durationMin } = getVisitDefaults(place);
   const title = suggestEventTitle({ type, place });
   const event = { dayId: day.id, title, type, durationMin, place };
@@ -57,7 +72,7 @@ export function planVisit(plan: TripPlan, day: PlanDay, place: Place, now: Insta
   }
   let unscheduledReason: UnscheduledReason = 'no_free_time';
   for (const range of listStartRanges(plan, day, place, now)) {
-    const stop = { id: place.id, place, durationMin, ...range };
+    const stop = { id: eventId, place, durationMin, ...range };
     const { scheduled, unscheduled } = scheduleDay(plan, day.index, [stop]);
     if (scheduled.length > 0) {
       const [{ startTime, timezone }] = scheduled;

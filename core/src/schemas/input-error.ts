@@ -24,6 +24,10 @@ export interface InputErrorParameters {
   unreadable_rate: unknown;
   unreadable_duration: unknown;
   duration_too_long: unknown;
+  journey_too_long: unknown;
+  arrival_before_departure: unknown;
+  return_before_pick_up: unknown;
+  town_required: unknown;
   unreadable_coordinates: unknown;
   ambiguous_coordinates: unknown;
   link_without_coordinates: unknown;

@@ -39,6 +39,7 @@ export function MapView(props: MapViewProps): ReactElement {
         key={pin.id}
         role="button"
         aria-label={pin.title}
+        opacity={pin.opacity}
         transform={`translate(${x} ${y})`}
         onClick={(event) => {
           event.stopPropagation();

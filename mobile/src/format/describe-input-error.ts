@@ -29,11 +29,15 @@ const INPUT_ERROR_WORDING: Wording<InputErrorParameters> = {
   unreadable_rate: 'Enter the rate as a number above zero',
   unreadable_duration: 'Write it like 45 min, 1h30 or 1.5 h',
   duration_too_long: 'An event lasts at most 24 hours',
+  journey_too_long: 'A journey lasts at most 60 days',
+  arrival_before_departure: 'This is before the departure. Check the date and the zones.',
+  return_before_pick_up: 'This is before the pick-up',
+  town_required: 'Choose its town, or drop a pin',
   unreadable_coordinates: 'Paste a map link, or a latitude and longitude like 38.7139, -9.1335.',
   ambiguous_coordinates:
     'These numbers can be read in more than one way. Write them like 38.7139, -9.1335.',
   link_without_coordinates:
-    'This link has no coordinates in it. Open it, press and hold the spot on the map, and copy the numbers shown.',
+    'This link has no coordinates in it. Share the place from Google Maps or Apple Maps instead.',
   unknown_map_link:
     'This is not a map link. Use Share in Google Maps or Apple Maps, or type the address.',
   latitude_out_of_range: 'Latitude comes first and must be between -90 and 90.',
@@ -50,7 +54,7 @@ const INPUT_ERROR_WORDING: Wording<InputErrorParameters> = {
   ambiguous_duration: ({ suggestedText }) =>
     `This can be read in two ways. Write it like ${suggestedText}`,
   journey_too_fast: ({ durationMin }) =>
-    `${formatDuration(durationMin)} is too short for this distance. Check the times, or add each leg of a journey over 24 hours.`,
+    `${formatDuration(durationMin)} is too short for this distance. Check the times and the arrival date.`,
   too_many_days: ({ maxDayCount }) => `A trip can last up to ${maxDayCount} days.`,
   event_is_booked: ({ title }) =>
     `${title} is booked, so it keeps its time. Open it to change the time.`,

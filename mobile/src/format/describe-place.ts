@@ -1,12 +1,15 @@
 import {
   computeRouteDistanceM,
   findNearestStop,
+  getOpeningHours,
   getWeekday,
+  SEASON_TAGS,
   type LocalDate,
+  type Place,
   type PlaceInput,
   type PlanDay,
 } from '@daybyday/core';
-import { describeDayHours, type Formatters } from '.';
+import { capitalizeText, describeDayHours, type Formatters } from '.';
 
 /** Returns undefined if the hours on `date` are unknown. */
 export function describePlaceHours(
@@ -14,22 +17,41 @@ export function describePlaceHours(
   date: LocalDate,
   formatters: Formatters,
 ): string | undefined {
-  const dayHours = place.openingHours?.[getWeekday(date)];
-  return dayHours && describeDayHours(dayHours, formatters);
+  const dayHours = getOpeningHours(place, date)?.[getWeekday(date)];
+  const text = dayHours && describeDayHours(dayHours, formatters);
+  return text && !place.hasExactHours ? `Usually ${text[0].toLowerCase()}${text.slice(1)}` : text;
 }
 
-/** "590 m from Cathedral". Returns undefined if no event of `day` has a place. */
+/** "590 m from Cathedral". Returns undefined unless both locations are exact. */
 export function describeNearestStop(
   place: PlaceInput,
   day: PlanDay,
   { formatDistance }: Formatters,
 ): string | undefined {
   const stop = findNearestStop(day, place);
-  if (!stop) {
+  if (!stop || stop.isApproximate || place.isApproximate) {
     return undefined;
   }
   const distanceM = computeRouteDistanceM(stop, place);
   return distanceM === 0
     ? 'Already a stop that day'
     : `${formatDistance(distanceM)} from ${stop.name}`;
+}
+
+const PRICE_LABELS = ['Free', 'Inexpensive', 'Mid-priced', 'Expensive', 'A splurge'];
+const TAG_LABELS = new Map<string, string>([
+  ['morning', 'Best in the morning'],
+  ['sunset', 'Best at sunset'],
+  ['evening', 'Best in the evening'],
+  ['local', 'Local food'],
+  ...SEASON_TAGS.map((season) => [season, `Best in ${season}`] as const),
+]);
+
+/** "Free", "Book ahead", "Best at sunset". */
+export function listPlaceLabels({ isApproximate, priceLevel, tags }: Place): string[] {
+  return [
+    ...(isApproximate ? ['Approximate location'] : []),
+    ...(priceLevel === null ? [] : [PRICE_LABELS[priceLevel]]),
+    ...tags.map((tag) => TAG_LABELS.get(tag) ?? capitalizeText(tag.replace(/_/g, ' '))),
+  ];
 }

@@ -1,9 +1,11 @@
 import {
   convertToWallClock,
+  findReturnEvent,
   getCheckOutDate,
   getEventEnd,
   hasBookingDateMismatch,
   isJourney,
+  isRental,
   isTimedEvent,
   type Booking,
   type LocalDate,
@@ -11,7 +13,7 @@ import {
   type PlanEvent,
 } from '@daybyday/core';
 import type { Formatters } from './create-formatters';
-import { EVENT_LABELS } from './event-labels';
+import { BOOKING_DETAIL_NAMES, getEventLabels } from './event-labels';
 
 /** The start or the end of an event. */
 export interface EventBoundary {
@@ -32,12 +34,20 @@ function listStayBoundaries(stay: PlanEvent): EventBoundary[] {
   ];
 }
 
+function getStart(label: string, { date, startTime, startZone }: PlanEvent): EventBoundary {
+  return { label, date, time: startTime, timezone: startZone };
+}
+
 export function listEventBoundaries(event: PlanEvent): EventBoundary[] {
   if (event.type === 'lodging') {
     return listStayBoundaries(event);
   }
+  const returnEvent = findReturnEvent(event);
+  if (returnEvent) {
+    return [getStart('Pick up', event), getStart('Return', returnEvent)];
+  }
   const [label, endLabel] = isJourney(event) ? ['Departs', 'Arrives'] : ['Starts', 'Ends'];
-  const start = { label, date: event.date, time: event.startTime, timezone: event.startZone };
+  const start = getStart(label, event);
   return isTimedEvent(event) && event.durationMin > 0
     ? [start, { ...getEventEnd(event), label: endLabel, timezone: event.endZone }]
     : [start];
@@ -47,17 +57,25 @@ export function listEventBoundaries(event: PlanEvent): EventBoundary[] {
 export function listBookingFacts(
   event: PlanEvent,
   booking: Booking,
-  { formatInstant }: Formatters,
+  { formatInstant, formatDayAndDate }: Formatters,
 ): { label: string; text: string }[] {
-  const labels = EVENT_LABELS[event.type];
+  const labels = getEventLabels(event);
   const isStay = event.type === 'lodging';
-  const hasOwnTimes = !isStay || hasBookingDateMismatch(event);
+  const hasOwnTimes = isStay ? hasBookingDateMismatch(event) : !isRental(event);
   const formatTimestamp = (timestamp: string | null): string =>
     hasOwnTimes && timestamp ? formatInstant(Date.parse(timestamp), event.startZone) : '';
+  const { freeCancellationDate } = booking;
   return [
-    { label: labels.provider, text: booking.provider },
-    { label: labels.seat, text: booking.seat ?? '' },
+    ...BOOKING_DETAIL_NAMES.map((name) => ({
+      label: labels[name] ?? '',
+      text: booking[name] ?? '',
+    })),
     { label: 'Check-in', text: formatTimestamp(booking.checkInTime) },
     { label: isStay ? 'Check-out' : 'Booked until', text: formatTimestamp(booking.checkOutTime) },
-  ].filter(({ text }) => text !== '');
+    { label: 'Phone', text: booking.phone ?? '' },
+    {
+      label: 'Free cancellation',
+      text: freeCancellationDate ? `Until ${formatDayAndDate(freeCancellationDate)}` : '',
+    },
+  ].filter(({ label, text }) => label !== '' && text !== '');
 }

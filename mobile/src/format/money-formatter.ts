@@ -1,4 +1,9 @@
-import { convertToMajorUnits, getCurrencyExponent, type DecimalSeparator } from '@daybyday/core';
+import {
+  convertToMajorUnits,
+  formatAmountInput,
+  getCurrencyExponent,
+  type DecimalSeparator,
+} from '@daybyday/core';
 
 export interface MoneyFormatter {
   decimalSeparator: DecimalSeparator;
@@ -38,9 +43,7 @@ export function createMoneyFormatter(locale: string): MoneyFormatter {
       return numberFormat.format(convertToMajorUnits(amountMinor, currency));
     },
     formatAmountInput: (amountMinor, currency) =>
-      convertToMajorUnits(amountMinor, currency)
-        .toFixed(countDecimals(amountMinor, currency))
-        .replace('.', decimalSeparator),
+      formatAmountInput(amountMinor, currency, decimalSeparator),
     formatRate: (exchangeRate) =>
       exchangeRate
         .toLocaleString('en-US', { useGrouping: false, maximumFractionDigits: MAX_RATE_DECIMALS })

@@ -22,6 +22,7 @@ import { PhotoViewerScreen } from '../screens/photos/PhotoViewerScreen';
 import { PhotosScreen } from '../screens/photos/PhotosScreen';
 import { NewTripRouteScreen } from '../screens/route/NewTripRouteScreen';
 import { RouteScreen } from '../screens/route/RouteScreen';
+import { BookingsScreen } from '../screens/bookings/BookingsScreen';
 import { SavedPlacesScreen } from '../screens/saved-places/SavedPlacesScreen';
 import { ArchiveExportScreen } from '../screens/settings/ArchiveExportScreen';
 import { CreditsScreen } from '../screens/settings/CreditsScreen';
@@ -51,6 +52,7 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactEle
           <Stack.Screen name="Budget" component={BudgetScreen} />
           <Stack.Screen name="Photos" component={PhotosScreen} />
           <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+          <Stack.Screen name="Bookings" component={BookingsScreen} />
           <Stack.Screen name="SavedPlaces" component={SavedPlacesScreen} />
           <Stack.Screen name="People" component={PeopleScreen} />
           <Stack.Screen name="Export" component={ExportScreen} />

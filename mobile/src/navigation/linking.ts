@@ -18,6 +18,7 @@ export const LINKING: LinkingOptions<RootParamList> = {
       Packing: 'trips/:tripId/packing',
       Budget: 'trips/:tripId/budget',
       Photos: 'trips/:tripId/photos',
+      Bookings: 'trips/:tripId/bookings',
       SavedPlaces: 'trips/:tripId/places',
       Export: 'trips/:tripId/export',
     },

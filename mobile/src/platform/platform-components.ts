@@ -4,6 +4,7 @@ export interface MapPin extends Coordinates {
   id: string;
   title: string;
   color: string;
+  opacity?: number;
   /** Drawn, but left out when the camera is fitted; for example the airport at home. */
   isDistant?: boolean;
 }

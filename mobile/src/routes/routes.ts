@@ -60,7 +60,9 @@ export type RootParamList = {
   People: TripParams;
   Packing: TripParams;
   Budget: TripParams;
-  ExpenseEditor: TripParams & { expenseId?: string };
+  /** `bookedEventId` fills a new expense from that event's booking. */
+  ExpenseEditor: TripParams & { expenseId?: string; bookedEventId?: string };
+  Bookings: TripParams;
   Photos: TripParams;
   PhotoViewer: TripParams & { photoId: string };
   SavedPlaces: TripParams;

@@ -1,4 +1,4 @@
-import type { TimelineEntry } from '@daybyday/core';
+import { getTotalMinutes, type TimelineEntry } from '@daybyday/core';
 import Ticket from 'lucide-react-native/icons/ticket';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
@@ -50,8 +50,8 @@ export function EventRow({ entry, tripTimezone, ...props }: EventRowProps): Reac
   const text = describeEntry(entry, tripTimezone, formatters);
   const time = entry.time && formatters.formatTime(entry.time);
   const hasDuration = entry.kind === 'event' && event.type !== 'lodging' && event.durationMin > 0;
-  const duration = hasDuration && formatCompactDuration(event.durationMin);
-  const spokenDuration = hasDuration && formatters.formatDuration(event.durationMin);
+  const duration = hasDuration && formatCompactDuration(getTotalMinutes(event));
+  const spokenDuration = hasDuration && formatters.formatDuration(getTotalMinutes(event));
   const label = [event.title, time, spokenDuration, ...Object.values(text)].filter(Boolean);
   const hasTimeColumn = timeWidth !== null;
   return (

@@ -1,4 +1,11 @@
-import type { EventType, PlaceCategory, LegMode } from '@daybyday/core';
+import {
+  isRental,
+  type EventKind,
+  type EventType,
+  type PlaceCategory,
+  type LegMode,
+  type ProposedBooking,
+} from '@daybyday/core';
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import Binoculars from 'lucide-react-native/icons/binoculars';
 import CarFront from 'lucide-react-native/icons/car-front';
@@ -21,12 +28,13 @@ import Utensils from 'lucide-react-native/icons/utensils';
 import Wine from 'lucide-react-native/icons/wine';
 import type { IconComponent } from '../Icon';
 
-const EVENT_TYPE_ICONS: Record<EventType, IconComponent> = {
+export const EVENT_KIND_ICONS: Record<EventKind, IconComponent> = {
   activity: Compass,
   meal: Utensils,
   transport: TrainFront,
   flight: Plane,
   lodging: BedDouble,
+  rental: CarFront,
   other: CircleDot,
 };
 
@@ -65,7 +73,8 @@ export function getPlaceIcon({ category }: CategorizedPlace): IconComponent {
 export function getEventIcon(event: {
   type: EventType;
   place?: CategorizedPlace | null;
+  booking?: ProposedBooking | null;
 }): IconComponent {
   const placeIcon = event.type === 'activity' && PLACE_CATEGORY_ICONS.get(event.place?.category);
-  return placeIcon || EVENT_TYPE_ICONS[event.type];
+  return placeIcon || EVENT_KIND_ICONS[isRental(event) ? 'rental' : event.type];
 }

@@ -90,6 +90,7 @@ export function MapView({
             coordinate={convertToLatLng(pin)}
             title={pin.title}
             pinColor={pin.color}
+            opacity={pin.opacity ?? 1}
             tracksViewChanges={false}
             onPress={() => onPinPress?.(pin.id)}
           />

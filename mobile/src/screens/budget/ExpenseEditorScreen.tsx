@@ -11,11 +11,11 @@ import { useDeleteExpense } from './useDeleteExpense';
 import { useExpenseForm } from './useExpenseForm';
 
 export function ExpenseEditorScreen({ route }: RouteProps<'ExpenseEditor'>): ReactElement {
-  const { tripId, expenseId } = route.params;
+  const { tripId } = route.params;
   const plan = useTripPlan(tripId);
   const { control, expense, submitForm, isSubmitting, errorBanner, closeEditor } = useExpenseForm(
     plan,
-    expenseId,
+    route.params,
   );
   const deleteExpense = useDeleteExpense(tripId);
   const confirmAction = useConfirm();

@@ -2,17 +2,32 @@ import {
   buildExpenseAmounts,
   expenseFieldsSchema,
   getPaidMoney,
+  getTripPlan,
+  listLiveRecords,
   needsExchangeRate,
   parseAmount,
   parseExchangeRate,
   type DecimalSeparator,
+  type EventType,
   type Expense,
+  type ExpenseCategory,
   type Fields,
+  type PlanEvent,
+  type TripState,
 } from '@daybyday/core';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 import { type MoneyFormatter } from '../../format';
 import { readParsedNumber } from './read-parsed-number';
+
+const EVENT_CATEGORIES: Record<EventType, ExpenseCategory> = {
+  activity: 'tickets',
+  meal: 'food',
+  transport: 'transport',
+  flight: 'transport',
+  lodging: 'stay',
+  other: 'other',
+};
 
 const formFieldsSchema = z.object({
   amount: z.string(),
@@ -80,5 +95,26 @@ export function convertToFormValues(
     dayId,
     paidByMemberId,
     splitMemberIds,
+  };
+}
+
+/** Takes the rate that was last used for the price's currency. */
+export function convertPriceToFormValues(
+  state: TripState,
+  { title, type, dayId, booking }: PlanEvent,
+  formatter: MoneyFormatter,
+): Partial<ExpenseFormValues> {
+  const tripCurrency = getTripPlan(state).currency;
+  const currency = booking?.priceCurrency ?? tripCurrency;
+  const expenses = listLiveRecords(state.expense).filter(
+    (expense) => expense.originalCurrency === currency,
+  );
+  return {
+    amount: booking?.priceMinor ? formatter.formatAmountInput(booking.priceMinor, currency) : '',
+    currency,
+    rate: formatExpenseRate(expenses.at(-1), tripCurrency, formatter),
+    note: title,
+    category: EVENT_CATEGORIES[type],
+    dayId,
   };
 }

@@ -3,6 +3,7 @@ import {
   buildUpdateOps,
   convertToWallClock,
   createId,
+  findPlanEvent,
   type Expense,
   type TripPlan,
 } from '@daybyday/core';
@@ -13,7 +14,9 @@ import { useMoneyFormatter } from '../../format';
 import { useCommitForm } from '../../hooks/edit-hooks';
 import { useNow } from '../../hooks/useNow';
 import { useTripState } from '../../hooks/open-trip-hooks';
+import type { RootParamList } from '../../routes/routes';
 import {
+  convertPriceToFormValues,
   convertToFormValues,
   createExpenseFormSchema,
   type ExpenseFormControl,
@@ -43,14 +46,21 @@ function useNewExpenseValues(plan: TripPlan): ExpenseFormValues {
   };
 }
 
-export function useExpenseForm(plan: TripPlan, expenseId: string | undefined): ExpenseForm {
+export function useExpenseForm(
+  plan: TripPlan,
+  { expenseId, bookedEventId }: RootParamList['ExpenseEditor'],
+): ExpenseForm {
   const navigation = useNavigation();
   const commitChangeSet = useCommitForm(plan.id);
   const formatter = useMoneyFormatter();
   // Comparing with the state at opening leaves alone the fields that a companion edits meanwhile.
   const [initialState] = useState(useTripState(plan.id));
   const expense = initialState.expense.get(expenseId ?? '');
-  const newExpenseValues = useNewExpenseValues(plan);
+  const bookedEvent = findPlanEvent(plan, bookedEventId ?? '');
+  const newExpenseValues = {
+    ...useNewExpenseValues(plan),
+    ...(bookedEvent && convertPriceToFormValues(initialState, bookedEvent, formatter)),
+  };
   const form = useZodForm(
     createExpenseFormSchema(plan.currency, formatter.decimalSeparator),
     expense ? convertToFormValues(expense, plan.currency, formatter) : newExpenseValues,
@@ -68,7 +78,14 @@ export function useExpenseForm(plan: TripPlan, expenseId: string | undefined): E
       buildOps: () =>
         expense
           ? buildUpdateOps(initialState, 'expense', expense.id, fields)
-          : [buildCreateOp(initialState, 'expense', createId(), fields)],
+          : [
+              buildCreateOp(
+                initialState,
+                'expense',
+                bookedEvent?.booking?.id ?? createId(),
+                fields,
+              ),
+            ],
     });
     closeEditor();
   });

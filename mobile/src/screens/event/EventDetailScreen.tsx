@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Button, IconButton, Screen, useDiscardPrompt, useZodForm } from '../../components';
-import { EVENT_LABELS } from '../../format';
+import { getEventLabels } from '../../format';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useTripPlan } from '../../hooks/open-trip-hooks';
@@ -73,7 +73,7 @@ export function EventDetailScreen({ route, navigation }: RouteProps<'EventDetail
   );
   return (
     <Screen
-      title={event.type === 'other' ? 'Event' : EVENT_LABELS[event.type].type}
+      title={event.type === 'other' ? 'Event' : getEventLabels(event).type}
       subtitle={`Day ${getPlanDay(plan, event.dayId).index + 1} of ${plan.days.length}`}
       action={canEdit && editButton}
     >

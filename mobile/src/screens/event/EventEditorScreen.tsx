@@ -1,5 +1,6 @@
 import { createId } from '@daybyday/core';
 import { useState, type ReactElement } from 'react';
+import { useMoneyFormatter } from '../../format';
 import { useTripState } from '../../hooks/open-trip-hooks';
 import type { RouteProps } from '../../routes/routes';
 import { EventEditor } from './editor/EventEditor';
@@ -10,14 +11,15 @@ export function EventEditorScreen({ route: { params } }: RouteProps<'EventEditor
   const state = useTripState(params.tripId);
   const isNew = 'dayId' in params;
   const [eventId] = useState(() => (isNew ? (params.prefill?.id ?? createId()) : params.eventId));
+  const context = { state, eventId, decimalSeparator: useMoneyFormatter().decimalSeparator };
   // Read once, so that a companion's edit or deletion never replaces what the user has typed.
-  const [initialValues] = useState(() => getInitialValues(state, params));
+  const [initialValues] = useState(() => getInitialValues(context, params));
   if (!initialValues) {
     return <MissingEventScreen tripId={params.tripId} />;
   }
   return (
     <EventEditor
-      context={{ state, eventId }}
+      context={context}
       initialValues={initialValues}
       isNew={isNew}
       unlocatedPlaceName={isNew ? params.prefill?.placeName : undefined}

@@ -5,6 +5,7 @@ import Images from 'lucide-react-native/icons/images';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Route from 'lucide-react-native/icons/route';
 import Share from 'lucide-react-native/icons/share';
+import Ticket from 'lucide-react-native/icons/ticket';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -22,6 +23,7 @@ export interface MoreMenuProps {
 
 const LINKS = [
   { label: 'Route', icon: Route, routeName: 'Route' },
+  { label: 'Bookings', icon: Ticket, routeName: 'Bookings' },
   { label: 'Packing', icon: Backpack, routeName: 'Packing' },
   { label: 'Budget', icon: Wallet, routeName: 'Budget' },
   { label: 'Photos', icon: Images, routeName: 'Photos' },

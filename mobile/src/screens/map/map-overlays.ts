@@ -7,6 +7,8 @@ export interface PlacePin extends MapPin {
   events: PlanEvent[];
 }
 
+const APPROXIMATE_PIN_OPACITY = 0.5;
+
 /** Returns one pin per location, in the colour of the first day that goes there. */
 export function buildPins(dayRoutes: DayRoute[]): PlacePin[] {
   const hasNearbyPoint = dayRoutes.some(({ points }) => points.some((point) => !point.isDistant));
@@ -18,7 +20,8 @@ export function buildPins(dayRoutes: DayRoute[]): PlacePin[] {
         id: location,
         lat: place.lat,
         lng: place.lng,
-        title: place.name,
+        title: place.isApproximate ? `${place.name} (approximate)` : place.name,
+        opacity: place.isApproximate ? APPROXIMATE_PIN_OPACITY : 1,
         color: getDayColor(day.index),
         isDistant: isDistant && hasNearbyPoint,
         events: [],

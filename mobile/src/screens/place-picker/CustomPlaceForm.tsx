@@ -1,66 +1,100 @@
-import { findNearbyTimezone, type Coordinates, type PlaceSelection } from '@daybyday/core';
+import {
+  findNearbyTimezone,
+  getTripPlan,
+  listTripTowns,
+  type Coordinates,
+  type PlaceInput,
+} from '@daybyday/core';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Button, FormField, FormTextField, useFormSubmit } from '../../components';
+import { Button, FormField, FormTextField, TextField, useFormSubmit } from '../../components';
 import { usePlatform } from '../../platform/PlatformContext';
 import { useIsOnline } from '../../hooks/sync-hooks';
 import { useTripState } from '../../hooks/open-trip-hooks';
 import { SPACING } from '../../theme';
-import type { CustomPlaceFormHandle } from './custom-place-schema';
+import { findCoordinates, type CustomPlaceFormHandle } from './custom-place-schema';
 import { PinMap } from './PinMap';
+import { TownField } from './TownField';
 
 export interface CustomPlaceFormProps {
   tripId: string;
   form: CustomPlaceFormHandle;
   center: Coordinates | null;
-  onSelect: (selection: PlaceSelection) => void;
+  submitLabel: string;
+  onSubmit: (place: PlaceInput) => Promise<void> | void;
 }
 
 export function CustomPlaceForm({
   tripId,
   form,
   center,
-  onSelect,
+  submitLabel,
+  onSubmit,
 }: CustomPlaceFormProps): ReactElement {
   const { config } = usePlatform();
   const state = useTripState(tripId);
   const hasMap = useIsOnline() && config.hasMapsKey;
   const { control } = form;
-  const { submitForm } = useFormSubmit(form, async ({ coordinates, ...fields }) =>
-    onSelect({
-      place: {
-        providerPlaceId: null,
-        ...fields,
-        ...coordinates,
-        timezone: findNearbyTimezone(state, coordinates),
-      },
-    }),
+  const [pin, locationText] = useWatch({ control, name: ['pin', 'locationText'] });
+  const hasTypedCoordinates = findCoordinates(locationText) !== null;
+  const { submitForm, isSubmitting, errorBanner } = useFormSubmit(form, async (place) =>
+    onSubmit({ ...place, timezone: place.timezone ?? findNearbyTimezone(state, place) }),
   );
+
+  /** Text with other coordinates would lead Directions away from the pin. */
+  function changePin(nextPin: Coordinates | null): void {
+    form.setValue('pin', nextPin, { shouldDirty: true });
+    if (hasTypedCoordinates) {
+      form.setValue('locationText', '');
+    }
+  }
+
+  function readPin(text: string): void {
+    form.setValue('pin', findCoordinates(text) ?? (hasTypedCoordinates ? null : pin));
+  }
+
   return (
     <>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
         <FormTextField control={control} name="name" label="Name" autoCapitalize="words" />
         <FormTextField control={control} name="address" label="Address" placeholder="Optional" />
-        <FormTextField
+        <FormField
           control={control}
-          name="coordinates"
-          label="Coordinates or map link"
-          placeholder="38.7139, -9.1335"
-          hint={hasMap ? 'Or tap the map to drop a pin.' : 'Copy them from your maps app.'}
-          autoCapitalize="none"
-          autoCorrect={false}
+          name="locationText"
+          render={({ onChange, ...binding }) => (
+            <TextField
+              {...binding}
+              label="Map link or coordinates"
+              placeholder="Optional"
+              hint={`Share the place from your maps app${hasMap ? ', or tap the map to drop a pin' : ''}.`}
+              autoCapitalize="none"
+              autoCorrect={false}
+              onChange={(text) => {
+                readPin(text);
+                onChange(text);
+              }}
+            />
+          )}
         />
-        {hasMap && (
+        {!pin && (
           <FormField
             control={control}
-            name="coordinates"
-            render={({ value, onChange }) => (
-              <PinMap center={center} coordinatesText={value} onChange={onChange} />
+            name="town"
+            render={(binding) => (
+              <TownField
+                {...binding}
+                tripTowns={listTripTowns(getTripPlan(state))}
+                center={center}
+              />
             )}
           />
         )}
+        {hasMap && <PinMap center={center} pin={pin} onChange={changePin} />}
+        {pin && <Button label="Remove the pin" variant="text" onPress={() => changePin(null)} />}
       </ScrollView>
-      <Button label="Use this place" size="large" onPress={submitForm} />
+      {errorBanner}
+      <Button label={submitLabel} size="large" isBusy={isSubmitting} onPress={submitForm} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { parseCoordinates, type Coordinates } from '@daybyday/core';
+import type { Coordinates } from '@daybyday/core';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { Card } from '../../components';
@@ -7,27 +7,26 @@ import { useTheme } from '../../theme';
 
 export interface PinMapProps {
   center: Coordinates | null;
-  coordinatesText: string;
-  onChange: (coordinatesText: string) => void;
+  pin: Coordinates | null;
+  onChange: (pin: Coordinates) => void;
 }
 
-export function PinMap({ center, coordinatesText, onChange }: PinMapProps): ReactElement {
+function getPinId({ lat, lng }: Coordinates): string {
+  return `${lat},${lng}`;
+}
+
+export function PinMap({ center, pin, onChange }: PinMapProps): ReactElement {
   const { MapView } = usePlatform();
   const { colors } = useTheme();
-  const [droppedPinText, setDroppedPinText] = useState('');
-  const result = parseCoordinates(coordinatesText);
+  const [droppedPinId, setDroppedPinId] = useState('');
   // A new id moves the camera, which suits typed coordinates but not the adjustment of a pin.
-  const id = coordinatesText === droppedPinText ? 'dropped-pin' : coordinatesText;
-  const pins =
-    result.status === 'ok'
-      ? [{ ...result.coordinates, id, title: 'Pin', color: colors.accent }]
-      : [];
+  const id = pin && getPinId(pin) !== droppedPinId ? getPinId(pin) : 'dropped-pin';
+  const pins = pin ? [{ ...pin, id, title: 'Pin', color: colors.accent }] : [];
 
   function dropPin({ lat, lng }: Coordinates): void {
-    const text = `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
     Keyboard.dismiss();
-    setDroppedPinText(text);
-    onChange(text);
+    setDroppedPinId(getPinId({ lat, lng }));
+    onChange({ lat, lng });
   }
 
   return (

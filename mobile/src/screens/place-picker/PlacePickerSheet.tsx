@@ -1,11 +1,12 @@
 import {
   getDestinationCoordinates,
   type Coordinates,
-  type PlaceSelection,
-  type PlanDay,
+  type EventType,
+  type PlaceCategory,
+  type PlaceInput,
   type TripPlan,
 } from '@daybyday/core';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { BottomSheet, useConfirmedClose, useZodForm } from '../../components';
 import { useTripPlan } from '../../hooks/open-trip-hooks';
 import { convertQueryToValues, customPlaceSchema } from './custom-place-schema';
@@ -17,14 +18,22 @@ export interface PlacePickerSheetProps {
   title: string;
   scope: PlaceScope;
   initialQuery?: string;
-  onSelect: (selection: PlaceSelection) => void;
+  onSelect: (place: PlaceInput) => void;
   onClose: () => void;
 }
 
-function getSearchCenter(plan: TripPlan, day: PlanDay | undefined): Coordinates | null {
+const OWN_PLACE_CATEGORIES: Partial<Record<EventType, PlaceCategory>> = {
+  lodging: 'lodging',
+  meal: 'restaurant',
+};
+
+function getSearchCenter(
+  plan: TripPlan,
+  { day, dayPart = 'main' }: PlaceScope,
+): Coordinates | null {
   const { dayLocations } = plan;
   return day
-    ? dayLocations[day.index].main
+    ? (dayLocations[day.index][dayPart] ?? dayLocations[day.index].main)
     : (getDestinationCoordinates(plan) ?? dayLocations[0].main);
 }
 
@@ -37,21 +46,30 @@ export function PlacePickerSheet({
   onClose,
 }: PlacePickerSheetProps): ReactElement {
   const plan = useTripPlan(scope.tripId);
-  const center = useMemo(() => getSearchCenter(plan, scope.day), [plan, scope.day]);
+  const center = getSearchCenter(plan, scope);
   const [query, setQuery] = useState(initialQuery);
   const [isCustom, setIsCustom] = useState(false);
-  const customForm = useZodForm(customPlaceSchema, convertQueryToValues(''));
+  const customForm = useZodForm(customPlaceSchema, convertQueryToValues('', null));
   const { isDirty } = customForm.formState;
   const closeCustomForm = useConfirmedClose(isDirty, () => setIsCustom(false));
+  const queryValues = convertQueryToValues(query, null);
+  const isFlight = scope.eventType === 'flight';
+  const namedText = isFlight
+    ? ''
+    : [queryValues.name, queryValues.address].filter(Boolean).join(', ');
+  const towns = useLikelyTowns(plan, center, namedText);
+  const ownPlaces = (queryValues.pin || namedText === '' ? [] : towns).flatMap(
+    (town) => customPlaceSchema.safeParse({ ...queryValues, town }).data ?? [],
+  );
 
   function openCustomForm(): void {
-    customForm.reset(convertQueryToValues(query));
+    customForm.reset(convertQueryToValues(query, towns[0] ?? null));
     setIsCustom(true);
   }
 
-  function selectPlace(selection: PlaceSelection): void {
+  function selectPlace(place: PlaceInput): void {
     onClose();
-    onSelect(selection);
+    onSelect({ category: scope.eventType && OWN_PLACE_CATEGORIES[scope.eventType], ...place });
   }
 
   return (
@@ -66,13 +84,15 @@ export function PlacePickerSheet({
           tripId={plan.id}
           form={customForm}
           center={center}
-          onSelect={selectPlace}
+          submitLabel="Use this place"
+          onSubmit={selectPlace}
         />
       ) : (
         <PlaceSearch
           scope={scope}
           center={center}
           query={query}
+          ownPlaces={ownPlaces}
           onChangeQuery={setQuery}
           onSelect={selectPlace}
           onAddCustomPlace={openCustomForm}

@@ -1,9 +1,4 @@
-import {
-  getPlaceKey,
-  type Coordinates,
-  type PlaceInput,
-  type PlaceSelection,
-} from '@daybyday/core';
+import { getPlaceKey, type Coordinates, type PlaceInput } from '@daybyday/core';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -20,8 +15,10 @@ export interface PlaceSearchProps {
   /** Where the day is spent. */
   center: Coordinates | null;
   query: string;
+  /** `query` as a place of the user's own, in each town that is likely. */
+  ownPlaces: PlaceInput[];
   onChangeQuery: (query: string) => void;
-  onSelect: (selection: PlaceSelection) => void;
+  onSelect: (place: PlaceInput) => void;
   onAddCustomPlace: () => void;
 }
 
@@ -41,6 +38,7 @@ export function PlaceSearch({
   scope,
   center,
   query,
+  ownPlaces,
   onChangeQuery,
   onSelect,
   onAddCustomPlace,
@@ -48,13 +46,13 @@ export function PlaceSearch({
   const formatters = useFormatters();
   const options = usePlaceOptions(scope, center, query);
   const statusText = getStatusText(options);
-  const placeCount = options.sections.flatMap(({ selections }) => selections).length;
+  const placeCount = options.sections.flatMap(({ places }) => places).length;
   const resultText =
     options.status === 'done' ? `${formatCount(placeCount, 'place')} found` : undefined;
   useAnnouncement(statusText ?? resultText);
 
   function describeSurroundings(place: PlaceInput): string | undefined {
-    if (!scope.day || scope.isForFlight) {
+    if (!scope.day || scope.eventType === 'flight') {
       return undefined;
     }
     return [
@@ -69,39 +67,53 @@ export function PlaceSearch({
     <>
       <SearchInput
         label="Search places"
-        placeholder={scope.isForFlight ? 'City, airport or code' : 'Search by name'}
+        placeholder={
+          scope.eventType === 'flight' ? 'City, airport or code' : 'Name, or a pasted map link'
+        }
         autoFocus
         value={query}
         onChange={onChangeQuery}
       />
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
         {statusText && <Text variant="caption">{statusText}</Text>}
-        {options.sections.map(({ title, selections }) => (
+        {options.sections.map(({ title, places }) => (
           <Stack key={title} gap="xs">
             <Text role="heading" variant="meta">
               {title}
             </Text>
             <Card padding="rows">
-              {selections.map((selection) => (
+              {places.map((place) => (
                 <ListRow
-                  key={getPlaceKey(selection.place)}
-                  icon={getPlaceIcon(selection.place)}
-                  title={selection.place.name}
-                  subtitle={selection.place.address}
-                  meta={describeSurroundings(selection.place)}
-                  onPress={() => onSelect(selection)}
+                  key={getPlaceKey(place)}
+                  icon={getPlaceIcon(place)}
+                  title={place.name}
+                  subtitle={[place.address, place.descriptionCredit ? null : place.description]
+                    .filter(Boolean)
+                    .join('\n')}
+                  meta={describeSurroundings(place)}
+                  onPress={() => onSelect(place)}
                 />
               ))}
             </Card>
           </Stack>
         ))}
         <Card padding="rows">
+          {ownPlaces.map((place) => (
+            <ListRow
+              key={getPlaceKey(place)}
+              aria-label={`Use “${place.name}” in ${place.address}`}
+              icon={MapPinPlus}
+              title={`Use “${place.name}”`}
+              subtitle={place.address}
+              onPress={() => onSelect(place)}
+            />
+          ))}
           <ListRow
             aria-label="Add your own place"
             icon={MapPinPlus}
             tone="neutral"
             title="Add your own place"
-            subtitle="With a pin, coordinates or a map link"
+            subtitle="With an address, a map link or a pin"
             hasChevron
             onPress={onAddCustomPlace}
           />

@@ -4,11 +4,14 @@ import {
   getPlaceCategory,
   getPlaceKey,
   getTripPlan,
+  isLink,
   listPlannedPlaces,
+  parseSharedPlace,
   listSavedPlaces,
   type Coordinates,
+  type EventType,
   type Place,
-  type PlaceSelection,
+  type PlaceInput,
   type PlanDay,
 } from '@daybyday/core';
 import { useMemo } from 'react';
@@ -20,12 +23,14 @@ export interface PlaceScope {
   tripId: string;
   /** The day of the event that needs a place. Without one, the user is choosing a place to save. */
   day?: PlanDay;
-  isForFlight?: boolean;
+  /** Which of the day's locations to search around; `main` by default. */
+  dayPart?: 'start' | 'main' | 'end';
+  eventType?: EventType;
 }
 
 export interface PlaceSection {
   title: string;
-  selections: PlaceSelection[];
+  places: PlaceInput[];
 }
 
 export interface PlaceOptions {
@@ -57,20 +62,20 @@ function listNearestFirst(
 function removeRepeatedPlaces(sections: PlaceSection[]): PlaceSection[] {
   const listedKeys = new Set<string>();
   return sections.flatMap((section) => {
-    const selections = section.selections.filter(
-      ({ place }) => !listedKeys.has(getPlaceKey(place)),
-    );
-    selections.forEach(({ place }) => listedKeys.add(getPlaceKey(place)));
-    return selections.length > 0 ? { ...section, selections } : [];
+    const places = section.places.filter((place) => !listedKeys.has(getPlaceKey(place)));
+    places.forEach((place) => listedKeys.add(getPlaceKey(place)));
+    return places.length > 0 ? { ...section, places } : [];
   });
 }
 
-/** Matches `query` against the trip's own places, which works offline, and the gazetteer. */
+/** Matches `text` against the trip's own places, which works offline, and the gazetteer. */
 export function usePlaceOptions(
-  { tripId, day, isForFlight = false }: PlaceScope,
+  { tripId, day, eventType }: PlaceScope,
   center: Coordinates | null,
-  query: string,
+  text: string,
 ): PlaceOptions {
+  const query = isLink(text) ? parseSharedPlace(text).name : text;
+  const isForFlight = eventType === 'flight';
   const state = useTripState(tripId);
   const [savedOptions, plannedOptions] = useMemo(
     () =>
@@ -83,20 +88,16 @@ export function usePlaceOptions(
     isForFlight ? { query, category: 'airport' } : { query, near: center, date: day?.date },
   );
 
-  function listMatches(options: SelectOption<Place>[]): PlaceSelection[] {
+  function listMatches(options: SelectOption<Place>[]): Place[] {
     return filterOptions(day || query.trim() ? options : [], query)
       .slice(0, MAX_STORED_PLACES_PER_SECTION)
-      .map(({ value }) => ({ place: value }));
+      .map(({ value }) => value);
   }
 
-  const results = places.map((place) => ({
-    place: convertGazetteerPlace(place),
-    visitMinutes: place.visitMinutes,
-  }));
   const sections = removeRepeatedPlaces([
-    { title: 'Saved', selections: listMatches(savedOptions) },
-    { title: 'In this trip', selections: listMatches(plannedOptions) },
-    { title: 'Search results', selections: results },
+    { title: 'Saved', places: listMatches(savedOptions) },
+    { title: 'In this trip', places: listMatches(plannedOptions) },
+    { title: 'Search results', places: places.map(convertGazetteerPlace) },
   ]);
   return { sections, status };
 }

@@ -3,6 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconTile, Row, Stack, Text } from '../../components';
 import { getPlaceIcon } from '../../components/event';
+import { useCanEdit } from '../../hooks/trip-list-hooks';
+import { EditPlaceButton } from '../place-picker/EditPlaceButton';
+import { PlaceDetails } from './PlaceDetails';
 
 export interface PlaceSummaryProps {
   place: Place;
@@ -12,21 +15,26 @@ export interface PlaceSummaryProps {
 
 /** The name and the address can be selected, to be pasted into a taxi app. */
 export function PlaceSummary({ place, meta }: PlaceSummaryProps): ReactElement {
+  const canEdit = useCanEdit(place.tripId) && place.providerPlaceId === null;
   return (
-    <Row gap="md">
-      <IconTile icon={getPlaceIcon(place)} />
-      <Stack isFlexible style={styles.text}>
-        <Text variant="bodyStrong" selectable>
-          {place.name}
-        </Text>
-        {place.address !== '' && (
-          <Text variant="caption" selectable>
-            {place.address}
+    <>
+      <Row gap="md">
+        <IconTile icon={getPlaceIcon(place)} />
+        <Stack isFlexible style={styles.text}>
+          <Text variant="bodyStrong" selectable>
+            {place.name}
           </Text>
-        )}
-        {meta ? <Text variant="meta">{meta}</Text> : null}
-      </Stack>
-    </Row>
+          {place.address !== '' && (
+            <Text variant="caption" selectable>
+              {place.address}
+            </Text>
+          )}
+          {meta ? <Text variant="meta">{meta}</Text> : null}
+        </Stack>
+        {canEdit && <EditPlaceButton key={place.id} place={place} />}
+      </Row>
+      <PlaceDetails place={place} />
+    </>
   );
 }
 

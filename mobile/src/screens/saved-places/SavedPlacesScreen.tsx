@@ -72,7 +72,7 @@ export function SavedPlacesScreen({ route }: RouteProps<'SavedPlaces'>): ReactEl
         <PlacePickerSheet
           title="Save a place"
           scope={{ tripId }}
-          onSelect={({ place }) => savePlace(place)}
+          onSelect={savePlace}
           onClose={() => setIsSearchOpen(false)}
         />
       )}

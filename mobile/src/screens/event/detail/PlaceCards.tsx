@@ -1,4 +1,4 @@
-import { findTripPlace, isJourney, type Place } from '@daybyday/core';
+import { findTripPlace, isJourney, isRental, type Place } from '@daybyday/core';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import Navigation from 'lucide-react-native/icons/navigation';
@@ -59,12 +59,14 @@ function PlaceCard({ place, label, hoursText }: PlaceCardProps): ReactElement {
 
 export function PlaceCards({ event }: EventProps): ReactElement | null {
   const formatters = useFormatters();
-  const { place, endPlace, date } = event;
+  const { place, date } = event;
   if (isJourney(event)) {
+    const [label, endLabel] = isRental(event) ? ['Pick up at', 'Return at'] : ['From', 'To'];
+    const endPlace = isRental(event) ? event.returnPlace : event.endPlace;
     return (
       <>
-        {place && <PlaceCard label="From" place={place} />}
-        {endPlace && <PlaceCard label="To" place={endPlace} />}
+        {place && <PlaceCard label={label} place={place} />}
+        {endPlace && <PlaceCard label={endLabel} place={endPlace} />}
       </>
     );
   }

@@ -1,106 +1,120 @@
-import { isCheckInOnDayBefore } from '@daybyday/core';
+import { getEventKind, isCheckInOnDayBefore, isJourney } from '@daybyday/core';
 import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
 import {
   Card,
   CODE_INPUT_PROPS,
+  Columns,
   DateTimeField,
   FormTextField,
   SwitchRow,
-  Columns,
+  TextField,
 } from '../../../components';
-import { EVENT_LABELS } from '../../../format';
+import { BOOKING_DETAIL_NAMES, EVENT_LABELS } from '../../../format';
+import { CurrencyField } from '../../budget/CurrencyField';
+import { ReturnFields } from './RentalFields';
 import type { EventFormProps } from './useEventForm';
 
-interface BookingTimeFieldProps extends EventFormProps {
-  name: 'checkInTime' | 'checkOutTime';
-  label: string;
-  hint?: string;
-}
-
-function BookingTimeField({ form, name, label, hint }: BookingTimeFieldProps): ReactElement {
+/** Typing a code marks the event as booked. */
+function CodeField({ form }: EventFormProps): ReactElement {
+  const {
+    field: { ref, value },
+    fieldState,
+  } = useController({ control: form.control, name: 'confirmationCode' });
   return (
-    <DateTimeField
-      mode="time"
-      label={label}
-      hint={hint}
-      placeholder="None"
-      error={form.formState.errors[name]?.message}
-      value={form.values[name]}
-      initialValue={form.values.startTime ?? '12:00'}
-      onChange={(time) => form.changeValues({ [name]: time })}
-      onClear={() => form.changeValues({ [name]: null })}
+    <TextField
+      {...CODE_INPUT_PROPS}
+      ref={ref}
+      label="Confirmation code"
+      error={fieldState.error?.message}
+      value={value}
+      onChange={(confirmationCode) => form.changeValues({ confirmationCode, isBooked: true })}
     />
   );
 }
 
-function ReturnFields({ form }: EventFormProps): ReactElement {
-  const { date } = form.timing.day;
+function PaymentFields({ form }: EventFormProps): ReactElement {
+  const { control, values, changeValues } = form;
   return (
-    <Columns>
+    <>
+      <Columns>
+        <FormTextField control={control} name="priceText" label="Price" inputMode="decimal" />
+        <CurrencyField
+          value={values.priceCurrency ?? form.plan.currency}
+          onChange={(priceCurrency) => changeValues({ priceCurrency })}
+        />
+      </Columns>
       <DateTimeField
         mode="date"
-        label="Booked until"
-        placeholder="For a hire car or a pass"
-        value={form.values.returnDate}
-        initialValue={date}
-        minimumDate={date}
-        onChange={(returnDate) => form.changeValues({ returnDate })}
-        onClear={() => form.changeValues({ returnDate: null })}
+        label="Free cancellation until"
+        placeholder="None"
+        value={values.freeCancellationDate}
+        initialValue={form.timing.day.date}
+        onChange={(freeCancellationDate) => changeValues({ freeCancellationDate })}
+        onClear={() => changeValues({ freeCancellationDate: null })}
       />
-      {form.values.returnDate !== null && (
-        <BookingTimeField form={form} name="checkOutTime" label="End time" />
-      )}
-    </Columns>
+    </>
   );
 }
 
 function BookingDetailFields({ form }: EventFormProps): ReactElement {
-  const { control, values } = form;
-  const labels = EVENT_LABELS[values.type];
-  const isStay = values.type === 'lodging';
-  const hasReturn = values.type === 'transport' || (!isStay && values.returnDate !== null);
+  const { control, values, changeValues } = form;
+  const labels = EVENT_LABELS[getEventKind(values)];
+  const isPeriod = values.type === 'lodging' || values.isRental;
   return (
     <>
-      <FormTextField
-        {...CODE_INPUT_PROPS}
-        control={control}
-        name="confirmationCode"
-        label="Confirmation code"
-      />
-      <FormTextField
-        control={control}
-        name="provider"
-        label={labels.provider}
-        autoCapitalize="words"
-      />
       <Columns>
-        <FormTextField control={control} name="seat" label={labels.seat} autoCorrect={false} />
-        {!isStay && (
-          <BookingTimeField
-            form={form}
-            name="checkInTime"
+        {BOOKING_DETAIL_NAMES.flatMap((name) =>
+          labels[name] ? (
+            <FormTextField
+              key={name}
+              control={control}
+              name={name}
+              label={labels[name]}
+              autoCapitalize="words"
+              autoCorrect={false}
+            />
+          ) : (
+            []
+          ),
+        )}
+        <FormTextField control={control} name="phone" label="Phone" inputMode="tel" />
+        {!isPeriod && (
+          <DateTimeField
+            mode="time"
             label="Check-in time"
             hint={isCheckInOnDayBefore(values) ? 'The day before' : undefined}
+            placeholder="None"
+            value={values.checkInTime}
+            initialValue={values.startTime ?? '12:00'}
+            onChange={(checkInTime) => changeValues({ checkInTime })}
+            onClear={() => changeValues({ checkInTime: null })}
           />
         )}
       </Columns>
-      {hasReturn && <ReturnFields form={form} />}
+      {!isPeriod && values.returnDate !== null && <ReturnFields form={form} />}
+      <PaymentFields form={form} />
     </>
   );
 }
 
 export function BookingFields({ form }: EventFormProps): ReactElement {
+  const { isBooked, isRental, type, confirmationCode } = form.values;
+  const isUsuallyBooked = type === 'lodging' || isJourney({ type });
   return (
     <>
-      <Card padding="rows">
-        <SwitchRow
-          title="Booked"
-          subtitle="Keep its code and details here"
-          value={form.values.isBooked}
-          onChange={(isBooked) => form.changeValues({ isBooked })}
-        />
-      </Card>
-      {form.values.isBooked && <BookingDetailFields form={form} />}
+      {!isRental && (
+        <Card padding="rows">
+          <SwitchRow
+            title="Booked"
+            subtitle="Keep its code and details here"
+            value={isBooked}
+            onChange={(value) => form.changeValues({ isBooked: value })}
+          />
+        </Card>
+      )}
+      {(isBooked || (isUsuallyBooked && confirmationCode === '')) && <CodeField form={form} />}
+      {isBooked && <BookingDetailFields form={form} />}
     </>
   );
 }

@@ -72,7 +72,9 @@ export function EventEditor({
           message="To change events, ask the trip's owner to make you an editor."
         />
       )}
-      {(canEdit || isDirty) && <EventFields form={form} unlocatedPlaceName={unlocatedPlaceName} />}
+      {(canEdit || isDirty) && (
+        <EventFields form={form} isNew={isNew} unlocatedPlaceName={unlocatedPlaceName} />
+      )}
     </Screen>
   );
 }

@@ -1,28 +1,53 @@
-import { EVENT_TYPES, getTypeChanges, type EventType } from '@daybyday/core';
-import type { ComponentType, ReactElement } from 'react';
+import { getEventKind, getKindChanges, type EventKind } from '@daybyday/core';
+import { useState, type ComponentType, type ReactElement } from 'react';
 import { Chip, ChipGroup, FormTextField } from '../../../components';
-import { getEventIcon } from '../../../components/event';
+import { EVENT_KIND_ICONS } from '../../../components/event/event-icons';
 import { EVENT_LABELS } from '../../../format';
 import { BookingFields } from './BookingFields';
+import { GuidedEntry, listEntrySteps, type EntryStep } from './GuidedEntry';
 import { JourneyFields } from './JourneyFields';
 import { PlaceFields, type PlaceFieldsProps } from './PlaceFields';
 import { ReminderField } from './ReminderField';
+import { RentalFields } from './RentalFields';
 import { StayFields } from './StayFields';
 import type { EventFormProps } from './useEventForm';
 import { VisitFields } from './VisitFields';
 
-const TIMING_FIELDS: Record<EventType, ComponentType<EventFormProps>> = {
+interface EventFieldsProps extends PlaceFieldsProps {
+  isNew: boolean;
+}
+
+const EVENT_KINDS: EventKind[] = [
+  'activity',
+  'meal',
+  'transport',
+  'flight',
+  'lodging',
+  'rental',
+  'other',
+];
+
+const TIMING_FIELDS: Record<EventKind, ComponentType<EventFormProps>> = {
   activity: VisitFields,
   meal: VisitFields,
   transport: JourneyFields,
   flight: JourneyFields,
   lodging: StayFields,
+  rental: RentalFields,
   other: VisitFields,
 };
 
-export function EventFields({ form, unlocatedPlaceName }: PlaceFieldsProps): ReactElement {
+export function EventFields({ form, isNew, unlocatedPlaceName }: EventFieldsProps): ReactElement {
   const { control, values } = form;
-  const TimingFields = TIMING_FIELDS[values.type];
+  const [entrySteps, setEntrySteps] = useState<EntryStep[]>([]);
+  const selectedKind = getEventKind(values);
+  const TimingFields = TIMING_FIELDS[selectedKind];
+
+  function selectKind(kind: EventKind): void {
+    form.changeValues(getKindChanges(form, kind));
+    setEntrySteps(isNew && !values.place ? listEntrySteps(kind) : []);
+  }
+
   return (
     <>
       <FormTextField
@@ -34,14 +59,14 @@ export function EventFields({ form, unlocatedPlaceName }: PlaceFieldsProps): Rea
         enterKeyHint="done"
       />
       <ChipGroup role="radiogroup" aria-label="Type">
-        {EVENT_TYPES.map((type) => (
+        {EVENT_KINDS.map((kind) => (
           <Chip
-            key={type}
+            key={kind}
             role="radio"
-            label={EVENT_LABELS[type].type}
-            icon={getEventIcon({ type })}
-            isSelected={type === values.type}
-            onPress={() => form.changeValues(getTypeChanges(form, type))}
+            label={EVENT_LABELS[kind].type}
+            icon={EVENT_KIND_ICONS[kind]}
+            isSelected={kind === selectedKind}
+            onPress={() => selectKind(kind)}
           />
         ))}
       </ChipGroup>
@@ -56,6 +81,14 @@ export function EventFields({ form, unlocatedPlaceName }: PlaceFieldsProps): Rea
       />
       {values.startTime !== null && <ReminderField form={form} />}
       <BookingFields form={form} />
+      {entrySteps.length > 0 && (
+        <GuidedEntry
+          key={entrySteps[0]}
+          form={form}
+          steps={entrySteps}
+          onChangeSteps={setEntrySteps}
+        />
+      )}
     </>
   );
 }

@@ -1,8 +1,14 @@
-import { getZoneChanges } from '@daybyday/core';
+import {
+  addDaysToDate,
+  getArrivalDateChanges,
+  getZoneChanges,
+  MAX_TRIP_DAYS,
+} from '@daybyday/core';
 import type { ReactElement } from 'react';
 import { Badge, DateTimeField, TimezoneField, Columns } from '../../../components';
 import { getEventIcon } from '../../../components/event';
 import { useFormatters } from '../../../format';
+import { getDateTimeInput } from './date-time-inputs';
 import { DurationField } from './DurationField';
 import { DayField, StartTimeField, StartZoneField } from './StartFields';
 import type { EventFormProps } from './useEventForm';
@@ -10,19 +16,17 @@ import type { EventFormProps } from './useEventForm';
 function ArrivalFields({ form }: EventFormProps): ReactElement {
   const { formatDayAndDate, formatDuration } = useFormatters();
   const { values, timing, changeValues } = form;
-  const { end, endZone, durationMin } = timing;
+  const { day, end, endZone, durationMin } = timing;
   return (
     <>
       <Columns>
         <DateTimeField
-          mode="time"
-          label="Arrives"
+          {...getDateTimeInput(form, 'arrivalTime')}
           placeholder="Local time"
           error={form.formState.errors.arrivalTime?.message}
-          value={values.arrivalTime ?? end?.time ?? null}
-          initialValue={values.startTime ?? ''}
-          onChange={(arrivalTime) => changeValues({ arrivalTime })}
-          onClear={() => changeValues({ arrivalTime: null, durationText: '' })}
+          onClear={() =>
+            changeValues({ arrivalTime: null, arrivalDayOffset: null, durationText: '' })
+          }
         />
         <TimezoneField
           label="Arrival zone"
@@ -31,6 +35,16 @@ function ArrivalFields({ form }: EventFormProps): ReactElement {
           onChange={(endTimezone) => changeValues(getZoneChanges(form, { endTimezone }))}
         />
       </Columns>
+      <DateTimeField
+        mode="date"
+        label="Arrival date"
+        value={end?.date ?? addDaysToDate(day.date, values.arrivalDayOffset ?? 0)}
+        initialValue={day.date}
+        // Crossing the date line eastwards can end on the day before.
+        minimumDate={addDaysToDate(day.date, -1)}
+        maximumDate={addDaysToDate(day.date, MAX_TRIP_DAYS)}
+        onChange={(date) => changeValues(getArrivalDateChanges(form, date))}
+      />
       {end && (
         <Badge
           icon={getEventIcon(values)}
@@ -47,7 +61,7 @@ export function JourneyFields({ form }: EventFormProps): ReactElement {
     <>
       <DayField form={form} />
       <Columns>
-        <StartTimeField form={form} label="Departs" />
+        <StartTimeField form={form} />
         {isTimed ? (
           <StartZoneField form={form} label="Departure zone" />
         ) : (

@@ -1,30 +1,12 @@
-import {
-  getEventEnd,
-  getStartTimeChanges,
-  getZoneChanges,
-  isBlockingEvent,
-  type LocalTime,
-} from '@daybyday/core';
+import { getStartTimeChanges, getZoneChanges } from '@daybyday/core';
 import type { ReactElement } from 'react';
 import { DateTimeField, SelectField, TimezoneField } from '../../../components';
 import { getUntimedLabel, useFormatters } from '../../../format';
-import type { EventForm, EventFormProps } from './useEventForm';
+import { getDateTimeInput } from './date-time-inputs';
+import type { EventFormProps } from './useEventForm';
 
 interface StartFieldProps extends EventFormProps {
   label: string;
-}
-
-const USUAL_DAY_START = '09:00';
-const USUAL_CHECK_IN = '15:00';
-
-/** The picker opens where the day's last event ends. */
-function suggestStartTime({ values, timing }: EventForm): LocalTime {
-  if (values.type === 'lodging') {
-    return USUAL_CHECK_IN;
-  }
-  const lastEvent = timing.day.events.filter(isBlockingEvent).at(-1);
-  const end = lastEvent && getEventEnd(lastEvent);
-  return end?.dayOffset === 0 ? end.time : USUAL_DAY_START;
 }
 
 export function DayField({ form }: EventFormProps): ReactElement {
@@ -42,15 +24,11 @@ export function DayField({ form }: EventFormProps): ReactElement {
   );
 }
 
-export function StartTimeField({ form, label }: StartFieldProps): ReactElement {
+export function StartTimeField({ form }: EventFormProps): ReactElement {
   return (
     <DateTimeField
-      mode="time"
-      label={label}
+      {...getDateTimeInput(form, 'startTime')}
       placeholder={getUntimedLabel(form.values)}
-      value={form.values.startTime}
-      initialValue={suggestStartTime(form)}
-      onChange={(startTime) => form.changeValues(getStartTimeChanges(form, startTime))}
       onClear={() => form.changeValues(getStartTimeChanges(form, null))}
     />
   );

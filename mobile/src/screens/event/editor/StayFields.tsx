@@ -1,7 +1,8 @@
-import { addDaysToDate, countDaysBetween, MAX_TRIP_DAYS } from '@daybyday/core';
+import { MAX_TRIP_DAYS } from '@daybyday/core';
 import type { ReactElement } from 'react';
 import { DateTimeField, Stepper, Columns } from '../../../components';
 import { getUntimedLabel } from '../../../format';
+import { getDateTimeInput } from './date-time-inputs';
 import { DayField, StartTimeField, StartZoneField } from './StartFields';
 import type { EventFormProps } from './useEventForm';
 
@@ -10,13 +11,12 @@ const USUAL_CHECK_OUT = '11:00';
 /** The check-out time is stored on the booking, so setting it marks the stay as booked. */
 export function StayFields({ form }: EventFormProps): ReactElement {
   const { values, changeValues } = form;
-  const checkInDate = form.timing.day.date;
   const checkOutTime = values.isBooked ? values.checkOutTime : null;
   return (
     <>
       <DayField form={form} />
       <Columns>
-        <StartTimeField form={form} label="Check-in time" />
+        <StartTimeField form={form} />
         <Stepper
           label="Nights"
           min={1}
@@ -35,15 +35,7 @@ export function StayFields({ form }: EventFormProps): ReactElement {
           onChange={(time) => changeValues({ checkOutTime: time, isBooked: true })}
           onClear={() => changeValues({ checkOutTime: null })}
         />
-        <DateTimeField
-          mode="date"
-          label="Check-out date"
-          value={addDaysToDate(checkInDate, values.nightCount)}
-          initialValue={checkInDate}
-          minimumDate={addDaysToDate(checkInDate, 1)}
-          maximumDate={addDaysToDate(checkInDate, Math.max(MAX_TRIP_DAYS, values.nightCount))}
-          onChange={(date) => changeValues({ nightCount: countDaysBetween(checkInDate, date) })}
-        />
+        <DateTimeField {...getDateTimeInput(form, 'checkOutDate')} />
       </Columns>
       {(values.startTime ?? checkOutTime) !== null && (
         <StartZoneField form={form} label="Time zone" />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Columns } from '../../../components';
 import { DurationField } from './DurationField';
+import { FreeTimeButton } from './FreeTimeButton';
 import { DayField, StartTimeField, StartZoneField } from './StartFields';
 import type { EventFormProps } from './useEventForm';
 
@@ -9,10 +10,14 @@ export function VisitFields({ form }: EventFormProps): ReactElement {
     <>
       <DayField form={form} />
       <Columns>
-        <StartTimeField form={form} label="Start" />
+        <StartTimeField form={form} />
         <DurationField form={form} />
       </Columns>
-      {form.values.startTime !== null && <StartZoneField form={form} label="Time zone" />}
+      {form.values.startTime === null ? (
+        <FreeTimeButton form={form} />
+      ) : (
+        <StartZoneField form={form} label="Time zone" />
+      )}
     </>
   );
 }

@@ -4,6 +4,8 @@ import {
   findPlanEvent,
   formatDurationText,
   getTripPlan,
+  suggestReminderOffset,
+  type EventFormContext,
   type EventFormValues,
   type TripState,
 } from '@daybyday/core';
@@ -27,12 +29,14 @@ function createNewValues(state: TripState, dayId: string, prefill: EventPrefill)
 
 /** Returns null if `params` names an event that the trip does not have. */
 export function getInitialValues(
-  state: TripState,
+  context: EventFormContext,
   params: RootParamList['EventEditor'],
 ): EventFormValues | null {
+  const plan = getTripPlan(context.state);
   if ('dayId' in params) {
-    return createNewValues(state, params.dayId, params.prefill ?? {});
+    const values = createNewValues(context.state, params.dayId, params.prefill ?? {});
+    return { ...values, reminderOffsetMin: suggestReminderOffset(plan, values) };
   }
-  const event = findPlanEvent(getTripPlan(state), params.eventId);
-  return event ? convertEventToFormValues(state, event) : null;
+  const event = findPlanEvent(plan, params.eventId);
+  return event ? convertEventToFormValues(context, event) : null;
 }

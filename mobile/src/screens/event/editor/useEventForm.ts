@@ -6,13 +6,12 @@ import {
   type EventFormState,
   type EventFormValues,
   type FormChanges,
-  type TripPlan,
 } from '@daybyday/core';
 import type { UseFormReturn } from 'react-hook-form';
 import { useZodForm } from '../../../components';
 
 export interface EventForm extends EventFormState, UseFormReturn<EventFormValues, unknown> {
-  plan: TripPlan;
+  eventId: string;
   /** Sets several fields as if the user had edited them. */
   changeValues: (changes: FormChanges) => void;
 }
@@ -35,5 +34,6 @@ export function useEventForm(context: EventFormContext, initialValues: EventForm
   }
 
   const timing = computeEventTiming(context, values);
-  return { ...form, values, timing, plan: getTripPlan(context.state), changeValues };
+  const { state, eventId } = context;
+  return { ...form, values, timing, eventId, plan: getTripPlan(state), changeValues };
 }

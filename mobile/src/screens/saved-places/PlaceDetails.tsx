@@ -1,0 +1,37 @@
+import type { Place } from '@daybyday/core';
+import type { ReactElement } from 'react';
+import { Badge, Row, Text, Touchable, useRunAction } from '../../components';
+import { joinDetails } from '../../format';
+import { listPlaceLabels } from '../../format/describe-place';
+import { usePlatform } from '../../platform/PlatformContext';
+
+export function PlaceDetails({ place }: { place: Place }): ReactElement {
+  const { device } = usePlatform();
+  const runAction = useRunAction();
+  const { description, descriptionCredit: credit } = place;
+  const creditUrl = credit?.url;
+  const labels = listPlaceLabels(place);
+  return (
+    <>
+      {description ? <Text>{description}</Text> : null}
+      {creditUrl ? (
+        <Touchable
+          role="link"
+          hitSlop={14}
+          onPress={() => runAction(() => device.openUrl(creditUrl))}
+        >
+          <Text variant="meta" color="accent">
+            {joinDetails(credit.name, credit.licence)}
+          </Text>
+        </Touchable>
+      ) : null}
+      {labels.length > 0 && (
+        <Row shouldWrap gap="xs">
+          {labels.map((label) => (
+            <Badge key={label} label={label} tone="neutral" />
+          ))}
+        </Row>
+      )}
+    </>
+  );
+}
