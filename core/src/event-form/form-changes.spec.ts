@@ -68,3 +68,40 @@ it.each([
 
   expect(changes.durationText).toBe('2 h 15 min');
 });
+
+const CAFE_VISIT = {
+  type: 'meal',
+  title: 'Nata',
+  durationMin: 25,
+  place: { ...CASTLE, name: 'Nata', category: 'cafe', visitMinutes: 25 },
+};
+const MUSEUM = { ...TOWER, name: 'Tile Museum', category: 'museum', visitMinutes: 100 };
+
+it('follows a change from a café to a museum with its type, title and duration', () => {
+  const form = openEventForm(CAFE_VISIT);
+
+  const event = form.saveChanges(getPlaceChanges(form, MUSEUM));
+
+  expect(event).toMatchObject({ type: 'activity', title: 'Tile Museum', durationMin: 100 });
+});
+
+it('keeps a duration that the user changed when the place changes', () => {
+  const form = openEventForm({ ...CAFE_VISIT, durationMin: 50 });
+
+  expect(form.saveChanges(getPlaceChanges(form, MUSEUM)).durationMin).toBe(50);
+});
+
+it.each([
+  ['nearby', TOWER, 180],
+  ['distant', { ...TOWER, lat: 39.3 }, 240],
+])('reminds of a flight in time to reach a %s airport', (_, place, reminderOffsetMin) => {
+  const form = openEventForm({ dayIndex: 1, place });
+
+  expect(form.saveChanges(getKindChanges(form, 'flight'))).toMatchObject({ reminderOffsetMin });
+});
+
+it('keeps a chosen reminder when the event becomes a flight', () => {
+  const form = openEventForm({ reminderOffsetMin: 15 });
+
+  expect(form.saveChanges(getKindChanges(form, 'flight')).reminderOffsetMin).toBe(15);
+});

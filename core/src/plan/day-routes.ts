@@ -2,6 +2,7 @@ import type { Coordinates, Place } from '../schemas/index.ts';
 import { isJourney, isSameRegion } from '../travel/index.ts';
 import { listDestinations } from './day-locations.ts';
 import { buildDayTimelines, type TimelineEntry } from './day-timeline.ts';
+import { isRental } from './rentals.ts';
 import { listPlanEvents, type PlanDay, type PlanEvent, type TripPlan } from './trip-plan.ts';
 
 export interface RoutePoint {
@@ -17,8 +18,11 @@ export interface DayRoute {
 }
 
 function listEntryPlaces({ kind, event }: TimelineEntry): Place[] {
+  if (kind === 'on_board') {
+    return [];
+  }
   const startPlace = kind === 'arrival' ? null : event.place;
-  const endPlace = isJourney(event) ? event.endPlace : null;
+  const endPlace = isJourney(event) && !isRental(event) ? event.endPlace : null;
   return [startPlace, endPlace].filter((place) => place !== null);
 }
 

@@ -1,11 +1,12 @@
 import type { TravelMode } from '../schemas/index.ts';
-import { convertToWallClock, type LocalTime } from '../time/index.ts';
+import { convertToWallClock, countDaysBetween, type LocalTime } from '../time/index.ts';
 import { changesLocation, findLeg, getFinalPlace, isJourney, type Leg } from '../travel/index.ts';
 import { computePlannedMinutes } from './day-load.ts';
 import { listEventsInDisplayOrder } from './display-order.ts';
 import { getNightCount } from './night-stays.ts';
 import { planCheckOut } from './plan-check-out.ts';
 import { getEventEnd, isBlockingEvent } from './plan-queries.ts';
+import { findReturnEvent } from './rental-return.ts';
 import {
   isTimedEvent,
   type PlanDay,
@@ -17,12 +18,14 @@ import {
 /** What an event of another day adds to this day. */
 type CarriedEntry =
   | { kind: 'arrival'; event: TimedPlanEvent; time: LocalTime }
+  | { kind: 'on_board'; event: TimedPlanEvent; time: null }
+  /** `event` is the result of `findReturnEvent`. */
+  | { kind: 'return'; event: TimedPlanEvent; time: LocalTime }
   | { kind: 'check_out'; event: PlanEvent; time: LocalTime | null }
   | { kind: 'stay'; event: PlanEvent; time: null; nightNumber: number };
 
 type UnlinkedEntry = CarriedEntry | { kind: 'event'; event: PlanEvent; time: LocalTime | null };
 
-/** An event has at most one entry per day, so `event.id` is a key within a day. */
 export type TimelineEntry = UnlinkedEntry & {
   /** From the last known place, which in the morning is last night's stay. */
   travel: Leg | null;
@@ -34,6 +37,11 @@ export interface DayTimeline {
   plannedMinutes: number;
   /** The sum of the legs by car. */
   drivingMinutes: number;
+}
+
+/** Unique within a day, on which a hire car can have two entries. */
+export function getEntryKey({ kind, event }: TimelineEntry): string {
+  return kind === 'return' ? `${event.id}:return` : event.id;
 }
 
 function createStayEntry(stay: PlanEvent, day: PlanDay, dayOffset: number): CarriedEntry {
@@ -55,12 +63,23 @@ function listCarriedEntriesByDayIndex({ days }: TripPlan): CarriedEntry[][] {
   const entriesByDayIndex = days.map((): CarriedEntry[] => []);
   for (const { index, events } of days) {
     for (const event of events) {
-      if (event.type === 'lodging') {
+      const returnEvent = findReturnEvent(event);
+      if (returnEvent) {
+        const returnIndex = index + countDaysBetween(event.date, returnEvent.date);
+        entriesByDayIndex[returnIndex]?.push({
+          kind: 'return',
+          event: returnEvent,
+          time: returnEvent.startTime,
+        });
+      } else if (event.type === 'lodging') {
         for (const day of days.slice(index + 1, index + 1 + getNightCount(event))) {
           entriesByDayIndex[day.index].push(createStayEntry(event, day, day.index - index));
         }
       } else if (isJourney(event) && isTimedEvent(event)) {
         const { dayOffset, time } = getEventEnd(event);
+        for (let dayIndex = index + 1; dayIndex < index + dayOffset; dayIndex++) {
+          entriesByDayIndex[dayIndex]?.push({ kind: 'on_board', event, time: null });
+        }
         if (dayOffset !== 0) {
           entriesByDayIndex[index + dayOffset]?.push({ kind: 'arrival', event, time });
         }
@@ -70,23 +89,27 @@ function listCarriedEntriesByDayIndex({ days }: TripPlan): CarriedEntry[][] {
   return entriesByDayIndex;
 }
 
-/** A check-out opens the day, a continuing stay closes it, and an arrival goes by its instant. */
+/** A check-out opens the day, the night closes it, and an arrival or a return goes by its instant. */
 function orderEntries(day: PlanDay, carriedEntries: CarriedEntry[]): UnlinkedEntry[] {
   const entries = listEventsInDisplayOrder(day).map((event): UnlinkedEntry => ({
     kind: 'event',
     event,
     time: event.startTime,
   }));
-  for (const arrival of carriedEntries.filter((entry) => entry.kind === 'arrival')) {
+  for (const timedEntry of carriedEntries.filter(
+    (entry) => entry.kind === 'arrival' || entry.kind === 'return',
+  )) {
     const previousIndex = entries
-      .map(({ event }) => isBlockingEvent(event) && event.startInstant < arrival.event.endInstant)
+      .map(
+        ({ event }) => isBlockingEvent(event) && event.startInstant < timedEntry.event.endInstant,
+      )
       .lastIndexOf(true);
-    entries.splice(previousIndex + 1, 0, arrival);
+    entries.splice(previousIndex + 1, 0, timedEntry);
   }
   return [
     ...carriedEntries.filter((entry) => entry.kind === 'check_out'),
     ...entries,
-    ...carriedEntries.filter((entry) => entry.kind === 'stay'),
+    ...carriedEntries.filter(({ kind }) => kind === 'stay' || kind === 'on_board'),
   ];
 }
 
@@ -110,7 +133,8 @@ function linkEntries(entries: UnlinkedEntry[], travelMode: TravelMode): Timeline
   let origin =
     entries.find(({ kind }) => kind === 'check_out' || kind === 'stay')?.event.place ?? null;
   return entries.map((entry) => {
-    const travel = entry.kind === 'arrival' ? null : findLeg(origin, entry.event, travelMode);
+    const isUnderWay = entry.kind === 'arrival' || entry.kind === 'on_board';
+    const travel = isUnderWay ? null : findLeg(origin, entry.event, travelMode);
     origin = changesLocation(entry.event) ? getFinalPlace(entry.event) : origin;
     return { ...entry, travel };
   });

@@ -10,8 +10,6 @@ import { isTimedEvent, type PlanEvent } from './trip-plan.ts';
 
 /** A traveller who is under way at 03:00 needs no bed that night. */
 export const NIGHT_CUTOFF_MINUTE = 3 * 60;
-/** A departure after midnight covers the night before; crossing the date line can cover two. */
-const JOURNEY_NIGHT_OFFSETS = [-1, 0, 1];
 
 export function getCheckOutDate(stay: PlanEvent): LocalDate {
   return addDaysToDate(stay.date, getNightCount(stay));
@@ -25,7 +23,9 @@ export function listCoveredNightOffsets(event: PlanEvent): number[] {
   if (!isJourney(event) || !isTimedEvent(event)) {
     return [];
   }
-  return JOURNEY_NIGHT_OFFSETS.filter((nightOffset) => {
+  // A departure after midnight covers the night before; crossing the date line can cover one more.
+  const nightOffsets = Array.from({ length: event.extraDayCount + 3 }, (_, index) => index - 1);
+  return nightOffsets.filter((nightOffset) => {
     const cutoffMinute = (nightOffset + 1) * MINUTES_PER_DAY + NIGHT_CUTOFF_MINUTE;
     return (
       event.startInstant < convertMinutesToInstant(event.date, cutoffMinute, event.startZone) &&

@@ -1,4 +1,10 @@
-import { isTimedEvent, listPlanEvents, type TimedPlanEvent, type TripPlan } from '../plan/index.ts';
+import {
+  findReturnEvent,
+  isTimedEvent,
+  listPlanEvents,
+  type TimedPlanEvent,
+  type TripPlan,
+} from '../plan/index.ts';
 import { MS_PER_MINUTE, type Instant } from '../time/index.ts';
 import {
   limitReminders,
@@ -20,6 +26,7 @@ export interface Reminder extends ReminderPriority {
  */
 export function listReminders(plan: TripPlan, defaultOffsetMin: number, now: Instant): Reminder[] {
   const reminders = listPlanEvents(plan)
+    .flatMap((event) => [event, findReturnEvent(event) ?? []].flat())
     .filter(isTimedEvent)
     .filter((event) => event.startInstant > now)
     .map((event) => ({

@@ -1,5 +1,5 @@
 import { isTimedEvent, type DayTimeline, type TimelineEntry } from '../plan/index.ts';
-import { convertToInstant, MS_PER_MINUTE, type Instant } from '../time/index.ts';
+import { convertToInstant, getTotalMinutes, MS_PER_MINUTE, type Instant } from '../time/index.ts';
 
 /** Keeps the code and the ticket of an event without a duration on screen after its start. */
 const MIN_INTERVAL_MS = 15 * MS_PER_MINUTE;
@@ -37,8 +37,8 @@ export function listEntryIntervals(timeline: DayTimeline): EntryInterval[] {
   for (const entry of timeline.entries) {
     const startInstant = getStartInstant(entry, timeline, previousEnd);
     if (startInstant !== null) {
-      const { type, durationMin } = entry.event;
-      const durationMs = type === 'lodging' ? 0 : durationMin * MS_PER_MINUTE;
+      const { event } = entry;
+      const durationMs = event.type === 'lodging' ? 0 : getTotalMinutes(event) * MS_PER_MINUTE;
       const endInstant = startInstant + (durationMs || MIN_INTERVAL_MS);
       intervals.push({ entry, timeline, startInstant, endInstant });
       previousEnd = startInstant + durationMs;

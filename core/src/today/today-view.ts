@@ -88,8 +88,12 @@ function buildAgenda(plan: TripPlan, day: PlanDay, clock: WallClock, now: Instan
   const timelines = buildDayTimelines(plan);
   const stays = listNightStays(plan);
   const previousIndex = Math.max(day.index - 1, 0);
+  const journey = timelines[day.index].entries.find(
+    ({ kind }) => kind === 'on_board' || kind === 'arrival',
+  );
+  const departureIndex = journey && countDaysBetween(plan.startDate, journey.event.date);
   const intervals = timelines
-    .slice(previousIndex, day.index + 2)
+    .filter(({ day: { index } }) => index === departureIndex || Math.abs(index - day.index) <= 1)
     .flatMap(listEntryIntervals)
     .sort((first, second) => first.startInstant - second.startInstant);
   // An arrival repeats a journey of another day, so it is listed only once it has happened.
@@ -108,7 +112,8 @@ function buildAgenda(plan: TripPlan, day: PlanDay, clock: WallClock, now: Instan
     next: upcoming.length > 0 ? createNextStop(upcoming[0], stays, plan.travelMode) : null,
     later: listEntries(upcoming.slice(1).filter(isToday)),
     untimed: timelines[day.index].entries.filter(
-      ({ time, event }) => time === null && event !== stays[nightIndex],
+      ({ kind, time, event }) =>
+        time === null && kind !== 'on_board' && event !== stays[nightIndex],
     ),
     earlier: listEntries(intervals.filter(isToday).filter(({ endInstant }) => endInstant <= now)),
     tonight: createStayEntry(stays[nightIndex], plan.days[nightIndex]),

@@ -1,4 +1,12 @@
-import { getCheckOutDate, isJourney, isTimedEvent, isVisit, type PlanEvent } from '@daybyday/core';
+import {
+  findReturnEvent,
+  getCheckOutDate,
+  isJourney,
+  isRental,
+  isTimedEvent,
+  isVisit,
+  type PlanEvent,
+} from '@daybyday/core';
 import type { Formatters } from '../format';
 import type { CalendarEntry, CalendarPeriod } from '../platform/schedule-services';
 import { formatPlace, listBookingLines, listBoundaryLines } from './event-details';
@@ -6,6 +14,10 @@ import { formatPlace, listBookingLines, listBoundaryLines } from './event-detail
 function getPeriod(event: PlanEvent): CalendarPeriod {
   if (event.type === 'lodging') {
     return { isAllDay: true, firstDate: event.date, lastDate: getCheckOutDate(event) };
+  }
+  const returnDate = findReturnEvent(event)?.date;
+  if (returnDate && returnDate > event.date) {
+    return { isAllDay: true, firstDate: event.date, lastDate: returnDate };
   }
   if (!isTimedEvent(event)) {
     return { isAllDay: true, firstDate: event.date, lastDate: event.date };
@@ -18,9 +30,11 @@ export function buildCalendarEntry(event: PlanEvent, formatters: Formatters): Ca
   const code = event.booking?.confirmationCode;
   const noteLines = [
     ...(isVisit(event) ? [] : listBoundaryLines(event, formatters)),
-    isJourney(event) && event.endPlace && `To: ${formatPlace(event.endPlace)}`,
+    event.returnPlace && `Return at: ${formatPlace(event.returnPlace)}`,
+    isJourney(event) && !isRental(event) && event.endPlace && `To: ${formatPlace(event.endPlace)}`,
     code && `Confirmation code: ${code}`,
     ...listBookingLines(event, formatters),
+    event.place?.mapUrl,
     event.note,
   ];
   return {

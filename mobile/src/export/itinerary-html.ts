@@ -1,6 +1,8 @@
 import {
   buildDayTimelines,
+  getTotalMinutes,
   isJourney,
+  isRental,
   isVisit,
   listRouteStops,
   type DayTimeline,
@@ -29,6 +31,9 @@ function renderRow(...cells: string[][]): string {
 
 function listPlaceLines(event: PlanEvent): (string | null)[] {
   const { title, place, endPlace } = event;
+  if (isRental(event)) {
+    return [place?.address ?? null];
+  }
   if (isJourney(event)) {
     return [place && `From ${formatPlace(place)}`, endPlace && `To ${formatPlace(endPlace)}`];
   }
@@ -41,19 +46,23 @@ function renderEntry(entry: TimelineEntry, tripTimezone: string, formatters: For
   const isOwnDay = kind === 'event';
   const isStay = event.type === 'lodging';
   const hasDuration = isOwnDay && !isStay && event.durationMin > 0;
-  const code = isOwnDay && event.booking?.confirmationCode;
+  const endsOnLaterDay = isStay || isRental(event) || event.extraDayCount > 0;
+  const code = (isOwnDay || kind === 'return') && event.booking?.confirmationCode;
   return renderRow(
     [
       renderLine('time', time && formatters.formatTime(time)),
-      renderLine('detail', hasDuration && formatters.formatDuration(event.durationMin)),
+      renderLine('detail', hasDuration && formatters.formatDuration(getTotalMinutes(event))),
     ],
     [
       renderLine('title', event.title),
       renderLine('summary', joinDetails(!isVisit(event) && text.subtitle, text.zoneLabel)),
-      ...(kind === 'arrival' ? [] : listPlaceLines(event)).map((line) =>
+      ...(kind === 'arrival' || kind === 'on_board' ? [] : listPlaceLines(event)).map((line) =>
         renderLine('detail', line),
       ),
-      renderLine('detail', isOwnDay && isStay && listBoundaryLines(event, formatters).at(-1)),
+      renderLine(
+        'detail',
+        isOwnDay && endsOnLaterDay && listBoundaryLines(event, formatters).at(-1),
+      ),
       renderLine('detail', isOwnDay && joinDetails(...listBookingLines(event, formatters))),
       renderLine('warning', text.bookedDateWarning),
       renderLine('note', text.note),

@@ -4,6 +4,7 @@ import {
   getNightCount,
   hasBookingDateMismatch,
   isJourney,
+  isRental,
   isTimedEvent,
   type Place,
   type PlanEvent,
@@ -60,6 +61,9 @@ function describePlace({ place, title }: PlanEvent): string {
 }
 
 function describeEvent(event: PlanEvent, formatters: Formatters): string {
+  if (isRental(event)) {
+    return joinDetails(event.isReturn ? 'Return' : 'Pick up', event.place?.name);
+  }
   if (isJourney(event)) {
     return capitalizeText(joinDetails(describeRoute(event), describeArrival(event, formatters)));
   }
@@ -74,9 +78,12 @@ function describeEvent(event: PlanEvent, formatters: Formatters): string {
 function describeSubtitle(entry: TimelineEntry, formatters: Formatters): string {
   switch (entry.kind) {
     case 'event':
+    case 'return':
       return describeEvent(entry.event, formatters);
     case 'arrival':
       return joinDetails(capitalizeText(getArrivalVerb(entry.event)), entry.event.endPlace?.name);
+    case 'on_board':
+      return `On board until ${formatters.formatDayAndDate(getEventEnd(entry.event).date)}`;
     case 'stay':
       return `Night ${entry.nightNumber} of ${getNightCount(entry.event)}`;
     case 'check_out':
@@ -97,8 +104,13 @@ function describeZones({ kind, event, time }: TimelineEntry, tripTimezone: strin
   return getInstant(zone) === getInstant(tripTimezone) ? '' : formatTimezone(zone);
 }
 
-function describeBooking({ booking }: PlanEvent): string {
-  return booking ? joinDetails(booking.confirmationCode, booking.seat) || 'Booked' : '';
+function describeBooking({ booking, title }: PlanEvent): string {
+  if (!booking) {
+    return '';
+  }
+  const { serviceNumber, confirmationCode, coach, seat } = booking;
+  const service = !title.includes(serviceNumber ?? '') && serviceNumber;
+  return joinDetails(service, confirmationCode, coach && `Coach ${coach}`, seat) || 'Booked';
 }
 
 function describeBookedDate(event: PlanEvent, { formatDate }: Formatters): string {

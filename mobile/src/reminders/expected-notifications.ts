@@ -61,7 +61,13 @@ function formatReminder(
   return {
     fireAt,
     isBooked,
-    content: { id: `${tripId}:${eventId}`, tripId, eventId, title, body },
+    content: {
+      id: `${tripId}:${eventId}${event.isReturn ? ':return' : ''}`,
+      tripId,
+      eventId,
+      title,
+      body,
+    },
   };
 }
 

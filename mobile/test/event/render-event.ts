@@ -11,6 +11,7 @@ const PLACE_DEFAULTS = { openingHours: null, timezone: 'Europe/Lisbon', visitMin
 const GAZETTEER = [
   ['museum', 'Tile Museum', 'Rua da Madre de Deus 4', 38.7247, -9.1138, { visitMinutes: 100 }],
   ['restaurant', 'Ramiro', 'Avenida Almirante Reis 1', 38.7206, -9.1357],
+  ['city', 'Porto', 'Portugal', 41.15, -8.61],
   ['airport', 'Lisbon Airport', 'Lisbon, Portugal', 38.7742, -9.1342],
   ['airport', 'Kennedy', 'New York, USA', 40.6394, -73.7793, { timezone: 'America/New_York' }],
 ].map(([category, name, address, lat, lng, fields]) => ({

@@ -1,4 +1,4 @@
-import type { DayTimeline, PlanDay } from '@daybyday/core';
+import { getEntryKey, type DayTimeline, type PlanDay } from '@daybyday/core';
 import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
@@ -99,7 +99,7 @@ export const DaySection = memo(function DaySection(props: DaySectionProps): Reac
           </>
         ) : (
           entries.map((entry, index) => (
-            <Stack key={entry.event.id}>
+            <Stack key={getEntryKey(entry)}>
               {entry.travel && (
                 <TravelLine travel={entry.travel} previousEntry={entries[index - 1]} />
               )}

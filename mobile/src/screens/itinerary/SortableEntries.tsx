@@ -1,4 +1,4 @@
-import type { TimelineEntry } from '@daybyday/core';
+import { getEntryKey, type TimelineEntry } from '@daybyday/core';
 import { memo, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
@@ -100,7 +100,7 @@ export const SortableEntries = memo(function SortableEntries(
   return (
     <Sortable.Grid
       data={pendingDrop?.entries ?? [...entries]}
-      keyExtractor={(entry) => entry.event.id}
+      keyExtractor={getEntryKey}
       renderItem={renderEntry}
       customHandle
       scrollableRef={listRef}

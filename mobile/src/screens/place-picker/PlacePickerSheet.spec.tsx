@@ -1,7 +1,12 @@
 import { buildSavePlaceOps } from '@daybyday/core';
 import { CASTLE, MADRID_AIRPORT, TOWER } from '@daybyday/core/test/places';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { openField, pickPlace, renderNewEvent } from '../../../test/event/render-event';
+import {
+  openField,
+  pickPlace,
+  renderEvent,
+  renderNewEvent,
+} from '../../../test/event/render-event';
 import { fillField, pressControl } from '../../../test/render-actions';
 
 describe('the place search', () => {
@@ -74,11 +79,42 @@ describe("a place of the user's own", () => {
   it('is added with pasted coordinates', async () => {
     const { getEvent } = await openCustomForm();
 
-    await fillField('Coordinates or map link', '38.71° N, 9.13° W');
+    await fillField('Map link or coordinates', '38.71° N, 9.13° W');
     await pressControl('Use this place');
     await pressControl('Save');
 
     expect(getEvent().place).toMatchObject({ name: 'Tasca Azul', lat: 38.71, lng: -9.13 });
+  });
+
+  it('needs only its name, which can tell its town', async () => {
+    const { getEvent } = await renderNewEvent({ type: 'lodging' });
+
+    await openField('Place');
+    await fillField('Search places', 'Hotel Aliados Porto');
+    await pressControl('Use “Hotel Aliados Porto” in Porto');
+    await pressControl('Save');
+
+    expect(getEvent().place).toMatchObject({
+      lat: 41.15,
+      isApproximate: true,
+      category: 'lodging',
+    });
+  });
+
+  it('is added with a short link and a town', async () => {
+    const { getEvent } = await openCustomForm();
+
+    await fillField('Map link or coordinates', 'https://maps.app.goo.gl/Ab12');
+    await fillField('Town', 'Porto');
+    await pressControl(/^Porto/);
+    await pressControl('Use this place');
+    await pressControl('Save');
+
+    expect(getEvent().place).toMatchObject({
+      address: 'Porto',
+      isApproximate: true,
+      mapUrl: 'https://maps.app.goo.gl/Ab12',
+    });
   });
 
   it('is added with a dropped pin', async () => {
@@ -95,7 +131,7 @@ describe("a place of the user's own", () => {
     const events = [{ dayIndex: 2, place: MADRID_AIRPORT }];
     const { getTrip } = await openCustomForm({ trip: { events } });
 
-    await fillField('Coordinates or map link', '40.42, -3.70');
+    await fillField('Map link or coordinates', '40.42, -3.70');
     await pressControl('Use this place');
     await pressControl('Save');
 
@@ -111,7 +147,7 @@ describe("a place of the user's own", () => {
   it('says why a link cannot be used', async () => {
     await openCustomForm();
 
-    await fillField('Coordinates or map link', 'https://maps.example.com/abc');
+    await fillField('Map link or coordinates', 'https://maps.example.com/abc');
     await pressControl('Use this place');
 
     expect(screen.getByText(/^This link has no coordinates/)).toBeOnTheScreen();
@@ -132,5 +168,37 @@ describe("a place of the user's own", () => {
     await pressControl('Close');
 
     expect(platform.dialogs.requests).toMatchObject([{ title: 'Discard your changes?' }]);
+  });
+});
+
+describe('an approximate place', () => {
+  const place = {
+    ...CASTLE,
+    providerPlaceId: null,
+    name: 'Casa Azul',
+    address: 'Rua Azul 1, Lisbon',
+    isApproximate: true,
+  };
+
+  it('becomes exact when its pin is dropped', async () => {
+    const { getEvent } = await renderEvent('EventDetail', { place });
+
+    await pressControl('Edit Casa Azul');
+    fireEvent(screen.getByTestId('map-view'), 'mapPress', { lat: 38.71, lng: -9.13 });
+    await pressControl('Save place');
+
+    expect(getEvent().place).toMatchObject({ lat: 38.71, isApproximate: false });
+  });
+
+  it.each([
+    ['address', null, 'Casa%20Azul%2C%20Rua%20Azul%201%2C%20Lisbon'],
+    ['link', 'https://maps.app.goo.gl/Ab12', 'https://maps.app.goo.gl/Ab12'],
+  ])('gives directions by its %s', async (_, mapUrl, expectedText) => {
+    const { platform } = await renderEvent('EventDetail', { place: { ...place, mapUrl } });
+    const openUrl = jest.spyOn(platform.device, 'openUrl');
+
+    await pressControl('Directions to Casa Azul');
+
+    expect(openUrl).toHaveBeenCalledWith(expect.stringContaining(expectedText));
   });
 });

@@ -12,6 +12,7 @@ import { useTripPlan } from '../../hooks/open-trip-hooks';
 import { convertQueryToValues, customPlaceSchema } from './custom-place-schema';
 import { CustomPlaceForm } from './CustomPlaceForm';
 import { PlaceSearch } from './PlaceSearch';
+import { useLikelyTowns } from './useLikelyTowns';
 import type { PlaceScope } from './usePlaceOptions';
 
 export interface PlacePickerSheetProps {

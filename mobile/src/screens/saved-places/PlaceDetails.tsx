@@ -15,11 +15,7 @@ export function PlaceDetails({ place }: { place: Place }): ReactElement {
     <>
       {description ? <Text>{description}</Text> : null}
       {creditUrl ? (
-        <Touchable
-          role="link"
-          hitSlop={14}
-          onPress={() => runAction(() => device.openUrl(creditUrl))}
-        >
+        <Touchable role="link" onPress={() => runAction(() => device.openUrl(creditUrl))}>
           <Text variant="meta" color="accent">
             {joinDetails(credit.name, credit.licence)}
           </Text>

@@ -1,4 +1,10 @@
-import type { Agenda, Instant, TimelineEntry, TripPlan } from '@daybyday/core';
+import {
+  getEntryKey,
+  type Agenda,
+  type Instant,
+  type TimelineEntry,
+  type TripPlan,
+} from '@daybyday/core';
 import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Coffee from 'lucide-react-native/icons/coffee';
@@ -34,7 +40,7 @@ function EntrySection({ plan, title, entries }: EntrySectionProps): ReactElement
       <Card padding="rows">
         {entries.map((entry) => (
           <EventRow
-            key={entry.event.id}
+            key={getEntryKey(entry)}
             entry={entry}
             tripTimezone={plan.timezone}
             onPress={() =>

@@ -1,17 +1,17 @@
 import { NEW_YORK_FLIGHT } from '@daybyday/core/test/places';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   openField,
   pickPlace,
   renderEvent,
   renderNewEvent,
 } from '../../../../test/event/render-event';
+import { flushUpdates } from '../../../../test/render-app';
 import { fillField, pickDateTime, pressControl } from '../../../../test/render-actions';
 
 describe('a flight', () => {
   async function enterFlight(arrivalTime: string) {
-    const app = await renderNewEvent();
-    await pressControl('Flight', 'radio');
+    const app = await renderNewEvent({ type: 'flight' });
     await pickPlace('From', 'Kennedy');
     await pickPlace('To', 'Lisbon Airport');
     await pickDateTime('Departs', '22:00');
@@ -55,6 +55,33 @@ describe('a flight', () => {
   });
 });
 
+it('offers an added sight the first free time', async () => {
+  const { getTrip } = await renderNewEvent(
+    {},
+    { trip: { events: [{ startTime: '09:00', durationMin: 60 }] } },
+  );
+
+  await pickPlace('Place', 'Tile Museum');
+  await pressControl(/^Use the free time at 10:/);
+  await pressControl('Save');
+
+  expect(getTrip().plan.days[0].events[1]).toMatchObject({
+    title: 'Tile Museum',
+    startTime: expect.stringMatching(/^10:/),
+  });
+});
+
+it('stops opening pickers once one is closed', async () => {
+  await renderNewEvent();
+
+  await pressControl('Stay', 'radio');
+  await screen.findByLabelText('Search places');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Close' }).at(-1));
+  await flushUpdates(1_000);
+
+  expect(screen.queryByTestId('date-time-picker')).toBeNull();
+});
+
 describe('a stay', () => {
   const STAY = { type: 'lodging', title: 'Casa do Chiado' };
 
@@ -85,13 +112,22 @@ describe('a booking', () => {
     await pressControl('Booked', 'switch');
     await fillField('Confirmation code', 'K7Q2XM');
     await fillField('Airline', 'TAP');
+    await fillField('Flight number', 'TP 208');
+    await fillField('Terminal', '5');
     await fillField('Seat', '14C');
+    await fillField('Price', '412.50');
+    await pickDateTime('Free cancellation until', '2027-05-30');
     await pickDateTime('Check-in time', '19:00');
     await pressControl('Save');
 
     expect(getEvent().booking).toMatchObject({
       confirmationCode: 'K7Q2XM',
       provider: 'TAP',
+      serviceNumber: 'TP 208',
+      terminal: '5',
+      priceMinor: 41_250,
+      priceCurrency: 'EUR',
+      freeCancellationDate: '2027-05-30',
       seat: '14C',
       checkInTime: '2027-06-03T23:00:00.000Z',
     });
@@ -108,8 +144,9 @@ describe('a booking', () => {
   it('lasts several days for a hire car', async () => {
     const { getEvent } = await renderEvent('EventEditor', { type: 'transport', booking: {} });
 
-    await pickDateTime('Booked until', '2027-06-05');
-    await pickDateTime('End time', '18:00');
+    await pressControl('Hire car', 'radio');
+    await pickDateTime('Return date', '2027-06-05');
+    await pickDateTime('Return time', '18:00');
     await pressControl('Save');
 
     expect(getEvent().booking.checkOutTime).toBe('2027-06-05T17:00:00.000Z');
