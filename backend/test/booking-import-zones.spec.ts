@@ -84,7 +84,7 @@ describe('the zones of a flight', () => {
       durationMin: 220,
       startTimezone: 'Europe/London',
       endTimezone: 'Atlantic/Azores',
-      booking: { confirmationCode: 'K7P2QX', seat: '14A' },
+      booking: { confirmationCode: 'K7P2QX', seat: '14A', serviceNumber: 'TP 1351' },
     };
     const importer = await createImporter(server, { events: [flight] });
 

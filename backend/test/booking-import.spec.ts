@@ -77,7 +77,7 @@ describe('importing structured bookings', () => {
     ]);
   });
 
-  it('proposes a stay at an unknown hotel without a place', async () => {
+  it('proposes a stay at an unknown hotel in the town of its day', async () => {
     const reservation = {
       '@type': 'LodgingReservation',
       reservationFor: { name: 'Casa da Gaivota Azul', address: { streetAddress: 'Rua Nova 4' } },
@@ -86,8 +86,8 @@ describe('importing structured bookings', () => {
     };
 
     expect(await importProposal(buildHtml(reservation))).toMatchObject({
-      event: { type: 'lodging', title: 'Casa da Gaivota Azul', note: 'Rua Nova 4', nightCount: 2 },
-      place: undefined,
+      event: { type: 'lodging', title: 'Casa da Gaivota Azul', nightCount: 2 },
+      place: { approximatePlace: { address: 'Rua Nova 4, Lisbon', isApproximate: true } },
       booking: {
         checkInTime: '2027-06-03T14:00:00.000Z',
         checkOutTime: '2027-06-05T10:00:00.000Z',

@@ -2,7 +2,7 @@ import {
   getTripPlan,
   MAX_PROPOSALS_PER_REPLY,
   type ProposalInput,
-  type Trip,
+  type TripPlan,
   type TripState,
 } from '@daybyday/core';
 import { Inject, Injectable } from '@nestjs/common';
@@ -81,7 +81,7 @@ export class BookingImportService {
 
   private async listFiles(
     { state, userId, attachmentIds, text }: BookingImportRequest,
-    trip: Trip,
+    trip: TripPlan,
   ): Promise<SourceFile[]> {
     if (attachmentIds.length === 0) {
       return isConfirmationText(text, trip)
@@ -99,7 +99,7 @@ export class BookingImportService {
   /** Asks the reader only for what the structured data leaves open. */
   private async readConfirmation(
     { bookings, sources }: Confirmation,
-    trip: Trip,
+    trip: TripPlan,
     fileId: string | null,
     signal: AbortSignal | undefined,
   ): Promise<ResolvedBooking[]> {
@@ -123,7 +123,7 @@ export class BookingImportService {
 
   private async resolveLegs(
     bookings: readonly ExtractedBooking[],
-    trip: Trip,
+    trip: TripPlan,
     fileId: string | null,
   ): Promise<ResolvedBooking[]> {
     const results = await Promise.all(

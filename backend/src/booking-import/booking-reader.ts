@@ -17,6 +17,7 @@ const endpointSchema = z.object({
 export const extractedBookingSchema = z.object({
   type: z.enum(EVENT_TYPES),
   isCancelled: z.boolean(),
+  isRental: z.boolean().describe('True for a hired vehicle'),
   name: z.string().describe('The hotel, restaurant, tour or show; not for a journey'),
   venueName: z.string().describe('Where a show or tour takes place'),
   address: z.string(),
@@ -24,6 +25,12 @@ export const extractedBookingSchema = z.object({
   serviceNumber: z.string().describe('A flight, train or bus number, such as "TP 208"'),
   confirmationCode: z.string(),
   seats: z.array(z.string()).describe('One per traveller, without coach or section'),
+  coach: z.string().describe("A train's coach number"),
+  terminal: z.string().describe('The terminal or platform of departure'),
+  phone: z.string().describe("The venue's or the company's number, not the traveller's"),
+  price: z.string().describe('The total, without symbol or grouping, such as 1240.50'),
+  currency: z.string().describe('The ISO 4217 code of the price'),
+  freeCancellationDate: z.string().describe('The last whole day of free cancellation, YYYY-MM-DD'),
   start: endpointSchema.describe('Departure, check-in, pick-up or start'),
   end: endpointSchema.describe('Arrival, check-out, drop-off or end'),
 });

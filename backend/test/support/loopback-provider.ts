@@ -36,6 +36,7 @@ export function buildModelBooking() {
   return {
     type: 'meal' as const,
     isCancelled: false,
+    isRental: false,
     name: 'Taberna Azul',
     venueName: '',
     address: '',
@@ -43,6 +44,12 @@ export function buildModelBooking() {
     serviceNumber: '',
     confirmationCode: '',
     seats: [],
+    coach: '',
+    terminal: '',
+    phone: '',
+    price: '',
+    currency: '',
+    freeCancellationDate: '',
     start: { ...endpoint, date: '06-04', time: '20:00' },
     end: endpoint,
   };

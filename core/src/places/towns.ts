@@ -1,5 +1,6 @@
 import { getDestinationCoordinates, type TripPlan } from '../plan/index.ts';
 import { placeFieldsSchema, type Coordinates } from '../schemas/index.ts';
+import { findNearestLocation, isSameRegion } from '../travel/index.ts';
 import type { PlaceInput } from './place-input.ts';
 
 export interface Town extends Coordinates {
@@ -25,6 +26,12 @@ export function listTripTowns(plan: TripPlan): Town[] {
   return routeTowns.size > 0 || !coordinates
     ? Array.from(routeTowns)
     : [{ ...coordinates, name: plan.destination.split(',')[0], timezone: plan.timezone }];
+}
+
+/** Returns the trip's nearest town in the region of `location`. */
+export function findTripTown(plan: TripPlan, location?: Coordinates | null): Town | undefined {
+  const town = location && findNearestLocation(location, listTripTowns(plan));
+  return town && isSameRegion(town, location) ? town : undefined;
 }
 
 /** Returns a place at the centre of `town`. Its address names the town, for directions. */

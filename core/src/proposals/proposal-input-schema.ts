@@ -47,6 +47,7 @@ const proposedBookingSchema = z.object({
 const placeReferenceSchema = z.object({
   id: z.string().optional(),
   name: placeFieldsSchema.shape.name,
+  approximatePlace: placeFieldsSchema.optional(),
 });
 
 export const proposalInputSchema: z.ZodType<ProposalInput> = z.object({

@@ -26,6 +26,8 @@ export interface PlaceReference {
   /** The id of a gazetteer place or of a place in the trip. */
   id?: string;
   name: string;
+  /** A venue from the user's document that the gazetteer lacks. No model's schema has this field. */
+  approximatePlace?: Fields<'place'>;
 }
 
 /** A change that a guide model or the booking import asks for, before it has been verified. */

@@ -1,8 +1,12 @@
 import { listLiveRecords, type TripState } from '../change-sets/index.ts';
 import { convertGazetteerPlace } from '../places/index.ts';
 import type { GazetteerPlace, Place } from '../schemas/index.ts';
+import { computeStraightDistanceM } from '../travel/index.ts';
 import { summarizePlace } from './event-summary.ts';
 import type { PlaceReference, ProposedPlace } from './proposal.ts';
+
+/** Further from its town's centre, a place of the same name is another branch. */
+const SAME_TOWN_RADIUS_M = 20_000;
 
 /** The gazetteer's answers by `getReferenceKey`. A reference that it does not know is absent. */
 export type GazetteerMatches = ReadonlyMap<string, GazetteerPlace>;
@@ -30,6 +34,13 @@ export function resolveReference(
   matches: GazetteerMatches,
   reference: PlaceReference,
 ): ProposedPlace | null {
+  const { approximatePlace } = reference;
+  if (approximatePlace) {
+    const copy = findReferencedTripPlace(state, reference);
+    const isSamePlace =
+      copy && computeStraightDistanceM(copy, approximatePlace) <= SAME_TOWN_RADIUS_M;
+    return summarizePlace(isSamePlace ? copy : approximatePlace);
+  }
   const match = matches.get(getReferenceKey(reference));
   const place =
     findReferencedTripPlace(state, reference) ??

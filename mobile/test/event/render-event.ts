@@ -29,7 +29,9 @@ const GAZETTEER = [
 export async function renderWithGazetteer(name, options: ScreenOptions = {}) {
   const backend = new FakeBackend();
   backend.addRoute('GET /places', ({ query }) =>
-    GAZETTEER.filter((place) => place.name.includes(query.q)),
+    GAZETTEER.filter(
+      ({ name, category }) => name.includes(query.q) && category === (query.category ?? category),
+    ),
   );
   const app = await renderScreen(name, { backend, ...options });
   return {

@@ -1,20 +1,25 @@
 import {
-  getDestinationCoordinates,
+  countDaysBetween,
+  findTripTown,
   isJourney,
+  type Coordinates,
+  type DayLocations,
   type GazetteerPlace,
   type PlaceCategory,
-  type Trip,
+  type TripPlan,
 } from '@daybyday/core';
 import { Injectable } from '@nestjs/common';
 import { PlacesService } from '../../places/places.service.ts';
 import type { BookingEndpoint, ExtractedBooking } from '../booking-reader.ts';
 import { cleanBooking } from './clean-booking.ts';
+import { findAddressTown, findLeadingTown, findNameTown, findStationTown } from './find-town.ts';
 import { localizeTimes } from './localize-times.ts';
 import { countDaysOutside, isYearMissing, listDateReadings } from './resolve-dates.ts';
 import type { ResolvedBooking, ResolvedEndpoint } from './resolved-booking.ts';
 
 const MISSING_YEAR_WARNING = "This booking doesn't say which year it is for. Check the date.";
-const NEARBY_CITY_RADIUS_M = 300_000;
+/** Further from the town of its address, a venue of the same name is another branch. */
+const TOWN_RADIUS_M = 30_000;
 
 const VENUE_CATEGORIES: Partial<Record<ExtractedBooking['type'], PlaceCategory[]>> = {
   flight: ['airport'],
@@ -22,6 +27,12 @@ const VENUE_CATEGORIES: Partial<Record<ExtractedBooking['type'], PlaceCategory[]
   lodging: ['lodging'],
   meal: ['restaurant', 'cafe', 'bar', 'market'],
 };
+
+/** A date outside the trip takes the nearest day. */
+function getDayLocations({ startDate, dayLocations }: TripPlan, date: string): DayLocations {
+  const dayIndex = countDaysBetween(startDate, date);
+  return dayLocations[Math.min(Math.max(dayIndex, 0), dayLocations.length - 1)];
+}
 
 /** Completes what a source states with the trip's year and the gazetteer's places and zones. */
 @Injectable()
@@ -31,7 +42,7 @@ export class BookingResolver {
   /** Returns undefined for a booking without a date, unless it is a cancellation with a code. */
   async resolveBooking(
     extractedBooking: ExtractedBooking,
-    trip: Trip,
+    trip: TripPlan,
     sourceFileId: string | null,
   ): Promise<ResolvedBooking | undefined> {
     const booking = cleanBooking(extractedBooking);
@@ -40,11 +51,12 @@ export class BookingResolver {
     if (!startDate && !(booking.isCancelled && booking.confirmationCode)) {
       return undefined;
     }
+    const day = getDayLocations(trip, startDate ?? trip.startDate);
     const [start, end] = isJourney(booking)
       ? await Promise.all(
-          [booking.start, booking.end].map((endpoint) => this.locateStop(endpoint, booking, trip)),
+          [booking.start, booking.end].map((endpoint) => this.locateStop(endpoint, booking, day)),
         )
-      : [await this.locateVenue(booking, trip), booking.end];
+      : [await this.locateVenue(booking, trip, day), booking.end];
     const isYearUncertain =
       startDate &&
       (start.isYearInferred || isYearMissing(start.date)) &&
@@ -64,66 +76,69 @@ export class BookingResolver {
   private async locateStop(
     endpoint: BookingEndpoint,
     booking: ExtractedBooking,
-    trip: Trip,
+    day: DayLocations,
   ): Promise<ResolvedEndpoint> {
     const { airportCode, locationName = '' } = endpoint;
+    const near = day.end ?? undefined;
+    const isFlight = booking.type === 'flight';
+    const town = isFlight ? undefined : await findStationTown(this.places, locationName, near);
     const place = airportCode
       ? ((await this.places.findAirport(airportCode)) ?? undefined)
-      : await this.findVenue(locationName, booking, trip);
+      : await this.findVenue([locationName], booking, [day.start, day.end, town]);
     const timezone = place?.timezone ?? endpoint.timezone;
-    // "Munich International Terminal 2" starts with its city. "Victoria Coach Station" does not,
-    // so other stops are looked up only if an offset can confirm the result.
-    const needsCity =
-      !timezone && (booking.type === 'flight' || endpoint.utcOffsetMinutes !== undefined);
-    const words = needsCity ? locationName.split(/[\s,-]+/).slice(0, 3) : [];
-    const cityNames = words.map((_, index) => words.slice(0, words.length - index).join(' '));
-    return { ...endpoint, place, timezone, cityZone: await this.findCityZone(cityNames, trip) };
+    // "Victoria Coach Station" does not start with its city, so stops other than airports are looked
+    // up worldwide only if an offset can confirm the result.
+    const needsCity = !timezone && (isFlight || endpoint.utcOffsetMinutes !== undefined);
+    const city =
+      town ?? (needsCity ? await findLeadingTown(this.places, locationName, near) : undefined);
+    return {
+      ...endpoint,
+      place,
+      town: isFlight ? undefined : city,
+      timezone,
+      cityZone: city?.timezone,
+    };
   }
 
-  private async locateVenue(booking: ExtractedBooking, trip: Trip): Promise<ResolvedEndpoint> {
-    const { start, address = '' } = booking;
-    const place =
-      (await this.findVenue(booking.venueName, booking, trip)) ??
-      (await this.findVenue(booking.name, booking, trip));
-    const timezone = place?.timezone ?? start.timezone;
-    const needsCity = !timezone && (start.isUtc || start.utcOffsetMinutes !== undefined);
-    // An address ends with its city and its country, and the city may carry a postal code.
-    const cityNames = needsCity
-      ? address
-          .replace(/[^\s,]*\d[^\s,]*/g, '')
-          .split(',')
-          .slice(1)
-          .slice(-3)
-      : [];
-    return { ...start, place, timezone, cityZone: await this.findCityZone(cityNames, trip) };
+  /** Searches only where the booking or its day is, because the same name elsewhere is another venue. */
+  private async locateVenue(
+    booking: ExtractedBooking,
+    plan: TripPlan,
+    day: DayLocations,
+  ): Promise<ResolvedEndpoint> {
+    const { start, type, name, venueName, address = '' } = booking;
+    const near = (type === 'lodging' ? day.end : day.main) ?? undefined;
+    const addressTown = await findAddressTown(this.places, address, near);
+    const namedTown =
+      addressTown ??
+      (type === 'lodging' && name ? await findNameTown(this.places, name, near) : undefined);
+    const place = addressTown
+      ? await this.findVenue([venueName, name], booking, [addressTown], TOWN_RADIUS_M)
+      : await this.findVenue([venueName, name], booking, [namedTown, day.end, day.start]);
+    return {
+      ...start,
+      place,
+      town: namedTown ?? findTripTown(plan, near),
+      isTownAssumed: !addressTown,
+      timezone: place?.timezone ?? start.timezone,
+      cityZone: namedTown?.timezone,
+    };
   }
 
-  /** Searches around the destination only, because the same name elsewhere is another venue. */
   private async findVenue(
-    name: string | undefined,
+    names: (string | undefined)[],
     { type }: ExtractedBooking,
-    trip: Trip,
+    centers: (Coordinates | null | undefined)[],
+    radiusM?: number,
   ): Promise<GazetteerPlace | undefined> {
-    const near = getDestinationCoordinates(trip);
-    const place =
-      name &&
-      near &&
-      (await this.places.resolvePlace({ name, near, categories: VENUE_CATEGORIES[type] }));
-    return place && place.category !== 'city' ? place : undefined;
-  }
-
-  private async findCityZone(names: readonly string[], trip: Trip): Promise<string | undefined> {
-    // A shorter name is a country, state or airport code.
-    for (const name of names.filter((candidate) => candidate.trim().length > 3)) {
-      const city =
-        (await this.places.resolvePlace({
-          name,
-          categories: ['city'],
-          near: getDestinationCoordinates(trip) ?? undefined,
-          radiusM: NEARBY_CITY_RADIUS_M,
-        })) ?? (await this.places.resolvePlace({ name, categories: ['city'] }));
-      if (city) {
-        return city.timezone;
+    const categories = VENUE_CATEGORIES[type];
+    for (const near of centers) {
+      for (const name of names) {
+        const place =
+          name && near && (await this.places.resolvePlace({ name, near, radiusM, categories }));
+        if (place && place.category !== 'city') {
+          return place;
+        }
       }
     }
     return undefined;

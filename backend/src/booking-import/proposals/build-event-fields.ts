@@ -2,18 +2,22 @@ import {
   addDaysToDate,
   convertToInstant,
   countDaysBetween,
+  bookingFieldsSchema,
   eventFieldsSchema,
   isJourney,
+  MAX_TRIP_DAYS,
   MINUTES_PER_DAY,
   MS_PER_MINUTE,
+  parseAmount,
+  splitTotalMinutes,
   type EventType,
   type Instant,
-  type PlaceReference,
   type ProposedBooking,
   type ProposedEvent,
 } from '@daybyday/core';
 import { cleanText } from './clean-booking.ts';
-import type { ResolvedBooking, ResolvedEndpoint } from './resolved-booking.ts';
+import { createPlaceReference } from './place-references.ts';
+import type { ResolvedBooking } from './resolved-booking.ts';
 
 const DEFAULT_TITLES: Record<EventType, string> = {
   flight: 'Flight',
@@ -36,13 +40,16 @@ export function formatRoute(booking: ResolvedBooking): string | undefined {
   const [origin, destination] = [booking.start, booking.end].map(
     ({ airportCode, locationName }) => airportCode ?? locationName,
   );
-  return isJourney(booking) && origin && destination
+  return isJourney(booking) && !booking.isRental && origin && destination
     ? `from ${origin} to ${destination}`
     : undefined;
 }
 
 export function formatTitle(booking: ResolvedBooking): string {
   const { type, name, provider, serviceNumber } = booking;
+  if (booking.isRental) {
+    return cleanText(provider ? `Hire car from ${provider}` : name) ?? 'Hire car';
+  }
   const route = formatRoute(booking);
   const service = [type === 'flight' ? 'Flight' : provider, serviceNumber]
     .filter(Boolean)
@@ -51,10 +58,6 @@ export function formatTitle(booking: ResolvedBooking): string {
     ? `${service || DEFAULT_TITLES[type]} ${route}`
     : (name ?? booking.venueName ?? service);
   return cleanText(title) ?? DEFAULT_TITLES[type];
-}
-
-export function createPlaceReference({ place }: ResolvedEndpoint): PlaceReference | undefined {
-  return place && { id: place.id, name: place.name };
 }
 
 function computeSchedule({ type, start, end }: ResolvedBooking, fallbackZone: string): Schedule {
@@ -87,9 +90,10 @@ function countNights({ start, end }: ResolvedBooking): number | undefined {
   return eventFieldsSchema.shape.nightCount.safeParse(nightCount).data ?? undefined;
 }
 
-function formatVenue({ start, venueName, address }: ResolvedBooking): string {
+function formatVenue(booking: ResolvedBooking): string {
+  const { venueName, address } = booking;
   const venue = venueName && address?.includes(venueName) ? undefined : venueName;
-  return start.place ? '' : [venue, address].filter(Boolean).join(', ');
+  return createPlaceReference(booking, 'start') ? '' : [venue, address].filter(Boolean).join(', ');
 }
 
 /** No field holds the last day of an untimed event, such as a festival. */
@@ -111,6 +115,12 @@ function formatInstant(instant: Instant | undefined): string | undefined {
   return instant === undefined ? undefined : new Date(instant).toISOString();
 }
 
+function readPrice({ price, currency }: ResolvedBooking): ProposedBooking {
+  const priceCurrency = bookingFieldsSchema.shape.priceCurrency.safeParse(currency).data;
+  const result = price && priceCurrency ? parseAmount(price, priceCurrency, '.') : undefined;
+  return result?.status === 'ok' ? { priceMinor: result.value, priceCurrency } : {};
+}
+
 /** Returns the fields that `source` states. The others are undefined, so an update keeps them. */
 export function buildEventFields(
   source: ResolvedBooking,
@@ -119,8 +129,9 @@ export function buildEventFields(
   const schedule = computeSchedule(source, fallbackZone);
   const minutes = countMinutes(schedule);
   const isStay = source.type === 'lodging';
-  // An event lasts at most a day, so a longer booking, such as a hire car, keeps its end as a stay does.
-  const isPeriod = isStay || minutes > MINUTES_PER_DAY;
+  const maxMinutes = (isJourney(source) ? MAX_TRIP_DAYS : 1) * MINUTES_PER_DAY;
+  // A hire car, or a booking that is too long for an event, keeps its end as a stay does.
+  const isPeriod = isStay || source.isRental || minutes > maxMinutes;
   const hasInstants = isPeriod && !source.candidateDates;
   const hasZone = Boolean(source.start.timezone ?? source.end.timezone);
   return {
@@ -128,7 +139,7 @@ export function buildEventFields(
       type: source.type,
       title: formatTitle(source),
       startTime: source.start.time,
-      durationMin: !isPeriod && minutes > 0 ? minutes : undefined,
+      ...(!isPeriod && minutes > 0 && splitTotalMinutes(minutes)),
       note: [formatVenue(source), formatLastDay(source)].join('\n').trim() || undefined,
       startTimezone: hasZone || hasInstants ? schedule.startTimezone : undefined,
       endTimezone: hasZone && isJourney(source) ? schedule.endTimezone : undefined,
@@ -138,8 +149,18 @@ export function buildEventFields(
       provider: source.provider,
       confirmationCode: source.confirmationCode,
       seat: cleanText([...new Set(source.seats)].join(', ')),
+      serviceNumber: source.serviceNumber,
+      terminal: source.terminal,
+      coach: source.coach,
+      phone: source.phone,
+      ...readPrice(source),
+      freeCancellationDate:
+        bookingFieldsSchema.shape.freeCancellationDate.safeParse(source.freeCancellationDate)
+          .data ?? undefined,
       checkInTime: hasInstants ? formatInstant(schedule.startInstant) : undefined,
       checkOutTime: hasInstants ? formatInstant(schedule.endInstant) : undefined,
+      // Version 1 stored such a journey as a period, which now means a hire car.
+      ...(!isPeriod && minutes > MINUTES_PER_DAY && { checkInTime: null, checkOutTime: null }),
       bookedDate: source.candidateDates ? undefined : source.start.date,
     },
   };

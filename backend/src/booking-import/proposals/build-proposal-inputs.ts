@@ -6,10 +6,11 @@ import {
   type TripPlan,
 } from '@daybyday/core';
 import { fillMissing } from '../fill-missing.ts';
-import { buildEventFields, createPlaceReference, formatRoute } from './build-event-fields.ts';
+import { buildEventFields, formatRoute } from './build-event-fields.ts';
 import { buildUpdateInputs } from './build-update-inputs.ts';
 import { createTextNotice, listSourceWarnings } from './list-source-warnings.ts';
 import { hasConfirmationCode, isBookedOnSameDate, matchEvents } from './match-events.ts';
+import { createPlaceReference } from './place-references.ts';
 import type { ResolvedBooking } from './resolved-booking.ts';
 
 const OTHER_DATE_WARNING = 'The cancellation is for another date. Check that it applies to this.';
@@ -31,15 +32,15 @@ function getFallbackZone({ type, start }: ResolvedBooking, plan: TripPlan): stri
 
 function buildAddInput(source: ResolvedBooking, plan: TripPlan): ProposalInput {
   const { event, booking } = buildEventFields(source, getFallbackZone(source, plan));
-  const { start, end, candidateDates, sourceFileId } = source;
+  const { start, candidateDates, sourceFileId } = source;
   const durationMin = (start.time && DEFAULT_DURATION_MINUTES[source.type]) || 0;
   return {
     action: 'add',
     date: candidateDates ? undefined : start.date,
     candidateDates: candidateDates?.toSorted(),
     event: fillMissing(event, { startTime: null, durationMin, note: '' }),
-    place: createPlaceReference(start),
-    endPlace: createPlaceReference(end),
+    place: createPlaceReference(source, 'start'),
+    endPlace: createPlaceReference(source, 'end'),
     booking: fillMissing(booking, {
       provider: '',
       confirmationCode: '',
@@ -76,11 +77,20 @@ function buildRemovalInputs(
     }));
 }
 
-/** Compares `bookings` with the plan, and proposes an addition, an update or a removal for each. */
-export function buildProposalInputs(
-  bookings: readonly ResolvedBooking[],
-  plan: TripPlan,
-): DraftResult {
+/** Every leg of a ticket states its total, which only the first keeps. */
+function removeRepeatedPrices(bookings: readonly ResolvedBooking[]): ResolvedBooking[] {
+  return bookings.map((booking) => {
+    const firstLeg = bookings.find(
+      ({ price, confirmationCode }) =>
+        price === booking.price && confirmationCode === booking.confirmationCode,
+    );
+    return booking === firstLeg ? booking : { ...booking, price: undefined };
+  });
+}
+
+/** Compares `legs` with the plan, and proposes an addition, an update or a removal for each. */
+export function buildProposalInputs(legs: readonly ResolvedBooking[], plan: TripPlan): DraftResult {
+  const bookings = removeRepeatedPrices(legs);
   const events = listPlanEvents(plan);
   const eventByBooking = matchEvents(bookings, events);
   const result: DraftResult = {

@@ -1,14 +1,16 @@
 import {
   convertToWallClock,
+  isJourney,
   pickChanges,
   type PlanEvent,
   type ProposalInput,
   type ProposedBooking,
 } from '@daybyday/core';
 import { fillMissing } from '../fill-missing.ts';
-import { buildEventFields, createPlaceReference, formatRoute } from './build-event-fields.ts';
+import { buildEventFields, formatRoute } from './build-event-fields.ts';
 import { listSourceWarnings } from './list-source-warnings.ts';
 import { isBookedOnSameDate } from './match-events.ts';
+import { createPlaceReference } from './place-references.ts';
 import type { ResolvedBooking, ResolvedEndpoint } from './resolved-booking.ts';
 
 /** Keeps the check-in and check-out times of a stay whose change gives only its new dates. */
@@ -45,20 +47,30 @@ export function buildUpdateInputs(source: ResolvedBooking, stored: PlanEvent): P
   const completedSource = addStoredZones(addStoredStayTimes(source, stored), stored);
   const fields = buildEventFields(completedSource, stored.startZone);
   const { type, title, note, ...schedule } = fields.event;
-  const { provider, confirmationCode, bookedDate, ...details } = fields.booking;
+  const { provider, confirmationCode, bookedDate, serviceNumber, ...details } = fields.booking;
   const event = pickChanges(schedule, {
     ...stored,
     startTimezone: stored.startZone,
     endTimezone: stored.endZone,
     nightCount: stored.nightCount ?? 1,
   });
+  // Version 1 kept the number only in the title.
+  const isNumberInTitle =
+    !stored.booking?.serviceNumber && stored.title.includes(serviceNumber ?? '');
   const booking = pickChanges<ProposedBooking>(
-    { ...details, confirmationCode: stored.booking?.confirmationCode || confirmationCode },
+    {
+      ...details,
+      confirmationCode: stored.booking?.confirmationCode || confirmationCode,
+      serviceNumber: isNumberInTitle ? undefined : serviceNumber,
+    },
     stored.booking,
   );
   const isDateChanged = !isBookedOnSameDate(source, stored);
   const isRescheduled = isDateChanged || (stored.startTime !== null && 'startTime' in event);
-  if (!isDateChanged && Object.keys({ ...event, ...booking }).length === 0) {
+  const place = stored.placeId ? undefined : createPlaceReference(source, 'start');
+  const endPlace = stored.endPlaceId ? undefined : createPlaceReference(source, 'end');
+  const locatesVenue = place && !isJourney(source);
+  if (!isDateChanged && !locatesVenue && Object.keys({ ...event, ...booking }).length === 0) {
     return [];
   }
   const route = formatRoute(source);
@@ -73,8 +85,8 @@ export function buildUpdateInputs(source: ResolvedBooking, stored: PlanEvent): P
         candidateDates: source.candidateDates,
       }),
       event: hasNewService && title !== stored.title ? { ...event, title } : event,
-      place: stored.place ? undefined : createPlaceReference(source.start),
-      endPlace: stored.endPlace ? undefined : createPlaceReference(source.end),
+      place,
+      endPlace,
       booking: {
         ...booking,
         ...pickChanges<ProposedBooking>(

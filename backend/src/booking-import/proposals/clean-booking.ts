@@ -5,6 +5,8 @@ import { normalizeCharacters } from '../text/normalize-text.ts';
 
 const MAX_VALUE_LENGTH = 120;
 const MAX_ADDRESS_LENGTH = 500;
+const MAX_DETAIL_LENGTH = 40;
+const RENTAL_NAME = /\b(rental|hire|rent.a.car|mietwagen)\b/i;
 
 /** Returns `text` as one storable line, or undefined if it has no letter or digit. */
 export function cleanText(
@@ -50,13 +52,19 @@ function hasPlaceholderTimes({ type, start, end }: ExtractedBooking): boolean {
 export function cleanBooking(booking: ExtractedBooking): ExtractedBooking {
   const isFlight = booking.type === 'flight';
   const code = cleanText(booking.confirmationCode);
-  const serviceNumber = cleanText(booking.serviceNumber);
+  const serviceNumber = cleanText(booking.serviceNumber, MAX_DETAIL_LENGTH);
   const [start, end] = [booking.start, booking.end]
     .map((endpoint) => (hasPlaceholderTimes(booking) ? { ...endpoint, time: undefined } : endpoint))
     .map((endpoint) => cleanEndpoint(endpoint, isFlight));
   return {
     ...booking,
+    isRental:
+      booking.type === 'transport' &&
+      (booking.isRental ?? RENTAL_NAME.test(`${booking.name} ${booking.provider}`)),
     name: cleanText(booking.name),
+    coach: cleanText(booking.coach, MAX_DETAIL_LENGTH),
+    terminal: cleanText(booking.terminal, MAX_DETAIL_LENGTH),
+    phone: cleanText(booking.phone, MAX_DETAIL_LENGTH),
     venueName: cleanText(booking.venueName),
     address: cleanText(booking.address, MAX_ADDRESS_LENGTH),
     provider: cleanText(booking.provider),

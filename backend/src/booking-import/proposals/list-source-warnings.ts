@@ -1,5 +1,6 @@
 import { computeStraightDistanceM, isJourney, type CardNotice } from '@daybyday/core';
 import { computeElapsedMinutes } from './build-event-fields.ts';
+import { createPlaceReference } from './place-references.ts';
 import type { ResolvedBooking } from './resolved-booking.ts';
 
 const REVERSED_TIMES_WARNING =
@@ -37,6 +38,14 @@ function findFlightWarning(
   return isPlausible ? undefined : FLIGHT_DURATION_WARNING;
 }
 
+/** A stay in the wrong town would misplace its days. */
+function findTownWarning(booking: ResolvedBooking): string | undefined {
+  const { town, isTownAssumed } = booking.start;
+  return town && isTownAssumed && createPlaceReference(booking, 'start')?.approximatePlace
+    ? `I took this to be in ${town.name}. If it isn't, edit its place afterwards.`
+    : undefined;
+}
+
 export function createTextNotice(text: string): CardNotice {
   return { code: 'text', text };
 }
@@ -47,6 +56,7 @@ export function listSourceWarnings(booking: ResolvedBooking, fallbackZone: strin
   return [
     ...booking.warnings,
     hasReversedTimes(booking, elapsedMinutes) && REVERSED_TIMES_WARNING,
+    booking.type === 'lodging' && findTownWarning(booking),
     booking.type === 'flight' && findFlightWarning(booking, elapsedMinutes),
   ]
     .filter((warning) => typeof warning === 'string')

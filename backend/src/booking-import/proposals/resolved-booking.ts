@@ -1,8 +1,12 @@
-import type { GazetteerPlace, LocalDate } from '@daybyday/core';
+import type { GazetteerPlace, LocalDate, Town } from '@daybyday/core';
 import type { BookingEndpoint, ExtractedBooking } from '../booking-reader.ts';
 
 export interface ResolvedEndpoint extends BookingEndpoint {
   place?: GazetteerPlace;
+  /** Locates a venue that has no `place`. */
+  town?: Town;
+  /** True unless the booking's address names `town`. */
+  isTownAssumed?: boolean;
   /** The zone of a city that the location's name or address seems to name. */
   cityZone?: string;
 }

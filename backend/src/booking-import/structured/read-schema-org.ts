@@ -97,6 +97,7 @@ function readReservation(reservation: JsonObject, subject: JsonObject): Extracte
   const ticketedSeats = listObjects(reservation.reservedTicket).map(
     (ticket) => getObject(ticket.ticketedSeat).seatNumber,
   );
+  const firstTicket = getObject(reservation.reservedTicket);
   return {
     type: TYPE_PATTERNS.find(([, pattern]) => pattern.test(typeNames))?.[0] ?? 'activity',
     isCancelled: statuses.some((status) => /cancel/i.test(getText(status) ?? '')),
@@ -114,6 +115,18 @@ function readReservation(reservation: JsonObject, subject: JsonObject): Extracte
     serviceNumber: readServiceNumber(subject),
     confirmationCode: getText(reservationNumber, reservationId, confirmationNumber),
     seats: [reservation.airplaneSeat, ...ticketedSeats].flatMap((seat) => getText(seat) ?? []),
+    isRental: /rentalcar/i.test(typeNames) || undefined,
+    coach: /train/i.test(typeNames)
+      ? getText(getObject(firstTicket.ticketedSeat).seatSection)
+      : undefined,
+    terminal: getText(subject.departureTerminal, subject.departurePlatform),
+    phone: getText(
+      ...listObjects([subject, subject.location, reservation.pickupLocation]).map(
+        ({ telephone }) => telephone,
+      ),
+    ),
+    price: getText(reservation.totalPrice, reservation.price),
+    currency: getText(reservation.priceCurrency),
     ...readEndpoints(reservation, subject),
     isOffsetUnreliable: true,
   };

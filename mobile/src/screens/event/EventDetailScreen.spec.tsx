@@ -35,7 +35,10 @@ describe('the event', () => {
     ['No time set', { type: 'lodging', startTime: '15:00' }],
     ['Reminder 30 min before', { startTime: '10:00' }],
     ['Reminder 1 day before', { startTime: '10:00', reminderOffsetMin: 1_440 }],
-    ['Open 09:00–21:00', { place: { openingHours: { thu: '09:00-21:00', fri: 'closed' } } }],
+    [
+      'Usually open 09:00–21:00',
+      { place: { openingHours: { thu: '09:00-21:00', fri: 'closed' } } },
+    ],
   ])('shows "%s"', async (text, event) => {
     await renderEvent('EventDetail', event);
 

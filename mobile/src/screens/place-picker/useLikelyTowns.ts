@@ -1,7 +1,6 @@
 import {
   computeStraightDistanceM,
-  findNearestLocation,
-  isSameRegion,
+  findTripTown,
   listTripTowns,
   mentionsTown,
   type Coordinates,
@@ -23,12 +22,7 @@ export function useLikelyTowns(plan: TripPlan, center: Coordinates | null, text:
   );
   const tripTowns = listTripTowns(plan);
   const namedTown = [...tripTowns, ...cities].find((town) => mentionsTown(text, town));
-  const dayTown =
-    center &&
-    findNearestLocation(
-      center,
-      tripTowns.filter((town) => isSameRegion(town, center)),
-    );
+  const dayTown = findTripTown(plan, center);
   return [namedTown, dayTown?.name === namedTown?.name ? null : dayTown].flatMap(
     (town) => town ?? [],
   );
