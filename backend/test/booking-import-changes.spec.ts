@@ -38,7 +38,14 @@ async function importInto(events: EventInput[], content: string) {
 describe('importing a booking again', () => {
   it.each([
     ['is unchanged', OUTBOUND],
-    ['was renamed', { ...OUTBOUND, title: 'Off we go' }],
+    [
+      'was renamed',
+      {
+        ...OUTBOUND,
+        title: 'Off we go',
+        booking: { ...OUTBOUND.booking, serviceNumber: 'TP 1351' },
+      },
+    ],
     ['was put on another day', { ...OUTBOUND, dayIndex: 1 }],
   ])('adds nothing when its event %s', async (_name, event) => {
     const result = await importInto([event], buildHtml(buildFlightReservation()));
