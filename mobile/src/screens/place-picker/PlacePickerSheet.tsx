@@ -1,5 +1,5 @@
 import {
-  getDestinationCoordinates,
+  listDestinations,
   type Coordinates,
   type EventType,
   type PlaceCategory,
@@ -35,7 +35,7 @@ function getSearchCenter(
   const { dayLocations } = plan;
   return day
     ? (dayLocations[day.index][dayPart] ?? dayLocations[day.index].main)
-    : (getDestinationCoordinates(plan) ?? dayLocations[0].main);
+    : (listDestinations(plan, plan.days).at(0) ?? dayLocations[0].main);
 }
 
 /** Searches for a place, or takes one of the user's own. Closing that form returns to the search. */
