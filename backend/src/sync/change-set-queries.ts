@@ -1,10 +1,23 @@
-import type { ChangeSetOutcome, ProcessedChangeSet } from '@daybyday/core';
+import {
+  listReferencedChangeSetIds,
+  MAX_CONFLICT_CHARACTERS_PER_RESPONSE,
+  type ChangeSetOutcome,
+  type ParsedSyncRequest,
+  type ProcessedChangeSet,
+} from '@daybyday/core';
 import type { LockedTrip } from '../trips/trip-store.ts';
 
+// A small request can name 500 large sets, so this reads only what the response can use: conflicts
+// until $5 characters precede them, and the previous records of the sets in $4, which are undone.
 const SELECT_SQL = `
-  SELECT id, status, error_code AS "errorCode", conflicts, previous_records AS "previousRecords"
+  SELECT id, status, error_code AS "errorCode",
+    CASE WHEN sum(length(conflicts::text)) OVER earlier_sets > $5 THEN '[]' ELSE conflicts END AS conflicts,
+    CASE WHEN id = ANY($4::uuid[]) THEN previous_records ELSE '[]' END AS "previousRecords"
   FROM change_sets
-  WHERE trip_id = $1 AND author_id = $2 AND id = ANY($3::uuid[])`;
+  WHERE trip_id = $1 AND author_id = $2 AND id = ANY($3::uuid[])
+  WINDOW earlier_sets AS (
+    ORDER BY array_position($3::uuid[], id) ROWS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING
+  )`;
 
 const INSERT_SQL = `
   INSERT INTO change_sets (
@@ -19,12 +32,14 @@ const INSERT_SQL = `
 export async function selectOutcomes(
   trip: LockedTrip,
   authorId: string,
-  changeSetIds: string[],
+  request: ParsedSyncRequest,
 ): Promise<ChangeSetOutcome[]> {
+  const ids = listReferencedChangeSetIds(request);
+  const undoneIds = request.ops.flatMap(({ changeSet }) => changeSet?.undoneChangeSetId ?? []);
   const { rows } = await trip.transaction.client.query<ChangeSetOutcome>({
     name: 'select-outcomes',
     text: SELECT_SQL,
-    values: [trip.id, authorId, changeSetIds],
+    values: [trip.id, authorId, ids, undoneIds, MAX_CONFLICT_CHARACTERS_PER_RESPONSE],
   });
   return rows;
 }

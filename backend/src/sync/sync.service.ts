@@ -3,7 +3,6 @@ import {
   getRequiredRole,
   isTripCreationRequest,
   listForbiddenChangeSets,
-  listReferencedChangeSetIds,
   parseChangeSets,
   processSyncRequest,
   type Author,
@@ -58,7 +57,7 @@ export class SyncService {
     request: ParsedSyncRequest,
     serverTime: Instant,
   ): Promise<SyncResponse | null> {
-    const storedOutcomes = await selectOutcomes(trip, userId, listReferencedChangeSetIds(request));
+    const storedOutcomes = await selectOutcomes(trip, userId, request);
     const storedIds = new Set(storedOutcomes.map((outcome) => outcome.id));
     // A retry gets its first results even if the author has lost the right to edit since.
     const isRetry =

@@ -44,7 +44,10 @@ export const trip = declareEntity({
   protectedFields: z.object({ ownerId: idSchema }),
   creatorField: 'ownerId',
   enumFallbacks: { pace: 'normal', travelMode: 'transit' },
-  mergeUnits: [['currency', 'budgetLimitMinor']],
+  mergeUnits: [
+    ['currency', 'budgetLimitMinor'],
+    ['destination', 'destinationLat', 'destinationLng'],
+  ],
   // The set that changes the currency also converts every expense.
   priorityFields: ['currency'],
   canWrite: ({ ownerId }, userId, opType) => opType !== 'delete' || ownerId === userId,

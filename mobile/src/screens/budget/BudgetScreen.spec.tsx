@@ -1,4 +1,10 @@
-import { buildCreateOp, buildUpdateOps, createId, listLiveRecords } from '@daybyday/core';
+import {
+  buildCreateOp,
+  buildSettlementOps,
+  buildUpdateOps,
+  createId,
+  listLiveRecords,
+} from '@daybyday/core';
 import { screen } from '@testing-library/react-native';
 import { fillField, pressControl } from '../../../test/render-actions';
 import { renderScreen } from '../../../test/render-app';
@@ -133,5 +139,36 @@ describe('the expense editor', () => {
     await pressControl('Delete expense');
 
     expect(listLiveRecords(getTrip().state.expense)).toEqual([]);
+  });
+});
+
+describe('one debt that two phones settle offline for different amounts', () => {
+  async function settleTwice() {
+    const app = await renderScreen('Budget', { role: 'editor', buildOps: buildDinnerOps });
+    await pressControl('Settle up');
+    app.backend.commitOps(app.tripId, (state) => {
+      const [creditorId, debtorId] = state.tripMember.keys();
+      return buildSettlementOps(state, { debtorId, creditorId, amountMinor: 5000 });
+    });
+    await app.syncTrips();
+    return () => listLiveRecords(app.getTrip().state.expense).map(({ amountMinor }) => amountMinor);
+  }
+
+  it('is flagged, and counts once when one amount is kept', async () => {
+    const listAmounts = await settleTwice();
+    expect(screen.getByText('Is this the same payment?')).toBeOnTheScreen();
+
+    await pressControl('Keep €45');
+
+    expect(listAmounts()).toEqual([9000, 4500]);
+  });
+
+  it('counts twice without a flag once the payments are called separate', async () => {
+    const listAmounts = await settleTwice();
+
+    await pressControl("They're separate");
+
+    expect(screen.queryByText('Is this the same payment?')).toBeNull();
+    expect(listAmounts()).toHaveLength(3);
   });
 });

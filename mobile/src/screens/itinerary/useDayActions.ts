@@ -10,6 +10,7 @@ import {
 import { useRunAction } from '../../components';
 import { useFormatters } from '../../format';
 import { usePlatform } from '../../platform/PlatformContext';
+import { useCommitChangeSet } from '../../hooks/edit-hooks';
 import { useCommitLayout, type LayoutRequest } from '../route/useCommitLayout';
 
 export interface DayActions {
@@ -23,7 +24,7 @@ export interface DayActions {
 export function useDayActions(plan: TripPlan, day: PlanDay): DayActions {
   const { dialogs } = usePlatform();
   const { formatDayTitle } = useFormatters();
-  const commitLayout = useCommitLayout(plan);
+  const commitLayout = useCommitLayout(plan, useCommitChangeSet(plan.id));
   const runAction = useRunAction();
   const dayNumber = day.index + 1;
 

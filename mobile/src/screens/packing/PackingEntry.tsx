@@ -1,6 +1,6 @@
 import { PACKING_CATEGORIES, parsePackingItems } from '@daybyday/core';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type Dispatch, type ReactElement, type SetStateAction } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { getErrorMessage } from '../../api/errors';
 import { Chip, IconButton, TextField } from '../../components';
@@ -9,13 +9,12 @@ import { usePackingActions } from './usePackingActions';
 
 export interface PackingEntryProps {
   tripId: string;
-  text: string;
-  setText: Dispatch<SetStateAction<string>>;
 }
 
-export function PackingEntry({ tripId, text, setText }: PackingEntryProps): ReactElement {
+export function PackingEntry({ tripId }: PackingEntryProps): ReactElement {
   const { addItems } = usePackingActions(tripId);
   const [category, setCategory] = useState(PACKING_CATEGORIES[0]);
+  const [text, setText] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
   const isEmpty = text.trim() === '';
 

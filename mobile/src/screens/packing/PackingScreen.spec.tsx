@@ -1,7 +1,8 @@
-import { buildCreateOp, createId, listLiveRecords } from '@daybyday/core';
+import { buildCreateOp, createId, listLiveRecords, deriveSortedIds } from '@daybyday/core';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { fillField, pressControl } from '../../../test/render-actions';
 import { renderScreen } from '../../../test/render-app';
+import { ESSENTIAL_ITEMS } from './essential-items';
 
 function buildItemOps(state) {
   return ['Hat', 'Socks'].map((text) => buildCreateOp(state, 'packingItem', createId(), { text }));
@@ -64,6 +65,20 @@ describe('Packing', () => {
     await pressControl('Add the essentials');
 
     expect(screen.getByRole('checkbox', { name: 'Walking shoes' })).not.toBeChecked();
+  });
+
+  it('has 11 items after two phones add the essentials offline', async () => {
+    const { backend, tripId, syncTrips, getTrip } = await renderScreen('Packing');
+    backend.commitOps(tripId, (state) =>
+      deriveSortedIds(ESSENTIAL_ITEMS).map((id, index) =>
+        buildCreateOp(state, 'packingItem', id, ESSENTIAL_ITEMS[index]),
+      ),
+    );
+
+    await pressControl('Add the essentials');
+    await syncTrips();
+
+    expect(getTrip().state.packingItem.size).toBe(11);
   });
 
   it('gives a viewer no edit control', async () => {

@@ -18,7 +18,8 @@ export function PackingScreen({ route }: RouteProps<'Packing'>): ReactElement {
   const canEdit = useCanEdit(tripId);
   const items = useLiveRecords(tripId, 'packingItem');
   const groups = useMemo(() => groupPackingItems(items), [items]);
-  const [text, setText] = useState('');
+  // A user who is made a viewer while typing keeps their text, and is told when they add it.
+  const [couldEditAtFirst] = useState(canEdit);
   const { addEssentials } = usePackingActions(tripId);
   const { runAction, isBusy } = useBusyAction();
   return (
@@ -26,9 +27,7 @@ export function PackingScreen({ route }: RouteProps<'Packing'>): ReactElement {
       title="Packing"
       subtitle={title}
       body="fixed"
-      footer={
-        (canEdit || text !== '') && <PackingEntry tripId={tripId} text={text} setText={setText} />
-      }
+      footer={(canEdit || couldEditAtFirst) && <PackingEntry tripId={tripId} />}
     >
       <ScreenList
         data={groups}

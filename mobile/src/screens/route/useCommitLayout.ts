@@ -10,7 +10,7 @@ import { UserFacingError } from '../../api/errors';
 import { useFormatters, type ChangeDescription } from '../../format';
 import { describeInputError } from '../../format/describe-input-error';
 import { listEventLines } from '../../format/describe-route';
-import { useCommitChangeSet } from '../../hooks/edit-hooks';
+import type { CommitRequest } from '../../database/trip-store';
 import { usePlatform } from '../../platform/PlatformContext';
 
 export interface LayoutRequest {
@@ -34,10 +34,12 @@ function hasSameDays(first: TripPlan, second: TripPlan): boolean {
  * Returns a function that rearranges the days in one change set. It first asks about the bookings
  * and journeys on those days, and resolves false if the user cancels.
  */
-export function useCommitLayout(plan: TripPlan): (request: LayoutRequest) => Promise<boolean> {
+export function useCommitLayout(
+  plan: TripPlan,
+  commitChangeSet: (request: CommitRequest) => Promise<unknown>,
+): (request: LayoutRequest) => Promise<boolean> {
   const { dialogs } = usePlatform();
   const formatters = useFormatters();
-  const commitChangeSet = useCommitChangeSet(plan.id);
 
   async function askAboutFixedEvents(layout: DayLayout): Promise<'move' | 'keep' | null> {
     const { heldEvents, blockingEvents } = previewLayout(plan, layout);

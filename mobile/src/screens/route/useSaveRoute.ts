@@ -12,7 +12,7 @@ import {
   type TripState,
 } from '@daybyday/core';
 import { formatCount } from '../../format';
-import { useCommitChangeSet } from '../../hooks/edit-hooks';
+import { useCommitForm } from '../../hooks/edit-hooks';
 import { usePlatform } from '../../platform/PlatformContext';
 import { chooseTripTimezone, type RouteDraft } from './route-draft';
 import { useCommitLayout } from './useCommitLayout';
@@ -43,8 +43,8 @@ function describeLeftoverPlans({ days }: TripPlan, stops: RouteDraft['stops']): 
 /** Returns a function that saves a route as one change set. It resolves false if the user cancels. */
 export function useSaveRoute(plan: TripPlan): (draft: RouteDraft) => Promise<boolean> {
   const { dialogs } = usePlatform();
-  const commitChangeSet = useCommitChangeSet(plan.id);
-  const commitLayout = useCommitLayout(plan);
+  const commitChangeSet = useCommitForm(plan.id);
+  const commitLayout = useCommitLayout(plan, commitChangeSet);
 
   async function askAboutPlans({ stops }: RouteDraft): Promise<'move' | 'keep' | null> {
     const previousStops = listRouteStops(plan);

@@ -15,7 +15,6 @@ import { isVisibleRecord } from './declared-edits';
 export interface SavedChangeSet {
   id: string;
   authorId: string;
-  phoneIndex: number;
   ops: readonly Op[];
   /** The phone's state at the commit. */
   state: TripState;
@@ -37,32 +36,45 @@ export interface SimulationHistory {
 interface WrittenValue {
   op: Op;
   fieldName: string;
-  phoneIndex: number;
+  authorId: string;
 }
 
 /** Leaves out the values that the user did not choose: defaults, derived and repeated ones. */
-function listWrittenValues({ state, phoneIndex }: SavedChangeSet, op: Op): WrittenValue[] {
+function listWrittenValues({ state, authorId }: SavedChangeSet, op: Op): WrittenValue[] {
   const { derivedFields = [], parent } = getDeclaration(op.entity);
   const values = op.after ?? {};
   const filledFields = listDifferentFields(applyDefaults(op.entity, {}), values);
   return listDifferentFields(state[op.entity].get(op.id) ?? {}, values)
     .filter((name) => op.op === 'update' || filledFields.includes(name))
     .filter((name) => !derivedFields.includes(name) && name !== parent?.idField)
-    .map((fieldName) => ({ op, fieldName, phoneIndex }));
+    .map((fieldName) => ({ op, fieldName, authorId }));
 }
 
+/** An event whose day was removed may be on another day of the same date. */
 function isValueVisible(state: TripState, { op, fieldName }: WrittenValue) {
   const record = state[op.entity].get(op.id);
+  if (!record || !isVisibleRecord(state, op.entity, record)) {
+    return false;
+  }
+  const isOnChosenDate = op.dayDate && state.day.get(record[fieldName])?.date === op.dayDate;
+  return isOnChosenDate || dequal(record[fieldName], op.after?.[fieldName]);
+}
+
+function hasValue(target: Pick<Op, 'entity' | 'id' | 'after'>, { op, fieldName }: WrittenValue) {
   return (
-    record &&
-    isVisibleRecord(state, op.entity, record) &&
-    dequal(record[fieldName], op.after?.[fieldName])
+    target.entity === op.entity &&
+    target.id === op.id &&
+    dequal(target.after?.[fieldName], op.after?.[fieldName])
   );
+}
+
+function writesValue({ ops }: SavedChangeSet, value: WrittenValue) {
+  return ops.some((op) => hasValue(op, value));
 }
 
 /** Whether `laterSet` replaced or deleted the value after its author had seen or typed it. */
 function isReplacedBy(laterSet: SavedChangeSet, value: WrittenValue) {
-  const seenState = laterSet.phoneIndex === value.phoneIndex ? laterSet.state : laterSet.seenState;
+  const seenState = laterSet.authorId === value.authorId ? laterSet.state : laterSet.seenState;
   const { entity, id } = value.op;
   const parent = getParentReference(entity, seenState[entity].get(id) ?? {});
   const isReplacement = (op: Op) =>
@@ -73,20 +85,16 @@ function isReplacedBy(laterSet: SavedChangeSet, value: WrittenValue) {
 }
 
 /** If several users wrote the same value, one of them must have been told. */
-function isReportedToAuthor(history: SimulationHistory, { op, fieldName }: WrittenValue) {
-  const isSameValue = (target: Pick<Op, 'entity' | 'id'>, values: Op['after']) =>
-    target.entity === op.entity &&
-    target.id === op.id &&
-    dequal(values?.[fieldName], op.after?.[fieldName]);
+function isReportedToAuthor(history: SimulationHistory, value: WrittenValue) {
   const authorIds = history.savedChangeSets
-    .filter(({ ops }) => ops.some((otherOp) => isSameValue(otherOp, otherOp.after)))
+    .filter((savedSet) => writesValue(savedSet, value))
     .map(({ authorId }) => authorId);
   return history.notices.some(
     (notice) =>
       notice.kind === 'conflict' &&
       notice.conflict.loser === 'submitted' &&
       authorIds.includes(notice.readerId) &&
-      isSameValue(notice.conflict, notice.conflict.lostValues),
+      hasValue({ ...notice.conflict, after: notice.conflict.lostValues }, value),
   );
 }
 
@@ -113,20 +121,26 @@ function isDeleteAccountedFor(history: SimulationHistory, op: Op, laterSets: Sav
 function listLostParts(
   history: SimulationHistory,
   savedSet: SavedChangeSet,
-  laterSets: SavedChangeSet[],
+  effectiveSets: SavedChangeSet[],
 ) {
+  const listSetsAfter = (isMatch: (candidate: SavedChangeSet) => boolean) =>
+    effectiveSets.slice(effectiveSets.findIndex(isMatch) + 1);
+  const isAccountedFor = (value: WrittenValue) =>
+    isValueVisible(history.finalState, value) ||
+    isReportedToAuthor(history, value) ||
+    listSetsAfter((candidate) => writesValue(candidate, value)).some((laterSet) =>
+      isReplacedBy(laterSet, value),
+    );
+
   return savedSet.ops.flatMap((op) => {
-    if (!op.after) {
-      return isDeleteAccountedFor(history, op, laterSets) ? [] : `delete ${op.entity} ${op.id}`;
+    const opName = `${op.op} ${op.entity} ${op.id}`;
+    if (op.op === 'delete') {
+      const laterSets = listSetsAfter((candidate) => candidate === savedSet);
+      return isDeleteAccountedFor(history, op, laterSets) ? [] : opName;
     }
     return listWrittenValues(savedSet, op)
-      .filter((value) => !isValueVisible(history.finalState, value))
-      .filter((value) => !isReportedToAuthor(history, value))
-      .filter((value) => !laterSets.some((laterSet) => isReplacedBy(laterSet, value)))
-      .map(
-        ({ fieldName }) =>
-          `${op.op} ${op.entity} ${op.id}: ${fieldName} = ${op.after?.[fieldName]}`,
-      );
+      .filter((value) => !isAccountedFor(value))
+      .map(({ fieldName }) => `${opName}: ${fieldName} = ${op.after?.[fieldName]}`);
   });
 }
 
@@ -146,10 +160,9 @@ export function findLostEdits(history: SimulationHistory): string[] {
 
   return history.savedChangeSets.flatMap((savedSet) => {
     const { id } = savedSet;
-    const logIndex = effectiveSets.indexOf(savedSet);
-    if (logIndex === -1) {
+    if (!effectiveSets.includes(savedSet)) {
       return history.requestedUndoIds.has(id) || refusedIds.includes(id) ? [] : `change set ${id}`;
     }
-    return listLostParts(history, savedSet, effectiveSets.slice(logIndex + 1));
+    return listLostParts(history, savedSet, effectiveSets);
   });
 }

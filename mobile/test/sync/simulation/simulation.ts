@@ -141,7 +141,6 @@ export class Simulation {
         ...edit!,
         id,
         authorId: this.getUser(phone).id,
-        phoneIndex: this.phones.indexOf(phone),
       });
     }
   }
