@@ -4,11 +4,13 @@ import { join } from 'node:path';
 /** Per parent directory, its subdirectories in order. Each may import only those before it. */
 const LAYERS = {
   'core/src': `
-    time schemas travel opening-hours packing change-sets sync plan budget reminders today
-    trip-check places events trip-dates route event-form scheduling wording proposals accounts`,
+    time schemas travel opening-hours packing change-sets retention sync plan budget reminders today
+    trip-check places events trip-dates route event-form scheduling wording proposals accounts
+    recovery`,
   'backend/src': `
     config database common html background push mail rate-limits storage anthropic health
-    users auth trips sync media places climate destinations booking-import guide members account`,
+    users auth trips retention sync media places climate destinations booking-import guide members
+    account recovery backup`,
   'backend/src/places': 'names parsing hours storage search catalogue bundled import',
   'backend/src/destinations': 'storage loading comparison',
   'mobile/src': `

@@ -12,6 +12,7 @@ import { MediaModule } from './media/media.module.ts';
 import { MembersModule } from './members/members.module.ts';
 import { PlacesModule } from './places/places.module.ts';
 import { PUSH_GATEWAY, type PushGateway } from './push/push-gateway.ts';
+import { RecoveryModule } from './recovery/recovery.module.ts';
 import { SyncModule } from './sync/sync.module.ts';
 import { TripsModule } from './trips/trips.module.ts';
 import { AccountModule } from './account/account.module.ts';
@@ -33,6 +34,7 @@ export interface Adapters {
     MediaModule,
     MembersModule,
     PlacesModule,
+    RecoveryModule,
     SyncModule,
     TripsModule,
     AccountModule,

@@ -7,10 +7,12 @@ import { AnthropicGuideModel } from './guide/anthropic/anthropic-guide-model.ts'
 import { DisabledGuideModel } from './guide/disabled-guide-model.ts';
 import { prepareDatabase } from './prepare-database.ts';
 import { DisabledPushGateway } from './push/disabled-push-gateway.ts';
+import { prepareMediaDirectory } from './storage/media-directory.ts';
 
 async function startServer(): Promise<void> {
   const config = parseConfig(loadEnvironment());
   await prepareDatabase(config.DATABASE_URL);
+  await prepareMediaDirectory(config);
   const application = await createApplication(config, {
     guideModel: config.ANTHROPIC_API_KEY
       ? new AnthropicGuideModel(config)

@@ -6,12 +6,19 @@ import {
   findMemberRole,
   findTrip,
   getRequiredRole,
+  getErasedValues,
+  INITIAL_DATABASE_EPOCH,
+  isContentWithheld,
+  isCopySuperseded,
   isTripCreationRequest,
   listForbiddenChangeSets,
   listLiveRecords,
   parseChangeSets,
   processSyncRequest,
+  recoverTrip,
+  recoveryRequestSchema,
   SCHEMA_VERSION,
+  stampVisibility,
   syncRequestSchema,
   upsertRecords,
   type ApiErrorCode,
@@ -19,6 +26,9 @@ import {
   type Entity,
   type MemberRole,
   type ProcessedChangeSet,
+  type RecoveredVersion,
+  type RecoveryRequest,
+  type RecoveryResponse,
   type SyncRequest,
   type SyncResponse,
   type TripListEntry,
@@ -45,6 +55,9 @@ interface ServerTrip {
   state: TripState;
   version: number;
   changeSets: readonly (ProcessedChangeSet & { authorId: string })[];
+  /** How many of `changeSets` the last restored backup held. */
+  restoredChangeSetCount?: number;
+  recoveredVersionsByEpoch?: Record<string, RecoveredVersion>;
 }
 
 const UNKNOWN_TRIP: ServerTrip = { state: EMPTY_TRIP_STATE, version: 0, changeSets: [] };
@@ -60,6 +73,7 @@ function findMember(state: TripState, userId: string) {
 /** The three sync routes without a database. It passes the same contract suite as the backend. */
 export class InMemoryServer {
   readonly tripsById = new Map<string, ServerTrip>();
+  private databaseEpoch = INITIAL_DATABASE_EPOCH;
   /** Records are immutable, so each object was written at exactly one version. */
   private readonly versionByRecord = new WeakMap<TripRecord, number>();
   private readonly getTime: () => number;
@@ -117,7 +131,12 @@ export class InMemoryServer {
       return [{ id, version: 0, role: member.role, isRemoved: true, removalReason }];
     });
     const cursor = JSON.stringify(trips);
-    return { schemaVersion: SCHEMA_VERSION, cursor, trips: cursor === since ? [] : trips };
+    return {
+      schemaVersion: SCHEMA_VERSION,
+      databaseEpoch: this.databaseEpoch,
+      cursor,
+      trips: cursor === since ? [] : trips,
+    };
   }
 
   /** `GET /trips/:id?sinceVersion=` */
@@ -127,12 +146,61 @@ export class InMemoryServer {
       throw new HttpError(403, 'forbidden');
     }
     const listRecords = (entity: Entity) =>
-      [...state[entity].values()].filter(
-        (record) =>
-          this.versionByRecord.get(record)! > sinceVersion && canReadRecord(entity, record, userId),
-      );
+      [...state[entity].values()]
+        .filter(
+          (record) =>
+            this.versionByRecord.get(record)! > sinceVersion &&
+            canReadRecord(entity, record, userId),
+        )
+        .map((record) =>
+          isContentWithheld(state, record, userId)
+            ? { ...record, ...getErasedValues(entity) }
+            : record,
+        );
     const records = Object.fromEntries(ENTITIES.map((entity) => [entity, listRecords(entity)]));
-    return { version, records: records as TripRecords };
+    return { databaseEpoch: this.databaseEpoch, version, records: records as TripRecords };
+  }
+
+  /** `POST /sync/recovery` */
+  offerRecords(author: Author, body: RecoveryRequest): RecoveryResponse {
+    const request = recoveryRequestSchema.parse(body);
+    const { tripId, databaseEpoch, version } = request;
+    const trip = this.getTrip(tripId);
+    const isSuperseded = isCopySuperseded(
+      request,
+      author.id,
+      trip.recoveredVersionsByEpoch?.[databaseEpoch],
+    );
+    const serverTime = new Date(this.getTime()).toISOString();
+    const recentChangeSets = trip.changeSets.slice(trip.restoredChangeSetCount);
+    const state = recoverTrip(trip.state, request, {
+      author,
+      serverTime,
+      isSuperseded,
+      recentChangeSets,
+    });
+    if (!state || !findTrip(state)) {
+      throw new HttpError(403, 'forbidden');
+    }
+    this.saveState(tripId, state);
+    if (request.isLastBatch && !isSuperseded && findRole(state, author.id) !== 'viewer') {
+      this.saveRecoveredVersion(tripId, databaseEpoch, { version, offeredBy: author.id });
+    }
+    return { isSuperseded };
+  }
+
+  /** Returns a function that restores the trips as they are now, and starts a new epoch. */
+  createBackup() {
+    const backupTrips = new Map(this.tripsById);
+    const backupEpoch = this.databaseEpoch;
+    return () => {
+      this.tripsById.clear();
+      for (const [tripId, trip] of backupTrips) {
+        this.tripsById.set(tripId, { ...trip, restoredChangeSetCount: trip.changeSets.length });
+        this.saveRecoveredVersion(tripId, backupEpoch, { version: trip.version, offeredBy: null });
+      }
+      this.databaseEpoch = this.getTimeAfter(this.databaseEpoch);
+    };
   }
 
   /** Makes `user` an active member with `role`, without an invite. */
@@ -144,6 +212,17 @@ export class InMemoryServer {
     this.saveMember(tripId, user, { status: 'removed' });
   }
 
+  /** A fake clock may not have advanced since `earlierTime`. */
+  private getTimeAfter(earlierTime: string) {
+    return new Date(Math.max(this.getTime(), Date.parse(earlierTime) + 1 || 0)).toISOString();
+  }
+
+  private saveRecoveredVersion(tripId: string, epoch: string, recovered: RecoveredVersion) {
+    const trip = this.getTrip(tripId);
+    const recoveredVersionsByEpoch = { ...trip.recoveredVersionsByEpoch, [epoch]: recovered };
+    this.tripsById.set(tripId, { ...trip, recoveredVersionsByEpoch });
+  }
+
   private saveMember(tripId: string, user: Author, changes: Partial<TripMember>) {
     const { state } = this.getTrip(tripId);
     const member = findMember(state, user.id) ?? {
@@ -153,11 +232,17 @@ export class InMemoryServer {
       inviteEmail: user.email,
       displayName: user.displayName,
     };
-    this.saveState(tripId, upsertRecords(state, { tripMember: [{ ...member, ...changes }] }));
+    this.saveState(
+      tripId,
+      upsertRecords(state, {
+        tripMember: [{ ...member, ...changes, updatedAt: this.getTimeAfter(member.updatedAt) }],
+      }),
+    );
   }
 
-  saveState(tripId: string, state: TripState) {
+  saveState(tripId: string, nextState: TripState) {
     const trip = this.getTrip(tripId);
+    const state = stampVisibility(trip.state, nextState, new Date(this.getTime()).toISOString());
     const version = state === trip.state ? trip.version : trip.version + 1;
     ENTITIES.flatMap((entity): TripRecord[] => [...state[entity].values()])
       .filter((record) => !this.versionByRecord.has(record))

@@ -39,6 +39,7 @@ export class FakeBackend extends FakeHttpServer {
     [OWNER, COMPANION].forEach((author) => this.addUser(author));
     this.addAccountRoutes();
     this.addRoute('POST /sync', ({ user, body }) => this.server.pushOps(user, body));
+    this.addRoute('POST /sync/recovery', ({ user, body }) => this.server.offerRecords(user, body));
     this.addRoute('GET /trips', ({ user, query }) => this.server.listTrips(user.id, query.since));
     this.addRoute('GET /trips/:id', ({ user, params, query }) =>
       this.server.pullTrip(user.id, params.id, query.sinceVersion),

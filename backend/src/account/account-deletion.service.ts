@@ -5,6 +5,7 @@ import { SessionsService } from '../auth/sessions/sessions.service.ts';
 import { DatabaseService } from '../database/database.service.ts';
 import { MediaService } from '../media/media.service.ts';
 import { saveMembers } from '../members/member-records.ts';
+import { RetentionService } from '../retention/retention.service.ts';
 import { changeSets } from '../trips/change-sets.table.ts';
 import { TripDeletionService } from '../trips/trip-deletion.service.ts';
 import { TripStore } from '../trips/trip-store.ts';
@@ -21,6 +22,7 @@ export class AccountDeletionService {
     private readonly appleTokens: AppleTokensService,
     private readonly database: DatabaseService,
     private readonly media: MediaService,
+    private readonly retention: RetentionService,
     private readonly sessions: SessionsService,
     private readonly tripDeletion: TripDeletionService,
     private readonly tripStore: TripStore,
@@ -50,6 +52,7 @@ export class AccountDeletionService {
       return;
     }
     await this.media.deletePrivateAttachments(trip, userId);
+    await this.retention.eraseDeletedContent(trip, userId);
     await saveMembers(trip, userId, [
       { ...member, status: 'removed', displayName: DELETED_MEMBER_NAME, inviteEmail: '' },
     ]);

@@ -3,6 +3,7 @@ import { AuthModule } from '../auth/auth.module.ts';
 import { MediaModule } from '../media/media.module.ts';
 import { RateLimitsModule } from '../rate-limits/rate-limits.module.ts';
 import { MediaStorageModule } from '../storage/media-storage.module.ts';
+import { RetentionModule } from '../retention/retention.module.ts';
 import { TripsModule } from '../trips/trips.module.ts';
 import { AccountArchiveService } from './account-archive.service.ts';
 import { AccountDeletionService } from './account-deletion.service.ts';
@@ -14,7 +15,14 @@ import { AccountController } from './account.controller.ts';
 import { ProfileService } from './profile.service.ts';
 
 @Module({
-  imports: [AuthModule, MediaModule, MediaStorageModule, RateLimitsModule, TripsModule],
+  imports: [
+    AuthModule,
+    MediaModule,
+    MediaStorageModule,
+    RateLimitsModule,
+    RetentionModule,
+    TripsModule,
+  ],
   controllers: [DeletionPageController, AccountController, CredentialsController],
   providers: [
     AccountArchiveService,

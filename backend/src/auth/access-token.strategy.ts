@@ -6,7 +6,7 @@ import { ApiException } from '../common/api-exception.ts';
 import type { Principal } from '../common/principal.ts';
 import { APP_CONFIG, type AppConfig } from '../config/app-config.ts';
 import { RevokedSessionCache } from './sessions/revoked-session-cache.ts';
-import type { AccessTokenClaims } from './sessions/sessions.service.ts';
+import type { AccessTokenClaims } from './sessions/access-token-claims.ts';
 
 @Injectable()
 export class AccessTokenStrategy extends PassportStrategy(Strategy) {
@@ -23,7 +23,7 @@ export class AccessTokenStrategy extends PassportStrategy(Strategy) {
   }
 
   async validate(claims: AccessTokenClaims): Promise<Principal> {
-    if (await this.revokedSessions.isRevoked(claims.sid)) {
+    if (await this.revokedSessions.isRevoked(claims)) {
       throw new ApiException('unauthorized', "The access token's session was revoked");
     }
     return { userId: claims.sub, sessionId: claims.sid };

@@ -19,6 +19,7 @@ import { AppleClient } from './providers/apple-client.ts';
 import { AppleTokensService } from './providers/apple-tokens.service.ts';
 import { ProviderAuthController } from './providers/provider-auth.controller.ts';
 import { ProviderAuthService } from './providers/provider-auth.service.ts';
+import { EarlierAccountsService } from './sessions/earlier-accounts.service.ts';
 import { RevokedSessionCache } from './sessions/revoked-session-cache.ts';
 import { SessionsController } from './sessions/sessions.controller.ts';
 import { SessionsService } from './sessions/sessions.service.ts';
@@ -47,6 +48,7 @@ import { SessionsService } from './sessions/sessions.service.ts';
     AppleClient,
     AppleTokensService,
     DisownEmailService,
+    EarlierAccountsService,
     EmailAuthService,
     EmailCodesService,
     PasswordResetService,

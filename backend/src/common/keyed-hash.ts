@@ -6,6 +6,7 @@ type HashPurpose =
   | 'email-code'
   | 'disown-token'
   | 'device-id'
+  | 'identity'
   | 'invite-code'
   | 'rate-limit';
 

@@ -54,6 +54,7 @@ const configSchema = z.object({
 });
 
 export type AppConfig = z.infer<typeof configSchema>;
+export type StorageConfig = Pick<AppConfig, 'DATABASE_URL' | 'MEDIA_DIRECTORY'>;
 
 /** Injection token of the `AppConfig`. */
 export const APP_CONFIG = Symbol('APP_CONFIG');
@@ -61,13 +62,14 @@ export const APP_CONFIG = Symbol('APP_CONFIG');
 export class ConfigError extends Error {}
 
 /** Validates environment variables. An empty value counts as unset. */
-export function parseConfig(environment: Record<string, string | undefined>): AppConfig {
+function parseEnvironment<Config>(
+  schema: z.ZodType<Config>,
+  environment: NodeJS.ProcessEnv,
+): Config {
   const setVariables = Object.entries(environment).filter(([, value]) => value?.trim());
-  const result = configSchema
-    .superRefine(checkAppleConfig)
-    .safeParse(Object.fromEntries(setVariables), {
-      error: (issue) => (issue.input === undefined ? 'is required' : undefined),
-    });
+  const result = schema.safeParse(Object.fromEntries(setVariables), {
+    error: (issue) => (issue.input === undefined ? 'is required' : undefined),
+  });
   if (!result.success) {
     const problems = result.error.issues.map(
       (issue) => `${issue.path.join('.')}: ${issue.message}`,
@@ -75,4 +77,16 @@ export function parseConfig(environment: Record<string, string | undefined>): Ap
     throw new ConfigError(`Invalid configuration. ${problems.join('; ')}`);
   }
   return result.data;
+}
+
+export function parseConfig(environment: NodeJS.ProcessEnv): AppConfig {
+  return parseEnvironment(configSchema.superRefine(checkAppleConfig), environment);
+}
+
+/** Reads only the settings that a backup or a restore needs. */
+export function parseStorageConfig(environment: NodeJS.ProcessEnv): StorageConfig {
+  return parseEnvironment(
+    configSchema.pick({ DATABASE_URL: true, MEDIA_DIRECTORY: true }),
+    environment,
+  );
 }

@@ -38,6 +38,8 @@ function createMetadata(state: TripState, { tripId, userId, id }: Upload): Recor
     tripId,
     revisionId: NIL,
     isDeleted: false,
+    hiddenAt: null,
+    isErased: false,
     createdAt: time,
     updatedAt: time,
     updatedBy: userId,
@@ -55,7 +57,11 @@ export class MediaUploadService {
   async storePhoto(upload: Upload): Promise<UploadResponse> {
     const { full, thumbnail } = await convertPhoto(upload.bytes);
     return this.storeOnce('photo', upload, async (state, storageKey) => {
-      const photo = state.photo.get(upload.id) ?? { ...createMetadata(state, upload), caption: '' };
+      const photo = state.photo.get(upload.id) ?? {
+        ...createMetadata(state, upload),
+        caption: '',
+        authorId: upload.userId,
+      };
       await this.storage.writeFile(storageKey, 'full', full);
       await this.storage.writeFile(storageKey, 'thumbnail', thumbnail);
       return upsertRecords(state, { photo: [{ ...photo, storageKey }] });
@@ -78,7 +84,7 @@ export class MediaUploadService {
     });
   }
 
-  /** Runs `storeFiles` and saves the state that it returns, unless the record has a file already. */
+  /** Runs `storeFiles` and saves the state that it returns, unless the record has a file or is erased. */
   private storeOnce(
     entity: MediaEntity,
     { tripId, userId, id }: Upload,
@@ -91,7 +97,7 @@ export class MediaUploadService {
         throw new ApiException('forbidden', `Attachment ${id} belongs to another user`);
       }
       const storageKey = createStorageKey(tripId, entity, id);
-      if (!record?.storageKey) {
+      if (!record?.storageKey && !record?.isErased) {
         await trip.saveState(await storeFiles(trip.state, storageKey));
       }
       return { id, storageKey };

@@ -32,6 +32,8 @@ export function buildPendingMember(
     id: createId(),
     tripId,
     isDeleted: false,
+    hiddenAt: null,
+    isErased: false,
     createdAt: revision.updatedAt,
     fieldUpdatedAt: {},
     userId: null,
@@ -39,6 +41,8 @@ export function buildPendingMember(
     displayName: '',
     role,
     status: 'pending',
+    joinedAt: null,
+    awaitedUserId: null,
   };
 }
 

@@ -37,7 +37,7 @@ async function deactivateMember(
     await saveMembers(trip, actorId, [buildInviteTombstone(member)]);
     return;
   }
-  await saveMembers(trip, actorId, [{ ...member, status: 'removed' }]);
+  await saveMembers(trip, actorId, [{ ...member, status: 'removed', inviteEmail: '' }]);
   await deleteConversation(trip.transaction.orm, { tripId: trip.id, authorId: member.userId });
   await trip.transaction.orm.insert(tripRemovals).values({
     userId: member.userId,

@@ -3,6 +3,7 @@ import { dirname, join } from 'node:path';
 import { Inject, Injectable, Logger } from '@nestjs/common';
 import { ApiException } from '../common/api-exception.ts';
 import { APP_CONFIG, type AppConfig } from '../config/app-config.ts';
+import { assertMediaDirectory } from './media-directory.ts';
 
 export const MEDIA_VARIANTS = ['full', 'thumbnail'] as const;
 export type MediaVariant = (typeof MEDIA_VARIANTS)[number];
@@ -23,8 +24,18 @@ export class MediaStorage {
     this.directory = config.MEDIA_DIRECTORY;
   }
 
+  /** Throws 503 while the directory is missing, or its volume is not mounted. */
+  async assertAvailable(): Promise<void> {
+    try {
+      await assertMediaDirectory(this.directory);
+    } catch (error) {
+      throw new ApiException('service_unavailable', 'MEDIA_DIRECTORY is missing', error);
+    }
+  }
+
   /** Writes atomically. The caller holds the trip's lock, so a key has one writer at a time. */
   async writeFile(storageKey: string, variant: MediaVariant, bytes: Buffer): Promise<void> {
+    await this.assertAvailable();
     const path = this.getPath(storageKey, variant);
     const temporaryPath = `${path}.partial`;
     try {

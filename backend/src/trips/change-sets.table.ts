@@ -1,4 +1,5 @@
 import { CHANGE_SET_SOURCES } from '@daybyday/core';
+import { isNotNull } from 'drizzle-orm';
 import {
   index,
   json,
@@ -30,11 +31,13 @@ export const changeSets = pgTable(
     status: changeSetStatus('status').notNull(),
     errorCode: text('error_code'),
     conflicts: json('conflicts').notNull(),
-    /** The rows as they were before this set, which an undo restores. */
-    previousRecords: json('previous_records').notNull(),
+    /** The rows as they were before this set, which an undo restores. Null once it is pruned. */
+    previousRecords: json('previous_records'),
+    receivedAt: timestamp('received_at', { withTimezone: true }).notNull().defaultNow(),
   },
   (table) => [
     primaryKey({ columns: [table.tripId, table.authorId, table.id] }),
     index().on(table.authorId),
+    index().on(table.receivedAt).where(isNotNull(table.previousRecords)),
   ],
 );

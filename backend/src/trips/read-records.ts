@@ -1,5 +1,6 @@
-import { ENTITIES, getDeclaration, type Entity } from '@daybyday/core';
-import type pg from 'pg';
+import { ENTITIES, getDeclaration, getErasedValues, type Entity } from '@daybyday/core';
+import pg from 'pg';
+import { DATABASE_EPOCH_SQL } from '../database/database-epoch.ts';
 import { RECORD_TABLES, type RecordColumn } from './record-tables.ts';
 
 export type Queryable = Pick<pg.Pool, 'query'>;
@@ -32,23 +33,37 @@ function buildRecordsSql(entity: Entity): string {
     : recordsSql;
 }
 
-const RECORD_LISTS_SQL = ENTITIES.map(
-  (entity) =>
-    `array_to_json(ARRAY(SELECT record FROM (${buildRecordsSql(entity)}) record)) AS "${entity}"`,
-).join(', ');
+/** The condition is `isContentWithheld` in SQL. */
+function buildRecordListSql(entity: Entity): string {
+  const erasedValues = pg.escapeLiteral(JSON.stringify(getErasedValues(entity)));
+  return `array_to_json(ARRAY(
+    SELECT CASE WHEN record."hiddenAt"::timestamptz < reader.withheld_before
+      THEN (to_jsonb(record) || ${erasedValues})::json ELSE to_json(record) END
+    FROM (${buildRecordsSql(entity)}) record
+  )) AS "${entity}"`;
+}
 
+// $4 is includesRestorableContent. `reader` has no row for a user who is not a member.
 const READ_SQL = `
-  SELECT json_build_object('version', version, 'records', records)::text AS json
-  FROM trips, (SELECT ${RECORD_LISTS_SQL}) records
-  WHERE id = $1 AND ($3::uuid IS NULL OR EXISTS (
-    SELECT FROM trip_members WHERE trip_id = $1 AND user_id = $3 AND status = 'active'
-  ))`;
+  WITH reader AS (
+    SELECT CASE WHEN $4 THEN joined_at ELSE 'infinity' END AS withheld_before
+    FROM trip_members WHERE trip_id = $1 AND user_id = $3 AND status = 'active'
+    UNION ALL
+    SELECT NULL WHERE $3::uuid IS NULL
+  )
+  SELECT json_build_object(
+    'databaseEpoch', ${DATABASE_EPOCH_SQL}, 'version', version, 'records', records
+  )::text AS json
+  FROM trips, reader, LATERAL (SELECT ${ENTITIES.map(buildRecordListSql).join(', ')}) records
+  WHERE id = $1`;
 
 export interface RecordQuery {
   tripId: string;
   sinceVersion: number;
   /** The member who reads, or null to read everything for the server's own use. */
   readerId: string | null;
+  /** Whether a member also reads the content that was deleted since they joined, as a phone must. */
+  includesRestorableContent?: boolean;
 }
 
 /**
@@ -58,12 +73,12 @@ export interface RecordQuery {
  */
 export async function readRecordsAsJson(
   connection: Queryable,
-  { tripId, sinceVersion, readerId }: RecordQuery,
+  { tripId, sinceVersion, readerId, includesRestorableContent = false }: RecordQuery,
 ): Promise<string | undefined> {
   const { rows } = await connection.query<{ json: string }>({
     name: 'read-records',
     text: READ_SQL,
-    values: [tripId, sinceVersion, readerId],
+    values: [tripId, sinceVersion, readerId, includesRestorableContent],
   });
   return rows.at(0)?.json;
 }

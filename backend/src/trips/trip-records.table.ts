@@ -128,7 +128,10 @@ export const events = pgTable(
     createReference(table, table.dayId, days),
     createReference(table, table.placeId, tripPlaces),
     createReference(table, table.endPlaceId, tripPlaces),
-    check('events_title_length', sql`char_length(${table.title}) BETWEEN 1 AND 120`),
+    check(
+      'events_title_length',
+      sql`${table.isDeleted} OR char_length(${table.title}) BETWEEN 1 AND 120`,
+    ),
     check('events_duration_range', sql`${table.durationMin} BETWEEN 0 AND 1440`),
   ],
 );
@@ -198,7 +201,12 @@ export const expenses = pgTable(
 
 export const photos = pgTable(
   'photos',
-  { ...recordColumns, caption: text('caption').notNull(), storageKey: text('storage_key') },
+  {
+    ...recordColumns,
+    caption: text('caption').notNull(),
+    authorId: uuid('author_id'),
+    storageKey: text('storage_key'),
+  },
   (table) => [createRecordKey(table)],
 );
 
@@ -213,7 +221,10 @@ export const comments = pgTable(
   (table) => [
     createRecordKey(table),
     createReference(table, table.eventId, events),
-    check('comments_text_length', sql`char_length(${table.text}) BETWEEN 1 AND 1000`),
+    check(
+      'comments_text_length',
+      sql`${table.isDeleted} OR char_length(${table.text}) BETWEEN 1 AND 1000`,
+    ),
   ],
 );
 
@@ -240,6 +251,8 @@ export const tripMembers = pgTable(
     displayName: text('display_name').notNull(),
     role: memberRole('role').notNull(),
     status: memberStatus('status').notNull(),
+    joinedAt: timestamp('joined_at', { withTimezone: true }),
+    awaitedUserId: uuid('awaited_user_id'),
   },
   (table) => [
     createRecordKey(table),

@@ -68,7 +68,7 @@ export class TripStateCache {
     }
   }
 
-  /** Like a device's copy, an entry is replaced after a restore; see `finishRestore`. */
+  /** Like a version 1 app's copy, an entry is replaced after a restore; see `finishRestore`. */
   private findUsableEntry(tripId: string, head: TripHead): VersionedTripState | undefined {
     const entry = this.entries.get(tripId);
     const isSameTrip = entry?.state.trip.get(tripId)?.createdAt === head.createdAt.toISOString();

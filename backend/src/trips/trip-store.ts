@@ -1,4 +1,4 @@
-import type { TripState } from '@daybyday/core';
+import { stampVisibility, type TripState } from '@daybyday/core';
 import { Injectable } from '@nestjs/common';
 import { DatabaseService, type Transaction } from '../database/database.service.ts';
 import type { Queryable } from './read-records.ts';
@@ -62,8 +62,9 @@ export class TripStore {
       state: entry.state,
       transaction,
       saveState: async (nextState) => {
-        entry = await writeRecords(client, tripId, entry, nextState);
-        trip.state = nextState;
+        const stampedState = stampVisibility(entry.state, nextState, new Date().toISOString());
+        entry = await writeRecords(client, tripId, entry, stampedState);
+        trip.state = stampedState;
         transaction.runAfterCommit(() => this.cache.storeState(tripId, entry));
       },
     };

@@ -28,6 +28,8 @@ export const revisionColumns = {
   version: integer('version').notNull(),
   revisionId: uuid('revision_id').notNull(),
   isDeleted: boolean('is_deleted').notNull(),
+  hiddenAt: timestamp('hidden_at', { withTimezone: true }),
+  isErased: boolean('is_erased').notNull().default(false),
   createdAt: timestamp('created_at', { withTimezone: true }).notNull(),
   updatedAt: timestamp('updated_at', { withTimezone: true }).notNull(),
   updatedBy: uuid('updated_by').notNull(),

@@ -128,6 +128,12 @@ export const ROUTE_ACCESS_TABLE: RouteAccess[] = [
       pushOps(user, tripId, buildUpdateOps(state, 'event', eventId, { title: 'Castle' })),
   },
   {
+    route: 'POST /sync/recovery',
+    lastAdmitted: 'stranger',
+    status: 400,
+    sendRequest: ({ http }) => http.post('/sync/recovery').send({}),
+  },
+  {
     route: 'POST /guide',
     lastAdmitted: 'editor',
     status: 200,

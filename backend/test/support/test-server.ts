@@ -8,8 +8,10 @@ import { inject } from 'vitest';
 import type { Adapters } from '../../src/app.module.ts';
 import { parseConfig } from '../../src/config/app-config.ts';
 import { createApplication } from '../../src/create-application.ts';
+import { readDatabaseEpoch } from '../../src/database/database-epoch.ts';
 import { DatabaseService } from '../../src/database/database.service.ts';
 import { DisabledPushGateway } from '../../src/push/disabled-push-gateway.ts';
+import { createMediaDirectory } from '../../src/storage/media-directory.ts';
 import { users } from '../../src/users/users.table.ts';
 import { FakeGuideModel } from './fake-guide-model.ts';
 
@@ -26,6 +28,7 @@ export type TestUser = Awaited<ReturnType<TestServer['createUser']>>;
 /** Starts the real application on a free port. */
 export async function startTestServer({ environment, adapters }: TestServerOptions = {}) {
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'daybyday-media-'));
+  await createMediaDirectory(mediaDirectory);
   const config = parseConfig({
     DATABASE_URL: inject('databaseUrl'),
     JWT_SECRET,
@@ -54,7 +57,8 @@ export async function startTestServer({ environment, adapters }: TestServerOptio
       .orm.insert(users)
       .values({ provider: 'email', subject: email, email, displayName })
       .returning();
-    const accessToken = application.get(JwtService).sign({ sub: id });
+    const databaseEpoch = await readDatabaseEpoch(application.get(DatabaseService).pool);
+    const accessToken = application.get(JwtService).sign({ sub: id, databaseEpoch });
     return {
       id,
       email,

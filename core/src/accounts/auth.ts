@@ -69,6 +69,14 @@ export const codeSchema = z
 
 const displayNameSchema = createTextSchema(MAX_DISPLAY_NAME_LENGTH);
 const tokenSchema = createTextSchema(8_192).min(1);
+
+export const MAX_EARLIER_ACCESS_TOKENS = 5;
+/** From this phone's sign-ins that the server ended. One may prove an account that a restore lost. */
+const earlierAccessTokens = z
+  .array(z.unknown())
+  .max(MAX_EARLIER_ACCESS_TOKENS)
+  .pipe(z.array(tokenSchema))
+  .optional();
 /** A random id of the app's installation. Phones that have signed in before get their own attempts. */
 const deviceIdSchema = idSchema.optional();
 
@@ -79,6 +87,7 @@ export const emailAuthSchema = z.object({
   password: passwordSchema,
   displayName: displayNameSchema.optional(),
   deviceId: deviceIdSchema,
+  earlierAccessTokens,
 });
 export type EmailAuthRequest = z.infer<typeof emailAuthSchema>;
 
@@ -88,11 +97,12 @@ export const appleAuthSchema = z.object({
   authorizationCode: tokenSchema,
   nonce: tokenSchema,
   displayName: displayNameSchema.optional(),
+  earlierAccessTokens,
 });
 export type AppleAuthRequest = z.infer<typeof appleAuthSchema>;
 
 /** `POST /auth/google`. */
-export const googleAuthSchema = z.object({ identityToken: tokenSchema });
+export const googleAuthSchema = z.object({ identityToken: tokenSchema, earlierAccessTokens });
 export type GoogleAuthRequest = z.infer<typeof googleAuthSchema>;
 
 /** `POST /auth/refresh` and `POST /auth/sign-out`. */

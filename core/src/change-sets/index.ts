@@ -1,4 +1,5 @@
 export { canReadRecord } from './authorize-op.ts';
+export * from './authorize-restore.ts';
 export * from './build-ops.ts';
 export { addBaseRevisionIds } from './field-revisions.ts';
 export * from './field-values.ts';

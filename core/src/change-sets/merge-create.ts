@@ -15,6 +15,8 @@ function createOwnerMember(transaction: MergeTransaction): void {
     displayName: author.displayName,
     role: 'owner',
     status: 'active',
+    joinedAt: null,
+    awaitedUserId: null,
   });
 }
 

@@ -119,6 +119,8 @@ export class MergeTransaction {
       id,
       tripId,
       isDeleted: false,
+      hiddenAt: null,
+      isErased: false,
       createdAt: time,
       fieldUpdatedAt: {},
       ...this.getRevisionFields(),

@@ -1,7 +1,8 @@
-import type { Day, Op, TripEvent } from '../schemas/index.ts';
+import type { Day, FieldValues, Op, TripEvent } from '../schemas/index.ts';
 import { countDaysBetween, type LocalDate } from '../time/index.ts';
 import { getFieldAuthorId } from './field-revisions.ts';
 import { ChangeSetRejection, type MergeTransaction } from './merge-transaction.ts';
+import type { RecordReference } from './relations.ts';
 import { listLiveRecords } from './trip-state.ts';
 
 function findNearestDay(transaction: MergeTransaction, date: LocalDate | undefined): Day {
@@ -45,15 +46,23 @@ function repairDayReference(
   }
 }
 
-function repairPlaceReference(transaction: MergeTransaction, placeId: string | null): void {
-  if (placeId === null) {
+function repairPlaceReference(
+  transaction: MergeTransaction,
+  { entity, id }: RecordReference,
+  fieldName: string,
+): void {
+  const record = transaction.state[entity].get(id);
+  const placeId = (record as FieldValues | undefined)?.[fieldName];
+  if (!record || typeof placeId !== 'string') {
     return;
   }
   const place = transaction.state.place.get(placeId);
   if (!place) {
     throw new ChangeSetRejection('unknown_record');
   }
-  if (place.isDeleted) {
+  if (place.isErased) {
+    transaction.reviseRecord(entity, record, { [fieldName]: null });
+  } else if (place.isDeleted) {
     transaction.reviseRecord('place', place, { isDeleted: false, savedByUser: false });
   }
 }
@@ -66,7 +75,7 @@ function hasDeletedRecord(transaction: MergeTransaction, entity: 'day' | 'place'
 
 /**
  * Moves each live event on a removed or unknown day to the nearest live day, and restores each
- * deleted place that a live event or day uses.
+ * deleted place that a live event or day uses. A reference to an erased place is cleared.
  */
 export function repairReferences(transaction: MergeTransaction, ops: readonly Op[]): void {
   const isAnyEventAffected =
@@ -81,13 +90,13 @@ export function repairReferences(transaction: MergeTransaction, ops: readonly Op
     const event = transaction.state.event.get(eventId);
     if (event && !event.isDeleted) {
       repairDayReference(transaction, event, datesByDayId);
-      repairPlaceReference(transaction, event.placeId);
-      repairPlaceReference(transaction, event.endPlaceId);
+      repairPlaceReference(transaction, { entity: 'event', id: eventId }, 'placeId');
+      repairPlaceReference(transaction, { entity: 'event', id: eventId }, 'endPlaceId');
     }
   }
   if (transaction.hasWritten('day') || transaction.hasWritten('place')) {
     for (const day of listLiveRecords(transaction.state.day)) {
-      repairPlaceReference(transaction, day.destinationPlaceId);
+      repairPlaceReference(transaction, { entity: 'day', id: day.id }, 'destinationPlaceId');
     }
   }
 }

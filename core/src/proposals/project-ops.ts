@@ -9,7 +9,16 @@ import type { Op, RecordMetadata, TripRecords } from '../schemas/index.ts';
  */
 export function projectOps(state: TripState, ops: readonly Op[]): TripState {
   const { tripId, revisionId, createdAt, updatedAt, updatedBy } = getTripPlan(state);
-  const metadata = { tripId, revisionId, createdAt, updatedAt, updatedBy, fieldUpdatedAt: {} };
+  const metadata = {
+    tripId,
+    revisionId,
+    createdAt,
+    updatedAt,
+    updatedBy,
+    fieldUpdatedAt: {},
+    hiddenAt: null,
+    isErased: false,
+  };
   const recordsByEntity: Record<string, RecordMetadata[]> = {};
   for (const { op, entity, id, after } of ops) {
     const record = state[entity].get(id) ?? { ...metadata, id };

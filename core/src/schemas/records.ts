@@ -15,6 +15,10 @@ export type RecordMetadata = {
   /** The id of the change set that last wrote this record. */
   revisionId: string;
   isDeleted: boolean;
+  /** When the server stored the deletion of this record or its parent; null while it is visible. */
+  hiddenAt: string | null;
+  /** Whether this tombstone lacks its content, which has expired or is withheld from the reader. */
+  isErased: boolean;
   createdAt: string;
   updatedAt: string;
   updatedBy: string;

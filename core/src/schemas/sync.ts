@@ -77,12 +77,16 @@ export interface TripListEntry {
 export interface TripListResponse {
   /** The server's `SCHEMA_VERSION`. Version 1 omits it. */
   schemaVersion?: number;
+  /** Changes with each restore of the server's database. Version 1 omits it. */
+  databaseEpoch?: string;
   cursor: string;
   /** Empty while the request's `since` equals `cursor`. */
   trips: TripListEntry[];
 }
 
 export interface TripPullResponse {
+  /** `version` is comparable only with versions of this epoch. */
+  databaseEpoch: string;
   version: number;
   /** A server of another schema version may lack an entity, or send one that is not declared here. */
   records: Partial<TripRecords>;

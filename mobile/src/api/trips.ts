@@ -1,4 +1,11 @@
-import type { SyncRequest, SyncResponse, TripListResponse, TripPullResponse } from '@daybyday/core';
+import type {
+  RecoveryRequest,
+  RecoveryResponse,
+  SyncRequest,
+  SyncResponse,
+  TripListResponse,
+  TripPullResponse,
+} from '@daybyday/core';
 import type { AxiosInstance } from 'axios';
 
 /** A push or a pull can hold a whole trip, which takes long on a slow connection. */
@@ -6,6 +13,7 @@ const TRIP_TRANSFER_TIMEOUT_MS = 60_000;
 
 export interface TripsApi {
   pushOps(request: SyncRequest): Promise<SyncResponse>;
+  offerRecords(request: RecoveryRequest): Promise<RecoveryResponse>;
   listTrips(cursor: string | undefined): Promise<TripListResponse>;
   /** Returns every record if `sinceVersion` is undefined. */
   pullTrip(tripId: string, sinceVersion: number | undefined): Promise<TripPullResponse>;
@@ -17,6 +25,10 @@ export function createTripsApi(apiClient: AxiosInstance, signal: AbortSignal): T
   return {
     async pushOps(request) {
       return (await apiClient.post<SyncResponse>('/sync', request, transferConfig)).data;
+    },
+    async offerRecords(request) {
+      return (await apiClient.post<RecoveryResponse>('/sync/recovery', request, transferConfig))
+        .data;
     },
     async listTrips(cursor) {
       const config = { signal, params: { since: cursor } };

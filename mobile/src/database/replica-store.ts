@@ -36,10 +36,10 @@ export class ReplicaStore {
 
   /** Does not keep the trip in memory, so syncing many trips holds only a few at a time. */
   async readReplica(tripId: string): Promise<TripReplica> {
-    const version = this.findSummary(tripId)?.version ?? 0;
+    const summary = this.findSummary(tripId);
     return (
       this.openReplicasById.get(tripId) ??
-      createReplica(await readStoredTrip(this.database, tripId, version), this.author)
+      createReplica(await readStoredTrip(this.database, tripId, summary), this.author)
     );
   }
 

@@ -1,6 +1,7 @@
 import {
   applyDefaults,
   EMPTY_TRIP_STATE,
+  INITIAL_DATABASE_EPOCH,
   upsertRecords,
   type Entity,
   type MemberRole,
@@ -14,6 +15,7 @@ import type { UserDatabase } from './user-database';
 interface SummaryRow {
   id: string;
   version: number;
+  databaseEpoch: string;
   role: MemberRole;
   json: string;
   stopNames: string;
@@ -23,6 +25,7 @@ interface SummaryRow {
 export async function readTripSummaries(database: UserDatabase): Promise<TripSummary[]> {
   const rows = await database.queryRows<SummaryRow>(
     `SELECT trip_id AS id, version, role, json, stop_names AS stopNames,
+       database_epoch AS databaseEpoch,
        (SELECT COUNT(*) FROM pending_ops WHERE pending_ops.trip_id = trips.trip_id) AS pendingCount
      FROM trips`,
   );
@@ -106,8 +109,9 @@ export function readUndoPatches(
 export async function readStoredTrip(
   database: UserDatabase,
   tripId: string,
-  version: number,
+  summary: TripSummary | undefined,
 ): Promise<StoredTrip> {
+  const { version = 0, databaseEpoch = INITIAL_DATABASE_EPOCH } = summary ?? {};
   const [pulledState, pendingOps, history] = await Promise.all([
     readPulledState(database, tripId),
     readPendingOps(database, tripId),
@@ -117,5 +121,5 @@ export async function readStoredTrip(
   for (const undoneId of pendingOps.flatMap(({ changeSet }) => changeSet.undoneChangeSetId ?? [])) {
     undoPatchesById.set(undoneId, await readUndoPatches(database, tripId, undoneId));
   }
-  return { tripId, version, pulledState, pendingOps, history, undoPatchesById };
+  return { tripId, version, databaseEpoch, pulledState, pendingOps, history, undoPatchesById };
 }

@@ -15,13 +15,15 @@ const TRIP_TABLES = [
 export function buildSummaryUpsert({
   id,
   version,
+  databaseEpoch,
   role,
   trip,
   stopNames,
 }: TripSummary): SqlStatement {
   return {
-    sql: 'INSERT OR REPLACE INTO trips (trip_id, version, role, json, stop_names) VALUES (?, ?, ?, ?, ?)',
-    parameters: [id, version, role, JSON.stringify(trip), JSON.stringify(stopNames)],
+    sql: `INSERT OR REPLACE INTO trips (trip_id, version, database_epoch, role, json, stop_names)
+          VALUES (?, ?, ?, ?, ?, ?)`,
+    parameters: [id, version, databaseEpoch, role, JSON.stringify(trip), JSON.stringify(stopNames)],
   };
 }
 
@@ -63,6 +65,13 @@ export function buildHistoryInsert(tripId: string, entry: HistoryEntry): SqlStat
   return {
     sql: 'INSERT INTO history (id, trip_id, description, is_undoable) VALUES (?, ?, ?, ?)',
     parameters: [entry.id, tripId, JSON.stringify(entry.description), Number(entry.isUndoable)],
+  };
+}
+
+export function buildHistorySyncUpdate(changeSetId: string, syncedAt: string): SqlStatement {
+  return {
+    sql: 'UPDATE history SET synced_at = ? WHERE id = ?',
+    parameters: [syncedAt, changeSetId],
   };
 }
 

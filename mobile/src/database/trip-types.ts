@@ -20,6 +20,8 @@ export interface TripSummary {
   pendingCount: number;
   /** The version of the last pull; 0 before the first. */
   version: number;
+  /** The server's `databaseEpoch` at the last pull. */
+  databaseEpoch: string;
 }
 
 export interface Change {
@@ -64,6 +66,7 @@ export interface UndoPatch {
 export interface StoredTrip {
   tripId: string;
   version: number;
+  databaseEpoch: string;
   /** The server's records at `version`. */
   pulledState: TripState;
   pendingOps: readonly PendingOp[];

@@ -25,7 +25,7 @@ export function createTripsState(summaries: readonly TripSummary[]): TripsState 
 }
 
 export function createTripSummary(replica: TripReplica, userId: string): TripSummary {
-  const { tripId, state, version, pendingOps } = replica;
+  const { tripId, state, version, databaseEpoch, pendingOps } = replica;
   const trip = state.trip.get(tripId);
   if (!trip) {
     throw new RangeError(`replica.state has no trip with id ${tripId}`);
@@ -37,6 +37,7 @@ export function createTripSummary(replica: TripReplica, userId: string): TripSum
     stopNames: listStopNames(state),
     role,
     version,
+    databaseEpoch,
     pendingCount: pendingOps.length,
   };
 }

@@ -29,7 +29,7 @@ export function getMediaNoun({ eventId }: Pick<Upload, 'eventId'>): string {
   return eventId === null ? 'photo' : 'ticket';
 }
 
-function createItem(record: Photo | Attachment, upload: Upload | undefined): MediaItem {
+export function createItem(record: Photo | Attachment, upload: Upload | undefined): MediaItem {
   const isUploaded = record.storageKey !== null;
   // The server stores each photo as JPEG; the device that added it keeps the original.
   const isPng = upload?.mime === 'image/png';

@@ -1,7 +1,9 @@
+import type { TripState } from '@daybyday/core';
 import type { TripStore } from '../database/trip-store';
 import type { FileService } from '../platform/file-services';
 import { MediaEditor } from './media-editor';
 import { MediaFiles } from './media-files';
+import { requeueUploads } from './requeue-uploads';
 import { TransferEngine, type TransferEngineDependencies } from './transfer-engine';
 import type { TransferQueue } from './transfer-queue';
 
@@ -10,6 +12,7 @@ export interface MediaServices {
   files: MediaFiles;
   editor: MediaEditor;
   uploadCountStore: TransferQueue['countStore'];
+  requeueUploads(tripId: string, state: TripState): Promise<void>;
 }
 
 interface MediaDependencies extends Omit<TransferEngineDependencies, 'files'> {
@@ -28,5 +31,10 @@ export function createMediaServices(dependencies: MediaDependencies): MediaServi
   const transfers = new TransferEngine({ ...dependencies, files });
   transfers.startTransfers();
   const editor = new MediaEditor({ ...dependencies, files, transfers });
-  return { files, editor, uploadCountStore: transfers.uploadQueue.countStore };
+  return {
+    files,
+    editor,
+    uploadCountStore: transfers.uploadQueue.countStore,
+    requeueUploads: (tripId, state) => requeueUploads({ ...dependencies, files }, tripId, state),
+  };
 }

@@ -1,4 +1,5 @@
 import { listLiveEventTickets, type Attachment, type Photo } from '@daybyday/core';
+import { removeDeviceValue } from '../database/device-values';
 import type { ReplicaStore } from '../database/replica-store';
 import { readPulledRecords } from '../database/trip-queries';
 import type { UserDatabase } from '../database/user-database';
@@ -22,8 +23,9 @@ function isDownloadable({ isDeleted, storageKey }: MediaRecord): boolean {
 }
 
 /**
- * The file of a record that this user deleted stays, so that Undo works offline. The exception is a
- * photo that a companion made the cover meanwhile, which the trip's card would keep showing.
+ * The file of a record that this user deleted stays until the record is erased, so that Undo works
+ * offline. The exception is a photo that a companion made the cover meanwhile, which the trip's
+ * card would keep showing.
  */
 async function deleteObsoleteFiles(
   { files, replicas }: ReconcileDependencies,
@@ -32,11 +34,27 @@ async function deleteObsoleteFiles(
   const isKeptForUndo = ({ id, tripId, updatedBy }: MediaRecord): boolean =>
     updatedBy === replicas.author.id && id !== replicas.findSummary(tripId)?.trip.coverPhotoId;
   const obsoleteRecords = records.filter(
-    (record) => record.isDeleted && record.storageKey && !isKeptForUndo(record),
+    (record) =>
+      record.isErased || (record.isDeleted && record.storageKey && !isKeptForUndo(record)),
   );
   for (const record of obsoleteRecords) {
     const storedVariants = VARIANTS.filter((variant) => files.hasFile(record, variant));
     await Promise.all(storedVariants.map((variant) => files.deleteFile(record, variant)));
+  }
+}
+
+/** An upload holds its file's name. */
+async function removeErasedUploads(
+  { deviceValues }: ReconcileDependencies,
+  tripId: string,
+  records: readonly MediaRecord[],
+): Promise<void> {
+  const uploadsById = await deviceValues.loadValues(tripId, UPLOADS);
+  const writes = records
+    .filter(({ id, isErased }) => isErased && uploadsById.has(id))
+    .map(({ id }) => removeDeviceValue(UPLOADS, id));
+  if (writes.length > 0) {
+    await deviceValues.writeValues(tripId, writes);
   }
 }
 
@@ -115,6 +133,7 @@ export async function reconcileFiles(
   }
   await files.loadFileNames(tripId);
   await deleteObsoleteFiles(dependencies, records);
+  await removeErasedUploads(dependencies, tripId, records);
   const tickets = await listMissingTickets(dependencies, tripId, attachments);
   return {
     uploads: await planUploads(dependencies, tripId, records),

@@ -155,8 +155,13 @@ export class Session {
 
   /** Ends the sign-in on this device only. */
   endSession({ isExpired }: { isExpired: boolean }): Promise<void> {
+    const { settings, tokens } = this.dependencies;
     return this.enqueueTransition(async () => {
-      await this.dependencies.tokens.deleteAuth();
+      const auth = tokens.getAuth();
+      if (auth && isExpired) {
+        settings.getState().setEndedSignIn(auth.user.id, auth.accessToken);
+      }
+      await tokens.deleteAuth();
       await this.enterState({ status: 'signedOut', isExpired });
     });
   }
@@ -165,7 +170,11 @@ export class Session {
     route: Route,
     request: TokenRequestByRoute[Route],
   ): Promise<void> {
-    const auth = await requestTokens(this.dependencies.apiClient, route, request);
+    const { endedSignIns, setEndedSignIn } = this.dependencies.settings.getState();
+    const earlierAccessTokens = endedSignIns.map(({ accessToken }) => accessToken);
+    const body = earlierAccessTokens.length > 0 ? { ...request, earlierAccessTokens } : request;
+    const auth = await requestTokens(this.dependencies.apiClient, route, body);
+    setEndedSignIn(auth.user.id, null);
     await this.enqueueTransition(async () => {
       await this.leaveSignedInState();
       await this.dependencies.tokens.saveAuth(auth);

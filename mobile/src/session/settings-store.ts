@@ -1,4 +1,4 @@
-import { createId } from '@daybyday/core';
+import { createId, MAX_EARLIER_ACCESS_TOKENS } from '@daybyday/core';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { createStore, type Mutate, type StoreApi } from 'zustand/vanilla';
 import type { SettingsStorage } from '../platform/storage-services';
@@ -20,12 +20,16 @@ export interface Settings {
   version1Reminders: ReminderPreferences | null;
   /** The users who agreed, on this device, to send trip data to the AI provider. */
   aiConsentUserIds: readonly string[];
+  /** Access tokens that the server no longer accepts. See `earlierAccessTokens` in a sign-up. */
+  endedSignIns: readonly { userId: string; accessToken: string }[];
   /** Returns the random id by which the server tells this phone's sign-ins from a stranger's. */
   ensureDeviceId: () => string;
   updateReminders: (userId: string, changes: Partial<ReminderPreferences>) => void;
   /** Gives a user their first preferences: `version1Reminders` if they have used this phone before. */
   initializeReminders: (userId: string, isReturningUser: boolean) => void;
   setAiConsent: (userId: string, hasConsent: boolean) => void;
+  /** A null `accessToken` removes the user's entry. */
+  setEndedSignIn: (userId: string, accessToken: string | null) => void;
   deleteUserSettings: (userId: string) => void;
 }
 
@@ -50,6 +54,7 @@ export function createSettingsStore(storage: SettingsStorage): SettingsStore {
         remindersByUserId: {},
         version1Reminders: null,
         aiConsentUserIds: [],
+        endedSignIns: [],
         ensureDeviceId: () => {
           const deviceId = get().deviceId ?? createId();
           set({ deviceId });
@@ -70,6 +75,12 @@ export function createSettingsStore(storage: SettingsStorage): SettingsStore {
             const otherIds = aiConsentUserIds.filter((id) => id !== userId);
             return { aiConsentUserIds: hasConsent ? [...otherIds, userId] : otherIds };
           }),
+        setEndedSignIn: (userId, accessToken) => {
+          const endedSignIns = get()
+            .endedSignIns.filter((signIn) => signIn.userId !== userId)
+            .concat(accessToken === null ? [] : { userId, accessToken });
+          set({ endedSignIns: endedSignIns.slice(-MAX_EARLIER_ACCESS_TOKENS) });
+        },
         deleteUserSettings: (userId) => {
           get().setAiConsent(userId, false);
           set({ remindersByUserId: { ...get().remindersByUserId, [userId]: undefined } });

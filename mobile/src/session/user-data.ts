@@ -4,6 +4,7 @@ import type { AccessTokenSource } from '../api/client';
 import { createMediaApi } from '../api/media';
 import { createTripsApi } from '../api/trips';
 import { DeviceValueStore } from '../database/device-values';
+import { expireHistory } from '../database/expire-history';
 import { ReplicaStore } from '../database/replica-store';
 import { readTripSummaries } from '../database/trip-queries';
 import { TripStore } from '../database/trip-store';
@@ -47,6 +48,7 @@ export async function openUserData(
   user: User,
 ): Promise<UserData> {
   const database = await openUserDatabase(platform.database, user.id);
+  await expireHistory(database, clock);
   const replicas = new ReplicaStore(database, user, await readTripSummaries(database));
   const deviceValues = new DeviceValueStore(database, replicas);
   const storage = { database, replicas, deviceValues, clock };
@@ -62,6 +64,7 @@ export async function openUserData(
     notices,
     api: createTripsApi(apiClient, abortController.signal),
     deleteTripFiles: (tripId) => platform.files.deletePath(getTripDirectory(user.id, tripId)),
+    requeueUploads: (tripId, state) => media.requeueUploads(tripId, state),
   });
   const sync: SyncEngine = new SyncEngine({
     synchronizer,
@@ -72,7 +75,7 @@ export async function openUserData(
   sync.startSync();
 
   const mediaApi = createMediaApi(platform, tokens);
-  const media = createMediaServices({
+  const media: MediaServices = createMediaServices({
     ...storage,
     trips,
     sync,

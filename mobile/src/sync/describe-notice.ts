@@ -12,6 +12,8 @@ import type {
 const REFUSAL_MESSAGES: Record<RefusalReason, string> = {
   ...REJECTION_MESSAGES,
   viewer: "The trip's owner made you a viewer before your phone could sync.",
+  server_restored:
+    "The server was restored from a backup. A companion's changes may return when they sign in.",
   not_member: "You weren't one of the trip's travellers when your phone synced.",
 };
 
@@ -71,7 +73,10 @@ export function describeNotice(notice: SyncNotice): NoticeText {
       return describeConflict(notice);
     case 'refused':
       return {
-        title: describeRefusedEdits(notice.edits),
+        title:
+          notice.reason === 'server_restored'
+            ? 'Some changes are missing from this trip'
+            : describeRefusedEdits(notice.edits),
         message: REFUSAL_MESSAGES[notice.reason],
       };
     case 'tripRemoved':

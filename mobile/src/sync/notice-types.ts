@@ -35,7 +35,7 @@ export interface ConflictNotice extends NoticeBase {
 }
 
 /** The server's `forbidden` becomes `viewer` or `not_member` where the user's role explains it. */
-export type RefusalReason = RejectionCode | 'viewer' | 'not_member';
+export type RefusalReason = RejectionCode | 'viewer' | 'not_member' | 'server_restored';
 
 export interface RefusalNotice extends NoticeBase {
   kind: 'refused';

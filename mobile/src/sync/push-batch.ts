@@ -11,7 +11,7 @@ import { getByteLength } from '../database/json-size';
 import type { PendingOp } from '../database/trip-types';
 
 /** Far below `MAX_SYNC_REQUEST_BYTES`, so that a batch gets through a slow connection in time. */
-const MAX_BATCH_BYTES = 250_000;
+export const MAX_BATCH_BYTES = 250_000;
 
 export interface AnsweredOp extends PendingOp {
   result: SyncResult;

@@ -1,4 +1,9 @@
-import { IMPLICIT_SCHEMA_VERSION, SCHEMA_VERSION, type TripListEntry } from '@daybyday/core';
+import {
+  IMPLICIT_SCHEMA_VERSION,
+  INITIAL_DATABASE_EPOCH,
+  SCHEMA_VERSION,
+  type TripListEntry,
+} from '@daybyday/core';
 import { RequestError } from '../api/errors';
 import type { TripsApi } from '../api/trips';
 import { coalesceRuns } from '../timing/coalesce-runs';
@@ -22,15 +27,17 @@ function assertServerIsCurrent(serverVersion = IMPLICIT_SCHEMA_VERSION): void {
  */
 export class RemoteTripList {
   entriesById: ReadonlyMap<string, TripListEntry> = new Map();
+  databaseEpoch = INITIAL_DATABASE_EPOCH;
   readonly refreshEntries: () => Promise<void>;
   private cursor: string | undefined;
   private serverVersion: number | undefined;
 
   constructor(api: TripsApi) {
     this.refreshEntries = coalesceRuns(async () => {
-      const { schemaVersion, cursor, trips } = await api.listTrips(this.cursor);
+      const { schemaVersion, databaseEpoch, cursor, trips } = await api.listTrips(this.cursor);
       this.serverVersion = schemaVersion;
       assertServerIsCurrent(schemaVersion);
+      this.databaseEpoch = databaseEpoch ?? INITIAL_DATABASE_EPOCH;
       if (cursor !== this.cursor) {
         this.entriesById = new Map(trips.map((entry) => [entry.id, entry]));
         this.cursor = cursor;

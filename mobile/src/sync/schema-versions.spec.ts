@@ -8,8 +8,8 @@ import { getErrorMessage } from '../api/errors';
 async function pullChangedRecords(changeRecords) {
   const { backend, addPhone } = await setUpSharedTrip();
   backend.addRoute('GET /trips/:id', ({ user }) => {
-    const { version, records } = backend.server.pullTrip(user.id, TRIP_ID);
-    return { version, records: changeRecords(records) };
+    const { records, ...pull } = backend.server.pullTrip(user.id, TRIP_ID);
+    return { ...pull, records: changeRecords(records) };
   });
   return addPhone(COMPANION);
 }

@@ -1,5 +1,5 @@
-import { canPullIncrementally, type RemovalReason } from '@daybyday/core';
-import { getApiErrorCode } from '../api/errors';
+import type { RemovalReason, TripState } from '@daybyday/core';
+import { getApiErrorCode, RequestError, UserFacingError } from '../api/errors';
 import type { TripsApi } from '../api/trips';
 import type { DeviceValueStore } from '../database/device-values';
 import type { ReplicaStore } from '../database/replica-store';
@@ -10,10 +10,16 @@ import type { UserDatabase } from '../database/user-database';
 import { applyPull, type Pull } from './apply-pull';
 import { getTimestamp, type Clock } from '../timing/clock';
 import { computeNoticeChanges, createRefusedEdit, createRemovalNotices } from './create-notices';
+import { createRecoveryNotices } from './create-recovery-notices';
+import { buildDeletedTripInsert, repeatTripDeletion } from './deleted-trips';
 import { buildNoticeDeletes, buildNoticeInserts } from './notice-rows';
 import type { NoticeStore } from './notice-store';
+import { offerCopy } from './offer-copy';
 import { pushBatch, selectBatch, type AnsweredOp } from './push-batch';
 import { RemoteTripList } from './remote-trip-list';
+
+const AWAITING_OWNER_MESSAGE =
+  'The server was restored from a backup. This trip is safe on this phone, and will sync again once its owner has signed in.';
 
 interface SynchronizerDependencies {
   api: TripsApi;
@@ -23,6 +29,7 @@ interface SynchronizerDependencies {
   deviceValues: DeviceValueStore;
   clock: Clock;
   deleteTripFiles: (tripId: string) => Promise<void>;
+  requeueUploads: (tripId: string, state: TripState) => Promise<void>;
 }
 
 /** The device's side of the sync protocol. `SyncEngine` decides when it runs. */
@@ -51,19 +58,31 @@ export class TripSynchronizer {
       return entry?.isRemoved === false;
     }
     const hasRemoteChange = entry && (entry.isRemoved || entry.version !== summary.version);
-    return hasRemoteChange || summary.pendingCount > 0;
+    return hasRemoteChange || summary.pendingCount > 0 || this.isFromEarlierEpoch(tripId);
   }
 
   /** Pushes the ops that are queued now, with a pull after each batch. Runs must not overlap. */
   async synchronizeTrip(tripId: string): Promise<void> {
     const { api, database, clock } = this.dependencies;
     await this.remoteTrips.confirmServerVersion();
+    const { databaseEpoch } = this.remoteTrips;
+    try {
+      await this.recoverTrip(tripId, databaseEpoch);
+    } catch (error) {
+      const removalReason = await this.findRemovalReason(tripId, error);
+      if (removalReason) {
+        return this.removeTrip(tripId, removalReason, []);
+      }
+      throw getApiErrorCode(error) === 'forbidden'
+        ? new UserFacingError(AWAITING_OWNER_MESSAGE, error)
+        : error;
+    }
     let unsentOps = await database.runExclusive(() => readPendingOps(database, tripId));
     do {
       const answeredOps = await pushBatch(api, selectBatch(unsentOps), getTimestamp(clock));
       unsentOps = unsentOps.slice(answeredOps.length);
       try {
-        await this.storePull(tripId, answeredOps, await this.pullTrip(tripId));
+        await this.storePull(tripId, answeredOps, await this.pullTrip(tripId, databaseEpoch));
       } catch (error) {
         const removalReason = await this.findRemovalReason(tripId, error);
         if (!removalReason) {
@@ -83,26 +102,68 @@ export class TripSynchronizer {
     });
   }
 
-  private async pullTrip(tripId: string): Promise<Pull> {
-    const { api, replicas } = this.dependencies;
-    const storedVersion = replicas.findSummary(tripId)?.version ?? 0;
-    if (storedVersion > 0) {
-      const changes = await api.pullTrip(tripId, storedVersion);
-      if (canPullIncrementally(storedVersion, changes.version)) {
-        return { ...changes, isSnapshot: false };
+  private isFromEarlierEpoch(tripId: string): boolean {
+    const summary = this.dependencies.replicas.findSummary(tripId);
+    return summary !== undefined && summary.databaseEpoch !== this.remoteTrips.databaseEpoch;
+  }
+
+  /** Gives a restored server what this device knows of the trip, and only then replaces the copy. */
+  private async recoverTrip(tripId: string, databaseEpoch: string): Promise<void> {
+    const { api, database, replicas, requeueUploads } = this.dependencies;
+    const entry = this.remoteTrips.entriesById.get(tripId);
+    if (this.isFromEarlierEpoch(tripId)) {
+      const copy = await database.runExclusive(() => replicas.readReplica(tripId));
+      // A trip that was never pulled is still whole in the queue.
+      if (copy.pulledState.trip.size > 0) {
+        const recovery = await offerCopy(api, copy);
+        await requeueUploads(tripId, copy.pulledState);
+        const snapshot = await this.requestPull(tripId, databaseEpoch);
+        await this.storePull(tripId, [], { ...snapshot, recovery });
       }
+    } else if (!replicas.findSummary(tripId) && entry?.role === 'owner' && !entry.isRemoved) {
+      await repeatTripDeletion(this.dependencies, tripId);
     }
-    return { ...(await api.pullTrip(tripId, undefined)), isSnapshot: true };
+  }
+
+  private async requestPull(
+    tripId: string,
+    databaseEpoch: string,
+    sinceVersion?: number,
+  ): Promise<Pull> {
+    const { api, clock } = this.dependencies;
+    const response = await api.pullTrip(tripId, sinceVersion);
+    if (response.databaseEpoch !== databaseEpoch) {
+      await this.remoteTrips.refreshEntries();
+      throw new RequestError(
+        `databaseEpoch must be "${databaseEpoch}", received "${response.databaseEpoch}"`,
+      );
+    }
+    return { ...response, isSnapshot: sinceVersion === undefined, receivedAt: getTimestamp(clock) };
+  }
+
+  private async pullTrip(tripId: string, databaseEpoch: string): Promise<Pull> {
+    const storedVersion = this.dependencies.replicas.findSummary(tripId)?.version ?? 0;
+    const pull = await this.requestPull(tripId, databaseEpoch, storedVersion || undefined);
+    if (pull.version >= storedVersion) {
+      return pull;
+    }
+    // The database was rolled back without a new epoch, so the server accepts no offer.
+    return {
+      ...(await this.requestPull(tripId, databaseEpoch)),
+      recovery: { isSuperseded: false },
+    };
   }
 
   /** Stores the pull, dequeues the answered ops and adds their notices, all in one batch. */
   private storePull(tripId: string, answeredOps: AnsweredOp[], pull: Pull): Promise<void> {
     const { database, replicas, notices } = this.dependencies;
     return database.runExclusive(async () => {
-      if (answeredOps.length === 0 && pull.version === replicas.findSummary(tripId)?.version) {
+      const isUnchanged = !pull.recovery && pull.version === replicas.findSummary(tripId)?.version;
+      if (answeredOps.length === 0 && isUnchanged) {
         return;
       }
-      const update = applyPull(await replicas.readReplica(tripId), answeredOps, pull);
+      const storedReplica = await replicas.readReplica(tripId);
+      const update = applyPull(storedReplica, answeredOps, pull);
       const replica = createReplica(update.storedTrip, replicas.author);
       const { addedNotices, deletedIds } = computeNoticeChanges(
         notices.store.getState().notices,
@@ -110,6 +171,7 @@ export class TripSynchronizer {
         answeredOps,
         replicas.author.id,
       );
+      addedNotices.push(...createRecoveryNotices(storedReplica, replica, pull));
       await replicas.saveReplica(replica, [
         ...update.statements,
         ...deletedIds.flatMap(buildNoticeDeletes),
@@ -157,8 +219,10 @@ export class TripSynchronizer {
         ...refusedOps.map(createRefusedEdit),
       ]);
 
+      const isOwnDeletion = reason === 'trip_deleted' && summary.role === 'owner';
       await deleteTripFiles(tripId);
       await replicas.removeTrip(tripId, [
+        ...(isOwnDeletion ? [buildDeletedTripInsert(tripId)] : []),
         ...oldNoticeIds.flatMap(buildNoticeDeletes),
         ...newNotices.flatMap(buildNoticeInserts),
       ]);

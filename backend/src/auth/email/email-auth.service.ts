@@ -7,6 +7,7 @@ import { DatabaseService } from '../../database/database.service.ts';
 import { chooseDisplayName } from '../../users/choose-display-name.ts';
 import { lockUser, type UserRow } from '../../users/user-queries.ts';
 import { users } from '../../users/users.table.ts';
+import { EarlierAccountsService } from '../sessions/earlier-accounts.service.ts';
 import { SessionsService } from '../sessions/sessions.service.ts';
 import { EmailCodesService } from './email-codes.service.ts';
 import { hashPassword, verifyPassword } from './password-hash.ts';
@@ -24,6 +25,7 @@ export class EmailAuthService {
   constructor(
     private readonly backgroundTasks: BackgroundTasks,
     private readonly database: DatabaseService,
+    private readonly earlierAccounts: EarlierAccountsService,
     private readonly emailCodes: EmailCodesService,
     private readonly sessions: SessionsService,
     private readonly signInAttempts: SignInAttemptsService,
@@ -35,14 +37,16 @@ export class EmailAuthService {
     password,
     displayName,
     deviceId,
+    earlierAccessTokens,
   }: EmailAuthRequest): Promise<AuthResponse> {
     const passwordHash = await hashPassword(password);
     return this.database.runInTransaction(async (transaction) => {
+      const identity = { provider: 'email', subject: email } as const;
       const [user] = await transaction.orm
         .insert(users)
         .values({
-          provider: 'email',
-          subject: email,
+          id: await this.earlierAccounts.findUserId(transaction, identity, earlierAccessTokens),
+          ...identity,
           email,
           emailStatus: 'unconfirmed',
           displayName: chooseDisplayName(displayName, email),

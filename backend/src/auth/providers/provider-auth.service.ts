@@ -12,27 +12,11 @@ import { DatabaseService, type Transaction } from '../../database/database.servi
 import { chooseDisplayName } from '../../users/choose-display-name.ts';
 import type { UserRow } from '../../users/user-queries.ts';
 import { users } from '../../users/users.table.ts';
+import { EarlierAccountsService } from '../sessions/earlier-accounts.service.ts';
 import { SessionsService } from '../sessions/sessions.service.ts';
 import { AppleClient } from './apple-client.ts';
 import { AppleTokensService } from './apple-tokens.service.ts';
 import { IdentityTokenVerifier, type IdentityClaims } from './identity-token-verifier.ts';
-
-/** Finds the account by provider and subject, never by address, and creates it if there is none. */
-async function upsertUser(
-  { orm }: Transaction,
-  provider: AuthProvider,
-  { sub: subject, email = '', name }: IdentityClaims,
-): Promise<UserRow> {
-  const [user] = await orm
-    .insert(users)
-    .values({ provider, subject, email, displayName: chooseDisplayName(name, email) })
-    .onConflictDoUpdate({
-      target: [users.provider, users.subject],
-      set: { email: email || users.email },
-    })
-    .returning();
-  return user;
-}
 
 @Injectable()
 export class ProviderAuthService {
@@ -44,6 +28,7 @@ export class ProviderAuthService {
     private readonly appleClient: AppleClient,
     private readonly appleTokens: AppleTokensService,
     private readonly database: DatabaseService,
+    private readonly earlierAccounts: EarlierAccountsService,
     private readonly sessions: SessionsService,
   ) {
     this.appleVerifier = new IdentityTokenVerifier({
@@ -80,7 +65,12 @@ export class ProviderAuthService {
     }
     return this.database.runInTransaction(async (transaction) => {
       // Apple gives the name to the app and leaves it out of the token.
-      const user = await upsertUser(transaction, 'apple', { ...claims, name: request.displayName });
+      const user = await this.upsertUser(
+        transaction,
+        'apple',
+        { ...claims, name: request.displayName },
+        request.earlierAccessTokens,
+      );
       await this.appleTokens.storeToken(transaction, {
         userId: user.id,
         clientId: claims.aud,
@@ -90,10 +80,39 @@ export class ProviderAuthService {
     });
   }
 
-  async signInWithGoogle({ identityToken }: GoogleAuthRequest): Promise<AuthResponse> {
+  async signInWithGoogle({
+    identityToken,
+    earlierAccessTokens,
+  }: GoogleAuthRequest): Promise<AuthResponse> {
     const claims = await this.googleVerifier.verifyToken(identityToken);
     return this.database.runInTransaction(async (transaction) =>
-      this.sessions.createSession(transaction, await upsertUser(transaction, 'google', claims)),
+      this.sessions.createSession(
+        transaction,
+        await this.upsertUser(transaction, 'google', claims, earlierAccessTokens),
+      ),
     );
+  }
+
+  /** Finds the account by provider and subject, never by address, and creates it if there is none. */
+  private async upsertUser(
+    transaction: Transaction,
+    provider: AuthProvider,
+    { sub: subject, email = '', name }: IdentityClaims,
+    earlierAccessTokens: string[] | undefined,
+  ): Promise<UserRow> {
+    const id = await this.earlierAccounts.findUserId(
+      transaction,
+      { provider, subject },
+      earlierAccessTokens,
+    );
+    const [user] = await transaction.orm
+      .insert(users)
+      .values({ id, provider, subject, email, displayName: chooseDisplayName(name, email) })
+      .onConflictDoUpdate({
+        target: [users.provider, users.subject],
+        set: { email: email || users.email },
+      })
+      .returning();
+    return user;
   }
 }

@@ -5,22 +5,17 @@ import { JwtService } from '@nestjs/jwt';
 import { and, eq, isNull, ne, not, or, sql } from 'drizzle-orm';
 import { ApiException } from '../../common/api-exception.ts';
 import { APP_CONFIG, type AppConfig } from '../../config/app-config.ts';
+import { readDatabaseEpoch } from '../../database/database-epoch.ts';
 import { DatabaseService, type Transaction } from '../../database/database.service.ts';
 import { getUser, serializeUser, type UserRow } from '../../users/user-queries.ts';
 import { computeExpiry, isExpired } from '../../common/expiry.ts';
 import { computeKeyedHash } from '../../common/keyed-hash.ts';
+import { hashIdentity, type AccessTokenClaims } from './access-token-claims.ts';
 import { RevokedSessionCache } from './revoked-session-cache.ts';
 import { sessions } from './sessions.table.ts';
 
 /** Counted from the last refresh. It outlasts the gap between one yearly holiday and the next. */
 const SESSION_TTL_DAYS = 400;
-
-export interface AccessTokenClaims {
-  /** The user's id. */
-  sub: string;
-  /** The session's id. */
-  sid: string;
-}
 
 function hashToken(refreshToken: string): string {
   return createHash('sha256').update(refreshToken).digest('base64url');
@@ -44,7 +39,7 @@ export class SessionsService {
     private readonly revokedSessions: RevokedSessionCache,
   ) {}
 
-  async createSession({ orm }: Transaction, user: UserRow): Promise<AuthResponse> {
+  async createSession({ client, orm }: Transaction, user: UserRow): Promise<AuthResponse> {
     const sessionId = randomUUID();
     const refreshToken = `${sessionId}.${randomBytes(32).toString('base64url')}`;
     await orm
@@ -56,7 +51,7 @@ export class SessionsService {
       tokenHash: hashToken(refreshToken),
       expiresAt: computeExpiry(SESSION_TTL_DAYS, 'days'),
     });
-    return this.createAuthResponse(user, sessionId, refreshToken);
+    return this.createAuthResponse(user, sessionId, refreshToken, await readDatabaseEpoch(client));
   }
 
   /**
@@ -69,6 +64,7 @@ export class SessionsService {
     if (!sessionId) {
       throw createRefreshException();
     }
+    const databaseEpoch = await readDatabaseEpoch(this.database.pool);
     const tokenHash = hashToken(refreshToken);
     const nextToken = `${sessionId}.${computeKeyedHash(this.config.JWT_SECRET, 'refresh-token', refreshToken)}`;
     const [session] = await this.database.orm
@@ -93,7 +89,7 @@ export class SessionsService {
       throw createRefreshException();
     }
     const user = await getUser(this.database.orm, session.userId);
-    return this.createAuthResponse(user, sessionId, nextToken);
+    return this.createAuthResponse(user, sessionId, nextToken, databaseEpoch);
   }
 
   /** Any token of the session will do, because only its tokens hold its random id. */
@@ -133,8 +129,14 @@ export class SessionsService {
     }
   }
 
-  private createAuthResponse(user: UserRow, sessionId: string, refreshToken: string): AuthResponse {
-    const claims: AccessTokenClaims = { sub: user.id, sid: sessionId };
+  private createAuthResponse(
+    user: UserRow,
+    sessionId: string,
+    refreshToken: string,
+    databaseEpoch: string,
+  ): AuthResponse {
+    const identityHash = hashIdentity(this.config.JWT_SECRET, user);
+    const claims: AccessTokenClaims = { sub: user.id, sid: sessionId, databaseEpoch, identityHash };
     return { accessToken: this.jwtService.sign(claims), refreshToken, user: serializeUser(user) };
   }
 }

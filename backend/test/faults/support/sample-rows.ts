@@ -37,7 +37,7 @@ export async function insertSampleRows(databaseUrl: string) {
   const { rows: tables } = await runSql(databaseUrl, TABLES_SQL);
   const inserts = tables.map(
     ({ name, columnTypes }) =>
-      `${name}_insert AS (INSERT INTO ${name} VALUES (${columnTypes.map(buildValueSql).join()}))`,
+      `${name}_insert AS (INSERT INTO ${name} OVERRIDING SYSTEM VALUE VALUES (${columnTypes.map(buildValueSql).join()}))`,
   );
   await runSql(databaseUrl, `WITH ${inserts.join()} SELECT`);
 }

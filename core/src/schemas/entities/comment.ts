@@ -11,6 +11,7 @@ export const comment = declareEntity({
   fields: commentFieldsSchema,
   protectedFields: z.object({ authorId: idSchema }),
   creatorField: 'authorId',
+  erasedValues: { text: '' },
   parent: { entity: 'event', idField: 'eventId', relation: 'child' },
   canWrite: ({ authorId }, userId) => authorId === userId,
 });

@@ -27,6 +27,8 @@ export interface EntityDeclaration<
   creatorField?: keyof Values & string;
   /** Per enum field, what a value from a newer schema version is read as. */
   enumFallbacks?: Partial<Values>;
+  /** What erasure writes to the required fields that hold content. Other fields take their defaults. */
+  erasedValues?: Partial<Values>;
   /** A record is hidden while its parent is deleted, and returns with it. */
   parent?: ParentDeclaration<keyof Values & string>;
   /** Groups of fields that are written together, and win or lose a merge together. */

@@ -42,6 +42,7 @@ export const eventFieldsSchema = z.object({
 
 export const event = declareEntity({
   fields: eventFieldsSchema,
+  erasedValues: { title: '' },
   enumFallbacks: { type: 'other', legOverrides: [] },
   derivedFields: ['sortOrder'],
   getName: ({ title }) => title,

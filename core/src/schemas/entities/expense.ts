@@ -27,6 +27,7 @@ export const expenseFieldsSchema = z.object({
 
 export const expense = declareEntity({
   fields: expenseFieldsSchema,
+  erasedValues: { amountMinor: 0 },
   // The amounts and the rate are derived from each other.
   mergeUnits: [
     ['amountMinor', 'amountCurrency', 'originalAmountMinor', 'originalCurrency', 'exchangeRate'],

@@ -10,5 +10,6 @@ const packingItemFieldsSchema = z.object({
 
 export const packingItem = declareEntity({
   fields: packingItemFieldsSchema,
+  erasedValues: { text: '' },
   getName: ({ text }) => text,
 });

@@ -47,5 +47,6 @@ export const placeFieldsSchema = z.object({
 export const place = declareEntity({
   fields: placeFieldsSchema,
   mergeUnits: [['lat', 'lng', 'isApproximate']],
+  erasedValues: { name: '', lat: 0, lng: 0 },
   getName: ({ name }) => name,
 });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { optionalIdSchema } from '../primitives.ts';
+import { optionalIdSchema, timestampSchema } from '../primitives.ts';
 import { declareEntity } from './declare-entity.ts';
 
 export const MEMBER_ROLES = ['owner', 'editor', 'viewer'] as const;
@@ -16,6 +16,10 @@ export const tripMember = declareEntity({
     displayName: z.string(),
     role: z.enum(MEMBER_ROLES),
     status: z.enum(MEMBER_STATUSES),
+    /** When the member last became active, on the server's clock. Null if that was in version 1. */
+    joinedAt: timestampSchema.nullable().default(null),
+    /** The user whose membership a restore lost. It becomes active when their phone offers its copy. */
+    awaitedUserId: optionalIdSchema,
   }),
   enumFallbacks: { role: 'viewer', status: 'pending' },
 });

@@ -35,7 +35,7 @@ export function SignInScreen({ hasInvite }: SignInScreenProps): ReactElement {
       {session.status === 'signedOut' && session.isExpired && (
         <Banner
           title="Please sign in again"
-          message="Edits that haven't synced are safe on this phone. They sync when you sign in to the same account."
+          message="Edits that haven't synced are safe on this phone. They sync when you sign in to the same account. If it's no longer found, create it again here with the same address."
         />
       )}
       <ProviderButtons />

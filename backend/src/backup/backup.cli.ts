@@ -1,0 +1,4 @@
+import { createBackup } from './create-backup.ts';
+import { runBackupCommand } from './run-backup-command.ts';
+
+await runBackupCommand('backup', createBackup);

@@ -1,0 +1,4 @@
+import { restoreBackup } from './restore-backup.ts';
+import { runBackupCommand } from './run-backup-command.ts';
+
+await runBackupCommand('restore', restoreBackup);

@@ -1,0 +1,30 @@
+import { listChildEntities, type Entity, type TripRecord } from '../schemas/index.ts';
+import { listLiveRecords, type TripState } from './trip-state.ts';
+
+/** Whether `record` was already hidden when `userId` joined the trip. */
+export function isContentWithheld(state: TripState, record: TripRecord, userId: string): boolean {
+  const { hiddenAt } = record;
+  if (!hiddenAt) {
+    return false;
+  }
+  const member = listLiveRecords(state.tripMember).find((member) => member.userId === userId);
+  return hiddenAt < (member?.joinedAt ?? '');
+}
+
+/** A create op replaces every field, so it can reveal only the record's file or its children. */
+function hasLinkedContent(entity: Entity, record: TripRecord): boolean {
+  return 'storageKey' in record || listChildEntities(entity, 'child').length > 0;
+}
+
+/** Whether `userId`, an editor, may make the deleted or hidden `record` visible again. */
+export function canRestoreRecord(
+  state: TripState,
+  entity: Entity,
+  record: TripRecord,
+  userId: string,
+): boolean {
+  if (record.isDeleted && 'authorId' in record && record.authorId === record.updatedBy) {
+    return record.authorId === userId;
+  }
+  return !(isContentWithheld(state, record, userId) && hasLinkedContent(entity, record));
+}

@@ -1,0 +1,80 @@
+import {
+  listDifferentFields,
+  listLiveRecords,
+  pickValues,
+  type TripState,
+} from '../change-sets/index.ts';
+import type { MergeTransaction } from '../change-sets/merge-transaction.ts';
+import type { Day, Trip } from '../schemas/index.ts';
+import { copyFields, getWriteTime, listLaterFields } from './merge-later-fields.ts';
+
+/** These fields, and which days are live, must agree, so all of them come from one side. */
+const CALENDAR_FIELDS = { trip: ['startDate', 'endDate'], day: ['date', 'index'] };
+
+function getCalendarTime(state: TripState): string {
+  const times = (['trip', 'day'] as const).flatMap((entity) =>
+    listLiveRecords<Trip | Day>(state[entity]).map((record) =>
+      getWriteTime(record, CALENDAR_FIELDS[entity]),
+    ),
+  );
+  return times.sort().pop() ?? '';
+}
+
+function recoverFields(
+  transaction: MergeTransaction,
+  entity: keyof typeof CALENDAR_FIELDS,
+  { stored, offered }: { stored: Trip | Day; offered: Trip | Day },
+  isCalendarLater: boolean,
+): void {
+  const calendarValues = isCalendarLater ? pickValues(offered, CALENDAR_FIELDS[entity]) : {};
+  const fieldNames = listLaterFields(entity, stored, offered)
+    .filter((name) => !CALENDAR_FIELDS[entity].includes(name))
+    .concat(listDifferentFields(stored, calendarValues));
+  if (fieldNames.length > 0) {
+    transaction.putRecord(entity, copyFields(stored, offered, fieldNames));
+  }
+}
+
+function clearUnknownDestination(day: Day, states: readonly TripState[]): Day {
+  const isKnown = states.some((state) => state.place.has(day.destinationPlaceId ?? ''));
+  return isKnown ? day : { ...day, destinationPlaceId: null };
+}
+
+function recoverDay(transaction: MergeTransaction, offered: Day, isCalendarLater: boolean): void {
+  const stored = transaction.state.day.get(offered.id);
+  if (!stored) {
+    // An event on a day of the earlier calendar finds the nearest day through this tombstone.
+    transaction.putRecord('day', { ...offered, isDeleted: offered.isDeleted || !isCalendarLater });
+  } else if (isCalendarLater && stored.isDeleted !== offered.isDeleted) {
+    transaction.putRecord('day', offered);
+  } else if (!stored.isDeleted && !offered.isErased) {
+    recoverFields(transaction, 'day', { stored, offered }, isCalendarLater);
+  }
+}
+
+/** Merges the trip's own record and its days. `offer` must hold all of the copy's days. */
+export function recoverCalendar(
+  transaction: MergeTransaction,
+  offer: TripState,
+  offered: Trip,
+): void {
+  const stored = transaction.state.trip.get(offered.id);
+  const isCalendarLater = getCalendarTime(offer) >= getCalendarTime(transaction.state);
+  if (stored) {
+    recoverFields(transaction, 'trip', { stored, offered }, isCalendarLater);
+  } else {
+    transaction.putRecord('trip', offered);
+  }
+  for (const day of offer.day.values()) {
+    recoverDay(
+      transaction,
+      clearUnknownDestination(day, [offer, transaction.state]),
+      isCalendarLater,
+    );
+  }
+  if (isCalendarLater) {
+    listLiveRecords(transaction.state.day)
+      .filter((day) => !offer.day.has(day.id))
+      .forEach((day) => transaction.reviseRecord('day', day, { isDeleted: true }));
+  }
+}

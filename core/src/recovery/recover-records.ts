@@ -1,0 +1,111 @@
+import { getParentReference, listLiveRecords, type TripState } from '../change-sets/index.ts';
+import type { MergeTransaction } from '../change-sets/merge-transaction.ts';
+import { getErasedValues } from '../retention/index.ts';
+import {
+  ENTITIES,
+  getDeclaration,
+  isWritableEntity,
+  type Entity,
+  type FieldValues,
+  type TripRecord,
+} from '../schemas/index.ts';
+import { copyFields, listLaterFields } from './merge-later-fields.ts';
+
+/** The entities that make up a trip's dates and people. A copy's first batch holds all of them. */
+export const FIRST_BATCH_ENTITIES: readonly Entity[] = ['trip', 'day', 'tripMember'];
+
+function isOwnRecord(record: TripRecord, userId: string): boolean {
+  return 'authorId' in record && (record.authorId ?? record.updatedBy) === userId;
+}
+
+function hasReferencedRecords(state: TripState, entity: Entity, record: FieldValues): boolean {
+  const hasRecord = (name: Entity, id: unknown): boolean =>
+    typeof id !== 'string' || state[name].has(id);
+  const parent = getParentReference(entity, record);
+  return (
+    hasRecord('day', record.dayId) &&
+    hasRecord('place', record.placeId) &&
+    hasRecord('place', record.endPlaceId) &&
+    (!parent || hasRecord(parent.entity, parent.id))
+  );
+}
+
+/** Nobody adds content in another author's name. A file is uploaded again by its author. */
+function buildMissingRecord(
+  entity: Entity,
+  offered: TripRecord,
+  userId: string,
+): TripRecord | undefined {
+  if (!('authorId' in offered)) {
+    return offered;
+  }
+  if (isOwnRecord(offered, userId)) {
+    return { ...offered, authorId: userId, ...('storageKey' in offered && { storageKey: null }) };
+  }
+  return offered.isDeleted ? { ...offered, ...getErasedValues(entity) } : undefined;
+}
+
+/** A tombstone wins on either side. */
+function mergeRecords(entity: Entity, stored: TripRecord, offered: TripRecord): TripRecord {
+  if (stored.isDeleted) {
+    return stored;
+  }
+  const fieldNames =
+    isWritableEntity(entity) && !offered.isErased ? listLaterFields(entity, stored, offered) : [];
+  const record = copyFields(stored, offered, fieldNames);
+  const { isDeleted, revisionId, updatedAt, updatedBy } = offered;
+  return isDeleted ? { ...record, isDeleted, revisionId, updatedAt, updatedBy } : record;
+}
+
+function recoverRecord(
+  transaction: MergeTransaction,
+  entity: Entity,
+  offered: TripRecord,
+  isSuperseded: boolean,
+): void {
+  const userId = transaction.revision.author.id;
+  const declaration = getDeclaration(entity);
+  const stored = transaction.state[entity].get(offered.id);
+  const isOwn = isOwnRecord(stored ?? offered, userId);
+  const isAuthorized = isWritableEntity(entity)
+    ? (declaration.canWrite?.(stored ?? offered, userId, offered.isDeleted ? 'delete' : 'update') ??
+      true)
+    : isOwn;
+  // A later copy can have brought back everything but this user's own records.
+  const isOutdated = isSuperseded && !(isOwn && (!stored || offered.updatedBy === userId));
+  if (!isAuthorized || isOutdated || !hasReferencedRecords(transaction.state, entity, offered)) {
+    return;
+  }
+  const record = stored
+    ? mergeRecords(entity, stored, offered)
+    : buildMissingRecord(entity, offered, userId);
+  if (record && record !== stored) {
+    transaction.putRecord(entity, {
+      ...record,
+      ...(declaration.isShared?.(record) && { wasShared: true }),
+    });
+  }
+}
+
+/** An event that was booked again after the restore keeps that booking. Stored ones come first. */
+function deleteDuplicateBookings(transaction: MergeTransaction): void {
+  const bookedEventIds = new Set<string>();
+  for (const booking of listLiveRecords(transaction.state.booking)) {
+    if (bookedEventIds.has(booking.eventId)) {
+      transaction.putRecord('booking', { ...booking, isDeleted: true });
+    }
+    bookedEventIds.add(booking.eventId);
+  }
+}
+
+/** Merges each offered record that the user may write, other than `FIRST_BATCH_ENTITIES`. */
+export function recoverRecords(
+  transaction: MergeTransaction,
+  offer: TripState,
+  isSuperseded: boolean,
+): void {
+  for (const entity of ENTITIES.filter((name) => !FIRST_BATCH_ENTITIES.includes(name))) {
+    offer[entity].forEach((record) => recoverRecord(transaction, entity, record, isSuperseded));
+  }
+  deleteDuplicateBookings(transaction);
+}

@@ -1,0 +1,156 @@
+import { describe, expect, it } from 'vitest';
+import { COMPANION, OWNER } from '../../test/build-trip.ts';
+import {
+  ADD_COMMENT,
+  applyCompanionOps,
+  buildCastleEdit,
+  CASTLE_ID,
+  DELETE_CASTLE,
+  EARLIER_TIME,
+  LATER_TIME,
+  REMOVE_LAST_DAY,
+  STATE,
+  TRIP_ID,
+} from '../../test/merge-fixture.ts';
+import {
+  createId,
+  EMPTY_TRIP_STATE,
+  ENTITIES,
+  findMemberRole,
+  findTrip,
+  listLiveRecords,
+  upsertRecords,
+} from '../index.ts';
+import { recoverTrip } from './recover-trip.ts';
+
+const MEMBER_ID = createId();
+
+function offerCopy(state, copy, author = OWNER) {
+  const records = Object.fromEntries(
+    ENTITIES.map((entity) => [entity, [...copy[entity].values()]]),
+  );
+  const request = { tripId: TRIP_ID, databaseEpoch: '', version: 9, isLastBatch: true, records };
+  return recoverTrip(state, request, {
+    author,
+    serverTime: '2027-06-01T00:00:00.000Z',
+    isSuperseded: false,
+  });
+}
+
+function setCompanion(values = {}, state = STATE) {
+  const member = {
+    ...STATE.tripMember.get(TRIP_ID),
+    id: MEMBER_ID,
+    userId: COMPANION.id,
+    role: 'editor',
+  };
+  return upsertRecords(state, { tripMember: [{ ...member, ...values }] });
+}
+
+describe('recoverTrip', () => {
+  it('takes the later value of each field', () => {
+    const earlier = applyCompanionOps(
+      buildCastleEdit({ title: 'Fort', note: 'Early' }),
+      STATE,
+      EARLIER_TIME,
+    );
+    const later = applyCompanionOps(buildCastleEdit({ note: 'Late' }), STATE, LATER_TIME);
+
+    const events = [offerCopy(earlier, later), offerCopy(later, earlier)].map(({ event }) =>
+      event.get(CASTLE_ID),
+    );
+
+    expect(events).toMatchObject(Array(2).fill({ title: 'Fort', note: 'Late' }));
+  });
+
+  it('keeps a tombstone from either side', () => {
+    const deleted = applyCompanionOps([DELETE_CASTLE]);
+    const edited = applyCompanionOps(buildCastleEdit({ note: 'Late' }), STATE, LATER_TIME);
+
+    const events = [offerCopy(deleted, edited), offerCopy(edited, deleted)].map(({ event }) =>
+      event.get(CASTLE_ID),
+    );
+
+    expect(events).toMatchObject(Array(2).fill({ isDeleted: true }));
+  });
+
+  it('takes the later dates with their days', () => {
+    const shortened = applyCompanionOps(REMOVE_LAST_DAY);
+
+    const states = [offerCopy(STATE, shortened), offerCopy(shortened, STATE)];
+
+    expect(
+      states.map((state) => [findTrip(state).endDate, listLiveRecords(state.day).length]),
+    ).toEqual(Array(2).fill(['2027-06-04', 2]));
+  });
+
+  it('changes nothing for a copy that it already has', () => {
+    expect(offerCopy(STATE, STATE)).toBe(STATE);
+  });
+
+  it.each([
+    ['an invalid record', { title: '' }],
+    [
+      'a write time in the future',
+      { title: 'Fort', fieldUpdatedAt: { title: '2099-01-01T00:00:00.000Z' } },
+    ],
+    ['an unknown place', { title: 'Fort', placeId: createId() }],
+  ])('skips %s', (_name, values) => {
+    const copy = upsertRecords(STATE, { event: [{ ...STATE.event.get(CASTLE_ID), ...values }] });
+
+    expect(offerCopy(STATE, copy).event.get(CASTLE_ID).title).toBe('Castle');
+  });
+
+  it.each([
+    [OWNER, 0],
+    [COMPANION, 1],
+  ])('takes a comment only from its author (%#)', (author, expectedCount) => {
+    const copy = applyCompanionOps([ADD_COMMENT], setCompanion());
+
+    expect(offerCopy(setCompanion(), copy, author).comment.size).toBe(expectedCount);
+  });
+
+  it('takes nothing from a viewer', () => {
+    const state = setCompanion({ role: 'viewer' });
+
+    expect(offerCopy(state, applyCompanionOps([DELETE_CASTLE], state), COMPANION)).toBe(state);
+  });
+
+  it('recreates a trip only for its owner', () => {
+    expect(offerCopy(EMPTY_TRIP_STATE, setCompanion(), COMPANION)).toBeNull();
+    expect(offerCopy(EMPTY_TRIP_STATE, setCompanion()).event).toEqual(STATE.event);
+  });
+
+  it("needs both the owner's and the companion's copy for a membership", () => {
+    const copy = setCompanion();
+    const afterOwner = offerCopy(STATE, copy);
+
+    expect(offerCopy(STATE, copy, COMPANION)).toBeNull();
+    expect(findMemberRole(afterOwner, COMPANION.id)).toBeUndefined();
+    expect(findMemberRole(offerCopy(afterOwner, copy, COMPANION), COMPANION.id)).toBe('editor');
+  });
+
+  it("repeats a removal from the owner's copy", () => {
+    const copy = setCompanion({ status: 'removed', updatedAt: LATER_TIME });
+
+    expect(findMemberRole(offerCopy(setCompanion(), copy), COMPANION.id)).toBeUndefined();
+  });
+
+  it('makes a promoted viewer wait for the owner', () => {
+    const copy = setCompanion({ updatedAt: LATER_TIME });
+
+    expect(offerCopy(setCompanion({ role: 'viewer' }), copy, COMPANION)).toBeNull();
+  });
+
+  it.each([
+    [OWNER, COMPANION.id],
+    [COMPANION, OWNER.id],
+  ])('repeats a transfer only for the stored owner (%#)', (author, expectedOwnerId) => {
+    const copy = upsertRecords(setCompanion({ role: 'owner', updatedAt: LATER_TIME }), {
+      trip: [{ ...findTrip(STATE), ownerId: COMPANION.id }],
+      tripMember: [{ ...STATE.tripMember.get(TRIP_ID), role: 'editor', updatedAt: LATER_TIME }],
+    });
+
+    expect(findTrip(offerCopy(setCompanion(), copy, author)).ownerId).toBe(expectedOwnerId);
+  });
+});

@@ -1,0 +1,77 @@
+import { findMemberRole, findTrip, type Author, type TripState } from '../change-sets/index.ts';
+import { assertInvariants, assertRecordLimit } from '../change-sets/invariants.ts';
+import { ChangeSetRejection, MergeTransaction } from '../change-sets/merge-transaction.ts';
+import { repairReferences } from '../change-sets/repair-references.ts';
+import { createId } from '../create-id.ts';
+import { parseOfferedRecords } from './parse-offered-records.ts';
+import { recoverCalendar } from './recover-calendar.ts';
+import { isPromotionAwaited, recoverMembers, recoverOwnMembership } from './recover-members.ts';
+import { recoverRecords } from './recover-records.ts';
+import type { RecoveryRequest } from './recovery-request.ts';
+import { reportLostValues, type RecentChangeSet } from './report-lost-values.ts';
+
+export interface RecoveryContext {
+  author: Author;
+  serverTime: string;
+  /** See `isCopySuperseded`. Such a copy may hold values and tombstones that were undone later. */
+  isSuperseded: boolean;
+  recentChangeSets?: readonly RecentChangeSet[];
+}
+
+function runRecovery(transaction: MergeTransaction, offer: TripState, isSuperseded: boolean): void {
+  const { tripId, author } = transaction.revision;
+  recoverOwnMembership(transaction, offer);
+  const role = findMemberRole(transaction.state, author.id);
+  if (!role || role === 'viewer') {
+    return;
+  }
+  const offeredTrip = offer.trip.get(tripId);
+  if (offeredTrip && !isSuperseded) {
+    recoverCalendar(transaction, offer, offeredTrip);
+  }
+  if (role === 'owner') {
+    recoverMembers(transaction, offer);
+  }
+  recoverRecords(transaction, offer, isSuperseded);
+  const trip = findTrip(transaction.state);
+  if (!trip) {
+    throw new ChangeSetRejection('unknown_trip');
+  }
+  assertInvariants(transaction, trip);
+  repairReferences(transaction, []);
+}
+
+/**
+ * Merges a part of a phone's copy into a restored trip. A part that would break an invariant
+ * changes nothing. Returns null while the user lacks the membership that their copy shows.
+ */
+export function recoverTrip(
+  state: TripState,
+  request: RecoveryRequest,
+  { author, serverTime, isSuperseded, recentChangeSets = [] }: RecoveryContext,
+): TripState | null {
+  const offer = parseOfferedRecords(request, serverTime);
+  const revision = { tripId: request.tripId, changeSetId: createId(), author, time: serverTime };
+  const transaction = new MergeTransaction(state, revision);
+  let nextState = state;
+  try {
+    runRecovery(transaction, offer, isSuperseded);
+    // The first transaction also holds conflicts for moved events, which a later batch corrects.
+    const report = new MergeTransaction(transaction.state, revision);
+    if (
+      !isSuperseded &&
+      recentChangeSets.length > 0 &&
+      findMemberRole(report.state, author.id) !== 'viewer'
+    ) {
+      reportLostValues(report, { stored: state, offer }, recentChangeSets);
+    }
+    assertRecordLimit(state, report.state);
+    nextState = report.state;
+  } catch (error) {
+    if (!(error instanceof ChangeSetRejection)) {
+      throw error;
+    }
+  }
+  const isMember = findMemberRole(nextState, author.id) !== undefined;
+  return isMember && !isPromotionAwaited(nextState, offer, author.id) ? nextState : null;
+}

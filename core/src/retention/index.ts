@@ -1,0 +1,2 @@
+export * from './erase-records.ts';
+export * from './stamp-visibility.ts';

@@ -1,0 +1,55 @@
+import {
+  findParent,
+  listLiveEventTickets,
+  upsertRecords,
+  type TripState,
+} from '../change-sets/index.ts';
+import { getDeclaration, type Entity, type TripMember, type TripRecord } from '../schemas/index.ts';
+import { ERASABLE_ENTITIES } from './erase-records.ts';
+
+function listJoinedMembers(previousState: TripState, state: TripState, time: string): TripMember[] {
+  return Array.from(state.tripMember.values()).flatMap((member) => {
+    const previousMember = previousState.tripMember.get(member.id);
+    if (member.status !== 'active' || previousMember?.status === 'active') {
+      return [];
+    }
+    const isRecovered = previousMember?.awaitedUserId === member.userId;
+    return { ...member, joinedAt: isRecovered ? member.joinedAt : time, awaitedUserId: null };
+  });
+}
+
+/** A booking can keep the ticket of a deleted event visible; see `listLiveEventTickets`. */
+function canVisibilityDiffer(previousState: TripState, state: TripState, entity: Entity): boolean {
+  const { parent } = getDeclaration(entity);
+  const inputEntities: Entity[] = parent ? [entity, parent.entity, 'booking'] : [entity];
+  return inputEntities.some((name) => state[name] !== previousState[name]);
+}
+
+function listRestampedRecords(state: TripState, entity: Entity, time: string): TripRecord[] {
+  const tickets = new Set<TripRecord>(entity === 'attachment' ? listLiveEventTickets(state) : []);
+  const isHidden = (record: TripRecord): boolean =>
+    record.isDeleted ||
+    (findParent(state, entity, record)?.record.isDeleted === true && !tickets.has(record));
+  return Array.from<TripRecord>(state[entity].values())
+    .filter((record) => isHidden(record) !== Boolean(record.hiddenAt))
+    .map((record) => ({ ...record, hiddenAt: record.hiddenAt ? null : time }));
+}
+
+/**
+ * Returns `state` with each record's `hiddenAt` and each member's `joinedAt` brought up to date. A
+ * server calls this on every write. A child that returns with its parent is thereby written too,
+ * so it reaches the members from whom it was withheld.
+ */
+export function stampVisibility(
+  previousState: TripState,
+  state: TripState,
+  serverTime: string,
+): TripState {
+  const recordEntries = ERASABLE_ENTITIES.filter((entity) =>
+    canVisibilityDiffer(previousState, state, entity),
+  ).map((entity) => [entity, listRestampedRecords(state, entity, serverTime)]);
+  return upsertRecords(state, {
+    ...Object.fromEntries(recordEntries),
+    tripMember: listJoinedMembers(previousState, state, serverTime),
+  });
+}

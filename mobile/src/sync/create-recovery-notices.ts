@@ -1,0 +1,28 @@
+import { createChangeSet, createId, getRecordLabel, listUnrecoveredOps } from '@daybyday/core';
+import type { StoredTrip } from '../database/trip-types';
+import type { Pull } from './apply-pull';
+import { createRefusedEdit } from './create-notices';
+import type { SyncNotice } from './notice-types';
+
+/** Lists what `copy` held and `recoveredTrip` lacks, if `pull` followed a restore of the server. */
+export function createRecoveryNotices(
+  copy: StoredTrip,
+  recoveredTrip: StoredTrip,
+  { recovery, receivedAt }: Pull,
+): SyncNotice[] {
+  const { tripId, pulledState } = copy;
+  const ops = recovery
+    ? listUnrecoveredOps(pulledState, recoveredTrip.pulledState, recovery.isSuperseded)
+    : [];
+  if (ops.length === 0) {
+    return [];
+  }
+  const edits = ops.map((op) =>
+    createRefusedEdit({
+      changeSet: { ...createChangeSet({ tripId, appliedAt: receivedAt }), ops: [op] },
+      description: { code: 'record_changed', label: getRecordLabel(pulledState, op.entity, op.id) },
+    }),
+  );
+  const tripTitle = pulledState.trip.get(tripId)?.title ?? '';
+  return [{ id: createId(), tripId, tripTitle, kind: 'refused', reason: 'server_restored', edits }];
+}
