@@ -1,5 +1,5 @@
 import type { Coordinates, Trip } from '../schemas/index.ts';
-import { convertTimeToMinutes } from '../time/index.ts';
+import { convertTimeToMinutes, convertToWallClock, type LocalDate } from '../time/index.ts';
 import { findNearestLocation, isJourney, isSameRegion } from '../travel/index.ts';
 import {
   findJourneyFromHome,
@@ -92,16 +92,26 @@ function isLateJourney({ startTime, durationMin }: PlanEvent): boolean {
   );
 }
 
+/** An overnight journey already ends its first day at its end; a longer one, only its last day. */
+function getChangeDate({ date, extraDayCount, endInstant, endZone }: PlanEvent): LocalDate {
+  return extraDayCount > 0 && endInstant !== null
+    ? convertToWallClock(endInstant, endZone).date
+    : date;
+}
+
 /** Follows the stays and the long journeys from region to region. Returns an entry per day index. */
 export function deriveDayLocations(trip: Trip, days: readonly PlanDay[]): DayLocations[] {
   const destinations = listDestinations(trip, days);
   const inboundJourney = findJourneyFromHome(days, destinations);
   const homeJourney = findJourneyToHome(days, destinations, inboundJourney);
   const stays = listNightStays({ days });
+  const longJourneys = days.flatMap(({ events }) =>
+    events.filter((event) => isLongJourney(event) && event !== homeJourney),
+  );
   let end = destinations.length > 0 ? createLocation(destinations[0]) : null;
   return days.map((day) => {
     const start = day.date === inboundJourney?.date ? null : end;
-    const journeys = day.events.filter((event) => isLongJourney(event) && event !== homeJourney);
+    const journeys = longJourneys.filter((journey) => getChangeDate(journey) === day.date);
     const nightPlace = stays[day.index]?.place ?? (day === days.at(-1) ? null : day.destination);
     end = nightPlace
       ? createLocation(nightPlace)

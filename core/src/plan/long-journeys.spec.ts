@@ -98,6 +98,12 @@ describe('a journey of several days', () => {
     ]);
   });
 
+  it('moves the traveller on the day of its arrival', () => {
+    const { dayLocations } = buildTrip({ ...TRIP, dayCount: 4, events: [TRAIN] });
+
+    expect(dayLocations.findIndex(({ end }) => end.lat === EMERYVILLE.lat)).toBe(2);
+  });
+
   it('is still the current entry on the morning of its arrival', () => {
     const view = buildTodayView(
       buildTrip({ ...TRIP, events: [TRAIN] }),

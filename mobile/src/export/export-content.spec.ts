@@ -114,3 +114,36 @@ describe('a calendar entry', () => {
     ]);
   });
 });
+
+describe('a journey of several days', () => {
+  const ferry = {
+    type: 'transport',
+    title: 'Ferry',
+    startTime: '14:00',
+    durationMin: 130,
+    extraDayCount: 2,
+  };
+
+  it('is on each of its days in the PDF', () => {
+    expect(renderText({ events: [ferry] })).toMatch(
+      /50 h 10 min Ferry.*Day 2.*On board.*Day 3.*16:10 Ferry Arrives/,
+    );
+  });
+
+  it('ends at its arrival in the calendar', () => {
+    expect(buildEntry(ferry).period.endInstant).toBe(Date.parse('2027-06-05T15:10Z'));
+  });
+});
+
+describe('a hire car', () => {
+  const booking = { confirmationCode: 'CAR7', checkOutTime: '2027-06-05T15:00:00.000Z' };
+  const car = { type: 'transport', title: 'Car', startTime: '10:00', durationMin: 0, booking };
+
+  it('has its return and its code on its last day in the PDF', () => {
+    expect(renderText({ events: [car] })).toMatch(/Day 3.*16:00 Car Return CAR7/);
+  });
+
+  it('covers all its days in the calendar', () => {
+    expect(buildEntry(car).period).toMatchObject({ isAllDay: true, lastDate: '2027-06-05' });
+  });
+});

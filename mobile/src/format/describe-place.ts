@@ -18,8 +18,7 @@ export function describePlaceHours(
   formatters: Formatters,
 ): string | undefined {
   const dayHours = getOpeningHours(place, date)?.[getWeekday(date)];
-  const text = dayHours && describeDayHours(dayHours, formatters);
-  return text && !place.hasExactHours ? `Usually ${text[0].toLowerCase()}${text.slice(1)}` : text;
+  return dayHours && describeDayHours(dayHours, place, formatters);
 }
 
 /** "590 m from Cathedral". Returns undefined unless both locations are exact. */

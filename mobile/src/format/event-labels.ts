@@ -11,6 +11,7 @@ import {
   type TripEvent,
 } from '@daybyday/core';
 import type { Formatters } from './create-formatters';
+import { joinDetails } from './text';
 
 interface EventLabels {
   type: string;
@@ -71,4 +72,16 @@ export function describeLength(
     return formatCount(getNightCount(event), 'night');
   }
   return event.durationMin > 0 ? formatDuration(getTotalMinutes(event)) : null;
+}
+
+/** "TP 208 · Terminal 5 · Seat 14C". */
+export function describeBoardingDetails(event: PlanEvent): string {
+  const { booking, title } = event;
+  const labels = getEventLabels(event);
+  return joinDetails(
+    !title.includes(booking?.serviceNumber ?? '') && booking?.serviceNumber,
+    ...(['terminal', 'coach', 'seat'] as const).map(
+      (name) => labels[name] && booking?.[name] && `${labels[name]} ${booking[name]}`,
+    ),
+  );
 }

@@ -44,6 +44,7 @@ export const event = declareEntity({
   fields: eventFieldsSchema,
   erasedValues: { title: '' },
   enumFallbacks: { type: 'other', legOverrides: [] },
+  mergeUnits: [['durationMin', 'extraDayCount']],
   derivedFields: ['sortOrder'],
   getName: ({ title }) => title,
 });

@@ -15,7 +15,7 @@ import {
   Touchable,
 } from '../../components';
 import { describeEntry } from '../../format/describe-entry';
-import { EVENT_LABELS, joinDetails, useFormatters } from '../../format';
+import { describeBoardingDetails, joinDetails, useFormatters } from '../../format';
 import { useOpenDirections } from '../../components/event/useOpenDirections';
 import { useEventTicket } from '../tickets/useEventTicket';
 import type { StopDescription } from './describe-stop';
@@ -75,8 +75,9 @@ function StopActions({ plan, entry, destination, isPrimary }: StopCardProps): Re
 export function StopCard(props: StopCardProps): ReactElement {
   const { plan, entry, label, timing, isPrimary } = props;
   const navigation = useNavigation();
-  const { id: eventId, type, title, booking, note } = entry.event;
+  const { id: eventId, title, booking, note } = entry.event;
   const text = describeEntry(entry, plan.timezone, useFormatters());
+  const boardingDetails = describeBoardingDetails(entry.event);
   const location = describeLocation(entry, text.subtitle);
   return (
     <Card role="group" aria-label={title} gap="md" isTinted={isPrimary}>
@@ -96,9 +97,7 @@ export function StopCard(props: StopCardProps): ReactElement {
               {note}
             </Text>
           ) : null}
-          {booking?.seat ? (
-            <Text variant="bodyStrong">{`${EVENT_LABELS[type].seat} ${booking.seat}`}</Text>
-          ) : null}
+          {boardingDetails ? <Text variant="bodyStrong">{boardingDetails}</Text> : null}
         </Stack>
       </Touchable>
       {text.bookedDateWarning ? (

@@ -3,6 +3,7 @@ import {
   getEventEnd,
   getFinalPlace,
   isJourney,
+  isRental,
   isTimedEvent,
   isVisit,
   type Instant,
@@ -44,7 +45,7 @@ function describeTime({ kind, event, time }: TimelineEntry, { formatTime }: Form
 
 export function describeCurrentStop(entry: TimelineEntry, formatters: Formatters): StopDescription {
   const { event } = entry;
-  if (event.type === 'lodging' || !isTimedEvent(event)) {
+  if (event.type === 'lodging' || isRental(event) || !isTimedEvent(event)) {
     return {
       entry,
       label: 'Now',

@@ -23,7 +23,7 @@ it('shows the action, schedule, distance, hours and reason', async () => {
   expect(card.getByText('Add')).toBeOnTheScreen();
   expect(card.getByText('Day 1 · 10:00 · 1 h')).toBeOnTheScreen();
   expect(card.getByText('590 m from Cathedral')).toBeOnTheScreen();
-  expect(card.getByText('Open 09:00–18:00')).toBeOnTheScreen();
+  expect(card.getByText('Usually open 09:00–18:00')).toBeOnTheScreen();
   expect(card.getByText('It fits.')).toBeOnTheScreen();
 });
 

@@ -1,6 +1,9 @@
 import {
   convertToInstant,
+  formatAmountInput,
+  getTotalMinutes,
   isJourney,
+  isRental,
   MS_PER_MINUTE,
   type CardReview,
   type EventSummary,
@@ -63,7 +66,7 @@ function describeSchedule(event: EventSummary, context: TextContext): TextByLabe
 /** Names both zones if the journey leaves the trip's zone at either end. */
 function describeJourney(event: EventSummary, { plan, formatInstant }: TextContext): TextByLabel {
   const places = { From: event.place?.name, To: event.endPlace?.name };
-  if (!event.date || !event.startTime) {
+  if (!event.date || !event.startTime || isRental(event)) {
     return places;
   }
   const startZone = event.startTimezone ?? plan.timezone;
@@ -72,7 +75,7 @@ function describeJourney(event: EventSummary, { plan, formatInstant }: TextConte
   const describeInstant = (instant: number, zone: string): string =>
     joinDetails(formatInstant(instant, zone), hasOtherZone && formatTimezone(zone));
   const startInstant = convertToInstant(event.date, event.startTime, startZone);
-  const endInstant = startInstant + event.durationMin * MS_PER_MINUTE;
+  const endInstant = startInstant + getTotalMinutes(event) * MS_PER_MINUTE;
   return {
     ...places,
     Departs: describeInstant(startInstant, startZone),
@@ -82,9 +85,10 @@ function describeJourney(event: EventSummary, { plan, formatInstant }: TextConte
 
 function describeDetails(event: EventSummary, context: TextContext): TextByLabel {
   const { booking, startTimezone } = event;
+  const { serviceNumber, priceMinor, priceCurrency, freeCancellationDate } = booking ?? {};
   const zone = startTimezone ?? context.plan.timezone;
-  const describeTimestamp = (timestamp?: string | null): string =>
-    timestamp ? context.formatInstant(Date.parse(timestamp), zone) : '';
+  const describeTimestamp = (timestamp: string | null | undefined, timezone: string): string =>
+    timestamp ? context.formatInstant(Date.parse(timestamp), timezone) : '';
   return {
     Type: EVENT_LABELS[event.type].type,
     ...(isJourney(event)
@@ -92,9 +96,20 @@ function describeDetails(event: EventSummary, context: TextContext): TextByLabel
       : { Clock: zone !== context.plan.timezone && formatTimezone(zone) }),
     'Booked with': booking?.provider,
     Code: booking?.confirmationCode,
+    Number: !event.title.includes(serviceNumber ?? '') && serviceNumber,
+    [event.type === 'flight' ? 'Terminal' : 'Platform']: booking?.terminal,
+    Coach: booking?.coach,
     Seat: booking?.seat,
-    'Check-in': describeTimestamp(booking?.checkInTime),
-    'Check-out': describeTimestamp(booking?.checkOutTime),
+    [isRental(event) ? 'Pick up' : 'Check-in']: describeTimestamp(booking?.checkInTime, zone),
+    [isRental(event) ? 'Return' : 'Check-out']: describeTimestamp(
+      booking?.checkOutTime,
+      event.endTimezone ?? zone,
+    ),
+    Phone: booking?.phone,
+    Price:
+      priceCurrency && `${formatAmountInput(priceMinor ?? 0, priceCurrency, '.')} ${priceCurrency}`,
+    'Free cancellation':
+      freeCancellationDate && `Until ${context.formatDayAndDate(freeCancellationDate)}`,
     Note: event.note,
   };
 }
@@ -103,7 +118,7 @@ function describeHours({ after, dayHours }: CardReview, formatters: Formatters):
   if (!after?.place || isJourney(after) || after.type === 'lodging') {
     return null;
   }
-  return dayHours === null ? 'Hours unknown' : describeDayHours(dayHours, formatters);
+  return dayHours === null ? 'Hours unknown' : describeDayHours(dayHours, after.place, formatters);
 }
 
 function describeDistance(
