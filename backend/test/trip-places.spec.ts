@@ -96,6 +96,17 @@ describe('an imported venue', () => {
   });
 });
 
+it.each([
+  ['Kyoto Hachijo Exit', 'Kyoto'],
+  ['Kyoto Street', undefined],
+])('puts the unknown stop %s in the town %s', async (name, expectedTown) => {
+  const reservationFor = { departureBusStop: { name }, departureTime: '2027-06-03T14:00' };
+
+  const [{ place }] = await importReservation({ '@type': 'BusReservation', reservationFor });
+
+  expect(place?.approximatePlace.address).toBe(expectedTown);
+});
+
 describe('an imported booking', () => {
   it('keeps its phone number and price', async () => {
     const inputs = await importStay(

@@ -7,6 +7,9 @@ const REGIONAL_RADIUS_M = 1_000_000;
 /** "Hotel Bristol" need not be in Bristol, whereas "Hotel Granvia Kyoto" is in Kyoto. */
 const MIN_WORDS_BEFORE_TOWN = 2;
 
+/** "Liverpool Street" is not in Liverpool. */
+const STREET_NAME = /^\S+ (street|st\.?|road|square|circus|avenue)( station)?$/i;
+
 interface TownSearch {
   names: string[];
   near?: Coordinates;
@@ -85,7 +88,12 @@ export function findStationTown(
 ): Promise<GazetteerPlace | undefined> {
   return findFirstTown(places, [
     { names: [name], near, radiusM: NEARBY_RADIUS_M },
-    { names: listLeadingNames(name), near, radiusM: REGIONAL_RADIUS_M, isMajorOnly: true },
+    {
+      names: STREET_NAME.test(name) ? [] : listLeadingNames(name),
+      near,
+      radiusM: REGIONAL_RADIUS_M,
+      isMajorOnly: true,
+    },
   ]);
 }
 
