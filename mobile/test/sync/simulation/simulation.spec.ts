@@ -1,7 +1,15 @@
 import { checkSeed, listSeeds } from './check-seed';
+import { findLostEdits } from './find-lost-edits';
 
 it.each(listSeeds())('converges and loses no edit with seed %i', async (seed) => {
   const history = await checkSeed(seed);
 
   expect(history.savedChangeSets).not.toHaveLength(0);
+});
+
+it('counts an edit as lost if only other users are told about it', async () => {
+  const history = await checkSeed(1);
+  const notices = history.notices.map((notice) => ({ ...notice, readerId: 'another user' }));
+
+  expect(findLostEdits({ ...history, notices })).not.toEqual([]);
 });
