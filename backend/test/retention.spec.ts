@@ -249,3 +249,15 @@ describe('erasure', () => {
     },
   );
 });
+
+it("erases an account's lost values when that account is deleted", async () => {
+  const { author, commitOps, eventId, state } = await createTripWithContent();
+  const note = createId();
+  await commitOps(author, (currentState) => [buildDeleteOp(currentState, 'event', eventId)]);
+  await commitOps(author, () => buildUpdateOps(state, 'event', eventId, { note }));
+  expect(JSON.stringify((await readAllRows(database.url)).lost_values)).toContain(note);
+
+  await author.http.delete('/users/me').expect(204);
+
+  expect(JSON.stringify(await readAllRows(database.url))).not.toContain(note);
+});

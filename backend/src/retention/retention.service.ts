@@ -1,7 +1,9 @@
 import {
   eraseHiddenRecords,
+  listLiveRecords,
   MS_PER_DAY,
   RETENTION_DAYS,
+  upsertRecords,
   type Erasure,
   type TripRecord,
 } from '@daybyday/core';
@@ -59,11 +61,16 @@ export class RetentionService implements OnApplicationBootstrap, OnModuleDestroy
     }
   }
 
-  /** Erases the deleted content of `userId` now, for an account that is being deleted. */
+  /** Erases the deleted content and lost values of `userId` now, for an account that is being deleted. */
   eraseDeletedContent(trip: LockedTrip, userId: string): Promise<void> {
+    const hiddenAt = new Date().toISOString();
+    const lostValue = listLiveRecords(trip.state.lostValue)
+      .filter(({ authorId }) => authorId === userId)
+      .map((record) => ({ ...record, isDeleted: true, hiddenAt }));
+    const state = upsertRecords(trip.state, { lostValue });
     return this.saveErasure(
       trip,
-      eraseHiddenRecords(trip.state, (record) => getContentOwnerId(record) === userId),
+      eraseHiddenRecords(state, (record) => getContentOwnerId(record) === userId),
     );
   }
 

@@ -41,7 +41,9 @@ export function canApplyLostValues(state: TripState, conflict: Conflict): boolea
     const { startDate, endDate, currency } = lostValues;
     return !startDate && !endDate && (!currency || currency === findTrip(state)?.currency);
   }
-  return kind !== 'moved' && !(entity === 'day' && state.day.get(id)?.isDeleted);
+  const isErased =
+    state[entity].get(id)?.isErased || findConflictParent(state, conflict)?.record.isErased;
+  return !isErased && kind !== 'moved' && !(entity === 'day' && state.day.get(id)?.isDeleted);
 }
 
 /** Returns the current text followed by the lost one; undefined if that is not a valid value. */

@@ -5,6 +5,7 @@ import {
   buildUpdateEventOps,
   buildUpdateOps,
   MS_PER_MINUTE,
+  upsertRecords,
 } from '@daybyday/core';
 import { COMPANION } from '@daybyday/core/test/build-trip';
 import { EVENT_ID, setUpSharedTrip, TRIP_ID } from '../../test/sync/shared-trip';
@@ -88,6 +89,14 @@ describe('an edit of an event that a companion deleted', () => {
       { conflict: { lostValues: { confirmationCode: 'ABC123' } } },
     ]);
     expect(describeNotice(phone.notices[0]).title).toBe('Sam deleted “Castle”');
+  });
+
+  it('cannot restore the event once its content is erased', async () => {
+    const phone = await setUpConflict({ note: 'Go early' });
+    const event = [{ ...(await phone.loadEvent()), isErased: true }];
+    const state = upsertRecords((await phone.loadTrip()).state, { event });
+
+    expect(canApplyLostValues(state, phone.notices[0].conflict)).toBe(false);
   });
 
   it.each([{ note: 'Go early' }, { booking: { confirmationCode: 'ABC123' } }])(
