@@ -1,51 +1,39 @@
-import {
-  findParent,
-  listDifferentFields,
-  listLiveRecords,
-  pickValues,
-  pickWritableValues,
-  type TripState,
-} from '../change-sets/index.ts';
-import {
-  WRITABLE_ENTITIES,
-  type Op,
-  type TripRecord,
-  type WritableEntity,
-} from '../schemas/index.ts';
+import { listLiveRecords, pickWritableValues, type TripState } from '../change-sets/index.ts';
+import { WRITABLE_ENTITIES, type Op, type TripRecord } from '../schemas/index.ts';
+import { findTombstone, groupConflicts, listLostFields } from './lost-fields.ts';
 
-function findUnrecoveredOp(
-  entity: WritableEntity,
-  record: TripRecord,
-  stored: TripRecord | undefined,
-  isSuperseded: boolean,
-): Op | undefined {
-  const { id } = record;
-  const values = pickWritableValues(entity, record);
-  // A later copy has edited or deleted this record in the ordinary way.
-  if (stored && isSuperseded) {
-    return undefined;
-  }
-  if (!stored || stored.isDeleted) {
-    return { op: 'create', entity, id, before: null, after: values };
-  }
-  const fieldNames = listDifferentFields(stored, values);
-  const [before, after] = [stored, record].map((source) => pickValues(source, fieldNames));
-  return fieldNames.length > 0 ? { op: 'update', entity, id, before, after } : undefined;
+function listMissingRecordOps(copy: TripState, state: TripState): Op[] {
+  return WRITABLE_ENTITIES.flatMap((entity) =>
+    listLiveRecords<TripRecord>(copy[entity])
+      .filter((record) => !state[entity].has(record.id) && !findTombstone(copy, entity, record))
+      .map((record): Op => ({
+        op: 'create',
+        entity,
+        id: record.id,
+        before: null,
+        after: pickWritableValues(entity, record),
+      })),
+  );
 }
 
-/** Returns, as ops, what a phone showed in `copy` and `recoveredState` lacks. */
+/**
+ * Returns, as ops, what a phone showed in `copy` and `recoveredState` lacks. Ordinary edits explain
+ * most differences of a superseded copy. It lists only the user's own values that a companion
+ * replaced, because the restore may have lost the `lostValue` that would have told them.
+ */
 export function listUnrecoveredOps(
   copy: TripState,
   recoveredState: TripState,
-  isSuperseded: boolean,
+  { userId, isSuperseded }: { userId: string; isSuperseded: boolean },
 ): Op[] {
-  return WRITABLE_ENTITIES.flatMap((entity) =>
-    listLiveRecords<TripRecord>(copy[entity])
-      .filter((record) => !findParent(copy, entity, record)?.record.isDeleted)
-      .flatMap(
-        (record) =>
-          findUnrecoveredOp(entity, record, recoveredState[entity].get(record.id), isSuperseded) ??
-          [],
-      ),
-  );
+  const replacedOps = groupConflicts(listLostFields(copy, recoveredState))
+    .filter(({ loserId, winnerId }) => !isSuperseded || (loserId === userId && winnerId !== userId))
+    .map(({ entity, id, keptValues, lostValues }): Op => ({
+      op: keptValues ? 'update' : 'create',
+      entity,
+      id,
+      before: keptValues,
+      after: lostValues,
+    }));
+  return [...listMissingRecordOps(copy, recoveredState), ...replacedOps];
 }

@@ -9,10 +9,11 @@ export function createRecoveryNotices(
   copy: StoredTrip,
   recoveredTrip: StoredTrip,
   { recovery, receivedAt }: Pull,
+  userId: string,
 ): SyncNotice[] {
   const { tripId, pulledState } = copy;
   const ops = recovery
-    ? listUnrecoveredOps(pulledState, recoveredTrip.pulledState, recovery.isSuperseded)
+    ? listUnrecoveredOps(pulledState, recoveredTrip.pulledState, { ...recovery, userId })
     : [];
   if (ops.length === 0) {
     return [];

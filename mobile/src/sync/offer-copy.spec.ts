@@ -88,6 +88,24 @@ describe('after a restore of the server', () => {
     },
   );
 
+  it('an author is told about a conflict that they had not yet pulled', async () => {
+    const { phone, companionPhone, restoreBackup, pollOnce } = await setUpBackup();
+    await companionPhone.setOnline(false);
+    await phone.updateEvent({ note: 'Earlier' });
+    await pollOnce();
+    await phone.setOnline(false);
+    await companionPhone.updateEvent({ note: 'Later' });
+    await companionPhone.setOnline(true);
+
+    restoreBackup();
+    await pollOnce();
+    await phone.setOnline(true);
+
+    expect(phone.notices).toMatchObject([
+      { edits: [{ records: [{ values: { note: 'Earlier' } }] }] },
+    ]);
+  });
+
   it('an outdated copy revives no deleted record', async () => {
     const { phone, companionPhone, addItem, restoreBackup, pollOnce, listServerItems } =
       await setUpBackup();

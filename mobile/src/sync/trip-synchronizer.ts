@@ -171,7 +171,7 @@ export class TripSynchronizer {
         answeredOps,
         replicas.author.id,
       );
-      addedNotices.push(...createRecoveryNotices(storedReplica, replica, pull));
+      addedNotices.push(...createRecoveryNotices(storedReplica, replica, pull, replicas.author.id));
       await replicas.saveReplica(replica, [
         ...update.statements,
         ...deletedIds.flatMap(buildNoticeDeletes),

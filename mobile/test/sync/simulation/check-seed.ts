@@ -2,10 +2,13 @@ import assert from 'node:assert/strict';
 import { EMPTY_TRIP_STATE, listLiveRecords, listPlanEvents, upsertRecords } from '@daybyday/core';
 import { dequal } from 'dequal';
 import { findLostEdits } from './find-lost-edits';
+import { RestoreSimulation } from './restore-simulation';
 import { SeededRandom } from './seeded-random';
 import { Simulation } from './simulation';
 
 const STEP_COUNT = 60;
+/** Every seed that is a multiple of this also restores the server. */
+const RESTORE_SEED_INTERVAL = 4;
 
 export function listSeeds() {
   const firstSeed = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
@@ -57,7 +60,10 @@ export async function checkSeed(seed: number) {
   // Ids break ties in sorting, so a seed repeats only if they are seeded too.
   const { randomUUID } = crypto;
   crypto.randomUUID = () => random.createUuid();
-  const simulation = new Simulation(random);
+  const simulation =
+    seed % RESTORE_SEED_INTERVAL === 0
+      ? new RestoreSimulation(random, STEP_COUNT)
+      : new Simulation(random);
   try {
     return await checkSimulation(simulation);
   } finally {

@@ -1,0 +1,83 @@
+import { listLiveRecords, type ProcessedChangeSet } from '@daybyday/core';
+import { COMPANION, OWNER } from '@daybyday/core/test/build-trip';
+import type { SimulationHistory } from './find-lost-edits';
+import type { SeededRandom } from './seeded-random';
+import { Simulation } from './simulation';
+
+function buildConflictNotice(readerId: string, conflict: object) {
+  return { kind: 'conflict', readerId, conflict: { ...conflict, loser: 'submitted' } };
+}
+
+/** A restore's notice goes to whoever held the value, so it counts as a conflict for either user. */
+function convertRestoreNotices({ notices, savedChangeSets }: SimulationHistory) {
+  const entitiesById = new Map(
+    savedChangeSets.flatMap(({ ops }) => ops.map(({ id, entity }) => [id, entity])),
+  );
+  return notices
+    .filter(({ reason }) => reason === 'server_restored')
+    .flatMap(({ edits }) => edits.flatMap(({ records }) => records))
+    .flatMap(({ id, values }) => {
+      const conflict = { entity: entitiesById.get(id), id, lostValues: values };
+      return [OWNER, COMPANION].map((user) => buildConflictNotice(user.id, conflict));
+    });
+}
+
+/** Also backs the server up at one random step, and restores that backup at a later one. */
+export class RestoreSimulation extends Simulation {
+  private readonly backupStepIndex: number;
+  private readonly restoreStepIndex: number;
+  private stepIndex = 0;
+  private restoreBackup = () => {};
+  private logBeforeRestore: readonly ProcessedChangeSet[] = [];
+  private unpulledNotices: SimulationHistory['notices'] = [];
+
+  constructor(random: SeededRandom, stepCount: number) {
+    super(random);
+    this.restoreStepIndex = random.getInteger(stepCount);
+    this.backupStepIndex = random.getInteger(this.restoreStepIndex + 1);
+  }
+
+  override async runStep() {
+    if (this.stepIndex === this.backupStepIndex) {
+      this.restoreBackup = this.backend.server.createBackup();
+    }
+    if (this.stepIndex === this.restoreStepIndex) {
+      await this.restoreServer();
+    }
+    this.stepIndex += 1;
+    await super.runStep();
+  }
+
+  override getHistory(): SimulationHistory {
+    const history = super.getHistory();
+    const { restoredChangeSetCount } = this.backend.server.getTrip(this.tripId);
+    return {
+      ...history,
+      serverLog: [...this.logBeforeRestore, ...history.serverLog.slice(restoredChangeSetCount)],
+      notices: [...history.notices, ...convertRestoreNotices(history), ...this.unpulledNotices],
+    };
+  }
+
+  /** No phone holds these conflicts, so a restore can lose them; see Limits in docs/recovery.md. */
+  private listUnpulledNotices() {
+    const pulledIds = this.phones.flatMap(({ notices }) =>
+      notices.flatMap(({ lostValueIds }) => lostValueIds ?? []),
+    );
+    return listLiveRecords(this.backend.getState(this.tripId).lostValue)
+      .filter(({ id }) => !pulledIds.includes(id))
+      .map(({ authorId, recordEntity, recordId, lostValues }) =>
+        buildConflictNotice(authorId, { entity: recordEntity, id: recordId, lostValues }),
+      );
+  }
+
+  /** The restarts stand for signing in again: no earlier request or token reaches the new epoch. */
+  private async restoreServer() {
+    this.logBeforeRestore = this.backend.server.getTrip(this.tripId).changeSets;
+    this.unpulledNotices = this.listUnpulledNotices();
+    this.restoreBackup();
+    this.backend.expireAccessTokens();
+    for (const phone of this.phones) {
+      await phone.restartApp();
+    }
+  }
+}
