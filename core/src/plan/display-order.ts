@@ -1,6 +1,8 @@
 import { isJourney, isSameRegion } from '../travel/index.ts';
 import { isTimedEvent, type PlanDay, type PlanEvent } from './trip-plan.ts';
 
+type JourneyByStay = ReadonlyMap<PlanEvent, PlanEvent>;
+
 function departsFromOtherRegion(journey: PlanEvent, stay: PlanEvent): boolean {
   if (stay.place && journey.place) {
     return !isSameRegion(journey.place, stay.place);
@@ -8,33 +10,53 @@ function departsFromOtherRegion(journey: PlanEvent, stay: PlanEvent): boolean {
   return journey.type === 'flight';
 }
 
-/** Returns the last of the journeys after `stay` that the traveller needs in order to reach it. */
-function findInboundJourney(events: readonly PlanEvent[], stay: PlanEvent): PlanEvent | undefined {
-  const journeys = events.slice(events.indexOf(stay)).filter(isJourney);
-  const inboundJourneys = journeys.filter((journey) => departsFromOtherRegion(journey, stay));
-  const startsAtStay = journeys[0]?.place && stay.place && journeys[0] !== inboundJourneys[0];
-  return startsAtStay ? undefined : inboundJourneys.at(-1);
+/** Returns the last journey that leads to `stay`. `laterJourneys` is in reverse order. */
+function findInboundJourney(laterJourneys: PlanEvent[], stay: PlanEvent): PlanEvent | undefined {
+  const nextJourney = laterJourneys.at(-1);
+  const startsAtStay =
+    nextJourney?.place && stay.place && !departsFromOtherRegion(nextJourney, stay);
+  return startsAtStay
+    ? undefined
+    : laterJourneys.find((journey) => departsFromOtherRegion(journey, stay));
 }
 
-/** Between two timed events, only timed events trade indexes, so untimed ones stay as dropped. */
-function moveStay(events: PlanEvent[], stay: PlanEvent, journey: PlanEvent): PlanEvent[] {
-  const isAffected = (event: PlanEvent): boolean =>
-    isTimedEvent(event) || !isTimedEvent(stay) || !isTimedEvent(journey);
-  const affectedEvents = events.filter((event) => event !== stay && isAffected(event));
-  affectedEvents.splice(affectedEvents.indexOf(journey) + 1, 0, stay);
-  let affectedIndex = 0;
-  return events.map((event) => (isAffected(event) ? affectedEvents[affectedIndex++] : event));
+function mapInboundJourneyByStay(events: readonly PlanEvent[]): JourneyByStay {
+  const journeyByStay = new Map<PlanEvent, PlanEvent>();
+  const laterJourneys: PlanEvent[] = [];
+  for (const event of [...events].reverse()) {
+    const inboundJourney = event.type === 'lodging' && findInboundJourney(laterJourneys, event);
+    if (inboundJourney) {
+      journeyByStay.set(event, inboundJourney);
+    } else if (isJourney(event)) {
+      laterJourneys.push(event);
+    }
+  }
+  return journeyByStay;
+}
+
+/** Moves each stay that precedes its journey in `events` to just after it. */
+function moveStays(events: readonly PlanEvent[], journeyByStay: JourneyByStay): PlanEvent[] {
+  const indexByEvent = new Map(events.map((event, index) => [event, index]));
+  return events
+    .map((event, index) => {
+      const journeyIndex = indexByEvent.get(journeyByStay.get(event) ?? event) ?? index;
+      return { event, sortKey: journeyIndex > index ? journeyIndex + 0.5 : index };
+    })
+    .sort((first, second) => first.sortKey - second.sortKey)
+    .map(({ event }) => event);
 }
 
 /**
  * Returns the day's events in the order that the traveller meets them. A check-in time is only the
  * earliest one, so a stay "from 15:00" comes after the 18:00 flight that leads to it.
  */
-export function listEventsInDisplayOrder(day: PlanDay): PlanEvent[] {
-  let events = [...day.events];
-  for (const stay of day.events.filter((event) => event.type === 'lodging')) {
-    const journey = findInboundJourney(events, stay);
-    events = journey ? moveStay(events, stay, journey) : events;
-  }
-  return events;
+export function listEventsInDisplayOrder({ events }: PlanDay): PlanEvent[] {
+  const journeyByStay = mapInboundJourneyByStay(events);
+  // Timed events first trade indexes among themselves, so that untimed ones stay as dropped.
+  const timedEvents = moveStays(events.filter(isTimedEvent), journeyByStay);
+  let timedIndex = 0;
+  return moveStays(
+    events.map((event) => (isTimedEvent(event) ? timedEvents[timedIndex++] : event)),
+    journeyByStay,
+  );
 }
