@@ -24,7 +24,9 @@ describe('phases', () => {
   });
 
   it('does not take a trip as certainly ended during its latest possible event', () => {
-    const events = [{ dayIndex: 2, startTime: '23:59', durationMin: 1_440 }];
+    const events = [
+      { dayIndex: 2, type: 'transport', startTime: '23:59', durationMin: 1_440, extraDayCount: 60 },
+    ];
     const plan = buildTrip({ timezone: 'Etc/GMT+12', events });
 
     expect(hasCertainlyEnded(plan, plan.days[2].events[0].endInstant!)).toBe(false);

@@ -1,3 +1,4 @@
+import { MAX_TRIP_DAYS } from '../limits.ts';
 import type { Trip } from '../schemas/index.ts';
 import {
   convertToWallClock,
@@ -7,8 +8,10 @@ import {
   type LocalDate,
 } from '../time/index.ts';
 
-/** From UTC midnight on `endDate`: that day, the westernmost zone's 12 hours, and a 24-hour event. */
-const MAX_END_OFFSET_MS = 2.5 * MS_PER_DAY;
+/** The greatest `extraDayCount`, plus the 24 hours that `durationMin` can hold. */
+const MAX_EVENT_DAYS = MAX_TRIP_DAYS + 1;
+/** From UTC midnight on `endDate`: that day, the westernmost zone's 12 hours, and the longest event. */
+const MAX_END_OFFSET_MS = (1.5 + MAX_EVENT_DAYS) * MS_PER_DAY;
 
 /** Tells from the dates alone, without the events, that nothing of `trip` can remain at `now`. */
 export function hasCertainlyEnded(trip: Pick<Trip, 'endDate'>, now: Instant): boolean {

@@ -144,6 +144,20 @@ describe('before a trip', () => {
     expect(navigation.getCurrentRoute()).toMatchObject({ name: 'TripCheck' });
   });
 
+  it('keeps a trip whose last train is still under way three days after its last date', async () => {
+    const train = {
+      type: 'transport',
+      title: 'The Canadian',
+      startTime: '10:00',
+      extraDayCount: 4,
+    };
+    const trip = { startDate: '2027-05-19', dayCount: 1, events: [train] };
+
+    await renderScreen('Today', { trip, now: '2027-05-22T09:00Z' });
+
+    expect(await screen.findByText('The Canadian')).toBeOnTheScreen();
+  });
+
   it('passes over a trip that ended yesterday', async () => {
     const backend = new FakeBackend();
     backend.addTrip({ startDate: '2027-05-19' });
