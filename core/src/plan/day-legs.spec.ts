@@ -21,7 +21,7 @@ describe("a day's legs", () => {
   it('add up the driving from the stay and back to it', () => {
     const stay = { ...STAY, nightCount: 2, place: CASTLE };
 
-    expect(buildSecondDay(stay, [{ place: TOWER }], { travelMode: 'car' }).drivingMinutes).toBe(30);
+    expect(buildSecondDay(stay, [{ place: TOWER }], { travelMode: 'car' }).drivingMinutes).toBe(32);
   });
 
   it('have no driving without a car', () => {

@@ -13,6 +13,8 @@ export interface TravelLocation extends Coordinates {
   id?: string;
   /** The coordinates are those of the town. */
   isApproximate?: boolean;
+  category?: string | null;
+  tags?: readonly string[];
 }
 
 /** Returns the great-circle distance, by the haversine formula. */

@@ -14,11 +14,18 @@ describe('estimateTravel', () => {
     );
   });
 
-  it('drives from Geysir to Gullfoss in a quarter of an hour', () => {
-    const geysir = { lat: 64.3104, lng: -20.3024 };
-    const gullfoss = { lat: 64.3271, lng: -20.1199 };
+  it('drives from Geysir to Gullfoss on open road', () => {
+    const geysir = { lat: 64.3104, lng: -20.3024, category: 'sight', tags: ['nature'] };
+    const gullfoss = { lat: 64.3271, lng: -20.1199, category: 'sight', tags: ['nature'] };
 
-    expect(estimateTravel(geysir, gullfoss, 'car')).toMatchObject({ mode: 'drive', minutes: 16 });
+    expect(estimateTravel(geysir, gullfoss, 'car')).toMatchObject({ mode: 'drive', minutes: 10 });
+  });
+
+  it("drives from the Colosseum to a park in Rome at the town's speed", () => {
+    const colosseum = { lat: 41.8902, lng: 12.4922, category: 'sight', tags: ['history'] };
+    const villaBorghese = { lat: 41.9142, lng: 12.4852, category: 'park', tags: ['nature'] };
+
+    expect(estimateTravel(colosseum, villaBorghese, 'car').minutes).toBe(11);
   });
 
   it('walks where that is faster than the car', () => {

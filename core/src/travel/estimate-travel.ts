@@ -1,5 +1,5 @@
 import type { Coordinates, EventType, LegMode, TravelMode } from '../schemas/index.ts';
-import { computeRouteDistanceM } from './distance.ts';
+import { computeRouteDistanceM, type TravelLocation } from './distance.ts';
 
 export interface TravelEstimate {
   mode: LegMode;
@@ -16,10 +16,19 @@ interface EventPlaces<P extends Coordinates> {
 
 interface TravelOption {
   mode: LegMode;
-  computeMinutes: (distanceM: number) => number;
+  /** `townEndCount` is how many of the leg's two ends are in a town. */
+  computeMinutes: (distanceM: number, townEndCount: number) => number;
 }
 
-const TOWN_DRIVE_DISTANCE_M = 3_000;
+/** The slow streets at each end of a drive that is in a town. */
+const TOWN_DRIVE_DISTANCE_M = 2_000;
+/** Parks, zoos and museums are also tagged `nature`, but are mostly in towns. */
+const COUNTRYSIDE_CATEGORIES = ['sight', 'viewpoint', 'beach'];
+
+/** Every location counts as in a town, except a natural sight such as a waterfall. */
+function isInTown({ category, tags }: TravelLocation): boolean {
+  return !(tags?.includes('nature') && COUNTRYSIDE_CATEGORIES.includes(category ?? ''));
+}
 
 function computeMinutesAtSpeed(distanceM: number, kilometersPerHour: number): number {
   return (distanceM * 60) / (kilometersPerHour * 1_000);
@@ -39,10 +48,15 @@ const INTERCITY_TRANSIT: TravelOption = {
 };
 const CAR: TravelOption = {
   mode: 'drive',
-  computeMinutes: (distanceM) =>
-    3 +
-    computeMinutesAtSpeed(Math.min(distanceM, TOWN_DRIVE_DISTANCE_M), 30) +
-    computeMinutesAtSpeed(Math.max(distanceM - TOWN_DRIVE_DISTANCE_M, 0), 80),
+  computeMinutes: (distanceM, townEndCount) => {
+    const parkingMinutes = 1 + townEndCount;
+    const townDistanceM = Math.min(distanceM, townEndCount * TOWN_DRIVE_DISTANCE_M);
+    return (
+      parkingMinutes +
+      computeMinutesAtSpeed(townDistanceM, 30) +
+      computeMinutesAtSpeed(distanceM - townDistanceM, 80)
+    );
+  },
 };
 
 const OPTIONS_BY_TRAVEL_MODE: Record<TravelMode, TravelOption[]> = {
@@ -57,15 +71,16 @@ const OPTIONS_BY_LEG_MODE: Record<LegMode, TravelOption[]> = {
 };
 
 function estimateFastestOption(
-  origin: Coordinates,
-  destination: Coordinates,
+  origin: TravelLocation,
+  destination: TravelLocation,
   options: TravelOption[],
 ): TravelEstimate {
   const distanceM = computeRouteDistanceM(origin, destination);
+  const townEndCount = [origin, destination].filter(isInTown).length;
   let fastestMode: LegMode = 'walk';
   let leastMinutes = Infinity;
   for (const { mode, computeMinutes } of options) {
-    const minutes = computeMinutes(distanceM);
+    const minutes = computeMinutes(distanceM, townEndCount);
     if (minutes < leastMinutes) {
       fastestMode = mode;
       leastMinutes = minutes;
@@ -76,16 +91,16 @@ function estimateFastestOption(
 
 /** Returns the fastest option that `travelMode` has, with its time rounded up to a minute. */
 export function estimateTravel(
-  origin: Coordinates,
-  destination: Coordinates,
+  origin: TravelLocation,
+  destination: TravelLocation,
   travelMode: TravelMode,
 ): TravelEstimate {
   return estimateFastestOption(origin, destination, OPTIONS_BY_TRAVEL_MODE[travelMode]);
 }
 
 export function estimateTravelByMode(
-  origin: Coordinates,
-  destination: Coordinates,
+  origin: TravelLocation,
+  destination: TravelLocation,
   legMode: LegMode,
 ): TravelEstimate {
   return estimateFastestOption(origin, destination, OPTIONS_BY_LEG_MODE[legMode]);

@@ -78,7 +78,7 @@ describe('findTravelGaps', () => {
   });
 
   it("uses the trip's travel mode", () => {
-    const events = [CASTLE_VISIT, { startTime: '11:15', place: TOWER }];
+    const events = [CASTLE_VISIT, { startTime: '11:20', place: TOWER }];
 
     expect(findTravelGaps(buildTrip({ travelMode: 'car', events }))).toEqual([]);
   });

@@ -18,7 +18,7 @@ describe('LegSheet', () => {
     await pressControl('Car', 'radio');
     await pressControl('Save');
 
-    expect(await screen.findByText(/15 min driving/)).toBeOnTheScreen();
+    expect(await screen.findByText(/16 min driving/)).toBeOnTheScreen();
   });
 
   it('saves a typed travel time', async () => {
