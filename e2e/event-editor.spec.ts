@@ -1,41 +1,8 @@
 import type { Page } from '@playwright/test';
-import {
-  fillField,
-  getButton,
-  getHeading,
-  getVisibleText,
-  pickDateTime,
-} from './support/actions.ts';
+import { fillField, getButton, getVisibleText, pickDateTime } from './support/actions.ts';
+import { addFlight, addStay, startEvent } from './support/event-actions.ts';
 import { END_DATE, expect, test } from './support/fixtures.ts';
 import { openOwnTrip } from './support/guide-actions.ts';
-
-async function startEvent(page: Page, dayNumber: number, typeLabel: string) {
-  await getButton(page, `Add event to Day ${dayNumber}`).click();
-  await page.getByRole('radio', { name: typeLabel, exact: true }).click();
-}
-
-async function searchPlace(
-  page: Page,
-  sheetTitle: string,
-  query: string,
-  resultName: string | RegExp,
-) {
-  await expect(getHeading(page, sheetTitle)).toBeVisible();
-  await expect(page.getByRole('textbox', { name: 'Search places' })).toBeFocused();
-  await page.keyboard.insertText(query);
-  await getButton(page, resultName).first().click();
-}
-
-async function confirmPicker(page: Page, title: string, value: string) {
-  const picker = page.locator('dialog', { hasText: title });
-  await picker.getByRole('textbox').fill(value);
-  await picker.getByRole('button', { name: 'Done' }).click();
-}
-
-async function typeCode(page: Page, code: string) {
-  await expect(page.getByRole('textbox', { name: 'Confirmation code' })).toBeFocused();
-  await page.keyboard.type(code);
-}
 
 async function countTaps(page: Page, runSteps: (page: Page) => Promise<void>) {
   const counter = await page.evaluateHandle(() => {
@@ -47,22 +14,19 @@ async function countTaps(page: Page, runSteps: (page: Page) => Promise<void>) {
   return (await counter.jsonValue()).tapCount;
 }
 
-async function addOvernightFlight(page: Page) {
-  await startEvent(page, 1, 'Flight');
-  await searchPlace(page, 'From', 'JFK', /^John F\.? Kennedy/);
-  await searchPlace(page, 'To', 'Lisbon', /Humberto Delgado/);
-  await confirmPicker(page, 'Departs', '22:00');
-  await confirmPicker(page, 'Arrives', '10:00');
-  await typeCode(page, 'K7Q2XM');
-  await getButton(page, 'Save').click();
+function addOvernightFlight(page: Page) {
+  return addFlight(page, 1, {
+    from: { query: 'JFK', result: /^John F\.? Kennedy/ },
+    to: { query: 'Lisbon', result: /Humberto Delgado/ },
+    departureTime: '22:00',
+    arrivalTime: '10:00',
+    code: 'K7Q2XM',
+  });
 }
 
-async function addStay(page: Page) {
-  await startEvent(page, 2, 'Stay');
-  await searchPlace(page, 'Place', 'Casa da Ana', 'Use “Casa da Ana” in Lisbon');
-  await confirmPicker(page, 'Check-out date', END_DATE);
-  await typeCode(page, 'ANA-42');
-  await getButton(page, 'Save').click();
+function addUnknownHotel(page: Page) {
+  const place = { query: 'Casa da Ana', result: 'Use “Casa da Ana” in Lisbon' };
+  return addStay(page, 2, { place, checkOutDate: END_DATE, code: 'ANA-42' });
 }
 
 test.beforeEach(({ page }) => openOwnTrip(page));
@@ -93,16 +57,16 @@ test('a flight with its airports, times and code takes 7 taps', async ({ page })
 test('a hotel that search does not know, with its dates and code, takes 5 taps', async ({
   page,
 }) => {
-  expect(await countTaps(page, addStay)).toBe(5);
+  expect(await countTaps(page, addUnknownHotel)).toBe(5);
 
   await expect(getButton(page, /^Casa da Ana, Check out/)).toBeVisible();
 });
 
 test('the trip check counts an overnight flight as a night', async ({ page }) => {
   await addOvernightFlight(page);
-  await addStay(page);
+  await addUnknownHotel(page);
 
-  await getButton(page, /^Check/).click();
+  await getButton(page, 'Check').click();
 
   await expect(getVisibleText(page, 'All clear')).toBeVisible();
 });
