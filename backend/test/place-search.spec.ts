@@ -17,6 +17,10 @@ await insertTestPlaces([
   { ...near, name: 'Ondra Sivel', alternateNames: ['Gongrel'] },
   { ...near, name: 'Tarnak Outer Market', category: 'market' },
   { ...near, name: 'Veilmoor Fall' },
+  { ...near, name: 'Quillow', category: 'city', popularity: 20 },
+  { ...near, name: 'Ashkel Temple' },
+  { ...near, name: 'Igreja Morvane' },
+  { ...near, name: 'Tolvik Monastery' },
   { ...near, name: 'Kelp', category: 'restaurant', tags: ['vegetarian'], popularity: 40 },
   { ...near, name: 'Harpoon', category: 'restaurant', tags: ['seafood'], popularity: 50 },
   { ...near, name: 'Wreck', category: 'restaurant', openingHours: 'off' },
@@ -52,6 +56,18 @@ describe('a query with extra words', () => {
   );
 });
 
+describe('a query for a city with extra words', () => {
+  const filter = { categories: ['city'] };
+
+  it('finds a small town if the extra words are generic', async () => {
+    expect(await searchNames('Quillow Old Town', filter)).toContain('Quillow');
+  });
+
+  it('does not take a small town for a longer name', async () => {
+    expect(await searchNames('Costa Quillow', filter)).toEqual([]);
+  });
+});
+
 describe('a query with a typo', () => {
   it('matches the singular of a generic word', async () => {
     expect(await searchNames('Veilmoor Falls')).toEqual(['Veilmoor Fall']);
@@ -76,6 +92,14 @@ describe('a query that names a kind of place', () => {
     ['museums', []],
   ])('answers "%s" with the nearby places %j', async (query, expected) => {
     expect(await searchNames(query)).toEqual(expected);
+  });
+
+  it.each([
+    ['temples', 'Ashkel Temple'],
+    ['churches', 'Igreja Morvane'],
+    ['monasteries', 'Tolvik Monastery'],
+  ])('answers the plural "%s" with the nearby %s', async (query, expected) => {
+    expect((await searchNames(query))[0]).toBe(expected);
   });
 
   it('looks in the city that the query names', async () => {

@@ -1,5 +1,5 @@
 import { collapseDoubleLetters, normalizeName } from './normalize-name.ts';
-import { listSynonyms, STOP_WORDS } from './synonyms.ts';
+import { listMatchingWords, STOP_WORDS } from './synonyms.ts';
 
 const MAX_QUERY_LENGTH = 120;
 const MAX_WORD_COUNT = 12;
@@ -26,9 +26,9 @@ export function parseQueryWords(query: string): QueryWord[] {
     .filter(Boolean);
   return texts.map((text, index) => ({
     text,
-    variants: listSynonyms(text).map((synonym) => ({
-      indexWord: collapseDoubleLetters(synonym),
-      isPrefix: synonym === text && index === texts.length - 1,
+    variants: listMatchingWords(text).map((word) => ({
+      indexWord: collapseDoubleLetters(word),
+      isPrefix: word === text && index === texts.length - 1,
     })),
   }));
 }

@@ -37,13 +37,23 @@ const MIN_COMPLETED_LENGTH = 5;
 const GENERIC_WORDS = new Set([
   ...SYNONYM_GROUPS.flat(),
   ...`abbey art bar basilica bay beach bridge cafe cave central city district falls gallery gate grand great hall hill
-  historic history hotel house island lake memorial mosque new night old plaza quarter restaurant river road royal
-  san santa shrine station temple tower town trail valley viewpoint village`.split(/\s+/),
+  historic history hostel hotel house island lake memorial mosque new night old plaza quarter restaurant river road royal
+  san santa shrine station temple tower town trail valley viewpoint village waterfall`.split(/\s+/),
 ]);
 
 /** Returns the words equivalent to `word`, itself included. The first is the canonical one. */
 export function listSynonyms(word: string): string[] {
   return SYNONYMS_BY_WORD.get(word) ?? [word];
+}
+
+/** Returns the words that a typed `word` matches whole: its synonyms, and "temple" for "temples". */
+export function listMatchingWords(word: string): string[] {
+  const singular = [
+    word.replace(/s$/, ''),
+    word.replace(/es$/, ''),
+    word.replace(/ies$/, 'y'),
+  ].find((form) => form.length > MIN_DISTINCTIVE_LENGTH && GENERIC_WORDS.has(form));
+  return [...new Set([word, singular ?? word].flatMap(listSynonyms))];
 }
 
 /** Tells whether `word` says what kind of place a name belongs to, rather than which one. */

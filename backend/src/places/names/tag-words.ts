@@ -10,7 +10,7 @@ const TAG_SYNONYMS: Partial<Record<PlaceTag, string[]>> = {
   pizza: ['pizzeria'],
   noodles: ['noodle', 'ramen'],
   bakery: ['bakeries', 'pastry'],
-  sweets: ['dessert', 'ice cream'],
+  sweets: ['dessert', 'gelato', 'ice cream'],
   spanish: ['tapas'],
   middle_eastern: ['lebanese'],
   vegetarian: ['veggie'],

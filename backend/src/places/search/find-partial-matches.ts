@@ -1,6 +1,7 @@
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type { QueryWord } from '../names/query-words.ts';
 import { isGenericWord, listSynonyms, STOP_WORDS } from '../names/synonyms.ts';
+import { isSmallTown } from '../storage/place-record.ts';
 import { findOverlappingCandidates, type Candidate, type SearchFilter } from './find-candidates.ts';
 import {
   isInFuzzyRange,
@@ -29,6 +30,19 @@ function computeOverlap(words: QueryWord[], name: string): number {
   return isMatch ? overlap : 0;
 }
 
+/** "Osaka Castle" is not a longer name for Osaka, nor "Costa Brava" for a small town called Brava. */
+function canMatchPartially(
+  candidate: Candidate,
+  words: QueryWord[],
+  { categories }: SearchFilter,
+): boolean {
+  if (candidate.category === 'city' && !categories?.includes('city')) {
+    return false;
+  }
+  const distinctiveWords = words.filter(({ text }) => !isGenericWord(text));
+  return candidate.isInCatalogue || !isSmallTown(candidate) || distinctiveWords.length === 1;
+}
+
 /** Finds the places whose name lacks some words of the query, as for "Hagia Sophia Grand Mosque". */
 export async function findPartialMatches(
   orm: NodePgDatabase,
@@ -39,10 +53,9 @@ export async function findPartialMatches(
   if (words.length < 2) {
     return [];
   }
-  // "Osaka Castle" is not a longer name for Osaka.
-  const isEligible = ({ category }: Candidate): boolean =>
-    category !== 'city' || Boolean(filter.categories?.includes('city'));
-  const candidates = (await findOverlappingCandidates(orm, words, filter)).filter(isEligible);
+  const candidates = (await findOverlappingCandidates(orm, words, filter)).filter((candidate) =>
+    canMatchPartially(candidate, words, filter),
+  );
   return sortByScore(
     candidates.flatMap((candidate) => {
       const overlap = Math.max(

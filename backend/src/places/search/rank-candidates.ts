@@ -1,6 +1,6 @@
 import { computeStraightDistanceM, type Coordinates, type PlaceCategory } from '@daybyday/core';
 import { collapseDoubleLetters } from '../names/normalize-name.ts';
-import { listSynonyms } from '../names/synonyms.ts';
+import { listMatchingWords } from '../names/synonyms.ts';
 import { isSmallTown } from '../storage/place-record.ts';
 import type { Candidate, SearchFilter } from './find-candidates.ts';
 import { joinWords, type QueryWord } from '../names/query-words.ts';
@@ -35,7 +35,7 @@ export interface RankedCandidate extends Candidate {
 }
 
 function scoreWord(word: QueryWord, nameWord: string, indexWord: string): number {
-  if (listSynonyms(word.text).includes(nameWord)) {
+  if (listMatchingWords(word.text).includes(nameWord)) {
     return WORD_POINTS.whole;
   }
   if (nameWord.startsWith(word.text)) {
