@@ -1,6 +1,7 @@
-import { readFileSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
+import { readLines } from '../parsing/read-text.ts';
 import type { PlaceRecord } from '../storage/place-record.ts';
 import { AreaCollector, type City } from './area-collector.ts';
 import { listCountryNames } from './country-names.ts';
@@ -58,9 +59,9 @@ function parseCity(line: string, regionNames: Map<string, string>): City {
 }
 
 /** Counts the cities of each `<country code> <name>`. */
-function countCityNames(lines: string[]): Map<string, number> {
+async function countCityNames(): Promise<Map<string, number>> {
   const counts = new Map<string, number>();
-  for (const line of lines) {
+  for await (const line of readLines(CITIES_FILE_PATH)) {
     const [, name, , , , , , , countryCode] = line.split('\t', 9);
     const key = `${countryCode} ${name}`;
     counts.set(key, (counts.get(key) ?? 0) + 1);
@@ -69,15 +70,14 @@ function countCityNames(lines: string[]): Map<string, number> {
 }
 
 /** Returns the world's cities, then its countries and regions. */
-export function* readCities(): Generator<PlaceRecord> {
+export async function* readCities(): AsyncGenerator<PlaceRecord> {
   const regions: { code: string; name: string }[] = JSON.parse(
-    readFileSync(REGIONS_FILE_PATH, 'utf8'),
+    await readFile(REGIONS_FILE_PATH, 'utf8'),
   );
   const regionNames = new Map(regions.map(({ code, name }) => [code, name]));
-  const lines = readFileSync(CITIES_FILE_PATH, 'utf8').trimEnd().split('\n');
-  const nameCounts = countCityNames(lines);
+  const nameCounts = await countCityNames();
   const areas = new AreaCollector();
-  for (const line of lines) {
+  for await (const line of readLines(CITIES_FILE_PATH)) {
     const city = parseCity(line, regionNames);
     if (city.regionName && nameCounts.get(`${city.countryCode} ${city.name}`) !== 1) {
       city.address = `${city.regionName}, ${city.address}`;
