@@ -29,6 +29,7 @@ export class RestoreSimulation extends Simulation {
   private stepIndex = 0;
   private restoreBackup = () => {};
   private logBeforeRestore: readonly ProcessedChangeSet[] = [];
+  private pulledRecordsJson = '';
   private unpulledNotices: SimulationHistory['notices'] = [];
 
   constructor(random: SeededRandom, stepCount: number) {
@@ -51,9 +52,14 @@ export class RestoreSimulation extends Simulation {
   override getHistory(): SimulationHistory {
     const history = super.getHistory();
     const { restoredChangeSetCount } = this.backend.server.getTrip(this.tripId);
+    const laterLog = history.serverLog.slice(restoredChangeSetCount);
+    // A set that no phone had pulled was sent again, and only its second result counts.
+    const earlierLog = this.logBeforeRestore.filter(
+      ({ id }) => this.pulledRecordsJson.includes(id) || !laterLog.some((set) => set.id === id),
+    );
     return {
       ...history,
-      serverLog: [...this.logBeforeRestore, ...history.serverLog.slice(restoredChangeSetCount)],
+      serverLog: [...earlierLog, ...laterLog],
       notices: [...history.notices, ...convertRestoreNotices(history), ...this.unpulledNotices],
     };
   }
@@ -73,6 +79,12 @@ export class RestoreSimulation extends Simulation {
   /** The restarts stand for signing in again: no earlier request or token reaches the new epoch. */
   private async restoreServer() {
     this.logBeforeRestore = this.backend.server.getTrip(this.tripId).changeSets;
+    const databases = this.phones.flatMap(({ platform }) => [
+      ...platform.database.databasesByFileName.values(),
+    ]);
+    this.pulledRecordsJson = JSON.stringify(
+      databases.map((database) => database.exec('SELECT json FROM records')),
+    );
     this.unpulledNotices = this.listUnpulledNotices();
     this.restoreBackup();
     this.backend.expireAccessTokens();
