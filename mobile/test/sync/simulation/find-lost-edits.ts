@@ -74,14 +74,17 @@ function writesValue({ ops }: SavedChangeSet, value: WrittenValue) {
 
 /** Whether `laterSet` replaced or deleted the value after its author had seen or typed it. */
 function isReplacedBy(laterSet: SavedChangeSet, value: WrittenValue) {
-  const seenState = laterSet.authorId === value.authorId ? laterSet.state : laterSet.seenState;
+  const { authorId, state, seenState } = laterSet;
+  const isKnown =
+    isValueVisible(seenState, value) ||
+    (authorId === value.authorId && isValueVisible(state, value));
   const { entity, id } = value.op;
-  const parent = getParentReference(entity, seenState[entity].get(id) ?? {});
+  const parent = getParentReference(entity, state[entity].get(id) ?? {});
   const isReplacement = (op: Op) =>
     op.entity === entity && op.id === id
       ? !op.after || value.fieldName in op.after
       : op.op === 'delete' && op.entity === parent?.entity && op.id === parent.id;
-  return isValueVisible(seenState, value) && laterSet.ops.some(isReplacement);
+  return isKnown && laterSet.ops.some(isReplacement);
 }
 
 /** If several users wrote the same value, one of them must have been told. */
