@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import {
   getTripPlan,
   MAX_PROPOSALS_PER_REPLY,
@@ -7,6 +8,7 @@ import {
 } from '@daybyday/core';
 import { Inject, Injectable } from '@nestjs/common';
 import { ApiException } from '../common/api-exception.ts';
+import { KeyedQueue } from '../common/keyed-queue.ts';
 import { MediaService, type MediaFile } from '../media/media.service.ts';
 import { BOOKING_READER, type BookingReader, type ExtractedBooking } from './booking-reader.ts';
 import { BookingResolver } from './proposals/booking-resolver.ts';
@@ -47,6 +49,8 @@ function compareStartDates(first: ResolvedBooking, second: ResolvedBooking): num
 
 @Injectable()
 export class BookingImportService {
+  private readonly userQueue = new KeyedQueue();
+
   constructor(
     @Inject(BOOKING_READER) private readonly reader: BookingReader,
     private readonly mediaService: MediaService,
@@ -56,11 +60,26 @@ export class BookingImportService {
 
   /** Returns undefined for a message that has no attachment and is not itself a confirmation. */
   async importBookings(request: BookingImportRequest): Promise<BookingImportResult | undefined> {
+    try {
+      return await this.userQueue.runTask(request.userId, () => this.runImport(request));
+    } catch (error) {
+      throw request.signal?.aborted
+        ? new ApiException('guide_unavailable', 'The import was cancelled or timed out')
+        : error;
+    }
+  }
+
+  private async runImport(request: BookingImportRequest): Promise<BookingImportResult | undefined> {
+    request.signal?.throwIfAborted();
     const plan = getTripPlan(request.state);
     const bookings: ResolvedBooking[] = [];
     const outcomes: FileOutcome[] = [];
     for (const { id, bytes, fileName } of await this.listFiles(request, plan)) {
-      const { confirmations, problems } = await this.unpackPool.unpackFile(bytes, plan);
+      const { confirmations, problems } = await this.unpackPool.unpackFile(
+        bytes,
+        plan,
+        request.signal,
+      );
       const results = await Promise.all(
         confirmations.map((confirmation) =>
           this.readConfirmation(confirmation, plan, id, request.signal),
@@ -126,9 +145,12 @@ export class BookingImportService {
     trip: TripPlan,
     fileId: string | null,
   ): Promise<ResolvedBooking[]> {
-    const results = await Promise.all(
-      bookings.map((booking) => this.resolver.resolveBooking(booking, trip, fileId)),
-    );
+    const results: (ResolvedBooking | undefined)[] = [];
+    // In turn, so that other requests get the event loop and the database's connections in between.
+    for (const booking of bookings) {
+      results.push(await this.resolver.resolveBooking(booking, trip, fileId));
+      await setImmediate();
+    }
     return mergeBookings(results.filter((booking) => booking !== undefined));
   }
 }

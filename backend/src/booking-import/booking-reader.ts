@@ -1,4 +1,4 @@
-import { EVENT_TYPES, type EventType, type Trip } from '@daybyday/core';
+import { EVENT_TYPES, type EventType, type LocalTime, type Trip } from '@daybyday/core';
 import { z } from 'zod';
 
 // These schemas are the model's output format, descriptions included. An unknown value is empty
@@ -51,8 +51,8 @@ export interface ExtractedBooking extends Partial<BookingDetails> {
   type: EventType;
   start: BookingEndpoint;
   end: BookingEndpoint;
-  /** The text that people see beside structured data. Its times tell whether `isUtc` is true. */
-  printedText?: string;
+  /** The distinct times in the text beside structured data. They tell whether `isUtc` is true. */
+  printedTimes?: LocalTime[];
   /** True for a format in which local times are often marked as UTC or with the sender's offset. */
   isOffsetUnreliable?: boolean;
   /** Parse warnings, in the user's words. */

@@ -4,10 +4,10 @@ export const MAX_BARCODE_PAGES = 8;
 export const MAX_PDF_IMAGE_PIXELS = 36_000_000;
 /** For one upload with everything in it. */
 export const UNPACK_TIMEOUT_MS = 45_000;
-/** For one text, calendar or archive. */
-export const PARSE_TIMEOUT_MS = 5_000;
-/** For each child process that opens files. */
-export const MAX_HEAP_MEGABYTES = 512;
+/** For one file, without the files inside it. */
+export const FILE_TIMEOUT_MS = 20_000;
+/** The resident memory of each child process that opens files. */
+export const MAX_PROCESS_BYTES = 512 * 1024 * 1024;
 export const MAX_TEXT_LENGTH = 100_000;
 /** Applies to HTML, iCalendar and `pass.json`, whose markup is longer than their text. */
 export const MAX_MARKUP_LENGTH = 2_000_000;
@@ -15,10 +15,10 @@ export const MAX_HTML_TAGS = 50_000;
 export const MAX_MARKUP_DEPTH = 200;
 /** Levels of emails and archives inside each other. */
 export const MAX_NESTING_DEPTH = 5;
-/** These two count everything that is unpacked from one attachment. */
-export const MAX_UNPACKED_FILES = 50;
-export const MAX_UNPACKED_BYTES = 100 * 1024 * 1024;
-const MAX_BOOKINGS_PER_CONFIRMATION = 100;
+export const MAX_PDF_STREAM_BYTES = 100 * 1024 * 1024;
+export const MAX_ARCHIVE_BYTES = 20 * 1024 * 1024;
+const MAX_FILES_PER_UPLOAD = 50;
+const MAX_BOOKINGS_PER_UPLOAD = 100;
 /** Each email can cost one model call. */
 export const MAX_EMAILS_PER_FILE = 10;
 export const MAX_SOURCES_PER_CONFIRMATION = 8;
@@ -33,10 +33,14 @@ export function assertWithinLimit(count: number, limit: number, unit: string): v
   }
 }
 
-export function assertUnpackedSize(byteCount: number): void {
-  assertWithinLimit(byteCount / 2 ** 20, MAX_UNPACKED_BYTES / 2 ** 20, 'MB of unpacked content');
+export function assertUnpackedSize(byteCount: number, maxByteCount: number): void {
+  assertWithinLimit(byteCount / 2 ** 20, maxByteCount / 2 ** 20, 'MB of unpacked content');
+}
+
+export function assertFileCount(fileCount: number): void {
+  assertWithinLimit(fileCount, MAX_FILES_PER_UPLOAD, 'files inside it');
 }
 
 export function assertBookingCount(bookingCount: number): void {
-  assertWithinLimit(bookingCount, MAX_BOOKINGS_PER_CONFIRMATION, 'bookings');
+  assertWithinLimit(bookingCount, MAX_BOOKINGS_PER_UPLOAD, 'bookings');
 }

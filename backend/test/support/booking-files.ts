@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { deflateSync } from 'node:zlib';
 import { zipSync } from 'fflate';
 import { prepareZXingModule, writeBarcode } from 'zxing-wasm/writer';
 
@@ -77,26 +76,4 @@ export async function buildVectorBarcode() {
     luminance === 0 ? [`${index % symbol.width} ${-Math.floor(index / symbol.width)} 1 1 re`] : [],
   );
   return `2 0 0 2 100 500 cm ${rectangles.join(' ')} f`;
-}
-
-/** Builds a PDF from each page's operators. It has no cross-reference table; readers rebuild it. */
-export function buildPdf(pageContents: (string | Buffer)[], trailerEntries = '') {
-  const pageReferences = pageContents.map((_, index) => `${3 + index * 2} 0 R`).join(' ');
-  const resources = '<</Font<</F1<</Type/Font/Subtype/Type1/BaseFont/Helvetica>>>>>>';
-  const objects = [
-    '<</Type/Catalog/Pages 2 0 R>>',
-    `<</Type/Pages/Kids[${pageReferences}]/Count ${pageContents.length}>>`,
-    ...pageContents.flatMap((content, index) => {
-      const stream = deflateSync(content, { level: 1 }).toString('latin1');
-      return [
-        `<</Type/Page/Parent 2 0 R/MediaBox[0 0 595 842]/Resources${resources}/Contents ${4 + index * 2} 0 R>>`,
-        `<</Filter/FlateDecode/Length ${stream.length}>>\nstream\n${stream}\nendstream`,
-      ];
-    }),
-  ];
-  const body = objects.map((object, index) => `${index + 1} 0 obj\n${object}\nendobj\n`).join('');
-  return Buffer.from(
-    `%PDF-1.4\n${body}trailer\n<</Root 1 0 R${trailerEntries}>>\n%%EOF\n`,
-    'latin1',
-  );
 }

@@ -1,4 +1,4 @@
-import { unpackFile } from '@daybyday/backend/booking-import/files/unpack-file';
+import { readTextDocument } from '@daybyday/backend/booking-import/files/read-document';
 import { TRIP_DATES } from '@daybyday/backend/test/support/booking-files';
 import { describe, expect, it } from 'vitest';
 import { readBookingsByRules } from './read-bookings-by-rules.ts';
@@ -28,8 +28,7 @@ Free cancellation until 1 June 2027 23:59
 `;
 
 async function readBookings(text: string) {
-  const { confirmations } = await unpackFile(Buffer.from(text), TRIP_DATES);
-  return readBookingsByRules(confirmations[0]);
+  return readBookingsByRules(readTextDocument(text, TRIP_DATES));
 }
 
 describe('readBookingsByRules', () => {

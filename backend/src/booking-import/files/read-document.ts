@@ -6,6 +6,7 @@ import { parseHtml } from '../structured/parse-html.ts';
 import { readBoardingPassBarcodes } from '../structured/read-boarding-pass-barcode.ts';
 import { readSchemaOrg } from '../structured/read-schema-org.ts';
 import { parseLenientJson } from '../structured/json-values.ts';
+import { listDistinctTimes } from '../text/find-times.ts';
 import { normalizeText } from '../text/normalize-text.ts';
 import { readPdf } from './read-pdf.ts';
 import { scanBarcodes } from './scan-barcodes.ts';
@@ -43,18 +44,15 @@ export function readHtmlDocument(html: string, trip: TripDates, heading = ''): C
   const content = parseHtml(html);
   const text = limitText(`${heading}\n\n${content.text}`);
   const bookings = addPrintedDates(readSchemaOrg(content.linkedData, trip), text);
+  const printedTimes = listDistinctTimes(text);
   return {
-    bookings: bookings.map((booking) => ({ ...booking, printedText: text })),
+    bookings: bookings.map((booking) => ({ ...booking, printedTimes })),
     sources: text ? [{ kind: 'text', text }] : [],
   };
 }
 
-export async function readPdfDocument(
-  bytes: Buffer,
-  trip: TripDates,
-  signal: AbortSignal,
-): Promise<Confirmation> {
-  const { text, barcodes } = await readPdf(bytes, signal);
+export async function readPdfDocument(bytes: Buffer, trip: TripDates): Promise<Confirmation> {
+  const { text, barcodes } = await readPdf(bytes);
   return {
     bookings: readBoardingPassBarcodes(barcodes.join('\n'), trip),
     sources: [{ kind: 'pdf', bytes, text: limitText(text) }],
@@ -64,14 +62,12 @@ export async function readPdfDocument(
 export async function readImageDocument(bytes: Buffer, trip: TripDates): Promise<Confirmation> {
   assertWithinLimit((await countPixels(bytes)) / 1e6, MAX_IMAGE_PIXELS / 1e6, 'megapixels');
   const margin = BARCODE_MARGIN_PIXELS;
-  const [png, jpegs] = await Promise.all([
-    normalizeImage(bytes, BARCODE_EDGE_PIXELS)
-      .extend({ top: margin, right: margin, bottom: margin, left: margin, background: 'white' })
-      .toColourspace('b-w')
-      .png({ compressionLevel: 0 })
-      .toBuffer(),
-    sliceImage(bytes),
-  ]);
+  const png = await normalizeImage(bytes, BARCODE_EDGE_PIXELS)
+    .extend({ top: margin, right: margin, bottom: margin, left: margin, background: 'white' })
+    .toColourspace('b-w')
+    .png({ compressionLevel: 0 })
+    .toBuffer();
+  const jpegs = await sliceImage(bytes);
   return {
     bookings: readBoardingPassBarcodes((await scanBarcodes(png)).join('\n'), trip),
     sources: jpegs.map((jpeg) => ({ kind: 'image', bytes: jpeg })),

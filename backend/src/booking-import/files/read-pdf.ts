@@ -1,67 +1,85 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
-import { inflate } from 'node:zlib';
+import { createRequire } from 'node:module';
+import { dirname } from 'node:path';
+import { createCanvas } from '@napi-rs/canvas';
 import {
-  assertUnpackedSize,
+  getDocument,
+  VerbosityLevel,
+  type PDFDocumentProxy,
+  type PDFPageProxy,
+} from 'pdfjs-dist/legacy/build/pdf.mjs';
+import {
   assertWithinLimit,
-  MAX_HEAP_MEGABYTES,
+  MAX_BARCODE_PAGES,
+  MAX_PDF_IMAGE_PIXELS,
   MAX_PDF_PAGES,
-  MAX_UNPACKED_BYTES,
   UnreadableFileError,
 } from '../import-limits.ts';
-import { getScriptPath } from './get-script-path.ts';
+import { assertStreamSizes } from './assert-stream-sizes.ts';
+import { scanBarcodes } from './scan-barcodes.ts';
 
-export interface PdfContent {
-  pageCount: number;
+interface PdfContent {
   text: string;
   barcodes: string[];
 }
 
-const SCRIPT_PATH = getScriptPath('read-pdf.cli');
-const MAX_STREAM_COUNT = 10_000;
+/** About 250 dots per inch on A4, which resolves the narrowest bars of a PDF417 code. */
+const PAGE_EDGE_PIXELS = 3_000;
+const LIBRARY_DIRECTORY = dirname(
+  createRequire(import.meta.url).resolve('pdfjs-dist/package.json'),
+);
 
-/** Returns 0 for data that is not valid deflate, which is for the PDF library to judge. */
-function measureInflatedSize(bytes: Buffer): Promise<number> {
-  return promisify(inflate)(bytes, { maxOutputLength: MAX_UNPACKED_BYTES }).then(
-    (output) => output.length,
-    (error) => (error instanceof RangeError ? Infinity : 0),
-  );
+/** Renders the page, because a barcode may be an image, vector shapes or glyphs of a font. */
+async function scanPage(page: PDFPageProxy): Promise<string[]> {
+  const { width, height } = page.getViewport({ scale: 1 });
+  const viewport = page.getViewport({ scale: PAGE_EDGE_PIXELS / Math.max(width, height) });
+  const canvas = createCanvas(Math.ceil(viewport.width), Math.ceil(viewport.height));
+  await page.render({ canvas, viewport }).promise;
+  return scanBarcodes(canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height));
 }
 
-/** Refuses a PDF whose compressed streams are too large, because pdf.js has no such limit. */
-async function assertStreamSizes(bytes: Buffer): Promise<void> {
-  const streamKeywords = [...bytes.toString('latin1').matchAll(/(?<!end)stream\r?\n/g)];
-  assertWithinLimit(streamKeywords.length, MAX_STREAM_COUNT, 'parts');
-  let byteCount = 0;
-  for (const keyword of streamKeywords) {
-    byteCount += await measureInflatedSize(bytes.subarray(keyword.index + keyword[0].length));
-    assertUnpackedSize(byteCount);
+async function readPageText(page: PDFPageProxy): Promise<string> {
+  const { items } = await page.getTextContent();
+  return items
+    .filter((item) => 'str' in item)
+    .map(({ str, hasEOL }) => (hasEOL ? `${str}\n` : str))
+    .join('');
+}
+
+async function readPages(pdf: PDFDocumentProxy): Promise<PdfContent> {
+  assertWithinLimit(pdf.numPages, MAX_PDF_PAGES, 'pages');
+  const content: PdfContent = { text: '', barcodes: [] };
+  for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
+    const page = await pdf.getPage(pageNumber);
+    content.text += `${await readPageText(page)}\n\n`;
+    if (pageNumber <= MAX_BARCODE_PAGES) {
+      // The text of a page that cannot be drawn is still worth reading.
+      content.barcodes.push(...(await scanPage(page).catch(() => [])));
+    }
+    page.cleanup();
   }
-}
-
-async function runChildProcess(bytes: Buffer, signal: AbortSignal): Promise<string> {
-  const execution = promisify(execFile)(
-    process.execPath,
-    [`--max-old-space-size=${MAX_HEAP_MEGABYTES}`, SCRIPT_PATH],
-    { signal, env: { NODE_OPTIONS: process.env.NODE_OPTIONS } },
-  );
-  // If the process exits before it has read its input, `execution` reports that.
-  execution.child.stdin?.on('error', () => undefined).end(bytes);
-  return (await execution).stdout;
-}
-
-/** Reads a PDF in a process of its own, so that a slow or crashing one leaves its email readable. */
-export async function readPdf(bytes: Buffer, signal: AbortSignal): Promise<PdfContent> {
-  await assertStreamSizes(bytes);
-  const output = await runChildProcess(bytes, signal);
-  const content = JSON.parse(output) as PdfContent | { errorName: string };
-  if ('errorName' in content) {
-    throw new UnreadableFileError(
-      content.errorName === 'PasswordException'
-        ? 'The PDF is protected by a password.'
-        : 'The PDF is damaged.',
-    );
-  }
-  assertWithinLimit(content.pageCount, MAX_PDF_PAGES, 'pages');
   return content;
+}
+
+function throwUnreadablePdf({ name }: Error): never {
+  throw new UnreadableFileError(
+    name === 'PasswordException' ? 'The PDF is protected by a password.' : 'The PDF is damaged.',
+  );
+}
+
+export async function readPdf(bytes: Buffer): Promise<PdfContent> {
+  assertStreamSizes(bytes);
+  const loadingTask = getDocument({
+    data: new Uint8Array(bytes),
+    cMapUrl: `${LIBRARY_DIRECTORY}/cmaps/`,
+    standardFontDataUrl: `${LIBRARY_DIRECTORY}/standard_fonts/`,
+    wasmUrl: `${LIBRARY_DIRECTORY}/wasm/`,
+    isEvalSupported: false,
+    maxImageSize: MAX_PDF_IMAGE_PIXELS,
+    verbosity: VerbosityLevel.ERRORS,
+  });
+  try {
+    return await readPages(await loadingTask.promise.catch(throwUnreadablePdf));
+  } finally {
+    await loadingTask.destroy();
+  }
 }

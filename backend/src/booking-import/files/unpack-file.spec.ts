@@ -1,3 +1,4 @@
+import { deflateSync } from 'node:zlib';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import {
@@ -7,13 +8,14 @@ import {
   buildEmail,
   buildFlightReservation,
   buildHtml,
-  buildPdf,
   buildVectorBarcode,
   buildZip,
   TRIP_DATES,
 } from '../../../test/support/booking-files.ts';
+import { buildPdf } from '../../../test/support/build-pdf.ts';
 import { buildImage } from '../../../test/support/test-media.ts';
-import { MAX_UNPACKED_BYTES } from '../import-limits.ts';
+import { MAX_ARCHIVE_BYTES, MAX_PDF_STREAM_BYTES } from '../import-limits.ts';
+import { openFile } from './open-file.ts';
 import { unpackFile } from './unpack-file.ts';
 
 const FLIGHT_HTML = buildHtml(buildFlightReservation());
@@ -23,7 +25,7 @@ const PASS = buildZip({
 const ENCRYPTION = `/ID[<00><00>]/Encrypt<</Filter/Standard/V 1/R 2/P -4/O<${'11'.repeat(32)}>/U<${'22'.repeat(32)}>>>`;
 
 function unpackContent(content: string | Buffer) {
-  return unpackFile(Buffer.from(content), TRIP_DATES);
+  return unpackFile(Buffer.from(content), (bytes) => openFile(bytes, TRIP_DATES));
 }
 
 async function readCodes(content: string | Buffer) {
@@ -84,14 +86,34 @@ describe('unpackFile', () => {
     expect(await readSources(html)).toEqual([{ kind: 'text', text: 'Departs  12:00\nSeat  14A' }]);
   });
 
+  it('keeps each printed time once for a booking', async () => {
+    const html = buildHtml(buildFlightReservation(), '07:25 10:05 '.repeat(5_000));
+
+    const { confirmations } = await unpackContent(html);
+
+    expect(confirmations[0].bookings[0].printedTimes).toEqual(['07:25', '10:05']);
+  });
+
+  it("counts the bookings of all of an email's attachments together", async () => {
+    const calendar = buildCalendar(...Array(60).fill([]));
+
+    const { problems } = await unpackContent(buildEmail('', [calendar, calendar]));
+
+    expect(problems).toEqual(['It has more than 100 bookings.']);
+  });
+
   it.each([
     ['protected by a password', () => buildPdf([''], ENCRYPTION)],
     ['PDF is damaged', () => '%PDF-1.7\nnothing else'],
     ['more than 30 pages', () => buildPdf(Array(31).fill(''))],
-    ['more than 100 MB', () => buildPdf([Buffer.alloc(MAX_UNPACKED_BYTES + 1)])],
+    ['more than 100 MB', () => buildPdf([Buffer.alloc(MAX_PDF_STREAM_BYTES + 1)])],
     [
       '100 MB of unpacked content',
-      () => buildZip({ 'pass.json': Buffer.alloc(MAX_UNPACKED_BYTES + 1) }),
+      () => buildPdf([deflateSync(Buffer.alloc(MAX_PDF_STREAM_BYTES + 1))], '', '/FlateDecode'),
+    ],
+    [
+      '20 MB of unpacked content',
+      () => buildZip({ 'pass.json': Buffer.alloc(MAX_ARCHIVE_BYTES + 1) }),
     ],
     ['more than 52 megapixels', () => buildImage(8_000, 7_000).jpeg().toBuffer()],
     ['more than 5 levels', () => buildNestedEmail(6)],

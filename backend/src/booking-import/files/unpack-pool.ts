@@ -1,23 +1,29 @@
+import { extname, join } from 'node:path';
 import { Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
 import workerpool from 'workerpool';
 import type { TripDates } from '../booking-reader.ts';
-import { MAX_HEAP_MEGABYTES, PARSE_TIMEOUT_MS, UNPACK_TIMEOUT_MS } from '../import-limits.ts';
-import { getScriptPath } from './get-script-path.ts';
-import type { UnpackedFile, unpackFile } from './unpack-file.ts';
+import { FILE_TIMEOUT_MS, UNPACK_TIMEOUT_MS } from '../import-limits.ts';
+import type { FileContent, FileFailure, openFile } from './open-file.ts';
+import { unpackFile, type UnpackedFile } from './unpack-file.ts';
 
 const MAX_PROCESS_COUNT = 2;
-/** Later than the timeouts inside the process, which keep the parts that were read by then. */
-const KILL_TIMEOUT_MS = UNPACK_TIMEOUT_MS + 2 * PARSE_TIMEOUT_MS;
+/** The extension is `.js` in the build, and `.ts` in the source. */
+const SCRIPT_PATH = join(import.meta.dirname, `open-file.worker${extname(import.meta.filename)}`);
+const TIMEOUT_FAILURE: FileFailure = { problem: 'It took too long to open.' };
 
-/** Opens uploads in child processes, so that a slow or crashing parser cannot block the server. */
+/**
+ * Opens each file of an upload as one task of a child process. The process is killed when its task is
+ * cancelled or runs out of time or memory, which costs only that file.
+ */
 @Injectable()
 export class UnpackPool implements OnApplicationShutdown {
   private readonly logger = new Logger(UnpackPool.name);
-  private readonly pool = workerpool.pool(getScriptPath('unpack-file.worker'), {
+  private readonly pool = workerpool.pool(SCRIPT_PATH, {
     workerType: 'process',
     maxWorkers: MAX_PROCESS_COUNT,
+    workerTerminateTimeout: 10,
     forkOpts: {
-      execArgv: [`--max-old-space-size=${MAX_HEAP_MEGABYTES}`],
+      execArgv: [],
       env: { NODE_OPTIONS: process.env.NODE_OPTIONS },
       serialization: 'advanced',
       // A parser's output can quote its input.
@@ -25,23 +31,43 @@ export class UnpackPool implements OnApplicationShutdown {
     },
   });
 
-  /** Never rejects. */
-  async unpackFile(bytes: Buffer, { startDate, endDate }: TripDates): Promise<UnpackedFile> {
-    try {
-      const file = await this.pool
-        .exec<typeof unpackFile>('unpackFile', [bytes, { startDate, endDate }])
-        .timeout(KILL_TIMEOUT_MS);
-      for (const errorName of file.errorNames) {
-        this.logger.warn(`booking file could not be parsed: ${errorName}`);
-      }
-      return file;
-    } catch (error) {
-      this.logger.error('booking file process crashed or timed out', error);
-      return { confirmations: [], problems: ['The file is too complex to open.'], errorNames: [] };
-    }
+  /** Rejects only if `signal` aborts. */
+  unpackFile(bytes: Buffer, trip: TripDates, signal?: AbortSignal): Promise<UnpackedFile> {
+    const deadline = performance.now() + UNPACK_TIMEOUT_MS;
+    return unpackFile(bytes, async (fileBytes) => {
+      const timeoutMs = Math.min(FILE_TIMEOUT_MS, deadline - performance.now());
+      return timeoutMs > 0 ? this.openFile(fileBytes, trip, timeoutMs, signal) : TIMEOUT_FAILURE;
+    });
   }
 
   async onApplicationShutdown(): Promise<void> {
     await this.pool.terminate(true);
+  }
+
+  private async openFile(
+    bytes: Buffer,
+    { startDate, endDate }: TripDates,
+    timeoutMs: number,
+    signal: AbortSignal | undefined,
+  ): Promise<FileContent | FileFailure> {
+    signal?.throwIfAborted();
+    const task = this.pool.exec<typeof openFile>('openFile', [bytes, { startDate, endDate }]);
+    const cancelTask = (): void => void task.cancel();
+    signal?.addEventListener('abort', cancelTask);
+    try {
+      const result = await task.timeout(timeoutMs);
+      if ('errorName' in result) {
+        this.logger.warn(`booking file could not be parsed: ${result.errorName}`);
+      }
+      return result;
+    } catch (error) {
+      signal?.throwIfAborted();
+      this.logger.error('booking file process crashed or timed out', error);
+      return error instanceof workerpool.Promise.TimeoutError
+        ? TIMEOUT_FAILURE
+        : { problem: 'The file is too complex to open.' };
+    } finally {
+      signal?.removeEventListener('abort', cancelTask);
+    }
   }
 }

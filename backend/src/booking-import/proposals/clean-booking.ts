@@ -7,6 +7,7 @@ const MAX_VALUE_LENGTH = 120;
 const MAX_ADDRESS_LENGTH = 500;
 const MAX_DETAIL_LENGTH = 40;
 const RENTAL_NAME = /\b(rental|hire|rent.a.car|mietwagen)\b/i;
+const MAX_SEAT_COUNT = 50;
 
 /** Returns `text` as one storable line, or undefined if it has no letter or digit. */
 export function cleanText(
@@ -70,9 +71,9 @@ export function cleanBooking(booking: ExtractedBooking): ExtractedBooking {
     provider: cleanText(booking.provider),
     serviceNumber: isFlight && serviceNumber ? formatFlightNumber(serviceNumber) : serviceNumber,
     confirmationCode: isFlight && code ? removeCarrierCode(code).toUpperCase() : code,
-    seats: booking.seats?.flatMap(
-      (seat) => cleanText(isFlight ? seat.replace(/^0+/, '').toUpperCase() : seat) ?? [],
-    ),
+    seats: booking.seats
+      ?.slice(0, MAX_SEAT_COUNT)
+      .flatMap((seat) => cleanText(isFlight ? seat.replace(/^0+/, '').toUpperCase() : seat) ?? []),
     start,
     end,
   };

@@ -9,7 +9,6 @@ import {
   type LocalTime,
 } from '@daybyday/core';
 import type { BookingEndpoint } from '../booking-reader.ts';
-import { findTimes } from '../text/find-times.ts';
 import type { ResolvedBooking, ResolvedEndpoint } from './resolved-booking.ts';
 
 const UTC_WARNING = 'This booking gives its times in UTC. Check the local date and time.';
@@ -81,19 +80,15 @@ function listTimes({ start, end }: ResolvedBooking): LocalTime[] {
   return [start.time, end.time].filter((time) => time !== undefined);
 }
 
-function listPrintedTimes({ printedText = '' }: ResolvedBooking): Set<LocalTime> {
-  return new Set(findTimes(printedText).map(({ time }) => time));
-}
-
 function countPrintedTimes(reading: ResolvedBooking): number {
-  const printedTimes = listPrintedTimes(reading);
+  const printedTimes = new Set(reading.printedTimes);
   return listTimes(reading).filter((time) => printedTimes.has(time)).length;
 }
 
 /** Many senders put a "Z" after a local time, so the times that the source prints decide. */
 function resolveUtcTimes(booking: ResolvedBooking, tripZone: string): ResolvedBooking {
   const { start, end } = booking;
-  const printedTimes = listPrintedTimes(booking);
+  const printedTimes = new Set(booking.printedTimes);
   const utcOffsetMinutes = inferOffsetMinutes(listTimes(booking), printedTimes);
   const startZone = start.timezone ?? findZoneForOffset({ ...start, utcOffsetMinutes }, tripZone);
   const convertedBooking = {

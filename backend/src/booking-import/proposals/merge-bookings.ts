@@ -3,46 +3,74 @@ import { fillMissing } from '../fill-missing.ts';
 import { createComparisonKey } from '../text/normalize-text.ts';
 import type { ResolvedBooking } from './resolved-booking.ts';
 
-type ValueSelector = (booking: ResolvedBooking) => string | undefined;
+/** Comparison keys of a booking's values. An unknown value has an empty key. */
+interface LegKeys {
+  /** None of these may differ. */
+  requiredKeys: string[];
+  /** One of these must be equal. */
+  identifyingKeys: string[];
+  flightKey: string;
+}
 
-/** Tells whether two bookings are one leg, as for two passengers, or in markup and in a barcode. */
-function isSameLeg(first: ResolvedBooking, second: ResolvedBooking): boolean {
-  const listKeys = (selectValue: ValueSelector): string[] =>
-    [first, second].map((booking) => createComparisonKey(selectValue(booking))).filter(Boolean);
-  const isCompatible = (selectValue: ValueSelector): boolean =>
-    new Set(listKeys(selectValue)).size <= 1;
-  const isEqual = (selectValue: ValueSelector): boolean =>
-    listKeys(selectValue).length === 2 && isCompatible(selectValue);
+/** Every pair of bookings is compared, so each one's keys are computed once. */
+const keysByBooking = new WeakMap<ResolvedBooking, LegKeys>();
 
-  const requiredValues: ValueSelector[] = [
-    // A cancellation without a date is for every leg, so it joins none.
-    ({ start }) => String(start.date === undefined),
-    // A calendar entry is an activity when nothing tells its type.
-    ({ type }) => (type === 'activity' ? undefined : type),
-    ({ confirmationCode }) => confirmationCode,
-    ({ start }) => start.date,
-    ({ start }) => start.time,
-    ({ start }) => start.airportCode,
-    ({ end }) => end.airportCode,
-  ];
-  const identifyingValues: ValueSelector[] = [
-    ({ type, confirmationCode }) => confirmationCode && type + confirmationCode,
-    ({ start }) => start.time,
-    ({ start }) => start.airportCode,
-    ({ serviceNumber }) => serviceNumber,
-    ({ name }) => name,
-  ];
-  // A ticket's barcode can have the date in UTC and the code of another reservation system.
-  const isBarcodeOfFlight =
-    listKeys(({ start }) => start.time).length === 1 &&
-    isEqual(({ serviceNumber, start, isCancelled }) =>
+function createLegKeys(booking: ResolvedBooking): LegKeys {
+  const { type, start, end, confirmationCode, serviceNumber, name, isCancelled } = booking;
+  return {
+    requiredKeys: [
+      // A cancellation without a date is for every leg, so it joins none.
+      String(start.date === undefined),
+      // A calendar entry is an activity when nothing tells its type.
+      type === 'activity' ? undefined : type,
+      confirmationCode,
+      start.date,
+      start.time,
+      start.airportCode,
+      end.airportCode,
+    ].map(createComparisonKey),
+    identifyingKeys: [
+      confirmationCode && type + confirmationCode,
+      start.time,
+      start.airportCode,
+      serviceNumber,
+      name,
+    ].map(createComparisonKey),
+    flightKey: createComparisonKey(
       isCancelled
         ? undefined
         : start.airportCode && serviceNumber && start.airportCode + serviceNumber,
-    ) &&
+    ),
+  };
+}
+
+function getLegKeys(booking: ResolvedBooking): LegKeys {
+  const keys = keysByBooking.get(booking) ?? createLegKeys(booking);
+  keysByBooking.set(booking, keys);
+  return keys;
+}
+
+function isEqualKey(first: string, second: string): boolean {
+  return first !== '' && first === second;
+}
+
+function isCompatibleKey(first: string, second: string): boolean {
+  return first === '' || second === '' || first === second;
+}
+
+/** Tells whether two bookings are one leg, as for two passengers, or in markup and in a barcode. */
+function isSameLeg(first: ResolvedBooking, second: ResolvedBooking): boolean {
+  const { requiredKeys, identifyingKeys, flightKey } = getLegKeys(first);
+  const secondKeys = getLegKeys(second);
+  // A ticket's barcode can have the date in UTC and the code of another reservation system.
+  const isBarcodeOfFlight =
+    Boolean(first.start.time) !== Boolean(second.start.time) &&
+    isEqualKey(flightKey, secondKeys.flightKey) &&
     Math.abs(countDaysBetween(first.start.date ?? '', second.start.date ?? '')) <= 1;
   return (
-    isBarcodeOfFlight || (requiredValues.every(isCompatible) && identifyingValues.some(isEqual))
+    isBarcodeOfFlight ||
+    (requiredKeys.every((key, index) => isCompatibleKey(key, secondKeys.requiredKeys[index])) &&
+      identifyingKeys.some((key, index) => isEqualKey(key, secondKeys.identifyingKeys[index])))
   );
 }
 

@@ -7,6 +7,7 @@ import { assertBookingCount } from '../import-limits.ts';
 import { findConfirmationCodes, findFlightNumber, findSeats } from '../text/find-codes.ts';
 import { findLabeledRoute, findRoute, findSplitFlightRoute } from '../text/find-route.ts';
 import { findStay } from '../text/find-stay.ts';
+import { listDistinctTimes } from '../text/find-times.ts';
 import { inferEventType } from '../text/infer-event-type.ts';
 import { normalizeText } from '../text/normalize-text.ts';
 import { parseDateTime } from '../text/parse-date-time.ts';
@@ -119,7 +120,7 @@ function readEntry(entry: Component): ExtractedBooking {
       findConfirmationCodes(`${description}\n\n${summary}`).at(0) ?? /#(\d{5,})/.exec(summary)?.[1],
     seats: findSeats(`${summary}\n${description}`),
     ...readTimes(entry, type === 'lodging'),
-    printedText: `${summary}\n${description}`,
+    printedTimes: listDistinctTimes(`${summary}\n${description}`),
   };
   if (type === 'lodging') {
     const { start, end } = findStay(description);

@@ -3,6 +3,7 @@ import { fillMissing } from '../fill-missing.ts';
 import { CODE_LABEL, findConfirmationCodes, findFlightNumber } from '../text/find-codes.ts';
 import { findDates } from '../text/find-dates.ts';
 import { parseLocation } from '../text/find-route.ts';
+import { listDistinctTimes } from '../text/find-times.ts';
 import { inferEventType } from '../text/infer-event-type.ts';
 import { getObject, getText, listObjects, parseLenientJson } from './json-values.ts';
 import { readBoardingPassBarcodes } from './read-boarding-pass-barcode.ts';
@@ -162,7 +163,9 @@ export function readPass(passJson: string, trip: TripDates): ExtractedBooking[] 
     provider: getText(pass.json.organizationName),
     confirmationCode: readConfirmationCode(pass),
     seats: readSeats(pass),
-    printedText: pass.fields.map(({ value, dateTime }) => (dateTime.isUtc ? '' : value)).join('\n'),
+    printedTimes: listDistinctTimes(
+      pass.fields.map(({ value, dateTime }) => (dateTime.isUtc ? '' : value)).join('\n'),
+    ),
   };
   const bookings = pass.transitType ? readJourney(pass, trip) : [readTicket(pass)];
   return bookings.map((booking) => fillMissing(booking, details));

@@ -28,3 +28,7 @@ export function findTimes(text: string): TimeMatch[] {
     return utc ? [] : [{ ...getMatchRange(match), time: convertMinutesToTime(minutes) }];
   });
 }
+
+export function listDistinctTimes(text: string): LocalTime[] {
+  return [...new Set(findTimes(text).map(({ time }) => time))];
+}

@@ -1,0 +1,15 @@
+// The entry point of the child processes that `UnpackPool` starts.
+import { Worker } from 'node:worker_threads';
+import workerpool from 'workerpool';
+import { MAX_PROCESS_BYTES } from '../import-limits.ts';
+import { openFile } from './open-file.ts';
+
+// V8's heap limit does not count buffers or native memory, and a parser blocks the main thread.
+const MEMORY_WATCHDOG_SCRIPT = `setInterval(() => {
+  if (process.memoryUsage.rss() > ${MAX_PROCESS_BYTES}) {
+    process.kill(process.pid, 'SIGKILL');
+  }
+}, 10);`;
+
+new Worker(MEMORY_WATCHDOG_SCRIPT, { eval: true, env: {} }).unref();
+workerpool.worker({ openFile });
