@@ -5,7 +5,7 @@ export const MAX_PDF_IMAGE_PIXELS = 36_000_000;
 /** For one upload with everything in it. */
 export const UNPACK_TIMEOUT_MS = 45_000;
 /** For one file, without the files inside it. */
-export const FILE_TIMEOUT_MS = 20_000;
+export const FILE_TIMEOUT_MS = 30_000;
 /** The resident memory of each child process that opens files. */
 export const MAX_PROCESS_BYTES = 512 * 1024 * 1024;
 export const MAX_TEXT_LENGTH = 100_000;
@@ -26,10 +26,14 @@ export const MAX_SOURCES_PER_CONFIRMATION = 8;
 /** A file that is refused for a known reason. `message` is shown to the user. */
 export class UnreadableFileError extends Error {}
 
-/** Throws unless `count <= limit`. `unit` is a plural noun in the user's words. */
+/** `unit` is a plural noun in the user's words. */
+export function createLimitError(limit: number, unit: string): UnreadableFileError {
+  return new UnreadableFileError(`It has more than ${limit.toLocaleString('en-US')} ${unit}.`);
+}
+
 export function assertWithinLimit(count: number, limit: number, unit: string): void {
   if (count > limit) {
-    throw new UnreadableFileError(`It has more than ${limit.toLocaleString('en-US')} ${unit}.`);
+    throw createLimitError(limit, unit);
   }
 }
 

@@ -1,13 +1,23 @@
+import pLimit from 'p-limit';
 import { ApiException } from '../common/api-exception.ts';
 import { detectMime } from './detect-mime.ts';
-import { countPixels, IMAGE_MIMES, MAX_IMAGE_PIXELS, normalizeImage } from './images.ts';
+import { findExceededLimit, IMAGE_MIMES, normalizeImage } from './images.ts';
 import type { MediaVariant } from '../storage/media-storage.ts';
 
 const PHOTO_EDGE_PIXELS = 3_200;
 const THUMBNAIL_EDGE_PIXELS = 640;
 
+/** Decoding one photo can take over 200 MB, so the process decodes one at a time. */
+const limitDecoding = pLimit(1);
+
 function throwUnsupportedPhoto(): never {
   throw new ApiException('unsupported_file', `file must be a valid ${IMAGE_MIMES.join(', ')}`);
+}
+
+async function encodeVariants(bytes: Buffer): Promise<Record<MediaVariant, Buffer>> {
+  const full = await normalizeImage(bytes, PHOTO_EDGE_PIXELS).jpeg({ quality: 85 }).toBuffer();
+  const thumbnail = await normalizeImage(full, THUMBNAIL_EDGE_PIXELS).jpeg({ quality: 75 }).toBuffer();
+  return { full, thumbnail };
 }
 
 /** Re-encodes an uploaded photo as upright JPEGs without its location or any other metadata. */
@@ -15,16 +25,10 @@ export async function convertPhoto(bytes: Buffer): Promise<Record<MediaVariant, 
   if (!IMAGE_MIMES.includes(await detectMime(bytes))) {
     throwUnsupportedPhoto();
   }
-  const pixelCount = await countPixels(bytes).catch(throwUnsupportedPhoto);
-  if (pixelCount > MAX_IMAGE_PIXELS) {
-    throw new ApiException(
-      'too_large',
-      `file must have at most ${MAX_IMAGE_PIXELS} pixels, received ${pixelCount}`,
-    );
+  const exceededLimit = await findExceededLimit(bytes).catch(throwUnsupportedPhoto);
+  if (exceededLimit) {
+    const { limit, unit } = exceededLimit;
+    throw new ApiException('too_large', `file must have at most ${limit} ${unit}`);
   }
-  const [full, thumbnail] = await Promise.all([
-    normalizeImage(bytes, PHOTO_EDGE_PIXELS).jpeg({ quality: 85 }).toBuffer(),
-    normalizeImage(bytes, THUMBNAIL_EDGE_PIXELS).jpeg({ quality: 75 }).toBuffer(),
-  ]).catch(throwUnsupportedPhoto);
-  return { full, thumbnail };
+  return limitDecoding(encodeVariants, bytes).catch(throwUnsupportedPhoto);
 }

@@ -1,4 +1,4 @@
-import { deflateSync } from 'node:zlib';
+import { constants, deflateRawSync, deflateSync } from 'node:zlib';
 
 /** Returns a PDF with one page per content stream. Each is deflated, after any `innerFilters`. */
 export function buildPdf(
@@ -24,4 +24,13 @@ export function buildPdf(
     `%PDF-1.4\n${body}trailer\n<</Root 1 0 R${trailerEntries}>>\n%%EOF\n`,
     'latin1',
   );
+}
+
+/** Returns a zlib stream of zeros, by repeating the blocks of one megabyte. */
+export function buildDeflatedZeros(megabyteCount: number): Buffer {
+  const blocks = deflateRawSync(Buffer.alloc(2 ** 20), { finishFlush: constants.Z_FULL_FLUSH });
+  const adlerChecksum = Buffer.from([0, 0, 0, 1]);
+  adlerChecksum.writeUInt16BE((megabyteCount * 2 ** 20) % 65_521);
+  const [header, finalBlock] = [Buffer.from([0x78, 0x9c]), Buffer.from([3, 0])];
+  return Buffer.concat([header, ...Array<Buffer>(megabyteCount).fill(blocks), finalBlock, adlerChecksum]);
 }

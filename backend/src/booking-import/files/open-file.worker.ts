@@ -3,6 +3,7 @@ import { Worker } from 'node:worker_threads';
 import workerpool from 'workerpool';
 import { MAX_PROCESS_BYTES } from '../import-limits.ts';
 import { openFile } from './open-file.ts';
+import { releaseMemory } from './release-memory.ts';
 
 // V8's heap limit does not count buffers or native memory, and a parser blocks the main thread.
 const MEMORY_WATCHDOG_SCRIPT = `setInterval(() => {
@@ -11,5 +12,7 @@ const MEMORY_WATCHDOG_SCRIPT = `setInterval(() => {
   }
 }, 10);`;
 
-new Worker(MEMORY_WATCHDOG_SCRIPT, { eval: true, env: {} }).unref();
-workerpool.worker({ openFile });
+new Worker(MEMORY_WATCHDOG_SCRIPT, { eval: true, env: {}, execArgv: [] }).unref();
+workerpool.worker({
+  openFile: (...parameters: Parameters<typeof openFile>) => openFile(...parameters).finally(releaseMemory),
+});

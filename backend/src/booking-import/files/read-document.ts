@@ -1,6 +1,6 @@
-import { countPixels, MAX_IMAGE_PIXELS, normalizeImage } from '../../media/images.ts';
+import { findExceededLimit, normalizeImage } from '../../media/images.ts';
 import type { BookingSource, ExtractedBooking, TripDates } from '../booking-reader.ts';
-import { assertWithinLimit, MAX_TEXT_LENGTH } from '../import-limits.ts';
+import { assertWithinLimit, createLimitError, MAX_TEXT_LENGTH } from '../import-limits.ts';
 import { addPrintedDates } from '../structured/add-printed-dates.ts';
 import { parseHtml } from '../structured/parse-html.ts';
 import { readBoardingPassBarcodes } from '../structured/read-boarding-pass-barcode.ts';
@@ -60,7 +60,10 @@ export async function readPdfDocument(bytes: Buffer, trip: TripDates): Promise<C
 }
 
 export async function readImageDocument(bytes: Buffer, trip: TripDates): Promise<Confirmation> {
-  assertWithinLimit((await countPixels(bytes)) / 1e6, MAX_IMAGE_PIXELS / 1e6, 'megapixels');
+  const exceededLimit = await findExceededLimit(bytes);
+  if (exceededLimit) {
+    throw createLimitError(exceededLimit.limit, exceededLimit.unit);
+  }
   const margin = BARCODE_MARGIN_PIXELS;
   const png = await normalizeImage(bytes, BARCODE_EDGE_PIXELS)
     .extend({ top: margin, right: margin, bottom: margin, left: margin, background: 'white' })

@@ -15,6 +15,7 @@ import {
   UnreadableFileError,
 } from '../import-limits.ts';
 import { assertStreamSizes } from './assert-stream-sizes.ts';
+import { releaseMemory } from './release-memory.ts';
 import { scanBarcodes } from './scan-barcodes.ts';
 
 interface PdfContent {
@@ -54,8 +55,9 @@ async function readPages(pdf: PDFDocumentProxy): Promise<PdfContent> {
     if (pageNumber <= MAX_BARCODE_PAGES) {
       // The text of a page that cannot be drawn is still worth reading.
       content.barcodes.push(...(await scanPage(page).catch(() => [])));
+      page.cleanup();
+      await releaseMemory();
     }
-    page.cleanup();
   }
   return content;
 }

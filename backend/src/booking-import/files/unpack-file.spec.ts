@@ -1,4 +1,3 @@
-import { deflateSync } from 'node:zlib';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import {
@@ -12,7 +11,7 @@ import {
   buildZip,
   TRIP_DATES,
 } from '../../../test/support/booking-files.ts';
-import { buildPdf } from '../../../test/support/build-pdf.ts';
+import { buildDeflatedZeros, buildPdf } from '../../../test/support/build-pdf.ts';
 import { buildImage } from '../../../test/support/test-media.ts';
 import { MAX_ARCHIVE_BYTES, MAX_PDF_STREAM_BYTES } from '../import-limits.ts';
 import { openFile } from './open-file.ts';
@@ -109,7 +108,7 @@ describe('unpackFile', () => {
     ['more than 100 MB', () => buildPdf([Buffer.alloc(MAX_PDF_STREAM_BYTES + 1)])],
     [
       '100 MB of unpacked content',
-      () => buildPdf([deflateSync(Buffer.alloc(MAX_PDF_STREAM_BYTES + 1))], '', '/FlateDecode'),
+      () => buildPdf([buildDeflatedZeros(101)], '', '/FlateDecode'),
     ],
     [
       '20 MB of unpacked content',

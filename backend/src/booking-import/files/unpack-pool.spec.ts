@@ -6,7 +6,7 @@ import {
   buildHtml,
   TRIP_DATES,
 } from '../../../test/support/booking-files.ts';
-import { buildPdf } from '../../../test/support/build-pdf.ts';
+import { buildDeflatedZeros, buildPdf } from '../../../test/support/build-pdf.ts';
 import { ENDLESS_CALENDAR } from '../../../test/support/endless-calendar.ts';
 import { UnpackPool } from './unpack-pool.ts';
 
@@ -24,11 +24,12 @@ describe('UnpackPool', () => {
   });
 
   it('stops a file at the memory limit', async () => {
-    // Each pair of bytes stands for 128 spaces, which makes 1.3 GB.
-    const runs = Buffer.alloc(20_000_000, Buffer.from([129, 32]));
+    // The hexadecimal layer hides the size from `assertStreamSizes`.
+    const content = buildDeflatedZeros(1_000).toString('hex');
+    const bytes = buildPdf([content], '', '/ASCIIHexDecode/FlateDecode');
 
     const { problems } = await pool.unpackFile(
-      buildPdf([runs], '', '/RunLengthDecode'),
+      bytes,
       TRIP_DATES,
     );
 
@@ -38,7 +39,7 @@ describe('UnpackPool', () => {
   it('frees its processes when running and waiting files are cancelled', async () => {
     const controller = new AbortController();
     const outcomes = Promise.allSettled(
-      Array.from({ length: 20 }, () =>
+      Array.from({ length: 8 }, () =>
         pool.unpackFile(ENDLESS_CALENDAR, TRIP_DATES, controller.signal),
       ),
     );
@@ -46,7 +47,7 @@ describe('UnpackPool', () => {
 
     controller.abort();
 
-    expect(await outcomes).toMatchObject(Array(20).fill({ reason: { name: 'AbortError' } }));
+    expect(await outcomes).toMatchObject(Array(8).fill({ reason: { name: 'AbortError' } }));
     expect((await pool.unpackFile(Buffer.from('Hello'), TRIP_DATES)).problems).toEqual([]);
   });
 

@@ -23,8 +23,9 @@ export class UnpackPool implements OnApplicationShutdown {
     maxWorkers: MAX_PROCESS_COUNT,
     workerTerminateTimeout: 10,
     forkOpts: {
-      execArgv: [],
-      env: { NODE_OPTIONS: process.env.NODE_OPTIONS },
+      execArgv: ['--expose-gc'],
+      // With a fixed threshold, glibc returns large freed blocks to the system.
+      env: { NODE_OPTIONS: process.env.NODE_OPTIONS, MALLOC_MMAP_THRESHOLD_: '131072' },
       serialization: 'advanced',
       // A parser's output can quote its input.
       stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
