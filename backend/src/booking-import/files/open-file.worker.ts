@@ -1,13 +1,13 @@
 // The entry point of the child processes that `UnpackPool` starts.
 import { Worker } from 'node:worker_threads';
 import workerpool from 'workerpool';
-import { MAX_PROCESS_BYTES } from '../import-limits.ts';
+import { MAX_WORKING_BYTES } from '../import-limits.ts';
 import { openFile } from './open-file.ts';
 import { releaseMemory } from './release-memory.ts';
 
 // V8's heap limit does not count buffers or native memory, and a parser blocks the main thread.
 const MEMORY_WATCHDOG_SCRIPT = `setInterval(() => {
-  if (process.memoryUsage.rss() > ${MAX_PROCESS_BYTES}) {
+  if (process.memoryUsage.rss() > ${process.memoryUsage.rss() + MAX_WORKING_BYTES}) {
     process.kill(process.pid, 'SIGKILL');
   }
 }, 10);`;

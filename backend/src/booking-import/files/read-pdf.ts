@@ -7,6 +7,8 @@ import {
   type PDFDocumentProxy,
   type PDFPageProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
+// Loaded now instead of with the first PDF, so that it does not count towards `MAX_WORKING_BYTES`.
+import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 import {
   assertWithinLimit,
   MAX_BARCODE_PAGES,
