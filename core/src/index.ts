@@ -23,4 +23,5 @@ export * from './trip-dates/index.ts';
 export * from './wording/index.ts';
 export * from './create-id.ts';
 export * from './format-text.ts';
+export * from './get-byte-length.ts';
 export * from './limits.ts';

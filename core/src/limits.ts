@@ -5,6 +5,8 @@ export const MAX_AMOUNT_MINOR = 1_000_000_000_000;
 
 /** Counts every record of a trip, tombstones included. */
 export const MAX_RECORDS_PER_TRIP = 50_000;
+/** Size of those records as UTF-8 JSON, which is the size of a full pull. */
+export const MAX_TRIP_BYTES = 16_000_000;
 export const MAX_OPS_PER_CHANGE_SET = 5_000;
 /** Size of one change set as UTF-8 JSON. Android cannot read an SQLite row above 2 MB. */
 export const MAX_CHANGE_SET_BYTES = 1_500_000;

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import type { AccountExport, ExportedTrip, TripPullResponse } from '@daybyday/core';
 import { Injectable } from '@nestjs/common';
 import { DatabaseService } from '../database/database.service.ts';
@@ -12,6 +13,26 @@ import { ProfileService } from './profile.service.ts';
 type TripExport =
   { isFormer: false; pull: TripPullResponse } | { isFormer: true; trip: ExportedTrip };
 
+type UserExport = Pick<AccountExport, 'user' | 'guideMessages'>;
+
+async function* serializeAccount(
+  { user, guideMessages }: UserExport,
+  entries: AsyncIterable<TripExport>,
+): AsyncGenerator<string> {
+  yield `{"user":${JSON.stringify(user)},"guideMessages":${JSON.stringify(guideMessages)},"trips":[`;
+  const formerTrips: ExportedTrip[] = [];
+  let separator = '';
+  for await (const entry of entries) {
+    if (entry.isFormer) {
+      formerTrips.push(entry.trip);
+    } else {
+      yield separator + JSON.stringify(entry.pull);
+      separator = ',';
+    }
+  }
+  yield `],"formerTrips":${JSON.stringify(formerTrips)}}`;
+}
+
 @Injectable()
 export class AccountExportService {
   constructor(
@@ -21,23 +42,15 @@ export class AccountExportService {
     private readonly profileService: ProfileService,
   ) {}
 
-  async exportAccount(userId: string): Promise<AccountExport> {
-    const account: AccountExport = {
-      ...(await this.exportUser(userId)),
-      trips: [],
-      formerTrips: [],
-    };
-    for await (const entry of this.iterateTrips(userId)) {
-      if (entry.isFormer) {
-        account.formerTrips.push(entry.trip);
-      } else {
-        account.trips.push(entry.pull);
-      }
-    }
-    return account;
+  /** Returns an `AccountExport` as JSON, with one trip in memory at a time. */
+  async exportAccount(userId: string): Promise<Readable> {
+    const account = await this.exportUser(userId);
+    return Readable.from(serializeAccount(account, this.iterateTrips(userId)), {
+      objectMode: false,
+    });
   }
 
-  async exportUser(userId: string): Promise<Pick<AccountExport, 'user' | 'guideMessages'>> {
+  async exportUser(userId: string): Promise<UserExport> {
     return {
       user: await this.profileService.getProfile(userId),
       guideMessages: await listUserReplies(this.database.orm, userId),

@@ -1,10 +1,5 @@
 import { pipeline } from 'node:stream/promises';
-import {
-  userUpdateSchema,
-  type AccountExport,
-  type User,
-  type UserUpdateRequest,
-} from '@daybyday/core';
+import { userUpdateSchema, type User, type UserUpdateRequest } from '@daybyday/core';
 import { Body, Controller, Delete, Get, HttpCode, Patch, Res } from '@nestjs/common';
 import { ApiOperation, ApiProduces } from '@nestjs/swagger';
 import type { Response } from 'express';
@@ -13,6 +8,15 @@ import { AccountArchiveService } from './account-archive.service.ts';
 import { AccountDeletionService } from './account-deletion.service.ts';
 import { AccountExportService } from './account-export.service.ts';
 import { ProfileService } from './profile.service.ts';
+
+async function sendStream(stream: NodeJS.ReadableStream, response: Response): Promise<void> {
+  await pipeline(stream, response).catch((error: NodeJS.ErrnoException) => {
+    const isCancelledByClient = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+    if (!isCancelledByClient) {
+      throw error;
+    }
+  });
+}
 
 @Controller('users/me')
 export class AccountController {
@@ -40,8 +44,9 @@ export class AccountController {
 
   @Get('export')
   @ApiOperation({ summary: "Export the user's data" })
-  exportAccount(@UserId() userId: string): Promise<AccountExport> {
-    return this.accountExport.exportAccount(userId);
+  async exportAccount(@UserId() userId: string, @Res() response: Response): Promise<void> {
+    const stream = await this.accountExport.exportAccount(userId);
+    await sendStream(stream, response.type('json'));
   }
 
   @Get('archive')
@@ -50,12 +55,7 @@ export class AccountController {
   async downloadArchive(@UserId() userId: string, @Res() response: Response): Promise<void> {
     const { stream, byteCount } = await this.accountArchive.createArchive(userId);
     response.attachment('day-by-day-trip.zip').setHeader('Content-Length', byteCount);
-    await pipeline(stream, response).catch((error: NodeJS.ErrnoException) => {
-      const isCancelledByClient = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
-      if (!isCancelledByClient) {
-        throw error;
-      }
-    });
+    await sendStream(stream, response);
   }
 
   @Delete()

@@ -31,6 +31,7 @@ const configSchema = z.object({
   CORS_ORIGINS: listSchema,
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   MEDIA_DIRECTORY: z.string(),
+  STORAGE_QUOTA_MB: createCountSchema(5_000),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   SMTP_TIMEOUT_MS: createCountSchema(10_000),
   MAIL_FROM: z.string(),

@@ -16,7 +16,9 @@ function throwUnsupportedPhoto(): never {
 
 async function encodeVariants(bytes: Buffer): Promise<Record<MediaVariant, Buffer>> {
   const full = await normalizeImage(bytes, PHOTO_EDGE_PIXELS).jpeg({ quality: 85 }).toBuffer();
-  const thumbnail = await normalizeImage(full, THUMBNAIL_EDGE_PIXELS).jpeg({ quality: 75 }).toBuffer();
+  const thumbnail = await normalizeImage(full, THUMBNAIL_EDGE_PIXELS)
+    .jpeg({ quality: 75 })
+    .toBuffer();
   return { full, thumbnail };
 }
 

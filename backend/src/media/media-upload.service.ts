@@ -1,6 +1,8 @@
 import {
   countRecords,
   MAX_RECORDS_PER_TRIP,
+  MAX_TRIP_BYTES,
+  measureTripBytes,
   upsertRecords,
   type RecordMetadata,
   type TripState,
@@ -8,11 +10,13 @@ import {
 import { Injectable } from '@nestjs/common';
 import { NIL } from 'uuid';
 import { ApiException } from '../common/api-exception.ts';
+import { KeyedQueue } from '../common/keyed-queue.ts';
 import { assertRole } from '../trips/assert-role.ts';
 import { TripStore } from '../trips/trip-store.ts';
 import { convertPhoto } from './convert-photo.ts';
 import { detectMime } from './detect-mime.ts';
 import { eraseImageLocation } from './erase-image-location.ts';
+import { StorageQuota } from './storage-quota.ts';
 import { createStorageKey, MediaStorage, type MediaEntity } from '../storage/media-storage.ts';
 
 export interface Upload {
@@ -29,8 +33,11 @@ export interface UploadResponse {
 
 /** For a record whose create op has not arrived. The nil `revisionId` lets that op still apply. */
 function createMetadata(state: TripState, { tripId, userId, id }: Upload): RecordMetadata {
-  if (countRecords(state) >= MAX_RECORDS_PER_TRIP) {
-    throw new ApiException('too_large', `A trip holds at most ${MAX_RECORDS_PER_TRIP} records`);
+  if (countRecords(state) >= MAX_RECORDS_PER_TRIP || measureTripBytes(state) >= MAX_TRIP_BYTES) {
+    throw new ApiException(
+      'too_large',
+      `A trip holds at most ${MAX_RECORDS_PER_TRIP} records and ${MAX_TRIP_BYTES} bytes`,
+    );
   }
   const time = new Date().toISOString();
   return {
@@ -49,14 +56,20 @@ function createMetadata(state: TripState, { tripId, userId, id }: Upload): Recor
 
 @Injectable()
 export class MediaUploadService {
+  private readonly userQueue = new KeyedQueue();
+
   constructor(
     private readonly tripStore: TripStore,
     private readonly storage: MediaStorage,
+    private readonly quota: StorageQuota,
   ) {}
 
   async storePhoto(upload: Upload): Promise<UploadResponse> {
-    const { full, thumbnail } = await convertPhoto(upload.bytes);
-    return this.storeOnce('photo', upload, async (state, storageKey) => {
+    const { full, thumbnail } = await this.userQueue.runTask(upload.userId, () =>
+      convertPhoto(upload.bytes),
+    );
+    const byteCount = full.length + thumbnail.length;
+    return this.storeOnce('photo', upload, byteCount, async (state, storageKey) => {
       const photo = state.photo.get(upload.id) ?? {
         ...createMetadata(state, upload),
         caption: '',
@@ -71,7 +84,7 @@ export class MediaUploadService {
   async storeAttachment(upload: Upload, fileName: string): Promise<UploadResponse> {
     const mime = await detectMime(upload.bytes);
     const bytes = await eraseImageLocation(upload.bytes);
-    return this.storeOnce('attachment', upload, async (state, storageKey) => {
+    return this.storeOnce('attachment', upload, bytes.length, async (state, storageKey) => {
       const attachment = state.attachment.get(upload.id) ?? {
         ...createMetadata(state, upload),
         fileName,
@@ -88,6 +101,7 @@ export class MediaUploadService {
   private storeOnce(
     entity: MediaEntity,
     { tripId, userId, id }: Upload,
+    byteCount: number,
     storeFiles: (state: TripState, storageKey: string) => Promise<TripState>,
   ): Promise<UploadResponse> {
     return this.tripStore.runWithLock(tripId, async (trip) => {
@@ -98,6 +112,8 @@ export class MediaUploadService {
       }
       const storageKey = createStorageKey(tripId, entity, id);
       if (!record?.storageKey && !record?.isErased) {
+        const file = { tripId, storageKey, recordId: id, uploaderId: userId, byteCount };
+        await this.quota.reserveSpace(trip.transaction, file);
         await trip.saveState(await storeFiles(trip.state, storageKey));
       }
       return { id, storageKey };

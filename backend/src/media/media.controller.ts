@@ -21,6 +21,7 @@ import type { Response } from 'express';
 import { z } from 'zod';
 import { UserId } from '../common/user-id.decorator.ts';
 import { IdParam } from '../common/id-param.decorator.ts';
+import { ConcurrentUploadsGuard } from './concurrent-uploads.guard.ts';
 import { decodeFileName } from './decode-file-name.ts';
 import { detectMime } from './detect-mime.ts';
 import { MEDIA_VARIANTS } from '../storage/media-storage.ts';
@@ -35,7 +36,7 @@ function UploadRoute(path: string, summary: string): MethodDecorator {
   return applyDecorators(
     Post(path),
     HttpCode(200),
-    UseGuards(TripEditorGuard),
+    UseGuards(ConcurrentUploadsGuard, TripEditorGuard),
     UseInterceptors(FileInterceptor('file')),
     ApiOperation({ summary }),
     ApiConsumes('multipart/form-data'),

@@ -6,6 +6,7 @@ import { MediaStorageModule } from '../storage/media-storage.module.ts';
 import { MediaUploadService } from './media-upload.service.ts';
 import { MediaController } from './media.controller.ts';
 import { MediaService } from './media.service.ts';
+import { StorageQuota } from './storage-quota.ts';
 
 @Module({
   imports: [
@@ -17,7 +18,7 @@ import { MediaService } from './media.service.ts';
     TripsModule,
   ],
   controllers: [MediaController],
-  providers: [MediaService, MediaUploadService],
+  providers: [MediaService, MediaUploadService, StorageQuota],
   exports: [MediaService],
 })
 export class MediaModule {}

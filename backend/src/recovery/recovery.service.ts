@@ -1,7 +1,9 @@
 import {
   findMemberRole,
+  growsBeyondSizeLimit,
   INITIAL_DATABASE_EPOCH,
   isCopySuperseded,
+  MAX_TRIP_BYTES,
   recoverTrip,
   type RecoveryRequest,
   type RecoveryResponse,
@@ -44,6 +46,9 @@ async function mergeOffer(
   });
   if (!state || isTripDeleted) {
     throw createRoleException('viewer');
+  }
+  if (growsBeyondSizeLimit(trip.state, state)) {
+    throw new ApiException('too_large', `A trip holds at most ${MAX_TRIP_BYTES} bytes`);
   }
   await trip.saveState(state);
   await reconcileRemovals(trip);

@@ -1,6 +1,7 @@
 import {
   listReferencedChangeSetIds,
   MAX_CONFLICT_CHARACTERS_PER_RESPONSE,
+  MAX_TRIP_BYTES,
   type ChangeSetOutcome,
   type ParsedSyncRequest,
   type ProcessedChangeSet,
@@ -8,12 +9,16 @@ import {
 import type { LockedTrip } from '../trips/trip-store.ts';
 
 // A small request can name 500 large sets, so this reads only what the response can use: conflicts
-// until $5 characters precede them, and the previous records of the sets in $4, which are undone.
+// until $5 characters precede them, and the previous records of the sets in $4, which are undone,
+// until $6 bytes precede them. NULL blocks the undo, as it does for a pruned set.
 const SELECT_SQL = `
   SELECT id, status, error_code AS "errorCode",
     CASE WHEN sum(length(conflicts::text)) OVER earlier_sets > $5 THEN '[]' ELSE conflicts END AS conflicts,
-    CASE WHEN id = ANY($4::uuid[]) THEN previous_records ELSE '[]' END AS "previousRecords"
-  FROM change_sets
+    CASE WHEN sum(octet_length(undone.records::text)) OVER earlier_sets > $6 THEN NULL
+      ELSE undone.records END AS "previousRecords"
+  FROM change_sets, LATERAL (
+    SELECT CASE WHEN id = ANY($4::uuid[]) THEN previous_records ELSE '[]' END AS records
+  ) undone
   WHERE trip_id = $1 AND author_id = $2 AND id = ANY($3::uuid[])
   WINDOW earlier_sets AS (
     ORDER BY array_position($3::uuid[], id) ROWS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING
@@ -39,7 +44,14 @@ export async function selectOutcomes(
   const { rows } = await trip.transaction.client.query<ChangeSetOutcome>({
     name: 'select-outcomes',
     text: SELECT_SQL,
-    values: [trip.id, authorId, ids, undoneIds, MAX_CONFLICT_CHARACTERS_PER_RESPONSE],
+    values: [
+      trip.id,
+      authorId,
+      ids,
+      undoneIds,
+      MAX_CONFLICT_CHARACTERS_PER_RESPONSE,
+      MAX_TRIP_BYTES,
+    ],
   });
   return rows;
 }

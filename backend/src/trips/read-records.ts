@@ -1,9 +1,13 @@
 import { ENTITIES, getDeclaration, getErasedValues, type Entity } from '@daybyday/core';
 import pg from 'pg';
+import { ApiException } from '../common/api-exception.ts';
 import { DATABASE_EPOCH_SQL } from '../database/database-epoch.ts';
 import { RECORD_TABLES, type RecordColumn } from './record-tables.ts';
 
 export type Queryable = Pick<pg.Pool, 'query'>;
+
+/** Version 1 had no `MAX_TRIP_BYTES`, and a value that outgrows a V8 string ends the process. */
+const MAX_READ_BYTES = 100_000_000;
 
 function buildFieldSql({ fieldName, columnName, sqlType }: RecordColumn): string {
   switch (sqlType) {
@@ -50,12 +54,14 @@ const READ_SQL = `
     FROM trip_members WHERE trip_id = $1 AND user_id = $3 AND status = 'active'
     UNION ALL
     SELECT NULL WHERE $3::uuid IS NULL
+  ), pull AS MATERIALIZED (
+    SELECT json_build_object(
+      'databaseEpoch', ${DATABASE_EPOCH_SQL}, 'version', version, 'records', records
+    )::text AS json
+    FROM trips, reader, LATERAL (SELECT ${ENTITIES.map(buildRecordListSql).join(', ')}) records
+    WHERE id = $1
   )
-  SELECT json_build_object(
-    'databaseEpoch', ${DATABASE_EPOCH_SQL}, 'version', version, 'records', records
-  )::text AS json
-  FROM trips, reader, LATERAL (SELECT ${ENTITIES.map(buildRecordListSql).join(', ')}) records
-  WHERE id = $1`;
+  SELECT CASE WHEN octet_length(json) <= ${MAX_READ_BYTES} THEN json END AS json FROM pull`;
 
 export interface RecordQuery {
   tripId: string;
@@ -75,10 +81,14 @@ export async function readRecordsAsJson(
   connection: Queryable,
   { tripId, sinceVersion, readerId, includesRestorableContent = false }: RecordQuery,
 ): Promise<string | undefined> {
-  const { rows } = await connection.query<{ json: string }>({
+  const { rows } = await connection.query<{ json: string | null }>({
     name: 'read-records',
     text: READ_SQL,
     values: [tripId, sinceVersion, readerId, includesRestorableContent],
   });
-  return rows.at(0)?.json;
+  const json = rows.at(0)?.json;
+  if (json === null) {
+    throw new ApiException('too_large', `Trip ${tripId} has more than ${MAX_READ_BYTES} bytes`);
+  }
+  return json;
 }

@@ -1,7 +1,7 @@
 import {
   canPullIncrementally,
-  countRecords,
   EMPTY_TRIP_STATE,
+  measureTripBytes,
   upsertRecords,
   type TripPullResponse,
   type TripState,
@@ -10,7 +10,8 @@ import { Injectable } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
 import { readRecordsAsJson, type Queryable } from './read-records.ts';
 
-const MAX_CACHED_RECORDS = 100_000;
+/** As JSON. */
+const MAX_CACHED_BYTES = 64_000_000;
 const CACHE_TTL_MS = 10 * 60_000;
 
 /** Identifies a state of a trip. `createdAt` tells apart two trips that were given the same id. */
@@ -33,8 +34,8 @@ export const UNKNOWN_TRIP: VersionedTripState = { version: 0, state: EMPTY_TRIP_
 @Injectable()
 export class TripStateCache {
   private readonly entries = new LRUCache<string, VersionedTripState>({
-    maxSize: MAX_CACHED_RECORDS,
-    sizeCalculation: ({ state }) => countRecords(state),
+    maxSize: MAX_CACHED_BYTES,
+    sizeCalculation: ({ state }) => measureTripBytes(state),
     ttl: CACHE_TTL_MS,
   });
 

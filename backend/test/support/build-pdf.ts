@@ -32,5 +32,10 @@ export function buildDeflatedZeros(megabyteCount: number): Buffer {
   const adlerChecksum = Buffer.from([0, 0, 0, 1]);
   adlerChecksum.writeUInt16BE((megabyteCount * 2 ** 20) % 65_521);
   const [header, finalBlock] = [Buffer.from([0x78, 0x9c]), Buffer.from([3, 0])];
-  return Buffer.concat([header, ...Array<Buffer>(megabyteCount).fill(blocks), finalBlock, adlerChecksum]);
+  return Buffer.concat([
+    header,
+    ...Array<Buffer>(megabyteCount).fill(blocks),
+    finalBlock,
+    adlerChecksum,
+  ]);
 }

@@ -58,7 +58,7 @@ const passwordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENG
 /** An emailed code, or a pasted invite link. Letter case, spaces and hyphens are ignored. */
 export const codeSchema = z
   .string()
-  .max(300)
+  .max(300, { abort: true })
   .overwrite((code) =>
     (/(?:[?&]code=|\/join\/)([\w-]+)/i.exec(code)?.[1] ?? code)
       .normalize('NFKC')

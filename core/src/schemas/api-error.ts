@@ -5,6 +5,7 @@ export type ApiErrorCode =
   | 'forbidden'
   | 'not_found'
   | 'too_large'
+  | 'storage_quota_exceeded'
   | 'rate_limited'
   | 'service_unavailable'
   | 'internal_error'

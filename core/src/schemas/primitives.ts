@@ -9,11 +9,12 @@ const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/u;
 const TIME_RANGE = String.raw`([01]\d|2[0-3]):[0-5]\d-(([01]\d|2[0-3]):[0-5]\d|24:00)`;
 const DAY_HOURS = new RegExp(`^(closed|${TIME_RANGE}(,${TIME_RANGE}){0,7})$`);
 
+/** Without `abort`, zod runs every later check on a text of any length. */
 export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
-    .max(maxLength)
+    .max(maxLength, { abort: true })
     .refine(
       (text) => !UNSTORABLE_CHARACTER.test(text),
       attachInputError({ code: 'unstorable_character' }),
@@ -53,7 +54,7 @@ export const timestampSchema = z.iso
 
 export const timezoneSchema = z
   .string()
-  .max(64)
+  .max(64, { abort: true })
   .refine(isValidTimezone, attachInputError({ code: 'timezone_required' }));
 export const optionalTimezoneSchema = timezoneSchema.nullable().default(null);
 

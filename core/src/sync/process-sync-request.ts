@@ -16,6 +16,7 @@ import {
 } from '../schemas/index.ts';
 import type { Instant } from '../time/index.ts';
 import { createConflictLimiter } from './limit-conflicts.ts';
+import { createSizeLimiter } from './trip-size.ts';
 
 /** What a server keeps of a change set, to answer a retry and to undo it. */
 export interface ChangeSetOutcome {
@@ -134,6 +135,7 @@ export function processSyncRequest(
   const newChangeSets: ProcessedChangeSet[] = [];
   const writeQuota = { remainingCount: MAX_WRITES_PER_SYNC_REQUEST };
   const limitConflicts = createConflictLimiter();
+  const isWithinSizeLimits = createSizeLimiter();
 
   function mergeIntoState(changeSet: ChangeSet): ChangeSetOutcome {
     const result = mergeChangeSet(state, changeSet, {
@@ -145,6 +147,9 @@ export function processSyncRequest(
     });
     if (result.status === 'rejected') {
       return createRejectedOutcome(changeSet.id, result.errorCode);
+    }
+    if (!isWithinSizeLimits(state, changeSet, result)) {
+      return createRejectedOutcome(changeSet.id, 'too_many_records');
     }
     state = result.state;
     const { conflicts, previousRecords } = result;

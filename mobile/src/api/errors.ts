@@ -38,6 +38,9 @@ export class RequestError extends Error {
 const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Try again.';
 const UNREACHABLE_MESSAGE = "Can't reach the server. Check your connection and try again.";
 
+export const STORAGE_FULL_MESSAGE =
+  'Your storage is full. Deleting a trip frees its space at once, and deleting a file after 30 days.';
+
 const API_ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   invalid_request: "That couldn't be saved. Check what you entered and try again.",
   unauthorized: 'Sign in again to continue.',
@@ -45,6 +48,7 @@ const API_ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   forbidden: "You don't have permission to do that.",
   not_found: 'That no longer exists.',
   too_large: "That's too large to send. The limit for a file is 10 MB.",
+  storage_quota_exceeded: STORAGE_FULL_MESSAGE,
   rate_limited: 'Too many attempts. Wait a few minutes and try again.',
   service_unavailable: 'The server is unavailable right now. Try again in a moment.',
   internal_error: 'Something went wrong on the server. Try again in a moment.',

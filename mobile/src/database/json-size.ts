@@ -1,14 +1,7 @@
-import { MAX_CHANGE_SET_BYTES } from '@daybyday/core';
+import { getByteLength, MAX_CHANGE_SET_BYTES } from '@daybyday/core';
 import { UserFacingError } from '../api/errors';
 
-// Hermes has TextEncoder, but React Native's types do not declare it.
-declare const TextEncoder: new () => { encode(text: string): Uint8Array };
-
 export const TOO_LARGE_MESSAGE = 'That change is too large to save. Make it in smaller steps.';
-
-export function getByteLength(text: string): number {
-  return new TextEncoder().encode(text).length;
-}
 
 /** Returns `value` as JSON. Throws if it is too large to send, or for Android to read back. */
 export function serializeWithinLimit(value: unknown): string {

@@ -1,9 +1,13 @@
-import { createId, MAX_ATTACHMENTS_PER_MESSAGE, MAX_GUIDE_MESSAGE_LENGTH } from '@daybyday/core';
+import {
+  getByteLength,
+  createId,
+  MAX_ATTACHMENTS_PER_MESSAGE,
+  MAX_GUIDE_MESSAGE_LENGTH,
+} from '@daybyday/core';
 import { createStore } from 'zustand/vanilla';
 import { UserFacingError } from '../api/errors';
 import { assertFileSize } from '../api/media';
 import { putDeviceValue, type DeviceValueStore } from '../database/device-values';
-import { getByteLength } from '../database/json-size';
 import type { FileService, LocalFile } from '../platform/file-services';
 import { getTripDirectory } from '../database/user-files';
 import { coalesceRuns } from '../timing/coalesce-runs';

@@ -177,6 +177,7 @@ describe('a refused upload', () => {
   it.each([
     [413, 'too_large', "It's too large to upload."],
     [413, undefined, "It's too large to upload."],
+    [413, 'storage_quota_exceeded', expect.stringContaining('Your storage is full')],
     [415, 'unsupported_file', "The file is damaged or isn't a picture."],
     [403, 'forbidden', 'You can no longer edit this trip.'],
   ])('explains status %i with errorCode %s', async (status, errorCode, refusalMessage) => {

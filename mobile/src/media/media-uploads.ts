@@ -1,5 +1,5 @@
 import type { ApiErrorCode } from '@daybyday/core';
-import { getApiErrorCode, getHttpStatus } from '../api/errors';
+import { getApiErrorCode, getHttpStatus, STORAGE_FULL_MESSAGE } from '../api/errors';
 import type { MediaApi } from '../api/media';
 import { putDeviceValue, type DeviceValueStore } from '../database/device-values';
 import type { MediaFiles, MediaKey } from './media-files';
@@ -14,12 +14,14 @@ export interface UploadDependencies {
 const REFUSAL_MESSAGES: Partial<Record<ApiErrorCode, string>> = {
   forbidden: NOT_EDITOR_MESSAGE,
   too_large: "It's too large to upload.",
+  storage_quota_exceeded: STORAGE_FULL_MESSAGE,
   unsupported_file: "The file is damaged or isn't a picture.",
 };
 
 function findRefusalMessage(error: unknown): string | undefined {
   // A reverse proxy's 413 has no error code.
-  const errorCode = getHttpStatus(error) === 413 ? 'too_large' : getApiErrorCode(error);
+  const errorCode =
+    getApiErrorCode(error) ?? (getHttpStatus(error) === 413 ? 'too_large' : undefined);
   return errorCode && REFUSAL_MESSAGES[errorCode];
 }
 

@@ -1,4 +1,5 @@
 import {
+  getByteLength,
   ENTITIES,
   FIRST_BATCH_ENTITIES,
   findParent,
@@ -10,7 +11,6 @@ import {
 } from '@daybyday/core';
 import { RequestError } from '../api/errors';
 import type { TripsApi } from '../api/trips';
-import { getByteLength } from '../database/json-size';
 import type { StoredTrip } from '../database/trip-types';
 import { MAX_BATCH_BYTES } from './push-batch';
 

@@ -1,4 +1,5 @@
 import {
+  getByteLength,
   buildSyncRequest,
   isDismissal,
   MAX_OPS_PER_SYNC_REQUEST,
@@ -7,7 +8,6 @@ import {
 } from '@daybyday/core';
 import { getApiErrorCode } from '../api/errors';
 import type { TripsApi } from '../api/trips';
-import { getByteLength } from '../database/json-size';
 import type { PendingOp } from '../database/trip-types';
 
 /** Far below `MAX_SYNC_REQUEST_BYTES`, so that a batch gets through a slow connection in time. */

@@ -14,5 +14,6 @@ const MEMORY_WATCHDOG_SCRIPT = `setInterval(() => {
 
 new Worker(MEMORY_WATCHDOG_SCRIPT, { eval: true, env: {}, execArgv: [] }).unref();
 workerpool.worker({
-  openFile: (...parameters: Parameters<typeof openFile>) => openFile(...parameters).finally(releaseMemory),
+  openFile: (...parameters: Parameters<typeof openFile>) =>
+    openFile(...parameters).finally(releaseMemory),
 });

@@ -106,10 +106,7 @@ describe('unpackFile', () => {
     ['PDF is damaged', () => '%PDF-1.7\nnothing else'],
     ['more than 30 pages', () => buildPdf(Array(31).fill(''))],
     ['more than 100 MB', () => buildPdf([Buffer.alloc(MAX_PDF_STREAM_BYTES + 1)])],
-    [
-      '100 MB of unpacked content',
-      () => buildPdf([buildDeflatedZeros(101)], '', '/FlateDecode'),
-    ],
+    ['100 MB of unpacked content', () => buildPdf([buildDeflatedZeros(101)], '', '/FlateDecode')],
     [
       '20 MB of unpacked content',
       () => buildZip({ 'pass.json': Buffer.alloc(MAX_ARCHIVE_BYTES + 1) }),
