@@ -50,26 +50,30 @@ function listWrittenValues({ state, authorId }: SavedChangeSet, op: Op): Written
     .map((fieldName) => ({ op, fieldName, authorId }));
 }
 
-/** An event whose day was removed may be on another day of the same date. */
-function isValueVisible(state: TripState, { op, fieldName }: WrittenValue) {
-  const record = state[op.entity].get(op.id);
-  if (!record || !isVisibleRecord(state, op.entity, record)) {
-    return false;
-  }
-  const isOnChosenDate = op.dayDate && state.day.get(record[fieldName])?.date === op.dayDate;
-  return isOnChosenDate || dequal(record[fieldName], op.after?.[fieldName]);
+/** A new part merges into the one that its parent has, whose id may differ. */
+function isSameRecord(target: Pick<Op, 'entity' | 'id'>, op: Op) {
+  const isNewPart = op.op === 'create' && getDeclaration(op.entity).parent?.relation === 'part';
+  return target.entity === op.entity && (target.id === op.id || isNewPart);
 }
 
-function hasValue(target: Pick<Op, 'entity' | 'id' | 'after'>, { op, fieldName }: WrittenValue) {
-  return (
-    target.entity === op.entity &&
-    target.id === op.id &&
-    dequal(target.after?.[fieldName], op.after?.[fieldName])
+/** An event whose day was removed may be on another day of the same date. */
+function hasValue(state: TripState, values: Op['after'], { op, fieldName }: WrittenValue) {
+  const isOnChosenDate = op.dayDate && state.day.get(values?.[fieldName])?.date === op.dayDate;
+  return isOnChosenDate || dequal(values?.[fieldName], op.after?.[fieldName]);
+}
+
+function isValueVisible(state: TripState, value: WrittenValue) {
+  const { entity } = value.op;
+  return [...state[entity].values()].some(
+    (record) =>
+      isSameRecord({ entity, id: record.id }, value.op) &&
+      isVisibleRecord(state, entity, record) &&
+      hasValue(state, record, value),
   );
 }
 
-function writesValue({ ops }: SavedChangeSet, value: WrittenValue) {
-  return ops.some((op) => hasValue(op, value));
+function writesValue({ ops, state }: SavedChangeSet, value: WrittenValue) {
+  return ops.some((op) => isSameRecord(op, value.op) && hasValue(state, op.after, value));
 }
 
 /** Whether `laterSet` replaced or deleted the value after its author had seen or typed it. */
@@ -79,9 +83,9 @@ function isReplacedBy(laterSet: SavedChangeSet, value: WrittenValue) {
     isValueVisible(seenState, value) ||
     (authorId === value.authorId && isValueVisible(state, value));
   const { entity, id } = value.op;
-  const parent = getParentReference(entity, state[entity].get(id) ?? {});
+  const parent = getParentReference(entity, state[entity].get(id) ?? value.op.after ?? {});
   const isReplacement = (op: Op) =>
-    op.entity === entity && op.id === id
+    isSameRecord(op, value.op)
       ? !op.after || value.fieldName in op.after
       : op.op === 'delete' && op.entity === parent?.entity && op.id === parent.id;
   return isKnown && laterSet.ops.some(isReplacement);
@@ -97,7 +101,8 @@ function isReportedToAuthor(history: SimulationHistory, value: WrittenValue) {
       notice.kind === 'conflict' &&
       notice.conflict.loser === 'submitted' &&
       authorIds.includes(notice.readerId) &&
-      hasValue({ ...notice.conflict, after: notice.conflict.lostValues }, value),
+      isSameRecord(notice.conflict, value.op) &&
+      hasValue(history.finalState, notice.conflict.lostValues, value),
   );
 }
 
