@@ -6,7 +6,7 @@ import { listEventsInDisplayOrder } from './display-order.ts';
 import { getNightCount } from './night-stays.ts';
 import { planCheckOut } from './plan-check-out.ts';
 import { getEventEnd, isBlockingEvent } from './plan-queries.ts';
-import { findReturnEvent } from './rental-return.ts';
+import { findReturnEvent, planReturn } from './rental-return.ts';
 import {
   isTimedEvent,
   type PlanDay,
@@ -89,6 +89,14 @@ function listCarriedEntriesByDayIndex({ days }: TripPlan): CarriedEntry[][] {
   return entriesByDayIndex;
 }
 
+function adjustReturn(entry: CarriedEntry, day: PlanDay, travelMode: TravelMode): CarriedEntry {
+  if (entry.kind !== 'return') {
+    return entry;
+  }
+  const event = planReturn(entry.event, day, travelMode);
+  return { kind: 'return', event, time: event.startTime };
+}
+
 /** A check-out opens the day, the night closes it, and an arrival or a return goes by its instant. */
 function orderEntries(day: PlanDay, carriedEntries: CarriedEntry[]): UnlinkedEntry[] {
   const entries = listEventsInDisplayOrder(day).map((event): UnlinkedEntry => ({
@@ -145,7 +153,8 @@ function createTimeline(
   carriedEntries: CarriedEntry[],
   travelMode: TravelMode,
 ): DayTimeline {
-  const orderedEntries = adjustCheckOut(orderEntries(day, carriedEntries), day, travelMode);
+  const plannedEntries = carriedEntries.map((entry) => adjustReturn(entry, day, travelMode));
+  const orderedEntries = adjustCheckOut(orderEntries(day, plannedEntries), day, travelMode);
   const entries = linkEntries(orderedEntries, travelMode);
   const drivingMinutes = entries.reduce(
     (minutes, { travel }) => minutes + (travel?.mode === 'drive' ? travel.minutes : 0),

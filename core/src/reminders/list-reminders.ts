@@ -1,5 +1,5 @@
 import {
-  findReturnEvent,
+  findPlannedReturn,
   isTimedEvent,
   listPlanEvents,
   type TimedPlanEvent,
@@ -26,7 +26,7 @@ export interface Reminder extends ReminderPriority {
  */
 export function listReminders(plan: TripPlan, defaultOffsetMin: number, now: Instant): Reminder[] {
   const reminders = listPlanEvents(plan)
-    .flatMap((event) => [event, findReturnEvent(event) ?? []].flat())
+    .flatMap((event) => [event, findPlannedReturn(plan, event) ?? []].flat())
     .filter(isTimedEvent)
     .filter((event) => event.startInstant > now)
     .map((event) => ({
