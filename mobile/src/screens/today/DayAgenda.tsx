@@ -59,7 +59,7 @@ function describeStops(
   now: Instant,
   formatters: Formatters,
 ): Record<'leadingStops' | 'trailingStops', StopDescription[]> {
-  const leadingStops = current.map((entry) => describeCurrentStop(entry, formatters));
+  const leadingStops = current.map((entry) => describeCurrentStop(entry, date, formatters));
   const trailingStops: StopDescription[] = [];
   if (next) {
     const stops = next.date > date && later.length === 0 ? trailingStops : leadingStops;

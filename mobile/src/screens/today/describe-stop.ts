@@ -5,7 +5,6 @@ import {
   isJourney,
   isRental,
   isTimedEvent,
-  isVisit,
   type Instant,
   type LegMode,
   type LocalDate,
@@ -43,7 +42,17 @@ function describeTime({ kind, event, time }: TimelineEntry, { formatTime }: Form
     : describeStart(event, formatTime(time));
 }
 
-export function describeCurrentStop(entry: TimelineEntry, formatters: Formatters): StopDescription {
+/** Names the weekday if it is not that of `referenceDate`. */
+function describeClock(clock: WallClock, referenceDate: LocalDate, formatters: Formatters): string {
+  const time = formatters.formatTime(clock.time);
+  return clock.date === referenceDate ? time : `${time} on ${formatters.formatWeekday(clock.date)}`;
+}
+
+export function describeCurrentStop(
+  entry: TimelineEntry,
+  today: LocalDate,
+  formatters: Formatters,
+): StopDescription {
   const { event } = entry;
   if (event.type === 'lodging' || isRental(event) || !isTimedEvent(event)) {
     return {
@@ -53,12 +62,12 @@ export function describeCurrentStop(entry: TimelineEntry, formatters: Formatters
       destination: event.place,
     };
   }
-  const { formatTime } = formatters;
-  const hasEnd = isVisit(event) && event.durationMin > 0;
+  const start = describeClock({ date: event.date, time: event.startTime }, today, formatters);
+  const end = describeClock(getEventEnd(event), today, formatters);
   return {
     entry,
-    label: joinDetails('Now', hasEnd && `until ${formatTime(getEventEnd(event).time)}`),
-    timing: `${isJourney(event) ? 'Departure at' : 'From'} ${formatTime(event.startTime)}`,
+    label: joinDetails('Now', event.durationMin > 0 && `until ${end}`),
+    timing: `${isJourney(event) ? 'Departure at' : 'From'} ${start}`,
     destination: event.type === 'flight' ? null : getFinalPlace(event),
   };
 }
@@ -69,18 +78,6 @@ function describeDay(date: LocalDate, today: LocalDate, formatters: Formatters):
     return 'Next';
   }
   return dayOffset === 1 ? 'Tomorrow' : formatters.formatDayAndDate(date);
-}
-
-/** Names the weekday if it is not that of `eventDate`. */
-function describeDeadline(
-  deadline: WallClock,
-  eventDate: LocalDate,
-  formatters: Formatters,
-): string {
-  const time = formatters.formatTime(deadline.time);
-  return deadline.date === eventDate
-    ? time
-    : `${time} on ${formatters.formatWeekday(deadline.date)}`;
 }
 
 function describeLeaveBy(
@@ -94,7 +91,7 @@ function describeLeaveBy(
   if (leaveBy.instant <= now) {
     return 'leave now';
   }
-  return `leave by ${describeDeadline(leaveBy, date, formatters)}`;
+  return `leave by ${describeClock(leaveBy, date, formatters)}`;
 }
 
 export function describeNextStop(
@@ -112,7 +109,7 @@ export function describeNextStop(
     ),
     timing: joinDetails(
       describeTime(entry, formatters),
-      stop.checkInBy && `check in by ${describeDeadline(stop.checkInBy, date, formatters)}`,
+      stop.checkInBy && `check in by ${describeClock(stop.checkInBy, date, formatters)}`,
       travel &&
         `${formatDuration(travel.minutes)} ${TRAVEL_NOUNS[travel.mode]} from ${travel.origin.name}`,
     ),
