@@ -13,6 +13,7 @@ import { buildMutableEventOps, isLiveEvent } from './mutable-event-ops.ts';
 import {
   createMutableEvent,
   findInsertionIndex,
+  getDefaultIndex,
   getEndTimezone,
   listZoneSources,
   resolveBooking,
@@ -198,7 +199,11 @@ export class EventBatch {
 
   private insertIntoDay(event: MutableEvent, preferredIndex?: number): void {
     const events = this.getDayEvents(event.dayId);
-    const insertionIndex = findInsertionIndex(events, event, preferredIndex ?? events.length);
+    const insertionIndex = findInsertionIndex(
+      events,
+      event,
+      preferredIndex ?? getDefaultIndex(events, event),
+    );
     events.splice(insertionIndex, 0, event);
     const sortOrders = assignSortOrders(
       events.map(({ sortOrder }) => sortOrder),

@@ -40,6 +40,17 @@ describe('buildAddEventOps', () => {
     { title: 'C' },
   ];
 
+  it.each([
+    ['a sight before', { startTime: '11:00' }, ['New', 'Hotel']],
+    ['an untimed idea before', {}, ['New', 'Hotel']],
+    ['an evening train before', { type: 'transport', startTime: '19:00' }, ['New', 'Hotel']],
+    ['dinner after', { type: 'meal', startTime: '19:00' }, ['Hotel', 'New']],
+  ])('puts %s an untimed check-in', (_, fields, expectedTitles) => {
+    const { plan } = addEvent([{ title: 'Hotel', type: 'lodging' }], fields);
+
+    expect(plan.days[0].events.map(({ title }) => title)).toEqual(expectedTitles);
+  });
+
   it('puts a timed event in time order', () => {
     const { plan } = addEvent(events, { startTime: '12:00' });
 

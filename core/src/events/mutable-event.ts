@@ -10,6 +10,8 @@ import {
 import { isJourney } from '../travel/index.ts';
 import type { BookingInput, EventChanges } from './event-input.ts';
 
+const EVENING_START_TIME = '18:00';
+
 /** An event as the edits of a batch have left it so far. */
 export interface MutableEvent extends Fields<'event'> {
   id: string;
@@ -41,6 +43,19 @@ export function hasProvisionalZone(
 export function listZoneSources(dayEvents: MutableEvent[]): MutableEvent[] {
   const events = dayEvents.filter((event) => !hasProvisionalZone(event));
   return events.some(isJourney) ? events.filter(({ type }) => type !== 'lodging') : events;
+}
+
+/** A new event goes last, but an untimed check-in stays after the day's journeys and sights. */
+export function getDefaultIndex(siblings: readonly MutableEvent[], event: MutableEvent): number {
+  const stayIndex = siblings.findIndex(({ type, startTime }) => type === 'lodging' && !startTime);
+  if (stayIndex === -1 || event.type === 'lodging') {
+    return siblings.length;
+  }
+  const precedesStay =
+    event.startTime === null
+      ? stayIndex === siblings.length - 1
+      : isJourney(event) || event.startTime < EVENING_START_TIME;
+  return precedesStay ? stayIndex : siblings.length;
 }
 
 /**
