@@ -24,7 +24,7 @@ export function convertGazetteerPlace(place: GazetteerPlace): Fields<'place'> {
     hasExactHours: place.hasExactHours,
     description: place.description,
     descriptionCredit: place.descriptionCredit,
-    tags: place.tags,
+    tags: place.interests.includes('nature') ? [...place.tags, 'nature'] : place.tags,
     priceLevel: place.priceLevel,
     visitMinutes: place.visitMinutes,
     isApproximate: false,

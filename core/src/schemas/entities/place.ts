@@ -34,7 +34,7 @@ export const placeFieldsSchema = z.object({
   hasExactHours: z.boolean().default(false),
   description: createTextSchema(500).nullable().default(null),
   descriptionCredit: creditSchema.nullable().default(null),
-  /** Values of `PLACE_TAGS`. Plain text, so that a newer version can add some. */
+  /** Values of `PLACE_TAGS`, and `nature`. Plain text, so that a newer version can add some. */
   tags: z.array(createTextSchema(40)).max(60).default([]),
   priceLevel: z.int().min(0).max(4).nullable().default(null),
   visitMinutes: z.int().min(0).max(MINUTES_PER_DAY).nullable().default(null),
