@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { CASTLE, PORTO_STATION, TOWER } from '../../test/places.ts';
-import { findLeg } from './find-leg.ts';
+import { estimateTravelMinutes, findLeg } from './find-leg.ts';
 
 const APPROXIMATE_HOTEL = { ...CASTLE, isApproximate: true };
 
@@ -15,5 +15,11 @@ describe('findLeg', () => {
 
   it('estimates the way from an approximate place to another town', () => {
     expect(findLeg(APPROXIMATE_HOTEL, { place: PORTO_STATION }, 'car')?.mode).toBe('drive');
+  });
+});
+
+describe('estimateTravelMinutes', () => {
+  it("leaves time to cross an approximate place's town", () => {
+    expect(estimateTravelMinutes(APPROXIMATE_HOTEL, TOWER, 'transit')).toBe(25);
   });
 });

@@ -2,6 +2,9 @@ import type { LegOverride, Place, TravelMode } from '../schemas/index.ts';
 import { isWithinApproximateTown, type TravelLocation } from './distance.ts';
 import { estimateTravel, estimateTravelByMode, type TravelEstimate } from './estimate-travel.ts';
 
+/** Stands for the unknown distance between an approximate place and another in its town. */
+const APPROXIMATE_TRAVEL_MINUTES = 25;
+
 /** The travel that reaches an event. */
 export interface Leg<L extends TravelLocation = Place> extends TravelEstimate {
   origin: L;
@@ -36,12 +39,15 @@ export function findLeg<L extends TravelLocation>(
     : { mode, minutes: override?.minutes ?? minutes, distanceM, origin, destination, override };
 }
 
-/** Returns the travel time rounded up to a minute, or 0 if the distance is unknown. */
+/** Returns the time that scheduling leaves for travel, or 0 if either end is unknown. */
 export function estimateTravelMinutes(
   origin: TravelLocation | null,
   destination: TravelLocation | null,
   travelMode: TravelMode,
   legOverrides?: readonly LegOverride[],
 ): number {
+  if (origin && destination && isWithinApproximateTown(origin, destination)) {
+    return origin === destination ? 0 : APPROXIMATE_TRAVEL_MINUTES;
+  }
   return findLeg(origin, { place: destination, legOverrides }, travelMode)?.minutes ?? 0;
 }
