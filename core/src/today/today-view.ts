@@ -4,6 +4,7 @@ import {
   isBlockingEvent,
   listBlockingEvents,
   listNightStays,
+  type DayTimeline,
   type PlanDay,
   type PlanEvent,
   type TimedPlanEvent,
@@ -72,12 +73,16 @@ function getCurrentZone(
   return plan.days[countDaysBetween(plan.startDate, date) - 1]?.destination?.timezone ?? eventZone;
 }
 
-function createStayEntry(stay: PlanEvent | null, night: PlanDay): TimelineEntry | null {
+function createStayEntry(
+  stay: PlanEvent | null,
+  { day, entries }: DayTimeline,
+): TimelineEntry | null {
   if (!stay) {
     return null;
   }
-  const nightNumber = countDaysBetween(stay.date, night.date) + 1;
-  return { kind: 'stay', event: stay, time: null, travel: null, nightNumber };
+  const nightNumber = countDaysBetween(stay.date, day.date) + 1;
+  const travel = entries.find(({ event }) => event === stay)?.travel ?? null;
+  return { kind: 'stay', event: stay, time: null, travel, nightNumber };
 }
 
 function listEntries(intervals: EntryInterval[]): TimelineEntry[] {
@@ -116,7 +121,7 @@ function buildAgenda(plan: TripPlan, day: PlanDay, clock: WallClock, now: Instan
         time === null && kind !== 'on_board' && event !== stays[nightIndex],
     ),
     earlier: listEntries(intervals.filter(isToday).filter(({ endInstant }) => endInstant <= now)),
-    tonight: createStayEntry(stays[nightIndex], plan.days[nightIndex]),
+    tonight: createStayEntry(stays[nightIndex], timelines[nightIndex]),
   };
 }
 

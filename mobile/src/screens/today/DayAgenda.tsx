@@ -14,7 +14,12 @@ import { Card, ListRow, SectionHeader } from '../../components';
 import { EventRow } from '../../components/event';
 import { useFormatters, type Formatters } from '../../format';
 import { ReminderBanner } from '../reminders/ReminderBanner';
-import { describeCurrentStop, describeNextStop, type StopDescription } from './describe-stop';
+import {
+  describeCurrentStop,
+  describeNextStop,
+  describeNightStop,
+  type StopDescription,
+} from './describe-stop';
 import { StopCard } from './StopCard';
 
 export interface DayAgendaProps {
@@ -66,12 +71,7 @@ function describeStops(
     stops.push(describeNextStop(next, { today: date, now }, formatters));
   }
   if (tonight && !leadingStops.some(({ entry }) => entry.event === tonight.event)) {
-    trailingStops.unshift({
-      entry: tonight,
-      label: 'Tonight',
-      timing: '',
-      destination: tonight.event.place,
-    });
+    trailingStops.unshift(describeNightStop(tonight, formatters));
   }
   return { leadingStops, trailingStops };
 }

@@ -6,6 +6,7 @@ import {
   isRental,
   isTimedEvent,
   type Instant,
+  type Leg,
   type LegMode,
   type LocalDate,
   type NextStop,
@@ -32,6 +33,12 @@ const TRAVEL_NOUNS: Record<LegMode, string> = {
   transit: 'by public transport',
   drive: 'drive',
 };
+
+function describeTravel(travel: Leg | null, { formatDuration }: Formatters): string {
+  return travel
+    ? `${formatDuration(travel.minutes)} ${TRAVEL_NOUNS[travel.mode]} from ${travel.origin.name}`
+    : '';
+}
 
 function describeTime({ kind, event, time }: TimelineEntry, { formatTime }: Formatters): string {
   if (time === null) {
@@ -100,7 +107,6 @@ export function describeNextStop(
   formatters: Formatters,
 ): StopDescription {
   const { entry, date, travel } = stop;
-  const { formatDuration } = formatters;
   return {
     entry,
     label: joinDetails(
@@ -110,9 +116,17 @@ export function describeNextStop(
     timing: joinDetails(
       describeTime(entry, formatters),
       stop.checkInBy && `check in by ${describeClock(stop.checkInBy, date, formatters)}`,
-      travel &&
-        `${formatDuration(travel.minutes)} ${TRAVEL_NOUNS[travel.mode]} from ${travel.origin.name}`,
+      describeTravel(travel, formatters),
     ),
+    destination: entry.event.place,
+  };
+}
+
+export function describeNightStop(entry: TimelineEntry, formatters: Formatters): StopDescription {
+  return {
+    entry,
+    label: 'Tonight',
+    timing: describeTravel(entry.travel, formatters),
     destination: entry.event.place,
   };
 }
