@@ -65,17 +65,28 @@ describe('a hire car', () => {
 });
 
 describe('a hire car that is booked until after the flight home', () => {
-  const flight = { type: 'flight', dayIndex: 2, startTime: '12:00', startTimezone: 'Europe/Madrid', place: MADRID_AIRPORT };
+  const flight = {
+    type: 'flight',
+    dayIndex: 2,
+    startTime: '12:00',
+    startTimezone: 'Europe/Madrid',
+    place: MADRID_AIRPORT,
+  };
 
   it('is returned in time for the flight', () => {
     const timelines = buildDayTimelines(buildTrip({ events: [CAR, flight] }));
 
-    expect(timelines[2].entries).toMatchObject([{ kind: 'return', time: '10:00' }, { time: '12:00' }]);
+    expect(timelines[2].entries).toMatchObject([
+      { kind: 'return', time: '10:00' },
+      { time: '12:00' },
+    ]);
   });
 
   it('reminds of that earlier return', () => {
     const reminders = listReminders(buildTrip({ events: [CAR, flight] }), 30, 0);
 
-    expect(reminders.find(({ event }) => event.isReturn).fireAt).toBe(Date.parse('2027-06-05T08:00+02:00'));
+    expect(reminders.find(({ event }) => event.isReturn).fireAt).toBe(
+      Date.parse('2027-06-05T08:00+02:00'),
+    );
   });
 });

@@ -1,11 +1,22 @@
 import type { TravelMode } from '../schemas/index.ts';
-import { convertToInstant, convertToWallClock, countDaysBetween, MS_PER_MINUTE } from '../time/index.ts';
+import {
+  convertToInstant,
+  convertToWallClock,
+  countDaysBetween,
+  MS_PER_MINUTE,
+} from '../time/index.ts';
 import { estimateTravelMinutes } from '../travel/index.ts';
 import { getArrivalLeadMinutes } from './arrival-lead.ts';
 import { isInRegion } from './long-journeys.ts';
 import { memoizeByIdentity } from './memoize-by-identity.ts';
 import { isRental } from './rentals.ts';
-import { isTimedEvent, type PlanDay, type PlanEvent, type TimedPlanEvent, type TripPlan } from './trip-plan.ts';
+import {
+  isTimedEvent,
+  type PlanDay,
+  type PlanEvent,
+  type TimedPlanEvent,
+  type TripPlan,
+} from './trip-plan.ts';
 
 /** Leaves time to refuel and drive there. */
 const RETURN_REMINDER_MINUTES = 120;

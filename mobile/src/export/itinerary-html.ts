@@ -35,7 +35,10 @@ function listPlaceLines(event: PlanEvent): (string | null)[] {
     return [place?.address ?? null];
   }
   if (isJourney(event)) {
-    return [place && `From ${formatPlace(place)}`, endPlace && `To ${formatPlace(endPlace)}`];
+    const addsDetail = [place, endPlace].some((stop) => !title.includes(formatPlace(stop)));
+    return addsDetail
+      ? [place && `From ${formatPlace(place)}`, endPlace && `To ${formatPlace(endPlace)}`]
+      : [];
   }
   return [place && title.includes(place.name) ? place.address : formatPlace(place)];
 }

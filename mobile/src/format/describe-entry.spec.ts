@@ -37,6 +37,19 @@ describe('describeEntry', () => {
     expect(text.subtitle).toBe('JFK → LIS · lands 10:00\u00a0+1');
   });
 
+  it("leaves out a train's stations when the title names them", () => {
+    const [text] = describeEvent({
+      type: 'transport',
+      title: 'Rossio to Sintra',
+      startTime: '09:00',
+      durationMin: 40,
+      place: { name: 'Rossio' },
+      endPlace: { name: 'Sintra' },
+    });
+
+    expect(text.subtitle).toBe('Arrives 09:40');
+  });
+
   it('marks a landing on the previous day', () => {
     expect(describeEvent(TOKYO_FLIGHT)[0].subtitle).toBe('Lands 18:30\u00a0−1');
   });

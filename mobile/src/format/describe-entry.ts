@@ -29,10 +29,11 @@ function getShortPlaceName({ providerPlaceId, name }: Place): string {
     : name;
 }
 
-/** "LHR → LIS". */
-function describeRoute({ place, endPlace }: PlanEvent): string | null {
+/** "LHR → LIS". Null if the title already says it. */
+function describeRoute({ title, place, endPlace }: PlanEvent): string | null {
   if (place && endPlace) {
-    return `${getShortPlaceName(place)} → ${getShortPlaceName(endPlace)}`;
+    const names = [place, endPlace].map(getShortPlaceName);
+    return names.every((name) => title.includes(name)) ? null : names.join(' → ');
   }
   return place ? `From ${place.name}` : endPlace && `To ${endPlace.name}`;
 }
