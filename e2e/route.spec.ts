@@ -1,14 +1,10 @@
 import type { Page } from '@playwright/test';
-import { fillField, getButton, getVisibleText, pickDateTime, signIn } from './support/actions.ts';
-import { createAccount, enableAirplaneMode, expect, START_DATE, test } from './support/fixtures.ts';
+import { getButton, getVisibleText } from './support/actions.ts';
+import { enableAirplaneMode, expect, test } from './support/fixtures.ts';
+import { startNewTrip } from './support/trip-actions.ts';
 
 async function openRouteStep(page: Page, country: string, endDate: string) {
-  await signIn(page, await createAccount());
-  await getButton(page, 'New trip').click();
-  await fillField(page, 'Destination', country);
-  await getButton(page, country).click();
-  await pickDateTime(page, 'Start', START_DATE);
-  await pickDateTime(page, 'End', endDate);
+  await startNewTrip(page, country, endDate);
   await getButton(page, 'Choose a route').click();
 }
 

@@ -26,8 +26,18 @@ interface RentalInput {
   code: string;
 }
 
-export async function startEvent(page: Page, dayNumber: number, typeLabel: string) {
+/** Shows the day alone. The list of all days renders only those near the viewport. */
+export function openDay(page: Page, dayNumber: number) {
+  return page.getByRole('radio', { name: `Day ${dayNumber},` }).click();
+}
+
+async function openEditor(page: Page, dayNumber: number) {
+  await openDay(page, dayNumber);
   await getButton(page, `Add event to Day ${dayNumber}`).click();
+}
+
+export async function startEvent(page: Page, dayNumber: number, typeLabel: string) {
+  await openEditor(page, dayNumber);
   await page.getByRole('radio', { name: typeLabel, exact: true }).click();
 }
 
@@ -107,7 +117,7 @@ export async function addVisit(
   place: PlaceSearch,
   startTime?: string,
 ) {
-  await getButton(page, `Add event to Day ${dayNumber}`).click();
+  await openEditor(page, dayNumber);
   await getButton(page, /^Place, /).click();
   await searchPlace(page, 'Place', place);
   if (startTime) {

@@ -61,7 +61,7 @@ export async function disableAirplaneMode(page: Page) {
 interface Fixtures {
   secondPage: Page;
   /** Granted by default, so that the system's prompt does not interrupt a test. */
-  notificationPermission: 'granted' | 'undetermined';
+  notificationPermission: 'granted' | 'denied' | 'undetermined';
 }
 
 function presetNotificationPermission(context: BrowserContext, permission: string) {
