@@ -5,6 +5,7 @@ import { DatabaseService } from '../src/database/database.service.ts';
 import { guideUsage } from '../src/guide/quota/guide-usage.table.ts';
 import { FakeGuideModel } from './support/fake-guide-model.ts';
 import { openConversation, startConversation } from './support/test-guide.ts';
+import { loadTestGazetteer } from './support/test-places.ts';
 import { startTestServer } from './support/test-server.ts';
 
 const guideModel = new FakeGuideModel();
@@ -26,6 +27,12 @@ describe('the daily guide quota', () => {
       statusCode: 429,
       errorCode: 'guide_quota_exceeded',
     });
+  });
+
+  it('counts a whole draft once', async () => {
+    await loadTestGazetteer();
+
+    expect(await (await startConversation(server)).draftTrip()).toHaveLength(3);
   });
 
   it('is counted per user', async () => {

@@ -24,14 +24,23 @@ export class GuideContextService {
     private readonly places: PlacesService,
   ) {}
 
-  async loadContext(storedState: TripState): Promise<GuideContext> {
-    const state = await this.locateDestination(storedState);
-    const gazetteer = new TripGazetteer(this.places, state);
+  async createTools(state: TripState, rejectedPlaceIds: string[] = []): Promise<GuideTools> {
+    const gazetteer = new TripGazetteer(
+      this.places,
+      await this.locateDestination(state),
+      rejectedPlaceIds,
+    );
+    return new GuideTools(this.places, gazetteer);
+  }
+
+  async loadContext(state: TripState, rejectedPlaceIds: string[]): Promise<GuideContext> {
+    const tools = await this.createTools(state, rejectedPlaceIds);
+    const { gazetteer } = tools;
     return {
       plan: gazetteer.plan,
       savedPlaces: listSavedPlaces(state),
       climate: await this.listClimate(gazetteer),
-      tools: new GuideTools(this.places, gazetteer),
+      tools,
     };
   }
 

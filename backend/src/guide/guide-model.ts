@@ -1,6 +1,15 @@
-import type { GuideResponse, MonthlyClimate, Place, ProposalInput, TripPlan } from '@daybyday/core';
+import type {
+  DestinationDetails,
+  GuideResponse,
+  MonthlyClimate,
+  Place,
+  ProposalInput,
+  TripPlan,
+} from '@daybyday/core';
 import type { BookingReader } from '../booking-import/booking-reader.ts';
 import type { GuideTools } from './guide-tools.ts';
+import type { DayRange } from './drafting/draft.service.ts';
+import type { PlanningConstraints } from './drafting/planning-constraints.ts';
 
 /** The averages of one city in one month of the trip. */
 export interface TripClimate extends MonthlyClimate {
@@ -9,7 +18,7 @@ export interface TripClimate extends MonthlyClimate {
 }
 
 export interface GuideContext {
-  /** While a draft continues, this includes the cards of its earlier replies. */
+  /** As it would be with the conversation's open cards applied, apart from removals. */
   plan: TripPlan;
   savedPlaces: Place[];
   climate: TripClimate[];
@@ -18,7 +27,6 @@ export interface GuideContext {
 
 export interface GuideModelRequest extends GuideContext {
   text: string;
-  draftFromDayIndex?: number;
   /** The latest replies of this conversation, oldest first. */
   history: GuideResponse[];
   /** Aborts when the client disconnects or time runs out. */
@@ -28,8 +36,13 @@ export interface GuideModelRequest extends GuideContext {
 export interface GuideReply {
   text: string;
   proposalInputs: ProposalInput[];
-  /** Set if the reply is part of a draft that has days left. */
-  nextDayIndex?: number | null;
+  /** Set if the message asks for whole days. A draft of them then replaces this reply. */
+  draftRange?: DayRange;
+}
+
+export interface ConstraintsRequest extends GuideModelRequest {
+  /** Those of the route so far. */
+  destinations: DestinationDetails[];
 }
 
 export interface GuideModel extends BookingReader {
@@ -37,6 +50,7 @@ export interface GuideModel extends BookingReader {
   readonly name: string;
   /** Any rejection reaches the user as "Guide unavailable". */
   generateReply(request: GuideModelRequest): Promise<GuideReply>;
+  readConstraints(request: ConstraintsRequest): Promise<PlanningConstraints>;
 }
 
 /** Injection token of the `GuideModel`. */

@@ -13,6 +13,7 @@ import {
   type ProposalInput,
   type Stop,
   type TripPlan,
+  type TripState,
   type ValidationResult,
 } from '@daybyday/core';
 import type { PlacesService } from '../places/places.service.ts';
@@ -21,7 +22,6 @@ import { assessDayLoad, type DayLoad } from './planning/day-load.ts';
 import { findSlot, type SlotResult } from './planning/find-slot.ts';
 import { listRemovalProposals, listFixProposals } from './planning/fix-issue.ts';
 import { matchInputPlaces, matchPlace } from './planning/match-places.ts';
-import { planDays, type PlanDaysRequest, type PlannedDays } from './planning/plan-days.ts';
 import { rankDays } from './planning/rank-days.ts';
 import {
   suggestStops,
@@ -38,7 +38,7 @@ export class GuideTools {
 
   constructor(
     private readonly places: PlacesService,
-    private readonly gazetteer: TripGazetteer,
+    readonly gazetteer: TripGazetteer,
   ) {
     this.plan = gazetteer.plan;
   }
@@ -62,18 +62,6 @@ export class GuideTools {
   /** Matches by id or by exact name, as validation does. */
   matchPlace(reference: PlaceReference, dayIndex = 0): Promise<GazetteerPlace | null> {
     return matchPlace(this.places, this.gazetteer, reference, this.plan.days[dayIndex].date);
-  }
-
-  /** Returns every region in which the day, or by default the whole trip, is spent. */
-  listRegions(dayIndex?: number): Coordinates[] {
-    const { dayLocations } = this.gazetteer.plan;
-    return dayIndex === undefined
-      ? dayLocations.flatMap(({ regions }) => regions)
-      : dayLocations[dayIndex].regions;
-  }
-
-  planDays(request: PlanDaysRequest): Promise<PlannedDays> {
-    return planDays(this.gazetteer, request);
   }
 
   suggestStops(request: SuggestionRequest): Promise<Suggestions> {
@@ -117,14 +105,14 @@ export class GuideTools {
       if (!issue) {
         break;
       }
-      const stepDrafts = await listFixProposals(gazetteer, issue);
-      const result = await this.validateProposals([...proposalInputs, ...stepDrafts]);
-      if (stepDrafts.length === 0 || result.discardedInputs.length > 0) {
+      const stepInputs = await listFixProposals(gazetteer, issue);
+      const result = await this.validateProposals([...proposalInputs, ...stepInputs]);
+      if (stepInputs.length === 0 || result.discardedInputs.length > 0) {
         openIssueIds.delete(issue.id);
       } else {
-        proposalInputs.push(...stepDrafts);
+        proposalInputs.push(...stepInputs);
         const state = projectProposals(this.gazetteer.state, result.proposals);
-        gazetteer = new TripGazetteer(this.places, state);
+        gazetteer = new TripGazetteer(this.places, state, gazetteer.rejectedPlaceIds);
       }
     }
     return proposalInputs;
@@ -134,9 +122,16 @@ export class GuideTools {
     proposalInputs: readonly ProposalInput[],
     messageId = createId(),
     groupId = messageId,
+    storedState?: TripState,
   ): Promise<ValidationResult> {
     const { state } = this.gazetteer;
     const gazetteerMatches = await matchInputPlaces(this.places, this.gazetteer, proposalInputs);
-    return validateProposals(proposalInputs, { state, gazetteerMatches, messageId, groupId });
+    return validateProposals(proposalInputs, {
+      state,
+      gazetteerMatches,
+      messageId,
+      groupId,
+      storedState,
+    });
   }
 }

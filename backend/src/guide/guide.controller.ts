@@ -47,7 +47,12 @@ export class GuideController {
     @Res({ passthrough: true }) response: Response,
   ): Promise<GuideResponse> {
     const signal = createRequestSignal(response, this.config.GUIDE_TIMEOUT_MS);
-    return this.guideService.answerRequest({ ...request, authorId, signal });
+    return this.guideService.answerRequest({
+      ...request,
+      authorId,
+      signal,
+      requestedAt: new Date(),
+    });
   }
 
   @Get('messages')

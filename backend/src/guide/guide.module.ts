@@ -8,10 +8,18 @@ import { GuideContextService } from './guide-context.service.ts';
 import { GuideController } from './guide.controller.ts';
 import { GuideService } from './guide.service.ts';
 import { GuideQuotaService } from './quota/guide-quota.service.ts';
+import { DestinationsModule } from '../destinations/destinations.module.ts';
+import { DraftService } from './drafting/draft.service.ts';
 
 @Module({
-  imports: [BookingImportModule, ClimateModule, PlacesModule, TripsModule],
+  imports: [BookingImportModule, ClimateModule, DestinationsModule, PlacesModule, TripsModule],
   controllers: [GuideController],
-  providers: [ConversationService, GuideContextService, GuideQuotaService, GuideService],
+  providers: [
+    ConversationService,
+    DraftService,
+    GuideContextService,
+    GuideQuotaService,
+    GuideService,
+  ],
 })
 export class GuideModule {}

@@ -4,6 +4,7 @@ import {
   projectProposals,
   type GuideRequest,
   type GuideResponse,
+  type Proposal,
   type TripState,
 } from '@daybyday/core';
 import { Inject, Injectable } from '@nestjs/common';
@@ -13,13 +14,52 @@ import { assertRole } from '../trips/assert-role.ts';
 import { TripStore } from '../trips/trip-store.ts';
 import { ConversationService, type DraftProgress } from './conversation/conversation.service.ts';
 import { GuideContextService } from './guide-context.service.ts';
-import { GUIDE_MODEL, type GuideContext, type GuideModel, type GuideReply } from './guide-model.ts';
+import { GUIDE_MODEL, type GuideModel, type GuideModelRequest } from './guide-model.ts';
 import { addDiscardNote, normalizeReply } from './normalize-reply.ts';
 import { GuideQuotaService } from './quota/guide-quota.service.ts';
+import {
+  isProjected,
+  replaceOpenCards,
+  resolveDecisions,
+  type CardDecisions,
+} from './conversation/open-cards.ts';
+import { getDraftPage, type DraftPage, type StoredDraft } from './drafting/draft-pages.ts';
+import { DraftService, type DayRange } from './drafting/draft.service.ts';
 
 interface AuthoredRequest extends GuideRequest {
   authorId: string;
+  requestedAt: Date;
   signal: AbortSignal;
+}
+
+/** A request with what the server has stored for it. */
+interface Turn extends AuthoredRequest, CardDecisions {
+  state: TripState;
+  replies: GuideResponse[];
+}
+
+interface Answer extends DraftPage {
+  /** The unapplied cards with which this answer's cards are checked. */
+  earlierProposals: Proposal[];
+  replacedProposalIds: string[];
+  groupId?: string;
+  newDraft?: StoredDraft;
+}
+
+const MAX_MODEL_HISTORY_REPLIES = 8;
+const PLAIN_ANSWER = {
+  days: [],
+  nextDayIndex: null,
+  earlierProposals: [],
+  replacedProposalIds: [],
+};
+
+async function callModel<Result>(sendRequest: () => Promise<Result>): Promise<Result> {
+  try {
+    return await sendRequest();
+  } catch (error) {
+    throw new ApiException('guide_unavailable', 'Guide unavailable, try again', error);
+  }
 }
 
 function assertDayIndex(state: TripState, dayIndex = 0): void {
@@ -39,6 +79,7 @@ export class GuideService {
     private readonly bookingImport: BookingImportService,
     private readonly contextService: GuideContextService,
     private readonly conversations: ConversationService,
+    private readonly drafts: DraftService,
     private readonly quota: GuideQuotaService,
     private readonly tripStore: TripStore,
   ) {}
@@ -48,33 +89,118 @@ export class GuideService {
     const state = await this.tripStore.readState(tripId);
     assertRole(state, authorId, 'editor');
     assertDayIndex(state, draftFromDayIndex);
-    const draft = await this.conversations.getDraftProgress(request, draftFromDayIndex);
-    if (draft.storedReply && request.text === '') {
-      return draft.storedReply;
+    const progress = await this.conversations.getDraftProgress(
+      request,
+      request.text ? 0 : draftFromDayIndex,
+    );
+    if (progress.storedReply) {
+      return progress.storedReply;
     }
-    return this.quota.runWithinQuota(authorId, () => this.createReply(request, state, draft));
+    if (progress.draft) {
+      const page = getDraftPage(progress.draft, getTripPlan(state), draftFromDayIndex ?? 0);
+      return this.saveAnswer(request, state, { ...PLAIN_ANSWER, ...progress, ...page });
+    }
+    return this.quota.runWithinQuota(authorId, async () => {
+      const replies = await this.conversations.listReplies(request);
+      const turn = { ...request, ...resolveDecisions(replies, request), state, replies };
+      const answer =
+        draftFromDayIndex === undefined
+          ? await this.answerMessage(turn)
+          : await this.startDraft(turn, { firstIndex: draftFromDayIndex }, progress);
+      return this.saveAnswer(request, state, answer);
+    });
   }
 
-  private async createReply(
+  private async buildModelRequest(turn: Turn, proposals: Proposal[]): Promise<GuideModelRequest> {
+    const { state, rejectedPlaceIds, text, replies, signal } = turn;
+    const context = await this.contextService.loadContext(
+      projectProposals(state, proposals),
+      rejectedPlaceIds,
+    );
+    // The later pages of a draft say nothing that the trip does not show.
+    const history = replies
+      .filter(({ userMessage }) => userMessage)
+      .slice(-MAX_MODEL_HISTORY_REPLIES);
+    return { ...context, text, history, signal };
+  }
+
+  private async answerMessage(turn: Turn): Promise<Answer> {
+    const { state, authorId: userId, attachmentIds, text, signal, openProposals } = turn;
+    const importReply = await this.bookingImport.importBookings({
+      state,
+      userId,
+      attachmentIds,
+      text,
+      signal,
+    });
+    if (importReply) {
+      return { ...PLAIN_ANSWER, ...importReply };
+    }
+    const projectedProposals = openProposals.filter(isProjected);
+    const modelRequest = await this.buildModelRequest(turn, projectedProposals);
+    const reply = await callModel(async () =>
+      normalizeReply(await this.model.generateReply(modelRequest)),
+    );
+    if (reply.draftRange) {
+      return this.startDraft(turn, reply.draftRange);
+    }
+    const replacement = replaceOpenCards(reply.proposalInputs, openProposals);
+    const earlierProposals = projectedProposals.filter(
+      ({ id }) => !replacement.replacedProposalIds.includes(id),
+    );
+    return { ...PLAIN_ANSWER, ...replacement, text: reply.text, earlierProposals };
+  }
+
+  /** A new draft replaces the open additions on its days, and leaves alone those of other days. */
+  private async startDraft(turn: Turn, range: DayRange, progress?: DraftProgress): Promise<Answer> {
+    const plan = getTripPlan(turn.state);
+    const days = plan.days.slice(range.firstIndex, (range.lastIndex ?? plan.days.length) + 1);
+    const replacedProposalIds = turn.openProposals
+      .filter(
+        ({ action, payload }) =>
+          action === 'add' && !payload.booking && days.some(({ date }) => date === payload.date),
+      )
+      .map(({ id }) => id);
+    const earlierProposals = progress?.groupId
+      ? progress.earlierProposals
+      : turn.openProposals.filter(
+          (proposal) => isProjected(proposal) && !replacedProposalIds.includes(proposal.id),
+        );
+    const text = turn.text || (progress?.initialText ?? '');
+    const modelRequest = await this.buildModelRequest({ ...turn, text }, earlierProposals);
+    const newDraft = await this.drafts.createDraft({
+      ...range,
+      gazetteer: modelRequest.tools.gazetteer,
+      readConstraints: (destinations) =>
+        callModel(() => this.model.readConstraints({ ...modelRequest, destinations })),
+    });
+    const page = getDraftPage(newDraft, plan, range.firstIndex);
+    return {
+      ...page,
+      text: newDraft.text,
+      groupId: progress?.groupId,
+      earlierProposals,
+      replacedProposalIds,
+      newDraft,
+    };
+  }
+
+  private async saveAnswer(
     request: AuthoredRequest,
     state: TripState,
-    draft: DraftProgress,
+    answer: Answer,
   ): Promise<GuideResponse> {
-    const { tripId, authorId, text, attachmentIds, signal } = request;
-    const requestedAt = new Date();
+    const { tripId, authorId, text, attachmentIds, signal, requestedAt } = request;
     const id = createId();
-    const { groupId = id, earlierProposals } = draft;
-    const context = await this.contextService.loadContext(
-      projectProposals(state, earlierProposals),
+    const { groupId = id, days, nextDayIndex, replacedProposalIds } = answer;
+    const tools = await this.contextService.createTools(
+      projectProposals(state, answer.earlierProposals),
     );
-    const reply =
-      (await this.importBookings(request, state)) ??
-      (await this.askModel({ ...request, text: text || draft.initialText }, context));
-    const validation = await context.tools.validateProposals(reply.proposalInputs, id, groupId);
+    const validation = await tools.validateProposals(answer.proposalInputs, id, groupId, state);
     if (signal.aborted) {
       throw new ApiException('guide_unavailable', 'The request was aborted', signal.reason);
     }
-    return this.conversations.saveReply({
+    const row = {
       id,
       tripId,
       authorId,
@@ -83,31 +209,13 @@ export class GuideService {
       userText: text,
       attachmentIds,
       requestedAt,
-      text: addDiscardNote(reply.text, validation.discardedInputs.length),
+      text: addDiscardNote(answer.text, validation.discardedInputs.length),
       proposals: validation.proposals,
-      nextDayIndex: reply.nextDayIndex ?? null,
+      days,
+      replacedProposalIds,
+      nextDayIndex,
       createdAt: new Date(),
-    });
-  }
-
-  /** Returns undefined unless the request carries a booking. */
-  private async importBookings(
-    { authorId, attachmentIds, text, draftFromDayIndex, signal }: AuthoredRequest,
-    state: TripState,
-  ): Promise<GuideReply | undefined> {
-    return draftFromDayIndex === undefined
-      ? this.bookingImport.importBookings({ state, userId: authorId, attachmentIds, text, signal })
-      : undefined;
-  }
-
-  private async askModel(request: AuthoredRequest, context: GuideContext): Promise<GuideReply> {
-    const { text, draftFromDayIndex, signal } = request;
-    const history = await this.conversations.listModelHistory(request);
-    const modelRequest = { ...context, text, draftFromDayIndex, history, signal };
-    try {
-      return normalizeReply(await this.model.generateReply(modelRequest), modelRequest);
-    } catch (error) {
-      throw new ApiException('guide_unavailable', 'Guide unavailable, try again', error);
-    }
+    };
+    return this.conversations.saveReply(row, answer.newDraft);
   }
 }

@@ -4,6 +4,7 @@ import { MAX_TRIP_DAYS } from '../limits.ts';
 import { getTripPlan } from '../plan/index.ts';
 import { countDaysBetween, type LocalDate } from '../time/index.ts';
 import type { ProposalCard, ProposalPayload } from './proposal.ts';
+import { getEventsKey } from './day-move.ts';
 
 /** Why a card cannot be applied. Only `needs_date` is lifted by the user's choices. */
 export type CardBlocker = 'stale' | 'unresolved' | 'needs_date' | 'already_applied';
@@ -54,6 +55,11 @@ export function findCardBlocker(
   range: DateRange = getTripPlan(state),
 ): CardBlocker | null {
   const { action, payload } = card.proposal;
+  if (payload.dayMove) {
+    return getEventsKey(getTripPlan(state), payload.dayMove) === payload.dayMove.eventsKey
+      ? null
+      : 'stale';
+  }
   if (action === 'add' && isLiveEvent(state, payload.eventId)) {
     return 'already_applied';
   }

@@ -25,12 +25,14 @@ export function selectUnblockedCards(
   return selection;
 }
 
+/** Of several approved cards for one event, the latest replaces the others. */
 export function selectApprovedCards(
   state: TripState,
   cards: readonly ProposalCard[],
 ): CardSelection {
-  return selectUnblockedCards(
-    state,
-    cards.filter(({ status }) => status === 'approved'),
+  const approvedCards = cards.filter(({ status }) => status === 'approved');
+  const cardsByEventId = new Map(
+    approvedCards.map((card) => [card.proposal.payload.eventId, card]),
   );
+  return selectUnblockedCards(state, Array.from(cardsByEventId.values()));
 }

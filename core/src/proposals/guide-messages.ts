@@ -1,7 +1,20 @@
 import { z } from 'zod';
-import { MAX_ATTACHMENTS_PER_MESSAGE, MAX_GUIDE_MESSAGE_LENGTH, MAX_TRIP_DAYS } from '../limits.ts';
+import {
+  MAX_ATTACHMENTS_PER_MESSAGE,
+  MAX_GUIDE_MESSAGE_LENGTH,
+  MAX_PROPOSALS_PER_REPLY,
+  MAX_TRIP_DAYS,
+} from '../limits.ts';
 import { attachInputError, createTextSchema, idSchema } from '../schemas/index.ts';
 import type { Proposal } from './proposal.ts';
+import type { LocalDate } from '../time/index.ts';
+
+export const MAX_REPORTED_PROPOSALS = MAX_TRIP_DAYS * MAX_PROPOSALS_PER_REPLY;
+const proposalIdsSchema = z
+  .array(z.unknown())
+  .max(MAX_REPORTED_PROPOSALS)
+  .pipe(z.array(idSchema))
+  .default([]);
 
 /** `POST /guide`. */
 export const guideRequestSchema = z
@@ -9,6 +22,10 @@ export const guideRequestSchema = z
     tripId: idSchema,
     text: createTextSchema(MAX_GUIDE_MESSAGE_LENGTH).default(''),
     attachmentIds: z.array(idSchema).max(MAX_ATTACHMENTS_PER_MESSAGE).default([]),
+    /** The unapplied cards that the guide treats as part of the trip, and may replace. */
+    openProposalIds: proposalIdsSchema,
+    /** The guide does not suggest their places again. */
+    rejectedProposalIds: proposalIdsSchema,
     /** Asks for a draft of whole days, starting with this one. */
     draftFromDayIndex: z
       .int()
@@ -33,11 +50,22 @@ export interface GuideMessage {
   createdAt: string;
 }
 
+export interface DraftDay {
+  date: LocalDate;
+  /** Such as "Train to Kyoto · Gion"; '' for a day of meals only. */
+  title: string;
+  destinationName: string;
+}
+
 export interface GuideResponse {
   /** The message that this answers; null for a draft request without text. */
   userMessage: GuideMessage | null;
   message: GuideMessage;
   proposals: Proposal[];
+  /** The days of a draft that this reply covers. Absent from what version 1 stored. */
+  days?: DraftDay[];
+  /** The open cards that this reply replaces or withdraws. */
+  replacedProposalIds?: string[];
   /** The `draftFromDayIndex` that continues this draft, or null if nothing remains. */
   nextDayIndex: number | null;
 }

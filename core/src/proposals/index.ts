@@ -4,4 +4,5 @@ export * from './guide-messages.ts';
 export * from './proposal-reviewer.ts';
 export * from './proposal.ts';
 export { getReferenceKey } from './resolve-reference.ts';
+export { projectRoute } from './selection-ops.ts';
 export * from './validate-proposals.ts';

@@ -7,7 +7,7 @@ import {
   placeFieldsSchema,
   type CardNotice,
 } from '../schemas/index.ts';
-import { PROPOSAL_ACTIONS, type ProposalInput } from './proposal.ts';
+import { PROPOSAL_ACTIONS, type ProposalInput, type ProposedRoute } from './proposal.ts';
 
 const MAX_REASON_LENGTH = 500;
 
@@ -59,6 +59,10 @@ export const proposalInputSchema: z.ZodType<ProposalInput> = z.object({
   place: placeReferenceSchema.optional(),
   endPlace: placeReferenceSchema.optional(),
   booking: proposedBookingSchema.partial().optional(),
+  route: z.custom<ProposedRoute>().optional(),
+  dayMove: z
+    .object({ kind: z.enum(['swap', 'move']), date: dateSchema, targetDate: dateSchema })
+    .optional(),
   reason: createTextSchema(MAX_REASON_LENGTH).catch(''),
   sourceWarnings: z.array(z.custom<CardNotice>()).optional(),
   isAlternative: z.boolean().optional(),

@@ -7,6 +7,8 @@ import type { CardBlocker } from './card-blocker.ts';
 import { summarizePayload } from './event-summary.ts';
 import { ProposalReviewer } from './proposal-reviewer.ts';
 import type { Proposal, ProposalCard, ProposalInput, ProposalPayload } from './proposal.ts';
+import { previewLayout } from '../route/index.ts';
+import { findDayMoveLayout } from './day-move.ts';
 
 /** A proposal input that was read from a booking has `sourceWarnings`, and follows that booking. */
 function listBookingNotices(proposalInput: ProposalInput, payload: ProposalPayload): CardNotice[] {
@@ -23,7 +25,11 @@ function listBookingNotices(proposalInput: ProposalInput, payload: ProposalPaylo
 }
 
 /** The trip check cannot tell, because it allows a night's travel between two days. */
-function isInOtherRegion(payload: ProposalPayload, plan: TripPlan): boolean {
+function isInOtherRegion(
+  payload: ProposalPayload,
+  plan: TripPlan,
+  earlierProposals: readonly Proposal[],
+): boolean {
   const event = summarizePayload(payload, payload.date);
   const { place, date } = event;
   const isRelocated = payload.place !== null || date !== payload.before?.date;
@@ -35,6 +41,9 @@ function isInOtherRegion(payload: ProposalPayload, plan: TripPlan): boolean {
   const regions = [
     ...(plan.dayLocations[dayIndex - 1]?.regions.slice(-1) ?? []),
     ...(plan.dayLocations[dayIndex]?.regions ?? []),
+    ...earlierProposals.flatMap(
+      (proposal) => (proposal.payload.date === date && proposal.payload.endPlace) || [],
+    ),
   ];
   return regions.length > 0 && !regions.some((region) => isSameRegion(region, place));
 }
@@ -43,9 +52,19 @@ export function listNotices(
   proposalInput: ProposalInput,
   payload: ProposalPayload,
   plan: TripPlan,
+  earlierProposals: readonly Proposal[],
 ): CardNotice[] {
+  const layout = payload.dayMove && findDayMoveLayout(plan, payload.dayMove);
+  if (layout) {
+    return previewLayout(plan, layout).heldEvents.map(({ title }) => ({
+      code: 'keeps_date',
+      title,
+    }));
+  }
   const notices = listBookingNotices(proposalInput, payload);
-  return isInOtherRegion(payload, plan) ? [...notices, { code: 'other_region' }] : notices;
+  return isInOtherRegion(payload, plan, earlierProposals)
+    ? [...notices, { code: 'other_region' }]
+    : notices;
 }
 
 function describeBlocker(blocker: CardBlocker | null, { date }: ProposalPayload): string[] {

@@ -1,5 +1,6 @@
-import type { CardNotice, Fields } from '../schemas/index.ts';
+import type { CardNotice, Fields, TravelMode } from '../schemas/index.ts';
 import type { LocalDate } from '../time/index.ts';
+import type { RouteStop } from '../route/index.ts';
 
 export const PROPOSAL_ACTIONS = ['add', 'move', 'remove', 'update'] as const;
 export type ProposalAction = (typeof PROPOSAL_ACTIONS)[number];
@@ -30,6 +31,19 @@ export interface PlaceReference {
   approximatePlace?: Fields<'place'>;
 }
 
+/** A route that a draft chose. Applying its card sets it on a trip that has none. */
+export interface ProposedRoute {
+  stops: RouteStop[];
+  travelMode: TravelMode;
+}
+
+/** Swaps two days, or puts one on `targetDate` and shifts those in between. */
+export interface DayMove {
+  kind: 'swap' | 'move';
+  date: LocalDate;
+  targetDate: LocalDate;
+}
+
 /** A change that a guide model or the booking import asks for, before it has been verified. */
 export interface ProposalInput {
   action: ProposalAction;
@@ -43,6 +57,9 @@ export interface ProposalInput {
   place?: PlaceReference;
   endPlace?: PlaceReference;
   booking?: ProposedBooking;
+  route?: ProposedRoute;
+  /** Set instead of `eventId` on a `move` of a whole day. */
+  dayMove?: DayMove;
   reason: string;
   /** Parse warnings from a booking's source. */
   sourceWarnings?: CardNotice[];
@@ -77,6 +94,9 @@ export interface ProposalPayload {
   booking: ProposedBooking | null;
   /** The name of a place that neither the gazetteer nor the trip has. It prevents approval. */
   unresolvedPlaceName?: string;
+  route?: ProposedRoute;
+  /** `eventsKey` identifies the events of both days when the proposal was made. */
+  dayMove?: DayMove & { eventsKey: string };
 }
 
 export type ProposalStatus = 'pending' | 'approved' | 'rejected' | 'applied' | 'stale';

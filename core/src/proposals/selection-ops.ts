@@ -1,4 +1,4 @@
-import type { TripState } from '../change-sets/index.ts';
+import { type TripState, buildUpdateOps } from '../change-sets/index.ts';
 import { buildDateChangeOps } from '../trip-dates/index.ts';
 import { EventBatch, type EventChanges } from '../events/index.ts';
 import { getTripPlan } from '../plan/index.ts';
@@ -6,7 +6,9 @@ import type { Op } from '../schemas/index.ts';
 import { getCardDate, type DateRange } from './card-blocker.ts';
 import type { CardSelection } from './card-selection.ts';
 import { projectOps } from './project-ops.ts';
-import type { ProposalCard } from './proposal.ts';
+import { type ProposalCard, type DayMove, type ProposedRoute } from './proposal.ts';
+import { buildLayoutOps, buildRouteOps, listRouteStops } from '../route/index.ts';
+import { findDayMoveLayout } from './day-move.ts';
 
 function buildExtensionOps(state: TripState, range: DateRange): Op[] {
   const { startDate, endDate } = getTripPlan(state);
@@ -52,14 +54,50 @@ function addCardToBatch(batch: EventBatch, card: ProposalCard, dayId: string): v
   }
 }
 
-/** Returns the ops that extend the trip to the selection's range and edit its cards' events. */
-export function buildSelectionOps(state: TripState, { cards, range }: CardSelection): Op[] {
-  const extensionOps = buildExtensionOps(state, range);
-  const extendedState = projectOps(state, extensionOps);
-  const dayIdByDate = new Map(getTripPlan(extendedState).days.map((day) => [day.date, day.id]));
-  const batch = new EventBatch(extendedState);
-  for (const card of cards) {
+function buildProposedRouteOps(state: TripState, route: ProposedRoute | undefined): Op[] {
+  const plan = getTripPlan(state);
+  return route && listRouteStops(plan).length === 0
+    ? [
+        ...buildRouteOps(state, route.stops),
+        ...buildUpdateOps(state, 'trip', plan.id, { travelMode: route.travelMode }),
+      ]
+    : [];
+}
+
+export function projectRoute(state: TripState, route: ProposedRoute): TripState {
+  return projectOps(state, buildProposedRouteOps(state, route));
+}
+
+function buildEventOps(state: TripState, cards: readonly ProposalCard[]): Op[] {
+  const dayIdByDate = new Map(getTripPlan(state).days.map((day) => [day.date, day.id]));
+  const batch = new EventBatch(state);
+  for (const card of cards.filter(({ proposal }) => !proposal.payload.dayMove)) {
     addCardToBatch(batch, card, dayIdByDate.get(getCardDate(card) ?? '') ?? '');
   }
-  return [...extensionOps, ...batch.buildOps()];
+  return batch.buildOps();
+}
+
+function buildDayMoveOps(state: TripState, dayMove: DayMove): Op[] {
+  const layout = findDayMoveLayout(getTripPlan(state), dayMove);
+  const result = layout && buildLayoutOps(state, layout);
+  if (result?.status !== 'ok') {
+    throw new RangeError(
+      `dayMove must name two days of the trip, received ${dayMove.date} and ${dayMove.targetDate}`,
+    );
+  }
+  return result.ops;
+}
+
+/** Returns the ops that extend the trip, set its route, edit the cards' events and move whole days. */
+export function buildSelectionOps(state: TripState, { cards, range }: CardSelection): Op[] {
+  const payloads = cards.map(({ proposal }) => proposal.payload);
+  const ops = buildExtensionOps(state, range);
+  ops.push(
+    ...buildProposedRouteOps(projectOps(state, ops), payloads.find(({ route }) => route)?.route),
+  );
+  ops.push(...buildEventOps(projectOps(state, ops), cards));
+  for (const dayMove of payloads.flatMap((payload) => payload.dayMove ?? [])) {
+    ops.push(...buildDayMoveOps(projectOps(state, ops), dayMove));
+  }
+  return ops;
 }

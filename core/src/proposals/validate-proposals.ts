@@ -14,7 +14,10 @@ import { proposalInputSchema } from './proposal-input-schema.ts';
 import { summarizePayload } from './event-summary.ts';
 import { addWarnings, listNotices } from './proposal-warnings.ts';
 import type { EventSummary, Proposal, ProposalInput, ProposalPayload } from './proposal.ts';
-import type { GazetteerMatches } from './resolve-reference.ts';
+import { getReferenceKey, type GazetteerMatches } from './resolve-reference.ts';
+import { buildDayMovePayload } from './day-move.ts';
+import type { GazetteerPlace } from '../schemas/index.ts';
+import { projectProposals } from './apply-cards.ts';
 
 export interface ValidationContext {
   state: TripState;
@@ -22,6 +25,8 @@ export interface ValidationContext {
   messageId: string;
   /** By default `messageId`. */
   groupId?: string;
+  /** The trip without the unapplied cards that `state` includes. By default `state`. */
+  storedState?: TripState;
 }
 
 export interface DiscardedInput {
@@ -66,14 +71,21 @@ function validateAddition(
   ];
   return otherEvents.some((otherEvent) => isDuplicate(event, otherEvent))
     ? { cause: 'The trip or an earlier proposal input already has this event' }
-    : payload;
+    : { ...payload, ...(proposalInput.route && { route: proposalInput.route }) };
 }
 
 function validateChange(
-  { state, gazetteerMatches }: ValidationContext,
+  { state, gazetteerMatches, storedState = state }: ValidationContext,
   proposalInput: ProposalInput,
   accepted: readonly Proposal[],
 ): ProposalPayload | Discard {
+  if (proposalInput.dayMove) {
+    return (
+      buildDayMovePayload(getTripPlan(storedState), proposalInput.dayMove) ?? {
+        cause: 'dayMove must name two different dates of the trip',
+      }
+    );
+  }
   const target = findPlanEvent(getTripPlan(state), proposalInput.eventId ?? '');
   if (!target) {
     return { cause: `The trip has no event with eventId ${proposalInput.eventId}` };
@@ -115,7 +127,7 @@ function validateInput(
     return payload;
   }
   const { messageId, groupId = messageId } = context;
-  const noticeCodes = listNotices(proposalInput, payload, getTripPlan(context.state));
+  const noticeCodes = listNotices(proposalInput, payload, getTripPlan(context.state), accepted);
   return {
     id: createId(),
     messageId,
@@ -151,4 +163,18 @@ export function validateProposals(
     }
   });
   return { proposals: addWarnings(context.state, proposals), discardedInputs };
+}
+
+/** Returns `state` with valid additions applied, without checking them. `places` holds those they name. */
+export function projectAdditions(
+  state: TripState,
+  proposalInputs: readonly ProposalInput[],
+  places: readonly GazetteerPlace[],
+): TripState {
+  const gazetteerMatches = new Map(places.map((place) => [getReferenceKey(place), place]));
+  const context = { state, gazetteerMatches, messageId: '' };
+  const proposals = proposalInputs
+    .map((input) => validateInput(context, input, []))
+    .filter((result) => 'payload' in result);
+  return projectProposals(state, proposals);
 }

@@ -64,6 +64,15 @@ function getStopSpan(context: DayContext, stop: Stop, limits: DayLimits): StartW
   };
 }
 
+function keepsSequences(order: readonly ScheduleItem[], stops: readonly Stop[]): boolean {
+  return stops.every(({ id, previousStopId }) => {
+    const index = previousStopId ? order.findIndex((item) => item.id === id) : -1;
+    const followsMeal =
+      index > 0 && stops.some((stop) => stop.meal && stop.id === order[index - 1].id);
+    return index === -1 || order[index - (followsMeal ? 2 : 1)]?.id === previousStopId;
+  });
+}
+
 /** Without the finish time, the shortest route could leave the morning empty and tour after dinner. */
 function createCostFunction(
   evaluator: RouteEvaluator,
@@ -75,7 +84,10 @@ function createCostFunction(
   );
   return (order, costLimit) => {
     const travelMinutes = evaluator.computeTravelMinutes(order);
-    const starts = travelMinutes < costLimit ? evaluator.computeStarts(order) : null;
+    const starts =
+      travelMinutes < costLimit && keepsSequences(order, stops)
+        ? evaluator.computeStarts(order)
+        : null;
     if (!starts) {
       return Infinity;
     }
@@ -136,6 +148,8 @@ export function scheduleDay<S extends Stop>(
   limits: DayLimits = {},
 ): DaySchedule<S> {
   const context = createDayContext(plan, dayIndex, stops);
+  context.morningLodging = limits.startLocation ?? context.morningLodging;
+  context.nightLodging = limits.endLocation ?? context.nightLodging;
   const spans = stops.map((stop) => getStopSpan(context, stop, limits));
   const items = stops.map((stop, index) => createStopItem(context, stop, spans[index]));
   const span = {

@@ -39,6 +39,8 @@ export interface Stop extends StartLimits {
   /** For a stop without a place: the region in which it happens, on a day with a long journey. */
   region?: Coordinates;
   meal?: Meal;
+  /** The stop that this one must follow, with at most a meal between them. */
+  previousStopId?: string;
   legOverrides?: readonly LegOverride[];
   /** The zone of the resulting start time; by default the place's. */
   timezone?: string;
@@ -49,4 +51,7 @@ export interface DayLimits {
   earliestStart?: LocalTime;
   /** When the traveller is back. At or before `earliestStart`, it is past midnight. */
   latestEnd?: LocalTime;
+  /** These replace the morning's and the night's lodging. */
+  startLocation?: Coordinates;
+  endLocation?: Coordinates;
 }

@@ -6,6 +6,7 @@ export interface CardNoticeParameters {
   text: { text: string };
   event_is_booked: unknown;
   other_region: unknown;
+  keeps_date: { title: string };
 }
 
 /** A caution on a card that holds whatever else is approved. */

@@ -9,6 +9,7 @@ const CARD_NOTICE_WORDING: Wording<CardNoticeParameters> = {
   text: ({ text }) => text,
   event_is_booked: "This is booked. Changing the plan doesn't change your booking.",
   other_region: 'This is far from where you are that day.',
+  keeps_date: ({ title }) => `${title} is booked or timetabled, so it keeps its date.`,
 };
 
 export function describeCardNotice(notice: CardNotice): string {

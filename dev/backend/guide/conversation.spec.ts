@@ -172,9 +172,9 @@ describe('RuleBasedGuideModel', () => {
   });
 
   it('drafts a day trip that is asked for', async () => {
-    const { message } = await askGuide('We want a day trip to Sintra', { dayCount: 2 });
+    const { days } = await askGuide('We want a day trip to Sintra', { dayCount: 2 });
 
-    expect(message.text).toBe('Day 2 is a trip out of town to Pena Palace.');
+    expect(days).toMatchObject([{ title: 'Day trip to Sintra' }]);
   });
 
   it('drafts only the day that is named', async () => {

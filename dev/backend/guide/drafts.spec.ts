@@ -17,7 +17,7 @@ const server = await startTestServer({ adapters: { guideModel: new RuleBasedGuid
 beforeAll(loadTestGazetteer);
 afterAll(server.stopServer);
 
-async function applyInput(input?: TripInput) {
+async function applyDraft(input?: TripInput) {
   const { draftTrip, applyProposals } = await startConversation(server, input);
   const replies = await draftTrip();
   const plan = await applyProposals(replies.flatMap(({ proposals }) => proposals));
@@ -27,9 +27,9 @@ async function applyInput(input?: TripInput) {
 }
 
 describe('a 14-day draft', () => {
-  let proposalInput: Awaited<ReturnType<typeof applyInput>>;
+  let draft: Awaited<ReturnType<typeof applyDraft>>;
   beforeAll(async () => {
-    proposalInput = await applyInput({
+    draft = await applyDraft({
       dayCount: 14,
       pace: 'packed',
       interests: ['food', 'nightlife'],
@@ -37,40 +37,40 @@ describe('a 14-day draft', () => {
   });
 
   it('raises no warning in the trip check', () => {
-    expect(checkTrip(proposalInput.plan).filter(({ severity }) => severity === 'warn')).toEqual([]);
+    expect(checkTrip(draft.plan).filter(({ severity }) => severity === 'warn')).toEqual([]);
   });
 
   it('repeats no place', () => {
-    const placeIds = proposalInput.events.flatMap(({ placeId }) => placeId ?? []);
+    const placeIds = draft.events.flatMap(({ placeId }) => placeId ?? []);
 
     expect(new Set(placeIds).size).toBe(placeIds.length);
   });
 
   it('has sights, lunch and dinner on every day', () => {
-    for (const { events } of proposalInput.plan.days) {
+    for (const { events } of draft.plan.days) {
       expect(events.filter(({ type }) => type === 'meal')).toHaveLength(2);
       expect(events.length).toBeGreaterThan(2);
     }
   });
 
   it('never splits a day between replies', () => {
-    const dates = proposalInput.replies.flatMap(({ proposals }) => [
+    const dates = draft.replies.flatMap(({ proposals }) => [
       ...new Set(proposals.map(({ payload }) => payload.date)),
     ]);
 
-    expect(dates).toEqual(proposalInput.plan.days.map(({ date }) => date));
+    expect(dates).toEqual(draft.plan.days.map(({ date }) => date));
   });
 });
 
 describe('a draft', () => {
   it('has the must-see sights', async () => {
-    expect((await applyInput()).titles).toEqual(
+    expect((await applyDraft()).titles).toEqual(
       expect.arrayContaining(['Jerónimos Monastery', 'Belém Tower', 'São Jorge Castle']),
     );
   });
 
   it('keeps a day trip together', async () => {
-    const { plan } = await applyInput({ dayCount: 5 });
+    const { plan } = await applyDraft({ dayCount: 5 });
 
     const sintraCounts = plan.days.map(
       ({ events }) => events.filter(({ place }) => place?.address.includes('Sintra')).length,
@@ -81,7 +81,7 @@ describe('a draft', () => {
 
   it('follows the interests', async () => {
     const countMuseums = async (interests: string[]) => {
-      const { events } = await applyInput({ dayCount: 5, interests });
+      const { events } = await applyDraft({ dayCount: 5, interests });
       return events.filter(({ place }) => place?.category === 'museum').length;
     };
 
@@ -99,7 +99,7 @@ describe('a draft', () => {
   });
 
   it('starts after an overnight flight has landed', async () => {
-    const { events } = await applyInput({ events: [NEW_YORK_FLIGHT] });
+    const { events } = await applyDraft({ events: [NEW_YORK_FLIGHT] });
 
     expect(`${events[1].date} ${events[1].startTime}` > '2027-06-04 10:45').toBe(true);
   });
@@ -112,7 +112,7 @@ describe('a draft', () => {
       place: LISBON_AIRPORT,
     } as const;
 
-    const [lastStop, lastEvent] = (await applyInput({ events: [flight] })).events.slice(-2);
+    const [lastStop, lastEvent] = (await applyDraft({ events: [flight] })).events.slice(-2);
 
     expect(lastEvent.type).toBe('flight');
     expect(lastEvent.startInstant! - lastStop.endInstant!).toBeGreaterThanOrEqual(2 * 3_600_000);
@@ -122,14 +122,14 @@ describe('a draft', () => {
     const train = { type: 'transport', dayIndex: 1, startTime: '14:00', durationMin: 180 } as const;
     const events = [{ ...train, place: LISBON_STATION, endPlace: PORTO_STATION }];
 
-    const { plan } = await applyInput({ dayCount: 4, events });
+    const { plan } = await applyDraft({ dayCount: 4, events });
 
     const isInPorto = plan.days.map((day) => isSameRegion(day.events[0].place!, PORTO_STATION));
     expect(isInPorto).toEqual([false, false, true, true]);
   });
 
   it('adds no second dinner', async () => {
-    const { events } = await applyInput({
+    const { events } = await applyDraft({
       dayCount: 1,
       events: [{ type: 'meal', startTime: '20:00' }],
     });
@@ -138,13 +138,13 @@ describe('a draft', () => {
   });
 
   it('honours a wish for late starts', async () => {
-    const { events } = await applyInput({ description: 'Late starts, please' });
+    const { events } = await applyDraft({ description: 'Late starts, please' });
 
     expect(events.filter(({ startTime }) => startTime! < '10:30')).toEqual([]);
   });
 
   it('times one viewpoint for the sunset', async () => {
-    const { events } = await applyInput({ description: 'one sunset spot' });
+    const { events } = await applyDraft({ description: 'one sunset spot' });
 
     expect(events.filter(({ title }) => title.startsWith('Sunset at'))).toMatchObject([
       { startTime: expect.stringMatching(/^20:[234]/) },
@@ -152,7 +152,7 @@ describe('a draft', () => {
   });
 
   it('leaves out a kind of place that the description refuses', async () => {
-    const { events } = await applyInput({ dayCount: 6, description: 'No museums' });
+    const { events } = await applyDraft({ dayCount: 6, description: 'No museums' });
 
     expect(events.filter(({ place }) => place?.category === 'museum')).toEqual([]);
   });
@@ -161,7 +161,7 @@ describe('a draft', () => {
     { destination: 'Setúbal', destinationLat: 38.524, destinationLng: -8.893 },
     { destination: 'Nowhereville', destinationLat: null, destinationLng: null },
   ])('says that it knows no places for $destination', async (input) => {
-    expect(await applyInput(input)).toMatchObject({
+    expect(await applyDraft(input)).toMatchObject({
       events: [],
       text: expect.stringContaining(`I don't know any places for ${input.destination}`),
     });
@@ -183,14 +183,14 @@ describe('a draft', () => {
     ])('tells whether "%s" is the city with places: %s', async (destination, hasEvents) => {
       const input = { destination, destinationLat: null, destinationLng: null, dayCount: 1 };
 
-      expect((await applyInput(input)).events.length > 0).toBe(hasEvents);
+      expect((await applyDraft(input)).events.length > 0).toBe(hasEvents);
     });
   });
 
   describe('that outlasts the places of a city', () => {
-    let proposalInput: Awaited<ReturnType<typeof applyInput>>;
+    let draft: Awaited<ReturnType<typeof applyDraft>>;
     beforeAll(async () => {
-      proposalInput = await applyInput({
+      draft = await applyDraft({
         dayCount: 45,
         destinationLat: 41.149,
         destinationLng: -8.611,
@@ -198,11 +198,11 @@ describe('a draft', () => {
     });
 
     it('says so', () => {
-      expect(proposalInput.text).toContain("I've run out of sights");
+      expect(draft.text).toContain('I have no sights for');
     });
 
     it('keeps time for lunch without a place', () => {
-      expect(proposalInput.events).toContainEqual(
+      expect(draft.events).toContainEqual(
         expect.objectContaining({ title: expect.stringMatching(/^Lunch near /), place: null }),
       );
     });

@@ -32,7 +32,11 @@ const COMMANDS: Intent[] = [
   },
   { pattern: /^rename (.+) (?:to|as) (.+)/i, answer: renameEvent },
   { pattern: /^(?:replace|swap(?=.+ for )) (.+) (?:with|for) (.+)/i, answer: replacePlace },
-  { pattern: /^(?:swap|switch) (.+) (?:and|with) (.+)/i, answer: swapEvents },
+  {
+    pattern: /^(?:(?:add|do|see|visit|go to|put) )?(.+) instead of (.+)/i,
+    answer: (request, placeName, name) => replacePlace(request, name, placeName),
+  },
+  { pattern: /(?:^|, (?:so )?)(?:swap|switch) (.+) (?:and|with) (.+)/i, answer: swapEvents },
   {
     pattern: /^lighten\b|^make .+ (?:lighter|easier|(?:less|more) (?:busy|full|packed|relaxed))$/i,
     answer: reduceDayLoad,

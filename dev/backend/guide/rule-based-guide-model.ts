@@ -1,16 +1,19 @@
+import type { PlanningConstraints } from '@daybyday/backend/guide/drafting/planning-constraints';
 import type {
+  ConstraintsRequest,
   GuideModel,
   GuideModelRequest,
   GuideReply,
 } from '@daybyday/backend/guide/guide-model';
 import { findPromptIssue, listSuggestedPrompts, type TripPlan } from '@daybyday/core';
 import { readBookingsByRules } from '../booking-text/read-bookings-by-rules.ts';
-import { ClarificationError } from './clarification.ts';
+import { CHOICE_QUESTION, ClarificationError } from './clarification.ts';
 import { INTENTS } from './intents.ts';
 import { correctSpelling } from './language/correct-spelling.ts';
 import { findMeal, listSubjects } from './language/parse-subject.ts';
 import { normalizeMessage } from './language/phrases.ts';
-import { continueDraft } from './replies/draft-days.ts';
+import type { ChoiceRequest } from './language/match-events.ts';
+import { parseConstraints } from './language/parse-constraints.ts';
 import { findPlaces } from './replies/find-places.ts';
 import { fixIssue } from './replies/review-plan.ts';
 import { formatList } from './format-text.ts';
@@ -30,7 +33,7 @@ function describeAbilities(plan: TripPlan): GuideReply {
   };
 }
 
-async function answerMessage(originalRequest: GuideModelRequest): Promise<GuideReply> {
+async function answerMessage(originalRequest: ChoiceRequest): Promise<GuideReply> {
   const issue = findPromptIssue(originalRequest.plan, originalRequest.text);
   if (issue) {
     return fixIssue(originalRequest, issue);
@@ -44,6 +47,15 @@ async function answerMessage(originalRequest: GuideModelRequest): Promise<GuideR
       return answer(request, ...match.slice(1));
     }
   }
+  const { userMessage, message: lastReply } = request.history.at(-1) ?? {};
+  if (userMessage && lastReply?.text.startsWith(CHOICE_QUESTION)) {
+    return answerMessage({
+      ...request,
+      text: userMessage.text,
+      choiceText: text,
+      history: request.history.slice(0, -1),
+    });
+  }
   const hasSubject = findMeal(text) !== undefined || listSubjects(text).length > 0;
   return hasSubject && text.split(' ').length <= MAX_BARE_SUBJECT_WORDS
     ? findPlaces(request)
@@ -56,16 +68,17 @@ export class RuleBasedGuideModel implements GuideModel {
   readonly readBookings = readBookingsByRules;
 
   async generateReply(request: GuideModelRequest): Promise<GuideReply> {
-    const { draftFromDayIndex } = request;
     try {
-      return draftFromDayIndex === undefined
-        ? await answerMessage(request)
-        : await continueDraft(request, draftFromDayIndex);
+      return await answerMessage(request);
     } catch (error) {
       if (error instanceof ClarificationError) {
         return { text: error.message, proposalInputs: [] };
       }
       throw error;
     }
+  }
+
+  async readConstraints({ text, plan }: ConstraintsRequest): Promise<PlanningConstraints> {
+    return parseConstraints(`${plan.description}\n${normalizeMessage(text)}`, plan);
   }
 }

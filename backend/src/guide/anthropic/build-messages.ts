@@ -1,37 +1,54 @@
-import type { BetaMessageParam } from '@anthropic-ai/sdk/resources/beta/messages';
+import type {
+  BetaContentBlockParam,
+  BetaMessageParam,
+} from '@anthropic-ai/sdk/resources/beta/messages';
 import type { GuideResponse } from '@daybyday/core';
-import type { GuideModelRequest } from '../guide-model.ts';
-import { describeProposal, describeTrip, serializeForModel } from './describe-trip.ts';
-import { buildDraftInstruction } from './guide-prompt.ts';
+import type { ConstraintsRequest, GuideModelRequest } from '../guide-model.ts';
+import {
+  describeProposal,
+  describeShortlist,
+  describeTrip,
+  serializeForModel,
+} from './describe-trip.ts';
+
+/** Data goes as a document, so that no text in it is part of an instruction. */
+function buildDocument(title: string, data: string): BetaContentBlockParam {
+  return { type: 'document', title, source: { type: 'text', media_type: 'text/plain', data } };
+}
 
 function buildEarlierTurns({ userMessage, message, proposals }: GuideResponse): BetaMessageParam[] {
-  const defaultText = userMessage ? 'Read the attached booking.' : 'Draft my trip.';
-  const reply = { text: message.text, proposalInputs: proposals.map(describeProposal) };
+  const reply = { text: message.text, cards: proposals.map(describeProposal) };
   return [
-    { role: 'user', content: userMessage?.text || defaultText },
+    { role: 'user', content: userMessage?.text || 'Read the attached booking.' },
     { role: 'assistant', content: serializeForModel(reply) },
   ];
 }
 
-/** The trip goes as a document, so that no text in it is part of an instruction. */
 export function buildMessages(request: GuideModelRequest): BetaMessageParam[] {
-  const { history, plan, draftFromDayIndex } = request;
-  const instruction =
-    draftFromDayIndex === undefined ? '' : buildDraftInstruction(plan.days[draftFromDayIndex].date);
-  const text = `${instruction}\n\n${request.text}`.trim();
   return [
-    ...history.flatMap(buildEarlierTurns),
+    ...request.history.flatMap(buildEarlierTurns),
     {
       role: 'user',
       content: [
-        {
-          type: 'document',
-          title: 'trip',
-          source: { type: 'text', media_type: 'text/plain', data: describeTrip(request) },
-        },
+        buildDocument('trip', describeTrip(request)),
         // Each tool call repeats the request up to here.
-        { type: 'text', text, cache_control: { type: 'ephemeral' } },
+        { type: 'text', text: request.text, cache_control: { type: 'ephemeral' } },
       ],
     },
   ];
+}
+
+export function buildConstraintsMessage(request: ConstraintsRequest): BetaMessageParam {
+  const userTexts = [
+    ...request.history.map(({ userMessage }) => userMessage?.text),
+    request.text || 'Draft my trip.',
+  ];
+  return {
+    role: 'user',
+    content: [
+      buildDocument('trip', describeTrip(request)),
+      buildDocument('shortlist', describeShortlist(request.destinations)),
+      { type: 'text', text: userTexts.filter(Boolean).join('\n\n') },
+    ],
+  };
 }

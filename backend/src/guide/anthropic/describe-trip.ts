@@ -2,18 +2,24 @@ import {
   checkTrip,
   convertToWallClock,
   describeIssue,
+  getTotalMinutes,
   getWeekday,
+  listRouteStops,
   PACE_LIMIT_MINUTES,
+  type DestinationDetails,
   type Place,
   type PlanDay,
   type PlanEvent,
   type Proposal,
 } from '@daybyday/core';
 import type { GuideContext } from '../guide-model.ts';
+import { isSight } from '../planning/candidate.ts';
 
 // These bound the prompt, whatever the size of the trip.
 const MAX_EVENTS_PER_DAY = 25;
 const MAX_LIST_LENGTH = 100;
+const MAX_SHORTLIST_LENGTH = 400;
+const MAX_SHORTLIST_LENGTH_PER_DESTINATION = 60;
 const MAX_NOTE_EXCERPT_LENGTH = 300;
 
 function truncateNote(note: string): string {
@@ -38,7 +44,7 @@ function formatLocalTime(timestamp: string | null, timezone: string): string | n
 }
 
 function describeEvent(event: PlanEvent): object {
-  const { id, type, title, startTime, durationMin, nightCount, place, endPlace, booking } = event;
+  const { id, type, title, startTime, nightCount, place, endPlace, booking } = event;
   return {
     id,
     type,
@@ -46,7 +52,7 @@ function describeEvent(event: PlanEvent): object {
     startTime,
     startTimezone: event.startTimezone,
     endTimezone: event.endTimezone,
-    durationMin,
+    durationMin: getTotalMinutes(event),
     nightCount,
     note: truncateNote(event.note),
     place: place && describePlace(place),
@@ -86,6 +92,8 @@ export function describeTrip({ plan, savedPlaces, climate }: GuideContext): stri
     interests,
     climate,
     savedPlaces: savedPlaces.slice(0, MAX_LIST_LENGTH).map(describePlace),
+    route: listRouteStops(plan).map(({ place, nightCount }) => ({ name: place.name, nightCount })),
+    travelMode: plan.travelMode,
     days: plan.days.map(describeDay),
     issues: checkTrip(plan)
       .slice(0, MAX_LIST_LENGTH)
@@ -103,4 +111,22 @@ export function describeProposal({ action, payload, warnings }: Proposal): objec
     place: place && { id: place.providerPlaceId, name: place.name },
     warnings,
   };
+}
+
+export function describeShortlist(destinations: DestinationDetails[]): string {
+  const placeCount = Math.min(
+    MAX_SHORTLIST_LENGTH_PER_DESTINATION,
+    Math.ceil(MAX_SHORTLIST_LENGTH / destinations.length),
+  );
+  return serializeForModel(
+    destinations.map(({ place, places, dayTrips }) => ({
+      destination: place.name,
+      dayTrips: dayTrips.map((dayTrip) => dayTrip.place.name),
+      places: places
+        .filter((candidate) => isSight({ ...candidate, isSaved: false }))
+        .toSorted((first, second) => second.popularity - first.popularity)
+        .slice(0, placeCount)
+        .map(({ name }) => name),
+    })),
+  );
 }

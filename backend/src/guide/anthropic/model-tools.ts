@@ -1,20 +1,24 @@
-import { INTERESTS, MAX_PROPOSALS_PER_REPLY, MEALS } from '@daybyday/core';
+import { INTERESTS, MEALS, PLACE_TAGS } from '@daybyday/core';
 import { z } from 'zod';
-import type { GuideContext } from '../guide-model.ts';
+import type { GuideContext, GuideModelRequest } from '../guide-model.ts';
+import {
+  additionSchema,
+  buildAdditionInput,
+  buildChangeInput,
+  changeSchema,
+} from './build-event-inputs.ts';
+import type { CardRegistry } from './card-registry.ts';
 import { defineTool, getDayIndex, type ModelTool } from './define-tool.ts';
-import { describeProposal } from './describe-trip.ts';
 import {
   categoriesSchema,
   coordinatesSchema,
-  modelProposalSchema,
-  preferencesSchema,
   startLimitsShape,
+  tripDateSchema,
 } from './model-schemas.ts';
-import { createScheduleDayTool } from './schedule-day-tool.ts';
 
-const tripDateSchema = z.iso.date().describe('A date of the trip');
+const dateInputSchema = z.object({ date: tripDateSchema });
 
-function createPlaceTools({ plan, tools }: GuideContext): ModelTool[] {
+function createReadingTools({ plan, tools }: GuideContext): ModelTool[] {
   return [
     defineTool({
       name: 'search_places',
@@ -34,35 +38,61 @@ function createPlaceTools({ plan, tools }: GuideContext): ModelTool[] {
       run: ({ near, categories, date }) =>
         tools.findNearbyPlaces(near, categories, getDayIndex(plan, date)),
     }),
+    defineTool({
+      name: 'assess_day',
+      description: "Gives a day's planned and travel minutes, its pace limit and its problems.",
+      inputSchema: dateInputSchema,
+      run: ({ date }) => tools.assessDayLoad(getDayIndex(plan, date)),
+    }),
   ];
 }
 
-function createPlanningTools({ plan, tools }: GuideContext): ModelTool[] {
-  const findDayIndex = (date?: string): number | undefined =>
-    date === undefined ? undefined : getDayIndex(plan, date);
+function createEditingTools(request: GuideModelRequest, registry: CardRegistry): ModelTool[] {
   return [
     defineTool({
-      name: 'plan_days',
+      name: 'propose_addition',
       description:
-        'Plans as many whole days as one reply has cards for: nearby sights, lunch and dinner, timed around what is already there. Each stop has a proposalInput that only lacks its reason.',
-      inputSchema: z.object({
-        fromDate: tripDateSchema,
-        toDate: tripDateSchema.optional(),
-        preferences: preferencesSchema.optional(),
-      }),
-      run: async ({ fromDate, toDate, preferences }) => {
-        const { days, nextDayIndex } = await tools.planDays({
-          fromDayIndex: getDayIndex(plan, fromDate),
-          toDayIndex: findDayIndex(toDate),
-          preferences,
-        });
-        return { days, nextDate: nextDayIndex === null ? null : plan.days[nextDayIndex].date };
-      },
+        'Makes a card that adds an event. Without startTime it takes a free slot within opening hours, and without date the day that suits the place best.',
+      inputSchema: additionSchema,
+      run: async (addition) =>
+        registry.registerInputs([await buildAdditionInput(request, addition)]),
     }),
+    defineTool({
+      name: 'propose_change',
+      description:
+        'Makes a card that moves an event, gives it another place or changes its details. Pass only what changes. A new date without startTime takes a free slot.',
+      inputSchema: changeSchema,
+      run: async (change) => registry.registerInputs([await buildChangeInput(request, change)]),
+    }),
+    defineTool({
+      name: 'propose_removal',
+      description: 'Makes a card for each event to remove.',
+      inputSchema: z.object({ eventIds: z.array(z.string()) }),
+      run: ({ eventIds }) =>
+        registry.registerInputs(
+          eventIds.map((eventId) => ({ action: 'remove', eventId, reason: '' })),
+        ),
+    }),
+    defineTool({
+      name: 'propose_day_move',
+      description:
+        'Makes one card that swaps two days, or moves a day to targetDate and shifts the days between. Bookings keep their dates.',
+      inputSchema: z.object({
+        kind: z.enum(['swap', 'move']),
+        date: tripDateSchema,
+        targetDate: tripDateSchema,
+      }),
+      run: (dayMove) => registry.registerInputs([{ action: 'move', dayMove, reason: '' }]),
+    }),
+  ];
+}
+
+function createPlanningTools({ plan, tools }: GuideContext, registry: CardRegistry): ModelTool[] {
+  return [
     defineTool({
       name: 'suggest_stops',
       description:
-        'Finds up to three places that the trip lacks, timed so that all can be approved together, or else marked as alternatives. For "after an event", pass its place as near and its end as earliestStart.',
+        'Makes up to three cards for places that the trip lacks, timed so that all can be approved together, or else marked as alternatives. near means within a short walk. For "after an event", pass its place as near and its end as earliestStart.',
       inputSchema: z
         .object({
           date: tripDateSchema,
@@ -70,59 +100,59 @@ function createPlanningTools({ plan, tools }: GuideContext): ModelTool[] {
           meal: z.enum(MEALS),
           categories: categoriesSchema,
           interest: z.enum(INTERESTS),
-          excludedPlaceIds: z.array(z.string()),
-          preferences: preferencesSchema,
+          tags: z.array(z.enum(PLACE_TAGS)).describe('Each place has all of these'),
+          shouldIncludeSunset: z.boolean().describe('Times a viewpoint for the sunset'),
           ...startLimitsShape,
         })
         .partial(),
-      run: ({ date, ...request }) =>
-        tools.suggestStops({ ...request, dayIndex: findDayIndex(date) }),
-    }),
-  ];
-}
-
-function createCheckingTools({ plan, tools }: GuideContext): ModelTool[] {
-  return [
-    defineTool({
-      name: 'assess_day',
-      description: "Gives a day's planned and travel minutes, its pace limit and its problems.",
-      inputSchema: z.object({ date: tripDateSchema }),
-      run: ({ date }) => tools.assessDayLoad(getDayIndex(plan, date)),
+      run: async ({ date, shouldIncludeSunset, ...request }) => {
+        const dayIndex = date ? getDayIndex(plan, date) : undefined;
+        const { stops, otherPlaces, nearestPlace } = await tools.suggestStops({
+          ...request,
+          dayIndex,
+          preferences: { shouldIncludeSunset },
+        });
+        const cards = await registry.registerInputs(
+          stops.map(({ proposalInput }) => proposalInput),
+        );
+        return {
+          ...cards,
+          otherPlaces: otherPlaces.map(({ id, name }) => ({ id, name })),
+          nearestPlace,
+        };
+      },
     }),
     defineTool({
       name: 'optimize_day',
-      description: "Gives the moves that put a day's unbooked visits in an order with less travel.",
-      inputSchema: z.object({ date: tripDateSchema }),
-      run: ({ date }) => tools.optimizeDay(getDayIndex(plan, date)),
+      description: "Makes the cards that put a day's unbooked visits in an order with less travel.",
+      inputSchema: dateInputSchema,
+      run: async ({ date }) => {
+        const { proposalInputs, savedMinutes } = tools.optimizeDay(getDayIndex(plan, date));
+        return { ...(await registry.registerInputs(proposalInputs)), savedMinutes };
+      },
+    }),
+    defineTool({
+      name: 'reduce_day_load',
+      description:
+        'Makes a card that takes one unbooked visit off a day, to another day if one has room.',
+      inputSchema: dateInputSchema,
+      run: async ({ date }) =>
+        registry.registerInputs(await tools.reduceDayLoad(getDayIndex(plan, date))),
     }),
     defineTool({
       name: 'fix_issues',
-      description:
-        'Gives the least disruptive proposalInputs that remove issues of the trip check.',
+      description: 'Makes the least disruptive cards that remove issues of the trip check.',
       inputSchema: z.object({ issueIds: z.array(z.string()) }),
-      run: ({ issueIds }) => tools.fixIssues(issueIds),
-    }),
-    defineTool({
-      name: 'validate_proposals',
-      description:
-        'Shows the warnings that proposalInputs would get, and why any would be discarded.',
-      inputSchema: z.object({
-        proposalInputs: z.array(modelProposalSchema).max(MAX_PROPOSALS_PER_REPLY),
-      }),
-      run: async ({ proposalInputs }) => {
-        const { proposals, discardedInputs } = await tools.validateProposals(proposalInputs);
-        return { proposals: proposals.map(describeProposal), discardedInputs };
-      },
+      run: async ({ issueIds }) => registry.registerInputs(await tools.fixIssues(issueIds)),
     }),
   ];
 }
 
 /** The definitions are the same for every trip, so that the provider can cache them. */
-export function createModelTools(context: GuideContext): ModelTool[] {
+export function createModelTools(request: GuideModelRequest, registry: CardRegistry): ModelTool[] {
   return [
-    ...createPlaceTools(context),
-    ...createPlanningTools(context),
-    createScheduleDayTool(context),
-    ...createCheckingTools(context),
+    ...createReadingTools(request),
+    ...createEditingTools(request, registry),
+    ...createPlanningTools(request, registry),
   ];
 }

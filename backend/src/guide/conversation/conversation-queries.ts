@@ -22,12 +22,14 @@ function serializeUserMessage(row: ReplyRow): GuideMessage | null {
 }
 
 export function serializeReply(row: ReplyRow): GuideResponse {
-  const { id, tripId, authorId, text, proposals, nextDayIndex } = row;
+  const { id, tripId, authorId, text, proposals, days, replacedProposalIds, nextDayIndex } = row;
   const createdAt = row.createdAt.toISOString();
   return {
     userMessage: serializeUserMessage(row),
     message: { id, tripId, authorId, role: 'guide', text, attachmentIds: [], createdAt },
     proposals,
+    days,
+    replacedProposalIds,
     nextDayIndex,
   };
 }

@@ -1,5 +1,6 @@
 import type { GuideHistory, GuideResponse, Proposal, ReportReason } from '@daybyday/core';
 import { Injectable, Logger } from '@nestjs/common';
+import { eq } from 'drizzle-orm';
 import { ApiException } from '../../common/api-exception.ts';
 import { DatabaseService } from '../../database/database.service.ts';
 import { assertRole } from '../../trips/assert-role.ts';
@@ -12,10 +13,10 @@ import {
   type ConversationKey,
   type ReplyRow,
 } from './conversation-queries.ts';
-import { guideReplies } from './guide-replies.table.ts';
+import { guideDrafts, guideReplies } from './guide-replies.table.ts';
+import type { StoredDraft } from '../drafting/draft-pages.ts';
 
 const MAX_HISTORY_REPLIES = 100;
-const MAX_MODEL_HISTORY_REPLIES = 8;
 
 /** What a conversation holds of the draft that a request continues. */
 export interface DraftProgress {
@@ -23,6 +24,8 @@ export interface DraftProgress {
   /** The message that started the draft. Its wishes hold for every step. */
   initialText: string;
   earlierProposals: Proposal[];
+  /** Absent for a new draft, and for one that version 1 began. */
+  draft?: StoredDraft;
   /** Set if this step was answered before, and the client repeats it. */
   storedReply?: GuideResponse;
 }
@@ -38,19 +41,24 @@ export class ConversationService {
 
   async getHistory(key: ConversationKey): Promise<GuideHistory> {
     assertRole(await this.tripStore.readState(key.tripId), key.authorId, 'viewer');
-    return { replies: await listLatestReplies(this.database.orm, key, MAX_HISTORY_REPLIES) };
+    return { replies: await this.listReplies(key) };
   }
 
-  listModelHistory(key: ConversationKey): Promise<GuideResponse[]> {
-    return listLatestReplies(this.database.orm, key, MAX_MODEL_HISTORY_REPLIES);
+  listReplies(key: ConversationKey): Promise<GuideResponse[]> {
+    return listLatestReplies(this.database.orm, key, MAX_HISTORY_REPLIES);
   }
 
   async getDraftProgress(key: ConversationKey, fromDayIndex = 0): Promise<DraftProgress> {
     const rows = fromDayIndex > 0 ? await listDraftRows(this.database.orm, key, fromDayIndex) : [];
     const stepIndex = rows.findIndex((row) => row.nextDayIndex === fromDayIndex) + 1;
     const storedRow = rows.slice(stepIndex).find((row) => row.nextDayIndex !== fromDayIndex);
+    const groupId = rows.at(0)?.groupId;
+    const drafts = groupId
+      ? await this.database.orm.select().from(guideDrafts).where(eq(guideDrafts.groupId, groupId))
+      : [];
     return {
-      groupId: rows.at(0)?.groupId,
+      groupId,
+      draft: drafts.at(0)?.draft,
       initialText: rows.at(0)?.userText ?? '',
       earlierProposals: rows.slice(0, stepIndex).flatMap((row) => row.proposals),
       storedReply: storedRow && serializeReply(storedRow),
@@ -58,10 +66,16 @@ export class ConversationService {
   }
 
   /** Checks the role again, because the author may have left the trip while the model worked. */
-  saveReply(row: ReplyRow): Promise<GuideResponse> {
+  saveReply(row: ReplyRow, draft?: StoredDraft): Promise<GuideResponse> {
     return this.tripStore.runWithLock(row.tripId, async ({ state, transaction }) => {
       assertRole(state, row.authorId, 'editor');
       await transaction.orm.insert(guideReplies).values(row);
+      if (draft) {
+        await transaction.orm
+          .insert(guideDrafts)
+          .values({ groupId: row.groupId, draft })
+          .onConflictDoNothing();
+      }
       return serializeReply(row);
     });
   }

@@ -1,7 +1,8 @@
-import { REPORT_REASONS, type Proposal } from '@daybyday/core';
+import { REPORT_REASONS, type DraftDay, type Proposal } from '@daybyday/core';
 import { index, integer, jsonb, pgEnum, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { trips } from '../../trips/trips.table.ts';
 import { users } from '../../users/users.table.ts';
+import type { StoredDraft } from '../drafting/draft-pages.ts';
 
 export const reportReason = pgEnum('report_reason', REPORT_REASONS);
 
@@ -26,6 +27,8 @@ export const guideReplies = pgTable(
     requestedAt: timestamp('requested_at', { withTimezone: true }).notNull(),
     text: text('text').notNull(),
     proposals: jsonb('proposals').$type<Proposal[]>().notNull(),
+    days: jsonb('days').$type<DraftDay[]>().notNull().default([]),
+    replacedProposalIds: uuid('replaced_proposal_ids').array().notNull().default([]),
     nextDayIndex: integer('next_day_index'),
     createdAt: timestamp('created_at', { withTimezone: true }).notNull(),
     reportReason: reportReason('report_reason'),
@@ -35,3 +38,11 @@ export const guideReplies = pgTable(
     index().on(table.authorId),
   ],
 );
+
+/** A whole draft, which later replies page through. */
+export const guideDrafts = pgTable('guide_drafts', {
+  groupId: uuid('group_id')
+    .primaryKey()
+    .references(() => guideReplies.id, { onDelete: 'cascade' }),
+  draft: jsonb('draft').$type<StoredDraft>().notNull(),
+});

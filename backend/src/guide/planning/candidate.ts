@@ -6,13 +6,18 @@ import {
   type GazetteerPlace,
   type Interest,
   type PlaceCategory,
+  type PlaceTag,
   type Trip,
 } from '@daybyday/core';
 import { normalizeName } from '../../places/names/normalize-name.ts';
 
 /** A place that the guide may propose. One of the user's own has the id of its trip record. */
 export interface Candidate extends GazetteerPlace {
+  /** Saved in the trip, or named by the traveller as a must-see. */
   isSaved: boolean;
+  /** What the model's ranking adds to the score, and its reason. */
+  pickPoints?: number;
+  pickReason?: string;
 }
 
 /** What a model read in the traveller's words. */
@@ -22,9 +27,25 @@ export interface Preferences extends DayLimits {
   keywords?: string[];
   excludedKeywords?: string[];
   excludedCategories?: PlaceCategory[];
+  excludedTags?: PlaceTag[];
+  diet?: 'vegetarian' | 'vegan';
+  hasChildren?: boolean;
+  hasLimitedMobility?: boolean;
   shouldIncludeSunset?: boolean;
 }
 
+/** A place beyond this distance from the centre is out of town. */
+export const CITY_RADIUS_KM = 15;
+export const SIGHT_CATEGORIES: PlaceCategory[] = [
+  'sight',
+  'museum',
+  'park',
+  'viewpoint',
+  'beach',
+  'market',
+  'shop',
+  'entertainment',
+];
 export const MUST_SEE_POPULARITY = 90;
 
 /** Added to a place's popularity, which runs from 0 to 100. A saved place outranks any sight. */
@@ -32,6 +53,7 @@ const POINTS = { saved: 180, keyword: 40, mustSee: 25, interest: 14, forChildren
 /** Per earlier stop of the same category on the day. */
 const REPEAT_PENALTIES: Partial<Record<PlaceCategory, number>> = { sight: 5, viewpoint: 18 };
 const DEFAULT_REPEAT_PENALTY = 25;
+const MAX_CHILDREN_HIKE_MINUTES = 150;
 const MAX_COUNTED_INTERESTS = 2;
 const METERS_PER_KILOMETER = 1_000;
 
@@ -40,43 +62,62 @@ export function addTripInterests(trip: Trip, preferences: Preferences): Preferen
   return { ...preferences, interests: INTERESTS.filter((interest) => names.includes(interest)) };
 }
 
-/** Returns the first of `keywords` with which a word of the place's name or address starts. */
-export function findKeyword(place: Candidate, keywords: string[] = []): string | undefined {
-  return keywords.find((keyword) =>
-    ` ${normalizeName(`${place.name} ${place.address}`)}`.includes(` ${normalizeName(keyword)}`),
-  );
+/** Returns the first of `keywords` with which a word of the place's name, district or tags starts. */
+export function findKeyword(place: GazetteerPlace, keywords: string[] = []): string | undefined {
+  if (keywords.length === 0) {
+    return undefined;
+  }
+  const words = ` ${normalizeName([place.name, place.district ?? place.address, ...place.tags].join(' '))}`;
+  return keywords.find((keyword) => keyword.trim() && words.includes(` ${normalizeName(keyword)}`));
 }
 
-export function listSharedInterests(place: Candidate, { interests = [] }: Preferences): Interest[] {
+function listSharedInterests(place: Candidate, { interests = [] }: Preferences): Interest[] {
   return place.interests.filter((interest) => interests.includes(interest));
 }
 
 export function isExcluded(place: Candidate, preferences: Preferences): boolean {
-  const { excludedCategories = [], excludedKeywords } = preferences;
-  return (
-    !place.isSaved &&
-    (excludedCategories.includes(place.category) || Boolean(findKeyword(place, excludedKeywords)))
-  );
+  const {
+    excludedCategories = [],
+    excludedTags = [],
+    hasChildren,
+    hasLimitedMobility,
+  } = preferences;
+  const { category, tags, interests } = place;
+  const isForAdults =
+    category === 'bar' || (interests.includes('nightlife') && !interests.includes('kids'));
+  const reasons = [
+    excludedCategories.includes(category),
+    tags.some((tag) => excludedTags.includes(tag)),
+    findKeyword(place, preferences.excludedKeywords),
+    hasChildren &&
+      (isForAdults ||
+        (tags.includes('strenuous') && place.visitMinutes > MAX_CHILDREN_HIKE_MINUTES)),
+    hasLimitedMobility && tags.includes('strenuous'),
+  ];
+  return !place.isSaved && reasons.some(Boolean);
 }
 
-/** A theatre or a concert hall is worth going to only for a show, which the gazetteer cannot know. */
-export function isShowVenue({ category, interests }: GazetteerPlace): boolean {
+/** A theatre or a stadium is worth going to only for a show, which the gazetteer cannot know. */
+function isShowVenue({ category, interests, tags, openingHours }: GazetteerPlace): boolean {
   return (
     category === 'entertainment' &&
-    (interests.length === 0 || interests.includes('nightlife') || interests.includes('art'))
+    !openingHours &&
+    (interests.length === 0 || tags.includes('evening'))
   );
 }
 
 export function isSight(place: Candidate): boolean {
-  const isForFoodOrDrink = ['restaurant', 'cafe', 'bar'].includes(place.category);
-  return !isForFoodOrDrink && (place.isSaved || !isShowVenue(place));
+  return place.isSaved
+    ? [...SIGHT_CATEGORIES, 'other'].includes(place.category)
+    : SIGHT_CATEGORIES.includes(place.category) && !isShowVenue(place);
 }
 
-function scoreCandidate(place: Candidate, preferences: Preferences): number {
+export function scoreCandidate(place: Candidate, preferences: Preferences): number {
   const interestCount = listSharedInterests(place, preferences).length;
   const isForChildrenOnly = place.interests[0] === 'kids' && interestCount === 0;
   return (
     place.popularity +
+    (place.pickPoints ?? 0) +
     Math.min(interestCount, MAX_COUNTED_INTERESTS) * POINTS.interest +
     (place.isSaved ? POINTS.saved : 0) +
     (findKeyword(place, preferences.keywords) ? POINTS.keyword : 0) +

@@ -11,13 +11,14 @@ import {
   type ScheduledStop,
   type TripPlan,
 } from '@daybyday/core';
-import type { Candidate } from './candidate.ts';
+import { isSight, type Candidate } from './candidate.ts';
 import type { GuideStop } from './guide-stop.ts';
 
 export interface PlannerLimits extends DayLimits {
   /** Bounds the time spent on a day that has no room left. */
   maxAttemptsPerChoice: number;
   maxAddedTravelMinutes?: number;
+  maxStopCount?: number;
 }
 
 export interface RoutePoint extends Coordinates {
@@ -62,9 +63,14 @@ export class DayPlanner {
     return this.stops.flatMap((stop) => stop.place ?? []);
   }
 
+  /** In time order. */
+  listSights(): Candidate[] {
+    return this.scheduledStops.flatMap(({ stop }) => stop.place ?? []).filter(isSight);
+  }
+
   /** Accepts the first of `options` that fits. It replaces an accepted stop with the same id. */
   addFirstFitting(options: readonly GuideStop[]): GuideStop | undefined {
-    return options.slice(0, this.limits.maxAttemptsPerChoice).find((stop) => this.tryStop(stop));
+    return options.slice(0, this.limits.maxAttemptsPerChoice).find((stop) => this.tryStops([stop]));
   }
 
   /** Returns the day's places just before and after `time`, among its events and the new stops. */
@@ -84,13 +90,15 @@ export class DayPlanner {
     };
   }
 
-  private tryStop(stop: GuideStop): boolean {
-    const index = this.stops.findIndex(({ id }) => id === stop.id);
-    const stops = index === -1 ? [...this.stops, stop] : this.stops.with(index, stop);
-    if (stops.length > MAX_PROPOSALS_PER_REPLY) {
+  /** Accepts all of `newStops` or none. They replace the stops with their ids, and `removedId`. */
+  tryStops(newStops: readonly GuideStop[], { removedId }: { removedId?: string } = {}): boolean {
+    const stopsById = new Map([...this.stops, ...newStops].map((stop) => [stop.id, stop]));
+    const stops = [...stopsById.values()].filter(({ id }) => id !== removedId);
+    const { maxAddedTravelMinutes = Infinity, maxStopCount = MAX_PROPOSALS_PER_REPLY } =
+      this.limits;
+    if (stops.length > maxStopCount) {
       return false;
     }
-    const { maxAddedTravelMinutes = Infinity } = this.limits;
     const schedule = scheduleDay(this.trimmedPlan, this.day.index, stops, this.limits);
     if (schedule.unscheduled.length > 0 || schedule.addedTravelMinutes > maxAddedTravelMinutes) {
       return false;

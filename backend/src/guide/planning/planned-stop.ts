@@ -1,14 +1,10 @@
 import {
-  estimateTravel,
   eventFieldsSchema,
-  type Interest,
-  type LocalTime,
   type Meal,
   type ProposalInput,
   type ScheduledStop,
-  type TravelEstimate,
 } from '@daybyday/core';
-import { findKeyword, listSharedInterests, type Candidate, type Preferences } from './candidate.ts';
+import type { Candidate } from './candidate.ts';
 import type { DayPlanner } from './day-planner.ts';
 import type { GuideStop } from './guide-stop.ts';
 
@@ -17,17 +13,12 @@ export const MEAL_TITLES: Record<Meal, string> = {
   lunch: 'Lunch',
   dinner: 'Dinner',
 };
-export const SUNSET_TITLE = 'Sunset';
+const SUNSET_TITLE = 'Sunset';
 
-/** A timed stop with the facts from which a model writes its reason. */
 export interface PlannedStop {
-  proposalInput: Omit<ProposalInput, 'reason'>;
+  proposalInput: ProposalInput;
   place: Candidate | null;
   meal?: Meal;
-  sunsetTime?: LocalTime;
-  sharedInterests: Interest[];
-  matchedKeyword?: string;
-  previousStop?: { name: string; travel: TravelEstimate };
 }
 
 function formatTitle(planner: DayPlanner, { stop, startTime }: ScheduledStop<GuideStop>): string {
@@ -41,11 +32,24 @@ function formatTitle(planner: DayPlanner, { stop, startTime }: ScheduledStop<Gui
   return isOnRoute ? `${titlePrefix} near ${previous.name}` : `${titlePrefix}`;
 }
 
+/** A card has no room for the credit that an imported description needs. */
+function writeReason({ place, sunsetTime }: GuideStop): string {
+  if (!place) {
+    return 'I know no suitable place close by, so this keeps time to eat.';
+  }
+  const description = place.descriptionCredit ? null : place.description;
+  const reason =
+    place.pickReason ||
+    description ||
+    (place.isSaved ? 'You saved this place.' : 'It is close to your route.');
+  return sunsetTime ? `${reason} Timed for the sunset.` : reason;
+}
+
 /** A stop with the id of one of the day's events changes that event. */
 function buildProposalInput(
   planner: DayPlanner,
   scheduled: ScheduledStop<GuideStop>,
-): PlannedStop['proposalInput'] {
+): ProposalInput {
   const { stop, startTime, timezone } = scheduled;
   const eventId = planner.day.events.find(({ id }) => id === stop.id)?.id;
   const maxTitleLength = eventFieldsSchema.shape.title.maxLength ?? undefined;
@@ -61,28 +65,14 @@ function buildProposalInput(
       durationMin: stop.durationMin,
     },
     place: stop.place ? { id: stop.place.id, name: stop.place.name } : undefined,
+    reason: writeReason(stop),
   };
 }
 
-export function listPlannedStops(planner: DayPlanner, preferences: Preferences): PlannedStop[] {
-  return planner.scheduledStops.map((scheduled) => {
-    const { place, meal, sunsetTime } = scheduled.stop;
-    const proposalInput = buildProposalInput(planner, scheduled);
-    if (!place) {
-      return { proposalInput, place, meal, sharedInterests: [] };
-    }
-    const { previous } = planner.findNeighbors(scheduled.startTime);
-    return {
-      proposalInput,
-      place,
-      meal,
-      sunsetTime,
-      sharedInterests: listSharedInterests(place, preferences),
-      matchedKeyword: findKeyword(place, preferences.keywords),
-      previousStop: previous && {
-        name: previous.name,
-        travel: estimateTravel(previous, place, planner.plan.travelMode),
-      },
-    };
-  });
+export function listPlannedStops(planner: DayPlanner): PlannedStop[] {
+  return planner.scheduledStops.map((scheduled) => ({
+    proposalInput: buildProposalInput(planner, scheduled),
+    place: scheduled.stop.place,
+    meal: scheduled.stop.meal,
+  }));
 }

@@ -1,10 +1,11 @@
 import {
   computePlannedMinutes,
   isSameRegion,
+  isVisit,
+  type PlanEvent,
   type Coordinates,
   type PlanDay,
 } from '@daybyday/core';
-import { listSightEvents } from './add-sights.ts';
 import { computeNearestKm, rankByValue } from './candidate.ts';
 import type { TripGazetteer } from './trip-gazetteer.ts';
 
@@ -12,6 +13,10 @@ const MAX_DAY_COUNT = 7;
 /** Beyond this, a place is a separate outing whichever day it is on. */
 const MAX_DETOUR_KM = 3;
 const PLANNED_MINUTES_PER_KM = 240;
+
+export function listSightEvents(day: PlanDay): PlanEvent[] {
+  return day.events.filter((event) => isVisit(event) && event.type !== 'meal');
+}
 
 /**
  * Returns the days on which to try a new stop: the one asked for, else the remaining ones in the

@@ -6,16 +6,16 @@ import {
   type Interest,
   type Meal,
   type PlaceCategory,
+  type PlaceTag,
   type PlanDay,
   type StartLimits,
 } from '@daybyday/core';
-import { listSunsetStops } from './add-extras.ts';
-import { createMealStop, findMealEvent, servesMeal } from './add-meals.ts';
-import { listSightEvents } from './add-sights.ts';
-import { CITY_RADIUS_KM } from './area.ts';
 import {
   addTripInterests,
+  CITY_RADIUS_KM,
+  computeNearestKm,
   computeRepeatPenalty,
+  rankByValue,
   isExcluded,
   isSight,
   rankNearby,
@@ -24,15 +24,20 @@ import {
   type Proximity,
 } from './candidate.ts';
 import { DayPlanner } from './day-planner.ts';
-import { createVisitStop, type GuideStop } from './guide-stop.ts';
+import { createVisitStop, listSunsetStops, type GuideStop } from './guide-stop.ts';
 import { listPlannedStops, type PlannedStop } from './planned-stop.ts';
-import { rankDays } from './rank-days.ts';
+import { listSightEvents, rankDays } from './rank-days.ts';
 import type { TripGazetteer } from './trip-gazetteer.ts';
+import { findMealEvent, servesMeal } from './meals.ts';
 
 const SUGGESTION_COUNT = 3;
 const OTHER_PLACE_COUNT = 2;
 const MAX_ATTEMPTS_PER_CHOICE = 80;
-const NAMED_POINT_PROXIMITY = { maxKm: 4, pointsPerKm: 60 };
+/** "Near" a place is a short walk from it, or a short drive. */
+const NEAR_KM = { transit: 1.2, car: 8 };
+const SAME_PLACE_KM = 0.02;
+const NEAREST_PLACE_RADIUS_KM = 50;
+const NAMED_POINT_PROXIMITY = { pointsPerKm: 60 };
 const PLANNED_DAY_PROXIMITY = { maxKm: CITY_RADIUS_KM, pointsPerKm: 10 };
 const EMPTY_DAY_PROXIMITY = { maxKm: CITY_RADIUS_KM, pointsPerKm: 0.5 };
 /** On a day that the traveller did not name, more added travel than this is out of the way. */
@@ -49,6 +54,8 @@ export interface SuggestionRequest extends StartLimits {
   meal?: Meal;
   categories?: PlaceCategory[];
   interest?: Interest;
+  /** Every suggestion has all of these, such as `indoor` or `seafood`. */
+  tags?: PlaceTag[];
   count?: number;
   excludedPlaceIds?: string[];
   preferences?: Preferences;
@@ -59,6 +66,8 @@ export interface Suggestions {
   stops: PlannedStop[];
   /** The next best places, for which there is no card. */
   otherPlaces: Candidate[];
+  /** Set if nothing of the kind is near the requested point. */
+  nearestPlace?: { name: string; distanceKm: number };
 }
 
 /** A request for one day, with its defaults filled in. */
@@ -71,7 +80,7 @@ interface Search extends SuggestionRequest {
 
 function getProximity(gazetteer: TripGazetteer, day: PlanDay, near?: Coordinates): Proximity {
   if (near) {
-    return { ...NAMED_POINT_PROXIMITY, points: [near] };
+    return { ...NAMED_POINT_PROXIMITY, maxKm: NEAR_KM[gazetteer.plan.travelMode], points: [near] };
   }
   const points = listSightEvents(day).flatMap((event) => event.place ?? []);
   const location = gazetteer.findLocation(day.index);
@@ -82,10 +91,13 @@ function getProximity(gazetteer: TripGazetteer, day: PlanDay, near?: Coordinates
 
 function isRequested(
   place: Candidate,
-  { meal, categories, interest, preferences }: Search,
+  { meal, categories, interest, tags = [], preferences = {} }: SuggestionRequest,
 ): boolean {
+  if (!tags.every((tag) => place.tags.includes(tag))) {
+    return false;
+  }
   if (meal) {
-    return servesMeal(place, meal);
+    return servesMeal(place, meal, preferences);
   }
   const isSuitableBar = place.category === 'bar' && !preferences.interests?.includes('kids');
   const hasCategory =
@@ -145,7 +157,10 @@ function addMeal(planner: DayPlanner, search: Search, meal: Meal): void {
   const mealLimits = isExactTime ? {} : MEAL_WINDOWS[meal];
   planner.addFirstFitting(
     rankOptions(planner, search).map((place) =>
-      applyLimits({ ...createMealStop(place, meal), ...mealLimits, ...replacement }, search),
+      applyLimits(
+        { id: meal, meal, place, durationMin: place.visitMinutes, ...mealLimits, ...replacement },
+        search,
+      ),
     ),
   );
 }
@@ -167,9 +182,26 @@ function suggestOnDay(gazetteer: TripGazetteer, day: PlanDay, search: Search): S
     addVisits(planner, search);
   }
   return {
-    stops: listPlannedStops(planner, preferences),
+    stops: listPlannedStops(planner),
     otherPlaces: rankOptions(planner, search),
   };
+}
+
+/** A find near a planned visit belongs on that visit's day. */
+function listSearchDays(
+  gazetteer: TripGazetteer,
+  { dayIndex, near }: SuggestionRequest,
+): PlanDay[] {
+  const days = rankDays(gazetteer, dayIndex, near);
+  const visitDay = days.find(
+    (day) =>
+      near &&
+      computeNearestKm(
+        near,
+        listSightEvents(day).flatMap(({ place }) => place ?? []),
+      ) < SAME_PLACE_KM,
+  );
+  return visitDay ? [visitDay] : days;
 }
 
 /** Returns up to `count` stops that can all be approved. */
@@ -184,7 +216,7 @@ async function suggestTogether(
   const excludedIds = new Set<string | undefined>(request.excludedPlaceIds);
   const stops: PlannedStop[] = [];
   let otherPlaces: Candidate[] = [];
-  for (const day of rankDays(gazetteer, request.dayIndex, near)) {
+  for (const day of listSearchDays(gazetteer, request)) {
     const proximity = getProximity(gazetteer, day, near);
     const center = proximity.points.at(0);
     const places = center ? await gazetteer.listCandidates(center, proximity.maxKm, day.index) : [];
@@ -225,6 +257,21 @@ async function suggestAlternatives(
   return stops;
 }
 
+async function findNearestPlace(
+  gazetteer: TripGazetteer,
+  request: SuggestionRequest,
+  near: Coordinates,
+): Promise<Suggestions['nearestPlace']> {
+  const places = await gazetteer.listCandidates(near, NEAREST_PLACE_RADIUS_KM, 0);
+  const [place] = rankByValue(
+    places.filter((candidate) => isRequested(candidate, request)),
+    (candidate) => -computeNearestKm(candidate, [near]),
+  );
+  return (
+    place && { name: place.name, distanceKm: Number(computeNearestKm(place, [near]).toFixed(1)) }
+  );
+}
+
 /** Finds places that the plan lacks and times them around what is there. */
 export async function suggestStops(
   gazetteer: TripGazetteer,
@@ -232,6 +279,12 @@ export async function suggestStops(
 ): Promise<Suggestions> {
   const { count = SUGGESTION_COUNT, meal } = request;
   const suggestions = await suggestTogether(gazetteer, request, meal ? 1 : count);
+  if (request.near && suggestions.stops.length + suggestions.otherPlaces.length === 0) {
+    return {
+      ...suggestions,
+      nearestPlace: await findNearestPlace(gazetteer, request, request.near),
+    };
+  }
   if (suggestions.stops.length === 0 || suggestions.stops.length === count) {
     return suggestions;
   }

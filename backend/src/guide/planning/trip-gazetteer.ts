@@ -19,14 +19,15 @@ import {
 import { CATEGORY_TRAITS } from '../../places/storage/category-traits.ts';
 import { normalizeName } from '../../places/names/normalize-name.ts';
 import type { PlacesService } from '../../places/places.service.ts';
-import { addTripInterests, computeNearestKm, type Candidate } from './candidate.ts';
+import {
+  addTripInterests,
+  computeNearestKm,
+  SIGHT_CATEGORIES,
+  type Candidate,
+} from './candidate.ts';
 
 /** Each group is read on its own, so that sights do not crowd out places to eat. */
-const CATEGORY_GROUPS: PlaceCategory[][] = [
-  ['sight', 'museum', 'park', 'viewpoint', 'beach', 'market', 'shop', 'entertainment'],
-  ['restaurant'],
-  ['cafe', 'bar'],
-];
+const CATEGORY_GROUPS: PlaceCategory[][] = [SIGHT_CATEGORIES, ['restaurant'], ['cafe', 'bar']];
 const PLACES_PER_GROUP = 200;
 const DAYS_PER_WEEK = 7;
 
@@ -38,6 +39,8 @@ export class TripGazetteer {
   constructor(
     private readonly places: PlacesService,
     readonly state: TripState,
+    /** The gazetteer ids of the places of rejected cards. */
+    readonly rejectedPlaceIds: readonly string[] = [],
   ) {
     this.plan = getTripPlan(state);
   }
@@ -90,14 +93,22 @@ export class TripGazetteer {
       this.readSavedPlaces(date),
       ...CATEGORY_GROUPS.map((categories) => this.places.findTopPlaces({ ...query, categories })),
     ]);
-    const placeById = new Map(placeLists.flat().map((place) => [place.id, place]));
-    const places = [...placeById.values()].filter(
-      (place) => computeNearestKm(place, [near]) <= radiusKm,
-    );
-    return this.mergeTripCopies(this.omitPlannedPlaces(places));
+    const places = placeLists.flat().filter((place) => computeNearestKm(place, [near]) <= radiusKm);
+    return this.createCandidates(places);
   }
 
-  private async readSavedPlaces(date: LocalDate): Promise<GazetteerPlace[]> {
+  /** Returns those of `places` that are neither planned nor rejected, each once. */
+  createCandidates(places: GazetteerPlace[]): Candidate[] {
+    const placeById = new Map(places.map((place) => [place.id, place]));
+    this.rejectedPlaceIds.forEach((id) => placeById.delete(id));
+    return this.mergeTripCopies(this.omitPlannedPlaces([...placeById.values()]));
+  }
+
+  findPlacesByIds(ids: string[]): Promise<Map<string, GazetteerPlace>> {
+    return this.places.findPlacesByIds(ids);
+  }
+
+  async readSavedPlaces(date?: LocalDate): Promise<GazetteerPlace[]> {
     const savedPlaces = listSavedPlaces(this.state);
     const placeById = await this.findRecords(savedPlaces, date);
     return savedPlaces
@@ -146,8 +157,8 @@ export class TripGazetteer {
     );
     return places.map((place) => {
       const copy = copyById.get(place.id);
-      const { openingHours } = copy ?? place;
-      return { ...place, openingHours, isSaved: copy?.savedByUser ?? false };
+      const { openingHours, hoursRules } = copy ?? place;
+      return { ...place, openingHours, hoursRules, isSaved: copy?.savedByUser ?? false };
     });
   }
 }

@@ -10,7 +10,7 @@ import {
   type PlanEvent,
   type TripPlan,
 } from '@daybyday/core';
-import { ClarificationError } from '../clarification.ts';
+import { CHOICE_QUESTION, ClarificationError } from '../clarification.ts';
 import { formatList, formatPosition } from '../format-text.ts';
 import { findMeal } from './parse-subject.ts';
 import { parseWhen } from './parse-when.ts';
@@ -34,11 +34,13 @@ function listOwnWords({ title, place, type }: PlanEvent): string[] {
 
 /** Tells whether the day, or by default any day, is spent in the region of `point`. */
 export function isInVisitedRegion(
-  { tools }: GuideContext,
+  { plan }: GuideContext,
   point: Coordinates,
   dayIndex?: number,
 ): boolean {
-  return tools.listRegions(dayIndex).some((region) => isSameRegion(region, point));
+  const dayLocations = dayIndex === undefined ? plan.dayLocations : [plan.dayLocations[dayIndex]];
+  const regions = dayLocations.flatMap((locations) => locations.regions);
+  return regions.length === 0 || regions.some((region) => isSameRegion(region, point));
 }
 
 /** Returns the gazetteer's matches for `name` in the regions that the trip visits. */
@@ -51,9 +53,7 @@ export async function searchLocalPlaces(
   const query = name.replace(/^the /i, '');
   const exactMatch = await tools.matchPlace({ name: query }, dayIndex);
   const places = exactMatch ? [exactMatch] : await tools.searchPlaces(query, dayIndex);
-  return places.filter(
-    (place) => tools.listRegions().length === 0 || isInVisitedRegion(context, place),
-  );
+  return places.filter((place) => isInVisitedRegion(context, place));
 }
 
 /** A stay also belongs to the later nights that it covers. */
@@ -97,13 +97,27 @@ function listDiscussedEvents({ plan, history }: GuideModelRequest): PlanEvent[] 
 
 export function createUnknownEventError(phrase: string): ClarificationError {
   return new ClarificationError(
-    `I couldn't find “${phrase.trim()}” in your plan. Use its name as the itinerary shows it, and apply any cards first.`,
+    `I couldn't find “${phrase.trim()}” in your plan. Use its name as the itinerary shows it.`,
+  );
+}
+
+export interface ChoiceRequest extends GuideModelRequest {
+  /** The traveller's answer to "Do you mean …?", such as "day 2". */
+  choiceText?: string;
+}
+
+function isChosenEvent({ plan, choiceText = '' }: ChoiceRequest, event: PlanEvent): boolean {
+  const { days, time, rest } = parseWhen(choiceText, plan);
+  return (
+    (days.length === 0 || days.some(({ id }) => id === event.dayId)) &&
+    (!time || time === event.startTime) &&
+    listWords(rest.replace(/\bone\b/i, '')).every((word) => listOwnWords(event).includes(word))
   );
 }
 
 /** Returns the one event that a phrase such as "lunch on Friday" names, else asks which. */
 export async function getNamedEvent(
-  request: GuideModelRequest,
+  request: ChoiceRequest,
   phrase: string,
   preferredDays: PlanDay[] = [],
 ): Promise<PlanEvent> {
@@ -116,7 +130,7 @@ export async function getNamedEvent(
     preferredDays.some(({ id }) => id === dayId),
   );
   const events = (preferredMatches.length > 0 ? preferredMatches : matches).filter(
-    ({ startTime }) => !time || startTime === time,
+    (event) => (!time || event.startTime === time) && isChosenEvent(request, event),
   );
   if (events.length === 0) {
     throw createUnknownEventError(phrase);
@@ -125,9 +139,7 @@ export async function getNamedEvent(
     const options = events
       .slice(0, MAX_LISTED_EVENTS)
       .map((event) => `${event.title} on ${formatPosition(plan, event)}`);
-    throw new ClarificationError(
-      `Do you mean ${formatList(options, 'disjunction')}? Ask again with its full name or its day.`,
-    );
+    throw new ClarificationError(`${CHOICE_QUESTION} ${formatList(options, 'disjunction')}?`);
   }
   return events[0];
 }

@@ -1,5 +1,5 @@
 import type { GuideModelRequest, GuideReply } from '@daybyday/backend/guide/guide-model';
-import { getVisitLimits } from '@daybyday/backend/guide/planning/guide-stop';
+import { getVisitLimits } from '@daybyday/backend/guide/planning/visit-times';
 import { MEAL_TITLES } from '@daybyday/backend/guide/planning/planned-stop';
 import { normalizeName } from '@daybyday/backend/places/names/normalize-name';
 import {

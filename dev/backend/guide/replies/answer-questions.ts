@@ -3,12 +3,20 @@ import type {
   GuideReply,
   TripClimate,
 } from '@daybyday/backend/guide/guide-model';
-import { getWeekday, isVisit, listPlanEvents, type PlanEvent, type Trip } from '@daybyday/core';
+import {
+  getOpeningHours,
+  getWeekday,
+  isVisit,
+  listPlanEvents,
+  type PlanEvent,
+  type Trip,
+} from '@daybyday/core';
 import { matchEvents, searchLocalPlaces } from '../language/match-events.ts';
 import { parseWhen } from '../language/parse-when.ts';
 import { formatDay, formatList, formatPosition, joinSentences } from '../format-text.ts';
-import { HOT_DAY_C, WET_MONTH_MM } from './write-reasons.ts';
 
+const HOT_DAY_C = 26;
+const WET_MONTH_MM = 90;
 const COOL_NIGHT_C = 12;
 const MAX_LISTED_ITEMS = 12;
 
@@ -79,7 +87,7 @@ export async function describeOpeningHours(
   const [event] = await matchEvents(request, name, []);
   const day = days.at(0) ?? plan.days.find(({ id }) => id === event?.dayId) ?? plan.days[0];
   const place = event?.place ?? (await searchLocalPlaces(request, name, day.index)).at(0);
-  const hours = place?.openingHours?.[getWeekday(day.date)];
+  const hours = place && getOpeningHours(place, day.date)?.[getWeekday(day.date)];
   if (!hours) {
     return {
       text: `I don't know the opening hours of ${place?.name ?? `“${name}”`}.`,

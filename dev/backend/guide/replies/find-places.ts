@@ -1,5 +1,5 @@
 import type { GuideModelRequest, GuideReply } from '@daybyday/backend/guide/guide-model';
-import { findMealEvent } from '@daybyday/backend/guide/planning/add-meals';
+import { findMealEvent } from '@daybyday/backend/guide/planning/meals';
 import type {
   SuggestionRequest,
   Suggestions,
@@ -7,11 +7,10 @@ import type {
 import { estimateTravel, type Meal } from '@daybyday/core';
 import { correctSpelling } from '../language/correct-spelling.ts';
 import { findAnchor, RELATION, type Anchor } from '../language/parse-anchor.ts';
-import { findMeal, listSubjects } from '../language/parse-subject.ts';
+import { findDiet, findMeal, listSubjects, listTags } from '../language/parse-subject.ts';
 import { parseWhen, type When } from '../language/parse-when.ts';
 import { normalizeMessage } from '../language/phrases.ts';
 import { formatDay, formatList, joinSentences } from '../format-text.ts';
-import { addReasons } from './write-reasons.ts';
 
 export const MORE_REQUEST =
   /^(?:(?:show|give) me |any |some )?(?:(?:more|others?)(?: ideas| options| suggestions)?|(?:something|anything|what) else)$/i;
@@ -19,15 +18,22 @@ const COUNT_PHRASES = ['Here is one idea', 'Here are two ideas', 'Here are three
 
 function parseRequestedKind({ rest, partOfDay, time }: When): SuggestionRequest {
   const [text] = rest.split(RELATION);
-  const { categories, interest, keywords } = listSubjects(text).at(0) ?? {};
+  const { categories, interest } = listSubjects(text).at(0) ?? {};
   const isEvening = (time ?? partOfDay?.earliestStart ?? '') >= '17:00';
   const defaultMeal = isEvening ? 'dinner' : 'lunch';
   const meal = findMeal(text) ?? (categories?.[0] === 'restaurant' ? defaultMeal : undefined);
-  const preferences = { keywords, shouldIncludeSunset: /\bsunset/i.test(text) };
-  return meal ? { meal, preferences } : { categories, interest, preferences };
+  const preferences = { diet: findDiet(text), shouldIncludeSunset: /\bsunset/i.test(text) };
+  const tags = listTags(text);
+  return meal ? { meal, tags, preferences } : { categories, interest, tags, preferences };
 }
 
-function describeSuggestions({ stops, otherPlaces }: Suggestions, { label }: Anchor): string {
+function describeSuggestions(
+  { stops, otherPlaces, nearestPlace }: Suggestions,
+  { label }: Anchor,
+): string {
+  if (nearestPlace) {
+    return `I know nothing like that ${label}. The nearest is ${nearestPlace.name}, ${nearestPlace.distanceKm} km away.`;
+  }
   if (stops.length === 0) {
     const names = otherPlaces.map(({ name }) => name);
     return names.length > 0
@@ -85,7 +91,7 @@ export async function findPlaces(
       kind.meal && suggestions.stops.length === 0 && mentionPlannedMeal(request, kind.meal, search),
       describeSuggestions(suggestions, anchor),
     ]),
-    proposalInputs: addReasons(suggestions.stops, request.climate),
+    proposalInputs: suggestions.stops.map(({ proposalInput }) => proposalInput),
   };
 }
 

@@ -1,12 +1,18 @@
 import type { GuideModelRequest, GuideReply } from '@daybyday/backend/guide/guide-model';
 import { buildMoveInput } from '@daybyday/backend/guide/planning/build-move-input';
-import { convertEventToStop, getPlanDay, shiftTime, type PlanEvent } from '@daybyday/core';
+import {
+  convertEventToStop,
+  getPlanDay,
+  shiftTime,
+  type DayMove,
+  type PlanEvent,
+} from '@daybyday/core';
 import { ClarificationError } from '../clarification.ts';
 import { getNamedEvent } from '../language/match-events.ts';
 import { extractDuration } from '../language/parse-duration.ts';
 import { parseTarget, type Target } from '../language/parse-target.ts';
 import { parseWhen } from '../language/parse-when.ts';
-import { formatPosition, joinSentences } from '../format-text.ts';
+import { formatDay, formatPosition, joinSentences } from '../format-text.ts';
 import { choosePosition, mentionWarnings, type Position } from './choose-position.ts';
 
 const DEFAULT_SHIFT_MINUTES = 60;
@@ -86,11 +92,41 @@ export function moveToTarget(
   return proposeMove(request, event, position, 'A free slot, with time to get there.');
 }
 
+/** Returns undefined unless both phrases name only a day, as in "days 2" and "3". */
+function proposeDayMove(
+  { plan }: GuideModelRequest,
+  kind: DayMove['kind'],
+  phrases: string[],
+): GuideReply | undefined {
+  const [date, targetDate] = phrases
+    .map((phrase) => parseWhen(phrase.replace(/^(?:days )?(?=\d+$)/i, 'day '), plan))
+    .map(({ days, rest, time, partOfDay }) =>
+      rest || time || partOfDay ? undefined : days.at(0)?.date,
+    );
+  if (!date || !targetDate) {
+    return undefined;
+  }
+  const [dayName, targetName] = [formatDay(plan, date), formatDay(plan, targetDate)];
+  return {
+    text:
+      kind === 'swap'
+        ? `This swaps ${dayName} and ${targetName}.`
+        : `This moves ${dayName} to ${targetName}.`,
+    proposalInputs: [
+      { action: 'move', dayMove: { kind, date, targetDate }, reason: 'As you asked.' },
+    ],
+  };
+}
+
 /** `phrase` is what follows the verb: "the castle to Saturday morning". */
 export async function moveEvent(request: GuideModelRequest, phrase: string): Promise<GuideReply> {
   const [name, targetText] = splitAtTarget(request, phrase) ?? [];
   if (!name) {
     return shiftEvent(request, phrase);
+  }
+  const dayMoveReply = proposeDayMove(request, 'move', [name, targetText]);
+  if (dayMoveReply) {
+    return dayMoveReply;
   }
   // In "dinner to 8pm on Friday", the day also tells which dinner is meant.
   const { days, time } = parseWhen(targetText, request.plan);
@@ -103,6 +139,10 @@ export async function swapEvents(
   firstName: string,
   secondName: string,
 ): Promise<GuideReply> {
+  const dayMoveReply = proposeDayMove(request, 'swap', [firstName, secondName]);
+  if (dayMoveReply) {
+    return dayMoveReply;
+  }
   const first = await getNamedEvent(request, firstName);
   const second = await getNamedEvent(request, secondName);
   const proposalInputs = [

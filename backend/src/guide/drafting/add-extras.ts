@@ -1,0 +1,60 @@
+import {
+  computeNearestKm,
+  isSight,
+  MUST_SEE_POPULARITY,
+  rankNearby,
+  type Candidate,
+} from '../planning/candidate.ts';
+import type { DayPlanner } from '../planning/day-planner.ts';
+import { createVisitStop, listSunsetStops } from '../planning/guide-stop.ts';
+import { isEveningPlace } from '../planning/visit-times.ts';
+import type { Area } from './area.ts';
+
+const SUNSET_PROXIMITY = { maxKm: 6, pointsPerKm: 5 };
+/** A viewpoint this close to one of the day's stops shows the same view again. */
+const SAME_VIEW_KM = 0.2;
+const CAFE_PROXIMITY = { maxKm: 0.6, pointsPerKm: 30 };
+const EVENING_PROXIMITY = { maxKm: 3, pointsPerKm: 8 };
+const MIN_EVENING_SIGHT_POPULARITY = 70;
+
+export function addSunset(planner: DayPlanner, { candidates, center, preferences }: Area): void {
+  const chosenPlaces = planner.listPlaces();
+  const options = rankNearby(
+    candidates.filter((place) => computeNearestKm(place, chosenPlaces) > SAME_VIEW_KM),
+    preferences,
+    { ...SUNSET_PROXIMITY, points: [center, ...chosenPlaces] },
+  );
+  planner.addFirstFitting(options.flatMap((place) => listSunsetStops(place, planner.day.date)));
+}
+
+/** Adds an afternoon break beside `sights`, for those who like food or if the café is famous. */
+export function addCafe(planner: DayPlanner, area: Area, sights: Candidate[]): void {
+  const { candidates, preferences } = area;
+  const hasFoodInterest = preferences.interests?.includes('food');
+  const cafes = candidates.filter(
+    ({ category, isSaved, popularity }) =>
+      category === 'cafe' && (hasFoodInterest || isSaved || popularity >= MUST_SEE_POPULARITY),
+  );
+  const options = rankNearby(cafes, preferences, { ...CAFE_PROXIMITY, points: sights });
+  planner.addFirstFitting(options.map((place) => createVisitStop(place, planner.day.date)));
+}
+
+/** Adds one thing after dark: a night market or a lit-up district, or a bar for those who like them. */
+export function addEveningStop(
+  planner: DayPlanner,
+  { candidates, center, preferences }: Area,
+): void {
+  const hasNightlifeInterest = preferences.interests?.includes('nightlife');
+  const places = candidates.filter((place) =>
+    place.category === 'bar'
+      ? hasNightlifeInterest || place.isSaved
+      : isSight(place) &&
+        isEveningPlace(place) &&
+        (place.isSaved || place.popularity >= MIN_EVENING_SIGHT_POPULARITY),
+  );
+  const options = rankNearby(places, preferences, {
+    ...EVENING_PROXIMITY,
+    points: [center, ...planner.listSights().slice(-1)],
+  });
+  planner.addFirstFitting(options.map((place) => createVisitStop(place, planner.day.date)));
+}

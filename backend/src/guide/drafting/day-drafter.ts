@@ -1,0 +1,113 @@
+import {
+  getTripPlan,
+  MAX_PROPOSALS_PER_REPLY,
+  projectAdditions,
+  type DayLimits,
+  type GazetteerPlace,
+  type LocalTime,
+  type PlanDay,
+  type ProposalInput,
+  type TripPlan,
+  type TripState,
+} from '@daybyday/core';
+import type { Candidate } from '../planning/candidate.ts';
+import { DayPlanner } from '../planning/day-planner.ts';
+import { listPlannedStops } from '../planning/planned-stop.ts';
+import { isEveningPlace } from '../planning/visit-times.ts';
+import { addCafe, addEveningStop, addSunset } from './add-extras.ts';
+import { chooseRestaurants, reserveMeals, type DraftedMeal } from './add-meals.ts';
+import { addSights, getSightBudget, type SightBudget } from './add-sights.ts';
+import type { Area } from './area.ts';
+import type { CandidatePool } from './candidate-pool.ts';
+import { buildTransferInput, type Transfer } from './transfers.ts';
+
+const MAX_ATTEMPTS_PER_CHOICE = 8;
+
+/** A stretch of a day in one area. By default it is the whole day, from the area's centre and back. */
+export interface Segment extends DayLimits {
+  meals?: readonly DraftedMeal[];
+  budget?: SightBudget;
+  /** Cards to leave for the rest of the day. */
+  reservedCardCount?: number;
+}
+
+/** Collects one day's cards. Each step sees the trip with the cards of the steps before it. */
+export class DayDrafter {
+  readonly proposalInputs: ProposalInput[] = [];
+  /** Those of the daytime, in time order. */
+  readonly sights: Candidate[] = [];
+
+  constructor(
+    public state: TripState,
+    readonly dayIndex: number,
+    readonly pool: CandidatePool,
+  ) {}
+
+  get plan(): TripPlan {
+    return getTripPlan(this.state);
+  }
+
+  get day(): PlanDay {
+    return this.plan.days[this.dayIndex];
+  }
+
+  addTransfer(transfer: Transfer, startTime: LocalTime): void {
+    this.addInputs(
+      [buildTransferInput(transfer, this.day.date, startTime)],
+      [transfer.origin, transfer.terminus],
+    );
+  }
+
+  /** Chooses the sights and meals of a segment, and adds nothing yet. */
+  planSegment(
+    fullArea: Area,
+    { meals = ['lunch', 'dinner'], budget, reservedCardCount = 0, ...limits }: Segment,
+  ): DayPlanner {
+    const { preferences, center } = fullArea;
+    const planner = new DayPlanner(this.plan, this.day, {
+      earliestStart: limits.earliestStart ?? preferences.earliestStart,
+      latestEnd: limits.latestEnd ?? preferences.latestEnd,
+      startLocation: limits.startLocation ?? center,
+      endLocation: limits.endLocation ?? center,
+      maxAttemptsPerChoice: MAX_ATTEMPTS_PER_CHOICE,
+      maxStopCount: MAX_PROPOSALS_PER_REPLY - this.proposalInputs.length - reservedCardCount,
+    });
+    const getUnusedArea = (): Area => {
+      const usedIds = new Set(
+        [...this.pool.usedPlaces, ...planner.listPlaces()].map(({ id }) => id),
+      );
+      return { ...fullArea, candidates: fullArea.candidates.filter(({ id }) => !usedIds.has(id)) };
+    };
+    if (preferences.shouldIncludeSunset && !budget) {
+      addSunset(planner, getUnusedArea());
+    }
+    reserveMeals(planner, fullArea, meals);
+    const area = getUnusedArea();
+    const sights = addSights(planner, area, budget ?? getSightBudget(area, this.plan.pace));
+    if (!budget && meals.includes('dinner')) {
+      addEveningStop(planner, getUnusedArea());
+    }
+    chooseRestaurants(planner, area);
+    if (!budget) {
+      addCafe(planner, getUnusedArea(), sights);
+    }
+    return planner;
+  }
+
+  addSegment(planner: DayPlanner): void {
+    const { preferences } = this.pool.wishes;
+    const stops = listPlannedStops(planner);
+    preferences.shouldIncludeSunset &&= !planner.stops.some((stop) => stop.sunsetTime);
+    this.sights.push(...planner.listSights().filter((place) => !isEveningPlace(place)));
+    this.pool.usedPlaces.push(...planner.listPlaces());
+    this.addInputs(
+      stops.map((stop) => stop.proposalInput),
+      planner.listPlaces(),
+    );
+  }
+
+  private addInputs(proposalInputs: ProposalInput[], places: GazetteerPlace[]): void {
+    this.proposalInputs.push(...proposalInputs);
+    this.state = projectAdditions(this.state, proposalInputs, places);
+  }
+}

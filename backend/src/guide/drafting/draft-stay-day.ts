@@ -1,0 +1,102 @@
+import {
+  AIRPORT_BUFFER_MINUTES,
+  estimateTravelMinutes,
+  getEventEnd,
+  isLongJourney,
+  listBlockingEvents,
+  MS_PER_MINUTE,
+  shiftTime,
+  STATION_BUFFER_MINUTES,
+  UNKNOWN_TRANSFER_MINUTES,
+  type LocalTime,
+  type TimedPlanEvent,
+} from '@daybyday/core';
+import { isSight } from '../planning/candidate.ts';
+import { computeNearestMinutes, type Area } from './area.ts';
+import type { DayDrafter, Segment } from './day-drafter.ts';
+
+const CHECK_IN_MINUTES = 30;
+const LATEST_READY_TIME = '20:45';
+const DEFAULT_START_TIME = '09:00';
+const LONG_FLIGHT_MINUTES = 6 * 60;
+const JET_LAG_BUDGET = { minutes: 150, count: 2 };
+const MAX_JET_LAG_VISIT_MINUTES = 90;
+const MAX_APPROACH_MINUTES_AFTER_ARRIVAL = 40;
+
+export interface Arrival {
+  /** When the luggage is at the hotel. */
+  readyTime: LocalTime;
+  isAfterLongFlight: boolean;
+}
+
+/** For a traveller who says only when they land. */
+export function createStatedArrival(time: LocalTime): Arrival {
+  const minutes = AIRPORT_BUFFER_MINUTES.after + UNKNOWN_TRANSFER_MINUTES + CHECK_IN_MINUTES;
+  return { readyTime: shiftTime(time, minutes), isAfterLongFlight: false };
+}
+
+export function createArrival(
+  journey: TimedPlanEvent,
+  drafter: DayDrafter,
+  { center }: Area,
+): Arrival {
+  const isFlight = journey.type === 'flight';
+  const transferMinutes = journey.endPlace
+    ? estimateTravelMinutes(journey.endPlace, center, drafter.plan.travelMode)
+    : UNKNOWN_TRANSFER_MINUTES;
+  const bufferMinutes = (isFlight ? AIRPORT_BUFFER_MINUTES : STATION_BUFFER_MINUTES).after;
+  return {
+    readyTime: shiftTime(
+      getEventEnd(journey).time,
+      bufferMinutes + transferMinutes + CHECK_IN_MINUTES,
+    ),
+    isAfterLongFlight:
+      isFlight && journey.endInstant - journey.startInstant >= LONG_FLIGHT_MINUTES * MS_PER_MINUTE,
+  };
+}
+
+/** Returns the last long journey that ends on the day and nearer to the area than it starts. */
+export function findArrival(drafter: DayDrafter, area: Area): Arrival | undefined {
+  const { plan, day } = drafter;
+  const getMinutes = (place: TimedPlanEvent['place']): number =>
+    place ? computeNearestMinutes(place, [area.center], plan.travelMode) : LONG_FLIGHT_MINUTES / 2;
+  const isInbound = ({ place, endPlace }: TimedPlanEvent): boolean =>
+    place || endPlace ? getMinutes(endPlace) < getMinutes(place) : day.index < plan.days.length - 1;
+  const journey = listBlockingEvents(plan).findLast(
+    (event) => isLongJourney(event) && getEventEnd(event).date === day.date && isInbound(event),
+  );
+  return journey && createArrival(journey, drafter, area);
+}
+
+/** Plans a day in one area. After an arrival it starts at the hotel and stays near it. */
+export function draftStayDay(
+  drafter: DayDrafter,
+  area: Area,
+  arrival?: Arrival,
+  segment: Segment = {},
+): void {
+  const earliestStart = [
+    arrival?.readyTime ?? '',
+    segment.earliestStart ?? '',
+    area.preferences.earliestStart ?? DEFAULT_START_TIME,
+  ].sort()[2];
+  if (earliestStart > LATEST_READY_TIME || earliestStart >= (segment.latestEnd ?? '24:00')) {
+    return;
+  }
+  const isTired = arrival?.isAfterLongFlight;
+  const candidates = area.candidates.filter(
+    (place) =>
+      !arrival ||
+      !isSight(place) ||
+      (computeNearestMinutes(place, [area.center], drafter.plan.travelMode) <=
+        MAX_APPROACH_MINUTES_AFTER_ARRIVAL * (area.remainingDayCount > 2 ? 1 : 2) &&
+        !(
+          isTired &&
+          (place.visitMinutes > MAX_JET_LAG_VISIT_MINUTES || place.tags.includes('book_ahead'))
+        )),
+  );
+  const budget = isTired ? JET_LAG_BUDGET : segment.budget;
+  drafter.addSegment(
+    drafter.planSegment({ ...area, candidates }, { ...segment, earliestStart, budget }),
+  );
+}

@@ -1,0 +1,50 @@
+import { INTERESTS, PLACE_CATEGORIES, PLACE_TAGS, timeSchema } from '@daybyday/core';
+import { z } from 'zod';
+
+const namesSchema = z.array(z.string());
+
+/** What a model reads in the traveller's words. The descriptions are the model's instructions. */
+export const planningConstraintsSchema = z.object({
+  route: z
+    .array(z.object({ name: z.string(), nightCount: z.int().nullable() }))
+    .describe('Where the traveller says they will sleep, in order. Empty if they do not say'),
+  arrivalTime: timeSchema.nullable().describe('HH:mm at which they arrive on the first day'),
+  departureTime: timeSchema.nullable().describe('HH:mm at which they leave on the last day'),
+  earliestStart: timeSchema.nullable().describe('HH:mm at which they set off each morning'),
+  latestEnd: timeSchema.nullable().describe('HH:mm by which they are back each evening'),
+  interests: z.array(z.enum(INTERESTS)).describe("In addition to the trip's"),
+  mustSees: namesSchema.describe('Places, districts, day trips and cuisines that they ask for'),
+  excludedNames: namesSchema.describe('Places, or words in the names of places, to leave out'),
+  excludedCategories: z.array(z.enum(PLACE_CATEGORIES)),
+  excludedTags: z.array(z.enum(PLACE_TAGS)).describe('"No churches" is religious'),
+  diet: z.enum(['vegetarian', 'vegan']).nullable(),
+  hasChildren: z.boolean(),
+  hasLimitedMobility: z.boolean(),
+  shouldIncludeSunset: z.boolean(),
+  picks: z
+    .array(z.object({ name: z.string(), reason: z.string() }))
+    .describe('For each destination in turn, the places that suit them best, the best first'),
+  unmetWishes: namesSchema.describe('Their wishes that no other field expresses, in their words'),
+});
+
+export type PlanningConstraints = z.infer<typeof planningConstraintsSchema>;
+
+/** With these, a draft follows the trip's own fields alone: its route, pace and interests. */
+export const DEFAULT_CONSTRAINTS: PlanningConstraints = {
+  route: [],
+  arrivalTime: null,
+  departureTime: null,
+  earliestStart: null,
+  latestEnd: null,
+  interests: [],
+  mustSees: [],
+  excludedNames: [],
+  excludedCategories: [],
+  excludedTags: [],
+  diet: null,
+  hasChildren: false,
+  hasLimitedMobility: false,
+  shouldIncludeSunset: false,
+  picks: [],
+  unmetWishes: [],
+};

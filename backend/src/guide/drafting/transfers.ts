@@ -1,0 +1,105 @@
+import {
+  computeStraightDistanceM,
+  estimateTravelMinutes,
+  formatDuration,
+  MINUTES_PER_DAY,
+  type Connection,
+  type ConnectionMode,
+  type DestinationDetails,
+  type GazetteerPlace,
+  type LocalDate,
+  type LocalTime,
+  type ProposalInput,
+  type TravelMode,
+} from '@daybyday/core';
+
+const MAX_OVERLAND_DISTANCE_M = 500_000;
+const FLIGHT_METERS_PER_MINUTE = 12_500;
+const FLIGHT_OVERHEAD_MINUTES = 40;
+const MODE_NAMES: Record<ConnectionMode, string> = {
+  train: 'Train',
+  bus: 'Bus',
+  car: 'Drive',
+  ferry: 'Ferry',
+  flight: 'Flight',
+};
+
+/** A journey between two destinations, before it has a date and a time. */
+export interface Transfer {
+  /** Null if the catalogue has no connection, so that the length is an estimate. */
+  mode: ConnectionMode | null;
+  minutes: number;
+  origin: GazetteerPlace;
+  terminus: GazetteerPlace;
+  destinationName: string;
+}
+
+function findConnection(
+  from: DestinationDetails,
+  toId: string,
+  travelMode: TravelMode,
+): Connection | undefined {
+  const connections = from.connections.filter(({ toDestinationId }) => toDestinationId === toId);
+  return connections.find(({ mode }) => mode === 'car' && travelMode === 'car') ?? connections[0];
+}
+
+/** Returns the catalogue's usual way, else a flight or an overland journey of estimated length. */
+export function chooseTransfer(
+  from: DestinationDetails,
+  to: DestinationDetails,
+  travelMode: TravelMode,
+): Transfer {
+  const ends = { origin: from.place, terminus: to.place, destinationName: to.place.name };
+  const connection = findConnection(from, to.id, travelMode);
+  const isReplacedByCar =
+    travelMode === 'car' && (connection?.mode === 'train' || connection?.mode === 'bus');
+  if (connection && !isReplacedByCar) {
+    const { mode, minutes, fromTerminal, toTerminal } = connection;
+    return {
+      ...ends,
+      mode,
+      minutes,
+      origin: fromTerminal ?? from.place,
+      terminus: toTerminal ?? to.place,
+    };
+  }
+  const distanceM = computeStraightDistanceM(from.place, to.place);
+  const [origin, terminus] = [from.airports.at(0), to.airports.at(0)];
+  const needsFlight =
+    distanceM > MAX_OVERLAND_DISTANCE_M || [from.kind, to.kind].includes('island');
+  if (!connection && needsFlight && origin && terminus && origin.id !== terminus.id) {
+    const minutes = FLIGHT_OVERHEAD_MINUTES + Math.round(distanceM / FLIGHT_METERS_PER_MINUTE);
+    return { ...ends, mode: 'flight', minutes, origin, terminus };
+  }
+  const minutes = estimateTravelMinutes(from.place, to.place, travelMode);
+  return { ...ends, mode: travelMode === 'car' ? 'car' : null, minutes };
+}
+
+export function formatTransferTitle({ mode, destinationName }: Transfer): string {
+  return `${mode ? MODE_NAMES[mode] : 'Travel'} to ${destinationName}`;
+}
+
+export function buildTransferInput(
+  transfer: Transfer,
+  date: LocalDate,
+  startTime: LocalTime,
+): ProposalInput {
+  const { mode, origin, terminus } = transfer;
+  const minutes = Math.ceil(transfer.minutes / 5) * 5;
+  const advice = mode === 'car' ? 'without stops' : 'but check the timetable for the exact time';
+  return {
+    action: 'add',
+    date,
+    event: {
+      type: mode === 'flight' ? 'flight' : 'transport',
+      title: formatTransferTitle(transfer),
+      startTime,
+      startTimezone: origin.timezone,
+      durationMin: minutes % MINUTES_PER_DAY,
+      extraDayCount: Math.floor(minutes / MINUTES_PER_DAY),
+    },
+    place: { id: origin.id, name: origin.name },
+    endPlace: { id: terminus.id, name: terminus.name },
+    reason: `Usually about ${formatDuration(minutes)}, ${advice}.`,
+  };
+}

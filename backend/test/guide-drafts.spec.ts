@@ -1,0 +1,290 @@
+import { buildDateChangeOps, checkTrip, listPlanEvents, listRouteStops } from '@daybyday/core';
+import type { TripInput } from '@daybyday/core/test/build-trip';
+import { getOps } from '@daybyday/core/test/plan-summary';
+import { NEW_YORK_FLIGHT } from '@daybyday/core/test/places';
+import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { DisabledGuideModel } from '../src/guide/disabled-guide-model.ts';
+import type { PlanningConstraints } from '../src/guide/drafting/planning-constraints.ts';
+import { FakeGuideModel } from './support/fake-guide-model.ts';
+import { startConversation } from './support/test-guide.ts';
+import { loadTestGazetteer } from './support/test-places.ts';
+import { startTestServer } from './support/test-server.ts';
+import { pushOps } from './support/test-trips.ts';
+
+const guideModel = new FakeGuideModel();
+const server = await startTestServer({ adapters: { guideModel } });
+beforeAll(loadTestGazetteer);
+afterAll(server.stopServer);
+beforeEach(() => {
+  guideModel.constraints = {};
+});
+
+async function findDestination(destination: string): Promise<TripInput> {
+  const user = await server.createUser();
+  const [{ lat, lng, timezone }] = (
+    await user.http.get('/places').query({ q: destination, category: 'city' })
+  ).body;
+  return { destination, destinationLat: lat, destinationLng: lng, timezone };
+}
+
+async function applyDraft(
+  destination: string,
+  input: TripInput,
+  constraints: Partial<PlanningConstraints> = {},
+) {
+  guideModel.constraints = constraints;
+  const { draftTrip, applyProposals } = await startConversation(server, {
+    ...(await findDestination(destination)),
+    ...input,
+  });
+  const replies = await draftTrip();
+  const proposals = replies.flatMap((reply) => reply.proposals);
+  const plan = await applyProposals(proposals);
+  const events = listPlanEvents(plan);
+  const days = replies.flatMap((reply) => reply.days ?? []);
+  return {
+    text: replies[0].message.text,
+    days,
+    proposals,
+    plan,
+    events,
+    titles: events.map(({ title }) => title),
+  };
+}
+
+describe.each([
+  {
+    destination: 'Japan',
+    dayCount: 14,
+    travelMode: 'transit',
+    stopName: 'Kyoto',
+    transferTitle: 'Train to Kyoto',
+  },
+  {
+    destination: 'Iceland',
+    dayCount: 10,
+    travelMode: 'car',
+    stopName: 'Vík',
+    transferTitle: 'Drive to Vík',
+  },
+])('a draft of $destination', ({ destination, dayCount, travelMode, stopName, transferTitle }) => {
+  let draft: Awaited<ReturnType<typeof applyDraft>>;
+  beforeAll(async () => {
+    draft = await applyDraft(destination, { dayCount });
+  });
+
+  it("sets the catalogue's route", () => {
+    expect(listRouteStops(draft.plan).map(({ place }) => place.name)).toContain(stopName);
+  });
+
+  it('sets how the route is travelled', () => {
+    expect(draft.plan.travelMode).toBe(travelMode);
+  });
+
+  it('includes the transfers', () => {
+    expect(draft.titles).toContain(transferTitle);
+  });
+
+  it('gives every day a title', () => {
+    expect(draft.days.filter(({ title }) => title)).toHaveLength(dayCount);
+  });
+
+  it('has no warning on any card', () => {
+    expect(draft.proposals.flatMap(({ warnings }) => warnings)).toEqual([]);
+  });
+
+  it('raises no issue but the missing lodging', () => {
+    expect(checkTrip(draft.plan).filter(({ kind }) => kind !== 'no_lodging')).toEqual([]);
+  });
+
+  it('visits no place twice', () => {
+    const placeIds = draft.events.flatMap(({ placeId, endPlace }) =>
+      endPlace ? [] : (placeId ?? []),
+    );
+
+    expect(new Set(placeIds).size).toBe(placeIds.length);
+  });
+
+  it('visits no hotel or station', () => {
+    const visits = draft.events.filter(({ type }) => type === 'activity');
+
+    expect(visits.filter(({ place }) => ['lodging', 'station'].includes(place!.category))).toEqual(
+      [],
+    );
+  });
+});
+
+describe('a draft', () => {
+  it('keeps the places of a group on one day', async () => {
+    const { events } = await applyDraft('Rome', { dayCount: 4 });
+
+    const dates = events
+      .filter(({ title }) => ['Colosseum', 'Roman Forum', 'Palatine Hill'].includes(title))
+      .map(({ date }) => date);
+
+    expect(dates).toEqual(Array(3).fill(dates[0]));
+  });
+
+  it('plans no museum on 25 December in Rome', async () => {
+    const { events } = await applyDraft('Rome', { startDate: '2026-12-25', dayCount: 1 });
+
+    expect(events.filter(({ place }) => place?.category === 'museum')).toEqual([]);
+  });
+
+  it('keeps to local meal times', async () => {
+    const { events } = await applyDraft('Madrid', { dayCount: 1 });
+
+    expect(events.find(({ title }) => title.startsWith('Dinner'))?.startTime).toMatch(/^2[012]:/);
+  });
+
+  it('is light after a long flight', async () => {
+    const { plan } = await applyDraft('Lisbon', { events: [NEW_YORK_FLIGHT] });
+
+    const sights = plan.days[1].events.filter(({ type }) => type === 'activity');
+
+    expect(
+      sights.reduce((minutes, { durationMin }) => minutes + durationMin, 0),
+    ).toBeLessThanOrEqual(150);
+  });
+
+  it("follows the route of the description before the catalogue's", async () => {
+    const route = [
+      { name: 'Osaka', nightCount: 1 },
+      { name: 'Kanazawa', nightCount: null },
+    ];
+
+    const { plan } = await applyDraft('Japan', { dayCount: 4 }, { route });
+
+    expect(listRouteStops(plan)).toMatchObject([
+      { place: { name: 'Osaka' }, nightCount: 1 },
+      { place: { name: 'Kanazawa' }, nightCount: 2 },
+    ]);
+  });
+
+  it('starts after a stated arrival', async () => {
+    const { events } = await applyDraft('Rome', { dayCount: 2 }, { arrivalTime: '15:00' });
+
+    expect(events[0].startTime! > '16:30').toBe(true);
+  });
+
+  it('includes a must-see of a kind that is otherwise excluded', async () => {
+    const { events } = await applyDraft(
+      'Rome',
+      { dayCount: 3 },
+      { mustSees: ['Vatican Museums'], excludedCategories: ['museum'] },
+    );
+
+    expect(events.filter(({ place }) => place?.category === 'museum')).toMatchObject([
+      { title: 'Vatican Museums' },
+    ]);
+  });
+
+  it('leaves out strenuous places for limited mobility', async () => {
+    const { events } = await applyDraft('Florence', { dayCount: 3 }, { hasLimitedMobility: true });
+
+    expect(events.filter(({ place }) => place?.tags.includes('strenuous'))).toEqual([]);
+  });
+
+  it("gives a pick the model's reason", async () => {
+    const picks = [{ name: 'Pantheon', reason: 'You asked for domes.' }];
+
+    const { proposals } = await applyDraft('Rome', { dayCount: 2 }, { picks });
+
+    expect(proposals.find(({ payload }) => payload.event.title === 'Pantheon')?.reason).toBe(
+      picks[0].reason,
+    );
+  });
+
+  it('names each wish that it does not meet', async () => {
+    const { text } = await applyDraft(
+      'Rome',
+      { dayCount: 1 },
+      { mustSees: ['Zorblax Hall'], unmetWishes: ['a balloon ride'] },
+    );
+
+    expect(text).toMatch(/Zorblax Hall.+a balloon ride/);
+  });
+
+  it('works on a server without a key', async ({ onTestFinished }) => {
+    const keylessServer = await startTestServer({
+      adapters: { guideModel: new DisabledGuideModel() },
+    });
+    onTestFinished(keylessServer.stopServer);
+
+    expect(await (await startConversation(keylessServer)).draftTrip()).toHaveLength(3);
+  });
+});
+
+describe('the pages of a draft', () => {
+  it('share one group', async () => {
+    const replies = await (await startConversation(server)).draftTrip();
+
+    expect(replies.map(({ proposals }) => proposals[0].groupId)).toEqual(
+      Array(3).fill(replies[0].message.id),
+    );
+  });
+
+  it('can be requested again', async () => {
+    const { askGuide } = await startConversation(server);
+    await askGuide({ draftFromDayIndex: 0 });
+    const lostReply = await askGuide({ draftFromDayIndex: 1 });
+
+    expect(await askGuide({ draftFromDayIndex: 1 })).toEqual(lostReply);
+  });
+
+  it('go on after the first one is applied', async () => {
+    const { askGuide, applyProposals } = await startConversation(server);
+    await applyProposals((await askGuide({ draftFromDayIndex: 0 })).proposals);
+
+    expect(await askGuide({ draftFromDayIndex: 1 })).toMatchObject({
+      days: [{ date: '2027-06-04' }],
+    });
+  });
+
+  it('end with a message when the dates change', async () => {
+    const { askGuide, user, tripId, state } = await startConversation(server);
+    await askGuide({ draftFromDayIndex: 0 });
+    await pushOps(
+      user,
+      tripId,
+      getOps(
+        buildDateChangeOps(state, {
+          startDate: '2027-07-01',
+          endDate: '2027-07-03',
+          mode: 'move_plan',
+        }),
+      ),
+    );
+
+    expect(await askGuide({ draftFromDayIndex: 1 })).toMatchObject({
+      message: { text: expect.stringContaining('stopped this draft') },
+      proposals: [],
+      nextDayIndex: null,
+    });
+  });
+});
+
+describe('a second draft', () => {
+  it('leaves out the place of a rejected card', async () => {
+    const { draftTrip } = await startConversation(server, { dayCount: 1 });
+    const [rejected] = (await draftTrip())[0].proposals;
+
+    const [{ proposals }] = await draftTrip({
+      draftFromDayIndex: 0,
+      rejectedProposalIds: [rejected.id],
+    });
+
+    expect(proposals.map(({ payload }) => payload.place?.name)).not.toContain(
+      rejected.payload.place?.name,
+    );
+  });
+
+  it('replaces the open cards of the first', async () => {
+    const { draftTrip } = await startConversation(server, { dayCount: 1 });
+    const openProposalIds = (await draftTrip())[0].proposals.map(({ id }) => id);
+
+    const [reply] = await draftTrip({ draftFromDayIndex: 0, openProposalIds });
+
+    expect(reply.replacedProposalIds).toEqual(openProposalIds);
+  });
+});

@@ -1,0 +1,108 @@
+import { startConversation } from '@daybyday/backend/test/support/test-guide';
+import { loadTestGazetteer } from '@daybyday/backend/test/support/test-places';
+import { startTestServer } from '@daybyday/backend/test/support/test-server';
+import { computeStraightDistanceM } from '@daybyday/core';
+import { LISBON_HOTEL } from '@daybyday/core/test/places';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { RuleBasedGuideModel } from './rule-based-guide-model.ts';
+
+const COLOSSEUM = { name: 'Colosseum', lat: 41.8902, lng: 12.4922 };
+const ROME_TRIP = {
+  destination: 'Rome',
+  destinationLat: 41.9,
+  destinationLng: 12.49,
+  timezone: 'Europe/Rome',
+  events: [{ title: 'Colosseum', startTime: '09:30', durationMin: 100, place: COLOSSEUM }],
+};
+const LUNCHES = [0, 1, 2].map((dayIndex) => ({
+  type: 'meal' as const,
+  title: 'Lunch',
+  startTime: `1${dayIndex + 2}:00`,
+  dayIndex,
+}));
+
+const server = await startTestServer({ adapters: { guideModel: new RuleBasedGuideModel() } });
+beforeAll(loadTestGazetteer);
+afterAll(server.stopServer);
+
+describe('a message before Apply', () => {
+  it('replaces the pending card with "instead of"', async () => {
+    const { askGuide } = await startConversation(server);
+    const [{ id }] = (await askGuide({ text: 'Add Belém Tower on day 2' })).proposals;
+
+    const reply = await askGuide({
+      text: 'Jerónimos Monastery instead of Belém Tower',
+      openProposalIds: [id],
+    });
+
+    expect(reply).toMatchObject({
+      replacedProposalIds: [id],
+      proposals: [
+        { action: 'add', payload: { date: '2027-06-04', event: { title: 'Jerónimos Monastery' } } },
+      ],
+    });
+  });
+
+  it('withdraws the pending card that it removes', async () => {
+    const { askGuide } = await startConversation(server);
+    const [{ id }] = (await askGuide({ text: 'Add Belém Tower' })).proposals;
+
+    expect(await askGuide({ text: 'Remove Belém Tower', openProposalIds: [id] })).toMatchObject({
+      replacedProposalIds: [id],
+      proposals: [],
+    });
+  });
+});
+
+describe('a find', () => {
+  it('puts a café a short walk from a visit, on its day', async () => {
+    const { proposals } = await (
+      await startConversation(server, ROME_TRIP)
+    ).askGuide({ text: 'A café near the Colosseum' });
+
+    expect(proposals[0].payload.date).toBe('2027-06-03');
+    expect(computeStraightDistanceM(proposals[0].payload.place!, COLOSSEUM)).toBeLessThan(1_200);
+  });
+
+  it('says how far the nearest is if none is near', async () => {
+    const { message } = await (
+      await startConversation(server)
+    ).askGuide({ text: 'A beach near São Jorge Castle' });
+
+    expect(message.text).toMatch(/The nearest is .+, [\d.]+ km away/);
+  });
+
+  it('offers only tagged places for a vegetarian dinner', async () => {
+    const { askGuide } = await startConversation(server, {
+      events: [{ type: 'lodging', nightCount: 2, place: LISBON_HOTEL }],
+    });
+
+    const { proposals } = await askGuide({ text: 'A vegetarian dinner near the hotel' });
+
+    expect(
+      new Set(proposals.map(({ payload }) => /vegetarian|vegan/.test(payload.place!.tags.join()))),
+    ).toEqual(new Set([true]));
+  });
+});
+
+describe('whole days', () => {
+  it.each([
+    ['It will rain, swap days 2 and 3', ['12:00', '14:00', '13:00']],
+    ['Move day 1 to day 3', ['13:00', '14:00', '12:00']],
+  ])('change with one card for "%s"', async (text, expectedTimes) => {
+    const { askGuide, applyProposals } = await startConversation(server, { events: LUNCHES });
+
+    const plan = await applyProposals((await askGuide({ text })).proposals.slice(0, 1));
+
+    expect(plan.days.map(({ events }) => events[0].startTime)).toEqual(expectedTimes);
+  });
+});
+
+it('reads "day 2" as the answer to its question', async () => {
+  const { askGuide } = await startConversation(server, { events: LUNCHES });
+  await askGuide({ text: 'Remove lunch' });
+
+  expect((await askGuide({ text: 'day 2' })).proposals).toMatchObject([
+    { action: 'remove', payload: { before: { startTime: '13:00' } } },
+  ]);
+});
