@@ -57,13 +57,16 @@ test('Undo after Apply restores the itinerary exactly', async ({ page }) => {
 
 test('scrolls the next undecided card into view', async ({ page }) => {
   await openOwnTrip(page);
-  await askGuide(page, 'Plan my trip');
-  await expect(getButton(page, 'Approve all')).toBeVisible();
-  await expect(getButton(page, /^Approve Day 2/)).not.toBeInViewport();
+  await askGuide(page, 'Plan day 1');
+  const getApproveButton = (index: number) =>
+    getCards(page).nth(index).getByRole('button', { name: 'Approve', exact: true });
+  await expect(getApproveButton(3)).not.toBeInViewport();
 
-  await getButton(page, /^Approve Day 1/).click();
+  for (const index of [0, 1, 2]) {
+    await getApproveButton(index).click();
+  }
 
-  await expect(getButton(page, /^Approve Day 2/)).toBeInViewport();
+  await expect(getApproveButton(3)).toBeInViewport();
 });
 
 test('applies stored cards after a relaunch without a connection', async ({ page }) => {
@@ -86,7 +89,8 @@ test('one Undo reverts a whole 14-day draft', async ({ page }) => {
   await openOwnTrip(page, { dayCount: 14 });
   await getButton(page, 'Build with guide').click();
   await grantConsent(page);
-  await getButton(page, 'Approve all').click({ timeout: 60_000 });
+  await expect(getButton(page, 'Change something')).toBeVisible({ timeout: 60_000 });
+  await getButton(page, 'Approve all').click();
   await getButton(page, /^Apply \d{2,} changes/).click();
   await expect(getEventRows(page).first()).toBeVisible();
 

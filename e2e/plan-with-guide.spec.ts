@@ -33,31 +33,28 @@ async function buildWithGuide(page: Page) {
   await fillNewTripForm(page);
   await getButton(page, 'Build with guide').click();
   await grantConsent(page);
-  await expect(getButton(page, 'Approve all')).toBeVisible();
+  await expect(getButton(page, 'Change something')).toBeVisible();
   return email;
 }
 
 /** Applies the first card of days 1 and 2, and returns their titles. */
 async function applyTwoCards(page: Page) {
-  const firstTitle = await decideCard(
-    getCards(page).filter({ hasText: 'Day 1 ·' }).first(),
-    'Approve',
-  );
-  const secondDayCard = getCards(page).filter({ hasText: 'Day 2 ·' }).first();
-  await expect(async () => {
-    await page.mouse.wheel(0, 400);
-    await expect(secondDayCard).toBeVisible({ timeout: 500 });
-  }).toPass();
-  const secondTitle = await decideCard(secondDayCard, 'Approve');
+  const titles = [];
+  for (const dayName of [/^Day 1 /, /^Day 2 /]) {
+    await getButton(page, dayName).click();
+    titles.push(await decideCard(getCards(page).first(), 'Approve'));
+  }
   await getButton(page, 'Apply 2 changes').click();
   await expect(getVisibleText(page, 'Applied 2 changes')).toBeVisible();
-  return [firstTitle, secondTitle];
+  return titles;
 }
 
 test('a new user gets a draft of real places with distance, hours and reason', async ({ page }) => {
   await buildWithGuide(page);
 
-  const hasText = /\d k?m from .+\d\d:\d\d–\d\d:\d\d.+\./;
+  await getButton(page, /^Day 1 /).click();
+
+  const hasText = /\..*\d k?m from .+\d\d:\d\d–\d\d:\d\d/;
   await expect(getCards(page).filter({ hasText }).first()).toBeVisible();
 });
 
@@ -100,6 +97,8 @@ test('a second device knows which cards were applied', async ({ page, secondPage
   await openTrip(secondPage, 'Lisbon');
   await expectEventsOnDays(secondPage, titles);
   await getButton(secondPage, 'Guide').click();
+  await getButton(secondPage, 'Review the draft').click();
+  await getButton(secondPage, /^Day 1 /).click();
 
   await expect(getVisibleText(secondPage, 'Already in your trip').first()).toBeVisible();
 });

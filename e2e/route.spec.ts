@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { getButton, getVisibleText } from './support/actions.ts';
 import { enableAirplaneMode, expect, test } from './support/fixtures.ts';
 import { startNewTrip } from './support/trip-actions.ts';
+import { getCards, grantConsent } from './support/guide-actions.ts';
 
 async function openRouteStep(page: Page, country: string, endDate: string) {
   await startNewTrip(page, country, endDate);
@@ -32,4 +33,14 @@ test('nine days in Iceland drive the whole ring road', async ({ page }) => {
 
   await expect(getButton(page, /^Akureyri · /)).toBeVisible();
   await expect(page.getByRole('radio', { name: 'By car' })).toBeChecked();
+});
+
+test('the guide drafts every destination of a route', async ({ page }) => {
+  await openRouteStep(page, 'Japan', '2094-06-15');
+  await getButton(page, 'Build with guide').click();
+  await grantConsent(page);
+
+  await getButton(page, /^Day 5 .*Train to Hakone/).click({ timeout: 60_000 });
+
+  await expect(getCards(page).first()).toContainText('Train to Hakone');
 });

@@ -3,10 +3,17 @@ import type { AxiosInstance } from 'axios';
 import { listGuideReplies, requestGuideReply, type GuideQuestion } from '../api/guide';
 import type { MediaApi } from '../api/media';
 import { putDeviceValue, type DeviceValueStore } from '../database/device-values';
+import type { TripStore } from '../database/trip-store';
 import type { MediaFiles } from '../media/media-files';
 import type { FileService } from '../platform/file-services';
 import type { SyncEngine } from '../sync/sync-engine';
-import { GUIDE_REPLIES, type UnsentAttachment, type UnsentMessage } from './guide-values';
+import {
+  CARD_DECISIONS,
+  GUIDE_REPLIES,
+  type UnsentAttachment,
+  type UnsentMessage,
+} from './guide-values';
+import { buildTurns, summarizeDecisions, type ChatTurn } from './turns';
 
 export interface GuideClientDependencies {
   apiClient: AxiosInstance;
@@ -14,6 +21,7 @@ export interface GuideClientDependencies {
   mediaFiles: MediaFiles;
   files: FileService;
   sync: SyncEngine;
+  trips: TripStore;
   deviceValues: DeviceValueStore;
 }
 
@@ -67,9 +75,24 @@ export class GuideClient {
   private async requestReply(question: GuideQuestion, signal: AbortSignal): Promise<GuideResponse> {
     const { apiClient, sync } = this.dependencies;
     await sync.syncTrip(this.tripId);
-    const reply = await requestGuideReply(apiClient, this.tripId, question, signal);
+    const decisions = summarizeDecisions(await this.loadTurns());
+    const reply = await requestGuideReply(
+      apiClient,
+      this.tripId,
+      { ...question, ...decisions },
+      signal,
+    );
     await this.storeReplies([reply]);
     return reply;
+  }
+
+  private async loadTurns(): Promise<ChatTurn[]> {
+    const { deviceValues, trips } = this.dependencies;
+    return buildTurns({
+      replies: await deviceValues.loadValues(this.tripId, GUIDE_REPLIES),
+      decisions: await deviceValues.loadValues(this.tripId, CARD_DECISIONS),
+      appliedChangeSetIds: (await trips.loadTrip(this.tripId))?.appliedChangeSetIds ?? new Set(),
+    });
   }
 
   /** Lets a booking's file become a ticket offline. A file that fails to copy is downloaded later. */

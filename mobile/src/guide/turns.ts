@@ -1,4 +1,10 @@
-import type { GuideResponse, Proposal, ProposalCard } from '@daybyday/core';
+import {
+  MAX_REPORTED_PROPOSALS,
+  type GuideRequest,
+  type GuideResponse,
+  type Proposal,
+  type ProposalCard,
+} from '@daybyday/core';
 import type { CardDecision } from './guide-values';
 
 export interface ChatReply extends GuideResponse {
@@ -56,18 +62,23 @@ function getLatestChangeSetIds(
   return new Set(latestGroup.map(({ id }) => decisions.get(id)?.changeSetId));
 }
 
-/** Returns the conversation, oldest first. */
+/** Returns the conversation, oldest first, without the unapplied cards that later ones replaced. */
 export function buildTurns(chat: StoredChat): ChatTurn[] {
   const replies = Array.from(chat.replies.values()).sort(
     (first, second) => Date.parse(first.message.createdAt) - Date.parse(second.message.createdAt),
   );
   const latestChangeSetIds = getLatestChangeSetIds(replies, chat);
+  const replacedIds = new Set(
+    replies.flatMap(({ replacedProposalIds }) => replacedProposalIds ?? []),
+  );
   const turns: ChatTurn[] = [];
   replies.forEach((reply, index) => {
     if (index === 0 || !isNextDraftStep(replies[index - 1], reply)) {
       turns.push([]);
     }
-    const cards = reply.proposals.map((proposal) => buildCard(proposal, chat, latestChangeSetIds));
+    const cards = reply.proposals
+      .map((proposal) => buildCard(proposal, chat, latestChangeSetIds))
+      .filter(({ proposal, status }) => status === 'applied' || !replacedIds.has(proposal.id));
     turns[turns.length - 1].push({ ...reply, cards });
   });
   return turns;
@@ -82,4 +93,25 @@ export function listOpenDraftCards(turns: readonly ChatTurn[]): ProposalCard[] {
   const cards = listCards(turns.filter((turn) => findLatestDraftReply(turn)).at(-1) ?? []);
   const isApplied = cards.some(({ status }) => status === 'applied');
   return isApplied ? [] : cards.filter(({ status }) => status !== 'rejected');
+}
+
+/** Returns what the guide must know of the cards. One that was left undecided at an Apply no longer counts. */
+export function summarizeDecisions(
+  turns: readonly ChatTurn[],
+): Pick<GuideRequest, 'openProposalIds' | 'rejectedProposalIds'> {
+  const appliedFlags = turns.map((turn) =>
+    listCards(turn).some(({ status }) => status === 'applied'),
+  );
+  const recentCards = new Set(listCards(turns.slice(appliedFlags.lastIndexOf(true) + 1).flat()));
+  const listIds = (predicate: (card: ProposalCard) => boolean): string[] =>
+    listCards(turns.flat())
+      .filter(predicate)
+      .slice(-MAX_REPORTED_PROPOSALS)
+      .map(({ proposal }) => proposal.id);
+  return {
+    openProposalIds: listIds(
+      (card) => card.status === 'approved' || (card.status === 'pending' && recentCards.has(card)),
+    ),
+    rejectedProposalIds: listIds(({ status }) => status === 'rejected'),
+  };
 }

@@ -10,6 +10,7 @@ import { ExpenseEditorScreen } from '../screens/budget/ExpenseEditorScreen';
 import { EventDetailScreen } from '../screens/event/EventDetailScreen';
 import { EventEditorScreen } from '../screens/event/EventEditorScreen';
 import { ExportScreen } from '../screens/export/ExportScreen';
+import { DraftScreen } from '../screens/guide/DraftScreen';
 import { GuideScreen } from '../screens/guide/GuideScreen';
 import { ShareTargetScreen } from '../screens/share/ShareTargetScreen';
 import { ItineraryScreen } from '../screens/itinerary/ItineraryScreen';
@@ -45,6 +46,7 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactEle
           <Stack.Screen name="Itinerary" component={ItineraryScreen} />
           <Stack.Screen name="EventDetail" component={EventDetailScreen} />
           <Stack.Screen name="Guide" component={GuideScreen} />
+          <Stack.Screen name="Draft" component={DraftScreen} />
           <Stack.Screen name="TripCheck" component={TripCheckScreen} />
           <Stack.Screen name="TripMap" component={TripMapScreen} />
           <Stack.Screen name="Notices" component={NoticesScreen} />

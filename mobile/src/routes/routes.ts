@@ -57,6 +57,8 @@ export type RootParamList = {
   TripCheck: TripParams;
   TripMap: TripParams & { dayId?: string };
   Guide: TripParams & { shouldDraft?: boolean; initialMessage?: string; share?: IncomingShare };
+  /** `messageId` is that of the draft's first reply. */
+  Draft: TripParams & { messageId: string };
   People: TripParams;
   Packing: TripParams;
   Budget: TripParams;

@@ -88,6 +88,7 @@ export async function openUserData(
     userId: user.id,
     apiClient,
     sync,
+    trips,
     deviceValues,
     files: platform.files,
     mediaApi,

@@ -14,7 +14,7 @@ import { HttpError } from '@daybyday/core/test/in-memory-server';
 import type { UploadRequest } from '../../src/platform/file-services';
 import { FakeBackend } from '../fake-backend';
 
-export interface Answer {
+export interface Answer extends Pick<GuideResponse, 'days' | 'replacedProposalIds'> {
   text?: string;
   proposalInputs?: ProposalInput[];
   nextDayIndex?: number | null;
@@ -92,6 +92,8 @@ export class FakeGuide {
         isDraftStep ? { ...proposal, groupId: DRAFT_GROUP_ID } : proposal,
       ),
       nextDayIndex,
+      days: answer.days,
+      replacedProposalIds: answer.replacedProposalIds,
     };
     this.replies.push(reply);
     return reply;

@@ -14,6 +14,7 @@ import { DraftProgress } from './chat/DraftProgress';
 import { GuideBanner } from './GuideBanner';
 import { MessageInput } from './composer/MessageInput';
 import { Suggestions } from './chat/Suggestions';
+import { useOpenFinishedDraft } from './useOpenFinishedDraft';
 import { useRouteRequest } from './useRouteRequest';
 
 function GuideChat(props: RouteProps<'Guide'>): ReactElement {
@@ -32,6 +33,7 @@ function GuideChat(props: RouteProps<'Guide'>): ReactElement {
   const pausedDayIndex = status === 'running' ? null : (latestReply?.nextDayIndex ?? null);
   const dayIndex = isDrafting ? task.dayIndex : pausedDayIndex;
   useRouteRequest(props, chat?.turns);
+  useOpenFinishedDraft(tripId, chat?.turns.at(-1));
   useAnnouncement(latestReply?.message.text);
 
   return (

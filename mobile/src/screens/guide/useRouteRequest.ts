@@ -5,7 +5,6 @@ import { listOpenDraftCards, type ChatTurn } from '../../guide/turns';
 import { useConversation, useConversationState } from '../../hooks/guide-hooks';
 import type { RouteProps } from '../../routes/routes';
 import type { DialogRequest } from '../../platform/device-services';
-import { useDecideCards } from './cards/useDecideCards';
 
 const OPEN_DRAFT_DIALOG: DialogRequest<'redraft'> = {
   title: 'You already have a draft',
@@ -23,7 +22,6 @@ export function useRouteRequest(
   const { dialogs } = usePlatform();
   const conversation = useConversation(tripId);
   const { status, task } = useConversationState(tripId);
-  const decideCards = useDecideCards(tripId);
   const runAction = useRunAction();
   const isRunning = status === 'running';
   const isRepeatedDraft = isRunning && shouldDraft && task.kind === 'draft';
@@ -32,14 +30,12 @@ export function useRouteRequest(
   const isDue = !mustWait && Boolean(shouldDraft || initialMessage || share);
 
   async function startDraft(): Promise<void> {
-    const openCards = listOpenDraftCards(turns ?? []);
-    if (openCards.length > 0) {
-      if (!(await dialogs.showDialog(OPEN_DRAFT_DIALOG))) {
-        return;
-      }
-      await decideCards(openCards, { status: 'rejected' });
+    if (
+      listOpenDraftCards(turns ?? []).length === 0 ||
+      (await dialogs.showDialog(OPEN_DRAFT_DIALOG))
+    ) {
+      conversation.startTask({ kind: 'draft', dayIndex: 0 });
     }
-    conversation.startTask({ kind: 'draft', dayIndex: 0 });
   }
 
   const startRequest = useEffectEvent(() => {

@@ -1,3 +1,4 @@
+import { buildUpdateEventOps, createId } from '@daybyday/core';
 import { buildAddInput } from '@daybyday/core/test/build-proposals';
 import { act, screen } from '@testing-library/react-native';
 import {
@@ -188,4 +189,23 @@ describe('with alternatives', () => {
 
     expect(listEvents()).toMatchObject([{ title: 'Time Out' }]);
   });
+});
+
+it('keeps an event that a companion edited just before Apply', async () => {
+  const eventId = createId();
+  const { guide, tripId, listEvents } = await renderCards(
+    [{ action: 'remove', eventId, reason: '' }],
+    {
+      trip: { events: [{ id: eventId, title: 'Zoo' }] },
+    },
+  );
+  await pressCardButton('Zoo', 'Approve');
+  guide.backend.commitOps(tripId, (state) =>
+    buildUpdateEventOps(state, eventId, { note: 'Tickets bought' }),
+  );
+
+  await pressControl('Apply 1 change');
+
+  expect(await screen.findByText('Out of date')).toBeOnTheScreen();
+  expect(listEvents()).toMatchObject([{ note: 'Tickets bought' }]);
 });

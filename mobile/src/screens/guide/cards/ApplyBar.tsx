@@ -1,5 +1,6 @@
-import { getCardDate } from '@daybyday/core';
+import { getCardDate, type ProposalCard } from '@daybyday/core';
 import { StackActions, useNavigation } from '@react-navigation/native';
+import pTimeout from 'p-timeout';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -12,22 +13,27 @@ import { listCards } from '../../../guide/turns';
 import type { Chat } from '../../../hooks/guide-hooks';
 import { useTripState } from '../../../hooks/open-trip-hooks';
 import { useUserData } from '../../../hooks/session-hooks';
+import { useIsOnline } from '../../../hooks/sync-hooks';
 import { SPACING } from '../../../theme';
 import { useDecideCards } from './useDecideCards';
 
 interface ApplyBarProps {
   tripId: string;
   chat: Chat;
+  /** Those that "Approve all" approves. By default the newest group of cards. */
+  shownCards?: readonly ProposalCard[];
 }
 
 /** Fits "Approve" at the default text size. */
 const MIN_BULK_ACTION_WIDTH = 72;
+const SYNC_TIMEOUT_MS = 3_000;
 
-/** Apply takes the approved cards of the whole chat; "Approve all" only the newest group of cards. */
-export function ApplyBar({ tripId, chat }: ApplyBarProps): ReactElement | null {
+/** Apply takes the approved cards of the whole chat. */
+export function ApplyBar({ tripId, chat, shownCards }: ApplyBarProps): ReactElement | null {
   const navigation = useNavigation();
   const { haptics } = usePlatform();
-  const { trips } = useUserData();
+  const { trips, sync } = useUserData();
+  const isOnline = useIsOnline();
   const state = useTripState(tripId);
   const decideCards = useDecideCards(tripId);
   const { runAction, isBusy } = useBusyAction();
@@ -37,11 +43,17 @@ export function ApplyBar({ tripId, chat }: ApplyBarProps): ReactElement | null {
   const allCards = listCards(chat.turns.flat());
   const groupId = allCards.at(-1)?.proposal.groupId;
   const latestCards = allCards.filter(({ proposal }) => proposal.groupId === groupId);
-  const approvableCards = listApprovableCards(state, latestCards);
+  const approvableCards = listApprovableCards(state, shownCards ?? latestCards);
   const changeCount = applicableCards.length;
   const cardCount = changeCount + approvableCards.length;
 
   async function applyCards(): Promise<void> {
+    // A companion may just have edited one of the events. Without a connection, Apply still works.
+    if (isOnline && applicableCards.some(({ proposal }) => proposal.action !== 'add')) {
+      await Promise.allSettled([
+        pTimeout(sync.syncTrip(tripId), { milliseconds: SYNC_TIMEOUT_MS }),
+      ]);
+    }
     await trips.commitChangeSet(tripId, buildApplyRequest(applicableCards));
     haptics.triggerFeedback('success');
     const changedDates = new Set(applicableCards.map(getCardDate));

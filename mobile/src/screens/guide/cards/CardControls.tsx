@@ -75,7 +75,8 @@ export function CardControls(props: ProposalCardProps): ReactElement | null {
     return null;
   }
   if (review.blocker === 'stale') {
-    return <Text variant="caption">This event has changed since. Ask the guide again.</Text>;
+    const subject = card.proposal.payload.dayMove ? 'These days have' : 'This event has';
+    return <Text variant="caption">{`${subject} changed since. Ask the guide again.`}</Text>;
   }
   const hasDateChoice =
     review.blocker === 'needs_date' || Boolean(choices?.date || choices?.shouldExtendTrip);

@@ -1,4 +1,4 @@
-import { describeCardNotices, describeIssue, type ProposalAction } from '@daybyday/core';
+import type { ProposalAction } from '@daybyday/core';
 import Clock from 'lucide-react-native/icons/clock';
 import Minus from 'lucide-react-native/icons/minus';
 import MoveRight from 'lucide-react-native/icons/move-right';
@@ -74,11 +74,12 @@ export function ProposalCardView(props: ProposalCardProps): ReactElement {
   const { card, review } = props;
   const { action, reason, isAlternative } = card.proposal;
   const formatters = useFormatters();
-  const { title, schedule, place, distance, hours, details } = describeCard(props, formatters);
+  const { title, schedule, place, distance, hours, details, warnings } = describeCard(
+    props,
+    formatters,
+  );
   const phase = getCardPhase(card, review);
   const phaseBadge = PHASE_BADGES[phase];
-  const issueTexts = review.issues.map((issue) => describeIssue(issue, formatters).shortMessage);
-  const warnings = Array.from(new Set([...describeCardNotices(card.proposal), ...issueTexts]));
   return (
     <Card role="group" aria-label={title.text} gap="sm" isHighlighted={phase === 'approved'}>
       <Row shouldWrap>

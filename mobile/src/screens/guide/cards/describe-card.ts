@@ -2,6 +2,8 @@ import {
   convertToInstant,
   formatAmountInput,
   getTotalMinutes,
+  describeCardNotices,
+  describeIssue,
   isJourney,
   isRental,
   MS_PER_MINUTE,
@@ -42,6 +44,7 @@ export interface CardText {
   hours: string | null;
   /** The journey, the booking and the note. */
   details: CardField[];
+  warnings: string[];
 }
 
 interface TextContext extends Formatters {
@@ -160,9 +163,13 @@ export function describeCard(
   const context = { ...formatters, plan };
   const [before, after = before] = [review.before, review.after].filter((event) => event !== null);
   const details = compareTexts(describeDetails(before, context), describeDetails(after, context));
+  const issueTexts = review.issues.map((issue) => describeIssue(issue, formatters).shortMessage);
   return {
+    warnings: Array.from(new Set([...describeCardNotices(card.proposal), ...issueTexts])),
     title: compareTexts({ Title: before.title }, { Title: after.title })[0],
-    schedule: compareTexts(describeSchedule(before, context), describeSchedule(after, context)),
+    schedule: card.proposal.payload.dayMove
+      ? []
+      : compareTexts(describeSchedule(before, context), describeSchedule(after, context)),
     place: describePlace(before, after, card.proposal.payload.unresolvedPlaceName),
     distance: describeDistance(review, formatters),
     hours: describeHours(review, formatters),

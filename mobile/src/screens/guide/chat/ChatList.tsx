@@ -1,4 +1,5 @@
 import type { ProposalCard, ProposalReviewer } from '@daybyday/core';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScreenList } from '../../../components';
@@ -13,6 +14,7 @@ import { useTripPlan, useTripState } from '../../../hooks/open-trip-hooks';
 import { SPACING } from '../../../theme';
 import type { ChatRow } from './chat-rows';
 import { DayHeader } from './DayHeader';
+import { DraftLink } from '../draft/DraftLink';
 import { DraftProgress } from './DraftProgress';
 import { AnswerRow, QuestionRow, WaitingRow } from './MessageRows';
 import { ProposalCardView } from '../cards/ProposalCardView';
@@ -28,9 +30,10 @@ interface ChatListProps {
 }
 
 /** The other rows contain a touch target or padding that already spaces them. */
-const SPACED_KINDS: ChatRow['kind'][] = ['card', 'pausedDraft'];
+const SPACED_KINDS: ChatRow['kind'][] = ['card', 'draft', 'pausedDraft'];
 
 export function ChatList({ tripId, rows, reviewer }: ChatListProps): ReactElement {
+  const navigation = useNavigation();
   const plan = useTripPlan(tripId);
   const state = useTripState(tripId);
   const decideCards = useDecideCards(tripId);
@@ -69,6 +72,13 @@ export function ChatList({ tripId, rows, reviewer }: ChatListProps): ReactElemen
             card={row.card}
             review={reviewer.reviewCard(row.card)}
             onDecide={(decision) => saveDecision([row.card], decision)}
+          />
+        );
+      case 'draft':
+        return (
+          <DraftLink
+            days={row.days}
+            onOpen={() => navigation.navigate('Draft', { tripId, messageId: row.messageId })}
           />
         );
       case 'pausedDraft':

@@ -31,7 +31,7 @@ async function renderRunningDraft() {
   const guide = new FakeGuide(buildStep(0));
   const resolveAnswer = guide.queueDeferredAnswer();
   const app = await renderGuide({ guide, params: { shouldDraft: true } });
-  await screen.findByText('Drafting day 2 of 3');
+  await screen.findByText('Loading day 2 of 3');
   await flushUpdates();
   return { ...app, resolveAnswer };
 }
@@ -134,7 +134,10 @@ describe('asking for a draft while one is open', () => {
     const app = await renderFinishedDraft();
     await pressControl('Approve all');
     await pressControl('Back');
-    app.guide.queueAnswer(() => ({ text: 'A second draft' }));
+    app.guide.queueAnswer(({ openProposalIds }) => ({
+      text: 'A second draft',
+      replacedProposalIds: openProposalIds,
+    }));
     app.platform.dialogs.pressButton(dialogButton);
     act(() => app.navigation.navigate('Guide', { tripId: app.tripId, shouldDraft: true }));
     await flushUpdates();

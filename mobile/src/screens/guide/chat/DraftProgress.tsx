@@ -23,9 +23,10 @@ export function DraftProgress({
   if (dayIndex >= dayCount) {
     return null;
   }
-  const text = isRunning
-    ? `Drafting day ${dayIndex + 1} of ${dayCount}`
-    : `${dayIndex} of ${dayCount} days drafted`;
+  // The first request plans every day, and the later ones only fetch them.
+  const runningText =
+    dayIndex === 0 ? 'Planning your trip' : `Loading day ${dayIndex + 1} of ${dayCount}`;
+  const text = isRunning ? runningText : `${dayIndex} of ${dayCount} days drafted`;
   return (
     <Card padding="rows">
       <Row gap="lg">

@@ -1,5 +1,6 @@
 import type { GuideMessage, LocalDate, ProposalCard, TripState } from '@daybyday/core';
 import type { ConversationState } from '../../../guide/conversation';
+import { hasOverview, listDraftDays, type DraftDayCards } from '../../../guide/drafts';
 import { findLatestDraftReply, type ChatReply, type ChatTurn } from '../../../guide/turns';
 
 export type ChatRow = { key: string; isTurnStart?: boolean } & (
@@ -7,6 +8,7 @@ export type ChatRow = { key: string; isTurnStart?: boolean } & (
   | { kind: 'answer'; message: GuideMessage }
   | { kind: 'day'; date: LocalDate | null; cards: ProposalCard[] }
   | { kind: 'card'; card: ProposalCard }
+  | { kind: 'draft'; messageId: string; days: DraftDayCards[] }
   | { kind: 'pausedDraft'; dayIndex: number }
   | { kind: 'waiting'; text: string }
 );
@@ -34,14 +36,21 @@ function buildQuestionRow(state: TripState, { id, text, attachmentIds }: GuideMe
   return { kind: 'question', key: id, text, fileNames };
 }
 
-function buildReplyRows(state: TripState, reply: ChatReply, isPaused: boolean): ChatRow[] {
-  const { userMessage, message, nextDayIndex } = reply;
-  const rows = userMessage ? [buildQuestionRow(state, userMessage)] : [];
-  rows.push({ kind: 'answer', key: message.id, message }, ...buildCardRows(reply));
-  if (isPaused && nextDayIndex !== null) {
-    rows.push({ kind: 'pausedDraft', key: 'pausedDraft', dayIndex: nextDayIndex });
+function buildTextRows(state: TripState, { userMessage, message }: ChatReply): ChatRow[] {
+  const questionRows = userMessage ? [buildQuestionRow(state, userMessage)] : [];
+  return [...questionRows, { kind: 'answer', key: message.id, message }];
+}
+
+function buildTurnRows(state: TripState, turn: ChatTurn, turns: readonly ChatTurn[]): ChatRow[] {
+  if (!hasOverview(turn)) {
+    return turn.flatMap((reply) => [...buildTextRows(state, reply), ...buildCardRows(reply)]);
   }
-  return rows;
+  const messageId = turn[0].message.id;
+  const days = listDraftDays(turns, messageId);
+  const rows = buildTextRows(state, turn[0]);
+  return days.length > 0
+    ? [...rows, { kind: 'draft', key: `${messageId}/draft`, messageId, days }]
+    : rows;
 }
 
 /** A failed message is back in the composer, but a failed prompt has no other place to show. */
@@ -73,9 +82,15 @@ export function buildChatRows(
   const replies = turns.flat();
   const draftReply = findLatestDraftReply(replies);
   const isPaused = draftReply !== replies.at(-1) && conversationState.status !== 'running';
-  const rowsByTurn = turns.map((turn) =>
-    turn.flatMap((reply) => buildReplyRows(state, reply, isPaused && reply === draftReply)),
-  );
+  const rowsByTurn = turns.map((turn) => {
+    const rows = buildTurnRows(state, turn, turns);
+    const dayIndex =
+      isPaused && turn.at(-1) === draftReply ? (draftReply?.nextDayIndex ?? null) : null;
+    if (dayIndex !== null) {
+      rows.push({ kind: 'pausedDraft', key: 'pausedDraft', dayIndex });
+    }
+    return rows;
+  });
   return [...rowsByTurn, buildPendingRows(conversationState)].flatMap((rows) =>
     rows.map((row, index) => ({ ...row, isTurnStart: index === 0 })),
   );

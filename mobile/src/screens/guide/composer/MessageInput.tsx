@@ -55,12 +55,17 @@ export function MessageInput({ tripId }: { tripId: string }): ReactElement {
         </Text>
       )}
       <Row align="flex-end">
-        <IconButton
-          icon={Paperclip}
-          label="Attach a booking"
-          isDisabled={!isEditable || remainingFileCount === 0}
-          onPress={() => setIsMenuOpen(true)}
-        />
+        {/* Stop is far from Send, so that a double tap cannot land on it. */}
+        {isRunning && task.kind !== 'draft' ? (
+          <IconButton icon={Square} label="Stop" onPress={() => conversation.cancelTask()} />
+        ) : (
+          <IconButton
+            icon={Paperclip}
+            label="Attach a booking"
+            isDisabled={!isEditable || remainingFileCount === 0}
+            onPress={() => setIsMenuOpen(true)}
+          />
+        )}
         <TextField
           label="Message"
           isLabelHidden
@@ -71,17 +76,13 @@ export function MessageInput({ tripId }: { tripId: string }): ReactElement {
           style={styles.field}
           onChange={(text) => runAction(() => composer.changeText(text))}
         />
-        {isRunning && task.kind !== 'draft' ? (
-          <IconButton icon={Square} label="Stop" onPress={() => conversation.cancelTask()} />
-        ) : (
-          <IconButton
-            icon={ArrowUp}
-            label="Send"
-            variant="primary"
-            isDisabled={!isOnline || isRunning || isMessageEmpty(message)}
-            onPress={sendMessage}
-          />
-        )}
+        <IconButton
+          icon={ArrowUp}
+          label="Send"
+          variant="primary"
+          isDisabled={!isOnline || isRunning || isMessageEmpty(message)}
+          onPress={sendMessage}
+        />
       </Row>
       <AttachMenu
         composer={composer}

@@ -1,0 +1,71 @@
+import {
+  countDaysBetween,
+  type LocalDate,
+  type ProposalReviewer,
+  type TripPlan,
+} from '@daybyday/core';
+import { useState, type ReactElement } from 'react';
+import { ScreenList, SectionHeader, Stack } from '../../../components';
+import type { DraftDayCards } from '../../../guide/drafts';
+import { DraftDayCard } from './DraftDayCard';
+
+interface DraftDayListProps {
+  plan: TripPlan;
+  days: readonly DraftDayCards[];
+  reviewer: ProposalReviewer;
+  expandedDate: LocalDate | undefined;
+  onExpand: (date: LocalDate | undefined) => void;
+}
+
+/** Returns "Days 6–10" for the stay that starts with `days[firstIndex]`. */
+function describeStayDays(
+  { startDate }: TripPlan,
+  days: readonly DraftDayCards[],
+  firstIndex: number,
+): string {
+  const laterDays = days.slice(firstIndex);
+  const [firstDay] = laterDays;
+  const lastDay =
+    laterDays.find(
+      (_day, index) => laterDays[index + 1]?.destinationName !== firstDay.destinationName,
+    ) ?? firstDay;
+  const [firstNumber, lastNumber] = [firstDay, lastDay].map(
+    ({ date }) => countDaysBetween(startDate, date) + 1,
+  );
+  return firstNumber === lastNumber ? `Day ${firstNumber}` : `Days ${firstNumber}–${lastNumber}`;
+}
+
+export function DraftDayList({
+  plan,
+  days,
+  reviewer,
+  expandedDate,
+  onExpand,
+}: DraftDayListProps): ReactElement {
+  const [initialIndex] = useState(() => days.findIndex(({ date }) => date === expandedDate));
+  return (
+    <ScreenList
+      data={days}
+      keyExtractor={({ date }) => date}
+      initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
+      renderItem={({ item: day, index }) => (
+        <Stack gap="xs">
+          {day.destinationName !== (days[index - 1]?.destinationName ?? '') && (
+            <SectionHeader
+              title={day.destinationName}
+              detail={describeStayDays(plan, days, index)}
+            />
+          )}
+          <DraftDayCard
+            plan={plan}
+            day={day}
+            reviewer={reviewer}
+            isExpanded={day.date === expandedDate}
+            onToggle={() => onExpand(day.date === expandedDate ? undefined : day.date)}
+            onDayApproved={() => onExpand(days[index + 1]?.date)}
+          />
+        </Stack>
+      )}
+    />
+  );
+}
