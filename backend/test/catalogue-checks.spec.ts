@@ -55,13 +55,13 @@ describe('compareCoordinates', () => {
     return { id: 'a', name: 'Clock Tower', category: 'sight', lat, lng: -8, ...fields };
   }
 
-  async function compare(place: object, references: object[]) {
+  async function compareWithReferences(place: object, references: object[]) {
     const { places } = await runWithCatalogue({ places: { alba: [place] } }, readCatalogue);
     return compareCoordinates(places, references);
   }
 
   it('reports the line, name and distance of a contradicted place', async () => {
-    const { contradictions } = await compare({}, [buildReference(2)]);
+    const { contradictions } = await compareWithReferences({}, [buildReference(2)]);
 
     expect(contradictions).toEqual([
       expect.stringMatching(/alba\.csv: line 2: Clock Tower: 2\.0 km from the reference$/),
@@ -69,9 +69,11 @@ describe('compareCoordinates', () => {
   });
 
   it('confirms a place that any reference is close to', async () => {
-    expect(await compare({}, [buildReference(1), buildReference(0.1)])).toMatchObject({
-      confirmedCount: 1,
-    });
+    expect(await compareWithReferences({}, [buildReference(1), buildReference(0.1)])).toMatchObject(
+      {
+        confirmedCount: 1,
+      },
+    );
   });
 
   const cafe = { category: 'cafe' };
@@ -91,7 +93,7 @@ describe('compareCoordinates', () => {
     ["a district's centre", { tags: 'outdoor', visit_minutes: 120 }, [buildReference(4)]],
     ["a street's other end", { name: 'Long Street' }, [buildReference(4, { name: 'Long Street' })]],
   ])('takes %s for no evidence', async (_kind, place, references) => {
-    expect(await compare(place, references)).toMatchObject({ uncheckedCount: 1 });
+    expect(await compareWithReferences(place, references)).toMatchObject({ uncheckedCount: 1 });
   });
 });
 

@@ -3,7 +3,7 @@ import { collapseDoubleLetters } from '../names/normalize-name.ts';
 import type { QueryWord } from '../names/query-words.ts';
 
 // A term of the full-text index is `<scope>/<word>`. A place's words are indexed in two scopes, its
-// popularity tier and its map cell, so a query reads only the famous or the nearby matches of a
+// popularity tier and its map cell, so a query reads only the popular or the nearby matches of a
 // common prefix. Normalised words hold only letters and digits, so terms need no escaping.
 
 const POPULARITY_TIERS = [

@@ -3,7 +3,7 @@ import { useBusyAction, useDiscardPrompt } from '../../components';
 import { useUserData } from '../../hooks/session-hooks';
 import type { RouteProps } from '../../routes/routes';
 import { EMPTY_CATALOGUE } from './route-catalogue';
-import { chooseTripTimezone, createRouteDraft, type RouteDraft } from './route-draft';
+import { chooseTripTimezone, createRouteForm, type RouteForm } from './route-form';
 import { RouteEditor } from './RouteEditor';
 import { resetToNewTrip, StartButtons, type StartMode } from './StartButtons';
 import { useStoreCatalogue } from './stored-catalogue';
@@ -19,11 +19,11 @@ export function NewTripRouteScreen({
   const { trips } = useUserData();
   const { runAction, isBusy } = useBusyAction();
   const [startMode, setStartMode] = useState<StartMode>();
-  const [editedDraft, setEditedDraft] = useState<RouteDraft>();
-  const draft = editedDraft ?? createRouteDraft(stops, fields.travelMode);
-  const catalogue = useRouteCatalogue(fields, draft.stops) ?? EMPTY_CATALOGUE;
-  const confirmEndDate = useConfirmEndDate(fields, draft, setEditedDraft);
-  const allowLeaving = useDiscardPrompt(editedDraft !== undefined);
+  const [editedForm, setEditedForm] = useState<RouteForm>();
+  const form = editedForm ?? createRouteForm(stops, fields.travelMode);
+  const catalogue = useRouteCatalogue(fields, form.stops) ?? EMPTY_CATALOGUE;
+  const confirmEndDate = useConfirmEndDate(fields, form, setEditedForm);
+  const allowLeaving = useDiscardPrompt(editedForm !== undefined);
   const storeCatalogue = useStoreCatalogue();
 
   async function createTrip(mode: StartMode): Promise<void> {
@@ -32,11 +32,11 @@ export function NewTripRouteScreen({
     if (endDate) {
       const timezone = isTimezoneChosen
         ? fields.timezone
-        : chooseTripTimezone(draft, fields.timezone);
-      const { travelMode } = draft;
+        : chooseTripTimezone(form, fields.timezone);
+      const { travelMode } = form;
       const tripId = await trips.createTrip(
         { ...fields, endDate, timezone, travelMode },
-        draft.stops,
+        form.stops,
       );
       storeCatalogue(tripId, catalogue);
       allowLeaving();
@@ -47,7 +47,7 @@ export function NewTripRouteScreen({
   return (
     <RouteEditor
       trip={fields}
-      draft={draft}
+      form={form}
       catalogue={catalogue}
       canEdit
       buttons={
@@ -56,7 +56,7 @@ export function NewTripRouteScreen({
           onStart={(mode) => runAction(() => createTrip(mode))}
         />
       }
-      onChange={setEditedDraft}
+      onChange={setEditedForm}
     />
   );
 }

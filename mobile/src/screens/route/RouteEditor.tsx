@@ -25,7 +25,7 @@ export function RouteEditor({ trip, buttons, ...fieldProps }: RouteEditorProps):
   const { title, startDate, endDate } = trip;
   const { formatDateRange } = useFormatters();
   const tripNightCount = countDaysBetween(startDate, endDate);
-  const freeNightCount = tripNightCount - sumNights(fieldProps.draft.stops);
+  const freeNightCount = tripNightCount - sumNights(fieldProps.form.stops);
   const footer = (
     <>
       <Text

@@ -22,16 +22,16 @@ import {
   listRouteChoices,
   type RouteCatalogue,
 } from './route-catalogue';
-import { createRouteDraft, type RouteDraft } from './route-draft';
+import { createRouteForm, type RouteForm } from './route-form';
 import { StopList } from './StopList';
 
 export interface RouteFieldsProps {
-  draft: RouteDraft;
+  form: RouteForm;
   catalogue: RouteCatalogue;
   startDate: LocalDate;
   tripNightCount: number;
   canEdit: boolean;
-  onChange: (draft: RouteDraft) => void;
+  onChange: (form: RouteForm) => void;
 }
 
 const DEFAULT_NIGHT_COUNT = 2;
@@ -41,7 +41,7 @@ const TRAVEL_MODE_LABELS: Record<TravelMode, string> = {
 };
 
 function RouteChoices({
-  draft,
+  form,
   catalogue: { place, routes },
   tripNightCount,
   onChange,
@@ -57,8 +57,8 @@ function RouteChoices({
           key={label}
           role="radio"
           label={label}
-          isSelected={hasSamePlaces(stops, draft.stops)}
-          onPress={() => onChange(createRouteDraft(stops, travelMode))}
+          isSelected={hasSamePlaces(stops, form.stops)}
+          onPress={() => onChange(createRouteForm(stops, travelMode))}
         />
       ))}
     </ChipGroup>
@@ -66,9 +66,9 @@ function RouteChoices({
 }
 
 export function RouteFields(props: RouteFieldsProps): ReactElement {
-  const { draft, catalogue, startDate, tripNightCount, canEdit, onChange } = props;
+  const { form, catalogue, startDate, tripNightCount, canEdit, onChange } = props;
   const [isSearching, setIsSearching] = useState(false);
-  const oftenAdded = canEdit ? listOftenAdded(catalogue, draft.stops) : [];
+  const oftenAdded = canEdit ? listOftenAdded(catalogue, form.stops) : [];
 
   function addStop(place: PlaceInput, index: number): void {
     const destination = catalogue.destinations.find(
@@ -76,7 +76,7 @@ export function RouteFields(props: RouteFieldsProps): ReactElement {
     );
     const nightCount = destination?.typicalNightCount ?? DEFAULT_NIGHT_COUNT;
     const stop = { key: createId(), place, nightCount };
-    onChange({ ...draft, stops: insertStop(draft.stops, stop, index, tripNightCount) });
+    onChange({ ...form, stops: insertStop(form.stops, stop, index, tripNightCount) });
   }
 
   return (
@@ -84,12 +84,12 @@ export function RouteFields(props: RouteFieldsProps): ReactElement {
       {canEdit && <RouteChoices {...props} />}
       <Card style={styles.card}>
         <StopList
-          draft={draft}
+          form={form}
           catalogue={catalogue}
           startDate={startDate}
           canEdit={canEdit}
-          canAddNight={sumNights(draft.stops) < MAX_TRIP_DAYS - 1}
-          onChange={(stops) => onChange({ ...draft, stops })}
+          canAddNight={sumNights(form.stops) < MAX_TRIP_DAYS - 1}
+          onChange={(stops) => onChange({ ...form, stops })}
         />
         {canEdit && (
           <Button
@@ -110,7 +110,7 @@ export function RouteFields(props: RouteFieldsProps): ReactElement {
                 label={place.name}
                 aria-label={`Add ${place.name}`}
                 onPress={() =>
-                  addStop(convertGazetteerPlace(place), findShortestDetourIndex(draft.stops, place))
+                  addStop(convertGazetteerPlace(place), findShortestDetourIndex(form.stops, place))
                 }
               />
             ))}
@@ -124,18 +124,18 @@ export function RouteFields(props: RouteFieldsProps): ReactElement {
               key={travelMode}
               role="radio"
               label={TRAVEL_MODE_LABELS[travelMode]}
-              isSelected={travelMode === draft.travelMode}
+              isSelected={travelMode === form.travelMode}
               isDisabled={!canEdit}
-              onPress={() => onChange({ ...draft, travelMode })}
+              onPress={() => onChange({ ...form, travelMode })}
             />
           ))}
         </ChipGroup>
       </Field>
       {isSearching && (
         <DestinationSheet
-          stops={draft.stops}
+          stops={form.stops}
           catalogue={catalogue}
-          onSelect={(place) => addStop(place, draft.stops.length)}
+          onSelect={(place) => addStop(place, form.stops.length)}
           onClose={() => setIsSearching(false)}
         />
       )}

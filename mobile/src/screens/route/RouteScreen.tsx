@@ -11,7 +11,7 @@ import { useTripPlan } from '../../hooks/open-trip-hooks';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
 import type { RouteProps } from '../../routes/routes';
 import { hasSamePlaces, listImpliedStops, type RouteCatalogue } from './route-catalogue';
-import { createRouteDraft, type RouteDraft } from './route-draft';
+import { createRouteForm, type RouteForm } from './route-form';
 import { RouteEditor } from './RouteEditor';
 import { useStoredCatalogue } from './stored-catalogue';
 import { useConfirmEndDate } from './useConfirmEndDate';
@@ -38,25 +38,25 @@ export function RouteScreen({ route, navigation }: RouteProps<'Route'>): ReactEl
   const plan = useTripPlan(route.params.tripId);
   const canEdit = useCanEdit(plan.id);
   const { runAction, isBusy } = useBusyAction();
-  const [editedDraft, setEditedDraft] = useState<RouteDraft>();
+  const [editedForm, setEditedForm] = useState<RouteForm>();
   const savedStops = listRouteStops(plan).map((stop, previousIndex) => ({
     ...stop,
     previousIndex,
   }));
-  const catalogue = useStoredCatalogue(plan, editedDraft?.stops ?? savedStops);
+  const catalogue = useStoredCatalogue(plan, editedForm?.stops ?? savedStops);
   const initialStops = savedStops.length > 0 ? savedStops : listDefaultStops(plan, catalogue);
-  const draft = editedDraft ?? createRouteDraft(initialStops, plan.travelMode);
-  const confirmEndDate = useConfirmEndDate(plan, draft, setEditedDraft);
-  const allowLeaving = useDiscardPrompt(editedDraft !== undefined);
+  const form = editedForm ?? createRouteForm(initialStops, plan.travelMode);
+  const confirmEndDate = useConfirmEndDate(plan, form, setEditedForm);
+  const allowLeaving = useDiscardPrompt(editedForm !== undefined);
   const saveRoute = useSaveRoute(plan);
 
-  async function saveDraft(): Promise<void> {
+  async function saveForm(): Promise<void> {
     const endDate = await confirmEndDate();
     const needsNoRoute =
       savedStops.length === 0 &&
       endDate === plan.endDate &&
-      hasSamePlaces(draft.stops, initialStops);
-    if (endDate && (await saveRoute(needsNoRoute ? { ...draft, stops: [] } : draft))) {
+      hasSamePlaces(form.stops, initialStops);
+    if (endDate && (await saveRoute(needsNoRoute ? { ...form, stops: [] } : form))) {
       allowLeaving();
       navigation.goBack();
     }
@@ -65,13 +65,13 @@ export function RouteScreen({ route, navigation }: RouteProps<'Route'>): ReactEl
   return (
     <RouteEditor
       trip={plan}
-      draft={draft}
+      form={form}
       catalogue={catalogue}
       canEdit={canEdit}
       buttons={
-        <Button label="Save" size="large" isBusy={isBusy} onPress={() => runAction(saveDraft)} />
+        <Button label="Save" size="large" isBusy={isBusy} onPress={() => runAction(saveForm)} />
       }
-      onChange={setEditedDraft}
+      onChange={setEditedForm}
     />
   );
 }

@@ -11,56 +11,56 @@ import { usePlatform } from '../../platform/PlatformContext';
 import { ANIMATION_DURATION_MS, getDayColor } from '../../theme';
 import { ConnectionLine } from './ConnectionLine';
 import type { RouteCatalogue } from './route-catalogue';
-import type { DraftStop, RouteDraft } from './route-draft';
+import type { RouteFormStop, RouteForm } from './route-form';
 import { StopRow } from './StopRow';
 
 export interface StopListProps {
-  draft: RouteDraft;
+  form: RouteForm;
   catalogue: RouteCatalogue;
   startDate: LocalDate;
   canEdit: boolean;
   canAddNight: boolean;
-  onChange: (stops: DraftStop[]) => void;
+  onChange: (stops: RouteFormStop[]) => void;
 }
 
 /** The stops in order. Drag one by its handle, or press it for a menu that moves or removes it. */
 export function StopList({
-  draft,
+  form,
   catalogue,
   startDate,
   onChange,
   ...rowProps
 }: StopListProps): ReactElement {
-  const { stops, travelMode } = draft;
+  const { stops, travelMode } = form;
   const { haptics } = usePlatform();
   const { formatDateRange } = useFormatters();
   const [isDragging, setIsDragging] = useState(false);
-  const [menu, setMenu] = useState<{ stop: DraftStop; isOpen: boolean } | null>(null);
-  const listOtherStops = ({ key }: DraftStop): DraftStop[] =>
+  const [menu, setMenu] = useState<{ stop: RouteFormStop; isOpen: boolean } | null>(null);
+  const listOtherStops = ({ key }: RouteFormStop): RouteFormStop[] =>
     stops.filter((stop) => stop.key !== key);
   const getArrivalDate = (index: number): LocalDate =>
     addDaysToDate(startDate, getArrivalDayIndex(stops, index));
 
-  function placeStop(stop: DraftStop, index: number): void {
+  function setStopAtIndex(stop: RouteFormStop, index: number): void {
     const nextStops = listOtherStops(stop);
     nextStops.splice(index, 0, stop);
     onChange(nextStops);
   }
 
-  function listMenuActions(stop: DraftStop): MenuAction[] {
+  function listMenuActions(stop: RouteFormStop): MenuAction[] {
     const index = stops.findIndex(({ key }) => key === stop.key);
     return [
       {
         label: 'Visit earlier',
         icon: ArrowUp,
         isDisabled: index === 0,
-        onPress: () => placeStop(stop, index - 1),
+        onPress: () => setStopAtIndex(stop, index - 1),
       },
       {
         label: 'Visit later',
         icon: ArrowDown,
         isDisabled: index === stops.length - 1,
-        onPress: () => placeStop(stop, index + 1),
+        onPress: () => setStopAtIndex(stop, index + 1),
       },
       {
         label: 'Remove from the route',
@@ -71,7 +71,7 @@ export function StopList({
     ];
   }
 
-  function renderStop({ item: stop, index }: { item: DraftStop; index: number }): ReactElement {
+  function renderStop({ item: stop, index }: { item: RouteFormStop; index: number }): ReactElement {
     const nextStop = stops.at(index + 1);
     return (
       <View>
@@ -81,7 +81,7 @@ export function StopList({
           color={getDayColor(index)}
           dateText={formatDateRange(getArrivalDate(index), getArrivalDate(index + 1))}
           onOpenMenu={() => setMenu({ stop, isOpen: true })}
-          onChangeNights={(nightCount) => placeStop({ ...stop, nightCount }, index)}
+          onChangeNights={(nightCount) => setStopAtIndex({ ...stop, nightCount }, index)}
           onRemove={() => onChange(listOtherStops(stop))}
         />
         {nextStop && (

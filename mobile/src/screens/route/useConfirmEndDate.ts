@@ -8,24 +8,24 @@ import {
 } from '@daybyday/core';
 import { formatCount, useFormatters } from '../../format';
 import { usePlatform } from '../../platform/PlatformContext';
-import type { RouteDraft } from './route-draft';
+import type { RouteForm } from './route-form';
 
 /**
- * Returns a function that resolves the end date of `draft`, and asks first if that is not the
+ * Returns a function that resolves the end date of `form`, and asks first if that is not the
  * trip's. It resolves null if the user cancels, or has the nights fitted and so must review them.
  */
 export function useConfirmEndDate(
   { startDate, endDate }: Pick<Trip, 'startDate' | 'endDate'>,
-  draft: RouteDraft,
-  onChange: (draft: RouteDraft) => void,
+  form: RouteForm,
+  onChange: (form: RouteForm) => void,
 ): () => Promise<LocalDate | null> {
   const { dialogs } = usePlatform();
   const { formatDayAndDate } = useFormatters();
 
   return async () => {
     const tripNightCount = countDaysBetween(startDate, endDate);
-    const nightCount = sumNights(draft.stops);
-    if (draft.stops.length === 0 || nightCount === tripNightCount) {
+    const nightCount = sumNights(form.stops);
+    if (form.stops.length === 0 || nightCount === tripNightCount) {
       return endDate;
     }
     const routeEndDate = addDaysToDate(startDate, nightCount);
@@ -34,10 +34,10 @@ export function useConfirmEndDate(
     const answer = await dialogs.showDialog({
       title: `This route takes ${formatCount(nightCount, 'night')}`,
       message: `Your trip has ${tripNightCount}, and ends on ${formatDayAndDate(endDate)}.`,
-      actions: draft.stops.length > tripNightCount ? [datesAction] : [datesAction, nightsAction],
+      actions: form.stops.length > tripNightCount ? [datesAction] : [datesAction, nightsAction],
     });
     if (answer === nightsAction.value) {
-      onChange({ ...draft, stops: fitNights(draft.stops, tripNightCount) });
+      onChange({ ...form, stops: fitNights(form.stops, tripNightCount) });
     }
     return answer === datesAction.value ? routeEndDate : null;
   };

@@ -14,21 +14,21 @@ import {
 import { formatCount } from '../../format';
 import { useCommitForm } from '../../hooks/edit-hooks';
 import { usePlatform } from '../../platform/PlatformContext';
-import { chooseTripTimezone, type RouteDraft } from './route-draft';
+import { chooseTripTimezone, type RouteForm } from './route-form';
 import { useCommitLayout } from './useCommitLayout';
 
 const DESCRIPTION = { code: 'route_changed' } as const;
 
 /** The zone follows the route only while no event depends on it. */
-function buildTripOps(state: TripState, draft: RouteDraft): Op[] {
+function buildTripOps(state: TripState, form: RouteForm): Op[] {
   const plan = getTripPlan(state);
   const timezone =
-    listPlanEvents(plan).length === 0 ? chooseTripTimezone(draft, plan.timezone) : plan.timezone;
-  return buildUpdateOps(state, 'trip', plan.id, { travelMode: draft.travelMode, timezone });
+    listPlanEvents(plan).length === 0 ? chooseTripTimezone(form, plan.timezone) : plan.timezone;
+  return buildUpdateOps(state, 'trip', plan.id, { travelMode: form.travelMode, timezone });
 }
 
 /** Names the destinations that have events and are not among `stops`; empty if there is none. */
-function describeLeftoverPlans({ days }: TripPlan, stops: RouteDraft['stops']): string {
+function describeLeftoverPlans({ days }: TripPlan, stops: RouteForm['stops']): string {
   const placeKeys = stops.map(({ place }) => getPlaceKey(place));
   const names = days.flatMap(({ destination, events }) =>
     destination && events.length > 0 && !placeKeys.includes(getPlaceKey(destination))
@@ -41,12 +41,12 @@ function describeLeftoverPlans({ days }: TripPlan, stops: RouteDraft['stops']): 
 }
 
 /** Returns a function that saves a route as one change set. It resolves false if the user cancels. */
-export function useSaveRoute(plan: TripPlan): (draft: RouteDraft) => Promise<boolean> {
+export function useSaveRoute(plan: TripPlan): (form: RouteForm) => Promise<boolean> {
   const { dialogs } = usePlatform();
   const commitChangeSet = useCommitForm(plan.id);
   const commitLayout = useCommitLayout(plan, commitChangeSet);
 
-  async function askAboutPlans({ stops }: RouteDraft): Promise<'move' | 'keep' | null> {
+  async function askAboutPlans({ stops }: RouteForm): Promise<'move' | 'keep' | null> {
     const previousStops = listRouteStops(plan);
     const { movedEvents } = previewLayout(plan, createRouteLayout(plan, previousStops, stops));
     const leftoverText = describeLeftoverPlans(plan, stops);
@@ -71,15 +71,15 @@ export function useSaveRoute(plan: TripPlan): (draft: RouteDraft) => Promise<boo
     });
   }
 
-  return async (draft) => {
-    if (draft.stops.length === 0) {
+  return async (form) => {
+    if (form.stops.length === 0) {
       await commitChangeSet({
         description: DESCRIPTION,
-        buildOps: (state) => [...buildRouteOps(state, []), ...buildTripOps(state, draft)],
+        buildOps: (state) => [...buildRouteOps(state, []), ...buildTripOps(state, form)],
       });
       return true;
     }
-    const answer = await askAboutPlans(draft);
+    const answer = await askAboutPlans(form);
     if (!answer) {
       return false;
     }
@@ -89,9 +89,9 @@ export function useSaveRoute(plan: TripPlan): (draft: RouteDraft) => Promise<boo
         createRouteLayout(
           currentPlan,
           answer === 'move' ? listRouteStops(currentPlan) : [],
-          draft.stops,
+          form.stops,
         ),
-      buildExtraOps: (state) => buildTripOps(state, draft),
+      buildExtraOps: (state) => buildTripOps(state, form),
     });
   };
 }

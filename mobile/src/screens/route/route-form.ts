@@ -1,20 +1,20 @@
 import { getPlaceKey, type EditedRouteStop, type TravelMode } from '@daybyday/core';
 
-export interface DraftStop extends EditedRouteStop {
+export interface RouteFormStop extends EditedRouteStop {
   /** Identifies the row while it is dragged. A loop has one place twice. */
   key: string;
 }
 
 /** A route that the user has not saved yet. Its nights need not add up to the trip's. */
-export interface RouteDraft {
-  stops: DraftStop[];
+export interface RouteForm {
+  stops: RouteFormStop[];
   travelMode: TravelMode;
 }
 
-export function createRouteDraft(
+export function createRouteForm(
   stops: readonly EditedRouteStop[],
   travelMode: TravelMode,
-): RouteDraft {
+): RouteForm {
   return {
     stops: stops.map((stop, index) => ({ ...stop, key: `${index} ${getPlaceKey(stop.place)}` })),
     travelMode,
@@ -22,7 +22,7 @@ export function createRouteDraft(
 }
 
 /** Returns `timezone` if a stop is in it, else the first stop's zone. */
-export function chooseTripTimezone({ stops }: RouteDraft, timezone: string): string {
+export function chooseTripTimezone({ stops }: RouteForm, timezone: string): string {
   const timezones = stops.flatMap(({ place }) => place.timezone ?? []);
   return timezones.includes(timezone) ? timezone : (timezones.at(0) ?? timezone);
 }
