@@ -31,7 +31,8 @@ describe.each(['.', ','])(
     it.each([
       ['', 'EUR', 'unreadable_amount'],
       ['ten', 'EUR', 'unreadable_amount'],
-      ['-5', 'EUR', 'unreadable_amount'],
+      ['-5', 'EUR', 'number_not_positive'],
+      ['-€5', 'EUR', 'number_not_positive'],
       ['1e3', 'EUR', 'unreadable_amount'],
       ['1.2.3', 'EUR', 'unreadable_amount'],
       ['$45', 'EUR', 'unreadable_amount'],

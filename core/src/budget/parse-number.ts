@@ -74,7 +74,11 @@ export function parseAmount(
   currency: string,
   deviceSeparator: DecimalSeparator,
 ): ParsedNumber {
-  const readings = listReadings(removeCurrencyAffix(normalizeDigits(text), currency));
+  const numberText = removeCurrencyAffix(normalizeDigits(text), currency);
+  if (/^[-−]/.test(numberText)) {
+    return createInvalidResult({ code: 'number_not_positive' });
+  }
+  const readings = listReadings(numberText);
   if (readings.length === 0) {
     return createInvalidResult({ code: 'unreadable_amount', currency });
   }
