@@ -136,9 +136,7 @@ describe('importing a cancellation', () => {
 
     const { proposalInputs } = await importInto([event], CANCELLATION);
 
-    expect(proposalInputs[0].sourceWarnings).toEqual([
-      { code: 'text', text: expect.stringContaining('another date') },
-    ]);
+    expect(proposalInputs[0].sourceWarnings).toEqual([{ code: 'cancellation_date_conflict' }]);
   });
 
   it('does not add a booking that arrives together with its cancellation', async () => {

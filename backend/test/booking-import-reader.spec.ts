@@ -29,16 +29,21 @@ async function importReading(
 }
 
 describe("checking a reader's values", () => {
-  it.each([
-    [{ confirmationCode: 'KT-4410' }, 'the code KT-4410'],
-    [{ confirmationCode: 'KT-44' }, 'the code KT-44'],
-    [{ seats: ['4C'] }, 'seat 4C'],
-  ])('warns that %j is not in the text', async (booking, expectedText) => {
-    const proposalInput = await importReading(booking, 'Voucher KT-4401, seat 14C');
+  it.each(['KT-4410', 'KT-44'])(
+    'warns that the code %s is not in the text',
+    async (confirmationCode) => {
+      const proposalInput = await importReading({ confirmationCode }, 'Voucher KT-4401, seat 14C');
 
-    expect(proposalInput.sourceWarnings).toEqual([
-      { code: 'text', text: expect.stringContaining(expectedText) },
-    ]);
+      expect(proposalInput.sourceWarnings).toEqual([
+        { code: 'confirmation_code_not_in_source', confirmationCode },
+      ]);
+    },
+  );
+
+  it('warns that a seat is not in the text', async () => {
+    const proposalInput = await importReading({ seats: ['4C'] }, 'Voucher KT-4401, seat 14C');
+
+    expect(proposalInput.sourceWarnings).toEqual([{ code: 'seat_not_in_source', seat: '4C' }]);
   });
 
   it.each(['kt 4401, seat 014c', 'ＫＴ－４４０１　１４番Ｃ席'])(

@@ -33,7 +33,7 @@ describe("times with another zone's offset", () => {
     expect((await importFiles(buildHtml(reservation))).proposalInputs).toMatchObject([
       {
         event: { startTime: '07:25' },
-        sourceWarnings: [{ code: 'text', text: expect.stringContaining('time zone') }],
+        sourceWarnings: [{ code: 'times_in_other_zone' }],
       },
     ]);
   });
@@ -48,7 +48,7 @@ describe("times with another zone's offset", () => {
     expect((await importFiles(calendar)).proposalInputs).toMatchObject([
       {
         event: { startTime: '10:00', durationMin: 190 },
-        sourceWarnings: [{ code: 'text', text: expect.stringContaining('time zone') }],
+        sourceWarnings: [{ code: 'times_in_other_zone' }],
       },
     ]);
   });
@@ -73,7 +73,7 @@ describe('the zones of a flight', () => {
 
   it('get a warning if the gazetteer lacks an airport', async () => {
     expect((await importFiles(unknownAirportHtml)).proposalInputs).toMatchObject([
-      { sourceWarnings: [{ code: 'text', text: expect.stringContaining('time zone of QQZ') }] },
+      { sourceWarnings: [{ code: 'unknown_airport_zone', airportName: 'QQZ' }] },
     ]);
   });
 
@@ -98,9 +98,7 @@ describe('the zones of a flight', () => {
         buildHtml(buildFlightReservation({ arrivalTime })),
       );
 
-      expect(proposalInputs[0].sourceWarnings).toEqual([
-        { code: 'text', text: expect.stringContaining('distance') },
-      ]);
+      expect(proposalInputs[0].sourceWarnings).toEqual([{ code: 'implausible_flight_duration' }]);
     },
   );
 });

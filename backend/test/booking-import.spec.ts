@@ -113,9 +113,7 @@ describe('importing structured bookings', () => {
       buildHtml(buildFlightReservation({ arrivalTime: '2027-06-02T10:05' })),
     );
 
-    expect(proposalInput.sourceWarnings).toEqual([
-      { code: 'text', text: expect.stringContaining('end before it starts') },
-    ]);
+    expect(proposalInput.sourceWarnings).toEqual([{ code: 'reversed_times' }]);
   });
 
   it('keeps a date outside the trip and says so', async () => {
@@ -130,9 +128,7 @@ describe('importing structured bookings', () => {
   it("warns when a barcode's day is outside the trip, as its year is a guess", async () => {
     const proposalInput = await importProposal(BOARDING_PASS.replace('154', '020'));
 
-    expect(proposalInput.sourceWarnings).toEqual([
-      { code: 'text', text: expect.stringContaining('which year') },
-    ]);
+    expect(proposalInput.sourceWarnings).toEqual([{ code: 'missing_year' }]);
   });
 
   it('returns ten cards at most and says how to get the rest', async () => {
@@ -187,7 +183,7 @@ describe('times that are marked as UTC', () => {
   it('get a warning in markup that no text confirms', async () => {
     expect(await importProposal(buildHtml(reservation))).toMatchObject({
       event: { startTime: '08:25' },
-      sourceWarnings: [{ code: 'text', text: expect.stringContaining('UTC') }],
+      sourceWarnings: [{ code: 'times_in_utc' }],
     });
   });
 

@@ -1,4 +1,10 @@
-import { EVENT_TYPES, type EventType, type LocalTime, type Trip } from '@daybyday/core';
+import {
+  EVENT_TYPES,
+  type BookingWarning,
+  type EventType,
+  type LocalTime,
+  type Trip,
+} from '@daybyday/core';
 import { z } from 'zod';
 
 // These schemas are the model's output format, descriptions included. An unknown value is empty
@@ -55,8 +61,7 @@ export interface ExtractedBooking extends Partial<BookingDetails> {
   printedTimes?: LocalTime[];
   /** True for a format in which local times are often marked as UTC or with the sender's offset. */
   isOffsetUnreliable?: boolean;
-  /** Parse warnings, in the user's words. */
-  warnings?: string[];
+  warnings?: BookingWarning[];
 }
 
 /** An image is a JPEG. A PDF's `text` is empty if the PDF is a scan. */

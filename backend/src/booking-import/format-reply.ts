@@ -1,6 +1,6 @@
 import { formatCount, MAX_PROPOSALS_PER_REPLY, type ProposalAction } from '@daybyday/core';
 import type { TripDates } from './booking-reader.ts';
-import type { DraftResult } from './proposals/build-proposal-inputs.ts';
+import type { ImportResult } from './proposals/build-proposal-inputs.ts';
 import { countDaysOutside } from './proposals/resolve-dates.ts';
 
 export interface FileOutcome {
@@ -24,8 +24,8 @@ function describeFile({ fileName, hasBookings, problems }: FileOutcome, fileCoun
   return `Couldn't read this booking${name}. ${problem ?? 'Try the confirmation email or its PDF, or add it yourself.'}`;
 }
 
-function describeDrafts(
-  { proposalInputs, unchangedCount, unknownCancellationCount }: DraftResult,
+function describeImportResult(
+  { proposalInputs, unchangedCount, unknownCancellationCount }: ImportResult,
   trip: TripDates,
 ): (string | false)[] {
   const counts = NOUN_BY_ACTION.flatMap(([action, noun]) => {
@@ -52,12 +52,12 @@ function describeDrafts(
 
 /** Returns the guide's message for an import. */
 export function formatReply(
-  result: DraftResult,
+  result: ImportResult,
   files: readonly FileOutcome[],
   trip: TripDates,
 ): string {
   const sentences = [
-    ...describeDrafts(result, trip),
+    ...describeImportResult(result, trip),
     ...files.map((file) => describeFile(file, files.length)),
   ];
   return [...new Set(sentences)].filter(Boolean).join(' ');

@@ -1,7 +1,8 @@
+import type { BookingWarningParameters } from './booking-warning.ts';
 import type { Coded } from './coded.ts';
 
 /** Cards are stored on the server and on phones, so a released code is never removed or renamed. */
-export interface CardNoticeParameters {
+export interface CardNoticeParameters extends BookingWarningParameters {
   /** A sentence that the model wrote, or that version 1 stored. */
   text: { text: string };
   event_is_booked: unknown;

@@ -1,4 +1,5 @@
 export * from './api-error.ts';
+export * from './booking-warning.ts';
 export * from './card-notice.ts';
 export * from './change-set.ts';
 export * from './coded.ts';

@@ -4,8 +4,10 @@ import {
   type CardNoticeParameters,
   type Wording,
 } from '../schemas/index.ts';
+import { BOOKING_WARNING_WORDING } from './booking-warning-wording.ts';
 
 const CARD_NOTICE_WORDING: Wording<CardNoticeParameters> = {
+  ...BOOKING_WARNING_WORDING,
   text: ({ text }) => text,
   event_is_booked: "This is booked. Changing the plan doesn't change your booking.",
   other_region: 'This is far from where you are that day.',

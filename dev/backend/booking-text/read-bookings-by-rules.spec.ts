@@ -103,7 +103,7 @@ describe('readBookingsByRules', () => {
 
   it('shares out the seats of a passenger list, with a warning', async () => {
     const text = RETURN_FLIGHT.replace('Seat 14A.', '').replace('Seat 9F', 'Seats: 14A, 9F');
-    const warnings = [expect.stringContaining('which seat')];
+    const warnings = [{ code: 'ambiguous_seats' }];
 
     expect(await readBookings(text)).toMatchObject([
       { seats: ['14A'], warnings },
@@ -116,7 +116,7 @@ describe('readBookingsByRules', () => {
       'PNR K7P2QX\n3 June 2027\nFlight LIS-FRA 18:15-22:25\nFlight FRA-JFK 10:50-13:35',
     );
 
-    expect(connection.warnings).toEqual([expect.stringContaining('Check the date')]);
+    expect(connection.warnings).toEqual([{ code: 'several_dates' }]);
   });
 
   it('reads the flight and the stay of a package', async () => {
@@ -138,7 +138,7 @@ describe('readBookingsByRules', () => {
       'PNR K7P2QX\nFlight TP1940 LIS-OPO 4 June 2027 08:00\nFlight TP1948 LIS-OPO 9 June 2027 09:00',
     );
 
-    expect(booking.warnings).toEqual([expect.stringContaining('several dates')]);
+    expect(booking.warnings).toEqual([{ code: 'several_dates' }]);
   });
 
   it('reads the flight that replaces a cancelled one', async () => {
@@ -161,7 +161,7 @@ describe('readBookingsByRules', () => {
       '2 March 2027\nPNR K7P2QX\n3 June 2027\nFlight LHR-LIS 07:25-10:05',
     );
 
-    expect(booking.warnings).toEqual([expect.stringContaining('several dates')]);
+    expect(booking.warnings).toEqual([{ code: 'several_dates' }]);
   });
 
   it.each([

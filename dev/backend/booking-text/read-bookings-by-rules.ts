@@ -4,10 +4,9 @@ import type {
 } from '@daybyday/backend/booking-import/booking-reader';
 import { findConfirmationCodes } from '@daybyday/backend/booking-import/text/find-codes';
 import { findTimes } from '@daybyday/backend/booking-import/text/find-times';
+import type { BookingWarning } from '@daybyday/core';
 import { readFlights } from './read-flights.ts';
 import { readStays } from './read-stay.ts';
-
-const SEVERAL_CODES_WARNING = 'This booking has several reference numbers. Check the code.';
 
 /** The headers of a forwarded email, whose date is not a travel date. */
 const FORWARDED_HEADERS =
@@ -77,7 +76,8 @@ function readText(sourceText: string): ExtractedBooking[] {
     bookings.every(({ type }) => type === 'flight') &&
     codes.length === bookings.length &&
     hasScheduleBetweenCodes(text, codes);
-  const codeWarnings = codes.length > 1 && !hasCodePerLeg ? [SEVERAL_CODES_WARNING] : [];
+  const codeWarnings: BookingWarning[] =
+    codes.length > 1 && !hasCodePerLeg ? [{ code: 'several_confirmation_codes' }] : [];
   return bookings.map((booking, index) => ({
     ...booking,
     isCancelled,

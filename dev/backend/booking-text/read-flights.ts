@@ -2,15 +2,15 @@ import type {
   BookingEndpoint,
   ExtractedBooking,
 } from '@daybyday/backend/booking-import/booking-reader';
-import { UNCERTAIN_DATE_WARNING } from '@daybyday/backend/booking-import/structured/add-printed-dates';
+import { mergeWarnings } from '@daybyday/backend/booking-import/merge-warnings';
 import { findSeats } from '@daybyday/backend/booking-import/text/find-codes';
 import type { DateMatch } from '@daybyday/backend/booking-import/text/find-dates';
 import type { TimeMatch } from '@daybyday/backend/booking-import/text/find-times';
+import type { BookingWarning } from '@daybyday/core';
 import { findFlightRoutes, type FlightRoute } from './find-flight-routes.ts';
 import { areAdjacent, findSchedule } from './find-schedule.ts';
 
 const MAX_LEG_COUNT = 20;
-const SEATS_WARNING = "This booking doesn't say which seat is for which flight. Check the seats.";
 const GROUND_VEHICLE_WORD = /\b(?:TRAIN|BUS|FERRY)\b/;
 const LABELED_DOT_TIME = /(?<=\b(?:DEPART|ARRIV)\w{0,4}:? (?:AT )?\d\d?)\.(?=\d\d(?![.\d]\d))/g;
 const FLIGHT_WORD = /\b(?:FLIGHTS?|AIR(?:LINES?|WAYS)?|FLY|FLYING|BOARDING)\b/;
@@ -96,8 +96,8 @@ function orderTimes(text: string, times: TimeMatch[]): (TimeMatch | undefined)[]
   return labels.join() === 'ARRIV,DEPART' ? times.toReversed() : times;
 }
 
-function addWarning(leg: ExtractedBooking, warning: string): ExtractedBooking {
-  return { ...leg, warnings: [...new Set(leg.warnings).add(warning)] };
+function addWarning(leg: ExtractedBooking, warning: BookingWarning): ExtractedBooking {
+  return { ...leg, warnings: mergeWarnings(leg.warnings ?? [], [warning]) };
 }
 
 /** A connection that prints no date of its own may leave on the next day. */
@@ -105,7 +105,7 @@ function checkLegOrder(legs: ExtractedBooking[]): ExtractedBooking[] {
   return legs.map((leg, index) => {
     const { date, time = '' } = legs[index - 1]?.start ?? {};
     const isOutOfOrder = leg.start.date === date && (leg.start.time ?? '') < time;
-    return isOutOfOrder ? addWarning(leg, UNCERTAIN_DATE_WARNING) : leg;
+    return isOutOfOrder ? addWarning(leg, { code: 'several_dates' }) : leg;
   });
 }
 
@@ -117,7 +117,7 @@ function distributeSeats(legs: ExtractedBooking[]): ExtractedBooking[] {
     return legs;
   }
   return legs.map((leg, legIndex) => ({
-    ...addWarning(leg, SEATS_WARNING),
+    ...addWarning(leg, { code: 'ambiguous_seats' }),
     seats: seats.filter((_, seatIndex) => seatIndex % legs.length === legIndex),
   }));
 }
@@ -164,7 +164,7 @@ export function readFlights(sourceText: string): ExtractedBooking[] {
           : findSeats(legText).filter((seat) => /[A-L]/.test(seat)),
       start: createStart(route, departureDates[0], departure),
       end: { ...route.end, time: arrival?.time },
-      warnings: isCertain ? [] : [UNCERTAIN_DATE_WARNING],
+      warnings: isCertain ? [] : [{ code: 'several_dates' }],
     };
   });
   return distributeSeats(checkLegOrder(legs));

@@ -17,7 +17,6 @@ import { localizeTimes } from './localize-times.ts';
 import { countDaysOutside, isYearMissing, listDateReadings } from './resolve-dates.ts';
 import type { ResolvedBooking, ResolvedEndpoint } from './resolved-booking.ts';
 
-const MISSING_YEAR_WARNING = "This booking doesn't say which year it is for. Check the date.";
 /** Further from the town of its address, a venue of the same name is another branch. */
 const TOWN_RADIUS_M = 30_000;
 
@@ -67,7 +66,7 @@ export class BookingResolver {
       end: { ...end, date: endDate },
       candidateDates:
         readings.length > 1 ? readings.map((reading) => reading.startDate) : undefined,
-      warnings: [...(booking.warnings ?? []), ...(isYearUncertain ? [MISSING_YEAR_WARNING] : [])],
+      warnings: (booking.warnings ?? []).concat(isYearUncertain ? [{ code: 'missing_year' }] : []),
       sourceFileId,
     };
     return localizeTimes(resolvedBooking, trip.timezone);

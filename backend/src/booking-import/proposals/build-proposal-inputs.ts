@@ -8,15 +8,14 @@ import {
 import { fillMissing } from '../fill-missing.ts';
 import { buildEventFields, formatRoute } from './build-event-fields.ts';
 import { buildUpdateInputs } from './build-update-inputs.ts';
-import { createTextNotice, listSourceWarnings } from './list-source-warnings.ts';
+import { listSourceWarnings } from './list-source-warnings.ts';
 import { hasConfirmationCode, isBookedOnSameDate, matchEvents } from './match-events.ts';
 import { createPlaceReference } from './place-references.ts';
 import type { ResolvedBooking } from './resolved-booking.ts';
 
-const OTHER_DATE_WARNING = 'The cancellation is for another date. Check that it applies to this.';
 const DEFAULT_DURATION_MINUTES: Partial<Record<EventType, number>> = { meal: 90, activity: 90 };
 
-export interface DraftResult {
+export interface ImportResult {
   proposalInputs: ProposalInput[];
   /** Bookings that the trip already has with the same values. */
   unchangedCount: number;
@@ -72,8 +71,8 @@ function buildRemovalInputs(
       reason: 'This booking was cancelled.',
       sourceWarnings:
         isWholeBooking || isBookedOnSameDate(source, event)
-          ? source.warnings.map(createTextNotice)
-          : [...source.warnings, OTHER_DATE_WARNING].map(createTextNotice),
+          ? source.warnings
+          : [...source.warnings, { code: 'cancellation_date_conflict' }],
     }));
 }
 
@@ -89,11 +88,14 @@ function removeRepeatedPrices(bookings: readonly ResolvedBooking[]): ResolvedBoo
 }
 
 /** Compares `legs` with the plan, and proposes an addition, an update or a removal for each. */
-export function buildProposalInputs(legs: readonly ResolvedBooking[], plan: TripPlan): DraftResult {
+export function buildProposalInputs(
+  legs: readonly ResolvedBooking[],
+  plan: TripPlan,
+): ImportResult {
   const bookings = removeRepeatedPrices(legs);
   const events = listPlanEvents(plan);
   const eventByBooking = matchEvents(bookings, events);
-  const result: DraftResult = {
+  const result: ImportResult = {
     proposalInputs: [],
     unchangedCount: 0,
     unknownCancellationCount: 0,

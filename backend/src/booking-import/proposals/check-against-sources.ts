@@ -1,3 +1,4 @@
+import type { BookingWarning } from '@daybyday/core';
 import type { BookingSource, ExtractedBooking } from '../booking-reader.ts';
 import { createComparisonKey } from '../text/normalize-text.ts';
 
@@ -15,16 +16,16 @@ export function checkAgainstSources(
 ): ExtractedBooking[] {
   const texts = sources.map((source) => (source.kind === 'image' ? '' : source.text));
   const text = texts.join('\n').normalize('NFKD').toUpperCase().trim();
+  const isMissing = (value: string): boolean => text !== '' && !isPrinted(value, text);
   return bookings.map((booking) => {
-    const values = [
-      { label: 'the code', value: booking.confirmationCode },
-      ...(booking.seats ?? []).map((value) => ({ label: 'seat', value })),
-    ];
-    const warnings = values
-      .filter(({ value }) => text && value && !isPrinted(value, text))
-      .map(
-        ({ label, value }) => `I couldn't find ${label} ${value} in the booking's text. Check it.`,
-      );
+    const { confirmationCode, seats = [] } = booking;
+    const warnings: BookingWarning[] = [];
+    if (confirmationCode && isMissing(confirmationCode)) {
+      warnings.push({ code: 'confirmation_code_not_in_source', confirmationCode });
+    }
+    for (const seat of seats.filter(Boolean).filter(isMissing)) {
+      warnings.push({ code: 'seat_not_in_source', seat });
+    }
     return { ...booking, warnings: [...(booking.warnings ?? []), ...warnings] };
   });
 }

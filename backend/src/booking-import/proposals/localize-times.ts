@@ -11,9 +11,6 @@ import {
 import type { BookingEndpoint } from '../booking-reader.ts';
 import type { ResolvedBooking, ResolvedEndpoint } from './resolved-booking.ts';
 
-const UTC_WARNING = 'This booking gives its times in UTC. Check the local date and time.';
-const OTHER_ZONE_WARNING =
-  'This booking gives its times in another time zone. Check the local date and time.';
 const MAX_OFFSET_MINUTES = 13 * 60;
 
 /** To name a zone for a bare offset. The well-known zones come first. */
@@ -105,7 +102,7 @@ function resolveUtcTimes(booking: ResolvedBooking, tripZone: string): ResolvedBo
     convertedCount > 0 || (startZone !== undefined && !booking.isOffsetUnreliable);
   return isConfirmed
     ? convertedBooking
-    : { ...convertedBooking, warnings: [...booking.warnings, UTC_WARNING] };
+    : { ...convertedBooking, warnings: [...booking.warnings, { code: 'times_in_utc' }] };
 }
 
 function convertFromOffset(endpoint: ResolvedEndpoint): ResolvedEndpoint {
@@ -130,7 +127,7 @@ function resolveOffsetTimes(booking: ResolvedBooking): ResolvedBooking {
   }
   return {
     ...(booking.isOffsetUnreliable ? booking : convertedBooking),
-    warnings: [...booking.warnings, OTHER_ZONE_WARNING],
+    warnings: [...booking.warnings, { code: 'times_in_other_zone' }],
   };
 }
 

@@ -1,5 +1,6 @@
 import { countDaysBetween } from '@daybyday/core';
 import { fillMissing } from '../fill-missing.ts';
+import { mergeWarnings } from '../merge-warnings.ts';
 import { createComparisonKey } from '../text/normalize-text.ts';
 import type { ResolvedBooking } from './resolved-booking.ts';
 
@@ -83,7 +84,7 @@ function combineBookings(first: ResolvedBooking, second: ResolvedBooking): Resol
     end: fillMissing(first.end, second.end),
     candidateDates: first.candidateDates && second.candidateDates,
     seats: [...(first.seats ?? []), ...(second.seats ?? [])],
-    warnings: [...new Set([...first.warnings, ...second.warnings])],
+    warnings: mergeWarnings(first.warnings, second.warnings),
   };
 }
 

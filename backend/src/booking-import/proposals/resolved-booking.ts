@@ -1,4 +1,4 @@
-import type { GazetteerPlace, LocalDate, Town } from '@daybyday/core';
+import type { BookingWarning, GazetteerPlace, LocalDate, Town } from '@daybyday/core';
 import type { BookingEndpoint, ExtractedBooking } from '../booking-reader.ts';
 
 export interface ResolvedEndpoint extends BookingEndpoint {
@@ -18,6 +18,6 @@ export interface ResolvedBooking extends ExtractedBooking {
   end: ResolvedEndpoint;
   /** The readings of an ambiguous date. `start` and `end` follow the first. */
   candidateDates?: LocalDate[];
-  warnings: string[];
+  warnings: BookingWarning[];
   sourceFileId: string | null;
 }

@@ -1,15 +1,14 @@
+import type { BookingWarning } from '@daybyday/core';
 import type { ExtractedBooking } from '../booking-reader.ts';
 import { findDates } from '../text/find-dates.ts';
 import { findTimes } from '../text/find-times.ts';
-
-export const UNCERTAIN_DATE_WARNING =
-  'This booking mentions several dates. Check the date and times.';
 
 /** Gives each booking whose markup has a time but no date the date that `text` prints before it. */
 export function addPrintedDates(bookings: ExtractedBooking[], text: string): ExtractedBooking[] {
   const dates = findDates(text);
   const times = findTimes(text);
-  const warnings = new Set(dates.map(({ date }) => date)).size > 1 ? [UNCERTAIN_DATE_WARNING] : [];
+  const warnings: BookingWarning[] =
+    new Set(dates.map(({ date }) => date)).size > 1 ? [{ code: 'several_dates' }] : [];
   return bookings.map((booking) => {
     const timeMatch = times.find(({ time }) => time === booking.start.time);
     if (booking.start.date || !timeMatch || dates.length === 0) {

@@ -72,7 +72,7 @@ describe('readPass', () => {
 
     expect(booking).toMatchObject({
       start: { date: '2027-06-04' },
-      warnings: [expect.stringContaining('another date')],
+      warnings: [{ code: 'barcode_date_conflict' }],
     });
   });
 

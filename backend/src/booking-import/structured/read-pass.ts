@@ -19,7 +19,6 @@ const DEPARTURE_FIELD = /\bd[eé]p|abflug|abfahrt|salida|partenza/i;
 const ARRIVAL_FIELD = /\barr|ankunft|llegada/i;
 const START_FIELD = /start|begin|check ?-?in|arriv|anreise/i;
 const END_FIELD = /\bend(s|e)?\b|check ?-?out|depart|abreise/i;
-const DATE_CONFLICT_WARNING = "This pass's barcode gives another date. Check the date.";
 
 /** Returns the first value that has a time, with the first date if it has none itself. */
 function combineDateTimes(values: readonly BookingEndpoint[]): BookingEndpoint {
@@ -90,7 +89,7 @@ function readJourney(pass: WalletPass, trip: TripDates): ExtractedBooking[] {
     serviceNumber: leg?.serviceNumber ?? readServiceNumber(pass, isFlight),
     start: fillMissing({ ...origin, ...start }, leg?.start),
     end: fillMissing({ ...readLocation(pass, 'destination', 1), ...end }, leg?.end),
-    warnings: hasDateConflict ? [DATE_CONFLICT_WARNING] : [],
+    warnings: hasDateConflict ? [{ code: 'barcode_date_conflict' }] : [],
   };
   return leg
     ? legs.map((otherLeg) => (otherLeg === leg ? fillMissing(booking, leg) : otherLeg))

@@ -1,0 +1,23 @@
+import type { Coded } from './coded.ts';
+
+/** These are stored with cards, so a released code is never removed or renamed. */
+export interface BookingWarningParameters {
+  missing_year: unknown;
+  several_dates: unknown;
+  barcode_date_conflict: unknown;
+  cancellation_date_conflict: unknown;
+  reversed_times: unknown;
+  times_in_utc: unknown;
+  times_in_other_zone: unknown;
+  implausible_flight_duration: unknown;
+  /** `airportName` is an IATA code or a name, and null if the booking has neither. */
+  unknown_airport_zone: { airportName: string | null };
+  assumed_town: { townName: string };
+  several_confirmation_codes: unknown;
+  confirmation_code_not_in_source: { confirmationCode: string };
+  ambiguous_seats: unknown;
+  seat_not_in_source: { seat: string };
+}
+
+/** A value of an imported booking that may have been read incorrectly. */
+export type BookingWarning = Coded<BookingWarningParameters>;
