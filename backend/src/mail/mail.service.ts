@@ -1,20 +1,14 @@
-import { setTimeout } from 'node:timers/promises';
 import { Inject, Injectable } from '@nestjs/common';
 import { createTransport, type Transporter } from 'nodemailer';
+import pTimeout from 'p-timeout';
 import { ApiException } from '../common/api-exception.ts';
 import { LoggableError } from '../common/loggable-error.ts';
 import { APP_CONFIG, type AppConfig } from '../config/app-config.ts';
 import { renderHtml, renderPlainText, type TextDocument } from '../html/render-document.ts';
 
-interface SmtpFailure {
+interface SmtpFailure extends Error {
   code?: string;
   responseCode?: number;
-}
-
-/** nodemailer's timeouts each cover one step of the exchange. This one covers all of them. */
-async function rejectAfterTimeout(timeoutMs: number): Promise<never> {
-  await setTimeout(timeoutMs, undefined, { ref: false });
-  throw Object.assign(new Error(`No result after ${timeoutMs} ms`), { code: 'ETIMEDOUT' });
 }
 
 @Injectable()
@@ -43,10 +37,11 @@ export class MailService {
         text: renderPlainText(document),
         html: renderHtml(document),
       });
-      await Promise.race([delivery, rejectAfterTimeout(this.config.SMTP_TIMEOUT_MS)]);
+      // nodemailer's timeouts each cover one step of the exchange. This one covers all of them.
+      await pTimeout(delivery, { milliseconds: this.config.SMTP_TIMEOUT_MS });
     } catch (error) {
       // The cause is logged, and the original message can quote the recipient.
-      const { code, responseCode } = error as SmtpFailure;
+      const { name, code = name, responseCode } = error as SmtpFailure;
       const cause = new LoggableError(
         `SMTP error code ${code}, responseCode ${responseCode ?? 'none'}`,
       );
