@@ -85,3 +85,15 @@ describe('findNearbyTimezone', () => {
     expect(findNearbyTimezone(state, { lat: 48.86, lng: 2.35 })).toBeNull();
   });
 });
+
+describe('convertGazetteerPlace', () => {
+  it('keeps the interest in nature as a tag, which the drive time reads', () => {
+    const place = convertGazetteerPlace({
+      ...MARKET,
+      interests: ['nature', 'views'],
+      tags: ['outdoor'],
+    });
+
+    expect(place.tags).toEqual(['outdoor', 'nature']);
+  });
+});

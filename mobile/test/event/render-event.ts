@@ -22,6 +22,7 @@ const GAZETTEER = [
   address,
   lat,
   lng,
+  interests: [],
   ...fields,
 }));
 

@@ -6,7 +6,13 @@ function buildPlace(
   { providerPlaceId, ...city }: typeof CITIES.Tokyo,
   destinationId: string | null,
 ) {
-  const details = { address: 'Japan', currency: 'JPY', popularity: 90, openingHours: null };
+  const details = {
+    address: 'Japan',
+    currency: 'JPY',
+    popularity: 90,
+    openingHours: null,
+    interests: [],
+  };
   return { ...DEFAULT_PLACE_DETAILS, ...city, ...details, id: providerPlaceId, destinationId };
 }
 
