@@ -23,6 +23,10 @@ function findReturnJourney(plan: TripPlan): PlanEvent | undefined {
     : undefined;
 }
 
+function departsBeforeMorning(event: PlanEvent): boolean {
+  return isLongJourney(event) && isTimedEvent(event) && event.startTime < MORNING_START_TIME;
+}
+
 /** Finds each flight that ends its day, with no stay to go to and nothing after it where it lands. */
 export function findDanglingFlights(plan: TripPlan): DanglingFlightIssue[] {
   const stays = listNightStays(plan);
@@ -35,6 +39,13 @@ export function findDanglingFlights(plan: TripPlan): DanglingFlightIssue[] {
     const { dayOffset, time } = getEventEnd(flight);
     const landingIndex = day.index + dayOffset;
     if (stays[landingIndex] || (time < MORNING_START_TIME && stays[landingIndex - 1])) {
+      return true;
+    }
+    if (
+      plan.days[landingIndex + 1]?.events.some(
+        (event) => event !== flight && departsBeforeMorning(event),
+      )
+    ) {
       return true;
     }
     const landingDayEvents = dayOffset === 0 ? [] : (plan.days[landingIndex]?.events ?? []);
