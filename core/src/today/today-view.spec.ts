@@ -34,6 +34,17 @@ describe('phases', () => {
 });
 
 describe('one day', () => {
+  it.each([
+    ['09:00', 'untimed'],
+    ['14:00', 'earlier'],
+  ])('lists an untimed check-out at %s as %s', (time, listName) => {
+    const plan = buildTrip({ events: [{ type: 'lodging' }] });
+
+    const view = buildTodayView(plan, Date.parse(`2027-06-04T${time}+01:00`));
+
+    expect(view).toMatchObject({ untimed: [], earlier: [], [listName]: [{ kind: 'check_out' }] });
+  });
+
   it('divides the events around the present', () => {
     const events = ['09:00', '12:00', '15:00', '19:00', null].map((startTime) => ({
       startTime,

@@ -23,6 +23,8 @@ import { createNextStop, type NextStop } from './next-stop.ts';
 
 /** Until this time, "tonight" is the night that began on the previous day. */
 const NIGHT_END_TIME = '04:00';
+/** From this time, a check-out without a time counts as done. */
+const LATEST_CHECK_OUT_TIME = '12:00';
 
 export interface Countdown {
   phase: 'before';
@@ -109,6 +111,11 @@ function buildAgenda(plan: TripPlan, day: PlanDay, clock: WallClock, now: Instan
   const isToday = ({ timeline }: EntryInterval): boolean => timeline.day.id === day.id;
   const nightIndex =
     clock.time < NIGHT_END_TIME && stays[previousIndex] ? previousIndex : day.index;
+  const untimedEntries = timelines[day.index].entries.filter(
+    ({ kind, time, event }) => time === null && kind !== 'on_board' && event !== stays[nightIndex],
+  );
+  const isPastCheckOut = ({ kind }: TimelineEntry): boolean =>
+    kind === 'check_out' && clock.time >= LATEST_CHECK_OUT_TIME;
   return {
     phase: 'during',
     date: clock.date,
@@ -116,11 +123,11 @@ function buildAgenda(plan: TripPlan, day: PlanDay, clock: WallClock, now: Instan
     current: listEntries(unfinished.filter(({ startInstant }) => startInstant <= now)).reverse(),
     next: upcoming.length > 0 ? createNextStop(upcoming[0], stays, plan.travelMode) : null,
     later: listEntries(upcoming.slice(1).filter(isToday)),
-    untimed: timelines[day.index].entries.filter(
-      ({ kind, time, event }) =>
-        time === null && kind !== 'on_board' && event !== stays[nightIndex],
-    ),
-    earlier: listEntries(intervals.filter(isToday).filter(({ endInstant }) => endInstant <= now)),
+    untimed: untimedEntries.filter((entry) => !isPastCheckOut(entry)),
+    earlier: [
+      ...untimedEntries.filter(isPastCheckOut),
+      ...listEntries(intervals.filter(isToday).filter(({ endInstant }) => endInstant <= now)),
+    ],
     tonight: createStayEntry(stays[nightIndex], timelines[nightIndex]),
   };
 }
