@@ -7,18 +7,31 @@ export function getWriteTime(record: TripRecord, fieldNames: readonly string[]):
   return times.sort()[times.length - 1];
 }
 
-/** Returns the fields whose merge unit `offered` wrote later than `stored`. It also wins a tie. */
+/**
+ * Whether a change set in `recentIds` wrote one of the fields. Such a write wins a tie, because a
+ * merge raises a write's time to that of the value that it replaces.
+ */
+export function hasRecentWrite(
+  record: TripRecord,
+  fieldNames: readonly string[],
+  recentIds: ReadonlySet<string>,
+): boolean {
+  return fieldNames.some((name) => recentIds.has(getFieldRevision(record, name)?.id ?? ''));
+}
+
+/** Returns the fields whose merge unit `offered` wrote later than `stored`. */
 export function listLaterFields(
   entity: WritableEntity,
   stored: TripRecord,
   offered: TripRecord,
+  recentIds: ReadonlySet<string>,
 ): string[] {
   return Object.keys(getDeclaration(entity).fields.shape).filter((name) => {
     const unit = getMergeUnit(entity, name);
     const storedTime = getWriteTime(stored, unit);
     const offeredTime = getWriteTime(offered, unit);
     return offeredTime === storedTime
-      ? !hasValues(stored, pickValues(offered, unit))
+      ? !hasRecentWrite(stored, unit, recentIds) && !hasValues(stored, pickValues(offered, unit))
       : offeredTime > storedTime;
   });
 }

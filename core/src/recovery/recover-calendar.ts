@@ -6,10 +6,16 @@ import {
 } from '../change-sets/index.ts';
 import type { MergeTransaction } from '../change-sets/merge-transaction.ts';
 import type { Day, Trip } from '../schemas/index.ts';
-import { copyFields, getWriteTime, listLaterFields } from './merge-later-fields.ts';
+import { copyFields, getWriteTime, hasRecentWrite, listLaterFields } from './merge-later-fields.ts';
 
 /** These fields, and which days are live, must agree, so all of them come from one side. */
-const CALENDAR_FIELDS = { trip: ['startDate', 'endDate'], day: ['date', 'index'] };
+export const CALENDAR_FIELDS = { trip: ['startDate', 'endDate'], day: ['date', 'index'] };
+
+interface CalendarContext {
+  /** Whether the offered dates and days replace the stored ones. */
+  isCalendarLater: boolean;
+  recentIds: ReadonlySet<string>;
+}
 
 function getCalendarTime(state: TripState): string {
   const times = (['trip', 'day'] as const).flatMap((entity) =>
@@ -24,10 +30,10 @@ function recoverFields(
   transaction: MergeTransaction,
   entity: keyof typeof CALENDAR_FIELDS,
   { stored, offered }: { stored: Trip | Day; offered: Trip | Day },
-  isCalendarLater: boolean,
+  { isCalendarLater, recentIds }: CalendarContext,
 ): void {
   const calendarValues = isCalendarLater ? pickValues(offered, CALENDAR_FIELDS[entity]) : {};
-  const fieldNames = listLaterFields(entity, stored, offered)
+  const fieldNames = listLaterFields(entity, stored, offered, recentIds)
     .filter((name) => !CALENDAR_FIELDS[entity].includes(name))
     .concat(listDifferentFields(stored, calendarValues));
   if (fieldNames.length > 0) {
@@ -40,7 +46,8 @@ function clearUnknownDestination(day: Day, states: readonly TripState[]): Day {
   return isKnown ? day : { ...day, destinationPlaceId: null };
 }
 
-function recoverDay(transaction: MergeTransaction, offered: Day, isCalendarLater: boolean): void {
+function recoverDay(transaction: MergeTransaction, offered: Day, context: CalendarContext): void {
+  const { isCalendarLater } = context;
   const stored = transaction.state.day.get(offered.id);
   if (!stored) {
     // An event on a day of the earlier calendar finds the nearest day through this tombstone.
@@ -48,7 +55,7 @@ function recoverDay(transaction: MergeTransaction, offered: Day, isCalendarLater
   } else if (isCalendarLater && stored.isDeleted !== offered.isDeleted) {
     transaction.putRecord('day', offered);
   } else if (!stored.isDeleted && !offered.isErased) {
-    recoverFields(transaction, 'day', { stored, offered }, isCalendarLater);
+    recoverFields(transaction, 'day', { stored, offered }, context);
   }
 }
 
@@ -57,20 +64,21 @@ export function recoverCalendar(
   transaction: MergeTransaction,
   offer: TripState,
   offered: Trip,
+  recentIds: ReadonlySet<string>,
 ): void {
   const stored = transaction.state.trip.get(offered.id);
-  const isCalendarLater = getCalendarTime(offer) >= getCalendarTime(transaction.state);
+  const offeredTime = getCalendarTime(offer);
+  const storedTime = getCalendarTime(transaction.state);
+  const isStoredRecent = stored && hasRecentWrite(stored, CALENDAR_FIELDS.trip, recentIds);
+  const isCalendarLater = offeredTime === storedTime ? !isStoredRecent : offeredTime > storedTime;
+  const context = { isCalendarLater, recentIds };
   if (stored) {
-    recoverFields(transaction, 'trip', { stored, offered }, isCalendarLater);
+    recoverFields(transaction, 'trip', { stored, offered }, context);
   } else {
     transaction.putRecord('trip', offered);
   }
   for (const day of offer.day.values()) {
-    recoverDay(
-      transaction,
-      clearUnknownDestination(day, [offer, transaction.state]),
-      isCalendarLater,
-    );
+    recoverDay(transaction, clearUnknownDestination(day, [offer, transaction.state]), context);
   }
   if (isCalendarLater) {
     listLiveRecords(transaction.state.day)

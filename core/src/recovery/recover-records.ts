@@ -14,6 +14,12 @@ import { copyFields, listLaterFields } from './merge-later-fields.ts';
 /** The entities that make up a trip's dates and people. A copy's first batch holds all of them. */
 export const FIRST_BATCH_ENTITIES: readonly Entity[] = ['trip', 'day', 'tripMember'];
 
+export interface OfferContext {
+  isSuperseded: boolean;
+  /** The ids of the change sets that arrived after the restore. */
+  recentIds: ReadonlySet<string>;
+}
+
 function isOwnRecord(record: TripRecord, userId: string): boolean {
   return 'authorId' in record && (record.authorId ?? record.updatedBy) === userId;
 }
@@ -46,12 +52,19 @@ function buildMissingRecord(
 }
 
 /** A tombstone wins on either side. */
-function mergeRecords(entity: Entity, stored: TripRecord, offered: TripRecord): TripRecord {
+function mergeRecords(
+  entity: Entity,
+  stored: TripRecord,
+  offered: TripRecord,
+  recentIds: ReadonlySet<string>,
+): TripRecord {
   if (stored.isDeleted) {
     return stored;
   }
   const fieldNames =
-    isWritableEntity(entity) && !offered.isErased ? listLaterFields(entity, stored, offered) : [];
+    isWritableEntity(entity) && !offered.isErased
+      ? listLaterFields(entity, stored, offered, recentIds)
+      : [];
   const record = copyFields(stored, offered, fieldNames);
   const { isDeleted, revisionId, updatedAt, updatedBy } = offered;
   return isDeleted ? { ...record, isDeleted, revisionId, updatedAt, updatedBy } : record;
@@ -61,7 +74,7 @@ function recoverRecord(
   transaction: MergeTransaction,
   entity: Entity,
   offered: TripRecord,
-  isSuperseded: boolean,
+  { isSuperseded, recentIds }: OfferContext,
 ): void {
   const userId = transaction.revision.author.id;
   const declaration = getDeclaration(entity);
@@ -77,7 +90,7 @@ function recoverRecord(
     return;
   }
   const record = stored
-    ? mergeRecords(entity, stored, offered)
+    ? mergeRecords(entity, stored, offered, recentIds)
     : buildMissingRecord(entity, offered, userId);
   if (record && record !== stored) {
     transaction.putRecord(entity, {
@@ -102,10 +115,10 @@ function deleteDuplicateBookings(transaction: MergeTransaction): void {
 export function recoverRecords(
   transaction: MergeTransaction,
   offer: TripState,
-  isSuperseded: boolean,
+  context: OfferContext,
 ): void {
   for (const entity of ENTITIES.filter((name) => !FIRST_BATCH_ENTITIES.includes(name))) {
-    offer[entity].forEach((record) => recoverRecord(transaction, entity, record, isSuperseded));
+    offer[entity].forEach((record) => recoverRecord(transaction, entity, record, context));
   }
   deleteDuplicateBookings(transaction);
 }

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { COMPANION, OWNER } from '../../test/build-trip.ts';
+import { commitOps, COMPANION, OWNER } from '../../test/build-trip.ts';
 import {
   ADD_COMMENT,
   applyCompanionOps,
@@ -25,7 +25,7 @@ import { recoverTrip } from './recover-trip.ts';
 
 const MEMBER_ID = createId();
 
-function offerCopy(state, copy, author = OWNER) {
+function offerCopy(state, copy, author = OWNER, recentChangeSets = []) {
   const records = Object.fromEntries(
     ENTITIES.map((entity) => [entity, [...copy[entity].values()]]),
   );
@@ -34,7 +34,16 @@ function offerCopy(state, copy, author = OWNER) {
     author,
     serverTime: '2027-06-01T00:00:00.000Z',
     isSuperseded: false,
+    recentChangeSets,
   });
+}
+
+/** Merges `ops` with a time before the backup's last writes, and then offers an unchanged copy. */
+function offerCopyAfterBackdatedOps(ops) {
+  const { state, previousRecords } = commitOps(STATE, ops, { time: '2020-01-01T00:00:00.000Z' });
+  const [{ entity, id }] = previousRecords;
+  const recentChangeSet = { id: state[entity].get(id).revisionId, previousRecords };
+  return offerCopy(state, STATE, OWNER, [recentChangeSet]);
 }
 
 function setCompanion(values = {}, state = STATE) {
@@ -82,6 +91,18 @@ describe('recoverTrip', () => {
     expect(
       states.map((state) => [findTrip(state).endDate, listLiveRecords(state.day).length]),
     ).toEqual(Array(2).fill(['2027-06-04', 2]));
+  });
+
+  it('keeps a field that was written after the restore if the times are equal', () => {
+    const state = offerCopyAfterBackdatedOps(buildCastleEdit({ title: 'Fort' }));
+
+    expect(state.event.get(CASTLE_ID).title).toBe('Fort');
+  });
+
+  it('keeps a day removal from after the restore if the times are equal', () => {
+    const state = offerCopyAfterBackdatedOps(REMOVE_LAST_DAY);
+
+    expect(listLiveRecords(state.day)).toHaveLength(2);
   });
 
   it('changes nothing for a copy that it already has', () => {

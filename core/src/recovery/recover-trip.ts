@@ -6,7 +6,7 @@ import { createId } from '../create-id.ts';
 import { parseOfferedRecords } from './parse-offered-records.ts';
 import { recoverCalendar } from './recover-calendar.ts';
 import { isPromotionAwaited, recoverMembers, recoverOwnMembership } from './recover-members.ts';
-import { recoverRecords } from './recover-records.ts';
+import { recoverRecords, type OfferContext } from './recover-records.ts';
 import type { RecoveryRequest } from './recovery-request.ts';
 import { reportLostValues, type RecentChangeSet } from './report-lost-values.ts';
 
@@ -18,7 +18,7 @@ export interface RecoveryContext {
   recentChangeSets?: readonly RecentChangeSet[];
 }
 
-function runRecovery(transaction: MergeTransaction, offer: TripState, isSuperseded: boolean): void {
+function runRecovery(transaction: MergeTransaction, offer: TripState, context: OfferContext): void {
   const { tripId, author } = transaction.revision;
   recoverOwnMembership(transaction, offer);
   const role = findMemberRole(transaction.state, author.id);
@@ -26,13 +26,13 @@ function runRecovery(transaction: MergeTransaction, offer: TripState, isSupersed
     return;
   }
   const offeredTrip = offer.trip.get(tripId);
-  if (offeredTrip && !isSuperseded) {
-    recoverCalendar(transaction, offer, offeredTrip);
+  if (offeredTrip && !context.isSuperseded) {
+    recoverCalendar(transaction, offer, offeredTrip, context.recentIds);
   }
   if (role === 'owner') {
     recoverMembers(transaction, offer);
   }
-  recoverRecords(transaction, offer, isSuperseded);
+  recoverRecords(transaction, offer, context);
   const trip = findTrip(transaction.state);
   if (!trip) {
     throw new ChangeSetRejection('unknown_trip');
@@ -53,9 +53,10 @@ export function recoverTrip(
   const offer = parseOfferedRecords(request, serverTime);
   const revision = { tripId: request.tripId, changeSetId: createId(), author, time: serverTime };
   const transaction = new MergeTransaction(state, revision);
+  const recentIds = new Set(recentChangeSets.map(({ id }) => id));
   let nextState = state;
   try {
-    runRecovery(transaction, offer, isSuperseded);
+    runRecovery(transaction, offer, { isSuperseded, recentIds });
     // The first transaction also holds conflicts for moved events, which a later batch corrects.
     const report = new MergeTransaction(transaction.state, revision);
     if (

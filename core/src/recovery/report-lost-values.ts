@@ -7,13 +7,23 @@ import {
 } from '../change-sets/index.ts';
 import type { MergeTransaction } from '../change-sets/merge-transaction.ts';
 import { storeLostValues } from '../change-sets/store-lost-values.ts';
-import type { Conflict } from '../schemas/index.ts';
+import type { Conflict, TripRecord } from '../schemas/index.ts';
 import { groupConflicts, listLostFields, type LostField } from './lost-fields.ts';
 
 /** A change set that arrived after the restore, so that no offered copy has seen it. */
 export interface RecentChangeSet {
   id: string;
   previousRecords: readonly PreviousRecord[];
+}
+
+/** An equal value from another change set is another write. Version 1 stored no revision. */
+function hasSameWrite(otherRecord: TripRecord, { record, fieldName }: LostField): boolean {
+  const revision = getFieldRevision(record, fieldName);
+  return (
+    otherRecord.id === record.id &&
+    hasValues(otherRecord, pickValues(record, [fieldName])) &&
+    (!revision || revision.id === getFieldRevision(otherRecord, fieldName)?.id)
+  );
 }
 
 /**
@@ -28,13 +38,8 @@ export function reportLostValues(
   const { state } = transaction;
   const recentIds = new Set<string | undefined>(recentChangeSets.map(({ id }) => id));
   const mergedRecords = recentChangeSets.flatMap(({ previousRecords }) => previousRecords);
-  const wasMergedWithRecentSet = ({ record, fieldName }: LostField): boolean =>
-    mergedRecords.some(
-      (merged) =>
-        merged.id === record.id &&
-        merged.record &&
-        hasValues(merged.record, pickValues(record, [fieldName])),
-    );
+  const wasMergedWithRecentSet = (lostField: LostField): boolean =>
+    mergedRecords.some(({ record }) => record && hasSameWrite(record, lostField));
   const isReported = ({ id, loserId, lostValues }: Conflict): boolean =>
     Array.from(state.lostValue.values()).some(
       (lostValue) =>

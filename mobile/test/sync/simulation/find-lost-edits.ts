@@ -126,6 +126,15 @@ function isDeleteAccountedFor(history: SimulationHistory, op: Op, laterSets: Sav
   );
 }
 
+/** A removed day returns if a date change loses, and the notice for that shows the trip's dates. */
+function isDateChangeReported(history: SimulationHistory, savedSet: SavedChangeSet) {
+  return savedSet.ops
+    .filter(({ entity }) => entity === 'trip')
+    .flatMap((op) => listWrittenValues(savedSet, op))
+    .filter(({ fieldName }) => ['startDate', 'endDate'].includes(fieldName))
+    .some((value) => isReportedToAuthor(history, value));
+}
+
 function listLostParts(
   history: SimulationHistory,
   savedSet: SavedChangeSet,
@@ -144,7 +153,10 @@ function listLostParts(
     const opName = `${op.op} ${op.entity} ${op.id}`;
     if (op.op === 'delete') {
       const laterSets = listSetsAfter((candidate) => candidate === savedSet);
-      return isDeleteAccountedFor(history, op, laterSets) ? [] : opName;
+      const isReported =
+        op.entity === 'day' &&
+        [savedSet, ...laterSets].some((candidate) => isDateChangeReported(history, candidate));
+      return isReported || isDeleteAccountedFor(history, op, laterSets) ? [] : opName;
     }
     return listWrittenValues(savedSet, op)
       .filter((value) => !isAccountedFor(value))
