@@ -1,9 +1,12 @@
 import {
   computeRouteDistanceM,
+  computeStraightDistanceM,
   findNearestStop,
   getOpeningHours,
   getWeekday,
+  isSameRegion,
   SEASON_TAGS,
+  type Coordinates,
   type LocalDate,
   type Place,
   type PlaceInput,
@@ -35,6 +38,17 @@ export function describeNearestStop(
   return distanceM === 0
     ? 'Already a stop that day'
     : `${formatDistance(distanceM)} from ${stop.name}`;
+}
+
+/** "270 km away" for a place outside the region of `center`, since an address may name no town. */
+export function describeDistantPlace(
+  place: Coordinates,
+  center: Coordinates | null,
+  { formatDistance }: Formatters,
+): string | undefined {
+  return center && !isSameRegion(center, place)
+    ? `${formatDistance(computeStraightDistanceM(center, place))} away`
+    : undefined;
 }
 
 const PRICE_LABELS = ['Free', 'Inexpensive', 'Mid-priced', 'Expensive', 'A splurge'];

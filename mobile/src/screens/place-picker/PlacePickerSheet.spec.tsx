@@ -33,6 +33,15 @@ describe('the place search', () => {
     ]);
   });
 
+  it('says how far away a place in another region is', async () => {
+    await renderNewEvent();
+
+    await openField('Place');
+    await fillField('Search places', 'Porto');
+
+    expect(await screen.findByText(/^\d+\s(km|mi) away$/)).toBeOnTheScreen();
+  });
+
   it('searches airports for a flight', async () => {
     const { backend } = await renderNewEvent({ type: 'flight' });
 

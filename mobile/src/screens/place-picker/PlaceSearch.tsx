@@ -7,7 +7,11 @@ import { getPlaceIcon } from '../../components/event';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { formatCount, useFormatters } from '../../format';
 import { SPACING } from '../../theme';
-import { describeNearestStop, describePlaceHours } from '../../format/describe-place';
+import {
+  describeDistantPlace,
+  describeNearestStop,
+  describePlaceHours,
+} from '../../format/describe-place';
 import { usePlaceOptions, type PlaceOptions, type PlaceScope } from './usePlaceOptions';
 
 export interface PlaceSearchProps {
@@ -52,11 +56,15 @@ export function PlaceSearch({
   useAnnouncement(statusText ?? resultText);
 
   function describeSurroundings(place: PlaceInput): string | undefined {
-    if (!scope.day || scope.eventType === 'flight') {
+    if (scope.eventType === 'flight') {
       return undefined;
     }
+    const distanceText = describeDistantPlace(place, center, formatters);
+    if (!scope.day) {
+      return distanceText;
+    }
     return [
-      describeNearestStop(place, scope.day, formatters),
+      describeNearestStop(place, scope.day, formatters) ?? distanceText,
       describePlaceHours(place, scope.day.date, formatters),
     ]
       .filter(Boolean)
