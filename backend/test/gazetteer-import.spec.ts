@@ -109,6 +109,12 @@ describe('importing NDJSON', () => {
       'unexpected end of file',
     );
   });
+
+  it('refuses a truncated bzip2 file', async () => {
+    await expect(runImporter(importGazetteer, 'places.ndjson.bz2', 'BZh91AY&SY')).rejects.toThrow(
+      'the archive is truncated',
+    );
+  });
 });
 
 describe('importing OpenStreetMap', () => {

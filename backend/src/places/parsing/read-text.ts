@@ -5,6 +5,8 @@ import { createGunzip } from 'node:zlib';
 import createBunzip from 'unbzip2-stream';
 import { ImportError } from './import-error.ts';
 
+const COMPRESSED_FILE_NAME = /\.(gz|bz2)$/i;
+
 /** Receives the share of the input that has been read, from 0 to 1. */
 export type ReportShare = (share: number) => void;
 
@@ -35,7 +37,10 @@ async function* decodeFile(filePath: string, reportShare?: ReportShare): AsyncGe
     }
     yield decoder.decode();
   } catch (error) {
-    throw new ImportError('expected UTF-8 text, compressed if the name ends in .gz or .bz2', error);
+    const message = COMPRESSED_FILE_NAME.test(filePath)
+      ? 'the archive is truncated or damaged, or does not hold UTF-8 text'
+      : 'expected UTF-8 text, compressed if the name ends in .gz or .bz2';
+    throw new ImportError(message, error);
   }
 }
 
