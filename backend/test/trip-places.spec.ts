@@ -66,7 +66,7 @@ describe('an imported venue', () => {
     expect(await importStay({ name: 'Hotel Aoi Tsuki Kyoto' })).toMatchObject([
       {
         place: { approximatePlace: KYOTO },
-        sourceWarnings: [{ text: expect.stringContaining('in Kyoto') }],
+        sourceWarnings: [{ code: 'assumed_town', townName: 'Kyoto' }],
       },
     ]);
   });
