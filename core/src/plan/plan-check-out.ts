@@ -5,7 +5,7 @@ import {
   MS_PER_MINUTE,
   type LocalTime,
 } from '../time/index.ts';
-import { findLeg } from '../travel/index.ts';
+import { estimateTravelMinutes, findLeg } from '../travel/index.ts';
 import { getArrivalLeadMinutes } from './arrival-lead.ts';
 import { isBlockingEvent, isVisit } from './plan-queries.ts';
 import type { PlanDay, PlanEvent, TimedPlanEvent } from './trip-plan.ts';
@@ -30,8 +30,14 @@ export function planCheckOut(
   let instant = convertToInstant(day.date, latestTime, stay.startZone);
   let previousEvent: TimedPlanEvent | null = null;
   for (const event of day.events.filter(isBlockingEvent)) {
-    const { distanceM = 0, minutes = 0 } = findLeg(stay.place, event, travelMode) ?? {};
+    const distanceM = findLeg(stay.place, event, travelMode)?.distanceM ?? 0;
     if (!isVisit(event) || distanceM > MAX_RETURN_DISTANCE_M || event.endInstant > instant) {
+      const minutes = estimateTravelMinutes(
+        stay.place,
+        event.place,
+        travelMode,
+        event.legOverrides,
+      );
       const leadMs = (minutes + getArrivalLeadMinutes(event)) * MS_PER_MINUTE;
       instant = Math.min(instant, event.startInstant - leadMs);
       break;

@@ -81,3 +81,7 @@ it('gives a connection no check-in time from before the landing', () => {
 
   expect(buildAgenda({ events }, '2027-06-03T11:00+01:00').next?.checkInBy).toBeNull();
 });
+
+it('allows 25 minutes from an approximate place nearby', () => {
+  expect(getLeaveByTime({}, { place: { ...CASTLE, isApproximate: true } })).toBe('14:35');
+});

@@ -12,7 +12,14 @@ import {
   type LocalDate,
   type WallClock,
 } from '../time/index.ts';
-import { changesLocation, findLeg, getFinalPlace, isJourney, type Leg } from '../travel/index.ts';
+import {
+  changesLocation,
+  estimateTravelMinutes,
+  findLeg,
+  getFinalPlace,
+  isJourney,
+  type Leg,
+} from '../travel/index.ts';
 import type { EntryInterval } from './entry-intervals.ts';
 
 interface Deadline extends WallClock {
@@ -24,7 +31,7 @@ export interface NextStop {
   date: LocalDate;
   /** From the last known place, which in the morning is the previous night's stay. */
   travel: Leg | null;
-  /** On the origin's clock. Null without `travel`, and for a check-in that waits for an entry. */
+  /** On the origin's clock. Null without a way to go, and for a check-in that waits for an entry. */
   leaveBy: Deadline | null;
   /** Null if the traveller need not be there before the start, or arrives on a connection. */
   checkInBy: Deadline | null;
@@ -53,13 +60,18 @@ export function createNextStop(
     return { entry, date: day.date, travel, leaveBy: null, checkInBy: null };
   }
   const arrival = startInstant - getArrivalLeadMinutes(event) * MS_PER_MINUTE;
+  const travelMinutes = origin
+    ? estimateTravelMinutes(getFinalPlace(origin), event.place, travelMode, event.legOverrides)
+    : 0;
   const isConnection = origin?.type === 'flight' && (origin.endInstant ?? arrival) > arrival;
   return {
     entry,
     date: day.date,
     travel,
     leaveBy:
-      origin && travel && createDeadline(arrival - travel.minutes * MS_PER_MINUTE, origin.endZone),
+      origin && travelMinutes > 0
+        ? createDeadline(arrival - travelMinutes * MS_PER_MINUTE, origin.endZone)
+        : null,
     checkInBy:
       arrival < startInstant && !isConnection ? createDeadline(arrival, event.startZone) : null,
   };

@@ -2,8 +2,8 @@ import type { LegOverride, Place, TravelMode } from '../schemas/index.ts';
 import { isWithinApproximateTown, type TravelLocation } from './distance.ts';
 import { estimateTravel, estimateTravelByMode, type TravelEstimate } from './estimate-travel.ts';
 
-/** Stands for the unknown distance between an approximate place and another in its town. */
-const APPROXIMATE_TRAVEL_MINUTES = 25;
+/** An approximate place can lie anywhere in its town, so no other place there counts as near. */
+const MIN_APPROXIMATE_TRAVEL_MINUTES = 25;
 
 /** The travel that reaches an event. */
 export interface Leg<L extends TravelLocation = Place> extends TravelEstimate {
@@ -39,7 +39,7 @@ export function findLeg<L extends TravelLocation>(
     : { mode, minutes: override?.minutes ?? minutes, distanceM, origin, destination, override };
 }
 
-/** Returns the time that scheduling leaves for travel, or 0 if either end is unknown. */
+/** Returns the time to allow for travel, or 0 if either end is unknown. */
 export function estimateTravelMinutes(
   origin: TravelLocation | null,
   destination: TravelLocation | null,
@@ -47,7 +47,8 @@ export function estimateTravelMinutes(
   legOverrides?: readonly LegOverride[],
 ): number {
   if (origin && destination && isWithinApproximateTown(origin, destination)) {
-    return origin === destination ? 0 : APPROXIMATE_TRAVEL_MINUTES;
+    const { minutes } = estimateTravel(origin, destination, travelMode);
+    return origin === destination ? 0 : Math.max(minutes, MIN_APPROXIMATE_TRAVEL_MINUTES);
   }
   return findLeg(origin, { place: destination, legOverrides }, travelMode)?.minutes ?? 0;
 }
