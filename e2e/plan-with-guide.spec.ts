@@ -81,6 +81,7 @@ test('undone cards can be applied again', async ({ page }) => {
 test('applied cards survive a restart', async ({ page }) => {
   await buildWithGuide(page);
   const titles = await applyTwoCards(page);
+  await page.waitForURL('**/trips/*');
 
   await page.reload();
 

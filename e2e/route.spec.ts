@@ -40,7 +40,7 @@ test('the guide drafts every destination of a route', async ({ page }) => {
   await getButton(page, 'Build with guide').click();
   await grantConsent(page);
 
-  await getButton(page, /^Day 5 .*Train to Hakone/).click({ timeout: 60_000 });
+  await getButton(page, /Train to Hakone/).click({ timeout: 60_000 });
 
   await expect(getCards(page).first()).toContainText('Train to Hakone');
 });

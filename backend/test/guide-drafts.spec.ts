@@ -125,6 +125,18 @@ describe('a draft', () => {
     expect(dates).toEqual(Array(3).fill(dates[0]));
   });
 
+  it('does not return to a district that it has left', async () => {
+    const { events } = await applyDraft('Tokyo', { dayCount: 1 });
+
+    const districts = events
+      .filter(({ type, place }) => type === 'activity' && !place!.tags.includes('evening'))
+      .map(({ place }) => place!.district);
+
+    expect(districts.filter((district, index) => district !== districts[index - 1])).toEqual([
+      ...new Set(districts),
+    ]);
+  });
+
   it('plans no museum on 25 December in Rome', async () => {
     const { events } = await applyDraft('Rome', { startDate: '2026-12-25', dayCount: 1 });
 

@@ -34,7 +34,7 @@ const FULL_STOP_MINUTES = 45;
 const MAX_DISTRICT_COUNT = 2;
 /** A place this near the day's sights is in their district, whatever that is called. */
 const DISTRICT_RADIUS_KM: Record<TravelMode, number> = { transit: 0.6, car: 3 };
-const MAX_LEG_MINUTES: Record<TravelMode, number> = { transit: 50, car: 65 };
+const MAX_LEG_MINUTES: Record<TravelMode, number> = { transit: 40, car: 65 };
 const FREE_APPROACH_MINUTES = 25;
 /** The best this many visits are the reason for coming. */
 const HIGHLIGHT_COUNT = 6;

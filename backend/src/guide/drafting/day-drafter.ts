@@ -69,6 +69,7 @@ export class DayDrafter {
       latestEnd: limits.latestEnd ?? preferences.latestEnd,
       startLocation: limits.startLocation ?? center,
       endLocation: limits.endLocation ?? center,
+      shouldAvoidBacktracking: true,
       maxAttemptsPerChoice: MAX_ATTEMPTS_PER_CHOICE,
       maxStopCount: MAX_PROPOSALS_PER_REPLY - this.proposalInputs.length - reservedCardCount,
     });

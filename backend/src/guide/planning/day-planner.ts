@@ -11,14 +11,20 @@ import {
   type ScheduledStop,
   type TripPlan,
 } from '@daybyday/core';
-import { isSight, type Candidate } from './candidate.ts';
+import { computeNearestKm, isSight, type Candidate } from './candidate.ts';
 import type { GuideStop } from './guide-stop.ts';
+import { isEveningPlace } from './visit-times.ts';
+
+const SAME_DISTRICT_KM = 1;
+const OTHER_DISTRICT_KM = 3;
 
 export interface PlannerLimits extends DayLimits {
   /** Bounds the time spent on a day that has no room left. */
   maxAttemptsPerChoice: number;
   maxAddedTravelMinutes?: number;
   maxStopCount?: number;
+  /** Refuses a stop that makes the day return to a district that it has left. */
+  shouldAvoidBacktracking?: boolean;
 }
 
 export interface RoutePoint extends Coordinates {
@@ -41,6 +47,21 @@ function trimPlan(plan: TripPlan, day: PlanDay): TripPlan {
       : { ...otherDay, events: otherDay.events.filter(({ type }) => type === 'lodging') },
   );
   return { ...plan, days };
+}
+
+function hasBacktracking(scheduledStops: ScheduledStop<GuideStop>[]): boolean {
+  const sights = scheduledStops
+    .flatMap(({ stop }) => stop.place ?? [])
+    .filter((place) => isSight(place) && !isEveningPlace(place));
+  return sights.some((sight, index) => {
+    const distancesKm = sights
+      .slice(index)
+      .map((laterSight) => computeNearestKm(laterSight, [sight]));
+    const departureIndex = distancesKm.findIndex((distanceKm) => distanceKm > OTHER_DISTRICT_KM);
+    return (
+      departureIndex !== -1 && Math.min(...distancesKm.slice(departureIndex)) < SAME_DISTRICT_KM
+    );
+  });
 }
 
 /** Collects new stops for one day, and accepts a stop only if all of them can still be scheduled. */
@@ -101,6 +122,9 @@ export class DayPlanner {
     }
     const schedule = scheduleDay(this.trimmedPlan, this.day.index, stops, this.limits);
     if (schedule.unscheduled.length > 0 || schedule.addedTravelMinutes > maxAddedTravelMinutes) {
+      return false;
+    }
+    if (this.limits.shouldAvoidBacktracking && hasBacktracking(schedule.scheduled)) {
       return false;
     }
     this.stops = stops;

@@ -4,7 +4,8 @@ import {
   type ProposalReviewer,
   type TripPlan,
 } from '@daybyday/core';
-import { useState, type ReactElement } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { ScreenList, SectionHeader, Stack } from '../../../components';
 import type { DraftDayCards } from '../../../guide/drafts';
 import { DraftDayCard } from './DraftDayCard';
@@ -42,12 +43,20 @@ export function DraftDayList({
   expandedDate,
   onExpand,
 }: DraftDayListProps): ReactElement {
-  const [initialIndex] = useState(() => days.findIndex(({ date }) => date === expandedDate));
+  const listRef = useRef<FlashListRef<DraftDayCards>>(null);
+  const expandedIndex = days.findIndex(({ date }) => date === expandedDate);
+
+  useEffect(() => {
+    if (expandedIndex !== -1) {
+      listRef.current?.scrollToIndex({ index: expandedIndex });
+    }
+  }, [expandedIndex]);
+
   return (
     <ScreenList
+      ref={listRef}
       data={days}
       keyExtractor={({ date }) => date}
-      initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
       renderItem={({ item: day, index }) => (
         <Stack gap="xs">
           {day.destinationName !== (days[index - 1]?.destinationName ?? '') && (
