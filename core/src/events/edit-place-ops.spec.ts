@@ -15,3 +15,17 @@ it("keeps a stay's clock times when its place moves to another zone", () => {
     { startZone: 'Europe/Madrid', booking: { checkOutTime: '2027-06-04T09:00:00.000Z' } },
   ]);
 });
+
+it('keeps a field that a companion changed while the form was open', () => {
+  const baseState = buildTripState({ events: [{ place: LISBON_HOTEL }] });
+  const [place] = baseState.place.values();
+  const companionOps = buildEditPlaceOps(baseState, place, {
+    ...LISBON_HOTEL,
+    address: 'Rua Azul 1',
+  });
+  const { state } = commitOps(baseState, companionOps);
+
+  const ops = buildEditPlaceOps(state, place, { ...LISBON_HOTEL, name: 'Casa Azul' });
+
+  expect(ops.map(({ after }) => after)).toEqual([{ name: 'Casa Azul' }]);
+});

@@ -28,10 +28,19 @@ const LIMIT_FORM = {
   buildOps: (state) =>
     buildUpdateOps(state, 'trip', getTripPlan(state).id, { budgetLimitMinor: 100 }),
 };
-const EDIT_FORMS = [EVENT_FORM, DAY_NOTE_FORM, TRIP_FORM, LIMIT_FORM];
+const PLACE_FORM = {
+  screenName: 'EventDetail',
+  event: { place: { name: 'Casa Azul', lat: 38.71, lng: -9.13 } },
+  controls: ['Edit Casa Azul'],
+  label: 'Address',
+  submitLabel: 'Save place',
+  buildOps: (state) =>
+    buildUpdateOps(state, 'place', state.event.get(EVENT_ID).placeId, { address: 'Theirs' }),
+};
+const EDIT_FORMS = [EVENT_FORM, DAY_NOTE_FORM, TRIP_FORM, LIMIT_FORM, PLACE_FORM];
 
-async function typeIntoForm({ screenName, controls = [], label }) {
-  const app = await renderEvent(screenName, {}, { role: 'editor' });
+async function typeIntoForm({ screenName, event = {}, controls = [], label }) {
+  const app = await renderEvent(screenName, event, { role: 'editor' });
   for (const control of controls) {
     await pressControl(control);
   }
@@ -46,7 +55,7 @@ describe('an open form', () => {
       const { backend, tripId, receiveOps, syncTrips } = await typeIntoForm(form);
       await receiveOps(form.buildOps);
 
-      await pressControl('Save');
+      await pressControl(form.submitLabel ?? 'Save');
       await syncTrips();
 
       expect([...backend.getState(tripId).lostValue.values()]).toMatchObject([

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconTile, Row, Stack, Text } from '../../components';
 import { getPlaceIcon } from '../../components/event';
-import { useCanEdit } from '../../hooks/trip-list-hooks';
 import { EditPlaceButton } from '../place-picker/EditPlaceButton';
 import { PlaceDetails } from './PlaceDetails';
 
@@ -15,7 +14,6 @@ export interface PlaceSummaryProps {
 
 /** The name and the address can be selected, to be pasted into a taxi app. */
 export function PlaceSummary({ place, meta }: PlaceSummaryProps): ReactElement {
-  const canEdit = useCanEdit(place.tripId) && place.providerPlaceId === null;
   return (
     <>
       <Row gap="md">
@@ -31,7 +29,7 @@ export function PlaceSummary({ place, meta }: PlaceSummaryProps): ReactElement {
           )}
           {meta ? <Text variant="meta">{meta}</Text> : null}
         </Stack>
-        {canEdit && <EditPlaceButton key={place.id} place={place} />}
+        {place.providerPlaceId === null && <EditPlaceButton key={place.id} place={place} />}
       </Row>
       <PlaceDetails place={place} />
     </>
