@@ -62,6 +62,11 @@ WHERE is_deleted OR (trip_id, event_id) IN (SELECT trip_id, id FROM events WHERE
 UPDATE attachments SET hidden_at = NULL
 WHERE NOT is_deleted
   AND (trip_id, id) IN (SELECT trip_id, source_file_id FROM bookings WHERE hidden_at IS NULL);--> statement-breakpoint
+UPDATE trip_places SET hidden_at = now()
+WHERE NOT saved_by_user AND (trip_id, id) IN (
+  SELECT trip_id, used_id FROM events, unnest(ARRAY[place_id, end_place_id]) used_id
+  GROUP BY trip_id, used_id HAVING bool_and(is_deleted)
+);--> statement-breakpoint
 -- A photo's author wrote the first change set that names it.
 UPDATE photos SET author_id = coalesce((
   SELECT author_id FROM change_sets

@@ -130,6 +130,32 @@ describe('deleted content', () => {
     expect(result.errorCode).toBe('forbidden');
   });
 
+  it("is not in the conflicts of a later editor's delete", async () => {
+    const trip = await createTripWithContent();
+    await trip.deleteContent();
+    const editor = await trip.addCompanion('editor');
+
+    const result = await trip.commitOps(editor, (state) => [
+      buildDeleteOp(state, 'attachment', trip.createOps.attachment.id),
+    ]);
+
+    expect(result).toMatchObject({ errorCode: 'forbidden', conflicts: [] });
+  });
+
+  it("is not revealed by a later editor's booking that names the ticket", async () => {
+    const trip = await createTripWithContent();
+    await trip.deleteContent();
+    const editor = await trip.addCompanion('editor');
+    const [eventId, sourceFileId] = [createId(), trip.createOps.attachment.id];
+
+    await trip.commitOps(editor, (state) => [
+      buildCreateOp(state, 'event', eventId, trip.state.event.get(trip.eventId)),
+      buildCreateOp(state, 'booking', createId(), { eventId, sourceFileId }),
+    ]);
+
+    expect(await trip.pullText(editor)).not.toContain(trip.secret);
+  });
+
   it('is in no export', async () => {
     const trip = await createTripWithContent();
     await trip.deleteContent();
@@ -146,6 +172,47 @@ describe('deleted content', () => {
     await trip.removeMember(trip.author.memberId).expect(204);
 
     expect(await trip.pullText(trip.owner)).not.toContain(trip.author.email);
+  });
+});
+
+describe("a deleted event's place", () => {
+  async function createTripWithPlace(savedByUser = false) {
+    const trip = await createTripWithContent();
+    const [placeId, name] = [createId(), createId()];
+    await trip.commitOps(trip.author, (state) => [
+      buildCreateOp(state, 'place', placeId, { name, lat: 38.71, lng: -9.13, savedByUser }),
+      ...buildUpdateOps(state, 'event', trip.eventId, { placeId }),
+    ]);
+    return { ...trip, placeName: name, deletion: (await trip.deleteContent()).changeSet };
+  }
+
+  it('does not reach a member who joined later', async () => {
+    const trip = await createTripWithPlace();
+
+    expect(await trip.pullText(await trip.addCompanion('viewer'))).not.toContain(trip.placeName);
+  });
+
+  it('stays visible if it is saved', async () => {
+    const trip = await createTripWithPlace(true);
+
+    expect(await trip.pullText(await trip.addCompanion('viewer'))).toContain(trip.placeName);
+  });
+
+  it('reaches a later member once the deletion is undone', async () => {
+    const trip = await createTripWithPlace();
+    const viewer = await trip.addCompanion('viewer');
+
+    await trip.pushUndo(trip.deletion.id);
+
+    expect(await trip.pullText(viewer)).toContain(trip.placeName);
+  });
+
+  it('is in no table after 31 days', async () => {
+    const trip = await createTripWithPlace();
+
+    await runErasureAfterDays(31);
+
+    expect(await readDatabaseText()).not.toContain(trip.placeName);
   });
 });
 
@@ -195,6 +262,17 @@ describe('erasure', () => {
     await runErasureAfterDays(31);
 
     expect(await trip.pullText(trip.owner)).toBe(expectedText);
+  });
+
+  it("keeps a removed member's updatedAt, which their export reads as the time they left", async () => {
+    const trip = await createTripWithContent();
+    await trip.deleteContent();
+    await trip.removeMember(trip.author.memberId).expect(204);
+    const { tripMember } = await pullState(trip.owner, trip.tripId);
+
+    await runErasureAfterDays(31);
+
+    expect((await pullState(trip.owner, trip.tripId)).tripMember).toEqual(tripMember);
   });
 
   it('answers a repeat of a pruned change set without applying it', async () => {

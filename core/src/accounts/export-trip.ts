@@ -1,4 +1,4 @@
-import { listLiveEventTickets, listLiveRecords, type TripState } from '../change-sets/index.ts';
+import { collectHiddenIds, listLiveRecords, type TripState } from '../change-sets/index.ts';
 import {
   ENTITIES,
   getDeclaration,
@@ -22,14 +22,11 @@ export interface ExportedTrip extends FieldValues {
 /** Returns those of `fieldNames` that may be exported. A record with none is left out. */
 export type FieldSelector = (entity: Entity, record: TripRecord, fieldNames: string[]) => string[];
 
-/** Leaves out deleted records, and those that their deleted event hides. */
 function listVisibleRecords(state: TripState, entity: Entity): (TripRecord & FieldValues)[] {
-  const { parent } = getDeclaration(entity);
-  const tickets = new Set<TripRecord>(entity === 'attachment' ? listLiveEventTickets(state) : []);
-  return listLiveRecords<TripRecord & FieldValues>(state[entity]).filter((record) => {
-    const parentRecord = parent && state[parent.entity].get(String(record[parent.idField]));
-    return !parentRecord?.isDeleted || tickets.has(record);
-  });
+  const hiddenIds = collectHiddenIds(state, entity);
+  return listLiveRecords<TripRecord & FieldValues>(state[entity]).filter(
+    ({ id }) => !hiddenIds.has(id),
+  );
 }
 
 function exportRecords(

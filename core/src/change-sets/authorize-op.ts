@@ -1,5 +1,5 @@
 import { getDeclaration, type Entity, type FieldValues, type Op } from '../schemas/index.ts';
-import { canRestoreRecord } from './authorize-restore.ts';
+import { canRestoreRecord, reachesWithheldRecord } from './authorize-restore.ts';
 import type { MergeTransaction } from './merge-transaction.ts';
 
 /** Applies the per-record rules. The caller has already checked that the author may edit the trip. */
@@ -8,9 +8,11 @@ export function isOpAuthorized({ state, revision }: MergeTransaction, op: Op): b
   if (op.entity === 'trip' && (op.id !== revision.tripId || record?.isDeleted)) {
     return false;
   }
-  // An update restores a hidden ticket by moving it to a live event.
-  const canReveal = op.op === (record?.isDeleted ? 'create' : 'update');
-  if (record && canReveal && !canRestoreRecord(state, op.entity, record, revision.author.id)) {
+  if (reachesWithheldRecord(state, op, revision.author.id)) {
+    return false;
+  }
+  const isRestore = record?.isDeleted && op.op === 'create';
+  if (isRestore && !canRestoreRecord(state, op.entity, record, revision.author.id)) {
     return false;
   }
   return (

@@ -1,4 +1,4 @@
-import { listChildEntities, type Entity, type TripRecord } from '../schemas/index.ts';
+import { listChildEntities, type Entity, type Op, type TripRecord } from '../schemas/index.ts';
 import { listLiveRecords, type TripState } from './trip-state.ts';
 
 /** Whether `record` was already hidden when `userId` joined the trip. */
@@ -9,6 +9,22 @@ export function isContentWithheld(state: TripState, record: TripRecord, userId: 
   }
   const member = listLiveRecords(state.tripMember).find((member) => member.userId === userId);
   return hiddenAt < (member?.joinedAt ?? '');
+}
+
+/**
+ * Whether `op` writes or names a live record that is withheld from `userId`. A write would return
+ * its values in a conflict, and a reference would make it visible.
+ */
+export function reachesWithheldRecord(state: TripState, op: Op, userId: string): boolean {
+  const { sourceFileId, placeId, endPlaceId, destinationPlaceId } = op.after ?? {};
+  const records = [
+    state[op.entity].get(op.id),
+    state.attachment.get(String(sourceFileId)),
+    ...[placeId, endPlaceId, destinationPlaceId].map((id) => state.place.get(String(id))),
+  ];
+  return records.some(
+    (record) => record && !record.isDeleted && isContentWithheld(state, record, userId),
+  );
 }
 
 /** A create op replaces every field, so it can reveal only the record's file or its children. */

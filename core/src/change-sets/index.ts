@@ -1,8 +1,9 @@
 export { canReadRecord } from './authorize-op.ts';
 export * from './authorize-restore.ts';
 export * from './build-ops.ts';
-export { addBaseRevisionIds } from './field-revisions.ts';
+export { addBaseRevisionIds, getFieldAuthorId } from './field-revisions.ts';
 export * from './field-values.ts';
+export * from './hidden-records.ts';
 export * from './merge-change-set.ts';
 export { isDismissal } from './merge-dismissals.ts';
 export { ChangeSetRejection, type Author, type PreviousRecord } from './merge-transaction.ts';

@@ -24,8 +24,11 @@ export class PlaceResolver {
     if (currentPlace && getPlaceKey(currentPlace) === key) {
       return currentId;
     }
+    // A hidden copy may be erased before the ops reach the server.
     this.idByKey ??= new Map(
-      listLiveRecords(this.state.place).map((copy) => [getPlaceKey(copy), copy.id]),
+      listLiveRecords(this.state.place)
+        .filter((copy) => !copy.hiddenAt)
+        .map((copy) => [getPlaceKey(copy), copy.id]),
     );
     let id = this.idByKey.get(key);
     if (id === undefined) {

@@ -1,9 +1,4 @@
-import {
-  findParent,
-  listLiveEventTickets,
-  upsertRecords,
-  type TripState,
-} from '../change-sets/index.ts';
+import { collectHiddenIds, upsertRecords, type TripState } from '../change-sets/index.ts';
 import { getDeclaration, type Entity, type TripMember, type TripRecord } from '../schemas/index.ts';
 import { ERASABLE_ENTITIES } from './erase-records.ts';
 
@@ -18,20 +13,19 @@ function listJoinedMembers(previousState: TripState, state: TripState, time: str
   });
 }
 
-/** A booking can keep the ticket of a deleted event visible; see `listLiveEventTickets`. */
-function canVisibilityDiffer(previousState: TripState, state: TripState, entity: Entity): boolean {
+/** Returns the entities that `collectHiddenIds` reads for `entity`. */
+function listInputEntities(entity: Entity): Entity[] {
+  if (entity === 'place') {
+    return [entity, 'event', 'day'];
+  }
   const { parent } = getDeclaration(entity);
-  const inputEntities: Entity[] = parent ? [entity, parent.entity, 'booking'] : [entity];
-  return inputEntities.some((name) => state[name] !== previousState[name]);
+  return parent ? [entity, parent.entity, 'booking'] : [entity];
 }
 
 function listRestampedRecords(state: TripState, entity: Entity, time: string): TripRecord[] {
-  const tickets = new Set<TripRecord>(entity === 'attachment' ? listLiveEventTickets(state) : []);
-  const isHidden = (record: TripRecord): boolean =>
-    record.isDeleted ||
-    (findParent(state, entity, record)?.record.isDeleted === true && !tickets.has(record));
+  const hiddenIds = collectHiddenIds(state, entity);
   return Array.from<TripRecord>(state[entity].values())
-    .filter((record) => isHidden(record) !== Boolean(record.hiddenAt))
+    .filter((record) => hiddenIds.has(record.id) !== Boolean(record.hiddenAt))
     .map((record) => ({ ...record, hiddenAt: record.hiddenAt ? null : time }));
 }
 
@@ -46,7 +40,7 @@ export function stampVisibility(
   serverTime: string,
 ): TripState {
   const recordEntries = ERASABLE_ENTITIES.filter((entity) =>
-    canVisibilityDiffer(previousState, state, entity),
+    listInputEntities(entity).some((name) => state[name] !== previousState[name]),
   ).map((entity) => [entity, listRestampedRecords(state, entity, serverTime)]);
   return upsertRecords(state, {
     ...Object.fromEntries(recordEntries),
