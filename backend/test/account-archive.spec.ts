@@ -170,6 +170,41 @@ describe('the export of a trip that the user has left', () => {
     ]);
   });
 
+  it("holds their note on another's event, although a companion edited the event last", async () => {
+    const { owner, companion, eventId, editTrip, removeMember } = await setUpTrip();
+    await editTrip(companion, (state) => buildUpdateOps(state, 'event', eventId, { note: 'Mine' }));
+    await editTrip(owner, (state) => buildUpdateOps(state, 'event', eventId, { title: 'Castle' }));
+    await removeMember(companion.memberId);
+
+    expect(await exportFormerTrips(companion)).toMatchObject([
+      { events: [{ title: 'Castle', note: 'Mine' }] },
+    ]);
+  });
+
+  it('holds their note on an event that was deleted and restored after they left', async () => {
+    const { owner, companion, eventId, editTrip, removeMember } = await setUpTrip();
+    await editTrip(companion, (state) => buildUpdateOps(state, 'event', eventId, { note: 'Mine' }));
+    await removeMember(companion.memberId);
+
+    await editTrip(owner, (state) => buildDeleteOp(state, 'event', eventId));
+    await editTrip(owner, (state) =>
+      buildCreateOp(state, 'event', eventId, { ...state.event.get(eventId), title: 'Secret' }),
+    );
+
+    const [{ events }] = await exportFormerTrips(companion);
+    expect(events).toEqual([{ id: eventId, note: 'Mine', createdAt: expect.any(String) }]);
+  });
+
+  it('holds no later write once they have changed their name', async () => {
+    const { owner, companion, tripId, editTrip, removeMember } = await setUpTrip();
+    await removeMember(companion.memberId);
+    await editTrip(owner, (state) => buildUpdateOps(state, 'trip', tripId, { title: 'Secret' }));
+
+    await companion.http.patch('/users/me').send({ displayName: 'Sam' }).expect(200);
+
+    expect((await downloadArchive(companion)).text).not.toContain('Secret');
+  });
+
   it("holds their files and nobody else's", async () => {
     const { owner, companion, addPhoto, addTicket, removeMember } = await setUpTrip();
     await addPhoto(companion, 'Mine');

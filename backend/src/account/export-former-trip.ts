@@ -1,5 +1,6 @@
 import {
   exportTrip,
+  getFieldAuthorId,
   isWritableEntity,
   type ExportedTrip,
   type TripMember,
@@ -13,7 +14,7 @@ function isWrittenBy(record: TripRecord, userId: string | null): boolean {
   return [...writerIds, creatorId, record.updatedBy].some((id) => id === userId);
 }
 
-/** Returns the trip's title and the records that a former member wrote in, without later writes. */
+/** Returns the trip's title and the records that a former member wrote in, without others' later writes. */
 export function exportFormerTrip(
   state: TripState,
   { userId, updatedAt: leftAt }: TripMember,
@@ -22,6 +23,10 @@ export function exportFormerTrip(
     const isOwnRecord = isWritableEntity(entity) && isWrittenBy(record, userId);
     return fieldNames
       .filter((name) => isOwnRecord || (entity === 'trip' && name === 'title'))
-      .filter((name) => (record.fieldUpdatedAt[name] ?? record.createdAt) <= leftAt);
+      .filter(
+        (name) =>
+          getFieldAuthorId(record, name) === userId ||
+          (record.fieldUpdatedAt[name] ?? record.createdAt) <= leftAt,
+      );
   });
 }
