@@ -3,6 +3,7 @@ import {
   buildCreateOp,
   buildCurrencyChangeOps,
   buildDateChangeOps,
+  buildDeleteOp,
   buildExpenseAmounts,
   buildUpdateEventOps,
   buildUpdateOps,
@@ -301,4 +302,20 @@ describe('rejoining after a removal', () => {
       { reason: 'not_member', edits: [{ records: [{ values: { note: 'Bring cash' } }] }] },
     ]);
   });
+});
+
+it.each([
+  ['edit', editEvent({ note: 'Cards only' })],
+  ['delete', (state) => [buildDeleteOp(state, 'event', EVENT_ID)]],
+])("withdraws the notice that Sam's %s won once Alex restores the value", async (_, buildOps) => {
+  const { alex, sam, commitLater, syncPhones } = await setUpPhones();
+  await commitLater(alex, editEvent({ note: 'Bring cash' }));
+  await commitLater(sam, buildOps);
+  await syncPhones('Alex');
+  expect(sam.notices).toHaveLength(1);
+
+  await alex.userData.notices.applyLostValues(alex.notices[0]);
+  await syncPhones('Alex');
+
+  expect(sam.notices).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import {
   createId,
+  getFieldAuthorId,
   getRecordLabel,
   listLiveRecords,
   WRITABLE_ENTITIES,
@@ -35,6 +36,18 @@ export function createConflictNotice(
     recordLabel: getConflictLabel(pulledState, conflict),
     otherUserName: members.find(({ userId }) => userId === otherUserId)?.displayName,
   };
+}
+
+/** Whether the lost value's author has written the field again, or the deleted record is back. */
+export function isConflictResolved(state: TripState, conflict: Conflict): boolean {
+  const { kind, entity, id, lostValues, loserId } = conflict;
+  const record = state[entity].get(id);
+  if (!record || kind === 'moved') {
+    return false;
+  }
+  return kind === 'deleted'
+    ? !record.isDeleted && !findConflictParent(state, conflict)?.record.isDeleted
+    : Object.keys(lostValues).some((name) => getFieldAuthorId(record, name) === loserId);
 }
 
 /** Groups what one delete discarded of one record, unless two of its values are for one field. */

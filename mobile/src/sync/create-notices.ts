@@ -6,8 +6,8 @@ import {
   type RemovalReason,
 } from '@daybyday/core';
 import type { PendingOp, TripReplica, TripSummary } from '../database/trip-types';
-import { createConflictNotice, listLostValueNotices } from './conflict-notices';
-import type { RefusedEdit, SyncNotice } from './notice-types';
+import { createConflictNotice, isConflictResolved, listLostValueNotices } from './conflict-notices';
+import type { ConflictNotice, RefusedEdit, SyncNotice } from './notice-types';
 import type { AnsweredOp } from './push-batch';
 
 export interface NoticeChanges {
@@ -82,10 +82,12 @@ export function computeNoticeChanges(
   const storedIds = new Set(tripNotices.map(({ id }) => id));
   const lostValueNotices = listLostValueNotices(replica);
   const currentIds = new Set(lostValueNotices.map(({ id }) => id));
+  const isConflictOutdated = ({ id, conflict, lostValueIds }: ConflictNotice): boolean =>
+    lostValueIds
+      ? !currentIds.has(id)
+      : conflict.loser === 'stored' && isConflictResolved(replica.pulledState, conflict);
   const outdatedNotices = tripNotices.filter((notice) =>
-    notice.kind === 'conflict'
-      ? notice.lostValueIds && !currentIds.has(notice.id)
-      : notice.kind === 'tripRemoved',
+    notice.kind === 'conflict' ? isConflictOutdated(notice) : notice.kind === 'tripRemoved',
   );
   return {
     addedNotices: [
