@@ -73,10 +73,10 @@ describe('buildApplyOps', () => {
     expect(summarizeDays(applyCards(state, cards).state)).toEqual([[], ['14:00 Tiles'], []]);
   });
 
-  it('lets a removal win over a later move of the same event', () => {
+  it('lets a later move replace a removal of the same event', () => {
     const cards = [...buildCards(state, [removal]), ...buildCards(state, [move])];
 
-    expect(summarizeDays(applyCards(state, cards).state)).toEqual([[], [], []]);
+    expect(summarizeDays(applyCards(state, cards).state)).toEqual([[], ['14:00 Museum'], []]);
   });
 
   it('puts an event on the chosen day', () => {

@@ -25,14 +25,18 @@ export function selectUnblockedCards(
   return selection;
 }
 
-/** Of several approved cards for one event, the latest replaces the others. */
+/** A removal gives way to a later approved card for the same event. */
 export function selectApprovedCards(
   state: TripState,
   cards: readonly ProposalCard[],
 ): CardSelection {
   const approvedCards = cards.filter(({ status }) => status === 'approved');
-  const cardsByEventId = new Map(
+  const latestCardByEventId = new Map(
     approvedCards.map((card) => [card.proposal.payload.eventId, card]),
   );
-  return selectUnblockedCards(state, Array.from(cardsByEventId.values()));
+  const latestCards = new Set(latestCardByEventId.values());
+  return selectUnblockedCards(
+    state,
+    approvedCards.filter((card) => card.proposal.action !== 'remove' || latestCards.has(card)),
+  );
 }

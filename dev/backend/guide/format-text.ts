@@ -12,7 +12,7 @@ export function formatList(items: readonly string[], type?: Intl.ListFormatType)
   return new Intl.ListFormat('en-GB', { type }).format(items);
 }
 
-export function getDayNumber(trip: Trip, date: LocalDate): number {
+function getDayNumber(trip: Trip, date: LocalDate): number {
   return countDaysBetween(trip.startDate, date) + 1;
 }
 
