@@ -11,6 +11,7 @@ import {
 } from './merge-transaction.ts';
 import { mergeUndo } from './merge-undo.ts';
 import { repairReferences } from './repair-references.ts';
+import { correctPreviousRecords } from './repeated-change-set.ts';
 import { storeLostValues } from './store-lost-values.ts';
 import type { TripState } from './trip-state.ts';
 
@@ -83,6 +84,7 @@ export function mergeChangeSet(
     }
     throw error;
   }
-  const { conflicts, previousRecords } = transaction;
+  const { conflicts } = transaction;
+  const previousRecords = correctPreviousRecords(state, changeSet, transaction);
   return { status: 'applied', state: transaction.state, conflicts, previousRecords };
 }

@@ -16,6 +16,18 @@ function listMissingRecordOps(copy: TripState, state: TripState): Op[] {
   );
 }
 
+/** The server takes no `lostValue` from a viewer, and its conflict notice goes with the record. */
+function listMissingLostValueOps(copy: TripState, state: TripState): Op[] {
+  return listLiveRecords(copy.lostValue)
+    .filter(({ id, kind }) => kind !== 'moved' && !state.lostValue.has(id))
+    .flatMap(({ recordEntity, recordId, keptValues, lostValues }): Op[] => {
+      const entity = WRITABLE_ENTITIES.find((name) => name === recordEntity);
+      return entity
+        ? [{ op: 'update', entity, id: recordId, before: keptValues, after: lostValues }]
+        : [];
+    });
+}
+
 /**
  * Returns, as ops, what a phone showed in `copy` and `recoveredState` lacks. Ordinary edits explain
  * most differences of a superseded copy. It lists only the user's own values that a companion
@@ -35,5 +47,9 @@ export function listUnrecoveredOps(
       before: keptValues,
       after: lostValues,
     }));
-  return [...listMissingRecordOps(copy, recoveredState), ...replacedOps];
+  return [
+    ...listMissingRecordOps(copy, recoveredState),
+    ...replacedOps,
+    ...listMissingLostValueOps(copy, recoveredState),
+  ];
 }

@@ -12,11 +12,10 @@ import {
 import {
   WRITABLE_ENTITIES,
   type Conflict,
-  type Trip,
   type TripRecord,
   type WritableEntity,
 } from '../schemas/index.ts';
-import { CALENDAR_FIELDS } from './recover-calendar.ts';
+import { CALENDAR_FIELDS, getLastWrittenDateField } from './recover-calendar.ts';
 
 export interface LostField {
   record: TripRecord;
@@ -69,11 +68,6 @@ function listLostRecordFields(
 
 function isTripDate({ conflict, fieldName }: LostField): boolean {
   return conflict.entity === 'trip' && CALENDAR_FIELDS.trip.includes(fieldName);
-}
-
-function getLastWrittenDateField({ fieldUpdatedAt }: Trip): string {
-  const { startDate = '', endDate = '' } = fieldUpdatedAt;
-  return startDate > endDate ? 'startDate' : 'endDate';
 }
 
 /** Whether `state` shows a day that `source` has removed, or has on another date. */

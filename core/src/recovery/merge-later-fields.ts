@@ -7,10 +7,7 @@ export function getWriteTime(record: TripRecord, fieldNames: readonly string[]):
   return times.sort()[times.length - 1];
 }
 
-/**
- * Whether a change set in `recentIds` wrote one of the fields. Such a write wins a tie, because a
- * merge raises a write's time to that of the value that it replaces.
- */
+/** Whether a change set in `recentIds` wrote one of the fields. */
 export function hasRecentWrite(
   record: TripRecord,
   fieldNames: readonly string[],
@@ -19,7 +16,11 @@ export function hasRecentWrite(
   return fieldNames.some((name) => recentIds.has(getFieldRevision(record, name)?.id ?? ''));
 }
 
-/** Returns the fields whose merge unit `offered` wrote later than `stored`. */
+/**
+ * Returns the fields whose merge unit `offered` wrote later than `stored`. A recent stored write
+ * wins a tie, because a merge raises a write's time to that of the value that it replaces. A recent
+ * offered write never wins: its change set was sent again, and may have been undone since.
+ */
 export function listLaterFields(
   entity: WritableEntity,
   stored: TripRecord,
@@ -28,6 +29,9 @@ export function listLaterFields(
 ): string[] {
   return Object.keys(getDeclaration(entity).fields.shape).filter((name) => {
     const unit = getMergeUnit(entity, name);
+    if (unit.every((unitName) => hasRecentWrite(offered, [unitName], recentIds))) {
+      return false;
+    }
     const storedTime = getWriteTime(stored, unit);
     const offeredTime = getWriteTime(offered, unit);
     return offeredTime === storedTime

@@ -1,4 +1,5 @@
 import {
+  findTrip,
   listDifferentFields,
   listLiveRecords,
   pickValues,
@@ -24,6 +25,27 @@ function getCalendarTime(state: TripState): string {
     ),
   );
   return times.sort().pop() ?? '';
+}
+
+export function getLastWrittenDateField({ fieldUpdatedAt }: Trip): string {
+  const { startDate = '', endDate = '' } = fieldUpdatedAt;
+  return startDate > endDate ? 'startDate' : 'endDate';
+}
+
+/** Follows the rules of `listLaterFields`. */
+function hasLaterCalendar(
+  offer: TripState,
+  state: TripState,
+  recentIds: ReadonlySet<string>,
+): boolean {
+  const [isOfferedRecent, isStoredRecent] = [findTrip(offer), findTrip(state)].map(
+    (trip) => trip && hasRecentWrite(trip, [getLastWrittenDateField(trip)], recentIds),
+  );
+  const offeredTime = getCalendarTime(offer);
+  const storedTime = getCalendarTime(state);
+  return (
+    !isOfferedRecent && (offeredTime === storedTime ? !isStoredRecent : offeredTime > storedTime)
+  );
 }
 
 function recoverFields(
@@ -67,10 +89,7 @@ export function recoverCalendar(
   recentIds: ReadonlySet<string>,
 ): void {
   const stored = transaction.state.trip.get(offered.id);
-  const offeredTime = getCalendarTime(offer);
-  const storedTime = getCalendarTime(transaction.state);
-  const isStoredRecent = stored && hasRecentWrite(stored, CALENDAR_FIELDS.trip, recentIds);
-  const isCalendarLater = offeredTime === storedTime ? !isStoredRecent : offeredTime > storedTime;
+  const isCalendarLater = hasLaterCalendar(offer, transaction.state, recentIds);
   const context = { isCalendarLater, recentIds };
   if (stored) {
     recoverFields(transaction, 'trip', { stored, offered }, context);

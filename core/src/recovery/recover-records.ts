@@ -16,7 +16,7 @@ export const FIRST_BATCH_ENTITIES: readonly Entity[] = ['trip', 'day', 'tripMemb
 
 export interface OfferContext {
   isSuperseded: boolean;
-  /** The ids of the change sets that arrived after the restore. */
+  /** The ids of the change sets that wrote records after the restore. */
   recentIds: ReadonlySet<string>;
 }
 
@@ -51,7 +51,7 @@ function buildMissingRecord(
   return offered.isDeleted ? { ...offered, ...getErasedValues(entity) } : undefined;
 }
 
-/** A tombstone wins on either side. */
+/** A tombstone wins on either side, unless the server has merged its change set again. */
 function mergeRecords(
   entity: Entity,
   stored: TripRecord,
@@ -67,7 +67,9 @@ function mergeRecords(
       : [];
   const record = copyFields(stored, offered, fieldNames);
   const { isDeleted, revisionId, updatedAt, updatedBy } = offered;
-  return isDeleted ? { ...record, isDeleted, revisionId, updatedAt, updatedBy } : record;
+  return isDeleted && !recentIds.has(revisionId)
+    ? { ...record, isDeleted, revisionId, updatedAt, updatedBy }
+    : record;
 }
 
 function recoverRecord(

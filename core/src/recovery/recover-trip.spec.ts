@@ -40,10 +40,10 @@ function offerCopy(state, copy, author = OWNER, recentChangeSets = []) {
 
 /** Merges `ops` with a time before the backup's last writes, and then offers an unchanged copy. */
 function offerCopyAfterBackdatedOps(ops) {
-  const { state, previousRecords } = commitOps(STATE, ops, { time: '2020-01-01T00:00:00.000Z' });
-  const [{ entity, id }] = previousRecords;
-  const recentChangeSet = { id: state[entity].get(id).revisionId, previousRecords };
-  return offerCopy(state, STATE, OWNER, [recentChangeSet]);
+  const { state, changeSet, previousRecords } = commitOps(STATE, ops, {
+    time: '2020-01-01T00:00:00.000Z',
+  });
+  return offerCopy(state, STATE, OWNER, [{ id: changeSet.id, previousRecords }]);
 }
 
 function setCompanion(values = {}, state = STATE) {
@@ -103,6 +103,23 @@ describe('recoverTrip', () => {
     const state = offerCopyAfterBackdatedOps(REMOVE_LAST_DAY);
 
     expect(listLiveRecords(state.day)).toHaveLength(2);
+  });
+
+  it('reports a stored value that loses although an equal conflict was dismissed', () => {
+    const commit = commitOps(STATE, buildCastleEdit({ note: 'Early' }), { time: EARLIER_TIME });
+    const dismissed = {
+      id: createId(),
+      isDeleted: true,
+      recordId: CASTLE_ID,
+      authorId: OWNER.id,
+      lostValues: { note: 'Early' },
+    };
+    const stored = upsertRecords(commit.state, { lostValue: [dismissed] });
+    const recentChangeSet = { id: commit.changeSet.id, previousRecords: commit.previousRecords };
+
+    const state = offerCopy(stored, applyCompanionOps([DELETE_CASTLE]), OWNER, [recentChangeSet]);
+
+    expect(listLiveRecords(state.lostValue)).toMatchObject([{ lostValues: { note: 'Early' } }]);
   });
 
   it('changes nothing for a copy that it already has', () => {

@@ -53,7 +53,11 @@ export function recoverTrip(
   const offer = parseOfferedRecords(request, serverTime);
   const revision = { tripId: request.tripId, changeSetId: createId(), author, time: serverTime };
   const transaction = new MergeTransaction(state, revision);
-  const recentIds = new Set(recentChangeSets.map(({ id }) => id));
+  const recentIds = new Set(
+    recentChangeSets
+      .filter(({ previousRecords }) => previousRecords.length > 0)
+      .map(({ id }) => id),
+  );
   let nextState = state;
   try {
     runRecovery(transaction, offer, { isSuperseded, recentIds });

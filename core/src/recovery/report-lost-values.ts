@@ -51,11 +51,15 @@ export function reportLostValues(
   const storedLosses = listLostFields(stored, state).filter(({ record, fieldName }) =>
     recentIds.has(getFieldRevision(record, fieldName)?.id),
   );
+  // A stored value loses once, but several copies can offer the same value.
   const offeredLosses = listLostFields(offer, state).filter(
-    (lostField) => recentIds.has(lostField.winningId) && !wasMergedWithRecentSet(lostField),
+    (lostField) =>
+      recentIds.has(lostField.winningId) &&
+      !wasMergedWithRecentSet(lostField) &&
+      !isReported(lostField.conflict),
   );
-  groupConflicts([...storedLosses, ...offeredLosses])
-    .filter((conflict) => !isReported(conflict))
-    .forEach((conflict) => transaction.addConflict(conflict));
+  groupConflicts([...storedLosses, ...offeredLosses]).forEach((conflict) =>
+    transaction.addConflict(conflict),
+  );
   storeLostValues(transaction, []);
 }

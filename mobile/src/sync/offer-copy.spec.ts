@@ -6,6 +6,8 @@ import {
   listLiveRecords,
 } from '@daybyday/core';
 import { COMPANION, OWNER } from '@daybyday/core/test/build-trip';
+import { DROP_RESPONSE } from '../../test/sync/request-faults';
+import { FORWARD_ALL } from '../../test/sync/test-phone';
 import { EVENT_ID, setUpSharedTrip, TRIP_ID } from '../../test/sync/shared-trip';
 
 /** The backup holds the trip as both phones first pulled it. */
@@ -138,6 +140,49 @@ describe('after a restore of the server', () => {
     await companionPhone.setOnline(true);
 
     expect(getServerEvent().isDeleted).toBe(false);
+  });
+
+  it.each([
+    ['an edit', 'author', (phone) => phone.updateEvent({ title: 'Palace' })],
+    ['an edit', 'companion', (phone) => phone.updateEvent({ title: 'Palace' })],
+    ['a deletion', 'author', (phone) => phone.deleteEvent()],
+    ['a deletion', 'companion', (phone) => phone.deleteEvent()],
+  ])(
+    'a queued undo reverts %s that a companion pulled, if the %s syncs first',
+    async (_name, firstUser, commitEdit) => {
+      const { phone, companionPhone, restoreBackup, pollOnce, getServerEvent } =
+        await setUpBackup();
+      phone.interceptRequest = DROP_RESPONSE;
+      await commitEdit(phone);
+      await pollOnce();
+      await phone.setOnline(false);
+      await companionPhone.setOnline(false);
+      await phone.undoLatestChange();
+      phone.interceptRequest = FORWARD_ALL;
+      const phones = firstUser === 'author' ? [phone, companionPhone] : [companionPhone, phone];
+
+      restoreBackup();
+      await phones[0].setOnline(true);
+      await phones[1].setOnline(true);
+
+      expect(getServerEvent()).toMatchObject({ title: 'Castle', isDeleted: false });
+    },
+  );
+
+  it('a viewer keeps the value of a conflict from when they could edit', async () => {
+    const { backend, phone, companionPhone, restoreBackup, pollOnce } = await setUpBackup();
+    await companionPhone.setOnline(false);
+    await companionPhone.updateEvent({ note: 'Earlier' });
+    await pollOnce();
+    await phone.updateEvent({ note: 'Later' });
+    await companionPhone.setOnline(true);
+    await pollOnce();
+
+    restoreBackup();
+    backend.server.setMember(TRIP_ID, COMPANION, 'viewer');
+    await pollOnce();
+
+    expect(JSON.stringify(companionPhone.notices)).toContain('Earlier');
   });
 
   it("a notice lists a companion's comment that only their phone can return", async () => {

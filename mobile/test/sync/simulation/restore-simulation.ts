@@ -9,15 +9,12 @@ function buildConflictNotice(readerId: string, conflict: object) {
 }
 
 /** A restore's notice goes to whoever held the value, so it counts as a conflict for either user. */
-function convertRestoreNotices({ notices, savedChangeSets }: SimulationHistory) {
-  const entitiesById = new Map(
-    savedChangeSets.flatMap(({ ops }) => ops.map(({ id, entity }) => [id, entity])),
-  );
+function convertRestoreNotices({ notices }: SimulationHistory) {
   return notices
     .filter(({ reason }) => reason === 'server_restored')
-    .flatMap(({ edits }) => edits.flatMap(({ records }) => records))
-    .flatMap(({ id, values }) => {
-      const conflict = { entity: entitiesById.get(id), id, lostValues: values };
+    .flatMap(({ edits }) => edits)
+    .flatMap(({ description, records: [{ id, values }] }) => {
+      const conflict = { entity: description.label.entity, id, lostValues: values };
       return [OWNER, COMPANION].map((user) => buildConflictNotice(user.id, conflict));
     });
 }
