@@ -91,6 +91,39 @@ function isReplacedBy(laterSet: SavedChangeSet, value: WrittenValue) {
   return isKnown && laterSet.ops.some(isReplacement);
 }
 
+/** Whether the event was on its chosen date until `laterSet` shifted its whole day. */
+function isRedatedBy(
+  { finalState }: SimulationHistory,
+  laterSet: SavedChangeSet,
+  { op, fieldName }: WrittenValue,
+) {
+  const dayId = finalState.event.get(op.id)?.dayId;
+  const isShift = ({ id, before, after }: Op) =>
+    id === dayId && after?.date && before?.date === op.dayDate;
+  return fieldName === 'dayId' && laterSet.ops.some(isShift);
+}
+
+/** A notice shows the current value of a deleted record too, beside "Use my version". */
+function isReplacedFromNotice(
+  { notices }: SimulationHistory,
+  laterSet: SavedChangeSet,
+  value: WrittenValue,
+) {
+  const { op, fieldName } = value;
+  const isValueIn = (values: Op['before']) => dequal(values?.[fieldName], op.after?.[fieldName]);
+  const wasShown = notices.some(
+    (notice) =>
+      notice.kind === 'conflict' &&
+      notice.readerId === laterSet.authorId &&
+      notice.conflict.id === op.id &&
+      isValueIn(notice.conflict.keptValues),
+  );
+  const recordOps = laterSet.ops.filter(({ id }) => id === op.id);
+  return (
+    wasShown && recordOps[0]?.op === 'create' && recordOps.some(({ before }) => isValueIn(before))
+  );
+}
+
 /** If several users wrote the same value, one of them must have been told. */
 function isReportedToAuthor(history: SimulationHistory, value: WrittenValue) {
   const authorIds = history.savedChangeSets
@@ -145,8 +178,11 @@ function listLostParts(
   const isAccountedFor = (value: WrittenValue) =>
     isValueVisible(history.finalState, value) ||
     isReportedToAuthor(history, value) ||
-    listSetsAfter((candidate) => writesValue(candidate, value)).some((laterSet) =>
-      isReplacedBy(laterSet, value),
+    listSetsAfter((candidate) => writesValue(candidate, value)).some(
+      (laterSet) =>
+        isReplacedBy(laterSet, value) ||
+        isRedatedBy(history, laterSet, value) ||
+        isReplacedFromNotice(history, laterSet, value),
     );
 
   return savedSet.ops.flatMap((op) => {
