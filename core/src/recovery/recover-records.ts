@@ -86,8 +86,10 @@ function recoverRecord(
     ? (declaration.canWrite?.(stored ?? offered, userId, offered.isDeleted ? 'delete' : 'update') ??
       true)
     : isOwn;
-  // A later copy can have brought back everything but this user's own records.
-  const isOutdated = isSuperseded && !(isOwn && (!stored || offered.updatedBy === userId));
+  // A later copy can have brought back everything but this user's own records. A stored `lostValue`
+  // stays, because an undo may have restored it and it is the only copy of its value.
+  const isOwnEdit = offered.updatedBy === userId && entity !== 'lostValue';
+  const isOutdated = isSuperseded && !(isOwn && (!stored || isOwnEdit));
   if (!isAuthorized || isOutdated || !hasReferencedRecords(transaction.state, entity, offered)) {
     return;
   }

@@ -1,6 +1,7 @@
 import {
   buildCreateOp,
   buildDeleteOp,
+  buildUpdateOps,
   createId,
   findMemberRole,
   listLiveRecords,
@@ -183,6 +184,34 @@ describe('after a restore of the server', () => {
     await pollOnce();
 
     expect(JSON.stringify(companionPhone.notices)).toContain('Earlier');
+  });
+
+  it('an outdated copy does not remove a conflict that an undo brought back', async () => {
+    const { backend, phone, companionPhone, addPhone, pollOnce } = await setUpBackup();
+    await phone.setOnline(false);
+    await phone.updateEvent({ note: 'Earlier' });
+    await pollOnce();
+    await companionPhone.updateEvent({ note: 'Later' });
+    await pollOnce();
+    await phone.setOnline(true);
+    await phone.commitOps(
+      (state) => buildUpdateOps(state, 'event', EVENT_ID, { note: 'Earlier' }),
+      {
+        dismissedIds: phone.notices[0].lostValueIds,
+      },
+    );
+    await pollOnce();
+    const outdatedPhone = await addPhone(OWNER);
+    await outdatedPhone.setOnline(false);
+    await phone.undoLatestChange();
+    await pollOnce();
+    const restoreBackup = backend.server.createBackup();
+
+    restoreBackup();
+    await outdatedPhone.setOnline(true);
+    await pollOnce();
+
+    expect(phone.notices).toMatchObject([{ conflict: { lostValues: { note: 'Earlier' } } }]);
   });
 
   it("a notice lists a companion's comment that only their phone can return", async () => {

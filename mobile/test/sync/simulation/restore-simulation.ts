@@ -57,8 +57,27 @@ export class RestoreSimulation extends Simulation {
     return {
       ...history,
       serverLog: [...earlierLog, ...laterLog],
-      notices: [...history.notices, ...convertRestoreNotices(history), ...this.unpulledNotices],
+      notices: [
+        ...history.notices,
+        ...convertRestoreNotices(history),
+        ...this.unpulledNotices,
+        ...this.listUndoneNotices(history),
+      ],
     };
+  }
+
+  /** A copy can hold an undo's effect but never its id, so the log may show only its rejection. */
+  private listUndoneNotices({ savedChangeSets }: SimulationHistory) {
+    const undoneIds = this.logBeforeRestore
+      .filter(({ status }) => status === 'applied')
+      .map(({ changeSet }) => changeSet?.undoneChangeSetId);
+    return savedChangeSets
+      .filter(({ id }) => undoneIds.includes(id))
+      .flatMap(({ authorId, ops }) =>
+        ops.map(({ entity, id, after }) =>
+          buildConflictNotice(authorId, { entity, id, lostValues: after }),
+        ),
+      );
   }
 
   /** No phone holds these conflicts, so a restore can lose them; see Limits in docs/recovery.md. */
