@@ -109,9 +109,14 @@ export function mergeUpdate(transaction: MergeTransaction, op: Op, storedRecord:
 
   for (const fieldNames of listChangedUnits(op)) {
     const write = { op, fieldNames, storedRecord };
-    if (resolveUnit(transaction, write)) {
+    const values = pickValues(op.after ?? {}, fieldNames);
+    const isWinner = resolveUnit(transaction, write);
+    // An equal value revises the record too, so that the other author's undo cannot erase it.
+    if (isWinner || hasValues(storedRecord, values)) {
+      Object.assign(acceptedValues, values);
+    }
+    if (isWinner) {
       for (const name of fieldNames) {
-        acceptedValues[name] = op.after?.[name];
         fieldUpdatedAt[name] = getLaterTime(transaction.revision.time, getLastWriteTime(write));
         fieldRevisions[name] = transaction.createFieldRevision();
       }

@@ -319,3 +319,20 @@ it.each([
 
   expect(sam.notices).toEqual([]);
 });
+
+it("keeps Alex's move when Sam, who made the same move, undoes it offline", async () => {
+  const { backend, alex, sam, commitLater, syncPhones } = await setUpPhones();
+  await commitLater(alex, moveEvent(1));
+  await commitLater(sam, moveEvent(1));
+  for (const phone of [sam, alex]) {
+    await phone.setOnline(true);
+    await phone.syncTrip();
+    await phone.setOnline(false);
+  }
+  const { dayId } = backend.getState(TRIP_ID).event.get(EVENT_ID);
+
+  await sam.trips.undoLatestChange(TRIP_ID);
+  await syncPhones('Sam');
+
+  expect(backend.getState(TRIP_ID).event.get(EVENT_ID).dayId).toBe(dayId);
+});

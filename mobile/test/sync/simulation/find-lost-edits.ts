@@ -79,10 +79,10 @@ function writesValue({ ops, state }: SavedChangeSet, value: WrittenValue) {
 /** Whether `laterSet` replaced or deleted the value after its author had seen or typed it. */
 function isReplacedBy(laterSet: SavedChangeSet, value: WrittenValue) {
   const { authorId, state, seenState } = laterSet;
+  const { entity, id } = value.op;
   const isKnown =
     isValueVisible(seenState, value) ||
-    (authorId === value.authorId && isValueVisible(state, value));
-  const { entity, id } = value.op;
+    (authorId === value.authorId && hasValue(state, state[entity].get(id), value));
   const parent = getParentReference(entity, state[entity].get(id) ?? value.op.after ?? {});
   const isReplacement = (op: Op) =>
     isSameRecord(op, value.op)
