@@ -35,12 +35,10 @@ async function setUpRefusedEdit() {
   const app = await setUpTrip();
   await app.editOnPhone({ startTime: '13:30', note: 'Bring cash' });
   await act(() =>
-    app
-      .getUserData()
-      .trips.commitChangeSet(app.tripId, {
-        description: { code: 'added', name: 'Taxi' },
-        buildOps: (state) => [buildCreateOp(state, 'expense', createId(), { amountMinor: 1850 })],
-      }),
+    app.getUserData().trips.commitChangeSet(app.tripId, {
+      description: { code: 'added', name: 'Taxi' },
+      buildOps: (state) => [buildCreateOp(state, 'expense', createId(), { amountMinor: 1850 })],
+    }),
   );
   app.backend.server.setMember(app.tripId, COMPANION, 'viewer');
   await app.syncTrips();

@@ -57,7 +57,7 @@ it("shows a flight's code, seat and local arrival time", async () => {
   expect(screen.getByText('3 Jun, 12:20 · Madrid time')).toBeOnTheScreen();
 });
 
-it('shows a doubt about the source of a booking', async () => {
+it('shows a warning about the source of a booking', async () => {
   await renderCards([
     buildAddInput({}, { sourceWarnings: [{ code: 'text', text: 'Check the seat' }] }),
   ]);
