@@ -1,5 +1,5 @@
 import { createId } from '../create-id.ts';
-import type { FieldValues, LostValue, Op, RecordMetadata } from '../schemas/index.ts';
+import type { Conflict, FieldValues, LostValue, Op, RecordMetadata } from '../schemas/index.ts';
 import {
   hasReportableValues,
   listDifferentFields,
@@ -71,18 +71,22 @@ function removeReplacedValues(transaction: MergeTransaction, ops: readonly Op[])
   }
 }
 
+export function storeConflict(transaction: MergeTransaction, conflict: Conflict): void {
+  addLostValue(transaction, {
+    kind: conflict.kind,
+    recordEntity: conflict.entity,
+    recordId: conflict.id,
+    lostValues: conflict.lostValues,
+    keptValues: conflict.keptValues && abbreviateValues(conflict.keptValues),
+    winnerId: conflict.winnerId,
+    authorId: conflict.loserId,
+  });
+}
+
 /** Stores each of the transaction's conflicts as a record for the author of the value that lost. */
 export function storeLostValues(transaction: MergeTransaction, ops: readonly Op[]): void {
   removeReplacedValues(transaction, ops);
   for (const conflict of transaction.conflicts) {
-    addLostValue(transaction, {
-      kind: conflict.kind,
-      recordEntity: conflict.entity,
-      recordId: conflict.id,
-      lostValues: conflict.lostValues,
-      keptValues: conflict.keptValues && abbreviateValues(conflict.keptValues),
-      winnerId: conflict.winnerId,
-      authorId: conflict.loserId,
-    });
+    storeConflict(transaction, conflict);
   }
 }

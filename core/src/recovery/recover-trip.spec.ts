@@ -12,7 +12,9 @@ import {
   STATE,
   TRIP_ID,
 } from '../../test/merge-fixture.ts';
+import { listAcceptedOps } from '../../test/plan-summary.ts';
 import {
+  buildDateChangeOps,
   createId,
   EMPTY_TRIP_STATE,
   ENTITIES,
@@ -120,6 +122,25 @@ describe('recoverTrip', () => {
     const state = offerCopy(stored, applyCompanionOps([DELETE_CASTLE]), OWNER, [recentChangeSet]);
 
     expect(listLiveRecords(state.lostValue)).toMatchObject([{ lostValues: { note: 'Early' } }]);
+  });
+
+  it('reports lost dates to the author of each date', () => {
+    const changeDates = (state, startDate, endDate) =>
+      listAcceptedOps(
+        buildDateChangeOps(state, { startDate, endDate, mode: 'keep_dates' }, 'move'),
+      );
+    const extended = commitOps(STATE, changeDates(STATE, '2027-06-02', '2027-06-05'), {
+      time: EARLIER_TIME,
+    }).state;
+    const copy = applyCompanionOps(changeDates(extended, '2027-06-02', '2027-06-06'), extended);
+    const { state, changeSet, previousRecords } = commitOps(STATE, REMOVE_LAST_DAY, {
+      time: LATER_TIME,
+    });
+
+    const { lostValue } = offerCopy(state, copy, OWNER, [{ id: changeSet.id, previousRecords }]);
+
+    const lostDates = listLiveRecords(lostValue).filter(({ recordId }) => recordId === TRIP_ID);
+    expect(lostDates).toMatchObject([{ authorId: OWNER.id }, { authorId: COMPANION.id }]);
   });
 
   it('changes nothing for a copy that it already has', () => {

@@ -1,12 +1,13 @@
 import { getFieldRevision } from '../change-sets/field-revisions.ts';
 import {
+  hasReportableValues,
   hasValues,
   pickValues,
   type PreviousRecord,
   type TripState,
 } from '../change-sets/index.ts';
 import type { MergeTransaction } from '../change-sets/merge-transaction.ts';
-import { storeLostValues } from '../change-sets/store-lost-values.ts';
+import { storeConflict } from '../change-sets/store-lost-values.ts';
 import type { Conflict, TripRecord } from '../schemas/index.ts';
 import { groupConflicts, listLostFields, type LostField } from './lost-fields.ts';
 
@@ -58,8 +59,8 @@ export function reportLostValues(
       !wasMergedWithRecentSet(lostField) &&
       !isReported(lostField.conflict),
   );
-  groupConflicts([...storedLosses, ...offeredLosses]).forEach((conflict) =>
-    transaction.addConflict(conflict),
-  );
-  storeLostValues(transaction, []);
+  // `addConflict` would keep only one of two authors' conflicts for the same fields.
+  groupConflicts([...storedLosses, ...offeredLosses])
+    .filter(({ entity, lostValues }) => hasReportableValues(entity, lostValues))
+    .forEach((conflict) => storeConflict(transaction, conflict));
 }
