@@ -137,6 +137,15 @@ describe('a draft', () => {
     ]);
   });
 
+  it.each(['Canada', 'Swakopmund'])(
+    'has no card that is far from its day in %s',
+    async (destination) => {
+      const { proposals } = await applyDraft(destination, { dayCount: 6 });
+
+      expect(proposals.flatMap(({ warnings }) => warnings)).toEqual([]);
+    },
+  );
+
   it('plans no museum on 25 December in Rome', async () => {
     const { events } = await applyDraft('Rome', { startDate: '2026-12-25', dayCount: 1 });
 

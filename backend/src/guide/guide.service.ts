@@ -2,6 +2,7 @@ import {
   createId,
   getTripPlan,
   projectProposals,
+  projectRoute,
   type GuideRequest,
   type GuideResponse,
   type Proposal,
@@ -193,8 +194,10 @@ export class GuideService {
     const { tripId, authorId, text, attachmentIds, signal, requestedAt } = request;
     const id = createId();
     const { groupId = id, days, nextDayIndex, replacedProposalIds } = answer;
+    const route = answer.proposalInputs.find((input) => input.route)?.route;
+    const routedState = route ? projectRoute(state, route) : state;
     const tools = await this.contextService.createTools(
-      projectProposals(state, answer.earlierProposals),
+      projectProposals(routedState, answer.earlierProposals),
     );
     const validation = await tools.validateProposals(answer.proposalInputs, id, groupId, state);
     if (signal.aborted) {

@@ -1,5 +1,6 @@
 import {
   getWeekday,
+  isSameRegion,
   type Coordinates,
   type DestinationDetails,
   type LocalDate,
@@ -62,6 +63,7 @@ export class CandidatePool {
     const candidates = allCandidates.filter(
       (place) =>
         !usedIds.has(place.id) &&
+        isSameRegion(place, center) &&
         (place.isSaved || isInSeason(place, date)) &&
         !(isHoliday && needsStaff(place)),
     );
