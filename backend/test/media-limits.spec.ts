@@ -1,4 +1,4 @@
-import { buildDeleteOp, createId, MS_PER_DAY, RETENTION_DAYS } from '@daybyday/core';
+import { buildDeleteOp, MS_PER_DAY, RETENTION_DAYS } from '@daybyday/core';
 import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { RetentionService } from '../src/retention/retention.service.ts';
 import { TripStore } from '../src/trips/trip-store.ts';

@@ -1,4 +1,4 @@
-import { buildCreateOp, createId, MAX_OPS_PER_SYNC_REQUEST } from '@daybyday/core';
+import { MAX_OPS_PER_SYNC_REQUEST } from '@daybyday/core';
 import { COMPANION } from '@daybyday/core/test/build-trip';
 import {
   DROP_REQUEST,
