@@ -17,6 +17,7 @@ import { createArrival, draftStayDay } from './draft-stay-day.ts';
 import { chooseTransfer, formatTransferTitle, type Transfer } from './transfers.ts';
 
 const HALF_DAY_MINUTES = 240;
+const MAX_AFTERNOON_FLIGHT_MINUTES = 120;
 const EARLIEST_AFTERNOON_DEPARTURE = '12:30';
 const MORNING_BUDGET = { minutes: 200, count: 3 };
 const EVENING_CARD_COUNT = 3;
@@ -60,7 +61,7 @@ function chooseDepartureTime(
   if (minutes > HALF_DAY_MINUTES) {
     return '09:00';
   }
-  if (isShortStay) {
+  if (isShortStay && (mode !== 'flight' || minutes <= MAX_AFTERNOON_FLIGHT_MINUTES)) {
     return mode === 'flight' ? '16:30' : '14:30';
   }
   return [
