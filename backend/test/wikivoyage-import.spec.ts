@@ -140,7 +140,7 @@ describe('importing Wikivoyage', () => {
   });
 
   it.each([
-    ['dump.xml.bz2', BZIP2_DUMP.subarray(0, -20), 'compressed if the name ends in .gz or .bz2'],
+    ['dump.xml.bz2', BZIP2_DUMP.subarray(0, -20), 'the archive is truncated or damaged'],
     ['dump.xml', buildDump('').slice(0, -30), 'invalid or truncated XML'],
     ['dump.xml', buildDump('', 'Berlin', 'dewiki'), 'found one of dewiki'],
   ])('names the fault of a bad %s', async (fileName, content, expected) => {

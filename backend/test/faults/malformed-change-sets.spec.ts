@@ -29,6 +29,7 @@ async function createTripWithEveryEntity() {
     buildCreateOp(state, 'photo', createId(), {}),
     buildCreateOp(state, 'comment', createId(), { eventId, text: 'Go early' }),
     buildCreateOp(state, 'attachment', createId(), { eventId }),
+    buildCreateOp(state, 'issueDismissal', createId(), { issueKey: `overlap:${eventId}` }),
   ]).expect(200);
   return { tripId, state: await pullState(user, tripId) };
 }

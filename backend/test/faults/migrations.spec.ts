@@ -4,7 +4,9 @@ import { join } from 'node:path';
 import { ENTITIES } from '@daybyday/core';
 import { JwtService } from '@nestjs/jwt';
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { readDatabaseEpoch } from '../../src/database/database-epoch.ts';
 import { migrateDatabase, MIGRATIONS_DIRECTORY } from '../../src/database/migrate-database.ts';
+import { runWithClient } from '../../src/database/run-with-client.ts';
 import { RECORD_TABLES } from '../../src/trips/record-tables.ts';
 import { createTestDatabase } from '../support/test-database.ts';
 import { startTestServer } from '../support/test-server.ts';
@@ -31,7 +33,8 @@ async function createDatabaseAt(migrationCount: number) {
 async function pullSampleRecords(databaseUrl: string) {
   const server = await startTestServer({ environment: { DATABASE_URL: databaseUrl } });
   onTestFinished(server.stopServer);
-  const accessToken = server.application.get(JwtService).sign({ sub: SAMPLE_ID });
+  const databaseEpoch = await runWithClient(databaseUrl, readDatabaseEpoch);
+  const accessToken = server.application.get(JwtService).sign({ sub: SAMPLE_ID, databaseEpoch });
   const request = server.http.get(`/trips/${SAMPLE_ID}`).auth(accessToken, { type: 'bearer' });
   return (await request.expect(200)).body.records;
 }

@@ -10,11 +10,11 @@ async function renderWithCompanion(overrides = {}) {
   const { backend, tripId } = app;
   backend.server.setMember(tripId, COMPANION, 'editor');
   backend.addRoute('GET /trips/:id', ({ user }) => {
-    const { version, records } = backend.server.pullTrip(user.id, tripId);
+    const { records, ...response } = backend.server.pullTrip(user.id, tripId);
     const tripMember = records.tripMember.map((member) =>
       member.role === 'owner' ? member : { ...member, ...overrides },
     );
-    return { version, records: { ...records, tripMember } };
+    return { ...response, records: { ...records, tripMember } };
   });
   await app.syncTrips();
   const member = [...backend.getState(tripId).tripMember.values()].find(
