@@ -174,7 +174,7 @@ describe('RuleBasedGuideModel', () => {
   it('drafts a day trip that is asked for', async () => {
     const { days } = await askGuide('We want a day trip to Sintra', { dayCount: 2 });
 
-    expect(days).toMatchObject([{ title: 'Day trip to Sintra' }]);
+    expect(days).toMatchObject([{ title: 'Sintra' }]);
   });
 
   it('drafts only the day that is named', async () => {
