@@ -145,6 +145,12 @@ describe('a draft', () => {
     },
   );
 
+  it('leaves a day empty rather than give it only meals without a place', async () => {
+    const { plan } = await applyDraft('Sighișoara', { dayCount: 11 });
+
+    expect(plan.days[10].events).toEqual([]);
+  });
+
   it('plans no museum on 25 December in Rome', async () => {
     const { events } = await applyDraft('Rome', { startDate: '2026-12-25', dayCount: 1 });
 

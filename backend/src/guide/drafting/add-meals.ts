@@ -37,7 +37,9 @@ function getMealWindow(
 /** Keeps time for the meals that the day lacks, so that sights cannot crowd them out. */
 export function reserveMeals(planner: DayPlanner, area: Area, meals: readonly DraftedMeal[]): void {
   const timezone = (area.destination?.place ?? area.candidates.at(0))?.timezone;
-  for (const meal of meals.filter((meal) => !findMealEvent(planner.day, meal))) {
+  const isMissing = (meal: DraftedMeal): boolean =>
+    !findMealEvent(planner.day, meal) && !planner.stops.some((stop) => stop.meal === meal);
+  for (const meal of meals.filter(isMissing)) {
     const durationMin = MEAL_RULES[meal].durationMin + DETOUR_MINUTES;
     const stop = { id: meal, meal, durationMin, timezone, place: null, region: area.center };
     planner.addFirstFitting(

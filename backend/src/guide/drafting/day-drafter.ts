@@ -85,6 +85,8 @@ export class DayDrafter {
     reserveMeals(planner, fullArea, meals);
     const area = getUnusedArea();
     const sights = addSights(planner, area, budget ?? getSightBudget(area, this.plan.pace));
+    // A long visit may have displaced lunch, which can still follow it.
+    reserveMeals(planner, area, meals);
     if (!budget && meals.includes('dinner')) {
       addEveningStop(planner, getUnusedArea());
     }

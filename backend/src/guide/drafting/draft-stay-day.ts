@@ -96,7 +96,12 @@ export function draftStayDay(
         )),
   );
   const budget = isTired ? JET_LAG_BUDGET : segment.budget;
-  drafter.addSegment(
-    drafter.planSegment({ ...area, candidates }, { ...segment, earliestStart, budget }),
+  const planner = drafter.planSegment(
+    { ...area, candidates },
+    { ...segment, earliestStart, budget },
   );
+  // An otherwise empty day gets no cards that only say "Lunch" and "Dinner".
+  if (planner.listPlaces().length > 0 || drafter.day.events.length > 0) {
+    drafter.addSegment(planner);
+  }
 }
