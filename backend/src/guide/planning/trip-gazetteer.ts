@@ -68,12 +68,6 @@ export class TripGazetteer {
     return candidates;
   }
 
-  /** Tells whether the gazetteer has anything to visit around `near`, planned or not. */
-  async hasPlaces(near: Coordinates, radiusKm: number): Promise<boolean> {
-    const places = await this.places.findTopPlaces({ near, radiusM: radiusKm * 1_000, limit: 1 });
-    return places.length > 0;
-  }
-
   /** Returns the gazetteer's records of those of `places` that it has, by provider id. */
   findRecords(places: readonly Place[], date?: LocalDate): Promise<Map<string, GazetteerPlace>> {
     return this.places.findPlacesByIds(

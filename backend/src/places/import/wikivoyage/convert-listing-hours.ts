@@ -1,4 +1,4 @@
-import { convertMinutesToTime, MINUTES_PER_DAY } from '@daybyday/core';
+import { capitalizeText, convertMinutesToTime, MINUTES_PER_DAY } from '@daybyday/core';
 import { findMonthIndex } from '../../parsing/month-names.ts';
 
 const HALF_DAY_MINUTES = MINUTES_PER_DAY / 2;
@@ -46,13 +46,12 @@ function convertClockRange(range: string, ...groups: (string | undefined)[]): st
 }
 
 function convertWord(word: string): string {
-  const capitalize = (text: string): string => text[0].toUpperCase() + text.slice(1);
   const dayNames = DAY_NAMES.filter((name) => name.startsWith(word));
   if (dayNames.length === 1) {
-    return capitalize(dayNames[0].slice(0, 2));
+    return capitalizeText(dayNames[0].slice(0, 2));
   }
   return findMonthIndex(word) >= 0
-    ? capitalize(word.slice(0, 3))
+    ? capitalizeText(word.slice(0, 3))
     : (TOKENS_BY_WORD.get(word) ?? word);
 }
 
