@@ -9,10 +9,10 @@ import { useLiveRecords, useTrip } from './open-trip-hooks';
 import { useSyncNotices, useSyncStatus, useUnsyncedEditCount } from './sync-hooks';
 
 function renderPhoneHook(phone, useHook) {
-  const wrapper = ({ children }) => (
+  const ServicesProvider = ({ children }) => (
     <AppServicesContext.Provider value={phone.services}>{children}</AppServicesContext.Provider>
   );
-  return renderHook(useHook, { wrapper }).result;
+  return renderHook(useHook, { wrapper: ServicesProvider }).result;
 }
 
 describe('useTrip', () => {
