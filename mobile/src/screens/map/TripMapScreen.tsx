@@ -1,37 +1,24 @@
 import { buildDayRoutes, listRouteStops } from '@daybyday/core';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo, useState, type ReactElement } from 'react';
-import { Banner, EmptyState, IconButton, Screen, type BannerProps } from '../../components';
+import { Banner, EmptyState, IconButton, Screen } from '../../components';
 import { DayStrip } from '../../components/event';
-import { usePlatform } from '../../platform/PlatformContext';
 import { formatCount, joinDetails } from '../../format';
 import { describeDayDestination } from '../../format/describe-route';
-import { useIsOnline } from '../../hooks/sync-hooks';
 import { useTripPlan } from '../../hooks/open-trip-hooks';
 import type { RouteProps } from '../../routes/routes';
 import { DestinationMap } from './DestinationMap';
 import { buildPins } from './map-overlays';
 import { PlaceList } from './PlaceList';
 import { RouteMap } from './RouteMap';
-
-/** Returns why the map cannot be shown, or null. Without an API key its native view would crash. */
-function useUnavailableNotice(): BannerProps | null {
-  const { config } = usePlatform();
-  const isOnline = useIsOnline();
-  const message = 'Here are your places as a list.';
-  if (!isOnline) {
-    return { title: 'Map unavailable offline', message, icon: CloudOff };
-  }
-  return config.hasMapsKey ? null : { title: 'Map unavailable', message, tone: 'neutral' };
-}
+import { useMapUnavailableNotice } from './useMapUnavailableNotice';
 
 export function TripMapScreen({ route, navigation }: RouteProps<'TripMap'>): ReactElement {
   const { tripId } = route.params;
   const plan = useTripPlan(tripId);
-  const notice = useUnavailableNotice();
+  const notice = useMapUnavailableNotice();
   const [dayId, setDayId] = useState(route.params.dayId);
   const [prefersList, setPrefersList] = useState(false);
   const dayIndex = plan.days.find((day) => day.id === dayId)?.index ?? null;
