@@ -6,6 +6,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ANIMATION_DURATION_MS, RADII, SPACING, useTheme } from '../theme';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
@@ -89,6 +90,7 @@ export function BottomSheet({
           </Animated.View>
         </KeyboardAvoidingView>
       </IsSwipeableContext>
+      <DoubleTapGuard />
     </Modal>
   );
 }

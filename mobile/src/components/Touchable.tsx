@@ -1,4 +1,4 @@
-import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { createContext, useContext, useRef, type ReactElement, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { Pressable as GesturePressable } from 'react-native-gesture-handler';
 import { MIN_TOUCH_SIZE } from '../theme';
+import { guardTouchPoint, type TouchPoint } from './DoubleTapGuard';
 
 /** True inside a swipeable row, where a swipe must cancel a press. */
 export const IsSwipeableContext = createContext(false);
@@ -18,6 +19,8 @@ export interface TouchableProps extends AccessibilityProps {
   onLongPress?: () => void;
   delayLongPress?: number;
   isDisabled?: boolean;
+  /** Accepts quick taps in a row, as a stepper does. See `DoubleTapGuard`. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -26,6 +29,7 @@ export interface TouchableProps extends AccessibilityProps {
 export function Touchable({
   onPress,
   isDisabled = false,
+  isRepeatable = false,
   style,
   ...props
 }: TouchableProps): ReactElement {
@@ -33,12 +37,27 @@ export function Touchable({
   const isButton = (props.role ?? 'button') === 'button';
   const Component = useContext(IsSwipeableContext) && isButton ? GesturePressable : Pressable;
   const isDimmed = isDisabled && !props['aria-busy'];
+  // A screen reader's activation has no touch point.
+  const touchPoint = useRef<TouchPoint | null>(null);
+
+  function storeTouchPoint({ nativeEvent: { pageX, pageY } }: { nativeEvent: TouchPoint }): void {
+    touchPoint.current = { pageX, pageY };
+  }
+
+  function handlePress(): void {
+    if (touchPoint.current && !isRepeatable) {
+      guardTouchPoint(touchPoint.current);
+    }
+    onPress();
+  }
+
   return (
     <Component
       role="button"
       disabled={isDisabled}
       aria-disabled={isDisabled}
-      onPress={() => onPress()}
+      onPressIn={storeTouchPoint}
+      onPress={handlePress}
       style={({ pressed }) => [
         styles.target,
         style,

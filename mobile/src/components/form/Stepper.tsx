@@ -29,6 +29,7 @@ export function Stepper({ value, min, max, onChange, ...fieldProps }: StepperPro
         <IconButton
           icon={Minus}
           label={`Decrease ${label}`}
+          isRepeatable
           isDisabled={value <= min}
           onPress={() => changeValue(value - 1)}
         />
@@ -38,6 +39,7 @@ export function Stepper({ value, min, max, onChange, ...fieldProps }: StepperPro
         <IconButton
           icon={Plus}
           label={`Increase ${label}`}
+          isRepeatable
           isDisabled={value >= max}
           onPress={() => changeValue(value + 1)}
         />

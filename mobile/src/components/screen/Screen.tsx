@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING, useTheme } from '../../theme';
+import { DoubleTapGuard } from '../DoubleTapGuard';
 import { ToastBar } from '../toast/ToastBar';
 import { ScreenHeader } from './ScreenHeader';
 import { ScrollBody } from './ScrollBody';
@@ -91,6 +92,7 @@ export function Screen({
           </KeyboardStickyView>
         ) : null}
       </SafeAreaView>
+      <DoubleTapGuard />
     </KeyboardAvoidingView>
   );
 }

@@ -57,7 +57,7 @@ export function PhotoViewerScreen({ route, navigation }: RouteProps<'PhotoViewer
               icon={ChevronLeft}
               label="Previous photo"
               variant="plain"
-              isDisabled={index === 0}
+              isRepeatable isDisabled={index === 0}
               onPress={() => showPhoto(index - 1)}
             />
             <PhotoCaption photo={photo} />
@@ -65,7 +65,7 @@ export function PhotoViewerScreen({ route, navigation }: RouteProps<'PhotoViewer
               icon={ChevronRight}
               label="Next photo"
               variant="plain"
-              isDisabled={index === photos.length - 1}
+              isRepeatable isDisabled={index === photos.length - 1}
               onPress={() => showPhoto(index + 1)}
             />
           </Row>

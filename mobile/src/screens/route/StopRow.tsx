@@ -89,6 +89,8 @@ export function StopRow({
             <StepButton
               icon={Minus}
               label={`Fewer nights in ${place.name}`}
+              // At one night, Remove replaces this button.
+              isRepeatable={nightCount > 2}
               onPress={() => changeNights(nightCount - 1)}
             />
           ) : (
@@ -101,7 +103,7 @@ export function StopRow({
           <StepButton
             icon={Plus}
             label={`More nights in ${place.name}`}
-            isDisabled={!canAddNight}
+            isRepeatable isDisabled={!canAddNight}
             onPress={() => changeNights(nightCount + 1)}
           />
         )}
