@@ -39,6 +39,12 @@ describe('trip storage', () => {
         amountMinor: 999_999_999_999,
         exchangeRate: 1e-7,
         splitMemberIds: [tripId],
+        splitMethod: 'exact',
+        splitWeights: [{ id: tripId, weight: 999_999_999_999 }],
+      }),
+      buildCreateOp(state, 'namedTraveller', createId(), {
+        name: 'Robin',
+        claimedByMemberId: tripId,
       }),
       buildCreateOp(state, 'photo', createId(), {}),
       buildCreateOp(state, 'comment', createId(), { eventId, text: 'Yes' }),

@@ -39,6 +39,7 @@ const TABLES: { [E in Entity]: TableWithFields<E> } = {
   booking: tables.bookings,
   issueDismissal: tables.issueDismissals,
   packingItem: tables.packingItems,
+  namedTraveller: tables.namedTravellers,
   expense: tables.expenses,
   photo: tables.photos,
   comment: tables.comments,

@@ -180,6 +180,17 @@ export const packingItems = pgTable(
   (table) => [createRecordKey(table)],
 );
 
+export const namedTravellers = pgTable(
+  'named_travellers',
+  {
+    ...recordColumns,
+    name: text('name').notNull(),
+    claimedByMemberId: uuid('claimed_by_member_id'),
+    isRemoved: boolean('is_removed').notNull(),
+  },
+  (table) => [createRecordKey(table)],
+);
+
 export const expenses = pgTable(
   'expenses',
   {
@@ -194,6 +205,9 @@ export const expenses = pgTable(
     exchangeRate: doublePrecision('exchange_rate'),
     paidByMemberId: uuid('paid_by_member_id'),
     splitMemberIds: uuid('split_member_ids').array().notNull(),
+    splitMethod: text('split_method').notNull().default('equal'),
+    splitWeights: jsonb('split_weights').notNull().default([]),
+    settlementKind: text('settlement_kind'),
     settlementIndex: integer('settlement_index'),
   },
   (table) => [createRecordKey(table)],

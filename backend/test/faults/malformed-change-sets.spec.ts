@@ -26,6 +26,7 @@ async function createTripWithEveryEntity() {
   await pushOps(user, tripId, [
     buildCreateOp(state, 'packingItem', createId(), { text: 'Hat' }),
     buildCreateOp(state, 'expense', createId(), { amountMinor: 1, splitMemberIds: [createId()] }),
+    buildCreateOp(state, 'namedTraveller', createId(), { name: 'Robin' }),
     buildCreateOp(state, 'photo', createId(), {}),
     buildCreateOp(state, 'comment', createId(), { eventId, text: 'Go early' }),
     buildCreateOp(state, 'attachment', createId(), { eventId }),

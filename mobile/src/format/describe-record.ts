@@ -25,6 +25,7 @@ const RECORD_WORDING: Record<Entity, DescribeLabel> = {
   place: quoteNameOr('a place'),
   issueDismissal: () => 'a dismissed Trip check issue',
   packingItem: quoteNameOr('a packing item'),
+  namedTraveller: quoteNameOr('a traveller'),
   expense: quoteNameOr('an expense'),
   photo: quoteNameOr('a photo'),
   attachment: quoteNameOr('a ticket'),

@@ -7,6 +7,7 @@ import { event } from './event.ts';
 import { expense } from './expense.ts';
 import { issueDismissal } from './issue-dismissal.ts';
 import { lostValue } from './lost-value.ts';
+import { namedTraveller } from './named-traveller.ts';
 import { packingItem } from './packing-item.ts';
 import { photo } from './photo.ts';
 import { place } from './place.ts';
@@ -22,6 +23,7 @@ const WRITABLE_DECLARATIONS = {
   booking,
   issueDismissal,
   packingItem,
+  namedTraveller,
   expense,
   photo,
   comment,

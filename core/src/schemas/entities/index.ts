@@ -3,8 +3,9 @@ export { commentFieldsSchema } from './comment.ts';
 export { dayFieldsSchema } from './day.ts';
 export * from './entity-table.ts';
 export { EVENT_TYPES, eventFieldsSchema, type EventType } from './event.ts';
-export { expenseFieldsSchema } from './expense.ts';
+export { expenseFieldsSchema, SPLIT_METHODS, type SplitMethod } from './expense.ts';
 export type { ConflictKind } from './lost-value.ts';
+export { namedTravellerFieldsSchema } from './named-traveller.ts';
 export { photoFieldsSchema } from './photo.ts';
 export { placeFieldsSchema } from './place.ts';
 export {

@@ -11,7 +11,7 @@ import {
   type EventType,
   type Expense,
   type ExpenseCategory,
-  type Fields,
+  type FieldsInput,
   type PlanEvent,
   type TripState,
 } from '@daybyday/core';
@@ -44,13 +44,13 @@ export type ExpenseFormValues = z.infer<typeof formFieldsSchema>;
 export type ExpenseFormControl = Control<
   ExpenseFormValues,
   unknown,
-  Omit<Fields<'expense'>, 'settlementIndex'>
+  FieldsInput<'expense'>
 >;
 
 export function createExpenseFormSchema(
   tripCurrency: string,
   decimalSeparator: DecimalSeparator,
-): z.ZodType<Omit<Fields<'expense'>, 'settlementIndex'>, ExpenseFormValues> {
+): z.ZodType<FieldsInput<'expense'>, ExpenseFormValues> {
   return formFieldsSchema.transform(({ amount, currency, rate, ...fields }, context) => {
     const amountMinor = readParsedNumber(
       parseAmount(amount, currency, decimalSeparator),

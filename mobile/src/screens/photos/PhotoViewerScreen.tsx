@@ -57,7 +57,8 @@ export function PhotoViewerScreen({ route, navigation }: RouteProps<'PhotoViewer
               icon={ChevronLeft}
               label="Previous photo"
               variant="plain"
-              isRepeatable isDisabled={index === 0}
+              isRepeatable
+              isDisabled={index === 0}
               onPress={() => showPhoto(index - 1)}
             />
             <PhotoCaption photo={photo} />
@@ -65,7 +66,8 @@ export function PhotoViewerScreen({ route, navigation }: RouteProps<'PhotoViewer
               icon={ChevronRight}
               label="Next photo"
               variant="plain"
-              isRepeatable isDisabled={index === photos.length - 1}
+              isRepeatable
+              isDisabled={index === photos.length - 1}
               onPress={() => showPhoto(index + 1)}
             />
           </Row>

@@ -103,7 +103,8 @@ export function StopRow({
           <StepButton
             icon={Plus}
             label={`More nights in ${place.name}`}
-            isRepeatable isDisabled={!canAddNight}
+            isRepeatable
+            isDisabled={!canAddNight}
             onPress={() => changeNights(nightCount + 1)}
           />
         )}
