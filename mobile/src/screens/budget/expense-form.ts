@@ -41,11 +41,7 @@ const formFieldsSchema = z.object({
 });
 
 export type ExpenseFormValues = z.infer<typeof formFieldsSchema>;
-export type ExpenseFormControl = Control<
-  ExpenseFormValues,
-  unknown,
-  FieldsInput<'expense'>
->;
+export type ExpenseFormControl = Control<ExpenseFormValues, unknown, FieldsInput<'expense'>>;
 
 export function createExpenseFormSchema(
   tripCurrency: string,
