@@ -4,6 +4,11 @@ export function createId(): string {
   return v4();
 }
 
+/** Every phone derives the same id from `key`, so records that they create offline merge into one. */
+export function deriveId(key: string): string {
+  return v5(key, v5.URL);
+}
+
 /** Records of one change set are listed by id, so these ids keep them in the order of creation. */
 export function createSortedIds(count: number): string[] {
   return Array.from({ length: count }, createId).sort();
@@ -12,5 +17,5 @@ export function createSortedIds(count: number): string[] {
 /** Like `createSortedIds`, but every phone derives the same ids from the same `items`. */
 export function deriveSortedIds(items: readonly object[]): string[] {
   const itemsJson = JSON.stringify(items);
-  return items.map((_, index) => v5(`${index}/${itemsJson}`, v5.URL)).sort();
+  return items.map((_, index) => deriveId(`${index}/${itemsJson}`)).sort();
 }

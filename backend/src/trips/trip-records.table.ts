@@ -66,6 +66,7 @@ export const tripPlaces = pgTable(
     address: text('address').notNull(),
     openingHours: jsonb('opening_hours'),
     savedByUser: boolean('saved_by_user').notNull(),
+    note: text('note').notNull().default(''),
     category: text('category'),
     timezone: text('timezone'),
     hoursRules: jsonb('hours_rules').notNull().default([]),
@@ -169,13 +170,40 @@ export const issueDismissals = pgTable(
   (table) => [createRecordKey(table)],
 );
 
-export const packingItems = pgTable(
-  'packing_items',
+const packingItemColumns = {
+  ...recordColumns,
+  text: text('text').notNull(),
+  category: text('category').notNull(),
+  checked: boolean('checked').notNull(),
+};
+
+export const packingItems = pgTable('packing_items', packingItemColumns, (table) => [createRecordKey(table)]);
+
+export const personalPackingItems = pgTable(
+  'personal_packing_items',
+  { ...packingItemColumns, authorId: uuid('author_id').notNull() },
+  (table) => [createRecordKey(table)],
+);
+
+export const placeVotes = pgTable(
+  'place_votes',
+  {
+    ...recordColumns,
+    placeId: uuid('place_id').notNull(),
+    authorId: uuid('author_id').notNull(),
+  },
+  (table) => [createRecordKey(table)],
+);
+
+export const todos = pgTable(
+  'todos',
   {
     ...recordColumns,
     text: text('text').notNull(),
-    category: text('category').notNull(),
-    checked: boolean('checked').notNull(),
+    isDone: boolean('is_done').notNull(),
+    dueDate: date('due_date'),
+    assigneeMemberId: uuid('assignee_member_id'),
+    eventId: uuid('event_id'),
   },
   (table) => [createRecordKey(table)],
 );
@@ -188,6 +216,12 @@ export const namedTravellers = pgTable(
     claimedByMemberId: uuid('claimed_by_member_id'),
     isRemoved: boolean('is_removed').notNull(),
   },
+  (table) => [createRecordKey(table)],
+);
+
+export const todoDismissals = pgTable(
+  'todo_dismissals',
+  { ...recordColumns, todoId: uuid('todo_id').notNull() },
   (table) => [createRecordKey(table)],
 );
 

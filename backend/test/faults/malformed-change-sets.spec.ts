@@ -25,6 +25,10 @@ async function createTripWithEveryEntity() {
   });
   await pushOps(user, tripId, [
     buildCreateOp(state, 'packingItem', createId(), { text: 'Hat' }),
+    buildCreateOp(state, 'personalPackingItem', createId(), { text: 'Pills' }),
+    buildCreateOp(state, 'placeVote', createId(), { placeId: [...state.place.keys()][0] }),
+    buildCreateOp(state, 'todo', createId(), { text: 'Book', dueDate: '2027-06-01', eventId }),
+    buildCreateOp(state, 'todoDismissal', createId(), { todoId: createId() }),
     buildCreateOp(state, 'expense', createId(), { amountMinor: 1, splitMemberIds: [createId()] }),
     buildCreateOp(state, 'namedTraveller', createId(), { name: 'Robin' }),
     buildCreateOp(state, 'photo', createId(), {}),

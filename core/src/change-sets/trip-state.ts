@@ -55,6 +55,11 @@ export function findMemberRole(state: TripState, userId: string): MemberRole | u
   )?.role;
 }
 
+/** Whether anybody but the owner has joined the trip or is invited to it. */
+export function hasCompanions(state: TripState): boolean {
+  return listLiveRecords(state.tripMember).filter(({ status }) => status !== 'removed').length > 1;
+}
+
 export function countRecords(state: TripState): number {
   return ENTITIES.reduce((recordCount, entity) => recordCount + state[entity].size, 0);
 }

@@ -30,6 +30,7 @@ export function convertGazetteerPlace(place: GazetteerPlace): Fields<'place'> {
     isApproximate: false,
     mapUrl: null,
     savedByUser: false,
+    note: '',
   };
 }
 

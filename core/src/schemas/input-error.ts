@@ -8,6 +8,7 @@ export interface InputErrorParameters {
   event_title_required: unknown;
   place_name_required: unknown;
   item_name_required: unknown;
+  todo_text_required: unknown;
   comment_required: unknown;
   message_required: unknown;
   display_name_required: unknown;

@@ -42,6 +42,8 @@ interface ChangeParameters {
   comment_deleted: unknown;
   visit_added: { name: string; dayNumber: number };
   place_unsaved: { name: string };
+  place_note_changed: { name: string; isRemoved: boolean };
+  vote_changed: { name: string; isRemoved: boolean };
   items_added: { count: number };
   item_packed: { name: string; isPacked: boolean };
   budget_limit_changed: unknown;
@@ -95,6 +97,8 @@ const CHANGE_WORDING: Wording<ChangeParameters> = {
   comment_deleted: 'Deleted your comment',
   visit_added: ({ name, dayNumber }) => `Added ${name} to Day ${dayNumber}`,
   place_unsaved: ({ name }) => `Removed ${name} from saved places`,
+  place_note_changed: ({ name, isRemoved }) => `${isRemoved ? 'Removed' : 'Saved'} the note for ${name}`,
+  vote_changed: ({ name, isRemoved }) => `${isRemoved ? 'Took back your vote' : 'Voted'} for ${name}`,
   items_added: ({ count }) => `Added ${formatCount(count, 'item')}`,
   item_packed: ({ name, isPacked }) => `${isPacked ? 'Packed' : 'Unpacked'} ${name}`,
   budget_limit_changed: 'Changed the budget limit',

@@ -13,6 +13,7 @@ const INPUT_ERROR_WORDING: Wording<InputErrorParameters> = {
   event_title_required: 'Give the event a title',
   place_name_required: 'Give the place a name',
   item_name_required: 'Name the item',
+  todo_text_required: 'Say what needs doing',
   comment_required: 'Write a comment',
   message_required: 'Write a message or attach a file',
   display_name_required: 'Enter your name',

@@ -8,9 +8,11 @@ import { expense } from './expense.ts';
 import { issueDismissal } from './issue-dismissal.ts';
 import { lostValue } from './lost-value.ts';
 import { namedTraveller } from './named-traveller.ts';
-import { packingItem } from './packing-item.ts';
+import { packingItem, personalPackingItem } from './packing-item.ts';
 import { photo } from './photo.ts';
+import { placeVote } from './place-vote.ts';
 import { place } from './place.ts';
+import { todo, todoDismissal } from './todo.ts';
 import { tripMember } from './trip-member.ts';
 import { trip } from './trip.ts';
 
@@ -23,6 +25,10 @@ const WRITABLE_DECLARATIONS = {
   booking,
   issueDismissal,
   packingItem,
+  personalPackingItem,
+  placeVote,
+  todo,
+  todoDismissal,
   namedTraveller,
   expense,
   photo,

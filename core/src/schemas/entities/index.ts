@@ -8,6 +8,7 @@ export type { ConflictKind } from './lost-value.ts';
 export { namedTravellerFieldsSchema } from './named-traveller.ts';
 export { photoFieldsSchema } from './photo.ts';
 export { placeFieldsSchema } from './place.ts';
+export { todoFieldsSchema } from './todo.ts';
 export {
   MEMBER_ROLES,
   MEMBER_STATUSES,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createRequiredTextSchema, createTextSchema } from '../primitives.ts';
+import { createRequiredTextSchema, createTextSchema, idSchema } from '../primitives.ts';
 import { declareEntity } from './declare-entity.ts';
 
 const packingItemFieldsSchema = z.object({
@@ -10,6 +10,17 @@ const packingItemFieldsSchema = z.object({
 
 export const packingItem = declareEntity({
   fields: packingItemFieldsSchema,
+  erasedValues: { text: '' },
+  getName: ({ text }) => text,
+});
+
+/** An entity of its own, so that no edit or merge can change who reads an item. */
+export const personalPackingItem = declareEntity({
+  fields: packingItemFieldsSchema,
+  protectedFields: z.object({ authorId: idSchema }),
+  creatorField: 'authorId',
+  isPrivate: true,
+  canWrite: ({ authorId }, userId) => authorId === userId,
   erasedValues: { text: '' },
   getName: ({ text }) => text,
 });

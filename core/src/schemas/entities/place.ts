@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_NOTE_LENGTH } from '../../limits.ts';
 import { MINUTES_PER_DAY } from '../../time/index.ts';
 import { mapUrlSchema } from '../map-url.ts';
 import {
@@ -27,6 +28,8 @@ export const placeFieldsSchema = z.object({
   /** Read hours with `getOpeningHours`, since `hoursRules` replace these if there are any. */
   openingHours: openingHoursSchema.nullable().default(null),
   savedByUser: z.boolean().default(false),
+  /** Read it with `getPlaceNote`, since each copy of a place can have one. */
+  note: createTextSchema(MAX_NOTE_LENGTH).default(''),
   category: createTextSchema(40).nullable().default(null),
   timezone: optionalTimezoneSchema,
   hoursRules: hoursRulesSchema.default([]),

@@ -5,6 +5,8 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { Badge, Button, Card, IconButton, Row } from '../../components';
+import { PlaceNote } from '../../components/place/PlaceNote';
+import { PlaceVotes } from '../../components/place/PlaceVotes';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
 import { useOpenDirections } from '../../components/event/useOpenDirections';
 import { PlaceSummary } from './PlaceSummary';
@@ -36,6 +38,8 @@ export function SavedPlaceCard({
     <Card gap="md">
       <PlaceSummary place={place} />
       {dayIndexes && <Badge icon={Check} label={describeDays(dayIndexes)} />}
+      <PlaceNote tripId={place.tripId} place={place} />
+      <PlaceVotes tripId={place.tripId} place={place} />
       {canEdit ? (
         <Row gap="xs">
           <Button

@@ -1,0 +1,66 @@
+import {
+  buildCreateOp,
+  buildDeleteOp,
+  listLiveRecords,
+  type TripState,
+} from '../change-sets/index.ts';
+import { createId, deriveId } from '../create-id.ts';
+import type { Op, Place, PlaceVote, TripMember } from '../schemas/index.ts';
+import { getPlaceKey } from './place-ops.ts';
+
+function findVotedPlaceKey(state: TripState, { placeId }: PlaceVote): string | undefined {
+  const place = state.place.get(placeId);
+  return place && getPlaceKey(place);
+}
+
+const votersCache = new WeakMap<TripState, Map<string, Set<TripMember>>>();
+
+/** Returns, by `getPlaceKey`, the active members who voted for any copy of the place. */
+export function groupVotersByPlace(state: TripState): ReadonlyMap<string, ReadonlySet<TripMember>> {
+  const cachedVoters = votersCache.get(state);
+  if (cachedVoters) {
+    return cachedVoters;
+  }
+  const members = listLiveRecords(state.tripMember).filter(({ status }) => status === 'active');
+  const votersByKey = new Map<string, Set<TripMember>>();
+  for (const vote of listLiveRecords(state.placeVote)) {
+    const key = findVotedPlaceKey(state, vote);
+    const voter = members.find(({ userId }) => userId === vote.authorId);
+    if (key !== undefined && voter) {
+      votersByKey.set(key, (votersByKey.get(key) ?? new Set<TripMember>()).add(voter));
+    }
+  }
+  votersCache.set(state, votersByKey);
+  return votersByKey;
+}
+
+/**
+ * Returns how many active members want to go to each place, by `getPlaceKey`, which for a gazetteer
+ * place is its id there. A place without votes has no entry.
+ */
+export function countPlaceVotes(state: TripState): Map<string, number> {
+  return new Map(Array.from(groupVotersByPlace(state), ([key, voters]) => [key, voters.size]));
+}
+
+function listOwnVotes(state: TripState, place: Place, userId: string): PlaceVote[] {
+  const key = getPlaceKey(place);
+  return listLiveRecords(state.placeVote).filter(
+    (vote) => vote.authorId === userId && findVotedPlaceKey(state, vote) === key,
+  );
+}
+
+/** Every phone of `userId` derives the same id, so votes cast offline merge into one record. */
+export function buildAddVoteOps(state: TripState, place: Place, userId: string): Op[] {
+  if (listOwnVotes(state, place, userId).length > 0) {
+    return [];
+  }
+  const id = deriveId(`placeVote/${userId}/${getPlaceKey(place)}`);
+  // A live vote with this id is for a place that had this key before it was edited.
+  const storedVote = state.placeVote.get(id);
+  const isIdFree = !storedVote || (storedVote.isDeleted && storedVote.authorId === userId);
+  return [buildCreateOp(state, 'placeVote', isIdFree ? id : createId(), { placeId: place.id })];
+}
+
+export function buildRemoveVoteOps(state: TripState, place: Place, userId: string): Op[] {
+  return listOwnVotes(state, place, userId).map(({ id }) => buildDeleteOp(state, 'placeVote', id));
+}
