@@ -177,7 +177,9 @@ const packingItemColumns = {
   checked: boolean('checked').notNull(),
 };
 
-export const packingItems = pgTable('packing_items', packingItemColumns, (table) => [createRecordKey(table)]);
+export const packingItems = pgTable('packing_items', packingItemColumns, (table) => [
+  createRecordKey(table),
+]);
 
 export const personalPackingItems = pgTable(
   'personal_packing_items',

@@ -70,7 +70,9 @@ describe('a vote', () => {
   it('cannot be removed by another member', () => {
     const state = addVote(STATE);
 
-    const result = tryOps(state, buildRemoveVoteOps(state, FIRST_COPY, OWNER.id), { author: COMPANION });
+    const result = tryOps(state, buildRemoveVoteOps(state, FIRST_COPY, OWNER.id), {
+      author: COMPANION,
+    });
 
     expect(result).toMatchObject({ errorCode: 'forbidden' });
   });

@@ -97,8 +97,10 @@ const CHANGE_WORDING: Wording<ChangeParameters> = {
   comment_deleted: 'Deleted your comment',
   visit_added: ({ name, dayNumber }) => `Added ${name} to Day ${dayNumber}`,
   place_unsaved: ({ name }) => `Removed ${name} from saved places`,
-  place_note_changed: ({ name, isRemoved }) => `${isRemoved ? 'Removed' : 'Saved'} the note for ${name}`,
-  vote_changed: ({ name, isRemoved }) => `${isRemoved ? 'Took back your vote' : 'Voted'} for ${name}`,
+  place_note_changed: ({ name, isRemoved }) =>
+    `${isRemoved ? 'Removed' : 'Saved'} the note for ${name}`,
+  vote_changed: ({ name, isRemoved }) =>
+    `${isRemoved ? 'Took back your vote' : 'Voted'} for ${name}`,
   items_added: ({ count }) => `Added ${formatCount(count, 'item')}`,
   item_packed: ({ name, isPacked }) => `${isPacked ? 'Packed' : 'Unpacked'} ${name}`,
   budget_limit_changed: 'Changed the budget limit',
