@@ -13,9 +13,9 @@ import { ApiException } from '../common/api-exception.ts';
 import { KeyedQueue } from '../common/keyed-queue.ts';
 import { assertRole } from '../trips/assert-role.ts';
 import { TripStore } from '../trips/trip-store.ts';
-import { convertPhoto } from './convert-photo.ts';
 import { detectMime } from './detect-mime.ts';
 import { eraseImageLocation } from './erase-image-location.ts';
+import { PhotoConverter } from './photo-converter.ts';
 import { StorageQuota } from './storage-quota.ts';
 import { createStorageKey, MediaStorage, type MediaEntity } from '../storage/media-storage.ts';
 
@@ -62,11 +62,12 @@ export class MediaUploadService {
     private readonly tripStore: TripStore,
     private readonly storage: MediaStorage,
     private readonly quota: StorageQuota,
+    private readonly photoConverter: PhotoConverter,
   ) {}
 
   async storePhoto(upload: Upload): Promise<UploadResponse> {
     const { full, thumbnail } = await this.userQueue.runTask(upload.userId, () =>
-      convertPhoto(upload.bytes),
+      this.photoConverter.convertPhoto(upload.bytes),
     );
     const byteCount = full.length + thumbnail.length;
     return this.storeOnce('photo', upload, byteCount, async (state, storageKey) => {

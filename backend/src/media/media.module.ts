@@ -6,6 +6,7 @@ import { MediaStorageModule } from '../storage/media-storage.module.ts';
 import { MediaUploadService } from './media-upload.service.ts';
 import { MediaController } from './media.controller.ts';
 import { MediaService } from './media.service.ts';
+import { PhotoConverter } from './photo-converter.ts';
 import { StorageQuota } from './storage-quota.ts';
 
 @Module({
@@ -18,7 +19,7 @@ import { StorageQuota } from './storage-quota.ts';
     TripsModule,
   ],
   controllers: [MediaController],
-  providers: [MediaService, MediaUploadService, StorageQuota],
+  providers: [MediaService, MediaUploadService, PhotoConverter, StorageQuota],
   exports: [MediaService],
 })
 export class MediaModule {}

@@ -1,0 +1,38 @@
+import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
+import { ApiException } from '../common/api-exception.ts';
+import { createProcessPool } from '../common/process-pool.ts';
+import type { MediaVariant } from '../storage/media-storage.ts';
+import { detectMime } from './detect-mime.ts';
+import type { encodePhoto } from './encode-photo.worker.ts';
+import { findExceededLimit, IMAGE_MIMES } from './images.ts';
+
+function throwUnsupportedPhoto(): never {
+  throw new ApiException('unsupported_file', `file must be a valid ${IMAGE_MIMES.join(', ')}`);
+}
+
+/**
+ * Decodes one photo at a time, in a child process. Decoding can take over 200 MB, which the
+ * server's own allocator would keep.
+ */
+@Injectable()
+export class PhotoConverter implements OnApplicationShutdown {
+  private readonly pool = createProcessPool(import.meta.dirname, 'encode-photo.worker', 1);
+
+  /** Re-encodes an uploaded photo as upright JPEGs without its location or any other metadata. */
+  async convertPhoto(bytes: Buffer): Promise<Record<MediaVariant, Buffer>> {
+    if (!IMAGE_MIMES.includes(await detectMime(bytes))) {
+      throwUnsupportedPhoto();
+    }
+    const exceededLimit = await findExceededLimit(bytes).catch(throwUnsupportedPhoto);
+    if (exceededLimit) {
+      const { limit, unit } = exceededLimit;
+      throw new ApiException('too_large', `file must have at most ${limit} ${unit}`);
+    }
+    const variants = await this.pool.exec<typeof encodePhoto>('encodePhoto', [bytes]);
+    return variants ?? throwUnsupportedPhoto();
+  }
+
+  async onApplicationShutdown(): Promise<void> {
+    await this.pool.terminate(true);
+  }
+}
