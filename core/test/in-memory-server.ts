@@ -13,8 +13,6 @@ import {
   isTripCreationRequest,
   listForbiddenChangeSets,
   listLiveRecords,
-  parseChangeSets,
-  processSyncRequest,
   recoverTrip,
   recoveryRequestSchema,
   SCHEMA_VERSION,
@@ -39,6 +37,7 @@ import {
   type TripRecords,
   type TripState,
 } from '../src/index.ts';
+import { parseChangeSets, processSyncRequest } from './process-sync-request.ts';
 
 export class HttpError extends Error {
   readonly statusCode: number;

@@ -63,7 +63,7 @@ export class TripStore {
       transaction,
       saveState: async (nextState) => {
         const stampedState = stampVisibility(entry.state, nextState, new Date().toISOString());
-        entry = await writeRecords(client, tripId, entry, stampedState);
+        entry = await writeRecords(client, entry, stampedState);
         trip.state = stampedState;
         transaction.runAfterCommit(() => this.cache.storeState(tripId, entry));
       },

@@ -1,25 +1,43 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { commitOps, CREATION_TIME, OWNER } from '../../test/build-trip.ts';
 import {
   ADD_COMMENT,
   BEACH_ID,
+  buildCastleEdit,
   CASTLE_ID,
   COMMENT_ID,
   STATE,
   TRIP_ID,
 } from '../../test/merge-fixture.ts';
+import { parseChangeSets, processSyncRequest } from '../../test/process-sync-request.ts';
 import {
   buildCreateOp,
   buildDeleteOp,
   buildSyncRequest,
   createChangeSet,
   createSortedIds,
-  parseChangeSets,
-  processSyncRequest,
+  stampVisibility,
   upsertRecords,
 } from '../index.ts';
 
 const COMMENT = commitOps(STATE, [ADD_COMMENT]).state.comment.get(COMMENT_ID);
+const DELETE_AND_RESTORE = [
+  buildDeleteOp(STATE, 'event', CASTLE_ID),
+  buildCreateOp(STATE, 'event', CASTLE_ID, STATE.event.get(CASTLE_ID)),
+];
+
+describe("an edit of an event's title", () => {
+  it("does not check other records' visibility", () => {
+    const readIsDeleted = vi.fn(() => false);
+    const comment = Object.defineProperty({ ...COMMENT }, 'isDeleted', { get: readIsDeleted });
+    const initialState = upsertRecords(STATE, { comment: [comment] });
+    const { state } = commitOps(initialState, buildCastleEdit({ title: 'Tram' }));
+
+    stampVisibility(initialState, state, CREATION_TIME);
+
+    expect(readIsDeleted).not.toHaveBeenCalled();
+  });
+});
 
 describe('beside 5,000 comments', () => {
   it('4,000 event deletes read each comment once', () => {
@@ -41,13 +59,25 @@ describe('beside 5,000 comments', () => {
     expect(readCount).toBe(5_000);
   });
 
+  it('that are deleted, restoring their event 100 times reads each comment once', () => {
+    let readCount = 0;
+    const comment = createSortedIds(5_000).map((id) => ({
+      ...COMMENT,
+      id,
+      get isDeleted() {
+        readCount += 1;
+        return true;
+      },
+    }));
+
+    commitOps(upsertRecords(STATE, { comment }), Array(100).fill(DELETE_AND_RESTORE).flat());
+
+    expect(readCount).toBe(5_000);
+  });
+
   it('a set that deletes and restores their event 1,000 times is rejected', () => {
     const comment = createSortedIds(5_000).map((id) => ({ ...COMMENT, id }));
-    const opPair = [
-      buildDeleteOp(STATE, 'event', CASTLE_ID),
-      buildCreateOp(STATE, 'event', CASTLE_ID, STATE.event.get(CASTLE_ID)),
-    ];
-    const ops = Array(1_000).fill(opPair).flat();
+    const ops = Array(1_000).fill(DELETE_AND_RESTORE).flat();
     const changeSet = createChangeSet({ tripId: TRIP_ID, appliedAt: CREATION_TIME, ops });
 
     const { results } = processSyncRequest(

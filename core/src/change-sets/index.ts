@@ -10,6 +10,7 @@ export { ChangeSetRejection, type Author, type PreviousRecord } from './merge-tr
 export { findUndoBlocker, type UndoBlocker } from './merge-undo.ts';
 export * from './pick-changes.ts';
 export * from './preview-ops.ts';
+export * from './record-changes.ts';
 export * from './record-label.ts';
 export * from './relations.ts';
 export * from './tickets.ts';

@@ -41,14 +41,19 @@ export function findParent(
 
 type RecordMap = ReadonlyMap<string, TripRecord>;
 
-/** Per record map, the ids that have or had each parent id. Built on first use. */
+/** Per record map, the live ids that have or had each parent id. Built on first use. */
 const childIndexes = new WeakMap<RecordMap, Map<string, Set<string>>>();
 
 /** Call this after setting `record` in a map that is modified in place. */
 export function updateChildIndex(recordsById: RecordMap, entity: Entity, record: TripRecord): void {
   const index = childIndexes.get(recordsById);
   const parentId = index && getParentReference(entity, record)?.id;
-  if (index && parentId) {
+  if (!index || !parentId) {
+    return;
+  }
+  if (record.isDeleted) {
+    index.get(parentId)?.delete(record.id);
+  } else {
     index.set(parentId, (index.get(parentId) ?? new Set<string>()).add(record.id));
   }
 }

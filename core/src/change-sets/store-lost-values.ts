@@ -49,19 +49,21 @@ function collectReplacedValues(ops: readonly Op[]): Map<string, FieldValues> {
 /** Removes each lost value that its author has gone on to replace, so only the latest is offered. */
 function removeReplacedValues(transaction: MergeTransaction, ops: readonly Op[]): void {
   const replacedValuesByKey = collectReplacedValues(ops);
-  for (const lostValue of listLiveRecords(transaction.state.lostValue)) {
-    const { authorId, recordEntity, recordId, lostValues } = lostValue;
-    const replacedValues = replacedValuesByKey.get(`${recordEntity}/${recordId}`);
-    if (!replacedValues || authorId !== transaction.revision.author.id) {
+  const recordIds = new Set(ops.map(({ id }) => id));
+  const candidates = listLiveRecords(transaction.state.lostValue).filter(
+    ({ authorId, recordId }) =>
+      recordIds.has(recordId) && authorId === transaction.revision.author.id,
+  );
+  for (const lostValue of candidates) {
+    const { recordEntity, recordId, lostValues } = lostValue;
+    const replacedValues = replacedValuesByKey.get(`${recordEntity}/${recordId}`) ?? {};
+    const remainingFields = listDifferentFields(replacedValues, lostValues);
+    if (remainingFields.length === Object.keys(lostValues).length) {
       continue;
     }
     const entity = recordEntity as Op['entity'];
     const values = pickWritableValues(entity, lostValues);
-    const remainingValues = pickMergeUnits(
-      entity,
-      values,
-      listDifferentFields(replacedValues, values),
-    );
+    const remainingValues = pickMergeUnits(entity, values, remainingFields);
     if (Object.keys(remainingValues).length < Object.keys(values).length) {
       transaction.reviseRecord('lostValue', lostValue, { isDeleted: true });
       if (hasReportableValues(entity, remainingValues)) {

@@ -1,5 +1,18 @@
-import { collectHiddenIds, upsertRecords, type TripState } from '../change-sets/index.ts';
-import { getDeclaration, type Entity, type TripMember, type TripRecord } from '../schemas/index.ts';
+import {
+  collectHiddenIds,
+  listRecordChanges,
+  upsertRecords,
+  type RecordChange,
+  type TripState,
+} from '../change-sets/index.ts';
+import {
+  ENTITIES,
+  getDeclaration,
+  type Entity,
+  type FieldValues,
+  type TripMember,
+  type TripRecord,
+} from '../schemas/index.ts';
 import { ERASABLE_ENTITIES } from './erase-records.ts';
 
 function listJoinedMembers(previousState: TripState, state: TripState, time: string): TripMember[] {
@@ -22,6 +35,19 @@ function listInputEntities(entity: Entity): Entity[] {
   return parent ? [entity, parent.entity, 'booking'] : [entity];
 }
 
+/** Whether `collectHiddenIds` can depend on the field: one of three flags, or a reference. */
+function isVisibilityField(name: string): boolean {
+  const isReference = /Ids?$/.test(name) && name !== 'revisionId';
+  return isReference || ['isDeleted', 'hiddenAt', 'savedByUser'].includes(name);
+}
+
+function canChangeVisibility({ previousRecord, record }: RecordChange): boolean {
+  const previousValues: FieldValues = previousRecord ?? {};
+  return Object.entries(record).some(
+    ([name, value]) => value !== previousValues[name] && isVisibilityField(name),
+  );
+}
+
 function listRestampedRecords(state: TripState, entity: Entity, time: string): TripRecord[] {
   const hiddenIds = collectHiddenIds(state, entity);
   return Array.from<TripRecord>(state[entity].values())
@@ -39,8 +65,11 @@ export function stampVisibility(
   state: TripState,
   serverTime: string,
 ): TripState {
+  const changedEntities = ENTITIES.filter((entity) =>
+    listRecordChanges(previousState, state, entity).some(canChangeVisibility),
+  );
   const recordEntries = ERASABLE_ENTITIES.filter((entity) =>
-    listInputEntities(entity).some((name) => state[name] !== previousState[name]),
+    changedEntities.some((name) => listInputEntities(entity).includes(name)),
   ).map((entity) => [entity, listRestampedRecords(state, entity, serverTime)]);
   return upsertRecords(state, {
     ...Object.fromEntries(recordEntries),

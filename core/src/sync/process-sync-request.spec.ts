@@ -8,6 +8,7 @@ import {
   STATE,
   TRIP_ID,
 } from '../../test/merge-fixture.ts';
+import { parseChangeSets, processSyncRequest } from '../../test/process-sync-request.ts';
 import {
   buildSyncRequest,
   createChangeSet,
@@ -15,8 +16,6 @@ import {
   isTripCreationRequest,
   listForbiddenChangeSets,
   listReferencedChangeSetIds,
-  parseChangeSets,
-  processSyncRequest,
 } from '../index.ts';
 
 function buildChangeSet(input = {}) {

@@ -1,10 +1,15 @@
-import type { PreviousRecord, TripState } from '../change-sets/index.ts';
+import {
+  EMPTY_TRIP_STATE,
+  listRecordChanges,
+  type PreviousRecord,
+  type TripState,
+} from '../change-sets/index.ts';
 import { getByteLength } from '../get-byte-length.ts';
 import { MAX_TRIP_BYTES } from '../limits.ts';
 import { ENTITIES, type ChangeSet, type TripRecord } from '../schemas/index.ts';
 
-/** By record and by map of records. Both are immutable, so an edit measures only what it wrote. */
-const byteCounts = new WeakMap<object, number>();
+/** Records and states are immutable, so each is measured once. */
+const byteCounts = new WeakMap<TripRecord | TripState, number>([[EMPTY_TRIP_STATE, 0]]);
 
 function measureRecordBytes(record: TripRecord): number {
   let byteCount = byteCounts.get(record);
@@ -19,20 +24,30 @@ function sumRecordBytes(records: readonly TripRecord[]): number {
   return records.reduce((sum, record) => sum + measureRecordBytes(record), 0);
 }
 
-function measureEntityBytes(recordsById: ReadonlyMap<string, TripRecord>): number {
-  const byteCount = byteCounts.get(recordsById) ?? sumRecordBytes(Array.from(recordsById.values()));
-  byteCounts.set(recordsById, byteCount);
-  return byteCount;
+function measureGrowthBytes(previousState: TripState, state: TripState): number {
+  const changes = ENTITIES.flatMap((entity) => listRecordChanges(previousState, state, entity));
+  return (
+    sumRecordBytes(changes.map(({ record }) => record)) -
+    sumRecordBytes(changes.flatMap(({ previousRecord }) => previousRecord ?? []))
+  );
 }
 
-/** Returns the size of all records as UTF-8 JSON. */
-export function measureTripBytes(state: TripState): number {
-  return ENTITIES.reduce((sum, entity) => sum + measureEntityBytes(state[entity]), 0);
+/**
+ * Returns the size of all records as UTF-8 JSON. Given the `previousState` that `state` was derived
+ * from, it measures only the records that changed.
+ */
+export function measureTripBytes(state: TripState, previousState = EMPTY_TRIP_STATE): number {
+  const byteCount =
+    byteCounts.get(state) ??
+    measureTripBytes(previousState) + measureGrowthBytes(previousState, state);
+  byteCounts.set(state, byteCount);
+  return byteCount;
 }
 
 /** A trip that is already too large may still shrink. */
 export function growsBeyondSizeLimit(initialState: TripState, state: TripState): boolean {
-  return measureTripBytes(state) > Math.max(measureTripBytes(initialState), MAX_TRIP_BYTES);
+  const maxByteCount = Math.max(measureTripBytes(initialState), MAX_TRIP_BYTES);
+  return measureTripBytes(state, initialState) > maxByteCount;
 }
 
 function isDeletionOnly({ undoneChangeSetId, ops }: ChangeSet): boolean {
