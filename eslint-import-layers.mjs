@@ -9,8 +9,8 @@ const LAYERS = {
     recovery`,
   'backend/src': `
     config database common html background push mail rate-limits storage anthropic health
-    users auth trips retention sync media places climate destinations booking-import guide members
-    account recovery backup`,
+    users auth trips retention sync media places climate destinations booking-import guide links
+    members account recovery backup`,
   'backend/src/places': 'names parsing hours storage search catalogue bundled import',
   'backend/src/destinations': 'storage loading comparison',
   'mobile/src': `
@@ -18,7 +18,7 @@ const LAYERS = {
     context hooks components screens navigation`,
   'mobile/src/components': 'toast screen form event trip place',
   'mobile/src/screens': `
-    auth people reminders media photos tickets notices packing budget export map trips route trip-form
+    auth links people reminders media photos tickets notices packing budget export map trips route trip-form
     trip-check place-picker saved-places bookings itinerary event guide share today settings`,
 };
 

@@ -8,6 +8,7 @@ import { DestinationsModule } from './destinations/destinations.module.ts';
 import { GUIDE_MODEL, type GuideModel } from './guide/guide-model.ts';
 import { GuideModule } from './guide/guide.module.ts';
 import { HealthModule } from './health/health.module.ts';
+import { LinksModule } from './links/links.module.ts';
 import { MediaModule } from './media/media.module.ts';
 import { MembersModule } from './members/members.module.ts';
 import { PlacesModule } from './places/places.module.ts';
@@ -31,6 +32,7 @@ export interface Adapters {
     DestinationsModule,
     GuideModule,
     HealthModule,
+    LinksModule,
     MediaModule,
     MembersModule,
     PlacesModule,

@@ -2,10 +2,13 @@ import {
   buildSyncRequest,
   createChangeSet,
   createId,
+  INVITE_TTL_DAYS,
+  MS_PER_DAY,
   type Author,
   type AuthResponse,
   type EmailAuthRequest,
   type Op,
+  type TripLink,
   type TripState,
   type User,
 } from '@daybyday/core';
@@ -27,6 +30,8 @@ export const PASSWORD = 'correct horse';
 /** The in-memory sync server behind HTTP, with accounts for `OWNER` and `COMPANION`. */
 export class FakeBackend extends FakeHttpServer {
   readonly server: InMemoryServer;
+  /** The links of all trips. */
+  links: TripLink[] = [];
   private readonly getTime: () => number;
   private readonly usersByEmail = new Map<string, User>();
   private readonly usersByAccessToken = new Map<string | undefined, User>();
@@ -38,6 +43,7 @@ export class FakeBackend extends FakeHttpServer {
     this.server = new InMemoryServer(getTime);
     [OWNER, COMPANION].forEach((author) => this.addUser(author));
     this.addAccountRoutes();
+    this.addLinkRoutes();
     this.addRoute('POST /sync', ({ user, body }) => this.server.pushOps(user, body));
     this.addRoute('POST /sync/recovery', ({ user, body }) => this.server.offerRecords(user, body));
     this.addRoute('GET /trips', ({ user, query }) => this.server.listTrips(user.id, query.since));
@@ -124,6 +130,21 @@ export class FakeBackend extends FakeHttpServer {
       throw new HttpError(401, 'account_deleted');
     }
     return this.createAuthResponse(user);
+  }
+
+  private addLinkRoutes() {
+    this.addRoute('GET /trips/:id/links', () => ({ links: this.links }));
+    this.addRoute('POST /trips/:id/links', ({ user, body: { kind, role = null } }) => {
+      const id = createId();
+      const expiryTime = this.getTime() + INVITE_TTL_DAYS * MS_PER_DAY;
+      const expiresAt = kind === 'invite' ? new Date(expiryTime).toISOString() : null;
+      const url = `https://api.example.com/${kind}/${id}`;
+      this.links.push({ id, url, kind, role, creatorId: user.id, expiresAt });
+      return this.links.at(-1);
+    });
+    this.addRoute('DELETE /trips/:id/links/:linkId', ({ params }) => {
+      this.links = this.links.filter(({ id }) => id !== params.linkId);
+    });
   }
 
   private addAccountRoutes() {

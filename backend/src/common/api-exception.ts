@@ -4,6 +4,7 @@ import { HttpException } from '@nestjs/common';
 const STATUS_BY_ERROR_CODE: Record<ApiErrorCode, number> = {
   invalid_request: 400,
   invalid_code: 400,
+  invite_expired: 400,
   unauthorized: 401,
   account_deleted: 401,
   invalid_credentials: 401,

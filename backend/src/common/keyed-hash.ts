@@ -8,6 +8,7 @@ type HashPurpose =
   | 'device-id'
   | 'identity'
   | 'invite-code'
+  | 'link-token'
   | 'rate-limit';
 
 /** Returns an HMAC of `value`, so that a copy of the database is not enough to guess short values. */

@@ -3,7 +3,7 @@ import type { RequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { describeError } from './describe-error.ts';
 
-/** Logs the route's pattern and not the URL, which can hold search text or an invite code. */
+/** Logs the route's pattern and not the URL, which can hold search text, a code or a token. */
 export function createRequestLogger(logger: Logger): RequestHandler {
   return (request, response, next) => {
     const startTime = performance.now();

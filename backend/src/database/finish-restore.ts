@@ -23,11 +23,12 @@ const REVOKE_CREDENTIALS_SQL = `
   UPDATE sessions SET revoked_at = now() WHERE revoked_at IS NULL;
   DELETE FROM email_codes;
   DELETE FROM invite_codes;
-  DELETE FROM reset_codes`;
+  DELETE FROM reset_codes;
+  DELETE FROM trip_links`;
 
 /**
  * Starts a new `databaseEpoch`, which makes each phone offer its copies and then replace them, and
- * revokes every sign-in and code. Returns the number of trips.
+ * revokes every sign-in, code and link. Returns the number of trips.
  */
 export async function finishRestore(databaseUrl: string): Promise<number> {
   await migrateDatabase(databaseUrl);

@@ -1,6 +1,6 @@
 import { INVITE_TTL_DAYS } from '@daybyday/core';
 import { Inject, Injectable } from '@nestjs/common';
-import { and, eq, not } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { computeExpiry, isExpired } from '../common/expiry.ts';
 import { computeKeyedHash } from '../common/keyed-hash.ts';
 import { APP_CONFIG, type AppConfig } from '../config/app-config.ts';
@@ -31,14 +31,16 @@ export class InviteCodeStore {
     });
   }
 
-  /** Returns the member that an unexpired `code` was sent for, who may no longer be pending. */
-  async findInvitedMember(code: string): Promise<MemberKey | undefined> {
+  /** Returns the member that `code` was sent for, who may no longer be pending. */
+  async findInvite(code: string): Promise<(MemberKey & { isExpired: boolean }) | undefined> {
     const rows = await this.database.orm
-      .select({ tripId: inviteCodes.tripId, memberId: inviteCodes.memberId })
+      .select({
+        tripId: inviteCodes.tripId,
+        memberId: inviteCodes.memberId,
+        isExpired: isExpired(inviteCodes.expiresAt).mapWith(Boolean),
+      })
       .from(inviteCodes)
-      .where(
-        and(eq(inviteCodes.codeHash, this.hashCode(code)), not(isExpired(inviteCodes.expiresAt))),
-      );
+      .where(eq(inviteCodes.codeHash, this.hashCode(code)));
     return rows.at(0);
   }
 

@@ -1,10 +1,10 @@
-import { INVITE_TTL_DAYS, type MemberRole } from '@daybyday/core';
+import { INVITE_TTL_DAYS, type MemberRole, type TripState } from '@daybyday/core';
 import { formatCode } from '../common/emailed-code.ts';
 import type { Block, TextDocument } from '../html/render-document.ts';
+import { buildInviteIntroduction, INSTALL_HINT, JOIN_STEPS } from '../links/link-documents.ts';
 
 export interface InviteDetails {
-  inviterName: string;
-  tripTitle: string;
+  state: TripState;
   role: MemberRole;
   code: string;
   publicUrl: string;
@@ -14,24 +14,18 @@ function buildCodeBlocks(code: string): Block[] {
   return [
     {
       kind: 'paragraph',
-      text: 'Or open Day By Day Trip on your phone, sign in, choose “Join a trip” and enter this code:',
+      text: `Or open Day By Day Trip on your phone, ${JOIN_STEPS} and enter this code:`,
     },
     { kind: 'code', text: formatCode(code) },
   ];
 }
 
-export function buildInviteMail({
-  inviterName,
-  tripTitle,
-  role,
-  code,
-  publicUrl,
-}: InviteDetails): TextDocument {
-  const ability = role === 'viewer' ? 'see' : 'see and edit';
+export function buildInviteMail({ state, role, code, publicUrl }: InviteDetails): TextDocument {
+  const { title, blocks } = buildInviteIntroduction(state, role);
   return {
-    title: `${inviterName} invited you to “${tripTitle}”`.replace(/\s+/g, ' '),
+    title,
     blocks: [
-      { kind: 'paragraph', text: `Join to ${ability} the plan, its map and its bookings.` },
+      ...blocks,
       {
         kind: 'button',
         text: 'Join the trip',
@@ -52,10 +46,7 @@ export function buildInvitePage(code: string): TextDocument {
     blocks: [
       { kind: 'button', text: 'Open in the app', url: `daybyday://join/${formatCode(code)}` },
       ...buildCodeBlocks(code),
-      {
-        kind: 'paragraph',
-        text: "Don't have the app yet? Install Day By Day Trip, then come back to this page.",
-      },
+      INSTALL_HINT,
     ],
   };
 }
@@ -65,7 +56,7 @@ export const INCOMPLETE_LINK_PAGE: TextDocument = {
   blocks: [
     {
       kind: 'paragraph',
-      text: 'Open Day By Day Trip on your phone, choose “Join a trip” and enter the code from your invitation email.',
+      text: `Open Day By Day Trip on your phone, ${JOIN_STEPS} and enter the code from your invitation email.`,
     },
   ],
 };

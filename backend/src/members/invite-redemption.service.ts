@@ -1,6 +1,7 @@
 import {
   findMemberRole,
   findTrip,
+  INVITE_TTL_DAYS,
   type InviteRedemptionResponse,
   type TripMember,
 } from '@daybyday/core';
@@ -9,17 +10,28 @@ import { and, eq } from 'drizzle-orm';
 import { BackgroundTasks } from '../background/background-tasks.ts';
 import { ApiException } from '../common/api-exception.ts';
 import { DatabaseService } from '../database/database.service.ts';
+import { selectLink } from '../links/link-queries.ts';
+import { LinksService } from '../links/links.service.ts';
 import { PUSH_GATEWAY, type PushGateway } from '../push/push-gateway.ts';
 import { REDEEM_LIMIT } from '../rate-limits/limits.ts';
 import { RateLimitsService } from '../rate-limits/rate-limits.service.ts';
 import { TripStore, type LockedTrip } from '../trips/trip-store.ts';
 import { tripRemovals } from '../trips/trips.table.ts';
 import { lockUser, type UserRow } from '../users/user-queries.ts';
-import { InviteCodeStore } from './invite-code-store.ts';
+import { INVITE_CODE_LENGTH, InviteCodeStore } from './invite-code-store.ts';
+import { buildLinkMember } from './link-member.ts';
 import { buildInviteTombstone, findUserMember, saveMembers } from './member-records.ts';
 
+/** An emailed code or an invite link. */
+interface Invite {
+  tripId: string;
+  isExpired: boolean;
+  /** Returns the member that `user` would become. The invite admits them if it is pending. */
+  findMember(trip: LockedTrip, user: UserRow): Promise<TripMember | undefined>;
+}
+
 function createCodeException(): ApiException {
-  return new ApiException('invalid_code', 'code is unknown, expired, revoked or already used');
+  return new ApiException('invalid_code', 'code is unknown, revoked or already used');
 }
 
 /** A former member gets their earlier record back, because expenses name its id. */
@@ -37,7 +49,8 @@ async function activateMember(
     role: pendingMember.role,
     status: 'active',
   };
-  const tombstones = formerMember ? [buildInviteTombstone(pendingMember)] : [];
+  const isSuperseded = formerMember && trip.state.tripMember.has(pendingMember.id);
+  const tombstones = isSuperseded ? [buildInviteTombstone(pendingMember)] : [];
   await saveMembers(trip, user.id, [activeMember, ...tombstones]);
   await trip.transaction.orm
     .delete(tripRemovals)
@@ -51,6 +64,7 @@ export class InviteRedemptionService {
     private readonly backgroundTasks: BackgroundTasks,
     private readonly codeStore: InviteCodeStore,
     private readonly database: DatabaseService,
+    private readonly links: LinksService,
     private readonly rateLimits: RateLimitsService,
     private readonly tripStore: TripStore,
   ) {}
@@ -58,22 +72,52 @@ export class InviteRedemptionService {
   /** For an active member this changes nothing, so a retry succeeds and an owner can try a link. */
   async redeemCode(userId: string, code: string): Promise<InviteRedemptionResponse> {
     await this.rateLimits.consumeAttempt(REDEEM_LIMIT, userId);
-    const memberKey = await this.codeStore.findInvitedMember(code);
-    if (!memberKey) {
+    const invite =
+      code.length === INVITE_CODE_LENGTH
+        ? await this.findEmailedInvite(code)
+        : await this.findLinkInvite(code);
+    if (!invite) {
       throw createCodeException();
     }
     await this.database.runInTransaction(async (transaction) => {
       const user = await lockUser(transaction, userId);
-      const trip = await this.tripStore.lockTrip(transaction, memberKey.tripId);
+      const trip = await this.tripStore.lockTrip(transaction, invite.tripId);
       if (!findMemberRole(trip.state, userId)) {
-        await this.joinTrip(trip, memberKey.memberId, user);
+        await this.joinTrip(trip, invite, user);
       }
     });
-    return { tripId: memberKey.tripId };
+    return { tripId: invite.tripId };
   }
 
-  private async joinTrip(trip: LockedTrip, memberId: string, user: UserRow): Promise<void> {
-    const member = trip.state.tripMember.get(memberId);
+  private async findEmailedInvite(code: string): Promise<Invite | undefined> {
+    const invite = await this.codeStore.findInvite(code);
+    return (
+      invite && {
+        ...invite,
+        findMember: async ({ state }) => state.tripMember.get(invite.memberId),
+      }
+    );
+  }
+
+  private async findLinkInvite(token: string): Promise<Invite | undefined> {
+    const link = (await this.links.findLinkedTrip('invite', token))?.link;
+    return (
+      link && {
+        ...link,
+        async findMember({ state, transaction }, user) {
+          // The link may have been revoked while this request waited for the trip's lock.
+          const currentLink = await selectLink(transaction.orm, 'invite', link.selector);
+          return currentLink && buildLinkMember(state, currentLink, user);
+        },
+      }
+    );
+  }
+
+  private async joinTrip(trip: LockedTrip, invite: Invite, user: UserRow): Promise<void> {
+    if (invite.isExpired) {
+      throw new ApiException('invite_expired', `code is older than ${INVITE_TTL_DAYS} days`);
+    }
+    const member = await invite.findMember(trip, user);
     const ownerId = findTrip(trip.state)?.ownerId;
     if (!ownerId || member?.status !== 'pending') {
       throw createCodeException();

@@ -1,10 +1,4 @@
-import {
-  findTrip,
-  MAX_TRIP_MEMBERS,
-  type InviteRequest,
-  type TripMember,
-  type TripState,
-} from '@daybyday/core';
+import { type InviteRequest, type TripMember, type TripState } from '@daybyday/core';
 import { Inject, Injectable } from '@nestjs/common';
 import { generateCode } from '../common/emailed-code.ts';
 import { ApiException } from '../common/api-exception.ts';
@@ -17,8 +11,8 @@ import { TripStore } from '../trips/trip-store.ts';
 import { INVITE_CODE_LENGTH, InviteCodeStore } from './invite-code-store.ts';
 import { buildInviteMail } from './invite-documents.ts';
 import {
+  assertMemberCapacity,
   buildPendingMember,
-  findUserMember,
   getCurrentMember,
   listCurrentMembers,
   saveMembers,
@@ -26,16 +20,10 @@ import {
 } from './member-records.ts';
 
 function assertInvitable(state: TripState, email: string): void {
-  const members = listCurrentMembers(state);
-  if (members.some((member) => member.inviteEmail === email)) {
+  if (listCurrentMembers(state).some((member) => member.inviteEmail === email)) {
     throw new ApiException('already_member', 'email belongs to an active or a pending member');
   }
-  if (members.length >= MAX_TRIP_MEMBERS) {
-    throw new ApiException(
-      'too_many_members',
-      `A trip has at most ${MAX_TRIP_MEMBERS} members, pending ones included`,
-    );
-  }
+  assertMemberCapacity(state);
 }
 
 function findPendingMember(state: TripState, email: string): TripMember | undefined {
@@ -104,8 +92,7 @@ export class InvitesService {
     await this.rateLimits.consumeAttempt(INVITE_LIMIT, inviterId);
     const code = generateCode(INVITE_CODE_LENGTH);
     const document = buildInviteMail({
-      inviterName: findUserMember(state, inviterId)?.displayName ?? '',
-      tripTitle: findTrip(state)?.title ?? '',
+      state,
       role: member.role,
       code,
       publicUrl: this.config.PUBLIC_URL,

@@ -1,6 +1,7 @@
 import {
   createId,
   listLiveRecords,
+  MAX_TRIP_MEMBERS,
   upsertRecords,
   type InviteRequest,
   type RecordMetadata,
@@ -54,6 +55,16 @@ export function buildInviteTombstone(member: TripMember): TripMember {
 /** Returns the active and the pending members. */
 export function listCurrentMembers(state: TripState): TripMember[] {
   return listLiveRecords(state.tripMember).filter((member) => member.status !== 'removed');
+}
+
+/** Throws 409 unless the trip can take another member. */
+export function assertMemberCapacity(state: TripState): void {
+  if (listCurrentMembers(state).length >= MAX_TRIP_MEMBERS) {
+    throw new ApiException(
+      'too_many_members',
+      `A trip has at most ${MAX_TRIP_MEMBERS} members, pending ones included`,
+    );
+  }
 }
 
 /** Throws 404 unless the member is active or pending. */

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { BackgroundModule } from '../background/background.module.ts';
+import { LinksModule } from '../links/links.module.ts';
 import { MailModule } from '../mail/mail.module.ts';
 import { RateLimitsModule } from '../rate-limits/rate-limits.module.ts';
 import { TripsModule } from '../trips/trips.module.ts';
@@ -11,7 +12,7 @@ import { MembersController } from './members.controller.ts';
 import { MembersService } from './members.service.ts';
 
 @Module({
-  imports: [BackgroundModule, MailModule, RateLimitsModule, TripsModule],
+  imports: [BackgroundModule, LinksModule, MailModule, RateLimitsModule, TripsModule],
   controllers: [InviteRedemptionController, MembersController],
   providers: [InviteCodeStore, InviteRedemptionService, InvitesService, MembersService],
 })

@@ -7,6 +7,7 @@ import {
 import { Injectable } from '@nestjs/common';
 import { ApiException } from '../common/api-exception.ts';
 import { deleteConversation } from '../guide/conversation/conversation-queries.ts';
+import { revokeCreatorLinks, revokeInviteLinks } from '../links/link-queries.ts';
 import { assertRole } from '../trips/assert-role.ts';
 import { TripStore, type LockedTrip } from '../trips/trip-store.ts';
 import { tripRemovals } from '../trips/trips.table.ts';
@@ -39,6 +40,10 @@ async function deactivateMember(
   }
   await saveMembers(trip, actorId, [{ ...member, status: 'removed', inviteEmail: '' }]);
   await deleteConversation(trip.transaction.orm, { tripId: trip.id, authorId: member.userId });
+  await revokeCreatorLinks(trip, member.userId);
+  if (member.userId !== actorId) {
+    await revokeInviteLinks(trip);
+  }
   await trip.transaction.orm.insert(tripRemovals).values({
     userId: member.userId,
     tripId: trip.id,
@@ -88,6 +93,7 @@ export class MembersService {
         { ...previousOwner, role: 'editor' },
         { ...newOwner, role: 'owner' },
       ]);
+      await revokeInviteLinks(trip);
       // The trip's record keeps its revision, so its latest edit can still be undone.
       const [tripRecord] = listLiveRecords(trip.state.trip);
       await trip.saveState(upsertRecords(trip.state, { trip: [{ ...tripRecord, ownerId }] }));

@@ -55,6 +55,9 @@ export const INVITE_RECIPIENT_LIMIT: RateLimit = {
   windowMinutes: 60,
 };
 
+/** Per user, for the links that they create in all trips. */
+export const LINK_LIMIT: RateLimit = { name: 'link', maxAttempts: 60, windowMinutes: 60 };
+
 /** Per user. */
 export const REDEEM_LIMIT: RateLimit = { name: 'redeem', maxAttempts: 10, windowMinutes: 15 };
 

@@ -33,6 +33,8 @@ const VALID_VALUES: Values = {
   id: tripId,
   memberId: (await createInvite()).memberId,
   mediaId: createId(),
+  linkId: createId(),
+  kind: 'invite',
   variant: 'full',
   since: 'cursor',
   sinceVersion: 0,

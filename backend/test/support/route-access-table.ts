@@ -1,6 +1,7 @@
-import { buildUpdateOps, createId } from '@daybyday/core';
+import { buildUpdateOps, createId, type LinkKind } from '@daybyday/core';
 import type { Response } from 'supertest';
 import { createEmail } from './test-accounts.ts';
+import { createLink, revokeLink } from './test-links.ts';
 import { buildImage, downloadFile, uploadFile } from './test-media.ts';
 import { redeemCode, type SharedTrip } from './test-members.ts';
 import type { TestUser } from './test-server.ts';
@@ -62,6 +63,17 @@ function buildEmptyRow(
     lastAdmitted,
     status,
     sendRequest: ({ http }) => http[method](path).send({}),
+  };
+}
+
+/** The link's token is the credential, so everyone is admitted. */
+function buildLinkRow(path: string, kind: LinkKind): RouteAccess {
+  return {
+    route: `GET ${path}`,
+    lastAdmitted: 'signedOut',
+    status: 200,
+    sendRequest: async ({ http }, { owner, tripId }) =>
+      http.get((await createLink(owner, tripId, { kind })).path),
   };
 }
 
@@ -163,6 +175,27 @@ export const ROUTE_ACCESS_TABLE: RouteAccess[] = [
     lastAdmitted: 'editor',
     status: 200,
     sendRequest: (user, { path }) => uploadFile(user, `${path}/attachments`, 'Ticket'),
+  },
+  buildLinkRow('/join/{token}', 'invite'),
+  {
+    route: 'GET /trips/{id}/links',
+    lastAdmitted: 'viewer',
+    status: 200,
+    sendRequest: ({ http }, { path }) => http.get(`${path}/links`),
+  },
+  {
+    // `links.spec.ts` covers the kinds that only the owner creates.
+    route: 'POST /trips/{id}/links',
+    lastAdmitted: 'viewer',
+    status: 200,
+    sendRequest: ({ http }, { path }) => http.post(`${path}/links`).send({ kind: 'calendar' }),
+  },
+  {
+    route: 'DELETE /trips/{id}/links/{linkId}',
+    lastAdmitted: 'owner',
+    status: 204,
+    sendRequest: async (user, { owner, tripId }) =>
+      revokeLink(user, tripId, (await createLink(owner, tripId, { kind: 'view' })).id),
   },
   {
     route: 'POST /trips/{id}/invites',

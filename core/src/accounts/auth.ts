@@ -55,10 +55,10 @@ export const emailSchema = z
 
 const passwordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
 
-/** An emailed code, or a pasted invite link. Letter case, spaces and hyphens are ignored. */
+/** An emailed code, or a message with an invite link. Case, spaces and hyphens are ignored. */
 export const codeSchema = z
   .string()
-  .max(300, { abort: true })
+  .max(2_000, { abort: true })
   .overwrite((code) =>
     (/(?:[?&]code=|\/join\/)([\w-]+)/i.exec(code)?.[1] ?? code)
       .normalize('NFKC')

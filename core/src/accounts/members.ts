@@ -6,7 +6,7 @@ import { codeSchema, emailSchema } from './auth.ts';
 export const MAX_TRIP_MEMBERS = 20;
 export const INVITE_TTL_DAYS = 14;
 
-const companionRoleSchema = z.enum(['editor', 'viewer']);
+export const companionRoleSchema = z.enum(['editor', 'viewer']);
 export type CompanionRole = z.infer<typeof companionRoleSchema>;
 
 /** `POST /trips/:id/invites`. */

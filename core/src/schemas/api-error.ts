@@ -16,6 +16,7 @@ export type ApiErrorCode =
   | 'email_taken'
   | 'email_disowned'
   | 'invalid_code'
+  | 'invite_expired'
   | 'provider_unavailable'
   | 'already_member'
   | 'too_many_members'

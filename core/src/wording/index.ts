@@ -5,3 +5,4 @@ export * from './describe-fix.ts';
 export * from './describe-issue.ts';
 export * from './guide-prompts.ts';
 export * from './text-formatters.ts';
+export * from './join-button.ts';

@@ -4,6 +4,7 @@ import type {
   LocalFile,
   ShareService,
 } from '../../../mobile/src/platform/file-services';
+import { clipboard } from './clipboard';
 import { createElement } from './dom';
 import { convertToLocalFile } from './local-files';
 
@@ -11,7 +12,10 @@ function downloadFile(file: LocalFile): void {
   createElement('a', { href: file.uri, download: file.name }).click();
 }
 
-/** An outgoing share is a download. A file or text dropped on the page is an incoming share. */
+/**
+ * Sharing a file downloads it, and sharing a text copies it. A file or text dropped on the page is
+ * an incoming share.
+ */
 export function createShareService(): ShareService {
   const incomingShares = createBufferedEmitter<IncomingShare>();
 
@@ -29,6 +33,7 @@ export function createShareService(): ShareService {
 
   return {
     shareFile: async (file) => downloadFile(file),
+    shareText: async (text) => clipboard.writeText(text),
     async saveFile(file) {
       downloadFile(file);
       return true;

@@ -60,6 +60,7 @@ const API_ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   email_taken: 'That address already has an account. Sign in to it, or use another address.',
   email_disowned: "That address's owner asked us to stop writing to it. Use another address.",
   invalid_code: 'That code is wrong or has expired.',
+  invite_expired: 'That invite has expired. Ask whoever invited you for a new one.',
   provider_unavailable: "That way of signing in isn't available right now. Try again later.",
   already_member: 'That person is already on this trip.',
   too_many_members: "This trip can't take any more people.",

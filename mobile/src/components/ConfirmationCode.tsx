@@ -1,10 +1,9 @@
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement } from 'react';
-import { usePlatform } from '../platform/PlatformContext';
 import { Icon } from './Icon';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
-import { useShowToast } from './toast/ToastProvider';
+import { useCopyText } from './toast/useCopyText';
 import { Touchable } from './Touchable';
 
 export interface ConfirmationCodeProps {
@@ -13,17 +12,12 @@ export interface ConfirmationCodeProps {
 
 /** A booking's code in large type. Pressing it copies the code. */
 export function ConfirmationCode({ code }: ConfirmationCodeProps): ReactElement {
-  const { clipboard, haptics } = usePlatform();
-  const showToast = useShowToast();
-
-  function copyCode(): void {
-    clipboard.writeText(code);
-    haptics.triggerFeedback('success');
-    showToast({ message: 'Code copied' });
-  }
-
+  const copyText = useCopyText();
   return (
-    <Touchable aria-label={`Copy confirmation code ${code}`} onPress={copyCode}>
+    <Touchable
+      aria-label={`Copy confirmation code ${code}`}
+      onPress={() => copyText(code, 'Code copied')}
+    >
       <Text variant="meta">Confirmation code</Text>
       <Row>
         <Stack isFlexible>

@@ -46,6 +46,7 @@ export * from './screen/ScreenList';
 export * from './screen/useScreenContentStyle';
 export * from './toast/ToastProvider';
 export * from './toast/useBusyAction';
+export * from './toast/useCopyText';
 export * from './toast/useRunAction';
 export * from './trip/SyncBadge';
 export * from './trip/SyncNoticeBanner';

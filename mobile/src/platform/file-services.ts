@@ -94,6 +94,8 @@ export type IncomingShare = { kind: 'text'; text: string } | { kind: 'file'; fil
 export interface ShareService {
   /** Opens the share sheet. Also resolves if the user cancels. */
   shareFile(file: LocalFile): Promise<void>;
+  /** Like `shareFile`, for a message or a link. */
+  shareText(text: string): Promise<void>;
   /** Asks where to save a copy of `file`. Resolves with false if the user cancels. */
   saveFile(file: LocalFile): Promise<boolean>;
   /** Reports what other apps share to this one, including the share that launched it. */

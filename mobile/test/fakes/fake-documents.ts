@@ -36,6 +36,7 @@ export function createFakePickers(): FakePickers {
 export interface FakeShares extends ShareService {
   sharedFiles: (LocalFile & { content: string })[];
   savedFiles: FakeShares['sharedFiles'];
+  sharedTexts: string[];
   receiveShare(share: IncomingShare): void;
 }
 
@@ -43,9 +44,12 @@ export function createFakeShares(files: FakeFiles): FakeShares {
   const incomingShares = createBufferedEmitter<IncomingShare>();
   const sharedFiles: FakeShares['sharedFiles'] = [];
   const savedFiles: FakeShares['sharedFiles'] = [];
+  const sharedTexts: string[] = [];
   return {
     sharedFiles,
     savedFiles,
+    sharedTexts,
+    shareText: async (text) => void sharedTexts.push(text),
     receiveShare: incomingShares.emitValue,
     subscribeToIncomingShares: incomingShares.addListener,
     async saveFile(file) {

@@ -59,6 +59,9 @@ export function createShareService(): ShareService {
     async shareFile({ uri, mime }) {
       await Share.open({ url: uri, type: mime, failOnCancel: false });
     },
+    async shareText(message) {
+      await Share.open({ message, failOnCancel: false });
+    },
     saveFile,
     subscribeToIncomingShares(listener) {
       // Android can start a new activity, with a new initial URL, in a running JavaScript runtime.

@@ -1,6 +1,7 @@
 import { inviteSchema, type CompanionRole } from '@daybyday/core';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { sendInvite } from '../../api/members';
 import {
   BottomSheet,
@@ -9,11 +10,13 @@ import {
   FormField,
   FormTextField,
   SegmentedControl,
+  Text,
   useFormSubmit,
   useZodForm,
   type SelectOption,
 } from '../../components';
 import { ROLE_DESCRIPTIONS } from './member-text';
+import { ShareInviteButton } from './ShareInviteButton';
 import { useMemberRequest } from './useMemberRequest';
 
 export interface InviteSheetProps {
@@ -31,6 +34,7 @@ const ROLE_OPTIONS: SelectOption<CompanionRole>[] = [
 export function InviteSheet({ tripId, isOpen, onClose }: InviteSheetProps): ReactElement {
   const sendMemberRequest = useMemberRequest(tripId);
   const form = useZodForm(inviteSchema, { email: '', role: 'editor' });
+  const role = useWatch({ control: form.control, name: 'role' });
   const { submitForm, isSubmitting, errorBanner } = useFormSubmit(form, async (invite) => {
     await sendMemberRequest(
       (apiClient) => sendInvite(apiClient, tripId, invite),
@@ -40,7 +44,16 @@ export function InviteSheet({ tripId, isOpen, onClose }: InviteSheetProps): Reac
     form.resetField('email');
   });
   return (
-    <BottomSheet isOpen={isOpen} title="Invite a companion" onClose={onClose}>
+    <BottomSheet isOpen={isOpen} title="Invite companions" onClose={onClose}>
+      <FormField
+        control={form.control}
+        name="role"
+        render={(field) => <SegmentedControl {...field} label="Role" options={ROLE_OPTIONS} />}
+      />
+      <ShareInviteButton tripId={tripId} role={role} onShared={onClose} />
+      <Text variant="caption" align="center">
+        One link for the whole group chat. Or invite one person by email:
+      </Text>
       <FormTextField
         control={form.control}
         name="email"
@@ -48,15 +61,11 @@ export function InviteSheet({ tripId, isOpen, onClose }: InviteSheetProps): Reac
         {...EMAIL_INPUT_PROPS}
         autoComplete="off"
       />
-      <FormField
-        control={form.control}
-        name="role"
-        render={(field) => <SegmentedControl {...field} label="Role" options={ROLE_OPTIONS} />}
-      />
       {errorBanner}
       <Button
         label="Send invite"
         icon={Send}
+        variant="tonal"
         size="large"
         isBusy={isSubmitting}
         onPress={submitForm}

@@ -35,6 +35,28 @@ describe('JoinTripScreen', () => {
     expect(navigation.getCurrentRoute()).toMatchObject({ name: 'Itinerary', params: { tripId } });
   });
 
+  it('joins with a chat message on the clipboard that holds the link', async () => {
+    const { navigation, platform, tripId } = await renderWithInvite();
+    platform.clipboard.text = 'Come along! https://api.example.com/join/abcdefghjk, see you';
+
+    await pressControl('I have an invite code');
+    await pressControl('Paste');
+    await pressControl('Join trip');
+
+    expect(navigation.getCurrentRoute()).toMatchObject({ name: 'Itinerary', params: { tripId } });
+  });
+
+  it('says that an invite has expired', async () => {
+    const { backend } = await renderWithInvite();
+    backend.addRoute('POST /invites/redeem', () => {
+      throw new HttpError(400, 'invite_expired');
+    });
+
+    await joinWithCode('ABCDE-FGHJK');
+
+    expect(screen.getByText(/^That invite has expired/)).toBeOnTheScreen();
+  });
+
   it('reports a wrong code', async () => {
     await renderWithInvite();
 

@@ -1,5 +1,6 @@
 import { inviteRedemptionSchema } from '@daybyday/core';
 import { useNavigation } from '@react-navigation/native';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import type { ReactElement } from 'react';
 import { redeemInvite } from '../../api/members';
 import {
@@ -9,11 +10,13 @@ import {
   Screen,
   Text,
   useFormSubmit,
+  useRunAction,
   useShowToast,
   useZodForm,
 } from '../../components';
 import { useAppServices } from '../../context/AppServicesContext';
 import { useSession, useUser, useUserData } from '../../hooks/session-hooks';
+import { usePlatform } from '../../platform/PlatformContext';
 import { resetToTabs } from '../../routes/actions';
 import type { RouteProps } from '../../routes/routes';
 import { SignInScreen } from '../auth/SignInScreen';
@@ -22,7 +25,9 @@ function JoinForm({ initialCode }: { initialCode: string }): ReactElement {
   const navigation = useNavigation();
   const { apiClient } = useAppServices();
   const { sync } = useUserData();
+  const { clipboard } = usePlatform();
   const user = useUser();
+  const runAction = useRunAction();
   const showToast = useShowToast();
   const form = useZodForm(inviteRedemptionSchema, { code: initialCode });
 
@@ -38,11 +43,15 @@ function JoinForm({ initialCode }: { initialCode: string }): ReactElement {
     }
   });
 
+  async function pasteInvite(): Promise<void> {
+    form.setValue('code', await clipboard.readText(), { shouldValidate: true });
+  }
+
   return (
     <Screen title="Join a trip" subtitle={`As ${user.displayName}`}>
       <Text color="textSecondary">
         {initialCode === ''
-          ? 'Enter the code from your invite email.'
+          ? 'Paste your invite link, or enter the code from your invite email.'
           : "You've been invited to a trip."}{' '}
         Everyone on it will see your name and email address.
       </Text>
@@ -55,6 +64,14 @@ function JoinForm({ initialCode }: { initialCode: string }): ReactElement {
         onSubmitEditing={() => submitForm()}
         {...CODE_INPUT_PROPS}
       />
+      {initialCode === '' && (
+        <Button
+          label="Paste"
+          icon={ClipboardPaste}
+          variant="tonal"
+          onPress={() => runAction(pasteInvite)}
+        />
+      )}
       {errorBanner}
       <Button label="Join trip" size="large" isBusy={isSubmitting} onPress={submitForm} />
     </Screen>

@@ -8,6 +8,7 @@ import { useLiveRecords, useTripPlan } from '../../hooks/open-trip-hooks';
 import { useTripRole } from '../../hooks/trip-list-hooks';
 import { useUser } from '../../hooks/session-hooks';
 import type { RouteProps } from '../../routes/routes';
+import { InviteLinks } from './InviteLinks';
 import { InviteSheet } from './InviteSheet';
 import { LeaveTripButton } from './LeaveTripButton';
 import { MemberRow } from './MemberRow';
@@ -55,6 +56,7 @@ export function PeopleScreen({ route }: RouteProps<'People'>): ReactElement {
           <Card padding="rows">{pendingMembers.map(renderMember)}</Card>
         </>
       )}
+      {isOwner && <InviteLinks tripId={tripId} />}
       {activeMembers.length + pendingMembers.length === 1 && (
         <Text variant="caption" align="center">
           Travelling with others? Invite them, and everyone has the same plan on their phone.

@@ -9,7 +9,7 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import { changeMemberRole, removeMember, resendInvite, transferOwnership } from '../../api/members';
 import type { MenuAction } from '../../components';
 import type { Confirmation } from '../../hooks/useConfirm';
-import { getMemberName, ROLE_DESCRIPTIONS } from './member-text';
+import { getMemberName, ROLE_DESCRIPTIONS, ROLE_NOUNS } from './member-text';
 
 export interface MemberCommand extends Omit<MenuAction, 'onPress'> {
   confirmation?: Confirmation;
@@ -19,7 +19,7 @@ export interface MemberCommand extends Omit<MenuAction, 'onPress'> {
 
 function createRoleCommand(member: TripMember): MemberCommand {
   const role = member.role === 'viewer' ? 'editor' : 'viewer';
-  const roleName = role === 'editor' ? 'an editor' : 'a viewer';
+  const roleName = ROLE_NOUNS[role];
   return {
     label: `Make ${roleName}`,
     description: ROLE_DESCRIPTIONS[role],
@@ -63,7 +63,8 @@ function listCompanionCommands(member: TripMember): MemberCommand[] {
       icon: Crown,
       confirmation: {
         title: `Make ${name} the owner?`,
-        message: 'Only they will be able to invite people, change roles or delete the trip.',
+        message:
+          'Only they will be able to invite people, change roles or delete the trip. Invite links stop working.',
         confirmLabel: 'Transfer',
       },
       sendRequest: (apiClient) => transferOwnership(apiClient, member),
@@ -75,7 +76,8 @@ function listCompanionCommands(member: TripMember): MemberCommand[] {
       isDestructive: true,
       confirmation: {
         title: `Remove ${name}?`,
-        message: 'The trip leaves their phone. What they added stays in the plan.',
+        message:
+          'The trip leaves their phone. What they added stays in the plan. Invite links stop working.',
         confirmLabel: 'Remove',
       },
       sendRequest: (apiClient) => removeMember(apiClient, member),

@@ -5,6 +5,11 @@ export const ROLE_DESCRIPTIONS: Record<CompanionRole, string> = {
   viewer: "Can see the plan, map, bookings and comments, but can't change them.",
 };
 
+export const ROLE_NOUNS: Record<CompanionRole, string> = {
+  editor: 'an editor',
+  viewer: 'a viewer',
+};
+
 /** A pending member has only an address. */
 export function getMemberName(member: TripMember): string {
   return member.displayName || member.inviteEmail;

@@ -1,3 +1,4 @@
+import { JOIN_BUTTON_LABEL } from '@daybyday/core';
 import { useNavigation } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Luggage from 'lucide-react-native/icons/luggage';
@@ -31,7 +32,7 @@ function JoinButton(): ReactElement {
   const navigation = useNavigation();
   return (
     <Button
-      label="I have an invite code"
+      label={JOIN_BUTTON_LABEL}
       variant="text"
       size="large"
       onPress={() => navigation.navigate('JoinTrip')}
