@@ -4,9 +4,12 @@ import { addDaysToDate, countDaysBetween } from '../time/index.ts';
 import { hasValues } from './field-values.ts';
 import { findDiscardedEdits } from './merge-delete.ts';
 import { ChangeSetRejection, type MergeTransaction } from './merge-transaction.ts';
-import { countRecords, listLiveRecords, type TripState } from './trip-state.ts';
+import { countRecords, listLiveDays, listLiveRecords, type TripState } from './trip-state.ts';
 
 function isDateChange({ op, entity, after }: Op): boolean {
+  if (entity === 'day') {
+    return op === 'delete' || (op === 'update' && after?.date !== undefined);
+  }
   return (
     op === 'update' &&
     entity === 'trip' &&
@@ -27,7 +30,7 @@ function isOpOutdated(state: TripState, op: Op): boolean {
     : findDiscardedEdits(state, op, storedRecord).length > 0;
 }
 
-/** A date change cannot be merged per field, so any concurrent edit to its records rejects it. */
+/** New dates for the trip or its days cannot merge per field, so a concurrent edit rejects them. */
 export function assertDateChangeIsCurrent(state: TripState, ops: readonly Op[]): void {
   if (ops.some(isDateChange) && ops.some((op) => isOpOutdated(state, op))) {
     throw new ChangeSetRejection('date_change_conflict');
@@ -35,7 +38,7 @@ export function assertDateChangeIsCurrent(state: TripState, ops: readonly Op[]):
 }
 
 function hasOneDayPerDate(state: TripState, trip: Trip): boolean {
-  const days = listLiveRecords(state.day).sort((first, second) => first.index - second.index);
+  const days = listLiveDays(state);
   return (
     days.length > 0 &&
     days.length === countDaysBetween(trip.startDate, trip.endDate) + 1 &&

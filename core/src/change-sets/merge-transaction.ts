@@ -50,7 +50,7 @@ export class MergeTransaction {
   state: TripState;
   readonly revision: Revision;
   readonly previousRecords: PreviousRecord[] = [];
-  private readonly initialState: TripState;
+  readonly initialState: TripState;
   private readonly writeQuota: WriteQuota;
   private readonly conflictsByKey = new Map<string, Conflict>();
 

@@ -1,50 +1,12 @@
-import type { Day, FieldValues, Op, TripEvent } from '../schemas/index.ts';
-import { countDaysBetween, type LocalDate } from '../time/index.ts';
-import { getFieldAuthorId } from './field-revisions.ts';
+import type { FieldValues, Op } from '../schemas/index.ts';
 import { ChangeSetRejection, type MergeTransaction } from './merge-transaction.ts';
 import type { RecordReference } from './relations.ts';
+import { mapOpDatesByEventId } from './date-holds.ts';
+import {
+  holdDatedRecords,
+  repairDayReference,
+} from './repair-day-references.ts';
 import { listLiveRecords } from './trip-state.ts';
-
-function findNearestDay(transaction: MergeTransaction, date: LocalDate | undefined): Day {
-  const days = listLiveRecords(transaction.state.day).sort(
-    (first, second) => first.index - second.index,
-  );
-  const dayIndex = date === undefined ? 0 : countDaysBetween(days[0].date, date);
-  return days[Math.min(Math.max(dayIndex, 0), days.length - 1)];
-}
-
-/** `datesByDayId` holds the dates that the set's author saw for the days that its ops name. */
-function repairDayReference(
-  transaction: MergeTransaction,
-  event: TripEvent,
-  datesByDayId: ReadonlyMap<unknown, LocalDate | undefined>,
-): void {
-  const day = transaction.state.day.get(event.dayId);
-  const isDayLive = day?.isDeleted === false;
-  // A set that changes the dates itself names its days by their earlier dates.
-  if (isDayLive && transaction.hasWritten('day')) {
-    return;
-  }
-  const chosenDate = datesByDayId.get(event.dayId) ?? day?.date;
-  const keptDay = isDayLive ? day : findNearestDay(transaction, chosenDate);
-  if (!isDayLive) {
-    transaction.reviseRecord('event', event, { dayId: keptDay.id });
-  }
-  if (chosenDate !== undefined && chosenDate !== keptDay.date) {
-    const { author } = transaction.revision;
-    const loserId = getFieldAuthorId(event, 'dayId');
-    transaction.addConflict({
-      kind: 'moved',
-      entity: 'event',
-      id: event.id,
-      loser: loserId === author.id ? 'submitted' : 'stored',
-      keptValues: { dayId: keptDay.id, dayDate: keptDay.date },
-      lostValues: { dayId: event.dayId, dayDate: chosenDate },
-      winnerId: day?.updatedBy ?? author.id,
-      loserId,
-    });
-  }
-}
 
 function repairPlaceReference(
   transaction: MergeTransaction,
@@ -83,13 +45,12 @@ export function repairReferences(transaction: MergeTransaction, ops: readonly Op
   const eventIds = isAnyEventAffected
     ? Array.from(transaction.state.event.keys())
     : transaction.listWrittenIds('event');
-  const datesByDayId = new Map(
-    ops.filter((op) => op.dayDate).map((op) => [op.after?.dayId, op.dayDate]),
-  );
+  const opDates = mapOpDatesByEventId(ops);
+  holdDatedRecords(transaction, ops);
   for (const eventId of eventIds) {
     const event = transaction.state.event.get(eventId);
     if (event && !event.isDeleted) {
-      repairDayReference(transaction, event, datesByDayId);
+      repairDayReference(transaction, event, opDates.get(eventId));
       repairPlaceReference(transaction, { entity: 'event', id: eventId }, 'placeId');
       repairPlaceReference(transaction, { entity: 'event', id: eventId }, 'endPlaceId');
     }

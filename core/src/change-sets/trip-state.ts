@@ -63,3 +63,8 @@ export function hasCompanions(state: TripState): boolean {
 export function countRecords(state: TripState): number {
   return ENTITIES.reduce((recordCount, entity) => recordCount + state[entity].size, 0);
 }
+
+/** Returns the live days in order. */
+export function listLiveDays(state: TripState): RecordByEntity['day'][] {
+  return listLiveRecords(state.day).sort((first, second) => first.index - second.index);
+}

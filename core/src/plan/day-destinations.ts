@@ -1,4 +1,4 @@
-import { listLiveRecords, type TripState } from '../change-sets/trip-state.ts';
+import { listLiveDays, type TripState } from '../change-sets/trip-state.ts';
 import type { Day, Place } from '../schemas/index.ts';
 
 export interface DayDestination {
@@ -8,7 +8,7 @@ export interface DayDestination {
 
 /** Returns the live days in order. The last has no night, and repeats the destination before it. */
 export function listDayDestinations(state: TripState): DayDestination[] {
-  const days = listLiveRecords(state.day).sort((first, second) => first.index - second.index);
+  const days = listLiveDays(state);
   return days.map((day, index) => {
     const { destinationPlaceId } = days[Math.min(index, days.length - 2)] ?? day;
     return { day, destination: state.place.get(destinationPlaceId ?? '') ?? null };

@@ -3,6 +3,7 @@ import { convertToWallClock, countDaysBetween, type LocalTime } from '../time/in
 import { changesLocation, findLeg, getFinalPlace, isJourney, type Leg } from '../travel/index.ts';
 import { computePlannedMinutes } from './day-load.ts';
 import { listEventsInDisplayOrder } from './display-order.ts';
+import { memoizeByIdentity } from './memoize-by-identity.ts';
 import { getNightCount } from './night-stays.ts';
 import { planCheckOut } from './plan-check-out.ts';
 import { getEventEnd, isBlockingEvent } from './plan-queries.ts';
@@ -186,11 +187,16 @@ function getTimeline(
   return timeline;
 }
 
+const getCarriedEntries = memoizeByIdentity(listCarriedEntriesByDayIndex);
+
 /**
- * Returns one timeline per day. A timeline keeps its identity while its day and the events carried
- * into it keep theirs, so a memoised component re-renders only the days that an edit touches.
+ * A timeline keeps its identity while its day and the events carried into it keep theirs, so a
+ * memoised component re-renders only the days that an edit touches.
  */
+export function getDayTimeline(plan: TripPlan, dayIndex: number): DayTimeline {
+  return getTimeline(plan.days[dayIndex], getCarriedEntries(plan)[dayIndex], plan.travelMode);
+}
+
 export function buildDayTimelines(plan: TripPlan): DayTimeline[] {
-  const carriedEntries = listCarriedEntriesByDayIndex(plan);
-  return plan.days.map((day) => getTimeline(day, carriedEntries[day.index], plan.travelMode));
+  return plan.days.map(({ index }) => getDayTimeline(plan, index));
 }

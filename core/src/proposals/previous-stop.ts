@@ -1,5 +1,5 @@
 import {
-  buildDayTimelines,
+  getDayTimeline,
   listNightStays,
   type DayTimeline,
   type TripPlan,
@@ -19,7 +19,6 @@ export interface PreviousStop {
   travel: TravelEstimate;
 }
 
-const getDayTimelines = memoizeByIdentity(buildDayTimelines);
 const getNightStays = memoizeByIdentity(listNightStays);
 
 /** Returns the index that the event has in the timeline, or would have by its start time. */
@@ -37,17 +36,18 @@ export function findPreviousStop(
   eventId: string,
   event: EventSummary,
 ): PreviousStop | null {
-  const timeline = getDayTimelines(plan).find(({ day }) => day.date === event.date);
-  if (!timeline || !event.place) {
+  const day = plan.days.find(({ date }) => date === event.date);
+  if (!day || !event.place) {
     return null;
   }
+  const timeline = getDayTimeline(plan, day.index);
   const previousEntry = timeline.entries
     .slice(0, findEntryIndex(timeline, eventId, event))
     .filter((entry) => entry.event.place || isJourney(entry.event))
     .at(-1);
   const origin = previousEntry
     ? getFinalPlace(previousEntry.event)
-    : getNightStays(plan)[timeline.day.index - 1]?.place;
+    : getNightStays(plan)[day.index - 1]?.place;
   const travel = findLeg<TravelLocation>(origin ?? null, event, plan.travelMode);
   return origin && travel ? { title: origin.name, travel } : null;
 }

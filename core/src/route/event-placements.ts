@@ -8,11 +8,16 @@ import {
 import { countDaysBetween } from '../time/index.ts';
 import type { DayLayout } from './day-layouts.ts';
 
-export interface EventPlacement {
-  event: PlanEvent;
+interface EventPosition {
   /** The index of its slot, or -1 if the event is deleted. */
   slotIndex: number;
   nightCount: number | null;
+}
+
+export interface EventPlacement extends EventPosition {
+  event: PlanEvent;
+  /** Whether the event is deleted, or changes its date or its nights. */
+  isChanged: boolean;
 }
 
 export interface LayoutPreview {
@@ -31,7 +36,7 @@ function placeStay(
   event: PlanEvent,
   plan: TripPlan,
   layout: DayLayout,
-): EventPlacement | undefined {
+): EventPosition | undefined {
   const day = getPlanDay(plan, event.dayId);
   const checkOutIndex = day.index + getNightCount(event);
   const indexes = layout.slots
@@ -44,48 +49,47 @@ function placeStay(
   }
   if (indexes.at(-1) !== indexes[0] + indexes.length - 1) {
     const slotIndex = countDaysBetween(layout.startDate, day.date);
-    return layout.slots[slotIndex] && { event, slotIndex, nightCount: event.nightCount };
+    return layout.slots[slotIndex] && { slotIndex, nightCount: event.nightCount };
   }
   const nightCountAfterTrip = Math.max(0, checkOutIndex - (plan.days.length - 1));
   const nightCount = indexes.length + nightCountAfterTrip;
   return {
-    event,
     slotIndex: indexes[0],
     nightCount: nightCount === getNightCount(event) ? event.nightCount : nightCount,
   };
 }
 
-/** Returns where `layout` puts each event that it changes, fixed or not. */
-export function listChangedPlacements(plan: TripPlan, layout: DayLayout): EventPlacement[] {
+/** Returns where `layout` puts each event, fixed or not. */
+export function listPlacements(plan: TripPlan, layout: DayLayout): EventPlacement[] {
   return plan.days.flatMap((day) => {
     const daySlotIndex = layout.slots.findIndex(({ sourceDays }) => sourceDays.includes(day));
     const sameDateIndex = countDaysBetween(layout.startDate, day.date);
     const nearestIndex = Math.min(Math.max(sameDateIndex, 0), layout.slots.length - 1);
-    return day.events
-      .map((event) => {
-        const slotIndex = daySlotIndex === -1 && hasFixedTime(event) ? nearestIndex : daySlotIndex;
-        const stayPlacement = event.type === 'lodging' ? placeStay(event, plan, layout) : undefined;
-        return stayPlacement ?? { event, slotIndex, nightCount: event.nightCount };
-      })
-      .filter(
-        (placement) =>
-          placement.slotIndex === -1 ||
-          placement.slotIndex !== sameDateIndex ||
-          placement.nightCount !== placement.event.nightCount,
-      );
+    return day.events.map((event) => {
+      const stayPosition = event.type === 'lodging' ? placeStay(event, plan, layout) : undefined;
+      const { slotIndex, nightCount } = stayPosition ?? {
+        slotIndex: daySlotIndex === -1 && hasFixedTime(event) ? nearestIndex : daySlotIndex,
+        nightCount: event.nightCount,
+      };
+      const isChanged =
+        slotIndex === -1 || slotIndex !== sameDateIndex || nightCount !== event.nightCount;
+      return { event, slotIndex, nightCount, isChanged };
+    });
   });
+}
+
+export function isOutsideLayout({ date }: PlanEvent, { startDate, slots }: DayLayout): boolean {
+  return !slots[countDaysBetween(startDate, date)];
 }
 
 /** Tells what `layout` would affect, so that the screen can ask before it builds the ops. */
 export function previewLayout(plan: TripPlan, layout: DayLayout): LayoutPreview {
-  const placements = listChangedPlacements(plan, layout);
+  const placements = listPlacements(plan, layout).filter(({ isChanged }) => isChanged);
   const events = placements.flatMap(({ event, slotIndex }) => (slotIndex === -1 ? [] : event));
   const heldEvents = events.filter(hasFixedTime);
   return {
     heldEvents,
-    blockingEvents: heldEvents.filter(
-      ({ date }) => !layout.slots[countDaysBetween(layout.startDate, date)],
-    ),
+    blockingEvents: heldEvents.filter((event) => isOutsideLayout(event, layout)),
     movedEvents: events.filter((event) => !hasFixedTime(event)),
     deletedEvents: placements.flatMap(({ event, slotIndex }) => (slotIndex === -1 ? event : [])),
   };

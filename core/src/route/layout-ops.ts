@@ -18,7 +18,7 @@ import {
   joinDayNotes,
 } from '../trip-dates/day-ops.ts';
 import type { DayLayout } from './day-layouts.ts';
-import { listChangedPlacements, previewLayout, type EventPlacement } from './event-placements.ts';
+import { isOutsideLayout, listPlacements, type EventPlacement } from './event-placements.ts';
 
 type TargetDay = Fields<'day'> & { id: string };
 
@@ -31,19 +31,16 @@ function buildPlacementOps(
     return [buildDeleteOp(state, 'event', event.id)];
   }
   const { id: dayId, date: dayDate } = targetDays[slotIndex];
-  return [
-    ...buildUpdateOps(state, 'event', event.id, { dayId, nightCount }).map((op) => ({
-      ...op,
-      dayDate,
-    })),
-    ...buildBookedDateOps(state, event, dayDate),
-  ];
+  // A fixed event that moves with its day changes no field, but the merge needs its `dayDate`.
+  const emptyOp: Op = { op: 'update', entity: 'event', id: event.id, before: {}, after: {} };
+  const [op = emptyOp] = buildUpdateOps(state, 'event', event.id, { dayId, nightCount });
+  return [{ ...op, dayDate }, ...buildBookedDateOps(state, event, dayDate)];
 }
 
 /**
- * Returns the ops of `layout`, for one change set. A day record stays with its date, and events,
- * notes and destinations move between the records. Bookings and journeys keep their dates, unless
- * `movesFixedEvents` is set.
+ * Returns the ops of `layout`, for one change set. The day records change their dates and take their
+ * events along, so most events need no op. The merge keeps bookings and journeys on their dates (see
+ * `holdDatedRecords`), unless `movesFixedEvents` is set.
  */
 export function buildLayoutOps(
   state: TripState,
@@ -55,15 +52,13 @@ export function buildLayoutOps(
   const endDate = addDaysToDate(startDate, slots.length - 1);
   const places = new PlaceResolver(state);
   const targetDays = slots.map(({ sourceDays, destination }, index): TargetDay => {
-    const date = addDaysToDate(startDate, index);
-    const day = plan.days.find((candidate) => candidate.date === date);
-    const destinationPlaceId = places.resolvePlaceId(destination, day?.destinationPlaceId ?? null);
+    const day = sourceDays.at(0);
     return {
       id: day?.id ?? createId(),
-      date,
+      date: addDaysToDate(startDate, index),
       index,
       note: joinDayNotes(sourceDays),
-      destinationPlaceId,
+      destinationPlaceId: places.resolvePlaceId(destination, day?.destinationPlaceId ?? null),
     };
   });
 
@@ -71,26 +66,34 @@ export function buildLayoutOps(
   if (refusal) {
     return refusal;
   }
-  const blockingEvent = previewLayout(plan, layout).blockingEvents.at(0);
+  const placements = listPlacements(plan, layout);
+  const blockingEvent = placements.find(
+    ({ event }) => hasFixedTime(event) && isOutsideLayout(event, layout),
+  )?.event;
   if (blockingEvent && !movesFixedEvents) {
     return { status: 'refused', error: { code: 'event_outside_trip', title: blockingEvent.title } };
   }
 
+  const needsOp = ({ event, slotIndex, nightCount, isChanged }: EventPlacement): boolean =>
+    hasFixedTime(event)
+      ? movesFixedEvents && isChanged
+      : targetDays[slotIndex]?.id !== event.dayId || nightCount !== event.nightCount;
+  const targetIds = new Set(targetDays.map(({ id }) => id));
   const ops = [
     ...buildUpdateOps(state, 'trip', plan.id, { startDate, endDate }),
     ...places.createOps,
-    ...targetDays.flatMap(({ id, ...fields }) =>
-      state.day.has(id)
-        ? buildUpdateOps(state, 'day', id, fields)
-        : buildCreateOp(state, 'day', id, fields),
+    ...targetDays.flatMap((day) =>
+      state.day.has(day.id)
+        ? buildUpdateOps(state, 'day', day.id, day)
+        : buildCreateOp(state, 'day', day.id, day),
     ),
-    ...listChangedPlacements(plan, layout)
-      .filter(({ event }) => movesFixedEvents || !hasFixedTime(event))
+    ...placements
+      .filter(needsOp)
       .flatMap((placement) => buildPlacementOps(state, placement, targetDays)),
     ...plan.days
-      .filter(({ date }) => date < startDate || date > endDate)
+      .filter(({ id }) => !targetIds.has(id))
       .flatMap(({ id, date }) => {
-        const nearestDay = targetDays[date < startDate ? 0 : slots.length - 1];
+        const nearestDay = targetDays.find((day) => day.date >= date) ?? targetDays[slots.length - 1];
         return buildDayDeletionOps(state, id, nearestDay.id);
       }),
   ];

@@ -9,6 +9,7 @@ import {
   WRITABLE_ENTITIES,
   type WritableEntity,
 } from './entities/index.ts';
+import { createSparseObjectSchema } from './sparse-object.ts';
 import { dateSchema, idSchema, timestampSchema } from './primitives.ts';
 import type { FieldValues } from './records.ts';
 
@@ -22,7 +23,7 @@ export interface Op {
    */
   before: FieldValues | null;
   after: FieldValues | null;
-  /** The date of `after.dayId`. It locates the event if that day has been removed. */
+  /** The date that the author chose for an event. It counts if the day is removed or moves. */
   dayDate?: LocalDate;
   /**
    * Per field, the id of the last write that the author had seen; null if it had no revision. For a
@@ -47,39 +48,37 @@ export interface ChangeSet {
   dismissedIds?: string[];
 }
 
-/** Makes every field optional and removes defaults, which would overwrite unchanged fields. */
-function createPartialSchema(entity: WritableEntity): z.ZodObject {
-  const fieldSchemas = Object.entries<z.ZodType>(getDeclaration(entity).fields.shape).map(
-    ([name, schema]) => [
+/** Removes the defaults, which would overwrite unchanged fields. */
+function getFieldSchemas(entity: WritableEntity): Record<string, z.ZodType> {
+  return Object.fromEntries(
+    Object.entries<z.ZodType>(getDeclaration(entity).fields.shape).map(([name, schema]) => [
       name,
-      z.exactOptional(schema instanceof z.ZodDefault ? schema.unwrap() : schema),
-    ],
+      schema instanceof z.ZodDefault ? (schema.unwrap() as z.ZodType) : schema,
+    ]),
   );
-  return z.object(Object.fromEntries(fieldSchemas));
 }
 
 function createOpSchema(entity: WritableEntity): z.ZodDiscriminatedUnion<z.ZodObject[]> {
   const { fields, parent } = getDeclaration(entity);
-  const revisionIds = Object.keys(fields.shape).map((name) => [
-    name,
-    z.exactOptional(idSchema.nullable()),
-  ]);
+  const fieldSchemas = getFieldSchemas(entity);
+  const revisionIds = Object.keys(fieldSchemas).map((name) => [name, idSchema.nullable()]);
   const target = {
     entity: z.literal(entity),
     id: idSchema,
     dayDate: dateSchema.optional(),
-    baseRevisionIds: z.object(Object.fromEntries(revisionIds)).optional(),
+    baseRevisionIds: createSparseObjectSchema(Object.fromEntries(revisionIds)).optional(),
   };
   const noValues = z.null().catch(null).default(null);
-  const partialValues = createPartialSchema(entity);
-  const hasFixedParent = parent && !fields.shape[parent.idField].safeParse(null).success;
-  const fixedFields: Record<string, true> = hasFixedParent ? { [parent.idField]: true } : {};
-  const changedValues = partialValues.omit(fixedFields);
+  const changeableFields = Object.entries(fieldSchemas).filter(
+    ([name, schema]) => name !== parent?.idField || schema.safeParse(null).success,
+  );
+  const changedValues = createSparseObjectSchema(Object.fromEntries(changeableFields));
   const partSchemas = listChildEntities(entity, 'part').map((partEntity) => [
     partEntity,
-    createPartialSchema(partEntity).nullish(),
+    createSparseObjectSchema(getFieldSchemas(partEntity)).nullish(),
   ]);
-  const deletedValues = partialValues.extend({
+  const deletedValues = createSparseObjectSchema({
+    ...fieldSchemas,
     ...Object.fromEntries(partSchemas),
     childIds: z.array(idSchema).optional(),
   });

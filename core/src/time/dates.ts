@@ -1,20 +1,18 @@
-import { UTCDateMini } from '@date-fns/utc/date/mini';
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { MS_PER_DAY } from './clock-times.ts';
 
-/** A calendar date without a zone, as `YYYY-MM-DD`. These strings sort chronologically. */
+/** A calendar date without a zone, as `YYYY-MM-DD`. It sorts chronologically and parses as UTC. */
 export type LocalDate = string;
 
 export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
 export type Weekday = (typeof WEEKDAYS)[number];
 
 export function addDaysToDate(date: LocalDate, dayCount: number): LocalDate {
-  return addDays(new UTCDateMini(date), dayCount).toISOString().slice(0, 10);
+  return new Date(Date.parse(date) + dayCount * MS_PER_DAY).toISOString().slice(0, 10);
 }
 
 /** Returns `endDate - startDate` in days; negative when `endDate` is earlier. */
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
-  return differenceInCalendarDays(new UTCDateMini(endDate), new UTCDateMini(startDate));
+  return (Date.parse(endDate) - Date.parse(startDate)) / MS_PER_DAY;
 }
 
 /** Returns every date from `startDate` to `endDate`, both included. */

@@ -1,0 +1,71 @@
+import type { Day, Op, TripEvent } from '../schemas/index.ts';
+import type { LocalDate } from '../time/index.ts';
+import { findNearestDay, listDateHolds, listFixedEvents } from './date-holds.ts';
+import { getFieldAuthorId } from './field-revisions.ts';
+import type { MergeTransaction } from './merge-transaction.ts';
+import { listLiveDays } from './trip-state.ts';
+
+function reportChangedDate(
+  transaction: MergeTransaction,
+  event: TripEvent,
+  chosenDate: LocalDate | undefined,
+  keptDay: Day,
+): void {
+  if (chosenDate === undefined || chosenDate === keptDay.date) {
+    return;
+  }
+  const { author } = transaction.revision;
+  const loserId = getFieldAuthorId(event, 'dayId');
+  transaction.addConflict({
+    kind: 'moved',
+    entity: 'event',
+    id: event.id,
+    loser: loserId === author.id ? 'submitted' : 'stored',
+    keptValues: { dayId: keptDay.id, dayDate: keptDay.date },
+    lostValues: { dayId: event.dayId, dayDate: chosenDate },
+    winnerId: transaction.state.day.get(event.dayId)?.updatedBy ?? author.id,
+    loserId,
+  });
+}
+
+/**
+ * Moves an event from a removed day to the nearest one. If its day has another date than the
+ * `opDate` that its author saw, a booking or a journey goes to that date, and any other event stays.
+ */
+export function repairDayReference(
+  transaction: MergeTransaction,
+  event: TripEvent,
+  opDate: LocalDate | undefined,
+): void {
+  const { state } = transaction;
+  const day = state.day.get(event.dayId);
+  const chosenDate = opDate ?? day?.date;
+  let keptDay: Day;
+  if (day?.isDeleted !== false) {
+    keptDay = findNearestDay(listLiveDays(state), chosenDate);
+  } else if (chosenDate === day.date || transaction.hasWritten('day')) {
+    // A set that changes the dates itself may name its days by their earlier dates.
+    return;
+  } else {
+    const isFixed = listFixedEvents(state, [event]).length > 0;
+    keptDay = (isFixed && listLiveDays(state).find(({ date }) => date === chosenDate)) || day;
+  }
+  if (keptDay !== day) {
+    transaction.reviseRecord('event', event, { dayId: keptDay.id });
+  }
+  reportChangedDate(transaction, event, chosenDate, keptDay);
+}
+
+/** Without `ops`, the set has restored whole records, and those stay as restored. */
+export function holdDatedRecords(transaction: MergeTransaction, ops: readonly Op[]): void {
+  const { initialState, state, previousRecords } = transaction;
+  const restoredIds = new Set(ops.length === 0 ? previousRecords.map(({ id }) => id) : []);
+  const holds = listDateHolds(initialState, state, ops);
+  for (const hold of holds.filter(({ record }) => !restoredIds.has(record.id))) {
+    // This also revises an event that moves with its day, so that an undo restores it.
+    transaction.reviseRecord(hold.entity, hold.record, { dayId: hold.day.id });
+    if (hold.entity === 'event') {
+      reportChangedDate(transaction, hold.record, hold.date, hold.day);
+    }
+  }
+}

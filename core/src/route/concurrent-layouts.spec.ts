@@ -1,0 +1,104 @@
+import { describe, expect, it } from 'vitest';
+import { commitOps, COMPANION, tryOps, tryUndo } from '../../test/build-trip.ts';
+import { getOps } from '../../test/plan-summary.ts';
+import { buildRouteState } from '../../test/routes.ts';
+import { buildCreateOp, buildUpdateOps } from '../change-sets/index.ts';
+import { createId } from '../create-id.ts';
+import { findPlanEvent, getTripPlan } from '../plan/index.ts';
+import { createRemovalLayout, createSwapLayout } from './day-layouts.ts';
+import { buildLayoutOps } from './layout-ops.ts';
+
+const state = buildRouteState('Tokyo 4', { events: [{ title: 'Museum', dayIndex: 0 }] });
+const plan = getTripPlan(state);
+const { days } = plan;
+const id = createId();
+
+function buildSwapOps(firstIndex = 0, source = state, options = {}) {
+  const layout = createSwapLayout(getTripPlan(source), days[firstIndex].id, days[firstIndex + 1].id);
+  return getOps(buildLayoutOps(source, layout, options));
+}
+
+function commitEvent(targetState, type, dayIndex = 0) {
+  const op = buildCreateOp(state, 'event', id, { dayId: days[dayIndex].id, type, title: 'New' });
+  return commitOps(targetState, [op], { author: COMPANION });
+}
+
+function getEventDate(result) {
+  return findPlanEvent(getTripPlan(result.state), id).date;
+}
+
+describe('a swap of two days', () => {
+  it('writes no event that moves with its day', () => {
+    expect(buildSwapOps().map(({ entity }) => entity)).toEqual(['day', 'day']);
+  });
+
+  it('keeps the date of a train that its author had not seen', () => {
+    const result = commitOps(commitEvent(state, 'transport').state, buildSwapOps());
+
+    expect(getEventDate(result)).toBe(days[0].date);
+  });
+
+  it('keeps the date of a train that arrives after it', () => {
+    const result = commitEvent(commitOps(state, buildSwapOps()).state, 'transport');
+
+    expect([getEventDate(result), result.conflicts]).toEqual([days[0].date, []]);
+  });
+
+  it('takes along a visit that arrives after it, and reports the new date', () => {
+    const result = commitEvent(commitOps(state, buildSwapOps()).state, 'activity');
+
+    expect(result.conflicts).toMatchObject([
+      { kind: 'moved', loserId: COMPANION.id, keptValues: { dayDate: days[1].date } },
+    ]);
+  });
+
+  it('keeps the date of an expense', () => {
+    const op = buildCreateOp(state, 'expense', id, { amountMinor: 450, dayId: days[0].id });
+
+    const result = commitOps(commitOps(state, [op]).state, buildSwapOps());
+
+    expect(result.state.day.get(result.state.expense.get(id).dayId).date).toBe(days[0].date);
+  });
+
+  it('is rejected if a companion has moved one of its days', () => {
+    const result = tryOps(commitOps(state, buildSwapOps(1)).state, buildSwapOps());
+
+    expect(result).toMatchObject({ errorCode: 'date_change_conflict' });
+  });
+});
+
+describe('the undo of a swap', () => {
+  it('keeps the date of a train that was added since', () => {
+    const swap = commitOps(state, buildSwapOps());
+
+    const result = tryUndo(commitEvent(swap.state, 'transport').state, swap);
+
+    expect(getEventDate(result)).toBe(days[0].date);
+  });
+
+  it('returns a train that moved on request', () => {
+    const trainState = commitEvent(state, 'transport').state;
+    const swap = commitOps(trainState, buildSwapOps(0, trainState, { movesFixedEvents: true }));
+
+    expect(getEventDate(tryUndo(swap.state, swap))).toBe(days[0].date);
+  });
+
+  it("is not blocked by a companion's edit of a moved visit", () => {
+    const swap = commitOps(state, buildSwapOps());
+    const editOps = buildUpdateOps(swap.state, 'event', days[0].events[0].id, { note: 'Cash' });
+
+    const result = tryUndo(commitOps(swap.state, editOps, { author: COMPANION }).state, swap);
+
+    expect(result.status).toBe('applied');
+  });
+});
+
+describe('the removal of a day', () => {
+  it('reports an unseen train whose date leaves the trip', () => {
+    const ops = getOps(buildLayoutOps(state, createRemovalLayout(plan, days[1].id, false)));
+
+    const result = commitOps(commitEvent(state, 'transport', 4).state, ops);
+
+    expect(result.conflicts).toMatchObject([{ kind: 'moved', loserId: COMPANION.id }]);
+  });
+});
