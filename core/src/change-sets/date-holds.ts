@@ -19,8 +19,16 @@ export function listFixedEvents(state: TripState, events: readonly TripEvent[]):
   return events.filter((event) => bookedIds.has(event.id) || isJourney(event));
 }
 
-export function mapOpDatesByEventId(ops: readonly Op[]): Map<string, LocalDate | undefined> {
-  return new Map(ops.filter((op) => op.dayDate).map((op) => [op.id, op.dayDate]));
+/** Leaves out an op whose `dayId` lost the merge that gave `state`. */
+export function mapOpDatesByEventId(
+  state: TripState,
+  ops: readonly Op[],
+): Map<string, LocalDate | undefined> {
+  const datedOps = ops.filter(
+    ({ id, after, dayDate }) =>
+      dayDate && (after?.dayId === undefined || after.dayId === state.event.get(id)?.dayId),
+  );
+  return new Map(datedOps.map(({ id, dayDate }) => [id, dayDate]));
 }
 
 /** A day that moves within the trip changes its date and its index; a date change alters only one. */
@@ -51,7 +59,7 @@ export function listDateHolds(
     ...expenses.map((record) => ({ entity: 'expense' as const, record })),
   ];
   const days = listLiveDays(state);
-  const opDates = mapOpDatesByEventId(ops);
+  const opDates = mapOpDatesByEventId(state, ops);
   return datedRecords.map((datedRecord) => {
     const { id, dayId } = datedRecord.record;
     const date = opDates.get(id) ?? earlierDates.get(dayId ?? '');

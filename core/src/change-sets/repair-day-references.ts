@@ -47,7 +47,8 @@ export function repairDayReference(
     // A set that changes the dates itself may name its days by their earlier dates.
     return;
   } else {
-    const isFixed = listFixedEvents(state, [event]).length > 0;
+    const hasNewDay = transaction.initialState.event.get(event.id)?.dayId !== event.dayId;
+    const isFixed = hasNewDay && listFixedEvents(state, [event]).length > 0;
     keptDay = (isFixed && listLiveDays(state).find(({ date }) => date === chosenDate)) || day;
   }
   if (keptDay !== day) {

@@ -2,10 +2,7 @@ import type { FieldValues, Op } from '../schemas/index.ts';
 import { ChangeSetRejection, type MergeTransaction } from './merge-transaction.ts';
 import type { RecordReference } from './relations.ts';
 import { mapOpDatesByEventId } from './date-holds.ts';
-import {
-  holdDatedRecords,
-  repairDayReference,
-} from './repair-day-references.ts';
+import { holdDatedRecords, repairDayReference } from './repair-day-references.ts';
 import { listLiveRecords } from './trip-state.ts';
 
 function repairPlaceReference(
@@ -45,7 +42,7 @@ export function repairReferences(transaction: MergeTransaction, ops: readonly Op
   const eventIds = isAnyEventAffected
     ? Array.from(transaction.state.event.keys())
     : transaction.listWrittenIds('event');
-  const opDates = mapOpDatesByEventId(ops);
+  const opDates = mapOpDatesByEventId(transaction.state, ops);
   holdDatedRecords(transaction, ops);
   for (const eventId of eventIds) {
     const event = transaction.state.event.get(eventId);

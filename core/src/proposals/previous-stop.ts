@@ -1,9 +1,4 @@
-import {
-  getDayTimeline,
-  listNightStays,
-  type DayTimeline,
-  type TripPlan,
-} from '../plan/index.ts';
+import { getDayTimeline, listNightStays, type DayTimeline, type TripPlan } from '../plan/index.ts';
 import { memoizeByIdentity } from '../plan/memoize-by-identity.ts';
 import {
   findLeg,

@@ -14,7 +14,11 @@ const { days } = plan;
 const id = createId();
 
 function buildSwapOps(firstIndex = 0, source = state, options = {}) {
-  const layout = createSwapLayout(getTripPlan(source), days[firstIndex].id, days[firstIndex + 1].id);
+  const layout = createSwapLayout(
+    getTripPlan(source),
+    days[firstIndex].id,
+    days[firstIndex + 1].id,
+  );
   return getOps(buildLayoutOps(source, layout, options));
 }
 
@@ -90,6 +94,17 @@ describe('the undo of a swap', () => {
     const result = tryUndo(commitOps(swap.state, editOps, { author: COMPANION }).state, swap);
 
     expect(result.status).toBe('applied');
+  });
+});
+
+describe('a move of a train that loses to a later one', () => {
+  it('does not change its date', () => {
+    const trainState = commitEvent(state, 'transport').state;
+    const buildMoveOps = (dayIndex) =>
+      buildUpdateOps(trainState, 'event', id, { dayId: days[dayIndex].id, note: 'Platform 2' });
+    const winner = commitOps(trainState, buildMoveOps(1), { time: '2027-01-02T00:00:00.000Z' });
+
+    expect(getEventDate(commitOps(winner.state, buildMoveOps(2)))).toBe(days[1].date);
   });
 });
 

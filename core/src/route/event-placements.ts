@@ -32,11 +32,7 @@ export interface LayoutPreview {
 }
 
 /** A stay follows its nights if they remain consecutive, and otherwise keeps its dates. */
-function placeStay(
-  event: PlanEvent,
-  plan: TripPlan,
-  layout: DayLayout,
-): EventPosition | undefined {
+function placeStay(event: PlanEvent, plan: TripPlan, layout: DayLayout): EventPosition | undefined {
   const day = getPlanDay(plan, event.dayId);
   const checkOutIndex = day.index + getNightCount(event);
   const indexes = layout.slots

@@ -93,7 +93,8 @@ export function buildLayoutOps(
     ...plan.days
       .filter(({ id }) => !targetIds.has(id))
       .flatMap(({ id, date }) => {
-        const nearestDay = targetDays.find((day) => day.date >= date) ?? targetDays[slots.length - 1];
+        const nearestDay =
+          targetDays.find((day) => day.date >= date) ?? targetDays[slots.length - 1];
         return buildDayDeletionOps(state, id, nearestDay.id);
       }),
   ];

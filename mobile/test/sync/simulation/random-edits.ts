@@ -4,10 +4,15 @@ import {
   buildCurrencyChangeOps,
   buildDateChangeOps,
   buildDeleteOp,
+  buildLayoutOps,
   buildReorderOps,
   buildSavePlaceOps,
   buildUpdateEventOps,
   buildUpdateOps,
+  createInsertionLayout,
+  createMoveLayout,
+  createRemovalLayout,
+  getTripPlan,
   type Op,
   type TripState,
   type WritableEntity,
@@ -39,6 +44,7 @@ function updateText(entity: WritableEntity, fieldName: string): EditBuilder {
 const addEvent: EditBuilder = (state, _tripId, random) =>
   buildAddEventOps(state, {
     ...createPosition(state, random),
+    type: random.pickItem(['activity', 'activity', 'transport'] as const),
     title: random.createText(),
     place: random.pickItem([null, createPlace(random), ...state.place.values()]),
   });
@@ -49,6 +55,19 @@ const changeDates: EditBuilder = (state, tripId, random) => {
   const mode = random.pickItem(['move_plan', 'keep_dates'] as const);
   const removal = random.pickItem(['move', 'delete'] as const);
   return listAcceptedOps(buildDateChangeOps(state, { startDate, endDate, mode }, removal));
+};
+
+const rearrangeDays: EditBuilder = (state, dayId, random) => {
+  const plan = getTripPlan(state);
+  const otherDay = random.pickItem([...plan.days]);
+  const layout = random.pickItem([
+    createMoveLayout(plan, dayId, otherDay.id),
+    plan.days.length > 2
+      ? createRemovalLayout(plan, dayId, true)
+      : createInsertionLayout(plan, otherDay.index),
+  ]);
+  const movesFixedEvents = random.pickItem([true, false]);
+  return listAcceptedOps(buildLayoutOps(state, layout, { movesFixedEvents }));
 };
 
 const editBooking: EditBuilder = (state, id, random) => {
@@ -76,6 +95,7 @@ const EDITS: [WritableEntity, EditBuilder][] = [
   ...FORM_EDITS,
   ...Array(12).fill(['trip', (state, _id, random) => buildDeclaredOps(state, random)]),
   ['trip', changeDates],
+  ['day', rearrangeDays],
   ['trip', addEvent],
   ['trip', (state, _id, random) => buildSavePlaceOps(state, createPlace(random))],
   [
