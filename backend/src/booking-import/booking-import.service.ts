@@ -1,8 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
 import {
   getTripPlan,
-  MAX_PROPOSALS_PER_REPLY,
+  type Proposal,
   type ProposalInput,
+  type ReplySentence,
   type TripPlan,
   type TripState,
 } from '@daybyday/core';
@@ -18,21 +19,28 @@ import { mergeBookings, supplementBookings } from './proposals/merge-bookings.ts
 import type { ResolvedBooking } from './proposals/resolved-booking.ts';
 import type { Confirmation } from './files/read-document.ts';
 import { UnpackPool } from './files/unpack-pool.ts';
-import { formatReply, type FileOutcome } from './format-reply.ts';
+import { isCaption } from './is-caption.ts';
 import { isConfirmationText } from './is-confirmation-text.ts';
+import { listReplySentences, type FileOutcome } from './list-reply-sentences.ts';
 
 export interface BookingImportRequest {
   state: TripState;
   userId: string;
   attachmentIds: readonly string[];
-  /** The user's message. It is read only if there is no attachment. */
+  /** The user's message. It is imported only if it is itself a confirmation. */
   text: string;
+  /** The conversation's cards. An unapplied one for the same booking is replaced. */
+  earlierProposals: readonly Proposal[];
   signal?: AbortSignal;
 }
 
 export interface BookingImportResult {
-  text: string;
+  sentences: ReplySentence[];
+  /** Every card of the import, the trip's own dates first. */
   proposalInputs: ProposalInput[];
+  replacedProposalIds: string[];
+  /** True if the message asks for more than the import. */
+  hasRequest: boolean;
 }
 
 interface SourceFile extends MediaFile {
@@ -41,10 +49,6 @@ interface SourceFile extends MediaFile {
 
 function isComplete({ type, start, confirmationCode, isCancelled }: ResolvedBooking): boolean {
   return Boolean(isCancelled || (confirmationCode && (start.time || type === 'lodging')));
-}
-
-function compareStartDates(first: ResolvedBooking, second: ResolvedBooking): number {
-  return (first.start.date ?? '').localeCompare(second.start.date ?? '');
 }
 
 @Injectable()
@@ -74,8 +78,9 @@ export class BookingImportService {
     const plan = getTripPlan(request.state);
     const bookings: ResolvedBooking[] = [];
     const outcomes: FileOutcome[] = [];
-    for (const { id, bytes, fileName } of await this.listFiles(request, plan)) {
-      const { confirmations, problems } = await this.unpackPool.unpackFile(
+    const files = await this.listFiles(request, plan);
+    for (const { id, bytes, fileName } of files) {
+      const { confirmations, problems, notices } = await this.unpackPool.unpackFile(
         bytes,
         plan,
         request.signal,
@@ -86,15 +91,17 @@ export class BookingImportService {
         ),
       );
       bookings.push(...results.flat());
-      outcomes.push({ fileName, problems, hasBookings: results.flat().length > 0 });
+      outcomes.push({ fileName, problems, notices, hasBookings: results.flat().length > 0 });
     }
     if (request.attachmentIds.length === 0 && bookings.length === 0) {
       return undefined;
     }
-    const result = buildProposalInputs(mergeBookings(bookings).sort(compareStartDates), plan);
+    const result = buildProposalInputs(mergeBookings(bookings), plan, request.earlierProposals);
     return {
-      text: formatReply(result, outcomes, plan),
-      proposalInputs: result.proposalInputs.slice(0, MAX_PROPOSALS_PER_REPLY),
+      sentences: listReplySentences(result, outcomes, plan),
+      proposalInputs: result.proposalInputs,
+      replacedProposalIds: [...result.replacedProposalIds, ...result.withdrawnProposalIds],
+      hasRequest: files.every(({ id }) => id !== null) && !isCaption(request.text),
     };
   }
 
@@ -102,17 +109,15 @@ export class BookingImportService {
     { state, userId, attachmentIds, text }: BookingImportRequest,
     trip: TripPlan,
   ): Promise<SourceFile[]> {
-    if (attachmentIds.length === 0) {
-      return isConfirmationText(text, trip)
-        ? [{ id: null, bytes: Buffer.from(text), fileName: '' }]
-        : [];
-    }
-    return Promise.all(
+    const attachments = await Promise.all(
       [...new Set(attachmentIds)].map(async (id) => ({
         id,
         ...(await this.mediaService.readAttachment(state, userId, id)),
       })),
     );
+    return isConfirmationText(text, trip)
+      ? [...attachments, { id: null, bytes: Buffer.from(text), fileName: '' }]
+      : attachments;
   }
 
   /** Asks the reader only for what the structured data leaves open. */

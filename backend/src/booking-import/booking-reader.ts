@@ -61,6 +61,10 @@ export interface ExtractedBooking extends Partial<BookingDetails> {
   printedTimes?: LocalTime[];
   /** True for a format in which local times are often marked as UTC or with the sender's offset. */
   isOffsetUnreliable?: boolean;
+  /** True for an entry of a calendar or a table, which its author named and may not have booked. */
+  isPlanEntry?: boolean;
+  /** Text for the event's note, such as a meeting point. */
+  note?: string;
   warnings?: BookingWarning[];
 }
 

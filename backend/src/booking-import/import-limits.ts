@@ -1,3 +1,5 @@
+import type { FileProblem, LimitUnit } from '@daybyday/core';
+
 export const MAX_PDF_PAGES = 30;
 /** Pages of a PDF, from the first, that are rendered and searched for barcodes. */
 export const MAX_BARCODE_PAGES = 8;
@@ -18,31 +20,37 @@ export const MAX_NESTING_DEPTH = 5;
 export const MAX_PDF_STREAM_BYTES = 100 * 1024 * 1024;
 export const MAX_ARCHIVE_BYTES = 20 * 1024 * 1024;
 const MAX_FILES_PER_UPLOAD = 50;
-const MAX_BOOKINGS_PER_UPLOAD = 100;
+const MAX_BOOKINGS_PER_UPLOAD = 500;
 /** Each email can cost one model call. */
 export const MAX_EMAILS_PER_FILE = 10;
 export const MAX_SOURCES_PER_CONFIRMATION = 8;
 
-/** A file that is refused for a known reason. `message` is shown to the user. */
-export class UnreadableFileError extends Error {}
+/** A file that is refused for a known reason. */
+export class UnreadableFileError extends Error {
+  readonly problem: FileProblem;
 
-/** `unit` is a plural noun in the user's words. */
-export function createLimitError(limit: number, unit: string): UnreadableFileError {
-  return new UnreadableFileError(`It has more than ${limit.toLocaleString('en-US')} ${unit}.`);
+  constructor(problem: FileProblem) {
+    super(`The file was refused with the problem ${JSON.stringify(problem)}`);
+    this.problem = problem;
+  }
 }
 
-export function assertWithinLimit(count: number, limit: number, unit: string): void {
+export function createLimitError(limit: number, unit: LimitUnit): UnreadableFileError {
+  return new UnreadableFileError({ code: 'over_limit', limit, unit });
+}
+
+export function assertWithinLimit(count: number, limit: number, unit: LimitUnit): void {
   if (count > limit) {
     throw createLimitError(limit, unit);
   }
 }
 
 export function assertUnpackedSize(byteCount: number, maxByteCount: number): void {
-  assertWithinLimit(byteCount / 2 ** 20, maxByteCount / 2 ** 20, 'MB of unpacked content');
+  assertWithinLimit(byteCount / 2 ** 20, maxByteCount / 2 ** 20, 'unpacked_megabytes');
 }
 
 export function assertFileCount(fileCount: number): void {
-  assertWithinLimit(fileCount, MAX_FILES_PER_UPLOAD, 'files inside it');
+  assertWithinLimit(fileCount, MAX_FILES_PER_UPLOAD, 'files');
 }
 
 export function assertBookingCount(bookingCount: number): void {

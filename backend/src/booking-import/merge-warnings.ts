@@ -1,12 +1,9 @@
 import type { BookingWarning } from '@daybyday/core';
+import { listDistinct } from './list-distinct.ts';
 
-/** Concatenates two lists and keeps one of each set of equal warnings. */
 export function mergeWarnings(
   first: readonly BookingWarning[],
   second: readonly BookingWarning[],
 ): BookingWarning[] {
-  const warningsByJson = new Map(
-    [...first, ...second].map((warning) => [JSON.stringify(warning), warning]),
-  );
-  return [...warningsByJson.values()];
+  return listDistinct([...first, ...second]);
 }

@@ -29,6 +29,8 @@ export interface GuideModelRequest extends GuideContext {
   text: string;
   /** The latest replies of this conversation, oldest first. */
   history: GuideResponse[];
+  /** What the import said of the files that came with `text`. Their cards are in `plan`. */
+  importText?: string;
   /** Aborts when the client disconnects or time runs out. */
   signal: AbortSignal;
 }

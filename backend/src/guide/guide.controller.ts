@@ -1,13 +1,15 @@
 import {
   guideRequestSchema,
   idSchema,
+  IMPLICIT_SCHEMA_VERSION,
   reportRequestSchema,
+  SCHEMA_VERSION_HEADER,
   type GuideHistory,
   type GuideRequest,
   type GuideResponse,
   type ReportRequest,
 } from '@daybyday/core';
-import { Body, Controller, Get, HttpCode, Inject, Post, Query, Res } from '@nestjs/common';
+import { Body, Controller, Get, Headers, HttpCode, Inject, Post, Query, Res } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import type { Response } from 'express';
 import { z } from 'zod';
@@ -45,6 +47,7 @@ export class GuideController {
     @UserId() authorId: string,
     @Body({ schema: guideRequestSchema }) request: GuideRequest,
     @Res({ passthrough: true }) response: Response,
+    @Headers(SCHEMA_VERSION_HEADER) schemaVersion?: string,
   ): Promise<GuideResponse> {
     const signal = createRequestSignal(response, this.config.GUIDE_TIMEOUT_MS);
     return this.guideService.answerRequest({
@@ -52,6 +55,7 @@ export class GuideController {
       authorId,
       signal,
       requestedAt: new Date(),
+      schemaVersion: Number(schemaVersion ?? IMPLICIT_SCHEMA_VERSION),
     });
   }
 

@@ -1,35 +1,46 @@
 import {
   createId,
+  describeSentences,
   getTripPlan,
+  MAX_PROPOSALS_PER_REPLY,
   projectProposals,
   projectRoute,
   type GuideRequest,
   type GuideResponse,
   type Proposal,
+  type ProposalInput,
   type TripState,
 } from '@daybyday/core';
-import { Inject, Injectable } from '@nestjs/common';
-import { BookingImportService } from '../booking-import/booking-import.service.ts';
+import { Inject, Injectable, Logger } from '@nestjs/common';
+import {
+  BookingImportService,
+  type BookingImportResult,
+} from '../booking-import/booking-import.service.ts';
 import { ApiException } from '../common/api-exception.ts';
 import { assertRole } from '../trips/assert-role.ts';
 import { TripStore } from '../trips/trip-store.ts';
-import { ConversationService, type DraftProgress } from './conversation/conversation.service.ts';
+import { describeAnswer, PLAIN_ANSWER, type Answer } from './answer.ts';
+import { ConversationService, type GroupProgress } from './conversation/conversation.service.ts';
 import { GuideContextService } from './guide-context.service.ts';
 import { GUIDE_MODEL, type GuideModel, type GuideModelRequest } from './guide-model.ts';
-import { addDiscardNote, normalizeReply } from './normalize-reply.ts';
+import { buildFirstImportPage, buildLaterImportPage } from './import-pages.ts';
+import { normalizeReply } from './normalize-reply.ts';
 import { GuideQuotaService } from './quota/guide-quota.service.ts';
 import {
   isProjected,
+  listUnreplacedProposals,
   replaceOpenCards,
   resolveDecisions,
   type CardDecisions,
 } from './conversation/open-cards.ts';
-import { getDraftPage, type DraftPage, type StoredDraft } from './drafting/draft-pages.ts';
+import { getDraftPage } from './drafting/draft-pages.ts';
 import { DraftService, type DayRange } from './drafting/draft.service.ts';
 
 interface AuthoredRequest extends GuideRequest {
   authorId: string;
   requestedAt: Date;
+  /** That of the app. */
+  schemaVersion: number;
   signal: AbortSignal;
 }
 
@@ -37,23 +48,10 @@ interface AuthoredRequest extends GuideRequest {
 interface Turn extends AuthoredRequest, CardDecisions {
   state: TripState;
   replies: GuideResponse[];
-}
-
-interface Answer extends DraftPage {
-  /** The unapplied cards with which this answer's cards are checked. */
-  earlierProposals: Proposal[];
-  replacedProposalIds: string[];
-  groupId?: string;
-  newDraft?: StoredDraft;
+  importText?: string;
 }
 
 const MAX_MODEL_HISTORY_REPLIES = 8;
-const PLAIN_ANSWER = {
-  days: [],
-  nextDayIndex: null,
-  earlierProposals: [],
-  replacedProposalIds: [],
-};
 
 async function callModel<Result>(sendRequest: () => Promise<Result>): Promise<Result> {
   try {
@@ -75,6 +73,8 @@ function assertDayIndex(state: TripState, dayIndex = 0): void {
 
 @Injectable()
 export class GuideService {
+  private readonly logger = new Logger(GuideService.name);
+
   constructor(
     @Inject(GUIDE_MODEL) private readonly model: GuideModel,
     private readonly bookingImport: BookingImportService,
@@ -86,12 +86,16 @@ export class GuideService {
   ) {}
 
   async answerRequest(request: AuthoredRequest): Promise<GuideResponse> {
-    const { tripId, authorId, draftFromDayIndex } = request;
+    const { tripId, authorId, draftFromDayIndex, importOffset } = request;
     const state = await this.tripStore.readState(tripId);
     assertRole(state, authorId, 'editor');
+    if (importOffset) {
+      return this.continueImport(request, state, importOffset);
+    }
     assertDayIndex(state, draftFromDayIndex);
-    const progress = await this.conversations.getDraftProgress(
+    const progress = await this.conversations.getProgress(
       request,
+      'nextDayIndex',
       request.text ? 0 : draftFromDayIndex,
     );
     if (progress.storedReply) {
@@ -113,7 +117,7 @@ export class GuideService {
   }
 
   private async buildModelRequest(turn: Turn, proposals: Proposal[]): Promise<GuideModelRequest> {
-    const { state, rejectedPlaceIds, text, replies, signal } = turn;
+    const { state, rejectedPlaceIds, text, replies, importText, signal } = turn;
     const context = await this.contextService.loadContext(
       projectProposals(state, proposals),
       rejectedPlaceIds,
@@ -122,21 +126,73 @@ export class GuideService {
     const history = replies
       .filter(({ userMessage }) => userMessage)
       .slice(-MAX_MODEL_HISTORY_REPLIES);
-    return { ...context, text, history, signal };
+    return { ...context, text, history, importText, signal };
+  }
+
+  private async continueImport(
+    request: AuthoredRequest,
+    state: TripState,
+    offset: number,
+  ): Promise<GuideResponse> {
+    const progress = await this.conversations.getProgress(request, 'nextImportOffset', offset);
+    if (progress.storedReply) {
+      return progress.storedReply;
+    }
+    if (!progress.groupId) {
+      throw new ApiException(
+        'invalid_request',
+        `importOffset must be the nextImportOffset of an earlier reply, received ${offset}`,
+      );
+    }
+    const inputs = await this.conversations.listImportedInputs(progress.groupId);
+    const page = buildLaterImportPage(inputs, offset, progress, getTripPlan(state));
+    return this.saveAnswer({ ...request, text: '', attachmentIds: [] }, state, page);
   }
 
   private async answerMessage(turn: Turn): Promise<Answer> {
-    const { state, authorId: userId, attachmentIds, text, signal, openProposals } = turn;
-    const importReply = await this.bookingImport.importBookings({
-      state,
-      userId,
-      attachmentIds,
-      text,
-      signal,
+    const earlierProposals = listUnreplacedProposals(turn.replies);
+    const result = await this.bookingImport.importBookings({
+      ...turn,
+      userId: turn.authorId,
+      earlierProposals,
     });
-    if (importReply) {
-      return { ...PLAIN_ANSWER, ...importReply };
+    if (!result) {
+      return this.answerText(turn);
     }
+    return result.hasRequest ? this.answerAfterImport(turn, result) : buildFirstImportPage(result);
+  }
+
+  /** The model sees the imported cards as open ones. They are kept if it fails. */
+  private async answerAfterImport(turn: Turn, result: BookingImportResult): Promise<Answer> {
+    const importedProposals = await this.validateAllInputs(turn.state, result.proposalInputs);
+    const openProposals = turn.openProposals
+      .filter(({ id }) => !result.replacedProposalIds.includes(id))
+      .concat(importedProposals);
+    const importText = describeSentences(result.sentences);
+    try {
+      const answer = await this.answerText({ ...turn, openProposals, importText });
+      return buildFirstImportPage(result, { answer, importedProposals });
+    } catch (error) {
+      this.logger.error('the message beside an import was not answered', error);
+      return buildFirstImportPage({
+        ...result,
+        sentences: [...result.sentences, { code: 'request_unanswered' }],
+      });
+    }
+  }
+
+  private async validateAllInputs(state: TripState, inputs: ProposalInput[]): Promise<Proposal[]> {
+    const tools = await this.contextService.createTools(state);
+    const proposals: Proposal[] = [];
+    for (let offset = 0; offset < inputs.length; offset += MAX_PROPOSALS_PER_REPLY) {
+      const pageInputs = inputs.slice(offset, offset + MAX_PROPOSALS_PER_REPLY);
+      proposals.push(...(await tools.validateProposals(pageInputs)).proposals);
+    }
+    return proposals;
+  }
+
+  private async answerText(turn: Turn): Promise<Answer> {
+    const { openProposals } = turn;
     const projectedProposals = openProposals.filter(isProjected);
     const modelRequest = await this.buildModelRequest(turn, projectedProposals);
     const reply = await callModel(async () =>
@@ -153,13 +209,16 @@ export class GuideService {
   }
 
   /** A new draft replaces the open additions on its days, and leaves alone those of other days. */
-  private async startDraft(turn: Turn, range: DayRange, progress?: DraftProgress): Promise<Answer> {
+  private async startDraft(turn: Turn, range: DayRange, progress?: GroupProgress): Promise<Answer> {
     const plan = getTripPlan(turn.state);
     const days = plan.days.slice(range.firstIndex, (range.lastIndex ?? plan.days.length) + 1);
     const replacedProposalIds = turn.openProposals
       .filter(
-        ({ action, payload }) =>
-          action === 'add' && !payload.booking && days.some(({ date }) => date === payload.date),
+        ({ action, payload, reasonCode }) =>
+          action === 'add' &&
+          !payload.booking &&
+          !reasonCode &&
+          days.some(({ date }) => date === payload.date),
       )
       .map(({ id }) => id);
     const earlierProposals = progress?.groupId
@@ -193,7 +252,13 @@ export class GuideService {
   ): Promise<GuideResponse> {
     const { tripId, authorId, text, attachmentIds, signal, requestedAt } = request;
     const id = createId();
-    const { groupId = id, days, nextDayIndex, replacedProposalIds } = answer;
+    const {
+      groupId = id,
+      days,
+      nextDayIndex,
+      nextImportOffset = null,
+      replacedProposalIds,
+    } = answer;
     const route = answer.proposalInputs.find((input) => input.route)?.route;
     const routedState = route ? projectRoute(state, route) : state;
     const tools = await this.contextService.createTools(
@@ -212,13 +277,14 @@ export class GuideService {
       userText: text,
       attachmentIds,
       requestedAt,
-      text: addDiscardNote(answer.text, validation.discardedInputs.length),
+      ...describeAnswer(answer, validation.discardedInputs.length, request.schemaVersion),
       proposals: validation.proposals,
       days,
       replacedProposalIds,
       nextDayIndex,
+      nextImportOffset,
       createdAt: new Date(),
     };
-    return this.conversations.saveReply(row, answer.newDraft);
+    return this.conversations.saveReply(row, answer);
   }
 }

@@ -16,12 +16,3 @@ export function normalizeReply(reply: GuideReply): GuideReply {
         proposalInputs: reply.proposalInputs.slice(0, MAX_PROPOSAL_INPUTS),
       };
 }
-
-/** The model's text may mention cards that validation discarded. */
-export function addDiscardNote(text: string, discardedCount: number): string {
-  if (discardedCount === 0) {
-    return text;
-  }
-  const subject = discardedCount === 1 ? 'one suggestion' : `${discardedCount} suggestions`;
-  return `${text}\n\nI left out ${subject} that your trip already has or can't take.`;
-}

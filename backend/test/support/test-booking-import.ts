@@ -1,3 +1,4 @@
+import { describeSentences } from '@daybyday/core';
 import type { TripInput } from '@daybyday/core/test/build-trip';
 import { vi } from 'vitest';
 import { BookingImportService } from '../../src/booking-import/booking-import.service.ts';
@@ -28,12 +29,16 @@ export async function createImporter(
   );
 
   async function importMessage(text: string, attachmentIds: string[] = []) {
-    return service.importBookings({
+    const result = await service.importBookings({
       state: await pullState(user, tripId),
       userId: user.id,
       attachmentIds,
       text,
+      earlierProposals: [],
     });
+    return (
+      result && { text: describeSentences(result.sentences), proposalInputs: result.proposalInputs }
+    );
   }
 
   async function importFiles(...contents: (string | Buffer)[]) {

@@ -22,11 +22,14 @@ export function openConversation(user: TestUser, tripId: string) {
     return (await user.http.get('/guide/messages').query({ tripId }).expect(200)).body.replies;
   }
 
-  /** Follows a draft to its end, as the app does. */
+  /** Follows a draft or an import to its end, as the app does. */
   async function draftTrip(
     request: Partial<GuideRequest> = { draftFromDayIndex: 0 },
   ): Promise<GuideResponse[]> {
     const reply = await askGuide(request);
+    if (reply.nextImportOffset) {
+      return [reply, ...(await draftTrip({ importOffset: reply.nextImportOffset }))];
+    }
     const draftFromDayIndex = reply.nextDayIndex;
     return [reply, ...(draftFromDayIndex === null ? [] : await draftTrip({ draftFromDayIndex }))];
   }

@@ -95,6 +95,42 @@ describe('buildApplyOps', () => {
     expect(days).toEqual([['10:00 Walk'], ['14:00 Museum'], [], []]);
   });
 
+  it.each([
+    ['a later stay', '2027-06-07', { type: 'lodging', nightCount: 3 }, '2027-06-10'],
+    ['a stay that starts in it', '2027-06-04', { type: 'lodging', nightCount: 3 }, '2027-06-07'],
+    [
+      'a night train',
+      '2027-06-07',
+      { type: 'transport', startTime: '22:00', durationMin: 600 },
+      '2027-06-08',
+    ],
+    [
+      'a late dinner',
+      '2027-06-07',
+      { type: 'meal', startTime: '23:00', durationMin: 90 },
+      '2027-06-07',
+    ],
+    [
+      'a stay that is longer than a trip',
+      '2027-06-07',
+      { type: 'lodging', nightCount: 90 },
+      '2027-08-01',
+    ],
+  ])('extends the trip over %s', (_name, date, event, expectedEndDate) => {
+    const proposalInput = buildAddInput(event, { date });
+    const cards = buildCards(state, [proposalInput], 'approved', { shouldExtendTrip: true });
+
+    expect(getTripPlan(applyCards(state, cards).state).endDate).toBe(expectedEndDate);
+  });
+
+  it("extends the trip to a hire car's return", () => {
+    const booking = { checkOutTime: '2027-06-09T17:00:00.000Z' };
+    const proposalInput = buildAddInput({ type: 'transport' }, { date: '2027-06-06', booking });
+    const cards = buildCards(state, [proposalInput], 'approved', { shouldExtendTrip: true });
+
+    expect(getTripPlan(applyCards(state, cards).state).endDate).toBe('2027-06-09');
+  });
+
   describe('with a source file', () => {
     const sourceFileId = createId();
     const upload = commitOps(state, [buildCreateOp(state, 'attachment', sourceFileId, {})]);

@@ -48,7 +48,7 @@ export function buildAdditionPayload(
   const placeName = places.place?.name ?? places.unresolvedPlaceName;
   const title = event.title ?? eventFieldsSchema.shape.title.safeParse(placeName).data;
   return {
-    eventId: createId(),
+    eventId: proposalInput.newEventId ?? createId(),
     baseRevisionId: null,
     before: null,
     date,

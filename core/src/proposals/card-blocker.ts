@@ -1,41 +1,12 @@
 import type { TripState } from '../change-sets/index.ts';
 import { isLiveEvent } from '../events/mutable-event-ops.ts';
-import { MAX_TRIP_DAYS } from '../limits.ts';
 import { getTripPlan } from '../plan/index.ts';
-import { countDaysBetween, type LocalDate } from '../time/index.ts';
+import { canExtendTrip, getCardDate, includesDate, type DateRange } from './card-dates.ts';
 import type { ProposalCard, ProposalPayload } from './proposal.ts';
 import { getEventsKey } from './day-move.ts';
 
 /** Why a card cannot be applied. Only `needs_date` is lifted by the user's choices. */
 export type CardBlocker = 'stale' | 'unresolved' | 'needs_date' | 'already_applied';
-
-export interface DateRange {
-  startDate: LocalDate;
-  endDate: LocalDate;
-}
-
-export function getCardDate({ proposal, choices }: ProposalCard): LocalDate | null {
-  return choices?.date ?? proposal.payload.date;
-}
-
-function includesDate({ startDate, endDate }: DateRange, date: LocalDate): boolean {
-  return startDate <= date && date <= endDate;
-}
-
-export function extendRange({ startDate, endDate }: DateRange, date: LocalDate): DateRange {
-  return {
-    startDate: date < startDate ? date : startDate,
-    endDate: date > endDate ? date : endDate,
-  };
-}
-
-/** Tells whether `date` is outside the trip, and near enough to `range` for one trip to hold both. */
-export function canExtendTripTo(state: TripState, date: LocalDate, range: DateRange): boolean {
-  const { startDate, endDate } = extendRange(range, date);
-  return (
-    !includesDate(getTripPlan(state), date) && countDaysBetween(startDate, endDate) < MAX_TRIP_DAYS
-  );
-}
 
 /** Moving a plan to other dates changes an event's date and keeps its revision. */
 function isStale(state: TripState, { eventId, baseRevisionId, before }: ProposalPayload): boolean {
@@ -73,6 +44,6 @@ export function findCardBlocker(
   const hasDay =
     date !== null &&
     (includesDate(getTripPlan(state), date) ||
-      (card.choices?.shouldExtendTrip && canExtendTripTo(state, date, range)));
+      (card.choices?.shouldExtendTrip && canExtendTrip(state, card, range)));
   return hasDay ? null : 'needs_date';
 }

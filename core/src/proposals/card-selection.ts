@@ -1,6 +1,7 @@
 import type { TripState } from '../change-sets/index.ts';
 import { getTripPlan } from '../plan/index.ts';
-import { extendRange, findCardBlocker, getCardDate, type DateRange } from './card-blocker.ts';
+import { findCardBlocker } from './card-blocker.ts';
+import { extendRange, getCardDate, type DateRange } from './card-dates.ts';
 import type { ProposalCard } from './proposal.ts';
 
 /** Cards that can be applied together, and the dates that the trip then has. */
@@ -16,16 +17,25 @@ export function selectUnblockedCards(
   const { startDate, endDate } = getTripPlan(state);
   const selection: CardSelection = { cards: [], range: { startDate, endDate } };
   for (const card of cards) {
-    const date = getCardDate(card);
-    if (date !== null && findCardBlocker(state, card, selection.range) === null) {
+    if (getCardDate(card) !== null && findCardBlocker(state, card, selection.range) === null) {
       selection.cards.push(card);
-      selection.range = extendRange(selection.range, date);
+      if (card.choices?.shouldExtendTrip) {
+        selection.range = extendRange(state, card, selection.range);
+      }
     }
   }
   return selection;
 }
 
-/** A removal gives way to a later approved card for the same event. */
+/** A removal gives way to any later card for its event, and an addition to a later addition. */
+function isSuperseded(card: ProposalCard, latestCard: ProposalCard = card): boolean {
+  const { action } = card.proposal;
+  return (
+    card !== latestCard &&
+    (action === 'remove' || (action === 'add' && latestCard.proposal.action === 'add'))
+  );
+}
+
 export function selectApprovedCards(
   state: TripState,
   cards: readonly ProposalCard[],
@@ -34,9 +44,10 @@ export function selectApprovedCards(
   const latestCardByEventId = new Map(
     approvedCards.map((card) => [card.proposal.payload.eventId, card]),
   );
-  const latestCards = new Set(latestCardByEventId.values());
   return selectUnblockedCards(
     state,
-    approvedCards.filter((card) => card.proposal.action !== 'remove' || latestCards.has(card)),
+    approvedCards.filter(
+      (card) => !isSuperseded(card, latestCardByEventId.get(card.proposal.payload.eventId)),
+    ),
   );
 }

@@ -5,7 +5,12 @@ import {
   MAX_PROPOSALS_PER_REPLY,
   MAX_TRIP_DAYS,
 } from '../limits.ts';
-import { attachInputError, createTextSchema, idSchema } from '../schemas/index.ts';
+import {
+  attachInputError,
+  createTextSchema,
+  idSchema,
+  type ReplySentence,
+} from '../schemas/index.ts';
 import type { Proposal } from './proposal.ts';
 import type { LocalDate } from '../time/index.ts';
 
@@ -32,10 +37,15 @@ export const guideRequestSchema = z
       .min(0)
       .max(MAX_TRIP_DAYS - 1)
       .optional(),
+    /** Asks for the page of an import that starts after this many cards. 0 is the first page. */
+    importOffset: z.int32().min(0).optional(),
   })
   .refine(
-    ({ text, attachmentIds, draftFromDayIndex }) =>
-      text !== '' || attachmentIds.length > 0 || draftFromDayIndex !== undefined,
+    ({ text, attachmentIds, draftFromDayIndex, importOffset = 0 }) =>
+      text !== '' ||
+      attachmentIds.length > 0 ||
+      draftFromDayIndex !== undefined ||
+      importOffset > 0,
     attachInputError({ code: 'message_required' }),
   );
 export type GuideRequest = z.infer<typeof guideRequestSchema>;
@@ -46,6 +56,8 @@ export interface GuideMessage {
   authorId: string;
   role: 'user' | 'guide';
   text: string;
+  /** Set on an import's reply, whose `text` is these in English. */
+  sentences?: ReplySentence[];
   attachmentIds: string[];
   createdAt: string;
 }
@@ -68,6 +80,8 @@ export interface GuideResponse {
   replacedProposalIds?: string[];
   /** The `draftFromDayIndex` that continues this draft, or null if nothing remains. */
   nextDayIndex: number | null;
+  /** The `importOffset` that continues this import, or null. Absent from what version 1 stored. */
+  nextImportOffset?: number | null;
 }
 
 /** `GET /guide/messages`. */

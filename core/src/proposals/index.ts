@@ -1,5 +1,7 @@
 export * from './apply-cards.ts';
-export { findCardBlocker, getCardDate, type CardBlocker } from './card-blocker.ts';
+export { findCardBlocker, type CardBlocker } from './card-blocker.ts';
+export { getCardDate } from './card-dates.ts';
+export { summarizePayload } from './event-summary.ts';
 export * from './guide-messages.ts';
 export * from './proposal-reviewer.ts';
 export * from './proposal.ts';

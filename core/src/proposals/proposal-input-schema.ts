@@ -4,7 +4,9 @@ import {
   createTextSchema,
   dateSchema,
   eventFieldsSchema,
+  idSchema,
   placeFieldsSchema,
+  REASON_CODES,
   type CardNotice,
 } from '../schemas/index.ts';
 import { PROPOSAL_ACTIONS, type ProposalInput, type ProposedRoute } from './proposal.ts';
@@ -53,6 +55,7 @@ const placeReferenceSchema = z.object({
 export const proposalInputSchema: z.ZodType<ProposalInput> = z.object({
   action: z.enum(PROPOSAL_ACTIONS),
   eventId: z.string().optional(),
+  newEventId: idSchema.optional(),
   date: dateSchema.optional(),
   candidateDates: z.array(dateSchema).optional(),
   event: proposedEventSchema.partial().optional(),
@@ -64,6 +67,7 @@ export const proposalInputSchema: z.ZodType<ProposalInput> = z.object({
     .object({ kind: z.enum(['swap', 'move']), date: dateSchema, targetDate: dateSchema })
     .optional(),
   reason: createTextSchema(MAX_REASON_LENGTH).catch(''),
+  reasonCode: z.enum(REASON_CODES).optional(),
   sourceWarnings: z.array(z.custom<CardNotice>()).optional(),
   isAlternative: z.boolean().optional(),
 });

@@ -3,7 +3,8 @@ import type { TripState } from '../change-sets/index.ts';
 import { getWeekday } from '../time/index.ts';
 import type { TripIssue } from '../trip-check/index.ts';
 import { findSourceFile } from './apply-cards.ts';
-import { canExtendTripTo, findCardBlocker, getCardDate, type CardBlocker } from './card-blocker.ts';
+import { findCardBlocker, type CardBlocker } from './card-blocker.ts';
+import { canExtendTrip, getCardDate } from './card-dates.ts';
 import { selectApprovedCards, selectUnblockedCards, type CardSelection } from './card-selection.ts';
 import { summarizePayload } from './event-summary.ts';
 import { findPreviousStop, type PreviousStop } from './previous-stop.ts';
@@ -78,7 +79,7 @@ export class ProposalReviewer {
       previousStop: after && findPreviousStop(plan, proposal.payload.eventId, after),
       dayHours: after && findDayHours(after),
       issues: this.listIssues(card),
-      canExtendTrip: date !== null && canExtendTripTo(state, date, approved.range),
+      canExtendTrip: canExtendTrip(state, card, approved.range),
       canKeepTicket: findSourceFile(state, proposal) !== undefined,
     };
   }

@@ -1,4 +1,4 @@
-import type { CardNotice, Fields, TravelMode } from '../schemas/index.ts';
+import type { CardNotice, Fields, ReasonCode, TravelMode } from '../schemas/index.ts';
 import type { LocalDate } from '../time/index.ts';
 import type { RouteStop } from '../route/index.ts';
 
@@ -49,6 +49,8 @@ export interface ProposalInput {
   action: ProposalAction;
   /** The event to move, remove or update. */
   eventId?: string;
+  /** The id of an addition's event; by default a new one. Cards with one id add one event. */
+  newEventId?: string;
   /** A booking's date may lie outside the trip. */
   date?: LocalDate;
   /** Set instead of `date` when a booking's date can be read in several ways. The user chooses. */
@@ -61,6 +63,8 @@ export interface ProposalInput {
   /** Set instead of `eventId` on a `move` of a whole day. */
   dayMove?: DayMove;
   reason: string;
+  /** Set by an import, in place of `reason`. */
+  reasonCode?: ReasonCode;
   /** Parse warnings from a booking's source. */
   sourceWarnings?: CardNotice[];
   /** True for each of several proposals of which the user is to approve one. */
@@ -112,7 +116,10 @@ export interface Proposal {
   payload: ProposalPayload;
   /** Route distance from the previous stop. */
   distanceM: number | null;
+  /** The model's sentence, or `reasonCode` in English. */
   reason: string;
+  /** Only an imported card has one. */
+  reasonCode?: ReasonCode;
   /** Absent from a proposal that version 1 stored. */
   noticeCodes?: CardNotice[];
   /** `noticeCodes` in English, for an app that does not know them. */
@@ -125,7 +132,7 @@ export interface Proposal {
 export interface CardChoices {
   /** Replaces the proposal's date. */
   date?: LocalDate;
-  /** Extends the trip to a date outside it. */
+  /** Extends the trip to hold the event from its first day to its last. */
   shouldExtendTrip?: boolean;
   /** Shares the booking's source file with the trip, as the event's ticket. */
   shouldKeepTicket?: boolean;

@@ -4,7 +4,7 @@ import { getTripPlan, type TripPlan } from '../plan/index.ts';
 import { memoizeByIdentity } from '../plan/memoize-by-identity.ts';
 import { isJourney } from '../travel/index.ts';
 import { checkTrip, listNewOrWorseIssues, type TripIssue } from '../trip-check/index.ts';
-import { getCardDate } from './card-blocker.ts';
+import { getCardDate } from './card-dates.ts';
 import type { CardSelection } from './card-selection.ts';
 import { projectOps } from './project-ops.ts';
 import type { ProposalCard } from './proposal.ts';

@@ -3,7 +3,7 @@ import { buildDateChangeOps } from '../trip-dates/index.ts';
 import { EventBatch, type EventChanges } from '../events/index.ts';
 import { getTripPlan } from '../plan/index.ts';
 import type { Op } from '../schemas/index.ts';
-import { getCardDate, type DateRange } from './card-blocker.ts';
+import { getCardDate, type DateRange } from './card-dates.ts';
 import type { CardSelection } from './card-selection.ts';
 import { projectOps } from './project-ops.ts';
 import { type ProposalCard, type DayMove, type ProposedRoute } from './proposal.ts';

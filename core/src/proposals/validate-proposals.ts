@@ -3,7 +3,7 @@ import type { TripState } from '../change-sets/index.ts';
 import { createId } from '../create-id.ts';
 import { MAX_PROPOSALS_PER_REPLY } from '../limits.ts';
 import { findPlanEvent, getTripPlan, listPlanEvents } from '../plan/index.ts';
-import { describeCardNotice } from '../wording/index.ts';
+import { describeCardNotice, describeReason } from '../wording/index.ts';
 import {
   buildAdditionPayload,
   buildChangePayload,
@@ -136,7 +136,8 @@ function validateInput(
     action: proposalInput.action,
     payload,
     distanceM: null,
-    reason: proposalInput.reason,
+    reason: describeReason(proposalInput),
+    ...(proposalInput.reasonCode && { reasonCode: proposalInput.reasonCode }),
     noticeCodes,
     notices: noticeCodes.map(describeCardNotice),
     warnings: [],

@@ -12,5 +12,6 @@ export * from './map-url.ts';
 export * from './primitives.ts';
 export * from './record-defaults.ts';
 export * from './records.ts';
+export * from './reply-sentence.ts';
 export * from './schema-version.ts';
 export * from './sync.ts';

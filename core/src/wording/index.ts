@@ -3,6 +3,7 @@
 export * from './describe-card-notice.ts';
 export * from './describe-fix.ts';
 export * from './describe-issue.ts';
+export * from './describe-reply.ts';
 export * from './guide-prompts.ts';
 export * from './text-formatters.ts';
 export * from './join-button.ts';

@@ -3,7 +3,7 @@ import type {
   ExtractedBooking,
 } from '@daybyday/backend/booking-import/booking-reader';
 import { mergeWarnings } from '@daybyday/backend/booking-import/merge-warnings';
-import { findSeats } from '@daybyday/backend/booking-import/text/find-codes';
+import { findSeats } from '@daybyday/backend/booking-import/structured/find-seats';
 import type { DateMatch } from '@daybyday/backend/booking-import/text/find-dates';
 import type { TimeMatch } from '@daybyday/backend/booking-import/text/find-times';
 import type { BookingWarning } from '@daybyday/core';

@@ -1,4 +1,5 @@
 import { isUtf8 } from 'node:buffer';
+import type { FileNotice, FileProblem } from '@daybyday/core';
 import { unzipSync, type Unzipped } from 'fflate';
 import PostalMime from 'postal-mime';
 import { decodeText } from '../../media/decode-text.ts';
@@ -32,11 +33,11 @@ export interface FileContent extends Confirmation {
   isEmail?: boolean;
   /** An email's attachments or a bundle's passes, not yet opened. */
   innerFiles?: Buffer[];
+  notices?: FileNotice[];
 }
 
 export interface FileFailure {
-  /** In the user's words. */
-  problem: string;
+  problem: FileProblem;
   /** For the log. A parser's message quotes its input, so only the error's name is kept. */
   errorName?: string;
 }
@@ -118,7 +119,7 @@ async function readContent(bytes: Buffer, trip: TripDates): Promise<FileContent>
       return readText(decodeMarkup(bytes), mime, trip);
     default:
       if (!IMAGE_MIMES.includes(mime)) {
-        throw new UnreadableFileError("This kind of file isn't supported.");
+        throw new UnreadableFileError({ code: 'unsupported_file' });
       }
       return readImageDocument(bytes, trip);
   }
@@ -135,9 +136,9 @@ export async function openFile(bytes: Buffer, trip: TripDates): Promise<FileCont
     return { ...content, bookings: content.bookings.map(cleanBooking) };
   } catch (error) {
     return error instanceof UnreadableFileError
-      ? { problem: error.message }
+      ? { problem: error.problem }
       : {
-          problem: 'The file is damaged.',
+          problem: { code: 'damaged_file' },
           errorName: error instanceof Error ? error.name : typeof error,
         };
   }

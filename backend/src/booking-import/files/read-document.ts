@@ -62,7 +62,8 @@ export async function readPdfDocument(bytes: Buffer, trip: TripDates): Promise<C
 export async function readImageDocument(bytes: Buffer, trip: TripDates): Promise<Confirmation> {
   const exceededLimit = await findExceededLimit(bytes);
   if (exceededLimit) {
-    throw createLimitError(exceededLimit.limit, exceededLimit.unit);
+    const { limit, unit } = exceededLimit;
+    throw createLimitError(limit, unit === 'megapixels' ? unit : 'edge_pixels');
   }
   const margin = BARCODE_MARGIN_PIXELS;
   const png = await normalizeImage(bytes, BARCODE_EDGE_PIXELS)

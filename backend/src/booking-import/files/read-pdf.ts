@@ -65,9 +65,9 @@ async function readPages(pdf: PDFDocumentProxy): Promise<PdfContent> {
 }
 
 function throwUnreadablePdf({ name }: Error): never {
-  throw new UnreadableFileError(
-    name === 'PasswordException' ? 'The PDF is protected by a password.' : 'The PDF is damaged.',
-  );
+  throw new UnreadableFileError({
+    code: name === 'PasswordException' ? 'encrypted_pdf' : 'damaged_pdf',
+  });
 }
 
 export async function readPdf(bytes: Buffer): Promise<PdfContent> {

@@ -1,3 +1,4 @@
+import type { FileNotice, FileProblem } from '@daybyday/core';
 import type { BookingSource } from '../booking-reader.ts';
 import {
   assertBookingCount,
@@ -15,8 +16,9 @@ type FileOpener = (bytes: Buffer) => Promise<FileContent | FileFailure>;
 
 export interface UnpackedFile {
   confirmations: Confirmation[];
-  /** Why the file, or a file inside it, was skipped, in the user's words. */
-  problems: string[];
+  /** Why the file, or a file inside it, was skipped. */
+  problems: FileProblem[];
+  notices: FileNotice[];
 }
 
 /** Keeps text and PDFs, then the largest images, because the small ones in an email are logos. */
@@ -41,7 +43,8 @@ function combineParts(parts: readonly Confirmation[]): Confirmation {
 class FileUnpacker {
   /** Each email is a confirmation of its own, so that one's markup cannot hide another's text. */
   readonly emails: Confirmation[] = [];
-  readonly problems: string[] = [];
+  readonly problems: FileProblem[] = [];
+  readonly notices: FileNotice[] = [];
   private fileCount = 0;
   private emailCount = 0;
   private bookingCount = 0;
@@ -56,18 +59,19 @@ class FileUnpacker {
       if (!(error instanceof UnreadableFileError)) {
         throw error;
       }
-      this.problems.push(error.message);
+      this.problems.push(error.problem);
       return combineParts([]);
     }
   }
 
   private async readFile(bytes: Buffer, depth: number): Promise<Confirmation> {
-    assertWithinLimit(depth, MAX_NESTING_DEPTH, 'levels of attachments');
+    assertWithinLimit(depth, MAX_NESTING_DEPTH, 'nesting_levels');
     const content = await this.openFile(bytes);
     if ('problem' in content) {
       throw new UnreadableFileError(content.problem);
     }
     this.addToTotals(content);
+    this.notices.push(...(content.notices ?? []));
     const parts: Confirmation[] = [content];
     for (const innerFile of content.innerFiles ?? []) {
       parts.push(await this.tryReadFile(innerFile, depth + 1));
@@ -97,5 +101,5 @@ export async function unpackFile(bytes: Buffer, openFile: FileOpener): Promise<U
   const confirmations = [document, ...unpacker.emails].filter(
     ({ bookings, sources }) => bookings.length + sources.length > 0,
   );
-  return { confirmations, problems: [...new Set(unpacker.problems)] };
+  return { confirmations, problems: unpacker.problems, notices: unpacker.notices };
 }

@@ -19,7 +19,7 @@ describe('UnpackPool', { timeout: 120_000 }, () => {
 
     expect(await pool.unpackFile(Buffer.from(email), TRIP_DATES)).toMatchObject({
       confirmations: [{ bookings: [{ confirmationCode: 'K7P2QX' }] }],
-      problems: [expect.stringMatching(/too (long|complex) to open/)],
+      problems: [{ code: expect.stringMatching(/file_(timeout|too_complex)/) }],
     });
   });
 
@@ -30,7 +30,7 @@ describe('UnpackPool', { timeout: 120_000 }, () => {
 
     const { problems } = await pool.unpackFile(bytes, TRIP_DATES);
 
-    expect(problems).toEqual(['The file is too complex to open.']);
+    expect(problems).toEqual([{ code: 'file_too_complex' }]);
   });
 
   it('frees its processes when running and waiting files are cancelled', async () => {

@@ -9,7 +9,7 @@ import { unpackFile, type UnpackedFile } from './unpack-file.ts';
 const MAX_PROCESS_COUNT = 2;
 /** The extension is `.js` in the build, and `.ts` in the source. */
 const SCRIPT_PATH = join(import.meta.dirname, `open-file.worker${extname(import.meta.filename)}`);
-const TIMEOUT_FAILURE: FileFailure = { problem: 'It took too long to open.' };
+const TIMEOUT_FAILURE: FileFailure = { problem: { code: 'file_timeout' } };
 
 /**
  * Opens each file of an upload as one task of a child process. The process is killed when its task is
@@ -66,7 +66,7 @@ export class UnpackPool implements OnApplicationShutdown {
       this.logger.error('booking file process crashed or timed out', error);
       return error instanceof workerpool.Promise.TimeoutError
         ? TIMEOUT_FAILURE
-        : { problem: 'The file is too complex to open.' };
+        : { problem: { code: 'file_too_complex' } };
     } finally {
       signal?.removeEventListener('abort', cancelTask);
     }

@@ -11,7 +11,7 @@ import { buildEventFields, formatRoute } from './build-event-fields.ts';
 import { listSourceWarnings } from './list-source-warnings.ts';
 import { isBookedOnSameDate } from './match-events.ts';
 import { createPlaceReference } from './place-references.ts';
-import type { ResolvedBooking, ResolvedEndpoint } from './resolved-booking.ts';
+import { isBooked, type ResolvedBooking, type ResolvedEndpoint } from './resolved-booking.ts';
 
 /** Keeps the check-in and check-out times of a stay whose change gives only its new dates. */
 function addStoredStayTimes(
@@ -76,6 +76,18 @@ export function buildUpdateInputs(source: ResolvedBooking, stored: PlanEvent): P
   const route = formatRoute(source);
   const hasNewService =
     isRescheduled && source.serviceNumber && route && stored.title.endsWith(route);
+  const bookingChanges = {
+    ...booking,
+    ...pickChanges<ProposedBooking>(
+      {
+        provider: stored.booking?.provider || provider,
+        bookedDate,
+        sourceFileId: source.sourceFileId ?? undefined,
+      },
+      stored.booking,
+    ),
+  };
+  const bookingReasonCode = isRescheduled ? 'booking_rescheduled' : 'booking_changed';
   return [
     {
       action: 'update',
@@ -87,20 +99,9 @@ export function buildUpdateInputs(source: ResolvedBooking, stored: PlanEvent): P
       event: hasNewService && title !== stored.title ? { ...event, title } : event,
       place,
       endPlace,
-      booking: {
-        ...booking,
-        ...pickChanges<ProposedBooking>(
-          {
-            provider: stored.booking?.provider || provider,
-            bookedDate,
-            sourceFileId: source.sourceFileId ?? undefined,
-          },
-          stored.booking,
-        ),
-      },
-      reason: isRescheduled
-        ? 'Your booking has a new date or time.'
-        : 'Your booking has new details for this.',
+      booking: isBooked(source) ? bookingChanges : undefined,
+      reason: '',
+      reasonCode: isBooked(source) ? bookingReasonCode : 'itinerary_changed',
       sourceWarnings: listSourceWarnings(source, stored.startZone),
     },
   ];

@@ -1,10 +1,12 @@
-import { isJourney, type PlanEvent } from '@daybyday/core';
+import { isJourney, type EventSummary, type EventType } from '@daybyday/core';
 import { createComparisonKey } from '../text/normalize-text.ts';
 import { formatRoute, formatTitle } from './build-event-fields.ts';
-import type { ResolvedBooking } from './resolved-booking.ts';
+import { isSameSubject } from './is-same-subject.ts';
+import { isBooked, type ResolvedBooking } from './resolved-booking.ts';
 
 interface Similarity {
-  event: PlanEvent;
+  eventType: EventType;
+  isJourneyPair: boolean;
   hasSameCode: boolean;
   hasSameDate: boolean;
   hasSameTime: boolean;
@@ -21,48 +23,70 @@ const MATCH_RULES: ((similarity: Similarity) => boolean)[] = [
   ({ hasSameDate, hasSameSubject }) => hasSameDate && hasSameSubject,
   ({ hasSameCode, hasSameSubject }) => hasSameCode && hasSameSubject,
   ({ hasSameCode, hasSameDate, hasOtherRoute }) => hasSameCode && hasSameDate && !hasOtherRoute,
-  ({ hasSameDate, hasSameTime, hasOtherRoute, event }) =>
-    isJourney(event) && hasSameDate && hasSameTime && !hasOtherRoute,
-  ({ hasSameCode, event }) => hasSameCode && (event.type === 'lodging' || event.type === 'meal'),
+  ({ hasSameDate, hasSameTime, hasOtherRoute, isJourneyPair }) =>
+    isJourneyPair && hasSameDate && hasSameTime && !hasOtherRoute,
+  ({ hasSameCode, eventType }) => hasSameCode && (eventType === 'lodging' || eventType === 'meal'),
 ];
 
-export function hasConfirmationCode(event: PlanEvent, code: string | undefined): boolean {
+export function hasConfirmationCode(event: EventSummary, code: string | undefined): boolean {
   return (
     Boolean(code) &&
     createComparisonKey(event.booking?.confirmationCode) === createComparisonKey(code)
   );
 }
 
-export function isBookedOnSameDate(booking: ResolvedBooking, event: PlanEvent): boolean {
+export function isBookedOnSameDate(booking: ResolvedBooking, event: EventSummary): boolean {
   const dates = booking.candidateDates ?? [booking.start.date];
-  return dates.includes(event.booking?.bookedDate ?? event.date);
+  return dates.includes(
+    event.booking?.bookedDate ?? event.date ?? booking.candidateDates?.[0] ?? '',
+  );
 }
 
-function canMatch(booking: ResolvedBooking, event: PlanEvent): boolean {
-  const { confirmationCode, type } = booking;
+function canMatch(booking: ResolvedBooking, event: EventSummary): boolean {
+  const { confirmationCode, type, start } = booking;
+  const isTypeUnknown = [type, event.type].some((name) => name === 'activity' || name === 'other');
   if (confirmationCode && event.booking?.confirmationCode) {
     // A package holiday has one code for its flights and its stay.
-    const isTypeCompatible =
-      type === event.type ||
-      [type, event.type].some((eventType) => ['activity', 'other'].includes(eventType));
-    return isTypeCompatible && hasConfirmationCode(event, confirmationCode);
+    return (type === event.type || isTypeUnknown) && hasConfirmationCode(event, confirmationCode);
   }
-  return type === event.type;
+  return (
+    isBookedOnSameDate(booking, event) &&
+    (type === event.type || (isTypeUnknown && start.time === event.startTime))
+  );
 }
 
-function measureSimilarity(booking: ResolvedBooking, event: PlanEvent): Similarity {
+function hasSameTitle(booking: ResolvedBooking, event: EventSummary): boolean {
+  const titleKey = createComparisonKey(event.title);
+  const eventNames = { name: event.title, venueName: event.place?.name };
+  const isSimultaneous = booking.type === 'lodging' || booking.start.time === event.startTime;
+  return (
+    [formatRoute(booking), formatTitle(booking)].some(
+      (title) => title && titleKey.endsWith(createComparisonKey(title)),
+    ) ||
+    (isSimultaneous &&
+      !isJourney(booking) &&
+      !isJourney(event) &&
+      isSameSubject(booking, eventNames))
+  );
+}
+
+function measureSimilarity(booking: ResolvedBooking, event: EventSummary): Similarity {
   const { start, end } = booking;
   const placeComparisons = [
     [start.place?.id, event.place?.providerPlaceId],
     [end.place?.id, event.endPlace?.providerPlaceId],
   ].flatMap(([bookedId, plannedId]) => (bookedId && plannedId ? [bookedId === plannedId] : []));
   const route = formatRoute(booking);
+  // An itinerary can have several entries at one place, such as breakfast and dinner at a hotel.
+  const isIdentifiedByPlace = isBooked(booking) || isJourney(booking);
   const hasSameSubject =
-    placeComparisons.filter(Boolean).length === (isJourney(booking) ? 2 : 1) ||
-    createComparisonKey(event.title).endsWith(createComparisonKey(route ?? formatTitle(booking)));
+    (isIdentifiedByPlace &&
+      placeComparisons.filter(Boolean).length === (isJourney(booking) ? 2 : 1)) ||
+    hasSameTitle(booking, event);
   const hasComparableRoute = placeComparisons.includes(false) || / from .+ to /.test(event.title);
   return {
-    event,
+    eventType: event.type,
+    isJourneyPair: isJourney(booking) && isJourney(event),
     hasSameCode: hasConfirmationCode(event, booking.confirmationCode),
     hasSameDate: isBookedOnSameDate(booking, event),
     hasSameTime: start.time === event.startTime,
@@ -72,17 +96,17 @@ function measureSimilarity(booking: ResolvedBooking, event: PlanEvent): Similari
 }
 
 /** Finds the event that each booking is already in the trip as. No event is matched twice. */
-export function matchEvents(
+export function matchEvents<Event extends EventSummary>(
   bookings: readonly ResolvedBooking[],
-  events: readonly PlanEvent[],
-): Map<ResolvedBooking, PlanEvent> {
+  events: readonly Event[],
+): Map<ResolvedBooking, Event> {
   const pairs = bookings.flatMap((booking) =>
     events
       .filter((event) => canMatch(booking, event))
-      .map((event) => ({ booking, ...measureSimilarity(booking, event) })),
+      .map((event) => ({ booking, event, ...measureSimilarity(booking, event) })),
   );
-  const eventByBooking = new Map<ResolvedBooking, PlanEvent>();
-  const matchedEvents = new Set<PlanEvent>();
+  const eventByBooking = new Map<ResolvedBooking, Event>();
+  const matchedEvents = new Set<Event>();
   for (const { booking, event } of MATCH_RULES.flatMap((isMatch) => pairs.filter(isMatch))) {
     if (!eventByBooking.has(booking) && !matchedEvents.has(event)) {
       eventByBooking.set(booking, event);

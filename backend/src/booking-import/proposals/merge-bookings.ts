@@ -1,7 +1,8 @@
-import { countDaysBetween } from '@daybyday/core';
+import { countDaysBetween, isJourney } from '@daybyday/core';
 import { fillMissing } from '../fill-missing.ts';
 import { mergeWarnings } from '../merge-warnings.ts';
 import { createComparisonKey } from '../text/normalize-text.ts';
+import { isSameSubject } from './is-same-subject.ts';
 import type { ResolvedBooking } from './resolved-booking.ts';
 
 /** Comparison keys of a booking's values. An unknown value has an empty key. */
@@ -10,6 +11,8 @@ interface LegKeys {
   requiredKeys: string[];
   /** One of these must be equal. */
   identifyingKeys: string[];
+  /** Between two entries of calendars or tables, one of these must be equal instead. */
+  entryKeys: string[];
   flightKey: string;
 }
 
@@ -32,10 +35,14 @@ function createLegKeys(booking: ResolvedBooking): LegKeys {
     ].map(createComparisonKey),
     identifyingKeys: [
       confirmationCode && type + confirmationCode,
-      start.time,
       start.airportCode,
       serviceNumber,
       name,
+    ].map(createComparisonKey),
+    entryKeys: [
+      serviceNumber,
+      name && [name, booking.address, type === 'lodging' ? '' : start.time].join(),
+      type === 'lodging' ? confirmationCode : undefined,
     ].map(createComparisonKey),
     flightKey: createComparisonKey(
       isCancelled
@@ -59,9 +66,32 @@ function isCompatibleKey(first: string, second: string): boolean {
   return first === '' || second === '' || first === second;
 }
 
+/** A start time identifies a booking only beside its code, its subject or its kind of journey. */
+function isSameAppointment(first: ResolvedBooking, second: ResolvedBooking): boolean {
+  if (!first.start.time || !second.start.time) {
+    return false;
+  }
+  const isUnnamedPart = first.sourceFileId === second.sourceFileId && !(first.name && second.name);
+  return (
+    isUnnamedPart ||
+    Boolean(first.confirmationCode && second.confirmationCode) ||
+    (isJourney(first) && isJourney(second)) ||
+    isSameSubject(first, second)
+  );
+}
+
+/** `first` and `second` must have compatible `requiredKeys`. */
+function hasSameIdentity(first: ResolvedBooking, second: ResolvedBooking): boolean {
+  const hasEqualKey = (kind: 'identifyingKeys' | 'entryKeys'): boolean =>
+    getLegKeys(first)[kind].some((key, index) => isEqualKey(key, getLegKeys(second)[kind][index]));
+  return first.isPlanEntry && second.isPlanEntry
+    ? hasEqualKey('entryKeys')
+    : hasEqualKey('identifyingKeys') || isSameAppointment(first, second);
+}
+
 /** Tells whether two bookings are one leg, as for two passengers, or in markup and in a barcode. */
 function isSameLeg(first: ResolvedBooking, second: ResolvedBooking): boolean {
-  const { requiredKeys, identifyingKeys, flightKey } = getLegKeys(first);
+  const { requiredKeys, flightKey } = getLegKeys(first);
   const secondKeys = getLegKeys(second);
   // A ticket's barcode can have the date in UTC and the code of another reservation system.
   const isBarcodeOfFlight =
@@ -71,7 +101,7 @@ function isSameLeg(first: ResolvedBooking, second: ResolvedBooking): boolean {
   return (
     isBarcodeOfFlight ||
     (requiredKeys.every((key, index) => isCompatibleKey(key, secondKeys.requiredKeys[index])) &&
-      identifyingKeys.some((key, index) => isEqualKey(key, secondKeys.identifyingKeys[index])))
+      hasSameIdentity(first, second))
   );
 }
 
@@ -80,6 +110,7 @@ function combineBookings(first: ResolvedBooking, second: ResolvedBooking): Resol
     ...fillMissing(first, second),
     type: first.type === 'activity' ? second.type : first.type,
     isCancelled: first.isCancelled || second.isCancelled,
+    isPlanEntry: first.isPlanEntry && second.isPlanEntry,
     start: fillMissing(first.start, second.start),
     end: fillMissing(first.end, second.end),
     candidateDates: first.candidateDates && second.candidateDates,
@@ -115,9 +146,14 @@ export function supplementBookings(
     return [...readLegs];
   }
   const supplementedLegs = structuredLegs.map((leg) => {
-    // The text may show an agency's number where the data has the carrier's code.
+    // The text may show an agency's number where the data has the carrier's code, and may
+    // give a single booking another name.
     const readLeg = readLegs.find((other) =>
-      isSameLeg(leg, { ...other, confirmationCode: leg.confirmationCode }),
+      isSameLeg(leg, {
+        ...other,
+        confirmationCode: leg.confirmationCode,
+        name: structuredLegs.length > 1 ? other.name : leg.name,
+      }),
     );
     return readLeg ? combineBookings(leg, { ...readLeg, isCancelled: false }) : leg;
   });

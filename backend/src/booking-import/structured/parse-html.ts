@@ -67,7 +67,7 @@ function readMicrodata(document: CheerioAPI): MicrodataItem[] {
 
 /** Returns the visible text of `html`, and its JSON-LD and microdata. */
 export function parseHtml(html: string): { text: string; linkedData: unknown[] } {
-  assertWithinLimit(html.split('<').length - 1, MAX_HTML_TAGS, 'HTML tags');
+  assertWithinLimit(html.split('<').length - 1, MAX_HTML_TAGS, 'html_tags');
   const document = load(html);
   const jsonLd = document('script[type*="ld+json" i]')
     .toArray()

@@ -4,13 +4,14 @@ import type { BookingEndpoint, ExtractedBooking, TripDates } from '../booking-re
 import { getOffsetMinutes } from '../proposals/localize-times.ts';
 import { fillMissing } from '../fill-missing.ts';
 import { assertBookingCount } from '../import-limits.ts';
-import { findConfirmationCodes, findFlightNumber, findSeats } from '../text/find-codes.ts';
+import { findConfirmationCodes, findFlightNumber } from '../text/find-codes.ts';
 import { findLabeledRoute, findRoute, findSplitFlightRoute } from '../text/find-route.ts';
 import { findStay } from '../text/find-stay.ts';
 import { listDistinctTimes } from '../text/find-times.ts';
 import { inferEventType } from '../text/infer-event-type.ts';
 import { normalizeText } from '../text/normalize-text.ts';
 import { parseDateTime } from '../text/parse-date-time.ts';
+import { findSeats } from './find-seats.ts';
 import { parseLenientJson } from './json-values.ts';
 import { readSchemaOrg } from './read-schema-org.ts';
 

@@ -47,19 +47,6 @@ export function removeCarrierCode(code: string): string {
   return code.replace(/^(?!\d\d)\w\w\/(\w{6})$|^(\w{6})\/(?!\d\d)\w\w$/, '$1$2');
 }
 
-const SEAT = String.raw`\d{1,3}[a-l]?\b(?![/:.]\d)`;
-const LABELED_SEATS = new RegExp(
-  String.raw`\b(?:seat(?:s|\(s\))?|(?:sitz)?platz|siège|asiento|posto|lugar)(?: (?:number|no\.?|assignment))?(?: is| are)?` +
-    String.raw`[\s:#*]{1,4}(${SEAT}(?:(?:, ?| and | & )${SEAT}(?<=[a-l]))*)`,
-  'gi',
-);
-
-export function findSeats(text: string): string[] {
-  return [...text.matchAll(LABELED_SEATS)].flatMap(
-    ([, seats]) => seats.toUpperCase().match(/\d+[A-L]?/g) ?? [],
-  );
-}
-
 const FLIGHT_NUMBER = /(?<![\w/:.-])([A-Z]{2}|[A-Z]\d|\d[A-Z]) ?(\d{1,4})(?![\w/]|[:.,]\d)/;
 
 /**

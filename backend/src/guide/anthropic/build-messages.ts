@@ -11,6 +11,8 @@ import {
   serializeForModel,
 } from './describe-trip.ts';
 
+const IMPORT_PROMPT = 'Read the attached booking.';
+
 /** Data goes as a document, so that no text in it is part of an instruction. */
 function buildDocument(title: string, data: string): BetaContentBlockParam {
   return { type: 'document', title, source: { type: 'text', media_type: 'text/plain', data } };
@@ -19,14 +21,22 @@ function buildDocument(title: string, data: string): BetaContentBlockParam {
 function buildEarlierTurns({ userMessage, message, proposals }: GuideResponse): BetaMessageParam[] {
   const reply = { text: message.text, cards: proposals.map(describeProposal) };
   return [
-    { role: 'user', content: userMessage?.text || 'Read the attached booking.' },
+    { role: 'user', content: userMessage?.text || IMPORT_PROMPT },
     { role: 'assistant', content: serializeForModel(reply) },
+  ];
+}
+
+function buildImportTurns(text: string): BetaMessageParam[] {
+  return [
+    { role: 'user', content: IMPORT_PROMPT },
+    { role: 'assistant', content: serializeForModel({ text, cards: [] }) },
   ];
 }
 
 export function buildMessages(request: GuideModelRequest): BetaMessageParam[] {
   return [
     ...request.history.flatMap(buildEarlierTurns),
+    ...(request.importText ? buildImportTurns(request.importText) : []),
     {
       role: 'user',
       content: [

@@ -11,6 +11,9 @@ export interface ConversationKey {
   authorId: string;
 }
 
+/** The column in which a reply says where its draft or its import continues. */
+export type CursorName = 'nextDayIndex' | 'nextImportOffset';
+
 function buildConversationSql({ tripId, authorId }: ConversationKey): SQL | undefined {
   return and(eq(guideReplies.tripId, tripId), eq(guideReplies.authorId, authorId));
 }
@@ -24,13 +27,15 @@ function serializeUserMessage(row: ReplyRow): GuideMessage | null {
 export function serializeReply(row: ReplyRow): GuideResponse {
   const { id, tripId, authorId, text, proposals, days, replacedProposalIds, nextDayIndex } = row;
   const createdAt = row.createdAt.toISOString();
+  const sentences = row.sentences ?? undefined;
   return {
     userMessage: serializeUserMessage(row),
-    message: { id, tripId, authorId, role: 'guide', text, attachmentIds: [], createdAt },
+    message: { id, tripId, authorId, role: 'guide', text, sentences, attachmentIds: [], createdAt },
     proposals,
     days,
     replacedProposalIds,
     nextDayIndex,
+    nextImportOffset: row.nextImportOffset,
   };
 }
 
@@ -62,16 +67,17 @@ export async function listUserReplies(
   return rows.map(serializeReply);
 }
 
-/** Returns, in order, the replies of the latest draft that offered to continue at `dayIndex`. */
-export function listDraftRows(
+/** Returns, in order, the replies of the latest group that offered to continue at `cursor`. */
+export function listGroupRows(
   orm: NodePgDatabase,
   key: ConversationKey,
-  dayIndex: number,
+  cursorName: CursorName,
+  cursor: number,
 ): Promise<ReplyRow[]> {
   const latestGroupId = orm
     .select({ groupId: guideReplies.groupId })
     .from(guideReplies)
-    .where(and(buildConversationSql(key), eq(guideReplies.nextDayIndex, dayIndex)))
+    .where(and(buildConversationSql(key), eq(guideReplies[cursorName], cursor)))
     .orderBy(desc(guideReplies.createdAt))
     .limit(1);
   return orm

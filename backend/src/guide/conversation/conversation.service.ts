@@ -1,4 +1,10 @@
-import type { GuideHistory, GuideResponse, Proposal, ReportReason } from '@daybyday/core';
+import type {
+  GuideHistory,
+  GuideResponse,
+  Proposal,
+  ProposalInput,
+  ReportReason,
+} from '@daybyday/core';
 import { Injectable, Logger } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import { ApiException } from '../../common/api-exception.ts';
@@ -6,20 +12,21 @@ import { DatabaseService } from '../../database/database.service.ts';
 import { assertRole } from '../../trips/assert-role.ts';
 import { TripStore } from '../../trips/trip-store.ts';
 import {
-  listDraftRows,
+  listGroupRows,
   listLatestReplies,
   markReplyReported,
   serializeReply,
   type ConversationKey,
+  type CursorName,
   type ReplyRow,
 } from './conversation-queries.ts';
-import { guideDrafts, guideReplies } from './guide-replies.table.ts';
+import { guideDrafts, guideImports, guideReplies } from './guide-replies.table.ts';
 import type { StoredDraft } from '../drafting/draft-pages.ts';
 
 const MAX_HISTORY_REPLIES = 100;
 
-/** What a conversation holds of the draft that a request continues. */
-export interface DraftProgress {
+/** What a conversation holds of the draft or the import that a request continues. */
+export interface GroupProgress {
   groupId?: string;
   /** The message that started the draft. Its wishes hold for every step. */
   initialText: string;
@@ -28,6 +35,12 @@ export interface DraftProgress {
   draft?: StoredDraft;
   /** Set if this step was answered before, and the client repeats it. */
   storedReply?: GuideResponse;
+}
+
+/** What the first reply of a group stores for the later ones. */
+export interface GroupContent {
+  newDraft?: StoredDraft;
+  importedInputs?: ProposalInput[];
 }
 
 @Injectable()
@@ -48,10 +61,14 @@ export class ConversationService {
     return listLatestReplies(this.database.orm, key, MAX_HISTORY_REPLIES);
   }
 
-  async getDraftProgress(key: ConversationKey, fromDayIndex = 0): Promise<DraftProgress> {
-    const rows = fromDayIndex > 0 ? await listDraftRows(this.database.orm, key, fromDayIndex) : [];
-    const stepIndex = rows.findIndex((row) => row.nextDayIndex === fromDayIndex) + 1;
-    const storedRow = rows.slice(stepIndex).find((row) => row.nextDayIndex !== fromDayIndex);
+  async getProgress(
+    key: ConversationKey,
+    cursorName: CursorName,
+    cursor = 0,
+  ): Promise<GroupProgress> {
+    const rows = cursor > 0 ? await listGroupRows(this.database.orm, key, cursorName, cursor) : [];
+    const stepIndex = rows.findIndex((row) => row[cursorName] === cursor) + 1;
+    const storedRow = rows.slice(stepIndex).find((row) => row[cursorName] !== cursor);
     const groupId = rows.at(0)?.groupId;
     const drafts = groupId
       ? await this.database.orm.select().from(guideDrafts).where(eq(guideDrafts.groupId, groupId))
@@ -65,16 +82,27 @@ export class ConversationService {
     };
   }
 
+  async listImportedInputs(groupId: string): Promise<ProposalInput[]> {
+    const { orm } = this.database;
+    const [row] = await orm.select().from(guideImports).where(eq(guideImports.groupId, groupId));
+    return row.proposalInputs;
+  }
+
   /** Checks the role again, because the author may have left the trip while the model worked. */
-  saveReply(row: ReplyRow, draft?: StoredDraft): Promise<GuideResponse> {
+  saveReply(row: ReplyRow, { newDraft, importedInputs }: GroupContent): Promise<GuideResponse> {
     return this.tripStore.runWithLock(row.tripId, async ({ state, transaction }) => {
       assertRole(state, row.authorId, 'editor');
       await transaction.orm.insert(guideReplies).values(row);
-      if (draft) {
+      if (newDraft) {
         await transaction.orm
           .insert(guideDrafts)
-          .values({ groupId: row.groupId, draft })
+          .values({ groupId: row.groupId, draft: newDraft })
           .onConflictDoNothing();
+      }
+      if (importedInputs) {
+        await transaction.orm
+          .insert(guideImports)
+          .values({ groupId: row.groupId, proposalInputs: importedInputs });
       }
       return serializeReply(row);
     });

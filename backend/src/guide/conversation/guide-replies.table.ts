@@ -1,4 +1,10 @@
-import { REPORT_REASONS, type DraftDay, type Proposal } from '@daybyday/core';
+import {
+  REPORT_REASONS,
+  type DraftDay,
+  type Proposal,
+  type ProposalInput,
+  type ReplySentence,
+} from '@daybyday/core';
 import { index, integer, jsonb, pgEnum, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { trips } from '../../trips/trips.table.ts';
 import { users } from '../../users/users.table.ts';
@@ -18,7 +24,7 @@ export const guideReplies = pgTable(
     authorId: uuid('author_id')
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
-    /** The id of the first reply of a draft; otherwise the reply's own. */
+    /** The id of the first reply of a draft or an import; otherwise the reply's own. */
     groupId: uuid('group_id').notNull(),
     /** Null for a draft request without text. */
     userMessageId: uuid('user_message_id'),
@@ -26,10 +32,13 @@ export const guideReplies = pgTable(
     attachmentIds: uuid('attachment_ids').array().notNull(),
     requestedAt: timestamp('requested_at', { withTimezone: true }).notNull(),
     text: text('text').notNull(),
+    /** Null unless the reply is an import's. */
+    sentences: jsonb('sentences').$type<ReplySentence[]>(),
     proposals: jsonb('proposals').$type<Proposal[]>().notNull(),
     days: jsonb('days').$type<DraftDay[]>().notNull().default([]),
     replacedProposalIds: uuid('replaced_proposal_ids').array().notNull().default([]),
     nextDayIndex: integer('next_day_index'),
+    nextImportOffset: integer('next_import_offset'),
     createdAt: timestamp('created_at', { withTimezone: true }).notNull(),
     reportReason: reportReason('report_reason'),
   },
@@ -45,4 +54,12 @@ export const guideDrafts = pgTable('guide_drafts', {
     .primaryKey()
     .references(() => guideReplies.id, { onDelete: 'cascade' }),
   draft: jsonb('draft').$type<StoredDraft>().notNull(),
+});
+
+/** Every card of an import that needs several replies. */
+export const guideImports = pgTable('guide_imports', {
+  groupId: uuid('group_id')
+    .primaryKey()
+    .references(() => guideReplies.id, { onDelete: 'cascade' }),
+  proposalInputs: jsonb('proposal_inputs').$type<ProposalInput[]>().notNull(),
 });

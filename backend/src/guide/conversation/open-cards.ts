@@ -13,17 +13,21 @@ export interface CardDecisions {
   rejectedPlaceIds: string[];
 }
 
+export function listUnreplacedProposals(replies: GuideResponse[]): Proposal[] {
+  const replacedIds = new Set(replies.flatMap((reply) => reply.replacedProposalIds ?? []));
+  return replies.flatMap((reply) => reply.proposals).filter(({ id }) => !replacedIds.has(id));
+}
+
 export function resolveDecisions(replies: GuideResponse[], request: GuideRequest): CardDecisions {
   const proposals = replies.flatMap((reply) => reply.proposals);
-  const replacedIds = new Set(replies.flatMap((reply) => reply.replacedProposalIds ?? []));
   const [openIds, rejectedIds] = [
     new Set(request.openProposalIds),
     new Set(request.rejectedProposalIds),
   ];
   return {
     openProposals: proposals.filter(({ id }) => openIds.has(id)),
-    rejectedPlaceIds: proposals
-      .filter(({ id }) => rejectedIds.has(id) && !replacedIds.has(id))
+    rejectedPlaceIds: listUnreplacedProposals(replies)
+      .filter(({ id }) => rejectedIds.has(id))
       .flatMap(({ payload }) => payload.place?.providerPlaceId ?? []),
   };
 }
@@ -40,7 +44,7 @@ function createReference(place: ProposedPlace | null): PlaceReference | undefine
 /** Returns the one input that does what `proposal` and then `input` would; undefined if nothing remains. */
 function mergeIntoProposal(
   input: ProposalInput,
-  { action, payload, reason }: Proposal,
+  { action, payload, reason, reasonCode }: Proposal,
 ): ProposalInput | undefined {
   if (input.action === 'remove' || action === 'remove') {
     return action === 'add' ? undefined : input;
@@ -55,6 +59,7 @@ function mergeIntoProposal(
     booking: payload.booking ?? undefined,
     route: payload.route,
     reason: action === 'add' && !input.place ? reason : input.reason,
+    reasonCode: action === 'add' ? reasonCode : undefined,
   };
 }
 
