@@ -19,3 +19,13 @@ export function deriveSortedIds(items: readonly object[]): string[] {
   const itemsJson = JSON.stringify(items);
   return items.map((_, index) => deriveId(`${index}/${itemsJson}`)).sort();
 }
+
+/** Returns the first id of the sequence that every phone derives from `key` and that is not in use. */
+export function deriveUnusedId(key: string, isUsed: (id: string) => boolean): string {
+  for (let sequence = 0; ; sequence++) {
+    const id = v5(`${key}/${sequence}`, v5.URL);
+    if (!isUsed(id)) {
+      return id;
+    }
+  }
+}

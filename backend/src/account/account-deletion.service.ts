@@ -1,3 +1,4 @@
+import { createId, listLiveRecords, upsertRecords } from '@daybyday/core';
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import { AppleTokensService } from '../auth/providers/apple-tokens.service.ts';
@@ -8,13 +9,21 @@ import { saveMembers } from '../members/member-records.ts';
 import { RetentionService } from '../retention/retention.service.ts';
 import { changeSets } from '../trips/change-sets.table.ts';
 import { TripDeletionService } from '../trips/trip-deletion.service.ts';
-import { TripStore } from '../trips/trip-store.ts';
+import { TripStore, type LockedTrip } from '../trips/trip-store.ts';
 import { lockUserTrips, type Membership } from './lock-user-trips.ts';
 import { lockUser } from '../users/user-queries.ts';
 import { users } from '../users/users.table.ts';
 
 /** Companions see this beside the comments and expenses of a deleted account. */
 export const DELETED_MEMBER_NAME = 'Former member';
+
+/** A name that the member took over is their name too. */
+function eraseClaimedNames(trip: LockedTrip, memberId: string): Promise<void> {
+  const namedTraveller = listLiveRecords(trip.state.namedTraveller)
+    .filter(({ claimedByMemberId }) => claimedByMemberId === memberId)
+    .map((traveller) => ({ ...traveller, name: DELETED_MEMBER_NAME, revisionId: createId() }));
+  return trip.saveState(upsertRecords(trip.state, { namedTraveller }));
+}
 
 @Injectable()
 export class AccountDeletionService {
@@ -53,6 +62,7 @@ export class AccountDeletionService {
     }
     await this.media.deletePrivateAttachments(trip, userId);
     await this.retention.eraseDeletedContent(trip, userId);
+    await eraseClaimedNames(trip, member.id);
     await saveMembers(trip, userId, [
       { ...member, status: 'removed', displayName: DELETED_MEMBER_NAME, inviteEmail: '' },
     ]);

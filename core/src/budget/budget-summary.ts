@@ -22,10 +22,14 @@ export interface ExpenseGroup {
   totalMinor: number;
 }
 
+export interface CategoryTotal {
+  category: ExpenseCategory;
+  totalMinor: number;
+}
+
 export interface BudgetSummary {
   totalMinor: number;
-  /** Largest first, without the categories that have no spending. */
-  categoryTotals: { category: ExpenseCategory; totalMinor: number }[];
+  categoryTotals: CategoryTotal[];
   groups: ExpenseGroup[];
   settlements: Expense[];
   /** Expenses left out of every total until they have an exchange rate. */
@@ -39,6 +43,20 @@ export function getExpenseCategory({ category }: Expense): ExpenseCategory {
 
 export function isSettlement(expense: Expense): boolean {
   return expense.category === SETTLEMENT_CATEGORY;
+}
+
+/** A transfer that a currency change added to keep a settled balance at zero. Nobody paid it. */
+export function isExchangeDifference(expense: Expense): boolean {
+  return expense.settlementKind === 'exchange_difference';
+}
+
+/** Largest first, without the categories whose total is zero. */
+export function listCategoryTotals(
+  getTotalMinor: (category: ExpenseCategory) => number,
+): CategoryTotal[] {
+  return EXPENSE_CATEGORIES.map((category) => ({ category, totalMinor: getTotalMinor(category) }))
+    .filter(({ totalMinor }) => totalMinor !== 0)
+    .sort((first, second) => second.totalMinor - first.totalMinor);
 }
 
 function sumAmounts(expenses: readonly Expense[], currency: string): number {
@@ -60,20 +78,21 @@ function groupByDay({ days, currency }: TripPlan, expenses: readonly Expense[]):
     .map((group) => ({ ...group, totalMinor: sumAmounts(group.expenses, currency) }));
 }
 
-export function summarizeBudget(plan: TripPlan, expenses: readonly Expense[]): BudgetSummary {
+export function summarizeBudget(plan: TripPlan, storedExpenses: readonly Expense[]): BudgetSummary {
+  // A currency change that lost to a concurrent one leaves its exchange differences behind.
+  const expenses = storedExpenses.filter(
+    (expense) => !(isExchangeDifference(expense) && needsExchangeRate(expense, plan.currency)),
+  );
   const spending = expenses.filter((expense) => !isSettlement(expense));
-  const categoryTotals = EXPENSE_CATEGORIES.map((category) => ({
-    category,
-    totalMinor: sumAmounts(
-      spending.filter((expense) => getExpenseCategory(expense) === category),
-      plan.currency,
-    ),
-  }));
+  const categories = spending.map(getExpenseCategory);
   return {
     totalMinor: sumAmounts(spending, plan.currency),
-    categoryTotals: categoryTotals
-      .filter(({ totalMinor }) => totalMinor !== 0)
-      .sort((first, second) => second.totalMinor - first.totalMinor),
+    categoryTotals: listCategoryTotals((category) =>
+      sumAmounts(
+        spending.filter((_, index) => categories[index] === category),
+        plan.currency,
+      ),
+    ),
     groups: groupByDay(plan, spending),
     settlements: expenses.filter(isSettlement),
     missingRateCount: expenses.filter((expense) => needsExchangeRate(expense, plan.currency))

@@ -25,7 +25,12 @@ export function convertToMajorUnits(amountMinor: number, currency: string): numb
   return amountMinor / 10 ** getCurrencyExponent(currency);
 }
 
-/** Rounds half up. `toPrecision` removes the binary error that would round 1.005 down. */
+/**
+ * Rounds half away from zero, so that a refund cancels its expense. `toPrecision` removes the binary
+ * error that would round 1.005 down.
+ */
 export function convertToMinorUnits(amountMajor: number, currency: string): number {
-  return Math.round(Number((amountMajor * 10 ** getCurrencyExponent(currency)).toPrecision(15)));
+  const amountMinor = Number((amountMajor * 10 ** getCurrencyExponent(currency)).toPrecision(15));
+  const magnitude = Math.round(Math.abs(amountMinor));
+  return amountMinor < 0 && magnitude > 0 ? -magnitude : magnitude;
 }

@@ -1,7 +1,14 @@
-export * from './budget-ops.ts';
+export * from './balances.ts';
 export * from './budget-summary.ts';
 export * from './currencies.ts';
+export * from './currency-change-ops.ts';
 export * from './debts.ts';
 export * from './duplicate-settlements.ts';
 export * from './expense-amounts.ts';
+export * from './expense-split.ts';
+export { sumValues } from './map-totals.ts';
 export * from './parse-number.ts';
+export * from './participants.ts';
+export { roundAmounts } from './round-amounts.ts';
+export { buildSettlementOps } from './settlement-ops.ts';
+export * from './traveller-ops.ts';

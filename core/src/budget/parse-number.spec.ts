@@ -1,5 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { parseAmount, parseExchangeRate } from './parse-number.ts';
+import {
+  parseAmount,
+  parseExactShare,
+  parseSignedAmount,
+  parseExchangeRate,
+} from './parse-number.ts';
 
 describe.each(['.', ','])(
   'parseAmount on a device whose decimal separator is "%s"',
@@ -67,5 +72,31 @@ describe('parseExchangeRate', () => {
 
   it('refuses zero', () => {
     expect(parseExchangeRate('0', '.').status).toBe('invalid');
+  });
+});
+
+describe('parseSignedAmount', () => {
+  it.each(['-90', '−90,00', '– 90', '-€90', '€-90', '-90 EUR'])('reads %j as a refund', (text) => {
+    expect(parseSignedAmount(text, 'EUR', '.')).toEqual({ status: 'ok', value: -9000 });
+  });
+
+  it.each(['-', '--90', '9-0', '-0'])('refuses %j', (text) => {
+    expect(parseSignedAmount(text, 'EUR', '.').status).toBe('invalid');
+  });
+});
+
+describe('parseExactShare', () => {
+  const expense = { amountMinor: 9000, currency: 'EUR' };
+
+  it.each(['', ' ', '0', '€0,00'])('reads %j as no share', (text) => {
+    expect(parseExactShare(text, expense, '.')).toEqual({ status: 'ok', value: 0 });
+  });
+
+  it('refuses a negative part of an expense', () => {
+    expect(parseExactShare('-50', expense, '.').status).toBe('invalid');
+  });
+
+  it.each(['50', '-50'])('reads %j as 50.00 of a refund', (text) => {
+    expect(parseExactShare(text, { ...expense, amountMinor: -9000 }, '.').value).toBe(5000);
   });
 });

@@ -1,6 +1,7 @@
 import { MAX_AMOUNT_MINOR } from '../limits.ts';
 import { expenseFieldsSchema, type InputError, type InvalidInput } from '../schemas/index.ts';
 import { convertToMinorUnits, convertToMajorUnits, getCurrencyExponent } from './currencies.ts';
+import type { Money } from './expense-amounts.ts';
 
 export type ParsedNumber = { status: 'ok'; value: number } | InvalidInput;
 
@@ -98,6 +99,47 @@ export function parseAmount(
   return value <= MAX_AMOUNT_MINOR
     ? { status: 'ok', value }
     : createInvalidResult({ code: 'amount_too_large' });
+}
+
+/** A minus sign before the digits, as in `-€90` or `€-90`. */
+const MINUS_SIGN = /^(\D*?)[-−–－]\s*/;
+
+export function hasMinusSign(text: string): boolean {
+  return MINUS_SIGN.test(normalizeDigits(text));
+}
+
+export function removeMinusSign(text: string): string {
+  return hasMinusSign(text) ? text.replace(MINUS_SIGN, '$1') : text;
+}
+
+/** Like `parseAmount`, but a minus sign negates the amount. */
+export function parseSignedAmount(
+  text: string,
+  currency: string,
+  deviceSeparator: DecimalSeparator,
+): ParsedNumber {
+  const result = parseAmount(removeMinusSign(text), currency, deviceSeparator);
+  return result.status === 'ok' && hasMinusSign(text)
+    ? { status: 'ok', value: -result.value }
+    : result;
+}
+
+/**
+ * Parses one person's part of `total` into its magnitude. Empty text is zero, and only a part of a
+ * refund may have a minus sign.
+ */
+export function parseExactShare(
+  text: string,
+  total: Money,
+  deviceSeparator: DecimalSeparator,
+): ParsedNumber {
+  const result = parseSignedAmount(text.trim() || '0', total.currency, deviceSeparator);
+  if (result.status === 'invalid') {
+    return result.error.code === 'number_not_positive' ? { status: 'ok', value: 0 } : result;
+  }
+  return result.value < 0 && total.amountMinor >= 0
+    ? createInvalidResult({ code: 'number_not_positive' })
+    : { status: 'ok', value: Math.abs(result.value) };
 }
 
 export function parseExchangeRate(text: string, deviceSeparator: DecimalSeparator): ParsedNumber {

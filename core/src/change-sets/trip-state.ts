@@ -38,6 +38,10 @@ export function listLiveRecords<R extends TripRecord>(recordsById: ReadonlyMap<s
   return Array.from(recordsById.values()).filter((record) => !record.isDeleted);
 }
 
+export function compareByCreation(first: TripRecord, second: TripRecord): number {
+  return first.createdAt + first.id < second.createdAt + second.id ? -1 : 1;
+}
+
 /** Returns the trip record, or undefined before the trip is created and after it is deleted. */
 export function findTrip(state: TripState): Trip | undefined {
   return listLiveRecords(state.trip)[0];

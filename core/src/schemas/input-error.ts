@@ -23,6 +23,10 @@ export interface InputErrorParameters {
   amount_too_large: unknown;
   number_not_positive: unknown;
   unreadable_rate: unknown;
+  split_total_mismatch: unknown;
+  traveller_name_required: unknown;
+  traveller_name_taken: unknown;
+  too_many_travellers: { maxTravellerCount: number };
   unreadable_duration: unknown;
   duration_too_long: unknown;
   journey_too_long: unknown;

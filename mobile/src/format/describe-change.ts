@@ -53,6 +53,9 @@ interface ChangeParameters {
   payment_added: { payerName: string; recipientName: string; formattedAmount: string };
   payment_deleted: unknown;
   payments_confirmed: unknown;
+  name_claimed: { name: string; memberName: string };
+  name_released: { name: string };
+  traveller_removed: { name: string };
   notices_dismissed: unknown;
   files_added: { entity: keyof typeof FILE_NOUNS; count: number };
   file_deleted: { entity: keyof typeof FILE_NOUNS };
@@ -111,6 +114,9 @@ const CHANGE_WORDING: Wording<ChangeParameters> = {
     capitalizeText(`${payerName} paid ${recipientName} ${formattedAmount}`),
   payment_deleted: 'Deleted a payment',
   payments_confirmed: 'Kept the payments as separate',
+  name_claimed: ({ name, memberName }) => `Moved ${name}'s expenses to ${memberName}`,
+  name_released: ({ name }) => `Moved the expenses back to ${name}`,
+  traveller_removed: ({ name }) => `Removed ${name}`,
   notices_dismissed: 'Dismissed a notice',
   files_added: ({ entity, count }) => `Added ${formatCount(count, FILE_NOUNS[entity])}`,
   file_deleted: ({ entity }) => `Deleted a ${FILE_NOUNS[entity]}`,

@@ -28,6 +28,11 @@ const INPUT_ERROR_WORDING: Wording<InputErrorParameters> = {
   amount_too_large: 'That amount is too large',
   number_not_positive: 'Enter a number above zero',
   unreadable_rate: 'Enter the rate as a number above zero',
+  split_total_mismatch: 'The parts must add up to the amount',
+  traveller_name_required: 'Enter their name',
+  traveller_name_taken: 'Somebody on this trip has that name. Add an initial or a surname.',
+  too_many_travellers: ({ maxTravellerCount }) =>
+    `At most ${maxTravellerCount} people can be added by name.`,
   unreadable_duration: 'Write it like 45 min, 1h30 or 1.5 h',
   duration_too_long: 'An event lasts at most 24 hours',
   journey_too_long: 'A journey lasts at most 60 days',

@@ -19,6 +19,13 @@ export function joinDetails(...parts: (string | false | null | undefined)[]): st
   return parts.filter(Boolean).join(' · ');
 }
 
+/** "Alex, Sam and Kim". */
+export function formatList(items: readonly string[], conjunction = 'and'): string {
+  return items.length < 2
+    ? items.join('')
+    : `${items.slice(0, -1).join(', ')} ${conjunction} ${items.at(-1)}`;
+}
+
 /** Splits `text` into lower-case words without accents, for comparing it with typed text. */
 export function listSearchWords(text: string): string[] {
   return text

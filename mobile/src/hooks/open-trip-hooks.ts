@@ -1,10 +1,10 @@
 import {
   type TripState,
   type TripPlan,
+  compareByCreation,
   listLiveRecords,
   type Entity,
   type RecordByEntity,
-  type TripRecord,
 } from '@daybyday/core';
 import { useEffect, useMemo, useState } from 'react';
 import { getErrorMessage } from '../api/errors';
@@ -66,10 +66,6 @@ export function useTripState(tripId: string): TripState {
 /** The trip must be loaded. Days that an edit does not touch keep their identity. */
 export function useTripPlan(tripId: string): TripPlan {
   return useOpenTrip(tripId, (trip) => trip.plan);
-}
-
-function compareByCreation(first: TripRecord, second: TripRecord): number {
-  return first.createdAt + first.id < second.createdAt + second.id ? -1 : 1;
 }
 
 /** Returns the live records of `entity`, oldest first. The trip must be loaded. */

@@ -1,6 +1,15 @@
-import { findTrip, type Conflict, type LegOverride, type TripState } from '@daybyday/core';
+import {
+  findTrip,
+  getPaidMoney,
+  getParticipant,
+  type Conflict,
+  type Expense,
+  type LegOverride,
+  type TripState,
+} from '@daybyday/core';
 import { dequal } from 'dequal';
 import { capitalizeText, formatTimezone, type Formatters } from '../../format';
+import { formatParticipantName } from '../../format/describe-participant';
 
 export interface ValueFormatters extends Formatters {
   formatMoney(amountMinor: number, currency: string): string;
@@ -9,6 +18,7 @@ export interface ValueFormatters extends Formatters {
 interface DescriptionContext {
   state: TripState;
   formatters: ValueFormatters;
+  recordId: string;
   timezone: string | undefined;
   lostValues: Conflict['lostValues'];
 }
@@ -16,10 +26,14 @@ interface DescriptionContext {
 /** Each field has a value type of its own, which `Conflict` does not carry. */
 type FormatValue = (value: never, context: DescriptionContext) => string | undefined;
 
+function getParticipantName(state: TripState, id: string): string {
+  return formatParticipantName(getParticipant(state, id));
+}
+
 const formatText: FormatValue = (text: string) => `“${text}”`;
 const formatYesOrNo: FormatValue = (isTrue: boolean) => (isTrue ? 'yes' : 'no');
 const formatPlace: FormatValue = (id: string, { state }) => state.place.get(id)?.name;
-const formatMember: FormatValue = (id: string, { state }) => state.tripMember.get(id)?.displayName;
+const formatMember: FormatValue = (id: string, { state }) => getParticipantName(state, id);
 const formatDate: FormatValue = (date: string, { formatters }) => formatters.formatDayAndDate(date);
 const formatTimestamp: FormatValue = (timestamp: string, { formatters, timezone }) =>
   formatters.formatInstant(Date.parse(timestamp), timezone);
@@ -40,6 +54,19 @@ const formatPaidAmount: FormatValue = (amountMinor: number, { formatters, lostVa
 
 const formatPrice: FormatValue = (priceMinor: number, { formatters, lostValues }) =>
   formatters.formatMoney(priceMinor, String(lostValues.priceCurrency));
+
+const formatSplitWeights: FormatValue = (weights: Expense['splitWeights'], context) => {
+  const { state, formatters, recordId, lostValues } = context;
+  const expense = state.expense.get(recordId);
+  const trip = findTrip(state);
+  const formatWeight = (weight: number): string =>
+    lostValues.splitMethod === 'exact' && expense && trip
+      ? formatters.formatMoney(weight, getPaidMoney(expense, trip.currency).currency)
+      : String(weight);
+  return weights
+    .map(({ id, weight }) => `${getParticipantName(state, id)} ${formatWeight(weight)}`)
+    .join(', ');
+};
 
 /** The fields that mean something to a user, in the order in which they are shown. */
 const FIELDS: Record<string, [label: string, formatValue: FormatValue]> = {
@@ -105,8 +132,12 @@ const FIELDS: Record<string, [label: string, formatValue: FormatValue]> = {
   paidByMemberId: ['Paid by', formatMember],
   splitMemberIds: [
     'Split between',
-    (ids: string[], { state }) => ids.map((id) => state.tripMember.get(id)?.displayName).join(', '),
+    (ids: string[], { state }) => ids.map((id) => getParticipantName(state, id)).join(', '),
   ],
+  splitMethod: ['Split', capitalizeText],
+  splitWeights: ['Shares', formatSplitWeights],
+  claimedByMemberId: ['Taken over by', formatMember],
+  isRemoved: ['Removed', formatYesOrNo],
   checked: ['Packed', formatYesOrNo],
   isDone: ['Done', formatYesOrNo],
   dueDate: ['Due', formatDate],
@@ -134,7 +165,13 @@ export function describeLostValues(
   state: TripState,
   formatters: ValueFormatters,
 ): string[] {
-  const context = { state, formatters, lostValues, timezone: findTimezone(state, id) };
+  const context = {
+    state,
+    formatters,
+    lostValues,
+    recordId: id,
+    timezone: findTimezone(state, id),
+  };
   return Object.entries(FIELDS).flatMap(([name, [label, formatValue]]) => {
     const value = lostValues[name];
     if (value === undefined || dequal(value, keptValues?.[name])) {

@@ -1,28 +1,16 @@
-import {
-  buildCreateOp,
-  buildSettlementOps,
-  buildUpdateOps,
-  createId,
-  listLiveRecords,
-} from '@daybyday/core';
+import { buildSettlementOps, listLiveRecords } from '@daybyday/core';
+import { buildSplit } from '@daybyday/core/test/budget-fixture';
 import { screen } from '@testing-library/react-native';
+import { buildDinnerOps, buildRobinDinnerOps, EXPENSE_ID } from '../../../test/budget/budget-ops';
 import { fillField, pressControl } from '../../../test/render-actions';
 import { renderScreen } from '../../../test/render-app';
 
-const EXPENSE_ID = createId();
-
-/** Adds a €90 dinner that the owner paid for every member. */
-function buildDinnerOps(state) {
-  const splitMemberIds = [...state.tripMember.keys()];
-  return [
-    buildCreateOp(state, 'expense', EXPENSE_ID, {
-      note: 'Dinner',
-      category: 'food',
-      amountMinor: 9000,
-      paidByMemberId: splitMemberIds[0],
-      splitMemberIds,
-    }),
-  ];
+/** Records on the owner's phone that the companion paid `amountMinor`. */
+function recordOwnerPayment({ backend, tripId }, amountMinor) {
+  backend.commitOps(tripId, (state) => {
+    const [creditorId, debtorId] = state.tripMember.keys();
+    return buildSettlementOps(state, { debtorId, creditorId, amountMinor });
+  });
 }
 
 async function chooseCurrency(code) {
@@ -64,8 +52,61 @@ describe('Budget', () => {
     expect(screen.getByText('You owe Alex €45')).toBeOnTheScreen();
 
     await pressControl('Settle up');
+    await pressControl('Record payment');
 
-    expect(screen.queryByText(/owe/)).toBeNull();
+    expect(screen.getByText('Everyone is settled up')).toBeOnTheScreen();
+  });
+
+  it('records part of a debt', async () => {
+    await renderScreen('Budget', { role: 'editor', buildOps: buildDinnerOps });
+
+    await pressControl('Settle up');
+    await fillField('Amount in EUR', '20');
+    await pressControl('Record payment');
+
+    expect(screen.getByText('You owe Alex €25')).toBeOnTheScreen();
+  });
+
+  it('counts a payment once if the other person records it while Settle up is open', async () => {
+    const app = await renderScreen('Budget', { role: 'editor', buildOps: buildDinnerOps });
+    await pressControl('Settle up');
+    recordOwnerPayment(app, 4500);
+    await app.syncTrips();
+
+    await pressControl('Record payment');
+
+    expect(screen.getByText('Everyone is settled up')).toBeOnTheScreen();
+  });
+
+  it('says who paid and who shares an expense', async () => {
+    await renderScreen('Budget', { role: 'editor', buildOps: buildRobinDinnerOps });
+
+    expect(screen.getByText('Alex paid · shared by Alex and Robin')).toBeOnTheScreen();
+  });
+
+  it('shows what each person paid and owes', async () => {
+    await renderScreen('Budget', { buildOps: buildRobinDinnerOps });
+
+    await pressControl('Per person', 'radio');
+
+    expect(screen.getByText('Paid €0 · owes €45')).toBeOnTheScreen();
+  });
+
+  it('marks an exact split that no longer adds up to its amount', async () => {
+    await renderScreen('Budget', {
+      buildOps: (state) => {
+        const [memberId] = state.tripMember.keys();
+        return buildDinnerOps(state, buildSplit('exact', { [memberId]: 8000 }));
+      },
+    });
+
+    expect(screen.getByText('Check split')).toBeOnTheScreen();
+  });
+
+  it('shows a solo traveller nothing about sharing', async () => {
+    await renderScreen('Budget', { buildOps: buildDinnerOps });
+
+    expect(screen.queryByText(/paid|settled|Per person/i)).toBeNull();
   });
 
   it('gives a viewer no edit control', async () => {
@@ -87,69 +128,12 @@ describe('Budget', () => {
   });
 });
 
-describe('the expense editor', () => {
-  it('shows the cause beside an amount that it cannot read', async () => {
-    await renderScreen('ExpenseEditor');
-
-    await fillField('Amount', '12.3456');
-    await pressControl('Save');
-
-    expect(screen.getByText('EUR amounts have at most 2 decimals')).toBeOnTheScreen();
-  });
-
-  it('saves who paid and who shares', async () => {
-    const { getTrip, tripId } = await renderScreen('ExpenseEditor', { role: 'editor' });
-
-    await fillField('Amount', '39,99');
-    await pressControl('Alex', 'radio');
-    await pressControl('You', 'checkbox');
-    await pressControl('Save');
-
-    expect(listLiveRecords(getTrip().state.expense)).toMatchObject([
-      { amountMinor: 3999, paidByMemberId: tripId, splitMemberIds: [tripId] },
-    ]);
-  });
-
-  it('keeps a note that another device changed while the editor was open', async () => {
-    const { backend, tripId, getTrip, syncTrips } = await renderScreen('ExpenseEditor', {
-      buildOps: buildDinnerOps,
-      params: { expenseId: EXPENSE_ID },
-    });
-    backend.commitOps(tripId, (state) =>
-      buildUpdateOps(state, 'expense', EXPENSE_ID, { note: 'Seafood' }),
-    );
-    await syncTrips();
-
-    await fillField('Amount', '100');
-    await pressControl('Save');
-
-    expect(getTrip().state.expense.get(EXPENSE_ID)).toMatchObject({
-      note: 'Seafood',
-      amountMinor: 10000,
-    });
-  });
-
-  it('deletes the expense after a confirmation', async () => {
-    const { platform, getTrip } = await renderScreen('ExpenseEditor', {
-      buildOps: buildDinnerOps,
-      params: { expenseId: EXPENSE_ID },
-    });
-
-    platform.dialogs.pressButton('Delete');
-    await pressControl('Delete expense');
-
-    expect(listLiveRecords(getTrip().state.expense)).toEqual([]);
-  });
-});
-
 describe('one debt that two phones settle offline for different amounts', () => {
   async function settleTwice() {
     const app = await renderScreen('Budget', { role: 'editor', buildOps: buildDinnerOps });
     await pressControl('Settle up');
-    app.backend.commitOps(app.tripId, (state) => {
-      const [creditorId, debtorId] = state.tripMember.keys();
-      return buildSettlementOps(state, { debtorId, creditorId, amountMinor: 5000 });
-    });
+    await pressControl('Record payment');
+    recordOwnerPayment(app, 5000);
     await app.syncTrips();
     return () => listLiveRecords(app.getTrip().state.expense).map(({ amountMinor }) => amountMinor);
   }

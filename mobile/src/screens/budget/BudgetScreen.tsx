@@ -1,29 +1,45 @@
-import { findDuplicateSettlements, listDebts, summarizeBudget } from '@daybyday/core';
+import {
+  findDuplicateSettlements,
+  isSplitOutdated,
+  listBalances,
+  listDebts,
+  summarizeBudget,
+} from '@daybyday/core';
 import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Banner, Button, EmptyState, Screen, ScreenList, Stack } from '../../components';
+import { useMemo, useState, type ReactElement } from 'react';
+import { Banner, Button, EmptyState, Screen, SegmentedControl, Stack } from '../../components';
 import { formatCount, joinDetails, useFormatters } from '../../format';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
-import { useLiveRecords, useTripPlan } from '../../hooks/open-trip-hooks';
+import { useLiveRecords, useTripPlan, useTripState } from '../../hooks/open-trip-hooks';
 import type { RouteProps } from '../../routes/routes';
-import { SPACING } from '../../theme';
+import { ClaimNameBanner } from '../people/ClaimNameBanner';
 import { BudgetTotalCard } from './BudgetTotalCard';
 import { DebtsCard } from './DebtsCard';
 import { DuplicatePaymentBanner } from './DuplicatePaymentBanner';
-import { ExpenseSection, type ExpenseSectionProps } from './ExpenseSection';
+import { ExpenseList, type ExpenseSection } from './ExpenseList';
+import { PersonTotalsCard } from './PersonTotalsCard';
+
+const VIEW_OPTIONS = [
+  { value: 'expenses', label: 'Expenses' },
+  { value: 'people', label: 'Per person' },
+];
 
 export function BudgetScreen({ route, navigation }: RouteProps<'Budget'>): ReactElement {
   const { tripId } = route.params;
   const plan = useTripPlan(tripId);
+  const state = useTripState(tripId);
   const expenses = useLiveRecords(tripId, 'expense');
   const canEdit = useCanEdit(tripId);
   const { formatDayTitle } = useFormatters();
+  const [view, setView] = useState('expenses');
   const summary = useMemo(() => summarizeBudget(plan, expenses), [plan, expenses]);
-  const debts = useMemo(() => listDebts(expenses, plan.currency), [expenses, plan.currency]);
+  const balances = useMemo(() => listBalances(state), [state]);
+  const isShared = balances.length > 1;
+  const showsPeople = isShared && view === 'people';
+  const outdatedSplitCount = expenses.filter(isSplitOutdated).length;
 
-  const sections: Omit<ExpenseSectionProps, 'trip'>[] = summary.groups.map(({ day, ...group }) => ({
+  const sections: ExpenseSection[] = summary.groups.map(({ day, ...group }) => ({
     ...group,
     title: day ? formatDayTitle(day) : 'Whole trip',
   }));
@@ -32,18 +48,46 @@ export function BudgetScreen({ route, navigation }: RouteProps<'Budget'>): React
   }
 
   const header = (
-    <Stack gap="md" style={styles.header}>
+    <Stack gap="md">
+      <ClaimNameBanner tripId={tripId} />
       <BudgetTotalCard trip={plan} summary={summary} />
       {summary.missingRateCount > 0 && (
         <Banner
-          tone="warning"
           message={`The trip's currency changed. The totals leave out ${formatCount(summary.missingRateCount, 'expense')} marked “Needs a rate”.`}
+        />
+      )}
+      {outdatedSplitCount > 0 && (
+        <Banner
+          message={`The amount or the people changed after the split was set, for ${formatCount(outdatedSplitCount, 'expense')} marked “Check split”.`}
         />
       )}
       {findDuplicateSettlements(summary.settlements).map((payments) => (
         <DuplicatePaymentBanner key={payments[0].id} trip={plan} payments={payments} />
       ))}
-      {debts.length > 0 && <DebtsCard trip={plan} debts={debts} />}
+      {isShared && (
+        <>
+          <DebtsCard trip={plan} debts={listDebts(balances)} />
+          <SegmentedControl
+            label="Show"
+            isLabelHidden
+            options={VIEW_OPTIONS}
+            value={view}
+            onChange={setView}
+          />
+        </>
+      )}
+      {showsPeople && <PersonTotalsCard trip={plan} balances={balances} />}
+      {sections.length === 0 && (
+        <EmptyState
+          icon={Wallet}
+          title="No expenses yet"
+          message={
+            canEdit
+              ? 'Add what you spend, in any currency, and see where it goes.'
+              : 'Expenses that your companions add will show here.'
+          }
+        />
+      )}
     </Stack>
   );
   return (
@@ -62,26 +106,7 @@ export function BudgetScreen({ route, navigation }: RouteProps<'Budget'>): React
         )
       }
     >
-      <ScreenList
-        data={sections}
-        keyExtractor={(section) => section.title}
-        renderItem={({ item }) => <ExpenseSection trip={plan} {...item} />}
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={header}
-        ListEmptyComponent={
-          <EmptyState
-            icon={Wallet}
-            title="No expenses yet"
-            message={
-              canEdit
-                ? 'Add what you spend, in any currency, and see who owes what.'
-                : 'Expenses that your companions add will show here.'
-            }
-          />
-        }
-      />
+      <ExpenseList trip={plan} sections={showsPeople ? [] : sections} header={header} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ header: { paddingBottom: SPACING.md } });

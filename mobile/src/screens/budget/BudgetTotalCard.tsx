@@ -3,10 +3,11 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge, Button, Card, ProgressBar, Row, Text } from '../../components';
-import { capitalizeText, joinDetails, useMoneyFormatter } from '../../format';
+import { useMoneyFormatter } from '../../format';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
 import { SPACING } from '../../theme';
 import { BudgetLimitSheet } from './BudgetLimitSheet';
+import { describeCategoryTotals } from './describe-categories';
 import { TripCurrencySheet } from './TripCurrencySheet';
 
 export interface BudgetTotalCardProps {
@@ -21,9 +22,6 @@ export function BudgetTotalCard({ trip, summary }: BudgetTotalCardProps): ReactE
   const { formatMoney } = useMoneyFormatter();
   const [openSheet, setOpenSheet] = useState<'limit' | 'currency' | null>(null);
   const formatAmount = (amountMinor: number): string => formatMoney(amountMinor, trip.currency);
-  const categoryTexts = categoryTotals.map(
-    (total) => `${capitalizeText(total.category)}\u00a0${formatAmount(total.totalMinor)}`,
-  );
   return (
     <Card gap="md">
       <Row justify="space-between" shouldWrap>
@@ -54,7 +52,9 @@ export function BudgetTotalCard({ trip, summary }: BudgetTotalCardProps): ReactE
           valueText={`${formatAmount(totalMinor)} of ${formatAmount(limitMinor)}`}
         />
       )}
-      {categoryTexts.length > 0 && <Text variant="meta">{joinDetails(...categoryTexts)}</Text>}
+      {categoryTotals.length > 0 && (
+        <Text variant="meta">{describeCategoryTotals(categoryTotals, formatAmount)}</Text>
+      )}
       {canEdit && (
         <Row gap="sm" shouldWrap>
           <Button

@@ -1,12 +1,11 @@
-import { buildSettlementOps, type Debt, type Trip } from '@daybyday/core';
+import type { Debt, Trip } from '@daybyday/core';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
-import type { ReactElement } from 'react';
-import { Button, Card, ListRow, useRunAction } from '../../components';
-import { capitalizeText, useMoneyFormatter } from '../../format';
+import { useState, type ReactElement } from 'react';
+import { BottomSheet, Button, Card, ListRow } from '../../components';
+import { useDescribeDebt } from '../../hooks/debt-hooks';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
-import { useCommitChangeSet } from '../../hooks/edit-hooks';
-import { useTripState } from '../../hooks/open-trip-hooks';
-import { useMemberNames } from './useMemberNames';
+import { SettleUpForm } from './SettleUpForm';
 
 export interface DebtsCardProps {
   trip: Trip;
@@ -15,45 +14,40 @@ export interface DebtsCardProps {
 
 export function DebtsCard({ trip, debts }: DebtsCardProps): ReactElement {
   const canEdit = useCanEdit(trip.id);
-  const shownState = useTripState(trip.id);
-  const commitChangeSet = useCommitChangeSet(trip.id);
-  const runAction = useRunAction();
-  const { formatMoney } = useMoneyFormatter();
-  const { ownMemberId, getMemberName } = useMemberNames(trip.id);
-
-  function describeDebt({ debtorId, creditorId, amountMinor }: Debt, verb: string): string {
-    return capitalizeText(
-      `${getMemberName(debtorId)} ${verb} ${getMemberName(creditorId)} ${formatMoney(amountMinor, trip.currency)}`,
-    );
-  }
-
-  // The ops are built from the state that is shown, so a double tap records one payment.
-  function settleDebt(debt: Debt): void {
-    runAction(() =>
-      commitChangeSet({
-        description: {
-          code: 'payment_added',
-          payerName: getMemberName(debt.debtorId),
-          recipientName: getMemberName(debt.creditorId),
-          formattedAmount: formatMoney(debt.amountMinor, trip.currency),
-        },
-        buildOps: () => buildSettlementOps(shownState, debt),
-      }),
-    );
-  }
-
+  const describeDebt = useDescribeDebt(trip.id);
+  // The debt outlasts `isOpen`, so that the sheet keeps its content while it closes.
+  const [sheet, setSheet] = useState<{ isOpen: boolean; debt?: Debt }>({ isOpen: false });
+  const closeSheet = (): void => setSheet({ ...sheet, isOpen: false });
   return (
     <Card padding="rows">
+      {debts.length === 0 && <ListRow icon={CircleCheck} title="Everyone is settled up" />}
       {debts.map((debt) => (
         <ListRow
           key={debt.debtorId + debt.creditorId}
           icon={HandCoins}
-          title={describeDebt(debt, debt.debtorId === ownMemberId ? 'owe' : 'owes')}
+          title={describeDebt(debt)}
           action={
-            canEdit && <Button label="Settle up" variant="tonal" onPress={() => settleDebt(debt)} />
+            canEdit && (
+              <Button
+                label="Settle up"
+                accessibilityHint={describeDebt(debt)}
+                variant="tonal"
+                onPress={() => setSheet({ isOpen: true, debt })}
+              />
+            )
           }
         />
       ))}
+      <BottomSheet isOpen={sheet.isOpen} title="Settle up" onClose={closeSheet}>
+        {sheet.debt && (
+          <SettleUpForm
+            key={JSON.stringify(sheet.debt)}
+            trip={trip}
+            debt={sheet.debt}
+            onClose={closeSheet}
+          />
+        )}
+      </BottomSheet>
     </Card>
   );
 }

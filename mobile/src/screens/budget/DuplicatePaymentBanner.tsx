@@ -10,7 +10,7 @@ import { Banner, Button, Row, useRunAction } from '../../components';
 import { useMoneyFormatter } from '../../format';
 import { useCommitChangeSet } from '../../hooks/edit-hooks';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
-import { useMemberNames } from './useMemberNames';
+import { useParticipants } from '../../hooks/useParticipants';
 
 export interface DuplicatePaymentBannerProps {
   trip: Trip;
@@ -26,7 +26,7 @@ export function DuplicatePaymentBanner({
   const commitChangeSet = useCommitChangeSet(trip.id);
   const runAction = useRunAction();
   const { formatMoney } = useMoneyFormatter();
-  const { getMemberName } = useMemberNames(trip.id);
+  const { getName } = useParticipants(trip.id);
   const [{ paidByMemberId, splitMemberIds }] = payments;
 
   function formatPayment(payment: Expense): string {
@@ -54,7 +54,7 @@ export function DuplicatePaymentBanner({
     });
   }
 
-  const direction = `from ${getMemberName(paidByMemberId)} to ${getMemberName(splitMemberIds[0])}`;
+  const direction = `from ${getName(paidByMemberId)} to ${getName(splitMemberIds[0])}`;
   return (
     <Banner
       title="Is this the same payment?"

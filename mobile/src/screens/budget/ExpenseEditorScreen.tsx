@@ -1,7 +1,8 @@
 import { isSettlement, type Expense } from '@daybyday/core';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { Button, IconButton, Screen, useRunAction } from '../../components';
+import { useFormState } from 'react-hook-form';
+import { Button, IconButton, InvalidFieldHint, Screen, useRunAction } from '../../components';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useTripPlan } from '../../hooks/open-trip-hooks';
 import type { RouteProps } from '../../routes/routes';
@@ -17,6 +18,7 @@ export function ExpenseEditorScreen({ route }: RouteProps<'ExpenseEditor'>): Rea
     plan,
     route.params,
   );
+  const { errors } = useFormState({ control });
   const deleteExpense = useDeleteExpense(tripId);
   const confirmAction = useConfirm();
   const runAction = useRunAction();
@@ -33,6 +35,7 @@ export function ExpenseEditorScreen({ route }: RouteProps<'ExpenseEditor'>): Rea
   const footer = (
     <>
       {errorBanner}
+      <InvalidFieldHint errors={errors} />
       <Button label="Save" size="large" isBusy={isSubmitting} onPress={submitForm} />
     </>
   );
@@ -51,7 +54,7 @@ export function ExpenseEditorScreen({ route }: RouteProps<'ExpenseEditor'>): Rea
       }
       footer={footer}
     >
-      <AmountFields trip={plan} control={control} />
+      <AmountFields trip={plan} control={control} canBeRefund={!isRepayment} />
       {!isRepayment && <SpendingFields plan={plan} control={control} />}
     </Screen>
   );

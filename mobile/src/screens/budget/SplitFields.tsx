@@ -1,61 +1,111 @@
-import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
-import { Chip, ChipGroup, Field, toggleItem } from '../../components';
-import { capitalizeText } from '../../format';
-import type { ExpenseFormControl } from './expense-form';
-import { useMemberNames } from './useMemberNames';
+import { computeShares, roundAmounts, type SplitMethod } from '@daybyday/core';
+import { useState, type ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { Chip, ChipGroup, Field, SegmentedControl, Stack } from '../../components';
+import { useMoneyFormatter } from '../../format';
+import { describeInputError } from '../../format/describe-input-error';
+import { useParticipants } from '../../hooks/useParticipants';
+import { parsePaidAmount, type ExpenseFormControl } from './expense-form';
+import { readSplitValues } from './split-form';
+import { SplitRow } from './SplitRow';
 
 export interface SplitFieldsProps {
   tripId: string;
   control: ExpenseFormControl;
 }
 
-/** Offers the active members, and former members whom the expense names. A solo trip shows nothing. */
+const METHOD_OPTIONS: { value: SplitMethod; label: string }[] = [
+  { value: 'equal', label: 'Equally' },
+  { value: 'shares', label: 'Shares' },
+  { value: 'exact', label: 'Amounts' },
+];
+
+/** Offers the trip's participants, and removed ones whom the expense names. A solo trip shows nothing. */
 export function SplitFields({ tripId, control }: SplitFieldsProps): ReactElement | null {
-  const { activeMembers, getMemberName } = useMemberNames(tripId);
-  const payer = useController({ control, name: 'paidByMemberId' }).field;
-  const split = useController({ control, name: 'splitMemberIds' }).field;
-  const memberIds = Array.from(
-    new Set([
-      ...activeMembers.map(({ id }) => id),
-      ...split.value,
-      ...(payer.value ? [payer.value] : []),
-    ]),
-  );
-  if (memberIds.length < 2) {
+  const { participants, getLabel } = useParticipants(tripId);
+  const { decimalSeparator, formatMoney } = useMoneyFormatter();
+  const payerField = useController({ control, name: 'payerId' }).field;
+  const { field: splitField, fieldState } = useController({ control, name: 'split' });
+  const [amount, currency, isRefund] = useWatch({
+    control,
+    name: ['amount', 'currency', 'isRefund'],
+  });
+  const values = splitField.value;
+  const [initialIds] = useState(Object.keys(values.shareCountById).concat(payerField.value ?? []));
+  const participantIds = Array.from(new Set([...participants.map(({ id }) => id), ...initialIds]));
+  if (participantIds.length < 2) {
     return null;
+  }
+
+  const paid = parsePaidAmount({ amount, currency, isRefund }, decimalSeparator);
+  const amountMinor = paid.status === 'ok' ? paid.value : 0;
+  const { split, errorById, unassignedMinor } = readSplitValues(
+    values,
+    { amountMinor, currency },
+    decimalSeparator,
+  );
+  const shareById = roundAmounts(computeShares(amountMinor, split), amountMinor);
+
+  function describeTotal(): string | undefined {
+    if (values.method !== 'exact') {
+      return shareById.size === 0 ? 'Nobody will owe anything for this.' : undefined;
+    }
+    if (paid.status === 'invalid') {
+      return 'Enter the whole amount above.';
+    }
+    if (unassignedMinor === 0) {
+      return `Adds up to ${formatMoney(Math.abs(amountMinor), currency)}.`;
+    }
+    const differenceText = formatMoney(Math.abs(unassignedMinor), currency);
+    return unassignedMinor > 0
+      ? `${differenceText} left to assign.`
+      : `${differenceText} more than the amount.`;
+  }
+
+  function renderRow(id: string): ReactElement {
+    const shareMinor = shareById.get(id);
+    const error = fieldState.invalid ? errorById.get(id) : undefined;
+    return (
+      <SplitRow
+        key={id}
+        participantId={id}
+        label={getLabel(id)}
+        shareText={shareMinor === undefined ? undefined : formatMoney(shareMinor, currency)}
+        error={error && describeInputError(error)}
+        values={values}
+        onChange={splitField.onChange}
+      />
+    );
   }
 
   return (
     <>
-      <Field label="Paid by">
+      <Field label={isRefund ? 'Refunded to' : 'Paid by'}>
         <ChipGroup>
-          {memberIds.map((id) => (
+          {participantIds.map((id) => (
             <Chip
               key={id}
               role="radio"
-              label={capitalizeText(getMemberName(id))}
-              isSelected={payer.value === id}
-              onPress={() => payer.onChange(id)}
+              label={getLabel(id)}
+              isSelected={payerField.value === id}
+              onPress={() => payerField.onChange(id)}
             />
           ))}
         </ChipGroup>
       </Field>
+      <SegmentedControl
+        label="Split"
+        options={METHOD_OPTIONS}
+        value={values.method}
+        onChange={(method) => splitField.onChange({ ...values, method })}
+      />
       <Field
-        label="Split equally between"
-        hint={split.value.length === 0 ? 'Nobody will owe anything for this.' : undefined}
+        label="Split"
+        isLabelHidden
+        hint={describeTotal()}
+        error={fieldState.invalid && unassignedMinor !== 0 ? describeTotal() : undefined}
       >
-        <ChipGroup>
-          {memberIds.map((id) => (
-            <Chip
-              key={id}
-              role="checkbox"
-              label={capitalizeText(getMemberName(id))}
-              isSelected={split.value.includes(id)}
-              onPress={() => split.onChange(toggleItem(split.value, id))}
-            />
-          ))}
-        </ChipGroup>
+        <Stack>{participantIds.map(renderRow)}</Stack>
       </Field>
     </>
   );

@@ -55,7 +55,7 @@ function TripCurrencyForm({ trip, onClose }: Omit<BudgetSheetProps, 'isOpen'>): 
           control={form.control}
           name="rate"
           label={`1 ${trip.currency} in ${chosenCurrency}`}
-          hint="Converts the limit and every expense. Each keeps the amount that was paid."
+          hint="Converts the limit and every expense. Each keeps the amount that was paid, and whoever has settled up stays settled."
           inputMode="decimal"
         />
       )}

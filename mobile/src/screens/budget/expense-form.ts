@@ -1,24 +1,32 @@
 import {
+  attachInputError,
   buildExpenseAmounts,
   expenseFieldsSchema,
   getPaidMoney,
+  getSplit,
   getTripPlan,
   listLiveRecords,
   needsExchangeRate,
   parseAmount,
   parseExchangeRate,
+  parseSignedAmount,
+  resolveParticipantId,
+  SETTLEMENT_CATEGORY,
   type DecimalSeparator,
   type EventType,
   type Expense,
   type ExpenseCategory,
   type FieldsInput,
+  type ParsedNumber,
   type PlanEvent,
+  type Split,
   type TripState,
 } from '@daybyday/core';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 import { type MoneyFormatter } from '../../format';
 import { readParsedNumber } from './read-parsed-number';
+import { convertToSplitValues, readSplitValues, splitValuesSchema } from './split-form';
 
 const EVENT_CATEGORIES: Record<EventType, ExpenseCategory> = {
   activity: 'tickets',
@@ -31,36 +39,63 @@ const EVENT_CATEGORIES: Record<EventType, ExpenseCategory> = {
 
 const formFieldsSchema = z.object({
   amount: z.string(),
+  isRefund: z.boolean(),
   currency: z.string(),
   rate: z.string(),
   note: expenseFieldsSchema.shape.note.unwrap(),
   category: z.string(),
   dayId: z.string().nullable(),
-  paidByMemberId: z.string().nullable(),
-  splitMemberIds: z.array(z.string()),
+  payerId: z.string().nullable(),
+  split: splitValuesSchema,
 });
 
 export type ExpenseFormValues = z.infer<typeof formFieldsSchema>;
-export type ExpenseFormControl = Control<ExpenseFormValues, unknown, FieldsInput<'expense'>>;
+
+interface ExpenseFormOutput {
+  fields: FieldsInput<'expense'>;
+  payerId: string | null;
+  split: Split;
+}
+
+export type ExpenseFormControl = Control<ExpenseFormValues, unknown, ExpenseFormOutput>;
+
+/** A minus sign and the Refund switch each make the amount negative. */
+export function parsePaidAmount(
+  { amount, currency, isRefund }: Pick<ExpenseFormValues, 'amount' | 'currency' | 'isRefund'>,
+  decimalSeparator: DecimalSeparator,
+): ParsedNumber {
+  const result = parseSignedAmount(amount, currency, decimalSeparator);
+  return result.status === 'ok' && isRefund
+    ? { ...result, value: -Math.abs(result.value) }
+    : result;
+}
 
 export function createExpenseFormSchema(
   tripCurrency: string,
   decimalSeparator: DecimalSeparator,
-): z.ZodType<FieldsInput<'expense'>, ExpenseFormValues> {
-  return formFieldsSchema.transform(({ amount, currency, rate, ...fields }, context) => {
-    const amountMinor = readParsedNumber(
-      parseAmount(amount, currency, decimalSeparator),
-      'amount',
-      context,
-    );
+): z.ZodType<ExpenseFormOutput, ExpenseFormValues> {
+  return formFieldsSchema.transform((values, context) => {
+    const { currency, rate, note, category, dayId, payerId } = values;
+    const amount =
+      category === SETTLEMENT_CATEGORY
+        ? parseAmount(values.amount, currency, decimalSeparator)
+        : parsePaidAmount(values, decimalSeparator);
+    const paid = { amountMinor: readParsedNumber(amount, 'amount', context), currency };
     const exchangeRate =
       currency === tripCurrency
         ? undefined
         : readParsedNumber(parseExchangeRate(rate, decimalSeparator), 'rate', context);
-    return {
-      ...fields,
-      ...buildExpenseAmounts({ amountMinor, currency }, tripCurrency, exchangeRate),
-    };
+    const { split, errorById, unassignedMinor } = readSplitValues(
+      values.split,
+      paid,
+      decimalSeparator,
+    );
+    if (amount.status === 'ok' && (errorById.size > 0 || unassignedMinor !== 0)) {
+      const error = attachInputError({ code: 'split_total_mismatch' });
+      context.addIssue({ code: 'custom', path: ['split'], ...error });
+    }
+    const amounts = buildExpenseAmounts(paid, tripCurrency, exchangeRate);
+    return { fields: { note, category, dayId, ...amounts }, payerId, split };
   });
 }
 
@@ -76,21 +111,25 @@ export function formatExpenseRate(
 }
 
 export function convertToFormValues(
+  state: TripState,
   expense: Expense,
-  tripCurrency: string,
   formatter: MoneyFormatter,
 ): ExpenseFormValues {
+  const tripCurrency = getTripPlan(state).currency;
   const { amountMinor, currency } = getPaidMoney(expense, tripCurrency);
-  const { note, category, dayId, paidByMemberId, splitMemberIds } = expense;
+  const { note, category, dayId, paidByMemberId } = expense;
+  const formatInput = (valueMinor: number): string =>
+    formatter.formatAmountInput(valueMinor, currency);
   return {
-    amount: formatter.formatAmountInput(amountMinor, currency),
+    amount: formatInput(Math.abs(amountMinor)),
+    isRefund: amountMinor < 0,
     currency,
     rate: formatExpenseRate(expense, tripCurrency, formatter),
     note,
     category,
     dayId,
-    paidByMemberId,
-    splitMemberIds,
+    payerId: paidByMemberId && resolveParticipantId(state, paidByMemberId),
+    split: convertToSplitValues(getSplit(state, expense), formatInput),
   };
 }
 

@@ -1,9 +1,11 @@
 import {
   buildCreateOp,
+  buildSplitFields,
   buildUpdateOps,
   convertToWallClock,
   createId,
   findPlanEvent,
+  isTravelling,
   type Expense,
   type TripPlan,
 } from '@daybyday/core';
@@ -14,6 +16,7 @@ import { useMoneyFormatter } from '../../format';
 import { useCommitForm } from '../../hooks/edit-hooks';
 import { useNow } from '../../hooks/useNow';
 import { useTripState } from '../../hooks/open-trip-hooks';
+import { useParticipants } from '../../hooks/useParticipants';
 import type { RootParamList } from '../../routes/routes';
 import {
   convertPriceToFormValues,
@@ -22,7 +25,6 @@ import {
   type ExpenseFormControl,
   type ExpenseFormValues,
 } from './expense-form';
-import { useMemberNames } from './useMemberNames';
 
 export interface ExpenseForm extends FormSubmission<void> {
   control: ExpenseFormControl;
@@ -32,17 +34,19 @@ export interface ExpenseForm extends FormSubmission<void> {
 }
 
 function useNewExpenseValues(plan: TripPlan): ExpenseFormValues {
-  const { activeMembers, ownMemberId } = useMemberNames(plan.id);
+  const { participants, ownMemberId } = useParticipants(plan.id);
+  const shareCounts = participants.filter(isTravelling).map(({ id }) => [id, 1]);
   const today = convertToWallClock(useNow(), plan.timezone).date;
   return {
     amount: '',
+    isRefund: false,
     currency: plan.currency,
     rate: '',
     note: '',
     category: 'food',
     dayId: plan.days.find((day) => day.date === today)?.id ?? null,
-    paidByMemberId: ownMemberId,
-    splitMemberIds: activeMembers.map(({ id }) => id),
+    payerId: ownMemberId,
+    split: { method: 'equal', shareCountById: Object.fromEntries(shareCounts), amountTextById: {} },
   };
 }
 
@@ -63,7 +67,7 @@ export function useExpenseForm(
   };
   const form = useZodForm(
     createExpenseFormSchema(plan.currency, formatter.decimalSeparator),
-    expense ? convertToFormValues(expense, plan.currency, formatter) : newExpenseValues,
+    expense ? convertToFormValues(initialState, expense, formatter) : newExpenseValues,
   );
   const allowLeaving = useDiscardPrompt(form.formState.isDirty);
 
@@ -72,7 +76,8 @@ export function useExpenseForm(
     navigation.goBack();
   }
 
-  const submission = useFormSubmit(form, async (fields) => {
+  const submission = useFormSubmit(form, async (output) => {
+    const fields = { ...output.fields, ...buildSplitFields(initialState, output, expense) };
     await commitChangeSet({
       description: { code: 'expense_saved', note: fields.note ?? '', isNew: !expense },
       buildOps: () =>

@@ -5,6 +5,7 @@ import { joinDetails, useFormatters } from '../../format';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
 import { useTripPlan } from '../../hooks/open-trip-hooks';
 import type { RouteProps } from '../../routes/routes';
+import { ClaimNameBanner } from '../people/ClaimNameBanner';
 import { DestinationBanner } from '../trip-form/DestinationBanner';
 import { DayList } from './DayList';
 import { HeaderActions } from './HeaderActions';
@@ -25,6 +26,7 @@ export function ItineraryScreen({ route }: RouteProps<'Itinerary'>): ReactElemen
       toolbar={
         <>
           {canEdit && <DestinationBanner plan={plan} />}
+          <ClaimNameBanner tripId={tripId} />
           <HeaderActions tripId={tripId} />
           <DayStrip
             startDate={plan.startDate}

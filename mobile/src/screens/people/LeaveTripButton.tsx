@@ -4,6 +4,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { removeMember } from '../../api/members';
 import { Button, useBusyAction } from '../../components';
+import { useMentionDebts } from '../../hooks/debt-hooks';
 import { useConfirm } from '../../hooks/useConfirm';
 import { resetToTabs } from '../../routes/actions';
 import { useMemberRequest } from './useMemberRequest';
@@ -21,16 +22,17 @@ export function LeaveTripButton({
 }: LeaveTripButtonProps): ReactElement {
   const navigation = useNavigation();
   const confirmAction = useConfirm();
+  const mentionDebts = useMentionDebts(ownMember.tripId);
   const sendMemberRequest = useMemberRequest(ownMember.tripId);
   const { runAction, isBusy } = useBusyAction();
 
   async function leaveTrip(): Promise<void> {
-    const isConfirmed = await confirmAction({
+    const confirmation = {
       title: `Leave “${tripTitle}”?`,
       message: "The trip leaves this phone, and you'll need a new invite to come back.",
       confirmLabel: 'Leave',
-    });
-    if (isConfirmed) {
+    };
+    if (await confirmAction(mentionDebts(confirmation, ownMember.id))) {
       await sendMemberRequest(
         (apiClient) => removeMember(apiClient, ownMember),
         `You left ${tripTitle}`,

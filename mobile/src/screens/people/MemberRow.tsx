@@ -2,6 +2,7 @@ import type { TripMember } from '@daybyday/core';
 import { useState, type ReactElement } from 'react';
 import { ActionMenu, Avatar, ListRow, useBusyAction } from '../../components';
 import { capitalizeText, joinDetails } from '../../format';
+import { useMentionDebts } from '../../hooks/debt-hooks';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useUser } from '../../hooks/session-hooks';
 import { listMemberCommands, type MemberCommand } from './member-commands';
@@ -17,6 +18,7 @@ export function MemberRow({ member, canManageMembers }: MemberRowProps): ReactEl
   const isCurrentUser = member.userId === useUser().id;
   const sendMemberRequest = useMemberRequest(member.tripId);
   const confirmAction = useConfirm();
+  const mentionDebts = useMentionDebts(member.tripId);
   const { runAction, isBusy } = useBusyAction();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const name = getMemberName(member);
@@ -25,10 +27,13 @@ export function MemberRow({ member, canManageMembers }: MemberRowProps): ReactEl
 
   async function runCommand({
     confirmation,
+    isDestructive,
     sendRequest,
     successMessage,
   }: MemberCommand): Promise<void> {
-    if (!confirmation || (await confirmAction(confirmation))) {
+    const question =
+      confirmation && isDestructive ? mentionDebts(confirmation, member.id) : confirmation;
+    if (!question || (await confirmAction(question))) {
       await sendMemberRequest(sendRequest, successMessage);
     }
   }

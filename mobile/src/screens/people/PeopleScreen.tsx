@@ -12,6 +12,7 @@ import { InviteLinks } from './InviteLinks';
 import { InviteSheet } from './InviteSheet';
 import { LeaveTripButton } from './LeaveTripButton';
 import { MemberRow } from './MemberRow';
+import { NamedTravellers } from './NamedTravellers';
 
 function compareRoles(first: TripMember, second: TripMember): number {
   return MEMBER_ROLES.indexOf(first.role) - MEMBER_ROLES.indexOf(second.role);
@@ -47,9 +48,13 @@ export function PeopleScreen({ route }: RouteProps<'People'>): ReactElement {
   return (
     <Screen title="People" subtitle={title} footer={footer}>
       {!isOnline && (
-        <Banner icon={CloudOff} message="Changing who is on the trip needs a connection." />
+        <Banner
+          icon={CloudOff}
+          message="Inviting people and changing members needs a connection."
+        />
       )}
       <Card padding="rows">{activeMembers.map(renderMember)}</Card>
+      <NamedTravellers tripId={tripId} />
       {pendingMembers.length > 0 && (
         <>
           <SectionHeader title="Invited" />

@@ -1,0 +1,122 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import {
+  addExpenses,
+  ALEX,
+  buildSplit,
+  changeCurrency,
+  getDebts,
+  getSummary,
+  getTotals,
+  GROUP_STATE,
+  KIM,
+  SAM,
+  settleAllDebts,
+  settleDebt,
+} from '../../test/budget-fixture.ts';
+import { commitOps } from '../../test/build-trip.ts';
+import { buildExpenseAmounts, buildTravellerOps, deriveSortedIds, pickValues } from '../index.ts';
+
+const RUN_OPTIONS = { seed: 19, numRuns: 200 };
+const [CLAIMED_ID, ...NAMED_IDS] = deriveSortedIds([{}, {}, {}, {}]);
+const STATE = commitOps(
+  GROUP_STATE,
+  buildTravellerOps(GROUP_STATE, CLAIMED_ID, { name: 'Sammy', claimedByMemberId: SAM }),
+).state;
+
+const participantId = fc.constantFrom(ALEX, SAM, KIM, CLAIMED_ID, ...NAMED_IDS);
+const currency = fc.constantFrom('EUR', 'GBP', 'JPY', 'KWD');
+const rate = fc.integer({ min: 50, max: 20_000 }).map((thousandths) => thousandths / 1000);
+const paid = fc.record({ amountMinor: fc.integer({ min: -20_000, max: 100_000 }), currency });
+const weightById = fc.dictionary(participantId, fc.integer({ min: 1, max: 5000 }));
+const method = fc.constantFrom('equal', 'shares', 'exact');
+
+/** Includes refunds, other currencies, and exact amounts that do not add up to the amount. */
+const expense = fc
+  .record({ paid, rate, method, weightById, payerId: participantId })
+  .map((input) => ({
+    ...buildExpenseAmounts(input.paid, 'EUR', input.rate),
+    ...buildSplit(input.method, input.weightById),
+    paidByMemberId: input.payerId,
+  }));
+
+/** A trip in which the first few debts have been paid. */
+const trip = fc
+  .tuple(fc.array(expense, { minLength: 1, maxLength: 12 }), fc.nat(5))
+  .map(([expenses, paymentCount]) => {
+    const state = addExpenses(STATE, expenses);
+    return getDebts(state).slice(0, paymentCount).reduce(settleDebt, state);
+  });
+
+function sumTotals(state, name) {
+  return Object.values(getTotals(state, name)).reduce((total, amount) => total + amount, 0);
+}
+
+function listSettledIds(state) {
+  const balances = Object.entries(getTotals(state, 'balanceMinor'));
+  return balances.flatMap(([id, balanceMinor]) => (balanceMinor === 0 ? id : []));
+}
+
+function assertForEveryTrip(assertState) {
+  fc.assert(fc.property(trip, assertState), RUN_OPTIONS);
+}
+
+describe('any budget', () => {
+  it('has shares that add up to the amount, whichever fields of two versions a merge combines', () => {
+    const fieldNames = fc.subarray([
+      'amountMinor',
+      'splitMemberIds',
+      'splitMethod',
+      'splitWeights',
+    ]);
+    const property = fc.property(expense, expense, fieldNames, (first, second, names) => {
+      const mergedExpense = { ...first, ...pickValues(second, names) };
+
+      const state = addExpenses(STATE, [mergedExpense]);
+
+      expect(sumTotals(state, 'shareMinor')).toBe(mergedExpense.amountMinor);
+    });
+
+    fc.assert(property, RUN_OPTIONS);
+  });
+
+  it('has totals per person that add up to the spending', () => {
+    assertForEveryTrip((state) => {
+      expect(sumTotals(state, 'shareMinor')).toBe(getSummary(state).totalMinor);
+    });
+  });
+
+  it('has balances that add up to zero', () => {
+    assertForEveryTrip((state) => {
+      expect(sumTotals(state, 'balanceMinor')).toBe(0);
+    });
+  });
+
+  it('has the same debts in whichever order a phone received the expenses', () => {
+    assertForEveryTrip((state) => {
+      const reversedState = { ...state, expense: new Map([...state.expense].reverse()) };
+
+      expect(getDebts(reversedState)).toEqual(getDebts(state));
+    });
+  });
+
+  it('is settled by paying its debts', () => {
+    assertForEveryTrip((state) => {
+      expect(getDebts(settleAllDebts(state))).toEqual([]);
+    });
+  });
+
+  it('keeps each settled balance settled through currency changes', () => {
+    const changes = fc.array(fc.tuple(currency, rate), { minLength: 1, maxLength: 2 });
+    const property = fc.property(trip, changes, (state, currencyChanges) => {
+      const convertedState = currencyChanges.reduce(
+        (currentState, [code, exchangeRate]) => changeCurrency(currentState, code, exchangeRate),
+        state,
+      );
+
+      expect(listSettledIds(convertedState)).toEqual(expect.arrayContaining(listSettledIds(state)));
+    });
+
+    fc.assert(property, RUN_OPTIONS);
+  });
+});

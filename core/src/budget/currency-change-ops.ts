@@ -1,0 +1,91 @@
+import {
+  buildCreateOp,
+  buildDeleteOp,
+  buildUpdateOps,
+  listLiveRecords,
+  previewOps,
+  type TripState,
+} from '../change-sets/index.ts';
+import { getTripPlan } from '../plan/index.ts';
+import type { Op } from '../schemas/index.ts';
+import { listBalances, type Balance } from './balances.ts';
+import { isExchangeDifference } from './budget-summary.ts';
+import { listDebts, type Debt } from './debts.ts';
+import {
+  buildExpenseAmounts,
+  convertMoney,
+  getPaidMoney,
+  needsExchangeRate,
+} from './expense-amounts.ts';
+import { buildSettlementFields, deriveExpenseId } from './settlement-ops.ts';
+
+/** Also deletes the exchange differences, which hold for one currency only. */
+function buildConversionOps(state: TripState, currency: string, exchangeRate: number): Op[] {
+  const trip = getTripPlan(state);
+  const budgetLimitMinor =
+    trip.budgetLimitMinor === null
+      ? null
+      : convertMoney(
+          { amountMinor: trip.budgetLimitMinor, currency: trip.currency },
+          currency,
+          exchangeRate,
+        );
+  const expenseOps = listLiveRecords(state.expense).flatMap((expense) => {
+    if (isExchangeDifference(expense)) {
+      return buildDeleteOp(state, 'expense', expense.id);
+    }
+    if (needsExchangeRate(expense, trip.currency)) {
+      return [];
+    }
+    const combinedRate = Number(((expense.exchangeRate ?? 1) * exchangeRate).toPrecision(10));
+    const paid = getPaidMoney(expense, trip.currency);
+    const amounts = buildExpenseAmounts(paid, currency, combinedRate);
+    return buildUpdateOps(state, 'expense', expense.id, amounts);
+  });
+  return [...buildUpdateOps(state, 'trip', trip.id, { currency, budgetLimitMinor }), ...expenseOps];
+}
+
+/**
+ * Returns the transfers that bring each balance that was settled back to zero. What they do not
+ * cancel among themselves goes to the largest creditor.
+ */
+function listExchangeDifferences(earlierBalances: Balance[], convertedBalances: Balance[]): Debt[] {
+  const openIds = earlierBalances
+    .filter(({ balanceMinor }) => balanceMinor !== 0)
+    .sort((first, second) => second.balanceMinor - first.balanceMinor)
+    .map(({ participantId }) => participantId);
+  const reopenedBalances = convertedBalances.filter(
+    ({ participantId }) => !openIds.includes(participantId),
+  );
+  const netMinor = reopenedBalances.reduce((total, { balanceMinor }) => total + balanceMinor, 0);
+  const counterparts =
+    netMinor === 0 ? [] : [{ participantId: openIds[0], balanceMinor: -netMinor }];
+  return listDebts([...reopenedBalances, ...counterparts]);
+}
+
+/**
+ * Converts the limit and every expense, each of which keeps the amount that was paid, and keeps
+ * settled balances settled. `exchangeRate` is in major units of `currency` per major unit of the
+ * trip's current currency.
+ */
+export function buildCurrencyChangeOps(
+  state: TripState,
+  currency: string,
+  exchangeRate: number,
+): Op[] {
+  const trip = getTripPlan(state);
+  if (currency === trip.currency) {
+    return [];
+  }
+  const conversionOps = buildConversionOps(state, currency, exchangeRate);
+  const convertedBalances = listBalances(previewOps(state, trip, conversionOps));
+  const differences = listExchangeDifferences(listBalances(state), convertedBalances);
+  const differenceOps = differences.map((transfer) => {
+    const id = deriveExpenseId(state, `${transfer.debtorId}/${transfer.creditorId}/${currency}`);
+    return buildCreateOp(state, 'expense', id, {
+      ...buildSettlementFields(transfer, currency),
+      settlementKind: 'exchange_difference',
+    });
+  });
+  return [...conversionOps, ...differenceOps];
+}
