@@ -4,7 +4,7 @@ import { join } from 'node:path';
 /** Per parent directory, its subdirectories in order. Each may import only those before it. */
 const LAYERS = {
   'core/src': `
-    time schemas travel opening-hours packing change-sets retention sync plan budget reminders today
+    time schemas travel opening-hours packing change-sets retention sync plan budget todos reminders today
     trip-check places events trip-dates route event-form scheduling wording proposals accounts
     recovery`,
   'backend/src': `
@@ -18,7 +18,7 @@ const LAYERS = {
     context hooks components screens navigation`,
   'mobile/src/components': 'toast screen form event trip place',
   'mobile/src/screens': `
-    auth links people reminders media photos tickets notices packing budget export map trips route trip-form
+    auth links people reminders media photos tickets notices packing todos budget export map trips route trip-form
     trip-check place-picker saved-places bookings itinerary event guide share today settings`,
 };
 

@@ -17,6 +17,7 @@ export * from './schemas/index.ts';
 export * from './sync/index.ts';
 export * from './time/index.ts';
 export * from './today/index.ts';
+export * from './todos/index.ts';
 export * from './travel/index.ts';
 export * from './trip-check/index.ts';
 export * from './trip-dates/index.ts';

@@ -5,6 +5,7 @@ import {
   type TripState,
 } from '../change-sets/index.ts';
 import { createId, deriveId } from '../create-id.ts';
+import { memoizeByIdentity } from '../plan/memoize-by-identity.ts';
 import type { Op, Place, PlaceVote, TripMember } from '../schemas/index.ts';
 import { getPlaceKey } from './place-ops.ts';
 
@@ -13,26 +14,21 @@ function findVotedPlaceKey(state: TripState, { placeId }: PlaceVote): string | u
   return place && getPlaceKey(place);
 }
 
-const votersCache = new WeakMap<TripState, Map<string, Set<TripMember>>>();
-
 /** Returns, by `getPlaceKey`, the active members who voted for any copy of the place. */
-export function groupVotersByPlace(state: TripState): ReadonlyMap<string, ReadonlySet<TripMember>> {
-  const cachedVoters = votersCache.get(state);
-  if (cachedVoters) {
-    return cachedVoters;
-  }
-  const members = listLiveRecords(state.tripMember).filter(({ status }) => status === 'active');
-  const votersByKey = new Map<string, Set<TripMember>>();
-  for (const vote of listLiveRecords(state.placeVote)) {
-    const key = findVotedPlaceKey(state, vote);
-    const voter = members.find(({ userId }) => userId === vote.authorId);
-    if (key !== undefined && voter) {
-      votersByKey.set(key, (votersByKey.get(key) ?? new Set<TripMember>()).add(voter));
+export const groupVotersByPlace = memoizeByIdentity(
+  (state: TripState): ReadonlyMap<string, ReadonlySet<TripMember>> => {
+    const members = listLiveRecords(state.tripMember).filter(({ status }) => status === 'active');
+    const votersByKey = new Map<string, Set<TripMember>>();
+    for (const vote of listLiveRecords(state.placeVote)) {
+      const key = findVotedPlaceKey(state, vote);
+      const voter = members.find(({ userId }) => userId === vote.authorId);
+      if (key !== undefined && voter) {
+        votersByKey.set(key, (votersByKey.get(key) ?? new Set<TripMember>()).add(voter));
+      }
     }
-  }
-  votersCache.set(state, votersByKey);
-  return votersByKey;
-}
+    return votersByKey;
+  },
+);
 
 /**
  * Returns how many active members want to go to each place, by `getPlaceKey`, which for a gazetteer

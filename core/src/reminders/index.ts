@@ -1,2 +1,3 @@
 export { limitReminders, type ReminderPriority } from './limit-reminders.ts';
 export * from './list-reminders.ts';
+export * from './list-todo-reminders.ts';

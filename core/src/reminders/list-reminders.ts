@@ -13,7 +13,7 @@ import {
 } from './limit-reminders.ts';
 
 /** The system refuses a time that passes while the notification is being scheduled. */
-const LATE_REMINDER_DELAY_MS = 10_000;
+export const LATE_REMINDER_DELAY_MS = 10_000;
 const MAX_LATE_REMINDER_OFFSET_MS = 60 * MS_PER_MINUTE;
 
 export interface Reminder extends ReminderPriority {

@@ -46,6 +46,10 @@ interface ChangeParameters {
   vote_changed: { name: string; isRemoved: boolean };
   items_added: { count: number };
   item_packed: { name: string; isPacked: boolean };
+  todo_saved: { name: string; isNew: boolean };
+  todo_checked: { name: string; isDone: boolean };
+  todo_deleted: { name: string };
+  suggestion_dismissed: unknown;
   budget_limit_changed: unknown;
   currency_changed: { currency: string };
   expense_saved: { note: string; isNew: boolean };
@@ -106,6 +110,10 @@ const CHANGE_WORDING: Wording<ChangeParameters> = {
     `${isRemoved ? 'Took back your vote' : 'Voted'} for ${name}`,
   items_added: ({ count }) => `Added ${formatCount(count, 'item')}`,
   item_packed: ({ name, isPacked }) => `${isPacked ? 'Packed' : 'Unpacked'} ${name}`,
+  todo_saved: ({ name, isNew }) => `${isNew ? 'Added' : 'Edited'} “${name}”`,
+  todo_checked: ({ name, isDone }) => `${isDone ? 'Finished' : 'Reopened'} “${name}”`,
+  todo_deleted: ({ name }) => `Deleted “${name}”`,
+  suggestion_dismissed: 'Dismissed a suggestion',
   budget_limit_changed: 'Changed the budget limit',
   currency_changed: ({ currency }) => `Changed the currency to ${currency}`,
   expense_saved: ({ note, isNew }) => `${isNew ? 'Added' : 'Edited'} ${note || 'an expense'}`,

@@ -28,6 +28,7 @@ import { SavedPlacesScreen } from '../screens/saved-places/SavedPlacesScreen';
 import { ArchiveExportScreen } from '../screens/settings/ArchiveExportScreen';
 import { CreditsScreen } from '../screens/settings/CreditsScreen';
 import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
+import { TodosScreen } from '../screens/todos/TodosScreen';
 import { TripCheckScreen } from '../screens/trip-check/TripCheckScreen';
 import { EditTripScreen } from '../screens/trip-form/EditTripScreen';
 import { NewTripScreen } from '../screens/trip-form/NewTripScreen';
@@ -51,6 +52,7 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactEle
           <Stack.Screen name="TripMap" component={TripMapScreen} />
           <Stack.Screen name="Notices" component={NoticesScreen} />
           <Stack.Screen name="Packing" component={PackingScreen} />
+          <Stack.Screen name="Todos" component={TodosScreen} />
           <Stack.Screen name="Budget" component={BudgetScreen} />
           <Stack.Screen name="Photos" component={PhotosScreen} />
           <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />

@@ -16,6 +16,7 @@ export const LINKING: LinkingOptions<RootParamList> = {
       Route: 'trips/:tripId/route',
       People: 'trips/:tripId/people',
       Packing: 'trips/:tripId/packing',
+      Todos: 'trips/:tripId/todos',
       Budget: 'trips/:tripId/budget',
       Photos: 'trips/:tripId/photos',
       Bookings: 'trips/:tripId/bookings',

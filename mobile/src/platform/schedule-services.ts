@@ -4,7 +4,8 @@ export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
 
 export interface NotificationTarget {
   tripId: string;
-  eventId: string;
+  /** Null for a reminder of the trip's to-dos. */
+  eventId: string | null;
 }
 
 export interface ScheduledNotification extends NotificationTarget {

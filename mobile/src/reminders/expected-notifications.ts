@@ -1,35 +1,30 @@
 import {
-  convertToWallClock,
   getLateFireAt,
   hasCertainlyEnded,
   limitReminders,
   listReminders,
+  listTodoReminders,
   type Instant,
-  type Reminder,
-  type ReminderPriority,
   UnknownTimezoneError,
 } from '@daybyday/core';
 import { dequal } from 'dequal';
 import { putDeviceValue, type DeviceValueKind } from '../database/device-values';
 import type { TripSummary } from '../database/trip-types';
-import { createFormatters, type Formatters } from '../format/create-formatters';
-import { describeStart } from '../format/describe-start';
-import { joinDetails } from '../format/text';
+import { createFormatters } from '../format/create-formatters';
 import type { RegionalSettings } from '../platform/device-services';
 import type { ScheduledNotification } from '../platform/schedule-services';
 import type { UserData } from '../session/user-data';
+import {
+  formatEventReminder,
+  formatTodoReminder,
+  type FormattedReminder,
+} from './format-reminders';
 
 interface ReminderOptions {
   now: Instant;
   defaultOffsetMin: number;
   regionalSettings: RegionalSettings;
   isExact: boolean;
-}
-
-interface FormattedReminder extends ReminderPriority {
-  content: Omit<ScheduledNotification, 'fireAt' | 'isExact'>;
-  /** Replaces `fireAt` if that had passed when this phone first saw the reminder. */
-  lateFireAt?: Instant;
 }
 
 const RENEWAL_CONTENT = {
@@ -45,31 +40,6 @@ const REMINDER_CACHE: DeviceValueKind<{ key: string; reminders: FormattedReminde
 
 /** The summaries whose reminders are in `REMINDER_CACHE`. Each change of a trip has a new one. */
 const cachedSummaries = new WeakSet<TripSummary>();
-
-/** Leaves out the confirmation code, because a notification shows on the lock screen. */
-function formatReminder(
-  tripId: string,
-  { event, fireAt, isBooked }: Reminder,
-  formatters: Formatters,
-): FormattedReminder {
-  const { id: eventId, title, date, place } = event;
-  const body = joinDetails(
-    convertToWallClock(fireAt, event.startZone).date !== date && formatters.formatDayAndDate(date),
-    describeStart(event, formatters.formatTime(event.startTime)),
-    place?.name !== title && place?.name,
-  );
-  return {
-    fireAt,
-    isBooked,
-    content: {
-      id: `${tripId}:${eventId}${event.isReturn ? ':return' : ''}`,
-      tripId,
-      eventId,
-      title,
-      body,
-    },
-  };
-}
 
 /** A trip whose times this phone cannot convert must not stop the reminders of the others. */
 function ignoreUnknownTimezone(error: unknown): undefined {
@@ -91,13 +61,13 @@ function addLateFireAt(
 }
 
 async function readTripReminders(
-  { trips, deviceValues }: UserData,
+  { userId, trips, deviceValues }: UserData,
   summary: TripSummary,
   { now, defaultOffsetMin, regionalSettings }: ReminderOptions,
 ): Promise<FormattedReminder[]> {
   const { id: tripId, version, pendingCount } = summary;
-  const { locale, uses24HourClock } = regionalSettings;
-  const key = [version, pendingCount, defaultOffsetMin, locale, uses24HourClock].join();
+  const { locale, timezone, uses24HourClock } = regionalSettings;
+  const key = [version, pendingCount, defaultOffsetMin, locale, timezone, uses24HourClock].join();
   const cached = (await deviceValues.loadValues(tripId, REMINDER_CACHE)).get(tripId);
   const isLoaded = trips.store.getState().openTripsById.has(tripId);
   const isCurrent = cached?.key === key && (!isLoaded || cachedSummaries.has(summary));
@@ -111,12 +81,19 @@ async function readTripReminders(
     return [];
   }
   const formatters = createFormatters(regionalSettings);
-  const reminders = listReminders(trip.plan, defaultOffsetMin, now).map((reminder) => {
-    const formatted = formatReminder(tripId, reminder, formatters);
-    return reminder.fireAt > now
-      ? formatted
-      : addLateFireAt(formatted, getLateFireAt(reminder, now), cached?.reminders);
-  });
+  const candidates = [
+    ...listReminders(trip.plan, defaultOffsetMin, now).map((reminder) => ({
+      reminder: formatEventReminder(tripId, reminder, formatters),
+      lateFireAt: getLateFireAt(reminder, now),
+    })),
+    ...listTodoReminders(trip.state, { userId, timezone, now }).map((reminder) => ({
+      reminder: formatTodoReminder(trip.plan, reminder),
+      lateFireAt: reminder.lateFireAt,
+    })),
+  ];
+  const reminders = candidates.map(({ reminder, lateFireAt }) =>
+    reminder.fireAt > now ? reminder : addLateFireAt(reminder, lateFireAt, cached?.reminders),
+  );
   const entry = { key, reminders };
   try {
     if (!dequal(cached, entry)) {

@@ -61,6 +61,7 @@ export type RootParamList = {
   Draft: TripParams & { messageId: string };
   People: TripParams;
   Packing: TripParams;
+  Todos: TripParams;
   Budget: TripParams;
   /** `bookedEventId` fills a new expense from that event's booking. */
   ExpenseEditor: TripParams & { expenseId?: string; bookedEventId?: string };

@@ -3,7 +3,7 @@ import { createRequiredTextSchema, dateSchema, idSchema, optionalIdSchema } from
 import { declareEntity } from './declare-entity.ts';
 
 export const todoFieldsSchema = z.object({
-  text: createRequiredTextSchema(200, { code: 'todo_text_required' }),
+  text: createRequiredTextSchema(500, { code: 'todo_text_required' }),
   isDone: z.boolean().default(false),
   dueDate: dateSchema.nullable().default(null),
   assigneeMemberId: optionalIdSchema,

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Backpack from 'lucide-react-native/icons/backpack';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Images from 'lucide-react-native/icons/images';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Route from 'lucide-react-native/icons/route';
 import Share from 'lucide-react-native/icons/share';
@@ -24,6 +25,7 @@ export interface MoreMenuProps {
 const LINKS = [
   { label: 'Route', icon: Route, routeName: 'Route' },
   { label: 'Bookings', icon: Ticket, routeName: 'Bookings' },
+  { label: 'To-dos', icon: ListChecks, routeName: 'Todos' },
   { label: 'Packing', icon: Backpack, routeName: 'Packing' },
   { label: 'Budget', icon: Wallet, routeName: 'Budget' },
   { label: 'Photos', icon: Images, routeName: 'Photos' },

@@ -21,6 +21,7 @@ import {
   type StopDescription,
 } from './describe-stop';
 import { StopCard } from './StopCard';
+import { TodosCard } from './TodosCard';
 
 export interface DayAgendaProps {
   plan: TripPlan;
@@ -108,6 +109,7 @@ export const DayAgenda = memo(function DayAgenda({
           <ListRow icon={StickyNote} tone="neutral" title="Note for today" subtitle={day.note} />
         </Card>
       )}
+      <TodosCard tripId={plan.id} isDueOnly />
       <EntrySection plan={plan} title="Later" entries={later} />
       <EntrySection plan={plan} title="No set time" entries={untimed} />
       {trailingStops.map(renderStop)}

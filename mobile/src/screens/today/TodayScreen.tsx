@@ -4,9 +4,7 @@ import {
   hasCertainlyEnded,
   type Instant,
   type Trip,
-  type TripPlan,
 } from '@daybyday/core';
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { Chip, ChipGroup, Screen, SyncBadge, TripGate } from '../../components';
 import { joinDetails, useFormatters } from '../../format';
@@ -17,6 +15,7 @@ import { useTrips } from '../../hooks/trip-list-hooks';
 import { DayAgenda } from './DayAgenda';
 import { NoTripAhead } from './NoTripAhead';
 import { TripCountdown } from './TripCountdown';
+import { useFocusedValue } from './useFocusedValue';
 
 interface CandidateProps {
   /** In order of preference. Only a trip's events tell whether it is over. */
@@ -25,20 +24,9 @@ interface CandidateProps {
   toolbar: ReactNode;
 }
 
-/** Holds the plan still while the tab is hidden, so that edits elsewhere recompute nothing here. */
-function useFocusedPlan(tripId: string): TripPlan {
-  const plan = useTripPlan(tripId);
-  const isFocused = useIsFocused();
-  const [focusedPlan, setFocusedPlan] = useState(plan);
-  if (isFocused && focusedPlan !== plan) {
-    setFocusedPlan(plan);
-  }
-  return focusedPlan;
-}
-
 function LoadedTrip({ tripIds, now, toolbar }: CandidateProps): ReactElement {
   const { formatDayAndDate } = useFormatters();
-  const plan = useFocusedPlan(tripIds[0]);
+  const plan = useFocusedValue(useTripPlan(tripIds[0]));
   const view = useMemo(() => buildTodayView(plan, now), [plan, now]);
   if (view.phase === 'after') {
     return <FirstUnfinishedTrip tripIds={tripIds.slice(1)} now={now} toolbar={toolbar} />;

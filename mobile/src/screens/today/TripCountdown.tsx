@@ -30,6 +30,7 @@ import { PackingProgress } from '../packing/PackingProgress';
 import { getTripTiming } from '../trips/trip-timing';
 import { describeNextStop } from './describe-stop';
 import { StopCard } from './StopCard';
+import { TodosCard } from './TodosCard';
 
 export interface TripCountdownProps {
   plan: TripPlan;
@@ -106,6 +107,7 @@ export const TripCountdown = memo(function TripCountdown({
         </Card>
       </Touchable>
       <SectionHeader title="Before you go" />
+      <TodosCard tripId={plan.id} />
       <IssuesCard plan={plan} />
       <PackingCard tripId={plan.id} />
       <ReminderBanner isDenialHidden />

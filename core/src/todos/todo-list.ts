@@ -1,0 +1,38 @@
+import { listLiveRecords, type TripState } from '../change-sets/index.ts';
+import type { Todo, TripMember } from '../schemas/index.ts';
+import type { LocalDate } from '../time/index.ts';
+
+export type DatedTodo = Todo & { dueDate: LocalDate };
+
+const LAST_DATE = '9999-12-31';
+
+function getSortKey({ dueDate, createdAt, id }: Todo): string {
+  return (dueDate ?? LAST_DATE) + createdAt + id;
+}
+
+/** Returns the to-dos by due date, then those without one; oldest first within each. */
+export function listTodos(state: TripState): Todo[] {
+  return listLiveRecords(state.todo)
+    .map((todo) => ({ todo, sortKey: getSortKey(todo) }))
+    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
+    .map(({ todo }) => todo);
+}
+
+/** A to-do whose assignee has left the trip counts as unassigned. */
+export function findAssignee(state: TripState, todo: Todo): TripMember | undefined {
+  const member = state.tripMember.get(todo.assigneeMemberId ?? '');
+  return member && !member.isDeleted && member.status !== 'removed' ? member : undefined;
+}
+
+/** A to-do is everybody's until it has an assignee who has joined the trip. */
+function isResponsible(state: TripState, todo: Todo, userId: string): boolean {
+  const assignee = findAssignee(state, todo);
+  return assignee?.status !== 'active' || assignee.userId === userId;
+}
+
+/** Returns, by due date, the open to-dos with a due date for which `userId` is responsible. */
+export function listOwnDatedTodos(state: TripState, userId: string): DatedTodo[] {
+  return listTodos(state)
+    .filter((todo): todo is DatedTodo => todo.dueDate !== null)
+    .filter((todo) => !todo.isDone && isResponsible(state, todo, userId));
+}

@@ -1,0 +1,32 @@
+import {
+  countDaysBetween,
+  type LocalDate,
+  type TodoSuggestion,
+  type TripMember,
+} from '@daybyday/core';
+import type { Formatters } from '../../format';
+import { getMemberName } from '../people/member-text';
+
+export function describeDueDate(
+  dueDate: LocalDate,
+  today: LocalDate,
+  formatters: Formatters,
+): string {
+  const relativeDay = ['yesterday', 'today', 'tomorrow'][countDaysBetween(today, dueDate) + 1];
+  return `Due ${relativeDay ?? formatters.formatDayAndDate(dueDate)}`;
+}
+
+export function describeAssignee(member: TripMember, userId: string): string {
+  return member.userId === userId ? 'You' : getMemberName(member);
+}
+
+/** `text` becomes the to-do's text. */
+export function describeSuggestion(
+  { kind, event, deadline }: TodoSuggestion,
+  { formatDayAndDate }: Formatters,
+): { text: string; reason: string } {
+  const date = formatDayAndDate(deadline);
+  return kind === 'book_ahead'
+    ? { text: `Book ${event.place?.name}`, reason: `Planned for ${date}, and best booked ahead` }
+    : { text: `Keep or cancel ${event.title}`, reason: `Free to cancel until ${date}` };
+}
