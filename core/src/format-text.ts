@@ -16,3 +16,14 @@ export function formatDuration(totalMinutes: number): string {
   }
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
+
+/** "New York time" for `America/New_York`. */
+export function formatTimezone(timezone: string): string {
+  const cityName = timezone.slice(timezone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+  return `${cityName} time`;
+}
+
+/** Joins the parts that are present: "3–5 Jun · 2 travellers". */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -12,6 +12,7 @@ import {
 } from '../support/restorable-server.ts';
 import { createAccount, createClient, refreshSession, signIn } from '../support/test-accounts.ts';
 import { createAttachment, downloadFile, uploadFile } from '../support/test-media.ts';
+import { createLink } from '../support/test-links.ts';
 import { createSharedTrip, redeemCode } from '../support/test-members.ts';
 import { createTrip } from '../support/test-trips.ts';
 
@@ -70,6 +71,15 @@ describe('the restore command', () => {
     await refreshSession(restored, user.refreshToken).expect(401);
     await createClient(restored, laterAuth).http.get('/trips').expect(401);
     await redeemCode(await createAccount(restored), code).expect(400);
+  });
+
+  it('revokes links', async () => {
+    const { server, user, tripId } = await startServerWithFile();
+    const { path } = await createLink(user, tripId, { kind: 'view' });
+
+    const restored = await startRestoredServer(await backUpServer(server));
+
+    expect((await restored.http.get(path)).status).toBe(404);
   });
 
   it('refuses a database that has tables', async () => {

@@ -1,9 +1,11 @@
+import { LINK_KINDS } from '@daybyday/core';
 import { afterAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { migrateDatabase } from '../../src/database/migrate-database.ts';
 import { GUIDE_MODEL } from '../../src/guide/guide-model.ts';
 import { startAccountsServer } from '../support/accounts-server.ts';
 import { createAccount, PASSWORD, refreshSession, signIn } from '../support/test-accounts.ts';
 import { createTestDatabase } from '../support/test-database.ts';
+import { createLink } from '../support/test-links.ts';
 import { createAttachment, uploadFile } from '../support/test-media.ts';
 import { createSharedTrip } from '../support/test-members.ts';
 import { confirmReset, NEW_PASSWORD, receiveResetCode } from '../support/test-password-reset.ts';
@@ -65,6 +67,14 @@ describe('the log', () => {
     await server.http.get('/invite').query({ code }).expect(200);
 
     expectLogWithout(SECRET, email, code, code.replace('-', ''));
+  });
+
+  it.each(LINK_KINDS)('holds no token of a %s link', async (kind) => {
+    const { path, token } = await createLink(owner, tripId, { kind });
+
+    await server.http.get(path).expect(200);
+
+    expectLogWithout(SECRET, token);
   });
 
   it.each([

@@ -177,6 +177,8 @@ export const ROUTE_ACCESS_TABLE: RouteAccess[] = [
     sendRequest: (user, { path }) => uploadFile(user, `${path}/attachments`, 'Ticket'),
   },
   buildLinkRow('/join/{token}', 'invite'),
+  buildLinkRow('/plan/{token}', 'view'),
+  buildLinkRow('/calendar/{token}.ics', 'calendar'),
   {
     route: 'GET /trips/{id}/links',
     lastAdmitted: 'viewer',

@@ -1,11 +1,13 @@
 export * from './arrival-lead.ts';
 export * from './booking-date.ts';
+export * from './calendar-period.ts';
 export * from './day-load.ts';
 export * from './day-locations.ts';
 export * from './day-routes.ts';
 export * from './day-timeline.ts';
 export * from './display-order.ts';
 export { isLongJourney } from './long-journeys.ts';
+export * from './memoize-by-identity.ts';
 export * from './night-stays.ts';
 export * from './nights.ts';
 export * from './plan-queries.ts';

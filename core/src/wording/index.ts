@@ -1,5 +1,5 @@
-// The phone words codes with these functions. They are in core because the guide's model reads the
-// same sentences, and a version 1 app expects them in a proposal.
+// The phone words codes with these functions. They are in core because the server needs the same
+// sentences: for the guide's model, for a version 1 app's proposals, and for a trip's links.
 export * from './describe-card-notice.ts';
 export * from './describe-fix.ts';
 export * from './describe-issue.ts';
@@ -7,3 +7,6 @@ export * from './describe-reply.ts';
 export * from './guide-prompts.ts';
 export * from './text-formatters.ts';
 export * from './join-button.ts';
+export * from './describe-entry.ts';
+export * from './describe-places.ts';
+export * from './event-boundaries.ts';

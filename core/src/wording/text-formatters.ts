@@ -8,6 +8,8 @@ export interface TextFormatters {
   formatWeekday: (date: LocalDate) => string;
   /** Returns the day and the month. */
   formatDate: (date: LocalDate) => string;
+  /** Returns the short weekday, the day and the month. */
+  formatDayAndDate: (date: LocalDate) => string;
   formatDuration: (minutes: number) => string;
 }
 
@@ -23,10 +25,15 @@ const WEEKDAY_NAMES: Record<Weekday, string> = {
 
 const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
+function formatDate(date: LocalDate): string {
+  return `${Number(date.slice(8))} ${MONTH_NAMES[Number(date.slice(5, 7)) - 1]}`;
+}
+
 /** English with a 24-hour clock. */
 export const DEFAULT_TEXT_FORMATTERS: TextFormatters = {
   formatTime: (time) => time,
   formatWeekday: (date) => WEEKDAY_NAMES[getWeekday(date)],
-  formatDate: (date) => `${Number(date.slice(8))} ${MONTH_NAMES[Number(date.slice(5, 7)) - 1]}`,
+  formatDate,
+  formatDayAndDate: (date) => `${WEEKDAY_NAMES[getWeekday(date)].slice(0, 3)} ${formatDate(date)}`,
   formatDuration,
 };

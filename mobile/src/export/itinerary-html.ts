@@ -1,12 +1,12 @@
 import {
   buildDayTimelines,
   getTotalMinutes,
-  isJourney,
   isRental,
   isVisit,
+  listBoundaryLines,
+  listPlaceLines,
   listRouteStops,
   type DayTimeline,
-  type PlanEvent,
   type TimelineEntry,
   type TripPlan,
 } from '@daybyday/core';
@@ -14,7 +14,7 @@ import escapeHtml from 'escape-html';
 import { describeEntry } from '../format/describe-entry';
 import { describeDayDestination, formatRoute } from '../format/describe-route';
 import { formatCount, formatTimezone, joinDetails, type Formatters } from '../format';
-import { formatPlace, listBookingLines, listBoundaryLines } from './event-details';
+import { listBookingLines } from './event-details';
 import { PRINT_STYLES } from './print-styles';
 
 /** A day with more entries may break across pages, so that it leaves no large gap before it. */
@@ -27,20 +27,6 @@ function renderLine(className: string, text: string | false | null | undefined):
 
 function renderRow(...cells: string[][]): string {
   return `<tr>${cells.map((lines) => `<td>${lines.join('')}</td>`).join('')}</tr>`;
-}
-
-function listPlaceLines(event: PlanEvent): (string | null)[] {
-  const { title, place, endPlace } = event;
-  if (isRental(event)) {
-    return [place?.address ?? null];
-  }
-  if (isJourney(event)) {
-    const addsDetail = [place, endPlace].some((stop) => !title.includes(formatPlace(stop)));
-    return addsDetail
-      ? [place && `From ${formatPlace(place)}`, endPlace && `To ${formatPlace(endPlace)}`]
-      : [];
-  }
-  return [place && title.includes(place.name) ? place.address : formatPlace(place)];
 }
 
 function renderEntry(entry: TimelineEntry, tripTimezone: string, formatters: Formatters): string {

@@ -1,4 +1,9 @@
-export { capitalizeText, formatCount } from '@daybyday/core';
+export {
+  capitalizeText,
+  formatCount,
+  listEventBoundaries,
+  type EventBoundary,
+} from '@daybyday/core';
 export * from './create-formatters';
 export * from './describe-change';
 export * from './event-facts';

@@ -1,3 +1,5 @@
+export { formatTimezone, joinDetails } from '@daybyday/core';
+
 /** "30m", "7h", "2h50"; for a narrow column. */
 export function formatCompactDuration(totalMinutes: number): string {
   const hours = Math.floor(totalMinutes / 60);
@@ -6,17 +8,6 @@ export function formatCompactDuration(totalMinutes: number): string {
     return `${minutes}m`;
   }
   return minutes === 0 ? `${hours}h` : `${hours}h${String(minutes).padStart(2, '0')}`;
-}
-
-/** "New York time" for `America/New_York`. */
-export function formatTimezone(timezone: string): string {
-  const cityName = timezone.slice(timezone.lastIndexOf('/') + 1).replaceAll('_', ' ');
-  return `${cityName} time`;
-}
-
-/** Joins the parts that are present: "3–5 Jun · 2 travellers". */
-export function joinDetails(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
 }
 
 /** "Alex, Sam and Kim". */

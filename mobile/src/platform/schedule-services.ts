@@ -1,4 +1,4 @@
-import type { Instant, LocalDate } from '@daybyday/core';
+import type { CalendarPeriod, Instant } from '@daybyday/core';
 
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
 
@@ -30,11 +30,6 @@ export interface NotificationService {
   /** Reports taps on notifications, including the tap that launched the app. */
   subscribeToTaps(listener: (target: NotificationTarget) => void): () => void;
 }
-
-export type CalendarPeriod =
-  | { isAllDay: false; startInstant: Instant; endInstant: Instant; timezone: string }
-  /** `lastDate` is inclusive. */
-  | { isAllDay: true; firstDate: LocalDate; lastDate: LocalDate };
 
 export interface CalendarEntry {
   title: string;

@@ -1,10 +1,9 @@
-import { addDaysToDate, convertToInstant, type Instant } from '@daybyday/core';
+import { addDaysToDate, convertToInstant, type CalendarPeriod, type Instant } from '@daybyday/core';
 import { Platform } from 'react-native';
 import CalendarEvents, { type CalendarEventWritable } from 'react-native-calendar-events';
 import { getTimeZone } from 'react-native-localize';
 import {
   type CalendarEntry,
-  type CalendarPeriod,
   type CalendarService,
   NoWritableCalendarError,
 } from '../schedule-services';

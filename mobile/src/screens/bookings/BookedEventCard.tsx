@@ -1,10 +1,9 @@
-import type { Booking, PlanEvent } from '@daybyday/core';
+import { listBoundaryLines, type Booking, type PlanEvent } from '@daybyday/core';
 import { useNavigation } from '@react-navigation/native';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { Card, ListRow, Row } from '../../components';
 import { CardButton, getEventIcon } from '../../components/event';
-import { listBoundaryLines } from '../../export/event-details';
 import { useFormatters } from '../../format';
 import { useEventTicket } from '../tickets/useEventTicket';
 import { BookingDetails } from './BookingDetails';

@@ -8,6 +8,7 @@ import { useFormatters } from '../../format';
 import { useTripPlan } from '../../hooks/open-trip-hooks';
 import type { RouteProps } from '../../routes/routes';
 import { CalendarCard } from './CalendarCard';
+import { LinkCards } from './LinkCards';
 
 function PdfCard({ plan }: { plan: TripPlan }): ReactElement {
   const { pdf, shares } = usePlatform();
@@ -40,6 +41,7 @@ export function ExportScreen({ route }: RouteProps<'Export'>): ReactElement {
       <Text variant="meta" align="center">
         Both work without a connection
       </Text>
+      <LinkCards plan={plan} />
     </Screen>
   );
 }
