@@ -1,81 +1,104 @@
-import { Readable } from 'node:stream';
-import type { AccountExport, ExportedTrip, TripPullResponse } from '@daybyday/core';
+import type { ExportedTrip } from '@daybyday/core';
 import { Injectable } from '@nestjs/common';
+import type { DownloadBody } from '../common/download-sender.ts';
+import type { ByteSource, SpoolFile } from '../common/spool-file.ts';
+import { TimeSlicer } from '../common/time-slicer.ts';
 import { DatabaseService } from '../database/database.service.ts';
-import { listUserReplies } from '../guide/conversation/conversation-queries.ts';
+import { iterateUserReplies } from '../guide/conversation/conversation-queries.ts';
 import { findUserMember } from '../members/member-records.ts';
+import { LargeReadQueue } from '../trips/large-read-queue.ts';
 import { readRecordsAsJson } from '../trips/read-records.ts';
 import { TripStore } from '../trips/trip-store.ts';
 import { TripsService } from '../trips/trips.service.ts';
 import { exportFormerTrip } from './export-former-trip.ts';
 import { ProfileService } from './profile.service.ts';
 
-type TripExport =
-  { isFormer: false; pull: TripPullResponse } | { isFormer: true; trip: ExportedTrip };
+/** Neither function may keep its argument, so that only one trip is in memory. */
+interface TripWriter {
+  /** `pullJson` is a `TripPullResponse`. */
+  writeTrip(pullJson: string): Promise<unknown>;
+  writeFormerTrip(trip: ExportedTrip): Promise<unknown>;
+}
 
-type UserExport = Pick<AccountExport, 'user' | 'guideMessages'>;
+async function* joinSources(sources: ByteSource[]): AsyncGenerator<string | Buffer> {
+  for (const [index, source] of sources.entries()) {
+    if (index > 0) {
+      yield ',';
+    }
+    yield* source.readChunks();
+  }
+}
 
 async function* serializeAccount(
-  { user, guideMessages }: UserExport,
-  entries: AsyncIterable<TripExport>,
-): AsyncGenerator<string> {
-  yield `{"user":${JSON.stringify(user)},"guideMessages":${JSON.stringify(guideMessages)},"trips":[`;
-  const formerTrips: ExportedTrip[] = [];
-  let separator = '';
-  for await (const entry of entries) {
-    if (entry.isFormer) {
-      formerTrips.push(entry.trip);
-    } else {
-      yield separator + JSON.stringify(entry.pull);
-      separator = ',';
-    }
-  }
-  yield `],"formerTrips":${JSON.stringify(formerTrips)}}`;
+  userProperties: ByteSource,
+  trips: ByteSource[],
+  formerTrips: ByteSource[],
+): AsyncGenerator<string | Buffer> {
+  yield '{';
+  yield* userProperties.readChunks();
+  yield ',"trips":[';
+  yield* joinSources(trips);
+  yield '],"formerTrips":[';
+  yield* joinSources(formerTrips);
+  yield ']}';
 }
 
 @Injectable()
 export class AccountExportService {
   constructor(
     private readonly database: DatabaseService,
+    private readonly largeReadQueue: LargeReadQueue,
     private readonly tripStore: TripStore,
     private readonly tripsService: TripsService,
     private readonly profileService: ProfileService,
   ) {}
 
-  /** Returns an `AccountExport` as JSON, with one trip in memory at a time. */
-  async exportAccount(userId: string): Promise<Readable> {
-    const account = await this.exportUser(userId);
-    return Readable.from(serializeAccount(account, this.iterateTrips(userId)), {
-      objectMode: false,
+  /** Returns an `AccountExport` as JSON. */
+  async exportAccount(userId: string, spool: SpoolFile): Promise<DownloadBody> {
+    const userProperties = await spool.appendText(this.serializeUserProperties(userId));
+    const trips: ByteSource[] = [];
+    const formerTrips: ByteSource[] = [];
+    await this.writeTrips(userId, {
+      writeTrip: async (pullJson) => trips.push(await spool.appendText(pullJson)),
+      writeFormerTrip: async (trip) =>
+        formerTrips.push(await spool.appendText(JSON.stringify(trip))),
     });
+    return serializeAccount(userProperties, trips, formerTrips);
   }
 
-  async exportUser(userId: string): Promise<UserExport> {
-    return {
-      user: await this.profileService.getProfile(userId),
-      guideMessages: await listUserReplies(this.database.orm, userId),
-    };
+  /** Yields the JSON properties of an `AccountExport` that belong to no trip, without braces. */
+  async *serializeUserProperties(userId: string, indent = 0): AsyncGenerator<string> {
+    const user = await this.profileService.getProfile(userId);
+    yield `"user":${JSON.stringify(user, null, indent)},"guideMessages":[`;
+    let separator = '';
+    for await (const reply of iterateUserReplies(this.database.orm, userId)) {
+      yield separator + JSON.stringify(reply, null, indent);
+      separator = ',';
+    }
+    yield ']';
   }
 
-  /** Reads one trip at a time, of those of which the user is or was a member. */
-  async *iterateTrips(userId: string): AsyncGenerator<TripExport> {
-    const { trips: entries } = await this.tripsService.listTrips(userId);
-    for (const { id: tripId } of entries) {
-      const json = await readRecordsAsJson(this.database.pool, {
-        tripId,
-        sinceVersion: 0,
-        readerId: userId,
-      });
-      if (json !== undefined) {
-        yield { isFormer: false, pull: JSON.parse(json) as TripPullResponse };
-        continue;
-      }
-      const state = await this.tripStore.readState(tripId);
-      const member = findUserMember(state, userId);
-      // A deleted trip has no members.
-      if (member) {
-        yield { isFormer: true, trip: exportFormerTrip(state, member) };
-      }
+  /** Passes each trip of which the user is or was a member to `writer`. */
+  async writeTrips(userId: string, writer: TripWriter): Promise<void> {
+    const { trips } = await this.tripsService.listTrips(userId);
+    for (const { id: tripId } of trips) {
+      await this.largeReadQueue.runTask(userId, () => this.writeTrip(userId, tripId, writer));
+    }
+  }
+
+  private async writeTrip(userId: string, tripId: string, writer: TripWriter): Promise<void> {
+    const query = { tripId, sinceVersion: 0, readerId: userId };
+    const pullJson = await readRecordsAsJson(this.database.pool, query);
+    if (pullJson !== undefined) {
+      await writer.writeTrip(pullJson);
+      return;
+    }
+    const state = await this.tripStore.readState(tripId);
+    const member = findUserMember(state, userId);
+    // A deleted trip has no members.
+    if (member) {
+      const trip = await new TimeSlicer().runStep(() => exportFormerTrip(state, member));
+      await writer.writeFormerTrip(trip);
     }
   }
 }

@@ -1,25 +1,20 @@
-import { pipeline } from 'node:stream/promises';
 import { userUpdateSchema, type User, type UserUpdateRequest } from '@daybyday/core';
 import { Body, Controller, Delete, Get, HttpCode, Patch, Res } from '@nestjs/common';
 import { ApiOperation, ApiProduces } from '@nestjs/swagger';
 import type { Response } from 'express';
+import { DownloadSender } from '../common/download-sender.ts';
 import { UserId } from '../common/user-id.decorator.ts';
 import { AccountArchiveService } from './account-archive.service.ts';
 import { AccountDeletionService } from './account-deletion.service.ts';
 import { AccountExportService } from './account-export.service.ts';
 import { ProfileService } from './profile.service.ts';
 
-async function sendStream(stream: NodeJS.ReadableStream, response: Response): Promise<void> {
-  await pipeline(stream, response).catch((error: NodeJS.ErrnoException) => {
-    const isCancelledByClient = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
-    if (!isCancelledByClient) {
-      throw error;
-    }
-  });
-}
+const MAX_CONCURRENT_EXPORTS = 3;
 
 @Controller('users/me')
 export class AccountController {
+  private readonly exportSender = new DownloadSender(MAX_CONCURRENT_EXPORTS, 'exports');
+
   constructor(
     private readonly accountArchive: AccountArchiveService,
     private readonly accountDeletion: AccountDeletionService,
@@ -44,18 +39,21 @@ export class AccountController {
 
   @Get('export')
   @ApiOperation({ summary: "Export the user's data" })
-  async exportAccount(@UserId() userId: string, @Res() response: Response): Promise<void> {
-    const stream = await this.accountExport.exportAccount(userId);
-    await sendStream(stream, response.type('json'));
+  exportAccount(@UserId() userId: string, @Res() response: Response): Promise<void> {
+    return this.exportSender.sendDownload(userId, response.type('json'), (spool) =>
+      this.accountExport.exportAccount(userId, spool),
+    );
   }
 
   @Get('archive')
   @ApiProduces('application/zip')
   @ApiOperation({ summary: "Export the user's data, photos and files as a ZIP" })
-  async downloadArchive(@UserId() userId: string, @Res() response: Response): Promise<void> {
-    const { stream, byteCount } = await this.accountArchive.createArchive(userId);
-    response.attachment('day-by-day-trip.zip').setHeader('Content-Length', byteCount);
-    await sendStream(stream, response);
+  downloadArchive(@UserId() userId: string, @Res() response: Response): Promise<void> {
+    return this.exportSender.sendDownload(userId, response, async (spool) => {
+      const { stream, byteCount } = await this.accountArchive.createArchive(userId, spool);
+      response.attachment('day-by-day-trip.zip').setHeader('Content-Length', byteCount);
+      return stream;
+    });
   }
 
   @Delete()

@@ -4,14 +4,14 @@ import { ZipArchive } from './zip-archive.ts';
 
 it('does not read ahead of a stalled reader', async () => {
   const bytes = Buffer.alloc(1_000_000);
-  const readBytes = vi.fn(async () => bytes);
+  const readChunks = vi.fn(() => [bytes]);
   const archive = new ZipArchive();
   for (let index = 0; index < 50; index++) {
-    archive.addFile(`${index}.jpg`, bytes.length, readBytes);
+    archive.addEntry(`${index}.jpg`, { byteCount: bytes.length, readChunks });
   }
 
   await archive.createStream();
   await setTimeout(100);
 
-  expect(readBytes.mock.calls.length).toBeLessThanOrEqual(2);
+  expect(readChunks.mock.calls.length).toBeLessThanOrEqual(2);
 });

@@ -1,7 +1,6 @@
 import { Readable } from 'node:stream';
-import { callbackify, promisify } from 'node:util';
-import { gunzip, gzip } from 'node:zlib';
 import { ZipFile } from 'yazl';
+import type { ByteSource } from '../common/spool-file.ts';
 
 export interface ZipStream {
   stream: Readable;
@@ -13,25 +12,22 @@ export interface ZipStream {
  * compressed, so the archive's size is known before its first byte.
  */
 export class ZipArchive {
-  private readonly entries: { path: string; size: number; readBytes: () => Promise<Buffer> }[] = [];
+  private readonly entries: { path: string; source: ByteSource }[] = [];
 
-  addFile(path: string, size: number, readBytes: () => Promise<Buffer>): void {
-    this.entries.push({ path, size, readBytes });
-  }
-
-  /** Holds `text` compressed until its turn. */
-  async addText(path: string, text: string): Promise<void> {
-    const compressed = await promisify(gzip)(text);
-    this.addFile(path, Buffer.byteLength(text), () => promisify(gunzip)(compressed));
+  addEntry(path: string, source: ByteSource): void {
+    this.entries.push({ path, source });
   }
 
   createStream(): Promise<ZipStream> {
     const zipFile = new ZipFile();
     const stream = zipFile.outputStream as Readable;
-    zipFile.on('error', (error: Error) => stream.destroy(error));
-    for (const { path, size, readBytes } of this.entries) {
-      const openEntry = callbackify(async () => Readable.from(await readBytes()));
-      zipFile.addReadStreamLazy(path, { size, compress: false }, openEntry);
+    const destroyStream = (error: Error): void => void stream.destroy(error);
+    zipFile.on('error', destroyStream);
+    for (const { path, source } of this.entries) {
+      zipFile.addReadStreamLazy(path, { size: source.byteCount, compress: false }, (callback) => {
+        const entryStream = Readable.from(source.readChunks(), { objectMode: false });
+        callback(null, entryStream.on('error', destroyStream));
+      });
     }
     return new Promise((resolve) =>
       zipFile.end(undefined, (byteCount = 0) => resolve({ stream, byteCount })),

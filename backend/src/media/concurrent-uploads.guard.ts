@@ -1,7 +1,7 @@
 import { finished } from 'node:stream';
 import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
 import type { Response } from 'express';
-import { ApiException } from '../common/api-exception.ts';
+import { AccountConcurrencyLimit } from '../common/account-concurrency-limit.ts';
 import type { Principal } from '../common/principal.ts';
 
 const MAX_CONCURRENT_UPLOADS = 10;
@@ -9,21 +9,12 @@ const MAX_CONCURRENT_UPLOADS = 10;
 /** Each upload is held in memory until it is stored, so a user may have only a few at once. */
 @Injectable()
 export class ConcurrentUploadsGuard implements CanActivate {
-  private readonly uploads = new Set<{ userId: string }>();
+  private readonly limit = new AccountConcurrencyLimit(MAX_CONCURRENT_UPLOADS, 'uploads');
 
   canActivate(context: ExecutionContext): boolean {
     const http = context.switchToHttp();
     const { userId } = http.getRequest<{ user: Principal }>().user;
-    const uploadCount = [...this.uploads].filter((upload) => upload.userId === userId).length;
-    if (uploadCount >= MAX_CONCURRENT_UPLOADS) {
-      throw new ApiException(
-        'rate_limited',
-        `An account sends at most ${MAX_CONCURRENT_UPLOADS} uploads at once`,
-      );
-    }
-    const upload = { userId };
-    this.uploads.add(upload);
-    finished(http.getResponse<Response>(), () => this.uploads.delete(upload));
+    finished(http.getResponse<Response>(), this.limit.acquireSlot(userId));
     return true;
   }
 }

@@ -47,7 +47,7 @@ function buildRecordListSql(entity: Entity): string {
   )) AS "${entity}"`;
 }
 
-// $4 is includesRestorableContent. `reader` has no row for a user who is not a member.
+// $4 is includesRestorableContent, $5 is maxByteCount. `reader` has no row for a non-member.
 const READ_SQL = `
   WITH reader AS (
     SELECT CASE WHEN $4 THEN joined_at ELSE 'infinity' END AS withheld_before
@@ -61,7 +61,7 @@ const READ_SQL = `
     FROM trips, reader, LATERAL (SELECT ${ENTITIES.map(buildRecordListSql).join(', ')}) records
     WHERE id = $1
   )
-  SELECT CASE WHEN octet_length(json) <= ${MAX_READ_BYTES} THEN json END AS json FROM pull`;
+  SELECT CASE WHEN octet_length(json) <= $5 THEN json END AS json FROM pull`;
 
 export interface RecordQuery {
   tripId: string;
@@ -70,6 +70,14 @@ export interface RecordQuery {
   readerId: string | null;
   /** Whether a member also reads the content that was deleted since they joined, as a phone must. */
   includesRestorableContent?: boolean;
+  /** A larger result stays in PostgreSQL, and the read throws `ReadLimitException`. */
+  maxByteCount?: number;
+}
+
+export class ReadLimitException extends ApiException {
+  constructor(tripId: string, maxByteCount: number) {
+    super('too_large', `Trip ${tripId} has more than ${maxByteCount} bytes`);
+  }
 }
 
 /**
@@ -79,16 +87,16 @@ export interface RecordQuery {
  */
 export async function readRecordsAsJson(
   connection: Queryable,
-  { tripId, sinceVersion, readerId, includesRestorableContent = false }: RecordQuery,
+  { tripId, sinceVersion, readerId, includesRestorableContent = false, maxByteCount = MAX_READ_BYTES }: RecordQuery,
 ): Promise<string | undefined> {
   const { rows } = await connection.query<{ json: string | null }>({
     name: 'read-records',
     text: READ_SQL,
-    values: [tripId, sinceVersion, readerId, includesRestorableContent],
+    values: [tripId, sinceVersion, readerId, includesRestorableContent, maxByteCount],
   });
   const json = rows.at(0)?.json;
   if (json === null) {
-    throw new ApiException('too_large', `Trip ${tripId} has more than ${MAX_READ_BYTES} bytes`);
+    throw new ReadLimitException(tripId, maxByteCount);
   }
   return json;
 }

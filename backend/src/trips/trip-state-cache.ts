@@ -2,12 +2,10 @@ import {
   canPullIncrementally,
   EMPTY_TRIP_STATE,
   measureTripBytes,
-  upsertRecords,
-  type TripPullResponse,
-  type TripState,
 } from '@daybyday/core';
 import { Injectable } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
+import { applyPullJson, type VersionedTripState } from './apply-pull-json.ts';
 import { readRecordsAsJson, type Queryable } from './read-records.ts';
 
 /** As JSON. */
@@ -18,11 +16,6 @@ const CACHE_TTL_MS = 10 * 60_000;
 export interface TripHead {
   version: number;
   createdAt: Date;
-}
-
-export interface VersionedTripState {
-  version: number;
-  state: TripState;
 }
 
 export const UNKNOWN_TRIP: VersionedTripState = { version: 0, state: EMPTY_TRIP_STATE };
@@ -56,8 +49,7 @@ export class TripStateCache {
     if (json === undefined) {
       return UNKNOWN_TRIP;
     }
-    const { version, records } = JSON.parse(json) as TripPullResponse;
-    const entry = { version, state: upsertRecords(cachedEntry.state, records) };
+    const entry = await applyPullJson(cachedEntry.state, json);
     this.storeState(tripId, entry);
     return entry;
   }

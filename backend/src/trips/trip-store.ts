@@ -1,5 +1,6 @@
 import { stampVisibility, type TripState } from '@daybyday/core';
 import { Injectable } from '@nestjs/common';
+import { KeyedQueue } from '../common/keyed-queue.ts';
 import { DatabaseService, type Transaction } from '../database/database.service.ts';
 import type { Queryable } from './read-records.ts';
 import { TripStateCache, UNKNOWN_TRIP, type TripHead } from './trip-state-cache.ts';
@@ -30,6 +31,9 @@ async function lockTripRow(connection: Queryable, tripId: string): Promise<TripH
 /** The only way to read a whole trip or to write any of its records. */
 @Injectable()
 export class TripStore {
+  /** Of concurrent reads of one trip, the first loads it and the others find it cached. */
+  private readonly readQueue = new KeyedQueue();
+
   constructor(
     private readonly database: DatabaseService,
     private readonly cache: TripStateCache,
@@ -39,7 +43,10 @@ export class TripStore {
   async readState(tripId: string): Promise<TripState> {
     const { pool } = this.database;
     const head = (await pool.query<TripHead>(HEAD_SQL, [tripId])).rows.at(0);
-    return (head ? await this.cache.loadState(pool, tripId, head) : UNKNOWN_TRIP).state;
+    const entry = head
+      ? await this.readQueue.runTask(tripId, () => this.cache.loadState(pool, tripId, head))
+      : UNKNOWN_TRIP;
+    return entry.state;
   }
 
   /** Runs `work` in a transaction that holds the trip's lock. */

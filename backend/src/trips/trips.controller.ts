@@ -1,10 +1,15 @@
 import type { TripListResponse } from '@daybyday/core';
-import { Controller, Get, Header, Query } from '@nestjs/common';
+import { Controller, Get, Query, Res } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
+import type { Response } from 'express';
 import { z } from 'zod';
+import { DownloadSender } from '../common/download-sender.ts';
 import { UserId } from '../common/user-id.decorator.ts';
 import { IdParam } from '../common/id-param.decorator.ts';
+import { TripPullService } from './trip-pull.service.ts';
 import { TripsService } from './trips.service.ts';
+
+const MAX_CONCURRENT_PULLS = 20;
 
 const listQuerySchema = z.object({ since: z.string().max(100).optional() });
 const pullQuerySchema = z.object({
@@ -13,7 +18,9 @@ const pullQuerySchema = z.object({
 
 @Controller('trips')
 export class TripsController {
-  constructor(private readonly tripsService: TripsService) {}
+  private readonly pullSender = new DownloadSender(MAX_CONCURRENT_PULLS, 'pulls');
+
+  constructor(private readonly tripPullService: TripPullService, private readonly tripsService: TripsService) {}
 
   @Get()
   @ApiOperation({ summary: "List the user's trips with their versions, unless `since` is current" })
@@ -25,13 +32,15 @@ export class TripsController {
   }
 
   @Get(':id')
-  @Header('Content-Type', 'application/json')
   @ApiOperation({ summary: "Read a trip's records that were written after `sinceVersion`" })
   pullTrip(
     @UserId() userId: string,
     @IdParam('id') tripId: string,
-    @Query({ schema: pullQuerySchema }) query: z.infer<typeof pullQuerySchema>,
-  ): Promise<string> {
-    return this.tripsService.pullTrip(userId, tripId, query.sinceVersion);
+    @Query({ schema: pullQuerySchema }) { sinceVersion = 0 }: z.infer<typeof pullQuerySchema>,
+    @Res() response: Response,
+  ): Promise<void> {
+    return this.pullSender.sendDownload(userId, response.type('json'), (spool) =>
+      this.tripPullService.pullTrip(userId, { tripId, sinceVersion }, spool),
+    );
   }
 }

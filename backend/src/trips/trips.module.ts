@@ -1,6 +1,8 @@
 import { Module } from '@nestjs/common';
 import { MediaStorageModule } from '../storage/media-storage.module.ts';
+import { LargeReadQueue } from './large-read-queue.ts';
 import { TripDeletionService } from './trip-deletion.service.ts';
+import { TripPullService } from './trip-pull.service.ts';
 import { TripStateCache } from './trip-state-cache.ts';
 import { TripStore } from './trip-store.ts';
 import { TripsController } from './trips.controller.ts';
@@ -9,7 +11,7 @@ import { TripsService } from './trips.service.ts';
 @Module({
   imports: [MediaStorageModule],
   controllers: [TripsController],
-  providers: [TripDeletionService, TripsService, TripStateCache, TripStore],
-  exports: [TripDeletionService, TripsService, TripStore],
+  providers: [LargeReadQueue, TripDeletionService, TripPullService, TripsService, TripStateCache, TripStore],
+  exports: [LargeReadQueue, TripDeletionService, TripsService, TripStore],
 })
 export class TripsModule {}

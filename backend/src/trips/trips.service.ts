@@ -3,8 +3,6 @@ import { SCHEMA_VERSION, type TripListEntry, type TripListResponse } from '@dayb
 import { Injectable } from '@nestjs/common';
 import { DATABASE_EPOCH_SQL } from '../database/database-epoch.ts';
 import { DatabaseService } from '../database/database.service.ts';
-import { createRoleException } from './assert-role.ts';
-import { readRecordsAsJson } from './read-records.ts';
 
 const LIST_SQL = `
   SELECT coalesce(json_strip_nulls(json_agg(entry ORDER BY id)), '[]')::text AS json,
@@ -34,19 +32,5 @@ export class TripsService {
       cursor,
       trips: cursor === previousCursor ? [] : (JSON.parse(rows[0].json) as TripListEntry[]),
     };
-  }
-
-  /** Returns a `TripPullResponse` as JSON text. */
-  async pullTrip(userId: string, tripId: string, sinceVersion = 0): Promise<string> {
-    const json = await readRecordsAsJson(this.database.pool, {
-      tripId,
-      sinceVersion,
-      readerId: userId,
-      includesRestorableContent: true,
-    });
-    if (json === undefined) {
-      throw createRoleException('viewer');
-    }
-    return json;
   }
 }

@@ -1,7 +1,7 @@
 import { ENTITIES, listRecordChanges, type Entity, type TripState } from '@daybyday/core';
+import type { VersionedTripState } from './apply-pull-json.ts';
 import type { Queryable } from './read-records.ts';
 import { RECORD_TABLES } from './record-tables.ts';
-import type { VersionedTripState } from './trip-state-cache.ts';
 
 // Parameters: $1 is the trip's next version, $2 is records of that trip as a JSON array.
 const UPDATE_VERSION_SQL = `

@@ -3,6 +3,8 @@ import { and, desc, eq, inArray, type SQL } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { guideReplies } from './guide-replies.table.ts';
 
+const EXPORT_PAGE_SIZE = 50;
+
 export type ReplyRow = Omit<typeof guideReplies.$inferSelect, 'reportReason'>;
 
 /** Each member of a trip has a conversation of their own. */
@@ -54,17 +56,25 @@ export async function listLatestReplies(
   return rows.reverse().map(serializeReply);
 }
 
-/** Returns the replies of all the user's conversations, oldest first. */
-export async function listUserReplies(
+/** Yields the replies of all the user's conversations, oldest first, with one page in memory. */
+export async function* iterateUserReplies(
   orm: NodePgDatabase,
   authorId: string,
-): Promise<GuideResponse[]> {
-  const rows = await orm
-    .select()
+): AsyncGenerator<GuideResponse> {
+  const idRows = await orm
+    .select({ id: guideReplies.id })
     .from(guideReplies)
     .where(eq(guideReplies.authorId, authorId))
     .orderBy(guideReplies.createdAt);
-  return rows.map(serializeReply);
+  for (let index = 0; index < idRows.length; index += EXPORT_PAGE_SIZE) {
+    const ids = idRows.slice(index, index + EXPORT_PAGE_SIZE).map(({ id }) => id);
+    const rows = await orm
+      .select()
+      .from(guideReplies)
+      .where(inArray(guideReplies.id, ids))
+      .orderBy(guideReplies.createdAt);
+    yield* rows.map(serializeReply);
+  }
 }
 
 /** Returns, in order, the replies of the latest group that offered to continue at `cursor`. */
