@@ -14,6 +14,7 @@ export * from './retention/index.ts';
 export * from './route/index.ts';
 export * from './scheduling/index.ts';
 export * from './schemas/index.ts';
+export * from './steps.ts';
 export * from './sync/index.ts';
 export * from './time/index.ts';
 export * from './today/index.ts';

@@ -5,16 +5,19 @@ import {
   ENTITIES,
   findMemberRole,
   findTrip,
-  getRequiredRole,
   getErasedValues,
+  getRequiredRole,
   INITIAL_DATABASE_EPOCH,
   isContentWithheld,
   isCopySuperseded,
   isTripCreationRequest,
   listForbiddenChangeSets,
   listLiveRecords,
+  parseChangeSets,
+  processSyncRequest,
   recoverTrip,
   recoveryRequestSchema,
+  runSteps,
   SCHEMA_VERSION,
   stampVisibility,
   syncRequestSchema,
@@ -37,7 +40,6 @@ import {
   type TripRecords,
   type TripState,
 } from '../src/index.ts';
-import { parseChangeSets, processSyncRequest } from './process-sync-request.ts';
 
 export class HttpError extends Error {
   readonly statusCode: number;
@@ -91,15 +93,17 @@ export class InMemoryServer {
     if (!syncRequest) {
       throw new HttpError(400, 'invalid_request');
     }
-    const request = parseChangeSets(syncRequest);
+    const request = runSteps(parseChangeSets(syncRequest));
     const { tripId } = syncRequest;
     const trip = this.getTrip(tripId);
     const storedOutcomes = trip.changeSets.filter(({ authorId }) => authorId === author.id);
-    const processed = processSyncRequest(trip.state, request, {
-      author,
-      serverTime: this.getTime(),
-      storedOutcomes,
-    });
+    const processed = runSteps(
+      processSyncRequest(trip.state, request, {
+        author,
+        serverTime: this.getTime(),
+        storedOutcomes,
+      }),
+    );
 
     const isRetry = request.ops.length > 0 && processed.newChangeSets.length === 0;
     const isNewTrip = trip.state.trip.size === 0 && isTripCreationRequest(request);

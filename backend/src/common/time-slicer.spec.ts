@@ -1,23 +1,26 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
-import { TimeSlicer } from './time-slicer.ts';
+import { runStepsWithPauses } from './time-slicer.ts';
 
 beforeEach(() => void vi.useFakeTimers({ toFake: ['performance'] }));
 afterEach(() => void vi.useRealTimers());
 
 /** Returns, for each step, whether a callback that was scheduled before the first had run. */
-function runSteps(durationsMs: number[]): Promise<boolean[]> {
+function* buildSteps(durationsMs: number[]) {
   let hasCallbackRun = false;
   setTimeout(() => (hasCallbackRun = true));
-  return new TimeSlicer().mapItems(durationsMs, (durationMs) => {
+  const results = [];
+  for (const durationMs of durationsMs) {
     vi.advanceTimersByTime(durationMs);
-    return hasCallbackRun;
-  });
+    results.push(hasCallbackRun);
+    yield;
+  }
+  return results;
 }
 
 it('runs short steps without a pause', async () => {
-  expect(await runSteps([1, 1, 1])).toEqual([false, false, false]);
+  expect(await runStepsWithPauses(buildSteps([1, 1, 1]))).toEqual([false, false, false]);
 });
 
 it('lets other callbacks run once the steps have filled a time slice', async () => {
-  expect(await runSteps([15, 15, 1])).toEqual([false, false, true]);
+  expect(await runStepsWithPauses(buildSteps([6, 6, 1]))).toEqual([false, false, true]);
 });

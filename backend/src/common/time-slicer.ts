@@ -1,6 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
+import type { Steps } from '@daybyday/core';
 
-const TIME_SLICE_MS = 20;
+const TIME_SLICE_MS = 10;
 /** `setImmediate` allows one round of I/O, and even a small request needs several. */
 const PAUSE_MS = 2;
 
@@ -19,16 +20,13 @@ export class TimeSlicer {
     }
     return result;
   }
+}
 
-  /** Like `items.map`, with one step per item. */
-  async mapItems<Item, Result>(
-    items: readonly Item[],
-    mapItem: (item: Item) => Result,
-  ): Promise<Result[]> {
-    const results: Result[] = [];
-    for (const item of items) {
-      results.push(await this.runStep(() => mapItem(item)));
-    }
-    return results;
-  }
+export async function runStepsWithPauses<Result>(steps: Steps<Result>): Promise<Result> {
+  const slicer = new TimeSlicer();
+  let step: IteratorResult<void, Result>;
+  do {
+    step = await slicer.runStep(() => steps.next());
+  } while (!step.done);
+  return step.value;
 }

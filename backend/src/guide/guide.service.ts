@@ -1,4 +1,5 @@
 import {
+  checkTrip,
   createId,
   describeSentences,
   getTripPlan,
@@ -17,6 +18,7 @@ import {
   type BookingImportResult,
 } from '../booking-import/booking-import.service.ts';
 import { ApiException } from '../common/api-exception.ts';
+import { TimeSlicer } from '../common/time-slicer.ts';
 import { assertRole } from '../trips/assert-role.ts';
 import { TripStore } from '../trips/trip-store.ts';
 import { describeAnswer, PLAIN_ANSWER, type Answer } from './answer.ts';
@@ -61,6 +63,13 @@ async function callModel<Result>(sendRequest: () => Promise<Result>): Promise<Re
   }
 }
 
+/** Both results are cached per state, so reviewing the cards later blocks other requests for less time. */
+async function precomputeTripCheck(state: TripState): Promise<void> {
+  const slicer = new TimeSlicer();
+  const plan = await slicer.runStep(() => getTripPlan(state));
+  await slicer.runStep(() => checkTrip(plan));
+}
+
 function assertDayIndex(state: TripState, dayIndex = 0): void {
   const dayCount = getTripPlan(state).days.length;
   if (dayIndex >= dayCount) {
@@ -89,6 +98,7 @@ export class GuideService {
     const { tripId, authorId, draftFromDayIndex, importOffset } = request;
     const state = await this.tripStore.readState(tripId);
     assertRole(state, authorId, 'editor');
+    await precomputeTripCheck(state);
     if (importOffset) {
       return this.continueImport(request, state, importOffset);
     }

@@ -3,8 +3,8 @@ import {
   getRequiredRole,
   isTripCreationRequest,
   listForbiddenChangeSets,
-  parsePendingOp,
-  SyncProcessor,
+  parseChangeSets,
+  processSyncRequest,
   type Author,
   type Instant,
   type ParsedSyncRequest,
@@ -13,7 +13,7 @@ import {
 } from '@daybyday/core';
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
-import { TimeSlicer } from '../common/time-slicer.ts';
+import { runStepsWithPauses } from '../common/time-slicer.ts';
 import { assertRole, createRoleException } from '../trips/assert-role.ts';
 import { TripDeletionService } from '../trips/trip-deletion.service.ts';
 import { TripStore, type LockedTrip } from '../trips/trip-store.ts';
@@ -39,11 +39,11 @@ export class SyncService {
     private readonly tripDeletion: TripDeletionService,
   ) {}
 
-  async pushOps(userId: string, { tripId, sentAt, ops }: SyncRequest): Promise<SyncResponse> {
+  async pushOps(userId: string, request: SyncRequest): Promise<SyncResponse> {
     const serverTime = Date.now();
-    const parsedOps = await new TimeSlicer().mapItems(ops, (op) => parsePendingOp(op, tripId));
-    const response = await this.tripStore.runWithLock(tripId, (trip) =>
-      this.mergeRequest(trip, userId, { sentAt, ops: parsedOps }, serverTime),
+    const parsedRequest = await runStepsWithPauses(parseChangeSets(request));
+    const response = await this.tripStore.runWithLock(request.tripId, (trip) =>
+      this.mergeRequest(trip, userId, parsedRequest, serverTime),
     );
     if (!response) {
       throw createRoleException('editor');
@@ -78,10 +78,9 @@ export class SyncService {
       assertRole(trip.state, userId, requiredRole);
     }
 
-    const { sentAt, ops } = request;
-    const processor = new SyncProcessor(trip.state, { author, sentAt, serverTime, storedOutcomes });
-    const results = await new TimeSlicer().mapItems(ops, (op) => processor.processOp(op));
-    const { state, newChangeSets } = processor;
+    const { state, results, newChangeSets } = await runStepsWithPauses(
+      processSyncRequest(trip.state, request, { author, serverTime, storedOutcomes }),
+    );
     await Promise.all([trip.saveState(state), insertChangeSets(trip, userId, newChangeSets)]);
     if (state.trip.get(trip.id)?.isDeleted) {
       await this.tripDeletion.eraseTrip(trip);

@@ -87,7 +87,13 @@ export class ReadLimitException extends ApiException {
  */
 export async function readRecordsAsJson(
   connection: Queryable,
-  { tripId, sinceVersion, readerId, includesRestorableContent = false, maxByteCount = MAX_READ_BYTES }: RecordQuery,
+  {
+    tripId,
+    sinceVersion,
+    readerId,
+    includesRestorableContent = false,
+    maxByteCount = MAX_READ_BYTES,
+  }: RecordQuery,
 ): Promise<string | undefined> {
   const { rows } = await connection.query<{ json: string | null }>({
     name: 'read-records',

@@ -1,8 +1,4 @@
-import {
-  canPullIncrementally,
-  EMPTY_TRIP_STATE,
-  measureTripBytes,
-} from '@daybyday/core';
+import { canPullIncrementally, EMPTY_TRIP_STATE, measureTripBytes } from '@daybyday/core';
 import { Injectable } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
 import { applyPullJson, type VersionedTripState } from './apply-pull-json.ts';

@@ -20,7 +20,10 @@ const pullQuerySchema = z.object({
 export class TripsController {
   private readonly pullSender = new DownloadSender(MAX_CONCURRENT_PULLS, 'pulls');
 
-  constructor(private readonly tripPullService: TripPullService, private readonly tripsService: TripsService) {}
+  constructor(
+    private readonly tripPullService: TripPullService,
+    private readonly tripsService: TripsService,
+  ) {}
 
   @Get()
   @ApiOperation({ summary: "List the user's trips with their versions, unless `since` is current" })

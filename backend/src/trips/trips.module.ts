@@ -11,7 +11,14 @@ import { TripsService } from './trips.service.ts';
 @Module({
   imports: [MediaStorageModule],
   controllers: [TripsController],
-  providers: [LargeReadQueue, TripDeletionService, TripPullService, TripsService, TripStateCache, TripStore],
+  providers: [
+    LargeReadQueue,
+    TripDeletionService,
+    TripPullService,
+    TripsService,
+    TripStateCache,
+    TripStore,
+  ],
   exports: [LargeReadQueue, TripDeletionService, TripsService, TripStore],
 })
 export class TripsModule {}

@@ -9,13 +9,15 @@ import {
   STATE,
   TRIP_ID,
 } from '../../test/merge-fixture.ts';
-import { parseChangeSets, processSyncRequest } from '../../test/process-sync-request.ts';
 import {
   buildCreateOp,
   buildDeleteOp,
   buildSyncRequest,
   createChangeSet,
   createSortedIds,
+  parseChangeSets,
+  processSyncRequest,
+  runSteps,
   stampVisibility,
   upsertRecords,
 } from '../index.ts';
@@ -80,10 +82,12 @@ describe('beside 5,000 comments', () => {
     const ops = Array(1_000).fill(DELETE_AND_RESTORE).flat();
     const changeSet = createChangeSet({ tripId: TRIP_ID, appliedAt: CREATION_TIME, ops });
 
-    const { results } = processSyncRequest(
-      upsertRecords(STATE, { comment }),
-      parseChangeSets(buildSyncRequest([changeSet], CREATION_TIME)),
-      { author: OWNER, serverTime: Date.parse(CREATION_TIME), storedOutcomes: [] },
+    const { results } = runSteps(
+      processSyncRequest(
+        upsertRecords(STATE, { comment }),
+        runSteps(parseChangeSets(buildSyncRequest([changeSet], CREATION_TIME))),
+        { author: OWNER, serverTime: Date.parse(CREATION_TIME), storedOutcomes: [] },
+      ),
     );
 
     expect(results).toMatchObject([{ errorCode: 'too_many_records' }]);

@@ -1,4 +1,5 @@
 import type { ChangeSet, Conflict, RejectionCode } from '../schemas/index.ts';
+import { runSteps, type Steps } from '../steps.ts';
 import { assertDateChangeIsCurrent, assertInvariants, assertRecordLimit } from './invariants.ts';
 import { mergeDismissals, undoLostValues } from './merge-dismissals.ts';
 import { mergeOp } from './merge-op.ts';
@@ -36,17 +37,20 @@ export type MergeResult =
     }
   | { status: 'rejected'; errorCode: RejectionCode };
 
-function runMerge(
+function* runMerge(
   transaction: MergeTransaction,
   changeSet: ChangeSet,
   context: MergeContext,
-): void {
+): Steps<void> {
   if (transaction.state.trip.get(changeSet.tripId)?.isDeleted) {
     throw new ChangeSetRejection('unknown_trip');
   }
   if (changeSet.undoneChangeSetId === null) {
     assertDateChangeIsCurrent(transaction.state, changeSet.ops);
-    changeSet.ops.forEach((op) => mergeOp(transaction, op));
+    for (const op of changeSet.ops) {
+      mergeOp(transaction, op);
+      yield;
+    }
     mergeDismissals(transaction, changeSet.dismissedIds ?? []);
   } else {
     mergeUndo(transaction, changeSet.undoneChangeSetId, context.undoneRecords);
@@ -63,20 +67,17 @@ function runMerge(
   }
 }
 
-/**
- * Merges a change set, already parsed by `changeSetSchema`, into `state`: whole or not at all. The
- * phone and the server both run this function. `state` is not modified.
- */
-export function mergeChangeSet(
+/** Is `mergeChangeSet` with one step per op. */
+export function* mergeInSteps(
   state: TripState,
   changeSet: ChangeSet,
   context: MergeContext,
-): MergeResult {
+): Steps<MergeResult> {
   const { author, time, writeQuota } = context;
   const revision = { tripId: changeSet.tripId, changeSetId: changeSet.id, author, time };
   const transaction = new MergeTransaction(state, revision, writeQuota);
   try {
-    runMerge(transaction, changeSet, context);
+    yield* runMerge(transaction, changeSet, context);
     assertRecordLimit(state, transaction.state);
   } catch (error) {
     if (error instanceof ChangeSetRejection) {
@@ -87,4 +88,16 @@ export function mergeChangeSet(
   const { conflicts } = transaction;
   const previousRecords = correctPreviousRecords(state, changeSet, transaction);
   return { status: 'applied', state: transaction.state, conflicts, previousRecords };
+}
+
+/**
+ * Merges a change set, already parsed by `changeSetSchema`, into `state`: whole or not at all. The
+ * phone and the server both run this function. `state` is not modified.
+ */
+export function mergeChangeSet(
+  state: TripState,
+  changeSet: ChangeSet,
+  context: MergeContext,
+): MergeResult {
+  return runSteps(mergeInSteps(state, changeSet, context));
 }

@@ -8,7 +8,6 @@ import {
   STATE,
   TRIP_ID,
 } from '../../test/merge-fixture.ts';
-import { parseChangeSets, processSyncRequest } from '../../test/process-sync-request.ts';
 import {
   buildSyncRequest,
   createChangeSet,
@@ -16,6 +15,9 @@ import {
   isTripCreationRequest,
   listForbiddenChangeSets,
   listReferencedChangeSetIds,
+  parseChangeSets,
+  processSyncRequest,
+  runSteps,
 } from '../index.ts';
 
 function buildChangeSet(input = {}) {
@@ -24,18 +26,31 @@ function buildChangeSet(input = {}) {
 }
 
 function parseRequest(changeSets, sentAt = LATER_TIME) {
-  return parseChangeSets(buildSyncRequest(changeSets, sentAt));
+  return runSteps(parseChangeSets(buildSyncRequest(changeSets, sentAt)));
 }
 
 function processRequest(request, storedOutcomes = []) {
-  return processSyncRequest(STATE, request, {
-    author: OWNER,
-    serverTime: Date.parse(LATER_TIME),
-    storedOutcomes,
-  });
+  return runSteps(
+    processSyncRequest(STATE, request, {
+      author: OWNER,
+      serverTime: Date.parse(LATER_TIME),
+      storedOutcomes,
+    }),
+  );
 }
 
 describe('processSyncRequest', () => {
+  it('can be paused after each op of a set', () => {
+    const ops = Array(50)
+      .fill(buildCastleEdit({ title: 'Tram' }))
+      .flat();
+    const context = { author: OWNER, serverTime: Date.parse(LATER_TIME), storedOutcomes: [] };
+
+    const steps = processSyncRequest(STATE, parseRequest([buildChangeSet({ ops })]), context);
+
+    expect([...steps].length).toBeGreaterThanOrEqual(ops.length);
+  });
+
   it.each([
     ['is right', '12:00', '12:05', EARLIER_TIME],
     ['is ten minutes fast', '12:10', '12:15', EARLIER_TIME],

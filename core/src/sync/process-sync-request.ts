@@ -1,6 +1,6 @@
 import {
   isDismissal,
-  mergeChangeSet,
+  mergeInSteps,
   type Author,
   type PreviousRecord,
   type TripState,
@@ -14,6 +14,7 @@ import {
   type SyncRequest,
   type SyncResult,
 } from '../schemas/index.ts';
+import type { Steps } from '../steps.ts';
 import type { Instant } from '../time/index.ts';
 import { createConflictLimiter } from './limit-conflicts.ts';
 import { createSizeLimiter } from './trip-size.ts';
@@ -34,38 +35,39 @@ export interface ProcessedChangeSet extends ChangeSetOutcome {
 
 export interface SyncContext {
   author: Author;
-  /** When the device sent the request, on its own clock. */
-  sentAt: string;
   /** When the server received the request. */
   serverTime: Instant;
   /** The author's stored outcomes in this trip, for the ids from `listReferencedChangeSetIds`. */
   storedOutcomes: readonly ChangeSetOutcome[];
 }
 
-export interface ParsedOp {
-  id: string;
-  changeSetId: string;
-  /** Null if the payload is invalid or for another trip. */
-  changeSet: ChangeSet | null;
+export interface ProcessedSyncRequest {
+  state: TripState;
+  results: SyncResult[];
+  /** The sets seen for the first time, to be stored atomically with `state`. */
+  newChangeSets: ProcessedChangeSet[];
 }
 
 export interface ParsedSyncRequest {
   sentAt: string;
-  ops: ParsedOp[];
+  ops: { id: string; changeSetId: string; changeSet: ChangeSet | null }[];
 }
 
-/** Validates the payload of one item of a request for `tripId`. */
-export function parsePendingOp(
-  { id, payload }: SyncRequest['ops'][number],
-  tripId: string,
-): ParsedOp {
-  // `validate` stops at the first issue, whereas `safeParse` collects one per invalid item.
-  const changeSet = changeSetSchema.validate(payload) ? changeSetSchema.parse(payload) : null;
-  return {
-    id,
-    changeSetId: payload.id,
-    changeSet: changeSet?.tripId === tripId ? changeSet : null,
-  };
+/** Validates each payload on its own. A payload that is invalid or for another trip becomes null. */
+export function* parseChangeSets({ tripId, sentAt, ops }: SyncRequest): Steps<ParsedSyncRequest> {
+  const request: ParsedSyncRequest = { sentAt, ops: [] };
+  for (const { id, payload } of ops) {
+    // `validate` stops at the first issue, whereas `safeParse` collects one per invalid item.
+    const isValid = changeSetSchema.validate(payload);
+    yield;
+    const changeSet = isValid ? changeSetSchema.parse(payload) : null;
+    request.ops.push({
+      id,
+      changeSetId: payload.id,
+      changeSet: changeSet?.tripId === tripId ? changeSet : null,
+    });
+  }
+  return request;
 }
 
 /** Returns the ids of the request's change sets and of the sets that they undo. */
@@ -122,58 +124,55 @@ function createSyncResult(
 }
 
 /**
- * Merges the change sets of one `POST /sync` request, one a call, so that a server can do other
- * work between them. The caller checks the author's role and stores the outcome.
+ * Merges the change sets of a `POST /sync` request in order. A set that was seen before returns its
+ * first result. The caller checks the author's role and stores the outcome.
  */
-export class SyncProcessor {
-  state: TripState;
-  /** The sets seen for the first time, to be stored atomically with `state`. */
-  readonly newChangeSets: ProcessedChangeSet[] = [];
-  private readonly context: SyncContext;
-  private readonly outcomeById: Map<string, ChangeSetOutcome>;
-  private readonly writeQuota = { remainingCount: MAX_WRITES_PER_SYNC_REQUEST };
-  private readonly limitConflicts = createConflictLimiter();
-  private readonly isWithinSizeLimits = createSizeLimiter();
+export function* processSyncRequest(
+  initialState: TripState,
+  request: ParsedSyncRequest,
+  context: SyncContext,
+): Steps<ProcessedSyncRequest> {
+  let state = initialState;
+  const outcomeById = new Map(context.storedOutcomes.map((outcome) => [outcome.id, outcome]));
+  const newChangeSets: ProcessedChangeSet[] = [];
+  const writeQuota = { remainingCount: MAX_WRITES_PER_SYNC_REQUEST };
+  const limitConflicts = createConflictLimiter();
+  const isWithinSizeLimits = createSizeLimiter();
 
-  constructor(initialState: TripState, context: SyncContext) {
-    this.state = initialState;
-    this.context = context;
-    this.outcomeById = new Map(context.storedOutcomes.map((outcome) => [outcome.id, outcome]));
-  }
-
-  /** A set that was seen before returns its first result. */
-  processOp({ id, changeSetId, changeSet }: ParsedOp): SyncResult {
-    const storedOutcome = this.outcomeById.get(changeSetId);
-    const fullOutcome =
-      storedOutcome ??
-      (changeSet
-        ? this.mergeIntoState(changeSet)
-        : createRejectedOutcome(changeSetId, 'invalid_change_set'));
-    const outcome = { ...fullOutcome, conflicts: this.limitConflicts(fullOutcome.conflicts) };
-    if (!storedOutcome) {
-      this.outcomeById.set(changeSetId, outcome);
-      this.newChangeSets.push({ ...outcome, changeSet });
-    }
-    return createSyncResult(id, outcome);
-  }
-
-  private mergeIntoState(changeSet: ChangeSet): ChangeSetOutcome {
-    const { author, sentAt, serverTime } = this.context;
-    const result = mergeChangeSet(this.state, changeSet, {
-      author,
-      time: correctTime(changeSet.appliedAt, sentAt, serverTime),
-      undoneRecords: this.outcomeById.get(changeSet.undoneChangeSetId ?? '')?.previousRecords,
+  function* mergeIntoState(changeSet: ChangeSet): Steps<ChangeSetOutcome> {
+    const result = yield* mergeInSteps(state, changeSet, {
+      author: context.author,
+      time: correctTime(changeSet.appliedAt, request.sentAt, context.serverTime),
+      undoneRecords: outcomeById.get(changeSet.undoneChangeSetId ?? '')?.previousRecords,
       shouldStoreLostValues: true,
-      writeQuota: this.writeQuota,
+      writeQuota,
     });
+    yield;
     if (result.status === 'rejected') {
       return createRejectedOutcome(changeSet.id, result.errorCode);
     }
-    if (!this.isWithinSizeLimits(this.state, changeSet, result)) {
+    if (!isWithinSizeLimits(state, changeSet, result)) {
       return createRejectedOutcome(changeSet.id, 'too_many_records');
     }
-    this.state = result.state;
+    state = result.state;
     const { conflicts, previousRecords } = result;
     return { id: changeSet.id, status: 'applied', errorCode: null, conflicts, previousRecords };
   }
+
+  const results: SyncResult[] = [];
+  for (const { id, changeSetId, changeSet } of request.ops) {
+    const storedOutcome = outcomeById.get(changeSetId);
+    const fullOutcome =
+      storedOutcome ??
+      (changeSet
+        ? yield* mergeIntoState(changeSet)
+        : createRejectedOutcome(changeSetId, 'invalid_change_set'));
+    const outcome = { ...fullOutcome, conflicts: limitConflicts(fullOutcome.conflicts) };
+    if (!storedOutcome) {
+      outcomeById.set(changeSetId, outcome);
+      newChangeSets.push({ ...outcome, changeSet });
+    }
+    results.push(createSyncResult(id, outcome));
+  }
+  return { state, results, newChangeSets };
 }
