@@ -53,7 +53,7 @@ export class MediaService {
       throw new ApiException('not_found', `The trip has no file with id ${attachmentId}`);
     }
     const bytes = await this.storage.readFile(attachment.storageKey, 'full');
-    // Version 1 stored images with their location.
+    // `FileMigrationService` may not have reached this file yet.
     return { bytes: await eraseImageLocation(bytes), fileName: attachment.fileName };
   }
 

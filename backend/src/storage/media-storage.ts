@@ -1,9 +1,10 @@
-import { mkdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { readFile, rm, stat } from 'node:fs/promises';
+import { join } from 'node:path';
 import { Inject, Injectable, Logger } from '@nestjs/common';
 import { ApiException } from '../common/api-exception.ts';
 import { APP_CONFIG, type AppConfig } from '../config/app-config.ts';
 import { assertMediaDirectory } from './media-directory.ts';
+import { replaceFile } from './replace-file.ts';
 
 export const MEDIA_VARIANTS = ['full', 'thumbnail'] as const;
 export type MediaVariant = (typeof MEDIA_VARIANTS)[number];
@@ -36,14 +37,9 @@ export class MediaStorage {
   /** Writes atomically. The caller holds the trip's lock, so a key has one writer at a time. */
   async writeFile(storageKey: string, variant: MediaVariant, bytes: Buffer): Promise<void> {
     await this.assertAvailable();
-    const path = this.getPath(storageKey, variant);
-    const temporaryPath = `${path}.partial`;
     try {
-      await mkdir(dirname(path), { recursive: true, mode: 0o700 });
-      await writeFile(temporaryPath, bytes, { mode: 0o600, flush: true });
-      await rename(temporaryPath, path);
+      await replaceFile(this.getPath(storageKey, variant), bytes);
     } catch (error) {
-      await this.deletePath(temporaryPath);
       throw new ApiException('service_unavailable', 'Media storage is not writable', error);
     }
   }
