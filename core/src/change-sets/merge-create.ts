@@ -1,6 +1,19 @@
 import { NIL } from 'uuid';
-import { applyDefaults, getDeclaration, type Op, type TripRecord } from '../schemas/index.ts';
-import { listDifferentFields, pickMergeUnits, pickValues } from './field-values.ts';
+import {
+  applyDefaults,
+  getDeclaration,
+  type FieldValues,
+  type Op,
+  type TripRecord,
+} from '../schemas/index.ts';
+import { isContentWithheld } from './authorize-restore.ts';
+import {
+  hasValues,
+  listDifferentFields,
+  pickMergeUnits,
+  pickValues,
+  pickWritableValues,
+} from './field-values.ts';
 import type { MergeTransaction } from './merge-transaction.ts';
 import { getParentReference, listChildren } from './relations.ts';
 import type { TripState } from './trip-state.ts';
@@ -35,10 +48,10 @@ export function isUploadPlaceholder(record: TripRecord): boolean {
 /** A value that comes back unchanged keeps its revision, and so its author. */
 function getRestoredRevisions(
   transaction: MergeTransaction,
-  op: Op,
+  values: FieldValues,
   tombstone: TripRecord,
 ): TripRecord['fieldRevisions'] {
-  const changedFields = listDifferentFields(tombstone, op.after ?? {});
+  const changedFields = listDifferentFields(tombstone, values);
   const entries = changedFields.map((name) => [name, transaction.createFieldRevision()]);
   return { ...tombstone.fieldRevisions, ...Object.fromEntries(entries) };
 }
@@ -66,6 +79,23 @@ export function resolveRepeatedCreate(state: TripState, op: Op): Op {
   return op;
 }
 
+/**
+ * An op from an earlier app version lacks the fields that were added since, and a restored record
+ * keeps those. They are reset if the author may not read them, or if a new part reuses the id.
+ */
+function getCreatedValues({ state, revision }: MergeTransaction, op: Op): FieldValues {
+  const values = op.after ?? {};
+  const storedRecord = state[op.entity].get(op.id);
+  const isPart = getDeclaration(op.entity).parent?.relation === 'part';
+  const shouldResetFields =
+    storedRecord &&
+    (isContentWithheld(state, storedRecord, revision.author.id) ||
+      (isPart && !hasValues(storedRecord, values)));
+  return shouldResetFields
+    ? pickWritableValues(op.entity, applyDefaults(op.entity, values))
+    : values;
+}
+
 /** Adds the record, or fills its tombstone or placeholder. Does nothing to any other record. */
 export function mergeCreate(transaction: MergeTransaction, op: Op): void {
   const storedRecord = transaction.state[op.entity].get(op.id);
@@ -73,14 +103,14 @@ export function mergeCreate(transaction: MergeTransaction, op: Op): void {
     return;
   }
   const { creatorField } = getDeclaration(op.entity);
-  // An op that an earlier app version queued lacks the fields that were added since.
+  const values = getCreatedValues(transaction, op);
   const record = applyDefaults(op.entity, {
     ...(creatorField && { [creatorField]: transaction.revision.author.id }),
     ...storedRecord,
-    ...op.after,
+    ...values,
     ...transaction.createMetadata(op.id),
     ...(storedRecord?.isDeleted && {
-      fieldRevisions: getRestoredRevisions(transaction, op, storedRecord),
+      fieldRevisions: getRestoredRevisions(transaction, values, storedRecord),
     }),
   });
   transaction.putRecord(op.entity, record as TripRecord);

@@ -17,6 +17,7 @@ import {
 import type { Steps } from '../steps.ts';
 import type { Instant } from '../time/index.ts';
 import { createConflictLimiter } from './limit-conflicts.ts';
+import { omitUnsentFields } from './omit-unsent-fields.ts';
 import { createSizeLimiter } from './trip-size.ts';
 
 /** What a server keeps of a change set, to answer a retry and to undo it. */
@@ -64,7 +65,7 @@ export function* parseChangeSets({ tripId, sentAt, ops }: SyncRequest): Steps<Pa
     request.ops.push({
       id,
       changeSetId: payload.id,
-      changeSet: changeSet?.tripId === tripId ? changeSet : null,
+      changeSet: changeSet?.tripId === tripId ? omitUnsentFields(changeSet, payload) : null,
     });
   }
   return request;
