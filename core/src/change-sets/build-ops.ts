@@ -19,7 +19,7 @@ import {
   pickWritableValues,
 } from './field-values.ts';
 import { listChildren } from './relations.ts';
-import { EMPTY_TRIP_STATE, type TripState } from './trip-state.ts';
+import { EMPTY_TRIP_STATE, listLiveRecords, type TripState } from './trip-state.ts';
 
 function getRecord(state: TripState, entity: WritableEntity, id: string): TripRecord {
   const record = state[entity].get(id);
@@ -32,6 +32,14 @@ function getRecord(state: TripState, entity: WritableEntity, id: string): TripRe
 function addDayDate(state: TripState, op: Op): Op {
   const day = op.entity === 'event' ? state.day.get(op.after?.dayId as string) : undefined;
   return day ? { ...op, dayDate: day.date } : op;
+}
+
+function addSeenEventIds(state: TripState, op: Op): Op {
+  if (op.entity !== 'day' || op.after?.date === op.before?.date) {
+    return op;
+  }
+  const events = listLiveRecords(state.event).filter(({ dayId }) => dayId === op.id);
+  return { ...op, seenEventIds: events.map(({ id }) => id) };
 }
 
 export function buildCreateOp<E extends WritableEntity>(
@@ -66,7 +74,7 @@ export function buildUpdateOps<E extends WritableEntity>(
   }
   const before = pickValues(record, fieldNames);
   const after = { ...before, ...pickValues(writableValues, fieldNames) };
-  return [addDayDate(state, { op: 'update', entity, id, before, after })];
+  return [addSeenEventIds(state, addDayDate(state, { op: 'update', entity, id, before, after }))];
 }
 
 export function buildDeleteOp(state: TripState, entity: WritableEntity, id: string): Op {
@@ -77,7 +85,10 @@ export function buildDeleteOp(state: TripState, entity: WritableEntity, id: stri
     before[partEntity] = part ? pickWritableValues(partEntity, part.record) : null;
   }
   if (listChildEntities(entity, 'child').length > 0) {
-    before.childIds = listChildren(state, { entity, id }).map(({ record }) => record.id);
+    const children = listChildren(state, { entity, id }).map(({ record }) => record);
+    const revisions = children.flatMap((child) => Object.values(child.fieldRevisions ?? {}));
+    before.childIds = children.map((child) => child.id);
+    before.childRevisionIds = Array.from(new Set(revisions.map((revision) => revision.id)));
   }
   return { op: 'delete', entity, id, before, after: null };
 }

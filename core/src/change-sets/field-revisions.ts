@@ -12,6 +12,22 @@ export function getFieldAuthorId(record: TripRecord, fieldName: string): string 
   return getFieldRevision(record, fieldName)?.authorId ?? record.updatedBy;
 }
 
+export function getLaterTime(firstTime: string, secondTime: string): string {
+  return firstTime > secondTime ? firstTime : secondTime;
+}
+
+/** Returns the time of the latest write to any of `fieldNames`. */
+export function getWriteTime(record: TripRecord, fieldNames: readonly string[]): string {
+  return fieldNames
+    .map((name) => record.fieldUpdatedAt[name] ?? record.createdAt)
+    .reduce(getLaterTime);
+}
+
+/** Returns when the record was created, or last came back by a restore or an undo. */
+export function getRestoreTime({ createdAt, fieldUpdatedAt }: TripRecord): string {
+  return fieldUpdatedAt.isDeleted ?? createdAt;
+}
+
 /**
  * Returns the fields for which `op` was built from `record`. An update's other fields come from an
  * older state whose revisions are unknown. A create lists what it changes in the tombstone.

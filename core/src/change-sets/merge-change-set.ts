@@ -13,6 +13,7 @@ import {
 import { mergeUndo } from './merge-undo.ts';
 import { repairReferences } from './repair-references.ts';
 import { correctPreviousRecords } from './repeated-change-set.ts';
+import { createUnseenEventTest, reportShiftedEvents } from './report-moved-events.ts';
 import { storeLostValues } from './store-lost-values.ts';
 import type { TripState } from './trip-state.ts';
 
@@ -62,6 +63,7 @@ function* runMerge(
   }
   assertInvariants(transaction, trip);
   repairReferences(transaction, changeSet.ops);
+  reportShiftedEvents(transaction, transaction.initialState, createUnseenEventTest(changeSet));
   if (context.shouldStoreLostValues) {
     storeLostValues(transaction, changeSet.ops);
   }

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { commitOps, tryUndo } from '../../test/build-trip.ts';
+import { commitOps, COMPANION, tryUndo } from '../../test/build-trip.ts';
 import {
   ADD_COMMENT,
   applyCompanionOps,
@@ -7,6 +7,7 @@ import {
   BOOKING_ID,
   buildCastleEdit,
   CASTLE_ID,
+  COMMENT_ID,
   DELETE_CASTLE,
   LATER_TIME,
   STATE,
@@ -65,6 +66,17 @@ describe('deleting an event', () => {
 
     expect(state).toBe(storedState);
     expect(conflicts).toMatchObject([{ kind: 'deleted', loser: 'submitted', lostValues }]);
+  });
+
+  it('reports an unseen edit of a comment that its author had seen', () => {
+    const seenState = applyCompanionOps([ADD_COMMENT]);
+    const edit = buildUpdateOps(seenState, 'comment', COMMENT_ID, { text: 'Go late' });
+
+    const { conflicts } = commitOps(applyCompanionOps(edit, seenState), [
+      buildDeleteOp(seenState, 'event', CASTLE_ID),
+    ]);
+
+    expect(conflicts).toMatchObject([{ loserId: COMPANION.id, lostValues: { text: 'Go late' } }]);
   });
 
   it('a second time changes and reports nothing', () => {

@@ -1,5 +1,5 @@
 import type { Conflict, FieldValues, Op, TripRecord } from '../schemas/index.ts';
-import { getFieldAuthorId } from './field-revisions.ts';
+import { getFieldAuthorId, getFieldRevision } from './field-revisions.ts';
 import { listDifferentFields, pickMergeUnits, pickWritableValues } from './field-values.ts';
 import type { MergeTransaction } from './merge-transaction.ts';
 import { listChildren, type EntityRecord } from './relations.ts';
@@ -7,14 +7,7 @@ import type { TripState } from './trip-state.ts';
 
 type UnseenEdit = Pick<Conflict, 'entity' | 'id' | 'lostValues' | 'loserId'>;
 
-/** Returns, per author, the values that differ from `seenValues`; all values if none were seen. */
-function listUnseenEdits(
-  { entity, record }: EntityRecord,
-  seenValues?: FieldValues | null,
-): UnseenEdit[] {
-  const fieldNames = seenValues
-    ? listDifferentFields(record, pickWritableValues(entity, seenValues))
-    : Object.keys(pickWritableValues(entity, record));
+function groupEditsByAuthor({ entity, record }: EntityRecord, fieldNames: string[]): UnseenEdit[] {
   const valuesByAuthorId = new Map<string, FieldValues>();
   for (const name of fieldNames) {
     const authorId = getFieldAuthorId(record, name);
@@ -29,16 +22,38 @@ function listUnseenEdits(
   }));
 }
 
+/** Returns the values that differ from `seenValues`; all values if none were seen. */
+function listUnseenEdits(
+  { entity, record }: EntityRecord,
+  seenValues?: FieldValues | null,
+): UnseenEdit[] {
+  const fieldNames = seenValues
+    ? listDifferentFields(record, pickWritableValues(entity, seenValues))
+    : Object.keys(pickWritableValues(entity, record));
+  return groupEditsByAuthor({ entity, record }, fieldNames);
+}
+
+/** Version 1 sends no `childRevisionIds`, so its deletes report only new children. */
+function listUnseenChildEdits(state: TripState, op: Op): UnseenEdit[] {
+  const { childIds, childRevisionIds } = (op.before ?? {}) as Partial<Record<string, string[]>>;
+  const seenIds = new Set(childIds);
+  const seenRevisionIds = new Set(childRevisionIds);
+  return (childIds ? listChildren(state, op) : []).flatMap((child) => {
+    const isUnseen = (fieldName: string): boolean => {
+      const revision = childRevisionIds && getFieldRevision(child.record, fieldName);
+      return !seenIds.has(child.record.id) || (!!revision && !seenRevisionIds.has(revision.id));
+    };
+    const fieldNames = Object.keys(pickWritableValues(child.entity, child.record));
+    return groupEditsByAuthor(child, fieldNames.filter(isUnseen));
+  });
+}
+
 /** Returns the concurrent edits, children and parts that the delete `op` discards. */
 export function findDiscardedEdits(state: TripState, op: Op, record: TripRecord): UnseenEdit[] {
   const before = op.before ?? {};
-  const seenChildIds = new Set(before.childIds as string[] | undefined);
-  const unseenChildren = before.childIds
-    ? listChildren(state, op).filter((child) => !seenChildIds.has(child.record.id))
-    : [];
   return [
     ...listUnseenEdits({ entity: op.entity, record }, before),
-    ...unseenChildren.flatMap((child) => listUnseenEdits(child)),
+    ...listUnseenChildEdits(state, op),
     ...listChildren(state, op, 'part').flatMap((part) =>
       listUnseenEdits(part, before[part.entity] as FieldValues | null | undefined),
     ),

@@ -29,13 +29,23 @@ const RESTORE_CASTLE = buildCreateOp(STATE, 'event', CASTLE_ID, STATE.event.get(
 describe('an undo', () => {
   it.each([
     ['an update', buildCastleEdit({ title: 'Tram', dayId: DAY_IDS[1] })],
-    ['a delete', [DELETE_CASTLE]],
     ['a booking edit', buildUpdateOps(STATE, 'booking', BOOKING_ID, { seat: '12A' })],
-    ['a date change', REMOVE_LAST_DAY],
   ])('of %s restores the state exactly', (_name, ops) => {
     const commit = commitOps(STATE, ops, { time: LATER_TIME });
 
     expect(tryUndo(commit.state, commit).state).toEqual(STATE);
+  });
+
+  it.each([
+    ['a delete', [DELETE_CASTLE], 'event', CASTLE_ID],
+    ['a date change', REMOVE_LAST_DAY, 'day', DAY_IDS[2]],
+  ])('of %s restores the record, and stores the time', (_name, ops, entity, id) => {
+    const commit = commitOps(STATE, ops, { time: LATER_TIME });
+
+    expect(tryUndo(commit.state, commit).state[entity].get(id)).toEqual({
+      ...STATE[entity].get(id),
+      fieldUpdatedAt: { isDeleted: LATER_TIME },
+    });
   });
 
   it('of a create leaves a tombstone', () => {

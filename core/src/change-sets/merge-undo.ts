@@ -1,4 +1,5 @@
 import { isWritableEntity, type TripRecord, type WritableEntity } from '../schemas/index.ts';
+import { getLaterTime, getRestoreTime } from './field-revisions.ts';
 import { pickWritableValues } from './field-values.ts';
 import { isUploadPlaceholder } from './merge-create.ts';
 import {
@@ -67,13 +68,30 @@ export function findUndoBlocker(
   return undefined;
 }
 
+/** An undo never takes `getRestoreTime` back, so that recovery can tell which deletion was undone. */
+function restoreFieldTimes(
+  storedRecord: TripRecord,
+  previousRecord: TripRecord,
+  time: string,
+): TripRecord['fieldUpdatedAt'] {
+  const isRestored = storedRecord.isDeleted && !previousRecord.isDeleted;
+  const restoreTime = isRestored
+    ? getLaterTime(time, storedRecord.updatedAt)
+    : getRestoreTime(storedRecord);
+  return restoreTime > getRestoreTime(previousRecord)
+    ? { ...previousRecord.fieldUpdatedAt, isDeleted: restoreTime }
+    : previousRecord.fieldUpdatedAt;
+}
+
 /** Keeps the fields that no op writes, such as `ownerId` and `storageKey`, at their stored values. */
 function restoreRecord(
   entity: WritableEntity,
   storedRecord: TripRecord,
   previousRecord: TripRecord,
+  time: string,
 ): TripRecord {
-  const { revisionId, isDeleted, createdAt, updatedAt, updatedBy, fieldUpdatedAt } = previousRecord;
+  const { revisionId, isDeleted, createdAt, updatedAt, updatedBy } = previousRecord;
+  const fieldUpdatedAt = restoreFieldTimes(storedRecord, previousRecord, time);
   const metadata = { revisionId, isDeleted, createdAt, updatedAt, updatedBy, fieldUpdatedAt };
   const fieldRevisions = previousRecord.fieldRevisions ?? null;
   return {
@@ -100,7 +118,10 @@ export function mergeUndo(
       throw new ChangeSetRejection('undo_blocked');
     }
     if (record && !isUploadPlaceholder(record)) {
-      transaction.putRecord(entity, restoreRecord(entity, storedRecord, record));
+      transaction.putRecord(
+        entity,
+        restoreRecord(entity, storedRecord, record, transaction.revision.time),
+      );
     } else {
       transaction.reviseRecord(entity, storedRecord, { isDeleted: true });
     }

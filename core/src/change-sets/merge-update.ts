@@ -5,7 +5,12 @@ import {
   type Op,
   type TripRecord,
 } from '../schemas/index.ts';
-import { getFieldAuthorId, getFieldRevision } from './field-revisions.ts';
+import {
+  getFieldAuthorId,
+  getFieldRevision,
+  getLaterTime,
+  getWriteTime,
+} from './field-revisions.ts';
 import { getMergeUnit, hasValues, pickValues } from './field-values.ts';
 import type { MergeTransaction } from './merge-transaction.ts';
 
@@ -29,16 +34,6 @@ export function listChangedUnits({ entity, before, after }: Op): string[][] {
       .filter((unit, index) => unit[0] === fieldNames[index])
       .filter((unit) => !hasValues(before ?? {}, pickValues(after ?? {}, unit)))
   );
-}
-
-function getLaterTime(firstTime: string, secondTime: string): string {
-  return firstTime > secondTime ? firstTime : secondTime;
-}
-
-function getLastWriteTime({ storedRecord, fieldNames }: UnitWrite): string {
-  return fieldNames
-    .map((name) => storedRecord.fieldUpdatedAt[name] ?? storedRecord.createdAt)
-    .reduce(getLaterTime);
 }
 
 /** Whether the unit has held its defaults since the record was created. */
@@ -79,7 +74,7 @@ function resolveUnit(transaction: MergeTransaction, write: UnitWrite): boolean {
   if (!isConcurrent(write, changeSetId) || isUnset(write)) {
     return true;
   }
-  const isAccepted = isSubmittedWinner(write, time >= getLastWriteTime(write));
+  const isAccepted = isSubmittedWinner(write, time >= getWriteTime(storedRecord, fieldNames));
   const submitted = { values: pickValues(op.after ?? {}, fieldNames), authorId: author.id };
   const stored = {
     values: pickValues(storedRecord, fieldNames),
@@ -116,8 +111,9 @@ export function mergeUpdate(transaction: MergeTransaction, op: Op, storedRecord:
       Object.assign(acceptedValues, values);
     }
     if (isWinner) {
+      const time = getLaterTime(transaction.revision.time, getWriteTime(storedRecord, fieldNames));
       for (const name of fieldNames) {
-        fieldUpdatedAt[name] = getLaterTime(transaction.revision.time, getLastWriteTime(write));
+        fieldUpdatedAt[name] = time;
         fieldRevisions[name] = transaction.createFieldRevision();
       }
     }

@@ -1,32 +1,9 @@
 import type { Day, Op, TripEvent } from '../schemas/index.ts';
 import type { LocalDate } from '../time/index.ts';
 import { findNearestDay, listDateHolds, listFixedEvents } from './date-holds.ts';
-import { getFieldAuthorId } from './field-revisions.ts';
 import type { MergeTransaction } from './merge-transaction.ts';
+import { reportChangedDate } from './report-moved-events.ts';
 import { listLiveDays } from './trip-state.ts';
-
-function reportChangedDate(
-  transaction: MergeTransaction,
-  event: TripEvent,
-  chosenDate: LocalDate | undefined,
-  keptDay: Day,
-): void {
-  if (chosenDate === undefined || chosenDate === keptDay.date) {
-    return;
-  }
-  const { author } = transaction.revision;
-  const loserId = getFieldAuthorId(event, 'dayId');
-  transaction.addConflict({
-    kind: 'moved',
-    entity: 'event',
-    id: event.id,
-    loser: loserId === author.id ? 'submitted' : 'stored',
-    keptValues: { dayId: keptDay.id, dayDate: keptDay.date },
-    lostValues: { dayId: event.dayId, dayDate: chosenDate },
-    winnerId: transaction.state.day.get(event.dayId)?.updatedBy ?? author.id,
-    loserId,
-  });
-}
 
 /**
  * Moves an event from a removed day to the nearest one. If its day has another date than the
@@ -54,7 +31,8 @@ export function repairDayReference(
   if (keptDay !== day) {
     transaction.reviseRecord('event', event, { dayId: keptDay.id });
   }
-  reportChangedDate(transaction, event, chosenDate, keptDay);
+  const opAuthorId = opDate && transaction.revision.author.id;
+  reportChangedDate(transaction, event, chosenDate, keptDay, opAuthorId);
 }
 
 /** Without `ops`, the set has restored whole records, and those stay as restored. */

@@ -19,12 +19,15 @@ export interface Op {
   id: string;
   /**
    * An update's changed fields, or a delete's whole record, as the author saw them. A parent's
-   * delete adds the values of each part under its entity's name, and `childIds`.
+   * delete adds the values of each part under its entity's name, `childIds`, and
+   * `childRevisionIds`: the change sets that wrote the children's values.
    */
   before: FieldValues | null;
   after: FieldValues | null;
   /** The date that the author chose for an event. It counts if the day is removed or moves. */
   dayDate?: LocalDate;
+  /** If the op changes a day's date, the events that its author saw on that day. */
+  seenEventIds?: string[];
   /**
    * Per field, the id of the last write that the author had seen; null if it had no revision. For a
    * field that is absent, the merge compares values.
@@ -66,6 +69,7 @@ function createOpSchema(entity: WritableEntity): z.ZodDiscriminatedUnion<z.ZodOb
     entity: z.literal(entity),
     id: idSchema,
     dayDate: dateSchema.optional(),
+    ...(entity === 'day' && { seenEventIds: z.array(idSchema).optional() }),
     baseRevisionIds: createSparseObjectSchema(Object.fromEntries(revisionIds)).optional(),
   };
   const noValues = z.null().catch(null).default(null);
@@ -81,6 +85,7 @@ function createOpSchema(entity: WritableEntity): z.ZodDiscriminatedUnion<z.ZodOb
     ...fieldSchemas,
     ...Object.fromEntries(partSchemas),
     childIds: z.array(idSchema).optional(),
+    childRevisionIds: z.array(idSchema).optional(),
   });
   return z.discriminatedUnion('op', [
     z.object({

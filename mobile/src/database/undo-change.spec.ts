@@ -11,7 +11,7 @@ import { FORWARD_ALL } from '../../test/sync/test-phone';
 describe('undoLatestChange', () => {
   it('reverts synced and unsynced changes offline, across restarts', async () => {
     const { phone } = await setUpSharedTrip();
-    const { state: initialState } = await phone.loadTrip();
+    const initialEvent = await phone.loadEvent();
     await phone.updateEvent({ title: 'Synced' });
     await phone.syncTrip();
     await phone.setOnline(false);
@@ -22,7 +22,7 @@ describe('undoLatestChange', () => {
     await phone.undoLatestChange();
     await phone.restartApp();
 
-    expect((await phone.loadTrip()).state).toEqual(initialState);
+    expect(await phone.loadEvent()).toMatchObject(initialEvent);
   });
 
   it('reverts a change on the server whose response was lost', async () => {
