@@ -9,8 +9,8 @@ const LAYERS = {
     recovery`,
   'backend/src': `
     config database common html background push mail rate-limits storage anthropic health
-    users auth trips retention sync media places climate destinations booking-import guide links
-    members account recovery backup`,
+    users access-journal auth trips retention sync media places climate destinations
+    booking-import guide links members account recovery backup`,
   'backend/src/places': 'names parsing hours storage search catalogue bundled import',
   'backend/src/destinations': 'storage loading comparison',
   'mobile/src': `

@@ -1,4 +1,5 @@
 import {
+  addOfferedCopy,
   canReadRecord,
   createId,
   EMPTY_TRIP_STATE,
@@ -167,13 +168,10 @@ export class InMemoryServer {
   /** `POST /sync/recovery` */
   offerRecords(author: Author, body: RecoveryRequest): RecoveryResponse {
     const request = recoveryRequestSchema.parse(body);
-    const { tripId, databaseEpoch, version } = request;
+    const { tripId, databaseEpoch } = request;
     const trip = this.getTrip(tripId);
-    const isSuperseded = isCopySuperseded(
-      request,
-      author.id,
-      trip.recoveredVersionsByEpoch?.[databaseEpoch],
-    );
+    const recovered = trip.recoveredVersionsByEpoch?.[databaseEpoch];
+    const isSuperseded = isCopySuperseded(request, author.id, recovered);
     const serverTime = new Date(this.getTime()).toISOString();
     const recentChangeSets = trip.changeSets.slice(trip.restoredChangeSetCount);
     const state = recoverTrip(trip.state, request, {
@@ -181,13 +179,15 @@ export class InMemoryServer {
       serverTime,
       isSuperseded,
       recentChangeSets,
+      recoveredUserIds: recovered?.recoveredUserIds,
     });
     if (!state || !findTrip(state)) {
       throw new HttpError(403, 'forbidden');
     }
     this.saveState(tripId, state);
-    if (request.isLastBatch && !isSuperseded && findRole(state, author.id) !== 'viewer') {
-      this.saveRecoveredVersion(tripId, databaseEpoch, { version, offeredBy: author.id });
+    if (request.isLastBatch) {
+      const member = { userId: author.id, isViewer: findRole(state, author.id) === 'viewer' };
+      this.saveRecoveredVersion(tripId, databaseEpoch, addOfferedCopy(request, member, recovered));
     }
     return { isSuperseded };
   }
@@ -200,7 +200,11 @@ export class InMemoryServer {
       this.tripsById.clear();
       for (const [tripId, trip] of backupTrips) {
         this.tripsById.set(tripId, { ...trip, restoredChangeSetCount: trip.changeSets.length });
-        this.saveRecoveredVersion(tripId, backupEpoch, { version: trip.version, offeredBy: null });
+        this.saveRecoveredVersion(tripId, backupEpoch, {
+          version: trip.version,
+          offeredBy: null,
+          recoveredUserIds: [],
+        });
       }
       this.databaseEpoch = this.getTimeAfter(this.databaseEpoch);
     };

@@ -95,7 +95,7 @@ describe('phones after a restore of the server', () => {
     await companion.syncTrips();
     await waitForPhoto();
 
-    const restoredServer = await startRestoredServer(backupDirectory);
+    const restoredServer = await startRestoredServer(backupDirectory, server);
     await owner.reconnectTo(restoredServer, 'signUp');
     await companion.reconnectTo(restoredServer, 'signUp');
     await waitForPhoto();
@@ -117,7 +117,7 @@ describe('phones after a restore of the server', () => {
     await owner.apiClient.delete(`${path}/members/${memberId}`);
     await owner.syncTrips();
 
-    const restoredServer = await startRestoredServer(backupDirectory);
+    const restoredServer = await startRestoredServer(backupDirectory, server);
     await owner.reconnectTo(restoredServer);
     await companion.reconnectTo(restoredServer);
 

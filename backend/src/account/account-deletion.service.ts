@@ -1,6 +1,7 @@
 import { createId, listLiveRecords, upsertRecords } from '@daybyday/core';
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
+import { AccessJournal } from '../access-journal/access-journal.ts';
 import { AppleTokensService } from '../auth/providers/apple-tokens.service.ts';
 import { SessionsService } from '../auth/sessions/sessions.service.ts';
 import { DatabaseService } from '../database/database.service.ts';
@@ -28,6 +29,7 @@ function eraseClaimedNames(trip: LockedTrip, memberId: string): Promise<void> {
 @Injectable()
 export class AccountDeletionService {
   constructor(
+    private readonly accessJournal: AccessJournal,
     private readonly appleTokens: AppleTokensService,
     private readonly database: DatabaseService,
     private readonly media: MediaService,
@@ -49,6 +51,7 @@ export class AccountDeletionService {
       await this.sessions.deleteOrphanedSessions(transaction);
       // Foreign keys detach the user's sessions and Apple tokens, and delete their other rows.
       await transaction.orm.delete(users).where(eq(users.id, userId));
+      this.accessJournal.addEntry(transaction, { kind: 'account_deleted', id: userId });
       if (user.provider === 'apple') {
         transaction.runAfterCommit(() => this.appleTokens.startRevocation());
       }

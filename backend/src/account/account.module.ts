@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { AccessJournalModule } from '../access-journal/access-journal.module.ts';
 import { AuthModule } from '../auth/auth.module.ts';
 import { MediaModule } from '../media/media.module.ts';
 import { RateLimitsModule } from '../rate-limits/rate-limits.module.ts';
@@ -16,6 +17,7 @@ import { ProfileService } from './profile.service.ts';
 
 @Module({
   imports: [
+    AccessJournalModule,
     AuthModule,
     MediaModule,
     MediaStorageModule,
@@ -31,5 +33,6 @@ import { ProfileService } from './profile.service.ts';
     CredentialsService,
     ProfileService,
   ],
+  exports: [AccountDeletionService, ProfileService],
 })
 export class AccountModule {}

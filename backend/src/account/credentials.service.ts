@@ -2,6 +2,7 @@ import type { EmailChangeRequest, PasswordChangeRequest, User } from '@daybyday/
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { AccessJournal } from '../access-journal/access-journal.ts';
 import { EmailCodesService } from '../auth/email/email-codes.service.ts';
 import { hashPassword, verifyPassword } from '../auth/email/password-hash.ts';
 import { PasswordResetService } from '../auth/email/password-reset.service.ts';
@@ -34,6 +35,7 @@ async function assertAddressAvailable(
 @Injectable()
 export class CredentialsService {
   constructor(
+    private readonly accessJournal: AccessJournal,
     private readonly database: DatabaseService,
     private readonly emailCodes: EmailCodesService,
     private readonly passwordReset: PasswordResetService,
@@ -55,6 +57,7 @@ export class CredentialsService {
         throw createPasswordException();
       }
       await transaction.orm.update(users).set({ passwordHash }).where(eq(users.id, userId));
+      await this.accessJournal.addCredentials(transaction, userId);
       await this.passwordReset.revokeCodes(transaction, user);
       await this.sessions.revokeUserSessions(transaction, userId, sessionId);
     });
@@ -83,11 +86,13 @@ export class CredentialsService {
       const email = await this.emailCodes.consumeCode(transaction, userId, code);
       await assertAddressAvailable(transaction.orm, userId, email);
       await this.passwordReset.revokeCodes(transaction, user);
-      return this.profileService.saveUser(transaction, user, {
+      const profile = await this.profileService.saveUser(transaction, user, {
         email,
         subject: email,
         emailStatus: 'confirmed',
       });
+      await this.accessJournal.addCredentials(transaction, userId);
+      return profile;
     });
   }
 

@@ -1,11 +1,9 @@
 import type { TripMember } from '@daybyday/core';
-import { and, eq } from 'drizzle-orm';
-import { union } from 'drizzle-orm/pg-core';
+import { eq } from 'drizzle-orm';
 import type { Transaction } from '../database/database.service.ts';
 import { findUserMember } from '../members/member-records.ts';
 import { tripMembers } from '../trips/trip-records.table.ts';
 import type { LockedTrip, TripStore } from '../trips/trip-store.ts';
-import { tripRemovals, trips } from '../trips/trips.table.ts';
 
 export interface Membership {
   trip: LockedTrip;
@@ -18,18 +16,10 @@ export async function lockUserTrips(
   transaction: Transaction,
   userId: string,
 ): Promise<Membership[]> {
-  const { orm } = transaction;
-  const rows = await union(
-    orm
-      .select({ tripId: tripMembers.tripId })
-      .from(tripMembers)
-      .where(and(eq(tripMembers.userId, userId), eq(tripMembers.status, 'active'))),
-    orm
-      .select({ tripId: tripRemovals.tripId })
-      .from(tripRemovals)
-      .innerJoin(trips, eq(trips.id, tripRemovals.tripId))
-      .where(eq(tripRemovals.userId, userId)),
-  );
+  const rows = await transaction.orm
+    .selectDistinct({ tripId: tripMembers.tripId })
+    .from(tripMembers)
+    .where(eq(tripMembers.userId, userId));
   const memberships: Membership[] = [];
   for (const tripId of rows.map((row) => row.tripId).sort()) {
     const trip = await tripStore.lockTrip(transaction, tripId);

@@ -1,6 +1,7 @@
 import { Module, type MiddlewareConsumer, type NestModule } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
 import { JwtModule } from '@nestjs/jwt';
+import { AccessJournalModule } from '../access-journal/access-journal.module.ts';
 import { BackgroundModule } from '../background/background.module.ts';
 import { APP_CONFIG, type AppConfig } from '../config/app-config.ts';
 import { MailModule } from '../mail/mail.module.ts';
@@ -26,6 +27,7 @@ import { SessionsService } from './sessions/sessions.service.ts';
 
 @Module({
   imports: [
+    AccessJournalModule,
     JwtModule.registerAsync({
       inject: [APP_CONFIG],
       useFactory: (config: AppConfig) => ({

@@ -3,14 +3,14 @@ import { createReadStream, existsSync } from 'node:fs';
 import { copyFile, mkdir, readdir } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { MARKER_FILE_NAME } from '../storage/media-directory.ts';
+import { JOURNAL_DIRECTORY_NAME, MARKER_FILE_NAME } from '../storage/media-directory.ts';
 
 export const DUMP_FILE_NAME = 'database.dump';
 export const MANIFEST_FILE_NAME = 'manifest.json';
 export const MEDIA_DIRECTORY_NAME = 'media';
 
-/** A volume that holds no data may still have these entries. */
-const IGNORED_ENTRY_NAMES = [MARKER_FILE_NAME, 'lost+found'];
+/** A volume that holds no media may still have these entries. */
+const IGNORED_ENTRY_NAMES = [MARKER_FILE_NAME, JOURNAL_DIRECTORY_NAME, 'lost+found'];
 
 /** Written last, so a backup that has one is complete. Checksums are SHA-256 hex digests. */
 export interface BackupManifest {
@@ -24,6 +24,8 @@ export interface BackupSummary {
   manifest: BackupManifest;
   /** The files that the database names and that could not be found. */
   missingPaths: string[];
+  /** Something for the operator to do before starting the server. */
+  warning?: string;
 }
 
 /** A fault that the operator can correct. Its message is printed without a stack trace. */

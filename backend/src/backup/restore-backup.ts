@@ -5,7 +5,11 @@ import type pg from 'pg';
 import type { StorageConfig } from '../config/app-config.ts';
 import { finishRestore } from '../database/finish-restore.ts';
 import { runWithClient } from '../database/run-with-client.ts';
-import { createMediaDirectory, listStoredPaths } from '../storage/media-directory.ts';
+import {
+  createMediaDirectory,
+  JOURNAL_DIRECTORY_NAME,
+  listStoredPaths,
+} from '../storage/media-directory.ts';
 import {
   assertChecksum,
   assertEmptyDirectory,
@@ -64,6 +68,12 @@ async function detachMissingFiles(client: pg.Client, manifest: BackupManifest): 
   return missingPaths;
 }
 
+function findJournalWarning(mediaDirectory: string): string | undefined {
+  return existsSync(join(mediaDirectory, JOURNAL_DIRECTORY_NAME))
+    ? undefined
+    : `Copy ${JOURNAL_DIRECTORY_NAME} from the old media directory to ${mediaDirectory} before you start the server. Without it, every password expires and companions wait for their trip's owner.`;
+}
+
 /** Fills an empty database and media directory. It writes nothing unless the backup is intact. */
 export async function restoreBackup(
   { DATABASE_URL, MEDIA_DIRECTORY }: StorageConfig,
@@ -94,5 +104,5 @@ export async function restoreBackup(
     return detachMissingFiles(client, manifest);
   });
   await finishRestore(DATABASE_URL);
-  return { manifest, missingPaths };
+  return { manifest, missingPaths, warning: findJournalWarning(MEDIA_DIRECTORY) };
 }

@@ -14,12 +14,18 @@ function parseBackupDirectory(commandName: string): string {
   return resolve(process.env.INIT_CWD ?? '', commandArguments[0]);
 }
 
-function printSummary(commandName: string, { manifest, missingPaths }: BackupSummary): void {
+function printSummary(
+  commandName: string,
+  { manifest, missingPaths, warning }: BackupSummary,
+): void {
   const { users, trips } = manifest.rowCountsByTable;
   const fileCount = Object.keys(manifest.checksumsByMediaPath).length;
   process.stdout.write(
     `Verified ${commandName} of ${manifest.createdAt}. Accounts: ${users}, trips: ${trips}, files: ${fileCount}\n`,
   );
+  if (warning) {
+    process.stderr.write(`${warning}\n`);
+  }
   for (const path of missingPaths) {
     process.stderr.write(`Missing from MEDIA_DIRECTORY: ${path}\n`);
     process.exitCode = EXIT_CODES.missingFiles;

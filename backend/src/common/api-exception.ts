@@ -10,6 +10,8 @@ const STATUS_BY_ERROR_CODE: Record<ApiErrorCode, number> = {
   invalid_credentials: 401,
   forbidden: 403,
   wrong_password: 403,
+  password_expired: 403,
+  email_unconfirmed: 403,
   not_found: 404,
   email_taken: 409,
   email_disowned: 409,

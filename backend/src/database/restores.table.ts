@@ -12,6 +12,7 @@ export const recoveredVersions = pgTable(
     version: integer('version').notNull(),
     /** The user whose copy had this version; null if it is the backup's. */
     offeredBy: uuid('offered_by'),
+    recoveredUserIds: uuid('recovered_user_ids').array().notNull().default([]),
   },
   (table) => [primaryKey({ columns: [table.tripId, table.epoch] })],
 );

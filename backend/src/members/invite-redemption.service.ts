@@ -49,7 +49,8 @@ async function activateMember(
     role: pendingMember.role,
     status: 'active',
   };
-  const isSuperseded = formerMember && trip.state.tripMember.has(pendingMember.id);
+  const isSuperseded =
+    activeMember.id !== pendingMember.id && trip.state.tripMember.has(pendingMember.id);
   const tombstones = isSuperseded ? [buildInviteTombstone(pendingMember)] : [];
   await saveMembers(trip, user.id, [activeMember, ...tombstones]);
   await trip.transaction.orm

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { AccessJournalModule } from '../access-journal/access-journal.module.ts';
 import { BackgroundModule } from '../background/background.module.ts';
 import { LinksModule } from '../links/links.module.ts';
 import { MailModule } from '../mail/mail.module.ts';
@@ -12,7 +13,14 @@ import { MembersController } from './members.controller.ts';
 import { MembersService } from './members.service.ts';
 
 @Module({
-  imports: [BackgroundModule, LinksModule, MailModule, RateLimitsModule, TripsModule],
+  imports: [
+    AccessJournalModule,
+    BackgroundModule,
+    LinksModule,
+    MailModule,
+    RateLimitsModule,
+    TripsModule,
+  ],
   controllers: [InviteRedemptionController, MembersController],
   providers: [InviteCodeStore, InviteRedemptionService, InvitesService, MembersService],
 })

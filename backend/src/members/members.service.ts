@@ -5,6 +5,7 @@ import {
   type TripMember,
 } from '@daybyday/core';
 import { Injectable } from '@nestjs/common';
+import { AccessJournal } from '../access-journal/access-journal.ts';
 import { ApiException } from '../common/api-exception.ts';
 import { deleteConversation } from '../guide/conversation/conversation-queries.ts';
 import { revokeCreatorLinks, revokeInviteLinks } from '../links/link-queries.ts';
@@ -54,7 +55,10 @@ async function deactivateMember(
 
 @Injectable()
 export class MembersService {
-  constructor(private readonly tripStore: TripStore) {}
+  constructor(
+    private readonly accessJournal: AccessJournal,
+    private readonly tripStore: TripStore,
+  ) {}
 
   changeRole(userId: string, { tripId, memberId }: MemberKey, role: CompanionRole): Promise<void> {
     return this.tripStore.runWithLock(tripId, async (trip) => {
@@ -62,6 +66,7 @@ export class MembersService {
       const member = getCurrentMember(trip.state, memberId);
       assertNotOwner(member);
       await saveMembers(trip, userId, [{ ...member, role }]);
+      this.accessJournal.addMembers(trip);
     });
   }
 
@@ -76,6 +81,7 @@ export class MembersService {
         const member = getCurrentMember(trip.state, memberId);
         assertNotOwner(member);
         await deactivateMember(trip, userId, member);
+        this.accessJournal.addMembers(trip);
       }
     });
   }
@@ -85,7 +91,7 @@ export class MembersService {
       assertRole(trip.state, userId, 'owner');
       const newOwner = getCurrentMember(trip.state, memberId);
       const ownerId = newOwner.userId;
-      if (ownerId === null || ownerId === userId) {
+      if (ownerId === null || ownerId === userId || newOwner.status !== 'active') {
         throw new ApiException('invalid_request', 'memberId must name a companion who has joined');
       }
       const [previousOwner] = listCurrentMembers(trip.state).filter(({ role }) => role === 'owner');
@@ -97,6 +103,7 @@ export class MembersService {
       // The trip's record keeps its revision, so its latest edit can still be undone.
       const [tripRecord] = listLiveRecords(trip.state.trip);
       await trip.saveState(upsertRecords(trip.state, { trip: [{ ...tripRecord, ownerId }] }));
+      this.accessJournal.addMembers(trip);
     });
   }
 }

@@ -1,9 +1,4 @@
-import {
-  listLiveRecords,
-  type RecentChangeSet,
-  type RecoveredVersion,
-  type RecoveryRequest,
-} from '@daybyday/core';
+import { listLiveRecords, type RecentChangeSet, type RecoveredVersion } from '@daybyday/core';
 import { and, eq, inArray } from 'drizzle-orm';
 import { DATABASE_EPOCH_SQL } from '../database/database-epoch.ts';
 import { recoveredVersions } from '../database/restores.table.ts';
@@ -48,15 +43,15 @@ export async function findRecoveredVersion(
 
 export async function saveRecoveredVersion(
   { id: tripId, transaction }: LockedTrip,
-  { databaseEpoch: epoch, version }: RecoveryRequest,
-  offeredBy: string,
+  epoch: string,
+  recovered: RecoveredVersion,
 ): Promise<void> {
   await transaction.orm
     .insert(recoveredVersions)
-    .values({ tripId, epoch, version, offeredBy })
+    .values({ tripId, epoch, ...recovered })
     .onConflictDoUpdate({
       target: [recoveredVersions.tripId, recoveredVersions.epoch],
-      set: { version, offeredBy },
+      set: recovered,
     });
 }
 

@@ -1,9 +1,8 @@
 import {
+  addOfferedCopy,
   findMemberRole,
-  growsBeyondSizeLimit,
   INITIAL_DATABASE_EPOCH,
   isCopySuperseded,
-  MAX_TRIP_BYTES,
   recoverTrip,
   type RecoveryRequest,
   type RecoveryResponse,
@@ -43,20 +42,23 @@ async function mergeOffer(
     serverTime,
     isSuperseded,
     recentChangeSets,
+    recoveredUserIds: recoveredVersion?.recoveredUserIds,
   });
   if (!state || isTripDeleted) {
     throw createRoleException('viewer');
-  }
-  if (growsBeyondSizeLimit(trip.state, state)) {
-    throw new ApiException('too_large', `A trip holds at most ${MAX_TRIP_BYTES} bytes`);
   }
   await trip.saveState(state);
   await reconcileRemovals(trip);
   if (isTripMissing) {
     await client.query(`${ADVANCE_VERSIONS_SQL} WHERE id = $1`, [trip.id]);
   }
-  if (request.isLastBatch && !isSuperseded && findMemberRole(state, author.id) !== 'viewer') {
-    await saveRecoveredVersion(trip, request, author.id);
+  if (request.isLastBatch) {
+    const member = { userId: author.id, isViewer: findMemberRole(state, author.id) === 'viewer' };
+    await saveRecoveredVersion(
+      trip,
+      request.databaseEpoch,
+      addOfferedCopy(request, member, recoveredVersion),
+    );
   }
   return { isSuperseded };
 }

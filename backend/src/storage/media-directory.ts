@@ -7,6 +7,7 @@ import { runWithClient } from '../database/run-with-client.ts';
 
 /** Tells the media directory from the empty mount point that a missing volume leaves. */
 export const MARKER_FILE_NAME = '.daybyday-media';
+export const JOURNAL_DIRECTORY_NAME = 'access-journal';
 
 const STORED_PATHS_SQL = `
   SELECT storage_key || suffix AS path

@@ -1,6 +1,7 @@
 import { listLiveRecords } from '@daybyday/core';
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
+import { AccessJournal } from '../access-journal/access-journal.ts';
 import { MediaStorage } from '../storage/media-storage.ts';
 import { changeSets } from './change-sets.table.ts';
 import type { LockedTrip } from './trip-store.ts';
@@ -8,7 +9,10 @@ import { tripRemovals, trips } from './trips.table.ts';
 
 @Injectable()
 export class TripDeletionService {
-  constructor(private readonly mediaStorage: MediaStorage) {}
+  constructor(
+    private readonly accessJournal: AccessJournal,
+    private readonly mediaStorage: MediaStorage,
+  ) {}
 
   /**
    * Erases a trip's content. What remains is a removal row per member, and the status of each
@@ -16,7 +20,7 @@ export class TripDeletionService {
    */
   async eraseTrip({ id: tripId, state, transaction }: LockedTrip): Promise<void> {
     const removals = listLiveRecords(state.tripMember).flatMap(({ userId, role, status }) =>
-      userId && status === 'active'
+      userId && status !== 'removed'
         ? [{ userId, tripId, role, reason: 'trip_deleted' as const }]
         : [],
     );
@@ -27,6 +31,7 @@ export class TripDeletionService {
       .set({ ops: [], conflicts: [], previousRecords: [] })
       .where(eq(changeSets.tripId, tripId));
     await orm.delete(trips).where(eq(trips.id, tripId));
+    this.accessJournal.addEntry(transaction, { kind: 'trip_deleted', id: tripId });
     transaction.runAfterCommit(() => this.mediaStorage.deleteTripFiles(tripId));
   }
 }

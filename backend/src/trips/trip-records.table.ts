@@ -7,6 +7,7 @@ import {
   date,
   doublePrecision,
   foreignKey,
+  index,
   integer,
   jsonb,
   pgEnum,
@@ -309,6 +310,7 @@ export const tripMembers = pgTable(
     uniqueIndex()
       .on(table.userId, table.tripId)
       .where(sql`${table.status} = 'active'`),
+    index('trip_members_user_id_index').on(table.userId),
   ],
 );
 

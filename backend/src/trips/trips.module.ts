@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { AccessJournalModule } from '../access-journal/access-journal.module.ts';
 import { MediaStorageModule } from '../storage/media-storage.module.ts';
 import { LargeReadQueue } from './large-read-queue.ts';
 import { TripDeletionService } from './trip-deletion.service.ts';
@@ -9,7 +10,7 @@ import { TripsController } from './trips.controller.ts';
 import { TripsService } from './trips.service.ts';
 
 @Module({
-  imports: [MediaStorageModule],
+  imports: [AccessJournalModule, MediaStorageModule],
   controllers: [TripsController],
   providers: [
     LargeReadQueue,

@@ -1,5 +1,14 @@
 import { AUTH_PROVIDERS, EMAIL_STATUSES } from '@daybyday/core';
-import { index, pgEnum, pgTable, text, timestamp, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  pgEnum,
+  pgTable,
+  text,
+  timestamp,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 export const authProvider = pgEnum('auth_provider', AUTH_PROVIDERS);
 export const emailStatus = pgEnum('email_status', EMAIL_STATUSES);
@@ -15,6 +24,10 @@ export const users = pgTable(
     emailStatus: emailStatus('email_status').notNull().default('confirmed'),
     displayName: text('display_name').notNull(),
     passwordHash: text('password_hash'),
+    /** Set by a restore that cannot tell whether the password was changed after the backup. */
+    isPasswordExpired: boolean('is_password_expired').notNull().default(false),
+    /** When the password or address last changed. Null if they are those of the sign-up. */
+    credentialsChangedAt: timestamp('credentials_changed_at', { withTimezone: true }),
     createdAt: timestamp('created_at', { withTimezone: true }).notNull().defaultNow(),
   },
   (table) => [unique().on(table.provider, table.subject), index().on(table.email)],

@@ -54,7 +54,7 @@ describe('the restore command', () => {
   it('restores accounts, trips and files', async () => {
     const { server, user, tripId, fileId } = await startServerWithFile();
 
-    const restored = await startRestoredServer(await backUpServer(server));
+    const restored = await startRestoredServer(await backUpServer(server), server);
 
     const client = createClient(restored, (await signIn(restored, user.email)).body);
     expect(String((await downloadFile(client, tripId, fileId)).body)).toBe('Ticket');

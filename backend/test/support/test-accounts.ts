@@ -17,8 +17,13 @@ export function signUp(server: ServerAddress, fields: object = {}) {
     .send({ mode: 'signUp', email: createEmail(), password: PASSWORD, ...fields });
 }
 
-export function signIn(server: ServerAddress, email: string, password = PASSWORD) {
-  return server.http.post('/auth/email').send({ mode: 'signIn', email, password });
+export function signIn(
+  server: ServerAddress,
+  email: string,
+  password = PASSWORD,
+  deviceId?: string,
+) {
+  return server.http.post('/auth/email').send({ mode: 'signIn', email, password, deviceId });
 }
 
 export function refreshSession(server: ServerAddress, refreshToken: string) {

@@ -6,10 +6,15 @@ export function requestReset(server: AccountsServer, email: string) {
   return server.http.post('/auth/password-reset/request').send({ email });
 }
 
-export function confirmReset(server: AccountsServer, email: string, code: string) {
+export function confirmReset(
+  server: AccountsServer,
+  email: string,
+  code: string,
+  deviceId?: string,
+) {
   return server.http
     .post('/auth/password-reset/confirm')
-    .send({ email, code, password: NEW_PASSWORD });
+    .send({ email, code, password: NEW_PASSWORD, deviceId });
 }
 
 export async function receiveResetCode(server: AccountsServer, email: string) {

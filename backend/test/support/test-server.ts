@@ -2,6 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import type { Author } from '@daybyday/core';
 import { JwtService } from '@nestjs/jwt';
 import supertest from 'supertest';
 import { inject } from 'vitest';
@@ -57,6 +58,11 @@ export async function startTestServer({ environment, adapters }: TestServerOptio
       .orm.insert(users)
       .values({ provider: 'email', subject: email, email, displayName })
       .returning();
+    return authenticateUser({ id, email, displayName });
+  }
+
+  /** Returns a client for an existing account, without its password. */
+  async function authenticateUser({ id, email, displayName }: Author) {
     const databaseEpoch = await readDatabaseEpoch(application.get(DatabaseService).pool);
     const accessToken = application.get(JwtService).sign({ sub: id, databaseEpoch });
     return {
@@ -73,5 +79,14 @@ export async function startTestServer({ environment, adapters }: TestServerOptio
     await rm(mediaDirectory, { recursive: true, force: true });
   }
 
-  return { application, config, url, logLines, http: supertest.agent(url), createUser, stopServer };
+  return {
+    application,
+    config,
+    url,
+    logLines,
+    http: supertest.agent(url),
+    createUser,
+    authenticateUser,
+    stopServer,
+  };
 }

@@ -3,3 +3,4 @@ export { FIRST_BATCH_ENTITIES } from './recover-records.ts';
 export * from './recover-trip.ts';
 export * from './recovery-request.ts';
 export type { RecentChangeSet } from './report-lost-values.ts';
+export * from './replay-member-changes.ts';

@@ -70,6 +70,14 @@ function isTripDate({ conflict, fieldName }: LostField): boolean {
   return conflict.entity === 'trip' && CALENDAR_FIELDS.trip.includes(fieldName);
 }
 
+/** Whether only a date change writes the field. */
+export function isCalendarField(lostField: LostField): boolean {
+  const { conflict, fieldName } = lostField;
+  return (
+    isTripDate(lostField) || (conflict.entity === 'day' && CALENDAR_FIELDS.day.includes(fieldName))
+  );
+}
+
 /** Whether `state` shows a day that `source` has removed, or has on another date. */
 function hasDifferentDays(source: TripState, state: TripState): boolean {
   return listLiveRecords(state.day).some(({ id, date }) => {

@@ -1,11 +1,6 @@
-import { getFieldRevision } from '../change-sets/field-revisions.ts';
+import { getFieldRevision, getRestoreTime, getWriteTime } from '../change-sets/field-revisions.ts';
 import { getMergeUnit, hasValues, pickValues } from '../change-sets/index.ts';
 import { getDeclaration, type TripRecord, type WritableEntity } from '../schemas/index.ts';
-
-export function getWriteTime(record: TripRecord, fieldNames: readonly string[]): string {
-  const times = fieldNames.map((name) => record.fieldUpdatedAt[name] ?? record.createdAt);
-  return times.sort()[times.length - 1];
-}
 
 /** Whether a change set in `recentIds` wrote one of the fields. */
 export function hasRecentWrite(
@@ -58,4 +53,12 @@ export function copyFields<R extends TripRecord>(stored: R, offered: R, fieldNam
     offered.updatedAt >= stored.updatedAt ? offered : stored;
   const metadata = { revisionId, updatedAt, updatedBy, fieldUpdatedAt, fieldRevisions };
   return { ...stored, ...pickValues(offered, fieldNames), ...metadata };
+}
+
+/** Returns `stored` with the later `getRestoreTime` of the two records. */
+export function copyRestoreTime(stored: TripRecord, offered: TripRecord): TripRecord {
+  const restoreTime = getRestoreTime(offered);
+  return restoreTime > getRestoreTime(stored)
+    ? { ...stored, fieldUpdatedAt: { ...stored.fieldUpdatedAt, isDeleted: restoreTime } }
+    : stored;
 }

@@ -21,7 +21,7 @@ const MEMBER_TEXT_SHAPE = {
 
 function createRecordSchema(entity: Entity): z.ZodType {
   const { fields, protectedFields, erasedValues = {} } = getDeclaration(entity);
-  const fieldNameSchema = z.enum(['createdAt', ...Object.keys(fields.shape)]);
+  const fieldNameSchema = z.enum(['createdAt', 'isDeleted', ...Object.keys(fields.shape)]);
   const shape = {
     ...fields.shape,
     ...protectedFields?.shape,
@@ -43,6 +43,10 @@ function createRecordSchema(entity: Entity): z.ZodType {
   return z.union([z.object(shape), erasedSchema]);
 }
 
+const RECORD_SCHEMAS = ENTITIES.map(
+  (entity) => [entity, z.lazy(() => createRecordSchema(entity))] as const,
+);
+
 /** A future write time would win against every later edit. */
 function isFromFuture(record: TripRecord, serverTime: string): boolean {
   const times = [record.createdAt, record.updatedAt, ...Object.values(record.fieldUpdatedAt)];
@@ -54,8 +58,7 @@ export function parseOfferedRecords(
   { tripId, records }: RecoveryRequest,
   serverTime: string,
 ): TripState {
-  const entries = ENTITIES.map((entity) => {
-    const schema = createRecordSchema(entity);
+  const entries = RECORD_SCHEMAS.map(([entity, schema]) => {
     const validRecords = (records[entity] ?? [])
       .filter((record) => schema.validate(record))
       .map((record) => ({ ...(schema.parse(record) as TripRecord), tripId, hiddenAt: null }))

@@ -1,3 +1,4 @@
+import { getWriteTime } from '../change-sets/field-revisions.ts';
 import {
   findTrip,
   listDifferentFields,
@@ -7,7 +8,7 @@ import {
 } from '../change-sets/index.ts';
 import type { MergeTransaction } from '../change-sets/merge-transaction.ts';
 import type { Day, Trip } from '../schemas/index.ts';
-import { copyFields, getWriteTime, hasRecentWrite, listLaterFields } from './merge-later-fields.ts';
+import { copyFields, hasRecentWrite, listLaterFields } from './merge-later-fields.ts';
 
 /** These fields, and which days are live, must agree, so all of them come from one side. */
 export const CALENDAR_FIELDS = { trip: ['startDate', 'endDate'], day: ['date', 'index'] };

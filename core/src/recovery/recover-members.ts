@@ -44,6 +44,15 @@ function canStoreMember(state: TripState, member: TripMember): boolean {
   );
 }
 
+/** A restore without an access journal leaves each companion pending, with their `userId`. */
+function reactivateSuspendedMembers(transaction: MergeTransaction, offer: TripState): void {
+  listLiveRecords(transaction.state.tripMember)
+    .filter(
+      ({ status, userId }) => status === 'pending' && userId && findActiveMember(offer, userId),
+    )
+    .forEach((member) => transaction.putRecord('tripMember', { ...member, status: 'active' }));
+}
+
 function repeatOwnershipTransfer(transaction: MergeTransaction, offer: TripState): void {
   const { state, revision } = transaction;
   const trip = findTrip(state);
@@ -63,6 +72,7 @@ function repeatOwnershipTransfer(transaction: MergeTransaction, offer: TripState
 
 /** Repeats the invites, role changes, removals and transfer that the owner's copy shows. */
 export function recoverMembers(transaction: MergeTransaction, offer: TripState): void {
+  reactivateSuspendedMembers(transaction, offer);
   // Removals come first, because they make room for the members who replaced them.
   const offeredMembers = Array.from(offer.tripMember.values()).sort(
     (first, second) => Number(second.status === 'removed') - Number(first.status === 'removed'),

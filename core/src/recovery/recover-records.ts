@@ -1,3 +1,5 @@
+import { canRestoreRecord } from '../change-sets/authorize-restore.ts';
+import { getRestoreTime } from '../change-sets/field-revisions.ts';
 import { getParentReference, listLiveRecords, type TripState } from '../change-sets/index.ts';
 import type { MergeTransaction } from '../change-sets/merge-transaction.ts';
 import { getErasedValues } from '../retention/index.ts';
@@ -9,7 +11,7 @@ import {
   type FieldValues,
   type TripRecord,
 } from '../schemas/index.ts';
-import { copyFields, listLaterFields } from './merge-later-fields.ts';
+import { copyFields, copyRestoreTime, listLaterFields } from './merge-later-fields.ts';
 
 /** The entities that make up a trip's dates and people. A copy's first batch holds all of them. */
 export const FIRST_BATCH_ENTITIES: readonly Entity[] = ['trip', 'day', 'tripMember'];
@@ -51,25 +53,49 @@ function buildMissingRecord(
   return offered.isDeleted ? { ...offered, ...getErasedValues(entity) } : undefined;
 }
 
-/** A tombstone wins on either side, unless the server has merged its change set again. */
-function mergeRecords(
-  entity: Entity,
+/** Whether `liveRecord` came back, by a restore or an undo, after the deletion that left `tombstone`. */
+function isDeletionReverted(tombstone: TripRecord, liveRecord: TripRecord): boolean {
+  const restoreTime = getRestoreTime(liveRecord);
+  return restoreTime > getRestoreTime(tombstone) && restoreTime >= tombstone.updatedAt;
+}
+
+/**
+ * A tombstone wins on either side, unless the other side has reverted that deletion. A deletion
+ * that the server has merged since the restore is neither repeated nor reverted.
+ */
+function shouldTakeIsDeleted(
   stored: TripRecord,
   offered: TripRecord,
   recentIds: ReadonlySet<string>,
+): boolean {
+  if (stored.isDeleted === offered.isDeleted || stored.isErased) {
+    return false;
+  }
+  return offered.isDeleted
+    ? !recentIds.has(offered.revisionId) && !isDeletionReverted(offered, stored)
+    : !recentIds.has(stored.revisionId) && isDeletionReverted(stored, offered);
+}
+
+function mergeRecords(
+  { state, revision }: MergeTransaction,
+  entity: Entity,
+  { stored, offered }: { stored: TripRecord; offered: TripRecord },
+  recentIds: ReadonlySet<string>,
 ): TripRecord {
-  if (stored.isDeleted) {
+  const takesIsDeleted = shouldTakeIsDeleted(stored, offered, recentIds);
+  if (
+    stored.isDeleted &&
+    !(takesIsDeleted && canRestoreRecord(state, entity, stored, revision.author.id))
+  ) {
     return stored;
   }
   const fieldNames =
     isWritableEntity(entity) && !offered.isErased
       ? listLaterFields(entity, stored, offered, recentIds)
       : [];
-  const record = copyFields(stored, offered, fieldNames);
+  const record = copyRestoreTime(copyFields(stored, offered, fieldNames), offered);
   const { isDeleted, revisionId, updatedAt, updatedBy } = offered;
-  return isDeleted && !recentIds.has(revisionId)
-    ? { ...record, isDeleted, revisionId, updatedAt, updatedBy }
-    : record;
+  return takesIsDeleted ? { ...record, isDeleted, revisionId, updatedAt, updatedBy } : record;
 }
 
 function recoverRecord(
@@ -94,7 +120,7 @@ function recoverRecord(
     return;
   }
   const record = stored
-    ? mergeRecords(entity, stored, offered, recentIds)
+    ? mergeRecords(transaction, entity, { stored, offered }, recentIds)
     : buildMissingRecord(entity, offered, userId);
   if (record && record !== stored) {
     transaction.putRecord(entity, {

@@ -21,6 +21,7 @@ import {
   findMemberRole,
   findTrip,
   listLiveRecords,
+  MAX_TRIP_BYTES,
   upsertRecords,
 } from '../index.ts';
 import { recoverTrip } from './recover-trip.ts';
@@ -167,6 +168,17 @@ describe('recoverTrip', () => {
     const copy = applyCompanionOps([ADD_COMMENT], setCompanion());
 
     expect(offerCopy(setCompanion(), copy, author).comment.size).toBe(expectedCount);
+  });
+
+  it.each([
+    [1, 'Fort'],
+    [2, 'Castle'],
+  ])('grows a full trip, but only to twice the size limit (%i times)', (factor, expectedTitle) => {
+    const caption = 'x'.repeat(factor * MAX_TRIP_BYTES);
+    const state = upsertRecords(STATE, { photo: [{ id: createId(), caption }] });
+    const copy = applyCompanionOps(buildCastleEdit({ title: 'Fort', note: 'Go early' }));
+
+    expect(offerCopy(state, copy).event.get(CASTLE_ID).title).toBe(expectedTitle);
   });
 
   it('takes nothing from a viewer', () => {

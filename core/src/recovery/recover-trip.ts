@@ -3,6 +3,8 @@ import { assertInvariants, assertRecordLimit } from '../change-sets/invariants.t
 import { ChangeSetRejection, MergeTransaction } from '../change-sets/merge-transaction.ts';
 import { repairReferences } from '../change-sets/repair-references.ts';
 import { createId } from '../create-id.ts';
+import { MAX_TRIP_BYTES } from '../limits.ts';
+import { growsBeyondSizeLimit } from '../sync/trip-size.ts';
 import { parseOfferedRecords } from './parse-offered-records.ts';
 import { recoverCalendar } from './recover-calendar.ts';
 import { isPromotionAwaited, recoverMembers, recoverOwnMembership } from './recover-members.ts';
@@ -10,12 +12,17 @@ import { recoverRecords, type OfferContext } from './recover-records.ts';
 import type { RecoveryRequest } from './recovery-request.ts';
 import { reportLostValues, type RecentChangeSet } from './report-lost-values.ts';
 
+/** The backup and a copy may each be a full trip, with different records. */
+const MAX_RECOVERED_TRIP_BYTES = 2 * MAX_TRIP_BYTES;
+
 export interface RecoveryContext {
   author: Author;
   serverTime: string;
   /** See `isCopySuperseded`. Such a copy may hold values and tombstones that were undone later. */
   isSuperseded: boolean;
   recentChangeSets?: readonly RecentChangeSet[];
+  /** See `RecoveredVersion`. */
+  recoveredUserIds?: readonly string[];
 }
 
 function runRecovery(transaction: MergeTransaction, offer: TripState, context: OfferContext): void {
@@ -42,13 +49,20 @@ function runRecovery(transaction: MergeTransaction, offer: TripState, context: O
 }
 
 /**
- * Merges a part of a phone's copy into a restored trip. A part that would break an invariant
- * changes nothing. Returns null while the user lacks the membership that their copy shows.
+ * Merges a part of a phone's copy into a restored trip. A part that would break an invariant or a
+ * limit changes nothing, and the phone lists it. Returns null while
+ * the user lacks the membership that their copy shows.
  */
 export function recoverTrip(
   state: TripState,
   request: RecoveryRequest,
-  { author, serverTime, isSuperseded, recentChangeSets = [] }: RecoveryContext,
+  {
+    author,
+    serverTime,
+    isSuperseded,
+    recentChangeSets = [],
+    recoveredUserIds = [],
+  }: RecoveryContext,
 ): TripState | null {
   const offer = parseOfferedRecords(request, serverTime);
   const revision = { tripId: request.tripId, changeSetId: createId(), author, time: serverTime };
@@ -63,15 +77,13 @@ export function recoverTrip(
     runRecovery(transaction, offer, { isSuperseded, recentIds });
     // The first transaction also holds conflicts for moved events, which a later batch corrects.
     const report = new MergeTransaction(transaction.state, revision);
-    if (
-      !isSuperseded &&
-      recentChangeSets.length > 0 &&
-      findMemberRole(report.state, author.id) !== 'viewer'
-    ) {
-      reportLostValues(report, { stored: state, offer }, recentChangeSets);
+    if (!isSuperseded && findMemberRole(report.state, author.id) !== 'viewer') {
+      reportLostValues(report, { stored: state, offer }, recentChangeSets, recoveredUserIds);
     }
     assertRecordLimit(state, report.state);
-    nextState = report.state;
+    if (!growsBeyondSizeLimit(state, report.state, MAX_RECOVERED_TRIP_BYTES)) {
+      nextState = report.state;
+    }
   } catch (error) {
     if (!(error instanceof ChangeSetRejection)) {
       throw error;

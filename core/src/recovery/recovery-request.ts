@@ -27,6 +27,8 @@ export interface RecoveredVersion {
   version: number;
   /** The user whose copy had this version; null if it is the backup's. */
   offeredBy: string | null;
+  /** The users who have offered a copy of any version, and have since replaced it. */
+  recoveredUserIds: string[];
 }
 
 /** A repeated request is not superseded by itself. */
@@ -41,4 +43,18 @@ export function isCopySuperseded(
   return version === recovered.version
     ? recovered.offeredBy !== userId
     : version < recovered.version;
+}
+
+/** Returns `recovered` after the last batch of a copy. A viewer's copy adds no records. */
+export function addOfferedCopy(
+  request: RecoveryRequest,
+  { userId, isViewer }: { userId: string; isViewer: boolean },
+  recovered: RecoveredVersion = { version: -1, offeredBy: null, recoveredUserIds: [] },
+): RecoveredVersion {
+  const { version, offeredBy } =
+    isViewer || isCopySuperseded(request, userId, recovered)
+      ? recovered
+      : { version: request.version, offeredBy: userId };
+  const recoveredUserIds = Array.from(new Set([...recovered.recoveredUserIds, userId]));
+  return { version, offeredBy, recoveredUserIds };
 }

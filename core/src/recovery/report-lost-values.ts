@@ -7,9 +7,10 @@ import {
   type TripState,
 } from '../change-sets/index.ts';
 import type { MergeTransaction } from '../change-sets/merge-transaction.ts';
+import { reportShiftedEvents } from '../change-sets/report-moved-events.ts';
 import { storeConflict } from '../change-sets/store-lost-values.ts';
 import type { Conflict, TripRecord } from '../schemas/index.ts';
-import { groupConflicts, listLostFields, type LostField } from './lost-fields.ts';
+import { groupConflicts, isCalendarField, listLostFields, type LostField } from './lost-fields.ts';
 
 /** A change set that arrived after the restore, so that no offered copy has seen it. */
 export interface RecentChangeSet {
@@ -35,9 +36,12 @@ export function reportLostValues(
   transaction: MergeTransaction,
   { stored, offer }: { stored: TripState; offer: TripState },
   recentChangeSets: readonly RecentChangeSet[],
+  recoveredUserIds: readonly string[],
 ): void {
-  const { state } = transaction;
+  const { state, revision } = transaction;
   const recentIds = new Set<string | undefined>(recentChangeSets.map(({ id }) => id));
+  const isRecent = ({ record, fieldName }: Pick<LostField, 'record' | 'fieldName'>): boolean =>
+    recentIds.has(getFieldRevision(record, fieldName)?.id);
   const mergedRecords = recentChangeSets.flatMap(({ previousRecords }) => previousRecords);
   const wasMergedWithRecentSet = (lostField: LostField): boolean =>
     mergedRecords.some(({ record }) => record && hasSameWrite(record, lostField));
@@ -49,8 +53,16 @@ export function reportLostValues(
         hasValues(lostValue.lostValues, lostValues),
     );
 
-  const storedLosses = listLostFields(stored, state).filter(({ record, fieldName }) =>
-    recentIds.has(getFieldRevision(record, fieldName)?.id),
+  // The restore may have lost the `lostValue` for this, and its author's phone can no longer list it.
+  const isReplacedByCompanion = ({ winnerId, loserId }: Conflict): boolean =>
+    recoveredUserIds.includes(loserId) && ![winnerId, revision.author.id].includes(loserId);
+
+  const storedLosses = listLostFields(stored, state).filter(
+    (lostField) =>
+      isRecent(lostField) ||
+      (isReplacedByCompanion(lostField.conflict) &&
+        !isCalendarField(lostField) &&
+        !isReported(lostField.conflict)),
   );
   // A stored value loses once, but several copies can offer the same value.
   const offeredLosses = listLostFields(offer, state).filter(
@@ -59,8 +71,10 @@ export function reportLostValues(
       !wasMergedWithRecentSet(lostField) &&
       !isReported(lostField.conflict),
   );
+  reportShiftedEvents(transaction, stored, (record) => isRecent({ record, fieldName: 'dayId' }));
   // `addConflict` would keep only one of two authors' conflicts for the same fields.
   groupConflicts([...storedLosses, ...offeredLosses])
+    .concat(transaction.conflicts)
     .filter(({ entity, lostValues }) => hasReportableValues(entity, lostValues))
     .forEach((conflict) => storeConflict(transaction, conflict));
 }

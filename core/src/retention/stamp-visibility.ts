@@ -21,7 +21,9 @@ function listJoinedMembers(previousState: TripState, state: TripState, time: str
     if (member.status !== 'active' || previousMember?.status === 'active') {
       return [];
     }
-    const isRecovered = previousMember?.awaitedUserId === member.userId;
+    const isRecovered =
+      previousMember?.awaitedUserId === member.userId ||
+      (previousMember?.status === 'pending' && previousMember.userId === member.userId);
     return { ...member, joinedAt: isRecovered ? member.joinedAt : time, awaitedUserId: null };
   });
 }

@@ -15,6 +15,8 @@ export type ApiErrorCode =
   | 'wrong_password'
   | 'email_taken'
   | 'email_disowned'
+  | 'email_unconfirmed'
+  | 'password_expired'
   | 'invalid_code'
   | 'invite_expired'
   | 'provider_unavailable'

@@ -1,4 +1,4 @@
 export * from './build-sync-request.ts';
 export * from './incremental-pull.ts';
 export * from './process-sync-request.ts';
-export { growsBeyondSizeLimit, measureTripBytes } from './trip-size.ts';
+export { measureTripBytes } from './trip-size.ts';

@@ -45,8 +45,12 @@ export function measureTripBytes(state: TripState, previousState = EMPTY_TRIP_ST
 }
 
 /** A trip that is already too large may still shrink. */
-export function growsBeyondSizeLimit(initialState: TripState, state: TripState): boolean {
-  const maxByteCount = Math.max(measureTripBytes(initialState), MAX_TRIP_BYTES);
+export function growsBeyondSizeLimit(
+  initialState: TripState,
+  state: TripState,
+  limitBytes = MAX_TRIP_BYTES,
+): boolean {
+  const maxByteCount = Math.max(measureTripBytes(initialState), limitBytes);
   return measureTripBytes(state, initialState) > maxByteCount;
 }
 

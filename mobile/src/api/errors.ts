@@ -59,6 +59,10 @@ const API_ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   wrong_password: "That isn't your current password.",
   email_taken: 'That address already has an account. Sign in to it, or use another address.',
   email_disowned: "That address's owner asked us to stop writing to it. Use another address.",
+  email_unconfirmed:
+    'This address was never confirmed, so its password can be reset only on a phone that has been signed in to the account. Enter this code there.',
+  password_expired:
+    'The server was restored from a backup, so you need a new password. Tap “Forgot password?” to choose one.',
   invalid_code: 'That code is wrong or has expired.',
   invite_expired: 'That invite has expired. Ask whoever invited you for a new one.',
   provider_unavailable: "That way of signing in isn't available right now. Try again later.",

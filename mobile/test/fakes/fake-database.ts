@@ -2,6 +2,10 @@ import initSqlJs, { type Database } from 'sql.js';
 import type { DatabaseService, SqlDatabase } from '../../src/platform/storage-services';
 import { createSqlJsConnection } from './sql-js-connection';
 
+/** The file of sql.js is in memory, so locks and a journal file would only cost time. */
+const NO_FILE_SYNC_SQL =
+  'PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = MEMORY; PRAGMA synchronous = OFF';
+
 export interface FakeDatabaseService extends DatabaseService {
   databasesByFileName: Map<string, Database>;
   committedBatchCount: number;
@@ -27,7 +31,8 @@ export function createFakeDatabaseService(): FakeDatabaseService {
     committedBatchCount: 0,
     async openDatabase(fileName) {
       const sqlJs = await initSqlJs();
-      const database = fake.databasesByFileName.get(fileName) ?? new sqlJs.Database();
+      const database =
+        fake.databasesByFileName.get(fileName) ?? new sqlJs.Database().run(NO_FILE_SYNC_SQL);
       fake.databasesByFileName.set(fileName, database);
       const connection = createSqlJsConnection(database, { beforeCommit });
       connections.push({ fileName, connection });

@@ -3,6 +3,7 @@ import { idSchema } from '@daybyday/core';
 import { Inject, Injectable } from '@nestjs/common';
 import { and, eq } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { AccessJournal } from '../../access-journal/access-journal.ts';
 import { computeKeyedHash } from '../../common/keyed-hash.ts';
 import { APP_CONFIG, type AppConfig } from '../../config/app-config.ts';
 import { DatabaseService } from '../../database/database.service.ts';
@@ -21,6 +22,7 @@ export type TokenStatus = UserRow['emailStatus'] | undefined;
 export class DisownEmailService {
   constructor(
     @Inject(APP_CONFIG) private readonly config: AppConfig,
+    private readonly accessJournal: AccessJournal,
     private readonly database: DatabaseService,
   ) {}
 
@@ -34,7 +36,8 @@ export class DisownEmailService {
 
   /** Resets and sign-ups look an address up by `subject`, so replacing it releases the address. */
   disownAddress(token: string): Promise<void> {
-    return this.database.runInTransaction(async ({ orm }) => {
+    return this.database.runInTransaction(async (transaction) => {
+      const { orm } = transaction;
       const user = await this.findUser(orm, token);
       if (!user) {
         return;
@@ -44,6 +47,7 @@ export class DisownEmailService {
         .set({ emailStatus: 'disowned', subject: user.id })
         .where(and(eq(users.id, user.id), eq(users.emailStatus, 'unconfirmed')));
       if (rowCount) {
+        await this.accessJournal.addCredentials(transaction, user.id);
         await orm
           .delete(emailCodes)
           .where(and(eq(emailCodes.userId, user.id), eq(emailCodes.email, user.email)));

@@ -3,7 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { and, desc, eq } from 'drizzle-orm';
 import { BackgroundTasks } from '../../background/background-tasks.ts';
 import { ApiException } from '../../common/api-exception.ts';
-import { DatabaseService } from '../../database/database.service.ts';
+import { DatabaseService, type Transaction } from '../../database/database.service.ts';
 import { chooseDisplayName } from '../../users/choose-display-name.ts';
 import { lockUser, type UserRow } from '../../users/user-queries.ts';
 import { users } from '../../users/users.table.ts';
@@ -84,9 +84,27 @@ export class EmailAuthService {
       if (currentUser.passwordHash !== user.passwordHash) {
         throw createCredentialsException();
       }
+      if (currentUser.isPasswordExpired) {
+        await this.renewExpiredPassword(transaction, currentUser, deviceId);
+      }
       await this.signInAttempts.addKnownDevice(transaction, user.id, deviceId);
       return this.sessions.createSession(transaction, currentUser);
     });
+  }
+
+  /** A reset code may never reach a user whose address is not confirmed, so their own phone suffices. */
+  private async renewExpiredPassword(
+    transaction: Transaction,
+    { id, emailStatus }: UserRow,
+    deviceId: string | undefined,
+  ): Promise<void> {
+    if (
+      emailStatus === 'confirmed' ||
+      (await this.signInAttempts.isUnknownDevice(transaction, id, deviceId))
+    ) {
+      throw new ApiException('password_expired', 'password must be reset after the restore');
+    }
+    await transaction.orm.update(users).set({ isPasswordExpired: false }).where(eq(users.id, id));
   }
 
   /** An account whose address was disowned still signs in with it, beside its holder's account. */

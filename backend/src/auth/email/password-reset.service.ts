@@ -1,6 +1,7 @@
 import type { AuthResponse, PasswordResetRequest } from '@daybyday/core';
 import { Inject, Injectable } from '@nestjs/common';
 import { and, eq, not } from 'drizzle-orm';
+import { AccessJournal } from '../../access-journal/access-journal.ts';
 import { BackgroundTasks } from '../../background/background-tasks.ts';
 import { ApiException } from '../../common/api-exception.ts';
 import { APP_CONFIG, type AppConfig } from '../../config/app-config.ts';
@@ -44,6 +45,7 @@ function buildResetMail(code: string): TextDocument {
 export class PasswordResetService {
   constructor(
     @Inject(APP_CONFIG) private readonly config: AppConfig,
+    private readonly accessJournal: AccessJournal,
     private readonly backgroundTasks: BackgroundTasks,
     private readonly database: DatabaseService,
     private readonly mail: MailService,
@@ -70,9 +72,16 @@ export class PasswordResetService {
       if (!user) {
         throw new ApiException('invalid_code', 'code is unknown, expired or already used');
       }
-      // The code has shown that the user reads this address.
-      const changes = { passwordHash, emailStatus: 'confirmed' } as const;
+      // An unconfirmed address may be mistyped, so a code alone does not show whose account this is.
+      if (
+        user.emailStatus !== 'confirmed' &&
+        (await this.signInAttempts.isUnknownDevice(transaction, user.id, deviceId))
+      ) {
+        throw new ApiException('email_unconfirmed', 'deviceId must have signed in to the account');
+      }
+      const changes = { passwordHash, isPasswordExpired: false, emailStatus: 'confirmed' } as const;
       await transaction.orm.update(users).set(changes).where(eq(users.id, user.id));
+      await this.accessJournal.addCredentials(transaction, user.id);
       await this.sessions.revokeUserSessions(transaction, user.id);
       await this.signInAttempts.deleteKnownDevices(transaction, user.id);
       await this.signInAttempts.addKnownDevice(transaction, user.id, deviceId);

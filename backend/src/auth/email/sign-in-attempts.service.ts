@@ -44,6 +44,13 @@ export class SignInAttemptsService {
     }
   }
 
+  /** False for an account without known devices: only version 1 apps, which send no id, have used it. */
+  async isUnknownDevice({ orm }: Transaction, userId: string, deviceId = ''): Promise<boolean> {
+    const devices = await orm.select().from(knownDevices).where(eq(knownDevices.userId, userId));
+    const deviceHash = this.hashDeviceId(deviceId);
+    return devices.length > 0 && devices.every((device) => device.deviceHash !== deviceHash);
+  }
+
   async deleteKnownDevices({ orm }: Transaction, userId: string): Promise<void> {
     await orm.delete(knownDevices).where(eq(knownDevices.userId, userId));
   }

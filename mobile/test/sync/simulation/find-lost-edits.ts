@@ -58,8 +58,8 @@ function isSameRecord(target: Pick<Op, 'entity' | 'id'>, op: Op) {
 
 /** An event whose day was removed may be on another day of the same date. */
 function hasValue(state: TripState, values: Op['after'], { op, fieldName }: WrittenValue) {
-  const isOnChosenDate = op.dayDate && state.day.get(values?.[fieldName])?.date === op.dayDate;
-  return isOnChosenDate || dequal(values?.[fieldName], op.after?.[fieldName]);
+  const hasChosenDate = op.dayDate && state.day.get(values?.[fieldName])?.date === op.dayDate;
+  return hasChosenDate || dequal(values?.[fieldName], op.after?.[fieldName]);
 }
 
 function isValueVisible(state: TripState, value: WrittenValue) {
@@ -91,16 +91,33 @@ function isReplacedBy(laterSet: SavedChangeSet, value: WrittenValue) {
   return isKnown && laterSet.ops.some(isReplacement);
 }
 
-/** Whether the event was on its chosen date until `laterSet` shifted its whole day. */
-function isRedatedBy(
-  { finalState }: SimulationHistory,
-  laterSet: SavedChangeSet,
-  { op, fieldName }: WrittenValue,
-) {
-  const dayId = finalState.event.get(op.id)?.dayId;
-  const isShift = ({ id, before, after }: Op) =>
-    id === dayId && after?.date && before?.date === op.dayDate;
-  return fieldName === 'dayId' && laterSet.ops.some(isShift);
+/** An event that is still on its day is lost too if that day has another date. */
+function isOnChosenDate(state: TripState, { op, fieldName }: WrittenValue) {
+  const isEventDay = op.dayDate && fieldName === 'dayId';
+  return !isEventDay || state.day.get(state.event.get(op.id)?.dayId)?.date === op.dayDate;
+}
+
+/** Whether `laterSet` shifted the event's whole day after its author had seen the event on it. */
+function isShiftedBy({ ops, state }: SavedChangeSet, value: WrittenValue) {
+  const dayId = state.event.get(value.op.id)?.dayId;
+  return (
+    value.fieldName === 'dayId' &&
+    isValueVisible(state, value) &&
+    ops.some(({ id, after }) => id === dayId && after?.date)
+  );
+}
+
+/** Only a restore reports a day's own date, which then stands for the events on that day. */
+function isDayDateReported({ notices }: SimulationHistory, { op, fieldName }: WrittenValue) {
+  return (
+    fieldName === 'dayId' &&
+    notices.some(
+      (notice) =>
+        notice.kind === 'conflict' &&
+        notice.conflict.entity === 'day' &&
+        notice.conflict.lostValues?.date === op.dayDate,
+    )
+  );
 }
 
 /** A notice shows the current value of a deleted record too, beside "Use my version". */
@@ -133,7 +150,9 @@ function isReportedToAuthor(history: SimulationHistory, value: WrittenValue) {
     (notice) =>
       notice.kind === 'conflict' &&
       notice.conflict.loser === 'submitted' &&
-      authorIds.includes(notice.readerId) &&
+      (globalThis.STRICT
+        ? notice.readerId === value.authorId
+        : authorIds.includes(notice.readerId)) &&
       isSameRecord(notice.conflict, value.op) &&
       hasValue(history.finalState, notice.conflict.lostValues, value),
   );
@@ -176,12 +195,13 @@ function listLostParts(
   const listSetsAfter = (isMatch: (candidate: SavedChangeSet) => boolean) =>
     effectiveSets.slice(effectiveSets.findIndex(isMatch) + 1);
   const isAccountedFor = (value: WrittenValue) =>
-    isValueVisible(history.finalState, value) ||
+    (isValueVisible(history.finalState, value) && isOnChosenDate(history.finalState, value)) ||
     isReportedToAuthor(history, value) ||
+    isDayDateReported(history, value) ||
     listSetsAfter((candidate) => writesValue(candidate, value)).some(
       (laterSet) =>
         isReplacedBy(laterSet, value) ||
-        isRedatedBy(history, laterSet, value) ||
+        isShiftedBy(laterSet, value) ||
         isReplacedFromNotice(history, laterSet, value),
     );
 

@@ -80,13 +80,14 @@ export class RestoreSimulation extends Simulation {
       );
   }
 
-  /** No phone holds these conflicts, so a restore can lose them; see Limits in docs/recovery.md. */
+  /** No copy tells these conflicts from an edit made on purpose; see Limits in docs/recovery.md. */
   private listUnpulledNotices() {
     const pulledIds = this.phones.flatMap(({ notices }) =>
       notices.flatMap(({ lostValueIds }) => lostValueIds ?? []),
     );
     return listLiveRecords(this.backend.getState(this.tripId).lostValue)
       .filter(({ id }) => !pulledIds.includes(id))
+      .filter(({ kind, authorId, winnerId }) => kind === 'moved' || authorId === winnerId)
       .map(({ authorId, recordEntity, recordId, lostValues }) =>
         buildConflictNotice(authorId, { entity: recordEntity, id: recordId, lostValues }),
       );

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 /** The same seed always gives the same sequence. */
 export class SeededRandom {
@@ -31,6 +31,6 @@ export class SeededRandom {
   }
 
   private getBytes() {
-    return createHash('sha256').update(`${this.seed}/${this.drawCount++}`).digest();
+    return hash('sha256', `${this.seed}/${this.drawCount++}`, 'buffer');
   }
 }

@@ -1,0 +1,38 @@
+import { setUpBackup } from '../../test/sync/backed-up-trip';
+
+/** The owner's note has lost to the companion's, and the server is restored before the owner pulls. */
+async function restoreAfterConflict() {
+  const { phone, companionPhone, restoreBackup, pollOnce } = await setUpBackup();
+  await companionPhone.setOnline(false);
+  await phone.updateEvent({ note: 'Earlier' });
+  await pollOnce();
+  await phone.setOnline(false);
+  await companionPhone.updateEvent({ note: 'Later' });
+  await companionPhone.setOnline(true);
+  await companionPhone.setOnline(false);
+  restoreBackup();
+  return { phone, companionPhone, pollOnce };
+}
+
+describe('a conflict that its loser had not pulled before a restore', () => {
+  it('is listed if they sync after the winner', async () => {
+    const { phone, companionPhone } = await restoreAfterConflict();
+
+    await companionPhone.setOnline(true);
+    await phone.setOnline(true);
+
+    expect(phone.notices).toMatchObject([
+      { edits: [{ records: [{ values: { note: 'Earlier' } }] }] },
+    ]);
+  });
+
+  it('is a conflict again if they sync before the winner', async () => {
+    const { phone, companionPhone, pollOnce } = await restoreAfterConflict();
+
+    await phone.setOnline(true);
+    await companionPhone.setOnline(true);
+    await pollOnce();
+
+    expect(phone.notices).toMatchObject([{ conflict: { lostValues: { note: 'Earlier' } } }]);
+  });
+});
