@@ -1,4 +1,4 @@
-import type { ChangeSet, Conflict, Day, TripEvent } from '../schemas/index.ts';
+import type { ChangeSet, Day, TripEvent } from '../schemas/index.ts';
 import type { LocalDate } from '../time/index.ts';
 import { getFieldAuthorId, getWriteTime } from './field-revisions.ts';
 import type { MergeTransaction } from './merge-transaction.ts';
@@ -47,7 +47,7 @@ export function reportShiftedEvents(
   previousState: TripState,
   isUnseen: UnseenEventTest,
 ): void {
-  const { state, revision } = transaction;
+  const { state } = transaction;
   if (state.day === previousState.day) {
     return;
   }

@@ -9,13 +9,15 @@ import {
   STATE,
   TRIP_ID,
 } from '../../test/merge-fixture.ts';
-import { parseChangeSets, processSyncRequest } from '../../test/process-sync-request.ts';
 import {
   buildDeleteOp,
   buildSyncRequest,
   buildUpdateOps,
   createChangeSet,
+  parseChangeSets,
   pickValues,
+  processSyncRequest,
+  runSteps,
   upsertRecords,
 } from '../index.ts';
 import releasedSchema from '../schemas/fixtures/released-schema.json';
@@ -32,9 +34,9 @@ function restoreAsVersion1(state, entity, id, changes = {}) {
     ...createChangeSet({ tripId: TRIP_ID, appliedAt: LATER_TIME }),
     ops: [{ op: 'create', entity, id, before: null, after: { ...values, ...changes } }],
   };
-  const request = parseChangeSets(buildSyncRequest([changeSet], LATER_TIME));
+  const request = runSteps(parseChangeSets(buildSyncRequest([changeSet], LATER_TIME)));
   const context = { author: OWNER, serverTime: Date.parse(LATER_TIME), storedOutcomes: [] };
-  return processSyncRequest(state, request, context).state[entity].get(id);
+  return runSteps(processSyncRequest(state, request, context)).state[entity].get(id);
 }
 
 describe('a create op from version 1', () => {
