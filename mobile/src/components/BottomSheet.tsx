@@ -10,7 +10,6 @@ import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
-import { IsSwipeableContext } from './Touchable';
 
 export interface BottomSheetProps {
   isOpen: boolean;
@@ -53,43 +52,42 @@ export function BottomSheet({
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >
-      <IsSwipeableContext value={false}>
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={-insets.bottom}
-          style={[
-            styles.backdrop,
-            { backgroundColor: colors.backdrop, paddingTop: insets.top + SPACING.xl },
-          ]}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[
+          styles.backdrop,
+          { backgroundColor: colors.backdrop, paddingTop: insets.top + SPACING.xl },
+        ]}
+      >
+        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <Animated.View
+          entering={ENTERING_ANIMATION}
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, height === 'full' && styles.fullHeight, sheetStyle]}
         >
-          <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-          <Animated.View
-            entering={ENTERING_ANIMATION}
-            onAccessibilityEscape={onClose}
-            style={[styles.sheet, height === 'full' && styles.fullHeight, sheetStyle]}
-          >
-            <Row style={styles.header}>
-              <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
-                {title}
-              </Text>
-              <IconButton icon={X} label="Close" onPress={onClose} />
-            </Row>
-            {height === 'full' ? (
-              <Stack isFlexible style={styles.body}>
-                {children}
-              </Stack>
-            ) : (
-              <ScrollView
-                alwaysBounceVertical={false}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.body}
-              >
-                {children}
-              </ScrollView>
-            )}
-          </Animated.View>
-        </KeyboardAvoidingView>
-      </IsSwipeableContext>
+          <Row style={styles.header}>
+            <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon={X} label="Close" onPress={onClose} />
+          </Row>
+          {height === 'full' ? (
+            <Stack isFlexible style={styles.body}>
+              {children}
+            </Stack>
+          ) : (
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.body}
+            >
+              {children}
+            </ScrollView>
+          )}
+        </Animated.View>
+      </KeyboardAvoidingView>
+
       <DoubleTapGuard />
     </Modal>
   );

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ComponentRef, ReactElement, Ref } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { SPACING } from '../theme';
 
 export interface StackProps extends ViewProps {
+  ref?: Ref<ComponentRef<typeof View>>;
   gap?: keyof typeof SPACING;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];

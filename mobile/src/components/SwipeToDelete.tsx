@@ -1,10 +1,16 @@
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
-import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { SPACING, useTheme } from '../theme';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type AccessibilityProps,
+} from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { ANIMATION_DURATION_MS, SPACING, useTheme } from '../theme';
 import { Button } from './Button';
-import { IsSwipeableContext } from './Touchable';
 
 export interface SwipeToDeleteProps {
   /** Completes the button's label: "Delete Lunch". */
@@ -16,50 +22,93 @@ export interface SwipeToDeleteProps {
 }
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
+const BUTTON_WIDTH = 132;
+const LABEL_WIDTH = 48;
+const ACTIVATION_DISTANCE = 10;
+/** A released row settles as if it kept its speed for this long. */
+const PROJECTION_SECONDS = 0.1;
 
-/** A row on a card that reveals a Delete button when it is swiped left. */
-export function SwipeToDelete({ itemName, onDelete, children }: SwipeToDeleteProps): ReactElement {
+/** Gesture Handler's Swipeable takes several times as long to mount, which a list pays per row. */
+function SwipeableRow({
+  itemName,
+  onDelete,
+  children,
+}: Required<SwipeToDeleteProps>): ReactElement {
   const { colors } = useTheme();
-  if (!onDelete) {
-    return <>{children({})}</>;
+  const [phase, setPhase] = useState<'closed' | 'opening' | 'open'>('closed');
+  const buttonWidth = BUTTON_WIDTH + LABEL_WIDTH * (useWindowDimensions().fontScale - 1);
+  const offsetX = useSharedValue(0);
+  const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
+  const restingX = phase === 'open' ? -buttonWidth : 0;
+
+  function settleRow(isOpen: boolean): void {
+    setPhase(isOpen ? 'open' : 'closed');
+    offsetX.set(withTiming(isOpen ? -buttonWidth : 0, { duration: ANIMATION_DURATION_MS }));
   }
+
+  const gesture = usePanGesture({
+    disableReanimated: true,
+    activeOffsetX: phase === 'open' ? ACTIVATION_DISTANCE : -ACTIVATION_DISTANCE,
+    failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    onActivate: () => setPhase(phase === 'closed' ? 'opening' : phase),
+    onUpdate: ({ translationX }) =>
+      offsetX.set(Math.min(0, Math.max(restingX + translationX, -buttonWidth))),
+    onDeactivate: ({ translationX, velocityX }) =>
+      settleRow(restingX + translationX + velocityX * PROJECTION_SECONDS < -buttonWidth / 2),
+  });
+
   return (
-    <IsSwipeableContext value>
-      <ReanimatedSwipeable
-        overshootRight={false}
-        childrenContainerStyle={{ backgroundColor: colors.surface }}
-        renderRightActions={(_progress, _translation, swipeable) => (
-          <View
-            accessibilityElementsHidden
-            importantForAccessibility="no-hide-descendants"
-            style={styles.actions}
-          >
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View collapsable={false} style={styles.container}>
+        {phase !== 'closed' && (
+          <View style={[styles.actions, { width: buttonWidth }]}>
             <Button
               label="Delete"
               aria-label={`Delete ${itemName}`}
               icon={Trash}
               variant="destructive"
               onPress={() => {
-                swipeable.reset();
+                settleRow(false);
                 onDelete();
               }}
             />
           </View>
         )}
-      >
-        {children({
-          accessibilityActions: ACCESSIBILITY_ACTIONS,
-          onAccessibilityAction: ({ nativeEvent }) => {
-            if (nativeEvent.actionName === 'delete') {
-              onDelete();
-            }
-          },
-        })}
-      </ReanimatedSwipeable>
-    </IsSwipeableContext>
+        <Animated.View style={[{ backgroundColor: colors.surface }, rowStyle]}>
+          {children({
+            accessibilityActions: ACCESSIBILITY_ACTIONS,
+            onAccessibilityAction: ({ nativeEvent }) => {
+              if (nativeEvent.actionName === 'delete') {
+                onDelete();
+              }
+            },
+          })}
+          {phase !== 'closed' && (
+            <Pressable
+              aria-hidden
+              style={StyleSheet.absoluteFill}
+              onPress={() => settleRow(false)}
+            />
+          )}
+        </Animated.View>
+      </View>
+    </GestureDetector>
   );
 }
 
+/** A row on a card that reveals a Delete button when it is swiped left. */
+export function SwipeToDelete({ onDelete, ...props }: SwipeToDeleteProps): ReactElement {
+  return onDelete ? <SwipeableRow {...props} onDelete={onDelete} /> : <>{props.children({})}</>;
+}
+
 const styles = StyleSheet.create({
-  actions: { justifyContent: 'center', paddingHorizontal: SPACING.sm },
+  container: { overflow: 'hidden' },
+  actions: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.sm,
+  },
 });

@@ -1,4 +1,4 @@
-import { createContext, useContext, useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -6,12 +6,8 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { Pressable as GesturePressable } from 'react-native-gesture-handler';
 import { MIN_TOUCH_SIZE } from '../theme';
 import { guardTouchPoint, type TouchPoint } from './DoubleTapGuard';
-
-/** True inside a swipeable row, where a swipe must cancel a press. */
-export const IsSwipeableContext = createContext(false);
 
 export interface TouchableProps extends AccessibilityProps {
   onPress: () => void;
@@ -33,9 +29,6 @@ export function Touchable({
   style,
   ...props
 }: TouchableProps): ReactElement {
-  // Gesture Handler's Pressable is a button; with another role it can miss presses.
-  const isButton = (props.role ?? 'button') === 'button';
-  const Component = useContext(IsSwipeableContext) && isButton ? GesturePressable : Pressable;
   const isDimmed = isDisabled && !props['aria-busy'];
   // A screen reader's activation has no touch point.
   const touchPoint = useRef<TouchPoint | null>(null);
@@ -52,7 +45,7 @@ export function Touchable({
   }
 
   return (
-    <Component
+    <Pressable
       role="button"
       disabled={isDisabled}
       aria-disabled={isDisabled}

@@ -1,9 +1,17 @@
 import { listDates, type LocalDate } from '@daybyday/core';
-import { memo, useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import {
+  memo,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  type ReactElement,
+} from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useFormatters } from '../../format';
-import { getDayColor, SPACING } from '../../theme';
+import { getDayColor, MIN_TOUCH_SIZE, SPACING } from '../../theme';
 import { Chip } from '../Chip';
 
 export interface DayStripProps {
@@ -45,6 +53,9 @@ export const DayStrip = memo(function DayStrip(props: DayStripProps): ReactEleme
   const { startDate, endDate, selectedIndex, onSelectAll, ...chipProps } = props;
   const dates = useMemo(() => listDates(startDate, endDate), [startDate, endDate]);
   const { width } = useWindowDimensions();
+  // The first frame has only the chips up to the edge of the window.
+  const visibleCount = (selectedIndex ?? 0) + Math.ceil(width / MIN_TOUCH_SIZE);
+  const chipCount = useDeferredValue(dates.length, visibleCount);
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   const chipCenters = useRef<number[]>([]);
@@ -78,7 +89,7 @@ export const DayStrip = memo(function DayStrip(props: DayStripProps): ReactEleme
           onPress={onSelectAll}
         />
       )}
-      {dates.map((date, index) => (
+      {dates.slice(0, chipCount).map((date, index) => (
         <View
           key={date}
           onLayout={({ nativeEvent: { layout } }) => {

@@ -1,7 +1,7 @@
-import { buildDayTimelines, type DayTimeline, type TripPlan } from '@daybyday/core';
+import { getDayTimeline, type PlanDay, type TripPlan } from '@daybyday/core';
 import type { ViewToken } from '@shopify/flash-list';
-import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, startTransition, useCallback, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ScreenList, Stack, Text, useBusyAction, useScreenContentStyle } from '../../components';
 import { describeDayDestination } from '../../format/describe-route';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
@@ -12,70 +12,77 @@ import { DaySection } from './DaySection';
 import { DaySheets, type DaySheetState } from './DaySheets';
 import { EmptyPlanCard } from './EmptyPlanCard';
 import { LegSheet, type EventLeg } from './LegSheet';
-import type { DayListRef } from './useDayScroll';
+import { useEdgeScroll } from './useEdgeScroll';
 
 export interface DayListProps {
   plan: TripPlan;
-  listRef: DayListRef;
-  isPositioned: boolean;
-  onLoad: () => void;
+  /** The index of the day at which the list opens. */
+  initialIndex: number;
   onVisibleIndexChange: (dayIndex: number) => void;
 }
 
+/** An event with its travel line. The first frame has only the rows of a day that fill the window. */
+const TYPICAL_ROW_HEIGHT = 110;
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 10, minimumViewTime: 50 };
 /** One day can fill the screen, and the list would mount two before it shows any. */
 const OVERRIDE_PROPS = { initialDrawBatchSize: 1 };
 
 export const DayList = memo(function DayList(props: DayListProps): ReactElement {
-  const { plan, listRef, isPositioned, onLoad, onVisibleIndexChange } = props;
+  const { plan, initialIndex, onVisibleIndexChange } = props;
   const { sync } = useUserData();
   const { runAction, isBusy: isRefreshing } = useBusyAction();
-  const timelines = useMemo(() => buildDayTimelines(plan), [plan]);
+  const { listRef, viewportRef, scrollAtEdge } = useEdgeScroll<PlanDay>();
+  const [isLoaded, setIsLoaded] = useState(false);
+  const lastIndex = plan.days.length - 1;
+  // The earlier days are prepended after the first frame, and the list keeps its position.
+  const firstIndex = isLoaded ? 0 : Math.min(initialIndex, lastIndex);
+  const days = useMemo(() => plan.days.slice(firstIndex), [plan.days, firstIndex]);
+  const visibleRowCount = Math.ceil(useWindowDimensions().height / TYPICAL_ROW_HEIGHT);
   const averageHighs = useAverageHighTemperatures(plan);
   const [sheetState, setSheetState] = useState<DaySheetState | null>(null);
   const [editedLeg, setEditedLeg] = useState<EventLeg | null>(null);
   const [listHeight, setListHeight] = useState(0);
   const canEdit = useCanEdit(plan.id);
-  const lastIndex = timelines.length - 1;
   const isPlanEmpty = plan.days.every((day) => day.events.length === 0);
   const { paddingBottom, ...contentStyle } = useScreenContentStyle();
   // The last day fills the list, so that it too can be scrolled to the top.
   const lastDayStyle = { minHeight: listHeight, paddingBottom };
 
   const reportVisibleDay = useCallback(
-    ({ viewableItems }: { viewableItems: ViewToken<DayTimeline>[] }) => {
-      const dayIndex = viewableItems.at(0)?.index ?? null;
-      if (isPositioned && dayIndex !== null) {
-        onVisibleIndexChange(dayIndex);
+    ({ viewableItems }: { viewableItems: ViewToken<PlanDay>[] }) => {
+      const day = viewableItems.at(0)?.item;
+      if (day) {
+        onVisibleIndexChange(day.index);
       }
     },
-    [isPositioned, onVisibleIndexChange],
+    [onVisibleIndexChange],
   );
 
   return (
     <Stack
+      ref={viewportRef}
       isFlexible
-      style={!isPositioned && styles.hidden}
       onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
     >
       <ScreenList
         ref={listRef}
         contentContainerStyle={contentStyle}
-        data={timelines}
-        keyExtractor={({ day }) => day.id}
-        renderItem={({ item, index }) => (
-          <View style={index === lastIndex && lastDayStyle}>
+        data={days}
+        keyExtractor={(day) => day.id}
+        renderItem={({ item: day }) => (
+          <View style={day.index === lastIndex && lastDayStyle}>
             <DaySection
-              timeline={item}
+              timeline={getDayTimeline(plan, day.index)}
+              maxRowCount={isLoaded ? Infinity : visibleRowCount}
               tripId={plan.id}
               tripTimezone={plan.timezone}
-              destinationText={describeDayDestination(plan, item.day)}
-              averageHighC={averageHighs[index]}
-              listRef={listRef}
+              destinationText={describeDayDestination(plan, day)}
+              averageHighC={averageHighs[day.index]}
+              scrollAtEdge={scrollAtEdge}
               onOpenSheet={setSheetState}
               onEditLeg={setEditedLeg}
             />
-            {index === lastIndex && canEdit && !isPlanEmpty && (
+            {day.index === lastIndex && canEdit && !isPlanEmpty && (
               <Text variant="caption" align="center" style={styles.hint}>
                 Hold an event to move it. Swipe left to delete it.
               </Text>
@@ -84,7 +91,8 @@ export const DayList = memo(function DayList(props: DayListProps): ReactElement 
         )}
         ListHeaderComponent={isPlanEmpty ? <EmptyPlanCard tripId={plan.id} /> : null}
         overrideProps={OVERRIDE_PROPS}
-        onLoad={onLoad}
+        drawDistance={isLoaded ? undefined : 0}
+        onLoad={() => startTransition(() => setIsLoaded(true))}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={reportVisibleDay}
         refreshing={isRefreshing}
@@ -97,6 +105,5 @@ export const DayList = memo(function DayList(props: DayListProps): ReactElement 
 });
 
 const styles = StyleSheet.create({
-  hidden: { opacity: 0 },
   hint: { padding: SPACING.lg },
 });

@@ -11,19 +11,18 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../theme';
 import { DayNote } from './DayNote';
 import type { DaySheetState } from './DaySheets';
 import type { EventLeg } from './LegSheet';
-import { SortableEntries } from './SortableEntries';
+import { SortableEntries, type SortableEntriesProps } from './SortableEntries';
 import { TimelineRow } from './TimelineRow';
 import { TravelLine } from './TravelLine';
-import type { DayListRef } from './useDayScroll';
 
 /** Each prop keeps its identity across an edit of another day. */
-export interface DaySectionProps {
+export interface DaySectionProps extends Pick<SortableEntriesProps, 'scrollAtEdge'> {
   timeline: DayTimeline;
+  maxRowCount: number;
   tripId: string;
   tripTimezone: string;
   destinationText: string;
   averageHighC: number | undefined;
-  listRef: DayListRef;
   onOpenSheet: (state: DaySheetState) => void;
   onEditLeg: (eventLeg: EventLeg) => void;
 }
@@ -61,11 +60,13 @@ export const DaySection = memo(function DaySection(props: DaySectionProps): Reac
     tripTimezone,
     destinationText,
     averageHighC,
-    listRef,
+    maxRowCount,
+    scrollAtEdge,
     onOpenSheet,
     onEditLeg,
   } = props;
-  const { day, entries, plannedMinutes, drivingMinutes } = timeline;
+  const { day, plannedMinutes, drivingMinutes } = timeline;
+  const entries = timeline.entries.slice(0, maxRowCount);
   const { formatDayTitle, formatDuration, formatTemperature } = useFormatters();
   const canEdit = useCanEdit(tripId);
   const detail = joinDetails(
@@ -92,7 +93,7 @@ export const DaySection = memo(function DaySection(props: DaySectionProps): Reac
               entries={entries}
               tripId={tripId}
               tripTimezone={tripTimezone}
-              listRef={listRef}
+              scrollAtEdge={scrollAtEdge}
               onEditLeg={onEditLeg}
             />
             <DayFooter day={day} tripId={tripId} onOpenSheet={onOpenSheet} />

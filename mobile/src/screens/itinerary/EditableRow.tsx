@@ -1,6 +1,6 @@
 import { dequal } from 'dequal';
 import { memo, type ReactElement } from 'react';
-import { SwipeToDelete } from '../../components';
+import { DRAG_ACTIVATION_DELAY_MS, SwipeToDelete } from '../../components';
 import { TimelineRow, type TimelineRowProps } from './TimelineRow';
 import { useEventActions } from './useEventActions';
 
@@ -8,8 +8,6 @@ export interface EditableRowProps extends TimelineRowProps {
   canMoveUp: boolean;
   canMoveDown: boolean;
 }
-
-export const DRAG_ACTIVATION_DELAY_MS = 300;
 
 const MOVES = [
   { name: 'moveUp', label: 'Move up', offset: -1 },

@@ -9,7 +9,7 @@ import { ClaimNameBanner } from '../people/ClaimNameBanner';
 import { DestinationBanner } from '../trip-form/DestinationBanner';
 import { DayList } from './DayList';
 import { HeaderActions } from './HeaderActions';
-import { useDayScroll } from './useDayScroll';
+import { useDayPosition } from './useDayPosition';
 
 export function ItineraryScreen({ route }: RouteProps<'Itinerary'>): ReactElement {
   const { tripId } = route.params;
@@ -17,7 +17,7 @@ export function ItineraryScreen({ route }: RouteProps<'Itinerary'>): ReactElemen
   const canEdit = useCanEdit(tripId);
   const syncLabel = useSyncBadge(tripId).label;
   const dateRange = useFormatters().formatDateRange(plan.startDate, plan.endDate);
-  const dayScroll = useDayScroll(plan, route.params);
+  const { jump, visibleIndex, setVisibleIndex, jumpToDay } = useDayPosition(plan, route.params);
   return (
     <Screen
       title={plan.title}
@@ -31,18 +31,18 @@ export function ItineraryScreen({ route }: RouteProps<'Itinerary'>): ReactElemen
           <DayStrip
             startDate={plan.startDate}
             endDate={plan.endDate}
-            selectedIndex={dayScroll.visibleIndex}
-            onSelect={dayScroll.scrollToDay}
+            selectedIndex={visibleIndex}
+            onSelect={jumpToDay}
           />
         </>
       }
     >
+      {/* A new list starts at once, whereas `scrollToIndex` first renders the days on its way. */}
       <DayList
+        key={jump.count}
         plan={plan}
-        listRef={dayScroll.listRef}
-        isPositioned={dayScroll.isPositioned}
-        onLoad={dayScroll.scrollToInitialDay}
-        onVisibleIndexChange={dayScroll.setVisibleIndex}
+        initialIndex={jump.dayIndex}
+        onVisibleIndexChange={setVisibleIndex}
       />
     </Screen>
   );

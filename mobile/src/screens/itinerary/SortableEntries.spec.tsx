@@ -1,5 +1,6 @@
 import { summarizeDay } from '@daybyday/core/test/plan-summary';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { dragRow } from '../../../test/drag-row';
 import { pressControl } from '../../../test/render-actions';
 import { flushUpdates, renderScreen } from '../../../test/render-app';
 
@@ -9,19 +10,6 @@ const MUSEUM = { title: 'Museum', startTime: '14:00' };
 async function renderEvents(events) {
   const app = await renderScreen('Itinerary', { trip: { events } });
   return { ...app, getDay: (dayIndex = 0) => summarizeDay(app.getTrip().plan.days[dayIndex]) };
-}
-
-/** Jest cannot run the gesture, so this calls the grid's callbacks as the gesture does. */
-async function dragRow({ dayIndex = 0, fromIndex, toIndex }) {
-  const getGrid = () =>
-    screen.UNSAFE_getAllByProps({ overDrag: 'vertical' }).filter(({ props }) => props.data)[
-      dayIndex
-    ];
-  act(() => getGrid().props.onDragStart());
-  const data = [...getGrid().props.data];
-  data.splice(toIndex, 0, ...data.splice(fromIndex, 1));
-  act(() => getGrid().props.onDragEnd({ data, fromIndex, toIndex }));
-  await flushUpdates();
 }
 
 function getRow(title) {
@@ -55,7 +43,7 @@ describe('SortableEntries', () => {
     const stops = ['A', 'B', 'C'].map((title) => ({ title, dayIndex: 1 }));
     const { getDay } = await renderEvents([{ type: 'lodging' }, ...stops]);
 
-    await dragRow({ dayIndex: 1, fromIndex: 1, toIndex: 2 });
+    await dragRow({ listIndex: 1, fromIndex: 1, toIndex: 2 });
 
     expect(getDay(1)).toEqual(['B', 'A', 'C']);
   });

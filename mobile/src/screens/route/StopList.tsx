@@ -3,12 +3,9 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import Sortable from 'react-native-sortables';
-import { ActionMenu, type MenuAction } from '../../components';
+import { ActionMenu, SortableRows, type MenuAction } from '../../components';
 import { useFormatters } from '../../format';
-import { usePlatform } from '../../platform/PlatformContext';
-import { ANIMATION_DURATION_MS, getDayColor } from '../../theme';
+import { getDayColor, MIN_TOUCH_SIZE } from '../../theme';
 import { ConnectionLine } from './ConnectionLine';
 import type { RouteCatalogue } from './route-catalogue';
 import type { RouteFormStop, RouteForm } from './route-form';
@@ -32,9 +29,7 @@ export function StopList({
   ...rowProps
 }: StopListProps): ReactElement {
   const { stops, travelMode } = form;
-  const { haptics } = usePlatform();
   const { formatDateRange } = useFormatters();
-  const [isDragging, setIsDragging] = useState(false);
   const [menu, setMenu] = useState<{ stop: RouteFormStop; isOpen: boolean } | null>(null);
   const listOtherStops = ({ key }: RouteFormStop): RouteFormStop[] =>
     stops.filter((stop) => stop.key !== key);
@@ -71,10 +66,11 @@ export function StopList({
     ];
   }
 
-  function renderStop({ item: stop, index }: { item: RouteFormStop; index: number }): ReactElement {
+  function renderStop(stop: RouteFormStop, isSorting: boolean): ReactElement {
+    const index = stops.indexOf(stop);
     const nextStop = stops.at(index + 1);
     return (
-      <View>
+      <>
         <StopRow
           {...rowProps}
           stop={stop}
@@ -90,34 +86,22 @@ export function StopList({
             to={nextStop.place}
             catalogue={catalogue}
             travelMode={travelMode}
-            isHidden={isDragging}
+            isHidden={isSorting}
           />
         )}
-      </View>
+      </>
     );
   }
 
   return (
     <>
-      <Sortable.Grid
-        data={stops}
+      <SortableRows
+        items={stops}
+        getKey={({ key }) => key}
+        canDrag={() => rowProps.canEdit}
+        handleWidth={MIN_TOUCH_SIZE}
         renderItem={renderStop}
-        sortEnabled={rowProps.canEdit}
-        customHandle
-        overDrag="vertical"
-        enableActiveItemSnap={false}
-        activeItemScale={1.03}
-        itemEntering={null}
-        itemExiting={null}
-        dropAnimationDuration={ANIMATION_DURATION_MS}
-        onDragStart={() => setIsDragging(true)}
-        onOrderChange={() => haptics.triggerFeedback('selection')}
-        onDragEnd={({ data, fromIndex, toIndex }) => {
-          setIsDragging(false);
-          if (fromIndex !== toIndex) {
-            onChange(data);
-          }
-        }}
+        onMove={(_stop, sortedStops) => onChange(sortedStops)}
       />
       {menu && (
         <ActionMenu

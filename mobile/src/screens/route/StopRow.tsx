@@ -5,7 +5,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import Sortable from 'react-native-sortables';
 import { Icon, Row, Text, Touchable, type IconButtonProps } from '../../components';
 import { formatCount, joinDetails } from '../../format';
 import { MIN_TOUCH_SIZE, RADII, SPACING, useTheme } from '../../theme';
@@ -66,10 +65,10 @@ export function StopRow({
       justify="flex-end"
       style={[styles.row, { backgroundColor: colors.surface }]}
     >
-      <Sortable.Handle style={styles.handle}>
+      <View style={styles.handle}>
         {canEdit && <Icon icon={GripVertical} color="textSecondary" size={18} />}
         <View style={[styles.dot, { backgroundColor: color }]} />
-      </Sortable.Handle>
+      </View>
       {canEdit ? (
         <Touchable
           aria-label={joinDetails(place.name, dateText, nightText)}

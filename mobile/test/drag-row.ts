@@ -1,0 +1,31 @@
+import { act, screen } from '@testing-library/react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { SortableRows } from '../src/components';
+import { flushUpdates } from './render-app';
+
+const ROW_HEIGHT = 100;
+
+function createElementAt(top: number) {
+  return { getBoundingClientRect: () => ({ top, bottom: top + ROW_HEIGHT }) };
+}
+
+/** Jest has no layout and no touches, so this gives the rows bounds and calls the gesture. */
+export async function dragRow({ listIndex = 0, fromIndex, toIndex }) {
+  const list = screen.UNSAFE_getAllByType(SortableRows)[listIndex];
+  const getDetectorProps = () => list.findAllByType(GestureDetector)[0].props;
+  getDetectorProps().children.props.ref.current = {
+    ...createElementAt(0),
+    children: list.props.items.map((_, index) => createElementAt(index * ROW_HEIGHT)),
+  };
+  await act(async () => {
+    getDetectorProps().gesture.config.onActivate({ y: fromIndex * ROW_HEIGHT });
+    jest.runAllTicks();
+  });
+  const { onUpdate, onDeactivate } = getDetectorProps().gesture.config;
+  await act(async () => {
+    onUpdate({ translationY: (toIndex - fromIndex) * ROW_HEIGHT, absoluteY: 0 });
+    onDeactivate({ canceled: false });
+    jest.runAllTicks();
+  });
+  await flushUpdates();
+}
