@@ -6,7 +6,7 @@ const LAYERS = {
   'core/src': `
     time schemas travel opening-hours packing change-sets retention sync plan budget todos reminders today
     trip-check places events trip-dates route event-form scheduling wording proposals accounts
-    recovery`,
+    recovery history`,
   'backend/src': `
     config database common html background push mail rate-limits storage anthropic health
     users access-journal auth trips retention sync media places climate destinations
@@ -19,7 +19,7 @@ const LAYERS = {
   'mobile/src/components': 'toast screen form event trip place',
   'mobile/src/screens': `
     auth links people reminders media photos tickets notices packing todos budget export map trips route trip-form
-    trip-check place-picker saved-places bookings itinerary event guide share today settings`,
+    trip-check place-picker saved-places bookings itinerary event guide share today settings history`,
 };
 
 function listDirectoryNames(parentPath) {

@@ -3,6 +3,7 @@ export * from './budget/index.ts';
 export * from './change-sets/index.ts';
 export * from './event-form/index.ts';
 export * from './events/index.ts';
+export * from './history/index.ts';
 export * from './opening-hours/index.ts';
 export * from './packing/index.ts';
 export * from './places/index.ts';

@@ -51,7 +51,7 @@ function getRestoredRevisions(
   values: FieldValues,
   tombstone: TripRecord,
 ): TripRecord['fieldRevisions'] {
-  const changedFields = listDifferentFields(tombstone, values);
+  const changedFields = listDifferentFields(tombstone, { ...values, isDeleted: false });
   const entries = changedFields.map((name) => [name, transaction.createFieldRevision()]);
   return { ...tombstone.fieldRevisions, ...Object.fromEntries(entries) };
 }

@@ -26,7 +26,8 @@ export type RecordMetadata = {
   fieldUpdatedAt: Record<string, string>;
   /**
    * The last write per field, and under `createdAt` the write of every field that is not listed.
-   * Null or absent if neither is known, as in a record of version 1. See `getFieldRevision`.
+   * Under `isDeleted` is the set that last restored the record.
+   * Null or absent if none is known, as in a record of version 1. See `getFieldRevision`.
    */
   fieldRevisions?: Record<string, FieldRevision> | null;
 };

@@ -4,3 +4,4 @@ export {
   type DateChange,
   type DateChangePreview,
 } from './preview-date-change.ts';
+export * from './duplicate-trip.ts';

@@ -2,6 +2,7 @@ import {
   addBaseRevisionIds,
   buildCreateTripWithRouteOps,
   buildDeleteOp,
+  buildDuplicateTripOps,
   ChangeSetRejection,
   createChangeSet,
   createId,
@@ -10,6 +11,7 @@ import {
   type FieldsInput,
   type Op,
   type RouteStop,
+  type TripCopy,
   type TripPlan,
   type TripState,
 } from '@daybyday/core';
@@ -23,6 +25,7 @@ import {
   type DeviceWrite,
 } from './device-values';
 import { TOO_LARGE_MESSAGE } from './json-size';
+import { queueNewTrip } from './queue-new-trip';
 import { appendPendingOps } from './trip-replica';
 import { buildHistoryInsert, buildHistorySkip, buildPendingOpInsert } from './trip-statements';
 import type { OpenTrip } from './trip-types';
@@ -85,9 +88,22 @@ export class TripStore {
     const tripId = createId();
     const ops = buildCreateTripWithRouteOps(tripId, fields, stops);
     await this.dependencies.database.runExclusive(() =>
-      this.commitOps(tripId, ops, { description: { code: 'trip_created' }, isUndoable: false }),
+      queueNewTrip(this.dependencies, tripId, ops),
     );
     return tripId;
+  }
+
+  /** Returns the id of the copy, which the user owns. Unlike an edit, this is open to a viewer. */
+  duplicateTrip(sourceTripId: string, copy: Omit<TripCopy, 'tripId'>): Promise<string> {
+    return this.runWithTrip(sourceTripId, async ({ state }) => {
+      const tripId = createId();
+      await queueNewTrip(
+        this.dependencies,
+        tripId,
+        buildDuplicateTripOps(state, { ...copy, tripId }),
+      );
+      return tripId;
+    });
   }
 
   async deleteTrip(tripId: string): Promise<void> {
@@ -131,9 +147,9 @@ export class TripStore {
     this.store.setState({ lastChange: null });
   }
 
-  private editTrip<Result>(
+  private runWithTrip<Result>(
     tripId: string,
-    applyEdit: (trip: OpenTrip) => Promise<Result>,
+    work: (trip: OpenTrip) => Promise<Result>,
   ): Promise<Result> {
     const { database, replicas } = this.dependencies;
     return database.runExclusive(async () => {
@@ -141,6 +157,15 @@ export class TripStore {
       if (!trip) {
         throw new ChangeSetRejection('unknown_trip');
       }
+      return work(trip);
+    });
+  }
+
+  private editTrip<Result>(
+    tripId: string,
+    applyEdit: (trip: OpenTrip) => Promise<Result>,
+  ): Promise<Result> {
+    return this.runWithTrip(tripId, async (trip) => {
       if (trip.role === 'viewer') {
         throw new UserFacingError(
           "You can view this trip, but you can't edit it. Ask its owner to make you an editor.",

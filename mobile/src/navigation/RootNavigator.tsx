@@ -12,6 +12,7 @@ import { EventEditorScreen } from '../screens/event/EventEditorScreen';
 import { ExportScreen } from '../screens/export/ExportScreen';
 import { DraftScreen } from '../screens/guide/DraftScreen';
 import { GuideScreen } from '../screens/guide/GuideScreen';
+import { RecentChangesScreen } from '../screens/history/RecentChangesScreen';
 import { ShareTargetScreen } from '../screens/share/ShareTargetScreen';
 import { ItineraryScreen } from '../screens/itinerary/ItineraryScreen';
 import { TripMapScreen } from '../screens/map/TripMapScreen';
@@ -30,6 +31,7 @@ import { CreditsScreen } from '../screens/settings/CreditsScreen';
 import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
 import { TodosScreen } from '../screens/todos/TodosScreen';
 import { TripCheckScreen } from '../screens/trip-check/TripCheckScreen';
+import { DuplicateTripScreen } from '../screens/trip-form/DuplicateTripScreen';
 import { EditTripScreen } from '../screens/trip-form/EditTripScreen';
 import { NewTripScreen } from '../screens/trip-form/NewTripScreen';
 import type { RootParamList } from '../routes/routes';
@@ -60,6 +62,12 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactEle
           <Stack.Screen name="SavedPlaces" component={SavedPlacesScreen} />
           <Stack.Screen name="People" component={PeopleScreen} />
           <Stack.Screen name="Export" component={ExportScreen} />
+          <Stack.Screen name="RecentChanges" component={RecentChangesScreen} />
+          <Stack.Screen
+            name="DuplicateTrip"
+            component={DuplicateTripScreen}
+            layout={renderEditorLayout}
+          />
           <Stack.Screen name="NewTrip" component={NewTripScreen} />
           <Stack.Screen name="NewTripRoute" component={NewTripRouteScreen} />
           <Stack.Screen name="Route" component={RouteScreen} layout={renderEditorLayout} />

@@ -22,6 +22,7 @@ export const LINKING: LinkingOptions<RootParamList> = {
       Bookings: 'trips/:tripId/bookings',
       SavedPlaces: 'trips/:tripId/places',
       Export: 'trips/:tripId/export',
+      RecentChanges: 'trips/:tripId/changes',
     },
   },
 };

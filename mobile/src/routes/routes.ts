@@ -70,6 +70,8 @@ export type RootParamList = {
   PhotoViewer: TripParams & { photoId: string };
   SavedPlaces: TripParams;
   Export: TripParams;
+  RecentChanges: TripParams;
+  DuplicateTrip: TripParams;
 };
 
 export type RouteName = keyof RootParamList;

@@ -46,6 +46,10 @@ export interface EntityDeclaration<
   isShared?(record: Values): boolean;
   /** Whether an editor may apply an op to a stored record. Without it, every editor may. */
   canWrite?(record: Values, userId: string, opType: OpType): boolean;
+  /** The flag with which users remove a record that other records may still refer to. */
+  softDeletion?: { field: keyof Values & string; value: boolean };
+  /** Whether Recently deleted offers the deleted record. Without it, it does. */
+  isRestorable?(record: Values): boolean;
   /** Returns the text by which notices name the record; '' if it has none. */
   getName?(record: Values): string;
 }

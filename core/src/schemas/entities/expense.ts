@@ -52,5 +52,6 @@ export const expense = declareEntity({
     ['amountMinor', 'amountCurrency', 'originalAmountMinor', 'originalCurrency', 'exchangeRate'],
     ['splitMemberIds', 'splitMethod', 'splitWeights'],
   ],
+  isRestorable: ({ settlementKind }) => settlementKind !== 'exchange_difference',
   getName: ({ note }) => note,
 });

@@ -9,4 +9,7 @@ const issueDismissalFieldsSchema = z.object({
   excessMinutes: z.number().min(0).default(0),
 });
 
-export const issueDismissal = declareEntity({ fields: issueDismissalFieldsSchema });
+export const issueDismissal = declareEntity({
+  fields: issueDismissalFieldsSchema,
+  isRestorable: () => false,
+});

@@ -14,5 +14,7 @@ export const namedTravellerFieldsSchema = z.object({
 /** Somebody without an account who shares expenses. */
 export const namedTraveller = declareEntity({
   fields: namedTravellerFieldsSchema,
+  softDeletion: { field: 'isRemoved', value: true },
+  isRestorable: ({ name }) => name !== '',
   getName: ({ name }) => name,
 });

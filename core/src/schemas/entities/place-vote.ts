@@ -7,5 +7,6 @@ export const placeVote = declareEntity({
   fields: z.object({ placeId: idSchema }),
   protectedFields: z.object({ authorId: idSchema }),
   creatorField: 'authorId',
+  isRestorable: () => false,
   canWrite: ({ authorId }, userId) => authorId === userId,
 });

@@ -51,5 +51,6 @@ export const place = declareEntity({
   fields: placeFieldsSchema,
   mergeUnits: [['lat', 'lng', 'isApproximate']],
   erasedValues: { name: '', lat: 0, lng: 0 },
+  softDeletion: { field: 'savedByUser', value: false },
   getName: ({ name }) => name,
 });

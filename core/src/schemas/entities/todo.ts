@@ -18,4 +18,7 @@ export const todo = declareEntity({
 });
 
 /** Hides from every member the suggestion that would create the to-do `todoId`. */
-export const todoDismissal = declareEntity({ fields: z.object({ todoId: idSchema }) });
+export const todoDismissal = declareEntity({
+  fields: z.object({ todoId: idSchema }),
+  isRestorable: () => false,
+});

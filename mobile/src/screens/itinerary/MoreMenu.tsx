@@ -1,9 +1,12 @@
+import { hasCompanions } from '@daybyday/core';
 import { useNavigation } from '@react-navigation/native';
 import Backpack from 'lucide-react-native/icons/backpack';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Images from 'lucide-react-native/icons/images';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import Route from 'lucide-react-native/icons/route';
 import Share from 'lucide-react-native/icons/share';
 import Ticket from 'lucide-react-native/icons/ticket';
@@ -13,6 +16,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { ActionMenu, useUndoLatestChange, type MenuAction } from '../../components';
 import { describeChange } from '../../format';
+import { useOpenTrip } from '../../hooks/open-trip-hooks';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
 import { useUndo } from '../../hooks/edit-hooks';
 
@@ -32,11 +36,13 @@ const LINKS = [
   { label: 'Saved places', icon: Bookmark, routeName: 'SavedPlaces' },
   { label: 'People', icon: Users, routeName: 'People' },
   { label: 'Export', icon: Share, routeName: 'Export' },
+  { label: 'Duplicate trip', icon: CopyPlus, routeName: 'DuplicateTrip' },
 ] as const;
 
 export function MoreMenu({ tripId, ...menuProps }: MoreMenuProps): ReactElement {
   const navigation = useNavigation();
   const canEdit = useCanEdit(tripId);
+  const isGroup = useOpenTrip(tripId, ({ state }) => hasCompanions(state));
   const { undoableChange } = useUndo(tripId);
   const undoLatestChange = useUndoLatestChange(tripId);
   const linkActions = LINKS.map(({ routeName, ...link }): MenuAction => ({
@@ -50,11 +56,18 @@ export function MoreMenu({ tripId, ...menuProps }: MoreMenuProps): ReactElement 
     isDisabled: !undoableChange,
     onPress: undoLatestChange,
   };
+  const changesAction: MenuAction = {
+    label: isGroup ? 'Recent changes' : 'Recently deleted',
+    icon: RotateCcwClock,
+    onPress: () => navigation.navigate('RecentChanges', { tripId }),
+  };
   const editAction: MenuAction = {
     label: 'Edit trip',
     icon: Pencil,
     onPress: () => navigation.navigate('EditTrip', { tripId }),
   };
-  const actions = canEdit ? [undoAction, ...linkActions, editAction] : linkActions;
+  const actions = canEdit
+    ? [undoAction, ...linkActions, changesAction, editAction]
+    : [...linkActions, changesAction];
   return <ActionMenu title="More" actions={actions} {...menuProps} />;
 }

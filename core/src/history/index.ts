@@ -1,0 +1,4 @@
+export * from './change-groups.ts';
+export { listRecentChanges } from './recent-changes.ts';
+export * from './recent-deletions.ts';
+export type { HistoryChange, HistoryChangeKind } from './record-history.ts';

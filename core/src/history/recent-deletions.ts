@@ -1,0 +1,60 @@
+import {
+  buildCreateOp,
+  buildUpdateOps,
+  canRestoreRecord,
+  findParent,
+  listChildren,
+  type TripState,
+} from '../change-sets/index.ts';
+import { getDeclaration, isWritableEntity, type FieldsInput, type Op } from '../schemas/index.ts';
+import { compareNewestFirst } from './recent-changes.ts';
+import type { HistoryChange } from './record-history.ts';
+
+/** A record cannot return while its parent is deleted, nor a part that has been replaced. */
+function isBlockedByParent(state: TripState, { entity, record }: HistoryChange): boolean {
+  const parent = findParent(state, entity, record);
+  if (!parent) {
+    return false;
+  }
+  const parts = listChildren(state, { entity: parent.entity, id: parent.record.id }, 'part');
+  return parent.record.isDeleted || parts.some((part) => part.entity === entity);
+}
+
+function isRestorableBy(state: TripState, deletion: HistoryChange, userId: string): boolean {
+  const { entity, record } = deletion;
+  const { isRestorable, canWrite } = getDeclaration(entity);
+  return (
+    isWritableEntity(entity) &&
+    (isRestorable?.(record) ?? true) &&
+    (canWrite?.(record, userId, 'create') ?? true) &&
+    canRestoreRecord(state, entity, record, userId) &&
+    !isBlockedByParent(state, deletion)
+  );
+}
+
+/** Returns the deletions among `changes` that `userId` could restore as an editor, newest first. */
+export function listRestorableDeletions(
+  state: TripState,
+  changes: readonly HistoryChange[],
+  userId: string,
+): HistoryChange[] {
+  return changes
+    .filter((change) => change.kind === 'deleted' && isRestorableBy(state, change, userId))
+    .sort(compareNewestFirst);
+}
+
+/** Returns the ops that restore the record of `deletion`; none if it is back or has been erased. */
+export function buildRestoreDeletionOps(state: TripState, deletion: HistoryChange): Op[] {
+  const { entity } = deletion;
+  const record = state[entity].get(deletion.record.id);
+  if (!isWritableEntity(entity) || !record || record.isErased) {
+    return [];
+  }
+  if (record.isDeleted) {
+    return [buildCreateOp(state, entity, record.id, record as FieldsInput<typeof entity>)];
+  }
+  const { softDeletion } = getDeclaration(entity);
+  return softDeletion
+    ? buildUpdateOps(state, entity, record.id, { [softDeletion.field]: !softDeletion.value })
+    : [];
+}

@@ -1,0 +1,122 @@
+import {
+  buildCreateOp,
+  compareByCreation,
+  EMPTY_TRIP_STATE,
+  listLiveRecords,
+  type TripState,
+} from '../change-sets/index.ts';
+import { createSortedIds } from '../create-id.ts';
+import { getTripPlan, isRental, listPlanEvents, type PlanEvent } from '../plan/index.ts';
+import type {
+  Fields,
+  FieldsInput,
+  Op,
+  RecordByEntity,
+  TripRecord,
+  WritableEntity,
+} from '../schemas/index.ts';
+import { addDaysToDate, countDaysBetween, type LocalDate } from '../time/index.ts';
+
+export interface TripCopy {
+  tripId: string;
+  title: string;
+  startDate: LocalDate;
+}
+
+/** From the id of each copied day, place and event to the id of its copy. */
+type IdMap = ReadonlyMap<string | null, string>;
+
+/** Events with one `sortOrder` are listed by id, so the new ids are in the order of the old ones. */
+function createIdMap(records: readonly TripRecord[]): IdMap {
+  const newIds = createSortedIds(records.length);
+  const oldIds = records.map(({ id }) => id).sort();
+  return new Map(oldIds.map((id, index) => [id, newIds[index]]));
+}
+
+function copyEventFields(event: PlanEvent, idMap: IdMap): Fields<'event'> {
+  const legOverrides = event.legOverrides.flatMap((override) => {
+    const originPlaceId = idMap.get(override.originPlaceId);
+    const destinationPlaceId = idMap.get(override.destinationPlaceId);
+    return originPlaceId && destinationPlaceId
+      ? { ...override, originPlaceId, destinationPlaceId }
+      : [];
+  });
+  return {
+    ...event,
+    dayId: idMap.get(event.dayId) ?? event.dayId,
+    placeId: idMap.get(event.placeId) ?? null,
+    endPlaceId: idMap.get(event.endPlaceId) ?? null,
+    legOverrides,
+    // Without its booking, a hire car's pick-up would be read as a journey to the return place.
+    ...(isRental(event) && { type: 'other', endPlaceId: null, endTimezone: null }),
+  };
+}
+
+/** Copies the live records of a list that is shown in the order of creation. */
+function buildListOps<E extends WritableEntity>(
+  state: TripState,
+  entity: E,
+  copyFields: (record: RecordByEntity[E]) => FieldsInput<E> | false,
+): Op[] {
+  const records = listLiveRecords<RecordByEntity[E]>(state[entity]).sort(compareByCreation);
+  const ids = createSortedIds(records.length);
+  return records.flatMap((record, index) => {
+    const fields = copyFields(record);
+    return fields ? buildCreateOp(EMPTY_TRIP_STATE, entity, ids[index], fields) : [];
+  });
+}
+
+/**
+ * Returns the ops that create a copy of the trip in `state` on new dates, without its bookings,
+ * money, people or files. Each op follows those that it refers to, so they can be sent in parts.
+ */
+export function buildDuplicateTripOps(state: TripState, copy: TripCopy): Op[] {
+  const plan = getTripPlan(state);
+  const events = listPlanEvents(plan);
+  const usedPlaceIds = new Set([
+    ...plan.days.map(({ destinationPlaceId }) => destinationPlaceId),
+    ...events.flatMap(({ placeId, endPlaceId }) => [placeId, endPlaceId]),
+  ]);
+  const places = listLiveRecords(state.place).filter(
+    ({ id, savedByUser }) => savedByUser || usedPlaceIds.has(id),
+  );
+  const idMap = createIdMap([...places, ...plan.days, ...events]);
+  const dayOffset = countDaysBetween(plan.startDate, copy.startDate);
+
+  function buildCopyOp<E extends WritableEntity>(
+    entity: E,
+    id: string,
+    fields: FieldsInput<E>,
+  ): Op {
+    return buildCreateOp(EMPTY_TRIP_STATE, entity, idMap.get(id) ?? id, fields);
+  }
+
+  return [
+    buildCreateOp(EMPTY_TRIP_STATE, 'trip', copy.tripId, {
+      ...plan,
+      title: copy.title,
+      startDate: copy.startDate,
+      endDate: addDaysToDate(plan.endDate, dayOffset),
+      budgetLimitMinor: null,
+      coverPhotoId: null,
+    }),
+    ...places.map((place) => buildCopyOp('place', place.id, place)),
+    ...plan.days.map((day) =>
+      buildCopyOp('day', day.id, {
+        ...day,
+        date: addDaysToDate(day.date, dayOffset),
+        destinationPlaceId: idMap.get(day.destinationPlaceId) ?? null,
+      }),
+    ),
+    ...events.map((event) => buildCopyOp('event', event.id, copyEventFields(event, idMap))),
+    ...buildListOps(state, 'packingItem', (item) => ({ ...item, checked: false })),
+    ...buildListOps(state, 'personalPackingItem', (item) => ({ ...item, checked: false })),
+    // A to-do that an event suggested concerns its booking, and the copy suggests its own.
+    ...buildListOps(
+      state,
+      'todo',
+      ({ text, dueDate, eventId }) =>
+        eventId === null && { text, dueDate: dueDate && addDaysToDate(dueDate, dayOffset) },
+    ),
+  ];
+}

@@ -1,0 +1,48 @@
+import { ChangeSetRejection, createChangeSet, type Op } from '@daybyday/core';
+import { getTimestamp } from '../timing/clock';
+import { appendPendingOps } from './trip-replica';
+import { buildHistoryInsert, buildPendingOpInsert } from './trip-statements';
+import type { UndoDependencies } from './undo-change';
+
+/** At three bytes a character, and with one more op, a set stays below `MAX_CHANGE_SET_BYTES`. */
+const MAX_SET_CHARACTERS = 250_000;
+
+function splitOps(ops: readonly Op[]): Op[][] {
+  const parts: Op[][] = [];
+  let characterCount = Infinity;
+  for (const op of ops) {
+    if (characterCount > MAX_SET_CHARACTERS) {
+      parts.push([]);
+      characterCount = 0;
+    }
+    parts[parts.length - 1].push(op);
+    characterCount += JSON.stringify(op).length;
+  }
+  return parts;
+}
+
+/**
+ * Queues the `ops` that create a trip, whole or not at all. A copy of a large trip takes several
+ * change sets.
+ */
+export async function queueNewTrip(
+  { replicas, clock, onOpQueued }: UndoDependencies,
+  tripId: string,
+  ops: readonly Op[],
+): Promise<void> {
+  const appliedAt = getTimestamp(clock);
+  const description = { code: 'trip_created' } as const;
+  const changeSets = splitOps(ops).map((part) => createChangeSet({ tripId, appliedAt, ops: part }));
+  const pendingOps = changeSets.map((changeSet) => ({ changeSet, description }));
+  const history = changeSets.map(({ id }) => ({ id, description, isUndoable: false }));
+  const replica = appendPendingOps(await replicas.readReplica(tripId), pendingOps, replicas.author);
+  const [errorCode] = Array.from(replica.rejectionsById.values());
+  if (errorCode) {
+    throw new ChangeSetRejection(errorCode);
+  }
+  await replicas.saveReplica({ ...replica, history }, [
+    ...pendingOps.map((pendingOp) => buildPendingOpInsert(pendingOp)),
+    ...history.map((entry) => buildHistoryInsert(tripId, entry)),
+  ]);
+  onOpQueued(tripId);
+}

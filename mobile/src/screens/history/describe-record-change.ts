@@ -1,0 +1,160 @@
+import {
+  getRecordLabel,
+  isSettlement,
+  pickValues,
+  type Entity,
+  type RecordByEntity,
+  type HistoryChange,
+  type HistoryChangeKind,
+  type TripState,
+} from '@daybyday/core';
+import { describeLostValues, type ValueFormatters } from '../../components/trip/describe-values';
+import { joinDetails } from '../../format';
+import { describeRecord } from '../../format/describe-record';
+
+interface ChangeContext<E extends Entity> extends HistoryChange {
+  record: RecordByEntity[E];
+  state: TripState;
+  /** The record's name, for use inside a sentence. */
+  name: string;
+  isAddition: boolean;
+  /** Whether the change is an edit of no field but these. */
+  editsOnly: (...fieldNames: (keyof RecordByEntity[E])[]) => boolean;
+}
+
+/** Returns undefined where the general verb fits. */
+type DescribeChange<E extends Entity> = (context: ChangeContext<E>) => string | undefined;
+
+const VERBS: Record<HistoryChangeKind, string> = {
+  created: 'Added',
+  edited: 'Changed',
+  reordered: 'Moved',
+  deleted: 'Deleted',
+  restored: 'Restored',
+};
+
+/** The values that tell an added or deleted record from another with its name. */
+const SUMMARY_FIELDS = [
+  'dayId',
+  'startTime',
+  'amountMinor',
+  'amountCurrency',
+  'paidByMemberId',
+  'dueDate',
+  'assigneeMemberId',
+];
+
+const ENTITY_WORDING: { [E in Entity]?: DescribeChange<E> } = {
+  trip({ isAddition, editsOnly }) {
+    if (editsOnly('startDate', 'endDate')) {
+      return "Changed the trip's dates";
+    }
+    return isAddition ? 'Created the trip' : undefined;
+  },
+  tripMember({ isAddition, record, authorId }) {
+    if (isAddition) {
+      return 'Joined the trip';
+    }
+    return record.userId === authorId ? 'Left the trip' : `Removed ${record.displayName}`;
+  },
+  day({ kind }) {
+    if (kind === 'reordered') {
+      return 'Rearranged the days';
+    }
+    // Its number now belongs to another day.
+    return kind === 'deleted' ? 'Removed a day' : undefined;
+  },
+  event({ kind, record, state, name, editsOnly }) {
+    if (kind === 'reordered') {
+      return `Reordered ${describeRecord(getRecordLabel(state, 'day', record.dayId))}`;
+    }
+    return editsOnly('dayId', 'startTime') ? `Moved ${name}` : undefined;
+  },
+  place({ kind, name, isAddition }) {
+    if (isAddition) {
+      return `Saved ${name}`;
+    }
+    return kind === 'deleted' ? `Removed ${name} from saved places` : undefined;
+  },
+  placeVote({ isAddition, record, state }) {
+    const placeName = describeRecord(getRecordLabel(state, 'place', record.placeId));
+    return `${isAddition ? 'Voted' : 'Took back a vote'} for ${placeName}`;
+  },
+  packingItem({ record, name, isAddition, editsOnly }) {
+    if (editsOnly('checked')) {
+      return `${record.checked ? 'Packed' : 'Unpacked'} ${name}`;
+    }
+    return isAddition ? `Added ${name} to the packing list` : undefined;
+  },
+  todo: ({ kind, record, name, editsOnly }) =>
+    editsOnly('isDone')
+      ? `${record.isDone ? 'Ticked off' : 'Reopened'} ${name}`
+      : `${VERBS[kind]} the to-do ${name}`,
+  namedTraveller({ kind, record, state, name, editsOnly }) {
+    const member = state.tripMember.get(record.claimedByMemberId ?? '');
+    if (member && editsOnly('claimedByMemberId')) {
+      return `Matched ${name} to ${member.displayName}`;
+    }
+    return record.name ? `${VERBS[kind]} the traveller ${name}` : undefined;
+  },
+  issueDismissal: ({ kind }) =>
+    `${kind === 'deleted' ? 'Brought back' : 'Dismissed'} a Trip check issue`,
+  todoDismissal: ({ kind }) =>
+    `${kind === 'deleted' ? 'Brought back' : 'Dismissed'} a suggested to-do`,
+};
+
+/** Returns the name of the changed record, for use inside a sentence. */
+export function describeChangedRecord(state: TripState, { entity, record }: HistoryChange): string {
+  const expense = entity === 'expense' ? state.expense.get(record.id) : undefined;
+  return expense && isSettlement(expense)
+    ? 'a payment'
+    : describeRecord(getRecordLabel(state, entity, record.id));
+}
+
+/** Returns a sentence without a subject, such as `Moved “Tram 28”`. */
+export function describeRecordChange(state: TripState, change: HistoryChange): string {
+  const { kind, entity, record, fieldNames } = change;
+  // A caption or a file name is part of what its author took back.
+  const isWithdrawn =
+    kind === 'deleted' && 'storageKey' in record && record.authorId === change.authorId;
+  const name = isWithdrawn
+    ? describeRecord({ entity, name: '' })
+    : describeChangedRecord(state, change);
+  const describeChange = ENTITY_WORDING[entity] as DescribeChange<Entity> | undefined;
+  const sentence = describeChange?.({
+    ...change,
+    state,
+    name,
+    isAddition: kind === 'created' || kind === 'restored',
+    editsOnly: (...names: string[]) =>
+      kind === 'edited' && fieldNames.every((fieldName) => names.includes(fieldName)),
+  });
+  return sentence ?? `${VERBS[kind]} ${name}`;
+}
+
+/** An addition leaves out the values that were edited since, perhaps by someone else. */
+function listShownFields({ kind, entity, record, fieldNames }: HistoryChange): string[] {
+  if (kind === 'edited' || kind === 'reordered') {
+    return fieldNames;
+  }
+  if (kind === 'deleted') {
+    return SUMMARY_FIELDS;
+  }
+  const summaryFields = entity === 'comment' ? ['text'] : SUMMARY_FIELDS;
+  return summaryFields.filter((name) => !(name in record.fieldUpdatedAt));
+}
+
+/** "Day: Fri 4 Jun · Start: 15:00". */
+export function describeChangedValues(
+  state: TripState,
+  change: HistoryChange,
+  formatters: ValueFormatters,
+): string {
+  const { kind, record } = change;
+  const values = { id: record.id, lostValues: pickValues(record, listShownFields(change)) };
+  const filledLines = describeLostValues({ ...values, keptValues: null }, state, formatters);
+  // An edit also writes the empty fields of its merge units, so "none" shows only if nothing else does.
+  return filledLines.length === 0 && kind === 'edited'
+    ? joinDetails(...describeLostValues({ ...values, keptValues: {} }, state, formatters))
+    : joinDetails(...filledLines);
+}
