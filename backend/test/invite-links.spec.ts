@@ -64,7 +64,7 @@ describe('joining by an invite link', () => {
     ]);
   });
 
-  it("takes the place of the emailed invite to the user's confirmed address", async () => {
+  it("replaces the emailed invite to the user's confirmed address", async () => {
     const { trip, link, user } = await createLinkedTrip('viewer');
     const { memberId } = await trip.createInvite('editor', user.email);
 
@@ -115,8 +115,8 @@ describe('joining by an invite link', () => {
   });
 });
 
-describe('the end of an invite link', () => {
-  it('comes when the owner revokes it', async () => {
+describe('an invite link', () => {
+  it('is refused once the owner revokes it', async () => {
     const { trip, link, user } = await createLinkedTrip();
 
     await revokeLink(trip.owner, trip.tripId, link.id).expect(204);
@@ -124,7 +124,7 @@ describe('the end of an invite link', () => {
     expect((await redeemCode(user, link.token)).body.errorCode).toBe('invalid_code');
   });
 
-  it('comes when someone is removed', async () => {
+  it('is revoked when someone is removed', async () => {
     const { trip, link } = await createLinkedTrip();
     const companion = await trip.addCompanion();
 
@@ -133,7 +133,7 @@ describe('the end of an invite link', () => {
     expect((await redeemCode(companion, link.token)).body.errorCode).toBe('invalid_code');
   });
 
-  it('comes when the trip is transferred', async () => {
+  it('is revoked when the trip is transferred', async () => {
     const { trip, link } = await createLinkedTrip();
     const { memberId } = await trip.addCompanion();
 
@@ -142,7 +142,7 @@ describe('the end of an invite link', () => {
     expect(await server.orm.$count(tripLinks, eq(tripLinks.id, link.id))).toBe(0);
   });
 
-  it('takes an expired link off the list', async () => {
+  it('is not listed once it has expired', async () => {
     const { trip, link } = await createLinkedTrip();
 
     await ageLink(link.id, 14);

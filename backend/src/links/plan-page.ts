@@ -13,7 +13,6 @@ import {
   joinDetails,
   listRouteStops,
   type DayTimeline,
-  type LocalDate,
   type Place,
   type PlanDay,
   type TimelineEntry,
@@ -68,16 +67,17 @@ function renderDayLink({ index, date }: PlanDay): string {
   return `<a href="#day-${index + 1}">${formatDayAndDate(date)}</a>`;
 }
 
-function formatDateWithYear(date: LocalDate): string {
-  return `${formatDate(date)} ${date.slice(0, 4)}`;
+/** "30 Jun – 2 Jul 2027". */
+function formatTripDates({ startDate, endDate }: TripPlan): string {
+  const dates = Array.from(new Set([startDate, endDate]), formatDate);
+  return `${dates.join(' – ')} ${endDate.slice(0, 4)}`;
 }
 
 /** Returns the web page of `plan`. It has no script and loads nothing else. */
 export function renderPlanPage(plan: TripPlan): string {
-  const dates = Array.from(new Set([plan.startDate, plan.endDate]), formatDateWithYear);
   const stopNames = listRouteStops(plan).map(({ place }) => place.name);
   const summary = renderDetails(
-    joinDetails(plan.destination !== plan.title && plan.destination, dates.join(' – ')),
+    joinDetails(plan.destination !== plan.title && plan.destination, formatTripDates(plan)),
     stopNames.length > 1 && formatRoute(stopNames),
     `Times are in ${formatTimezone(plan.timezone)} unless marked.`,
   );

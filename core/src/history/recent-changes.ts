@@ -11,11 +11,11 @@ import { listMemberHistory, listRecordHistory, type HistoryChange } from './reco
 
 /** Returns the records that every member reads, with the tombstones that still have content. */
 function listSharedRecords(state: TripState, entity: Entity): TripRecord[] {
-  const { isPrivate, isShared } = getDeclaration(entity);
+  const { isPrivate, isShared, parent } = getDeclaration(entity);
   if (isPrivate) {
     return [];
   }
-  const hiddenIds = collectHiddenIds(state, entity);
+  const hiddenIds = parent ? collectHiddenIds(state, entity) : new Set();
   return Array.from<TripRecord>(state[entity].values()).filter(
     (record) =>
       (record.isDeleted ? !record.isErased : !hiddenIds.has(record.id)) &&

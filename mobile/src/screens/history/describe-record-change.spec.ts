@@ -57,7 +57,7 @@ describe('the wording of a change', () => {
     ['Voted for “Place”', [buildCreateOp(STATE, 'placeVote', createId(), { placeId: PLACE_ID })]],
     ['Added the to-do “Visa”', [buildCreateOp(STATE, 'todo', createId(), { text: 'Visa' })]],
     [
-      'Added “Taxi” · Amount: 9 EUR',
+      'Added the expense “Taxi” · Amount: 9 EUR',
       [buildCreateOp(STATE, 'expense', createId(), { note: 'Taxi', amountMinor: 900 })],
     ],
   ])('%s', (expectedText, ops) => {
@@ -73,7 +73,10 @@ describe('the wording of a change', () => {
       state,
     );
 
-    expect(texts).toEqual(['Changed “Taxi” · Amount: 90 EUR', 'Added “Taxi”']);
+    expect(texts).toEqual([
+      'Changed the expense “Taxi” · Amount: 90 EUR',
+      'Added the expense “Taxi”',
+    ]);
   });
 
   it.each([

@@ -80,11 +80,21 @@ const ENTITY_WORDING: { [E in Entity]?: DescribeChange<E> } = {
     const placeName = describeRecord(getRecordLabel(state, 'place', record.placeId));
     return `${isAddition ? 'Voted' : 'Took back a vote'} for ${placeName}`;
   },
-  packingItem({ record, name, isAddition, editsOnly }) {
+  packingItem({ kind, record, name, isAddition, editsOnly }) {
     if (editsOnly('checked')) {
       return `${record.checked ? 'Packed' : 'Unpacked'} ${name}`;
     }
+    if (kind === 'deleted') {
+      return `Removed ${name} from the packing list`;
+    }
     return isAddition ? `Added ${name} to the packing list` : undefined;
+  },
+  // An expense often has the name of its event.
+  expense: ({ kind, record, name }) =>
+    record.note && !isSettlement(record) ? `${VERBS[kind]} the expense ${name}` : undefined,
+  attachment({ record, state, name, editsOnly }) {
+    const eventName = describeRecord(getRecordLabel(state, 'event', record.eventId ?? ''));
+    return editsOnly('eventId') ? `Attached ${name} to ${eventName}` : undefined;
   },
   todo: ({ kind, record, name, editsOnly }) =>
     editsOnly('isDone')

@@ -65,7 +65,7 @@ export function InviteSheet({ tripId, isOpen, onClose }: InviteSheetProps): Reac
       <Button
         label="Send invite"
         icon={Send}
-        variant="tonal"
+        variant="outline"
         size="large"
         isBusy={isSubmitting}
         onPress={submitForm}

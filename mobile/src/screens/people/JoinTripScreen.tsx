@@ -68,7 +68,7 @@ function JoinForm({ initialCode }: { initialCode: string }): ReactElement {
         <Button
           label="Paste"
           icon={ClipboardPaste}
-          variant="tonal"
+          variant="outline"
           onPress={() => runAction(pasteInvite)}
         />
       )}

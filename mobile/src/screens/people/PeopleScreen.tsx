@@ -61,12 +61,12 @@ export function PeopleScreen({ route }: RouteProps<'People'>): ReactElement {
           <Card padding="rows">{pendingMembers.map(renderMember)}</Card>
         </>
       )}
-      {isOwner && <InviteLinks tripId={tripId} />}
       {activeMembers.length + pendingMembers.length === 1 && (
         <Text variant="caption" align="center">
           Travelling with others? Invite them, and everyone has the same plan on their phone.
         </Text>
       )}
+      {isOwner && <InviteLinks tripId={tripId} />}
       <InviteSheet tripId={tripId} isOpen={isInviting} onClose={() => setIsInviting(false)} />
     </Screen>
   );
