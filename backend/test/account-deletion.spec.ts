@@ -165,6 +165,19 @@ describe("deletion of a companion's account", () => {
     ]);
   });
 
+  it('anonymises a name that they took over', async () => {
+    const trip = await createSharedTrip(server);
+    const companion = await trip.addCompanion();
+    const traveller = { name: 'Robin', claimedByMemberId: companion.memberId };
+    const travellerOp = buildCreateOp(trip.state, 'namedTraveller', createId(), traveller);
+    await pushOps(trip.owner, trip.tripId, [travellerOp]).expect(200);
+
+    await deleteAccount(companion);
+
+    const { namedTraveller } = await pullState(trip.owner, trip.tripId);
+    expect(listLiveRecords(namedTraveller)).toMatchObject([{ name: 'Former member' }]);
+  });
+
   it('keeps their comments', async () => {
     const { trip } = await deleteCommentAuthor();
 

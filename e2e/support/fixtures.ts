@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { test as baseTest, expect, type BrowserContext, type Page } from '@playwright/test';
+import {
+  test as baseTest,
+  expect,
+  type Browser,
+  type BrowserContext,
+  type Page,
+} from '@playwright/test';
 import { buildTripOps, type TripInput } from '../../core/test/build-trip-ops.ts';
 import { ApiSession } from '../../dev/seed/api-session.ts';
 
@@ -60,6 +66,7 @@ export async function disableAirplaneMode(page: Page) {
 
 interface Fixtures {
   secondPage: Page;
+  thirdPage: Page;
   /** Granted by default, so that the system's prompt does not interrupt a test. */
   notificationPermission: 'granted' | 'denied' | 'undetermined';
 }
@@ -69,6 +76,19 @@ function presetNotificationPermission(context: BrowserContext, permission: strin
   return context.addInitScript(
     `if (location.host) localStorage['permission.notifications'] ??= '${permission}'`,
   );
+}
+
+/** Another device: a browser profile with storage of its own. */
+async function provideDevicePage(
+  { browser, notificationPermission }: { browser: Browser; notificationPermission: string },
+  runTest: (page: Page) => Promise<void>,
+) {
+  const context = await browser.newContext();
+  await presetNotificationPermission(context, notificationPermission);
+  const page = await context.newPage();
+  await runTest(page);
+  expect.soft(await page.pageErrors()).toEqual([]);
+  await context.close();
 }
 
 export const test = baseTest.extend<Fixtures>({
@@ -85,13 +105,6 @@ export const test = baseTest.extend<Fixtures>({
     expect(await page.pageErrors()).toEqual([]);
   },
 
-  /** A second device: a browser profile with storage of its own. */
-  secondPage: async ({ browser, notificationPermission }, use) => {
-    const context = await browser.newContext();
-    await presetNotificationPermission(context, notificationPermission);
-    const page = await context.newPage();
-    await use(page);
-    expect.soft(await page.pageErrors()).toEqual([]);
-    await context.close();
-  },
+  secondPage: provideDevicePage,
+  thirdPage: provideDevicePage,
 });

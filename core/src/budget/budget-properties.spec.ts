@@ -100,6 +100,18 @@ describe('any budget', () => {
     });
   });
 
+  it('leaves the other debts as they are when one is paid', () => {
+    const property = fc.property(trip, fc.nat(), (state, selector) => {
+      const debts = getDebts(state);
+      fc.pre(debts.length > 0);
+      const [paidDebt] = debts.splice(selector % debts.length, 1);
+
+      expect(getDebts(settleDebt(state, paidDebt))).toEqual(debts);
+    });
+
+    fc.assert(property, RUN_OPTIONS);
+  });
+
   it('is settled by paying its debts', () => {
     assertForEveryTrip((state) => {
       expect(getDebts(settleAllDebts(state))).toEqual([]);

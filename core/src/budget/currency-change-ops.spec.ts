@@ -16,7 +16,13 @@ import { buildTripState, commitOps } from '../../test/build-trip.ts';
 import { applyCompanionOps } from '../../test/merge-fixture.ts';
 import { buildUpdateOps, listLiveRecords } from '../change-sets/index.ts';
 import { getTripPlan } from '../plan/index.ts';
-import { buildCurrencyChangeOps, buildExpenseAmounts, isExchangeDifference } from './index.ts';
+import {
+  buildCurrencyChangeOps,
+  buildExpenseAmounts,
+  buildSettlementOps,
+  buildUpdateExpenseOps,
+  isExchangeDifference,
+} from './index.ts';
 
 describe("changing the trip's currency", () => {
   it('converts the limit', () => {
@@ -101,5 +107,19 @@ describe('a dinner of GBP 60 that counted as EUR 72, when the trip changes to GB
     const ops = buildCurrencyChangeOps(settledState, 'JPY', 160);
 
     expect(getSummary(applyCompanionOps(ops, convertedState)).missingRateCount).toBe(0);
+  });
+});
+
+describe('a payment in EUR that arrives after the trip has changed to JPY', () => {
+  it('settles its debt once it has a rate, even another than that of the change', () => {
+    const state = addExpenses(GROUP_STATE, [{ ...DINNER, splitMemberIds: [ALEX, SAM] }]);
+    const paymentOps = buildSettlementOps(state, getDebts(state)[0]);
+    const mergedState = applyCompanionOps(paymentOps, changeCurrency(state, 'JPY', 163.7));
+    const payment = mergedState.expense.get(paymentOps[0].id);
+    const amounts = buildExpenseAmounts({ amountMinor: 4500, currency: 'EUR' }, 'JPY', 160);
+
+    const ops = buildUpdateExpenseOps(mergedState, payment, amounts);
+
+    expect(getDebts(applyCompanionOps(ops, mergedState))).toEqual([]);
   });
 });

@@ -7,7 +7,7 @@ import {
   type TripState,
 } from '../change-sets/index.ts';
 import { getTripPlan } from '../plan/index.ts';
-import type { Op } from '../schemas/index.ts';
+import type { Expense, Fields, Op } from '../schemas/index.ts';
 import { listBalances, type Balance } from './balances.ts';
 import { isExchangeDifference } from './budget-summary.ts';
 import { listDebts, type Debt } from './debts.ts';
@@ -58,9 +58,20 @@ function listExchangeDifferences(earlierBalances: Balance[], convertedBalances: 
     ({ participantId }) => !openIds.includes(participantId),
   );
   const netMinor = reopenedBalances.reduce((total, { balanceMinor }) => total + balanceMinor, 0);
-  const counterparts =
-    netMinor === 0 ? [] : [{ participantId: openIds[0], balanceMinor: -netMinor }];
+  const counterparts = convertedBalances
+    .filter(({ participantId }) => participantId === openIds[0])
+    .map((balance) => ({ ...balance, balanceMinor: -netMinor }));
   return listDebts([...reopenedBalances, ...counterparts]);
+}
+
+function buildExchangeDifferenceOps(state: TripState, transfers: Debt[], currency: string): Op[] {
+  return transfers.map((transfer) => {
+    const id = deriveExpenseId(state, `${transfer.debtorId}/${transfer.creditorId}/${currency}`);
+    return buildCreateOp(state, 'expense', id, {
+      ...buildSettlementFields(transfer, currency),
+      settlementKind: 'exchange_difference',
+    });
+  });
 }
 
 /**
@@ -80,12 +91,29 @@ export function buildCurrencyChangeOps(
   const conversionOps = buildConversionOps(state, currency, exchangeRate);
   const convertedBalances = listBalances(previewOps(state, trip, conversionOps));
   const differences = listExchangeDifferences(listBalances(state), convertedBalances);
-  const differenceOps = differences.map((transfer) => {
-    const id = deriveExpenseId(state, `${transfer.debtorId}/${transfer.creditorId}/${currency}`);
-    return buildCreateOp(state, 'expense', id, {
-      ...buildSettlementFields(transfer, currency),
-      settlementKind: 'exchange_difference',
-    });
-  });
-  return [...conversionOps, ...differenceOps];
+  return [...conversionOps, ...buildExchangeDifferenceOps(state, differences, currency)];
+}
+
+/**
+ * Writes `values` to `expense`. If they give a rate to an expense that a concurrent currency change
+ * missed, a balance that is settled in the earlier currency is settled in the new one too.
+ */
+export function buildUpdateExpenseOps(
+  state: TripState,
+  expense: Expense,
+  values: Partial<Fields<'expense'>>,
+): Op[] {
+  const trip = getTripPlan(state);
+  const { originalCurrency, exchangeRate } = values;
+  const updateOps = buildUpdateOps(state, 'expense', expense.id, values);
+  const isMissedRate =
+    needsExchangeRate(expense, trip.currency) && originalCurrency === expense.amountCurrency;
+  if (!isMissedRate || !originalCurrency || !exchangeRate) {
+    return updateOps;
+  }
+  const updatedState = previewOps(state, trip, updateOps);
+  const reversionOps = buildConversionOps(updatedState, originalCurrency, 1 / exchangeRate);
+  const earlierBalances = listBalances(previewOps(updatedState, trip, reversionOps));
+  const differences = listExchangeDifferences(earlierBalances, listBalances(updatedState));
+  return [...updateOps, ...buildExchangeDifferenceOps(state, differences, trip.currency)];
 }

@@ -6,18 +6,19 @@ export interface Debt {
   amountMinor: number;
 }
 
-/** Returns payments that settle every balance: fewer than the number of participants involved. */
-export function listDebts(
-  balances: readonly Pick<Balance, 'participantId' | 'balanceMinor'>[],
-): Debt[] {
-  // The id breaks a tie, so that every phone proposes the same payments.
+/**
+ * Returns payments that settle every balance: fewer than the number of participants involved. They
+ * are matched in the order of their balances before any repayment, and then of their ids. So paying
+ * one debt leaves the others as they are, and every phone proposes the same payments.
+ */
+export function listDebts(balances: readonly Balance[]): Debt[] {
   const openBalances = balances
-    .map(({ participantId, balanceMinor }) => ({ id: participantId, balanceMinor }))
-    .sort(
-      (first, second) =>
-        Math.abs(second.balanceMinor) - Math.abs(first.balanceMinor) ||
-        (first.id < second.id ? -1 : 1),
-    );
+    .map(({ participantId, paidMinor, shareMinor, balanceMinor }) => ({
+      id: participantId,
+      sortKey: Math.abs(paidMinor - shareMinor),
+      balanceMinor,
+    }))
+    .sort((first, second) => second.sortKey - first.sortKey || (first.id < second.id ? -1 : 1));
   const debts: Debt[] = [];
   for (const debtor of openBalances) {
     for (const creditor of openBalances) {

@@ -1,7 +1,12 @@
 import { buildSettlementOps, listLiveRecords } from '@daybyday/core';
 import { buildSplit } from '@daybyday/core/test/budget-fixture';
 import { screen } from '@testing-library/react-native';
-import { buildDinnerOps, buildRobinDinnerOps, EXPENSE_ID } from '../../../test/budget/budget-ops';
+import {
+  buildDinnerOps,
+  buildRobinDinnerOps,
+  buildRobinOps,
+  EXPENSE_ID,
+} from '../../../test/budget/budget-ops';
 import { fillField, pressControl } from '../../../test/render-actions';
 import { renderScreen } from '../../../test/render-app';
 
@@ -67,6 +72,17 @@ describe('Budget', () => {
     expect(screen.getByText('You owe Alex €25')).toBeOnTheScreen();
   });
 
+  it('records a payment to somebody other than the proposed creditor', async () => {
+    const buildOps = (state) => [...buildRobinOps(state), ...buildDinnerOps(state)];
+    await renderScreen('Budget', { role: 'editor', buildOps });
+
+    await pressControl('Settle up');
+    await pressControl('Robin', 'radio');
+    await pressControl('Record payment');
+
+    expect(screen.getByText('Robin owes Alex €45')).toBeOnTheScreen();
+  });
+
   it('counts a payment once if the other person records it while Settle up is open', async () => {
     const app = await renderScreen('Budget', { role: 'editor', buildOps: buildDinnerOps });
     await pressControl('Settle up');
@@ -100,7 +116,7 @@ describe('Budget', () => {
       },
     });
 
-    expect(screen.getByText('Check split')).toBeOnTheScreen();
+    expect(screen.getByText('Check split · Food')).toBeOnTheScreen();
   });
 
   it('shows a solo traveller nothing about sharing', async () => {

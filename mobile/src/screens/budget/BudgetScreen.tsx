@@ -58,7 +58,7 @@ export function BudgetScreen({ route, navigation }: RouteProps<'Budget'>): React
       )}
       {outdatedSplitCount > 0 && (
         <Banner
-          message={`The amount or the people changed after the split was set, for ${formatCount(outdatedSplitCount, 'expense')} marked “Check split”.`}
+          message={`Look at ${formatCount(outdatedSplitCount, 'expense')} marked “Check split”. The amount or the people changed after the split was set.`}
         />
       )}
       {findDuplicateSettlements(summary.settlements).map((payments) => (

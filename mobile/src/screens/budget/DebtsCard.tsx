@@ -1,8 +1,7 @@
 import type { Debt, Trip } from '@daybyday/core';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { useState, type ReactElement } from 'react';
-import { BottomSheet, Button, Card, ListRow } from '../../components';
+import { BottomSheet, Button, Card, ListRow, Row, Stack, Text } from '../../components';
 import { useDescribeDebt } from '../../hooks/debt-hooks';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
 import { SettleUpForm } from './SettleUpForm';
@@ -19,24 +18,22 @@ export function DebtsCard({ trip, debts }: DebtsCardProps): ReactElement {
   const [sheet, setSheet] = useState<{ isOpen: boolean; debt?: Debt }>({ isOpen: false });
   const closeSheet = (): void => setSheet({ ...sheet, isOpen: false });
   return (
-    <Card padding="rows">
+    <Card gap="sm" padding={debts.length === 0 ? 'rows' : 'regular'}>
       {debts.length === 0 && <ListRow icon={CircleCheck} title="Everyone is settled up" />}
       {debts.map((debt) => (
-        <ListRow
-          key={debt.debtorId + debt.creditorId}
-          icon={HandCoins}
-          title={describeDebt(debt)}
-          action={
-            canEdit && (
-              <Button
-                label="Settle up"
-                accessibilityHint={describeDebt(debt)}
-                variant="tonal"
-                onPress={() => setSheet({ isOpen: true, debt })}
-              />
-            )
-          }
-        />
+        <Row key={debt.debtorId + debt.creditorId} gap="md">
+          <Stack isFlexible>
+            <Text variant="bodyStrong">{describeDebt(debt)}</Text>
+          </Stack>
+          {canEdit && (
+            <Button
+              label="Settle up"
+              accessibilityHint={describeDebt(debt)}
+              variant="tonal"
+              onPress={() => setSheet({ isOpen: true, debt })}
+            />
+          )}
+        </Row>
       ))}
       <BottomSheet isOpen={sheet.isOpen} title="Settle up" onClose={closeSheet}>
         {sheet.debt && (

@@ -10,8 +10,9 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { Badge, ListRow, SwipeToDelete, useRunAction, type ListRowProps } from '../../components';
+import { ListRow, SwipeToDelete, useRunAction, type ListRowProps } from '../../components';
 import { capitalizeText, joinDetails, type MoneyFormatter } from '../../format';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
 import type { TripParticipants } from '../../hooks/useParticipants';
@@ -84,9 +85,13 @@ export function ExpenseRow(props: ExpenseRowProps): ReactElement {
       {(accessibilityProps) => (
         <ListRow
           {...description}
+          {...(warning && {
+            icon: TriangleAlert,
+            tone: 'warning',
+            meta: joinDetails(warning, description.meta),
+          })}
           {...accessibilityProps}
           value={isRateMissing ? undefined : formatter.formatMoney(expense.amountMinor, currency)}
-          trailing={warning && <Badge tone="warning" label={warning} />}
           onPress={
             canEdit
               ? () => navigation.navigate('ExpenseEditor', { tripId, expenseId: expense.id })

@@ -7,6 +7,7 @@ import { capitalizeText, useMoneyFormatter } from '../../format';
 import { useCommitChangeSet } from '../../hooks/edit-hooks';
 import { useTripState } from '../../hooks/open-trip-hooks';
 import { useParticipants } from '../../hooks/useParticipants';
+import { ParticipantField } from './ParticipantField';
 import { readParsedNumber } from './read-parsed-number';
 
 export interface SettleUpFormProps {
@@ -18,11 +19,15 @@ export interface SettleUpFormProps {
 export function SettleUpForm({ trip, debt, onClose }: SettleUpFormProps): ReactElement {
   const commitChangeSet = useCommitChangeSet(trip.id);
   const { decimalSeparator, formatAmountInput, formatMoney } = useMoneyFormatter();
-  const { getName } = useParticipants(trip.id);
+  const { participants, getName } = useParticipants(trip.id);
+  const [creditorId, setCreditorId] = useState(debt.creditorId);
+  const otherIds = participants
+    .map(({ id }) => id)
+    .filter((id) => id !== debt.debtorId && id !== debt.creditorId);
   // With the state at opening, a payment that the other person records meanwhile counts once.
   const [initialState] = useState(useTripState(trip.id));
   const [currency] = useState(trip.currency);
-  const names = { payerName: getName(debt.debtorId), recipientName: getName(debt.creditorId) };
+  const names = { payerName: getName(debt.debtorId), recipientName: getName(creditorId) };
   const schema = z.object({ amount: z.string() }).transform(({ amount }, context) => ({
     amountMinor: readParsedNumber(
       parseAmount(amount, currency, decimalSeparator),
@@ -39,7 +44,7 @@ export function SettleUpForm({ trip, debt, onClose }: SettleUpFormProps): ReactE
         ...names,
         formattedAmount: formatMoney(amountMinor, currency),
       },
-      buildOps: () => buildSettlementOps(initialState, { ...debt, amountMinor }),
+      buildOps: () => buildSettlementOps(initialState, { ...debt, creditorId, amountMinor }),
     });
     onClose();
   });
@@ -53,7 +58,7 @@ export function SettleUpForm({ trip, debt, onClose }: SettleUpFormProps): ReactE
     const remainderText = formatMoney(Math.abs(remainderMinor), currency);
     return remainderMinor > 0
       ? `${remainderText} will still be owed.`
-      : `That is ${remainderText} more than the debt, which ${names.recipientName} will owe back.`;
+      : `That is ${remainderText} more than the debt.`;
   }
 
   return (
@@ -69,6 +74,15 @@ export function SettleUpForm({ trip, debt, onClose }: SettleUpFormProps): ReactE
         inputMode="decimal"
         selectTextOnFocus
       />
+      {otherIds.length > 0 && (
+        <ParticipantField
+          tripId={trip.id}
+          label="Paid to"
+          participantIds={[debt.creditorId, ...otherIds]}
+          value={creditorId}
+          onChange={setCreditorId}
+        />
+      )}
       {submission.errorBanner}
       <Button
         label="Record payment"

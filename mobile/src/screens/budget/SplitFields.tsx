@@ -1,11 +1,12 @@
 import { computeShares, roundAmounts, type SplitMethod } from '@daybyday/core';
 import { useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { Chip, ChipGroup, Field, SegmentedControl, Stack } from '../../components';
+import { Field, SegmentedControl, Stack } from '../../components';
 import { useMoneyFormatter } from '../../format';
 import { describeInputError } from '../../format/describe-input-error';
 import { useParticipants } from '../../hooks/useParticipants';
 import { parsePaidAmount, type ExpenseFormControl } from './expense-form';
+import { ParticipantField } from './ParticipantField';
 import { readSplitValues } from './split-form';
 import { SplitRow } from './SplitRow';
 
@@ -80,19 +81,13 @@ export function SplitFields({ tripId, control }: SplitFieldsProps): ReactElement
 
   return (
     <>
-      <Field label={isRefund ? 'Refunded to' : 'Paid by'}>
-        <ChipGroup>
-          {participantIds.map((id) => (
-            <Chip
-              key={id}
-              role="radio"
-              label={getLabel(id)}
-              isSelected={payerField.value === id}
-              onPress={() => payerField.onChange(id)}
-            />
-          ))}
-        </ChipGroup>
-      </Field>
+      <ParticipantField
+        tripId={tripId}
+        label={isRefund ? 'Refunded to' : 'Paid by'}
+        participantIds={participantIds}
+        value={payerField.value}
+        onChange={payerField.onChange}
+      />
       <SegmentedControl
         label="Split"
         options={METHOD_OPTIONS}

@@ -1,7 +1,7 @@
 import {
   buildCreateOp,
   buildSplitFields,
-  buildUpdateOps,
+  buildUpdateExpenseOps,
   convertToWallClock,
   createId,
   findPlanEvent,
@@ -82,7 +82,7 @@ export function useExpenseForm(
       description: { code: 'expense_saved', note: fields.note ?? '', isNew: !expense },
       buildOps: () =>
         expense
-          ? buildUpdateOps(initialState, 'expense', expense.id, fields)
+          ? buildUpdateExpenseOps(initialState, expense, fields)
           : [
               buildCreateOp(
                 initialState,

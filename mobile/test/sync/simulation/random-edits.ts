@@ -18,6 +18,7 @@ import {
   type WritableEntity,
 } from '@daybyday/core';
 import { listAcceptedOps } from '@daybyday/core/test/plan-summary';
+import { buildBudgetOps } from './budget-edits';
 import { buildDeclaredOps, pickRecordId } from './declared-edits';
 import type { SeededRandom } from './seeded-random';
 
@@ -94,6 +95,7 @@ const FORM_EDITS: [WritableEntity, EditBuilder][] = [
 const EDITS: [WritableEntity, EditBuilder][] = [
   ...FORM_EDITS,
   ...Array(12).fill(['trip', (state, _id, random) => buildDeclaredOps(state, random)]),
+  ...Array(6).fill(['trip', (state, _id, random) => buildBudgetOps(state, random)]),
   ['trip', changeDates],
   ['day', rearrangeDays],
   ['trip', addEvent],
