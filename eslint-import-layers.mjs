@@ -4,7 +4,7 @@ import { join } from 'node:path';
 /** Per parent directory, its subdirectories in order. Each may import only those before it. */
 const LAYERS = {
   'core/src': `
-    time schemas travel opening-hours packing change-sets retention sync plan budget todos reminders today
+    time schemas travel opening-hours change-sets retention sync plan budget packing todos reminders today
     trip-check places events trip-dates route event-form scheduling wording proposals accounts
     recovery history`,
   'backend/src': `

@@ -56,6 +56,27 @@ describe('account deletion', () => {
     expect(await listTablesContaining(marker)).toEqual([]);
   });
 
+  it.each([false, true])(
+    'leaves personal packing items in no table (hasLeft: %s)',
+    async (hasLeft) => {
+      const text = createId();
+      const { tripId, addCompanion, removeMember } = await createSharedTrip(server);
+      const companion = await addCompanion();
+      const state = await pullState(companion, tripId);
+      await pushOps(companion, tripId, [
+        buildCreateOp(state, 'personalPackingItem', createId(), { text }),
+      ]);
+      if (hasLeft) {
+        await removeMember(companion.memberId);
+      }
+      expect(await listTablesContaining(text)).toContain('personal_packing_items');
+
+      await deleteAccount(companion);
+
+      expect(await listTablesContaining(text)).toEqual([]);
+    },
+  );
+
   it("revokes the account's access tokens", async () => {
     const account = await createAccount(server);
 

@@ -14,16 +14,10 @@ export function createSortedIds(count: number): string[] {
   return Array.from({ length: count }, createId).sort();
 }
 
-/** Like `createSortedIds`, but every phone derives the same ids from the same `items`. */
-export function deriveSortedIds(items: readonly object[]): string[] {
-  const itemsJson = JSON.stringify(items);
-  return items.map((_, index) => deriveId(`${index}/${itemsJson}`)).sort();
-}
-
 /** Returns the first id of the sequence that every phone derives from `key` and that is not in use. */
 export function deriveUnusedId(key: string, isUsed: (id: string) => boolean): string {
   for (let sequence = 0; ; sequence++) {
-    const id = v5(`${key}/${sequence}`, v5.URL);
+    const id = deriveId(`${key}/${sequence}`);
     if (!isUsed(id)) {
       return id;
     }

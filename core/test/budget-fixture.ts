@@ -3,7 +3,7 @@ import {
   buildCurrencyChangeOps,
   buildSettlementOps,
   createId,
-  deriveSortedIds,
+  deriveId,
   getTripPlan,
   listBalances,
   listDebts,
@@ -19,7 +19,7 @@ import {
 import { buildTripState, commitOps, COMPANION } from './build-trip.ts';
 
 /** Ids break ties in rounding, so they are the same in every run. The owner's is the trip's id. */
-export const [ALEX, SAM, KIM] = deriveSortedIds([{}, {}, {}]);
+export const [ALEX, SAM, KIM] = ['Alex', 'Sam', 'Kim'].map(deriveId).sort();
 const SOLO_STATE = buildTripState({ id: ALEX });
 
 /** Stores an active editor, unless `values` says otherwise. */

@@ -1,5 +1,7 @@
 import {
+  ENTITIES,
   eraseHiddenRecords,
+  getDeclaration,
   listLiveRecords,
   MS_PER_DAY,
   RETENTION_DAYS,
@@ -61,13 +63,18 @@ export class RetentionService implements OnApplicationBootstrap, OnModuleDestroy
     }
   }
 
-  /** Erases the deleted content and lost values of `userId` now, for an account that is being deleted. */
+  /** Erases the deleted content and private records of `userId` now, for an account that is being deleted. */
   eraseDeletedContent(trip: LockedTrip, userId: string): Promise<void> {
     const hiddenAt = new Date().toISOString();
-    const lostValue = listLiveRecords(trip.state.lostValue)
-      .filter(({ authorId }) => authorId === userId)
-      .map((record) => ({ ...record, isDeleted: true, hiddenAt }));
-    const state = upsertRecords(trip.state, { lostValue });
+    const privateEntries = ENTITIES.filter((entity) => getDeclaration(entity).isPrivate).map(
+      (entity) => [
+        entity,
+        listLiveRecords<TripRecord>(trip.state[entity])
+          .filter((record) => getContentOwnerId(record) === userId)
+          .map((record) => ({ ...record, isDeleted: true, hiddenAt })),
+      ],
+    );
+    const state = upsertRecords(trip.state, Object.fromEntries(privateEntries));
     return this.saveErasure(
       trip,
       eraseHiddenRecords(state, (record) => getContentOwnerId(record) === userId),

@@ -15,10 +15,10 @@ import {
   settleDebt,
 } from '../../test/budget-fixture.ts';
 import { commitOps } from '../../test/build-trip.ts';
-import { buildExpenseAmounts, buildTravellerOps, deriveSortedIds, pickValues } from '../index.ts';
+import { buildExpenseAmounts, buildTravellerOps, deriveId, pickValues } from '../index.ts';
 
 const RUN_OPTIONS = { seed: 19, numRuns: 200 };
-const [CLAIMED_ID, ...NAMED_IDS] = deriveSortedIds([{}, {}, {}, {}]);
+const [CLAIMED_ID, ...NAMED_IDS] = ['claimed', 'first', 'second', 'third'].map(deriveId);
 const STATE = commitOps(
   GROUP_STATE,
   buildTravellerOps(GROUP_STATE, CLAIMED_ID, { name: 'Sammy', claimedByMemberId: SAM }),

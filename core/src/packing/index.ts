@@ -1,1 +1,3 @@
 export * from './packing-list.ts';
+export * from './packing-needs.ts';
+export * from './packing-ops.ts';

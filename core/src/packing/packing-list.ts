@@ -1,3 +1,4 @@
+import { compareByCreation, listLiveRecords, type TripState } from '../change-sets/index.ts';
 import type { PackingItem } from '../schemas/index.ts';
 
 export const DEFAULT_PACKING_CATEGORY = 'Other';
@@ -10,9 +11,11 @@ export const PACKING_CATEGORIES = [
   DEFAULT_PACKING_CATEGORY,
 ];
 
-export interface PackingGroup {
+type PackingEntity = 'packingItem' | 'personalPackingItem';
+
+export interface PackingGroup<Item = PackingItem> {
   category: string;
-  items: PackingItem[];
+  items: Item[];
 }
 
 /** A line break, or a comma or semicolon that is neither inside a number nor inside brackets. */
@@ -27,9 +30,27 @@ export function parsePackingItems(text: string): string[] {
     .filter(Boolean);
 }
 
+export function isPersonalItem(item: PackingItem): boolean {
+  return 'authorId' in item;
+}
+
+export function getPackingEntity(item: PackingItem): PackingEntity {
+  return isPersonalItem(item) ? 'personalPackingItem' : 'packingItem';
+}
+
+/** Returns the items of a phone's `state`, oldest first. The server's has everybody's personal items. */
+export function listPackingItems(state: Pick<TripState, PackingEntity>): PackingItem[] {
+  return [
+    ...listLiveRecords(state.packingItem),
+    ...listLiveRecords(state.personalPackingItem),
+  ].sort(compareByCreation);
+}
+
 /** Groups by category: those of `PACKING_CATEGORIES` in its order, then any others. */
-export function groupPackingItems(items: readonly PackingItem[]): PackingGroup[] {
-  const getCategory = (item: PackingItem): string => item.category || DEFAULT_PACKING_CATEGORY;
+export function groupPackingItems<Item extends { category: string }>(
+  items: readonly Item[],
+): PackingGroup<Item>[] {
+  const getCategory = (item: Item): string => item.category || DEFAULT_PACKING_CATEGORY;
   const categories = new Set([...PACKING_CATEGORIES, ...items.map(getCategory)]);
   return Array.from(categories, (category) => ({
     category,

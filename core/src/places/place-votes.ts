@@ -4,7 +4,7 @@ import {
   listLiveRecords,
   type TripState,
 } from '../change-sets/index.ts';
-import { createId, deriveId } from '../create-id.ts';
+import { deriveUnusedId } from '../create-id.ts';
 import { memoizeByIdentity } from '../plan/memoize-by-identity.ts';
 import type { Op, Place, PlaceVote, TripMember } from '../schemas/index.ts';
 import { getPlaceKey } from './place-ops.ts';
@@ -50,11 +50,12 @@ export function buildAddVoteOps(state: TripState, place: Place, userId: string):
   if (listOwnVotes(state, place, userId).length > 0) {
     return [];
   }
-  const id = deriveId(`placeVote/${userId}/${getPlaceKey(place)}`);
-  // A live vote with this id is for a place that had this key before it was edited.
-  const storedVote = state.placeVote.get(id);
-  const isIdFree = !storedVote || (storedVote.isDeleted && storedVote.authorId === userId);
-  return [buildCreateOp(state, 'placeVote', isIdFree ? id : createId(), { placeId: place.id })];
+  // A live vote of `userId` with such an id is for a place that had this key before an edit.
+  const id = deriveUnusedId(`placeVote/${userId}/${getPlaceKey(place)}`, (candidateId) => {
+    const vote = state.placeVote.get(candidateId);
+    return vote !== undefined && (!vote.isDeleted || vote.authorId !== userId);
+  });
+  return [buildCreateOp(state, 'placeVote', id, { placeId: place.id })];
 }
 
 export function buildRemoveVoteOps(state: TripState, place: Place, userId: string): Op[] {

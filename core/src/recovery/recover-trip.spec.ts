@@ -15,6 +15,7 @@ import {
 import { listAcceptedOps } from '../../test/plan-summary.ts';
 import {
   buildDateChangeOps,
+  buildCreateOp,
   createId,
   EMPTY_TRIP_STATE,
   ENTITIES,
@@ -223,5 +224,37 @@ describe('recoverTrip', () => {
     });
 
     expect(findTrip(offerCopy(setCompanion(), copy, author)).ownerId).toBe(expectedOwnerId);
+  });
+});
+
+describe('the recovery of a personal packing item', () => {
+  const itemId = createId();
+  const restoredState = setCompanion();
+
+  function addItem(text: string, author = OWNER) {
+    return commitOps(
+      restoredState,
+      [buildCreateOp(STATE, 'personalPackingItem', itemId, { text })],
+      { author },
+    );
+  }
+
+  it.each([
+    [OWNER, 1],
+    [COMPANION, 0],
+  ])('takes it only from its author', (user, expectedCount) => {
+    expect(offerCopy(restoredState, addItem('Insulin').state, user).personalPackingItem.size).toBe(
+      expectedCount,
+    );
+  });
+
+  it('gives no conflict to a companion who offers a record with its id', () => {
+    const { state, changeSet, previousRecords } = addItem('Insulin');
+
+    const { lostValue } = offerCopy(state, addItem('Hat', COMPANION).state, COMPANION, [
+      { id: changeSet.id, previousRecords },
+    ]);
+
+    expect(lostValue.size).toBe(0);
   });
 });

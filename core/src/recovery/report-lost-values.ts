@@ -1,5 +1,6 @@
 import { getFieldRevision } from '../change-sets/field-revisions.ts';
 import {
+  canReadRecord,
   hasReportableValues,
   hasValues,
   pickValues,
@@ -76,5 +77,9 @@ export function reportLostValues(
   groupConflicts([...storedLosses, ...offeredLosses])
     .concat(transaction.conflicts)
     .filter(({ entity, lostValues }) => hasReportableValues(entity, lostValues))
+    // An offer can name any author, and a conflict would give that user the stored values.
+    .filter(({ entity, id, loserId }) =>
+      canReadRecord(entity, state[entity].get(id) ?? {}, loserId),
+    )
     .forEach((conflict) => storeConflict(transaction, conflict));
 }

@@ -1,6 +1,7 @@
 import { describe } from 'vitest';
 import { defineAccessTests } from './access-contract.ts';
 import { defineLostValueTests } from './lost-value-contract.ts';
+import { definePersonalItemTests } from './personal-item-contract.ts';
 import { defineListTests, definePullTests } from './pull-contract.ts';
 import { definePushTests } from './push-contract.ts';
 import type { SyncServer } from './sync-server.ts';
@@ -12,4 +13,5 @@ export function describeSyncContract(server: SyncServer) {
   describe('GET /trips', () => defineListTests(server));
   describe('GET /trips/:id', () => definePullTests(server));
   describe('access to a trip', () => defineAccessTests(server));
+  describe('a personal packing item', () => definePersonalItemTests(server));
 }

@@ -1,15 +1,13 @@
-import type { Coordinates } from '@daybyday/core';
+import type { Climate, Coordinates, MonthlyClimate } from '@daybyday/core';
 import type { AxiosInstance } from 'axios';
 
-interface ClimateResponse {
-  climate: { months: { highC: number }[] } | null;
-}
-
-/** Returns the average highs in °C from January to December, or none if the area has no data. */
-export async function fetchMonthlyHighs(
+/** Returns the averages from January to December, or none if the area has no data. */
+export async function fetchMonthlyClimates(
   apiClient: AxiosInstance,
   { lat, lng }: Coordinates,
-): Promise<number[]> {
-  const response = await apiClient.get<ClimateResponse>('/climate', { params: { lat, lng } });
-  return response.data.climate?.months.map((month) => month.highC) ?? [];
+): Promise<MonthlyClimate[]> {
+  const response = await apiClient.get<{ climate: Climate | null }>('/climate', {
+    params: { lat, lng },
+  });
+  return response.data.climate?.months ?? [];
 }

@@ -46,6 +46,7 @@ interface ChangeParameters {
   vote_changed: { name: string; isRemoved: boolean };
   items_added: { count: number };
   item_packed: { name: string; isPacked: boolean };
+  item_sharing_changed: { name: string; isShared: boolean };
   todo_saved: { name: string; isNew: boolean };
   todo_checked: { name: string; isDone: boolean };
   todo_deleted: { name: string };
@@ -110,6 +111,8 @@ const CHANGE_WORDING: Wording<ChangeParameters> = {
     `${isRemoved ? 'Took back your vote' : 'Voted'} for ${name}`,
   items_added: ({ count }) => `Added ${formatCount(count, 'item')}`,
   item_packed: ({ name, isPacked }) => `${isPacked ? 'Packed' : 'Unpacked'} ${name}`,
+  item_sharing_changed: ({ name, isShared }) =>
+    isShared ? `Shared ${name}` : `Made ${name} personal`,
   todo_saved: ({ name, isNew }) => `${isNew ? 'Added' : 'Edited'} “${name}”`,
   todo_checked: ({ name, isDone }) => `${isDone ? 'Finished' : 'Reopened'} “${name}”`,
   todo_deleted: ({ name }) => `Deleted “${name}”`,

@@ -2,6 +2,7 @@ import {
   type TripState,
   type TripPlan,
   compareByCreation,
+  hasCompanions,
   listLiveRecords,
   type Entity,
   type RecordByEntity,
@@ -66,6 +67,11 @@ export function useTripState(tripId: string): TripState {
 /** The trip must be loaded. Days that an edit does not touch keep their identity. */
 export function useTripPlan(tripId: string): TripPlan {
   return useOpenTrip(tripId, (trip) => trip.plan);
+}
+
+/** A solo traveller sees no group controls. The trip must be loaded. */
+export function useHasCompanions(tripId: string): boolean {
+  return useOpenTrip(tripId, (trip) => hasCompanions(trip.state));
 }
 
 /** Returns the live records of `entity`, oldest first. The trip must be loaded. */

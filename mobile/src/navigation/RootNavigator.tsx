@@ -17,7 +17,9 @@ import { ShareTargetScreen } from '../screens/share/ShareTargetScreen';
 import { ItineraryScreen } from '../screens/itinerary/ItineraryScreen';
 import { TripMapScreen } from '../screens/map/TripMapScreen';
 import { NoticesScreen } from '../screens/notices/NoticesScreen';
+import { PackingReuseScreen } from '../screens/packing/PackingReuseScreen';
 import { PackingScreen } from '../screens/packing/PackingScreen';
+import { PackingSuggestionsScreen } from '../screens/packing/PackingSuggestionsScreen';
 import { JoinTripScreen } from '../screens/people/JoinTripScreen';
 import { PeopleScreen } from '../screens/people/PeopleScreen';
 import { PhotoViewerScreen } from '../screens/photos/PhotoViewerScreen';
@@ -54,6 +56,8 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactEle
           <Stack.Screen name="TripMap" component={TripMapScreen} />
           <Stack.Screen name="Notices" component={NoticesScreen} />
           <Stack.Screen name="Packing" component={PackingScreen} />
+          <Stack.Screen name="PackingSuggestions" component={PackingSuggestionsScreen} />
+          <Stack.Screen name="PackingReuse" component={PackingReuseScreen} />
           <Stack.Screen name="Todos" component={TodosScreen} />
           <Stack.Screen name="Budget" component={BudgetScreen} />
           <Stack.Screen name="Photos" component={PhotosScreen} />

@@ -61,6 +61,8 @@ export type RootParamList = {
   Draft: TripParams & { messageId: string };
   People: TripParams;
   Packing: TripParams;
+  PackingSuggestions: TripParams;
+  PackingReuse: TripParams & { sourceTripId: string };
   Todos: TripParams;
   Budget: TripParams;
   /** `bookedEventId` fills a new expense from that event's booking. */

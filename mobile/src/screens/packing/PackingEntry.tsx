@@ -1,9 +1,11 @@
 import { PACKING_CATEGORIES, parsePackingItems } from '@daybyday/core';
+import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { getErrorMessage } from '../../api/errors';
 import { Chip, IconButton, TextField } from '../../components';
+import { useHasCompanions } from '../../hooks/open-trip-hooks';
 import { SPACING } from '../../theme';
 import { usePackingActions } from './usePackingActions';
 
@@ -14,6 +16,8 @@ export interface PackingEntryProps {
 export function PackingEntry({ tripId }: PackingEntryProps): ReactElement {
   const { addItems } = usePackingActions(tripId);
   const [category, setCategory] = useState(PACKING_CATEGORIES[0]);
+  const hasCompanions = useHasCompanions(tripId);
+  const [isPersonal, setIsPersonal] = useState(false);
   const [text, setText] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
   const isEmpty = text.trim() === '';
@@ -23,7 +27,9 @@ export function PackingEntry({ tripId }: PackingEntryProps): ReactElement {
     setText('');
     setErrorMessage(undefined);
     try {
-      await addItems(parsePackingItems(submittedText).map((name) => ({ text: name, category })));
+      await addItems(
+        parsePackingItems(submittedText).map((name) => ({ text: name, category, isPersonal })),
+      );
     } catch (error) {
       setText((nextText) => submittedText + nextText);
       setErrorMessage(getErrorMessage(error));
@@ -63,7 +69,11 @@ export function PackingEntry({ tripId }: PackingEntryProps): ReactElement {
       <TextField
         label="Add items"
         isLabelHidden
-        placeholder="Add items: socks, hat"
+        placeholder={
+          hasCompanions
+            ? `Add ${isPersonal ? 'personal' : 'shared'} items`
+            : 'Add items: socks, hat'
+        }
         value={text}
         error={errorMessage}
         multiline
@@ -72,12 +82,24 @@ export function PackingEntry({ tripId }: PackingEntryProps): ReactElement {
         onChange={changeText}
         onSubmitEditing={() => submitItems(text)}
         trailing={
-          <IconButton
-            icon={Plus}
-            label="Add"
-            isDisabled={isEmpty}
-            onPress={() => submitItems(text)}
-          />
+          <>
+            {hasCompanions && (
+              <IconButton
+                icon={Lock}
+                label="Personal"
+                role="checkbox"
+                aria-checked={isPersonal}
+                variant={isPersonal ? 'primary' : 'plain'}
+                onPress={() => setIsPersonal(!isPersonal)}
+              />
+            )}
+            <IconButton
+              icon={Plus}
+              label="Add"
+              isDisabled={isEmpty}
+              onPress={() => submitItems(text)}
+            />
+          </>
         }
       />
     </>

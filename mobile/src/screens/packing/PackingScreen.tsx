@@ -2,26 +2,29 @@ import { groupPackingItems } from '@daybyday/core';
 import Backpack from 'lucide-react-native/icons/backpack';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Card, EmptyState, Screen, ScreenList, useBusyAction } from '../../components';
+import { Card, EmptyState, Screen, ScreenList } from '../../components';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
-import { useLiveRecords, useTripPlan } from '../../hooks/open-trip-hooks';
+import { useTripPlan } from '../../hooks/open-trip-hooks';
 import type { RouteProps } from '../../routes/routes';
 import { SPACING } from '../../theme';
+import { ItemSourceButtons } from './ItemSourceButtons';
 import { PackingEntry } from './PackingEntry';
 import { PackingProgress } from './PackingProgress';
 import { PackingSection } from './PackingSection';
-import { usePackingActions } from './usePackingActions';
+import { SharingSheet } from './SharingSheet';
+import { usePackingItems } from './usePackingItems';
 
 export function PackingScreen({ route }: RouteProps<'Packing'>): ReactElement {
   const { tripId } = route.params;
   const { title } = useTripPlan(tripId);
   const canEdit = useCanEdit(tripId);
-  const items = useLiveRecords(tripId, 'packingItem');
+  const items = usePackingItems(tripId);
   const groups = useMemo(() => groupPackingItems(items), [items]);
   // A user who is made a viewer while typing keeps their text, and is told when they add it.
   const [couldEditAtFirst] = useState(canEdit);
-  const { addEssentials } = usePackingActions(tripId);
-  const { runAction, isBusy } = useBusyAction();
+  const [sharingItemId, setSharingItemId] = useState<string | null>(null);
+  const sharingItem = items.find(({ id }) => id === sharingItemId);
+  const sourceButtons = canEdit && <ItemSourceButtons tripId={tripId} />;
   return (
     <Screen
       title="Packing"
@@ -32,12 +35,19 @@ export function PackingScreen({ route }: RouteProps<'Packing'>): ReactElement {
       <ScreenList
         data={groups}
         keyExtractor={(group) => group.category}
-        renderItem={({ item }) => <PackingSection tripId={tripId} group={item} />}
+        renderItem={({ item }) => (
+          <PackingSection
+            tripId={tripId}
+            group={item}
+            onChooseSharing={({ id }) => setSharingItemId(id)}
+          />
+        )}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           items.length > 0 ? (
-            <Card style={styles.progress}>
+            <Card gap="md" style={styles.progress}>
               <PackingProgress items={items} />
+              {sourceButtons}
             </Card>
           ) : null
         }
@@ -51,17 +61,11 @@ export function PackingScreen({ route }: RouteProps<'Packing'>): ReactElement {
                 : 'Items that your companions add will show here.'
             }
           >
-            {canEdit && (
-              <Button
-                label="Add the essentials"
-                variant="tonal"
-                isBusy={isBusy}
-                onPress={() => runAction(addEssentials)}
-              />
-            )}
+            {sourceButtons}
           </EmptyState>
         }
       />
+      {sharingItem && <SharingSheet item={sharingItem} onClose={() => setSharingItemId(null)} />}
     </Screen>
   );
 }

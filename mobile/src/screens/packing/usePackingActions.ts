@@ -1,49 +1,63 @@
 import {
-  buildCreateOp,
+  buildAddItemOps,
+  buildAddMissingItemOps,
   buildDeleteOp,
+  buildToggleSharingOps,
   buildUpdateOps,
-  createSortedIds,
-  deriveSortedIds,
-  type FieldsInput,
+  getPackingEntity,
+  isPersonalItem,
+  type NewPackingItem,
   type PackingItem,
 } from '@daybyday/core';
+import type { ChangeDescription } from '../../format';
 import { useCommitChangeSet } from '../../hooks/edit-hooks';
-import { ESSENTIAL_ITEMS } from './essential-items';
 
 export interface PackingActions {
-  addItems(items: FieldsInput<'packingItem'>[]): Promise<unknown>;
-  /** Adds each item once, also if a companion does the same offline. */
-  addEssentials(): Promise<unknown>;
+  addItems(items: NewPackingItem[]): Promise<unknown>;
+  addMissingItems(items: NewPackingItem[]): Promise<unknown>;
   setItemPacked(item: PackingItem, isPacked: boolean): Promise<unknown>;
+  toggleSharing(item: PackingItem): Promise<unknown>;
   deleteItem(item: PackingItem): Promise<unknown>;
+}
+
+function describeAddition(items: NewPackingItem[]): ChangeDescription {
+  return items.length === 1
+    ? { code: 'added', name: items[0].text }
+    : { code: 'items_added', count: items.length };
 }
 
 export function usePackingActions(tripId: string): PackingActions {
   const commitChangeSet = useCommitChangeSet(tripId);
-
-  function commitItems(items: FieldsInput<'packingItem'>[], ids: string[]): Promise<unknown> {
-    return commitChangeSet({
-      description:
-        items.length === 1
-          ? { code: 'added', name: items[0].text }
-          : { code: 'items_added', count: items.length },
-      buildOps: (state) =>
-        ids.map((id, index) => buildCreateOp(state, 'packingItem', id, items[index])),
-    });
-  }
-
   return {
-    addItems: (items) => commitItems(items, createSortedIds(items.length)),
-    addEssentials: () => commitItems(ESSENTIAL_ITEMS, deriveSortedIds(ESSENTIAL_ITEMS)),
+    addItems: (items) =>
+      commitChangeSet({
+        description: describeAddition(items),
+        buildOps: (state) => buildAddItemOps(state, items),
+      }),
+    addMissingItems: (items) =>
+      commitChangeSet({
+        description: describeAddition(items),
+        buildOps: (state) => buildAddMissingItemOps(state, items),
+      }),
     setItemPacked: (item, isPacked) =>
       commitChangeSet({
         description: { code: 'item_packed', name: item.text, isPacked },
-        buildOps: (state) => buildUpdateOps(state, 'packingItem', item.id, { checked: isPacked }),
+        buildOps: (state) =>
+          buildUpdateOps(state, getPackingEntity(item), item.id, { checked: isPacked }),
+      }),
+    toggleSharing: (item) =>
+      commitChangeSet({
+        description: {
+          code: 'item_sharing_changed',
+          name: item.text,
+          isShared: isPersonalItem(item),
+        },
+        buildOps: (state) => buildToggleSharingOps(state, item),
       }),
     deleteItem: (item) =>
       commitChangeSet({
         description: { code: 'deleted', name: item.text },
-        buildOps: (state) => [buildDeleteOp(state, 'packingItem', item.id)],
+        buildOps: (state) => [buildDeleteOp(state, getPackingEntity(item), item.id)],
       }),
   };
 }

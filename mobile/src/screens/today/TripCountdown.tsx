@@ -24,9 +24,9 @@ import {
   Touchable,
 } from '../../components';
 import { formatCount, joinDetails, useFormatters } from '../../format';
-import { useLiveRecords } from '../../hooks/open-trip-hooks';
 import { ReminderBanner } from '../reminders/ReminderBanner';
 import { PackingProgress } from '../packing/PackingProgress';
+import { usePackingItems } from '../packing/usePackingItems';
 import { getTripTiming } from '../trips/trip-timing';
 import { describeNextStop } from './describe-stop';
 import { StopCard } from './StopCard';
@@ -63,7 +63,7 @@ function IssuesCard({ plan }: { plan: TripPlan }): ReactElement {
 
 function PackingCard({ tripId }: { tripId: string }): ReactElement {
   const navigation = useNavigation();
-  const items = useLiveRecords(tripId, 'packingItem');
+  const items = usePackingItems(tripId);
   return (
     <Touchable onPress={() => navigation.navigate('Packing', { tripId })}>
       <Card>

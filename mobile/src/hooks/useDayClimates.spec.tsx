@@ -14,7 +14,7 @@ function createClimateBackend() {
   return backend;
 }
 
-describe('useAverageHighTemperatures', () => {
+describe('useDayClimates', () => {
   it('gives each day the climate of the city where it is spent', async () => {
     const trip = { events: [{ dayIndex: 2, place: MADRID_HOTEL }] };
 

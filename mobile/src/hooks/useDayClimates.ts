@@ -1,7 +1,7 @@
-import { type Coordinates, type TripPlan } from '@daybyday/core';
+import { type Coordinates, type MonthlyClimate, type TripPlan } from '@daybyday/core';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { fetchMonthlyHighs } from '../api/climate';
+import { fetchMonthlyClimates } from '../api/climate';
 import { useAppServices } from '../context/AppServicesContext';
 import { putDeviceValue, type DeviceValueKind } from '../database/device-values';
 import { useDeviceValues } from './useDeviceValues';
@@ -11,7 +11,7 @@ interface GridCell extends Coordinates {
   id: string;
 }
 
-const MONTHLY_HIGHS: DeviceValueKind<number[]> = { name: 'monthlyHighs' };
+const MONTHLY_CLIMATES: DeviceValueKind<MonthlyClimate[]> = { name: 'monthlyClimates' };
 /** A cell is about 25 km wide, so that the days in one city share a request. */
 const CELLS_PER_DEGREE = 4;
 
@@ -22,32 +22,32 @@ function getGridCell(location: Coordinates): GridCell {
 }
 
 /**
- * Returns, per day index, the month's average high in °C where the day is spent, or undefined if it
+ * Returns, per day index, the month's averages where the day is spent, or undefined if it
  * is unknown. Areas are downloaded one at a time and stored on the device, for use offline.
  */
-export function useAverageHighTemperatures(plan: TripPlan): (number | undefined)[] {
+export function useDayClimates(plan: TripPlan): (MonthlyClimate | undefined)[] {
   const { apiClient } = useAppServices();
   const { deviceValues } = useUserData();
-  const highsByCellId = useDeviceValues(plan.id, MONTHLY_HIGHS);
+  const monthsByCellId = useDeviceValues(plan.id, MONTHLY_CLIMATES);
   const cells = useMemo(
     () => plan.dayLocations.map(({ main }) => main && getGridCell(main)),
     [plan],
   );
-  const missingCell = highsByCellId && cells.find((cell) => cell && !highsByCellId.has(cell.id));
+  const missingCell = monthsByCellId && cells.find((cell) => cell && !monthsByCellId.has(cell.id));
 
-  async function downloadHighs(cell: GridCell): Promise<number[]> {
-    const highs = await fetchMonthlyHighs(apiClient, cell);
-    await deviceValues.writeValues(plan.id, [putDeviceValue(MONTHLY_HIGHS, cell.id, highs)]);
-    return highs;
+  async function downloadMonths(cell: GridCell): Promise<MonthlyClimate[]> {
+    const months = await fetchMonthlyClimates(apiClient, cell);
+    await deviceValues.writeValues(plan.id, [putDeviceValue(MONTHLY_CLIMATES, cell.id, months)]);
+    return months;
   }
 
   useQuery({
     queryKey: ['climate', plan.id, missingCell],
-    queryFn: missingCell ? () => downloadHighs(missingCell) : skipToken,
+    queryFn: missingCell ? () => downloadMonths(missingCell) : skipToken,
   });
 
   return cells.map((cell, dayIndex) => {
     const monthIndex = Number(plan.days[dayIndex].date.slice(5, 7)) - 1;
-    return cell ? highsByCellId?.get(cell.id)?.at(monthIndex) : undefined;
+    return cell ? monthsByCellId?.get(cell.id)?.at(monthIndex) : undefined;
   });
 }
