@@ -2,8 +2,8 @@ import { setTimeout } from 'node:timers/promises';
 import type { Steps } from '@daybyday/core';
 
 const TIME_SLICE_MS = 10;
-/** `setImmediate` allows one round of I/O, and even a small request needs several. */
-const PAUSE_MS = 2;
+/** Of the time used. `setImmediate` would allow one round of I/O, and a request needs several. */
+const PAUSE_FRACTION = 0.2;
 
 /** Runs the synchronous steps of one request, and lets other requests run between them. */
 export class TimeSlicer {
@@ -15,8 +15,8 @@ export class TimeSlicer {
     const result = step();
     this.usedMs += performance.now() - startTime;
     if (this.usedMs >= TIME_SLICE_MS) {
+      await setTimeout(this.usedMs * PAUSE_FRACTION);
       this.usedMs = 0;
-      await setTimeout(PAUSE_MS);
     }
     return result;
   }
