@@ -37,6 +37,15 @@ test('dragging an event ahead of another recomputes both times', async ({ page }
   await expect(getRow(page, 'Castle, 14:00')).toBeVisible();
 });
 
+test('dragging a row to the edge scrolls the list', async ({ page }) => {
+  const events = Array.from({ length: 20 }, (_, index) => ({ title: `Stop ${index}`, note: 'Go' }));
+  await openItinerary(page, { events });
+
+  await moveTouch(getRow(page, 'Stop 7'), { deltaY: 220, holdMs: 1_000 });
+
+  await expect(getHeading(page, /^Day 1 /)).not.toBeInViewport();
+});
+
 test('lifting a row and letting go does not open its event', async ({ page }) => {
   await openItinerary(page, { events: [CASTLE, MUSEUM] });
 
@@ -86,6 +95,15 @@ test('the day strip jumps to any day of a 60-day trip', async ({ page }) => {
     await expect(getHeading(page, new RegExp(`^Day ${dayNumber} `))).toBeInViewport();
     await expect(getDayChip(page, dayNumber)).toBeChecked();
   }
+});
+
+test('the days before a jump can be scrolled to', async ({ page }) => {
+  await openItinerary(page, { dayCount: 12, events: [CASTLE] });
+  await getDayChip(page, 8).tap();
+
+  await moveTouch(getHeading(page, /^Day 8 /), { deltaY: 300 });
+
+  await expect(getHeading(page, /^Day 7 /)).toBeInViewport();
 });
 
 test('a long trip in progress opens at today', async ({ page }) => {

@@ -25,3 +25,14 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
 
   return { __esModule: true, default: Modal };
 });
+
+// The library's own mock leaves out the handle, which holds a sheet's title and Close button.
+jest.mock('@gorhom/bottom-sheet', () => {
+  const { createElement, Fragment } = require('react');
+  return {
+    ...require('@gorhom/bottom-sheet/mock'),
+    __esModule: true,
+    default: ({ handleComponent, children }) =>
+      createElement(Fragment, null, createElement(handleComponent), children),
+  };
+});

@@ -50,6 +50,11 @@ textarea {
   field-sizing: content;
 }
 
+/* A browser scrolls even a hidden overflow to a field that takes the focus in a rising sheet. */
+[aria-modal] [style*='overflow: hidden'] {
+  overflow: clip !important;
+}
+
 /* react-native-web ignores `thumbColor` while a switch is on. */
 div:has(+ input[role='switch']) {
   background-color: #ffffff !important;

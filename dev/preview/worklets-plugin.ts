@@ -4,7 +4,8 @@ import type { Plugin } from 'vite';
 export const APP_FILES = /\/mobile\/src\/.*\.tsx?$/;
 
 /** The libraries that call Reanimated. In a browser, Reanimated itself needs no transform. */
-export const LIBRARY_FILES = /\/react-native-(gesture-handler|keyboard-controller)\/.*\.js$/;
+export const LIBRARY_FILES =
+  /\/(react-native-(gesture-handler|keyboard-controller)|@gorhom\/bottom-sheet)\/.*\.js$/;
 
 /** The directive, and the calls whose callbacks become worklets without it. */
 const WORKLET_SYNTAX =
