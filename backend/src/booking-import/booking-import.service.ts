@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import {
   getTripPlan,
   type Proposal,
@@ -22,6 +21,7 @@ import { UnpackPool } from './files/unpack-pool.ts';
 import { isCaption } from './is-caption.ts';
 import { isConfirmationText } from './is-confirmation-text.ts';
 import { listReplySentences, type FileOutcome } from './list-reply-sentences.ts';
+import { isPastedTable } from './structured/table/read-itinerary.ts';
 
 export interface BookingImportRequest {
   state: TripState;
@@ -115,7 +115,7 @@ export class BookingImportService {
         ...(await this.mediaService.readAttachment(state, userId, id)),
       })),
     );
-    return isConfirmationText(text, trip)
+    return isPastedTable(text) || isConfirmationText(text, trip)
       ? [...attachments, { id: null, bytes: Buffer.from(text), fileName: '' }]
       : attachments;
   }
@@ -150,12 +150,6 @@ export class BookingImportService {
     trip: TripPlan,
     fileId: string | null,
   ): Promise<ResolvedBooking[]> {
-    const results: (ResolvedBooking | undefined)[] = [];
-    // In turn, so that other requests get the event loop and the database's connections in between.
-    for (const booking of bookings) {
-      results.push(await this.resolver.resolveBooking(booking, trip, fileId));
-      await setImmediate();
-    }
-    return mergeBookings(results.filter((booking) => booking !== undefined));
+    return mergeBookings(await this.resolver.resolveBookings(bookings, trip, fileId));
   }
 }

@@ -65,6 +65,14 @@ export interface ExtractedBooking extends Partial<BookingDetails> {
   isPlanEntry?: boolean;
   /** Text for the event's note, such as a meeting point. */
   note?: string;
+  /** The town, if the source gives it apart from the address. */
+  townName?: string;
+  /** The two names in a title such as "Lisbon to Porto", which names no vehicle. */
+  possibleRoute?: string[];
+  /** Gives the end of a stay that has no end date. */
+  nightCount?: number;
+  /** True for an occurrence of a recurring calendar entry. */
+  isRecurring?: boolean;
   warnings?: BookingWarning[];
 }
 

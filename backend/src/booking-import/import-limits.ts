@@ -11,8 +11,12 @@ export const FILE_TIMEOUT_MS = 30_000;
 /** The resident memory that a process may add, to open files, after it has loaded its code. */
 export const MAX_WORKING_BYTES = 384 * 1024 * 1024;
 export const MAX_TEXT_LENGTH = 100_000;
-/** Applies to HTML, iCalendar and `pass.json`, whose markup is longer than their text. */
+/** Applies to HTML, iCalendar, CSV and `pass.json`, whose markup is longer than their text. */
 export const MAX_MARKUP_LENGTH = 2_000_000;
+/** For one sheet. */
+export const MAX_TABLE_ROWS = 5_000;
+/** Occurrences of a recurring calendar entry, from its first to the end of the trip. */
+export const MAX_REPETITIONS = 20_000;
 export const MAX_HTML_TAGS = 50_000;
 export const MAX_MARKUP_DEPTH = 200;
 /** Levels of emails and archives inside each other. */

@@ -2,6 +2,7 @@ import { fileTypeFromBuffer } from 'file-type';
 import { decodeText } from './decode-text.ts';
 
 export const PASS_MIME = 'application/vnd.apple.pkpass';
+export const XLSX_MIME = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 const SNIFFED_BYTE_COUNT = 65_536;
 const HEADER_BLOCK = /^(?:From .*\n)?(?:[\w.-]+:.*\n(?:[ \t].*\n)*)+/;
@@ -33,6 +34,10 @@ export async function detectMime(bytes: Buffer): Promise<string> {
   const mime = (await fileTypeFromBuffer(bytes).catch(() => undefined))?.mime;
   if (mime === 'application/zip' && bytes.includes('pass.json')) {
     return PASS_MIME;
+  }
+  // Whatever the order of its entries, and with or without macros.
+  if (/zip|sheet|excel/.test(mime ?? '') && bytes.includes('xl/workbook.xml')) {
+    return XLSX_MIME;
   }
   return mime ?? 'application/octet-stream';
 }

@@ -1,12 +1,19 @@
 import type { TripState } from '../change-sets/index.ts';
 import type { TripPlan } from '../plan/index.ts';
 import type { CardNotice } from '../schemas/index.ts';
+import type { LocalDate } from '../time/index.ts';
 import { isJourney, isSameRegion } from '../travel/index.ts';
 import { describeIssue } from '../wording/index.ts';
 import type { CardBlocker } from './card-blocker.ts';
 import { summarizePayload } from './event-summary.ts';
 import { ProposalReviewer } from './proposal-reviewer.ts';
-import type { Proposal, ProposalCard, ProposalInput, ProposalPayload } from './proposal.ts';
+import type {
+  Proposal,
+  ProposalCard,
+  ProposalInput,
+  ProposalPayload,
+  ProposedPlace,
+} from './proposal.ts';
 import { previewLayout } from '../route/index.ts';
 import { findDayMoveLayout } from './day-move.ts';
 
@@ -22,6 +29,17 @@ function listBookingNotices(proposalInput: ProposalInput, payload: ProposalPaylo
     proposalInput.sourceWarnings ??
     (before?.booking && isRescheduled ? [{ code: 'event_is_booked' }] : [])
   );
+}
+
+/** Returns where the journeys and the stays among `proposals` lead, up to `lastDate`. */
+function listArrivalPlaces(
+  proposals: readonly Proposal[],
+  lastDate: LocalDate | null,
+): ProposedPlace[] {
+  return proposals
+    .map(({ payload }) => payload)
+    .filter(({ date }) => date && lastDate && date <= lastDate)
+    .flatMap(({ event, place, endPlace }) => (event.type === 'lodging' ? place : endPlace) ?? []);
 }
 
 /** The trip check cannot tell, because it allows a night's travel between two days. */
@@ -44,6 +62,7 @@ function isInOtherRegion(
     ...earlierProposals.flatMap(
       (proposal) => (proposal.payload.date === date && proposal.payload.endPlace) || [],
     ),
+    ...listArrivalPlaces(earlierProposals, date).slice(-1),
   ];
   return regions.length > 0 && !regions.some((region) => isSameRegion(region, place));
 }

@@ -17,6 +17,9 @@ export interface BookingWarningParameters {
   confirmation_code_not_in_source: { confirmationCode: string };
   ambiguous_seats: unknown;
   seat_not_in_source: { seat: string };
+  unknown_timezone: { zoneName: string };
+  assumed_afternoon: unknown;
+  extra_cells: unknown;
 }
 
 /** A value of an imported booking that may have been read incorrectly. */

@@ -21,4 +21,8 @@ export const BOOKING_WARNING_WORDING: Wording<BookingWarningParameters> = {
     `I couldn't find the code ${confirmationCode} in the booking's text. Check it.`,
   ambiguous_seats: "This booking doesn't say which seat is for which flight. Check the seats.",
   seat_not_in_source: ({ seat }) => `I couldn't find seat ${seat} in the booking's text. Check it.`,
+  unknown_timezone: ({ zoneName }) =>
+    `I don't know the time zone "${zoneName}", so I took the times as local. Check them.`,
+  assumed_afternoon: 'This time has no am or pm, and I took it as pm. Check it.',
+  extra_cells: 'This row has more cells than the header, so some may be misplaced. Check it.',
 };

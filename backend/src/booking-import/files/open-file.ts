@@ -1,59 +1,42 @@
 import { isUtf8 } from 'node:buffer';
-import type { FileNotice, FileProblem } from '@daybyday/core';
-import { unzipSync, type Unzipped } from 'fflate';
 import PostalMime from 'postal-mime';
-import { decodeText } from '../../media/decode-text.ts';
-import { detectMime, PASS_MIME } from '../../media/detect-mime.ts';
+import { findCharset } from '../../media/decode-text.ts';
+import { detectMime, PASS_MIME, XLSX_MIME } from '../../media/detect-mime.ts';
 import { IMAGE_MIMES } from '../../media/images.ts';
 import type { TripDates } from '../booking-reader.ts';
-import {
-  assertBookingCount,
-  assertFileCount,
-  assertUnpackedSize,
-  assertWithinLimit,
-  MAX_ARCHIVE_BYTES,
-  MAX_MARKUP_LENGTH,
-  UnreadableFileError,
-} from '../import-limits.ts';
+import { assertBookingCount, assertFileCount, UnreadableFileError } from '../import-limits.ts';
 import { cleanBooking } from '../proposals/clean-booking.ts';
-import { readCalendar } from '../structured/read-calendar.ts';
-import { readPass } from '../structured/read-pass.ts';
+import { readCalendar } from '../structured/calendar/read-calendar.ts';
+import { readCsvItinerary, readWorkbookItinerary } from '../structured/table/read-itinerary.ts';
 import { normalizeCharacters } from '../text/normalize-text.ts';
+import { decodeMarkup } from './decode-markup.ts';
+import type { FileContent, FileFailure } from './file-content.ts';
+import { findUnsupportedProblem } from './find-unsupported-problem.ts';
+import { readArchive } from './read-archive.ts';
 import {
   readHtmlDocument,
   readImageDocument,
   readPdfDocument,
   readTextDocument,
-  type Confirmation,
 } from './read-document.ts';
-
-const PASS_JSON_PATH = /(^|\/)pass\.json$/;
-
-export interface FileContent extends Confirmation {
-  isEmail?: boolean;
-  /** An email's attachments or a bundle's passes, not yet opened. */
-  innerFiles?: Buffer[];
-  notices?: FileNotice[];
-}
-
-export interface FileFailure {
-  problem: FileProblem;
-  /** For the log. A parser's message quotes its input, so only the error's name is kept. */
-  errorName?: string;
-}
-
-function decodeMarkup(bytes: Buffer): string {
-  const text = decodeText(bytes);
-  assertWithinLimit(text.length, MAX_MARKUP_LENGTH, 'characters');
-  return normalizeCharacters(text);
-}
 
 async function readText(text: string, mime: string, trip: TripDates): Promise<FileContent> {
   const isFullyQuoted = text.startsWith('>') && !/^[^>\n]/m.test(text);
   if (isFullyQuoted) {
     return readContent(Buffer.from(text.replace(/^[> ]*> ?/gm, '')), trip);
   }
-  return mime === 'text/html' ? readHtmlDocument(text, trip) : readTextDocument(text, trip);
+  if (mime === 'text/html') {
+    return readHtmlDocument(text, trip);
+  }
+  const plan = mime === 'text/calendar' ? readCalendar(text, trip) : readCsvItinerary(text, trip);
+  return plan ? { ...plan, sources: [] } : readTextDocument(text, trip);
+}
+
+async function readTextFile(bytes: Buffer, mime: string, trip: TripDates): Promise<FileContent> {
+  const content = await readText(decodeMarkup(bytes), mime, trip);
+  return findCharset(bytes)
+    ? content
+    : { ...content, notices: [...(content.notices ?? []), { code: 'assumed_charset' }] };
 }
 
 async function readEmail(bytes: Buffer, trip: TripDates): Promise<FileContent> {
@@ -70,53 +53,26 @@ async function readEmail(bytes: Buffer, trip: TripDates): Promise<FileContent> {
   return { ...body, isEmail: true, innerFiles };
 }
 
-/** Inflates only `pass.json` and `.pkpass` entries. */
-function unzipPasses(bytes: Buffer): Unzipped {
-  let fileCount = 0;
-  let byteCount = 0;
-  return unzipSync(bytes, {
-    filter: ({ name, size, originalSize }) => {
-      const isNeeded = PASS_JSON_PATH.test(name) || name.endsWith('.pkpass');
-      if (isNeeded) {
-        byteCount += Math.max(size, originalSize);
-        assertFileCount(++fileCount);
-        assertUnpackedSize(byteCount, MAX_ARCHIVE_BYTES);
-      }
-      return isNeeded;
-    },
-  });
-}
-
-/** Reads a `.pkpass`, or a `.pkpasses` bundle of them. */
-function readPassArchive(bytes: Buffer, trip: TripDates): FileContent {
-  const entries = Object.entries(unzipPasses(bytes)).map(([name, content]) => ({
-    isPassJson: PASS_JSON_PATH.test(name),
-    content: Buffer.from(content),
-  }));
-  return {
-    bookings: entries
-      .filter(({ isPassJson }) => isPassJson)
-      .flatMap(({ content }) => readPass(decodeMarkup(content), trip)),
-    sources: [],
-    innerFiles: entries.filter(({ isPassJson }) => !isPassJson).map(({ content }) => content),
-  };
-}
-
 async function readContent(bytes: Buffer, trip: TripDates): Promise<FileContent> {
   const mime = await detectMime(bytes);
+  const problem = findUnsupportedProblem(bytes, mime);
+  if (problem) {
+    throw new UnreadableFileError(problem);
+  }
   switch (mime) {
     case 'message/rfc822':
       return readEmail(bytes, trip);
     case PASS_MIME:
     case 'application/zip':
-      return readPassArchive(bytes, trip);
+      return readArchive(bytes, trip);
+    case XLSX_MIME:
+      return { ...(await readWorkbookItinerary(bytes, trip)), sources: [] };
     case 'application/pdf':
       return readPdfDocument(bytes, trip);
     case 'text/calendar':
-      return { bookings: readCalendar(decodeMarkup(bytes), trip), sources: [] };
     case 'text/html':
     case 'text/plain':
-      return readText(decodeMarkup(bytes), mime, trip);
+      return readTextFile(bytes, mime, trip);
     default:
       if (!IMAGE_MIMES.includes(mime)) {
         throw new UnreadableFileError({ code: 'unsupported_file' });

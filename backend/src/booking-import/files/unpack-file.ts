@@ -9,7 +9,7 @@ import {
   MAX_SOURCES_PER_CONFIRMATION,
   UnreadableFileError,
 } from '../import-limits.ts';
-import type { FileContent, FileFailure } from './open-file.ts';
+import type { FileContent, FileFailure } from './file-content.ts';
 import type { Confirmation } from './read-document.ts';
 
 type FileOpener = (bytes: Buffer) => Promise<FileContent | FileFailure>;

@@ -3,7 +3,8 @@ import { Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
 import workerpool from 'workerpool';
 import type { TripDates } from '../booking-reader.ts';
 import { FILE_TIMEOUT_MS, UNPACK_TIMEOUT_MS } from '../import-limits.ts';
-import type { FileContent, FileFailure, openFile } from './open-file.ts';
+import type { FileContent, FileFailure } from './file-content.ts';
+import type { openFile } from './open-file.ts';
 import { unpackFile, type UnpackedFile } from './unpack-file.ts';
 
 const MAX_PROCESS_COUNT = 2;

@@ -1,36 +1,35 @@
-import {
-  countDaysBetween,
-  findTripTown,
-  isJourney,
-  type Coordinates,
-  type DayLocations,
-  type GazetteerPlace,
-  type PlaceCategory,
-  type TripPlan,
-} from '@daybyday/core';
+import { setImmediate } from 'node:timers/promises';
+import { addDaysToDate, convertTimeToMinutes, isJourney, type TripPlan } from '@daybyday/core';
 import { Injectable } from '@nestjs/common';
 import { PlacesService } from '../../places/places.service.ts';
-import type { BookingEndpoint, ExtractedBooking } from '../booking-reader.ts';
+import type { ExtractedBooking } from '../booking-reader.ts';
+import { assumeZone } from './assume-zone.ts';
 import { cleanBooking } from './clean-booking.ts';
-import { findAddressTown, findLeadingTown, findNameTown, findStationTown } from './find-town.ts';
+import { findDayArea } from './find-day-area.ts';
+import { inferVehicle } from './infer-vehicle.ts';
 import { localizeTimes } from './localize-times.ts';
+import { locateJourney } from './locate-journey.ts';
+import { locateVenue } from './locate-venue.ts';
 import { countDaysOutside, isYearMissing, listDateReadings } from './resolve-dates.ts';
-import type { ResolvedBooking, ResolvedEndpoint } from './resolved-booking.ts';
+import { compareStarts, type ResolvedBooking } from './resolved-booking.ts';
 
-/** Further from the town of its address, a venue of the same name is another branch. */
-const TOWN_RADIUS_M = 30_000;
+function addCheckOutDate(booking: ResolvedBooking): ResolvedBooking {
+  const { type, start, end, nightCount } = booking;
+  return type === 'lodging' && start.date && nightCount && !end.date
+    ? { ...booking, end: { ...end, date: addDaysToDate(start.date, nightCount) } }
+    : booking;
+}
 
-const VENUE_CATEGORIES: Partial<Record<ExtractedBooking['type'], PlaceCategory[]>> = {
-  flight: ['airport'],
-  transport: ['station', 'airport'],
-  lodging: ['lodging'],
-  meal: ['restaurant', 'cafe', 'bar', 'market'],
-};
-
-/** A date outside the trip takes the nearest day. */
-function getDayLocations({ startDate, dayLocations }: TripPlan, date: string): DayLocations {
-  const dayIndex = countDaysBetween(startDate, date);
-  return dayLocations[Math.min(Math.max(dayIndex, 0), dayLocations.length - 1)];
+/** In an itinerary, an entry without an end lasts at most until the next one. */
+function addMaxDuration(
+  booking: ResolvedBooking,
+  next: ResolvedBooking | undefined,
+): ResolvedBooking {
+  const { date, time } = booking.start;
+  const nextTime = next?.start.date === date ? next?.start.time : undefined;
+  return booking.isPlanEntry && time && nextTime && nextTime > time
+    ? { ...booking, maxDurationMin: convertTimeToMinutes(nextTime) - convertTimeToMinutes(time) }
+    : booking;
 }
 
 /** Completes what a source states with the trip's year and the gazetteer's places and zones. */
@@ -38,11 +37,33 @@ function getDayLocations({ startDate, dayLocations }: TripPlan, date: string): D
 export class BookingResolver {
   constructor(private readonly places: PlacesService) {}
 
+  /** Returns the bookings of one document in time order, since each may tell where the next is. */
+  async resolveBookings(
+    bookings: readonly ExtractedBooking[],
+    trip: TripPlan,
+    sourceFileId: string | null,
+  ): Promise<ResolvedBooking[]> {
+    const locatedBookings: ResolvedBooking[] = [];
+    // In turn, so that other requests get the event loop and the database's connections in between.
+    for (const booking of bookings.toSorted(compareStarts)) {
+      const earlierEntries = booking.isPlanEntry ? locatedBookings : [];
+      const locatedBooking = await this.locateBooking(booking, trip, sourceFileId, earlierEntries);
+      locatedBookings.push(...(locatedBooking ? [locatedBooking] : []));
+      await setImmediate();
+    }
+    return locatedBookings
+      .map((booking, index) => localizeTimes(booking, assumeZone(locatedBookings, index, trip)))
+      .map(addCheckOutDate)
+      .sort(compareStarts)
+      .map((booking, index, sortedBookings) => addMaxDuration(booking, sortedBookings[index + 1]));
+  }
+
   /** Returns undefined for a booking without a date, unless it is a cancellation with a code. */
-  async resolveBooking(
+  private async locateBooking(
     extractedBooking: ExtractedBooking,
     trip: TripPlan,
     sourceFileId: string | null,
+    earlierEntries: readonly ResolvedBooking[],
   ): Promise<ResolvedBooking | undefined> {
     const booking = cleanBooking(extractedBooking);
     const readings = listDateReadings(booking, trip);
@@ -50,96 +71,31 @@ export class BookingResolver {
     if (!startDate && !(booking.isCancelled && booking.confirmationCode)) {
       return undefined;
     }
-    const day = getDayLocations(trip, startDate ?? trip.startDate);
-    const [start, end] = isJourney(booking)
-      ? await Promise.all(
-          [booking.start, booking.end].map((endpoint) => this.locateStop(endpoint, booking, day)),
-        )
-      : [await this.locateVenue(booking, trip, day), booking.end];
+    const area = findDayArea(trip, startDate ?? trip.startDate, earlierEntries);
+    const datedBooking = await inferVehicle(
+      this.places,
+      {
+        ...booking,
+        start: { ...booking.start, date: startDate },
+        end: { ...booking.end, date: endDate },
+      },
+      area.end ?? undefined,
+    );
+    const [start, end] = isJourney(datedBooking)
+      ? await locateJourney(this.places, datedBooking, area)
+      : [await locateVenue(this.places, datedBooking, trip, area), datedBooking.end];
     const isYearUncertain =
       startDate &&
-      (start.isYearInferred || isYearMissing(start.date)) &&
+      (start.isYearInferred || isYearMissing(booking.start.date)) &&
       countDaysOutside(startDate, trip) > 0;
-    const resolvedBooking = {
-      ...booking,
-      start: { ...start, date: startDate },
-      end: { ...end, date: endDate },
+    return {
+      ...datedBooking,
+      start,
+      end,
       candidateDates:
         readings.length > 1 ? readings.map((reading) => reading.startDate) : undefined,
       warnings: (booking.warnings ?? []).concat(isYearUncertain ? [{ code: 'missing_year' }] : []),
       sourceFileId,
     };
-    return localizeTimes(resolvedBooking, trip.timezone);
-  }
-
-  private async locateStop(
-    endpoint: BookingEndpoint,
-    booking: ExtractedBooking,
-    day: DayLocations,
-  ): Promise<ResolvedEndpoint> {
-    const { airportCode, locationName = '' } = endpoint;
-    const near = day.end ?? undefined;
-    const isFlight = booking.type === 'flight';
-    const town = isFlight ? undefined : await findStationTown(this.places, locationName, near);
-    const place = airportCode
-      ? ((await this.places.findAirport(airportCode)) ?? undefined)
-      : await this.findVenue([locationName], booking, [day.start, day.end, town]);
-    const timezone = place?.timezone ?? endpoint.timezone;
-    // "Victoria Coach Station" does not start with its city, so stops other than airports are looked
-    // up worldwide only if an offset can confirm the result.
-    const needsCity = !timezone && (isFlight || endpoint.utcOffsetMinutes !== undefined);
-    const city =
-      town ?? (needsCity ? await findLeadingTown(this.places, locationName, near) : undefined);
-    return {
-      ...endpoint,
-      place,
-      town: isFlight ? undefined : city,
-      timezone,
-      cityZone: city?.timezone,
-    };
-  }
-
-  /** Searches only where the booking or its day is, because the same name elsewhere is another venue. */
-  private async locateVenue(
-    booking: ExtractedBooking,
-    plan: TripPlan,
-    day: DayLocations,
-  ): Promise<ResolvedEndpoint> {
-    const { start, type, name, venueName, address = '' } = booking;
-    const near = (type === 'lodging' ? day.end : day.main) ?? undefined;
-    const addressTown = await findAddressTown(this.places, address, near);
-    const namedTown =
-      addressTown ??
-      (type === 'lodging' && name ? await findNameTown(this.places, name, near) : undefined);
-    const place = addressTown
-      ? await this.findVenue([venueName, name], booking, [addressTown], TOWN_RADIUS_M)
-      : await this.findVenue([venueName, name], booking, [namedTown, day.end, day.start]);
-    return {
-      ...start,
-      place,
-      town: namedTown ?? findTripTown(plan, near),
-      isTownAssumed: !addressTown,
-      timezone: place?.timezone ?? start.timezone,
-      cityZone: namedTown?.timezone,
-    };
-  }
-
-  private async findVenue(
-    names: (string | undefined)[],
-    { type }: ExtractedBooking,
-    centers: (Coordinates | null | undefined)[],
-    radiusM?: number,
-  ): Promise<GazetteerPlace | undefined> {
-    const categories = VENUE_CATEGORIES[type];
-    for (const near of centers) {
-      for (const name of names) {
-        const place =
-          name && near && (await this.places.resolvePlace({ name, near, radiusM, categories }));
-        if (place && place.category !== 'city') {
-          return place;
-        }
-      }
-    }
-    return undefined;
   }
 }

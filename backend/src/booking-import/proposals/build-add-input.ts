@@ -26,10 +26,11 @@ const EMPTY_BOOKING: ProposedBooking = {
   bookedDate: null,
 };
 
-/** A stay whose own zone is unknown is where the events up to its first night end. */
+/** A stay whose own zone is unknown is in its assumed town, or where the events up to its first night end. */
 function getFallbackZone({ type, start }: ResolvedBooking, plan: TripPlan): string {
   const previousEvent = listPlanEvents(plan).findLast(({ date }) => date <= (start.date ?? ''));
-  return type === 'lodging' && previousEvent ? previousEvent.endZone : plan.timezone;
+  const stayZone = start.town?.timezone ?? previousEvent?.endZone;
+  return (type === 'lodging' && stayZone) || plan.timezone;
 }
 
 function getDefaultMinutes({ type, start, maxDurationMin = Infinity }: ResolvedBooking): number {

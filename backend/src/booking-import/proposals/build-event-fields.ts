@@ -16,6 +16,7 @@ import {
   type ProposedEvent,
 } from '@daybyday/core';
 import { cleanText } from './clean-booking.ts';
+import { isSameSubject } from './is-same-subject.ts';
 import { createPlaceReference } from './place-references.ts';
 import type { ResolvedBooking } from './resolved-booking.ts';
 
@@ -47,6 +48,9 @@ export function formatRoute(booking: ResolvedBooking): string | undefined {
 
 export function formatTitle(booking: ResolvedBooking): string {
   const { type, name, provider, serviceNumber } = booking;
+  if (booking.isPlanEntry && type !== 'flight' && name) {
+    return name;
+  }
   if (booking.isRental) {
     return cleanText(provider ? `Hire car from ${provider}` : name) ?? 'Hire car';
   }
@@ -90,10 +94,25 @@ function countNights({ start, end }: ResolvedBooking): number | undefined {
   return eventFieldsSchema.shape.nightCount.safeParse(nightCount).data ?? undefined;
 }
 
+/** Returns what the source says of its location and the event's place does not. */
 function formatVenue(booking: ResolvedBooking): string {
-  const { venueName, address } = booking;
-  const venue = venueName && address?.includes(venueName) ? undefined : venueName;
-  return createPlaceReference(booking, 'start') ? '' : [venue, address].filter(Boolean).join(', ');
+  const { venueName, address = '', start, note } = booking;
+  const venue = venueName && address.includes(venueName) ? undefined : venueName;
+  const reference = createPlaceReference(booking, 'start');
+  if (!reference) {
+    return address && note?.includes(address) ? '' : [venue, address].filter(Boolean).join(', ');
+  }
+  // An entry's location may name a meeting point beside the gazetteer's place.
+  const placeText = [start.place?.name, start.place?.address, start.locationName, start.town?.name];
+  const hasMoreDetail =
+    address !== venueName && !isSameSubject({ name: address }, { venueName: placeText.join(' ') });
+  return booking.isPlanEntry &&
+    booking.type !== 'flight' &&
+    start.place &&
+    hasMoreDetail &&
+    !note?.includes(address)
+    ? address
+    : '';
 }
 
 /** No field holds the last day of an untimed event, such as a festival. */
@@ -140,7 +159,9 @@ export function buildEventFields(
       title: formatTitle(source),
       startTime: source.start.time,
       ...(!isPeriod && minutes > 0 && splitTotalMinutes(minutes)),
-      note: [formatVenue(source), formatLastDay(source)].join('\n').trim() || undefined,
+      note:
+        [formatVenue(source), formatLastDay(source), source.note].filter(Boolean).join('\n') ||
+        undefined,
       startTimezone: hasZone || hasInstants ? schedule.startTimezone : undefined,
       endTimezone: hasZone && isJourney(source) ? schedule.endTimezone : undefined,
       nightCount: isStay ? countNights(source) : undefined,

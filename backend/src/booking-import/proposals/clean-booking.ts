@@ -5,6 +5,8 @@ import { normalizeCharacters } from '../text/normalize-text.ts';
 
 const MAX_VALUE_LENGTH = 120;
 const MAX_ADDRESS_LENGTH = 500;
+/** Leaves room in an event's note for the address. */
+const MAX_IMPORTED_NOTE_LENGTH = 9_000;
 const MAX_DETAIL_LENGTH = 40;
 const RENTAL_NAME = /\b(rental|hire|rent.a.car|mietwagen)\b/i;
 const MAX_SEAT_COUNT = 50;
@@ -68,6 +70,8 @@ export function cleanBooking(booking: ExtractedBooking): ExtractedBooking {
     phone: cleanText(booking.phone, MAX_DETAIL_LENGTH),
     venueName: cleanText(booking.venueName),
     address: cleanText(booking.address, MAX_ADDRESS_LENGTH),
+    note: normalizeCharacters((booking.note ?? '').slice(0, MAX_IMPORTED_NOTE_LENGTH)) || undefined,
+    townName: cleanText(booking.townName),
     provider: cleanText(booking.provider),
     serviceNumber: isFlight && serviceNumber ? formatFlightNumber(serviceNumber) : serviceNumber,
     confirmationCode: isFlight && code ? removeCarrierCode(code).toUpperCase() : code,

@@ -2,13 +2,17 @@ import type { Coordinates, GazetteerPlace } from '@daybyday/core';
 import type { PlacesService } from '../../places/places.service.ts';
 import { isSmallTown } from '../../places/storage/place-record.ts';
 
+const LOCAL_RADIUS_M = 80_000;
 const NEARBY_RADIUS_M = 300_000;
 const REGIONAL_RADIUS_M = 1_000_000;
+const MIN_WELL_KNOWN_POPULARITY = 60;
 /** "Hotel Bristol" need not be in Bristol, whereas "Hotel Granvia Kyoto" is in Kyoto. */
 const MIN_WORDS_BEFORE_TOWN = 2;
 
 /** "Liverpool Street" is not in Liverpool. */
 const STREET_NAME = /^\S+ (street|st\.?|road|square|circus|avenue)( station)?$/i;
+/** Some towns have these names. */
+const GENERIC_STOP = /^(?:the )?(?:home|hotel|airport|station|port|downtown|centre|center)$/i;
 
 interface TownSearch {
   names: string[];
@@ -64,14 +68,37 @@ export function findAddressTown(
   ]);
 }
 
-/** Finds the city with which a hotel's name ends. */
+/** Finds the town near the trip that has exactly this name. */
+export function findNearbyTown(
+  places: PlacesService,
+  name: string,
+  near: Coordinates | undefined,
+): Promise<GazetteerPlace | undefined> {
+  return findFirstTown(places, [
+    { names: near ? [name] : [], near, radiusM: LOCAL_RADIUS_M },
+    { names: [name], near, radiusM: REGIONAL_RADIUS_M, isMajorOnly: true },
+  ]);
+}
+
+/** Finds the town with exactly this name that is near the trip, or that anybody would know. */
+export async function findWellKnownTown(
+  places: PlacesService,
+  name: string,
+  near: Coordinates | undefined,
+): Promise<GazetteerPlace | undefined> {
+  const nearbyTown = await findNearbyTown(places, name, near);
+  const town = nearbyTown ?? (await findFirstTown(places, [{ names: [name] }]));
+  return town && town.popularity >= MIN_WELL_KNOWN_POPULARITY ? town : nearbyTown;
+}
+
+/** Finds the city that a stay's name is, or with which it ends. */
 export function findNameTown(
   places: PlacesService,
   name: string,
   near: Coordinates | undefined,
 ): Promise<GazetteerPlace | undefined> {
   const words = splitWords(name).slice(MIN_WORDS_BEFORE_TOWN).slice(-2);
-  const names = words.map((_, index) => words.slice(index).join(' '));
+  const names = [name, ...words.map((_, index) => words.slice(index).join(' '))];
   return findFirstTown(places, [{ names, near, radiusM: REGIONAL_RADIUS_M, isMajorOnly: true }]);
 }
 
@@ -80,21 +107,28 @@ function listLeadingNames(name: string): string[] {
   return words.map((_, index) => words.slice(0, words.length - index).join(' '));
 }
 
+function listStationSearches(
+  name: string,
+  near: Coordinates | undefined,
+  townRadiusM: number,
+  cityRadiusM: number,
+): TownSearch[] {
+  const leadingNames = STREET_NAME.test(name) ? [] : listLeadingNames(name);
+  return GENERIC_STOP.test(name)
+    ? []
+    : [
+        { names: [name], near, radiusM: townRadiusM },
+        { names: leadingNames, near, radiusM: cityRadiusM, isMajorOnly: true },
+      ];
+}
+
 /** Finds the town of a station such as "Odawara" or "Firenze S.M.N.". */
 export function findStationTown(
   places: PlacesService,
   name: string,
   near: Coordinates | undefined,
 ): Promise<GazetteerPlace | undefined> {
-  return findFirstTown(places, [
-    { names: [name], near, radiusM: NEARBY_RADIUS_M },
-    {
-      names: STREET_NAME.test(name) ? [] : listLeadingNames(name),
-      near,
-      radiusM: REGIONAL_RADIUS_M,
-      isMajorOnly: true,
-    },
-  ]);
+  return findFirstTown(places, listStationSearches(name, near, NEARBY_RADIUS_M, REGIONAL_RADIUS_M));
 }
 
 /** Finds a town anywhere with which a name such as "Munich International Terminal 2" starts. */
@@ -105,4 +139,27 @@ export function findLeadingTown(
 ): Promise<GazetteerPlace | undefined> {
   const names = listLeadingNames(name);
   return findFirstTown(places, [{ names, near, radiusM: NEARBY_RADIUS_M }, { names }]);
+}
+
+/** Finds the town of an airport. On a trip to London, "Boston" is not the one in Lincolnshire. */
+export function findAirportTown(
+  places: PlacesService,
+  name: string,
+  near: Coordinates | undefined,
+): Promise<GazetteerPlace | undefined> {
+  const names = listLeadingNames(name);
+  return findFirstTown(places, [
+    { names, near, radiusM: LOCAL_RADIUS_M, isMajorOnly: true },
+    { names },
+  ]);
+}
+
+/** Finds the town of a stop within `radiusM` of a journey's other end. */
+export function findTownWithin(
+  places: PlacesService,
+  name: string,
+  near: Coordinates,
+  radiusM: number,
+): Promise<GazetteerPlace | undefined> {
+  return findFirstTown(places, listStationSearches(name, near, radiusM, radiusM));
 }

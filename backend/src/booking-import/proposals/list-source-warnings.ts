@@ -27,10 +27,11 @@ function findFlightWarning(
     const airportName = unknownEndpoint.airportCode ?? unknownEndpoint.locationName ?? null;
     return { code: 'unknown_airport_zone', airportName };
   }
-  if (!start.place || !end.place || elapsedMinutes <= 0) {
+  const [origin, destination] = [start, end].map(({ place, city }) => place ?? city);
+  if (!origin || !destination || elapsedMinutes <= 0) {
     return undefined;
   }
-  const distanceM = computeStraightDistanceM(start.place, end.place);
+  const distanceM = computeStraightDistanceM(origin, destination);
   const isPlausible =
     elapsedMinutes >= distanceM / FLIGHT_METERS_PER_MINUTE.max &&
     elapsedMinutes <= distanceM / FLIGHT_METERS_PER_MINUTE.min + MAX_GROUND_MINUTES;

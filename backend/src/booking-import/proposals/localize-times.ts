@@ -11,6 +11,13 @@ import {
 import type { BookingEndpoint } from '../booking-reader.ts';
 import type { ResolvedBooking, ResolvedEndpoint } from './resolved-booking.ts';
 
+/** The zone for a time whose own location is unknown. */
+export interface AssumedZone {
+  timezone: string;
+  /** False if the traveller may be in another zone at that time. */
+  isCertain: boolean;
+}
+
 const MAX_OFFSET_MINUTES = 13 * 60;
 
 /** To name a zone for a bare offset. The well-known zones come first. */
@@ -83,23 +90,42 @@ function countPrintedTimes(reading: ResolvedBooking): number {
 }
 
 /** Many senders put a "Z" after a local time, so the times that the source prints decide. */
-function resolveUtcTimes(booking: ResolvedBooking, tripZone: string): ResolvedBooking {
+function isPrintedAsLocal(booking: ResolvedBooking, convertedBooking: ResolvedBooking): boolean {
+  const times = listTimes(booking);
+  const [writtenCount, convertedCount] = [booking, convertedBooking].map(countPrintedTimes);
+  // A person's own notes mention other times too, so one of two is no evidence.
+  const minCount = booking.isPlanEntry && !booking.confirmationCode ? times.length : 1;
+  return (
+    Boolean(booking.printedTimes?.includes(times[0])) &&
+    writtenCount >= minCount &&
+    writtenCount > convertedCount
+  );
+}
+
+function resolveUtcTimes(booking: ResolvedBooking, assumedZone: AssumedZone): ResolvedBooking {
   const { start, end } = booking;
   const printedTimes = new Set(booking.printedTimes);
   const utcOffsetMinutes = inferOffsetMinutes(listTimes(booking), printedTimes);
-  const startZone = start.timezone ?? findZoneForOffset({ ...start, utcOffsetMinutes }, tripZone);
+  const startZone =
+    start.timezone ??
+    findZoneForOffset({ ...start, utcOffsetMinutes }, assumedZone.timezone) ??
+    assumedZone.timezone;
   const convertedBooking = {
     ...booking,
-    start: convertFromUtc(start, startZone ?? tripZone),
-    end: convertFromUtc(end, startZone ?? tripZone),
+    start: convertFromUtc(start, startZone),
+    end: convertFromUtc(end, startZone),
   };
-  const [writtenCount, convertedCount] = [booking, convertedBooking].map(countPrintedTimes);
-  const isStartPrinted = printedTimes.has(listTimes(booking)[0]);
-  if ((isStartPrinted && writtenCount > convertedCount) || utcOffsetMinutes === 0) {
+  if (isPrintedAsLocal(booking, convertedBooking) || utcOffsetMinutes === 0) {
     return booking;
   }
-  const isConfirmed =
-    convertedCount > 0 || (startZone !== undefined && !booking.isOffsetUnreliable);
+  const isZoneKnown = (side: 'start' | 'end'): boolean =>
+    !booking[side].isUtc ||
+    Boolean(booking[side].timezone) ||
+    printedTimes.has(convertedBooking[side].time ?? '');
+  const isConfirmed = booking.isOffsetUnreliable
+    ? countPrintedTimes(convertedBooking) > 0
+    : assumedZone.isCertain ||
+      (isZoneKnown('start') && (!isJourney(booking) || booking.isRental || isZoneKnown('end')));
   return isConfirmed
     ? convertedBooking
     : { ...convertedBooking, warnings: [...booking.warnings, { code: 'times_in_utc' }] };
@@ -132,28 +158,35 @@ function resolveOffsetTimes(booking: ResolvedBooking): ResolvedBooking {
 }
 
 /** Cities share names, so a city's zone counts only if it is within an hour of a stated offset. */
-function chooseZone(endpoint: ResolvedEndpoint, nearbyZone: string): string | undefined {
-  const { date, time, utcOffsetMinutes, timezone, cityZone } = endpoint;
+function chooseZone(
+  endpoint: ResolvedEndpoint,
+  nearbyZone: string,
+  isNearby: boolean,
+): string | undefined {
+  const { date, time, utcOffsetMinutes, timezone, city } = endpoint;
   if (timezone || !date || !time || utcOffsetMinutes === undefined) {
-    return timezone ?? cityZone;
+    return timezone ?? city?.timezone;
   }
-  const isCityPlausible =
-    cityZone && Math.abs(getOffsetMinutes(date, time, cityZone) - utcOffsetMinutes) <= 60;
-  return isCityPlausible ? cityZone : findZoneForOffset(endpoint, nearbyZone);
+  if (city && Math.abs(getOffsetMinutes(date, time, city.timezone) - utcOffsetMinutes) <= 60) {
+    return city.timezone;
+  }
+  return isNearby ? nearbyZone : findZoneForOffset(endpoint, nearbyZone);
 }
 
 /** Puts both ends on their local clocks. */
-export function localizeTimes(booking: ResolvedBooking, tripZone: string): ResolvedBooking {
+export function localizeTimes(booking: ResolvedBooking, assumedZone: AssumedZone): ResolvedBooking {
   const { start, end } = booking;
-  const startZone = chooseZone(start, tripZone);
+  // The offset in a calendar is its owner's, so it does not move an entry out of the trip's zone.
+  const isNearby = assumedZone.isCertain && Boolean(booking.isPlanEntry);
+  const startZone = chooseZone(start, assumedZone.timezone, isNearby);
+  const endZone = isJourney(booking)
+    ? chooseZone(end, startZone ?? assumedZone.timezone, isNearby)
+    : startZone;
   const zonedBooking = {
     ...booking,
     start: { ...start, timezone: startZone },
-    end: {
-      ...end,
-      timezone: isJourney(booking) ? chooseZone(end, startZone ?? tripZone) : startZone,
-    },
+    end: { ...end, timezone: endZone },
   };
   const hasUtcTime = [start, end].some(({ isUtc, time }) => isUtc && time);
-  return hasUtcTime ? resolveUtcTimes(zonedBooking, tripZone) : resolveOffsetTimes(zonedBooking);
+  return hasUtcTime ? resolveUtcTimes(zonedBooking, assumedZone) : resolveOffsetTimes(zonedBooking);
 }

@@ -17,13 +17,14 @@ const VENUE_CATEGORIES: Partial<Record<EventType, PlaceCategory>> = {
   transport: 'station',
 };
 
-/** The name of a tour or a show is not that of its venue. */
+/** The name of a tour, a show or an entry such as "Dinner" is not that of its venue. */
 function getVenueName(booking: ResolvedBooking, endpoint: ResolvedEndpoint): string | undefined {
   const { type, name, venueName, address } = booking;
   if (isJourney(booking)) {
     return endpoint.locationName;
   }
-  return venueName ?? (type in VENUE_CATEGORIES ? name : undefined) ?? address?.split(',')[0];
+  const isVenueName = type === 'lodging' || (type === 'meal' && !booking.isPlanEntry);
+  return venueName ?? (isVenueName ? name : undefined) ?? address?.split(',')[0];
 }
 
 /** A booking whose times are on another clock is not in that town. */

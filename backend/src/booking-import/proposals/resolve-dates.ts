@@ -15,6 +15,10 @@ export function countDaysOutside(date: LocalDate, { startDate, endDate }: TripDa
   return Math.max(countDaysBetween(date, startDate), countDaysBetween(endDate, date), 0);
 }
 
+export function isNearTrip(date: LocalDate | undefined, trip: TripDates): boolean {
+  return date !== undefined && countDaysOutside(date, trip) <= NEAR_TRIP_DAYS;
+}
+
 export function listNearbyYears({ startDate }: TripDates): number[] {
   const year = Number(startDate.slice(0, 4));
   return [year, year + 1, year - 1];
@@ -32,15 +36,16 @@ export function isYearMissing(date: string | undefined): boolean {
   return /^\d\d-\d\d$/.test(date ?? '');
 }
 
-function completeDate(date: string | undefined, trip: TripDates): LocalDate | undefined {
+/** Gives `MM-DD` the year nearest to the trip. Returns undefined for an invalid date. */
+export function completeDate(date: string | undefined, trip: TripDates): LocalDate | undefined {
   const dates = isYearMissing(date)
     ? listNearbyYears(trip).map((year) => `${year}-${date}`)
     : [date ?? ''];
   return findNearestDate(dates, trip);
 }
 
-function swapDayAndMonth(date: string | undefined): string | undefined {
-  return date?.replace(/(\d\d)-(\d\d)$/, '$2-$1');
+export function swapDayAndMonth(date: string): string {
+  return date.replace(/(\d\d)-(\d\d)$/, '$2-$1');
 }
 
 function createReading(
@@ -57,11 +62,9 @@ function createReading(
   return [{ startDate, endDate: completeDate(end, endRange) }];
 }
 
-function preferReadings(
-  readings: DateReading[],
-  isPreferred: (reading: DateReading) => boolean,
-): DateReading[] {
-  return readings.some(isPreferred) ? readings.filter(isPreferred) : readings;
+/** Returns the `items` for which `isPreferred` holds, or all of them if it holds for none. */
+export function preferMatching<Item>(items: Item[], isPreferred: (item: Item) => boolean): Item[] {
+  return items.some(isPreferred) ? items.filter(isPreferred) : items;
 }
 
 /** Returns no reading if `booking` has no valid start date, and two if it is truly ambiguous. */
@@ -71,13 +74,13 @@ export function listDateReadings({ start, end }: ExtractedBooking, trip: TripDat
     return readings;
   }
   const [swappedStart, swappedEnd] = [start, end].map(({ date, isDateOrderAmbiguous }) =>
-    isDateOrderAmbiguous ? swapDayAndMonth(date) : date,
+    date && isDateOrderAmbiguous ? swapDayAndMonth(date) : date,
   );
-  const nearReadings = preferReadings(
+  const nearReadings = preferMatching(
     [...readings, ...createReading(swappedStart, swappedEnd, trip)],
-    ({ startDate }) => countDaysOutside(startDate, trip) <= NEAR_TRIP_DAYS,
+    ({ startDate }) => isNearTrip(startDate, trip),
   );
-  const [first, second] = preferReadings(nearReadings, ({ startDate, endDate = startDate }) => {
+  const [first, second] = preferMatching(nearReadings, ({ startDate, endDate = startDate }) => {
     return Math.abs(countDaysBetween(startDate, endDate)) <= MAX_PLAUSIBLE_SPAN_DAYS;
   });
   return [first, second?.startDate === first?.startDate ? undefined : second].filter(

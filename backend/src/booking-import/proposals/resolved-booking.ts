@@ -7,8 +7,8 @@ export interface ResolvedEndpoint extends BookingEndpoint {
   town?: Town;
   /** True unless the booking's address names `town`. */
   isTownAssumed?: boolean;
-  /** The zone of a city that the location's name or address seems to name. */
-  cityZone?: string;
+  /** The city that the location's name or address seems to name. */
+  city?: GazetteerPlace;
 }
 
 /** A booking with valid values, complete local dates, and its places and zones where known. */

@@ -7,7 +7,7 @@ function buildFields(valueByKey: Record<string, string>) {
 }
 
 function readBooking(pass: object) {
-  return readPass(JSON.stringify(pass), TRIP_DATES)[0];
+  return readPass(JSON.stringify(pass), TRIP_DATES, new Map())[0];
 }
 
 function readFlight(valueByKey: Record<string, string>, pass = {}) {
@@ -85,7 +85,7 @@ describe('readPass', () => {
 
     expect(readBooking({ eventTicket: {}, semantics })).toMatchObject({
       name: 'Fado night',
-      seats: ['12'],
+      seats: ['Row F, Seat 12'],
       start: { time: '21:00' },
     });
   });
@@ -99,6 +99,45 @@ describe('readPass', () => {
       type: 'lodging',
       start: { date: '2027-06-03' },
       end: { date: '2027-06-05' },
+    });
+  });
+
+  it.each([
+    [{ date: '2027-06-04T21:00+01:00' }],
+    [{ startDate: '2027-06-04T21:00+01:00', endDate: '2027-06-04T23:30+01:00' }],
+  ])('takes the start from the relevantDates item %o', (item) => {
+    expect(readBooking({ eventTicket: {}, relevantDates: [item] }).start).toMatchObject({
+      date: '2027-06-04',
+      time: '21:00',
+    });
+  });
+
+  it('keeps the section and the row of a printed seat', () => {
+    const auxiliaryFields = buildFields({ section: '114', seatRow: '7', seat: '12' });
+
+    expect(readBooking({ eventTicket: { auxiliaryFields } }).seats).toEqual([
+      'Section 114, Row 7, Seat 12',
+    ]);
+  });
+
+  it("keeps a train's coach", () => {
+    const auxiliaryFields = buildFields({ coach: '5', seat: '11D' });
+
+    expect(readBooking({ boardingPass: { auxiliaryFields } })).toMatchObject({
+      coach: '5',
+      seats: ['11D'],
+    });
+  });
+
+  it('keeps the address and the meeting point', () => {
+    const backFields = [
+      { key: 'address', value: 'Rua Nova 4\nLisbon' },
+      { key: 'info', label: 'Meeting point', value: 'At the fountain' },
+    ];
+
+    expect(readBooking({ eventTicket: { backFields } })).toMatchObject({
+      address: 'Rua Nova 4, Lisbon',
+      note: 'Meeting point: At the fountain',
     });
   });
 

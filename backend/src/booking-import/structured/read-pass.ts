@@ -7,6 +7,7 @@ import { listDistinctTimes } from '../text/find-times.ts';
 import { inferEventType } from '../text/infer-event-type.ts';
 import { getObject, getText, listObjects, parseLenientJson } from './json-values.ts';
 import { readBoardingPassBarcodes } from './read-boarding-pass-barcode.ts';
+import { readPassSeats } from './read-pass-seats.ts';
 import {
   findFieldDateTime,
   findFieldValue,
@@ -19,6 +20,8 @@ const DEPARTURE_FIELD = /\bd[eé]p|abflug|abfahrt|salida|partenza/i;
 const ARRIVAL_FIELD = /\barr|ankunft|llegada/i;
 const START_FIELD = /start|begin|check ?-?in|arriv|anreise/i;
 const END_FIELD = /\bend(s|e)?\b|check ?-?out|depart|abreise/i;
+const ADDRESS_FIELD = /^(?:venue |hotel |event )?(?:ad?dress|anschrift|direcci|indirizzo)/im;
+const MEETING_FIELD = /meeting|pick ?-?up|entrance|treffpunkt|eingang|rendez/i;
 
 /** Returns the first value that has a time, with the first date if it has none itself. */
 function combineDateTimes(values: readonly BookingEndpoint[]): BookingEndpoint {
@@ -50,20 +53,19 @@ function readLocation(pass: WalletPass, prefix: string, fieldIndex: number): Boo
   );
 }
 
-function readBarcodeLegs({ json }: WalletPass, trip: TripDates): ExtractedBooking[] {
-  const { date } = parsePassDate(json.relevantDate ?? json.expirationDate);
+function readBarcodeLegs({ json, relevantDate }: WalletPass, trip: TripDates): ExtractedBooking[] {
+  const date = relevantDate.date ?? parsePassDate(json.expirationDate).date;
   const messages = listObjects([json.barcodes, json.barcode]).map(({ message }) => message);
 
   return readBoardingPassBarcodes(getText(messages) ?? '', trip, date);
 }
 
 function readJourney(pass: WalletPass, trip: TripDates): ExtractedBooking[] {
-  const { semantics, json } = pass;
+  const { semantics, relevantDate } = pass;
   const origin = readLocation(pass, 'departure', 0);
   const legs = readBarcodeLegs(pass, trip);
   const leg = legs.find(({ start }) => start.airportCode === origin.airportCode) ?? legs.at(0);
   const isFlight = pass.transitType === 'PKTransitTypeAir';
-  const relevantDate = parsePassDate(json.relevantDate);
   const frontDateTime = findFrontDateTime(pass, ARRIVAL_FIELD);
   const departure = findFieldDateTime(pass, ({ name }) => DEPARTURE_FIELD.test(name));
   const start = combineDateTimes([
@@ -122,11 +124,16 @@ function readTicket(pass: WalletPass): ExtractedBooking {
     type: type ?? 'activity',
     name: getText(semantics.eventName, primaryField?.value, json.description),
     venueName: getText(semantics.venueName) ?? findFieldValue(pass, /venue|location/i),
+    address: findFieldValue(pass, ADDRESS_FIELD, /^[^@]+$/)?.replaceAll('\n', ', '),
+    note: fields
+      .filter(({ name }) => MEETING_FIELD.test(name))
+      .map(({ label, value }) => (label ? `${label}: ${value}` : value))
+      .join('\n'),
     start: combineDateTimes([
       parsePassDate(semantics.eventStartDate ?? getObject(semantics.eventStartDateInfo).date),
       findFieldDateTime(pass, ({ name }) => START_FIELD.test(name)),
       findFrontDateTime(pass, END_FIELD),
-      parsePassDate(json.relevantDate),
+      pass.relevantDate,
     ]),
     end: combineDateTimes([
       parsePassDate(semantics.eventEndDate),
@@ -144,24 +151,20 @@ function readConfirmationCode(pass: WalletPass): string | undefined {
   );
 }
 
-function readSeats(pass: WalletPass): string[] {
-  const taggedSeats = listObjects(pass.semantics.seats).flatMap(
-    (seat) => getText(seat.seatNumber) ?? [],
-  );
-  const printedSeat = findFieldValue(pass, /\b(seats?|sitz|(sitz)?platz|asiento|posto)\b/i, /\d/);
-  return printedSeat ? [printedSeat] : taggedSeats;
-}
-
 /** Reads the `pass.json` of a Wallet pass from its semantic tags, its barcode and its fields. */
-export function readPass(passJson: string, trip: TripDates): ExtractedBooking[] {
-  const pass = parseWalletPass(getObject(parseLenientJson(passJson)));
+export function readPass(
+  passJson: string,
+  trip: TripDates,
+  translations: ReadonlyMap<string, string>,
+): ExtractedBooking[] {
+  const pass = parseWalletPass(getObject(parseLenientJson(passJson)), translations);
   if (!pass) {
     return [];
   }
   const details = {
     provider: getText(pass.json.organizationName),
     confirmationCode: readConfirmationCode(pass),
-    seats: readSeats(pass),
+    ...readPassSeats(pass),
     printedTimes: listDistinctTimes(
       pass.fields.map(({ value, dateTime }) => (dateTime.isUtc ? '' : value)).join('\n'),
     ),

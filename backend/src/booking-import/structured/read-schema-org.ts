@@ -3,6 +3,7 @@ import type { BookingEndpoint, ExtractedBooking, TripDates } from '../booking-re
 import { fillMissing } from '../fill-missing.ts';
 import { assertBookingCount } from '../import-limits.ts';
 import { parseDateTime } from '../text/parse-date-time.ts';
+import { formatSeats } from './find-seats.ts';
 import { getObject, getText, listObjects, type JsonObject } from './json-values.ts';
 import { readBoardingPassBarcodes } from './read-boarding-pass-barcode.ts';
 
@@ -89,17 +90,26 @@ function readServiceNumber(subject: JsonObject): string | undefined {
   return getText(flightNumber, subject.trainNumber, subject.busNumber);
 }
 
+/** On a train, the section is the coach, and on a plane the cabin. */
+function readSeats({ seatNumber, seatRow, seatSection }: JsonObject, type: EventType): string[] {
+  return formatSeats([getText(seatNumber) ?? []].flat(), {
+    row: getText(seatRow),
+    section: type === 'activity' ? getText(seatSection) : undefined,
+  });
+}
+
 function readReservation(reservation: JsonObject, subject: JsonObject): ExtractedBooking {
   const typeNames = `${getText(reservation['@type'])} ${getText(subject['@type'])}`;
   const { airline, trainCompany, busCompany, rentalCompany, provider } = subject;
   const { reservationStatus, reservationNumber, reservationId, confirmationNumber } = reservation;
   const statuses = [reservationStatus, getObject(reservationStatus)['@id'], subject.eventStatus];
-  const ticketedSeats = listObjects(reservation.reservedTicket).map(
-    (ticket) => getObject(ticket.ticketedSeat).seatNumber,
+  const type = TYPE_PATTERNS.find(([, pattern]) => pattern.test(typeNames))?.[0] ?? 'activity';
+  const ticketedSeats = listObjects(reservation.reservedTicket).flatMap((ticket) =>
+    readSeats(getObject(ticket.ticketedSeat), type),
   );
   const firstTicket = getObject(reservation.reservedTicket);
   return {
-    type: TYPE_PATTERNS.find(([, pattern]) => pattern.test(typeNames))?.[0] ?? 'activity',
+    type,
     isCancelled: statuses.some((status) => /cancel/i.test(getText(status) ?? '')),
     name: getText(subject, reservation.reservationFor),
     address: formatAddress(subject.location ?? reservation.pickupLocation ?? subject),

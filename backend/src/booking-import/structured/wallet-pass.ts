@@ -5,6 +5,10 @@ import { getObject, getText, listObjects, type JsonObject } from './json-values.
 
 const PASS_STYLES = ['boardingPass', 'eventTicket', 'generic'];
 const FIELD_GROUPS = ['primary', 'header', 'secondary', 'auxiliary', 'back'];
+const LOCALIZED_PROPERTIES =
+  'label value description organizationName eventName venueName departureStationName destinationStationName'.split(
+    ' ',
+  );
 const MAX_FIELD_COUNT = 100;
 const MAX_FIELD_LENGTH = 1_000;
 /** Fields with a date or a time that is neither the start nor the end. */
@@ -26,6 +30,8 @@ export interface WalletPass {
   fields: PassField[];
   /** The machine-readable tags of the pass and of its fields. */
   semantics: JsonObject;
+  /** When Wallet shows the pass, which is at or before the start. */
+  relevantDate: BookingEndpoint;
 }
 
 /** Wallet shows a date in the phone's zone, so issuers write a zero offset for any location. */
@@ -49,8 +55,28 @@ function parseField(field: JsonObject, group: string): PassField {
   };
 }
 
+/** `relevantDates` replaces `relevantDate`. Each of its items is a moment or an interval. */
+function readRelevantDate(json: JsonObject): BookingEndpoint {
+  const dates = listObjects(json.relevantDates).flatMap(
+    (item) => getText(item.date, item.relevantDate, item.startDate) ?? [],
+  );
+  return parsePassDate(json.relevantDate ?? dates.sort().at(0));
+}
+
+/** Replaces the texts of `object` that are keys of `translations`. */
+function translateTexts(object: JsonObject, translations: ReadonlyMap<string, string>): JsonObject {
+  const entries = LOCALIZED_PROPERTIES.map((name) => [
+    name,
+    translations.get(String(object[name])) ?? object[name],
+  ]);
+  return { ...object, ...Object.fromEntries(entries) };
+}
+
 /** Returns undefined for a coupon or a store card. */
-export function parseWalletPass(json: JsonObject): WalletPass | undefined {
+export function parseWalletPass(
+  json: JsonObject,
+  translations: ReadonlyMap<string, string>,
+): WalletPass | undefined {
   const style = listObjects(PASS_STYLES.map((styleName) => json[styleName])).at(0);
   if (!style) {
     return undefined;
@@ -60,12 +86,15 @@ export function parseWalletPass(json: JsonObject): WalletPass | undefined {
   ).slice(0, MAX_FIELD_COUNT);
   const semantics = [...fields.map(({ field }) => field.semantics), json.semantics].map(getObject);
   return {
-    json,
+    json: translateTexts(json, translations),
     transitType: json.boardingPass
       ? (getText(style.transitType) ?? 'PKTransitTypeGeneric')
       : undefined,
-    fields: fields.map(({ field, group }) => parseField(field, group)),
-    semantics: Object.assign({}, ...semantics),
+    fields: fields.map(({ field, group }) =>
+      parseField(translateTexts(field, translations), group),
+    ),
+    semantics: translateTexts(Object.assign({}, ...semantics), translations),
+    relevantDate: readRelevantDate(json),
   };
 }
 

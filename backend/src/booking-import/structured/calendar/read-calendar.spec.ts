@@ -3,11 +3,11 @@ import {
   buildCalendar,
   buildFlightReservation,
   TRIP_DATES,
-} from '../../../test/support/booking-files.ts';
+} from '../../../../test/support/booking-files.ts';
 import { readCalendar } from './read-calendar.ts';
 
 function readEvent(...lines: string[]) {
-  return readCalendar(buildCalendar(lines), TRIP_DATES)[0];
+  return readCalendar(buildCalendar(lines), TRIP_DATES).bookings[0];
 }
 
 describe('readCalendar', () => {
@@ -52,7 +52,7 @@ describe('readCalendar', () => {
       `${timezone}$&`,
     );
 
-    expect(readCalendar(calendar, TRIP_DATES)[0].start).toMatchObject({
+    expect(readCalendar(calendar, TRIP_DATES).bookings[0].start).toMatchObject({
       time: '09:00',
       utcOffsetMinutes: 330,
     });
@@ -83,7 +83,7 @@ describe('readCalendar', () => {
   it('ignores trailing spaces, except before a folded line', () => {
     const calendar = buildCalendar(['SUMMARY:Fado', ' night']).replaceAll('\n', ' \n');
 
-    expect(readCalendar(calendar, TRIP_DATES)).toMatchObject([{ name: 'Fado night' }]);
+    expect(readCalendar(calendar, TRIP_DATES).bookings).toMatchObject([{ name: 'Fado night' }]);
   });
 
   it('joins separate check-in and check-out entries', () => {
@@ -92,7 +92,7 @@ describe('readCalendar', () => {
       ['SUMMARY:Check-out: Casa Azul', 'DTSTART:20270605T110000'],
     );
 
-    expect(readCalendar(calendar, TRIP_DATES)).toMatchObject([
+    expect(readCalendar(calendar, TRIP_DATES).bookings).toMatchObject([
       { name: 'Casa Azul', end: { date: '2027-06-05' } },
     ]);
   });

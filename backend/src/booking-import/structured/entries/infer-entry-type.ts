@@ -1,0 +1,134 @@
+import type { EventType } from '@daybyday/core';
+import { findFlightNumber } from '../../text/find-codes.ts';
+import { findLabeledRoute } from '../../text/find-route.ts';
+import { inferEventType } from '../../text/infer-event-type.ts';
+import { removeSymbols } from './clean-title.ts';
+import { findEntryRoute, FLIGHT_PREFIX, hasArrow, VEHICLE_PREFIX } from './find-entry-route.ts';
+import { parseStayTitle, type StayTitle } from './parse-stay-title.ts';
+import { findNightCount, isOvernight, type PlanEntry } from './plan-entry.ts';
+
+const FLIGHT_SYMBOL = /[✈🛫🛬🛩]/u;
+const VEHICLE_SYMBOL = /[🚂-🚙⛴🛳🚢🚤]/u;
+const STAY_SYMBOL = /[🏨🛏🏡🏠🛌🏕⛺]/u;
+const MEAL_WORDS =
+  /(?<!\p{L})(?:(?<!(?:and|&) )breakfast|supper|frühstück|mittagessen|abendessen|déjeuner|dîner|desayuno|almuerzo|cena|colazione|pranzo|almoço|jantar)(?!\p{L})|[🍽🍴]/iu;
+const STAY_WORDS = /\b(?:airbnb|b ?& ?b|bed (?:and|&) breakfast|accommodation|lodging|ryokan)\b/i;
+const STAY_PREFIX = /^(?:stay(?:ing)?|sleep|overnight|(?:\d+ )?nights?)(?::| (?:at|in)\b)/i;
+/** In "Drinks at the hotel" and "Hotel pick-up", the hotel is only where something happens. */
+const STAY_AS_LOCATION =
+  /(?<!arriv(?:e|al) )\b(?:at|to|from|near|by|leave|depart) .*\b(?:h[oô]s?tel|apartment|airbnb)\b|\b(?:pick[ -]?up|pool|bar|lobby|shuttle|gym|hotel spa|h[oô]tel de ville)\b/i;
+/** A check-in that is not a stay's. */
+const OTHER_CHECK_IN =
+  /\b(?:flight|online|airline|airport check|at (?:the )?airport$|opens|bag drop|conference|registration|race|cruise|with|call|weekly|daily)\b|[✈🛫]/iu;
+/** Classes of train that look like an airline's code. */
+const TRAIN_NUMBER = /^(?:IC|EC|EN|ES|IR|NJ|RB|RE|RJ|RV|AP) /;
+
+/** "Check out the market" is a visit. */
+function inferStayTitleType({ kind, name }: StayTitle, title: string): EventType {
+  if (kind === 'checkIn') {
+    return OTHER_CHECK_IN.test(title) || findFlightNumber(title) ? 'other' : 'lodging';
+  }
+  const isVisit =
+    name && /check out (?!of |from )/i.test(title) && inferEventType(name) !== 'lodging';
+  return isVisit ? 'activity' : 'other';
+}
+
+function inferJourneyType({ title, description }: PlanEntry): EventType | undefined {
+  const route = findEntryRoute(title) ?? findLabeledRoute(description);
+  const flightNumber = findFlightNumber(title);
+  if (FLIGHT_SYMBOL.test(title) && (route ?? flightNumber)) {
+    return 'flight';
+  }
+  if (!route) {
+    return undefined;
+  }
+  // A description also says how to get to a venue, so its words count only beside a whole route.
+  const descriptionType = route[0].locationName && inferEventType(description);
+  if (VEHICLE_SYMBOL.test(title)) {
+    return 'transport';
+  }
+  if (flightNumber && route[0].airportCode) {
+    return 'flight';
+  }
+  const hasProperNames = route.every(({ locationName = '' }) => /^\p{Lu}/u.test(locationName));
+  if (hasProperNames && flightNumber) {
+    const isTrain =
+      TRAIN_NUMBER.test(flightNumber) ||
+      /\b(?:coach|carriage|platform) \w{1,2}\b/i.test(description);
+    return isTrain && descriptionType !== 'flight' ? 'transport' : 'flight';
+  }
+  if (hasProperNames && (descriptionType === 'flight' || descriptionType === 'transport')) {
+    return descriptionType;
+  }
+  if (route.every(({ airportCode }) => airportCode)) {
+    return 'flight';
+  }
+  const hasTrainNumber = hasProperNames && /\b[A-Z]{3} ?\d{2,5}\b/.test(title);
+  return hasArrow(title) || hasTrainNumber ? 'transport' : undefined;
+}
+
+function inferKeywordType(title: string): EventType | undefined {
+  const text = removeSymbols(title);
+  if (FLIGHT_PREFIX.test(text)) {
+    return 'flight';
+  }
+  if (VEHICLE_PREFIX.test(text)) {
+    return 'transport';
+  }
+  if (STAY_PREFIX.test(text)) {
+    return 'lodging';
+  }
+  const type = inferEventType(text.replace(/check[ -]?(?:in|out)/gi, ''));
+  if (type && type !== 'lodging') {
+    return type;
+  }
+  if (MEAL_WORDS.test(title)) {
+    return 'meal';
+  }
+  return (type ?? STAY_WORDS.test(text)) && !STAY_AS_LOCATION.test(text) ? 'lodging' : undefined;
+}
+
+/** Any entry can mention that day's check-out, so a stay must also last overnight or have a check-in. */
+function isDescribedAsStay(entry: PlanEntry): boolean {
+  const { title, description, start } = entry;
+  const hasCheckOut = /check[ -]?out\b(?! (?:the|our|this)\b)/i.test(description);
+  const hasLength = hasCheckOut || findNightCount(entry) !== undefined;
+  if (isOvernight(entry)) {
+    return (
+      hasLength ||
+      STAY_SYMBOL.test(title) ||
+      /\b(?:inn|lodge|resort|h[oô]s?tel|suites|villa)\b/i.test(title)
+    );
+  }
+  return STAY_SYMBOL.test(title)
+    ? hasLength || !start.time
+    : hasCheckOut && /^check[ -]?in\b/im.test(description);
+}
+
+/** Returns the type that an entry's title suggests, or else its description. */
+export function inferEntryType(entry: PlanEntry): EventType {
+  const { title } = entry;
+  const stayTitle = parseStayTitle(title);
+  const keywordType = inferKeywordType(title);
+  if (stayTitle && (!stayTitle.isCompound || !keywordType || keywordType === 'lodging')) {
+    return inferStayTitleType(stayTitle, title);
+  }
+  const journeyType = inferJourneyType(entry);
+  const isJourneyTitle = keywordType === 'flight' || keywordType === 'transport';
+  if (!journeyType && !isJourneyTitle && isDescribedAsStay(entry)) {
+    return 'lodging';
+  }
+  // The ends of "Hotel Azul → Tile Museum" do not tell its type.
+  const type = hasArrow(title) && !isJourneyTitle ? journeyType : (keywordType ?? journeyType);
+  return type ?? 'activity';
+}
+
+/** Returns the two names in a title that may be a journey's, if it does not say how one travels. */
+export function findPossibleRoute(title: string): string[] | undefined {
+  const hasTypeHint =
+    inferKeywordType(title) ??
+    findFlightNumber(title) ??
+    (FLIGHT_SYMBOL.test(title) || VEHICLE_SYMBOL.test(title));
+  const names = findEntryRoute(title)?.flatMap(({ locationName }) => locationName ?? []);
+  return !hasTypeHint && names?.length === 2 ? names : undefined;
+}
