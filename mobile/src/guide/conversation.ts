@@ -9,7 +9,9 @@ export type GuideTask =
   /** A `message` is the composer's. A `prompt` is written by the app, and leaves the composer alone. */
   | { kind: 'message' | 'prompt'; message: UnsentMessage }
   /** Repeating a step is safe: the server returns the reply that it has already made. */
-  | { kind: 'draft'; dayIndex: number };
+  | { kind: 'draft'; dayIndex: number }
+  /** A later page of an import. It is as safe to repeat. */
+  | { kind: 'import'; offset: number };
 
 export type ConversationState =
   | { status: 'idle'; task?: undefined }
@@ -18,6 +20,13 @@ export type ConversationState =
 
 export interface ConversationDependencies extends GuideClientDependencies, ComposerDependencies {
   hasConsent: () => boolean;
+}
+
+function getNextTask({ nextDayIndex, nextImportOffset }: GuideResponse): GuideTask | undefined {
+  if (nextImportOffset) {
+    return { kind: 'import', offset: nextImportOffset };
+  }
+  return nextDayIndex === null ? undefined : { kind: 'draft', dayIndex: nextDayIndex };
 }
 
 /** Runs one task at a time for a trip. It outlives the screen, so leaving loses no reply. */
@@ -97,11 +106,11 @@ export class Conversation {
     }
     publishState({ status: 'running', task });
     try {
-      const { nextDayIndex } = await this.requestReply(task, signal);
-      if (nextDayIndex === null) {
+      const nextTask = getNextTask(await this.requestReply(task, signal));
+      if (!nextTask) {
         publishState({ status: 'idle' });
       } else if (!signal.aborted) {
-        await this.runTask({ kind: 'draft', dayIndex: nextDayIndex }, signal);
+        await this.runTask(nextTask, signal);
       }
     } catch (error) {
       publishState({ status: 'failed', task, error });
@@ -111,6 +120,9 @@ export class Conversation {
   private async requestReply(task: GuideTask, signal: AbortSignal): Promise<GuideResponse> {
     if (task.kind === 'draft') {
       return this.client.requestDraftStep(task.dayIndex, signal);
+    }
+    if (task.kind === 'import') {
+      return this.client.requestImportPage(task.offset, signal);
     }
     const reply = await this.client.sendMessage(task.message, signal);
     if (task.kind === 'message') {

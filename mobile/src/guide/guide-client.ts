@@ -59,6 +59,10 @@ export class GuideClient {
     return this.requestReply({ draftFromDayIndex }, signal);
   }
 
+  requestImportPage(importOffset: number, signal: AbortSignal): Promise<GuideResponse> {
+    return this.requestReply({ importOffset }, signal);
+  }
+
   /** Returns the server's replies, oldest first, and stores those that the device lacks. */
   async fetchHistory(signal: AbortSignal): Promise<GuideResponse[]> {
     const { apiClient, deviceValues } = this.dependencies;

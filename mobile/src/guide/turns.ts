@@ -11,7 +11,7 @@ export interface ChatReply extends GuideResponse {
   cards: ProposalCard[];
 }
 
-/** The replies to one request: several for a long draft, otherwise one. */
+/** The replies to one request: several for a long draft or import, otherwise one. */
 export type ChatTurn = ChatReply[];
 
 export interface StoredChat {
@@ -20,17 +20,27 @@ export interface StoredChat {
   appliedChangeSetIds: ReadonlySet<string>;
 }
 
+function isLaterImportPage({ message }: GuideResponse): boolean {
+  return message.sentences?.[0]?.code === 'import_page';
+}
+
 /** Returns the newest step of the newest draft. Its `nextDayIndex` is where that draft resumes. */
 export function findLatestDraftReply<Reply extends GuideResponse>(
   replies: readonly Reply[],
 ): Reply | undefined {
-  return replies.filter((reply) => reply.nextDayIndex !== null || !reply.userMessage).at(-1);
+  return replies
+    .filter(
+      (reply) => reply.nextDayIndex !== null || (!reply.userMessage && !isLaterImportPage(reply)),
+    )
+    .at(-1);
 }
 
-function isNextDraftStep(previousReply: GuideResponse, reply: GuideResponse): boolean {
+function isNextPage(previousReply: GuideResponse, reply: GuideResponse): boolean {
   const proposals = [...previousReply.proposals, ...reply.proposals];
   return (
-    previousReply.nextDayIndex !== null &&
+    (previousReply.nextImportOffset
+      ? isLaterImportPage(reply)
+      : previousReply.nextDayIndex !== null) &&
     reply.userMessage === null &&
     proposals.every(({ groupId }) => groupId === proposals[0].groupId)
   );
@@ -73,7 +83,7 @@ export function buildTurns(chat: StoredChat): ChatTurn[] {
   );
   const turns: ChatTurn[] = [];
   replies.forEach((reply, index) => {
-    if (index === 0 || !isNextDraftStep(replies[index - 1], reply)) {
+    if (index === 0 || !isNextPage(replies[index - 1], reply)) {
       turns.push([]);
     }
     const cards = reply.proposals

@@ -14,7 +14,11 @@ import { HttpError } from '@daybyday/core/test/in-memory-server';
 import type { UploadRequest } from '../../src/platform/file-services';
 import { FakeBackend } from '../fake-backend';
 
-export interface Answer extends Pick<GuideResponse, 'days' | 'replacedProposalIds'> {
+export interface Answer extends Pick<
+  GuideResponse,
+  'days' | 'replacedProposalIds' | 'nextImportOffset'
+> {
+  sentences?: GuideMessage['sentences'];
   text?: string;
   proposalInputs?: ProposalInput[];
   nextDayIndex?: number | null;
@@ -22,7 +26,7 @@ export interface Answer extends Pick<GuideResponse, 'days' | 'replacedProposalId
 
 type AnswerSource = (request: GuideRequest) => Answer | Promise<Answer>;
 
-const DRAFT_GROUP_ID = createId();
+const PAGED_GROUP_ID = createId();
 
 /** The guide's routes on a `FakeBackend`. Each request takes the next queued answer. */
 export class FakeGuide {
@@ -73,7 +77,7 @@ export class FakeGuide {
 
   private storeReply(request: GuideRequest, answer: Answer): GuideResponse {
     const { text = 'Here you go.', proposalInputs = [], nextDayIndex = null } = answer;
-    const { tripId, attachmentIds, draftFromDayIndex } = request;
+    const { tripId, attachmentIds, draftFromDayIndex, importOffset } = request;
     const isDraftStep = draftFromDayIndex !== undefined;
     const buildMessage = (fields: Pick<GuideMessage, 'role' | 'text' | 'attachmentIds'>) => ({
       id: createId(),
@@ -84,14 +88,19 @@ export class FakeGuide {
     });
     const { proposals } = validateInputs(this.backend.getState(tripId), proposalInputs);
     const reply = {
-      userMessage: isDraftStep
-        ? null
-        : buildMessage({ role: 'user', text: request.text, attachmentIds }),
-      message: buildMessage({ role: 'guide', text, attachmentIds: [] }),
+      userMessage:
+        isDraftStep || importOffset
+          ? null
+          : buildMessage({ role: 'user', text: request.text, attachmentIds }),
+      message: {
+        ...buildMessage({ role: 'guide', text, attachmentIds: [] }),
+        sentences: answer.sentences,
+      },
       proposals: proposals.map((proposal) =>
-        isDraftStep ? { ...proposal, groupId: DRAFT_GROUP_ID } : proposal,
+        isDraftStep || answer.sentences ? { ...proposal, groupId: PAGED_GROUP_ID } : proposal,
       ),
       nextDayIndex,
+      nextImportOffset: answer.nextImportOffset,
       days: answer.days,
       replacedProposalIds: answer.replacedProposalIds,
     };

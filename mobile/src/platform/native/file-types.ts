@@ -9,6 +9,8 @@ const MIME_BY_EXTENSION = new Map([
   ['html', 'text/html'],
   ['eml', 'message/rfc822'],
   ['ics', 'text/calendar'],
+  ['csv', 'text/csv'],
+  ['xlsx', 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet'],
   ['pkpass', 'application/vnd.apple.pkpass'],
 ]);
 

@@ -24,7 +24,8 @@ export function GuideBanner({ tripId }: { tripId: string }): ReactElement | null
     return null;
   }
   const isOverQuota = getApiErrorCode(state.error) === 'guide_quota_exceeded';
-  const hasResumeButton = state.task.kind === 'draft' && state.task.dayIndex > 0;
+  const hasResumeButton =
+    state.task.kind === 'import' || (state.task.kind === 'draft' && state.task.dayIndex > 0);
   const retryAction = { label: 'Try again', onPress: () => conversation.retryTask() };
   return (
     <Banner

@@ -1,7 +1,9 @@
+import { describeMessage } from '@daybyday/core';
 import Eye from 'lucide-react-native/icons/eye';
 import { useMemo, type ReactElement } from 'react';
 import { EmptyState, LoadingState, Screen } from '../../components';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { findImportPosition, findPausedImport } from '../../guide/imports';
 import { useChat, useConversationState } from '../../hooks/guide-hooks';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
 import { useTripPlan, useTripState } from '../../hooks/open-trip-hooks';
@@ -11,6 +13,7 @@ import { buildChatRows } from './chat/chat-rows';
 import { ChatList } from './chat/ChatList';
 import { ConsentButton } from './ConsentButton';
 import { DraftProgress } from './chat/DraftProgress';
+import { ImportProgress } from './chat/ImportProgress';
 import { GuideBanner } from './GuideBanner';
 import { MessageInput } from './composer/MessageInput';
 import { Suggestions } from './chat/Suggestions';
@@ -28,13 +31,21 @@ function GuideChat(props: RouteProps<'Guide'>): ReactElement {
     [chat, conversationState, state],
   );
   const { status, task } = conversationState;
-  const latestReply = chat?.turns.at(-1)?.at(-1);
+  const latestTurn = chat?.turns.at(-1) ?? [];
+  const latestReply = latestTurn.at(-1);
+  const replies = chat?.turns.flat() ?? [];
   const isDrafting = status === 'running' && task.kind === 'draft';
   const pausedDayIndex = status === 'running' ? null : (latestReply?.nextDayIndex ?? null);
   const dayIndex = isDrafting ? task.dayIndex : pausedDayIndex;
+  const isImporting = status === 'running' && task.kind === 'import';
+  const importPosition = isImporting
+    ? findImportPosition(replies, task.offset)
+    : status !== 'running' && findPausedImport(latestTurn, replies);
+  // An import's later pages add cards and say nothing new.
+  const announcedMessage = (latestReply?.message.sentences ? latestTurn[0] : latestReply)?.message;
   useRouteRequest(props, chat?.turns);
   useOpenFinishedDraft(tripId, chat?.turns.at(-1));
-  useAnnouncement(latestReply?.message.text);
+  useAnnouncement(announcedMessage && describeMessage(announcedMessage));
 
   return (
     <Screen
@@ -43,14 +54,18 @@ function GuideChat(props: RouteProps<'Guide'>): ReactElement {
       body="fixed"
       action={<ConsentButton tripId={tripId} />}
       toolbar={
-        dayIndex !== null && (
-          <DraftProgress tripId={tripId} dayIndex={dayIndex} isRunning={isDrafting} />
+        importPosition ? (
+          <ImportProgress tripId={tripId} position={importPosition} isRunning={isImporting} />
+        ) : (
+          dayIndex !== null && (
+            <DraftProgress tripId={tripId} dayIndex={dayIndex} isRunning={isDrafting} />
+          )
         )
       }
       footer={
         <>
-          {/* Apply waits for the end of a draft, so that one Undo reverts all of it. */}
-          {chat && !isDrafting && <ApplyBar tripId={tripId} chat={chat} />}
+          {/* Apply waits for the end of a draft or an import, so that one Undo reverts all of it. */}
+          {chat && !isDrafting && !isImporting && <ApplyBar tripId={tripId} chat={chat} />}
           <GuideBanner tripId={tripId} />
           {chat && <MessageInput tripId={tripId} />}
         </>

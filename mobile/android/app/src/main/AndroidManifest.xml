@@ -50,12 +50,17 @@
                 <category android:name="android.intent.category.DEFAULT" />
                 <data android:mimeType="application/pdf" />
                 <data android:mimeType="application/vnd.apple.pkpass" />
+                <data android:mimeType="application/vnd.ms-excel" />
+                <data android:mimeType="application/vnd.openxmlformats-officedocument.spreadsheetml.sheet" />
                 <data android:mimeType="image/jpeg" />
                 <data android:mimeType="image/png" />
                 <data android:mimeType="message/rfc822" />
                 <data android:mimeType="text/calendar" />
+                <data android:mimeType="text/comma-separated-values" />
+                <data android:mimeType="text/csv" />
                 <data android:mimeType="text/html" />
                 <data android:mimeType="text/plain" />
+                <data android:mimeType="text/tab-separated-values" />
             </intent-filter>
         </activity>
     </application>

@@ -1,4 +1,4 @@
-import type { CardChoices } from '@daybyday/core';
+import { getCardDate, type CardChoices } from '@daybyday/core';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
@@ -78,12 +78,20 @@ export function CardControls(props: ProposalCardProps): ReactElement | null {
     const subject = card.proposal.payload.dayMove ? 'These days have' : 'This event has';
     return <Text variant="caption">{`${subject} changed since. Ask the guide again.`}</Text>;
   }
-  const hasDateChoice =
-    review.blocker === 'needs_date' || Boolean(choices?.date || choices?.shouldExtendTrip);
+  const startsInTrip = props.plan.days.some(({ date }) => date === getCardDate(card));
+  const hasDateChoice = !startsInTrip || choices?.date !== undefined;
   const saveChoices = (newChoices: CardChoices): void => onDecide({ status, choices: newChoices });
   return (
     <>
       {hasDateChoice && <DateChoice key={card.proposal.id} {...props} onChoose={saveChoices} />}
+      {startsInTrip && review.canExtendTrip && card.proposal.payload.booking && (
+        <SwitchRow
+          title="Extend trip"
+          subtitle="This ends after your last day"
+          value={choices?.shouldExtendTrip ?? false}
+          onChange={(shouldExtendTrip) => saveChoices({ shouldExtendTrip })}
+        />
+      )}
       {review.canKeepTicket && (
         <SwitchRow
           title="Keep as ticket"

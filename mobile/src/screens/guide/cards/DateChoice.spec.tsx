@@ -56,3 +56,13 @@ it('asks which reading of an ambiguous date is right', async () => {
 
   expect(listEvents()).toMatchObject([{ date: '2027-06-04' }]);
 });
+
+it('offers to extend the trip for a stay that ends after it', async () => {
+  const stay = { date: '2027-06-04', booking: { confirmationCode: '40215' } };
+  const { getTrip } = await renderCards([buildAddInput({ type: 'lodging', nightCount: 3 }, stay)]);
+
+  await pressControl('Extend trip', 'switch');
+  await approveAndApply();
+
+  expect(getTrip().plan.endDate).toBe('2027-06-07');
+});

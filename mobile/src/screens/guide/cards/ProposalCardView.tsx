@@ -1,4 +1,4 @@
-import type { ProposalAction } from '@daybyday/core';
+import { describeReason, type ProposalAction } from '@daybyday/core';
 import Clock from 'lucide-react-native/icons/clock';
 import Minus from 'lucide-react-native/icons/minus';
 import MoveRight from 'lucide-react-native/icons/move-right';
@@ -37,6 +37,8 @@ const CODE_LABELS = ['Code', 'Seat'];
 /** In points at the default text size. */
 const DETAIL_LABEL_WIDTH = 80;
 const MIN_DETAIL_VALUE_WIDTH = 120;
+/** An imported note can be long. Its event shows all of it. */
+const MAX_DETAIL_LINE_COUNT = 6;
 
 function Fact({ icon, text }: { icon: IconComponent; text: string }): ReactElement {
   return (
@@ -64,6 +66,7 @@ function DetailRow({ field }: { field: CardField }): ReactElement {
         fields={[field]}
         variant={CODE_LABELS.includes(field.label) ? 'mono' : 'caption'}
         color="textPrimary"
+        numberOfLines={field.previousText ? undefined : MAX_DETAIL_LINE_COUNT}
         style={[styles.detailValue, { flexBasis: MIN_DETAIL_VALUE_WIDTH * fontScale }]}
       />
     </Row>
@@ -72,7 +75,8 @@ function DetailRow({ field }: { field: CardField }): ReactElement {
 
 export function ProposalCardView(props: ProposalCardProps): ReactElement {
   const { card, review } = props;
-  const { action, reason, isAlternative } = card.proposal;
+  const { action, isAlternative } = card.proposal;
+  const reason = describeReason(card.proposal);
   const formatters = useFormatters();
   const { title, schedule, place, distance, hours, details, warnings } = describeCard(
     props,

@@ -1,4 +1,4 @@
-import type { ProposalCard, ProposalReviewer } from '@daybyday/core';
+import { describeMessage, type ProposalCard, type ProposalReviewer } from '@daybyday/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,6 +16,7 @@ import type { ChatRow } from './chat-rows';
 import { DayHeader } from './DayHeader';
 import { DraftLink } from '../draft/DraftLink';
 import { DraftProgress } from './DraftProgress';
+import { ImportProgress } from './ImportProgress';
 import { AnswerRow, QuestionRow, WaitingRow } from './MessageRows';
 import { ProposalCardView } from '../cards/ProposalCardView';
 import { ReportMenu } from './ReportMenu';
@@ -30,7 +31,7 @@ interface ChatListProps {
 }
 
 /** The other rows contain a touch target or padding that already spaces them. */
-const SPACED_KINDS: ChatRow['kind'][] = ['card', 'draft', 'pausedDraft'];
+const SPACED_KINDS: ChatRow['kind'][] = ['card', 'draft', 'pausedDraft', 'pausedImport'];
 
 export function ChatList({ tripId, rows, reviewer }: ChatListProps): ReactElement {
   const navigation = useNavigation();
@@ -56,8 +57,13 @@ export function ChatList({ tripId, rows, reviewer }: ChatListProps): ReactElemen
       case 'question':
         return <QuestionRow text={row.text} fileNames={row.fileNames} />;
       case 'answer': {
-        const { id, text } = row.message;
-        return <AnswerRow text={text} onReport={() => setReportedMessageId(id)} />;
+        const { message } = row;
+        return (
+          <AnswerRow
+            text={describeMessage(message)}
+            onReport={() => setReportedMessageId(message.id)}
+          />
+        );
       }
       case 'day': {
         const cards = listApprovableCards(state, row.cards);
@@ -83,6 +89,8 @@ export function ChatList({ tripId, rows, reviewer }: ChatListProps): ReactElemen
         );
       case 'pausedDraft':
         return <DraftProgress tripId={tripId} dayIndex={row.dayIndex} />;
+      case 'pausedImport':
+        return <ImportProgress tripId={tripId} position={row.position} />;
       case 'waiting':
         return <WaitingRow text={row.text} />;
     }

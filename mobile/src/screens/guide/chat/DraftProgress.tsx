@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { Button, Card, ProgressBar, Row, Stack, Text } from '../../../components';
-import { useConversation } from '../../../hooks/guide-hooks';
-import { useIsOnline } from '../../../hooks/sync-hooks';
 import { useTripPlan } from '../../../hooks/open-trip-hooks';
+import { TaskProgress } from './TaskProgress';
 
 interface DraftProgressProps {
   tripId: string;
@@ -17,8 +15,6 @@ export function DraftProgress({
   dayIndex,
   isRunning,
 }: DraftProgressProps): ReactElement | null {
-  const conversation = useConversation(tripId);
-  const isOnline = useIsOnline();
   const dayCount = useTripPlan(tripId).days.length;
   if (dayIndex >= dayCount) {
     return null;
@@ -28,23 +24,14 @@ export function DraftProgress({
     dayIndex === 0 ? 'Planning your trip' : `Loading day ${dayIndex + 1} of ${dayCount}`;
   const text = isRunning ? runningText : `${dayIndex} of ${dayCount} days drafted`;
   return (
-    <Card padding="rows">
-      <Row gap="lg">
-        <Stack gap="xs" isFlexible>
-          <Text variant="captionStrong">{text}</Text>
-          <ProgressBar label="Draft" value={dayIndex} max={dayCount} valueText={text} />
-        </Stack>
-        {isRunning ? (
-          <Button label="Cancel" variant="outline" onPress={() => conversation.cancelTask()} />
-        ) : (
-          <Button
-            label="Resume"
-            variant="tonal"
-            isDisabled={!isOnline}
-            onPress={() => conversation.startTask({ kind: 'draft', dayIndex })}
-          />
-        )}
-      </Row>
-    </Card>
+    <TaskProgress
+      tripId={tripId}
+      task={{ kind: 'draft', dayIndex }}
+      label="Draft"
+      text={text}
+      value={dayIndex}
+      max={dayCount}
+      isRunning={isRunning}
+    />
   );
 }

@@ -1,7 +1,13 @@
 import type { GuideMessage, LocalDate, ProposalCard, TripState } from '@daybyday/core';
 import type { ConversationState } from '../../../guide/conversation';
 import { hasOverview, listDraftDays, type DraftDayCards } from '../../../guide/drafts';
-import { findLatestDraftReply, type ChatReply, type ChatTurn } from '../../../guide/turns';
+import { findPausedImport, type ImportPosition } from '../../../guide/imports';
+import {
+  findLatestDraftReply,
+  listCards,
+  type ChatReply,
+  type ChatTurn,
+} from '../../../guide/turns';
 
 export type ChatRow = { key: string; isTurnStart?: boolean } & (
   | { kind: 'question'; text: string; fileNames: string[] }
@@ -10,6 +16,7 @@ export type ChatRow = { key: string; isTurnStart?: boolean } & (
   | { kind: 'card'; card: ProposalCard }
   | { kind: 'draft'; messageId: string; days: DraftDayCards[] }
   | { kind: 'pausedDraft'; dayIndex: number }
+  | { kind: 'pausedImport'; position: ImportPosition }
   | { kind: 'waiting'; text: string }
 );
 
@@ -41,7 +48,18 @@ function buildTextRows(state: TripState, { userMessage, message }: ChatReply): C
   return [...questionRows, { kind: 'answer', key: message.id, message }];
 }
 
+/** The pages of an import read as one reply. A later page's text shows only if it says more than its range. */
+function buildImportRows(state: TripState, turn: ChatTurn): ChatRow[] {
+  const textRows = turn
+    .filter(({ message }) => message.sentences?.some(({ code }) => code !== 'import_page'))
+    .flatMap((reply) => buildTextRows(state, reply));
+  return [...textRows, ...buildCardRows({ ...turn[0], cards: listCards(turn) })];
+}
+
 function buildTurnRows(state: TripState, turn: ChatTurn, turns: readonly ChatTurn[]): ChatRow[] {
+  if (turn.every(({ message, days }) => message.sentences && !days?.length)) {
+    return buildImportRows(state, turn);
+  }
   if (!hasOverview(turn)) {
     return turn.flatMap((reply) => [...buildTextRows(state, reply), ...buildCardRows(reply)]);
   }
@@ -59,7 +77,7 @@ function buildPendingRows({ status, task }: ConversationState): ChatRow[] {
     return [{ kind: 'waiting', key: PENDING_ROW_KEY, text: 'Choosing places and times…' }];
   }
   const isShown = status === 'running' || task?.kind === 'prompt';
-  if (!task || task.kind === 'draft' || !isShown) {
+  if (!task || !('message' in task) || !isShown) {
     return [];
   }
   const fileNames = task.message.attachments.map(({ fileName }) => fileName);
@@ -67,13 +85,13 @@ function buildPendingRows({ status, task }: ConversationState): ChatRow[] {
     { kind: 'question', key: PENDING_ROW_KEY, text: task.message.text.trim(), fileNames },
   ];
   if (status === 'running') {
-    const text = fileNames.length > 0 ? 'Reading your booking…' : 'Thinking…';
+    const text = fileNames.length > 0 ? 'Reading your file…' : 'Thinking…';
     rows.push({ kind: 'waiting', key: 'waiting', text });
   }
   return rows;
 }
 
-/** A draft that later messages have followed gets a row to resume it. */
+/** A draft or an import that later messages have followed gets a row to resume it. */
 export function buildChatRows(
   state: TripState,
   turns: readonly ChatTurn[],
@@ -88,6 +106,10 @@ export function buildChatRows(
       isPaused && turn.at(-1) === draftReply ? (draftReply?.nextDayIndex ?? null) : null;
     if (dayIndex !== null) {
       rows.push({ kind: 'pausedDraft', key: 'pausedDraft', dayIndex });
+    }
+    const position = turn === turns.at(-1) ? undefined : findPausedImport(turn, replies);
+    if (position && conversationState.status !== 'running') {
+      rows.push({ kind: 'pausedImport', key: `${turn[0].message.id}/paused`, position });
     }
     return rows;
   });

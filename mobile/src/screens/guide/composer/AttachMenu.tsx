@@ -62,7 +62,7 @@ export function AttachMenu({
     },
     {
       label: 'Choose a file',
-      description: 'PDF, email, calendar file or pass',
+      description: 'PDF, email, pass, calendar or spreadsheet',
       icon: FileText,
       onPress: () => attachFiles((pickers) => pickers.pickDocument('booking')),
     },
