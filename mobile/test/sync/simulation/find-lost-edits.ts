@@ -58,7 +58,8 @@ function isSameRecord(target: Pick<Op, 'entity' | 'id'>, op: Op) {
 
 /** An event whose day was removed may be on another day of the same date. */
 function hasValue(state: TripState, values: Op['after'], { op, fieldName }: WrittenValue) {
-  const hasChosenDate = op.dayDate && state.day.get(values?.[fieldName])?.date === op.dayDate;
+  const date = values?.dayDate ?? state.day.get(values?.dayId)?.date;
+  const hasChosenDate = fieldName === 'dayId' && op.dayDate && date === op.dayDate;
   return hasChosenDate || dequal(values?.[fieldName], op.after?.[fieldName]);
 }
 
@@ -104,6 +105,19 @@ function isShiftedBy({ ops, state }: SavedChangeSet, value: WrittenValue) {
     value.fieldName === 'dayId' &&
     isValueVisible(state, value) &&
     ops.some(({ id, after }) => id === dayId && after?.date)
+  );
+}
+
+/** An expense keeps its date when its day moves within the trip, so the merge gives it another day. */
+function isExpenseOfMovedDay(
+  { savedChangeSets }: SimulationHistory,
+  { op, fieldName }: WrittenValue,
+) {
+  const isMove = ({ id, after }: Op) => id === op.after?.dayId && after?.date && 'index' in after;
+  return (
+    op.entity === 'expense' &&
+    fieldName === 'dayId' &&
+    savedChangeSets.some(({ ops }) => ops.some((dayOp) => dayOp.op === 'update' && isMove(dayOp)))
   );
 }
 
@@ -196,6 +210,7 @@ function listLostParts(
     (isValueVisible(history.finalState, value) && isOnChosenDate(history.finalState, value)) ||
     isReportedToAuthor(history, value) ||
     isDayDateReported(history, value) ||
+    isExpenseOfMovedDay(history, value) ||
     listSetsAfter((candidate) => writesValue(candidate, value)).some(
       (laterSet) =>
         isReplacedBy(laterSet, value) ||
