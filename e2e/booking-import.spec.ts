@@ -96,3 +96,19 @@ test('a corrupt file gives a message and no card', async ({ page }) => {
   await expect(getVisibleText(page, "Couldn't read this booking")).toBeVisible();
   await expect(getCards(page)).toHaveCount(0);
 });
+
+test('a booking with a warning is corrected in the editor, and keeps its file', async ({ page }) => {
+  await openOwnTrip(page);
+  await sendFile(page, 'flight.txt', FLIGHT_EMAIL.replace('Seat', 'Booking number: 55120934\nSeat'));
+
+  await getButton(page, 'Check and edit').click();
+  await expect(getButton(page, /^flight.txt/)).toBeVisible();
+  await page.getByLabel('Seat').fill('9F');
+  await getButton(page, 'Save').click();
+
+  await expect(getCards(page)).toContainText('Already in your trip');
+  await getButton(page, 'Back').click();
+  await expect(getEventRows(page)).toContainText('QX7R2M · 9F');
+  await getEventRows(page).click();
+  await expect(getButton(page, /^flight.txt, Available offline/)).toBeVisible();
+});

@@ -1,4 +1,4 @@
-import { buildUpdateOps, type TripState } from '../change-sets/index.ts';
+import { buildUpdateOps, findBooking, type TripState } from '../change-sets/index.ts';
 import { isLiveEvent } from '../events/mutable-event-ops.ts';
 import type { Attachment, Op } from '../schemas/index.ts';
 import { selectApprovedCards } from './card-selection.ts';
@@ -29,6 +29,22 @@ function buildTicketOps(editedState: TripState, cards: readonly ProposalCard[]):
   return Array.from(eventIdByFileId).flatMap(([fileId, eventId]) =>
     buildUpdateOps(editedState, 'attachment', fileId, { eventId }),
   );
+}
+
+/** Returns `ops`, which save the event `eventId`, and those that make the file `fileId` its ticket. */
+export function addTicketOps(state: TripState, ops: Op[], fileId: string, eventId: string): Op[] {
+  const editedState = projectOps(state, ops);
+  const file = editedState.attachment.get(fileId);
+  const booking = findBooking(editedState, eventId);
+  if (!file || file.isDeleted) {
+    return ops;
+  }
+  const isOtherLegsTicket = isLiveEvent(editedState, file.eventId ?? '');
+  return [
+    ...ops,
+    ...(isOtherLegsTicket ? [] : buildUpdateOps(editedState, 'attachment', fileId, { eventId })),
+    ...(isOtherLegsTicket && booking ? buildUpdateOps(editedState, 'booking', booking.id, { sourceFileId: fileId }) : []),
+  ];
 }
 
 /** Returns the ops of the one change set that applies each approved card without a blocker. */

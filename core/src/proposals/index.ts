@@ -1,6 +1,7 @@
 export * from './apply-cards.ts';
 export { findCardBlocker, type CardBlocker } from './card-blocker.ts';
 export { getCardDate } from './card-dates.ts';
+export { convertProposalToFormValues } from './card-form-values.ts';
 export { summarizePayload } from './event-summary.ts';
 export * from './guide-messages.ts';
 export * from './proposal-reviewer.ts';

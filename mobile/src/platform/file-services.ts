@@ -83,7 +83,8 @@ export class PermissionDeniedError extends Error {}
 
 /** Each method resolves with no files if the user cancels. Photos are JPEG or PNG, never HEIC. */
 export interface PickerService {
-  pickPhotos(maxCount: number): Promise<LocalFile[]>;
+  /** `document` is for tickets and bookings, and keeps a scrolling screenshot at its full size. */
+  pickPhotos(maxCount: number, purpose?: 'photo' | 'document'): Promise<LocalFile[]>;
   takePhoto(): Promise<LocalFile[]>;
   /** `ticket` offers images and PDFs; `booking` offers every file. */
   pickDocument(purpose: 'ticket' | 'booking'): Promise<LocalFile[]>;

@@ -1,4 +1,4 @@
-import type { EventType, Fields, LocalTime, RouteStop } from '@daybyday/core';
+import type { EventType, Fields, LocalTime, Proposal, RouteStop } from '@daybyday/core';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { IncomingShare } from '../platform/file-services';
@@ -23,6 +23,10 @@ export interface EventPrefill {
   placeName?: string;
   /** One of the trip's places. */
   placeId?: string;
+  /** An addition whose values replace those above. */
+  proposal?: Proposal;
+  /** An uploaded booking, which the editor shows and can keep as the event's ticket. */
+  sourceFileId?: string;
 }
 
 interface TripParams {

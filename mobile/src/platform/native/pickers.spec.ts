@@ -6,8 +6,7 @@ jest.mock('@dr.pogodin/react-native-fs', () =>
 
 const DOCUMENT = { uri: 'content://files/1', name: 'Ticket.pdf', type: null, size: null };
 
-function createPickers({ os = 'ios', imageResponse = {}, pick = jest.fn() }) {
-  const launchPicker = (_options, onResponse) => onResponse(imageResponse);
+function createPickers({ os = 'ios', imageResponse = {}, pick = jest.fn(), launchPicker = (_options, onResponse) => onResponse(imageResponse) }) {
   const ImagePicker = { launchCamera: launchPicker, launchImageLibrary: launchPicker };
   return loadAdapter('pickers', { os, nativeModules: { ImagePicker, RNDocumentPicker: { pick } } })
     .pickers;
@@ -21,6 +20,15 @@ describe('photos', () => {
     expect(await pickers.pickPhotos(3)).toEqual([
       { uri: asset.uri, name: 'a.jpg', mime: 'image/jpeg', sizeBytes: 5 },
     ]);
+  });
+
+  it('lets a scrolling screenshot of a document keep its size', async () => {
+    const launchPicker = jest.fn((_options, onResponse) => onResponse({}));
+
+    await createPickers({ launchPicker }).pickPhotos(1, 'document');
+
+    const [{ maxWidth, maxHeight }] = launchPicker.mock.lastCall;
+    expect(Math.min(maxWidth / 1_080, maxHeight / 10_000)).toBeGreaterThanOrEqual(1);
   });
 
   it('returns no files when the user cancels', async () => {

@@ -9,7 +9,7 @@ import {
 import { type LocalFile, PermissionDeniedError, type PickerService } from '../file-services';
 import { importExternalFile } from './local-files';
 
-/** A `quality` below 1 makes iOS re-encode HEIC as JPEG. The size keeps screenshots legible. */
+/** A `quality` below 1 makes iOS re-encode HEIC as JPEG. */
 const PHOTO_OPTIONS: OptionsCommon = {
   mediaType: 'photo',
   quality: 0.8,
@@ -17,6 +17,12 @@ const PHOTO_OPTIONS: OptionsCommon = {
   maxHeight: 3000,
   assetRepresentationMode: 'compatible',
 };
+
+/**
+ * The picker shrinks an image until both sides fit, so only the width may limit a scrolling
+ * screenshot. The higher quality keeps a barcode's edges sharp.
+ */
+const DOCUMENT_OPTIONS: OptionsCommon = { ...PHOTO_OPTIONS, quality: 0.9, maxHeight: 30_000 };
 
 /** The library resolves on cancellation and on failure too. */
 function readPhotos({ assets = [], errorCode, errorMessage }: ImagePickerResponse): LocalFile[] {
@@ -47,8 +53,10 @@ export function isPickerCancellation(error: unknown): boolean {
 }
 
 export const pickers: PickerService = {
-  pickPhotos: async (maxCount) =>
-    readPhotos(await launchImageLibrary({ ...PHOTO_OPTIONS, selectionLimit: maxCount })),
+  async pickPhotos(maxCount, purpose = 'photo') {
+    const options = purpose === 'photo' ? PHOTO_OPTIONS : DOCUMENT_OPTIONS;
+    return readPhotos(await launchImageLibrary({ ...options, selectionLimit: maxCount }));
+  },
   takePhoto: async () => readPhotos(await launchCamera(PHOTO_OPTIONS)),
   async pickDocument(purpose) {
     try {

@@ -22,6 +22,7 @@ export function EventEditorScreen({ route: { params } }: RouteProps<'EventEditor
       context={context}
       initialValues={initialValues}
       isNew={isNew}
+      sourceFileId={isNew ? params.prefill?.sourceFileId : undefined}
       unlocatedPlaceName={isNew ? params.prefill?.placeName : undefined}
     />
   );

@@ -35,7 +35,7 @@ export function AddTicketButton({ target, ticketCount }: AddTicketButtonProps): 
       label: 'Choose from library',
       description: 'A screenshot of a ticket or a QR code',
       icon: Images,
-      onPress: () => addImages((pickers) => pickers.pickPhotos(MAX_IMAGES_PER_PICK)),
+      onPress: () => addImages((pickers) => pickers.pickPhotos(MAX_IMAGES_PER_PICK, 'document')),
     },
     {
       label: 'Take a photo',

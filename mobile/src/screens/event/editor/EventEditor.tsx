@@ -1,11 +1,12 @@
 import {
+  addTicketOps,
   buildEventFormOps,
   findPlanEvent,
   type EventFormContext,
   type EventFormValues,
 } from '@daybyday/core';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import {
   Banner,
   Button,
@@ -18,6 +19,7 @@ import { useFormatters } from '../../../format';
 import { useCanEdit } from '../../../hooks/trip-list-hooks';
 import { useCommitForm } from '../../../hooks/edit-hooks';
 import { EventFields } from './EventFields';
+import { SourceFileCard } from './SourceFileCard';
 import { useEventForm } from './useEventForm';
 
 export interface EventEditorProps {
@@ -26,6 +28,7 @@ export interface EventEditorProps {
   isNew: boolean;
   /** The name of a place that the guide suggested and the gazetteer lacks. */
   unlocatedPlaceName?: string;
+  sourceFileId?: string;
 }
 
 export function EventEditor({
@@ -33,6 +36,7 @@ export function EventEditor({
   initialValues,
   isNew,
   unlocatedPlaceName,
+  sourceFileId = '',
 }: EventEditorProps): ReactElement {
   const navigation = useNavigation();
   const { formatDayTitle } = useFormatters();
@@ -42,11 +46,16 @@ export function EventEditor({
   const commitChangeSet = useCommitForm(form.plan.id);
   const allowLeaving = useDiscardPrompt(isDirty);
   const isDeleted = !isNew && !findPlanEvent(form.plan, context.eventId);
+  const sourceFile = context.state.attachment.get(sourceFileId);
+  const [shouldKeepTicket, setShouldKeepTicket] = useState(true);
 
   const { submitForm, isSubmitting, errorBanner } = useFormSubmit(form, async (values) => {
     await commitChangeSet({
       description: { code: isNew || isDeleted ? 'added' : 'edited', name: values.title.trim() },
-      buildOps: (state) => buildEventFormOps({ ...context, state }, initialValues, values),
+      buildOps: (state) => {
+        const ops = buildEventFormOps({ ...context, state }, initialValues, values);
+        return sourceFile && shouldKeepTicket ? addTicketOps(state, ops, sourceFileId, context.eventId) : ops;
+      },
     });
     allowLeaving();
     navigation.goBack();
@@ -71,6 +80,9 @@ export function EventEditor({
           tone="neutral"
           message="To change events, ask the trip's owner to make you an editor."
         />
+      )}
+      {sourceFile && !sourceFile.isDeleted && (
+        <SourceFileCard file={sourceFile} shouldKeepTicket={shouldKeepTicket} onChange={setShouldKeepTicket} />
       )}
       {(canEdit || isDirty) && (
         <EventFields form={form} isNew={isNew} unlocatedPlaceName={unlocatedPlaceName} />

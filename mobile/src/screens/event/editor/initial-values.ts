@@ -1,5 +1,6 @@
 import {
   convertEventToFormValues,
+  convertProposalToFormValues,
   createEmptyFormValues,
   findPlanEvent,
   formatDurationText,
@@ -34,7 +35,10 @@ export function getInitialValues(
 ): EventFormValues | null {
   const plan = getTripPlan(context.state);
   if ('dayId' in params) {
-    const values = createNewValues(context.state, params.dayId, params.prefill ?? {});
+    const { dayId, prefill = {} } = params;
+    const values =
+      (prefill.proposal && convertProposalToFormValues(context, prefill.proposal, dayId)) ??
+      createNewValues(context.state, dayId, prefill);
     return { ...values, reminderOffsetMin: suggestReminderOffset(plan, values) };
   }
   const event = findPlanEvent(plan, params.eventId);

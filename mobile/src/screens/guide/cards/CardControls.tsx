@@ -8,6 +8,7 @@ import { CardButton } from '../../../components/event';
 import { getCardPhase } from './card-phase';
 import type { ProposalCardProps } from './card-props';
 import { DateChoice } from './DateChoice';
+import { EditBookingButton } from './EditBookingButton';
 
 const WITHDRAW_HINT = 'Withdraws your answer';
 
@@ -92,6 +93,7 @@ export function CardControls(props: ProposalCardProps): ReactElement | null {
           onChange={(shouldExtendTrip) => saveChoices({ shouldExtendTrip })}
         />
       )}
+      {review.blocker !== 'unresolved' && <EditBookingButton {...props} />}
       {review.canKeepTicket && (
         <SwitchRow
           title="Keep as ticket"

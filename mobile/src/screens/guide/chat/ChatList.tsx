@@ -2,7 +2,7 @@ import { describeMessage, type ProposalCard, type ProposalReviewer } from '@dayb
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ScreenList } from '../../../components';
+import { Button, ScreenList } from '../../../components';
 import {
   findNextUndecidedCard,
   listApprovableCards,
@@ -31,7 +31,13 @@ interface ChatListProps {
 }
 
 /** The other rows contain a touch target or padding that already spaces them. */
-const SPACED_KINDS: ChatRow['kind'][] = ['card', 'draft', 'pausedDraft', 'pausedImport'];
+const SPACED_KINDS: ChatRow['kind'][] = [
+  'card',
+  'unreadBooking',
+  'draft',
+  'pausedDraft',
+  'pausedImport',
+];
 
 export function ChatList({ tripId, rows, reviewer }: ChatListProps): ReactElement {
   const navigation = useNavigation();
@@ -80,6 +86,18 @@ export function ChatList({ tripId, rows, reviewer }: ChatListProps): ReactElemen
             onDecide={(decision) => saveDecision([row.card], decision)}
           />
         );
+      case 'unreadBooking': {
+        const prefill = { sourceFileId: row.sourceFileId };
+        return (
+          <Button
+            label={`Add ${row.fileName ?? 'it'} myself`}
+            variant="tonal"
+            onPress={() =>
+              navigation.navigate('EventEditor', { tripId, dayId: plan.days[0].id, prefill })
+            }
+          />
+        );
+      }
       case 'draft':
         return (
           <DraftLink

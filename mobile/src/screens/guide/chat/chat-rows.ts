@@ -14,6 +14,7 @@ export type ChatRow = { key: string; isTurnStart?: boolean } & (
   | { kind: 'answer'; message: GuideMessage }
   | { kind: 'day'; date: LocalDate | null; cards: ProposalCard[] }
   | { kind: 'card'; card: ProposalCard }
+  | { kind: 'unreadBooking'; sourceFileId: string | undefined; fileName: string | null }
   | { kind: 'draft'; messageId: string; days: DraftDayCards[] }
   | { kind: 'pausedDraft'; dayIndex: number }
   | { kind: 'pausedImport'; position: ImportPosition }
@@ -43,6 +44,21 @@ function buildQuestionRow(state: TripState, { id, text, attachmentIds }: GuideMe
   return { kind: 'question', key: id, text, fileNames };
 }
 
+/** Each file that could not be read gets a row to add it in the editor. */
+function buildUnreadBookingRows(state: TripState, { userMessage, message }: ChatReply): ChatRow[] {
+  return (message.sentences ?? []).flatMap((sentence, index) => {
+    if (sentence.code !== 'unreadable_booking') {
+      return [];
+    }
+    const { fileName } = sentence;
+    const sourceFileId = userMessage?.attachmentIds.find(
+      (id) => fileName === null || state.attachment.get(id)?.fileName === fileName,
+    );
+    const isAdded = Boolean(state.attachment.get(sourceFileId ?? '')?.eventId);
+    return isAdded ? [] : [{ kind: 'unreadBooking', key: `${message.id}/${index}`, sourceFileId, fileName }];
+  });
+}
+
 function buildTextRows(state: TripState, { userMessage, message }: ChatReply): ChatRow[] {
   const questionRows = userMessage ? [buildQuestionRow(state, userMessage)] : [];
   return [...questionRows, { kind: 'answer', key: message.id, message }];
@@ -61,7 +77,7 @@ function buildTurnRows(state: TripState, turn: ChatTurn, turns: readonly ChatTur
     return buildImportRows(state, turn);
   }
   if (!hasOverview(turn)) {
-    return turn.flatMap((reply) => [...buildTextRows(state, reply), ...buildCardRows(reply)]);
+    return turn.flatMap((reply) => [...buildTextRows(state, reply), ...buildUnreadBookingRows(state, reply), ...buildCardRows(reply)]);
   }
   const messageId = turn[0].message.id;
   const days = listDraftDays(turns, messageId);

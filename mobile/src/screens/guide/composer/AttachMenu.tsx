@@ -52,7 +52,7 @@ export function AttachMenu({
       label: 'Photo or screenshot',
       description: 'From your library',
       icon: Image,
-      onPress: () => attachFiles((pickers) => pickers.pickPhotos(maxFileCount)),
+      onPress: () => attachFiles((pickers) => pickers.pickPhotos(maxFileCount, 'document')),
     },
     {
       label: 'Take a photo',
