@@ -97,9 +97,15 @@ test('a corrupt file gives a message and no card', async ({ page }) => {
   await expect(getCards(page)).toHaveCount(0);
 });
 
-test('a booking with a warning is corrected in the editor, and keeps its file', async ({ page }) => {
+test('a booking with a warning is corrected in the editor, and keeps its file', async ({
+  page,
+}) => {
   await openOwnTrip(page);
-  await sendFile(page, 'flight.txt', FLIGHT_EMAIL.replace('Seat', 'Booking number: 55120934\nSeat'));
+  await sendFile(
+    page,
+    'flight.txt',
+    FLIGHT_EMAIL.replace('Seat', 'Booking number: 55120934\nSeat'),
+  );
 
   await getButton(page, 'Check and edit').click();
   await expect(getButton(page, /^flight.txt/)).toBeVisible();

@@ -3,6 +3,7 @@ import type { TripInput } from '@daybyday/core/test/build-trip';
 import { afterAll, describe, expect, it } from 'vitest';
 import type { ExtractedBooking } from '../src/booking-import/booking-reader.ts';
 import { BOARDING_PASS, buildFlightReservation, buildHtml } from './support/booking-files.ts';
+import { buildScreenshot } from './support/build-screenshot.ts';
 import { buildModelBooking } from './support/loopback-provider.ts';
 import { createImporter } from './support/test-booking-import.ts';
 import { buildImage } from './support/test-media.ts';
@@ -58,7 +59,17 @@ describe("checking a reader's values", () => {
     },
   );
 
-  it('has no text to check for a screenshot', async () => {
+  it("warns that a code is not in a screenshot's OCR text", async () => {
+    const screenshot = await buildScreenshot(['Kayak tour', 'Voucher KT-4482']).png().toBuffer();
+
+    const proposalInput = await importReading({ confirmationCode: 'KT-4428' }, screenshot);
+
+    expect(proposalInput.sourceWarnings).toMatchObject([
+      { code: 'confirmation_code_not_in_source' },
+    ]);
+  });
+
+  it('has nothing to check in a picture without text', async () => {
     const proposalInput = await importReading(
       { confirmationCode: 'KT-4401' },
       await buildImage().png().toBuffer(),
@@ -86,6 +97,14 @@ describe("checking a reader's values", () => {
 
   it('proposes nothing for an impossible date', async () => {
     expect(await importReading({ start: { date: '2027-02-30' } })).toBeUndefined();
+  });
+
+  it('proposes a partly read booking without a date', async () => {
+    const warnings = [{ code: 'incomplete_booking' as const }];
+
+    expect(
+      await importReading({ confirmationCode: 'KT-4401', start: {}, warnings }, 'KT-4401'),
+    ).toMatchObject({ date: undefined, sourceWarnings: warnings });
   });
 
   it('attaches a venue that the gazetteer has', async () => {
@@ -192,7 +211,15 @@ describe('a message without attachments', () => {
     ).toBeUndefined();
   });
 
-  it('is left to the guide when the reader finds no booking', async () => {
+  it('is reported as unreadable when the reader finds no booking in a confirmation', async () => {
+    const { importMessage } = await createImporter(server);
+
+    const result = await importMessage('Buchungscode: K7P2QX, Abflug am 4. Juni');
+
+    expect(result?.sentences).toContainEqual({ code: 'unreadable_booking', fileName: null });
+  });
+
+  it('is left to the guide when it is an instruction', async () => {
     const { importMessage } = await createImporter(server);
 
     expect(await importMessage('Move booking KT-4401 to 5 June')).toBeUndefined();

@@ -1,4 +1,4 @@
-import type Anthropic from '@anthropic-ai/sdk';
+import Anthropic from '@anthropic-ai/sdk';
 import { zodOutputFormat } from '@anthropic-ai/sdk/helpers/zod';
 import { z } from 'zod';
 import { parseModelOutput } from '../anthropic/parse-model-output.ts';
@@ -14,6 +14,7 @@ import {
 /** The model's thinking counts towards this. */
 const MAX_OUTPUT_TOKENS = 16_000;
 const REQUEST_TIMEOUT_MS = 60_000;
+const REFUSED_REQUEST_STATUSES = [400, 413];
 
 const outputSchema = z.object({ bookings: z.array(extractedBookingSchema) });
 
@@ -31,13 +32,35 @@ function createContentBlock(source: BookingSource): Anthropic.ContentBlockParam 
     : { type: 'image', source: { type: 'base64', media_type: 'image/jpeg', data } };
 }
 
+/** The provider refuses a PDF that is encrypted, malformed or too large, although pdf.js reads it. */
+function isRequestRefused(error: unknown): boolean {
+  return error instanceof Anthropic.APIError && REFUSED_REQUEST_STATUSES.includes(error.status);
+}
+
 export class AnthropicBookingReader implements BookingReader {
   constructor(
     private readonly client: Anthropic,
     private readonly modelId: string,
   ) {}
 
-  async readBookings({ sources, signal }: BookingReadRequest): Promise<ExtractedBooking[]> {
+  async readBookings(request: BookingReadRequest): Promise<ExtractedBooking[]> {
+    try {
+      return await this.sendRequest(request);
+    } catch (error) {
+      const hasPdfText = request.sources.some(({ kind, text }) => kind === 'pdf' && text);
+      if (!hasPdfText || !isRequestRefused(error)) {
+        throw error;
+      }
+      const sources = request.sources
+        .filter(({ kind, text }) => kind !== 'pdf' || text)
+        .map((source): BookingSource =>
+          source.kind === 'pdf' ? { kind: 'text', text: source.text } : source,
+        );
+      return this.sendRequest({ ...request, sources });
+    }
+  }
+
+  private async sendRequest({ sources, signal }: BookingReadRequest): Promise<ExtractedBooking[]> {
     const message = await this.client.messages.create(
       {
         model: this.modelId,

@@ -79,6 +79,9 @@ export class BookingImportService {
     const bookings: ResolvedBooking[] = [];
     const outcomes: FileOutcome[] = [];
     const files = await this.listFiles(request, plan);
+    if (files.length === 0) {
+      return undefined;
+    }
     for (const { id, bytes, fileName } of files) {
       const { confirmations, problems, notices } = await this.unpackPool.unpackFile(
         bytes,
@@ -92,9 +95,6 @@ export class BookingImportService {
       );
       bookings.push(...results.flat());
       outcomes.push({ fileName, problems, notices, hasBookings: results.flat().length > 0 });
-    }
-    if (request.attachmentIds.length === 0 && bookings.length === 0) {
-      return undefined;
     }
     const result = buildProposalInputs(mergeBookings(bookings), plan, request.earlierProposals);
     return {

@@ -76,11 +76,20 @@ export interface ExtractedBooking extends Partial<BookingDetails> {
   warnings?: BookingWarning[];
 }
 
-/** An image is a JPEG. A PDF's `text` is empty if the PDF is a scan. */
-export type BookingSource =
-  | { kind: 'text'; text: string }
-  | { kind: 'pdf'; bytes: Buffer; text: string }
-  | { kind: 'image'; bytes: Buffer };
+export interface SourceText {
+  /** Normalised. Two spaces separate columns. */
+  text: string;
+  /** The words that OCR read with low confidence. Undefined if no text comes from OCR. */
+  unclearWords?: string[];
+  /** True if `text` lacks some scanned pages. */
+  isTruncated?: boolean;
+  /** What the local reader found in `text`. */
+  localReading?: ExtractedBooking[];
+}
+
+/** An image is a JPEG. The first slice of a scrolling screenshot has the text of all its slices. */
+export type BookingSource = SourceText &
+  ({ kind: 'text' } | { kind: 'pdf'; bytes: Buffer } | { kind: 'image'; bytes: Buffer });
 
 export type TripDates = Pick<Trip, 'startDate' | 'endDate'>;
 

@@ -3,6 +3,8 @@ import type { FileProblem, LimitUnit } from '@daybyday/core';
 export const MAX_PDF_PAGES = 30;
 /** Pages of a PDF, from the first, that are rendered and searched for barcodes. */
 export const MAX_BARCODE_PAGES = 8;
+/** Pages of a PDF without text, from the first, that OCR reads. */
+export const MAX_SCANNED_PAGES = 4;
 export const MAX_PDF_IMAGE_PIXELS = 36_000_000;
 /** For one upload with everything in it. */
 export const UNPACK_TIMEOUT_MS = 45_000;

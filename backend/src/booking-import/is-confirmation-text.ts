@@ -1,16 +1,67 @@
 import type { TripDates } from './booking-reader.ts';
+import { FIELD_LABELS, includesConcept } from './local-reader/document/labels.ts';
+import { parseDocument } from './local-reader/document/parse-document.ts';
+import { findCodes, isLabeledCode } from './local-reader/fields/find-codes.ts';
+import { isCancellation } from './local-reader/fields/find-status.ts';
 import { readBoardingPassBarcodes } from './structured/read-boarding-pass-barcode.ts';
-import { findConfirmationCodes } from './text/find-codes.ts';
-import { findDates } from './text/find-dates.ts';
 import { normalizeCharacters, normalizeText } from './text/normalize-text.ts';
+import { detectLanguage } from './vocabulary/find-terms.ts';
 
-/** Tells a pasted confirmation from a question: it has structured data, or a code and a date. */
+/** A typed message has fewer lines. */
+const MIN_DOCUMENT_LINES = 4;
+const SENTENCE_END = /(?<=[.!?]) |\n/;
+/** A question, or an instruction other than "add this". */
+const REQUEST =
+  /\?$|^(?:please |pls )?(?:has|have|is|are|was|were|do|does|did|can|could|will|would|should|what|when|where|which|why|how|move|cancel|remove|delete|change|update|set|swap|reschedule|plan|find|suggest)\b(?! you add)/i;
+
+/** Returns a long text whole, and a short one without what it asks of the guide. */
+function removeRequests(text: string, isLong: boolean): string {
+  const requests = isLong
+    ? []
+    : text.split(SENTENCE_END).filter((sentence) => REQUEST.test(sentence));
+  return requests.reduce((rest, request) => rest.replace(request, ''), text);
+}
+
+function hasConfirmationContent(text: string, trip: TripDates): boolean {
+  const isLong = text.split(/\n+/).length >= MIN_DOCUMENT_LINES;
+  const { lines } = parseDocument(removeRequests(text, isLong), {
+    language: detectLanguage(text),
+    trip,
+  });
+  const terms = lines.flatMap((line) => line.terms);
+  const valueCount = lines.flatMap(({ values }) => values).length;
+  const codes = findCodes(lines);
+  const hasBookingTerm = includesConcept(terms, 'confirmed', 'booking', 'ticket');
+  if (codes.some(isLabeledCode)) {
+    return isLong || valueCount > 0 || isCancellation(lines);
+  }
+  // Travellers write "my" and "I", whereas a confirmation is addressed to them.
+  const isFirstPerson = /\b(?:I(?:['’]\w+| have| am| booked| want)|[Mm]y|[Ww]e booked)\b/.test(
+    text,
+  );
+  const fieldCount = lines.filter(
+    (line) =>
+      line.terms[0]?.index === 0 && includesConcept(line.terms.slice(0, 1), ...FIELD_LABELS),
+  ).length;
+  const isAddressed =
+    includesConcept(terms, 'confirmed') &&
+    includesConcept(
+      terms.filter(({ key }) => key !== 'please'),
+      'salutation',
+    );
+  return (
+    valueCount > 1 &&
+    hasBookingTerm &&
+    (codes.length > 0 || (!isFirstPerson && (isAddressed || fieldCount >= MIN_DOCUMENT_LINES)))
+  );
+}
+
+/** Tells a pasted confirmation from a message to the guide, which may mention a booking. */
 export function isConfirmationText(message: string, trip: TripDates): boolean {
   const text = normalizeText(message);
   return (
     /^BEGIN:VCALENDAR|schema\.org/i.test(text) ||
     readBoardingPassBarcodes(normalizeCharacters(message), trip).length > 0 ||
-    (findConfirmationCodes(text).length > 0 &&
-      (findDates(text).length > 0 || /cancell?ed/i.test(text)))
+    hasConfirmationContent(text, trip)
   );
 }

@@ -43,7 +43,9 @@ export function addTicketOps(state: TripState, ops: Op[], fileId: string, eventI
   return [
     ...ops,
     ...(isOtherLegsTicket ? [] : buildUpdateOps(editedState, 'attachment', fileId, { eventId })),
-    ...(isOtherLegsTicket && booking ? buildUpdateOps(editedState, 'booking', booking.id, { sourceFileId: fileId }) : []),
+    ...(isOtherLegsTicket && booking
+      ? buildUpdateOps(editedState, 'booking', booking.id, { sourceFileId: fileId })
+      : []),
   ];
 }
 

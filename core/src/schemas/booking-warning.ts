@@ -4,6 +4,18 @@ import type { Coded } from './coded.ts';
 export interface BookingWarningParameters {
   missing_year: unknown;
   several_dates: unknown;
+  several_times: unknown;
+  uncertain_date: unknown;
+  relative_date: unknown;
+  weekday_conflict: unknown;
+  night_count_conflict: unknown;
+  missing_meridiem: unknown;
+  incomplete_booking: unknown;
+  assumed_confirmation_code: { confirmationCode: string };
+  unclear_confirmation_code: { confirmationCode: string };
+  unclear_schedule: unknown;
+  unclear_details: unknown;
+  unread_pages: unknown;
   barcode_date_conflict: unknown;
   cancellation_date_conflict: unknown;
   reversed_times: unknown;

@@ -3,6 +3,20 @@ import type { BookingWarningParameters, Wording } from '../schemas/index.ts';
 export const BOOKING_WARNING_WORDING: Wording<BookingWarningParameters> = {
   missing_year: "This booking doesn't say which year it is for. Check the date.",
   several_dates: 'This booking mentions several dates. Check the date and times.',
+  several_times: 'This booking mentions several times. Check the times.',
+  uncertain_date: "I'm not sure which date this is for. Check the date.",
+  relative_date: 'This booking says "today" or "tomorrow", so I counted from now. Check the date.',
+  weekday_conflict: "This booking's weekday doesn't match its date. Check the date.",
+  night_count_conflict: "This booking's number of nights doesn't match its dates. Check both.",
+  missing_meridiem: "This booking doesn't say am or pm. Check the time.",
+  incomplete_booking: 'I could read only part of this booking. Check it and add the rest.',
+  assumed_confirmation_code: ({ confirmationCode }) =>
+    `I took ${confirmationCode} to be the booking's code. Check it.`,
+  unclear_confirmation_code: ({ confirmationCode }) =>
+    `In a picture, characters like 0 and O look alike. Check the code ${confirmationCode}.`,
+  unclear_schedule: 'A date or time in the picture is hard to read. Check the date and times.',
+  unclear_details: 'Part of the picture is hard to read. Check the number and the seat.',
+  unread_pages: 'I read only the first pages of this scan. Check that nothing is missing.',
   barcode_date_conflict: "This pass's barcode gives another date. Check the date.",
   cancellation_date_conflict:
     'The cancellation is for another date. Check that it applies to this.',

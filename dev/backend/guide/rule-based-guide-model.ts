@@ -1,3 +1,4 @@
+import { readBookingsLocally } from '@daybyday/backend/booking-import/local-reader/read-bookings-locally';
 import type { PlanningConstraints } from '@daybyday/backend/guide/drafting/planning-constraints';
 import type {
   ConstraintsRequest,
@@ -6,7 +7,6 @@ import type {
   GuideReply,
 } from '@daybyday/backend/guide/guide-model';
 import { findPromptIssue, listSuggestedPrompts, type TripPlan } from '@daybyday/core';
-import { readBookingsByRules } from '../booking-text/read-bookings-by-rules.ts';
 import { CHOICE_QUESTION, ClarificationError } from './clarification.ts';
 import { INTENTS } from './intents.ts';
 import { correctSpelling } from './language/correct-spelling.ts';
@@ -65,7 +65,7 @@ async function answerMessage(originalRequest: ChoiceRequest): Promise<GuideReply
 /** Maps plain English requests to the guide's tools, so that the app plans trips without a key. */
 export class RuleBasedGuideModel implements GuideModel {
   readonly name = 'RuleBasedGuideModel';
-  readonly readBookings = readBookingsByRules;
+  readonly readBookings = readBookingsLocally;
 
   async generateReply(request: GuideModelRequest): Promise<GuideReply> {
     try {

@@ -5,6 +5,7 @@ import { detectMime, PASS_MIME, XLSX_MIME } from '../../media/detect-mime.ts';
 import { IMAGE_MIMES } from '../../media/images.ts';
 import type { TripDates } from '../booking-reader.ts';
 import { assertBookingCount, assertFileCount, UnreadableFileError } from '../import-limits.ts';
+import { addLocalReading } from '../local-reader/read-bookings-locally.ts';
 import { cleanBooking } from '../proposals/clean-booking.ts';
 import { readCalendar } from '../structured/calendar/read-calendar.ts';
 import { readCsvItinerary, readWorkbookItinerary } from '../structured/table/read-itinerary.ts';
@@ -89,7 +90,11 @@ export async function openFile(bytes: Buffer, trip: TripDates): Promise<FileCont
   try {
     const content = await readContent(bytes, trip);
     assertBookingCount(content.bookings.length);
-    return { ...content, bookings: content.bookings.map(cleanBooking) };
+    return {
+      ...content,
+      bookings: content.bookings.map(cleanBooking),
+      sources: content.sources.map((source) => addLocalReading(source, trip)),
+    };
   } catch (error) {
     return error instanceof UnreadableFileError
       ? { problem: error.problem }

@@ -1,4 +1,4 @@
-import { findExceededLimit, normalizeImage } from '../../media/images.ts';
+import { findExceededLimit } from '../../media/images.ts';
 import type { BookingSource, ExtractedBooking, TripDates } from '../booking-reader.ts';
 import { assertWithinLimit, createLimitError, MAX_TEXT_LENGTH } from '../import-limits.ts';
 import { addPrintedDates } from '../structured/add-printed-dates.ts';
@@ -6,11 +6,11 @@ import { parseHtml } from '../structured/parse-html.ts';
 import { readBoardingPassBarcodes } from '../structured/read-boarding-pass-barcode.ts';
 import { readSchemaOrg } from '../structured/read-schema-org.ts';
 import { parseLenientJson } from '../structured/json-values.ts';
+import { alignColumns } from '../text/align-columns.ts';
 import { listDistinctTimes } from '../text/find-times.ts';
 import { normalizeText } from '../text/normalize-text.ts';
+import { readImage } from './read-image.ts';
 import { readPdf } from './read-pdf.ts';
-import { scanBarcodes } from './scan-barcodes.ts';
-import { sliceImage } from './slice-image.ts';
 
 /** The content of one document, or of one email with its attachments. */
 export interface Confirmation {
@@ -20,10 +20,6 @@ export interface Confirmation {
   sources: BookingSource[];
 }
 
-const BARCODE_EDGE_PIXELS = 3_000;
-/** A code that is cropped to its edges is found only with a margin around it. */
-const BARCODE_MARGIN_PIXELS = 16;
-
 function limitText(rawText: string): string {
   const text = normalizeText(rawText);
   assertWithinLimit(text.length, MAX_TEXT_LENGTH, 'characters');
@@ -31,7 +27,7 @@ function limitText(rawText: string): string {
 }
 
 export function readTextDocument(rawText: string, trip: TripDates): Confirmation {
-  const text = limitText(rawText);
+  const text = limitText(alignColumns(rawText));
   const linkedData = /^[[{]/.test(text) ? parseLenientJson(text) : undefined;
   return {
     // A barcode's fields are padded with spaces, which only `rawText` still has.
@@ -52,10 +48,10 @@ export function readHtmlDocument(html: string, trip: TripDates, heading = ''): C
 }
 
 export async function readPdfDocument(bytes: Buffer, trip: TripDates): Promise<Confirmation> {
-  const { text, barcodes } = await readPdf(bytes);
+  const { barcodes, ...content } = await readPdf(bytes);
   return {
     bookings: readBoardingPassBarcodes(barcodes.join('\n'), trip),
-    sources: [{ kind: 'pdf', bytes, text: limitText(text) }],
+    sources: [{ kind: 'pdf', bytes, ...content, text: limitText(content.text) }],
   };
 }
 
@@ -65,15 +61,6 @@ export async function readImageDocument(bytes: Buffer, trip: TripDates): Promise
     const { limit, unit } = exceededLimit;
     throw createLimitError(limit, unit === 'megapixels' ? unit : 'edge_pixels');
   }
-  const margin = BARCODE_MARGIN_PIXELS;
-  const png = await normalizeImage(bytes, BARCODE_EDGE_PIXELS)
-    .extend({ top: margin, right: margin, bottom: margin, left: margin, background: 'white' })
-    .toColourspace('b-w')
-    .png({ compressionLevel: 0 })
-    .toBuffer();
-  const jpegs = await sliceImage(bytes);
-  return {
-    bookings: readBoardingPassBarcodes((await scanBarcodes(png)).join('\n'), trip),
-    sources: jpegs.map((jpeg) => ({ kind: 'image', bytes: jpeg })),
-  };
+  const { barcodes, sources } = await readImage(bytes);
+  return { bookings: readBoardingPassBarcodes(barcodes.join('\n'), trip), sources };
 }

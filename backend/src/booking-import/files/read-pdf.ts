@@ -1,67 +1,104 @@
 import { createRequire } from 'node:module';
 import { dirname } from 'node:path';
-import { createCanvas } from '@napi-rs/canvas';
+import { createCanvas, type Canvas } from '@napi-rs/canvas';
 import {
   getDocument,
+  OPS,
   VerbosityLevel,
   type PDFDocumentProxy,
   type PDFPageProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 // Loaded now instead of with the first PDF, so that it does not count towards `MAX_WORKING_BYTES`.
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
+import type { SourceText } from '../booking-reader.ts';
 import {
   assertWithinLimit,
   MAX_BARCODE_PAGES,
   MAX_PDF_IMAGE_PIXELS,
   MAX_PDF_PAGES,
+  MAX_SCANNED_PAGES,
   UnreadableFileError,
 } from '../import-limits.ts';
+import { arrangeText } from './arrange-text.ts';
 import { assertStreamSizes } from './assert-stream-sizes.ts';
+import { recognizeText } from './recognize-text.ts';
 import { releaseMemory } from './release-memory.ts';
 import { scanBarcodes } from './scan-barcodes.ts';
 
-interface PdfContent {
-  text: string;
+interface PdfContent extends SourceText {
   barcodes: string[];
 }
 
 /** About 250 dots per inch on A4, which resolves the narrowest bars of a PDF417 code. */
 const PAGE_EDGE_PIXELS = 3_000;
+/** A page with less text is a scan, perhaps with a scanner's stamp. */
+const MIN_PAGE_TEXT_LENGTH = 40;
 const LIBRARY_DIRECTORY = dirname(
   createRequire(import.meta.url).resolve('pdfjs-dist/package.json'),
 );
 
-/** Renders the page, because a barcode may be an image, vector shapes or glyphs of a font. */
-async function scanPage(page: PDFPageProxy): Promise<string[]> {
+async function renderPage(page: PDFPageProxy): Promise<Canvas> {
   const { width, height } = page.getViewport({ scale: 1 });
   const viewport = page.getViewport({ scale: PAGE_EDGE_PIXELS / Math.max(width, height) });
   const canvas = createCanvas(Math.ceil(viewport.width), Math.ceil(viewport.height));
   await page.render({ canvas, viewport }).promise;
-  return scanBarcodes(canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height));
+  return canvas;
+}
+
+/** Renders the page, because a barcode may be an image, vector shapes or glyphs of a font. */
+async function scanPage(
+  page: PDFPageProxy,
+  shouldKeepImage: boolean,
+): Promise<{ barcodes: string[]; images: Buffer[] }> {
+  const canvas = await renderPage(page);
+  const pixels = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
+  return {
+    barcodes: await scanBarcodes(pixels),
+    images: shouldKeepImage ? [await canvas.encode('jpeg')] : [],
+  };
 }
 
 async function readPageText(page: PDFPageProxy): Promise<string> {
   const { items } = await page.getTextContent();
-  return items
+  const viewport = page.getViewport({ scale: 1 });
+  const fragments = items
     .filter((item) => 'str' in item)
-    .map(({ str, hasEOL }) => (hasEOL ? `${str}\n` : str))
-    .join('');
+    .map(({ str, transform, width, height }) => {
+      const [left, bottom] = viewport.convertToViewportPoint(transform[4], transform[5]);
+      return { text: str, left, right: left + width, top: bottom - height, bottom };
+    });
+  return arrangeText(fragments);
 }
 
-async function readPages(pdf: PDFDocumentProxy): Promise<PdfContent> {
+async function hasImage(page: PDFPageProxy): Promise<boolean> {
+  const { fnArray } = await page.getOperatorList();
+  return fnArray.includes(OPS.paintImageXObject) || fnArray.includes(OPS.paintImageMaskXObject);
+}
+
+async function readPages(pdf: PDFDocumentProxy): Promise<PdfContent & { scans: Buffer[] }> {
   assertWithinLimit(pdf.numPages, MAX_PDF_PAGES, 'pages');
   const content: PdfContent = { text: '', barcodes: [] };
+  const scans: Buffer[] = [];
   for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
     const page = await pdf.getPage(pageNumber);
-    content.text += `${await readPageText(page)}\n\n`;
-    if (pageNumber <= MAX_BARCODE_PAGES) {
-      // The text of a page that cannot be drawn is still worth reading.
-      content.barcodes.push(...(await scanPage(page).catch(() => [])));
-      page.cleanup();
-      await releaseMemory();
+    const text = await readPageText(page);
+    const isScan = text.length < MIN_PAGE_TEXT_LENGTH && (text === '' || (await hasImage(page)));
+    const isRendered = pageNumber <= MAX_BARCODE_PAGES;
+    const canRecognize = isRendered && scans.length < MAX_SCANNED_PAGES;
+    content.text += `${text}\n\n`;
+    if (isScan && !canRecognize) {
+      content.isTruncated = true;
     }
+    if (isRendered) {
+      // The text of a page that cannot be drawn is still worth reading.
+      const result = await scanPage(page, isScan && canRecognize).catch(() => undefined);
+      content.barcodes.push(...(result?.barcodes ?? []));
+      scans.push(...(result?.images ?? []));
+    }
+    page.cleanup();
+    await releaseMemory();
   }
-  return content;
+  return { ...content, scans };
 }
 
 function throwUnreadablePdf({ name }: Error): never {
@@ -70,7 +107,7 @@ function throwUnreadablePdf({ name }: Error): never {
   });
 }
 
-export async function readPdf(bytes: Buffer): Promise<PdfContent> {
+async function openPdf(bytes: Buffer): ReturnType<typeof readPages> {
   assertStreamSizes(bytes);
   const loadingTask = getDocument({
     data: new Uint8Array(bytes),
@@ -86,4 +123,10 @@ export async function readPdf(bytes: Buffer): Promise<PdfContent> {
   } finally {
     await loadingTask.destroy();
   }
+}
+
+export async function readPdf(bytes: Buffer): Promise<PdfContent> {
+  const { scans, ...content } = await openPdf(bytes);
+  const recognized = await recognizeText(scans);
+  return { ...content, ...recognized, text: `${recognized.text}\n\n${content.text}` };
 }

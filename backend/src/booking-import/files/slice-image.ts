@@ -9,13 +9,16 @@ const MAX_ASPECT_RATIO = 2.5;
 /** So that a line of text that one slice cuts is whole in the next. */
 const OVERLAP_PIXELS = 100;
 
-/** Returns JPEGs for the reader. A scrolling screenshot is cut up, since shrunk it is illegible. */
-export async function sliceImage(bytes: Buffer): Promise<Buffer[]> {
-  const { width, height } = (await sharp(bytes).metadata()).autoOrient;
-  const sliceCount = Math.min(
+export function countSlices({ width, height }: { width: number; height: number }): number {
+  return Math.min(
     Math.ceil(height / Math.max(width * MAX_ASPECT_RATIO, READER_EDGE_PIXELS)),
     MAX_SOURCES_PER_CONFIRMATION,
   );
+}
+
+/** Returns JPEGs for the model. A scrolling screenshot is cut up, since shrunk it is illegible. */
+export async function sliceImage(bytes: Buffer): Promise<Buffer[]> {
+  const sliceCount = countSlices((await sharp(bytes).metadata()).autoOrient);
   const { data, info } = await normalizeImage(bytes, READER_EDGE_PIXELS * sliceCount)
     .raw()
     .toBuffer({ resolveWithObject: true });

@@ -58,7 +58,7 @@ export class BookingResolver {
       .map((booking, index, sortedBookings) => addMaxDuration(booking, sortedBookings[index + 1]));
   }
 
-  /** Returns undefined for a booking without a date, unless it is a cancellation with a code. */
+  /** Returns undefined for a booking without a date, unless it has a code and is cancelled or partly read. */
   private async locateBooking(
     extractedBooking: ExtractedBooking,
     trip: TripPlan,
@@ -68,7 +68,8 @@ export class BookingResolver {
     const booking = cleanBooking(extractedBooking);
     const readings = listDateReadings(booking, trip);
     const { startDate, endDate } = readings.at(0) ?? {};
-    if (!startDate && !(booking.isCancelled && booking.confirmationCode)) {
+    const isIncomplete = booking.warnings?.some(({ code }) => code === 'incomplete_booking');
+    if (!startDate && !((booking.isCancelled || isIncomplete) && booking.confirmationCode)) {
       return undefined;
     }
     const area = findDayArea(trip, startDate ?? trip.startDate, earlierEntries);

@@ -14,16 +14,19 @@ export function checkAgainstSources(
   bookings: readonly ExtractedBooking[],
   sources: readonly BookingSource[],
 ): ExtractedBooking[] {
-  const texts = sources.map((source) => (source.kind === 'image' ? '' : source.text));
+  const texts = sources.map((source) => source.text);
   const text = texts.join('\n').normalize('NFKD').toUpperCase().trim();
   const isMissing = (value: string): boolean => text !== '' && !isPrinted(value, text);
+  // The labels in "Row F, Seat 12" may be translated.
+  const isSeatMissing = (seat: string): boolean =>
+    (seat.match(/\w*\d\w*/g) ?? [seat]).some(isMissing);
   return bookings.map((booking) => {
     const { confirmationCode, seats = [] } = booking;
     const warnings: BookingWarning[] = [];
     if (confirmationCode && isMissing(confirmationCode)) {
       warnings.push({ code: 'confirmation_code_not_in_source', confirmationCode });
     }
-    for (const seat of seats.filter(Boolean).filter(isMissing)) {
+    for (const seat of seats.filter(Boolean).filter(isSeatMissing)) {
       warnings.push({ code: 'seat_not_in_source', seat });
     }
     return { ...booking, warnings: [...(booking.warnings ?? []), ...warnings] };

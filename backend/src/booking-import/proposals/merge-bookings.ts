@@ -1,6 +1,6 @@
 import { countDaysBetween, isJourney } from '@daybyday/core';
 import { fillMissing } from '../fill-missing.ts';
-import { mergeWarnings } from '../merge-warnings.ts';
+import { listDistinct } from '../list-distinct.ts';
 import { createComparisonKey } from '../text/normalize-text.ts';
 import { isSameSubject } from './is-same-subject.ts';
 import type { ResolvedBooking } from './resolved-booking.ts';
@@ -115,7 +115,7 @@ function combineBookings(first: ResolvedBooking, second: ResolvedBooking): Resol
     end: fillMissing(first.end, second.end),
     candidateDates: first.candidateDates && second.candidateDates,
     seats: [...(first.seats ?? []), ...(second.seats ?? [])],
-    warnings: mergeWarnings(first.warnings, second.warnings),
+    warnings: listDistinct([...first.warnings, ...second.warnings]),
   };
 }
 

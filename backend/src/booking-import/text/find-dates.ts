@@ -1,4 +1,5 @@
 import { dateSchema } from '@daybyday/core';
+import { normalizeName } from '../../places/names/normalize-name.ts';
 
 export interface TextMatch {
   index: number;
@@ -13,36 +14,49 @@ export interface DateMatch extends TextMatch {
 }
 
 const LEAP_YEAR = 2000;
-const MONTH_LOCALES = ['en-US', 'en-GB', 'de', 'fr', 'es', 'it', 'pt', 'nl'];
+const ENGLISH_LOCALES = ['en-US', 'en-GB'];
+const OTHER_LOCALES = ['de', 'de-AT', 'fr', 'es', 'it', 'pt', 'nl'];
 
-function listMonthNames(locale: string, month: 'long' | 'short'): [string, number][] {
-  const { format } = new Intl.DateTimeFormat(locale, { month, timeZone: 'UTC' });
-  return Array.from({ length: 12 }, (_, monthIndex) => [
-    format(Date.UTC(LEAP_YEAR, monthIndex)).toLowerCase().replace('.', ''),
-    monthIndex + 1,
-  ]);
+/** Returns each month's long and short name, with and without accents. */
+function listMonthNames(locale: string): [string, number][] {
+  return (['long', 'short'] as const).flatMap((month) => {
+    const { format } = new Intl.DateTimeFormat(locale, { month, timeZone: 'UTC' });
+    return Array.from({ length: 12 }, (_, monthIndex) => {
+      const name = format(Date.UTC(LEAP_YEAR, monthIndex)).toLowerCase().replace('.', '');
+      return [name, normalizeName(name)].map((key): [string, number] => [key, monthIndex + 1]);
+    }).flat();
+  });
 }
 
-const MONTH_BY_NAME = new Map(
-  MONTH_LOCALES.flatMap((locale) => [
-    ...listMonthNames(locale, 'long'),
-    ...listMonthNames(locale, 'short'),
-  ]),
-);
+function createMonthPattern(monthByName: ReadonlyMap<string, number>): string {
+  return String.raw`(?<month>${[...monthByName.keys()].join('|')})(?!\p{L})\.?`;
+}
 
-const MONTH = String.raw`(?<month>${[...MONTH_BY_NAME.keys()].join('|')})(?!\p{L})\.?`;
-const DAY = String.raw`(?<day>\d{1,2})(?:st|nd|rd|th|er)?`;
+const MONTH_BY_NAME = new Map([
+  ...[...ENGLISH_LOCALES, ...OTHER_LOCALES].flatMap(listMonthNames),
+  ['mrz', 3],
+]);
+
+const MONTH = createMonthPattern(MONTH_BY_NAME);
+/** Only English puts the month first. In "check-out 11 am", "out" is not Portuguese for October. */
+const ENGLISH_MONTH = createMonthPattern(new Map(ENGLISH_LOCALES.flatMap(listMonthNames)));
+const DAY = String.raw`(?<day>\d{1,2})(?:st|nd|rd|th|er|[o°](?= ))?`;
 const YEAR = String.raw`(?<year>(?:19|20)\d\d)`;
 
 /** In order of precedence, for matches that overlap. */
 const DATE_PATTERNS = [
   String.raw`${YEAR}[-/.年](?<month>\d{1,2})[-/.月]${DAY}`,
   String.raw`${DAY}([-/]?)${MONTH}\2(?<year>\d\d)`,
-  String.raw`${DAY}\.?(?: of | de |[-/]| {0,2})${MONTH}(?:(?: de |[-/]|,?\s{0,2})${YEAR})?`,
-  String.raw`${MONTH}[ -]{0,2}${DAY}(?:(?:-|,\s{0,2}|\s{1,2})${YEAR})?`,
-  String.raw`${DAY}\. ?(?<month>\d{1,2})\. ?(?<year>(?:19|20)?\d\d)`,
+  String.raw`${ENGLISH_MONTH} ${DAY}, ?${YEAR}`,
+  String.raw`${DAY}\.?(?: of | de |[-/]| {0,2})${MONTH}(?:(?: del? |[-/]|,?\s{0,2})${YEAR})?`,
+  String.raw`${ENGLISH_MONTH}[ -]{0,2}${DAY}(?:(?:-|,\s{0,2}|\s{1,2})${YEAR})?`,
+  String.raw`${DAY}\. ?(?<month>\d{1,2})\.(?: (?=\d{4}))?(?<year>(?:19|20)?\d\d)`,
   String.raw`(?<first>\d{1,2})([-/])(?<second>\d{1,2})\2(?<year>(?:19|20)?\d\d)`,
   String.raw`(?<first>\d\d)/(?<second>\d\d)`,
+  // Without a preposition or a weekday before it, "1/2" is more often a fraction.
+  String.raw`(?<=\b(?:on|le|el|il|dia|op|\p{L}+day|mon|tue|wed|thu|fri|sat|sun),? )(?<first>\d\d?)/(?<second>\d\d?)`,
+  // After "at", "10.05." is a time that ends a sentence.
+  String.raw`(?<!\b(?:at|um|om|ore|alle) )${DAY}\.(?<month>0?[1-9]|1[0-2])\.`,
 ].map((pattern) => new RegExp(String.raw`(?<![a-z\d]|\d[:./])${pattern}(?![:./]?\d)`, 'giu'));
 
 export function getMatchRange(match: RegExpExecArray): TextMatch {
@@ -62,7 +76,12 @@ function listMatches(text: string): RegExpExecArray[] {
   return matches.sort((first, second) => first.index - second.index);
 }
 
-function formatDate(year: string | undefined, month: string, day: string): string | undefined {
+/** Returns undefined for a date that does not exist. */
+export function formatDate(
+  year: string | undefined,
+  month: string,
+  day: string,
+): string | undefined {
   const monthNumber = String(MONTH_BY_NAME.get(month.toLowerCase()) ?? month);
   const monthAndDay = `${monthNumber.padStart(2, '0')}-${day.padStart(2, '0')}`;
   const date = `${year?.padStart(4, '20') ?? LEAP_YEAR}-${monthAndDay}`;

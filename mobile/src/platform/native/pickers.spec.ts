@@ -6,7 +6,12 @@ jest.mock('@dr.pogodin/react-native-fs', () =>
 
 const DOCUMENT = { uri: 'content://files/1', name: 'Ticket.pdf', type: null, size: null };
 
-function createPickers({ os = 'ios', imageResponse = {}, pick = jest.fn(), launchPicker = (_options, onResponse) => onResponse(imageResponse) }) {
+function createPickers({
+  os = 'ios',
+  imageResponse = {},
+  pick = jest.fn(),
+  launchPicker = (_options, onResponse) => onResponse(imageResponse),
+}) {
   const ImagePicker = { launchCamera: launchPicker, launchImageLibrary: launchPicker };
   return loadAdapter('pickers', { os, nativeModules: { ImagePicker, RNDocumentPicker: { pick } } })
     .pickers;

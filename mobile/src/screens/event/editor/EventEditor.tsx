@@ -54,7 +54,9 @@ export function EventEditor({
       description: { code: isNew || isDeleted ? 'added' : 'edited', name: values.title.trim() },
       buildOps: (state) => {
         const ops = buildEventFormOps({ ...context, state }, initialValues, values);
-        return sourceFile && shouldKeepTicket ? addTicketOps(state, ops, sourceFileId, context.eventId) : ops;
+        return sourceFile && shouldKeepTicket
+          ? addTicketOps(state, ops, sourceFileId, context.eventId)
+          : ops;
       },
     });
     allowLeaving();
@@ -82,7 +84,11 @@ export function EventEditor({
         />
       )}
       {sourceFile && !sourceFile.isDeleted && (
-        <SourceFileCard file={sourceFile} shouldKeepTicket={shouldKeepTicket} onChange={setShouldKeepTicket} />
+        <SourceFileCard
+          file={sourceFile}
+          shouldKeepTicket={shouldKeepTicket}
+          onChange={setShouldKeepTicket}
+        />
       )}
       {(canEdit || isDirty) && (
         <EventFields form={form} isNew={isNew} unlocatedPlaceName={unlocatedPlaceName} />

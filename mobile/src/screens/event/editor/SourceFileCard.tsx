@@ -12,7 +12,11 @@ interface SourceFileCardProps {
 }
 
 /** The booking that the user checks the form against. */
-export function SourceFileCard({ file, shouldKeepTicket, onChange }: SourceFileCardProps): ReactElement {
+export function SourceFileCard({
+  file,
+  shouldKeepTicket,
+  onChange,
+}: SourceFileCardProps): ReactElement {
   const { openItem, isOpening } = useMediaActions();
   return (
     <Card padding="rows">

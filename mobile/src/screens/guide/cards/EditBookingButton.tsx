@@ -22,7 +22,9 @@ export function EditBookingButton({ plan, card }: ProposalCardProps): ReactEleme
       label="Check and edit"
       variant="outline"
       icon={Pencil}
-      onPress={() => navigation.navigate('EventEditor', { tripId: plan.id, dayId: day.id, prefill })}
+      onPress={() =>
+        navigation.navigate('EventEditor', { tripId: plan.id, dayId: day.id, prefill })
+      }
     />
   );
 }

@@ -55,7 +55,9 @@ function buildUnreadBookingRows(state: TripState, { userMessage, message }: Chat
       (id) => fileName === null || state.attachment.get(id)?.fileName === fileName,
     );
     const isAdded = Boolean(state.attachment.get(sourceFileId ?? '')?.eventId);
-    return isAdded ? [] : [{ kind: 'unreadBooking', key: `${message.id}/${index}`, sourceFileId, fileName }];
+    return isAdded
+      ? []
+      : [{ kind: 'unreadBooking', key: `${message.id}/${index}`, sourceFileId, fileName }];
   });
 }
 
@@ -77,7 +79,11 @@ function buildTurnRows(state: TripState, turn: ChatTurn, turns: readonly ChatTur
     return buildImportRows(state, turn);
   }
   if (!hasOverview(turn)) {
-    return turn.flatMap((reply) => [...buildTextRows(state, reply), ...buildUnreadBookingRows(state, reply), ...buildCardRows(reply)]);
+    return turn.flatMap((reply) => [
+      ...buildTextRows(state, reply),
+      ...buildUnreadBookingRows(state, reply),
+      ...buildCardRows(reply),
+    ]);
   }
   const messageId = turn[0].message.id;
   const days = listDraftDays(turns, messageId);

@@ -1,0 +1,50 @@
+import sharp from 'sharp';
+import { normalizeImage } from '../../media/images.ts';
+import type { BookingSource } from '../booking-reader.ts';
+import { normalizeText } from '../text/normalize-text.ts';
+import { recognizeText } from './recognize-text.ts';
+import { releaseMemory } from './release-memory.ts';
+import { scanBarcodes } from './scan-barcodes.ts';
+import { countSlices, sliceImage } from './slice-image.ts';
+
+/** For each slice of a scrolling screenshot. */
+const BARCODE_EDGE_PIXELS = 3_000;
+const MAX_BARCODE_PIXELS = 16_000_000;
+/** A code that is cropped to its edges is found only with a margin around it. */
+const BARCODE_MARGIN_PIXELS = 16;
+/** A smaller image is a logo or an icon, of which an email can have dozens. */
+const MIN_OCR_PIXELS = 40_000;
+
+async function findBarcodes(
+  bytes: Buffer,
+  size: { width: number; height: number },
+): Promise<string[]> {
+  const maxScale = Math.sqrt(MAX_BARCODE_PIXELS / (size.width * size.height));
+  const edgePixels = Math.min(
+    BARCODE_EDGE_PIXELS * countSlices(size),
+    Math.ceil(Math.max(size.width, size.height) * maxScale),
+  );
+  const margin = BARCODE_MARGIN_PIXELS;
+  const png = await normalizeImage(bytes, edgePixels)
+    .extend({ top: margin, right: margin, bottom: margin, left: margin, background: 'white' })
+    .toColourspace('b-w')
+    .png({ compressionLevel: 0 })
+    .toBuffer();
+  return scanBarcodes(png);
+}
+
+export async function readImage(
+  bytes: Buffer,
+): Promise<{ barcodes: string[]; sources: BookingSource[] }> {
+  const size = (await sharp(bytes).metadata()).autoOrient;
+  const recognized = await recognizeText(size.width * size.height < MIN_OCR_PIXELS ? [] : [bytes]);
+  await releaseMemory();
+  const [firstSlice, ...otherSlices] = await sliceImage(bytes);
+  return {
+    barcodes: await findBarcodes(bytes, size),
+    sources: [
+      { kind: 'image', bytes: firstSlice, ...recognized, text: normalizeText(recognized.text) },
+      ...otherSlices.map((slice) => ({ kind: 'image' as const, bytes: slice, text: '' })),
+    ],
+  };
+}

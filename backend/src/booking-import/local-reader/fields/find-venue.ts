@@ -1,0 +1,161 @@
+import type { ExtractedBooking } from '../../booking-reader.ts';
+import { hasConcept } from '../../vocabulary/find-terms.ts';
+import type { Concept } from '../../vocabulary/vocabulary.ts';
+import {
+  findTokens,
+  isOverlapping,
+  type Line,
+  type Phrase,
+  type Token,
+} from '../document/document.ts';
+import {
+  findFieldValues,
+  findLineAbove,
+  getPhrase,
+  hasOnlyTerms,
+  includesConcept,
+  isLabel,
+  listLabelTerms,
+  listPrecedingTerms,
+} from '../document/labels.ts';
+import { findBest, sumWeights } from '../find-best.ts';
+import { findNames } from './find-names.ts';
+
+/** A phrase with one of these is about the booking, and does not name what was booked. */
+const BOILERPLATE: readonly Concept[] = [
+  ...(['code', 'booking', 'order', 'ticket', 'confirmed', 'cancelled', 'cancellation'] as const),
+  ...(['salutation', 'checkIn', 'checkOut', 'pickUp', 'dropOff', 'total', 'issue'] as const),
+];
+/** A part of a line between separators. */
+const SEGMENT = /(?<=^|: | {2}| [-–—·•] )(?! )(?:(?!: | {2}| [-–—·•] ).)+/g;
+const HEADING = /^(?=.*\p{Lu})[\p{L}"“«](?:[^\s!?]+ ){0,9}[^\s!?]*[^\s.,:!?]$/u;
+const POSTAL_CODE = /\b\d{4,5}(?:-\d{3}| ?[A-Z]{2})? \p{Lu}|\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}\b/u;
+const HOUSE_NUMBER = /^\d{1,5}\w?,? \p{L}|\p{L}\.?,? \d{1,4}\w?(?:,|$)/u;
+const MAX_SEARCHED_LINES = 60;
+const MAX_ADDRESS_LENGTH = 120;
+
+function isAddress({ text, terms }: Phrase): boolean {
+  return (
+    text.length <= MAX_ADDRESS_LENGTH &&
+    HOUSE_NUMBER.test(text) &&
+    !includesConcept(terms, ...BOILERPLATE, 'nights', 'person', 'coach') &&
+    (includesConcept(terms, 'street') ||
+      POSTAL_CODE.test(text) ||
+      /^[\p{L} .-]+ \d+\w?, \p{Lu}\D+$/u.test(text))
+  );
+}
+
+/** Finds a labelled address, or a line that looks like one, with its town from the next line. */
+function findAddress(lines: readonly Line[]): string | undefined {
+  const token =
+    findFieldValues(lines, 'address').find(({ value }) => /\p{L}{3}/u.test(value)) ??
+    lines
+      .flatMap((line) => findTokens(line, SEGMENT))
+      .find((segment) => isAddress(getPhrase(lines, segment)));
+  const nextLine = token && lines.at(token.lineIndex + 1);
+  const hasTownBelow =
+    nextLine &&
+    !nextLine.text.includes(':') &&
+    POSTAL_CODE.test(nextLine.text) &&
+    nextLine.values.length === 0;
+  const address = token?.value.replace(/\.$/, '').replaceAll('  ', ', ');
+  return hasTownBelow ? `${address}, ${nextLine.text}` : address;
+}
+
+function listHeadings(lines: readonly Line[], line: Line): Token[] {
+  const lineAbove = findLineAbove(lines, line.lineIndex);
+  const isFieldValue =
+    lineAbove && isLabel(lineAbove) && includesConcept(lineAbove.terms, 'person', 'number');
+  return [...findTokens(line, /^(?:\S+ )*\S+$/g), ...findTokens(line, SEGMENT)].filter(
+    (segment) => {
+      const phrase = getPhrase(lines, segment);
+      const labelTerms = listPrecedingTerms(line, segment.index);
+      return (
+        !isFieldValue &&
+        HEADING.test(segment.value) &&
+        !/\d{3}|\d[.,]\d|\d\p{L}|\p{Sc}/u.test(segment.value) &&
+        !hasOnlyTerms({ ...phrase, text: phrase.text.replace(/\d/g, ' ') }) &&
+        !isAddress(phrase) &&
+        !phrase.terms.some(({ index, endIndex }) => index === 0 && phrase.text[endIndex] === ':') &&
+        !includesConcept(phrase.terms, ...BOILERPLATE, 'person') &&
+        !includesConcept(labelTerms, 'person', 'otherField', 'address', 'venue', 'seat')
+      );
+    },
+  );
+}
+
+function listInlineNames(line: Line): Token[] {
+  return findNames(
+    line,
+    line.terms.filter((term) => hasConcept(term, ...BOILERPLATE, 'person')),
+  );
+}
+
+/** Finds the name of the hotel, restaurant, tour or company. `kind` is the concept of such names. */
+export function findTitle(lines: readonly Line[], kind: Concept): string | undefined {
+  const field = findFieldValues(lines, kind === 'car' ? 'provider' : 'title').find(
+    (token) =>
+      !isOverlapping(token, lines[token.lineIndex].values) &&
+      /^[^\d]/.test(token.value) &&
+      !includesConcept(listLabelTerms(lines, token), 'address', 'pickUp', 'venue') &&
+      (kind === 'car' ||
+        !includesConcept(listLabelTerms(lines, token), kind === 'stay' ? 'meal' : 'stay')),
+  );
+  if (field) {
+    return field.value.split(/ {2}|, (?=.*\d)/)[0];
+  }
+  const searchedLines = lines.slice(0, MAX_SEARCHED_LINES);
+  const text = searchedLines.map((line) => line.text.toLowerCase()).join('\n');
+  const headings = searchedLines.flatMap((line) => listHeadings(lines, line));
+  const isIntroduced = (token: Token): boolean => {
+    const line = lines[token.lineIndex];
+    const terms = listPrecedingTerms(line, token.index).slice(0, 2);
+    return (
+      includesConcept(terms, 'atVenue') &&
+      includesConcept(line.terms, kind, 'booking', 'confirmed', 'salutation')
+    );
+  };
+  const hasKindTerm = (token: Token): boolean =>
+    getPhrase(lines, token).terms.some(
+      (term) => hasConcept(term, kind) && !hasConcept(term, 'venue'),
+    );
+  const names = searchedLines
+    .flatMap(listInlineNames)
+    .filter((token) => !hasOnlyTerms(getPhrase(lines, token)))
+    .filter((token) => isIntroduced(token) || hasKindTerm(token) || isSubject(lines, token));
+  return findBest([...headings, ...names], (token) => {
+    const nextLine = lines.at(token.lineIndex + 1);
+    return sumWeights(
+      [hasKindTerm(token), 3],
+      [isIntroduced(token) || isSubject(lines, token), 4],
+      [headings.includes(token), token.lineIndex === 0 ? 2.5 : 1],
+      [token.value === lines[token.lineIndex].text && nextLine && isAddress(nextLine), 3],
+      [text.split(token.value.toLowerCase()).length > 2, 0.5],
+      [token.value.includes(' '), 1],
+      [true, -0.1 * token.lineIndex],
+    );
+  })?.value;
+}
+
+/** Matches the name in "Casa Azul is booked" and "Juniper & Salt has you down". */
+function isSubject(lines: readonly Line[], { lineIndex, endIndex }: Token): boolean {
+  const term = lines[lineIndex].terms.find(({ index }) => index === endIndex + 1);
+  return hasConcept(term, 'confirmed');
+}
+
+export function findVenue(
+  lines: readonly Line[],
+  kind: Concept,
+): Pick<ExtractedBooking, 'name' | 'venueName' | 'address'> {
+  const venueHeading = lines
+    .slice(0, kind === 'activity' ? MAX_SEARCHED_LINES : 0)
+    .flatMap((line) => listHeadings(lines, line))
+    .find((token) => includesConcept(getPhrase(lines, token).terms, 'venue'));
+  const venue = (findFieldValues(lines, 'venue').at(0) ?? venueHeading)?.value;
+  const address = findAddress(lines);
+  return {
+    name: findTitle(lines, kind),
+    venueName: kind === 'activity' ? venue?.split(',')[0] : undefined,
+    address: venue?.includes(',') ? venue : address,
+  };
+}

@@ -1,0 +1,39 @@
+import type { BookingWarning } from '@daybyday/core';
+import type { ExtractedBooking, SourceText } from '../booking-reader.ts';
+import { findDates } from '../text/find-dates.ts';
+import { createComparisonKey } from '../text/normalize-text.ts';
+
+/** Where a code mixes letters and digits, OCR cannot tell 0 from O, or 1 from I. */
+const CONFUSABLE_CHARACTER =
+  /[OI](?=.*\d)|\d.*[OI]|[A-Z][01]|[01][A-Z]|^(?=.{5,8}$)(?=.*[A-Z]).*[01OI]/;
+/** Resembles a time, perhaps with a letter for a digit. */
+const TIME_SHAPE = /^\W?[\dOIl]{1,2}[:.h][\dOIlSB]{2}(?!\d)/;
+
+/** Warns of each value of `booking` that OCR may have misread. */
+export function listOcrWarnings(
+  { confirmationCode, serviceNumber, seats = [], start, end }: ExtractedBooking,
+  { text, unclearWords, isTruncated }: SourceText,
+): BookingWarning[] {
+  if (!unclearWords) {
+    return isTruncated ? [{ code: 'unread_pages' }] : [];
+  }
+  const unclearKeys = new Set(unclearWords.map(createComparisonKey).filter(Boolean));
+  const isUnclear = (value = ''): boolean =>
+    [value, ...value.split(' ')].some((word) => unclearKeys.has(createComparisonKey(word)));
+  const dateTexts = findDates(text)
+    .filter(({ date }) => [start.date, end.date].some((other) => other?.endsWith(date.slice(-5))))
+    .map(({ index, endIndex }) => text.slice(index, endIndex));
+  const warnings: (BookingWarning | false | undefined | '')[] = [
+    confirmationCode &&
+      (isUnclear(confirmationCode) || CONFUSABLE_CHARACTER.test(confirmationCode)) && {
+        code: 'unclear_confirmation_code',
+        confirmationCode,
+      },
+    (dateTexts.some(isUnclear) || unclearWords.some((word) => TIME_SHAPE.test(word))) && {
+      code: 'unclear_schedule',
+    },
+    [serviceNumber, ...seats].some(isUnclear) && { code: 'unclear_details' },
+    isTruncated && { code: 'unread_pages' },
+  ];
+  return warnings.filter((warning) => typeof warning === 'object');
+}
