@@ -3,7 +3,7 @@ import type { TripPlan } from '../plan/index.ts';
 import type { CardNotice } from '../schemas/index.ts';
 import type { LocalDate } from '../time/index.ts';
 import { isJourney, isSameRegion } from '../travel/index.ts';
-import { describeIssue } from '../wording/index.ts';
+import { describeBlockerNotice, describeIssue, type BlockerNotice } from '../wording/index.ts';
 import type { CardBlocker } from './card-blocker.ts';
 import { summarizePayload } from './event-summary.ts';
 import { ProposalReviewer } from './proposal-reviewer.ts';
@@ -86,11 +86,11 @@ export function listNotices(
     : notices;
 }
 
-function describeBlocker(blocker: CardBlocker | null, { date }: ProposalPayload): string[] {
+function listBlockerNotices(blocker: CardBlocker | null, { date }: ProposalPayload): BlockerNotice[] {
   if (blocker === 'needs_date') {
-    return [date === null ? 'Choose the date' : "Outside your trip's dates"];
+    return [{ code: date === null ? 'date_ambiguous' : 'date_outside_trip' }];
   }
-  return blocker === 'unresolved' ? ['Place not found'] : [];
+  return blocker === 'unresolved' ? [{ code: 'place_not_found' }] : [];
 }
 
 /** Sets each proposal's distance and warnings as they would be with all `proposals` approved. */
@@ -103,7 +103,7 @@ export function addWarnings(state: TripState, proposals: readonly Proposal[]): P
       ...card.proposal,
       distanceM: previousStop?.travel.distanceM ?? null,
       warnings: [
-        ...describeBlocker(blocker, card.proposal.payload),
+        ...listBlockerNotices(blocker, card.proposal.payload).map(describeBlockerNotice),
         ...card.proposal.notices,
         ...issues.map((issue) => describeIssue(issue).shortMessage),
       ],

@@ -3,10 +3,11 @@ import type { ScheduleItem } from './compute-start-times.ts';
 /** Returns the cost of an order; Infinity if it cannot be timed or cannot get below `costLimit`. */
 export type CostFunction = (order: readonly ScheduleItem[], costLimit: number) => number;
 
-/** These three bound the search on a day with very many events. */
+/** These four bound the search on a day with very many events. */
 export const MAX_ORDER_LENGTH = 200;
 const MAX_PASS_COUNT = 8;
 const MAX_MOVE_DISTANCE = 16;
+const MAX_BRANCH_COUNT = 2_000;
 
 function insertAt(
   order: readonly ScheduleItem[],
@@ -82,4 +83,35 @@ export function improveOrder(
     }
   }
   return order;
+}
+
+/**
+ * Returns the cheapest of all orders, by branch and bound. Inserting an item never lowers the cost
+ * or makes an order feasible, so a partial order that costs as much as the best one is abandoned.
+ */
+export function findOptimalOrder(
+  initialOrder: readonly ScheduleItem[],
+  computeCost: CostFunction,
+): readonly ScheduleItem[] {
+  const freeItems = initialOrder.filter((item) => item.timing.kind === 'free');
+  let best = { order: initialOrder, cost: computeCost(initialOrder, Infinity) };
+  let branchCount = 0;
+
+  function extendOrder(partialOrder: readonly ScheduleItem[], itemIndex: number): void {
+    branchCount++;
+    for (let index = partialOrder.length; index >= 0 && branchCount <= MAX_BRANCH_COUNT; index--) {
+      const order = insertAt(partialOrder, freeItems[itemIndex], index);
+      const cost = computeCost(order, best.cost);
+      if (cost < best.cost && itemIndex < freeItems.length - 1) {
+        extendOrder(order, itemIndex + 1);
+      } else if (cost < best.cost) {
+        best = { order, cost };
+      }
+    }
+  }
+
+  if (freeItems.length > 0) {
+    extendOrder(initialOrder.filter((item) => item.timing.kind !== 'free'), 0);
+  }
+  return best.order;
 }

@@ -11,7 +11,7 @@ import { estimateTravelMinutes, isJourney, isSameRegion } from '../travel/index.
 import type { ScheduleItem, StartWindow } from './compute-start-times.ts';
 import { createDayContext, type DayContext } from './day-context.ts';
 import { createRouteEvaluator, type RouteEvaluator } from './route-evaluator.ts';
-import { improveOrder, insertItem, type CostFunction } from './route-search.ts';
+import { findOptimalOrder, improveOrder, insertItem, type CostFunction } from './route-search.ts';
 import {
   createStopItem,
   getStopTimezone,
@@ -41,6 +41,11 @@ export interface DaySchedule<S extends Stop = Stop> {
   unscheduled: { stop: S; reason: UnscheduledReason }[];
   /** The travel that the scheduled stops add to the day, from and back to the lodging. */
   addedTravelMinutes: number;
+}
+
+interface ScheduleOptions extends DayLimits {
+  /** Searches all orders, which takes many times as long as the default local search. */
+  isExhaustive?: boolean;
 }
 
 /** Returns the period for `stop` that leaves time to come from the lodging and to go back. */
@@ -145,7 +150,7 @@ export function scheduleDay<S extends Stop>(
   plan: TripPlan,
   dayIndex: number,
   stops: readonly S[],
-  limits: DayLimits = {},
+  { isExhaustive, ...limits }: ScheduleOptions = {},
 ): DaySchedule<S> {
   const context = createDayContext(plan, dayIndex, stops);
   context.morningLodging = limits.startLocation ?? context.morningLodging;
@@ -158,12 +163,9 @@ export function scheduleDay<S extends Stop>(
   };
   const fixedItems = listFixedItems(context, span);
   const evaluator = createRouteEvaluator(context);
-  const order = buildOrder(
-    fixedItems,
-    items,
-    context.freeMinutes,
-    createCostFunction(evaluator, stops, span),
-  );
+  const computeCost = createCostFunction(evaluator, stops, span);
+  const localOrder = buildOrder(fixedItems, items, context.freeMinutes, computeCost);
+  const order = isExhaustive ? findOptimalOrder(localOrder, computeCost) : localOrder;
 
   const scheduled = (evaluator.computeStarts(order) ?? []).flatMap((start, index) => {
     const stop = stops[items.indexOf(order[index])];

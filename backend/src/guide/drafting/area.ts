@@ -1,18 +1,21 @@
 import {
   estimateTravelMinutes,
   type Coordinates,
-  type DestinationDetails,
   type TravelMode,
 } from '@daybyday/core';
 import type { Candidate, Preferences } from '../planning/candidate.ts';
+import type { DayConditions } from './day-conditions.ts';
 
 /** What a day, or the part of it on one side of a journey, can be made of. */
-export interface Area {
-  /** Null for a town that the catalogue lacks. */
-  destination: DestinationDetails | null;
+export interface Area extends DayConditions {
   /** The hotel, else the centre of the destination. */
   center: Coordinates;
+  /** The places that the draft has not used, and that open on `date`. */
   candidates: Candidate[];
+  /** Those that are closed on `date`, which later days can use. */
+  closedCandidates: Candidate[];
+  /** The places of earlier meals, to which the traveller may return. */
+  visitedRestaurants: Candidate[];
   /** The days here that have to share the candidates, this one included. */
   remainingDayCount: number;
   preferences: Preferences;

@@ -1,12 +1,4 @@
-import {
-  getWeekday,
-  isSameRegion,
-  type Coordinates,
-  type DestinationDetails,
-  type LocalDate,
-  type PlanDay,
-} from '@daybyday/core';
-import { evaluateOpeningHours } from '../../places/hours/evaluate-opening-hours.ts';
+import { isSameRegion, type Coordinates, type DestinationDetails, type PlanDay } from '@daybyday/core';
 import {
   CITY_RADIUS_KM,
   computeNearestKm,
@@ -17,30 +9,17 @@ import {
 import type { TripGazetteer } from '../planning/trip-gazetteer.ts';
 import { isInSeason } from '../planning/visit-times.ts';
 import type { Area } from './area.ts';
+import { isClosedAllDay } from './day-conditions.ts';
+import { getVisitKey } from './visits.ts';
 import type { Wishes } from './wishes.ts';
 
 const SAVED_PLACE_RADIUS_KM = 70;
 const PICK_POINTS = { first: 40, last: 15 };
-/** Nearly everything with a ticket office closes on these, whatever its listed hours say. */
-const CLOSING_HOLIDAYS = ['12-25', '01-01'];
+const MAX_MEALS_PER_RESTAURANT = 3;
 
 export interface Stopover {
   destination: DestinationDetails | null;
   center: Coordinates;
-}
-
-function isClosingHoliday(date: LocalDate, countryCode: string | undefined): boolean {
-  return (
-    CLOSING_HOLIDAYS.includes(date.slice(5)) &&
-    evaluateOpeningHours('10:00-18:00; PH off', date, countryCode ?? null)?.[getWeekday(date)] ===
-      'closed'
-  );
-}
-
-function needsStaff(place: Candidate): boolean {
-  const isFreeToEnter =
-    !place.priceLevel && (place.tags.includes('outdoor') || place.tags.includes('religious'));
-  return isSight(place) && (place.category === 'market' || !isFreeToEnter);
 }
 
 /** The places that a draft has not used yet. */
@@ -58,31 +37,41 @@ export class CandidatePool {
     const key = destination?.id ?? `${center.lat},${center.lng}`;
     const allCandidates = this.candidatesByKey.get(key) ?? (await this.loadCandidates(stopover));
     this.candidatesByKey.set(key, allCandidates);
-    const usedIds = new Set(this.usedPlaces.map(({ id }) => id));
-    const isHoliday = isClosingHoliday(date, destination?.countryCode);
-    const candidates = allCandidates.filter(
-      (place) =>
-        !usedIds.has(place.id) &&
-        isSameRegion(place, center) &&
-        (place.isSaved || isInSeason(place, date)) &&
-        !(isHoliday && needsStaff(place)),
+    const places = allCandidates.filter(
+      (place) => isSameRegion(place, center) && (place.isSaved || isInSeason(place, date)),
     );
+    // What a shortened visit left of its group is not worth going back for.
+    const usedKeys = new Set(this.usedPlaces.map(getVisitKey));
+    const unusedPlaces = places.filter((place) => !usedKeys.has(getVisitKey(place)));
+    const closedPlaces = new Set(places.filter((place) => isClosedAllDay(place, date, destination)));
     return {
+      date,
       destination,
       center,
-      candidates,
+      candidates: unusedPlaces.filter((place) => !closedPlaces.has(place)),
+      closedCandidates: unusedPlaces.filter((place) => closedPlaces.has(place)),
+      visitedRestaurants: this.listVisitedRestaurants(places.filter((place) => !closedPlaces.has(place))),
       remainingDayCount,
       preferences: this.wishes.preferences,
     };
   }
 
+  private listVisitedRestaurants(places: Candidate[]): Candidate[] {
+    return places
+      .filter(({ category }) => category === 'restaurant')
+      .flatMap((place) => {
+        const earlierVisitCount = this.usedPlaces.filter(({ id }) => id === place.id).length;
+        const mayReturn = earlierVisitCount > 0 && earlierVisitCount < MAX_MEALS_PER_RESTAURANT;
+        return mayReturn ? { ...place, earlierVisitCount } : [];
+      });
+  }
+
   /** A catalogue destination supplies the sights. Imported places only add somewhere to eat. */
   private async loadCandidates({ destination, center }: Stopover): Promise<Candidate[]> {
-    const { mustSees, reasonsByPlaceId, preferences } = this.wishes;
+    const { mustSees, picks, preferences } = this.wishes;
     const requestedPlaces = mustSees.flatMap(({ place }) =>
       place && place.category !== 'city' ? place : [],
     );
-    const pickedPlaces = await this.gazetteer.findPlacesByIds([...reasonsByPlaceId.keys()]);
     const nearbyPlaces = await this.gazetteer.listCandidates(center, CITY_RADIUS_KM, 0);
     const isLocal = (place: Coordinates & { destinationId: string | null }): boolean =>
       place.destinationId === null && computeNearestKm(place, [center]) <= SAVED_PLACE_RADIUS_KM;
@@ -93,22 +82,22 @@ export class CandidatePool {
       ),
       ...[
         ...requestedPlaces,
-        ...pickedPlaces.values(),
-        ...(await this.gazetteer.readSavedPlaces()),
+        ...picks.map(({ place }) => place),
+        ...(await this.gazetteer.listSavedPlaces()),
       ].filter(isLocal),
     ]);
-    const pickIds = [...reasonsByPlaceId.keys()].filter((id) =>
-      candidates.some((place) => place.id === id),
-    );
+    const localPicks = picks.filter(({ place }) => candidates.some(({ id }) => id === place.id));
     return candidates
-      .map((place) => ({
-        ...place,
-        isSaved: place.isSaved || requestedPlaces.some(({ id }) => id === place.id),
-        pickReason: reasonsByPlaceId.get(place.id),
-        pickPoints: pickIds.includes(place.id)
-          ? Math.max(PICK_POINTS.first - 2 * pickIds.indexOf(place.id), PICK_POINTS.last)
-          : 0,
-      }))
+      .map((place) => {
+        const pickIndex = localPicks.findIndex((pick) => pick.place.id === place.id);
+        return {
+          ...place,
+          isSaved: place.isSaved || requestedPlaces.some(({ id }) => id === place.id),
+          pickReason: localPicks[pickIndex]?.reason,
+          pickPoints:
+            pickIndex === -1 ? 0 : Math.max(PICK_POINTS.first - 2 * pickIndex, PICK_POINTS.last),
+        };
+      })
       .filter((place) => !isExcluded(place, preferences));
   }
 }

@@ -14,14 +14,19 @@ import type { Candidate } from '../planning/candidate.ts';
 import { DayPlanner } from '../planning/day-planner.ts';
 import { listPlannedStops } from '../planning/planned-stop.ts';
 import { isEveningPlace } from '../planning/visit-times.ts';
-import { addCafe, addEveningStop, addSunset } from './add-extras.ts';
-import { chooseRestaurants, reserveMeals, type DraftedMeal } from './add-meals.ts';
-import { addSights, getSightBudget, type SightBudget } from './add-sights.ts';
+import { addCafe, addEveningStop, addSunset, listEveningHighlights } from './add-extras.ts';
 import type { Area } from './area.ts';
 import type { CandidatePool } from './candidate-pool.ts';
+import { chooseRestaurants } from './choose-restaurants.ts';
+import { closeMorningGaps, moveSightsToMorning, removeAwaitedLunch } from './morning-gaps.ts';
+import { reserveMeals, type DraftedMeal } from './reserve-meals.ts';
+import { getSightBudget, type SightBudget } from './sight-budget.ts';
+import { SightSelector } from './sight-selector.ts';
 import { buildTransferInput, type Transfer } from './transfers.ts';
 
 const MAX_ATTEMPTS_PER_CHOICE = 8;
+/** A day with an evening highlight of this length, such as an aurora tour, may end after midnight. */
+const NIGHT_TOUR = { minMinutes: 200, latestEnd: '01:30' };
 
 /** A stretch of a day in one area. By default it is the whole day, from the area's centre and back. */
 export interface Segment extends DayLimits {
@@ -29,6 +34,8 @@ export interface Segment extends DayLimits {
   budget?: SightBudget;
   /** Cards to leave for the rest of the day. */
   reservedCardCount?: number;
+  /** The traveller moves on afterwards, and can have lunch on the way or on arrival. */
+  isBeforeJourney?: boolean;
 }
 
 /** Collects one day's cards. Each step sees the trip with the cards of the steps before it. */
@@ -59,14 +66,16 @@ export class DayDrafter {
   }
 
   /** Chooses the sights and meals of a segment, and adds nothing yet. */
-  planSegment(
-    fullArea: Area,
-    { meals = ['lunch', 'dinner'], budget, reservedCardCount = 0, ...limits }: Segment,
-  ): DayPlanner {
+  planSegment(fullArea: Area, segment: Segment): DayPlanner {
+    const { meals = ['lunch', 'dinner'], budget, reservedCardCount = 0, ...limits } = segment;
     const { preferences, center } = fullArea;
+    const hasEvening = !budget && meals.includes('dinner');
+    const eveningHighlights = hasEvening ? listEveningHighlights(fullArea) : [];
+    const hasNightTour = (eveningHighlights.at(0)?.durationMin ?? 0) >= NIGHT_TOUR.minMinutes;
     const planner = new DayPlanner(this.plan, this.day, {
       earliestStart: limits.earliestStart ?? preferences.earliestStart,
-      latestEnd: limits.latestEnd ?? preferences.latestEnd,
+      latestEnd:
+        limits.latestEnd ?? preferences.latestEnd ?? (hasNightTour ? NIGHT_TOUR.latestEnd : undefined),
       startLocation: limits.startLocation ?? center,
       endLocation: limits.endLocation ?? center,
       shouldAvoidBacktracking: true,
@@ -84,16 +93,29 @@ export class DayDrafter {
     }
     reserveMeals(planner, fullArea, meals);
     const area = getUnusedArea();
-    const sights = addSights(planner, area, budget ?? getSightBudget(area, this.plan.pace));
+    const selector = new SightSelector(planner, area, budget ?? getSightBudget(area, this.plan.pace));
+    selector.addMainVisit();
     // A long visit may have displaced lunch, which can still follow it.
     reserveMeals(planner, area, meals);
-    if (!budget && meals.includes('dinner')) {
+    const hasEveningStop = planner.addFirstFitting(
+      eveningHighlights.filter(({ place }) => area.candidates.includes(place)),
+    );
+    selector.addOtherVisits();
+    reserveMeals(planner, area, meals);
+    if (hasEvening && !hasEveningStop) {
       addEveningStop(planner, getUnusedArea());
     }
     chooseRestaurants(planner, area);
     if (!budget) {
-      addCafe(planner, getUnusedArea(), sights);
+      moveSightsToMorning(planner);
+      selector.fillMorningGaps();
+      addCafe(planner, getUnusedArea(), selector.sights);
     }
+    if (segment.isBeforeJourney) {
+      removeAwaitedLunch(planner);
+    }
+    planner.optimizeOrder();
+    closeMorningGaps(planner);
     return planner;
   }
 

@@ -1,9 +1,11 @@
 import { formatCount, listPlanEvents, type ProposedRoute, type TripPlan } from '@daybyday/core';
 import { findKeyword } from '../planning/candidate.ts';
+import { isClosingHoliday } from './day-conditions.ts';
 import type { DraftContext, DraftedDay } from './trip-drafter.ts';
 import type { MustSee } from './wishes.ts';
 
 const LIST_FORMAT = new Intl.ListFormat('en-GB');
+const HOLIDAY_FORMAT = new Intl.DateTimeFormat('en-GB', { day: 'numeric', month: 'long', timeZone: 'UTC' });
 const MAX_LISTED_DAY_COUNT = 4;
 const MAX_WISH_COUNT = 10;
 const MAX_WISH_LENGTH = 120;
@@ -83,6 +85,16 @@ function describeCoverage({ plan, days, stopovers }: DraftOutcome): string | fal
   );
 }
 
+function describeHolidays({ days, stopovers }: DraftOutcome): string | false {
+  const dateTexts = days
+    .filter(({ date, dayIndex }) => isClosingHoliday(date, stopovers[dayIndex]?.destination ?? null))
+    .map(({ date }) => HOLIDAY_FORMAT.format(new Date(date)));
+  return (
+    dateTexts.length > 0 &&
+    `Most museums and shops close on ${LIST_FORMAT.format(dateTexts)}, so I left them out. Many restaurants close too, so book those meals ahead.`
+  );
+}
+
 /** Returns the guide's message about a whole draft: its route, and each wish that it does not meet. */
 export function describeDraft(outcome: DraftOutcome): string {
   const { days, route } = outcome;
@@ -98,6 +110,7 @@ export function describeDraft(outcome: DraftOutcome): string {
     stopTexts.length > 1 &&
       `It goes${route?.travelMode === 'car' ? ' by car' : ''} to ${LIST_FORMAT.format(stopTexts)}.`,
     describeCoverage(outcome),
+    describeHolidays(outcome),
     ...describeUnmetWishes(outcome),
   ]
     .filter(Boolean)

@@ -1,10 +1,10 @@
 import { PACE_LIMIT_MINUTES, shiftTime, type DestinationDetails } from '@daybyday/core';
 import { isSight } from '../planning/candidate.ts';
-import { getSightBudget } from './add-sights.ts';
-import { computeNearestMinutes, type Area } from './area.ts';
+import type { Area } from './area.ts';
 import type { DayDrafter } from './day-drafter.ts';
 import { draftStayDay } from './draft-stay-day.ts';
-import { chooseTransfer } from './transfers.ts';
+import { getSightBudget } from './sight-budget.ts';
+import { chooseTransfer, getEarliestDeparture } from './transfers.ts';
 
 const DEPARTURE_TIME = '09:00';
 const EARLY_DEPARTURE_TIME = '08:00';
@@ -45,17 +45,10 @@ export function draftDayTrip(
     endLocation: inbound.origin,
     reservedCardCount: RESERVED_CARD_COUNT,
   });
-  const lastStop = planner.scheduledStops.at(-1);
-  const lastPlace = planner.scheduledStops.findLast(({ stop }) => stop.place)?.stop.place;
-  if (!lastStop || !lastPlace || planner.listSights().length === 0) {
+  if (planner.listSights().length === 0) {
     return false;
   }
-  const leadMinutes =
-    computeNearestMinutes(inbound.origin, [lastPlace], travelMode) + BOARDING_MINUTES;
-  const returnTime = shiftTime(
-    lastStop.startTime,
-    lastStop.stop.durationMin + Math.ceil(leadMinutes / 5) * 5,
-  );
+  const returnTime = getEarliestDeparture(planner, inbound);
   drafter.addTransfer(outbound, departureTime);
   drafter.addSegment(planner);
   drafter.addTransfer(inbound, returnTime);

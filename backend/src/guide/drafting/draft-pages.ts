@@ -65,6 +65,18 @@ function isOutdated({ tripDays }: StoredDraft, plan: TripPlan): boolean {
   );
 }
 
+/** A draft may return to a restaurant, so a meal counts only on the same date. */
+function isPlanned({ date, event, place, endPlace }: ProposalInput, plan: TripPlan): boolean {
+  return (
+    place !== undefined &&
+    !endPlace &&
+    listPlanEvents(plan).some(
+      (other) =>
+        other.place?.providerPlaceId === place.id && (event?.type !== 'meal' || other.date === date),
+    )
+  );
+}
+
 /** Returns as many whole days from `firstIndex` as one reply has cards for. */
 export function getDraftPage(draft: StoredDraft, plan: TripPlan, firstIndex: number): DraftPage {
   if (isOutdated(draft, plan)) {
@@ -75,16 +87,13 @@ export function getDraftPage(draft: StoredDraft, plan: TripPlan, firstIndex: num
   const days = remainingDays.filter(
     ({ proposalInputs }) => (cardCount += proposalInputs.length) <= MAX_PROPOSALS_PER_REPLY,
   );
-  const plannedIds = new Set(
-    listPlanEvents(plan).flatMap(({ place }) => place?.providerPlaceId ?? []),
-  );
   return {
     text:
       days.map(({ dayIndex, title }) => `Day ${dayIndex + 1}${title && `: ${title}`}.`).join(' ') ||
       draft.text,
     proposalInputs: days
       .flatMap((day) => day.proposalInputs)
-      .filter(({ place, endPlace }) => endPlace || !plannedIds.has(place?.id ?? '')),
+      .filter((input) => !isPlanned(input, plan)),
     days: days.map(({ date, title, destinationName }) => ({ date, title, destinationName })),
     nextDayIndex: remainingDays.at(days.length)?.dayIndex ?? null,
   };

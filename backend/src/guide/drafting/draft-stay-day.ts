@@ -1,5 +1,6 @@
 import {
   AIRPORT_BUFFER_MINUTES,
+  DEFAULT_DAY_START,
   estimateTravelMinutes,
   getEventEnd,
   isLongJourney,
@@ -17,9 +18,8 @@ import type { DayDrafter, Segment } from './day-drafter.ts';
 
 const CHECK_IN_MINUTES = 30;
 const LATEST_READY_TIME = '20:45';
-const DEFAULT_START_TIME = '09:00';
 const LONG_FLIGHT_MINUTES = 6 * 60;
-const JET_LAG_BUDGET = { minutes: 150, count: 2 };
+const JET_LAG_BUDGET = { minutes: 150, maxMinutes: 150, count: 2 };
 const MAX_JET_LAG_VISIT_MINUTES = 90;
 const MAX_APPROACH_MINUTES_AFTER_ARRIVAL = 40;
 
@@ -78,7 +78,7 @@ export function draftStayDay(
   const earliestStart = [
     arrival?.readyTime ?? '',
     segment.earliestStart ?? '',
-    area.preferences.earliestStart ?? DEFAULT_START_TIME,
+    area.preferences.earliestStart ?? DEFAULT_DAY_START,
   ].sort()[2];
   if (earliestStart > LATEST_READY_TIME || earliestStart >= (segment.latestEnd ?? '24:00')) {
     return;

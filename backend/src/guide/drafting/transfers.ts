@@ -1,4 +1,8 @@
 import {
+  AIRPORT_BUFFER_MINUTES,
+  convertTimeToMinutes,
+  shiftTime,
+  STATION_BUFFER_MINUTES,
   computeStraightDistanceM,
   estimateTravelMinutes,
   formatDuration,
@@ -12,10 +16,12 @@ import {
   type ProposalInput,
   type TravelMode,
 } from '@daybyday/core';
+import type { DayPlanner } from '../planning/day-planner.ts';
 
 const MAX_OVERLAND_DISTANCE_M = 500_000;
 const FLIGHT_METERS_PER_MINUTE = 12_500;
 const FLIGHT_OVERHEAD_MINUTES = 40;
+const DEPARTURE_STEP_MINUTES = 15;
 const MODE_NAMES: Record<ConnectionMode, string> = {
   train: 'Train',
   bus: 'Bus',
@@ -73,6 +79,21 @@ export function chooseTransfer(
   }
   const minutes = estimateTravelMinutes(from.place, to.place, travelMode);
   return { ...ends, mode: travelMode === 'car' ? 'car' : null, minutes };
+}
+
+/** Returns the first quarter hour at which `transfer` can leave after the planner's last stop. */
+export function getEarliestDeparture(
+  { scheduledStops, plan }: DayPlanner,
+  { mode, origin }: Transfer,
+): LocalTime {
+  const { stop, startTime } = scheduledStops[scheduledStops.length - 1];
+  const lastPlace = scheduledStops.findLast((scheduled) => scheduled.stop.place)?.stop.place ?? null;
+  const readyMinute =
+    convertTimeToMinutes(startTime) +
+    stop.durationMin +
+    estimateTravelMinutes(lastPlace, origin, plan.travelMode) +
+    (mode === 'flight' ? AIRPORT_BUFFER_MINUTES : STATION_BUFFER_MINUTES).before;
+  return shiftTime('00:00', Math.ceil(readyMinute / DEPARTURE_STEP_MINUTES) * DEPARTURE_STEP_MINUTES);
 }
 
 export function formatTransferTitle({ mode, destinationName }: Transfer): string {

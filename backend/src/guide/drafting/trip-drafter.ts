@@ -16,6 +16,7 @@ import { CITY_RADIUS_KM, computeNearestKm, rankByValue } from '../planning/candi
 import type { Area } from './area.ts';
 import type { CandidatePool, Stopover } from './candidate-pool.ts';
 import { DayDrafter } from './day-drafter.ts';
+import { formatDistricts } from './day-title.ts';
 import type { DestinationLookup } from './destination-lookup.ts';
 import { draftDayTrip } from './draft-day-trip.ts';
 import { createStatedArrival, draftStayDay, findArrival } from './draft-stay-day.ts';
@@ -24,7 +25,6 @@ import type { PlanningConstraints } from './planning-constraints.ts';
 
 const MIN_FULL_DAYS_AT_BASE = 2;
 const MAX_DAY_TRIP_MINUTES = 150;
-const MAX_TITLE_DISTRICT_COUNT = 2;
 const MAX_PASSED_DETOUR_FACTOR = 1.25;
 
 export interface DraftedDay extends DraftDay {
@@ -93,13 +93,12 @@ export class TripDrafter {
     const area = await pool.getArea(stopover, day, this.countStayDays(dayIndex, 1));
     const previousStopover = stopovers[dayIndex - 1];
     if (previousStopover && !isSameStopover(previousStopover, stopover)) {
-      const journeyTitle = draftTravelDay(drafter, {
+      return draftTravelDay(drafter, {
         from: await pool.getArea(previousStopover, day, 1),
         to: area,
         passedAreas: await this.listPassedAreas(drafter, previousStopover, stopover),
         isShortStay: dayIndex > 1 && this.countStayDays(dayIndex - 1, -1) === 1,
       });
-      return [journeyTitle, formatDistricts(drafter)].filter(Boolean).join(' · ');
     }
     const statedTime = dayIndex === 0 ? constraints.arrivalTime : null;
     const arrival =
@@ -118,7 +117,7 @@ export class TripDrafter {
         : undefined;
       draftStayDay(drafter, area, arrival, { earliestStart, latestEnd });
     }
-    return formatDistricts(drafter);
+    return formatDistricts(drafter.sights);
   }
 
   /** Counts the days at the stopover of `dayIndex`, from it on (`step` 1) or up to it (`step` −1). */
@@ -211,15 +210,4 @@ export class TripDrafter {
     }
     return areas;
   }
-}
-
-/** Names the one or two districts in which most of the day's sightseeing is spent, in visiting order. */
-function formatDistricts({ sights }: DayDrafter): string {
-  const names = [...new Set(sights.map(({ district, name }) => district ?? name))];
-  const mainNames = rankByValue(names, (name) =>
-    sights
-      .filter((sight) => (sight.district ?? sight.name) === name)
-      .reduce((minutes, sight) => minutes + sight.visitMinutes, 0),
-  ).slice(0, MAX_TITLE_DISTRICT_COUNT);
-  return names.filter((name) => mainNames.includes(name)).join(', then ');
 }

@@ -27,7 +27,7 @@ export interface Wishes {
   preferences: Preferences;
   mustSees: MustSee[];
   /** In the model's order. */
-  reasonsByPlaceId: Map<string, string>;
+  picks: { place: GazetteerPlace; reason: string }[];
 }
 
 interface SearchScope {
@@ -83,16 +83,17 @@ export async function resolveWishes(
   for (const name of preferences.keywords ?? []) {
     mustSees.push({ name, place: await findNamedPlace(name, scope) });
   }
-  const reasonsByPlaceId = new Map<string, string>();
+  const picks: Wishes['picks'] = [];
+  const isPicked = ({ id }: GazetteerPlace): boolean => picks.some(({ place }) => place.id === id);
   let searchCount = 0;
   for (const { name, reason } of constraints.picks.slice(0, MAX_PICK_COUNT)) {
     const place =
       scope.cataloguePlaces.find(
-        (candidate) => candidate.name === name && !reasonsByPlaceId.has(candidate.id),
+        (candidate) => candidate.name === name && !isPicked(candidate),
       ) ?? (searchCount++ < MAX_SEARCHED_PICK_COUNT ? await findNamedPlace(name, scope) : null);
-    if (place) {
-      reasonsByPlaceId.set(place.id, reason);
+    if (place && !isPicked(place)) {
+      picks.push({ place, reason });
     }
   }
-  return { preferences, mustSees, reasonsByPlaceId };
+  return { preferences, mustSees, picks };
 }

@@ -18,6 +18,8 @@ export interface Candidate extends GazetteerPlace {
   /** What the model's ranking adds to the score, and its reason. */
   pickPoints?: number;
   pickReason?: string;
+  /** Set on a restaurant at which a draft has already planned meals. */
+  earlierVisitCount?: number;
 }
 
 /** What a model read in the traveller's words. */
@@ -49,7 +51,7 @@ export const SIGHT_CATEGORIES: PlaceCategory[] = [
 export const MUST_SEE_POPULARITY = 90;
 
 /** Added to a place's popularity, which runs from 0 to 100. A saved place outranks any sight. */
-const POINTS = { saved: 180, keyword: 40, mustSee: 25, interest: 14, forChildrenOnly: -40 };
+const POINTS = { saved: 180, keyword: 40, mustSee: 25, interest: 14, forChildren: -40 };
 /** Per earlier stop of the same category on the day. */
 const REPEAT_PENALTIES: Partial<Record<PlaceCategory, number>> = { sight: 5, viewpoint: 18 };
 const DEFAULT_REPEAT_PENALTY = 25;
@@ -99,14 +101,19 @@ export function isExcluded(place: Candidate, preferences: Preferences): boolean 
 
 /** A theatre or a stadium is worth going to only for a show, which the gazetteer cannot know. */
 function isShowVenue({ category, interests, tags, openingHours }: GazetteerPlace): boolean {
+  const isTheatre = tags.includes('indoor') && interests.includes('art');
   return (
     category === 'entertainment' &&
     !openingHours &&
-    (interests.length === 0 || tags.includes('evening'))
+    (interests.length === 0 || tags.includes('evening') || isTheatre)
   );
 }
 
+/** A station with an interest, such as Grand Central, is a sight too. */
 export function isSight(place: Candidate): boolean {
+  if (place.category === 'station') {
+    return place.interests.length > 0;
+  }
   return place.isSaved
     ? [...SIGHT_CATEGORIES, 'other'].includes(place.category)
     : SIGHT_CATEGORIES.includes(place.category) && !isShowVenue(place);
@@ -114,7 +121,7 @@ export function isSight(place: Candidate): boolean {
 
 export function scoreCandidate(place: Candidate, preferences: Preferences): number {
   const interestCount = listSharedInterests(place, preferences).length;
-  const isForChildrenOnly = place.interests[0] === 'kids' && interestCount === 0;
+  const isForChildren = place.interests[0] === 'kids' && interestCount === 0;
   return (
     place.popularity +
     (place.pickPoints ?? 0) +
@@ -122,7 +129,7 @@ export function scoreCandidate(place: Candidate, preferences: Preferences): numb
     (place.isSaved ? POINTS.saved : 0) +
     (findKeyword(place, preferences.keywords) ? POINTS.keyword : 0) +
     (place.popularity >= MUST_SEE_POPULARITY ? POINTS.mustSee : 0) +
-    (isForChildrenOnly ? POINTS.forChildrenOnly : 0)
+    (isForChildren ? POINTS.forChildren / place.interests.length : 0)
   );
 }
 

@@ -17,6 +17,8 @@ import { isEveningPlace } from './visit-times.ts';
 
 const SAME_DISTRICT_KM = 1;
 const OTHER_DISTRICT_KM = 3;
+/** Coming back to within this share of the farthest distance reached is also a return. */
+const RETURN_DISTANCE_SHARE = 1 / 3;
 
 export interface PlannerLimits extends DayLimits {
   /** Bounds the time spent on a day that has no room left. */
@@ -57,11 +59,35 @@ function hasBacktracking(scheduledStops: ScheduledStop<GuideStop>[]): boolean {
     const distancesKm = sights
       .slice(index)
       .map((laterSight) => computeNearestKm(laterSight, [sight]));
-    const departureIndex = distancesKm.findIndex((distanceKm) => distanceKm > OTHER_DISTRICT_KM);
+    return distancesKm.some((distanceKm, laterIndex) => {
+      const farthestKm = Math.max(...distancesKm.slice(0, laterIndex));
+      const returnKm = Math.max(SAME_DISTRICT_KM, farthestKm * RETURN_DISTANCE_SHARE);
+      return farthestKm > OTHER_DISTRICT_KM && distanceKm < returnKm;
+    });
+  });
+}
+
+/** Tells whether a meal between two places of a group is more than a walk away from them. */
+function leavesGroupForMeal(scheduledStops: ScheduledStop<GuideStop>[]): boolean {
+  return scheduledStops.some(({ stop }, index) => {
+    const nextStop = scheduledStops.at(index + 1)?.stop;
     return (
-      departureIndex !== -1 && Math.min(...distancesKm.slice(departureIndex)) < SAME_DISTRICT_KM
+      stop.meal &&
+      stop.place &&
+      nextStop?.previousStopId &&
+      nextStop.place &&
+      computeNearestKm(stop.place, [scheduledStops[index - 1].stop.place ?? [], nextStop.place].flat()) >
+        SAME_DISTRICT_KM
     );
   });
+}
+
+interface AttemptOptions {
+  removedId?: string;
+  /** The most travel that the attempt may add to the stops accepted so far. */
+  maxDetourMinutes?: number;
+  latestFirstStart?: LocalTime;
+  isExhaustive?: boolean;
 }
 
 /** Collects new stops for one day, and accepts a stop only if all of them can still be scheduled. */
@@ -70,12 +96,13 @@ export class DayPlanner {
   scheduledStops: ScheduledStop<GuideStop>[] = [];
   /** In the order in which they were accepted. */
   stops: GuideStop[] = [];
+  private addedTravelMinutes = 0;
   private readonly trimmedPlan: TripPlan;
 
   constructor(
     readonly plan: TripPlan,
     readonly day: PlanDay,
-    private readonly limits: PlannerLimits,
+    readonly limits: PlannerLimits,
   ) {
     this.trimmedPlan = trimPlan(plan, day);
   }
@@ -112,7 +139,7 @@ export class DayPlanner {
   }
 
   /** Accepts all of `newStops` or none. They replace the stops with their ids, and `removedId`. */
-  tryStops(newStops: readonly GuideStop[], { removedId }: { removedId?: string } = {}): boolean {
+  tryStops(newStops: readonly GuideStop[], { removedId, maxDetourMinutes = Infinity, latestFirstStart = '24:00', isExhaustive }: AttemptOptions = {}): boolean {
     const stopsById = new Map([...this.stops, ...newStops].map((stop) => [stop.id, stop]));
     const stops = [...stopsById.values()].filter(({ id }) => id !== removedId);
     const { maxAddedTravelMinutes = Infinity, maxStopCount = MAX_PROPOSALS_PER_REPLY } =
@@ -120,15 +147,29 @@ export class DayPlanner {
     if (stops.length > maxStopCount) {
       return false;
     }
-    const schedule = scheduleDay(this.trimmedPlan, this.day.index, stops, this.limits);
-    if (schedule.unscheduled.length > 0 || schedule.addedTravelMinutes > maxAddedTravelMinutes) {
+    const { scheduled, unscheduled, addedTravelMinutes } = scheduleDay(
+      this.trimmedPlan,
+      this.day.index,
+      stops,
+      { ...this.limits, isExhaustive },
+    );
+    const isTooFar =
+      addedTravelMinutes > Math.min(maxAddedTravelMinutes, this.addedTravelMinutes + maxDetourMinutes);
+    if (unscheduled.length > 0 || isTooFar || (scheduled.at(0)?.startTime ?? '') > latestFirstStart) {
       return false;
     }
-    if (this.limits.shouldAvoidBacktracking && hasBacktracking(schedule.scheduled)) {
+    const { shouldAvoidBacktracking } = this.limits;
+    if (shouldAvoidBacktracking && (hasBacktracking(scheduled) || leavesGroupForMeal(scheduled))) {
       return false;
     }
     this.stops = stops;
-    this.scheduledStops = schedule.scheduled;
+    this.scheduledStops = scheduled;
+    this.addedTravelMinutes = addedTravelMinutes;
     return true;
+  }
+
+  /** Replaces the order that local search found with the best of all. */
+  optimizeOrder(): void {
+    this.tryStops([], { isExhaustive: true });
   }
 }

@@ -1,6 +1,6 @@
 import { shiftTime, type LocalDate, type LocalTime, type Stop } from '@daybyday/core';
 import type { Candidate } from './candidate.ts';
-import { findSolarTime, getBestTimeLimits, getVisitLimits } from './visit-times.ts';
+import { findSolarTime, getVisitLimits } from './visit-times.ts';
 
 const SUNSET_VISIT = { durationMin: 40, earliestOffsetMin: -35, latestOffsetMin: -15 };
 
@@ -10,13 +10,8 @@ export interface GuideStop extends Stop {
   sunsetTime?: LocalTime;
 }
 
-export function createVisitStop(
-  place: Candidate,
-  date: LocalDate,
-  isAtBestTime = false,
-): GuideStop {
-  const limits = isAtBestTime ? getBestTimeLimits(place, date) : getVisitLimits(place, date);
-  return { id: place.id, place, durationMin: place.visitMinutes, ...limits };
+export function createVisitStop(place: Candidate, date: LocalDate): GuideStop {
+  return { id: place.id, place, durationMin: place.visitMinutes, ...getVisitLimits(place, date) };
 }
 
 /** Returns no stop unless `place` has a view and the sun sets on `date`. */

@@ -19,9 +19,13 @@ export function findMealEvent(day: PlanDay, meal: Meal): PlanEvent | undefined {
   );
 }
 
-export function servesMeal(place: Candidate, meal: Meal, { diet }: Preferences): boolean {
+export function suitsDiet({ tags, isSaved }: Candidate, { diet }: Preferences): boolean {
+  return !diet || tags.includes(diet) || tags.includes('vegan') || isSaved;
+}
+
+export function servesMeal(place: Candidate, meal: Meal, preferences: Preferences): boolean {
   const { category, tags, visitMinutes } = place;
-  if (diet && !tags.includes(diet) && !tags.includes('vegan') && !place.isSaved) {
+  if (!suitsDiet(place, preferences)) {
     return false;
   }
   if (meal === 'breakfast') {

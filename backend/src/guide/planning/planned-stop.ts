@@ -37,6 +37,9 @@ function writeReason({ place, sunsetTime }: GuideStop): string {
   if (!place) {
     return 'I know no suitable place close by, so this keeps time to eat.';
   }
+  if (place.earlierVisitCount) {
+    return 'A return visit, since I know no other place to eat close by.';
+  }
   const description = place.descriptionCredit ? null : place.description;
   const reason =
     place.pickReason ||

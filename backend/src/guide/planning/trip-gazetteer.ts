@@ -35,6 +35,7 @@ const DAYS_PER_WEEK = 7;
 export class TripGazetteer {
   readonly plan: TripPlan;
   private readonly candidatesByQuery = new Map<string, Promise<Candidate[]>>();
+  private readonly savedPlacesByDate = new Map<LocalDate, Promise<GazetteerPlace[]>>();
 
   constructor(
     private readonly places: PlacesService,
@@ -84,7 +85,7 @@ export class TripGazetteer {
     const { interests } = addTripInterests(this.plan, {});
     const query = { near, radiusM: radiusKm * 1_000, interests, date, limit: PLACES_PER_GROUP };
     const placeLists = await Promise.all([
-      this.readSavedPlaces(date),
+      this.listSavedPlaces(date),
       ...CATEGORY_GROUPS.map((categories) => this.places.findTopPlaces({ ...query, categories })),
     ]);
     const places = placeLists.flat().filter((place) => computeNearestKm(place, [near]) <= radiusKm);
@@ -98,11 +99,14 @@ export class TripGazetteer {
     return this.mergeTripCopies(this.omitPlannedPlaces([...placeById.values()]));
   }
 
-  findPlacesByIds(ids: string[]): Promise<Map<string, GazetteerPlace>> {
-    return this.places.findPlacesByIds(ids);
+  /** Returns the saved places that the guide can propose, with their hours in the week from `date`. */
+  listSavedPlaces(date = this.plan.startDate): Promise<GazetteerPlace[]> {
+    const places = this.savedPlacesByDate.get(date) ?? this.readSavedPlaces(date);
+    this.savedPlacesByDate.set(date, places);
+    return places;
   }
 
-  async readSavedPlaces(date?: LocalDate): Promise<GazetteerPlace[]> {
+  private async readSavedPlaces(date: LocalDate): Promise<GazetteerPlace[]> {
     const savedPlaces = listSavedPlaces(this.state);
     const placeById = await this.findRecords(savedPlaces, date);
     return savedPlaces

@@ -16,12 +16,10 @@ const UNLIT_CATEGORIES: PlaceCategory[] = ['park', 'beach', 'viewpoint'];
 const USUAL_HOURS = { opening: '10:00', closing: '17:30' };
 const USUAL_MARKET_HOURS = { opening: '09:00', closing: '15:30' };
 const LATEST_SIGHTSEEING_END = '19:30';
-const LATEST_MORNING_START = '11:00';
 const POLAR_NIGHT_TWILIGHT = { sunrise: '10:00', sunset: '14:00' };
 const CAFE_LIMITS: StartLimits = { earliestStart: '14:30', latestStart: '17:30' };
 const EVENING_START_RANGE = ['18:00', '20:30'];
 const BAR_LIMITS: StartLimits = { earliestStart: '20:00' };
-const LATEST_SUNSET_VISIT = '21:45';
 
 /** Returns the local time of a solar event, or null if it does not happen on `date` at `place`. */
 export function findSolarTime(
@@ -90,16 +88,4 @@ export function getVisitLimits(place: GazetteerPlace, date: LocalDate): StartLim
     return { earliestStart: [getDaylight(place, date).sunset, ...EVENING_START_RANGE].sort()[1] };
   }
   return getDaytimeLimits(place, date);
-}
-
-/** Narrows `getVisitLimits` to the morning or the sunset, where the place's tags ask for that. */
-export function getBestTimeLimits(place: GazetteerPlace, date: LocalDate): StartLimits {
-  const limits = getVisitLimits(place, date);
-  const sunset = place.tags.includes('sunset') && findSolarTime(place, date, 'sunset');
-  if (sunset && sunset <= LATEST_SUNSET_VISIT) {
-    const start = shiftTime(sunset, -place.visitMinutes);
-    return { earliestStart: shiftTime(start, -30), latestStart: shiftTime(start, 15) };
-  }
-  const isForMorning = place.tags.includes('morning') && place.category !== 'cafe';
-  return isForMorning ? { ...limits, latestStart: LATEST_MORNING_START } : limits;
 }

@@ -1,0 +1,115 @@
+import {
+  getOpeningHours,
+  getWeekday,
+  shiftTime,
+  type DestinationDetails,
+  type GazetteerPlace,
+  type LocalDate,
+  type PlaceCategory,
+  type StartLimits,
+} from '@daybyday/core';
+import { SIGHT_CATEGORIES } from '../planning/candidate.ts';
+import { findSolarTime, getVisitLimits, isEveningPlace } from '../planning/visit-times.ts';
+
+/** Sights close for Christmas and New Year in these zones, with the exceptions below. */
+const CLOSING_ZONE_PATTERN = /^(Europe|America|Atlantic|Arctic|Australia|Pacific)\//;
+const CLOSING_HOLIDAYS: Record<string, { open: string[]; closed: string[] } | undefined> = {
+  '12-25': { open: ['BA', 'ME', 'RS', 'RU', 'TR'], closed: ['CY', 'NA', 'PH', 'ZA'] },
+  '01-01': { open: ['AU', 'NZ', 'TR'], closed: ['CY', 'JP', 'PH'] },
+};
+const CHRISTMAS_EVE_CLOSING_TIME = '15:00';
+const RETAIL_CATEGORIES: PlaceCategory[] = ['market', 'shop'];
+
+const LATEST_MORNING_START = '11:00';
+const LATEST_SUNSET_VISIT = { adults: '21:45', children: '19:00' };
+const HEAT = {
+  minHighC: 37,
+  minVisitMinutes: 45,
+  latestMorningStart: '10:30',
+  earliestAfternoonStart: '16:00',
+};
+
+/** What decides when a place can be visited on one day, besides its own hours. */
+export interface DayConditions {
+  date: LocalDate;
+  /** Null for a town that the catalogue lacks. */
+  destination: DestinationDetails | null;
+  preferences: { hasChildren?: boolean };
+}
+
+/** Tells whether nearly everything with a ticket office closes, whatever its listed hours say. */
+export function isClosingHoliday(date: LocalDate, destination: DestinationDetails | null): boolean {
+  const countries = CLOSING_HOLIDAYS[date.slice(5)];
+  if (!countries || !destination) {
+    return false;
+  }
+  return CLOSING_ZONE_PATTERN.test(destination.place.timezone)
+    ? !countries.open.includes(destination.countryCode)
+    : countries.closed.includes(destination.countryCode);
+}
+
+function needsStaff({ category, priceLevel, tags }: GazetteerPlace): boolean {
+  const isFreeToEnter = !priceLevel && (tags.includes('outdoor') || tags.includes('religious'));
+  return (
+    SIGHT_CATEGORIES.includes(category) && (RETAIL_CATEGORIES.includes(category) || !isFreeToEnter)
+  );
+}
+
+export function isClosedAllDay(
+  place: GazetteerPlace,
+  date: LocalDate,
+  destination: DestinationDetails | null,
+): boolean {
+  return (
+    getOpeningHours(place, date)?.[getWeekday(date)] === 'closed' ||
+    (isClosingHoliday(date, destination) && needsStaff(place))
+  );
+}
+
+/** Returns every start at which a visit makes sense. */
+export function getPossibleLimits(
+  place: GazetteerPlace,
+  { date, destination }: DayConditions,
+): StartLimits {
+  const limits = getVisitLimits(place, date);
+  const closesEarly =
+    date.endsWith('12-24') &&
+    isClosingHoliday(date.replace(/24$/, '25'), destination) &&
+    needsStaff(place);
+  if (!closesEarly) {
+    return limits;
+  }
+  const latestStart = shiftTime(CHRISTMAS_EVE_CLOSING_TIME, -place.visitMinutes);
+  return { ...limits, latestStart: [latestStart, limits.latestStart].sort()[0] };
+}
+
+/**
+ * Returns the parts of the day that suit the place best: the sunset or the morning where its tags
+ * say so, and outdoors in a hot month any time but midday. Empty if any possible start will do.
+ */
+export function listBestLimits(place: GazetteerPlace, conditions: DayConditions): StartLimits[] {
+  const { date, destination, preferences } = conditions;
+  const { tags, visitMinutes } = place;
+  const limits = getPossibleLimits(place, conditions);
+  const sunset = tags.includes('sunset') && findSolarTime(place, date, 'sunset');
+  if (sunset && sunset <= LATEST_SUNSET_VISIT[preferences.hasChildren ? 'children' : 'adults']) {
+    const start = shiftTime(sunset, -visitMinutes);
+    return [{ earliestStart: shiftTime(start, -30), latestStart: shiftTime(start, 15) }];
+  }
+  const limitStart = (latestStart: string): StartLimits => ({
+    ...limits,
+    latestStart: [latestStart, limits.latestStart].sort()[0],
+  });
+  if (tags.includes('morning')) {
+    return [limitStart(LATEST_MORNING_START)];
+  }
+  const highC = destination?.climate?.months[Number(date.slice(5, 7)) - 1].highC ?? 0;
+  const isInHeat =
+    highC >= HEAT.minHighC &&
+    visitMinutes >= HEAT.minVisitMinutes &&
+    tags.includes('outdoor') &&
+    !isEveningPlace(place);
+  return isInHeat
+    ? [limitStart(HEAT.latestMorningStart), { ...limits, earliestStart: HEAT.earliestAfternoonStart }]
+    : [];
+}

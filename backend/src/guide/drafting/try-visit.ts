@@ -1,0 +1,51 @@
+import { PACE_LIMIT_MINUTES, type LocalTime } from '@daybyday/core';
+import type { DayPlanner } from '../planning/day-planner.ts';
+import type { Area } from './area.ts';
+import { getPossibleLimits, listBestLimits } from './day-conditions.ts';
+import { listMealWindows } from './reserve-meals.ts';
+import type { Visit } from './visits.ts';
+
+const DINNER_MINUTES = 90;
+const LATEST_FULL_DAY_START = '11:00';
+
+export interface VisitOptions {
+  /** Such a visit is worth a late lunch, and a time of day that is not its best. */
+  isEssential?: boolean;
+  mayReplaceLunch?: boolean;
+  maxDetourMinutes?: number;
+  latestStart?: LocalTime;
+}
+
+/** Adds all places of `visit` to the day in their order, or none. */
+export function tryVisit(
+  planner: DayPlanner,
+  { places }: Visit,
+  area: Area,
+  { isEssential, mayReplaceLunch, maxDetourMinutes, latestStart }: VisitOptions,
+): boolean {
+  const maxMinutes = PACE_LIMIT_MINUTES[planner.plan.pace] - DINNER_MINUTES;
+  const [firstStop, ...laterStops] = places.map((place, index) => ({
+    id: place.id,
+    place,
+    durationMin: Math.min(place.visitMinutes, maxMinutes),
+    previousStopId: places[index - 1]?.id,
+    ...getPossibleLimits(place, area),
+  }));
+  const bestLimits = listBestLimits(firstStop.place, area);
+  const hasBetterDay =
+    area.remainingDayCount > 1 && (planner.limits.earliestStart ?? '') > LATEST_FULL_DAY_START;
+  const acceptsAnyTime = bestLimits.length === 0 || (isEssential && !hasBetterDay);
+  const lunch = planner.stops.find(({ meal }) => meal === 'lunch');
+  const lateLunch = isEssential && lunch && { ...lunch, ...listMealWindows('lunch', area).at(-1) };
+  return [...bestLimits, ...(acceptsAnyTime ? [firstStop] : [])].some((limits) => {
+    const stops = [
+      { ...firstStop, ...limits, latestStart: [limits.latestStart, latestStart].sort()[0] },
+      ...laterStops,
+    ];
+    return (
+      planner.tryStops(stops, { maxDetourMinutes }) ||
+      (lateLunch && planner.tryStops([...stops, lateLunch], { maxDetourMinutes })) ||
+      (mayReplaceLunch && planner.tryStops(stops, { maxDetourMinutes, removedId: lunch?.id }))
+    );
+  });
+}
