@@ -1,6 +1,7 @@
 import {
   checkTrip,
   createId,
+  followMovedDays,
   describeSentences,
   getTripPlan,
   MAX_PROPOSALS_PER_REPLY,
@@ -116,7 +117,9 @@ export class GuideService {
       return this.saveAnswer(request, state, { ...PLAIN_ANSWER, ...progress, ...page });
     }
     return this.quota.runWithinQuota(authorId, async () => {
-      const replies = await this.conversations.listReplies(request);
+      const replies = (await this.conversations.listReplies(request)).map((reply) =>
+        followMovedDays(state, reply),
+      );
       const turn = { ...request, ...resolveDecisions(replies, request), state, replies };
       const answer =
         draftFromDayIndex === undefined

@@ -3,6 +3,7 @@ export { findCardBlocker, type CardBlocker } from './card-blocker.ts';
 export { getCardDate } from './card-dates.ts';
 export { convertProposalToFormValues } from './card-form-values.ts';
 export { summarizePayload } from './event-summary.ts';
+export * from './follow-moved-days.ts';
 export * from './guide-messages.ts';
 export * from './proposal-reviewer.ts';
 export * from './proposal.ts';

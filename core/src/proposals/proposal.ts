@@ -90,6 +90,8 @@ export interface ProposalPayload {
   before: EventSummary | null;
   /** Null if the user has to choose the date, among `candidateDates` if there are any. */
   date: LocalDate | null;
+  /** The day with which an addition moves. A booking, stay or journey has none. */
+  dayId?: string;
   candidateDates?: LocalDate[];
   event: ProposedEvent;
   /** In `place`, `endPlace` and `booking`, null keeps what the target event has. */

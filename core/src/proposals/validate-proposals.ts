@@ -3,6 +3,7 @@ import type { TripState } from '../change-sets/index.ts';
 import { createId } from '../create-id.ts';
 import { MAX_PROPOSALS_PER_REPLY } from '../limits.ts';
 import { findPlanEvent, getTripPlan, listPlanEvents } from '../plan/index.ts';
+import { isJourney } from '../travel/index.ts';
 import { describeCardNotice, describeReason } from '../wording/index.ts';
 import {
   buildAdditionPayload,
@@ -69,9 +70,15 @@ function validateAddition(
     ...listPlanEvents(getTripPlan(state)),
     ...accepted.map((proposal) => summarizePayload(proposal.payload, proposal.payload.date)),
   ];
-  return otherEvents.some((otherEvent) => isDuplicate(event, otherEvent))
-    ? { cause: 'The trip or an earlier proposal input already has this event' }
-    : { ...payload, ...(proposalInput.route && { route: proposalInput.route }) };
+  if (otherEvents.some((otherEvent) => isDuplicate(event, otherEvent))) {
+    return { cause: 'The trip or an earlier proposal input already has this event' };
+  }
+  const keepsDate = event.booking !== null || event.type === 'lodging' || isJourney(event);
+  const day = keepsDate
+    ? undefined
+    : getTripPlan(state).days.find(({ date }) => date === event.date);
+  const { route } = proposalInput;
+  return { ...payload, ...(day && { dayId: day.id }), ...(route && { route }) };
 }
 
 function validateChange(

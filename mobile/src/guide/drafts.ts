@@ -33,5 +33,6 @@ export function listDraftDays(turns: readonly ChatTurn[], messageId: string): Dr
       ...day,
       cards: cards.filter(({ proposal }) => proposal.payload.date === day.date),
     }))
-    .filter((day) => day.cards.length > 0);
+    .filter((day) => day.cards.length > 0)
+    .sort((first, second) => first.date.localeCompare(second.date));
 }

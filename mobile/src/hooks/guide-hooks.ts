@@ -1,4 +1,4 @@
-import { ProposalReviewer } from '@daybyday/core';
+import { followMovedDays, ProposalReviewer } from '@daybyday/core';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
@@ -36,7 +36,10 @@ export function useChat(tripId: string): Chat | undefined {
     if (!replies || !decisions) {
       return undefined;
     }
-    const turns = buildTurns({ replies, decisions, appliedChangeSetIds });
+    const currentReplies = new Map(
+      Array.from(replies, ([id, reply]) => [id, followMovedDays(state, reply)]),
+    );
+    const turns = buildTurns({ replies: currentReplies, decisions, appliedChangeSetIds });
     return { turns, reviewer: new ProposalReviewer(state, listCards(turns.flat())) };
   }, [appliedChangeSetIds, decisions, replies, state]);
 }

@@ -55,6 +55,19 @@ it('applies the approved cards only', async () => {
   expect(listEvents()).toMatchObject([{ title: 'Walk' }]);
 });
 
+it('keeps an undecided card with its day when a swap is applied', async () => {
+  const dayMove = { kind: 'swap', date: '2027-06-03', targetDate: '2027-06-05' } as const;
+  const app = await renderCards([DRAFTS[0], { action: 'move', dayMove, reason: 'It will rain.' }]);
+  await pressCardButton('Swap Day 1 and Day 3', 'Approve');
+  await pressControl('Apply 1 change');
+  await act(async () => app.navigation.navigate('Guide', { tripId: app.tripId }));
+
+  await pressCardButton('Walk', 'Approve');
+  await pressControl('Apply 1 change');
+
+  expect(app.listEvents()).toMatchObject([{ title: 'Walk', date: '2027-06-05' }]);
+});
+
 it('approves the cards of one day', async () => {
   const { listEvents } = await renderCards(DRAFTS);
 
