@@ -86,7 +86,10 @@ export function listNotices(
     : notices;
 }
 
-function listBlockerNotices(blocker: CardBlocker | null, { date }: ProposalPayload): BlockerNotice[] {
+function listBlockerNotices(
+  blocker: CardBlocker | null,
+  { date }: ProposalPayload,
+): BlockerNotice[] {
   if (blocker === 'needs_date') {
     return [{ code: date === null ? 'date_ambiguous' : 'date_outside_trip' }];
   }

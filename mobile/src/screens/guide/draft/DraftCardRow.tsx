@@ -1,3 +1,4 @@
+import { describeBlockerNotice } from '@daybyday/core';
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
@@ -64,7 +65,9 @@ export function DraftCardRow(props: ProposalCardProps): ReactElement {
       {warnings.map((warning) => (
         <Badge key={warning} label={warning} tone="warning" icon={TriangleAlert} />
       ))}
-      {phase === 'needs_date' && <Badge label="Outside your trip's dates" tone="neutral" />}
+      {phase === 'needs_date' && (
+        <Badge label={describeBlockerNotice({ code: 'date_outside_trip' })} tone="neutral" />
+      )}
       {phaseBadge && <Badge {...phaseBadge} />}
     </Stack>
   );
