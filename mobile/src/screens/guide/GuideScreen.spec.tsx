@@ -1,5 +1,5 @@
 import { buildUpdateOps, getTripPlan } from '@daybyday/core';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createNetworkError } from '../../../test/fake-http-server';
 import { FakeGuide } from '../../../test/guide/fake-guide';
 import { getMessageField, renderGuide, sendMessage } from '../../../test/guide/render-guide';
@@ -24,6 +24,21 @@ describe('asking', () => {
     await screen.findByText('Here you go.');
     expect(screen.getByText('Is day 1 too busy?')).toBeOnTheScreen();
     expect(getMessageField()).toHaveDisplayValue('');
+  });
+
+  it('answers a double tap on Send with one request', async () => {
+    const { guide } = await renderGuide();
+    await fillField('Message', 'Any ideas?');
+    const sendButton = screen.getByRole('button', { name: 'Send' });
+
+    // Both taps land before the button can render as disabled.
+    await act(async () => {
+      fireEvent.press(sendButton);
+      fireEvent.press(sendButton);
+    });
+
+    await screen.findByText('Here you go.');
+    expect(guide.listQuestions()).toHaveLength(1);
   });
 
   it('does not send a blank message', async () => {
