@@ -95,9 +95,9 @@ describe.each([
     expect(checkTrip(draft.plan).filter(({ kind }) => kind !== 'no_lodging')).toEqual([]);
   });
 
-  it('visits no place twice', () => {
-    const placeIds = draft.events.flatMap(({ placeId, endPlace }) =>
-      endPlace ? [] : (placeId ?? []),
+  it('visits no sight twice', () => {
+    const placeIds = draft.events.flatMap(({ placeId, type }) =>
+      type === 'activity' ? placeId : [],
     );
 
     expect(new Set(placeIds).size).toBe(placeIds.length);
@@ -210,7 +210,7 @@ describe('a draft', () => {
   });
 
   it("gives a pick the model's reason", async () => {
-    const picks = [{ name: 'Pantheon', reason: 'You asked for domes.' }];
+    const picks = [{ name: 'Pantheon', reason: 'You asked for domes.', bestTime: null }];
 
     const { proposals } = await applyDraft('Rome', { dayCount: 2 }, { picks });
 

@@ -1,10 +1,7 @@
 import Anthropic from '@anthropic-ai/sdk';
 import { describe, expect, it } from 'vitest';
-import {
-  buildModelBooking,
-  buildOutputResponse,
-  startLoopbackProvider,
-} from '../../test/support/loopback-provider.ts';
+import { buildModelBooking, startLoopbackProvider } from '../../test/support/loopback-provider.ts';
+import { buildOutputResponse } from '../../test/support/provider-responses.ts';
 import { AnthropicBookingReader } from './anthropic-booking-reader.ts';
 
 const BOOKING = buildModelBooking();

@@ -1,7 +1,6 @@
 import {
   findTrip,
   getDestinationCoordinates,
-  listSavedPlaces,
   upsertRecords,
   type Coordinates,
   type Trip,
@@ -38,7 +37,7 @@ export class GuideContextService {
     const { gazetteer } = tools;
     return {
       plan: gazetteer.plan,
-      savedPlaces: listSavedPlaces(state),
+      savedPlaces: gazetteer.savedPlaces,
       climate: await this.listClimate(gazetteer),
       tools,
     };

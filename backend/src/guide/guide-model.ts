@@ -2,7 +2,6 @@ import type {
   DestinationDetails,
   GuideResponse,
   MonthlyClimate,
-  Place,
   ProposalInput,
   TripPlan,
 } from '@daybyday/core';
@@ -10,6 +9,7 @@ import type { BookingReader } from '../booking-import/booking-reader.ts';
 import type { GuideTools } from './guide-tools.ts';
 import type { DayRange } from './drafting/draft.service.ts';
 import type { PlanningConstraints } from './drafting/planning-constraints.ts';
+import type { SavedPlace } from './planning/trip-gazetteer.ts';
 
 /** The averages of one city in one month of the trip. */
 export interface TripClimate extends MonthlyClimate {
@@ -20,7 +20,7 @@ export interface TripClimate extends MonthlyClimate {
 export interface GuideContext {
   /** As it would be with the conversation's open cards applied, apart from removals. */
   plan: TripPlan;
-  savedPlaces: Place[];
+  savedPlaces: SavedPlace[];
   climate: TripClimate[];
   tools: GuideTools;
 }

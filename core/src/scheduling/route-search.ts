@@ -111,7 +111,10 @@ export function findOptimalOrder(
   }
 
   if (freeItems.length > 0) {
-    extendOrder(initialOrder.filter((item) => item.timing.kind !== 'free'), 0);
+    extendOrder(
+      initialOrder.filter((item) => item.timing.kind !== 'free'),
+      0,
+    );
   }
   return best.order;
 }

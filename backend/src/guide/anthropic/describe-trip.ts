@@ -14,6 +14,8 @@ import {
 } from '@daybyday/core';
 import type { GuideContext } from '../guide-model.ts';
 import { isSight } from '../planning/candidate.ts';
+import type { SavedPlace } from '../planning/trip-gazetteer.ts';
+import { truncateText } from '../truncate-text.ts';
 
 // These bound the prompt, whatever the size of the trip.
 const MAX_EVENTS_PER_DAY = 25;
@@ -23,7 +25,7 @@ const MAX_SHORTLIST_LENGTH_PER_DESTINATION = 60;
 const MAX_NOTE_EXCERPT_LENGTH = 300;
 
 function truncateNote(note: string): string {
-  return Array.from(note).slice(0, MAX_NOTE_EXCERPT_LENGTH).join('');
+  return truncateText(note, MAX_NOTE_EXCERPT_LENGTH);
 }
 
 /** Leaves out null and empty values, which only cost tokens. */
@@ -35,6 +37,14 @@ export function serializeForModel(value: unknown): string {
 
 function describePlace({ id, name, lat, lng, category }: Place): object {
   return { id, name, lat, lng, category };
+}
+
+function describeSavedPlace(place: SavedPlace): object {
+  return {
+    ...describePlace(place),
+    voteCount: place.voteCount || null,
+    note: truncateNote(place.note),
+  };
 }
 
 /** A booking stores instants, which the model could take for local times. */
@@ -91,7 +101,7 @@ export function describeTrip({ plan, savedPlaces, climate }: GuideContext): stri
     maxPlannedMinutesPerDay: PACE_LIMIT_MINUTES[pace],
     interests,
     climate,
-    savedPlaces: savedPlaces.slice(0, MAX_LIST_LENGTH).map(describePlace),
+    savedPlaces: savedPlaces.slice(0, MAX_LIST_LENGTH).map(describeSavedPlace),
     route: listRouteStops(plan).map(({ place, nightCount }) => ({ name: place.name, nightCount })),
     travelMode: plan.travelMode,
     days: plan.days.map(describeDay),

@@ -46,13 +46,20 @@ export function addCafe(planner: DayPlanner, area: Area, sights: Candidate[]): v
 }
 
 function createEveningStop(place: Candidate, area: Area): GuideStop & { place: Candidate } {
-  return { id: place.id, place, durationMin: place.visitMinutes, ...getPossibleLimits(place, area) };
+  return {
+    id: place.id,
+    place,
+    durationMin: place.visitMinutes,
+    ...getPossibleLimits(place, area),
+  };
 }
 
 /** An opera or a club is only for those who share one of its interests. */
 function isEveningSight(place: Candidate, { preferences }: Area): boolean {
   const isShow = place.category === 'entertainment' && place.tags.includes('indoor');
-  const isOfInterest = place.interests.some((interest) => preferences.interests?.includes(interest));
+  const isOfInterest = place.interests.some((interest) =>
+    preferences.interests?.includes(interest),
+  );
   return (
     isSight(place) &&
     isEveningPlace(place) &&

@@ -3,7 +3,14 @@ import { rankByValue, type Candidate } from '../planning/candidate.ts';
 import { computeNearestMinutes, type Area } from './area.ts';
 import { isClosedAllDay } from './day-conditions.ts';
 import { ESSENTIAL_EXTRA_MINUTES, isWithinBudget, type SightBudget } from './sight-budget.ts';
-import { findMainPlace, isInDistricts, isMajorSight, listVisits, type Visit } from './visits.ts';
+import {
+  findMainPlace,
+  isInDistricts,
+  isMajorSight,
+  listVisits,
+  sumVisitMinutes,
+  type Visit,
+} from './visits.ts';
 
 export const MAX_DISTRICT_COUNT = 2;
 export const MAX_LEG_MINUTES: Record<TravelMode, number> = { transit: 40, car: 65 };
@@ -11,6 +18,7 @@ const MAX_DATE_COUNT = 6;
 /** Per day: the best visits whatever their popularity, and the most that are allocated. */
 const VISITS_PER_DAY = { min: 2, max: 4 };
 const FREE_APPROACH_MINUTES = 25;
+const LEG_MINUTES_PER_VISIT_MINUTE = 0.3;
 const FREE_VISIT_MINUTES = 240;
 const POINTS = { perApproachMinute: -0.3, perLongVisitMinute: -0.08 };
 
@@ -44,7 +52,11 @@ function hasDateForEach(clusters: Cluster[], dates: LocalDate[], stay: Stay): bo
     dates.some(
       (date) =>
         cluster.every((visit) => stay.openDatesByVisit.get(visit)?.includes(date)) &&
-        hasDateForEach(otherClusters, dates.filter((other) => other !== date), stay),
+        hasDateForEach(
+          otherClusters,
+          dates.filter((other) => other !== date),
+          stay,
+        ),
     )
   );
 }
@@ -60,9 +72,16 @@ function computeTransferMinutes(cluster: Cluster, { budget, travelMode }: Stay):
     sights.push(...places);
   }
   const [minutes = 0] = legMinutes;
+  const otherPlaces = sights.filter(
+    (place) => !isInDistricts(place, cluster[0].places, travelMode),
+  );
   const fitsDay =
     legMinutes.length < MAX_DISTRICT_COUNT &&
-    minutes <= MAX_LEG_MINUTES[travelMode] &&
+    minutes <=
+      Math.min(
+        MAX_LEG_MINUTES[travelMode],
+        FREE_APPROACH_MINUTES + sumVisitMinutes(otherPlaces) * LEG_MINUTES_PER_VISIT_MINUTE,
+      ) &&
     isWithinBudget(sights, budget, ESSENTIAL_EXTRA_MINUTES - minutes);
   return fitsDay ? minutes : Infinity;
 }
@@ -120,6 +139,10 @@ export function allocateVisits(area: Area, budget: SightBudget, travelMode: Trav
   );
   const canBeFirst = (cluster: Cluster): boolean =>
     hasDateForEach([cluster], [date], stay) &&
-    hasDateForEach(clusters.filter((other) => other !== cluster), dates.slice(1), stay);
+    hasDateForEach(
+      clusters.filter((other) => other !== cluster),
+      dates.slice(1),
+      stay,
+    );
   return clusters.find(canBeFirst) ?? [];
 }

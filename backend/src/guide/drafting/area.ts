@@ -1,8 +1,4 @@
-import {
-  estimateTravelMinutes,
-  type Coordinates,
-  type TravelMode,
-} from '@daybyday/core';
+import { estimateTravelMinutes, type Coordinates, type TravelMode } from '@daybyday/core';
 import type { Candidate, Preferences } from '../planning/candidate.ts';
 import type { DayConditions } from './day-conditions.ts';
 

@@ -1,4 +1,9 @@
-import { isSameRegion, type Coordinates, type DestinationDetails, type PlanDay } from '@daybyday/core';
+import {
+  isSameRegion,
+  type Coordinates,
+  type DestinationDetails,
+  type PlanDay,
+} from '@daybyday/core';
 import {
   CITY_RADIUS_KM,
   computeNearestKm,
@@ -10,8 +15,9 @@ import type { TripGazetteer } from '../planning/trip-gazetteer.ts';
 import { isInSeason } from '../planning/visit-times.ts';
 import type { Area } from './area.ts';
 import { isClosedAllDay } from './day-conditions.ts';
-import { getVisitKey } from './visits.ts';
-import type { Wishes } from './wishes.ts';
+import { TIME_OF_DAY_TAGS } from './planning-constraints.ts';
+import { findMainPlace, getVisitKey, listVisits } from './visits.ts';
+import type { ResolvedPick, Wishes } from './wishes.ts';
 
 const SAVED_PLACE_RADIUS_KM = 70;
 const PICK_POINTS = { first: 40, last: 15 };
@@ -20,6 +26,21 @@ const MAX_MEALS_PER_RESTAURANT = 3;
 export interface Stopover {
   destination: DestinationDetails | null;
   center: Coordinates;
+}
+
+function applyPick(place: Candidate, picks: ResolvedPick[]): Candidate {
+  const pickIndex = picks.findIndex((pick) => pick.place.id === place.id);
+  if (pickIndex === -1) {
+    return place;
+  }
+  const { reason, bestTime } = picks[pickIndex];
+  const otherTags = place.tags.filter((tag) => !TIME_OF_DAY_TAGS.some((time) => time === tag));
+  return {
+    ...place,
+    tags: bestTime ? [...otherTags, bestTime] : place.tags,
+    pickReason: reason,
+    pickPoints: Math.max(PICK_POINTS.first - 2 * pickIndex, PICK_POINTS.last),
+  };
 }
 
 /** The places that a draft has not used yet. */
@@ -43,16 +64,27 @@ export class CandidatePool {
     // What a shortened visit left of its group is not worth going back for.
     const usedKeys = new Set(this.usedPlaces.map(getVisitKey));
     const unusedPlaces = places.filter((place) => !usedKeys.has(getVisitKey(place)));
-    const closedPlaces = new Set(places.filter((place) => isClosedAllDay(place, date, destination)));
+    const { preferences } = this.wishes;
+    const isClosed = (place: Candidate): boolean => isClosedAllDay(place, date, destination);
+    // A group waits for a day on which its main place opens.
+    const closedKeys = new Set(
+      listVisits({ candidates: unusedPlaces, preferences })
+        .map(findMainPlace)
+        .filter(isClosed)
+        .map(getVisitKey),
+    );
+    const openPlaces = new Set(
+      places.filter((place) => !isClosed(place) && !closedKeys.has(getVisitKey(place))),
+    );
     return {
       date,
       destination,
       center,
-      candidates: unusedPlaces.filter((place) => !closedPlaces.has(place)),
-      closedCandidates: unusedPlaces.filter((place) => closedPlaces.has(place)),
-      visitedRestaurants: this.listVisitedRestaurants(places.filter((place) => !closedPlaces.has(place))),
+      candidates: unusedPlaces.filter((place) => openPlaces.has(place)),
+      closedCandidates: unusedPlaces.filter((place) => !openPlaces.has(place)),
+      visitedRestaurants: this.listVisitedRestaurants([...openPlaces]),
       remainingDayCount,
-      preferences: this.wishes.preferences,
+      preferences,
     };
   }
 
@@ -83,21 +115,15 @@ export class CandidatePool {
       ...[
         ...requestedPlaces,
         ...picks.map(({ place }) => place),
-        ...(await this.gazetteer.listSavedPlaces()),
+        ...(await this.gazetteer.listSavedRecords()),
       ].filter(isLocal),
     ]);
     const localPicks = picks.filter(({ place }) => candidates.some(({ id }) => id === place.id));
     return candidates
-      .map((place) => {
-        const pickIndex = localPicks.findIndex((pick) => pick.place.id === place.id);
-        return {
-          ...place,
-          isSaved: place.isSaved || requestedPlaces.some(({ id }) => id === place.id),
-          pickReason: localPicks[pickIndex]?.reason,
-          pickPoints:
-            pickIndex === -1 ? 0 : Math.max(PICK_POINTS.first - 2 * pickIndex, PICK_POINTS.last),
-        };
-      })
+      .map((place) => ({
+        ...applyPick(place, localPicks),
+        isSaved: place.isSaved || requestedPlaces.some(({ id }) => id === place.id),
+      }))
       .filter((place) => !isExcluded(place, preferences));
   }
 }

@@ -50,9 +50,18 @@ function scoreRestaurant(place: Candidate, { preferences }: Area, meal: DraftedM
  * Returns where to eat, in tiers with the best first: new restaurants nearby, cafés for lunch, the
  * restaurants of earlier days, and those farther away.
  */
-function listRestaurantTiers(planner: DayPlanner, area: Area, meal: DraftedMeal, time: LocalTime): Candidate[][] {
+function listRestaurantTiers(
+  planner: DayPlanner,
+  area: Area,
+  meal: DraftedMeal,
+  time: LocalTime,
+): Candidate[][] {
   const { nearMinutes, maxMinutes, pointsPerMinute } = TRAVEL_RULES[meal];
-  const getMinutes = (meal === 'lunch' ? measureLunchDetour : measureDinnerTravel)(planner, area, time);
+  const getMinutes = (meal === 'lunch' ? measureLunchDetour : measureDinnerTravel)(
+    planner,
+    area,
+    time,
+  );
   const chosenIds = [
     ...planner.listPlaces().map(({ id }) => id),
     ...planner.day.events.map(({ place }) => place?.providerPlaceId ?? place?.id),

@@ -110,6 +110,9 @@ export function listBestLimits(place: GazetteerPlace, conditions: DayConditions)
     tags.includes('outdoor') &&
     !isEveningPlace(place);
   return isInHeat
-    ? [limitStart(HEAT.latestMorningStart), { ...limits, earliestStart: HEAT.earliestAfternoonStart }]
+    ? [
+        limitStart(HEAT.latestMorningStart),
+        { ...limits, earliestStart: HEAT.earliestAfternoonStart },
+      ]
     : [];
 }

@@ -75,7 +75,9 @@ export class DayDrafter {
     const planner = new DayPlanner(this.plan, this.day, {
       earliestStart: limits.earliestStart ?? preferences.earliestStart,
       latestEnd:
-        limits.latestEnd ?? preferences.latestEnd ?? (hasNightTour ? NIGHT_TOUR.latestEnd : undefined),
+        limits.latestEnd ??
+        preferences.latestEnd ??
+        (hasNightTour ? NIGHT_TOUR.latestEnd : undefined),
       startLocation: limits.startLocation ?? center,
       endLocation: limits.endLocation ?? center,
       shouldAvoidBacktracking: true,
@@ -93,7 +95,11 @@ export class DayDrafter {
     }
     reserveMeals(planner, fullArea, meals);
     const area = getUnusedArea();
-    const selector = new SightSelector(planner, area, budget ?? getSightBudget(area, this.plan.pace));
+    const selector = new SightSelector(
+      planner,
+      area,
+      budget ?? getSightBudget(area, this.plan.pace),
+    );
     selector.addMainVisit();
     // A long visit may have displaced lunch, which can still follow it.
     reserveMeals(planner, area, meals);
@@ -106,6 +112,7 @@ export class DayDrafter {
       addEveningStop(planner, getUnusedArea());
     }
     chooseRestaurants(planner, area);
+    planner.optimizeOrder();
     if (!budget) {
       moveSightsToMorning(planner);
       selector.fillMorningGaps();

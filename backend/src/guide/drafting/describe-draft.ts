@@ -1,11 +1,16 @@
 import { formatCount, listPlanEvents, type ProposedRoute, type TripPlan } from '@daybyday/core';
 import { findKeyword } from '../planning/candidate.ts';
+import { truncateText } from '../truncate-text.ts';
 import { isClosingHoliday } from './day-conditions.ts';
 import type { DraftContext, DraftedDay } from './trip-drafter.ts';
 import type { MustSee } from './wishes.ts';
 
 const LIST_FORMAT = new Intl.ListFormat('en-GB');
-const HOLIDAY_FORMAT = new Intl.DateTimeFormat('en-GB', { day: 'numeric', month: 'long', timeZone: 'UTC' });
+const HOLIDAY_FORMAT = new Intl.DateTimeFormat('en-GB', {
+  day: 'numeric',
+  month: 'long',
+  timeZone: 'UTC',
+});
 const MAX_LISTED_DAY_COUNT = 4;
 const MAX_WISH_COUNT = 10;
 const MAX_WISH_LENGTH = 120;
@@ -19,9 +24,7 @@ export interface DraftOutcome extends DraftContext {
 
 function quoteWishes(wishes: string[]): string {
   return LIST_FORMAT.format(
-    wishes
-      .slice(0, MAX_WISH_COUNT)
-      .map((wish) => `“${Array.from(wish).slice(0, MAX_WISH_LENGTH).join('')}”`),
+    wishes.slice(0, MAX_WISH_COUNT).map((wish) => `“${truncateText(wish, MAX_WISH_LENGTH)}”`),
   );
 }
 
@@ -87,7 +90,9 @@ function describeCoverage({ plan, days, stopovers }: DraftOutcome): string | fal
 
 function describeHolidays({ days, stopovers }: DraftOutcome): string | false {
   const dateTexts = days
-    .filter(({ date, dayIndex }) => isClosingHoliday(date, stopovers[dayIndex]?.destination ?? null))
+    .filter(({ date, dayIndex }) =>
+      isClosingHoliday(date, stopovers[dayIndex]?.destination ?? null),
+    )
     .map(({ date }) => HOLIDAY_FORMAT.format(new Date(date)));
   return (
     dateTexts.length > 0 &&

@@ -57,7 +57,8 @@ function listRoadsidePlaces({ from, to, passedAreas, isShortStay }: TravelDay): 
   const maxMinutes = getDriveMinutes(from.center, to.center) + DRIVE.maxDetourMinutes;
   return [
     ...from.candidates.filter(
-      (place) => !isSight(place) || isWorthMorning(place) || isOnRoad(place, from.center, to.center),
+      (place) =>
+        !isSight(place) || isWorthMorning(place) || isOnRoad(place, from.center, to.center),
     ),
     ...passedAreas.flatMap((area) => area.candidates),
     ...to.candidates.filter((place) => isOnRoad(place, to.center, from.center)),

@@ -72,7 +72,8 @@ function isPlanned({ date, event, place, endPlace }: ProposalInput, plan: TripPl
     !endPlace &&
     listPlanEvents(plan).some(
       (other) =>
-        other.place?.providerPlaceId === place.id && (event?.type !== 'meal' || other.date === date),
+        other.place?.providerPlaceId === place.id &&
+        (event?.type !== 'meal' || other.date === date),
     )
   );
 }

@@ -11,10 +11,12 @@ import {
   UNKNOWN_TRANSFER_MINUTES,
   type LocalTime,
   type TimedPlanEvent,
+  type TravelMode,
 } from '@daybyday/core';
-import { isSight } from '../planning/candidate.ts';
+import { isSight, type Candidate } from '../planning/candidate.ts';
 import { computeNearestMinutes, type Area } from './area.ts';
 import type { DayDrafter, Segment } from './day-drafter.ts';
+import { filterWholeVisits, isMajorSight } from './visits.ts';
 
 const CHECK_IN_MINUTES = 30;
 const LATEST_READY_TIME = '20:45';
@@ -68,6 +70,22 @@ export function findArrival(drafter: DayDrafter, area: Area): Arrival | undefine
   return journey && createArrival(journey, drafter, area);
 }
 
+/** On a short stay, a major sight or a group is worth twice the way. */
+function suitsArrival(
+  place: Candidate,
+  area: Area,
+  arrival: Arrival,
+  travelMode: TravelMode,
+): boolean {
+  const factor = area.remainingDayCount <= 2 && (isMajorSight(place) || place.placeGroupId) ? 2 : 1;
+  const isDemanding =
+    place.visitMinutes > MAX_JET_LAG_VISIT_MINUTES || place.tags.includes('book_ahead');
+  return (
+    computeNearestMinutes(place, [area.center], travelMode) <=
+      MAX_APPROACH_MINUTES_AFTER_ARRIVAL * factor && !(arrival.isAfterLongFlight && isDemanding)
+  );
+}
+
 /** Plans a day in one area. After an arrival it starts at the hotel and stays near it. */
 export function draftStayDay(
   drafter: DayDrafter,
@@ -83,19 +101,12 @@ export function draftStayDay(
   if (earliestStart > LATEST_READY_TIME || earliestStart >= (segment.latestEnd ?? '24:00')) {
     return;
   }
-  const isTired = arrival?.isAfterLongFlight;
-  const candidates = area.candidates.filter(
+  const candidates = filterWholeVisits(
+    area.candidates,
     (place) =>
-      !arrival ||
-      !isSight(place) ||
-      (computeNearestMinutes(place, [area.center], drafter.plan.travelMode) <=
-        MAX_APPROACH_MINUTES_AFTER_ARRIVAL * (area.remainingDayCount > 2 ? 1 : 2) &&
-        !(
-          isTired &&
-          (place.visitMinutes > MAX_JET_LAG_VISIT_MINUTES || place.tags.includes('book_ahead'))
-        )),
+      !arrival || !isSight(place) || suitsArrival(place, area, arrival, drafter.plan.travelMode),
   );
-  const budget = isTired ? JET_LAG_BUDGET : segment.budget;
+  const budget = arrival?.isAfterLongFlight ? JET_LAG_BUDGET : segment.budget;
   const planner = drafter.planSegment(
     { ...area, candidates },
     { ...segment, earliestStart, budget },

@@ -21,7 +21,7 @@ import {
   getEarliestDeparture,
   type Transfer,
 } from './transfers.ts';
-import { isMajorSight, listVisits } from './visits.ts';
+import { filterWholeVisits, isMajorSight, listVisits } from './visits.ts';
 
 const HALF_DAY_MINUTES = 240;
 const MAX_AFTERNOON_FLIGHT_MINUTES = 120;
@@ -47,7 +47,8 @@ function findJourney({ day }: DayDrafter, { from, to }: TravelDay): PlanEvent | 
 }
 
 function getMorningArea({ plan }: DayDrafter, area: Area): Area {
-  const candidates = area.candidates.filter(
+  const candidates = filterWholeVisits(
+    area.candidates,
     (place) =>
       computeNearestMinutes(place, [area.center], plan.travelMode) <= MAX_MORNING_APPROACH_MINUTES,
   );
@@ -67,6 +68,13 @@ function planMorning(
   });
 }
 
+function countMustSees(area: Area): number {
+  return listVisits(area).filter(({ places }) =>
+    places.some(({ isSaved, popularity }) => isSaved || popularity >= MUST_SEE_POPULARITY),
+  ).length;
+}
+
+/** After a full stay, the next destination must be able to spare its first afternoon. */
 function isWorthMorning(
   drafter: DayDrafter,
   { mode, minutes }: Transfer,
@@ -74,12 +82,10 @@ function isWorthMorning(
 ): boolean {
   const isShortJourney =
     minutes <= (mode === 'flight' ? MAX_AFTERNOON_FLIGHT_MINUTES : HALF_DAY_MINUTES);
-  const hasMustSee = listVisits(getMorningArea(drafter, from)).some(({ places }) =>
-    places.some(({ isSaved, popularity }) => isSaved || popularity >= MUST_SEE_POPULARITY),
-  );
+  const hasMustSee = countMustSees(getMorningArea(drafter, from)) > 0;
   return isShortStay
     ? isShortJourney || (hasMustSee && minutes <= MAX_AFTERNOON_JOURNEY_MINUTES)
-    : isShortJourney && hasMustSee && to.remainingDayCount > 1;
+    : isShortJourney && hasMustSee && Math.max(1, countMustSees(to)) < to.remainingDayCount;
 }
 
 /** Plans a last morning, and the transfer as soon as it is over. Returns false if no sight fits. */
@@ -133,7 +139,9 @@ export function draftTravelDay(drafter: DayDrafter, travelDay: TravelDay): strin
   } else if (ownJourney?.startTime && ownJourney.startTime >= EARLIEST_AFTERNOON_DEPARTURE) {
     const { startTime: latestEnd, place } = ownJourney;
     if ((from.preferences.earliestStart ?? '') < latestEnd) {
-      drafter.addSegment(planMorning(drafter, from, { latestEnd, endLocation: place ?? undefined }));
+      drafter.addSegment(
+        planMorning(drafter, from, { latestEnd, endLocation: place ?? undefined }),
+      );
     }
   }
   const earlierSights = [...drafter.sights];

@@ -10,12 +10,15 @@ const APPROACH_WEIGHT = 0.3;
 type GetMinutes = (place: Coordinates) => number;
 
 /** Dinner is near an evening stop, else near the hotel or a last stop in town. */
-export function measureDinnerTravel(planner: DayPlanner, { center }: Area, time: LocalTime): GetMinutes {
+export function measureDinnerTravel(
+  planner: DayPlanner,
+  { center }: Area,
+  time: LocalTime,
+): GetMinutes {
   const { travelMode } = planner.plan;
   const { previous, next } = planner.findNeighbors(time);
   const isInTown =
-    previous?.isVisit &&
-    estimateTravelMinutes(previous, center, travelMode) <= IN_TOWN_MINUTES;
+    previous?.isVisit && estimateTravelMinutes(previous, center, travelMode) <= IN_TOWN_MINUTES;
   const points = next?.isVisit ? [next] : [center, ...(isInTown ? [previous] : [])];
   return (place) => computeNearestMinutes(place, points, travelMode);
 }

@@ -13,7 +13,7 @@ const NOON_MINUTE = 12 * 60;
 const DELAY_STEP_MINUTES = 30;
 /** A gap of this length is slack, and is not closed. */
 const SLACK_MINUTES = 15;
-const EMPTY_MORNING = { minGapMinutes: 120, maxDetourMinutes: 10 };
+const EMPTY_MORNING = { minGapMinutes: 120, maxDetourMinutes: 20 };
 const MAX_LUNCH_WAIT_MINUTES = 45;
 
 interface Gap {
@@ -53,10 +53,13 @@ export function findMorningGap(planner: DayPlanner): Gap | undefined {
 export function moveSightsToMorning(planner: DayPlanner): void {
   for (const stop of planner.stops.filter(({ meal }) => !meal)) {
     const gap = findMorningGap(planner);
-    if (gap && gap.minutes >= EMPTY_MORNING.minGapMinutes) {
-      const latestStart = [shiftTime(gap.endTime, -stop.durationMin), stop.latestStart].sort()[0];
-      planner.tryStops([{ ...stop, latestStart }], { maxDetourMinutes: EMPTY_MORNING.maxDetourMinutes });
+    if (!gap || gap.minutes < EMPTY_MORNING.minGapMinutes) {
+      return;
     }
+    const latestStart = [shiftTime(gap.endTime, -stop.durationMin), stop.latestStart].sort()[0];
+    planner.tryStops([{ ...stop, latestStart }], {
+      maxDetourMinutes: EMPTY_MORNING.maxDetourMinutes,
+    });
   }
 }
 

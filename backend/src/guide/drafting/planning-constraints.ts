@@ -1,6 +1,7 @@
 import { INTERESTS, PLACE_CATEGORIES, PLACE_TAGS, timeSchema } from '@daybyday/core';
 import { z } from 'zod';
 
+export const TIME_OF_DAY_TAGS = ['morning', 'sunset', 'evening'] as const;
 const namesSchema = z.array(z.string());
 
 /** What a model reads in the traveller's words. The descriptions are the model's instructions. */
@@ -22,7 +23,16 @@ export const planningConstraintsSchema = z.object({
   hasLimitedMobility: z.boolean(),
   shouldIncludeSunset: z.boolean(),
   picks: z
-    .array(z.object({ name: z.string(), reason: z.string() }))
+    .array(
+      z.object({
+        name: z.string(),
+        reason: z.string(),
+        bestTime: z
+          .enum(TIME_OF_DAY_TAGS)
+          .nullable()
+          .describe("Only if a message or the place's note names it"),
+      }),
+    )
     .describe('For each destination in turn, the places that suit them best, the best first'),
   unmetWishes: namesSchema.describe('Their wishes that no other field expresses, in their words'),
 });

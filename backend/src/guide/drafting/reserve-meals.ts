@@ -14,7 +14,7 @@ const DETOUR_MINUTES = 15;
 const QUICK_MEAL_MINUTES = 40;
 const LATEST_CHILDREN_DINNER_TIME = '19:30';
 /** Lunch may start this late after a long visit, however early the locals eat. */
-const LATE_LUNCH_TIME = '14:45';
+const LATE_LUNCH_TIME = '15:00';
 
 /** Returns when a meal usually starts, then the wider window for a day that cannot keep to it. */
 export function listMealWindows(
@@ -29,9 +29,15 @@ export function listMealWindows(
     { earliestStart: shiftTime(time, isLunch ? -30 : 0), latestStart: shiftTime(time, 75) },
     {
       earliestStart: shiftTime(time, isLunch ? -30 : -60),
-      latestStart: [shiftTime(time, isLunch ? 120 : 135), LATE_LUNCH_TIME].sort()[1],
+      latestStart: [shiftTime(time, 135), LATE_LUNCH_TIME].sort()[1],
     },
   ];
+}
+
+/** As `listMealWindows`, but the latest start leaves time to reach a restaurant. */
+export function listReservationWindows(meal: DraftedMeal, area: Area): Required<StartLimits>[] {
+  const [usualWindow, { earliestStart, latestStart }] = listMealWindows(meal, area);
+  return [usualWindow, { earliestStart, latestStart: shiftTime(latestStart, -DETOUR_MINUTES) }];
 }
 
 /** Keeps time for the meals that the day lacks, so that sights cannot crowd them out. */
@@ -43,7 +49,7 @@ export function reserveMeals(planner: DayPlanner, area: Area, meals: readonly Dr
     const stop = { id: meal, meal, timezone, place: null, region: area.center };
     planner.addFirstFitting(
       [MEAL_MINUTES[meal] + DETOUR_MINUTES, QUICK_MEAL_MINUTES].flatMap((durationMin) =>
-        listMealWindows(meal, area).map((window) => ({ ...stop, ...window, durationMin })),
+        listReservationWindows(meal, area).map((window) => ({ ...stop, ...window, durationMin })),
       ),
     );
   }

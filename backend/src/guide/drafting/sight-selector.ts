@@ -1,7 +1,12 @@
 import { shiftTime, type TravelMode } from '@daybyday/core';
 import { computeRepeatPenalty, rankByValue, type Candidate } from '../planning/candidate.ts';
 import type { DayPlanner } from '../planning/day-planner.ts';
-import { allocateVisits, MAX_DISTRICT_COUNT, MAX_LEG_MINUTES, rankByEffort } from './allocate-visits.ts';
+import {
+  allocateVisits,
+  MAX_DISTRICT_COUNT,
+  MAX_LEG_MINUTES,
+  rankByEffort,
+} from './allocate-visits.ts';
 import { computeNearestMinutes, type Area } from './area.ts';
 import { findMorningGap } from './morning-gaps.ts';
 import { ESSENTIAL_EXTRA_MINUTES, isWithinBudget, type SightBudget } from './sight-budget.ts';
@@ -68,7 +73,9 @@ export class SightSelector {
     const allocatedKeys = area.isCorridor
       ? []
       : allocateVisits(area, budget, this.travelMode).map(({ places }) => getVisitKey(places[0]));
-    this.allocatedVisits = this.visits.filter(({ places }) => allocatedKeys.includes(getVisitKey(places[0])));
+    this.allocatedVisits = this.visits.filter(({ places }) =>
+      allocatedKeys.includes(getVisitKey(places[0])),
+    );
     let freeMinutes = budget.minutes * area.remainingDayCount;
     this.shortlist = this.visits.filter((visit) => (freeMinutes -= visit.minutes) >= 0);
     this.untriedVisits = new Set(this.visits);
@@ -77,16 +84,23 @@ export class SightSelector {
   /** A drive has none. On its last possible day, an essential visit is shortened rather than missed. */
   addMainVisit(): void {
     const { isCorridor, remainingDayCount } = this.area;
-    const visits = new Set([...this.allocatedVisits, ...rankByEffort(this.visits, this.area, this.travelMode)]);
+    const visits = new Set([
+      ...this.allocatedVisits,
+      ...rankByEffort(this.visits, this.area, this.travelMode),
+    ]);
     [...visits].slice(0, isCorridor ? 0 : MAX_ATTEMPTS.mainVisit).some((visit) => {
       const isEssential = this.isEssential(visit);
       const isLastChance = isEssential && remainingDayCount === 1;
       const options = {
         isEssential,
         mayReplaceLunch: visit.minutes >= (isLastChance ? LONG_VISIT_MINUTES : ALL_DAY_MINUTES),
-        maxDetourMinutes: isEssential ? undefined : DETOUR.minMinutes + visit.minutes * DETOUR.perMainVisitMinute,
+        maxDetourMinutes: isEssential
+          ? undefined
+          : DETOUR.minMinutes + visit.minutes * DETOUR.perMainVisitMinute,
       };
-      return [visit, ...(isLastChance ? listShorterVisits(visit) : [])].some((option) => this.addVisit(option, options));
+      return [visit, ...(isLastChance ? listShorterVisits(visit) : [])].some((option) =>
+        this.addVisit(option, options),
+      );
     });
   }
 
@@ -95,7 +109,12 @@ export class SightSelector {
     while (wasAdded) {
       wasAdded = this.rankNextVisits()
         .slice(0, MAX_ATTEMPTS.otherVisit)
-        .some((visit) => this.addVisit(visit, { isEssential: this.isEssential(visit), maxDetourMinutes: this.getMaxDetour(visit) }));
+        .some((visit) =>
+          this.addVisit(visit, {
+            isEssential: this.isEssential(visit),
+            maxDetourMinutes: this.getMaxDetour(visit),
+          }),
+        );
     }
   }
 
@@ -148,7 +167,10 @@ export class SightSelector {
       ),
     );
     if (isCorridor) {
-      return rankByValue(options, ({ score, minutes }) => score + minutes * POINTS.perRoadsideMinute);
+      return rankByValue(
+        options,
+        ({ score, minutes }) => score + minutes * POINTS.perRoadsideMinute,
+      );
     }
     const legFactor = preferences.hasLimitedMobility ? 2 : 1;
     return rankByValue(
@@ -165,7 +187,10 @@ export class SightSelector {
   }
 
   private isEssential(visit: Visit): boolean {
-    return this.allocatedVisits.includes(visit) || (this.highlights.includes(visit) && visit.places.some(isMajorSight));
+    return (
+      this.allocatedVisits.includes(visit) ||
+      (this.highlights.includes(visit) && visit.places.some(isMajorSight))
+    );
   }
 
   private isNewDistrict({ places }: Visit): boolean {
@@ -208,8 +233,11 @@ export class SightSelector {
 
   private getMaxDetour(visit: Visit): number | undefined {
     const { minMinutes, maxMinutes, perVisitMinute } = DETOUR;
+    if (this.allocatedVisits.includes(visit)) {
+      return undefined;
+    }
     return this.isEssential(visit)
-      ? undefined
+      ? maxMinutes + visit.minutes * perVisitMinute
       : Math.min(minMinutes + Math.max(0, visit.minutes - 30) * perVisitMinute, maxMinutes);
   }
 }

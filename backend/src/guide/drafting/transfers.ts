@@ -87,13 +87,17 @@ export function getEarliestDeparture(
   { mode, origin }: Transfer,
 ): LocalTime {
   const { stop, startTime } = scheduledStops[scheduledStops.length - 1];
-  const lastPlace = scheduledStops.findLast((scheduled) => scheduled.stop.place)?.stop.place ?? null;
+  const lastPlace =
+    scheduledStops.findLast((scheduled) => scheduled.stop.place)?.stop.place ?? null;
   const readyMinute =
     convertTimeToMinutes(startTime) +
     stop.durationMin +
     estimateTravelMinutes(lastPlace, origin, plan.travelMode) +
     (mode === 'flight' ? AIRPORT_BUFFER_MINUTES : STATION_BUFFER_MINUTES).before;
-  return shiftTime('00:00', Math.ceil(readyMinute / DEPARTURE_STEP_MINUTES) * DEPARTURE_STEP_MINUTES);
+  return shiftTime(
+    '00:00',
+    Math.ceil(readyMinute / DEPARTURE_STEP_MINUTES) * DEPARTURE_STEP_MINUTES,
+  );
 }
 
 export function formatTransferTitle({ mode, destinationName }: Transfer): string {

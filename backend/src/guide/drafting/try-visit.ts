@@ -2,14 +2,14 @@ import { PACE_LIMIT_MINUTES, type LocalTime } from '@daybyday/core';
 import type { DayPlanner } from '../planning/day-planner.ts';
 import type { Area } from './area.ts';
 import { getPossibleLimits, listBestLimits } from './day-conditions.ts';
-import { listMealWindows } from './reserve-meals.ts';
+import { listReservationWindows } from './reserve-meals.ts';
 import type { Visit } from './visits.ts';
 
 const DINNER_MINUTES = 90;
 const LATEST_FULL_DAY_START = '11:00';
 
 export interface VisitOptions {
-  /** Such a visit is worth a late lunch, and a time of day that is not its best. */
+  /** Such a visit is worth a late meal, and a time of day that is not its best. */
   isEssential?: boolean;
   mayReplaceLunch?: boolean;
   maxDetourMinutes?: number;
@@ -31,12 +31,16 @@ export function tryVisit(
     previousStopId: places[index - 1]?.id,
     ...getPossibleLimits(place, area),
   }));
-  const bestLimits = listBestLimits(firstStop.place, area);
+  // On a drive, the road decides the order.
+  const bestLimits = area.isCorridor ? [] : listBestLimits(firstStop.place, area);
   const hasBetterDay =
     area.remainingDayCount > 1 && (planner.limits.earliestStart ?? '') > LATEST_FULL_DAY_START;
   const acceptsAnyTime = bestLimits.length === 0 || (isEssential && !hasBetterDay);
-  const lunch = planner.stops.find(({ meal }) => meal === 'lunch');
-  const lateLunch = isEssential && lunch && { ...lunch, ...listMealWindows('lunch', area).at(-1) };
+  const lateMeals = planner.stops.flatMap((stop) =>
+    stop.meal === 'lunch' || (stop.meal === 'dinner' && !area.preferences.hasChildren)
+      ? { ...stop, latestStart: listReservationWindows(stop.meal, area)[1].latestStart }
+      : [],
+  );
   return [...bestLimits, ...(acceptsAnyTime ? [firstStop] : [])].some((limits) => {
     const stops = [
       { ...firstStop, ...limits, latestStart: [limits.latestStart, latestStart].sort()[0] },
@@ -44,8 +48,8 @@ export function tryVisit(
     ];
     return (
       planner.tryStops(stops, { maxDetourMinutes }) ||
-      (lateLunch && planner.tryStops([...stops, lateLunch], { maxDetourMinutes })) ||
-      (mayReplaceLunch && planner.tryStops(stops, { maxDetourMinutes, removedId: lunch?.id }))
+      (isEssential && planner.tryStops([...stops, ...lateMeals], { maxDetourMinutes })) ||
+      (mayReplaceLunch && planner.tryStops(stops, { maxDetourMinutes, removedId: 'lunch' }))
     );
   });
 }

@@ -38,8 +38,20 @@ export function getVisitKey(place: Candidate): string {
   return place.placeGroupId && isDaytimeSight(place) ? place.placeGroupId : place.id;
 }
 
+/** Filters `places` without splitting a group: one place that fails excludes the others. */
+export function filterWholeVisits(
+  places: Candidate[],
+  predicate: (place: Candidate) => boolean,
+): Candidate[] {
+  const excludedKeys = new Set(places.filter((place) => !predicate(place)).map(getVisitKey));
+  return places.filter((place) => !excludedKeys.has(getVisitKey(place)));
+}
+
 /** Returns the area's daytime visits, the best first. */
-export function listVisits({ candidates, preferences }: Area): Visit[] {
+export function listVisits({
+  candidates,
+  preferences,
+}: Pick<Area, 'candidates' | 'preferences'>): Visit[] {
   const placesByKey = new Map<string, Candidate[]>();
   for (const place of candidates.filter(isDaytimeSight)) {
     const key = getVisitKey(place);
@@ -57,7 +69,9 @@ export function listVisits({ candidates, preferences }: Area): Visit[] {
 
 /** Returns the place for which a group is visited. */
 export function findMainPlace({ places }: Visit): Candidate {
-  return places.find(({ isSaved }) => isSaved) ?? rankByValue(places, ({ popularity }) => popularity)[0];
+  return (
+    places.find(({ isSaved }) => isSaved) ?? rankByValue(places, ({ popularity }) => popularity)[0]
+  );
 }
 
 /**

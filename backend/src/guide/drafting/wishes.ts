@@ -22,12 +22,14 @@ export interface MustSee {
   place: GazetteerPlace | null;
 }
 
+export type ResolvedPick = PlanningConstraints['picks'][number] & { place: GazetteerPlace };
+
 /** The constraints with their names resolved. */
 export interface Wishes {
   preferences: Preferences;
   mustSees: MustSee[];
   /** In the model's order. */
-  picks: { place: GazetteerPlace; reason: string }[];
+  picks: ResolvedPick[];
 }
 
 interface SearchScope {
@@ -83,16 +85,16 @@ export async function resolveWishes(
   for (const name of preferences.keywords ?? []) {
     mustSees.push({ name, place: await findNamedPlace(name, scope) });
   }
-  const picks: Wishes['picks'] = [];
+  const picks: ResolvedPick[] = [];
   const isPicked = ({ id }: GazetteerPlace): boolean => picks.some(({ place }) => place.id === id);
   let searchCount = 0;
-  for (const { name, reason } of constraints.picks.slice(0, MAX_PICK_COUNT)) {
+  for (const pick of constraints.picks.slice(0, MAX_PICK_COUNT)) {
+    const { name } = pick;
     const place =
-      scope.cataloguePlaces.find(
-        (candidate) => candidate.name === name && !isPicked(candidate),
-      ) ?? (searchCount++ < MAX_SEARCHED_PICK_COUNT ? await findNamedPlace(name, scope) : null);
+      scope.cataloguePlaces.find((candidate) => candidate.name === name && !isPicked(candidate)) ??
+      (searchCount++ < MAX_SEARCHED_PICK_COUNT ? await findNamedPlace(name, scope) : null);
     if (place && !isPicked(place)) {
-      picks.push({ place, reason });
+      picks.push({ ...pick, place });
     }
   }
   return { preferences, mustSees, picks };

@@ -15,6 +15,9 @@ import { normalizeName } from '../../places/names/normalize-name.ts';
 export interface Candidate extends GazetteerPlace {
   /** Saved in the trip, or named by the traveller as a must-see. */
   isSaved: boolean;
+  /** How many members want to go to a saved place, and what they noted on it. */
+  voteCount?: number;
+  note?: string;
   /** What the model's ranking adds to the score, and its reason. */
   pickPoints?: number;
   pickReason?: string;
@@ -51,7 +54,15 @@ export const SIGHT_CATEGORIES: PlaceCategory[] = [
 export const MUST_SEE_POPULARITY = 90;
 
 /** Added to a place's popularity, which runs from 0 to 100. A saved place outranks any sight. */
-const POINTS = { saved: 180, keyword: 40, mustSee: 25, interest: 14, forChildren: -40 };
+const POINTS = {
+  saved: 180,
+  vote: 60,
+  note: 20,
+  keyword: 40,
+  mustSee: 25,
+  interest: 14,
+  forChildren: -40,
+};
 /** Per earlier stop of the same category on the day. */
 const REPEAT_PENALTIES: Partial<Record<PlaceCategory, number>> = { sight: 5, viewpoint: 18 };
 const DEFAULT_REPEAT_PENALTY = 25;
@@ -127,6 +138,8 @@ export function scoreCandidate(place: Candidate, preferences: Preferences): numb
     (place.pickPoints ?? 0) +
     Math.min(interestCount, MAX_COUNTED_INTERESTS) * POINTS.interest +
     (place.isSaved ? POINTS.saved : 0) +
+    (place.voteCount ?? 0) * POINTS.vote +
+    (place.note ? POINTS.note : 0) +
     (findKeyword(place, preferences.keywords) ? POINTS.keyword : 0) +
     (place.popularity >= MUST_SEE_POPULARITY ? POINTS.mustSee : 0) +
     (isForChildren ? POINTS.forChildren / place.interests.length : 0)

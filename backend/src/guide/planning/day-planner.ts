@@ -76,8 +76,10 @@ function leavesGroupForMeal(scheduledStops: ScheduledStop<GuideStop>[]): boolean
       stop.place &&
       nextStop?.previousStopId &&
       nextStop.place &&
-      computeNearestKm(stop.place, [scheduledStops[index - 1].stop.place ?? [], nextStop.place].flat()) >
-        SAME_DISTRICT_KM
+      computeNearestKm(
+        stop.place,
+        [scheduledStops[index - 1].stop.place ?? [], nextStop.place].flat(),
+      ) > SAME_DISTRICT_KM
     );
   });
 }
@@ -97,6 +99,7 @@ export class DayPlanner {
   /** In the order in which they were accepted. */
   stops: GuideStop[] = [];
   private addedTravelMinutes = 0;
+  private isOptimal = false;
   private readonly trimmedPlan: TripPlan;
 
   constructor(
@@ -139,7 +142,15 @@ export class DayPlanner {
   }
 
   /** Accepts all of `newStops` or none. They replace the stops with their ids, and `removedId`. */
-  tryStops(newStops: readonly GuideStop[], { removedId, maxDetourMinutes = Infinity, latestFirstStart = '24:00', isExhaustive }: AttemptOptions = {}): boolean {
+  tryStops(
+    newStops: readonly GuideStop[],
+    {
+      removedId,
+      maxDetourMinutes = Infinity,
+      latestFirstStart = '24:00',
+      isExhaustive,
+    }: AttemptOptions = {},
+  ): boolean {
     const stopsById = new Map([...this.stops, ...newStops].map((stop) => [stop.id, stop]));
     const stops = [...stopsById.values()].filter(({ id }) => id !== removedId);
     const { maxAddedTravelMinutes = Infinity, maxStopCount = MAX_PROPOSALS_PER_REPLY } =
@@ -154,8 +165,13 @@ export class DayPlanner {
       { ...this.limits, isExhaustive },
     );
     const isTooFar =
-      addedTravelMinutes > Math.min(maxAddedTravelMinutes, this.addedTravelMinutes + maxDetourMinutes);
-    if (unscheduled.length > 0 || isTooFar || (scheduled.at(0)?.startTime ?? '') > latestFirstStart) {
+      addedTravelMinutes >
+      Math.min(maxAddedTravelMinutes, this.addedTravelMinutes + maxDetourMinutes);
+    if (
+      unscheduled.length > 0 ||
+      isTooFar ||
+      (scheduled.at(0)?.startTime ?? '') > latestFirstStart
+    ) {
       return false;
     }
     const { shouldAvoidBacktracking } = this.limits;
@@ -165,11 +181,12 @@ export class DayPlanner {
     this.stops = stops;
     this.scheduledStops = scheduled;
     this.addedTravelMinutes = addedTravelMinutes;
+    this.isOptimal = false;
     return true;
   }
 
   /** Replaces the order that local search found with the best of all. */
   optimizeOrder(): void {
-    this.tryStops([], { isExhaustive: true });
+    this.isOptimal ||= this.tryStops([], { isExhaustive: true });
   }
 }

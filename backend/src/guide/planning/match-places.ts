@@ -30,14 +30,21 @@ export async function matchInputPlaces(
   proposalInputs: readonly ProposalInput[],
 ): Promise<Map<string, GazetteerPlace>> {
   const { plan } = gazetteer;
-  const matches = new Map<string, GazetteerPlace>();
-  for (const proposalInput of proposalInputs) {
+  const lookups = proposalInputs.flatMap(({ date: inputDate, eventId = '', place, endPlace }) => {
     const date =
-      dateSchema.safeParse(proposalInput.date).data ??
-      findPlanEvent(plan, proposalInput.eventId ?? '')?.date ??
-      plan.startDate;
-    for (const reference of [proposalInput.place, proposalInput.endPlace]) {
-      const place = reference && (await matchPlace(places, gazetteer, reference, date));
+      dateSchema.safeParse(inputDate).data ?? findPlanEvent(plan, eventId)?.date ?? plan.startDate;
+    return [place, endPlace].flatMap((reference) => (reference ? { reference, date } : []));
+  });
+  const matches = new Map<string, GazetteerPlace>();
+  for (const date of new Set(lookups.map((lookup) => lookup.date))) {
+    const references = lookups.flatMap((lookup) => (lookup.date === date ? lookup.reference : []));
+    const placeById = await places.findPlacesByIds(
+      references.flatMap(({ id }) => id ?? []),
+      date,
+    );
+    for (const reference of references) {
+      const { id = '', name } = reference;
+      const place = placeById.get(id) ?? (await matchPlace(places, gazetteer, { name }, date));
       if (place) {
         matches.set(getReferenceKey(reference), place);
       }

@@ -4,6 +4,7 @@ import {
   type ProposalInput,
   type ScheduledStop,
 } from '@daybyday/core';
+import { truncateText } from '../truncate-text.ts';
 import type { Candidate } from './candidate.ts';
 import type { DayPlanner } from './day-planner.ts';
 import type { GuideStop } from './guide-stop.ts';
@@ -14,6 +15,7 @@ export const MEAL_TITLES: Record<Meal, string> = {
   dinner: 'Dinner',
 };
 const SUNSET_TITLE = 'Sunset';
+const MAX_QUOTED_NOTE_LENGTH = 160;
 
 export interface PlannedStop {
   proposalInput: ProposalInput;
@@ -32,6 +34,17 @@ function formatTitle(planner: DayPlanner, { stop, startTime }: ScheduledStop<Gui
   return isOnRoute ? `${titlePrefix} near ${previous.name}` : `${titlePrefix}`;
 }
 
+function describeInterest({ voteCount = 0, note = '' }: Candidate): string {
+  const excerpt = truncateText(note, MAX_QUOTED_NOTE_LENGTH);
+  return [
+    voteCount > 0 &&
+      (voteCount === 1 ? 'One of you wants to go.' : `${voteCount} of you want to go.`),
+    note && `Saved with the note “${excerpt}${excerpt === note ? '' : '…'}”`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
 /** A card has no room for the credit that an imported description needs. */
 function writeReason({ place, sunsetTime }: GuideStop): string {
   if (!place) {
@@ -43,6 +56,7 @@ function writeReason({ place, sunsetTime }: GuideStop): string {
   const description = place.descriptionCredit ? null : place.description;
   const reason =
     place.pickReason ||
+    describeInterest(place) ||
     description ||
     (place.isSaved ? 'You saved this place.' : 'It is close to your route.');
   return sunsetTime ? `${reason} Timed for the sunset.` : reason;

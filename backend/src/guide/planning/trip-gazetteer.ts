@@ -1,6 +1,9 @@
 import {
   convertToWallClock,
+  countPlaceVotes,
   DEFAULT_PLACE_DETAILS,
+  getPlaceKey,
+  getPlaceNote,
   getTripPlan,
   isTimedEvent,
   listLiveRecords,
@@ -22,6 +25,7 @@ import type { PlacesService } from '../../places/places.service.ts';
 import {
   addTripInterests,
   computeNearestKm,
+  rankByValue,
   SIGHT_CATEGORIES,
   type Candidate,
 } from './candidate.ts';
@@ -31,11 +35,18 @@ const CATEGORY_GROUPS: PlaceCategory[][] = [SIGHT_CATEGORIES, ['restaurant'], ['
 const PLACES_PER_GROUP = 200;
 const DAYS_PER_WEEK = 7;
 
+/** `note` joins those of all the place's copies. */
+export interface SavedPlace extends Place {
+  voteCount: number;
+}
+
 /** The gazetteer as one trip sees it: with the trip's saved places, and without its planned ones. */
 export class TripGazetteer {
   readonly plan: TripPlan;
+  /** Those with the most votes first. */
+  readonly savedPlaces: SavedPlace[];
   private readonly candidatesByQuery = new Map<string, Promise<Candidate[]>>();
-  private readonly savedPlacesByDate = new Map<LocalDate, Promise<GazetteerPlace[]>>();
+  private readonly savedRecordsByDate = new Map<LocalDate, Promise<GazetteerPlace[]>>();
 
   constructor(
     private readonly places: PlacesService,
@@ -44,6 +55,13 @@ export class TripGazetteer {
     readonly rejectedPlaceIds: readonly string[] = [],
   ) {
     this.plan = getTripPlan(state);
+    const voteCountByKey = countPlaceVotes(state);
+    const savedPlaces = listSavedPlaces(state).map((place) => ({
+      ...place,
+      note: getPlaceNote(state, place),
+      voteCount: voteCountByKey.get(getPlaceKey(place)) ?? 0,
+    }));
+    this.savedPlaces = rankByValue(savedPlaces, ({ voteCount }) => voteCount);
   }
 
   /** Returns the present in the zone of the latest event that has started. */
@@ -85,7 +103,7 @@ export class TripGazetteer {
     const { interests } = addTripInterests(this.plan, {});
     const query = { near, radiusM: radiusKm * 1_000, interests, date, limit: PLACES_PER_GROUP };
     const placeLists = await Promise.all([
-      this.listSavedPlaces(date),
+      this.listSavedRecords(date),
       ...CATEGORY_GROUPS.map((categories) => this.places.findTopPlaces({ ...query, categories })),
     ]);
     const places = placeLists.flat().filter((place) => computeNearestKm(place, [near]) <= radiusKm);
@@ -100,14 +118,14 @@ export class TripGazetteer {
   }
 
   /** Returns the saved places that the guide can propose, with their hours in the week from `date`. */
-  listSavedPlaces(date = this.plan.startDate): Promise<GazetteerPlace[]> {
-    const places = this.savedPlacesByDate.get(date) ?? this.readSavedPlaces(date);
-    this.savedPlacesByDate.set(date, places);
+  listSavedRecords(date = this.plan.startDate): Promise<GazetteerPlace[]> {
+    const places = this.savedRecordsByDate.get(date) ?? this.readSavedRecords(date);
+    this.savedRecordsByDate.set(date, places);
     return places;
   }
 
-  private async readSavedPlaces(date: LocalDate): Promise<GazetteerPlace[]> {
-    const savedPlaces = listSavedPlaces(this.state);
+  private async readSavedRecords(date: LocalDate): Promise<GazetteerPlace[]> {
+    const { savedPlaces } = this;
     const placeById = await this.findRecords(savedPlaces, date);
     return savedPlaces
       .map((place) => placeById.get(place.providerPlaceId ?? '') ?? this.convertOwnPlace(place))
@@ -153,10 +171,13 @@ export class TripGazetteer {
     const copyById = new Map(
       listLiveRecords(this.state.place).map((copy) => [copy.providerPlaceId ?? copy.id, copy]),
     );
+    const savedPlaceByKey = new Map(this.savedPlaces.map((place) => [getPlaceKey(place), place]));
     return places.map((place) => {
       const copy = copyById.get(place.id);
       const { openingHours, hoursRules } = copy ?? place;
-      return { ...place, openingHours, hoursRules, isSaved: copy?.savedByUser ?? false };
+      const savedPlace = copy && savedPlaceByKey.get(getPlaceKey(copy));
+      const { voteCount, note } = savedPlace ?? {};
+      return { ...place, openingHours, hoursRules, isSaved: Boolean(savedPlace), voteCount, note };
     });
   }
 }

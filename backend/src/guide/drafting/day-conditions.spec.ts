@@ -1,0 +1,70 @@
+import { describe, expect, it } from 'vitest';
+import {
+  buildDestination,
+  buildPlace,
+  draftRoute,
+  draftStay,
+} from '../../../test/support/test-planner.ts';
+
+const PARK = buildPlace('Park', { tags: ['outdoor'], hours: '07:00-23:00', visitMinutes: 90 });
+const MUSEUM = buildPlace('Museum', { category: 'museum', tags: ['indoor'] });
+
+describe('Christmas', () => {
+  const CHRISTMAS = { startDate: '2027-12-25' };
+
+  it.each([
+    ['GB', 'Europe/London', false],
+    ['ZA', 'Africa/Johannesburg', false],
+    ['TR', 'Europe/Istanbul', true],
+    ['IN', 'Asia/Kolkata', true],
+  ])('in %s (%s) has a museum: %s', async (countryCode, timezone, hasMuseum) => {
+    const place = buildPlace('Town', { timezone });
+    const destination = buildDestination([{ ...MUSEUM, timezone }], { countryCode, place });
+
+    const { titles } = await draftRoute([destination], { ...CHRISTMAS, timezone });
+
+    expect(titles.includes('Museum')).toBe(hasMuseum);
+  });
+
+  it('has no shopping street', async () => {
+    const street = buildPlace('High Street', { category: 'shop', tags: ['outdoor'] });
+
+    expect((await draftStay([PARK, street], CHRISTMAS)).titles).not.toContain('High Street');
+  });
+
+  it("is mentioned in the draft's message", async () => {
+    expect((await draftStay([PARK], CHRISTMAS)).text).toContain('close on 25 December');
+  });
+
+  it('closes museums at 15:00 on its eve', async () => {
+    const lateMuseum = buildPlace('Museum', { category: 'museum', hours: '14:30-19:00' });
+
+    const { titles } = await draftStay([PARK, lateMuseum], { startDate: '2027-12-24' });
+
+    expect(titles).not.toContain('Museum');
+  });
+});
+
+describe('the time of a visit', () => {
+  it('avoids midday outdoors in a hot month', async () => {
+    const months = Array(12).fill({ highC: 41, lowC: 30, rainMm: 0 });
+    const destination = buildDestination([PARK], { climate: { name: 'Town', months } });
+
+    const { findCard } = await draftRoute([destination], {
+      constraints: { earliestStart: '11:00' },
+    });
+
+    expect(findCard('Park')?.startTime).toBe('16:00');
+  });
+
+  it.each([
+    [false, /^19:/],
+    [true, /^(09|1[0-7]):/],
+  ])('at a sunset spot in June, with hasChildren %s, matches %s', async (hasChildren, pattern) => {
+    const { findCard } = await draftStay([{ ...PARK, tags: ['outdoor', 'sunset'] }], {
+      constraints: { hasChildren },
+    });
+
+    expect(findCard('Park')?.startTime).toMatch(pattern);
+  });
+});
