@@ -3,11 +3,8 @@ import type { TripInput } from '@daybyday/core/test/build-trip';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { AnthropicGuideModel } from '../src/guide/anthropic/anthropic-guide-model.ts';
 import { DEFAULT_CONSTRAINTS } from '../src/guide/drafting/planning-constraints.ts';
-import {
-  buildMessageResponse,
-  buildOutputResponse,
-  startLoopbackProvider,
-} from './support/loopback-provider.ts';
+import { startLoopbackProvider } from './support/loopback-provider.ts';
+import { buildMessageResponse, buildOutputResponse } from './support/provider-responses.ts';
 import { startConversation } from './support/test-guide.ts';
 import { loadTestGazetteer } from './support/test-places.ts';
 import { startTestServer } from './support/test-server.ts';

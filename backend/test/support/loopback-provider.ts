@@ -2,26 +2,9 @@ import { json } from 'node:stream/consumers';
 import type Anthropic from '@anthropic-ai/sdk';
 import { onTestFinished } from 'vitest';
 import {
-  createJsonResponse,
   startLocalHttpServer,
   type LocalResponse,
 } from '../../../dev/backend/local-http-server.ts';
-
-export function buildMessageResponse(content: object[], stopReason: string) {
-  const usage = { input_tokens: 1, output_tokens: 1 };
-  return createJsonResponse({
-    id: 'msg_1',
-    type: 'message',
-    role: 'assistant',
-    content,
-    stop_reason: stopReason,
-    usage,
-  });
-}
-
-export function buildOutputResponse(output: object, stopReason = 'end_turn') {
-  return buildMessageResponse([{ type: 'text', text: JSON.stringify(output) }], stopReason);
-}
 
 /** Returns a table booking as the model writes it, with an empty value for all that is unknown. */
 export function buildModelBooking() {
