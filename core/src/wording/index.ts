@@ -1,7 +1,5 @@
 // The phone words codes with these functions. They are in core because the server needs the same
 // sentences: for the guide's model, for a version 1 app's proposals, and for a trip's links.
-// The phone words codes with these functions. They are in core because the guide's model reads the
-// same sentences, and a version 1 app expects them in a proposal.
 export * from './describe-blocker-notice.ts';
 export * from './describe-card-notice.ts';
 export * from './describe-fix.ts';
