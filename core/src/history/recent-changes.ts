@@ -23,21 +23,35 @@ function listSharedRecords(state: TripState, entity: Entity): TripRecord[] {
   );
 }
 
-/**
- * Returns the changes of the last `RETENTION_DAYS` that `userId` made or was a member for, in no
- * particular order. It leaves out private records, the user's own too.
- */
-export function listRecentChanges(state: TripState, userId: string, now: Instant): HistoryChange[] {
-  const members = listLiveRecords(state.tripMember);
-  const joinedAt = members.find((member) => member.userId === userId)?.joinedAt ?? '';
-  const earliestTime = new Date(now - RETENTION_DAYS * MS_PER_DAY).toISOString();
+/** Returns the history of each shared record for which `includesRecord` holds. */
+export function listSharedHistory(
+  state: TripState,
+  includesRecord: (entity: Entity, record: TripRecord) => boolean = () => true,
+): HistoryChange[] {
   return WRITABLE_ENTITIES.flatMap((entity) =>
-    listSharedRecords(state, entity).flatMap((record) => listRecordHistory(entity, record)),
-  )
-    .concat(members.flatMap(listMemberHistory))
-    .filter(
-      ({ time, authorId }) => time > earliestTime && (time >= joinedAt || authorId === userId),
-    );
+    listSharedRecords(state, entity)
+      .filter((record) => includesRecord(entity, record))
+      .flatMap((record) => listRecordHistory(entity, record)),
+  );
+}
+
+/** Keeps the changes of the last `RETENTION_DAYS` that `userId` made or was a member for. */
+export function createRecencyFilter(
+  state: TripState,
+  userId: string,
+  now: Instant,
+): (change: HistoryChange) => boolean {
+  const member = listLiveRecords(state.tripMember).find((candidate) => candidate.userId === userId);
+  const joinedAt = member?.joinedAt ?? '';
+  const earliestTime = new Date(now - RETENTION_DAYS * MS_PER_DAY).toISOString();
+  return ({ time, authorId }) => time > earliestTime && (time >= joinedAt || authorId === userId);
+}
+
+/** Returns the changes that `userId` is shown, unordered. It leaves out their own private records too. */
+export function listRecentChanges(state: TripState, userId: string, now: Instant): HistoryChange[] {
+  return listSharedHistory(state)
+    .concat(listLiveRecords(state.tripMember).flatMap(listMemberHistory))
+    .filter(createRecencyFilter(state, userId, now));
 }
 
 export function compareNewestFirst(first: { time: string }, second: { time: string }): number {

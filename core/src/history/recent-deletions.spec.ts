@@ -22,7 +22,6 @@ import {
   getErasedValues,
   getTripPlan,
   listPlanEvents,
-  listRecentChanges,
   listRestorableDeletions,
   listSavedPlaces,
   upsertRecords,
@@ -31,8 +30,7 @@ import {
 } from '../index.ts';
 
 function listDeletions(state: TripState, userId = OWNER.id) {
-  const changes = listRecentChanges(state, userId, Date.parse(LATER_TIME));
-  return listRestorableDeletions(state, changes, userId);
+  return listRestorableDeletions(state, userId, Date.parse(LATER_TIME));
 }
 
 function restoreAllDeletions(state: TripState) {

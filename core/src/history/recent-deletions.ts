@@ -7,8 +7,9 @@ import {
   type TripState,
 } from '../change-sets/index.ts';
 import { getDeclaration, isWritableEntity, type FieldsInput, type Op } from '../schemas/index.ts';
-import { compareNewestFirst } from './recent-changes.ts';
-import type { HistoryChange } from './record-history.ts';
+import type { Instant } from '../time/index.ts';
+import { compareNewestFirst, createRecencyFilter, listSharedHistory } from './recent-changes.ts';
+import { wasRemoved, type HistoryChange } from './record-history.ts';
 
 /** A record cannot return while its parent is deleted, nor a part that has been replaced. */
 function isBlockedByParent(state: TripState, { entity, record }: HistoryChange): boolean {
@@ -32,13 +33,14 @@ function isRestorableBy(state: TripState, deletion: HistoryChange, userId: strin
   );
 }
 
-/** Returns the deletions among `changes` that `userId` could restore as an editor, newest first. */
+/** Returns the recent deletions that `userId` could restore as an editor, newest first. */
 export function listRestorableDeletions(
   state: TripState,
-  changes: readonly HistoryChange[],
   userId: string,
+  now: Instant,
 ): HistoryChange[] {
-  return changes
+  return listSharedHistory(state, wasRemoved)
+    .filter(createRecencyFilter(state, userId, now))
     .filter((change) => change.kind === 'deleted' && isRestorableBy(state, change, userId))
     .sort(compareNewestFirst);
 }

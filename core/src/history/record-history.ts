@@ -54,6 +54,12 @@ function isSoftDeleted(entity: Entity, record: FieldValues): boolean {
   return softDeletion !== undefined && record[softDeletion.field] === softDeletion.value;
 }
 
+/** Whether `record` is a tombstone, or an edit has written its `softDeletion` flag. */
+export function wasRemoved(entity: Entity, record: TripRecord): boolean {
+  const flagName = getDeclaration(entity).softDeletion?.field ?? '';
+  return record.isDeleted || (flagName in record.fieldUpdatedAt && isSoftDeleted(entity, record));
+}
+
 /** Returns the write that last added or removed the live `record`. An unsaved place has none. */
 function findPresenceChange(entity: Entity, record: TripRecord): HistoryChange | undefined {
   const { createdAt, fieldUpdatedAt, fieldRevisions } = record;

@@ -68,19 +68,20 @@ function buildListOps<E extends WritableEntity>(
 
 /**
  * Returns the ops that create a copy of the trip in `state` on new dates, without its bookings,
- * money, people or files. Each op follows those that it refers to, so they can be sent in parts.
+ * money, people or files. Each op follows those that it refers to, so those after the days can be
+ * sent in later change sets.
  */
 export function buildDuplicateTripOps(state: TripState, copy: TripCopy): Op[] {
   const plan = getTripPlan(state);
   const events = listPlanEvents(plan);
-  const usedPlaceIds = new Set([
-    ...plan.days.map(({ destinationPlaceId }) => destinationPlaceId),
-    ...events.flatMap(({ placeId, endPlaceId }) => [placeId, endPlaceId]),
-  ]);
-  const places = listLiveRecords(state.place).filter(
-    ({ id, savedByUser }) => savedByUser || usedPlaceIds.has(id),
+  const destinationIds = new Set(plan.days.map(({ destinationPlaceId }) => destinationPlaceId));
+  const eventPlaceIds = new Set(events.flatMap(({ placeId, endPlaceId }) => [placeId, endPlaceId]));
+  const places = listLiveRecords(state.place);
+  const destinations = places.filter(({ id }) => destinationIds.has(id));
+  const otherPlaces = places.filter(
+    ({ id, savedByUser }) => !destinationIds.has(id) && (savedByUser || eventPlaceIds.has(id)),
   );
-  const idMap = createIdMap([...places, ...plan.days, ...events]);
+  const idMap = createIdMap([...destinations, ...otherPlaces, ...plan.days, ...events]);
   const dayOffset = countDaysBetween(plan.startDate, copy.startDate);
 
   function buildCopyOp<E extends WritableEntity>(
@@ -100,7 +101,7 @@ export function buildDuplicateTripOps(state: TripState, copy: TripCopy): Op[] {
       budgetLimitMinor: null,
       coverPhotoId: null,
     }),
-    ...places.map((place) => buildCopyOp('place', place.id, place)),
+    ...destinations.map((place) => buildCopyOp('place', place.id, place)),
     ...plan.days.map((day) =>
       buildCopyOp('day', day.id, {
         ...day,
@@ -108,6 +109,7 @@ export function buildDuplicateTripOps(state: TripState, copy: TripCopy): Op[] {
         destinationPlaceId: idMap.get(day.destinationPlaceId) ?? null,
       }),
     ),
+    ...otherPlaces.map((place) => buildCopyOp('place', place.id, place)),
     ...events.map((event) => buildCopyOp('event', event.id, copyEventFields(event, idMap))),
     ...buildListOps(state, 'packingItem', (item) => ({ ...item, checked: false })),
     ...buildListOps(state, 'personalPackingItem', (item) => ({ ...item, checked: false })),

@@ -1,4 +1,4 @@
-import { buildCreateOp, createId, MAX_NOTE_LENGTH } from '@daybyday/core';
+import { buildCreateOp, buildUpdateOps, createId, MAX_NOTE_LENGTH } from '@daybyday/core';
 import { setUpSharedTrip, TRIP_ID } from '../../test/sync/shared-trip';
 
 const COPY = { title: 'Lisbon again', startDate: '2028-06-01' };
@@ -30,5 +30,19 @@ describe('duplicateTrip', () => {
     await phone.sync.syncTrip(tripId);
 
     expect(backend.getState(tripId).event.size).toBe(60);
+  });
+
+  it('copies a trip whose days alone exceed the usual size of a change set', async () => {
+    const { backend, phone } = await setUpSharedTrip();
+    const sourceId = backend.addTrip({ dayCount: 30 });
+    const note = 'a'.repeat(MAX_NOTE_LENGTH);
+    backend.commitOps(sourceId, (state) =>
+      Array.from(state.day.keys()).flatMap((id) => buildUpdateOps(state, 'day', id, { note })),
+    );
+    await phone.sync.syncAllTrips();
+
+    const tripId = await phone.trips.duplicateTrip(sourceId, COPY);
+
+    expect((await phone.trips.loadTrip(tripId))?.plan.days).toHaveLength(30);
   });
 });

@@ -7,11 +7,13 @@ import type { UndoDependencies } from './undo-change';
 /** At three bytes a character, and with one more op, a set stays below `MAX_CHANGE_SET_BYTES`. */
 const MAX_SET_CHARACTERS = 250_000;
 
+/** The merge accepts a new trip only with all of its days, so those stay in the first part. */
 function splitOps(ops: readonly Op[]): Op[][] {
-  const parts: Op[][] = [];
-  let characterCount = Infinity;
-  for (const op of ops) {
-    if (characterCount > MAX_SET_CHARACTERS) {
+  const lastDayIndex = ops.map(({ entity }) => entity).lastIndexOf('day');
+  const parts: Op[][] = [[]];
+  let characterCount = 0;
+  for (const [opIndex, op] of ops.entries()) {
+    if (opIndex > lastDayIndex && characterCount > MAX_SET_CHARACTERS) {
       parts.push([]);
       characterCount = 0;
     }

@@ -62,12 +62,13 @@ export function RecentChangesScreen({ route }: RouteProps<'RecentChanges'>): Rea
   const isGroup = hasCompanions(state);
   const [selectedName, setSelectedName] = useState<ListName>('changes');
   const listName = isGroup ? selectedName : 'deletions';
-  const items = useMemo((): (ChangeGroup | HistoryChange)[] => {
-    const changes = listRecentChanges(state, userId, now);
-    return listName === 'changes'
-      ? groupChanges(changes)
-      : listRestorableDeletions(state, changes, userId);
-  }, [state, userId, now, listName]);
+  const items = useMemo(
+    (): (ChangeGroup | HistoryChange)[] =>
+      listName === 'changes'
+        ? groupChanges(listRecentChanges(state, userId, now))
+        : listRestorableDeletions(state, userId, now),
+    [state, userId, now, listName],
+  );
 
   const header = (
     <Stack gap="md" style={styles.header}>
