@@ -43,6 +43,9 @@ function collectVersion1SettledIds(expenses: readonly Expense[]): Set<string> {
   const repayments = expenses
     .filter((expense) => isSettlement(expense) && !isExchangeDifference(expense))
     .sort(compareByCreation);
+  if (repayments.every(({ settlementKind }) => settlementKind !== null)) {
+    return new Set();
+  }
   const settledExpenses = expenses.filter(
     ({ createdAt }) =>
       repayments.find((repayment) => repayment.createdAt >= createdAt)?.settlementKind === null,

@@ -4,10 +4,11 @@ import {
   buildUpdateOps,
   listLiveRecords,
   previewOps,
+  upsertRecords,
   type TripState,
 } from '../change-sets/index.ts';
 import { getTripPlan } from '../plan/index.ts';
-import type { Expense, Fields, Op } from '../schemas/index.ts';
+import type { Expense, Fields, Op, RecordByEntity } from '../schemas/index.ts';
 import { listBalances, type Balance } from './balances.ts';
 import { isExchangeDifference } from './budget-summary.ts';
 import { listDebts, type Debt } from './debts.ts';
@@ -43,6 +44,22 @@ function buildConversionOps(state: TripState, currency: string, exchangeRate: nu
     return buildUpdateOps(state, 'expense', expense.id, amounts);
   });
   return [...buildUpdateOps(state, 'trip', trip.id, { currency, budgetLimitMinor }), ...expenseOps];
+}
+
+/** Avoids `previewOps`, which would validate and merge one op per expense. */
+function listConvertedBalances(state: TripState, conversionOps: Op[]): Balance[] {
+  const opByKey = new Map(conversionOps.map((op) => [op.entity + op.id, op]));
+
+  function convertRecords<E extends 'trip' | 'expense'>(entity: E): RecordByEntity[E][] {
+    return listLiveRecords<RecordByEntity[E]>(state[entity]).map((record) => {
+      const op = opByKey.get(entity + record.id);
+      return { ...record, ...op?.after, isDeleted: op?.op === 'delete' };
+    });
+  }
+
+  return listBalances(
+    upsertRecords(state, { trip: convertRecords('trip'), expense: convertRecords('expense') }),
+  );
 }
 
 /**
@@ -89,7 +106,7 @@ export function buildCurrencyChangeOps(
     return [];
   }
   const conversionOps = buildConversionOps(state, currency, exchangeRate);
-  const convertedBalances = listBalances(previewOps(state, trip, conversionOps));
+  const convertedBalances = listConvertedBalances(state, conversionOps);
   const differences = listExchangeDifferences(listBalances(state), convertedBalances);
   return [...conversionOps, ...buildExchangeDifferenceOps(state, differences, currency)];
 }
@@ -113,7 +130,7 @@ export function buildUpdateExpenseOps(
   }
   const updatedState = previewOps(state, trip, updateOps);
   const reversionOps = buildConversionOps(updatedState, originalCurrency, 1 / exchangeRate);
-  const earlierBalances = listBalances(previewOps(updatedState, trip, reversionOps));
+  const earlierBalances = listConvertedBalances(updatedState, reversionOps);
   const differences = listExchangeDifferences(earlierBalances, listBalances(updatedState));
   return [...updateOps, ...buildExchangeDifferenceOps(state, differences, trip.currency)];
 }
