@@ -6,6 +6,7 @@ export interface BookingWarningParameters {
   several_dates: unknown;
   several_times: unknown;
   uncertain_date: unknown;
+  uncertain_type: unknown;
   relative_date: unknown;
   weekday_conflict: unknown;
   night_count_conflict: unknown;

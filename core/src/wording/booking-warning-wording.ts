@@ -5,6 +5,7 @@ export const BOOKING_WARNING_WORDING: Wording<BookingWarningParameters> = {
   several_dates: 'This booking mentions several dates. Check the date and times.',
   several_times: 'This booking mentions several times. Check the times.',
   uncertain_date: "I'm not sure which date this is for. Check the date.",
+  uncertain_type: "I'm not sure what kind of booking this is. Check it.",
   relative_date: 'This booking says "today" or "tomorrow", so I counted from now. Check the date.',
   weekday_conflict: "This booking's weekday doesn't match its date. Check the date.",
   night_count_conflict: "This booking's number of nights doesn't match its dates. Check both.",

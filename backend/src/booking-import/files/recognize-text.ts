@@ -60,15 +60,19 @@ function listWords(line: Tesseract.Line, stripTop: number): OcrWord[] {
     }));
 }
 
+/** `rotations` holds the skew of each strip in radians. A pass measures and adds those that it lacks. */
 async function recognizeWords(
   worker: Tesseract.Worker,
   strips: readonly OcrStrip[],
   segmentationMode: Tesseract.PSM,
+  rotations: number[],
 ): Promise<OcrWord[]> {
   await worker.setParameters({ tessedit_pageseg_mode: segmentationMode });
   const words: OcrWord[] = [];
-  for (const strip of strips) {
-    const { data } = await worker.recognize(strip.png, { rotateAuto: true }, { blocks: true });
+  for (const [index, strip] of strips.entries()) {
+    const options = index < rotations.length ? { rotateRadians: rotations[index] } : { rotateAuto: true };
+    const { data } = await worker.recognize(strip.png, options, { blocks: true, text: false });
+    rotations[index] = data.rotateRadians ?? 0;
     const lines = (data.blocks ?? [])
       .flatMap(({ paragraphs }) => paragraphs.flatMap((paragraph) => paragraph.lines))
       .filter((line) => isOwnLine(line, strip));
@@ -82,31 +86,25 @@ async function recognizeWords(
  * lone characters. The second, as scattered text in that language, finds accents and mixed sizes.
  */
 export async function recognizeText(pages: readonly Buffer[]): Promise<SourceText> {
-  const strips = await prepareOcrStrips(pages);
-  if (strips.length === 0) {
+  if (pages.length === 0) {
     return { text: '' };
   }
-  let worker = await createWorker('en');
+  // The worker's thread starts while this one prepares the pages.
+  let worker = createWorker('en');
   try {
-    const firstWords = await recognizeWords(
-      worker,
-      strips.slice(0, MAX_CHECKED_STRIPS),
-      Tesseract.PSM.SINGLE_BLOCK,
-    );
+    const [strips, englishWorker] = await Promise.all([prepareOcrStrips(pages), worker]);
+    const rotations: number[] = [];
+    const firstWords = await recognizeWords(englishWorker, strips.slice(0, MAX_CHECKED_STRIPS), Tesseract.PSM.SINGLE_BLOCK, rotations);
     const language = detectLanguage(arrangeText(firstWords));
     if (language !== 'en') {
       // While the first worker runs, V8 shares its compiled WebAssembly with the second.
-      const englishWorker = worker;
-      worker = await createWorker(language);
-      await englishWorker.terminate();
+      worker = createWorker(language).finally(() => englishWorker.terminate());
     }
-    const words = mergeOcrPasses(
-      await recognizeWords(worker, strips, Tesseract.PSM.SPARSE_TEXT),
-      firstWords,
-    );
+    const secondWords = await recognizeWords(await worker, strips, Tesseract.PSM.SPARSE_TEXT, rotations);
+    const words = mergeOcrPasses(secondWords, firstWords);
     const unclearWords = words.filter((word) => !isClear(word)).map(({ text }) => text);
     return { text: arrangeText(words), unclearWords };
   } finally {
-    await worker.terminate();
+    await (await worker).terminate();
   }
 }

@@ -7,6 +7,7 @@ import type {
 import { fillMissing } from '../fill-missing.ts';
 import { listOcrWarnings } from './list-ocr-warnings.ts';
 import { isComplete, readText } from './read-text.ts';
+import { addWarnings } from './reading.ts';
 
 /** Prefers the reading with more complete bookings, then the one with fewer warnings. */
 function scoreReading(bookings: readonly ExtractedBooking[]): number {
@@ -49,10 +50,7 @@ function combineReadings(readings: readonly ExtractedBooking[][]): ExtractedBook
 
 /** Reads the text of `source`. A long text takes seconds, so this runs where its file is opened. */
 export function addLocalReading(source: BookingSource, trip: TripDates): BookingSource {
-  const localReading = readText(source.text, trip).map((booking) => ({
-    ...booking,
-    warnings: [...(booking.warnings ?? []), ...listOcrWarnings(booking, source)],
-  }));
+  const localReading = readText(source.text, trip).map((booking) => addWarnings(booking, listOcrWarnings(booking, source)));
   return localReading.length > 0 ? { ...source, localReading } : source;
 }
 

@@ -1,6 +1,5 @@
 import { isJourney, type BookingWarning } from '@daybyday/core';
 import type { ExtractedBooking, TripDates } from '../booking-reader.ts';
-import { listDistinct } from '../list-distinct.ts';
 import { detectLanguage } from '../vocabulary/find-terms.ts';
 import type { BookingDocument } from './document/document.ts';
 import { parseDocument } from './document/parse-document.ts';
@@ -11,6 +10,7 @@ import { findBest } from './find-best.ts';
 import { readJourneys } from './journeys/read-journeys.ts';
 import { readRental, readStay } from './read-period.ts';
 import { readVisit } from './read-visit.ts';
+import { addWarnings } from './reading.ts';
 import { BOOKING_KINDS, scoreKind, type BookingKind } from './score-kinds.ts';
 import { splitSections } from './split-sections.ts';
 
@@ -24,6 +24,8 @@ const READERS: Record<BookingKind, (document: BookingDocument) => ExtractedBooki
 };
 /** A kind whose reading is complete wins over one with up to this much more evidence. */
 const COMPLETE_READING_WEIGHT = 2.5;
+
+const MIN_CERTAIN_SCORE = 2;
 
 /** Tells whether `booking` has the values without which its card is of little use. */
 export function isComplete(booking: ExtractedBooking): boolean {
@@ -45,9 +47,11 @@ function readLikeliestKind(document: BookingDocument): ExtractedBooking[] {
     bookings.some(isComplete) ? score + COMPLETE_READING_WEIGHT : score,
   );
   // A parcel has an order number and a date too.
-  return reading && (reading.score > 0 || hasBookingWording(document.lines))
-    ? reading.bookings
-    : [];
+  if (!reading || (reading.score === 0 && !hasBookingWording(document.lines))) {
+    return [];
+  }
+  const warnings: BookingWarning[] = reading.score < MIN_CERTAIN_SCORE ? [{ code: 'uncertain_type' }] : [];
+  return reading.bookings.map((booking) => addWarnings(booking, warnings));
 }
 
 /** Adds the values that every kind of booking has. `sharedCodes` apply if `document` has no code. */
@@ -62,19 +66,12 @@ function addCommonValues(
     ...findPrice(document),
     freeCancellationDate: findFreeCancellationDate(document),
   };
-  return bookings.map((booking) => {
-    const warnings: BookingWarning[] = [
-      ...(booking.warnings ?? []),
+  return bookings.map((booking) =>
+    addWarnings({ ...booking, ...terms, confirmationCode: booking.confirmationCode ?? code.confirmationCode }, [
       ...(booking.confirmationCode ? [] : code.warnings),
       ...(isComplete(booking) ? [] : [{ code: 'incomplete_booking' } as const]),
-    ];
-    return {
-      ...booking,
-      ...terms,
-      confirmationCode: booking.confirmationCode ?? code.confirmationCode,
-      warnings: listDistinct(warnings),
-    };
-  });
+    ]),
+  );
 }
 
 /** Reads the bookings in normalised text. */

@@ -1,11 +1,16 @@
 import type { BookingWarning } from '@daybyday/core';
-import type { BookingEndpoint } from '../booking-reader.ts';
+import type { BookingEndpoint, ExtractedBooking } from '../booking-reader.ts';
+import { listDistinct } from '../list-distinct.ts';
 import type { ScheduleValue } from './document/document.ts';
 
 type MaybeValue = ScheduleValue | undefined;
 
 export function createEndpoint(date: MaybeValue, time: MaybeValue): BookingEndpoint {
   return { date: date?.value, isDateOrderAmbiguous: date?.isOrderAmbiguous, time: time?.value };
+}
+
+export function addWarnings(booking: ExtractedBooking, warnings: readonly BookingWarning[] = []): ExtractedBooking {
+  return { ...booking, warnings: listDistinct([...(booking.warnings ?? []), ...warnings]) };
 }
 
 /** Compares two times, or two dates of which one may lack its year. */

@@ -12,7 +12,7 @@ const TERM_WEIGHT = 3;
 const HINT_WEIGHT = 1;
 /** What follows the last date or time is mostly advice and advertising. */
 const FOOTER_FACTOR = 0.4;
-const FOOTER_OFFSET_LINES = 3;
+const FOOTER_OFFSET_LINES = 6;
 
 /** Each distinct term counts once. */
 function countTerms({ lines, dates, times }: BookingDocument, concept: Concept): number {
@@ -27,26 +27,37 @@ function countTerms({ lines, dates, times }: BookingDocument, concept: Concept):
   return [...countByKey.values()].reduce((sum, count) => sum + count, 0);
 }
 
-function hasFlightData({ lines }: BookingDocument): boolean {
+function isInOrder(labels: readonly (Concept | undefined)[], first: Concept, second: Concept): boolean {
+  return labels.includes(first) && labels.indexOf(first) < labels.indexOf(second);
+}
+
+function scoreFlightData({ lines }: BookingDocument): number {
   const airportCodes = new Set(findAirportCodes(lines, []).map(({ value }) => value));
-  return airportCodes.size > 1 && findServiceNumbers(lines, true).length > 0;
+  const hasNumber = findServiceNumbers(lines, true).length > 0;
+  return sumWeights([hasNumber, 0.5], [airportCodes.size > 1, 1.5], [hasNumber && airportCodes.size > 1, 5]);
 }
 
 /** Scores the evidence that `document` is a booking of `kind`: its terms and its labelled values. */
 export function scoreKind(document: BookingDocument, kind: BookingKind): number {
-  const labels = new Set([...document.dates, ...document.times].map(({ label }) => label));
-  const dateLabels = new Set(document.dates.map(({ label }) => label));
-  return sumWeights(
-    [true, TERM_WEIGHT * countTerms(document, kind)],
-    [true, HINT_WEIGHT * countTerms(document, `${kind}Hint`)],
-    [kind === 'stay' && labels.has('checkOut'), 8],
-    [
-      kind === 'car' &&
-        dateLabels.has('pickUp') &&
-        (dateLabels.has('dropOff') || dateLabels.has('inbound')),
-      8,
-    ],
-    [kind === 'ground' && labels.has('pickUp') && countTerms(document, kind) > 0, 4],
-    [kind === 'flight' && hasFlightData(document), 7],
+  const dateLabels = document.dates.map(({ label }) => label);
+  const timeLabels = document.times.map(({ label }) => label);
+  const labels = new Set([...dateLabels, ...timeLabels]);
+  const termScore = TERM_WEIGHT * countTerms(document, kind) + HINT_WEIGHT * countTerms(document, `${kind}Hint`);
+  // A journey departs before it arrives, whereas a guest arrives first.
+  const journeyScore = sumWeights(
+    [isInOrder(timeLabels, 'departure', 'arrival'), 3],
+    [document.lines.some(({ text }) => /\D → \D/.test(text)), 1.5],
   );
+  switch (kind) {
+    case 'flight':
+      return termScore + journeyScore + scoreFlightData(document);
+    case 'ground':
+      return termScore + journeyScore + sumWeights([journeyScore, 0.75], [labels.has('pickUp') && termScore >= TERM_WEIGHT, 4]);
+    case 'stay':
+      return termScore + sumWeights([labels.has('checkOut'), 8], [termScore > 0 && document.dates.some(({ isRangeEnd }) => isRangeEnd), 3], [isInOrder(dateLabels, 'arrival', 'departure'), 3]);
+    case 'car':
+      return termScore + sumWeights([isInOrder(dateLabels, 'pickUp', 'dropOff') || isInOrder(dateLabels, 'pickUp', 'inbound'), 8]);
+    default:
+      return termScore;
+  }
 }

@@ -6,7 +6,7 @@ export const GERMAN: Vocabulary = {
   checkIn: 'einchecken, bezugsfertig',
   checkOut: 'auschecken',
   pickUp: 'abhol*, anmietung, anmietstation, mietbeginn, übernahme, fahrzeugübernahme',
-  dropOff: 'rückgabe*, abgabe, mietende, fahrzeugrückgabe',
+  dropOff: 'rückgabe*, abgabe, mietende, fahrzeugrückgabe, zurückgeben, zurück',
   start: `beginn, beginnt, anfang, startzeit, eintritt, zeitfenster, einlasszeit, besuch*,
     vorstellung, anstoß, anpfiff, gültig am, termin, veranstaltungsbeginn, konzertbeginn`,
   end: 'ende, endet',

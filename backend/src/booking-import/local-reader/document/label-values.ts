@@ -166,7 +166,8 @@ function findLabelAbove(
     nearestIndex + 1,
   );
   const prefix = slicePhrase(line, 0, value.index);
-  const hasUnknownLabel = /:\s*$/.test(prefix.text) && !hasOnlyTerms(prefix);
+  // Before the value stands a label that the vocabulary lacks, or a sentence.
+  const hasUnknownLabel = /:\s*$|(?: \p{Ll}+){4}/u.test(prefix.text) && !hasOnlyTerms(prefix);
   for (const above of hasUnknownLabel ? [] : linesAbove.reverse()) {
     if (!above.text || /[.!]$/.test(above.text) || (isAfterEmptyLine && !isLabel(above))) {
       return undefined;

@@ -27,6 +27,7 @@ const AMOUNT_OR_COUNT = /^(?:\d+\.\d\d|20[2-4]\d|\d+-?(?:st|nd|rd|th|kg|km|min|[
 const DISTINCTIVE_CODE = /^(?![A-Z\d]{2,3}\d{1,4}$)(?=.*\d)(?=.*[A-Z].*[A-Z])[A-Z\d-]{6,16}$/;
 const MAX_LABEL_TERMS = 4;
 const LETTER_CODE = /^(?:[a-z]{5,10}|[a-z]{2,4}-[a-z]{3,8})$/i;
+const SERVICE_NUMBER = /^(?:[A-Z]{0,3}|[A-Z]\d|\d[A-Z])-?\d{1,5}$/i;
 const RECORD_LOCATOR = /^(?=.*[A-Z])[A-Z\d]{6,7}$/;
 
 function rankLabel(terms: readonly Term[]): number {
@@ -70,7 +71,8 @@ function rankLabel(terms: readonly Term[]): number {
 /** Also finds the label in "Your booking reference for Lisbon is K7P2QX" and "K7P2QX is your PNR". */
 function rankToken(lines: readonly Line[], token: Token): number {
   const line = lines[token.lineIndex];
-  const labelTerms = listLabelTerms(lines, token);
+  // In "bus ticket" and "billet de bus" alike, a long number is the ticket's.
+  const labelTerms = listLabelTerms(lines, token).filter((term) => SERVICE_NUMBER.test(token.value) || !hasConcept(term, 'service'));
   const rank = rankLabel(labelTerms);
   const before = slicePhrase(line, 0, token.index);
   const isOtherNumber = includesConcept(

@@ -1,5 +1,5 @@
 import type { TextMatch } from '../../text/find-dates.ts';
-import { isParticle } from '../../vocabulary/find-terms.ts';
+import { hasConcept, isParticle } from '../../vocabulary/find-terms.ts';
 import { findTokens, isOverlapping, type Line, type Token } from '../document/document.ts';
 
 const WORD = /(?<![\p{L}\d])(?:[ld]['’])?\p{Lu}[\p{L}'’.]*(?:[-/]\p{L}[\p{L}'’.]*)*(?![\p{L}\d])/gu;
@@ -36,13 +36,16 @@ export function findNames(line: Line, excludedRanges: readonly TextMatch[]): Tok
       word.index + word.value.search(/\p{L}(?:['’](?:re|ve|ll|s))?\P{L}*$/u),
     ].every((index) => isOverlapping({ index, endIndex: index + 1 }, excludedRanges));
     const name = names.at(-1);
-    if (isExcluded) {
+    if (isExcluded || word.index < (name?.endIndex ?? 0)) {
       continue;
     }
+    // A term such as "Gare routière" ends in lower case.
+    const stopTerm = line.terms.find((term) => term.index === word.index && hasConcept(term, 'stop'));
+    const endIndex = Math.max(word.endIndex, stopTerm?.endIndex ?? 0);
     if (name && isSameName(line, name, word)) {
-      name.endIndex = word.endIndex;
+      name.endIndex = endIndex;
     } else {
-      names.push(word);
+      names.push({ ...word, endIndex });
     }
   }
   return names.map((name) => trimName(line.text, name)).filter(({ value }) => value.length > 2);

@@ -53,7 +53,7 @@ function scoreStop(
     [stopRole && stopRole !== role, -3],
     [includesConcept(terms, 'stop'), 1],
     [/^[A-Z]{3}$/.test(stop.value), line.text[stop.endIndex] === ')' ? 3 : 1.5],
-    [line.text[stop.endIndex] === ':', -6],
+    [line.text[stop.endIndex] === ':', stop.index > 0 ? -6 : -2],
     [stop.value.length === line.text.length, 1],
     [true, -0.4 * Math.min(distance, MAX_PENALIZED_DISTANCE_LINES)],
   );

@@ -81,7 +81,7 @@ function isOtherName(lines: readonly Line[], token: Token): boolean {
     !hasConcept(nextTerm, 'service', 'platform', 'coach', 'departure');
   return (
     isCarrier ||
-    (line.text[token.endIndex] === ':' && token.index === 0) ||
+    (line.text[token.endIndex] === ':' && line.values.length === 0) ||
     (hasConcept(label, 'person', 'provider', 'otherField') &&
       (line.values.length === 0 || !hasWord(line.text.slice(label?.endIndex, token.index))))
   );

@@ -5,7 +5,7 @@ import type { BookingDocument, Line, Token } from '../document/document.ts';
 import { findFieldValues } from '../document/labels.ts';
 import { chooseCode, findCodes, isBookingCode, type CodeToken } from '../fields/find-codes.ts';
 import { findBest } from '../find-best.ts';
-import { createEndpoint, isSameValue, listScheduleWarnings } from '../reading.ts';
+import { addWarnings, createEndpoint, isSameValue, listScheduleWarnings } from '../reading.ts';
 import { assignToLegs } from './assign-to-legs.ts';
 import { chooseRoute, getFullName } from './choose-route.ts';
 import { findLegSeats } from './find-leg-seats.ts';
@@ -45,7 +45,9 @@ function findLocations(
   }
   const route = chooseRoute(lines, leg, stops);
   if (!route) {
-    return [];
+    // Without spaces, "Portsmouth-Fishbourne" looks like one name.
+    const names = stops.map(({ value }) => value.split('-')).find((parts) => parts.length === 2 && parts.every((part) => /^\p{Lu}.../u.test(part)));
+    return (names ?? []).map((locationName) => ({ locationName }));
   }
   return route.map((stop) => {
     const locationName = getFullName(lines, stop, route, stops);
@@ -144,10 +146,8 @@ export function readJourneys(
       warnings: [...scheduleWarnings, ...warnings],
     };
   });
-  const seatedBookings = findLegSeats(lines, legs, bookings).map((seats, index) => ({
-    ...bookings[index],
-    ...seats,
-    warnings: [...(bookings[index].warnings ?? []), ...seats.warnings],
-  }));
+  const seatedBookings = findLegSeats(lines, legs, bookings).map(({ warnings, ...seats }, index) =>
+    addWarnings({ ...bookings[index], ...seats }, warnings),
+  );
   return mergeRepeatedLegs(seatedBookings);
 }

@@ -2,7 +2,6 @@ import { addDaysToDate, countDaysBetween } from '@daybyday/core';
 import { completeDate } from '../../proposals/resolve-dates.ts';
 import { compareTokens, type BookingDocument, type ScheduleValue } from '../document/document.ts';
 import { findBest, sumWeights } from '../find-best.ts';
-import { isSameValue } from '../reading.ts';
 import { assignToLegs } from './assign-to-legs.ts';
 import { getRole, isScheduled, type Leg } from './pair-times.ts';
 
@@ -66,11 +65,10 @@ function chooseEndDate(
       getRole(date) === 'end' ||
       (date.lineIndex === endTime.lineIndex && date.lineIndex !== startTime.lineIndex),
   );
-  const nearbyDate = laterDates.find(
-    (date) =>
-      !isSameValue(date, startDate) &&
-      Math.abs(countDaysBetween(getFullDate(startDate), getFullDate(date))) <= MAX_UNLABELED_DAYS,
-  );
+  const nearbyDate = laterDates.find((date) => {
+    const dayCount = countDaysBetween(getFullDate(startDate), getFullDate(date));
+    return dayCount > 0 && dayCount <= MAX_UNLABELED_DAYS;
+  });
   if (labeledDate || !nearbyDate || endTime.value < startTime.value) {
     return labeledDate ?? nearbyDate;
   }
