@@ -97,6 +97,15 @@ test('a corrupt file gives a message and no card', async ({ page }) => {
   await expect(getCards(page)).toHaveCount(0);
 });
 
+test('an unreadable file can be added in the editor', async ({ page }) => {
+  await openOwnTrip(page);
+  await sendFile(page, 'note.txt', 'See you there');
+
+  await getButton(page, 'Add it myself').click();
+
+  await expect(getButton(page, /^note.txt/)).toBeVisible();
+});
+
 test('a booking with a warning is corrected in the editor, and keeps its file', async ({
   page,
 }) => {

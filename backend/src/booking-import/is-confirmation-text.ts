@@ -36,9 +36,7 @@ function hasConfirmationContent(text: string, trip: TripDates): boolean {
     return isLong || valueCount > 0 || isCancellation(lines);
   }
   // Travellers write "my" and "I", whereas a confirmation is addressed to them.
-  const isFirstPerson = /\b(?:I(?:['’]\w+| have| am| booked| want)|[Mm]y|[Ww]e booked)\b/.test(
-    text,
-  );
+  const isFirstPerson = /\b(?:I(?:['’]\w+| have| booked| want)|[Mm]y|[Ww]e booked)\b/.test(text);
   const fieldCount = lines.filter(
     (line) =>
       line.terms[0]?.index === 0 && includesConcept(line.terms.slice(0, 1), ...FIELD_LABELS),
@@ -51,8 +49,8 @@ function hasConfirmationContent(text: string, trip: TripDates): boolean {
     );
   return (
     valueCount > 1 &&
-    hasBookingTerm &&
-    (codes.length > 0 || (!isFirstPerson && (isAddressed || fieldCount >= MIN_DOCUMENT_LINES)))
+    (codes.length > 0 ||
+      (hasBookingTerm && !isFirstPerson && (isAddressed || fieldCount >= MIN_DOCUMENT_LINES)))
   );
 }
 

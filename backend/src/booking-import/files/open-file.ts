@@ -5,6 +5,7 @@ import { detectMime, PASS_MIME, XLSX_MIME } from '../../media/detect-mime.ts';
 import { IMAGE_MIMES } from '../../media/images.ts';
 import type { TripDates } from '../booking-reader.ts';
 import { assertBookingCount, assertFileCount, UnreadableFileError } from '../import-limits.ts';
+import { hasConfirmationProse } from '../local-reader/has-confirmation-prose.ts';
 import { addLocalReading } from '../local-reader/read-bookings-locally.ts';
 import { cleanBooking } from '../proposals/clean-booking.ts';
 import { readCalendar } from '../structured/calendar/read-calendar.ts';
@@ -28,6 +29,9 @@ async function readText(text: string, mime: string, trip: TripDates): Promise<Fi
   }
   if (mime === 'text/html') {
     return readHtmlDocument(text, trip);
+  }
+  if (mime === 'text/plain' && hasConfirmationProse(text, trip)) {
+    return readTextDocument(text, trip);
   }
   const plan = mime === 'text/calendar' ? readCalendar(text, trip) : readCsvItinerary(text, trip);
   return plan ? { ...plan, sources: [] } : readTextDocument(text, trip);

@@ -70,7 +70,8 @@ async function recognizeWords(
   await worker.setParameters({ tessedit_pageseg_mode: segmentationMode });
   const words: OcrWord[] = [];
   for (const [index, strip] of strips.entries()) {
-    const options = index < rotations.length ? { rotateRadians: rotations[index] } : { rotateAuto: true };
+    const options =
+      index < rotations.length ? { rotateRadians: rotations[index] } : { rotateAuto: true };
     const { data } = await worker.recognize(strip.png, options, { blocks: true, text: false });
     rotations[index] = data.rotateRadians ?? 0;
     const lines = (data.blocks ?? [])
@@ -94,13 +95,23 @@ export async function recognizeText(pages: readonly Buffer[]): Promise<SourceTex
   try {
     const [strips, englishWorker] = await Promise.all([prepareOcrStrips(pages), worker]);
     const rotations: number[] = [];
-    const firstWords = await recognizeWords(englishWorker, strips.slice(0, MAX_CHECKED_STRIPS), Tesseract.PSM.SINGLE_BLOCK, rotations);
+    const firstWords = await recognizeWords(
+      englishWorker,
+      strips.slice(0, MAX_CHECKED_STRIPS),
+      Tesseract.PSM.SINGLE_BLOCK,
+      rotations,
+    );
     const language = detectLanguage(arrangeText(firstWords));
     if (language !== 'en') {
       // While the first worker runs, V8 shares its compiled WebAssembly with the second.
       worker = createWorker(language).finally(() => englishWorker.terminate());
     }
-    const secondWords = await recognizeWords(await worker, strips, Tesseract.PSM.SPARSE_TEXT, rotations);
+    const secondWords = await recognizeWords(
+      await worker,
+      strips,
+      Tesseract.PSM.SPARSE_TEXT,
+      rotations,
+    );
     const words = mergeOcrPasses(secondWords, firstWords);
     const unclearWords = words.filter((word) => !isClear(word)).map(({ text }) => text);
     return { text: arrangeText(words), unclearWords };

@@ -50,7 +50,9 @@ function combineReadings(readings: readonly ExtractedBooking[][]): ExtractedBook
 
 /** Reads the text of `source`. A long text takes seconds, so this runs where its file is opened. */
 export function addLocalReading(source: BookingSource, trip: TripDates): BookingSource {
-  const localReading = readText(source.text, trip).map((booking) => addWarnings(booking, listOcrWarnings(booking, source)));
+  const localReading = readText(source.text, trip).map((booking) =>
+    addWarnings(booking, listOcrWarnings(booking, source)),
+  );
   return localReading.length > 0 ? { ...source, localReading } : source;
 }
 

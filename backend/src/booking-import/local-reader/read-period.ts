@@ -168,7 +168,11 @@ function findRentalLocation(
     const label = document.lines
       .slice(Math.max(lineIndex - MAX_LOCATION_DISTANCE_LINES, 0), lineIndex + 1)
       .flatMap((line) =>
-        line.terms.filter((term) => (line.lineIndex < lineIndex || term.index < index) && (term.index === 0 || hasConcept(term, ...allLabels))),
+        line.terms.filter(
+          (term) =>
+            (line.lineIndex < lineIndex || term.index < index) &&
+            (term.index === 0 || hasConcept(term, ...allLabels)),
+        ),
       )
       .findLast((term) =>
         hasConcept(term, ...allLabels, 'otherField', 'total', 'booking', 'person'),

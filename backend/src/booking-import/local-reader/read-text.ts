@@ -50,7 +50,8 @@ function readLikeliestKind(document: BookingDocument): ExtractedBooking[] {
   if (!reading || (reading.score === 0 && !hasBookingWording(document.lines))) {
     return [];
   }
-  const warnings: BookingWarning[] = reading.score < MIN_CERTAIN_SCORE ? [{ code: 'uncertain_type' }] : [];
+  const warnings: BookingWarning[] =
+    reading.score < MIN_CERTAIN_SCORE ? [{ code: 'uncertain_type' }] : [];
   return reading.bookings.map((booking) => addWarnings(booking, warnings));
 }
 
@@ -67,10 +68,13 @@ function addCommonValues(
     freeCancellationDate: findFreeCancellationDate(document),
   };
   return bookings.map((booking) =>
-    addWarnings({ ...booking, ...terms, confirmationCode: booking.confirmationCode ?? code.confirmationCode }, [
-      ...(booking.confirmationCode ? [] : code.warnings),
-      ...(isComplete(booking) ? [] : [{ code: 'incomplete_booking' } as const]),
-    ]),
+    addWarnings(
+      { ...booking, ...terms, confirmationCode: booking.confirmationCode ?? code.confirmationCode },
+      [
+        ...(booking.confirmationCode ? [] : code.warnings),
+        ...(isComplete(booking) ? [] : [{ code: 'incomplete_booking' } as const]),
+      ],
+    ),
   );
 }
 

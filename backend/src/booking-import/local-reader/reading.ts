@@ -9,7 +9,10 @@ export function createEndpoint(date: MaybeValue, time: MaybeValue): BookingEndpo
   return { date: date?.value, isDateOrderAmbiguous: date?.isOrderAmbiguous, time: time?.value };
 }
 
-export function addWarnings(booking: ExtractedBooking, warnings: readonly BookingWarning[] = []): ExtractedBooking {
+export function addWarnings(
+  booking: ExtractedBooking,
+  warnings: readonly BookingWarning[] = [],
+): ExtractedBooking {
   return { ...booking, warnings: listDistinct([...(booking.warnings ?? []), ...warnings]) };
 }
 

@@ -27,14 +27,22 @@ function countTerms({ lines, dates, times }: BookingDocument, concept: Concept):
   return [...countByKey.values()].reduce((sum, count) => sum + count, 0);
 }
 
-function isInOrder(labels: readonly (Concept | undefined)[], first: Concept, second: Concept): boolean {
+function isInOrder(
+  labels: readonly (Concept | undefined)[],
+  first: Concept,
+  second: Concept,
+): boolean {
   return labels.includes(first) && labels.indexOf(first) < labels.indexOf(second);
 }
 
 function scoreFlightData({ lines }: BookingDocument): number {
   const airportCodes = new Set(findAirportCodes(lines, []).map(({ value }) => value));
   const hasNumber = findServiceNumbers(lines, true).length > 0;
-  return sumWeights([hasNumber, 0.5], [airportCodes.size > 1, 1.5], [hasNumber && airportCodes.size > 1, 5]);
+  return sumWeights(
+    [hasNumber, 0.5],
+    [airportCodes.size > 1, 1.5],
+    [hasNumber && airportCodes.size > 1, 5],
+  );
 }
 
 /** Scores the evidence that `document` is a booking of `kind`: its terms and its labelled values. */
@@ -42,7 +50,8 @@ export function scoreKind(document: BookingDocument, kind: BookingKind): number 
   const dateLabels = document.dates.map(({ label }) => label);
   const timeLabels = document.times.map(({ label }) => label);
   const labels = new Set([...dateLabels, ...timeLabels]);
-  const termScore = TERM_WEIGHT * countTerms(document, kind) + HINT_WEIGHT * countTerms(document, `${kind}Hint`);
+  const termScore =
+    TERM_WEIGHT * countTerms(document, kind) + HINT_WEIGHT * countTerms(document, `${kind}Hint`);
   // A journey departs before it arrives, whereas a guest arrives first.
   const journeyScore = sumWeights(
     [isInOrder(timeLabels, 'departure', 'arrival'), 3],
@@ -52,11 +61,28 @@ export function scoreKind(document: BookingDocument, kind: BookingKind): number 
     case 'flight':
       return termScore + journeyScore + scoreFlightData(document);
     case 'ground':
-      return termScore + journeyScore + sumWeights([journeyScore, 0.75], [labels.has('pickUp') && termScore >= TERM_WEIGHT, 4]);
+      return (
+        termScore +
+        journeyScore +
+        sumWeights([journeyScore, 0.75], [labels.has('pickUp') && termScore >= TERM_WEIGHT, 4])
+      );
     case 'stay':
-      return termScore + sumWeights([labels.has('checkOut'), 8], [termScore > 0 && document.dates.some(({ isRangeEnd }) => isRangeEnd), 3], [isInOrder(dateLabels, 'arrival', 'departure'), 3]);
+      return (
+        termScore +
+        sumWeights(
+          [labels.has('checkOut'), 8],
+          [termScore > 0 && document.dates.some(({ isRangeEnd }) => isRangeEnd), 3],
+          [isInOrder(dateLabels, 'arrival', 'departure'), 3],
+        )
+      );
     case 'car':
-      return termScore + sumWeights([isInOrder(dateLabels, 'pickUp', 'dropOff') || isInOrder(dateLabels, 'pickUp', 'inbound'), 8]);
+      return (
+        termScore +
+        sumWeights([
+          isInOrder(dateLabels, 'pickUp', 'dropOff') || isInOrder(dateLabels, 'pickUp', 'inbound'),
+          8,
+        ])
+      );
     default:
       return termScore;
   }

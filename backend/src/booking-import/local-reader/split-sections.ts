@@ -37,7 +37,8 @@ export function splitSections(
 ): Section[] {
   const { lines } = document;
   const headings = lines.flatMap((line) => {
-    const isTitleField = hasConcept(line.terms.at(0), 'title') && line.text[line.terms[0].endIndex] === ':';
+    const isTitleField =
+      hasConcept(line.terms.at(0), 'title') && line.text[line.terms[0].endIndex] === ':';
     const kind = (isTitleField || !lines[line.lineIndex - 1]?.text) && findHeadingKind(line);
     return kind ? [{ kind, lineIndex: line.lineIndex }] : [];
   });

@@ -6,7 +6,7 @@ export const ENGLISH: Vocabulary = {
   arrival: `arrive, arrives, arrival, arriving, arr, land, lands, landing, gets in, getting in,
     docks, eta`,
   checkIn: `check-in, checking in, check-in opens, check-in starts, check-in begins, be ready,
-    is ready, room is available, keys from`,
+    is ready, room is available, keys from, will be ready`,
   checkOut: 'check-out, checking out, vacate the room, vacate the property, vacate the apartment',
   pickUp: 'pick-up, picking up, pick you up, collect, collection, rental start',
   dropOff: 'drop-off, dropping off, returned, due back, bring it back, drop it off, rental end',

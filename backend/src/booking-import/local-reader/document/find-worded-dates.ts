@@ -1,7 +1,16 @@
-import * as chrono from 'chrono-node';
+import type { ParsedComponents } from 'chrono-node';
+import * as de from 'chrono-node/de';
+import * as en from 'chrono-node/en';
+import * as es from 'chrono-node/es';
+import * as fr from 'chrono-node/fr';
+import * as it from 'chrono-node/it';
+import * as nl from 'chrono-node/nl';
+import * as pt from 'chrono-node/pt';
 import { formatDate } from '../../text/find-dates.ts';
 import type { Language } from '../../vocabulary/find-terms.ts';
 import { isOverlapping, type Line, type ScheduleValue } from './document.ts';
+
+const PARSERS = { de, en, es, fr, it, nl, pt };
 
 /** Two days that share a month, as in "3–5 June", "June 3–5" and "du 3 au 5 juin". */
 const DAY_RANGE =
@@ -9,7 +18,7 @@ const DAY_RANGE =
 const RELATIVE_DAY =
   /(?<!\p{L}|la |guten )(?:today|tonight|tomorrow|heute|morgen|aujourd['’]hui|ce soir|demain|hoy|esta noche|mañana|oggi|stasera|domani|hoje|amanhã|vandaag|vanavond)(?!\p{L})/iu;
 
-function formatComponents(components: chrono.ParsedComponents): string | undefined {
+function formatComponents(components: ParsedComponents): string | undefined {
   const [year, month, day] = (['year', 'month', 'day'] as const).map((name) =>
     String(components.get(name)),
   );
@@ -31,7 +40,7 @@ export function expandDayRange(line: Line, language: Language): ScheduleValue[] 
   const rangeText =
     text.slice(index, endIndex) + (/^\w{0,2},? 20\d\d/.exec(text.slice(endIndex)) ?? '');
   const range = [language, 'en' as const]
-    .flatMap((name) => chrono[name].parse(rangeText.replace(/[–—]/, '-')))
+    .flatMap((name) => PARSERS[name].parse(rangeText.replace(/[–—]/, '-')))
     .find(({ end }) => end);
   const [start, end] = range?.end ? [range.start, range.end].map(formatComponents) : [];
   if (!start || !end || start >= end) {
@@ -48,7 +57,7 @@ export function expandDayRange(line: Line, language: Language): ScheduleValue[] 
 /** Finds a date such as "tomorrow". It counts from today, although the text may be older. */
 export function findRelativeDates({ text, lineIndex }: Line, language: Language): ScheduleValue[] {
   const match = RELATIVE_DAY.exec(text);
-  const result = match && chrono[language].parse(match[0].replace('’', "'")).at(0);
+  const result = match && PARSERS[language].parse(match[0].replace('’', "'")).at(0);
   const value = result && formatComponents(result.start);
   if (!value) {
     return [];

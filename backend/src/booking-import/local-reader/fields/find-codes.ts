@@ -72,7 +72,9 @@ function rankLabel(terms: readonly Term[]): number {
 function rankToken(lines: readonly Line[], token: Token): number {
   const line = lines[token.lineIndex];
   // In "bus ticket" and "billet de bus" alike, a long number is the ticket's.
-  const labelTerms = listLabelTerms(lines, token).filter((term) => SERVICE_NUMBER.test(token.value) || !hasConcept(term, 'service'));
+  const labelTerms = listLabelTerms(lines, token).filter(
+    (term) => SERVICE_NUMBER.test(token.value) || !hasConcept(term, 'service'),
+  );
   const rank = rankLabel(labelTerms);
   const before = slicePhrase(line, 0, token.index);
   const isOtherNumber = includesConcept(

@@ -40,7 +40,9 @@ export function findNames(line: Line, excludedRanges: readonly TextMatch[]): Tok
       continue;
     }
     // A term such as "Gare routière" ends in lower case.
-    const stopTerm = line.terms.find((term) => term.index === word.index && hasConcept(term, 'stop'));
+    const stopTerm = line.terms.find(
+      (term) => term.index === word.index && hasConcept(term, 'stop'),
+    );
     const endIndex = Math.max(word.endIndex, stopTerm?.endIndex ?? 0);
     if (name && isSameName(line, name, word)) {
       name.endIndex = endIndex;

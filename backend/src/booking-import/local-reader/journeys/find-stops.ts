@@ -81,7 +81,9 @@ function isOtherName(lines: readonly Line[], token: Token): boolean {
     !hasConcept(nextTerm, 'service', 'platform', 'coach', 'departure');
   return (
     isCarrier ||
-    (line.text[token.endIndex] === ':' && line.values.length === 0) ||
+    (line.text[token.endIndex] === ':' &&
+      (line.values.length === 0 ||
+        getPhrase(lines, token).terms.some((term) => hasConcept(term, ...FIELD_LABELS)))) ||
     (hasConcept(label, 'person', 'provider', 'otherField') &&
       (line.values.length === 0 || !hasWord(line.text.slice(label?.endIndex, token.index))))
   );

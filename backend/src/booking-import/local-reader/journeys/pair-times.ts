@@ -102,7 +102,7 @@ function canPair(lines: readonly Line[], start?: ScheduleValue, end?: ScheduleVa
     end !== undefined &&
     getRole(start) !== 'end' &&
     // Where labels stand below their times, the arrival is under the departure's label.
-(getRole(end) !== 'start' || (Boolean(end.isLabelInherited) && !getRole(start))) &&
+    (getRole(end) !== 'start' || (Boolean(end.isLabelInherited) && !getRole(start))) &&
     (getRole(end) === 'end' || !isSameValue(start, end)) &&
     end.lineIndex - start.lineIndex <= MAX_LEG_LINES &&
     !lines.slice(start.lineIndex + 1, end.lineIndex + (getRole(end) ? 0 : 1)).some(isLegHeading)
@@ -122,7 +122,8 @@ export function pairTimes(lines: readonly Line[], times: readonly ScheduleValue[
       (times.length - index) % 2 === 1 &&
       !getRole(first) &&
       canPair(lines, second, third) &&
-      (getRole(second) === 'start' || third.lineIndex - second.lineIndex < second.lineIndex - first.lineIndex);
+      (getRole(second) === 'start' ||
+        third.lineIndex - second.lineIndex < second.lineIndex - first.lineIndex);
     const isPaired = canPair(lines, first, second) && !isStray;
     legs.push({ first, last: isPaired ? times[++index] : first });
   }

@@ -46,7 +46,9 @@ function findLocations(
   const route = chooseRoute(lines, leg, stops);
   if (!route) {
     // Without spaces, "Portsmouth-Fishbourne" looks like one name.
-    const names = stops.map(({ value }) => value.split('-')).find((parts) => parts.length === 2 && parts.every((part) => /^\p{Lu}.../u.test(part)));
+    const names = stops
+      .map(({ value }) => value.split('-'))
+      .find((parts) => parts.length === 2 && parts.every((part) => /^\p{Lu}.../u.test(part)));
     return (names ?? []).map((locationName) => ({ locationName }));
   }
   return route.map((stop) => {

@@ -61,9 +61,14 @@ function buildUnreadBookingRows(state: TripState, { userMessage, message }: Chat
   });
 }
 
-function buildTextRows(state: TripState, { userMessage, message }: ChatReply): ChatRow[] {
+function buildTextRows(state: TripState, reply: ChatReply): ChatRow[] {
+  const { userMessage, message } = reply;
   const questionRows = userMessage ? [buildQuestionRow(state, userMessage)] : [];
-  return [...questionRows, { kind: 'answer', key: message.id, message }];
+  return [
+    ...questionRows,
+    { kind: 'answer', key: message.id, message },
+    ...buildUnreadBookingRows(state, reply),
+  ];
 }
 
 /** The pages of an import read as one reply. A later page's text shows only if it says more than its range. */
@@ -79,11 +84,7 @@ function buildTurnRows(state: TripState, turn: ChatTurn, turns: readonly ChatTur
     return buildImportRows(state, turn);
   }
   if (!hasOverview(turn)) {
-    return turn.flatMap((reply) => [
-      ...buildTextRows(state, reply),
-      ...buildUnreadBookingRows(state, reply),
-      ...buildCardRows(reply),
-    ]);
+    return turn.flatMap((reply) => [...buildTextRows(state, reply), ...buildCardRows(reply)]);
   }
   const messageId = turn[0].message.id;
   const days = listDraftDays(turns, messageId);
