@@ -10,6 +10,7 @@ import {
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { formatList } from '../../format';
 import { useCommitChangeSet } from '../../hooks/edit-hooks';
 import { useTripState } from '../../hooks/open-trip-hooks';
 import { useUser } from '../../hooks/session-hooks';
@@ -31,7 +32,7 @@ function describeVoters(hasVoted: boolean, otherVoters: TripMember[]): string {
   if (names.length === 1) {
     return `${names[0]} ${hasVoted ? 'want' : 'wants'} to go`;
   }
-  return `${names.slice(0, -1).join(', ')} and ${names[names.length - 1]} want to go`;
+  return `${formatList(names)} want to go`;
 }
 
 /** Who wants to go to `place`, and an editor's own vote. A solo traveller sees nothing. */
