@@ -18,7 +18,8 @@ const INSERT_REMOVALS_SQL = `
 
 // The limit bounds the work for a phone that returns long after the restore.
 const RECENT_CHANGE_SETS_SQL = `
-  SELECT id, previous_records AS "previousRecords" FROM change_sets
+  SELECT id, undone_change_set_id AS "undoneChangeSetId", previous_records AS "previousRecords"
+  FROM change_sets
   WHERE trip_id = $1 AND received_at > ${DATABASE_EPOCH_SQL}::timestamptz
     AND previous_records IS NOT NULL
   ORDER BY received_at DESC LIMIT 1000`;

@@ -18,7 +18,7 @@ export const FIRST_BATCH_ENTITIES: readonly Entity[] = ['trip', 'day', 'tripMemb
 
 export interface OfferContext {
   isSuperseded: boolean;
-  /** The ids of the change sets that wrote records after the restore. */
+  /** The ids of the change sets that wrote records, or were undone, after the restore. */
   recentIds: ReadonlySet<string>;
 }
 

@@ -103,6 +103,14 @@ describe('recoverTrip', () => {
     expect(state.event.get(CASTLE_ID).title).toBe('Fort');
   });
 
+  it('does not repeat an edit that was undone after the restore', () => {
+    const { state: copy, changeSet } = commitOps(STATE, buildCastleEdit({ title: 'Fort' }));
+    const previousRecords = [{ entity: 'event', id: CASTLE_ID, record: copy.event.get(CASTLE_ID) }];
+    const undo = { id: createId(), undoneChangeSetId: changeSet.id, previousRecords };
+
+    expect(offerCopy(STATE, copy, OWNER, [undo]).event.get(CASTLE_ID).title).toBe('Castle');
+  });
+
   it('keeps a day removal from after the restore if the times are equal', () => {
     const state = offerCopyAfterBackdatedOps(REMOVE_LAST_DAY);
 

@@ -70,7 +70,7 @@ export function recoverTrip(
   const recentIds = new Set(
     recentChangeSets
       .filter(({ previousRecords }) => previousRecords.length > 0)
-      .map(({ id }) => id),
+      .flatMap(({ id, undoneChangeSetId }) => (undoneChangeSetId ? [id, undoneChangeSetId] : id)),
   );
   let nextState = state;
   try {

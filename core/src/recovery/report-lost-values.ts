@@ -16,6 +16,7 @@ import { groupConflicts, isCalendarField, listLostFields, type LostField } from 
 /** A change set that arrived after the restore, so that no offered copy has seen it. */
 export interface RecentChangeSet {
   id: string;
+  undoneChangeSetId?: string | null;
   previousRecords: readonly PreviousRecord[];
 }
 
