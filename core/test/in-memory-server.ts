@@ -173,7 +173,9 @@ export class InMemoryServer {
     const recovered = trip.recoveredVersionsByEpoch?.[databaseEpoch];
     const isSuperseded = isCopySuperseded(request, author.id, recovered);
     const serverTime = new Date(this.getTime()).toISOString();
-    const recentChangeSets = trip.changeSets.slice(trip.restoredChangeSetCount).map((recent) => ({ ...recent, undoneChangeSetId: recent.changeSet?.undoneChangeSetId }));
+    const recentChangeSets = trip.changeSets
+      .slice(trip.restoredChangeSetCount)
+      .map((recent) => ({ ...recent, undoneChangeSetId: recent.changeSet?.undoneChangeSetId }));
     const state = recoverTrip(trip.state, request, {
       author,
       serverTime,

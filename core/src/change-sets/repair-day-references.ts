@@ -20,8 +20,11 @@ export function repairDayReference(
   let keptDay: Day;
   if (day?.isDeleted !== false) {
     keptDay = findNearestDay(listLiveDays(state), chosenDate);
-  } else if (chosenDate === day.date || transaction.hasWritten('day')) {
-    // A set that changes the dates itself may name its days by their earlier dates.
+  } else if (
+    chosenDate === day.date ||
+    transaction.initialState.day.get(day.id)?.date !== day.date
+  ) {
+    // A set that changes this day's date may name it by its earlier date.
     return;
   } else {
     const hasNewDay = transaction.initialState.event.get(event.id)?.dayId !== event.dayId;

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { commitOps, COMPANION, tryUndo } from '../../test/build-trip.ts';
 import {
   applyCompanionOps,
+  BEACH_ID,
   buildCastleEdit,
   DAY_IDS,
   EARLIER_TIME,
@@ -9,7 +10,14 @@ import {
   STATE,
 } from '../../test/merge-fixture.ts';
 import { listAcceptedOps } from '../../test/plan-summary.ts';
-import { buildCreateOp, buildDateChangeOps, createId } from '../index.ts';
+import {
+  buildCreateOp,
+  buildDateChangeOps,
+  buildLayoutOps,
+  createId,
+  createMoveLayout,
+  getTripPlan,
+} from '../index.ts';
 
 const TRAIN_ID = createId();
 
@@ -64,4 +72,14 @@ describe('moving the plan to other dates', () => {
 
     expect(conflicts).toMatchObject([{ kind: 'moved', loserId: COMPANION.id }]);
   });
+});
+
+it('tells the remover of a day if the day that takes its event has moved meanwhile', () => {
+  const layout = createMoveLayout(getTripPlan(STATE), DAY_IDS[1], DAY_IDS[0]);
+  const state = applyCompanionOps(listAcceptedOps(buildLayoutOps(STATE, layout)));
+  const change = { startDate: '2027-06-03', endDate: '2027-06-04', mode: 'keep_dates' } as const;
+
+  const { conflicts } = commitOps(state, listAcceptedOps(buildDateChangeOps(STATE, change)));
+
+  expect(conflicts).toMatchObject([{ id: BEACH_ID, keptValues: { dayDate: '2027-06-03' } }]);
 });
