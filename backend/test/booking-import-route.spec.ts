@@ -53,6 +53,7 @@ describe('POST /guide with a booking', () => {
     ['a boarding pass', BOARDING_PASS],
     ['a stay', buildStay('2027-06-03T15:00+02:00', '2027-06-05T11:00+02:00')],
     ['a calendar entry', buildCalendar(['SUMMARY:Fado night', 'DTSTART:20270604T210000'])],
+    ['a table', 'Date,Time,Plan\n4 June,10:00,Train Lisbon to Porto'],
   ])('adds nothing when %s is sent again after applying', async (_name, content) => {
     const { tripId } = await createTrip(owner);
     await applyFile(tripId, content);

@@ -122,6 +122,17 @@ it('does not choose among the airports of a city', async () => {
   ]);
 });
 
+it('makes one stay of an all-day entry and its check-in', async () => {
+  const inputs = await importEvents(
+    ['SUMMARY:Stay at Casa Azul', 'DTSTART:20270603', 'DTEND:20270605'],
+    ['SUMMARY:Hotel check-in', 'DTSTART:20270603T150000'],
+  );
+
+  expect(inputs).toMatchObject([
+    { event: { title: 'Stay at Casa Azul', startTime: '15:00', nightCount: 2 } },
+  ]);
+});
+
 it("keeps the meeting point beside a gazetteer's place", async () => {
   const location = 'Jerónimos Monastery (south door)';
 

@@ -63,6 +63,8 @@ export interface ExtractedBooking extends Partial<BookingDetails> {
   isOffsetUnreliable?: boolean;
   /** True for an entry of a calendar or a table, which its author named and may not have booked. */
   isPlanEntry?: boolean;
+  /** The title if there is no `name`, such as "Check in". */
+  fallbackTitle?: string;
   /** Text for the event's note, such as a meeting point. */
   note?: string;
   /** The town, if the source gives it apart from the address. */

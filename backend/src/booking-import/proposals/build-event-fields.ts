@@ -60,7 +60,7 @@ export function formatTitle(booking: ResolvedBooking): string {
     .join(' ');
   const title = route
     ? `${service || DEFAULT_TITLES[type]} ${route}`
-    : (name ?? booking.venueName ?? service);
+    : (name ?? booking.venueName ?? booking.fallbackTitle ?? service);
   return cleanText(title) ?? DEFAULT_TITLES[type];
 }
 

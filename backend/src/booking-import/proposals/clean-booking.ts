@@ -28,6 +28,10 @@ export function cleanText(
     : undefined;
 }
 
+export function cleanNote(note = ''): string | undefined {
+  return normalizeCharacters(note.slice(0, MAX_IMPORTED_NOTE_LENGTH)).trim() || undefined;
+}
+
 function cleanEndpoint(endpoint: BookingEndpoint, isFlight: boolean): BookingEndpoint {
   const { timezone, locationName } = endpoint;
   const airportCode = endpoint.airportCode || locationName;
@@ -70,7 +74,7 @@ export function cleanBooking(booking: ExtractedBooking): ExtractedBooking {
     phone: cleanText(booking.phone, MAX_DETAIL_LENGTH),
     venueName: cleanText(booking.venueName),
     address: cleanText(booking.address, MAX_ADDRESS_LENGTH),
-    note: normalizeCharacters((booking.note ?? '').slice(0, MAX_IMPORTED_NOTE_LENGTH)) || undefined,
+    note: cleanNote(booking.note),
     townName: cleanText(booking.townName),
     provider: cleanText(booking.provider),
     serviceNumber: isFlight && serviceNumber ? formatFlightNumber(serviceNumber) : serviceNumber,

@@ -107,6 +107,7 @@ function listLeadingNames(name: string): string[] {
   return words.map((_, index) => words.slice(0, words.length - index).join(' '));
 }
 
+/** A city comes before a nearer village of the same name. */
 function listStationSearches(
   name: string,
   near: Coordinates | undefined,
@@ -117,6 +118,7 @@ function listStationSearches(
   return GENERIC_STOP.test(name)
     ? []
     : [
+        { names: [name], near, radiusM: cityRadiusM, isMajorOnly: true },
         { names: [name], near, radiusM: townRadiusM },
         { names: leadingNames, near, radiusM: cityRadiusM, isMajorOnly: true },
       ];

@@ -25,3 +25,8 @@ function isNamedIn({ name }: Names, other: Names): boolean {
 export function isSameSubject(first: Names, second: Names): boolean {
   return isNamedIn(first, second) || isNamedIn(second, first);
 }
+
+/** A journey that has no name is known by its stops. */
+export function getSubject({ name, venueName, start, end }: ExtractedBooking): Names {
+  return { name: name ?? [start.locationName, end.locationName].join(' '), venueName };
+}

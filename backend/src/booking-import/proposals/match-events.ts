@@ -1,7 +1,7 @@
-import { isJourney, type EventSummary, type EventType } from '@daybyday/core';
+import { isJourney, isSameRegion, type EventSummary, type EventType } from '@daybyday/core';
 import { createComparisonKey } from '../text/normalize-text.ts';
 import { formatRoute, formatTitle } from './build-event-fields.ts';
-import { isSameSubject } from './is-same-subject.ts';
+import { getSubject, isSameSubject } from './is-same-subject.ts';
 import { isBooked, type ResolvedBooking } from './resolved-booking.ts';
 
 interface Similarity {
@@ -64,9 +64,7 @@ function hasSameTitle(booking: ResolvedBooking, event: EventSummary): boolean {
       (title) => title && titleKey.endsWith(createComparisonKey(title)),
     ) ||
     (isSimultaneous &&
-      !isJourney(booking) &&
-      !isJourney(event) &&
-      isSameSubject(booking, eventNames))
+      isSameSubject(getSubject(booking), eventNames))
   );
 }
 
@@ -83,7 +81,9 @@ function measureSimilarity(booking: ResolvedBooking, event: EventSummary): Simil
     (isIdentifiedByPlace &&
       placeComparisons.filter(Boolean).length === (isJourney(booking) ? 2 : 1)) ||
     hasSameTitle(booking, event);
-  const hasComparableRoute = placeComparisons.includes(false) || / from .+ to /.test(event.title);
+  const destination = end.place ?? end.town;
+  const endsElsewhere = Boolean(destination && event.endPlace && !isSameRegion(destination, event.endPlace));
+  const hasComparableRoute = endsElsewhere || placeComparisons.includes(false) || / from .+ to /.test(event.title);
   return {
     eventType: event.type,
     isJourneyPair: isJourney(booking) && isJourney(event),

@@ -2,7 +2,8 @@ import { countDaysBetween, isJourney } from '@daybyday/core';
 import { fillMissing } from '../fill-missing.ts';
 import { listDistinct } from '../list-distinct.ts';
 import { createComparisonKey } from '../text/normalize-text.ts';
-import { isSameSubject } from './is-same-subject.ts';
+import { cleanNote } from './clean-booking.ts';
+import { getSubject, isSameSubject } from './is-same-subject.ts';
 import type { ResolvedBooking } from './resolved-booking.ts';
 
 /** Comparison keys of a booking's values. An unknown value has an empty key. */
@@ -29,7 +30,8 @@ function createLegKeys(booking: ResolvedBooking): LegKeys {
       type === 'activity' ? undefined : type,
       confirmationCode,
       start.date,
-      start.time,
+      // Sources differ on the hour of a check-in.
+      type === 'lodging' ? undefined : start.time,
       start.airportCode,
       end.airportCode,
     ].map(createComparisonKey),
@@ -41,7 +43,7 @@ function createLegKeys(booking: ResolvedBooking): LegKeys {
     ].map(createComparisonKey),
     entryKeys: [
       serviceNumber,
-      name && [name, booking.address, type === 'lodging' ? '' : start.time].join(),
+      name && [name, booking.address, start.time].join(),
       type === 'lodging' ? confirmationCode : undefined,
     ].map(createComparisonKey),
     flightKey: createComparisonKey(
@@ -76,7 +78,16 @@ function isSameAppointment(first: ResolvedBooking, second: ResolvedBooking): boo
     isUnnamedPart ||
     Boolean(first.confirmationCode && second.confirmationCode) ||
     (isJourney(first) && isJourney(second)) ||
-    isSameSubject(first, second)
+    isSameSubject(getSubject(first), getSubject(second))
+  );
+}
+
+/** An itinerary often lists both "Stay at Casa Azul" and "Check in" on one date. */
+function isSameStay(first: ResolvedBooking, second: ResolvedBooking): boolean {
+  return (
+    first.type === 'lodging' &&
+    second.type === 'lodging' &&
+    (!first.name || !second.name || isSameSubject(first, second))
   );
 }
 
@@ -84,6 +95,9 @@ function isSameAppointment(first: ResolvedBooking, second: ResolvedBooking): boo
 function hasSameIdentity(first: ResolvedBooking, second: ResolvedBooking): boolean {
   const hasEqualKey = (kind: 'identifyingKeys' | 'entryKeys'): boolean =>
     getLegKeys(first)[kind].some((key, index) => isEqualKey(key, getLegKeys(second)[kind][index]));
+  if (isSameStay(first, second)) {
+    return true;
+  }
   return first.isPlanEntry && second.isPlanEntry
     ? hasEqualKey('entryKeys')
     : hasEqualKey('identifyingKeys') || isSameAppointment(first, second);
@@ -114,6 +128,7 @@ function combineBookings(first: ResolvedBooking, second: ResolvedBooking): Resol
     start: fillMissing(first.start, second.start),
     end: fillMissing(first.end, second.end),
     candidateDates: first.candidateDates && second.candidateDates,
+    note: cleanNote([...new Set([first.note, second.note])].join('\n')),
     seats: [...(first.seats ?? []), ...(second.seats ?? [])],
     warnings: listDistinct([...first.warnings, ...second.warnings]),
   };

@@ -1,9 +1,9 @@
-/** Unifies line ends, spaces and full-width forms, and drops invisible characters. */
+/** Unifies line ends, spaces and full-width forms, and drops invisible characters other than an emoji's. */
 export function normalizeCharacters(text: string): string {
   return text
     .normalize('NFKC')
     .replace(/\r\n?|[\u2028\u2029\f]/g, '\n')
-    .replace(/(?![\n\t])[\p{Cc}\p{Cf}\p{Cs}]/gu, '');
+    .replace(/(?![\n\t]|\u200d\p{Extended_Pictographic})[\p{Cc}\p{Cf}\p{Cs}]/gu, '');
 }
 
 /**

@@ -57,6 +57,13 @@ describe('a recurring entry', () => {
     expect(listStarts(override, daily)).toEqual(['06-03 08:00', '06-04 18:00', '06-05 08:00']);
   });
 
+  it('moves the later occurrences with a THISANDFUTURE override', () => {
+    const recurrenceId = 'RECURRENCE-ID;RANGE=THISANDFUTURE:20270604T070000Z';
+    const override = ['UID:yoga', recurrenceId, 'DTSTART:20270604T180000'];
+
+    expect(listStarts(daily, override)).toEqual(['06-03 08:00', '06-04 18:00', '06-05 18:00']);
+  });
+
   it('includes its extra dates', () => {
     expect(listStarts([...series, 'RDATE;TZID=Europe/Lisbon:20270605T100000'])).toEqual([
       '06-03 08:00',

@@ -16,6 +16,11 @@ interface ZonedTime {
   time: Time;
 }
 
+/** A start of an entry, with the component that holds its other values. */
+export interface Occurrence extends ZonedTime {
+  entry: Component;
+}
+
 function getDate(time: Time): string {
   return time.toString().slice(0, 'YYYY-MM-DD'.length);
 }
@@ -62,6 +67,22 @@ function expandRule(ruleProperty: Property, start: ZonedTime, trip: TripDates): 
   return times.filter(({ time }) => countDaysOutside(getDate(time), trip) <= marginDays);
 }
 
+/** An override with `RANGE=THISANDFUTURE` changes and moves every later occurrence as it does its own. */
+function applyRangeOverride(occurrence: Occurrence, overrides: readonly Component[]): Occurrence {
+  const latest = overrides
+    .filter((override) => override.getFirstProperty('recurrence-id')?.getParameter('range'))
+    .map((entry) => ({ entry, origin: listTimes(entry, 'recurrence-id', occurrence.property)[0] }))
+    .sort((first, second) => compareTimes(first.origin, second.origin))
+    .findLast(({ origin }) => compareTimes(origin, occurrence) < 0);
+  const property = latest?.entry.getFirstProperty('dtstart');
+  if (!latest || !property) {
+    return occurrence;
+  }
+  const time = (property.getFirstValue() as Time).clone();
+  time.addDuration(ICAL.Duration.fromSeconds((getInstant(occurrence) - getInstant(latest.origin)) / 1_000));
+  return { entry: latest.entry, property, time };
+}
+
 export function isRecurring(entry: Component): boolean {
   return entry.hasProperty('rrule') || entry.hasProperty('rdate');
 }
@@ -75,13 +96,13 @@ export function listOccurrences(
   startProperty: Property,
   overrides: readonly Component[],
   trip: TripDates,
-): ZonedTime[] {
+): Occurrence[] {
   const [start] = listTimes(entry, 'dtstart', startProperty);
   const uid = entry.getFirstPropertyValue('uid');
+  const ownOverrides = overrides.filter((override) => override.getFirstPropertyValue('uid') === uid);
   const removedTimes = [
     ...listTimes(entry, 'exdate', startProperty),
-    ...overrides
-      .filter((override) => override.getFirstPropertyValue('uid') === uid)
+    ...ownOverrides
       .flatMap((override) => listTimes(override, 'recurrence-id', startProperty)),
   ];
   const times = [
@@ -89,5 +110,5 @@ export function listOccurrences(
     ...entry.getAllProperties('rrule').flatMap((rule) => expandRule(rule, start, trip)),
     ...listTimes(entry, 'rdate', startProperty),
   ].filter((time) => removedTimes.every((removedTime) => compareTimes(time, removedTime) !== 0));
-  return [...new Map(times.map((time) => [getInstant(time), time])).values()];
+  return [...new Map(times.map((time) => [getInstant(time), time])).values()].map((time) => applyRangeOverride({ ...time, entry }, ownOverrides));
 }

@@ -9,7 +9,7 @@ import { readEntry } from '../entries/read-entry.ts';
 import { parseLenientJson } from '../json-values.ts';
 import { parseHtml } from '../parse-html.ts';
 import { readSchemaOrg } from '../read-schema-org.ts';
-import { isRecurring, listOccurrences } from './list-occurrences.ts';
+import { isRecurring, listOccurrences, type Occurrence } from './list-occurrences.ts';
 import {
   getZoneId,
   readCalendarTime,
@@ -19,7 +19,7 @@ import {
 } from './read-calendar-time.ts';
 import { selectTripEntries } from './select-trip-entries.ts';
 
-type Schedule = Pick<ExtractedBooking, 'start' | 'end' | 'warnings' | 'isRecurring'>;
+type Schedule = Pick<ExtractedBooking, 'start' | 'end' | 'warnings'>;
 
 const MAX_PROPERTY_LENGTH = 10_000;
 const MAX_TITLE_LENGTH = 300;
@@ -45,7 +45,7 @@ function readEnd(entry: Component, startProperty: Property, startTime: Time): Bo
   return readCalendarTime(entry.getFirstProperty('dtend') ?? startProperty, endTime);
 }
 
-function readSchedule(entry: Component, property: Property, time: Time): Schedule {
+function readSchedule({ entry, property, time }: Occurrence): Schedule {
   const start = readCalendarTime(property, time);
   const zoneName = getZoneId(property).slice(0, MAX_TITLE_LENGTH);
   const isZoneUnknown =
@@ -54,23 +54,7 @@ function readSchedule(entry: Component, property: Property, time: Time): Schedul
   return { start, end: readEnd(entry, property, time), warnings };
 }
 
-function listSchedules(entry: Component, overrides: Component[], trip: TripDates): Schedule[] {
-  const startProperty = entry.getFirstProperty('dtstart');
-  if (!startProperty) {
-    return [{ start: {}, end: {} }];
-  }
-  if (!isRecurring(entry) || overrides.includes(entry)) {
-    return [readSchedule(entry, startProperty, startProperty.getFirstValue() as Time)];
-  }
-  const occurrences = listOccurrences(entry, startProperty, overrides, trip);
-  assertBookingCount(occurrences.length);
-  return occurrences.map(({ property, time }) => ({
-    ...readSchedule(entry, property, time),
-    isRecurring: true,
-  }));
-}
-
-function readOccurrence(entry: Component, { start, end, ...flags }: Schedule): ExtractedBooking {
+function readOccurrence(entry: Component, { start, end, warnings }: Schedule): ExtractedBooking {
   const booking = readEntry({
     title: getPropertyText(entry, 'summary')
       .replace(CANCELLED_PREFIX, '')
@@ -82,8 +66,24 @@ function readOccurrence(entry: Component, { start, end, ...flags }: Schedule): E
   });
   // An all-day entry ends on the day after its last. For a stay, that is the check-out day.
   return end.date && !end.time && booking.type !== 'lodging'
-    ? { ...booking, ...flags, end: { ...booking.end, date: addDaysToDate(end.date, -1) } }
-    : { ...booking, ...flags };
+    ? { ...booking, warnings, end: { ...booking.end, date: addDaysToDate(end.date, -1) } }
+    : { ...booking, warnings };
+}
+
+function readOccurrences(entry: Component, overrides: Component[], trip: TripDates): ExtractedBooking[] {
+  const property = entry.getFirstProperty('dtstart');
+  if (!property) {
+    return [readOccurrence(entry, { start: {}, end: {} })];
+  }
+  if (!isRecurring(entry) || overrides.includes(entry)) {
+    return [readOccurrence(entry, readSchedule({ entry, property, time: property.getFirstValue() as Time }))];
+  }
+  const occurrences = listOccurrences(entry, property, overrides, trip);
+  assertBookingCount(occurrences.length);
+  return occurrences.map((occurrence) => ({
+    ...readOccurrence(occurrence.entry, readSchedule(occurrence)),
+    isRecurring: true,
+  }));
 }
 
 /** Some calendars carry the whole reservation as JSON-LD in an extension property. */
@@ -142,7 +142,7 @@ export function readCalendar(text: string, trip: TripDates): PlanContent {
     const entryBookings =
       embeddedBookings.length > 0
         ? embeddedBookings
-        : listSchedules(entry, overrides, trip).map((schedule) => readOccurrence(entry, schedule));
+        : readOccurrences(entry, overrides, trip);
     return entryBookings.map((booking) => ({
       ...booking,
       isCancelled: booking.isCancelled || isEntryCancelled(entry),

@@ -15,7 +15,7 @@ export const VEHICLE_PREFIX = new RegExp(
   'iu',
 );
 
-const ARROW = /\s*(?:[→➞➔➜➡⇒]\ufe0f?|[-=]*>|(?<=\p{L}\)? ?)✈\ufe0f?(?= ?\p{L}))\s*/u;
+const ARROW = /\s*(?:[→➞➔➜➡⇒]\ufe0f?|(?:[-=]+|(?<= ))>|(?<=\p{L}\)? ?)✈\ufe0f?(?= ?\p{L}))\s*/u;
 const SEGMENT_SEPARATOR = /: | [|·•–—-] /;
 /** The first dash of "Train - Lisbon - Porto" and of "IC 522 - Lisbon - Porto". */
 const DASH_AFTER_SERVICE = /(?<=\d|\b(?:train|bus|ferry|flight)) [-–—] /i;

@@ -82,7 +82,8 @@ function readStay(entry: PlanEntry, booking: ExtractedBooking): ExtractedBooking
   const titleName = stayTitle?.name ?? /\bstay(?:ing)?(?: at|:) (.+)/i.exec(entry.title)?.[1];
   return {
     ...booking,
-    name: (stayTitle && (stayTitle.name ?? booking.venueName)) ?? entry.title,
+    name: stayTitle ? (stayTitle.name ?? booking.venueName) : entry.title,
+    fallbackTitle: entry.title,
     venueName: titleName ?? booking.venueName,
     nightCount: booking.nightCount ?? findNightCount(entry),
     start: entry.start.time ? entry.start : { ...entry.start, time: printed.start.time },

@@ -21,7 +21,7 @@ const NAMES_BY_ROLE = {
   seat: 'seats?|(?:sitz)?platz|siege|asiento|posto',
   nights: '(?:no of |number of )?nights|nachte|nuits|noches|noites|notti|nachten',
   stay: String.raw`(?:hotel|accomm?odation|lodging|property)s?(?: name)?|stay(?:ing)?(?: at)?|sleep(?:ing)?|overnight|where to stay|unterkunft|ubernachtung|hebergement|logement|alojamiento|alojamento|alloggio|overnachting`,
-  meal: 'breakfast|lunch|dinner|meals?|food|restaurants?|fruhstuck|mittagessen|abendessen|dejeuner|diner|desayuno|almuerzo|cena|pranzo|almoco|jantar',
+  meal: 'breakfast|lunch|dinner|food|restaurants?|fruhstuck|mittagessen|abendessen|dejeuner|diner|desayuno|almuerzo|cena|pranzo|almoco|jantar',
   dayPart: String.raw`(?:early |late )?(?:morning|afternoon|evening)(?: \w+)?|midday|night|am|pm|(?:activity|stop) \d|morgens?|vormittags?|mittags?|nachmittags?|abends?|matin|apres midi|soir(?:ee)?|manana|manha|tarde|noche|noite|mattina|pomeriggio|sera|ochtend|middag|avond`,
   ignored: String.raw`id|no|nr|seq|index|order|row|unnamed \d+|(?:\w+ )?(?:lat|lng|lon|latitude|longitude)|all day(?: event)?|private|reminder.*|show time as`,
 };

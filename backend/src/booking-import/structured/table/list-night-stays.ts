@@ -9,7 +9,8 @@ import { isEmptyValue } from './table-row.ts';
 export interface NightCell {
   text: string;
   start: RowDates['start'];
-  townName: string | undefined;
+  location: string;
+  details: PlanEntry['details'];
 }
 
 const NO_STAY =
@@ -43,7 +44,7 @@ export function listNightStays(
 ): PlanEntry[] {
   const groups = groupRepeatedCells(cells);
   return groups.flatMap((group, index) => {
-    const [{ text, start, townName }] = group;
+    const [{ text, start, location, details }] = group;
     const lastListedDate = group[group.length - 1].start.date;
     const nextDate = groups[index + 1]?.[0].start.date;
     const isListedAtCheckOut = [nextDate, trip.endDate].includes(lastListedDate);
@@ -54,10 +55,10 @@ export function listNightStays(
     const stay: PlanEntry = {
       title: text,
       description: '',
-      location: '',
+      location,
       start: { ...start, time: undefined },
       end: { date: endDate },
-      details: { type: 'lodging', townName },
+      details: { ...details, type: 'lodging' },
     };
     return isEmptyValue(text) || NO_STAY.test(text) ? [] : [stay];
   });

@@ -1,4 +1,4 @@
-import { addDaysToDate, WEEKDAYS, type LocalTime, type Weekday } from '@daybyday/core';
+import { addDaysToDate, convertMinutesToTime, MINUTES_PER_DAY, WEEKDAYS, type LocalTime, type Weekday } from '@daybyday/core';
 import type { TripDates } from '../../booking-reader.ts';
 import { completeDate, isNearTrip } from '../../proposals/resolve-dates.ts';
 import { findDates } from '../../text/find-dates.ts';
@@ -55,12 +55,16 @@ function splitWeekday(text: string): { weekday: Weekday | undefined; rest: strin
   return { weekday, rest: weekday ? text.slice(prefix.length) : text };
 }
 
+function formatSerialNumber(text: string): string {
+  const minutes = Math.round(Number(text.replace(',', '.')) * MINUTES_PER_DAY);
+  const date = addDaysToDate(SPREADSHEET_EPOCH, Math.floor(minutes / MINUTES_PER_DAY));
+  return `${date} ${convertMinutesToTime(minutes % MINUTES_PER_DAY)}`;
+}
+
 /** Rewrites a serial number, 20270603 and "3–5 June" as dates that are written out. */
 function expandDates(text: string): string {
   return text
-    .replace(/^([4-7]\d{4})(?:[.,]0+)?$/, (_, serial) =>
-      addDaysToDate(SPREADSHEET_EPOCH, Number(serial)),
-    )
+    .replace(/^[4-7]\d{4}(?:[.,]\d+)?$/, formatSerialNumber)
     .replace(/^(20\d\d)(\d\d)(\d\d)$/, '$1-$2-$3')
     .replace(DAY_RANGE_BEFORE_MONTH, '$1 $3 – $2 $3')
     .replace(DAY_RANGE_AFTER_MONTH, '$1 $2$4 – $1 $3$4');

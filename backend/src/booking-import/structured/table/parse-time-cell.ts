@@ -5,6 +5,8 @@ export interface TimeCell {
   endTime?: LocalTime;
   /** True for "2:00", which may be on a 12-hour clock, unlike "02:00" and "2 pm". */
   isClockAmbiguous: boolean;
+  /** True if words follow the time. */
+  hasRemark?: boolean;
 }
 
 interface ClockReading {
@@ -62,6 +64,7 @@ export function parseTimeCell(cell: string): TimeCell | undefined {
     startTime: convertMinutesToTime(Math.min(countStartMinutes(start, end), MINUTES_PER_DAY - 1)),
     endTime: end && convertMinutesToTime(countMinutes(end) % MINUTES_PER_DAY),
     isClockAmbiguous: /^[1-9]$/.test(match[1]) && !start.meridiem && !end?.meridiem,
+    hasRemark: /\p{L}/u.test(rest),
   };
 }
 

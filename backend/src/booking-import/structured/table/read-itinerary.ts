@@ -82,7 +82,9 @@ function isWhollyTabular([firstTable, ...headedTables]: readonly Table[]): boole
 }
 
 /** Text in which a quote is never closed is read as if quotes had no meaning. */
-function parseRows(text: string): string[][] {
+function parseRows(markedText: string): string[][] {
+  // A table that is copied from a chat or a note has Markdown's marks for bold text.
+  const text = markedText.replaceAll('**', '');
   try {
     return parseCsv(text);
   } catch (error) {

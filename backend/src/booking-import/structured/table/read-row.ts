@@ -34,6 +34,13 @@ const NOTE_ROLES: ColumnRole[] = [
   'extra',
 ];
 
+/** A spreadsheet formats a code of digits as a number, such as 4,410,221 or 4410221.0. */
+export function readCode(row: TableRow): string | undefined {
+  const text = row.getText('code') ?? '';
+  const isGrouped = /^\d{1,3}(?:[, ]\d{3})+$/.test(text);
+  return CODE.exec(isGrouped ? text.replace(/\D/g, '') : text.replace(/^(\d+)\.0$/, '$1'))?.[1];
+}
+
 /** A table with a check-out or a number of nights lists stays. In another, a hotel is that of the row's night. */
 export function isStayList(row: TableRow): boolean {
   return row.hasColumn('endDate', 'nights') && !row.hasColumn('title', 'dayPart');
@@ -86,7 +93,7 @@ function readType(
   if (parseStayTitle(title) ?? (type === 'transport' && /\b(?:flight|fly)\b/i.test(title))) {
     return undefined;
   }
-  if (titleCell?.role === 'stay' || (!type && row.getText('nights'))) {
+  if (titleCell?.role === 'stay' || (!type && !row.hasColumn('stay') && row.getText('nights'))) {
     return 'lodging';
   }
   const hasAirportCodes = row
@@ -101,7 +108,7 @@ function readDetails(row: TableRow, type: EventType | undefined): Partial<Extrac
   return {
     type,
     provider: row.getText('provider'),
-    confirmationCode: CODE.exec(row.getText('code') ?? '')?.[1],
+    confirmationCode: readCode(row),
     serviceNumber: type === 'flight' ? findFlightNumber(row.getText('vehicle') ?? '') : undefined,
     nightCount: Number.parseInt(row.getText('nights') ?? '', 10) || undefined,
     ...(seatText && { seats: seats.length > 0 ? seats : [seatText], coach: findCoach(seatText) }),
@@ -131,16 +138,21 @@ function readEndpoints(
   };
 }
 
+function isPlainTime(text: string): boolean {
+  const times = parseTimeCell(text);
+  return times !== undefined && !times.hasRemark;
+}
+
 /** Returns the cells whose text no field of the entry holds, such as the time "after lunch". */
 function listNoteCells(row: TableRow, usedCells: readonly (Cell | undefined)[]): Cell[] {
   const hasStartTime = row.listCells('time').some(({ text }) => parseTimeCell(text));
   return [
-    ...row.listCells('time', 'endTime').filter(({ text }) => !hasStartTime || !parseTimeCell(text)),
+    ...row.listCells('time', 'endTime').filter(({ text }) => !hasStartTime || !isPlainTime(text)),
     ...row
       .listCells('duration')
       .filter(({ text, header }) => !hasStartTime || !parseDurationCell(text, header)),
     ...row.listCells(...NOTE_ROLES),
-    ...row.listCells('code').filter(({ text }) => !CODE.test(text)),
+    ...row.listCells('code').slice(readCode(row) ? 1 : 0),
   ].filter((cell) => !usedCells.includes(cell));
 }
 
@@ -153,7 +165,7 @@ export function readRow(row: TableRow, dates: Endpoints): TableEntry[] {
   const cellEntries = entryCells.flatMap((cell) => listCellEntries(cell, dates.start, townName));
   const usedCells = [
     title ? (titleCell ?? row.findCell('vehicle')) : undefined,
-    CODE.test(row.getText('code') ?? '') ? row.findCell('provider') : undefined,
+    readCode(row) ? row.findCell('provider') : undefined,
     ...entryCells,
   ];
   const description = listNoteCells(row, usedCells).map(formatNoteLine).join('\n');

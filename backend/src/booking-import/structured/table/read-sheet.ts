@@ -6,7 +6,7 @@ import { listNightStays, type NightCell } from './list-night-stays.ts';
 import { inferDateOrder, startsWithDay } from './parse-date-cell.ts';
 import { parseTimeCell } from './parse-time-cell.ts';
 import type { TableEntry } from './read-cell-entries.ts';
-import { isStayList, readRow } from './read-row.ts';
+import { isStayList, readCode, readRow } from './read-row.ts';
 import { resolveTwelveHourClock } from './resolve-clock.ts';
 import { RowDateReader } from './row-dates.ts';
 import { TableRow } from './table-row.ts';
@@ -86,7 +86,11 @@ class SheetReader {
     this.lastDate = dates.end.date ?? dates.start.date;
     const stayText = texts[table.columns.findIndex(({ role }) => role === 'stay')];
     if (stayText && !isStayList(row)) {
-      this.nightCells.push({ text: stayText, start: dates.start, townName: row.getText('city') });
+      // The address and the code are the hotel's only in a row with nothing else.
+      const stayRow = entries.length === 0 ? row : new TableRow([], []);
+      const details = { townName: row.getText('city'), confirmationCode: readCode(stayRow) };
+      const location = stayRow.getText('address') ?? '';
+      this.nightCells.push({ text: stayText, start: dates.start, location, details });
     }
   }
 }

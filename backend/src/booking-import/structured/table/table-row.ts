@@ -6,7 +6,7 @@ export interface Cell extends Column {
 }
 
 /** What people write for "nothing". */
-const EMPTY_VALUE = /^(?:[-–—?.x/]+|#?n\/?a|none|null|nan)$/i;
+const EMPTY_VALUE = /^(?:[\p{P}`=_ ]+|x|#?n\/?a|none|null|nan)$/iu;
 
 export function isEmptyValue(text: string): boolean {
   return text === '' || EMPTY_VALUE.test(text);

@@ -1,4 +1,4 @@
-import { describeBlockerNotice } from '@daybyday/core';
+import { describeBlockerNotice, describeReason } from '@daybyday/core';
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
@@ -60,7 +60,7 @@ export function DraftCardRow(props: ProposalCardProps): ReactElement {
           </>
         )}
       </Row>
-      <Text variant="caption">{card.proposal.reason}</Text>
+      <Text variant="caption">{describeReason(card.proposal)}</Text>
       {facts !== '' && <Text variant="meta">{facts}</Text>}
       {warnings.map((warning) => (
         <Badge key={warning} label={warning} tone="warning" icon={TriangleAlert} />
