@@ -18,7 +18,7 @@ import { mergeBookings, supplementBookings } from './proposals/merge-bookings.ts
 import type { ResolvedBooking } from './proposals/resolved-booking.ts';
 import type { Confirmation } from './files/read-document.ts';
 import { UnpackPool } from './files/unpack-pool.ts';
-import { isCaption } from './is-caption.ts';
+import { extractRequest } from './extract-request.ts';
 import { isConfirmationText } from './is-confirmation-text.ts';
 import { listReplySentences, type FileOutcome } from './list-reply-sentences.ts';
 import { isPastedTable } from './structured/table/read-itinerary.ts';
@@ -39,8 +39,8 @@ export interface BookingImportResult {
   /** Every card of the import, the trip's own dates first. */
   proposalInputs: ProposalInput[];
   replacedProposalIds: string[];
-  /** True if the message asks for more than the import. */
-  hasRequest: boolean;
+  /** What the message asks for besides the import; empty if nothing. */
+  requestText: string;
 }
 
 interface SourceFile extends MediaFile {
@@ -101,7 +101,7 @@ export class BookingImportService {
       sentences: listReplySentences(result, outcomes, plan),
       proposalInputs: result.proposalInputs,
       replacedProposalIds: [...result.replacedProposalIds, ...result.withdrawnProposalIds],
-      hasRequest: files.every(({ id }) => id !== null) && !isCaption(request.text),
+      requestText: files.some(({ id }) => id === null) ? '' : extractRequest(request.text),
     };
   }
 

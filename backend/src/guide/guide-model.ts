@@ -2,6 +2,7 @@ import type {
   DestinationDetails,
   GuideResponse,
   MonthlyClimate,
+  Proposal,
   ProposalInput,
   TripPlan,
 } from '@daybyday/core';
@@ -29,8 +30,8 @@ export interface GuideModelRequest extends GuideContext {
   text: string;
   /** The latest replies of this conversation, oldest first. */
   history: GuideResponse[];
-  /** What the import said of the files that came with `text`. Their cards are in `plan`. */
-  importText?: string;
+  /** The import's reply to the files that came with `text`. All of its cards are in `plan`. */
+  importReply?: { text: string; proposals: Proposal[] };
   /** Aborts when the client disconnects or time runs out. */
   signal: AbortSignal;
 }

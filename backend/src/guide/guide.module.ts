@@ -10,6 +10,7 @@ import { GuideService } from './guide.service.ts';
 import { GuideQuotaService } from './quota/guide-quota.service.ts';
 import { DestinationsModule } from '../destinations/destinations.module.ts';
 import { DraftService } from './drafting/draft.service.ts';
+import { ReplyService } from './reply.service.ts';
 
 @Module({
   imports: [BookingImportModule, ClimateModule, DestinationsModule, PlacesModule, TripsModule],
@@ -20,6 +21,7 @@ import { DraftService } from './drafting/draft.service.ts';
     GuideContextService,
     GuideQuotaService,
     GuideService,
+    ReplyService,
   ],
 })
 export class GuideModule {}

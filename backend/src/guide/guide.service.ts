@@ -1,16 +1,12 @@
 import {
   checkTrip,
-  createId,
   followMovedDays,
   describeSentences,
   getTripPlan,
   MAX_PROPOSALS_PER_REPLY,
   projectProposals,
-  projectRoute,
-  type GuideRequest,
   type GuideResponse,
   type Proposal,
-  type ProposalInput,
   type TripState,
 } from '@daybyday/core';
 import { Inject, Injectable, Logger } from '@nestjs/common';
@@ -22,13 +18,14 @@ import { ApiException } from '../common/api-exception.ts';
 import { TimeSlicer } from '../common/time-slicer.ts';
 import { assertRole } from '../trips/assert-role.ts';
 import { TripStore } from '../trips/trip-store.ts';
-import { describeAnswer, PLAIN_ANSWER, type Answer } from './answer.ts';
+import { PLAIN_ANSWER, type Answer } from './answer.ts';
 import { ConversationService, type GroupProgress } from './conversation/conversation.service.ts';
 import { GuideContextService } from './guide-context.service.ts';
 import { GUIDE_MODEL, type GuideModel, type GuideModelRequest } from './guide-model.ts';
-import { buildFirstImportPage, buildLaterImportPage } from './import-pages.ts';
+import { buildFirstImportPage } from './import-pages.ts';
 import { normalizeReply } from './normalize-reply.ts';
 import { GuideQuotaService } from './quota/guide-quota.service.ts';
+import { ReplyService, type AuthoredRequest } from './reply.service.ts';
 import {
   isProjected,
   listUnreplacedProposals,
@@ -39,19 +36,11 @@ import {
 import { getDraftPage } from './drafting/draft-pages.ts';
 import { DraftService, type DayRange } from './drafting/draft.service.ts';
 
-interface AuthoredRequest extends GuideRequest {
-  authorId: string;
-  requestedAt: Date;
-  /** That of the app. */
-  schemaVersion: number;
-  signal: AbortSignal;
-}
-
 /** A request with what the server has stored for it. */
 interface Turn extends AuthoredRequest, CardDecisions {
   state: TripState;
   replies: GuideResponse[];
-  importText?: string;
+  importReply?: GuideModelRequest['importReply'];
 }
 
 const MAX_MODEL_HISTORY_REPLIES = 8;
@@ -92,6 +81,7 @@ export class GuideService {
     private readonly conversations: ConversationService,
     private readonly drafts: DraftService,
     private readonly quota: GuideQuotaService,
+    private readonly replyService: ReplyService,
     private readonly tripStore: TripStore,
   ) {}
 
@@ -101,7 +91,7 @@ export class GuideService {
     assertRole(state, authorId, 'editor');
     await precomputeTripCheck(state);
     if (importOffset) {
-      return this.continueImport(request, state, importOffset);
+      return this.replyService.continueImport(request, state, importOffset);
     }
     assertDayIndex(state, draftFromDayIndex);
     const progress = await this.conversations.getProgress(
@@ -114,7 +104,11 @@ export class GuideService {
     }
     if (progress.draft) {
       const page = getDraftPage(progress.draft, getTripPlan(state), draftFromDayIndex ?? 0);
-      return this.saveAnswer(request, state, { ...PLAIN_ANSWER, ...progress, ...page });
+      return this.replyService.saveAnswer(request, state, {
+        ...PLAIN_ANSWER,
+        ...progress,
+        ...page,
+      });
     }
     return this.quota.runWithinQuota(authorId, async () => {
       const replies = (await this.conversations.listReplies(request)).map((reply) =>
@@ -125,12 +119,12 @@ export class GuideService {
         draftFromDayIndex === undefined
           ? await this.answerMessage(turn)
           : await this.startDraft(turn, { firstIndex: draftFromDayIndex }, progress);
-      return this.saveAnswer(request, state, answer);
+      return this.replyService.saveAnswer(request, state, answer);
     });
   }
 
   private async buildModelRequest(turn: Turn, proposals: Proposal[]): Promise<GuideModelRequest> {
-    const { state, rejectedPlaceIds, text, replies, importText, signal } = turn;
+    const { state, rejectedPlaceIds, text, replies, importReply, signal } = turn;
     const context = await this.contextService.loadContext(
       projectProposals(state, proposals),
       rejectedPlaceIds,
@@ -139,27 +133,7 @@ export class GuideService {
     const history = replies
       .filter(({ userMessage }) => userMessage)
       .slice(-MAX_MODEL_HISTORY_REPLIES);
-    return { ...context, text, history, importText, signal };
-  }
-
-  private async continueImport(
-    request: AuthoredRequest,
-    state: TripState,
-    offset: number,
-  ): Promise<GuideResponse> {
-    const progress = await this.conversations.getProgress(request, 'nextImportOffset', offset);
-    if (progress.storedReply) {
-      return progress.storedReply;
-    }
-    if (!progress.groupId) {
-      throw new ApiException(
-        'invalid_request',
-        `importOffset must be the nextImportOffset of an earlier reply, received ${offset}`,
-      );
-    }
-    const inputs = await this.conversations.listImportedInputs(progress.groupId);
-    const page = buildLaterImportPage(inputs, offset, progress, getTripPlan(state));
-    return this.saveAnswer({ ...request, text: '', attachmentIds: [] }, state, page);
+    return { ...context, text, history, importReply, signal };
   }
 
   private async answerMessage(turn: Turn): Promise<Answer> {
@@ -172,18 +146,29 @@ export class GuideService {
     if (!result) {
       return this.answerText(turn);
     }
-    return result.hasRequest ? this.answerAfterImport(turn, result) : buildFirstImportPage(result);
+    return result.requestText ? this.answerAfterImport(turn, result) : buildFirstImportPage(result);
   }
 
   /** The model sees the imported cards as open ones. They are kept if it fails. */
   private async answerAfterImport(turn: Turn, result: BookingImportResult): Promise<Answer> {
-    const importedProposals = await this.validateAllInputs(turn.state, result.proposalInputs);
+    const importedProposals = await this.replyService.validateAllInputs(
+      turn.state,
+      result.proposalInputs,
+    );
     const openProposals = turn.openProposals
       .filter(({ id }) => !result.replacedProposalIds.includes(id))
       .concat(importedProposals);
-    const importText = describeSentences(result.sentences);
+    const importReply = {
+      text: describeSentences(result.sentences),
+      proposals: importedProposals.slice(0, MAX_PROPOSALS_PER_REPLY),
+    };
     try {
-      const answer = await this.answerText({ ...turn, openProposals, importText });
+      const answer = await this.answerText({
+        ...turn,
+        text: result.requestText,
+        openProposals,
+        importReply,
+      });
       return buildFirstImportPage(result, { answer, importedProposals });
     } catch (error) {
       this.logger.error('the message beside an import was not answered', error);
@@ -192,16 +177,6 @@ export class GuideService {
         sentences: [...result.sentences, { code: 'request_unanswered' }],
       });
     }
-  }
-
-  private async validateAllInputs(state: TripState, inputs: ProposalInput[]): Promise<Proposal[]> {
-    const tools = await this.contextService.createTools(state);
-    const proposals: Proposal[] = [];
-    for (let offset = 0; offset < inputs.length; offset += MAX_PROPOSALS_PER_REPLY) {
-      const pageInputs = inputs.slice(offset, offset + MAX_PROPOSALS_PER_REPLY);
-      proposals.push(...(await tools.validateProposals(pageInputs)).proposals);
-    }
-    return proposals;
   }
 
   private async answerText(turn: Turn): Promise<Answer> {
@@ -256,48 +231,5 @@ export class GuideService {
       replacedProposalIds,
       newDraft,
     };
-  }
-
-  private async saveAnswer(
-    request: AuthoredRequest,
-    state: TripState,
-    answer: Answer,
-  ): Promise<GuideResponse> {
-    const { tripId, authorId, text, attachmentIds, signal, requestedAt } = request;
-    const id = createId();
-    const {
-      groupId = id,
-      days,
-      nextDayIndex,
-      nextImportOffset = null,
-      replacedProposalIds,
-    } = answer;
-    const route = answer.proposalInputs.find((input) => input.route)?.route;
-    const routedState = route ? projectRoute(state, route) : state;
-    const tools = await this.contextService.createTools(
-      projectProposals(routedState, answer.earlierProposals),
-    );
-    const validation = await tools.validateProposals(answer.proposalInputs, id, groupId, state);
-    if (signal.aborted) {
-      throw new ApiException('guide_unavailable', 'The request was aborted', signal.reason);
-    }
-    const row = {
-      id,
-      tripId,
-      authorId,
-      groupId,
-      userMessageId: text !== '' || attachmentIds.length > 0 ? createId() : null,
-      userText: text,
-      attachmentIds,
-      requestedAt,
-      ...describeAnswer(answer, validation.discardedInputs.length, request.schemaVersion),
-      proposals: validation.proposals,
-      days,
-      replacedProposalIds,
-      nextDayIndex,
-      nextImportOffset,
-      createdAt: new Date(),
-    };
-    return this.conversations.saveReply(row, answer);
   }
 }

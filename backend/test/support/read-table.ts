@@ -11,4 +11,3 @@ export function listEntries(content: PlanContent | undefined) {
     [start.date?.slice(5), start.time, name].filter(Boolean).join(' '),
   );
 }
-

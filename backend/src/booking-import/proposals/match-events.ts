@@ -63,8 +63,7 @@ function hasSameTitle(booking: ResolvedBooking, event: EventSummary): boolean {
     [formatRoute(booking), formatTitle(booking)].some(
       (title) => title && titleKey.endsWith(createComparisonKey(title)),
     ) ||
-    (isSimultaneous &&
-      isSameSubject(getSubject(booking), eventNames))
+    (isSimultaneous && isSameSubject(getSubject(booking), eventNames))
   );
 }
 
@@ -82,8 +81,11 @@ function measureSimilarity(booking: ResolvedBooking, event: EventSummary): Simil
       placeComparisons.filter(Boolean).length === (isJourney(booking) ? 2 : 1)) ||
     hasSameTitle(booking, event);
   const destination = end.place ?? end.town;
-  const endsElsewhere = Boolean(destination && event.endPlace && !isSameRegion(destination, event.endPlace));
-  const hasComparableRoute = endsElsewhere || placeComparisons.includes(false) || / from .+ to /.test(event.title);
+  const endsElsewhere = Boolean(
+    destination && event.endPlace && !isSameRegion(destination, event.endPlace),
+  );
+  const hasComparableRoute =
+    endsElsewhere || placeComparisons.includes(false) || / from .+ to /.test(event.title);
   return {
     eventType: event.type,
     isJourneyPair: isJourney(booking) && isJourney(event),

@@ -2,7 +2,7 @@ import type {
   BetaContentBlockParam,
   BetaMessageParam,
 } from '@anthropic-ai/sdk/resources/beta/messages';
-import type { GuideResponse } from '@daybyday/core';
+import type { Proposal } from '@daybyday/core';
 import type { ConstraintsRequest, GuideModelRequest } from '../guide-model.ts';
 import {
   describeProposal,
@@ -11,32 +11,33 @@ import {
   serializeForModel,
 } from './describe-trip.ts';
 
-const IMPORT_PROMPT = 'Read the attached booking.';
-
 /** Data goes as a document, so that no text in it is part of an instruction. */
 function buildDocument(title: string, data: string): BetaContentBlockParam {
   return { type: 'document', title, source: { type: 'text', media_type: 'text/plain', data } };
 }
 
-function buildEarlierTurns({ userMessage, message, proposals }: GuideResponse): BetaMessageParam[] {
-  const reply = { text: message.text, cards: proposals.map(describeProposal) };
+/** An empty `userText` is that of a message with only attachments. */
+function buildTurns(
+  userText: string | undefined,
+  text: string,
+  proposals: Proposal[],
+): BetaMessageParam[] {
   return [
-    { role: 'user', content: userMessage?.text || IMPORT_PROMPT },
-    { role: 'assistant', content: serializeForModel(reply) },
-  ];
-}
-
-function buildImportTurns(text: string): BetaMessageParam[] {
-  return [
-    { role: 'user', content: IMPORT_PROMPT },
-    { role: 'assistant', content: serializeForModel({ text, cards: [] }) },
+    { role: 'user', content: userText || 'Read the attached booking.' },
+    {
+      role: 'assistant',
+      content: serializeForModel({ text, cards: proposals.map(describeProposal) }),
+    },
   ];
 }
 
 export function buildMessages(request: GuideModelRequest): BetaMessageParam[] {
+  const { history, importReply } = request;
   return [
-    ...request.history.flatMap(buildEarlierTurns),
-    ...(request.importText ? buildImportTurns(request.importText) : []),
+    ...history.flatMap(({ userMessage, message, proposals }) =>
+      buildTurns(userMessage?.text, message.text, proposals),
+    ),
+    ...(importReply ? buildTurns('', importReply.text, importReply.proposals) : []),
     {
       role: 'user',
       content: [

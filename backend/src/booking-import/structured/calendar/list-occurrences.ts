@@ -79,7 +79,9 @@ function applyRangeOverride(occurrence: Occurrence, overrides: readonly Componen
     return occurrence;
   }
   const time = (property.getFirstValue() as Time).clone();
-  time.addDuration(ICAL.Duration.fromSeconds((getInstant(occurrence) - getInstant(latest.origin)) / 1_000));
+  time.addDuration(
+    ICAL.Duration.fromSeconds((getInstant(occurrence) - getInstant(latest.origin)) / 1_000),
+  );
   return { entry: latest.entry, property, time };
 }
 
@@ -99,16 +101,19 @@ export function listOccurrences(
 ): Occurrence[] {
   const [start] = listTimes(entry, 'dtstart', startProperty);
   const uid = entry.getFirstPropertyValue('uid');
-  const ownOverrides = overrides.filter((override) => override.getFirstPropertyValue('uid') === uid);
+  const ownOverrides = overrides.filter(
+    (override) => override.getFirstPropertyValue('uid') === uid,
+  );
   const removedTimes = [
     ...listTimes(entry, 'exdate', startProperty),
-    ...ownOverrides
-      .flatMap((override) => listTimes(override, 'recurrence-id', startProperty)),
+    ...ownOverrides.flatMap((override) => listTimes(override, 'recurrence-id', startProperty)),
   ];
   const times = [
     start,
     ...entry.getAllProperties('rrule').flatMap((rule) => expandRule(rule, start, trip)),
     ...listTimes(entry, 'rdate', startProperty),
   ].filter((time) => removedTimes.every((removedTime) => compareTimes(time, removedTime) !== 0));
-  return [...new Map(times.map((time) => [getInstant(time), time])).values()].map((time) => applyRangeOverride({ ...time, entry }, ownOverrides));
+  return [...new Map(times.map((time) => [getInstant(time), time])).values()].map((time) =>
+    applyRangeOverride({ ...time, entry }, ownOverrides),
+  );
 }

@@ -70,13 +70,22 @@ function readOccurrence(entry: Component, { start, end, warnings }: Schedule): E
     : { ...booking, warnings };
 }
 
-function readOccurrences(entry: Component, overrides: Component[], trip: TripDates): ExtractedBooking[] {
+function readOccurrences(
+  entry: Component,
+  overrides: Component[],
+  trip: TripDates,
+): ExtractedBooking[] {
   const property = entry.getFirstProperty('dtstart');
   if (!property) {
     return [readOccurrence(entry, { start: {}, end: {} })];
   }
   if (!isRecurring(entry) || overrides.includes(entry)) {
-    return [readOccurrence(entry, readSchedule({ entry, property, time: property.getFirstValue() as Time }))];
+    return [
+      readOccurrence(
+        entry,
+        readSchedule({ entry, property, time: property.getFirstValue() as Time }),
+      ),
+    ];
   }
   const occurrences = listOccurrences(entry, property, overrides, trip);
   assertBookingCount(occurrences.length);
@@ -140,9 +149,7 @@ export function readCalendar(text: string, trip: TripDates): PlanContent {
   const allBookings = entries.flatMap((entry) => {
     const embeddedBookings = readEmbeddedReservations(entry, trip);
     const entryBookings =
-      embeddedBookings.length > 0
-        ? embeddedBookings
-        : readOccurrences(entry, overrides, trip);
+      embeddedBookings.length > 0 ? embeddedBookings : readOccurrences(entry, overrides, trip);
     return entryBookings.map((booking) => ({
       ...booking,
       isCancelled: booking.isCancelled || isEntryCancelled(entry),

@@ -2,7 +2,10 @@ import { findTimes } from '../../text/find-times.ts';
 
 export function removeSymbols(text: string): string {
   return text
-    .replace(/\p{Extended_Pictographic}|\p{Regional_Indicator}|\p{Emoji_Modifier}|\u200d|\ufe0f/gu, ' ')
+    .replace(
+      /\p{Extended_Pictographic}|\p{Regional_Indicator}|\p{Emoji_Modifier}|\u200d|\ufe0f/gu,
+      ' ',
+    )
     .replace(/\s+/g, ' ')
     .trim();
 }

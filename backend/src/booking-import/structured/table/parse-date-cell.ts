@@ -1,4 +1,11 @@
-import { addDaysToDate, convertMinutesToTime, MINUTES_PER_DAY, WEEKDAYS, type LocalTime, type Weekday } from '@daybyday/core';
+import {
+  addDaysToDate,
+  convertMinutesToTime,
+  MINUTES_PER_DAY,
+  WEEKDAYS,
+  type LocalTime,
+  type Weekday,
+} from '@daybyday/core';
 import type { TripDates } from '../../booking-reader.ts';
 import { completeDate, isNearTrip } from '../../proposals/resolve-dates.ts';
 import { findDates } from '../../text/find-dates.ts';

@@ -50,8 +50,14 @@ describe('the layout of a CSV itinerary', () => {
       'date and time in one column',
       'Subject|Start\nCastle|2027-06-03 09:30\nTram 28 ride|2027-06-03T14:00\nBeach|06/04/2027 10:00 AM',
     ],
-    ['Markdown', '| Day | Time | Plan |\n|---|---|---|\n| **Day 1** | 9:30 | Castle |\n| | 14:00 | Tram 28 ride |\n| **Day 2** | 10:00 | Beach |'],
-    ['serial numbers', 'Start,Title\n46541.395833,Castle\n46541.583333,Tram 28 ride\n46542.416667,Beach'],
+    [
+      'Markdown',
+      '| Day | Time | Plan |\n|---|---|---|\n| **Day 1** | 9:30 | Castle |\n| | 14:00 | Tram 28 ride |\n| **Day 2** | 10:00 | Beach |',
+    ],
+    [
+      'serial numbers',
+      'Start,Title\n46541.395833,Castle\n46541.583333,Tram 28 ride\n46542.416667,Beach',
+    ],
   ])('may have %s', (_name, text) => {
     expect(listEntries(readLines(text))).toEqual(EXPECTED_ENTRIES);
   });

@@ -13,8 +13,18 @@ const CAPTION_WORDS = new Set(
 const REQUEST =
   /\b(?:plan|check) (?:my|our|the) (?:trip|plan|itinerary)|\b(?:find|add) (?:me |us )?an? /i;
 
+const CLAUSE_END = /(?:[.,;!?]+\s+|\n|\b(?:and|then|also) (?!the |an? |my |our )(?=[a-z]))/g;
+
 /** Tells whether a message only introduces its attachments, as "Here's my flight, please add it". */
-export function isCaption(text: string): boolean {
+function isCaption(text: string): boolean {
   const words = text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
   return !REQUEST.test(text) && words.every((word) => CAPTION_WORDS.has(word));
+}
+
+/** Returns what a message beside attachments asks for, without the words that introduce them. */
+export function extractRequest(text: string): string {
+  const startIndex = [...text.matchAll(CLAUSE_END)]
+    .map((match) => match.index + match[0].length)
+    .findLast((index) => isCaption(text.slice(0, index)));
+  return isCaption(text) ? '' : text.slice(startIndex);
 }
