@@ -8,10 +8,12 @@ import {
   Card,
   Checkbox,
   EmptyState,
+  Row,
   Screen,
   ScreenList,
   SectionHeader,
   Stack,
+  Text,
   toggleItem,
   useBusyAction,
   type ScreenProps,
@@ -77,14 +79,6 @@ export function ItemPicker({ tripId, options, ...screenProps }: ItemPickerProps)
     <Screen
       {...screenProps}
       body="fixed"
-      action={
-        <Button
-          label={hasSelection ? 'None' : 'All'}
-          aria-label={hasSelection ? 'Select none' : 'Select all'}
-          variant="surface"
-          onPress={() => setExcludedTexts(hasSelection ? items.map(({ text }) => text) : [])}
-        />
-      }
       footer={
         <Button
           label={
@@ -101,6 +95,20 @@ export function ItemPicker({ tripId, options, ...screenProps }: ItemPickerProps)
         data={Array.from(new Set(items.map(({ section }) => section)))}
         keyExtractor={(title) => title}
         maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          <Row>
+            <Stack isFlexible>
+              {hasCompanions && (
+                <Text variant="caption">Only you will see these, unless marked Shared.</Text>
+              )}
+            </Stack>
+            <Button
+              label={hasSelection ? 'Select none' : 'Select all'}
+              variant="surface"
+              onPress={() => setExcludedTexts(hasSelection ? items.map(({ text }) => text) : [])}
+            />
+          </Row>
+        }
         renderItem={({ item: title }) => (
           <Stack gap="sm">
             <SectionHeader title={title} />

@@ -31,7 +31,6 @@ export function TodoRow({ todo, today, onEdit }: TodoRowProps): ReactElement {
     title: text,
     tone: isOverdue ? 'error' : undefined,
     subtitle: joinDetails(
-      isOverdue && 'Overdue',
       dueDate !== null && describeDueDate(dueDate, today, formatters),
       assignee && describeAssignee(assignee, userId),
     ),

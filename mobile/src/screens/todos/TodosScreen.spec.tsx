@@ -108,7 +108,7 @@ describe('Today', () => {
       await renderWithTodo('Today', { dueDate: '2027-05-20' }, { now });
 
       expect(await screen.findByRole('checkbox', { name: 'Get cash' })).toHaveTextContent(
-        /Overdue/,
+        /Was due Thu 20 May/,
       );
     },
   );

@@ -13,7 +13,7 @@ export function describeDueDate(
   formatters: Formatters,
 ): string {
   const relativeDay = ['yesterday', 'today', 'tomorrow'][countDaysBetween(today, dueDate) + 1];
-  return `Due ${relativeDay ?? formatters.formatDayAndDate(dueDate)}`;
+  return `${dueDate < today ? 'Was due' : 'Due'} ${relativeDay ?? formatters.formatDayAndDate(dueDate)}`;
 }
 
 export function describeAssignee(member: TripMember, userId: string): string {
