@@ -20,6 +20,7 @@ import {
 import { listAcceptedOps } from '@daybyday/core/test/plan-summary';
 import { buildBudgetOps } from './budget-edits';
 import { buildDeclaredOps, pickRecordId } from './declared-edits';
+import { buildListOps } from './list-edits';
 import type { SeededRandom } from './seeded-random';
 
 /** Builds an edit of the visible record `id`. */
@@ -96,6 +97,7 @@ const EDITS: [WritableEntity, EditBuilder][] = [
   ...FORM_EDITS,
   ...Array(12).fill(['trip', (state, _id, random) => buildDeclaredOps(state, random)]),
   ...Array(6).fill(['trip', (state, _id, random) => buildBudgetOps(state, random)]),
+  ...Array(4).fill(['trip', (state, _id, random) => buildListOps(state, random)]),
   ['trip', changeDates],
   ['day', rearrangeDays],
   ['trip', addEvent],
