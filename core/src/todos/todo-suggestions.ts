@@ -1,6 +1,7 @@
 import { listLiveEventTickets, listLiveRecords, type TripState } from '../change-sets/index.ts';
 import { deriveId } from '../create-id.ts';
 import { getTripPlan, listPlanEvents, type PlanEvent } from '../plan/index.ts';
+import { memoizeByIdentity } from '../plan/memoize-by-identity.ts';
 import { addDaysToDate, type LocalDate } from '../time/index.ts';
 import { isJourney } from '../travel/index.ts';
 
@@ -18,7 +19,7 @@ export interface TodoSuggestion {
   dueDate: LocalDate;
 }
 
-function findSuggestion(event: PlanEvent, hasTicket: boolean): TodoSuggestion | undefined {
+function findSuggestion(event: PlanEvent): TodoSuggestion | undefined {
   const deadline = event.booking?.freeCancellationDate;
   if (deadline) {
     return {
@@ -29,7 +30,7 @@ function findSuggestion(event: PlanEvent, hasTicket: boolean): TodoSuggestion | 
       dueDate: addDaysToDate(deadline, -CANCELLATION_LEAD_DAYS),
     };
   }
-  if (event.booking || hasTicket || isJourney(event) || !event.place?.tags.includes('book_ahead')) {
+  if (event.booking || isJourney(event) || !event.place?.tags.includes('book_ahead')) {
     return undefined;
   }
   return {
@@ -41,6 +42,12 @@ function findSuggestion(event: PlanEvent, hasTicket: boolean): TodoSuggestion | 
   };
 }
 
+/** Cached, because deriving ids again after each tick would take a frame on a long trip. */
+const listEventSuggestions = memoizeByIdentity((event: PlanEvent): TodoSuggestion[] => {
+  const suggestion = findSuggestion(event);
+  return suggestion ? [suggestion] : [];
+});
+
 /** Returns, by deadline, the suggestions that nobody has accepted or dismissed. None is due before `today`. */
 export function listTodoSuggestions(state: TripState, today: LocalDate): TodoSuggestion[] {
   const ticketEventIds = new Set(listLiveEventTickets(state).map(({ eventId }) => eventId));
@@ -49,7 +56,8 @@ export function listTodoSuggestions(state: TripState, today: LocalDate): TodoSug
     ...listLiveRecords(state.todoDismissal).map(({ todoId }) => todoId),
   ]);
   return listPlanEvents(getTripPlan(state))
-    .flatMap((event) => findSuggestion(event, ticketEventIds.has(event.id)) ?? [])
+    .flatMap((event) => listEventSuggestions(event))
+    .filter(({ kind, event }) => kind !== 'book_ahead' || !ticketEventIds.has(event.id))
     .filter(({ todoId, deadline }) => deadline >= today && !decidedIds.has(todoId))
     .map((suggestion) =>
       suggestion.dueDate < today ? { ...suggestion, dueDate: today } : suggestion,
