@@ -10,6 +10,7 @@ export const MAX_PDF_IMAGE_PIXELS = 36_000_000;
 export const UNPACK_TIMEOUT_MS = 45_000;
 /** For one file, without the files inside it. */
 export const FILE_TIMEOUT_MS = 30_000;
+export const OCR_TIMEOUT_MS = 25_000;
 /** The resident memory that a process may add, to open files, after it has loaded its code. */
 export const MAX_WORKING_BYTES = 384 * 1024 * 1024;
 export const MAX_TEXT_LENGTH = 100_000;

@@ -27,6 +27,8 @@ const BACKGROUND_WINDOW_PIXELS = 25;
 const NOISE_LEVEL = 12;
 const CONTRAST_GAIN = 1.5;
 const MAX_TEXT_LEVEL = 200;
+/** With more dark pixels, a strip is noise or a texture, on which Tesseract takes minutes. */
+const MAX_TEXT_SHARE = 0.3;
 
 function computeScale(width: number, height: number): number {
   const pageHeight = Math.min(height, width * PAGE_ASPECT_RATIO);
@@ -73,6 +75,14 @@ async function removeBackground(pixels: Buffer, width: number): Promise<Uint8Cla
   return output;
 }
 
+function mayHaveText(pixels: Uint8ClampedArray): boolean {
+  let darkCount = 0;
+  for (const level of pixels) {
+    darkCount += level < MAX_TEXT_LEVEL ? 1 : 0;
+  }
+  return darkCount > 0 && darkCount < MAX_TEXT_SHARE * pixels.length;
+}
+
 async function scalePage(bytes: Buffer): Promise<{ data: Buffer; info: OutputInfo }> {
   const { width, height } = (await sharp(bytes).metadata()).autoOrient;
   return sharp(bytes)
@@ -84,7 +94,7 @@ async function scalePage(bytes: Buffer): Promise<{ data: Buffer; info: OutputInf
     .toBuffer({ resolveWithObject: true });
 }
 
-/** Cuts `pages` into overlapping strips, and leaves out the blank ones. */
+/** Cuts `pages` into overlapping strips, and leaves out those without text. */
 export async function prepareOcrStrips(pages: readonly Buffer[]): Promise<OcrStrip[]> {
   const strips: OcrStrip[] = [];
   let pageTop = 0;
@@ -94,7 +104,7 @@ export async function prepareOcrStrips(pages: readonly Buffer[]): Promise<OcrStr
     for (let top = 0; top === 0 || top + STRIP_OVERLAP_PIXELS < height; top += STRIP_PIXELS) {
       const bottom = top + STRIP_PIXELS + STRIP_OVERLAP_PIXELS;
       const pixels = await removeBackground(data.subarray(top * width, bottom * width), width);
-      if (pixels.some((level) => level < MAX_TEXT_LEVEL)) {
+      if (mayHaveText(pixels)) {
         const png = await wrapPixels(pixels, width).png({ compressionLevel: 1 }).toBuffer();
         strips.push({ png, top: pageTop + top, isFirst: top === 0, isLast: bottom >= height });
       }

@@ -14,6 +14,7 @@ async function readScreenshot(image: ReturnType<typeof buildScreenshot>) {
 describe('OCR', { timeout: 120_000 }, () => {
   it.each([
     ['in dark mode', () => buildScreenshot(LINES, { isDark: true })],
+    ['under a status bar', () => buildScreenshot(['14:07  5G 82%', ...LINES])],
     ['that is 360 pixels wide', () => buildScreenshot(LINES).resize(360)],
     ['where two strips meet', () => buildScreenshot(LINES, { height: 10_000, top: 2_600 })],
   ])('reads the columns of a screenshot %s', async (_name, buildImage) => {

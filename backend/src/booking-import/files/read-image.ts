@@ -15,6 +15,15 @@ const BARCODE_MARGIN_PIXELS = 16;
 /** A smaller image is a logo or an icon, of which an email can have dozens. */
 const MIN_OCR_PIXELS = 40_000;
 
+/** A phone's status bar has the time of day, beside a signal, a battery level or only icons. */
+function removeStatusBar(text: string): string {
+  const [firstLine] = text.split('\n', 1);
+  const isStatusBar =
+    firstLine.match(/\d[:.]\d\d/g)?.length === 1 &&
+    (/%|\b(?:[345]G|LTE)\b/.test(firstLine) || !/\p{Lu}\p{L}{3}/u.test(firstLine));
+  return isStatusBar ? text.slice(firstLine.length) : text;
+}
+
 async function findBarcodes(
   bytes: Buffer,
   size: { width: number; height: number },
@@ -43,7 +52,12 @@ export async function readImage(
   return {
     barcodes: await findBarcodes(bytes, size),
     sources: [
-      { kind: 'image', bytes: firstSlice, ...recognized, text: normalizeText(recognized.text) },
+      {
+        kind: 'image',
+        bytes: firstSlice,
+        ...recognized,
+        text: normalizeText(removeStatusBar(recognized.text)),
+      },
       ...otherSlices.map((slice) => ({ kind: 'image' as const, bytes: slice, text: '' })),
     ],
   };

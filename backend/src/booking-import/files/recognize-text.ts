@@ -1,7 +1,9 @@
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
+import pTimeout from 'p-timeout';
 import Tesseract from 'tesseract.js';
 import type { SourceText } from '../booking-reader.ts';
+import { OCR_TIMEOUT_MS } from '../import-limits.ts';
 import { detectLanguage, type Language } from '../vocabulary/find-terms.ts';
 import { arrangeText } from './arrange-text.ts';
 import { isClear, mergeOcrPasses, type OcrWord } from './merge-ocr-passes.ts';
@@ -83,39 +85,54 @@ async function recognizeWords(
 }
 
 /**
- * Reads the text of `pages` twice. The first pass, as one block of English, finds the language and
- * lone characters. The second, as scattered text in that language, finds accents and mixed sizes.
+ * Reads `pages` twice. The first pass, as one block of English, finds the language and lone
+ * characters. The second, as scattered text in that language, finds accents and mixed sizes.
  */
+async function readWords(
+  pages: readonly Buffer[],
+  startWorker: (language: Language) => Promise<Tesseract.Worker>,
+): Promise<OcrWord[]> {
+  // The worker's thread starts while this one prepares the pages.
+  const [englishWorker, strips] = await Promise.all([startWorker('en'), prepareOcrStrips(pages)]);
+  const rotations: number[] = [];
+  const firstStrips = strips.slice(0, MAX_CHECKED_STRIPS);
+  const firstWords = await recognizeWords(
+    englishWorker,
+    firstStrips,
+    Tesseract.PSM.SINGLE_BLOCK,
+    rotations,
+  );
+  const language = detectLanguage(arrangeText(firstWords));
+  // While the first worker runs, V8 shares its compiled WebAssembly with the second.
+  const worker = language === 'en' ? englishWorker : await startWorker(language);
+  if (worker !== englishWorker) {
+    await englishWorker.terminate();
+  }
+  const words = await recognizeWords(worker, strips, Tesseract.PSM.SPARSE_TEXT, rotations);
+  return mergeOcrPasses(words, firstWords);
+}
+
+/** Returns no text after `OCR_TIMEOUT_MS`, so that the barcodes and the model can still be used. */
 export async function recognizeText(pages: readonly Buffer[]): Promise<SourceText> {
   if (pages.length === 0) {
     return { text: '' };
   }
-  // The worker's thread starts while this one prepares the pages.
-  let worker = createWorker('en');
+  const workers: Promise<Tesseract.Worker>[] = [];
+
+  function startWorker(language: Language): Promise<Tesseract.Worker> {
+    const worker = createWorker(language);
+    workers.push(worker);
+    return worker;
+  }
+
   try {
-    const [strips, englishWorker] = await Promise.all([prepareOcrStrips(pages), worker]);
-    const rotations: number[] = [];
-    const firstWords = await recognizeWords(
-      englishWorker,
-      strips.slice(0, MAX_CHECKED_STRIPS),
-      Tesseract.PSM.SINGLE_BLOCK,
-      rotations,
-    );
-    const language = detectLanguage(arrangeText(firstWords));
-    if (language !== 'en') {
-      // While the first worker runs, V8 shares its compiled WebAssembly with the second.
-      worker = createWorker(language).finally(() => englishWorker.terminate());
-    }
-    const secondWords = await recognizeWords(
-      await worker,
-      strips,
-      Tesseract.PSM.SPARSE_TEXT,
-      rotations,
-    );
-    const words = mergeOcrPasses(secondWords, firstWords);
+    const words = await pTimeout(readWords(pages, startWorker), {
+      milliseconds: OCR_TIMEOUT_MS,
+      fallback: (): OcrWord[] => [],
+    });
     const unclearWords = words.filter((word) => !isClear(word)).map(({ text }) => text);
     return { text: arrangeText(words), unclearWords };
   } finally {
-    await (await worker).terminate();
+    await Promise.all(workers.map(async (worker) => (await worker).terminate()));
   }
 }

@@ -1,7 +1,9 @@
-import type { BookingWarning } from '@daybyday/core';
+import { isJourney, type BookingWarning } from '@daybyday/core';
 import type { ExtractedBooking, SourceText } from '../booking-reader.ts';
 import { findDates } from '../text/find-dates.ts';
 import { createComparisonKey } from '../text/normalize-text.ts';
+import { detectLanguage, findTerms } from '../vocabulary/find-terms.ts';
+import { includesConcept } from './document/labels.ts';
 
 /** Where a code mixes letters and digits, OCR cannot tell 0 from O, or 1 from I. */
 const CONFUSABLE_CHARACTER =
@@ -9,14 +11,24 @@ const CONFUSABLE_CHARACTER =
 /** Resembles a time, perhaps with a letter for a digit. */
 const TIME_SHAPE = /^\W?[\dOIl]{1,2}[:.h][\dOIlSB]{2}(?!\d)/;
 
+/** If OCR missed one of two unlabelled times, the other may be the arrival. */
+function mayLackTime(booking: ExtractedBooking, text: string): boolean {
+  return (
+    isJourney(booking) &&
+    !booking.end.time &&
+    !includesConcept(findTerms(text, detectLanguage(text)), 'departure')
+  );
+}
+
 /** Warns of each value of `booking` that OCR may have misread. */
 export function listOcrWarnings(
-  { confirmationCode, serviceNumber, seats = [], start, end }: ExtractedBooking,
+  booking: ExtractedBooking,
   { text, unclearWords, isTruncated }: SourceText,
 ): BookingWarning[] {
   if (!unclearWords) {
     return isTruncated ? [{ code: 'unread_pages' }] : [];
   }
+  const { confirmationCode, serviceNumber, seats = [], start, end } = booking;
   const unclearKeys = new Set(unclearWords.map(createComparisonKey).filter(Boolean));
   const isUnclear = (value = ''): boolean =>
     [value, ...value.split(' ')].some((word) => unclearKeys.has(createComparisonKey(word)));
@@ -29,7 +41,9 @@ export function listOcrWarnings(
         code: 'unclear_confirmation_code',
         confirmationCode,
       },
-    (dateTexts.some(isUnclear) || unclearWords.some((word) => TIME_SHAPE.test(word))) && {
+    (dateTexts.some(isUnclear) ||
+      mayLackTime(booking, text) ||
+      unclearWords.some((word) => TIME_SHAPE.test(word))) && {
       code: 'unclear_schedule',
     },
     [serviceNumber, ...seats].some(isUnclear) && { code: 'unclear_details' },

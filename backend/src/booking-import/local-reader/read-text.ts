@@ -46,8 +46,9 @@ function readLikeliestKind(document: BookingDocument): ExtractedBooking[] {
   const reading = findBest(readings, ({ score, bookings }) =>
     bookings.some(isComplete) ? score + COMPLETE_READING_WEIGHT : score,
   );
-  // A parcel has an order number and a date too.
-  if (!reading || (reading.score === 0 && !hasBookingWording(document.lines))) {
+  // A parcel has a number and a date too, and an appointment a reminder.
+  const isBooking = findCodes(document.lines).length > 0 && hasBookingWording(document.lines);
+  if (!reading || (reading.score === 0 && !isBooking)) {
     return [];
   }
   const warnings: BookingWarning[] =

@@ -1,5 +1,3 @@
-/** The status bar of a phone's screenshot, which starts with the time of day. */
-const STATUS_BAR = /^(?:\S{1,8} +)?\d\d?[:.]\d\d(?: ?[AP]M)?(?: +[^\s:]{1,5}){0,6}\n/;
 const HEADER_NAME =
   'date|sent|to|cc|reply-to|datum|gesendet|an|envoyé|à|fecha|enviado|para|data|inviato|a|verzonden|aan';
 const SUBJECT_NAME = 'subject|betreff|objet|asunto|oggetto|assunto|onderwerp';
@@ -19,7 +17,6 @@ const ITINERARY_ROW = new RegExp(
 );
 
 const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
-  [STATUS_BAR, ''],
   [/<?(?:https?:\/\/|www\.)\S+|(?<!\S)[^\s@]{1,64}@[\w-]+\.\S+/gi, ''],
   [/[-=–—]{1,6}>|[→➔➜➝➞⟶⇒➡]|(?<=[\p{L}\d)] {1,2})[✈»›▶►](?= {1,2}[\p{Lu}\d])/gu, ' → '],
   // Emphasis, rules, bullets and emoji.
