@@ -3,7 +3,7 @@ import { MAX_TRIP_DAYS } from '../../limits.ts';
 import { dateSchema, noteSchema, optionalIdSchema } from '../primitives.ts';
 import { declareEntity } from './declare-entity.ts';
 
-export const dayFieldsSchema = z.object({
+const dayFieldsSchema = z.object({
   date: dateSchema,
   index: z
     .int()

@@ -1,6 +1,5 @@
 export { bookingFieldsSchema } from './booking.ts';
 export { commentFieldsSchema } from './comment.ts';
-export { dayFieldsSchema } from './day.ts';
 export * from './entity-table.ts';
 export { EVENT_TYPES, eventFieldsSchema, type EventType } from './event.ts';
 export { expenseFieldsSchema, SPLIT_METHODS, type SplitMethod } from './expense.ts';
