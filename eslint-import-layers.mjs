@@ -16,7 +16,7 @@ const LAYERS = {
   'mobile/src': `
     theme platform timing routes format api database sync media guide export session reminders
     context hooks components screens navigation`,
-  'mobile/src/components': 'toast screen form event trip place',
+  'mobile/src/components': 'toast screen map form event trip place',
   'mobile/src/screens': `
     auth links people reminders media photos tickets notices packing todos budget export map trips route trip-form
     trip-check place-picker saved-places bookings itinerary event guide share today settings history`,

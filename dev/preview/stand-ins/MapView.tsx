@@ -6,22 +6,20 @@ import type {
 } from '../../../mobile/src/platform/platform-components';
 import { fitProjection } from './map-projection';
 
-const PIN_OUTLINE = 'M0 0C-3-9-12-14-12-23a12 12 0 0 1 24 0C12-14 3-9 0 0Z';
-
 export function MapView(props: MapViewProps): ReactElement {
-  const { pins, routes, initialCenter, onPinPress, onMapPress } = props;
+  const { pins, routes, initialCenter, bottomInset = 0, onPinPress, onMapPress } = props;
   const [size, setSize] = useState({ width: 0, height: 0 });
   const fittedPins = pins.filter(({ isDistant }) => !isDistant);
   const locations = fittedPins.length > 0 ? fittedPins : [initialCenter ?? { lat: 0, lng: 0 }];
-  const projection = fitProjection(locations, size.width, size.height);
+  const projection = fitProjection(locations, size.width, size.height - bottomInset);
 
-  const observeSize = useCallback((element: SVGSVGElement) => {
+  const observeSize = useCallback((element: HTMLDivElement) => {
     const observer = new ResizeObserver(([entry]) => setSize(entry.contentRect));
     observer.observe(element);
     return () => observer.disconnect();
   }, []);
 
-  function handleMapClick(event: MouseEvent<SVGSVGElement>): void {
+  function handleMapClick(event: MouseEvent): void {
     const { left, top } = event.currentTarget.getBoundingClientRect();
     const pixel = { x: event.clientX - left, y: event.clientY - top };
     onMapPress?.(projection.convertToCoordinates(pixel));
@@ -35,29 +33,34 @@ export function MapView(props: MapViewProps): ReactElement {
   function renderPin(pin: MapPin): ReactElement {
     const { x, y } = projection.convertToPixel(pin);
     return (
-      <g
+      <div
         key={pin.id}
         role="button"
         aria-label={pin.title}
-        opacity={pin.opacity}
-        transform={`translate(${x} ${y})`}
+        className={pin.marker ? 'system-marker' : 'system-pin'}
+        style={{
+          left: x,
+          top: y,
+          opacity: pin.opacity,
+          color: pin.color,
+          zIndex: pin.isSelected ? 1 : 0,
+        }}
         onClick={(event) => {
           event.stopPropagation();
           onPinPress?.(pin.id);
         }}
       >
-        <path d={PIN_OUTLINE} fill={pin.color} stroke="white" strokeWidth={1.5} />
-        <circle cy={-23} r={4.5} fill="white" />
-      </g>
+        {pin.marker}
+      </div>
     );
   }
 
   return (
-    <svg ref={observeSize} className="system-map" data-testid="map-view" onClick={handleMapClick}>
-      <g fill="none" strokeWidth={3} strokeLinejoin="round">
+    <div ref={observeSize} className="system-map" data-testid="map-view" onClick={handleMapClick}>
+      <svg width="100%" height="100%" fill="none" strokeWidth={3} strokeLinejoin="round">
         {routes.map(renderRoute)}
-      </g>
+      </svg>
       {pins.map(renderPin)}
-    </svg>
+    </div>
   );
 }

@@ -110,8 +110,26 @@
     linear-gradient(90deg, #8882 1px, transparent 0) 0 0 / 48px 48px,
     light-dark(#e6ebe3, #20282b);
   color-scheme: light dark;
+  overflow: clip;
+  isolation: isolate;
 
   [role='button'] {
+    position: absolute;
     cursor: pointer;
   }
+}
+
+.system-marker {
+  width: max-content;
+  translate: -50% -50%;
+}
+
+.system-pin {
+  width: 22px;
+  height: 22px;
+  margin: -28px -12px;
+  border: 1px solid white;
+  border-radius: 50% 50% 0;
+  background: currentcolor;
+  rotate: 45deg;
 }

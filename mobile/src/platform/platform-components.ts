@@ -1,10 +1,15 @@
 import type { Coordinates, LocalDate } from '@daybyday/core';
+import type { ReactElement } from 'react';
 
 export interface MapPin extends Coordinates {
   id: string;
   title: string;
   color: string;
   opacity?: number;
+  /** Replaces the system's pin, and is centred on the location. Its `key` must change with its look. */
+  marker?: ReactElement;
+  /** It is drawn above the others, and the camera moves to it when the selection changes. */
+  isSelected?: boolean;
   /** Drawn, but left out when the camera is fitted; for example the airport at home. */
   isDistant?: boolean;
 }
@@ -21,6 +26,8 @@ export interface MapViewProps {
   routes: MapRoute[];
   /** Shown while there is no pin. */
   initialCenter: Coordinates | null;
+  /** The height that other views cover at the bottom. */
+  bottomInset?: number;
   onPinPress?: (pinId: string) => void;
   onMapPress?: (coordinates: Coordinates) => void;
 }

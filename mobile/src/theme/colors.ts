@@ -49,16 +49,16 @@ export const TONE_COLORS: Record<Tone, { foreground: ColorName; background: Colo
   error: { foreground: 'error', background: 'errorBackground' },
 };
 
-/** A Google Maps pin keeps only a colour's hue, so consecutive entries are far apart in hue. */
+/** Consecutive entries are far apart in hue, and white text on each has a contrast of 4.5:1. */
 const DAY_COLORS = [
-  '#0f9470',
-  '#d9620f',
-  '#3b76e8',
-  '#d6408f',
-  '#6b9410',
-  '#9159e0',
-  '#e03e3e',
-  '#0f8fab',
+  '#0b8061',
+  '#b84f08',
+  '#2f66d4',
+  '#c2307e',
+  '#587a0c',
+  '#7f47d1',
+  '#cf2f2f',
+  '#0c7a92',
 ];
 
 /** Returns the colour of a day's pins and route in both themes. It is not a text colour. */

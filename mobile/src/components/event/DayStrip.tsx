@@ -7,6 +7,7 @@ import {
   useMemo,
   useRef,
   type ReactElement,
+  type ReactNode,
 } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -17,13 +18,15 @@ import { Chip } from '../Chip';
 export interface DayStripProps {
   startDate: LocalDate;
   endDate: LocalDate;
-  /** Null selects "All days". */
-  selectedIndex: number | null;
+  /** Undefined selects no chip. */
+  selectedIndex: number | null | undefined;
   /** Marks each day with its colour on the map. */
   hasDayColors?: boolean;
   onSelect: (dayIndex: number) => void;
-  /** Adds the "All days" chip. */
+  /** Adds the "All days" chip, which is selected while `selectedIndex` is null. */
   onSelectAll?: () => void;
+  /** Further chips before the first day. */
+  children?: ReactNode;
 }
 
 interface DayChipProps extends Pick<DayStripProps, 'hasDayColors' | 'onSelect'> {
@@ -50,7 +53,7 @@ const DayChip = memo(function DayChip(props: DayChipProps): ReactElement {
 
 /** One chip per day, for a `Screen`'s toolbar. It scrolls to keep the selected chip in the middle. */
 export const DayStrip = memo(function DayStrip(props: DayStripProps): ReactElement {
-  const { startDate, endDate, selectedIndex, onSelectAll, ...chipProps } = props;
+  const { startDate, endDate, selectedIndex, onSelectAll, children, ...chipProps } = props;
   const dates = useMemo(() => listDates(startDate, endDate), [startDate, endDate]);
   const { width } = useWindowDimensions();
   // The first frame has only the chips up to the edge of the window.
@@ -89,6 +92,7 @@ export const DayStrip = memo(function DayStrip(props: DayStripProps): ReactEleme
           onPress={onSelectAll}
         />
       )}
+      {children}
       {dates.slice(0, chipCount).map((date, index) => (
         <View
           key={date}

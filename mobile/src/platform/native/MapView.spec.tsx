@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { MapView } from './MapView';
 
 jest.mock('react-native-maps', () => ({
@@ -13,13 +13,19 @@ const TOWER = { id: 'tower', title: 'Tower', color: 'blue', lat: 38.69, lng: -9.
 
 function renderMap(props) {
   const fitToCoordinates = jest.fn();
+  const animateCamera = jest.fn();
   const buildMap = (overrides) => (
     <MapView pins={[CASTLE]} routes={[]} initialCenter={null} {...props} {...overrides} />
   );
-  render(buildMap(), { createNodeMock: () => ({ fitToCoordinates }) });
+  render(buildMap(), { createNodeMock: () => ({ fitToCoordinates, animateCamera }) });
   const map = screen.getByTestId('map-view');
   fireEvent(map, 'layout', { nativeEvent: { layout: { height: 600 } } });
-  return { map, fitToCoordinates, setPins: (pins) => screen.rerender(buildMap({ pins })) };
+  return {
+    map,
+    fitToCoordinates,
+    animateCamera,
+    setPins: (pins) => screen.rerender(buildMap({ pins })),
+  };
 }
 
 it('fits the camera only once the map is ready', () => {
@@ -77,3 +83,25 @@ it.each([
     expect(onMapPress.mock.calls).toEqual(expectedCalls);
   },
 );
+
+it('moves to a newly selected pin without changing the zoom', () => {
+  const { map, animateCamera, setPins } = renderMap({
+    pins: [{ ...CASTLE, isSelected: true }, TOWER],
+  });
+  fireEvent(map, 'mapReady');
+
+  setPins([CASTLE, { ...TOWER, isSelected: true }]);
+
+  expect(animateCamera.mock.calls).toEqual([[{ center: { latitude: 38.69, longitude: -9.21 } }]]);
+});
+
+it('stops redrawing a marker soon after it appears', () => {
+  jest.useFakeTimers();
+  renderMap({ pins: [{ ...CASTLE, marker: <></> }] });
+  const isTracking = () => screen.UNSAFE_getByType('Marker').props.tracksViewChanges;
+  expect(isTracking()).toBe(true);
+
+  act(() => jest.runOnlyPendingTimers());
+
+  expect(isTracking()).toBe(false);
+});

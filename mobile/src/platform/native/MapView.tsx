@@ -8,20 +8,50 @@ import GoogleMap, {
   Polyline,
   PROVIDER_GOOGLE,
 } from 'react-native-maps';
-import type { MapViewProps } from '../platform-components';
+import type { MapPin, MapViewProps } from '../platform-components';
 
 const EDGE_PADDING = { top: 64, right: 40, bottom: 40, left: 40 };
 /** About 450 m. Fitting a single point would zoom in to the maximum. */
 const MIN_RADIUS_DEGREES = 0.004;
 
+/** A marker is drawn into a bitmap for this long after it changes, which covers its icon's layout. */
+const MARKER_TRACKING_MS = 500;
+
 function convertToLatLng({ lat, lng }: Coordinates): LatLng {
   return { latitude: lat, longitude: lng };
+}
+
+function PinMarker({ pin, onPress }: { pin: MapPin; onPress: () => void }): ReactElement {
+  const [isTracking, setIsTracking] = useState(pin.marker !== undefined);
+
+  useEffect(() => {
+    const timer = isTracking
+      ? setTimeout(() => setIsTracking(false), MARKER_TRACKING_MS)
+      : undefined;
+    return () => clearTimeout(timer);
+  }, [isTracking]);
+
+  return (
+    <Marker
+      coordinate={convertToLatLng(pin)}
+      title={pin.title}
+      pinColor={pin.color}
+      anchor={pin.marker && { x: 0.5, y: 0.5 }}
+      opacity={pin.opacity ?? 1}
+      zIndex={pin.isSelected ? 1 : 0}
+      tracksViewChanges={isTracking}
+      onPress={onPress}
+    >
+      {pin.marker}
+    </Marker>
+  );
 }
 
 export function MapView({
   pins,
   routes,
   initialCenter,
+  bottomInset = 0,
   onPinPress,
   onMapPress,
 }: MapViewProps): ReactElement {
@@ -34,8 +64,14 @@ export function MapView({
     fittedPins.length > 0 ? fittedPins.map(({ id }) => id).sort() : initialCenter,
   );
 
-  const fitCamera = useEffectEvent(() => {
-    if (anchor) {
+  const selectedPin = pins.find(({ isSelected }) => isSelected);
+  const fittedKey = useRef('');
+
+  const moveCamera = useEffectEvent(() => {
+    if (selectedPin && fittedKey.current === cameraKey) {
+      mapRef.current?.animateCamera({ center: convertToLatLng(selectedPin) });
+    } else if (anchor) {
+      fittedKey.current = cameraKey;
       const north = { lat: anchor.lat + MIN_RADIUS_DEGREES, lng: anchor.lng };
       const south = { lat: anchor.lat - MIN_RADIUS_DEGREES, lng: anchor.lng };
       const points = [...fittedPins, north, south].map(convertToLatLng);
@@ -46,9 +82,9 @@ export function MapView({
   useEffect(() => {
     // Android ignores a fit before the map is ready, and throws while the map has no size.
     if (isReady && hasSize) {
-      fitCamera();
+      moveCamera();
     }
-  }, [isReady, hasSize, cameraKey]);
+  }, [isReady, hasSize, cameraKey, selectedPin?.id]);
 
   function reportPress({ latitude, longitude }: LatLng): void {
     onMapPress?.({ lat: latitude, lng: longitude });
@@ -70,6 +106,8 @@ export function MapView({
         testID="map-view"
         style={StyleSheet.absoluteFill}
         provider={PROVIDER_GOOGLE}
+        // It also lifts Google's logo above the covered area. Android needs a ready map for it.
+        mapPadding={isReady ? { top: 0, right: 0, bottom: bottomInset, left: 0 } : undefined}
         toolbarEnabled={false}
         moveOnMarkerPress={false}
         onMapReady={() => setIsReady(true)}
@@ -85,13 +123,9 @@ export function MapView({
           />
         ))}
         {pins.map((pin) => (
-          <Marker
-            key={pin.id}
-            coordinate={convertToLatLng(pin)}
-            title={pin.title}
-            pinColor={pin.color}
-            opacity={pin.opacity ?? 1}
-            tracksViewChanges={false}
+          <PinMarker
+            key={`${pin.id}/${pin.marker?.key}`}
+            pin={pin}
             onPress={() => onPinPress?.(pin.id)}
           />
         ))}

@@ -8,7 +8,7 @@ import { listDraftDays } from '../../guide/drafts';
 import { useChat, useConversationState } from '../../hooks/guide-hooks';
 import { useTripPlan } from '../../hooks/open-trip-hooks';
 import type { RouteProps } from '../../routes/routes';
-import { useMapUnavailableNotice } from '../map/useMapUnavailableNotice';
+import { useMapUnavailableNotice } from '../../components/map/useMapUnavailableNotice';
 import { ApplyBar } from './cards/ApplyBar';
 import { describeDraftSize } from './draft/describe-draft';
 import { DraftDayList } from './draft/DraftDayList';

@@ -1,31 +1,33 @@
-import { getPlaceKey, type RouteStop } from '@daybyday/core';
+import { getArrivalDayIndex, type RouteStop, type TripPlan } from '@daybyday/core';
 import { useMemo, type ReactElement } from 'react';
-import type { MapPin, MapRoute } from '../../platform/platform-components';
-import { usePlatform } from '../../platform/PlatformContext';
+import { CardMap } from '../../components/map/CardMap';
+import { formatCount, joinDetails, useFormatters } from '../../format';
 import { getDayColor } from '../../theme';
-import { MapCard } from './MapCard';
 
-function buildOverlays(stops: readonly RouteStop[]): { pins: MapPin[]; routes: MapRoute[] } {
-  const pins = stops.map(({ place }, index) => ({
-    id: getPlaceKey(place),
-    lat: place.lat,
-    lng: place.lng,
-    title: place.name,
-    color: getDayColor(index),
-  }));
-  return {
-    pins: pins.filter((pin) => pin === pins.find(({ id }) => id === pin.id)),
-    routes: pins.length > 1 ? [{ id: 'route', color: getDayColor(0), points: pins }] : [],
-  };
+interface DestinationMapProps {
+  plan: TripPlan;
+  stops: readonly RouteStop[];
+  onOpenDay: (dayId: string) => void;
 }
 
-/** The destinations of a route, joined in order. */
-export function DestinationMap({ stops }: { stops: readonly RouteStop[] }): ReactElement {
-  const { MapView } = usePlatform();
-  const overlays = useMemo(() => buildOverlays(stops), [stops]);
-  return (
-    <MapCard>
-      <MapView {...overlays} initialCenter={null} />
-    </MapCard>
+/** The destinations of a route, numbered and joined in order. A card opens its first day. */
+export function DestinationMap({ plan, stops, onOpenDay }: DestinationMapProps): ReactElement {
+  const { formatDateRange } = useFormatters();
+  const items = useMemo(
+    () =>
+      stops.map(({ place, nightCount }, index) => {
+        const firstDay = plan.days[getArrivalDayIndex(stops, index)];
+        const lastDay = plan.days[getArrivalDayIndex(stops, index + 1)];
+        return {
+          id: firstDay.id,
+          place,
+          marker: { number: index + 1, color: getDayColor(index) },
+          meta: joinDetails(`${index + 1} of ${stops.length}`, formatCount(nightCount, 'night')),
+          description: formatDateRange(firstDay.date, lastDay.date),
+        };
+      }),
+    [plan, stops, formatDateRange],
   );
+  const route = { id: 'route', color: getDayColor(0), points: stops.map(({ place }) => place) };
+  return <CardMap items={items} routes={[route]} onOpen={({ id }) => onOpenDay(id)} />;
 }

@@ -1,30 +1,22 @@
-import {
-  getEventEnd,
-  isTimedEvent,
-  type DayRoute,
-  type LocalTime,
-  type RoutePoint,
-  type TripPlan,
-} from '@daybyday/core';
+import type { DayRoute, Place, RoutePoint, TripPlan } from '@daybyday/core';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import type { ReactElement } from 'react';
 import { Card, ListRow, ScreenList, SectionHeader, Stack } from '../../components';
 import { getEventIcon } from '../../components/event';
 import { joinDetails, useFormatters } from '../../format';
 import { describeDayDestination } from '../../format/describe-route';
+import { getPointTime } from './day-items';
 
 export interface PlaceListProps {
   plan: TripPlan;
   dayRoutes: DayRoute[];
+  savedPlaces: Place[];
   onOpenEvent: (eventId: string) => void;
+  onOpenPlace: (place: Place) => void;
 }
 
 interface PlaceRowProps extends Pick<PlaceListProps, 'onOpenEvent'> {
   point: RoutePoint;
-}
-
-function getPointTime({ entry: { event, time }, place }: RoutePoint): LocalTime | null {
-  const isJourneyEnd = place !== event.place;
-  return isJourneyEnd && isTimedEvent(event) ? getEventEnd(event).time : time;
 }
 
 function PlaceRow({ point, onOpenEvent }: PlaceRowProps): ReactElement {
@@ -44,23 +36,47 @@ function PlaceRow({ point, onOpenEvent }: PlaceRowProps): ReactElement {
   );
 }
 
-/** The map's places as text, by day and in the order of the route. */
-export function PlaceList({ plan, dayRoutes, onOpenEvent }: PlaceListProps): ReactElement {
+/** The map's places as text: by day in the order of the route, then the saved ones. */
+export function PlaceList(props: PlaceListProps): ReactElement {
+  const { plan, dayRoutes, savedPlaces, onOpenEvent, onOpenPlace } = props;
   const { formatDayTitle } = useFormatters();
+
+  function renderDay({ day, points }: DayRoute): ReactElement {
+    return (
+      <Stack gap="sm">
+        <SectionHeader title={formatDayTitle(day)} subtitle={describeDayDestination(plan, day)} />
+        <Card padding="rows">
+          {points.map((point, index) => (
+            <PlaceRow key={index} point={point} onOpenEvent={onOpenEvent} />
+          ))}
+        </Card>
+      </Stack>
+    );
+  }
+
+  function renderSavedPlace(place: Place): ReactElement {
+    return (
+      <Stack gap="sm">
+        {place === savedPlaces[0] && <SectionHeader title="Saved places" />}
+        <Card padding="rows">
+          <ListRow
+            title={place.name}
+            subtitle={place.address}
+            icon={Bookmark}
+            hasChevron
+            onPress={() => onOpenPlace(place)}
+          />
+        </Card>
+      </Stack>
+    );
+  }
+
   return (
     <ScreenList
-      data={dayRoutes.filter(({ points }) => points.length > 0)}
-      keyExtractor={({ day }) => day.id}
-      renderItem={({ item: { day, points } }) => (
-        <Stack gap="sm">
-          <SectionHeader title={formatDayTitle(day)} subtitle={describeDayDestination(plan, day)} />
-          <Card padding="rows">
-            {points.map((point, index) => (
-              <PlaceRow key={index} point={point} onOpenEvent={onOpenEvent} />
-            ))}
-          </Card>
-        </Stack>
-      )}
+      data={[...dayRoutes.filter(({ points }) => points.length > 0), ...savedPlaces]}
+      keyExtractor={(item) => ('day' in item ? item.day.id : item.id)}
+      getItemType={(item) => ('day' in item ? 'day' : 'place')}
+      renderItem={({ item }) => ('day' in item ? renderDay(item) : renderSavedPlace(item))}
     />
   );
 }

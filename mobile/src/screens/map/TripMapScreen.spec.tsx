@@ -1,4 +1,4 @@
-import { findPlanEvent, getTripPlan } from '@daybyday/core';
+import { buildSavePlaceOps, findPlanEvent, getTripPlan } from '@daybyday/core';
 import {
   CASTLE,
   CATHEDRAL,
@@ -6,6 +6,7 @@ import {
   MADRID_AIRPORT,
   TOWER,
 } from '@daybyday/core/test/places';
+import { buildRouteTrip } from '@daybyday/core/test/routes';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakePlatform } from '../../../test/fakes';
 import { pressControl } from '../../../test/render-actions';
@@ -20,6 +21,11 @@ const EVENTS = [
 ];
 const FLIGHT = { type: 'flight', place: MADRID_AIRPORT, endPlace: LISBON_AIRPORT };
 
+const TRIP_WITH_SAVED_PLACE = {
+  trip: { events: EVENTS.slice(0, 2) },
+  buildOps: (state) => buildSavePlaceOps(state, TOWER),
+};
+
 async function renderMap(options) {
   const app = await renderScreen('TripMap', { trip: { events: EVENTS }, ...options });
   const getOpenEvent = () =>
@@ -29,6 +35,15 @@ async function renderMap(options) {
 
 function getMap() {
   return screen.getByTestId('map-view');
+}
+
+function getSelectedPin() {
+  return getMap().props.pins.find(({ isSelected }) => isSelected);
+}
+
+function renderRoute() {
+  const options = buildRouteTrip('Tokyo 1, Kyoto 1');
+  return renderMap({ ...options, trip: { ...options.trip, events: EVENTS } });
 }
 
 async function pressPin(title) {
@@ -67,7 +82,7 @@ describe('TripMapScreen', () => {
   it('opens on the requested day', async () => {
     await renderMap({ params: (state) => ({ dayId: getTripPlan(state).days[1].id }) });
 
-    expect(screen.getByText('Day 2 · 2 places')).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: /^Day 2, / })).toBeChecked();
   });
 
   it('keeps the airport at home out of the fitted area', async () => {
@@ -82,21 +97,95 @@ describe('TripMapScreen', () => {
     expect(getMap().props.pins).toMatchObject([{ isDistant: false }, { isDistant: false }]);
   });
 
-  it("opens a pin's event", async () => {
-    const { getOpenEvent } = await renderMap();
+  it("numbers a day's stops in order, without its stay", async () => {
+    await renderMap({
+      trip: { events: [{ type: 'lodging', place: TOWER }, ...EVENTS.slice(0, 2)] },
+    });
+
+    expect(getMap().props.pins.map(({ marker }) => marker.props.label)).toEqual(['1', '2', '']);
+  });
+
+  it('gives both numbers to a place that a day visits twice', async () => {
+    await renderMap({ trip: { events: [CASTLE, TOWER, CASTLE].map((place) => ({ place })) } });
+
+    expect(getMap().props.pins[0].marker.props.label).toBe('1, 3');
+  });
+
+  it('selects a pressed pin', async () => {
+    await renderMap();
 
     await pressPin('Tower');
 
-    expect(getOpenEvent().title).toBe('Picnic');
+    expect(getSelectedPin().title).toBe('Tower');
   });
 
-  it('asks which event to open when several share a pin', async () => {
-    const { getOpenEvent } = await renderMap();
+  it('selects the pin of the card that is scrolled to', async () => {
+    await renderMap();
+    const strip = screen.getByLabelText('Places on the map');
+
+    fireEvent.scroll(strip, {
+      nativeEvent: {
+        contentOffset: { x: strip.props.snapToInterval },
+        contentSize: {},
+        layoutMeasurement: {},
+      },
+    });
+
+    expect(getSelectedPin().title).toBe('Cathedral');
+  });
+
+  it('selects the next event at a pin that is pressed again', async () => {
+    await renderMap();
 
     await pressPin('Castle');
-    await pressControl('Sunset');
 
-    expect(getOpenEvent().title).toBe('Sunset');
+    expect(getSelectedPin()).toMatchObject({ title: 'Castle', color: getDayColor(1) });
+  });
+
+  it("opens a card's event", async () => {
+    const { getOpenEvent } = await renderMap();
+
+    await pressControl(/^Cathedral · Day 1 · 2 of 2/);
+
+    expect(getOpenEvent().title).toBe('Organ recital');
+  });
+
+  it('opens a trip of several cities on its route', async () => {
+    await renderRoute();
+
+    expect(getMap().props.pins).toMatchObject([{ title: 'Tokyo' }, { title: 'Kyoto' }]);
+  });
+
+  it("opens a destination's first day from its card", async () => {
+    await renderRoute();
+
+    await pressControl(/^Kyoto · 2 of 2/);
+
+    expect(screen.getByRole('radio', { name: /^Day 2, / })).toBeChecked();
+  });
+
+  it('draws a saved place beside a day without fitting it', async () => {
+    await renderMap(TRIP_WITH_SAVED_PLACE);
+
+    await pressControl(/^Day 1, /, 'radio');
+
+    expect(getMap().props.pins.at(-1)).toMatchObject({ title: 'Tower', isDistant: true });
+  });
+
+  it('shows only the saved places under Saved', async () => {
+    await renderMap(TRIP_WITH_SAVED_PLACE);
+
+    await pressControl('Saved', 'radio');
+
+    expect(getMap().props.pins).toMatchObject([{ title: 'Tower', isDistant: false }]);
+  });
+
+  it('lists the saved places offline', async () => {
+    const { setOnline } = await renderMap(TRIP_WITH_SAVED_PLACE);
+
+    await setOnline(false);
+
+    expect(screen.getByText('Tower')).toBeOnTheScreen();
   });
 
   it('replaces the map with a list offline', async () => {

@@ -1,69 +1,98 @@
-import { buildDayRoutes, listRouteStops } from '@daybyday/core';
+import {
+  getDayTimeline,
+  listSavedPlaces,
+  type Place,
+  type PlanDay,
+  type TripPlan,
+} from '@daybyday/core';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useMemo, useState, type ReactElement } from 'react';
-import { Banner, EmptyState, IconButton, Screen } from '../../components';
+import { useState, type ReactElement } from 'react';
+import { Banner, Chip, EmptyState, IconButton, Screen } from '../../components';
 import { DayStrip } from '../../components/event';
-import { formatCount, joinDetails } from '../../format';
+import { CardMap } from '../../components/map/CardMap';
+import { useMapUnavailableNotice } from '../../components/map/useMapUnavailableNotice';
+import { joinDetails, useFormatters, type Formatters } from '../../format';
 import { describeDayDestination } from '../../format/describe-route';
-import { useTripPlan } from '../../hooks/open-trip-hooks';
+import { useOpenTrip, useTripPlan } from '../../hooks/open-trip-hooks';
 import type { RouteProps } from '../../routes/routes';
+import { buildPolylines } from './day-items';
 import { DestinationMap } from './DestinationMap';
-import { buildPins } from './map-overlays';
 import { PlaceList } from './PlaceList';
-import { RouteMap } from './RouteMap';
-import { useMapUnavailableNotice } from './useMapUnavailableNotice';
+import { useMapContent } from './useMapContent';
+
+function describeDay(plan: TripPlan, day: PlanDay, formatters: Formatters): string {
+  const { entries, drivingMinutes } = getDayTimeline(plan, day.index);
+  const walkingDistanceM = entries.reduce(
+    (sum, { travel }) => sum + (travel?.mode === 'walk' ? travel.distanceM : 0),
+    0,
+  );
+  return joinDetails(
+    `Day ${day.index + 1}`,
+    describeDayDestination(plan, day),
+    drivingMinutes > 0
+      ? `${formatters.formatDuration(drivingMinutes)} driving`
+      : walkingDistanceM > 0 && `${formatters.formatDistance(walkingDistanceM)} on foot`,
+  );
+}
 
 export function TripMapScreen({ route, navigation }: RouteProps<'TripMap'>): ReactElement {
   const { tripId } = route.params;
   const plan = useTripPlan(tripId);
+  const formatters = useFormatters();
   const notice = useMapUnavailableNotice();
-  const [dayId, setDayId] = useState(route.params.dayId);
+  const hasSavedPlaces = useOpenTrip(tripId, ({ state }) => listSavedPlaces(state).length > 0);
+  /** A day's id, `all` or `saved`. */
+  const [filterId, setFilterId] = useState(route.params.dayId ?? 'all');
   const [prefersList, setPrefersList] = useState(false);
-  const dayIndex = plan.days.find((day) => day.id === dayId)?.index ?? null;
-  const dayRoutes = useMemo(
-    () => buildDayRoutes(plan).filter(({ day }) => dayIndex === null || day.index === dayIndex),
-    [plan, dayIndex],
-  );
-  const pins = useMemo(() => buildPins(dayRoutes), [dayRoutes]);
-  const stops = useMemo(
-    () => listRouteStops({ days: dayRoutes.map(({ day }) => day) }),
-    [dayRoutes],
-  );
-  const hasPlaces = pins.length > 0;
-  const showsDestinations = !hasPlaces && !notice && stops.length > 0;
+  const day = plan.days.find(({ id }) => id === filterId);
+  const filter = day ?? (filterId === 'saved' && hasSavedPlaces ? 'saved' : 'all');
+  const { dayRoutes, savedPlaces, items, routeStops } = useMapContent(tripId, filter);
+  const hasPlaces = items.length > 0;
+  const showsList = hasPlaces && (notice !== null || prefersList);
+  const showsRoute = notice === null && routeStops.length > 0;
   const openEvent = (eventId: string): void =>
     navigation.navigate('EventDetail', { tripId, eventId });
+  const setOpenPlace = (_place: Place): void => navigation.navigate('SavedPlaces', { tripId });
 
   function renderBody(): ReactElement {
-    if (showsDestinations) {
-      return <DestinationMap stops={stops} />;
-    }
-    if (!hasPlaces) {
+    if (showsList) {
       return (
-        <EmptyState
-          icon={MapPin}
-          title={dayIndex === null ? 'No places yet' : 'No places this day'}
-          message="An event shows here once it has a place."
+        <PlaceList
+          key={filterId}
+          plan={plan}
+          dayRoutes={dayRoutes}
+          savedPlaces={savedPlaces}
+          onOpenEvent={openEvent}
+          onOpenPlace={setOpenPlace}
         />
       );
     }
-    if (notice || prefersList) {
-      return <PlaceList key={dayIndex} plan={plan} dayRoutes={dayRoutes} onOpenEvent={openEvent} />;
+    if (showsRoute) {
+      return <DestinationMap plan={plan} stops={routeStops} onOpenDay={setFilterId} />;
     }
-    return <RouteMap dayRoutes={dayRoutes} pins={pins} onOpenEvent={openEvent} />;
+    return hasPlaces ? (
+      <CardMap
+        items={items}
+        routes={buildPolylines(dayRoutes)}
+        onOpen={({ event, place }) => (event ? openEvent(event.id) : setOpenPlace(place))}
+      />
+    ) : (
+      <EmptyState
+        icon={MapPin}
+        title={day ? 'No places this day' : 'No places yet'}
+        message="An event shows here once it has a place."
+      />
+    );
   }
 
   return (
     <Screen
       title="Map"
-      subtitle={joinDetails(
-        dayIndex === null ? plan.title : `Day ${dayIndex + 1}`,
-        dayIndex !== null && describeDayDestination(plan, plan.days[dayIndex]),
-        hasPlaces && formatCount(pins.length, 'place'),
-      )}
-      body={hasPlaces || showsDestinations ? 'fixed' : 'scroll'}
+      subtitle={day ? describeDay(plan, day, formatters) : plan.title}
+      body={hasPlaces || showsRoute ? 'fixed' : 'scroll'}
       action={
         !notice &&
         hasPlaces && (
@@ -80,11 +109,21 @@ export function TripMapScreen({ route, navigation }: RouteProps<'TripMap'>): Rea
           <DayStrip
             startDate={plan.startDate}
             endDate={plan.endDate}
-            selectedIndex={dayIndex}
+            selectedIndex={filter === 'all' ? null : day?.index}
             hasDayColors
-            onSelect={(index) => setDayId(plan.days[index].id)}
-            onSelectAll={() => setDayId(undefined)}
-          />
+            onSelect={(index) => setFilterId(plan.days[index].id)}
+            onSelectAll={() => setFilterId('all')}
+          >
+            {hasSavedPlaces && (
+              <Chip
+                role="radio"
+                label="Saved"
+                icon={Bookmark}
+                isSelected={filter === 'saved'}
+                onPress={() => setFilterId('saved')}
+              />
+            )}
+          </DayStrip>
         </>
       }
     >

@@ -1,15 +1,15 @@
 import {
   buildDayRoutes,
-  findPlanEvent,
   getTripPlan,
   projectProposals,
   type LocalDate,
   type ProposalCard,
 } from '@daybyday/core';
 import { useMemo, type ReactElement } from 'react';
+import { CardMap } from '../../../components/map/CardMap';
+import { useFormatters } from '../../../format';
 import { useTripState } from '../../../hooks/open-trip-hooks';
-import { buildPins } from '../../map/map-overlays';
-import { RouteMap } from '../../map/RouteMap';
+import { buildPolylines, listDayItems } from '../../map/day-items';
 
 interface DraftMapProps {
   tripId: string;
@@ -32,12 +32,16 @@ export function DraftMap({ tripId, cards, dayIndex, onOpenDay }: DraftMapProps):
     () => buildDayRoutes(plan).filter(({ day }) => dayIndex === null || day.index === dayIndex),
     [dayIndex, plan],
   );
-  const pins = useMemo(() => buildPins(dayRoutes), [dayRoutes]);
+  const formatters = useFormatters();
+  const items = useMemo(
+    () => dayRoutes.flatMap((dayRoute) => listDayItems(dayRoute, formatters)),
+    [dayRoutes, formatters],
+  );
   return (
-    <RouteMap
-      dayRoutes={dayRoutes}
-      pins={pins}
-      onOpenEvent={(eventId) => onOpenDay(findPlanEvent(plan, eventId)?.date)}
+    <CardMap
+      items={items}
+      routes={buildPolylines(dayRoutes)}
+      onOpen={({ event }) => onOpenDay(event?.date)}
     />
   );
 }

@@ -1,5 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import type { BannerProps } from '../../components';
+import type { BannerProps } from '../Banner';
 import { useIsOnline } from '../../hooks/sync-hooks';
 import { usePlatform } from '../../platform/PlatformContext';
 
