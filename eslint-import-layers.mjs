@@ -18,7 +18,7 @@ const LAYERS = {
     context hooks components screens navigation`,
   'mobile/src/components': 'toast screen map form event trip place',
   'mobile/src/screens': `
-    auth links people reminders media photos tickets notices packing todos budget export map trips route trip-form
+    auth links people reminders media photos tickets notices packing todos budget export place map trips route trip-form
     trip-check place-picker saved-places bookings itinerary event guide share today settings history`,
 };
 

@@ -44,6 +44,13 @@ describe('countPlaceVotes', () => {
 });
 
 describe('a vote', () => {
+  it.each([
+    ['that the trip lacks', EMPTY_STATE],
+    ['that is only planned', addCompanion(buildTripState({ events: [{ place: CASTLE }] }))],
+  ])('saves a place %s', (_, state) => {
+    expect([...addVote(state, CASTLE).place.values()]).toMatchObject([{ savedByUser: true }]);
+  });
+
   it('is one record when its author casts it on two offline phones', () => {
     const offlineOps = buildAddVoteOps(STATE, SECOND_COPY, OWNER.id);
 

@@ -6,8 +6,9 @@ import {
 } from '../change-sets/index.ts';
 import { deriveUnusedId } from '../create-id.ts';
 import { memoizeByIdentity } from '../plan/memoize-by-identity.ts';
-import type { Op, Place, PlaceVote, TripMember } from '../schemas/index.ts';
-import { getPlaceKey } from './place-ops.ts';
+import type { Op, PlaceVote, TripMember } from '../schemas/index.ts';
+import type { PlaceInput } from './place-input.ts';
+import { buildSavePlaceOps, findTripPlace, getPlaceKey } from './place-ops.ts';
 
 function findVotedPlaceKey(state: TripState, { placeId }: PlaceVote): string | undefined {
   const place = state.place.get(placeId);
@@ -38,15 +39,18 @@ export function countPlaceVotes(state: TripState): Map<string, number> {
   return new Map(Array.from(groupVotersByPlace(state), ([key, voters]) => [key, voters.size]));
 }
 
-function listOwnVotes(state: TripState, place: Place, userId: string): PlaceVote[] {
+function listOwnVotes(state: TripState, place: PlaceInput, userId: string): PlaceVote[] {
   const key = getPlaceKey(place);
   return listLiveRecords(state.placeVote).filter(
     (vote) => vote.authorId === userId && findVotedPlaceKey(state, vote) === key,
   );
 }
 
-/** Every phone of `userId` derives the same id, so votes cast offline merge into one record. */
-export function buildAddVoteOps(state: TripState, place: Place, userId: string): Op[] {
+/**
+ * Also saves `place`, so that companions see the vote. Every phone of `userId` derives the same id,
+ * so votes cast offline merge into one record.
+ */
+export function buildAddVoteOps(state: TripState, place: PlaceInput, userId: string): Op[] {
   if (listOwnVotes(state, place, userId).length > 0) {
     return [];
   }
@@ -55,9 +59,11 @@ export function buildAddVoteOps(state: TripState, place: Place, userId: string):
     const vote = state.placeVote.get(candidateId);
     return vote !== undefined && (!vote.isDeleted || vote.authorId !== userId);
   });
-  return [buildCreateOp(state, 'placeVote', id, { placeId: place.id })];
+  const saveOps = buildSavePlaceOps(state, place);
+  const placeId = (findTripPlace(state, place) ?? saveOps[0]).id;
+  return [...saveOps, buildCreateOp(state, 'placeVote', id, { placeId })];
 }
 
-export function buildRemoveVoteOps(state: TripState, place: Place, userId: string): Op[] {
+export function buildRemoveVoteOps(state: TripState, place: PlaceInput, userId: string): Op[] {
   return listOwnVotes(state, place, userId).map(({ id }) => buildDeleteOp(state, 'placeVote', id));
 }

@@ -27,6 +27,8 @@ const CATEGORY_EVENT_TYPES: Partial<Record<PlaceCategory, EventType>> = {
   lodging: 'lodging',
 };
 
+const UNVISITABLE_CATEGORIES: PlaceCategory[] = ['city', 'airport', 'station', 'lodging'];
+
 export interface VisitDefaults {
   type: EventType;
   durationMin: number;
@@ -34,6 +36,11 @@ export interface VisitDefaults {
 
 export function getPlaceCategory(place: PlaceInput): PlaceCategory {
   return PLACE_CATEGORIES.find((category) => category === place.category) ?? 'other';
+}
+
+/** False for a town, a terminal or a lodging, which the route, a journey or a stay plans. */
+export function isVisitable(place: PlaceInput): boolean {
+  return !UNVISITABLE_CATEGORIES.includes(getPlaceCategory(place));
 }
 
 export function getVisitDefaults(place: PlaceInput): VisitDefaults {

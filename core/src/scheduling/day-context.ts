@@ -7,9 +7,11 @@ import {
   listNightStays,
   PACE_LIMIT_MINUTES,
   type PlanDay,
+  type PlanEvent,
   type TimedPlanEvent,
   type TripPlan,
 } from '../plan/index.ts';
+import { memoizeByIdentity } from '../plan/memoize-by-identity.ts';
 import type { Coordinates, TravelMode } from '../schemas/index.ts';
 import type { Stop } from './stop.ts';
 
@@ -31,6 +33,8 @@ export interface DayContext {
   defaultTimezone: string;
 }
 
+const getBlockingEvents = memoizeByIdentity(listBlockingEvents);
+
 export function createDayContext(
   plan: TripPlan,
   dayIndex: number,
@@ -42,12 +46,9 @@ export function createDayContext(
     );
   }
   const stopIds = new Set(stops.map((stop) => stop.id));
-  const days = plan.days.map((day) => ({
-    ...day,
-    events: day.events.filter((event) => !stopIds.has(event.id)),
-  }));
-  const day = days[dayIndex];
-  const fixedEvents = listBlockingEvents({ ...plan, days });
+  const isFixed = ({ id }: PlanEvent): boolean => !stopIds.has(id);
+  const day = { ...plan.days[dayIndex], events: plan.days[dayIndex].events.filter(isFixed) };
+  const fixedEvents = getBlockingEvents(plan).filter(isFixed);
   const limitMinutes = Math.max(
     PACE_LIMIT_MINUTES[plan.pace],
     computePlannedMinutes(plan.days[dayIndex]),
@@ -60,7 +61,7 @@ export function createDayContext(
     stays[dayIndex - 1];
   return {
     day,
-    dayCount: days.length,
+    dayCount: plan.days.length,
     travelMode: plan.travelMode,
     freeMinutes: limitMinutes - computePlannedMinutes(day),
     fixedEvents,

@@ -26,6 +26,13 @@ const CATEGORY_START_RANGES: Partial<Record<PlaceCategory, StartRange[]>> = {
   entertainment: [EVENING_RANGE, DAYTIME_RANGE],
 };
 
+/** Tried before the ranges of the category. */
+const TAG_START_RANGES = new Map<string, StartRange>([
+  ['morning', { earliestStart: '09:00', latestStart: '11:00' }],
+  ['sunset', { earliestStart: '17:00', latestStart: '19:00' }],
+  ['evening', EVENING_RANGE],
+]);
+
 function hasMealInRange(day: PlanDay, { earliestStart, latestStart }: StartRange): boolean {
   return day.events.some(
     ({ type, startTime }) =>
@@ -45,7 +52,10 @@ function listStartRanges(
 ): StartRange[] {
   const category = getPlaceCategory(place);
   const { date, time } = convertToWallClock(now, place.timezone ?? plan.timezone);
-  return (CATEGORY_START_RANGES[category] ?? [DAYTIME_RANGE])
+  const tags = category === 'restaurant' ? [] : (place.tags ?? []);
+  return tags
+    .flatMap((tag) => TAG_START_RANGES.get(tag) ?? [])
+    .concat(CATEGORY_START_RANGES[category] ?? [DAYTIME_RANGE])
     .filter((range) => category !== 'restaurant' || !hasMealInRange(day, range))
     .map((range) =>
       date === day.date && time > range.earliestStart ? { ...range, earliestStart: time } : range,

@@ -42,7 +42,7 @@ export function BottomSheet({ onDismiss, ...panelProps }: BottomSheetProps): Rea
         {/* On Android a modal is a window of its own, outside the app's gesture root. */}
         <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>
           <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-          <SheetPanel {...panelProps} />
+          <SheetPanel key={panelProps.height ?? 'content'} {...panelProps} />
         </GestureHandlerRootView>
       </KeyboardAvoidingView>
       <DoubleTapGuard />

@@ -1,16 +1,20 @@
 import {
   computeRouteDistanceM,
   computeStraightDistanceM,
+  findNearestStay,
   findNearestStop,
   getOpeningHours,
+  getPlaceCategory,
   getWeekday,
   isSameRegion,
+  isVisitable,
   SEASON_TAGS,
   type Coordinates,
   type LocalDate,
-  type Place,
+  type PlaceCategory,
   type PlaceInput,
   type PlanDay,
+  type TripPlan,
 } from '@daybyday/core';
 import { capitalizeText, describeDayHours, type Formatters } from '.';
 
@@ -51,8 +55,45 @@ export function describeDistantPlace(
     : undefined;
 }
 
+/** "7.4 km from your stay". Returns undefined unless both locations are exact. */
+export function describeStayDistance(
+  place: PlaceInput,
+  plan: TripPlan,
+  { formatDistance }: Formatters,
+): string | undefined {
+  const stay = findNearestStay(plan, place);
+  const distanceM = stay && !place.isApproximate ? computeRouteDistanceM(stay, place) : 0;
+  return distanceM > 0 ? `${formatDistance(distanceM)} from your stay` : undefined;
+}
+
+/** Returns undefined unless the place has a figure of its own. */
+export function describeVisitLength(
+  place: PlaceInput,
+  { formatDuration }: Formatters,
+): string | undefined {
+  return place.visitMinutes && isVisitable(place) ? formatDuration(place.visitMinutes) : undefined;
+}
+
+export function describePlannedDays(dayIndexes: ReadonlySet<number>): string {
+  const dayNumbers = Array.from(dayIndexes, (dayIndex) => dayIndex + 1);
+  return `Planned for ${dayNumbers.length === 1 ? 'Day' : 'Days'} ${dayNumbers.join(', ')}`;
+}
+
+const CATEGORY_LABELS: Partial<Record<PlaceCategory, string>> = {
+  cafe: 'Café',
+  lodging: 'Stay',
+  other: '',
+};
+
+export function getCategoryLabel(place: PlaceInput): string {
+  const category = getPlaceCategory(place);
+  return CATEGORY_LABELS[category] ?? capitalizeText(category);
+}
+
+export const BOOK_AHEAD_LABEL = 'Book ahead';
 const PRICE_LABELS = ['Free', 'Inexpensive', 'Mid-priced', 'Expensive', 'A splurge'];
 const TAG_LABELS = new Map<string, string>([
+  ['book_ahead', BOOK_AHEAD_LABEL],
   ['morning', 'Best in the morning'],
   ['sunset', 'Best at sunset'],
   ['evening', 'Best in the evening'],
@@ -61,7 +102,11 @@ const TAG_LABELS = new Map<string, string>([
 ]);
 
 /** "Free", "Book ahead", "Best at sunset". */
-export function listPlaceLabels({ isApproximate, priceLevel, tags }: Place): string[] {
+export function listPlaceLabels({
+  isApproximate,
+  priceLevel = null,
+  tags = [],
+}: PlaceInput): string[] {
   return [
     ...(isApproximate ? ['Approximate location'] : []),
     ...(priceLevel === null ? [] : [PRICE_LABELS[priceLevel]]),

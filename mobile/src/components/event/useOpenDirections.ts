@@ -1,4 +1,4 @@
-import type { Place } from '@daybyday/core';
+import type { Place, PlaceInput } from '@daybyday/core';
 import { useCallback } from 'react';
 import { Platform } from 'react-native';
 import { useShowToast } from '../toast/ToastProvider';
@@ -14,18 +14,40 @@ function buildDirectionsUrl({ lat, lng, name, address, isApproximate }: Place): 
     : `https://www.google.com/maps/dir/?api=1&destination=${destination}`;
 }
 
-/** Returns a function that opens the phone's maps app with a route from the user's position. */
-export function useOpenDirections(): (destination: Place) => Promise<void> {
+/** Searches by name, so that the maps app shows its own page of the place, with photos. */
+function buildSearchUrl({ lat, lng, name, address }: PlaceInput): string {
+  const coordinates = `${lat.toFixed(6)},${lng.toFixed(6)}`;
+  if (Platform.OS === 'ios') {
+    return `https://maps.apple.com/?q=${encodeURIComponent(name)}&sll=${coordinates}`;
+  }
+  // Google's link takes no location, so a name without an address would match near the user.
+  const query = address ? `${name}, ${address}` : coordinates;
+  return `https://www.google.com/maps/search/?api=1&query=${encodeURIComponent(query)}`;
+}
+
+function useOpenMaps<P extends PlaceInput>(
+  buildUrl: (place: P) => string,
+): (place: P) => Promise<void> {
   const { device } = usePlatform();
   const showToast = useShowToast();
   return useCallback(
-    async (destination) => {
+    async (place) => {
       try {
-        await device.openUrl(destination.mapUrl ?? buildDirectionsUrl(destination));
+        await device.openUrl(place.mapUrl ?? buildUrl(place));
       } catch {
         showToast({ message: "Couldn't open a maps app on this phone." });
       }
     },
-    [device, showToast],
+    [device, showToast, buildUrl],
   );
+}
+
+/** Returns a function that opens the phone's maps app with a route from the user's position. */
+export function useOpenDirections(): (destination: Place) => Promise<void> {
+  return useOpenMaps(buildDirectionsUrl);
+}
+
+/** Returns a function that shows a place in the phone's maps app. */
+export function useLookUpPlace(): (place: PlaceInput) => Promise<void> {
+  return useOpenMaps(buildSearchUrl);
 }

@@ -4,7 +4,7 @@ import {
   getPlaceKey,
   groupVotersByPlace,
   hasCompanions,
-  type Place,
+  type PlaceInput,
   type TripMember,
 } from '@daybyday/core';
 import Heart from 'lucide-react-native/icons/heart';
@@ -23,7 +23,7 @@ import { useRunAction } from '../toast/useRunAction';
 
 export interface PlaceVotesProps {
   tripId: string;
-  place: Place;
+  place: PlaceInput;
 }
 
 function describeVoters(hasVoted: boolean, otherVoters: TripMember[]): string {

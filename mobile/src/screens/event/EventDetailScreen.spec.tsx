@@ -88,7 +88,12 @@ describe('the event', () => {
       .getAllByRole(/button|checkbox/)
       .map(({ props }) => props.accessibilityLabel);
 
-    expect(labels).toEqual(['Back', 'Copy confirmation code K7Q2XM', 'Directions to Castle']);
+    expect(labels).toEqual([
+      'Back',
+      'Copy confirmation code K7Q2XM',
+      'About Castle',
+      'Directions to Castle',
+    ]);
   });
 });
 

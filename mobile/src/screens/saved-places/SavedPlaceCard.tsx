@@ -7,21 +7,17 @@ import type { ReactElement } from 'react';
 import { Badge, Button, Card, IconButton, Row } from '../../components';
 import { PlaceNote } from '../../components/place/PlaceNote';
 import { PlaceVotes } from '../../components/place/PlaceVotes';
+import { describePlannedDays } from '../../format/describe-place';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
 import { useOpenDirections } from '../../components/event/useOpenDirections';
 import { PlaceSummary } from './PlaceSummary';
-import { usePlaceActions } from './usePlaceActions';
+import { usePlaceActions } from '../place/usePlaceActions';
 
 export interface SavedPlaceCardProps {
   place: Place;
   /** The days with an event at `place`; undefined if there is none. */
   dayIndexes: ReadonlySet<number> | undefined;
   onChooseDay: () => void;
-}
-
-function describeDays(dayIndexes: ReadonlySet<number>): string {
-  const dayNumbers = Array.from(dayIndexes, (dayIndex) => dayIndex + 1);
-  return `Planned for ${dayNumbers.length === 1 ? 'Day' : 'Days'} ${dayNumbers.join(', ')}`;
 }
 
 export function SavedPlaceCard({
@@ -37,7 +33,7 @@ export function SavedPlaceCard({
   return (
     <Card gap="md">
       <PlaceSummary place={place} />
-      {dayIndexes && <Badge icon={Check} label={describeDays(dayIndexes)} />}
+      {dayIndexes && <Badge icon={Check} label={describePlannedDays(dayIndexes)} />}
       <PlaceNote tripId={place.tripId} place={place} />
       <PlaceVotes tripId={place.tripId} place={place} />
       {canEdit ? (

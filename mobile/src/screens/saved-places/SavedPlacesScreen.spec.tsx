@@ -81,5 +81,5 @@ it('offers a viewer no edit control', async () => {
 
   const labels = screen.getAllByRole('button').map(({ props }) => props.accessibilityLabel);
 
-  expect(labels).toEqual(['Back', 'Directions to Castle']);
+  expect(labels).toEqual(['Back', 'About Castle', 'Directions to Castle']);
 });

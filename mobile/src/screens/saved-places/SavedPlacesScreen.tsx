@@ -8,9 +8,9 @@ import { useCanEdit } from '../../hooks/trip-list-hooks';
 import { useTripPlan, useTripState } from '../../hooks/open-trip-hooks';
 import type { RouteProps } from '../../routes/routes';
 import { PlacePickerSheet } from '../place-picker/PlacePickerSheet';
-import { DayPickerSheet } from './DayPickerSheet';
+import { DayPickerSheet } from '../place/DayPickerSheet';
 import { SavedPlaceCard } from './SavedPlaceCard';
-import { usePlaceActions } from './usePlaceActions';
+import { usePlaceActions } from '../place/usePlaceActions';
 
 function getSaveTime({ fieldUpdatedAt, createdAt }: Place): number {
   return Date.parse(fieldUpdatedAt.savedByUser ?? createdAt);
@@ -76,7 +76,9 @@ export function SavedPlacesScreen({ route }: RouteProps<'SavedPlaces'>): ReactEl
           onClose={() => setIsSearchOpen(false)}
         />
       )}
-      {placeToPlan && <DayPickerSheet place={placeToPlan} onClose={() => setPlaceToPlan(null)} />}
+      {placeToPlan && (
+        <DayPickerSheet tripId={tripId} place={placeToPlan} onClose={() => setPlaceToPlan(null)} />
+      )}
     </Screen>
   );
 }

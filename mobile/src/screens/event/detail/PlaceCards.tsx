@@ -1,6 +1,4 @@
-import { findTripPlace, isJourney, isRental, type Place } from '@daybyday/core';
-import Bookmark from 'lucide-react-native/icons/bookmark';
-import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
+import { isJourney, isRental, type LocalDate, type Place } from '@daybyday/core';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactElement } from 'react';
 import { Card, Row, Text } from '../../../components';
@@ -8,41 +6,34 @@ import { CardButton } from '../../../components/event';
 import { useFormatters } from '../../../format';
 import { useCanEdit } from '../../../hooks/trip-list-hooks';
 import { useOpenDirections } from '../../../components/event/useOpenDirections';
-import { useTripState } from '../../../hooks/open-trip-hooks';
 import { PlaceSummary } from '../../saved-places/PlaceSummary';
-import { usePlaceActions } from '../../saved-places/usePlaceActions';
+import { useSaveToggle } from '../../place/useSaveToggle';
 import { describePlaceHours } from '../../../format/describe-place';
 import type { EventProps } from './event-props';
 
 interface PlaceCardProps {
   place: Place;
   label?: string;
-  hoursText?: string;
+  /** The day whose opening hours are shown. */
+  date?: LocalDate;
 }
 
 function SaveButton({ place }: { place: Place }): ReactElement {
-  const { savePlace, unsavePlace } = usePlaceActions(place.tripId);
-  const isSaved = findTripPlace(useTripState(place.tripId), place)?.savedByUser ?? false;
-  return (
-    <CardButton
-      role="checkbox"
-      aria-checked={isSaved}
-      aria-label={`Save ${place.name}`}
-      label={isSaved ? 'Saved' : 'Save'}
-      icon={isSaved ? BookmarkCheck : Bookmark}
-      variant={isSaved ? 'tonal' : 'outline'}
-      onPress={() => (isSaved ? unsavePlace(place) : savePlace(place))}
-    />
-  );
+  return <CardButton {...useSaveToggle(place.tripId, place)} />;
 }
 
-function PlaceCard({ place, label, hoursText }: PlaceCardProps): ReactElement {
+function PlaceCard({ place, label, date }: PlaceCardProps): ReactElement {
+  const formatters = useFormatters();
   const canEdit = useCanEdit(place.tripId);
   const openDirections = useOpenDirections();
   return (
     <Card gap="md">
       {label && <Text variant="meta">{label}</Text>}
-      <PlaceSummary place={place} meta={hoursText} />
+      <PlaceSummary
+        place={place}
+        meta={date && describePlaceHours(place, date, formatters)}
+        date={date}
+      />
       <Row shouldWrap align="stretch">
         <CardButton
           label="Directions"
@@ -58,7 +49,6 @@ function PlaceCard({ place, label, hoursText }: PlaceCardProps): ReactElement {
 }
 
 export function PlaceCards({ event }: EventProps): ReactElement | null {
-  const formatters = useFormatters();
   const { place, date } = event;
   if (isJourney(event)) {
     const [label, endLabel] = isRental(event) ? ['Pick up at', 'Return at'] : ['From', 'To'];
@@ -70,7 +60,5 @@ export function PlaceCards({ event }: EventProps): ReactElement | null {
       </>
     );
   }
-  return (
-    place && <PlaceCard place={place} hoursText={describePlaceHours(place, date, formatters)} />
-  );
+  return place && <PlaceCard place={place} date={date} />;
 }

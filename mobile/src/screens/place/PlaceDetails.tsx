@@ -1,16 +1,22 @@
-import type { Place } from '@daybyday/core';
+import type { PlaceInput } from '@daybyday/core';
 import type { ReactElement } from 'react';
 import { Badge, Row, Text, Touchable, useRunAction } from '../../components';
 import { joinDetails } from '../../format';
-import { listPlaceLabels } from '../../format/describe-place';
+import { BOOK_AHEAD_LABEL, listPlaceLabels } from '../../format/describe-place';
 import { usePlatform } from '../../platform/PlatformContext';
 
-export function PlaceDetails({ place }: { place: Place }): ReactElement {
+export interface PlaceDetailsProps {
+  place: PlaceInput;
+  /** The length of a visit, as the first badge. */
+  lengthLabel?: string;
+}
+
+export function PlaceDetails({ place, lengthLabel }: PlaceDetailsProps): ReactElement {
   const { device } = usePlatform();
   const runAction = useRunAction();
   const { description, descriptionCredit: credit } = place;
   const creditUrl = credit?.url;
-  const labels = listPlaceLabels(place);
+  const labels = [...(lengthLabel ? [lengthLabel] : []), ...listPlaceLabels(place)];
   return (
     <>
       {description ? <Text>{description}</Text> : null}
@@ -24,7 +30,11 @@ export function PlaceDetails({ place }: { place: Place }): ReactElement {
       {labels.length > 0 && (
         <Row shouldWrap gap="xs">
           {labels.map((label) => (
-            <Badge key={label} label={label} tone="neutral" />
+            <Badge
+              key={label}
+              label={label}
+              tone={label === BOOK_AHEAD_LABEL ? 'warning' : 'accent'}
+            />
           ))}
         </Row>
       )}

@@ -1,0 +1,107 @@
+import {
+  planVisit,
+  type PlaceInput,
+  type PlanDay,
+  type TripPlan,
+  type UnscheduledReason,
+} from '@daybyday/core';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
+import { BottomSheet, Card, ListRow, Text, type BottomSheetProps } from '../../components';
+import { joinDetails, useFormatters } from '../../format';
+import { useNow } from '../../hooks/useNow';
+import { useTripPlan } from '../../hooks/open-trip-hooks';
+import { describeDistantPlace, describeNearestStop } from '../../format/describe-place';
+import { usePlaceActions } from './usePlaceActions';
+
+export interface DayPickerProps {
+  tripId: string;
+  place: PlaceInput;
+  onClose: () => void;
+}
+
+interface DayRowProps extends DayPickerProps {
+  day: PlanDay;
+}
+
+/** A longer trip gets a list that schedules only the days in view. */
+const MAX_DAYS_WITHOUT_LIST = 8;
+
+const UNSCHEDULED_TEXTS: Record<UnscheduledReason, string> = {
+  closed: 'Closed that day',
+  pace_limit: 'The day is full',
+  no_free_time: 'No free time that suits it',
+};
+
+function DayRow({ tripId, place, day, onClose }: DayRowProps): ReactElement {
+  const plan = useTripPlan(tripId);
+  const now = useNow();
+  const { addVisit } = usePlaceActions(tripId);
+  const formatters = useFormatters();
+  const { event, unscheduledReason } = useMemo(
+    () => planVisit(plan, day, place, now),
+    [plan, day, place, now],
+  );
+
+  const dayText =
+    day.events.length === 0
+      ? (describeDistantPlace(place, plan.dayLocations[day.index].main, formatters) ??
+        'Nothing planned yet')
+      : describeNearestStop(place, day, formatters);
+  const title = formatters.formatDayTitle(day);
+  const subtitle = unscheduledReason ? UNSCHEDULED_TEXTS[unscheduledReason] : dayText;
+  const timeText = event.startTime ? formatters.formatTime(event.startTime) : 'No time';
+  return (
+    <ListRow
+      aria-label={joinDetails(title, subtitle, timeText)}
+      title={title}
+      subtitle={subtitle}
+      trailing={
+        <Text variant="mono" color={event.startTime ? 'accent' : 'textSecondary'}>
+          {timeText}
+        </Text>
+      }
+      onPress={() => {
+        onClose();
+        addVisit(event, day);
+      }}
+    />
+  );
+}
+
+/** Lists each day with the time at which `place` fits into it. */
+export function DayPicker(props: DayPickerProps): ReactElement {
+  const { days } = useTripPlan(props.tripId);
+  const isLong = days.length > MAX_DAYS_WITHOUT_LIST;
+
+  function renderDay(day: PlanDay): ReactElement {
+    return <DayRow key={day.id} day={day} {...props} />;
+  }
+
+  return (
+    <Card padding="rows" isFlexible={isLong}>
+      {isLong ? (
+        <FlashList data={days} renderItem={({ item }) => renderDay(item)} />
+      ) : (
+        days.map(renderDay)
+      )}
+    </Card>
+  );
+}
+
+export function getDayPickerSheetProps(
+  { days }: TripPlan,
+  place: PlaceInput,
+): Pick<BottomSheetProps, 'isOpen' | 'title' | 'height'> {
+  const height = days.length > MAX_DAYS_WITHOUT_LIST ? 'full' : 'content';
+  return { isOpen: true, title: `Which day for ${place.name}?`, height };
+}
+
+export function DayPickerSheet(props: DayPickerProps): ReactElement {
+  const plan = useTripPlan(props.tripId);
+  return (
+    <BottomSheet {...getDayPickerSheetProps(plan, props.place)} onClose={props.onClose}>
+      <DayPicker {...props} />
+    </BottomSheet>
+  );
+}
