@@ -57,7 +57,11 @@ function findDatePair({ dates }: BookingDocument, labels: PeriodLabels): Pair {
     (date) =>
       date.isRangeEnd || (!isSameValue(date, start) && date.isNearTrip === start?.isNearTrip),
   );
-  return [start, labeledEnd ?? nextDate];
+  const isDeadline = start?.label === 'until';
+  return [
+    isDeadline ? { ...start, warning: { code: 'uncertain_date' } } : start,
+    labeledEnd ?? nextDate,
+  ];
 }
 
 /** Lists the times with no label of their own that stand by a date, or in a sentence about the room. */

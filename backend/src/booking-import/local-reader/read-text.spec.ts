@@ -213,3 +213,26 @@ it.each([
 ])('finds no booking in "%s"', (text) => {
   expect(readSummaries(text, '2027-06-03')).toEqual([]);
 });
+
+it.each([
+  [
+    'legs that give only their departures',
+    'Ferry booking 882104, 3 June 2027\n09:00 Oban - Craignure\n17:05 Craignure - Oban',
+    [
+      'transport | 882104 | 06-03 09:00 Oban | Craignure',
+      'transport | 882104 | 06-03 17:05 Craignure | Oban',
+    ],
+  ],
+  [
+    'labels below their times',
+    'PNR K4M7QP\nBA117 LHR → JFK\n3 June 2027\n13:25\nBoarding\n14:05\nDeparture',
+    ['flight | K4M7QP | 06-03 14:05 LHR | JFK'],
+  ],
+  [
+    'a code with spaces',
+    'Train booking reference: ABC 123 456\n4 June 2027, York 10:00 to Leeds 12:00',
+    ['transport | ABC 123 456 | 06-04 10:00 York | 12:00 Leeds'],
+  ],
+])('reads %s', (_name, text, expected) => {
+  expect(readSummaries(text, '2027-06-03')).toEqual(expected);
+});

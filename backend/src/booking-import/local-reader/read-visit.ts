@@ -43,7 +43,7 @@ export function readVisit(
       [true, getLabelWeight(value)],
       [value.isNearTrip, 10],
       [isEnd(value), -5],
-      [lines[value.lineIndex].values.some(({ kind }) => kind === 'time'), 1],
+      [lines[value.lineIndex].values.some(({ kind }) => kind === 'time'), 2.5],
     ),
   );
   // A time beside another date belongs to that date.

@@ -5,7 +5,7 @@ export interface TimeMatch extends TextMatch {
   time: LocalTime;
 }
 
-const MERIDIEM = String.raw`(?: {0,2}[ap]\.?m\b\.?|(?<=:\d\d)[ap]\b|(?<=12) noon\b)`;
+const MERIDIEM = String.raw`(?: {0,2}[ap](?:\. ?)?m\b\.?|(?<=:\d\d)[ap]\b|(?<=12) noon\b)`;
 const TIME = new RegExp(
   String.raw`(?<![\d+]|\d[:.]|(?:utc|gmt) ?-)(?:\b|(?<=\dT))(?<hour>[01]?\d|2[0-3])` +
     String.raw`(?:(?:[:h]|\.(?=\d\d${MERIDIEM}))(?<minute>[0-5]\d)(?::\d\d)?(?![\dm])|(?=${MERIDIEM}))` +

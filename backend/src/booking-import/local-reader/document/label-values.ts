@@ -33,6 +33,7 @@ const BOTH_ENDS: readonly Concept[][] = [
 const MAX_LOCAL_LABEL_DISTANCE = 45;
 const MAX_HEADING_DISTANCE_LINES = 4;
 const MAX_HEADING_LENGTH = 40;
+const MAX_STACKED_LINES = 8;
 
 /** In "2 hours before your departure", "departure" labels nothing. */
 function isReferencePoint(phrase: Phrase, { index }: Term): boolean {
@@ -120,6 +121,40 @@ function findTrailingLabel(line: Line, value: ScheduleValue): Labeling | undefin
   return label && value.kind === 'time' && !UNRELATED_LABELS.includes(label)
     ? { label }
     : undefined;
+}
+
+function isScheduleLabel(line: Line | undefined): boolean {
+  return (
+    line !== undefined &&
+    isLabel(line) &&
+    includesConcept(line.terms, 'dateOrTime', ...SCHEDULE_LABELS)
+  );
+}
+
+function isTimeAboveLabel(lines: readonly Line[], lineIndex: number): boolean {
+  const { text = '', values = [] } = lines[lineIndex] ?? {};
+  const isTime = values.some(
+    ({ kind, index, endIndex }) => kind === 'time' && endIndex - index === text.length,
+  );
+  return isTime && isScheduleLabel(lines[lineIndex + 1]);
+}
+
+/** Reads alternating times and labels that start with a time and end with a label. */
+function findLabelBelow(lines: readonly Line[], { lineIndex }: Line): Labeling | undefined {
+  const findStackEnd = (step: number): number => {
+    let index = lineIndex;
+    while (
+      Math.abs(index - lineIndex) < MAX_STACKED_LINES &&
+      isTimeAboveLabel(lines, index + step)
+    ) {
+      index += step;
+    }
+    return index;
+  };
+  const [firstIndex, lastIndex] = [-2, 2].map(findStackEnd);
+  const isStack = isTimeAboveLabel(lines, lineIndex) && firstIndex < lastIndex;
+  const hasLabelAbove = lines.slice(Math.max(firstIndex - 2, 0), firstIndex).some(isScheduleLabel);
+  return isStack && !hasLabelAbove ? { label: findLabel(lines[lineIndex + 1]) } : undefined;
 }
 
 /** Continues the label of the value before `value` on its line. */
@@ -227,6 +262,7 @@ function findLabeling(lines: readonly Line[], line: Line, valueIndex: number): L
   return (
     findListedLabel(lines, line, value) ??
     findTrailingLabel(line, value) ??
+    findLabelBelow(lines, line) ??
     (ownLabel && { label: ownLabel }) ??
     (valueIndex > 0 ? findSharedLabel(line, value, gap) : findLabelAbove(lines, line, value)) ?? {
       label: findGeneralLabel(listLabelTerms(lines, value)),

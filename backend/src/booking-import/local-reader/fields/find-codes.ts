@@ -22,6 +22,8 @@ export interface CodeToken extends Token {
 
 const CODE =
   /(?<![\p{L}\d+]|\d[.,])(?:\d{2,4}(?: \d{3,4}){1,3}(?![\d.,:/-]\d)|[A-Z\d]{1,20}(?:[-./_][A-Z\d]{1,20}){0,4})(?![\p{L}\d])/giu;
+const SPACED_CODE = /\b[A-Z]{1,4}(?: \d[\d/-]{1,12}\d){1,3}\b/g;
+const PHONE_NUMBER = /^0\d+ [\d ]+$/;
 const AMOUNT_OR_COUNT = /^(?:\d+\.\d\d|20[2-4]\d|\d+-?(?:st|nd|rd|th|kg|km|min|[a-z]{4,}))$/;
 /** Letters and digits that are mixed as in a record locator, and not as in a flight number. */
 const DISTINCTIVE_CODE = /^(?![A-Z\d]{2,3}\d{1,4}$)(?=.*\d)(?=.*[A-Z].*[A-Z])[A-Z\d-]{6,16}$/;
@@ -139,14 +141,25 @@ function isCode(lines: readonly Line[], token: CodeToken): boolean {
     rank > RANKS.none &&
     value.length >= minLength &&
     !AMOUNT_OR_COUNT.test(value) &&
+    (rank === RANKS.bookingCode || !PHONE_NUMBER.test(value)) &&
     (/\d/.test(value) || isLetterCode(lines, token))
   );
+}
+
+function listCandidates(lines: readonly Line[], line: Line): Token[] {
+  const spacedCodes = findTokens(line, SPACED_CODE).filter(
+    (token) =>
+      !isOverlapping(token, line.terms) &&
+      rankLabel(listLabelTerms(lines, token)) === RANKS.bookingCode,
+  );
+  const otherCodes = findTokens(line, CODE).filter((token) => !isOverlapping(token, spacedCodes));
+  return [...spacedCodes, ...otherCodes];
 }
 
 /** Finds what may be a confirmation code, in upper case and in order. */
 export function findCodes(lines: readonly Line[]): CodeToken[] {
   return lines
-    .flatMap((line) => findTokens(line, CODE))
+    .flatMap((line) => listCandidates(lines, line))
     .filter(({ value }) => value.length >= 4 && !/^[A-Z][a-z]+$/.test(value))
     .map((token) => ({
       ...token,

@@ -90,6 +90,25 @@ export function chooseRoute(
   return route && route.score >= MIN_ROUTE_SCORE ? route.pair : undefined;
 }
 
+/** Returns the indexes of the lines with a route that starts where an earlier line's route ends. */
+export function findOnwardRouteLines(lines: readonly Line[], stops: readonly Token[]): number[] {
+  const destinationKeys = new Set<string>();
+  const lineIndexes: number[] = [];
+  for (const [index, end] of stops.slice(1).entries()) {
+    const start = stops[index];
+    if (
+      start.lineIndex === end.lineIndex &&
+      scoreSeparator(lines[end.lineIndex], [start, end]) > 0
+    ) {
+      if (destinationKeys.has(createComparisonKey(start.value))) {
+        lineIndexes.push(start.lineIndex);
+      }
+      destinationKeys.add(createComparisonKey(end.value));
+    }
+  }
+  return lineIndexes;
+}
+
 /** Returns the whole name of `stop`, such as "Madrid - Puerta de Atocha" or "Lyon, Perrache". */
 export function getFullName(
   lines: readonly Line[],

@@ -109,8 +109,12 @@ function canPair(lines: readonly Line[], start?: ScheduleValue, end?: ScheduleVa
   );
 }
 
-/** Pairs each departure with the arrival after it. */
-export function pairTimes(lines: readonly Line[], times: readonly ScheduleValue[]): Leg[] {
+/** Pairs each departure with the arrival after it. A leg starts on each of `onwardLineIndexes`. */
+export function pairTimes(
+  lines: readonly Line[],
+  times: readonly ScheduleValue[],
+  onwardLineIndexes: readonly number[],
+): Leg[] {
   if (times.length === 2 && getRole(times[0]) === 'end' && getRole(times[1]) === 'start') {
     return [{ first: times[0], last: times[1] }];
   }
@@ -124,7 +128,13 @@ export function pairTimes(lines: readonly Line[], times: readonly ScheduleValue[
       canPair(lines, second, third) &&
       (getRole(second) === 'start' ||
         third.lineIndex - second.lineIndex < second.lineIndex - first.lineIndex);
-    const isPaired = canPair(lines, first, second) && !isStray;
+    const isPaired =
+      canPair(lines, first, second) &&
+      !isStray &&
+      (getRole(second) === 'end' ||
+        !onwardLineIndexes.some(
+          (lineIndex) => first.lineIndex < lineIndex && lineIndex <= second.lineIndex,
+        ));
     legs.push({ first, last: isPaired ? times[++index] : first });
   }
   return legs;

@@ -7,7 +7,7 @@ import { chooseCode, findCodes, isBookingCode, type CodeToken } from '../fields/
 import { findBest } from '../find-best.ts';
 import { addWarnings, createEndpoint, isSameValue, listScheduleWarnings } from '../reading.ts';
 import { assignToLegs } from './assign-to-legs.ts';
-import { chooseRoute, getFullName } from './choose-route.ts';
+import { chooseRoute, findOnwardRouteLines, getFullName } from './choose-route.ts';
 import { findLegSeats } from './find-leg-seats.ts';
 import { findServiceNumbers } from './find-service-numbers.ts';
 import { findAirportCodes, findStops } from './find-stops.ts';
@@ -18,8 +18,12 @@ import { scheduleLegs } from './schedule-legs.ts';
 const MAX_TIME_COUNT = 60;
 
 /** Beside whole legs, a lone time is a leg only if it is a labelled departure of its own. */
-function findLegs(document: BookingDocument): Leg[] {
-  const legs = pairTimes(document.lines, listJourneyTimes(document).slice(0, MAX_TIME_COUNT));
+function findLegs(document: BookingDocument, stops: readonly Token[]): Leg[] {
+  const legs = pairTimes(
+    document.lines,
+    listJourneyTimes(document).slice(0, MAX_TIME_COUNT),
+    findOnwardRouteLines(document.lines, stops),
+  );
   const wholeLegs = legs.filter(({ first, last }) => first !== last);
   const timedLegs = legs.filter(
     ({ first, last }) =>
@@ -100,19 +104,20 @@ export function readJourneys(
   type: 'flight' | 'transport',
 ): ExtractedBooking[] {
   const { lines } = document;
-  const legs = findLegs(document);
-  if (legs.length === 0) {
-    return [];
-  }
   const codes = findCodes(lines);
   const mainCode = chooseCode(codes.filter(isBookingCode), true).confirmationCode;
   const serviceNumbers = findServiceNumbers(lines, type === 'flight').filter(
     ({ value }) => value !== mainCode,
   );
   const otherTokens = [...codes, ...serviceNumbers];
+  const stops = findStops(lines, otherTokens);
+  const legs = findLegs(document, stops);
+  if (legs.length === 0) {
+    return [];
+  }
   const codesByLeg = listLegCodes(lines, legs, codes);
   const numbersByLeg = assignToLegs(lines, legs, serviceNumbers);
-  const stopsByLeg = assignToLegs(lines, legs, findStops(lines, otherTokens));
+  const stopsByLeg = assignToLegs(lines, legs, stops);
   const airportsByLeg =
     type === 'flight' ? assignToLegs(lines, legs, findAirportCodes(lines, otherTokens)) : [];
   const schedules = scheduleLegs(document, legs);
@@ -151,5 +156,12 @@ export function readJourneys(
   const seatedBookings = findLegSeats(lines, legs, bookings).map(({ warnings, ...seats }, index) =>
     addWarnings({ ...bookings[index], ...seats }, warnings),
   );
-  return mergeRepeatedLegs(seatedBookings);
+  const mergedBookings = mergeRepeatedLegs(seatedBookings);
+  // A leg without a route may be a misread time of another leg.
+  const hasStrayLeg =
+    mergedBookings.length > 1 &&
+    mergedBookings.some(({ end }) => !end.locationName && !end.airportCode);
+  return mergedBookings.map((booking) =>
+    addWarnings(booking, hasStrayLeg ? [{ code: 'several_times' }] : []),
+  );
 }

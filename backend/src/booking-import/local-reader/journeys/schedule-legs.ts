@@ -69,6 +69,13 @@ function chooseEndDate(
     const dayCount = countDaysBetween(getFullDate(startDate), getFullDate(date));
     return dayCount > 0 && dayCount <= MAX_UNLABELED_DAYS;
   });
+  if (
+    labeledDate &&
+    Math.abs(countDaysBetween(getFullDate(startDate), getFullDate(labeledDate))) >
+      MAX_UNLABELED_DAYS
+  ) {
+    return { ...labeledDate, warning: { code: 'several_dates' } };
+  }
   if (labeledDate || !nearbyDate || endTime.value < startTime.value) {
     return labeledDate ?? nearbyDate;
   }
@@ -93,6 +100,17 @@ function continueDate(
   return { ...(shiftDate(document, date, 1) ?? date), warning: { code: 'uncertain_date' } };
 }
 
+/** If the departure has a label, a time without one on another line may not be the arrival. */
+function checkEndTime(
+  startTime?: ScheduleValue,
+  endTime?: ScheduleValue,
+): ScheduleValue | undefined {
+  const hasOwnLabel = startTime?.label === 'departure' && !startTime.isLabelInherited;
+  return hasOwnLabel && endTime && !endTime.label && endTime.lineIndex !== startTime.lineIndex
+    ? { ...endTime, warning: { code: 'several_times' } }
+    : endTime;
+}
+
 /** Returns the dates and times of each of `legs`. */
 export function scheduleLegs(document: BookingDocument, legs: readonly Leg[]): LegSchedule[] {
   const datesByLeg = assignToLegs(document.lines, legs, document.dates);
@@ -104,7 +122,7 @@ export function scheduleLegs(document: BookingDocument, legs: readonly Leg[]): L
       chooseStartDate(datesByLeg[index], leg) ??
       continueDate(document, schedules.at(-1), startTime) ??
       chooseStartDate(document.dates, leg);
-    const schedule = { startDate, startTime, endTime };
+    const schedule = { startDate, startTime, endTime: checkEndTime(startTime, endTime) };
     schedules.push({ ...schedule, endDate: chooseEndDate(document, datesByLeg[index], schedule) });
   }
   return schedules;
