@@ -9,6 +9,7 @@ import type { BookingEndpoint, ExtractedBooking } from '../booking-reader.ts';
 import type { DayArea } from './find-day-area.ts';
 import { findAirportTown, findLeadingTown, findStationTown, findTownWithin } from './find-town.ts';
 import { findVenue } from './find-venue.ts';
+import { isSameSubject } from './is-same-subject.ts';
 import type { ResolvedEndpoint } from './resolved-booking.ts';
 
 type Endpoints = [start: ResolvedEndpoint, end: ResolvedEndpoint];
@@ -90,6 +91,33 @@ async function locateStation(
   return { ...endpoint, place, town: city, city };
 }
 
+function locateStop(
+  places: PlacesService,
+  endpoint: BookingEndpoint,
+  area: DayArea,
+  booking: ExtractedBooking,
+): Promise<ResolvedEndpoint> {
+  return booking.type === 'flight'
+    ? locateAirport(places, endpoint, area)
+    : locateStation(places, endpoint, area, booking);
+}
+
+/** In "Alfa Pendular to Porto", the first name is the train's, and the entry's location is the origin. */
+async function locateOrigin(
+  places: PlacesService,
+  booking: ExtractedBooking,
+  area: DayArea,
+): Promise<ResolvedEndpoint> {
+  const { start, end, venueName, isPlanEntry } = booking;
+  const origin = await locateStop(places, start, area, booking);
+  const isDestination = isSameSubject({ name: venueName }, { name: end.locationName });
+  if (getLocation(origin) || !isPlanEntry || !venueName || isDestination) {
+    return origin;
+  }
+  const venue = await locateStop(places, { ...start, locationName: venueName }, area, booking);
+  return getLocation(venue) ? venue : origin;
+}
+
 /** Looks for `endpoint` as far from `near` as the journey can get. */
 async function locateWithinReach(
   places: PlacesService,
@@ -137,10 +165,9 @@ export async function locateJourney(
   booking: ExtractedBooking,
   area: DayArea,
 ): Promise<ResolvedEndpoint[]> {
-  const { type, start, end, isPlanEntry } = booking;
-  const locateStop = type === 'flight' ? locateAirport : locateStation;
+  const { start, end, isPlanEntry } = booking;
   const stops = await Promise.all([
-    locateStop(places, start, area, booking),
+    locateOrigin(places, booking, area),
     locateStop(places, end, area, booking),
   ]);
   const minutes = computeStatedMinutes(booking);

@@ -45,12 +45,3 @@ export function findRoute(text: string): Route | undefined {
   }
   return undefined;
 }
-
-/** Finds the route of a calendar entry such as "Flight to Lisbon" at the location "London LHR". */
-export function findSplitFlightRoute(summary: string, location = ''): Route | undefined {
-  const airportCode = /(?<!, )\b([A-Z]{3})\)?$/.exec(location)?.[1];
-  const destination = /^flight to ([^(:|]{2,70})/i.exec(summary)?.[1].trim();
-  return airportCode && destination && !location.includes(destination)
-    ? [{ airportCode }, parseLocation(destination)]
-    : undefined;
-}

@@ -3,7 +3,7 @@ import { parseLocation, type Route } from '../../text/find-route.ts';
 import { removeSymbols, removeTimes } from './clean-title.ts';
 
 const MODIFIERS = String.raw`(?:(?:your|our|take|catch|the|an?|night|overnight|return|early|morning|evening|airport|private) )*`;
-const NOT_A_JOURNEY = String.raw`(?! (?:tour|museum|house|building|market|cruise|fishing|simulator|of)\b)`;
+const NOT_A_JOURNEY = String.raw`(?! (?:tour|museum|house|building|market|cruise|fishing|simulator|of|(?:trip|ride)(?!.* to ))\b)`;
 
 /** Match a title that starts with how one travels. */
 export const FLIGHT_PREFIX = new RegExp(
@@ -19,9 +19,9 @@ const ARROW = /\s*(?:[→➞➔➜➡⇒]\ufe0f?|(?:[-=]+|(?<= ))>|(?<=\p{L}\)? 
 const SEGMENT_SEPARATOR = /: | [|·•–—-] /;
 /** The first dash of "Train - Lisbon - Porto" and of "IC 522 - Lisbon - Porto". */
 const DASH_AFTER_SERVICE = /(?<=\d|\b(?:train|bus|ferry|flight)) [-–—] /i;
+const CODE_PAIR = /\b([A-Z]{3}) ?[-–—/] ?([A-Z]{3})\b(?! ?\d)/;
 /** In order of precedence. */
 const END_SEPARATORS = [
-  /(?<=\b[A-Z]{3}) ?[-–—/] ?(?=[A-Z]{3}\b)/,
   /(?:^|,? )(?:back )?(?:to|nach|naar) /i,
   / [-–—] |[–—]/,
   /(?<=^[^-]*\p{Ll})-(?=\p{Lu}[^-]*$)/u,
@@ -58,6 +58,10 @@ function parseDestination(text: string): BookingEndpoint {
 /** Finds the ends of a journey in its title. The origin is empty in "Drive to Porto". */
 export function findEntryRoute(title: string): Route | undefined {
   const text = removeTimes(title).replace(DASH_AFTER_SERVICE, ': ');
+  const codes = hasArrow(text) ? null : CODE_PAIR.exec(text);
+  if (codes) {
+    return [parseStop(codes[1]), parseStop(codes[2])];
+  }
   const separator = [ARROW, ...END_SEPARATORS].find((pattern) => pattern.test(text));
   if (!separator) {
     return undefined;

@@ -20,6 +20,12 @@ const STAY_AS_LOCATION =
 /** A check-in that is not a stay's. */
 const OTHER_CHECK_IN =
   /\b(?:flight|online|airline|airport check|at (?:the )?airport$|opens|bag drop|conference|registration|race|cruise|with|call|weekly|daily)\b|[✈🛫]/iu;
+/** In "Pack for the flight" and "Buy train tickets", nobody travels yet. */
+const VEHICLE_AS_TOPIC =
+  /^(?:buy|book|pack|print|confirm|collect|prepare|wake|get ready|leave for)\b|\b(?:tasting|simulator)\b/i;
+/** In "Benfica - Porto" and "Day trip to Sintra", the two parts are not the ends of a journey. */
+const OUTING =
+  /^\W*(?:day|trip|walk|hike|excursion|visit|welcome)\b|\b(?:row \w{1,2}\b|kick[ -]?off|stadi|estádio|estadio|arena)/i;
 /** Classes of train that look like an airline's code. */
 const TRAIN_NUMBER = /^(?:IC|EC|EN|ES|IR|NJ|RB|RE|RJ|RV|AP) /;
 
@@ -31,6 +37,14 @@ function inferStayTitleType({ kind, name }: StayTitle, title: string): EventType
   const isVisit =
     name && /check out (?!of |from )/i.test(title) && inferEventType(name) !== 'lodging';
   return isVisit ? 'activity' : 'other';
+}
+
+function isOuting({ title, description, location }: PlanEntry): boolean {
+  return (
+    !hasArrow(title) &&
+    !findFlightNumber(title) &&
+    OUTING.test([title, description, location].join('\n'))
+  );
 }
 
 function inferJourneyType({ title, description }: PlanEntry): EventType | undefined {
@@ -79,6 +93,9 @@ function inferKeywordType(title: string): EventType | undefined {
     return 'lodging';
   }
   const type = inferEventType(text.replace(/check[ -]?(?:in|out)/gi, ''));
+  if (VEHICLE_AS_TOPIC.test(text) && type !== 'meal') {
+    return 'activity';
+  }
   if (type && type !== 'lodging') {
     return type;
   }
@@ -92,7 +109,10 @@ function inferKeywordType(title: string): EventType | undefined {
 function isDescribedAsStay(entry: PlanEntry): boolean {
   const { title, description, start } = entry;
   const hasCheckOut = /check[ -]?out\b(?! (?:the|our|this)\b)/i.test(description);
-  const hasLength = hasCheckOut || findNightCount(entry) !== undefined;
+  const hasCheckIn = /check[ -]?in\b/i.test(description);
+  // A night train lasts overnight too.
+  const hasLength =
+    (hasCheckOut && (hasCheckIn || !start.time)) || findNightCount(entry) !== undefined;
   if (isOvernight(entry)) {
     return (
       hasLength ||
@@ -113,7 +133,7 @@ export function inferEntryType(entry: PlanEntry): EventType {
   if (stayTitle && (!stayTitle.isCompound || !keywordType || keywordType === 'lodging')) {
     return inferStayTitleType(stayTitle, title);
   }
-  const journeyType = inferJourneyType(entry);
+  const journeyType = isOuting(entry) ? undefined : inferJourneyType(entry);
   const isJourneyTitle = keywordType === 'flight' || keywordType === 'transport';
   if (!journeyType && !isJourneyTitle && isDescribedAsStay(entry)) {
     return 'lodging';
@@ -124,11 +144,12 @@ export function inferEntryType(entry: PlanEntry): EventType {
 }
 
 /** Returns the two names in a title that may be a journey's, if it does not say how one travels. */
-export function findPossibleRoute(title: string): string[] | undefined {
+export function findPossibleRoute(entry: PlanEntry): string[] | undefined {
+  const { title } = entry;
   const hasTypeHint =
     inferKeywordType(title) ??
     findFlightNumber(title) ??
     (FLIGHT_SYMBOL.test(title) || VEHICLE_SYMBOL.test(title));
   const names = findEntryRoute(title)?.flatMap(({ locationName }) => locationName ?? []);
-  return !hasTypeHint && names?.length === 2 ? names : undefined;
+  return !hasTypeHint && !isOuting(entry) && names?.length === 2 ? names : undefined;
 }

@@ -25,6 +25,9 @@ describe("an entry's type", () => {
     ['Dublin ✈️ Faro', 'flight'],
     ['Fly home', 'flight'],
     ['Walk to the castle', 'activity'],
+    ['Pack for the flight', 'activity'],
+    ['Boat trip on the Douro', 'activity'],
+    ['OPO-LGW easyJet EZY8582', 'flight'],
   ])('of "%s" is %s', (title, expectedType) => {
     expect(readTitle(title).type).toBe(expectedType);
   });
@@ -34,6 +37,21 @@ describe("an entry's type", () => {
     ['Last swim', 'activity'],
   ])('of "%s" stays %s when its description mentions the checkout', (title, expectedType) => {
     expect(readTitle(title, { description: 'Checkout is at 10:30.' }).type).toBe(expectedType);
+  });
+
+  it('of a match is an activity, although its title has two towns and its description a bus', () => {
+    const description = 'Row F, Seat 12. Take bus 750';
+
+    expect(readTitle('Braga - Porto', { description })).toMatchObject({
+      type: 'activity',
+      possibleRoute: undefined,
+    });
+  });
+
+  it('of a night journey is no stay when its description mentions the checkout', () => {
+    const entry = { description: 'Late checkout', end: { date: '2027-06-04', time: '08:00' } };
+
+    expect(readTitle('Nightjet Vienna - Venice', entry).type).not.toBe('lodging');
   });
 });
 

@@ -152,7 +152,7 @@ export function readEntry(entry: PlanEntry): ExtractedBooking {
     possibleRoute:
       details.type || type === 'lodging' || type === 'flight'
         ? undefined
-        : findPossibleRoute(title),
+        : findPossibleRoute(entry),
     printedTimes: listDistinctTimes(text),
   };
   if (type === 'lodging') {

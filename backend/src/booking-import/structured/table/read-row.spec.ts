@@ -64,6 +64,12 @@ describe('a time cell', () => {
       warnings: [{ code: 'assumed_afternoon' }],
     });
   });
+
+  it('that would end lunch at night is on a 12-hour clock, even beside 24-hour times', () => {
+    const content = readLines('Date,Time,Plan', '3 June,12.30-1.30,Lunch', ',19:00,Fado');
+
+    expect(content?.bookings[0].end.time).toBe('13:30');
+  });
 });
 
 describe('the other columns', () => {

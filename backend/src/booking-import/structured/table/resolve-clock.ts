@@ -1,12 +1,19 @@
 import { shiftTime, type LocalTime } from '@daybyday/core';
+import type { BookingEndpoint } from '../../booking-reader.ts';
 import type { TableEntry } from './read-cell-entries.ts';
 
 const HALF_DAY_MINUTES = 12 * 60;
 const EVENING_TITLE = /\b(?:dinner|lunch|supper|drinks|sunset|evening|night)\b/i;
-/** Only travel and sunrises are planned before this time. */
+/** Only travel, clubs and sunrises are planned before this time. */
 const EARLIEST_VISIT_TIME = '06:00';
 const EARLY_TITLE =
-  /\b(?:flight|fly|airport|train|bus|taxi|leave|depart|wake|sunrise|hike|balloon)/i;
+  /\b(?:flight|fly|airport|train|bus|ferry|taxi|from|leave|depart|wake|sunrise|hike|balloon|club)/i;
+
+function hasUnlikelyTime({ title, start, end }: TableEntry): boolean {
+  const isBeforeDawn = ({ time }: BookingEndpoint): boolean =>
+    Boolean(time && time < EARLIEST_VISIT_TIME);
+  return !EARLY_TITLE.test(title) && [start, end].some(isBeforeDawn);
+}
 
 function isAfternoon(
   { title, start, isClockAmbiguous }: TableEntry,
@@ -31,17 +38,17 @@ function resolveEndTime(startTime: LocalTime, { end }: TableEntry): LocalTime | 
 }
 
 /**
- * In a sheet with no time after 12:59, "2:00" below "11:30" is in the afternoon. Each start that is
- * moved gets a warning.
+ * Puts "2:00" below "11:30" in the afternoon, with a warning. In a sheet that has times after 12:59,
+ * only one before 6:00 is in doubt.
  */
 export function resolveTwelveHourClock(entries: readonly TableEntry[]): readonly TableEntry[] {
-  if (entries.some(({ start, end }) => [start, end].some(({ time = '' }) => time >= '13:00'))) {
-    return entries;
-  }
+  const hasAfternoonTimes = entries.some(({ start, end }) =>
+    [start, end].some(({ time = '' }) => time >= '13:00'),
+  );
   const latestTimeByDate = new Map<string | undefined, LocalTime>();
   return entries.map((entry) => {
     const { start, end, details } = entry;
-    if (!start.time) {
+    if (!start.time || (hasAfternoonTimes && !hasUnlikelyTime(entry))) {
       return entry;
     }
     const isMoved = isAfternoon(entry, latestTimeByDate.get(start.date) ?? '');
