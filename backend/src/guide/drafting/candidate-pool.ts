@@ -61,9 +61,7 @@ export class CandidatePool {
     const places = allCandidates.filter(
       (place) => isSameRegion(place, center) && (place.isSaved || isInSeason(place, date)),
     );
-    // What a shortened visit left of its group is not worth going back for.
-    const usedKeys = new Set(this.usedPlaces.map(getVisitKey));
-    const unusedPlaces = places.filter((place) => !usedKeys.has(getVisitKey(place)));
+    const unusedPlaces = places.filter((place) => !this.isUsed(place));
     const { preferences } = this.wishes;
     const isClosed = (place: Candidate): boolean => isClosedAllDay(place, date, destination);
     // A group waits for a day on which its main place opens.
@@ -86,6 +84,19 @@ export class CandidatePool {
       remainingDayCount,
       preferences,
     };
+  }
+
+  /** The lesser places that a shortened visit left of its group are not worth going back for. */
+  private isUsed(place: Candidate): boolean {
+    const key = getVisitKey(place);
+    return this.usedPlaces.some(
+      (usedPlace) =>
+        usedPlace.id === place.id ||
+        (key !== place.id &&
+          getVisitKey(usedPlace) === key &&
+          !place.isSaved &&
+          usedPlace.popularity >= place.popularity),
+    );
   }
 
   private listVisitedRestaurants(places: Candidate[]): Candidate[] {

@@ -9,6 +9,7 @@ import {
   type StartLimits,
 } from '@daybyday/core';
 import { SIGHT_CATEGORIES } from '../planning/candidate.ts';
+import { getEarlierTime } from '../planning/compare-times.ts';
 import { findSolarTime, getVisitLimits, isEveningPlace } from '../planning/visit-times.ts';
 
 /** Sights close for Christmas and New Year in these zones, with the exceptions below. */
@@ -80,7 +81,7 @@ export function getPossibleLimits(
     return limits;
   }
   const latestStart = shiftTime(CHRISTMAS_EVE_CLOSING_TIME, -place.visitMinutes);
-  return { ...limits, latestStart: [latestStart, limits.latestStart].sort()[0] };
+  return { ...limits, latestStart: getEarlierTime(latestStart, limits.latestStart) };
 }
 
 /**
@@ -98,7 +99,7 @@ export function listBestLimits(place: GazetteerPlace, conditions: DayConditions)
   }
   const limitStart = (latestStart: string): StartLimits => ({
     ...limits,
-    latestStart: [latestStart, limits.latestStart].sort()[0],
+    latestStart: getEarlierTime(latestStart, limits.latestStart),
   });
   if (tags.includes('morning')) {
     return [limitStart(LATEST_MORNING_START)];

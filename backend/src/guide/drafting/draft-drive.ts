@@ -15,13 +15,15 @@ import { isMajorSight } from './visits.ts';
 const DRIVE = {
   minutesWithStops: 460,
   mealMinutes: 150,
-  maxStopCount: 5,
+  maxStopCount: 6,
   latestArrival: '18:00',
   maxDetourMinutes: 45,
   maxMinutes: 360,
 };
 /** A place this near a hotel belongs to the stay and not to the road. */
 const IN_TOWN_MINUTES = 20;
+/** The rest of the drive, one sight and dinner. */
+const ARRIVAL_CARD_COUNT = 3;
 const MIN_ROADSIDE_MINUTES = 45;
 /** A road this much slower than the estimate does not follow the straight line, so its stops are unknown. */
 const MAX_WINDING_FACTOR = 1.35;
@@ -93,6 +95,7 @@ export function addDriveWithStops(
       budget: { minutes: sightMinutes, maxMinutes: sightMinutes, count: DRIVE.maxStopCount },
       endLocation: to.center,
       latestEnd: shiftTime(DRIVE.latestArrival, -extraMinutes),
+      reservedCardCount: ARRIVAL_CARD_COUNT,
       isBeforeJourney: true,
     },
   );

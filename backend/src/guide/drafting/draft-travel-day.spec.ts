@@ -1,4 +1,4 @@
-import type { Connection, GazetteerPlace } from '@daybyday/core';
+import { MAX_PROPOSALS_PER_REPLY, type Connection, type GazetteerPlace } from '@daybyday/core';
 import { describe, expect, it } from 'vitest';
 import { buildDestination, buildPlace, draftRoute } from '../../../test/support/test-planner.ts';
 
@@ -66,6 +66,16 @@ describe('a drive', () => {
       'Geyser',
       'Cliffs',
     ]);
+  });
+
+  it('with many short stops still fits one reply', async () => {
+    const lookouts = Array.from({ length: 12 }, (_, index) =>
+      buildUnseenPlace(`Lookout ${index}`, { northKm: 30 + index, visitMinutes: 15 }),
+    );
+
+    const { days } = await draftJourney(DRIVE, lookouts);
+
+    expect(days[0].proposalInputs.length).toBeLessThanOrEqual(MAX_PROPOSALS_PER_REPLY);
   });
 
   it('does not set off in the wrong direction', async () => {

@@ -9,6 +9,7 @@ import {
   type PlanEvent,
 } from '@daybyday/core';
 import { MUST_SEE_POPULARITY } from '../planning/candidate.ts';
+import { getEarlierTime, getLaterTime } from '../planning/compare-times.ts';
 import type { DayPlanner } from '../planning/day-planner.ts';
 import { computeNearestMinutes, type Area } from './area.ts';
 import { DayDrafter, type Segment } from './day-drafter.ts';
@@ -100,7 +101,7 @@ function addMorningAndTransfer(drafter: DayDrafter, transfer: Transfer, area: Ar
   if (planner.listSights().length === 0) {
     return false;
   }
-  drafter.addTransfer(transfer, [getEarliestDeparture(planner, transfer), latest].sort()[0]);
+  drafter.addTransfer(transfer, getEarlierTime(getEarliestDeparture(planner, transfer), latest));
   drafter.addSegment(planner);
   return true;
 }
@@ -113,8 +114,8 @@ function chooseMorningDeparture({ mode, minutes }: Transfer, { from, to }: Trave
     mainVisit && mainVisit.minutes >= LONG_VISIT_MINUTES && mainVisit.places.some(isMajorSight);
   const { earliestStart = '00:00' } = from.preferences;
   return minutes > HALF_DAY_MINUTES || needsAfternoon
-    ? [early, earliestStart].sort()[1]
-    : [usual, shiftTime(earliestStart, 45)].sort()[1];
+    ? getLaterTime(early, earliestStart)
+    : getLaterTime(usual, shiftTime(earliestStart, 45));
 }
 
 function addTransferWithStops(drafter: DayDrafter, transfer: Transfer, travelDay: TravelDay): void {

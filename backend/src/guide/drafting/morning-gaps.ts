@@ -7,6 +7,7 @@ import {
   type LocalTime,
 } from '@daybyday/core';
 import { rankByValue } from '../planning/candidate.ts';
+import { getEarlierTime } from '../planning/compare-times.ts';
 import type { DayPlanner } from '../planning/day-planner.ts';
 
 const NOON_MINUTE = 12 * 60;
@@ -56,7 +57,7 @@ export function moveSightsToMorning(planner: DayPlanner): void {
     if (!gap || gap.minutes < EMPTY_MORNING.minGapMinutes) {
       return;
     }
-    const latestStart = [shiftTime(gap.endTime, -stop.durationMin), stop.latestStart].sort()[0];
+    const latestStart = getEarlierTime(shiftTime(gap.endTime, -stop.durationMin), stop.latestStart);
     planner.tryStops([{ ...stop, latestStart }], {
       maxDetourMinutes: EMPTY_MORNING.maxDetourMinutes,
     });
@@ -83,7 +84,7 @@ export function closeMorningGaps(planner: DayPlanner): void {
           return {
             ...stop,
             earliestStart: start,
-            latestStart: [start, stop.latestStart].sort()[0],
+            latestStart: getEarlierTime(start, stop.latestStart),
           };
         }),
       );

@@ -1,4 +1,5 @@
 import { shiftTime, type StartLimits } from '@daybyday/core';
+import { getLaterTime } from '../planning/compare-times.ts';
 import type { DayPlanner } from '../planning/day-planner.ts';
 import { findMealEvent } from '../planning/meals.ts';
 import type { Area } from './area.ts';
@@ -29,7 +30,7 @@ export function listMealWindows(
     { earliestStart: shiftTime(time, isLunch ? -30 : 0), latestStart: shiftTime(time, 75) },
     {
       earliestStart: shiftTime(time, isLunch ? -30 : -60),
-      latestStart: [shiftTime(time, 135), LATE_LUNCH_TIME].sort()[1],
+      latestStart: getLaterTime(shiftTime(time, 135), LATE_LUNCH_TIME),
     },
   ];
 }

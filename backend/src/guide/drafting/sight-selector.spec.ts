@@ -31,6 +31,14 @@ describe('the sights of a stay', () => {
     expect(findCard('Museum')?.dayIndex).toBe(0);
   });
 
+  it('take in one long valley on one day', async () => {
+    const falls = [25, 48].map((northKm) =>
+      buildPlace(`Falls ${northKm}`, { northKm, district: 'Parkway' }),
+    );
+
+    expect((await draftStay(falls, { dayCount: 2 })).days).toHaveLength(1);
+  });
+
   it('leave out a minor stop that costs more travel than it takes', async () => {
     const statue = buildPlace('Statue', { popularity: 45, visitMinutes: 45, northKm: 7 });
 
@@ -59,6 +67,20 @@ describe('the sights of a stay', () => {
     const { findCard } = await draftStay(group, { dayCount: 2 });
 
     expect(group.map(({ name }) => findCard(name)?.dayIndex)).toEqual([1, 1]);
+  });
+
+  it("include a group's main place after a sunset at a lesser one", async () => {
+    const group = [
+      buildPlace('Terrace', { placeGroupId: 'tower', category: 'viewpoint', hours: '09:00-23:00' }),
+      buildPlace('Tower', { placeGroupId: 'tower', popularity: 80, visitMinutes: 240 }),
+    ];
+
+    const { findCard } = await draftStay([{ ...PALACE, visitMinutes: 240 }, ...group], {
+      dayCount: 2,
+      constraints: { shouldIncludeSunset: true },
+    });
+
+    expect(findCard('Tower')?.dayIndex).toBe(1);
   });
 
   it('keep a morning sight for the morning after an afternoon arrival', async () => {

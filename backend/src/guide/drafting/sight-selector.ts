@@ -174,7 +174,7 @@ export class SightSelector {
     }
     const legFactor = preferences.hasLimitedMobility ? 2 : 1;
     return rankByValue(
-      options.filter((visit) => this.isWithinReach(visit)),
+      options.filter((visit) => this.allocatedVisits.includes(visit) || this.isWithinReach(visit)),
       (visit) =>
         visit.score +
         (this.allocatedVisits.includes(visit) ? POINTS.allocated : 0) +

@@ -1,4 +1,5 @@
 import { PACE_LIMIT_MINUTES, type LocalTime } from '@daybyday/core';
+import { getEarlierTime } from '../planning/compare-times.ts';
 import type { DayPlanner } from '../planning/day-planner.ts';
 import type { Area } from './area.ts';
 import { getPossibleLimits, listBestLimits } from './day-conditions.ts';
@@ -21,7 +22,7 @@ export function tryVisit(
   planner: DayPlanner,
   { places }: Visit,
   area: Area,
-  { isEssential, mayReplaceLunch, maxDetourMinutes, latestStart }: VisitOptions,
+  { isEssential, mayReplaceLunch, maxDetourMinutes, latestStart = '23:59' }: VisitOptions,
 ): boolean {
   const maxMinutes = PACE_LIMIT_MINUTES[planner.plan.pace] - DINNER_MINUTES;
   const [firstStop, ...laterStops] = places.map((place, index) => ({
@@ -43,7 +44,7 @@ export function tryVisit(
   );
   return [...bestLimits, ...(acceptsAnyTime ? [firstStop] : [])].some((limits) => {
     const stops = [
-      { ...firstStop, ...limits, latestStart: [limits.latestStart, latestStart].sort()[0] },
+      { ...firstStop, ...limits, latestStart: getEarlierTime(latestStart, limits.latestStart) },
       ...laterStops,
     ];
     return (

@@ -70,17 +70,13 @@ function hasBacktracking(scheduledStops: ScheduledStop<GuideStop>[]): boolean {
 /** Tells whether a meal between two places of a group is more than a walk away from them. */
 function leavesGroupForMeal(scheduledStops: ScheduledStop<GuideStop>[]): boolean {
   return scheduledStops.some(({ stop }, index) => {
-    const nextStop = scheduledStops.at(index + 1)?.stop;
-    return (
-      stop.meal &&
-      stop.place &&
-      nextStop?.previousStopId &&
-      nextStop.place &&
-      computeNearestKm(
-        stop.place,
-        [scheduledStops[index - 1].stop.place ?? [], nextStop.place].flat(),
-      ) > SAME_DISTRICT_KM
+    if (!stop.meal || !stop.place || !scheduledStops.at(index + 1)?.stop.previousStopId) {
+      return false;
+    }
+    const neighbors = [index - 1, index + 1].flatMap(
+      (other) => scheduledStops[other].stop.place ?? [],
     );
+    return computeNearestKm(stop.place, neighbors) > SAME_DISTRICT_KM;
   });
 }
 

@@ -10,6 +10,7 @@ import {
   type StartLimits,
 } from '@daybyday/core';
 import { getTimes } from 'suncalc';
+import { getLaterTime } from './compare-times.ts';
 
 const UNLIT_CATEGORIES: PlaceCategory[] = ['park', 'beach', 'viewpoint'];
 /** The hours assumed for a place whose own are unknown. */
@@ -72,7 +73,7 @@ function getDaytimeLimits(place: GazetteerPlace, date: LocalDate): Required<Star
   }
   const [latestEnd] = [closing, LATEST_SIGHTSEEING_END].sort();
   // An all-day visit may outlast a short winter day.
-  const latestStart = [shiftTime(latestEnd, -visitMinutes), '10:00'].sort()[1];
+  const latestStart = getLaterTime(shiftTime(latestEnd, -visitMinutes), '10:00');
   return { earliestStart: opening, latestStart };
 }
 
