@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
+import { setTimeout } from 'node:timers/promises';
 import {
   AIRPORT_BUFFER_MINUTES,
   computeStraightDistanceM,
@@ -23,6 +23,8 @@ import { createStatedArrival, draftStayDay, findArrival } from './draft-stay-day
 import { draftTravelDay } from './draft-travel-day.ts';
 import type { PlanningConstraints } from './planning-constraints.ts';
 
+/** Planning a day is synchronous. One turn of the event loop would let another request run only one query. */
+const PAUSE_BETWEEN_DAYS_MS = 3;
 const MIN_FULL_DAYS_AT_BASE = 2;
 const MAX_DAY_TRIP_MINUTES = 150;
 const MAX_PASSED_DETOUR_FACTOR = 1.25;
@@ -67,8 +69,7 @@ export class TripDrafter {
     )) {
       const stopover = stopovers[index];
       if (stopover && date >= (now?.date ?? date)) {
-        // Planning a day is synchronous work, so other requests get their turn between days.
-        await setImmediate();
+        await setTimeout(PAUSE_BETWEEN_DAYS_MS);
         const drafter = new DayDrafter(this.state, index, pool);
         const title = await this.draftDay(drafter, stopover, lastIndex);
         const proposalInputs = drafter.proposalInputs.toSorted((first, second) =>
