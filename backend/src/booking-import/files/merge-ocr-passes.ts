@@ -24,9 +24,12 @@ function reconcileWord(word: OcrWord, other: OcrWord): OcrWord {
   if (!/\d|^[A-Z]{5,}$/.test(word.text) || key === otherKey) {
     return word;
   }
+  // A much shorter or longer reading is of a part of the word, or of more than it.
+  const isOtherBetter =
+    other.confidence > word.confidence && Math.abs(key.length - otherKey.length) <= 1;
   return {
     ...word,
-    text: other.confidence > word.confidence ? other.text : word.text,
+    text: isOtherBetter ? other.text : word.text,
     confidence: 0,
   };
 }

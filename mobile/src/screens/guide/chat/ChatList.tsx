@@ -124,7 +124,7 @@ export function ChatList({ tripId, rows, reviewer }: ChatListProps): ReactElemen
         renderItem={({ item }) => (
           <View
             style={[
-              item.kind === 'question' && styles.question,
+              (item.kind === 'question' || item.kind === 'unreadBooking') && styles.spacedAbove,
               SPACED_KINDS.includes(item.kind) && styles.spaced,
             ]}
           >
@@ -141,6 +141,6 @@ export function ChatList({ tripId, rows, reviewer }: ChatListProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  question: { paddingTop: SPACING.md },
+  spacedAbove: { paddingTop: SPACING.md },
   spaced: { paddingBottom: SPACING.md },
 });
