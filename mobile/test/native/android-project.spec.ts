@@ -89,3 +89,21 @@ it.each([
   expect(colorsXml).toContain(`"accent">${accent}<`);
   expect(colorsXml).toContain(`"background">${background}<`);
 });
+
+it.each(['cloud-backup', 'device-transfer'])("excludes the app's data from a %s", (mode) => {
+  const rulesPath = `${manifest.application.dataExtractionRules.replace('@', 'res/')}.xml`;
+  const rules = parser.parse(readProjectFile(MAIN, rulesPath))['data-extraction-rules'];
+  const domains = ['root', 'file', 'database', 'sharedpref', 'external'];
+
+  expect(rules[mode]).toEqual({ exclude: domains.map((domain) => ({ domain, path: '.' })) });
+});
+
+it("turns JitPack off with the property that React Native's Gradle plugin reads", () => {
+  const pluginSource = readProjectFile(
+    '../node_modules/@react-native/gradle-plugin/react-native-gradle-plugin',
+    'src/main/kotlin/com/facebook/react/utils/PropertyUtils.kt',
+  );
+  const [name] = extractMatches(pluginSource, /SCOPED_INCLUDE_JITPACK_REPOSITORY = "(.+)"/g);
+
+  expect(readProjectFile('android/gradle.properties').split('\n')).toContain(`${name}=false`);
+});
