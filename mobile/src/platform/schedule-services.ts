@@ -1,4 +1,4 @@
-import type { CalendarPeriod, Instant } from '@daybyday/core';
+import type { CalendarPeriod, Instant, LocalDate } from '@daybyday/core';
 
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
 
@@ -38,11 +38,29 @@ export interface CalendarEntry {
   period: CalendarPeriod;
 }
 
+/** An entry of a writable calendar, whoever created it. */
+export interface StoredCalendarEntry {
+  /** Valid only on this phone. On Android it is a row number. */
+  id: string;
+  calendarId: string;
+  title: string;
+  notes: string;
+  /** The first date of an all-day entry. */
+  start: Instant | LocalDate;
+}
+
+export function getPeriodStart(period: CalendarPeriod): StoredCalendarEntry['start'] {
+  return period.isAllDay ? period.firstDate : period.startInstant;
+}
+
 /** Thrown by `CalendarService.saveEntry` when the device has no calendar that accepts entries. */
 export class NoWritableCalendarError extends Error {}
 
 export interface CalendarService {
   requestPermission(): Promise<PermissionStatus>;
+  /** Returns the entries that overlap the interval. Android leaves out hidden calendars. */
+  listEntries(startInstant: Instant, endInstant: Instant): Promise<StoredCalendarEntry[]>;
+  findEntry(id: string): Promise<StoredCalendarEntry | null>;
   /** Updates the entry `existingId` if it still exists, else creates one. Returns the entry's id. */
   saveEntry(entry: CalendarEntry, existingId: string | null): Promise<string>;
   /** Does nothing if the entry no longer exists. */

@@ -20,6 +20,14 @@ const HOLIDAYS = { id: '1', allowsModifications: false, isPrimary: true };
 const WORK = { id: '2', allowsModifications: true, isPrimary: false };
 const PERSONAL = { id: '3', allowsModifications: true, isPrimary: true };
 
+const NATIVE_EVENT = {
+  id: '7',
+  title: 'Dinner',
+  calendar: WORK,
+  allDay: false,
+  startDate: '2027-06-21T05:00:00.000Z',
+};
+
 function createCalendar({
   os = 'ios',
   calendars = [PERSONAL],
@@ -30,6 +38,7 @@ function createCalendar({
     requestPermissions: async () => status,
     findCalendars: async () => calendars,
     findEventById: async () => existingEvent,
+    fetchAllEvents: jest.fn(async () => [existingEvent]),
     saveEvent: jest.fn(async (_title, details) => details.id ?? 'new'),
     removeEvent: jest.fn(),
   };
@@ -106,6 +115,55 @@ it('replaces an all-day entry that gets a time', async () => {
 
   expect(await calendar.saveEntry(DINNER, 'old')).toBe('new');
   expect(nativeModule.removeEvent).toHaveBeenCalledWith('old', expect.anything());
+});
+
+it('keeps a replaced entry in its calendar', async () => {
+  const { calendar, getSavedDetails } = createCalendar({ existingEvent: NATIVE_EVENT });
+
+  await calendar.saveEntry(STAY, NATIVE_EVENT.id);
+
+  expect(getSavedDetails().calendarId).toBe(WORK.id);
+});
+
+it('asks for entries in the only date format that Android parses', async () => {
+  const { calendar, nativeModule } = createCalendar({ existingEvent: NATIVE_EVENT });
+
+  await calendar.listEntries(Date.parse('2027-06-01'), Date.parse('2027-07-01'));
+
+  expect(nativeModule.fetchAllEvents).toHaveBeenCalledWith(
+    '2027-06-01T00:00:00.000Z',
+    '2027-07-01T00:00:00.000Z',
+    [],
+  );
+});
+
+it.each([
+  ['ios', { notes: 'Table for two' }, 'Table for two'],
+  ['android', { description: 'Table for two' }, 'Table for two'],
+  ['android', { description: null }, ''],
+])('reads an entry of %s with %p', async (os, fields, notes) => {
+  const { calendar } = createCalendar({ os, existingEvent: { ...NATIVE_EVENT, ...fields } });
+
+  expect(await calendar.listEntries(0, 1)).toEqual([
+    { id: '7', calendarId: WORK.id, title: 'Dinner', notes, start: DINNER.period.startInstant },
+  ]);
+});
+
+it.each([
+  ['android', '2027-06-03T00:00:00.000Z'],
+  ['ios', '2027-06-02T15:00:00.000Z'],
+])("reads an all-day entry's date in the convention of %s", async (os, startDate) => {
+  const existingEvent = { ...NATIVE_EVENT, allDay: true, startDate };
+
+  const entry = await createCalendar({ os, existingEvent }).calendar.findEntry('7');
+
+  expect(entry.start).toBe('2027-06-03');
+});
+
+it("leaves out a read-only calendar's entries", async () => {
+  const { calendar } = createCalendar({ existingEvent: { ...NATIVE_EVENT, calendar: HOLIDAYS } });
+
+  expect(await calendar.listEntries(0, 1)).toEqual([]);
 });
 
 it('does not remove an entry that no longer exists', async () => {

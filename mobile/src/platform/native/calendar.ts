@@ -1,11 +1,21 @@
-import { addDaysToDate, convertToInstant, type CalendarPeriod, type Instant } from '@daybyday/core';
+import {
+  addDaysToDate,
+  convertToInstant,
+  convertToWallClock,
+  type CalendarPeriod,
+  type Instant,
+} from '@daybyday/core';
 import { Platform } from 'react-native';
-import CalendarEvents, { type CalendarEventWritable } from 'react-native-calendar-events';
+import CalendarEvents, {
+  type CalendarEventReadable,
+  type CalendarEventWritable,
+} from 'react-native-calendar-events';
 import { getTimeZone } from 'react-native-localize';
 import {
   type CalendarEntry,
   type CalendarService,
   NoWritableCalendarError,
+  type StoredCalendarEntry,
 } from '../schedule-services';
 
 interface ZonedInterval {
@@ -50,6 +60,21 @@ function buildDetails(entry: CalendarEntry): CalendarEventWritable & { endTimeZo
   };
 }
 
+function convertToStoredEntry(event: CalendarEventReadable | null): StoredCalendarEntry | null {
+  if (!event?.calendar?.allowsModifications) {
+    return null;
+  }
+  const startInstant = Date.parse(event.startDate);
+  const allDayZone = Platform.OS === 'android' ? 'UTC' : getTimeZone();
+  return {
+    id: event.id,
+    calendarId: event.calendar.id,
+    title: event.title,
+    notes: event.notes ?? event.description ?? '',
+    start: event.allDay ? convertToWallClock(startInstant, allDayZone).date : startInstant,
+  };
+}
+
 /** The library's default on Android is calendar 1, which may be read-only or absent. */
 async function findWritableCalendarId(): Promise<string> {
   const calendars = await CalendarEvents.findCalendars();
@@ -64,6 +89,14 @@ export const calendar: CalendarService = {
   async requestPermission() {
     return (await CalendarEvents.requestPermissions()) === 'authorized' ? 'granted' : 'denied';
   },
+  async listEntries(startInstant, endInstant) {
+    const events = await CalendarEvents.fetchAllEvents(
+      new Date(startInstant).toISOString(),
+      new Date(endInstant).toISOString(),
+    );
+    return events.flatMap((event) => convertToStoredEntry(event) ?? []);
+  },
+  findEntry: async (id) => convertToStoredEntry(await CalendarEvents.findEventById(id)),
   async saveEntry(entry, existingId) {
     const details = buildDetails(entry);
     // Android reports success for an update of a deleted event.
@@ -76,7 +109,7 @@ export const calendar: CalendarService = {
       // iOS assigns the times before `allDay`, so an update would interpret them in the old mode.
       await CalendarEvents.removeEvent(existingEvent.id);
     }
-    const calendarId = await findWritableCalendarId();
+    const calendarId = existingEvent?.calendar?.id ?? (await findWritableCalendarId());
     return CalendarEvents.saveEvent(entry.title, { ...details, calendarId });
   },
   async removeEntry(id) {

@@ -21,7 +21,7 @@ function describeExport(eventCount: number, isExported: boolean): string {
 export function CalendarCard({ plan }: { plan: TripPlan }): ReactElement {
   const { device } = usePlatform();
   const runAction = useRunAction();
-  const { state, exportEvents } = useCalendarExport(plan.id);
+  const { state, updateCalendar } = useCalendarExport(plan);
   const isExported = Boolean(useDeviceValues(plan.id, CALENDAR_ENTRY_IDS)?.size);
   const events = listPlanEvents(plan);
   const isRunning = state.status === 'running';
@@ -48,14 +48,14 @@ export function CalendarCard({ plan }: { plan: TripPlan }): ReactElement {
         label="Add to calendar"
         isBusy={isRunning}
         isDisabled={events.length === 0}
-        onPress={() => exportEvents(events)}
+        onPress={() => updateCalendar('add')}
       />
       {isExported && (
         <Button
           label="Remove from calendar"
           variant="text"
           isDisabled={isRunning}
-          onPress={() => exportEvents([])}
+          onPress={() => updateCalendar('remove')}
         />
       )}
     </Card>

@@ -54,7 +54,8 @@ it('makes no duplicate after an export that could not record an entry', async ()
 
 it("removes the trip's entries and no others", async () => {
   const { calendar, listEntryTitles } = await renderExport();
-  calendar.entriesById.set('other', { title: 'Dentist' });
+  const period = { isAllDay: true, firstDate: '2027-06-03', lastDate: '2027-06-03' };
+  calendar.entriesById.set('other', { title: 'Dentist', notes: '', period });
   await pressControl('Add to calendar');
 
   await pressControl('Remove from calendar');

@@ -1,9 +1,13 @@
-import type { PlanEvent } from '@daybyday/core';
+import { listPlanEvents, type TripPlan } from '@daybyday/core';
 import { useState } from 'react';
 import { getErrorMessage } from '../../api/errors';
 import { usePlatform } from '../../platform/PlatformContext';
 import { buildCalendarEntry } from '../../export/calendar-entry';
-import { writeCalendarEntries } from '../../export/write-calendar';
+import {
+  writeCalendarEntries,
+  type CalendarAction,
+  type CalendarChanges,
+} from '../../export/write-calendar';
 import { formatCount, useFormatters } from '../../format';
 import { useUserData } from '../../hooks/session-hooks';
 import { NoWritableCalendarError } from '../../platform/schedule-services';
@@ -13,16 +17,18 @@ type CalendarExportState =
 
 interface CalendarExport {
   state: CalendarExportState;
-  /** Makes `events` the trip's only entries in the calendar. Never rejects. */
-  exportEvents: (events: readonly PlanEvent[]) => Promise<void>;
+  /** Never rejects. */
+  updateCalendar: (action: CalendarAction) => Promise<void>;
 }
 
-function describeResult(savedCount: number, removedCount: number): string {
+function describeResult({ savedCount, removedCount }: CalendarChanges): string {
   const sentences = [
     savedCount > 0 && `${formatCount(savedCount, 'event is', 'events are')} in your calendar.`,
     removedCount > 0 && `${formatCount(removedCount, 'event was', 'events were')} removed.`,
   ];
-  return sentences.filter(Boolean).join(' ');
+  return (
+    sentences.filter(Boolean).join(' ') || "None of this trip's events were found in your calendar."
+  );
 }
 
 function describeFailure(error: unknown): string {
@@ -31,31 +37,33 @@ function describeFailure(error: unknown): string {
     : getErrorMessage(error);
 }
 
-export function useCalendarExport(tripId: string): CalendarExport {
+export function useCalendarExport(plan: TripPlan): CalendarExport {
   const { calendar } = usePlatform();
-  const { deviceValues } = useUserData();
+  const { deviceValues, userId } = useUserData();
   const formatters = useFormatters();
   const [state, setState] = useState<CalendarExportState>({ status: 'idle' });
 
-  async function runExport(events: readonly PlanEvent[]): Promise<CalendarExportState> {
+  async function runExport(action: CalendarAction): Promise<CalendarExportState> {
     if ((await calendar.requestPermission()) !== 'granted') {
       return { status: 'denied' };
     }
-    const entries = new Map(
-      events.map((event) => [event.id, buildCalendarEntry(event, formatters)]),
+    const { id: tripId, startDate, endDate } = plan;
+    const entriesByEventId = new Map(
+      listPlanEvents(plan).map((event) => [event.id, buildCalendarEntry(event, formatters)]),
     );
-    const removedCount = await writeCalendarEntries({ calendar, deviceValues }, tripId, entries);
-    return { status: 'done', message: describeResult(entries.size, removedCount) };
+    const trip = { tripId, userId, startDate, endDate, entriesByEventId };
+    const changes = await writeCalendarEntries({ calendar, deviceValues }, trip, action);
+    return { status: 'done', message: describeResult(changes) };
   }
 
-  async function exportEvents(events: readonly PlanEvent[]): Promise<void> {
+  async function updateCalendar(action: CalendarAction): Promise<void> {
     setState({ status: 'running' });
     try {
-      setState(await runExport(events));
+      setState(await runExport(action));
     } catch (error) {
       setState({ status: 'failed', message: describeFailure(error) });
     }
   }
 
-  return { state, exportEvents };
+  return { state, updateCalendar };
 }
