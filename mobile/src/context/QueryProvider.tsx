@@ -1,6 +1,6 @@
 import { onlineManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { usePlatform } from '../platform/PlatformContext';
+import { useAppServices } from './AppServicesContext';
 
 const STALE_TIME_MS = 5 * 60_000;
 
@@ -21,7 +21,7 @@ function createQueryClient(): QueryClient {
 
 /** Caches data that only the server has, such as place searches. Trips are in the local store. */
 export function QueryProvider({ children }: { children: ReactNode }): ReactElement {
-  const { network } = usePlatform();
+  const { network } = useAppServices();
   const [queryClient] = useState(createQueryClient);
 
   useEffect(

@@ -1,6 +1,8 @@
 import type { AxiosAdapter, AxiosInstance } from 'axios';
 import { requestTokens } from '../api/auth';
 import { createApiClient, type AccessTokenSource } from '../api/client';
+import { createConnectionMonitor } from '../api/connection-monitor';
+import type { NetworkService } from '../platform/device-services';
 import type { PlatformServices } from '../platform/platform-services';
 import { ReminderScheduler } from '../reminders/reminder-scheduler';
 import { SYSTEM_CLOCK, type Clock } from '../timing/clock';
@@ -12,6 +14,8 @@ import { TokenStore } from '../session/token-store';
 /** What lives as long as the app, whoever is signed in. */
 export interface AppServices {
   apiClient: AxiosInstance;
+  /** Use this instead of the platform's `network`, whose status can be outdated. */
+  network: NetworkService;
   tokens: AccessTokenSource;
   session: Session;
   settings: SettingsStore;
@@ -50,7 +54,8 @@ export function createAppServices(
     onAccountDeleted: (userId) => session.deleteLocalAccount(userId),
   });
   const apiClient = createApiClient(platform.config.apiUrl, tokens, httpAdapter);
-  const session = new Session({ platform, apiClient, appState, clock, tokens, settings });
+  const network = createConnectionMonitor(platform.network, apiClient);
+  const session = new Session({ platform, apiClient, network, appState, clock, tokens, settings });
   const reminders = new ReminderScheduler({ platform, session, settings, appState, clock });
-  return { apiClient, tokens, session, settings, reminders };
+  return { apiClient, network, tokens, session, settings, reminders };
 }

@@ -11,6 +11,7 @@ import { TripStore } from '../database/trip-store';
 import { getDatabaseFileName, openUserDatabase } from '../database/user-database';
 import { ConversationRegistry } from '../guide/conversation-registry';
 import { createMediaServices, type MediaServices } from '../media/media-services';
+import type { NetworkService } from '../platform/device-services';
 import type { PlatformServices } from '../platform/platform-services';
 import type { Clock } from '../timing/clock';
 import { readNotices } from '../sync/notice-rows';
@@ -34,8 +35,9 @@ export interface UserData {
 }
 
 export interface UserDataDependencies {
-  platform: Pick<PlatformServices, 'config' | 'database' | 'files' | 'network'>;
+  platform: Pick<PlatformServices, 'config' | 'database' | 'files'>;
   apiClient: AxiosInstance;
+  network: NetworkService;
   tokens: AccessTokenSource;
   settings: SettingsStore;
   appState: AppStateSource;
@@ -44,7 +46,7 @@ export interface UserDataDependencies {
 
 /** Reads the trip summaries and the notices, but no trip's records, and starts sync. */
 export async function openUserData(
-  { platform, apiClient, tokens, settings, appState, clock }: UserDataDependencies,
+  { platform, apiClient, network, tokens, settings, appState, clock }: UserDataDependencies,
   user: User,
 ): Promise<UserData> {
   const database = await openUserDatabase(platform.database, user.id);
@@ -66,12 +68,7 @@ export async function openUserData(
     deleteTripFiles: (tripId) => platform.files.deletePath(getTripDirectory(user.id, tripId)),
     requeueUploads: (tripId, state) => media.requeueUploads(tripId, state),
   });
-  const sync: SyncEngine = new SyncEngine({
-    synchronizer,
-    network: platform.network,
-    appState,
-    clock,
-  });
+  const sync: SyncEngine = new SyncEngine({ synchronizer, network, appState, clock });
   sync.startSync();
 
   const mediaApi = createMediaApi(platform, tokens);

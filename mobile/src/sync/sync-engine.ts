@@ -28,7 +28,7 @@ export interface TripActivity {
 interface SyncState {
   isOnline: boolean;
   isFirstSyncRunning: boolean;
-  /** Why the trip list could not be fetched; null once the server has answered again. */
+  /** Why the trip list could not be fetched while online; null once the server has answered again. */
   pollErrorMessage: string | null;
   /** Whether `pollErrorMessage` asks for an update of the app or the server. */
   needsUpdate: boolean;
@@ -125,10 +125,12 @@ export class SyncEngine {
       this.store.setState({ pollErrorMessage: null });
       return tripIds;
     } catch (error) {
-      this.store.setState({
-        pollErrorMessage: getErrorMessage(error),
-        needsUpdate: isVersionError(error),
-      });
+      if (this.store.getState().isOnline) {
+        this.store.setState({
+          pollErrorMessage: getErrorMessage(error),
+          needsUpdate: isVersionError(error),
+        });
+      }
       throw error;
     }
   }
@@ -139,15 +141,17 @@ export class SyncEngine {
     return hasFailed || this.dependencies.synchronizer.isTripOutdated(tripId);
   }
 
-  private async syncAutomatically(isTripDue: TripFilter = () => true): Promise<void> {
-    if (this.store.getState().isOnline) {
-      await this.syncDueTrips(isTripDue).catch(ignoreFailure);
-    }
+  /** Also runs while `isOnline` is false, because only a response can show that it is outdated. */
+  private syncAutomatically(isTripDue: TripFilter = () => true): Promise<void> {
+    return this.syncDueTrips(isTripDue).catch(ignoreFailure);
   }
 
   private handleNetworkChange(isOnline: boolean): void {
-    if (isOnline !== this.store.getState().isOnline) {
-      this.store.setState({ isOnline });
+    if (isOnline === this.store.getState().isOnline) {
+      return;
+    }
+    this.store.setState({ isOnline });
+    if (isOnline) {
       this.syncAutomatically();
     }
   }

@@ -10,6 +10,8 @@ import type {
 export interface FakeNetwork extends NetworkService {
   isOnline: boolean;
   setOnline(isOnline: boolean): void;
+  /** Lets requests through while the reported status stays offline. */
+  reconnectSilently(): void;
 }
 
 export function createFakeNetwork(): FakeNetwork {
@@ -19,6 +21,9 @@ export function createFakeNetwork(): FakeNetwork {
     setOnline(isOnline) {
       fake.isOnline = isOnline;
       [...listeners].forEach((listener) => listener(isOnline));
+    },
+    reconnectSilently() {
+      fake.isOnline = true;
     },
     subscribeToStatus(listener) {
       listeners.add(listener);

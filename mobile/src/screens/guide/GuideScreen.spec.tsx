@@ -213,6 +213,16 @@ describe('when the guide cannot answer', () => {
     expect(getMessageField()).toBeDisabled();
   });
 
+  it('enables the input once the server answers, although the system reports offline', async () => {
+    const { platform, setOnline, syncTrips } = await renderGuide();
+    await setOnline(false);
+    platform.network.reconnectSilently();
+
+    await syncTrips();
+
+    expect(getMessageField()).toBeEnabled();
+  });
+
   it('tells a viewer why, and sends nothing', async () => {
     const guide = new FakeGuide();
 
