@@ -1,15 +1,16 @@
-import type { LocalFile, PickerService } from '../../../mobile/src/platform/file-services';
+import type { PickerResult, PickerService } from '../../../mobile/src/platform/file-services';
 import { createElement } from './dom';
 import { convertToLocalFile } from './local-files';
 
 const PHOTO_TYPES = 'image/jpeg,image/png';
 
-function pickFiles(accept: string, maxCount: number): Promise<LocalFile[]> {
+function pickFiles(accept: string, maxCount: number): Promise<PickerResult> {
   const input = createElement('input', { type: 'file', accept, multiple: maxCount > 1 });
   return new Promise((resolve) => {
-    input.addEventListener('cancel', () => resolve([]));
+    input.addEventListener('cancel', () => resolve({ files: [], unavailableCount: 0 }));
     input.addEventListener('change', () => {
-      resolve(Array.from(input.files ?? [], convertToLocalFile).slice(0, maxCount));
+      const files = Array.from(input.files ?? [], convertToLocalFile).slice(0, maxCount);
+      resolve({ files, unavailableCount: 0 });
     });
     input.click();
   });

@@ -81,13 +81,19 @@ export interface FileService {
 /** Thrown by `PickerService` when the user has denied access to the camera or the library. */
 export class PermissionDeniedError extends Error {}
 
+export interface PickerResult {
+  files: LocalFile[];
+  /** Selected photos that are not in `files`, because they could not be downloaded from a cloud. */
+  unavailableCount: number;
+}
+
 /** Each method resolves with no files if the user cancels. Photos are JPEG or PNG, never HEIC. */
 export interface PickerService {
   /** `document` is for tickets and bookings, and keeps a scrolling screenshot at its full size. */
-  pickPhotos(maxCount: number, purpose?: 'photo' | 'document'): Promise<LocalFile[]>;
-  takePhoto(): Promise<LocalFile[]>;
+  pickPhotos(maxCount: number, purpose?: 'photo' | 'document'): Promise<PickerResult>;
+  takePhoto(): Promise<PickerResult>;
   /** `ticket` offers images and PDFs; `booking` offers every file. */
-  pickDocument(purpose: 'ticket' | 'booking'): Promise<LocalFile[]>;
+  pickDocument(purpose: 'ticket' | 'booking'): Promise<PickerResult>;
 }
 
 export type IncomingShare = { kind: 'text'; text: string } | { kind: 'file'; file: LocalFile };

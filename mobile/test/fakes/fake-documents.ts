@@ -4,6 +4,7 @@ import {
   type LocalFile,
   type PdfService,
   PermissionDeniedError,
+  type PickerResult,
   type PickerService,
   type ShareService,
 } from '../../src/platform/file-services';
@@ -12,23 +13,25 @@ import type { FakeFiles } from './fake-files';
 export interface FakePickers extends PickerService {
   /** What the next picker returns. While it is empty, the user cancels. */
   nextFiles: LocalFile[];
+  unavailableCount: number;
   isPermissionDenied: boolean;
 }
 
 export function createFakePickers(): FakePickers {
-  async function pickPhotos(maxCount: number): Promise<LocalFile[]> {
+  async function pickPhotos(maxCount: number): Promise<PickerResult> {
     if (fake.isPermissionDenied) {
       throw new PermissionDeniedError('Access to the camera or the photo library is denied');
     }
-    return fake.nextFiles.splice(0, maxCount);
+    return { files: fake.nextFiles.splice(0, maxCount), unavailableCount: fake.unavailableCount };
   }
 
   const fake: FakePickers = {
     nextFiles: [],
+    unavailableCount: 0,
     isPermissionDenied: false,
     pickPhotos,
     takePhoto: () => pickPhotos(1),
-    pickDocument: async () => fake.nextFiles.splice(0, 1),
+    pickDocument: async () => ({ files: fake.nextFiles.splice(0, 1), unavailableCount: 0 }),
   };
   return fake;
 }

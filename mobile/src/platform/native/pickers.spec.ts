@@ -22,9 +22,22 @@ describe('photos', () => {
     const asset = { uri: 'file:///tmp/a.jpg', fileName: 'a.jpg', type: 'image/jpg', fileSize: 5 };
     const pickers = createPickers({ imageResponse: { assets: [asset] } });
 
-    expect(await pickers.pickPhotos(3)).toEqual([
+    expect((await pickers.pickPhotos(3)).files).toEqual([
       { uri: asset.uri, name: 'a.jpg', mime: 'image/jpeg', sizeBytes: 5 },
     ]);
+  });
+
+  it.each([
+    ['ios', { uri: 'file:///tmp/b.jpg', width: 0, height: 0 }],
+    ['android', { uri: 'file:///cache/b.jpg', fileSize: 0, width: -1, height: -1 }],
+  ])('skips a photo that %s could not download, and keeps the others', async (os, cloudAsset) => {
+    const localAsset = { uri: 'file:///tmp/a.jpg', fileSize: 5 };
+    const pickers = createPickers({ os, imageResponse: { assets: [cloudAsset, localAsset] } });
+
+    expect(await pickers.pickPhotos(2)).toMatchObject({
+      files: [{ uri: localAsset.uri }],
+      unavailableCount: 1,
+    });
   });
 
   it('lets a scrolling screenshot of a document keep its size', async () => {
@@ -37,7 +50,9 @@ describe('photos', () => {
   });
 
   it('returns no files when the user cancels', async () => {
-    expect(await createPickers({ imageResponse: { didCancel: true } }).takePhoto()).toEqual([]);
+    expect((await createPickers({ imageResponse: { didCancel: true } }).takePhoto()).files).toEqual(
+      [],
+    );
   });
 
   it('rejects with PermissionDeniedError when access is denied', async () => {
@@ -59,7 +74,7 @@ describe('documents', () => {
     const pickers = createPickers({ os: 'android', pick: async () => [{ ...DOCUMENT }] });
     jest.requireMock('@dr.pogodin/react-native-fs').contentsByPath.set(DOCUMENT.uri, '%PDF');
 
-    expect(await pickers.pickDocument('booking')).toEqual([
+    expect((await pickers.pickDocument('booking')).files).toEqual([
       {
         uri: expect.stringMatching(/^file:\/\/\/caches\//),
         name: 'Ticket.pdf',
@@ -72,7 +87,7 @@ describe('documents', () => {
   it('reports the size of an oversized document without copying it', async () => {
     const pickers = createPickers({ pick: async () => [{ ...DOCUMENT, size: 2e9 }] });
 
-    expect(await pickers.pickDocument('booking')).toMatchObject([
+    expect((await pickers.pickDocument('booking')).files).toMatchObject([
       { uri: DOCUMENT.uri, sizeBytes: 2e9 },
     ]);
   });
@@ -86,7 +101,7 @@ describe('documents', () => {
   it('returns no files when the user cancels', async () => {
     const pickers = createPickers({ pick: () => Promise.reject({ code: 'OPERATION_CANCELED' }) });
 
-    expect(await pickers.pickDocument('ticket')).toEqual([]);
+    expect((await pickers.pickDocument('ticket')).files).toEqual([]);
   });
 
   it.each([

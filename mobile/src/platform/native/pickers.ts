@@ -1,12 +1,18 @@
 import { errorCodes, isErrorWithCode, pick, types } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import {
+  type Asset,
   type ImagePickerResponse,
   launchCamera,
   launchImageLibrary,
   type OptionsCommon,
 } from 'react-native-image-picker';
-import { type LocalFile, PermissionDeniedError, type PickerService } from '../file-services';
+import {
+  type LocalFile,
+  PermissionDeniedError,
+  type PickerResult,
+  type PickerService,
+} from '../file-services';
 import { importExternalFile } from './local-files';
 
 /** A `quality` below 1 makes iOS re-encode HEIC as JPEG. */
@@ -24,21 +30,30 @@ const PHOTO_OPTIONS: OptionsCommon = {
  */
 const DOCUMENT_OPTIONS: OptionsCommon = { ...PHOTO_OPTIONS, quality: 0.9, maxHeight: 30_000 };
 
+function convertAsset({
+  uri,
+  fileName = 'Photo.jpg',
+  type = 'image/jpeg',
+  fileSize,
+}: Asset): LocalFile | null {
+  // The library ignores a failed download. `uri` then names no file on iOS, and an empty one on Android.
+  if (!uri || !fileSize) {
+    return null;
+  }
+  const mime = type === 'image/jpg' ? 'image/jpeg' : type;
+  return { uri, name: fileName, mime, sizeBytes: fileSize };
+}
+
 /** The library resolves on cancellation and on failure too. */
-function readPhotos({ assets = [], errorCode, errorMessage }: ImagePickerResponse): LocalFile[] {
+function readPhotos({ assets = [], errorCode, errorMessage }: ImagePickerResponse): PickerResult {
   if (errorCode === 'permission') {
     throw new PermissionDeniedError('Access to the camera or the photo library is denied');
   }
   if (errorCode) {
     throw new Error(`The image picker failed: ${errorMessage ?? errorCode}`);
   }
-  return assets.map(({ uri, fileName = 'Photo.jpg', type = 'image/jpeg', fileSize = 0 }) => {
-    if (!uri) {
-      throw new Error(`The image picker returned no uri for ${fileName}`);
-    }
-    const mime = type === 'image/jpg' ? 'image/jpeg' : type;
-    return { uri, name: fileName, mime, sizeBytes: fileSize };
-  });
+  const files = assets.flatMap((asset) => convertAsset(asset) ?? []);
+  return { files, unavailableCount: assets.length - files.length };
 }
 
 /** `types.images` would include HEIC, which the backend cannot decode. */
@@ -61,10 +76,10 @@ export const pickers: PickerService = {
   async pickDocument(purpose) {
     try {
       const [file] = await pick({ type: purpose === 'ticket' ? getTicketTypes() : types.allFiles });
-      return [await importExternalFile(file)];
+      return { files: [await importExternalFile(file)], unavailableCount: 0 };
     } catch (error) {
       if (isPickerCancellation(error)) {
-        return [];
+        return { files: [], unavailableCount: 0 };
       }
       throw error;
     }

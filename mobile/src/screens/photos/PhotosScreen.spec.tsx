@@ -45,6 +45,27 @@ it('offers the settings when the permission is denied', async () => {
   expect(platform.device.appSettingsOpenCount).toBe(1);
 });
 
+it('says why a photo that is only in iCloud was skipped', async () => {
+  const { platform } = await renderMediaScreen('Photos');
+  platform.pickers.unavailableCount = 1;
+
+  await pressControl('Add photos');
+
+  expect(platform.dialogs.requests).toMatchObject([
+    { title: '1 photo was skipped', message: expect.stringContaining('download it from iCloud') },
+  ]);
+});
+
+it('adds the rest of a selection when a photo is skipped', async () => {
+  const { platform, queuePickedFile } = await renderMediaScreen('Photos');
+  platform.pickers.unavailableCount = 1;
+  queuePickedFile({});
+
+  await pressControl('Add photos');
+
+  expect(await screen.findByRole('button', { name: /^Photo 1/ })).toBeVisible();
+});
+
 it('says at once that a photo is too large', async () => {
   const { platform, queuePickedFile } = await renderMediaScreen('Photos');
   queuePickedFile({ sizeBytes: MAX_FILE_BYTES + 1 });
