@@ -36,6 +36,10 @@ const ITERATOR_HELPERS =
 const LOCAL_TIME_METHODS =
   '/^(get(FullYear|Month|Date|Day|Hours|Minutes|TimezoneOffset)|to(Locale)?(Date|Time)String)$/';
 
+/** These pass their props to a native view that does not read `aria-*`, or drop them. */
+const COMPONENTS_WITHOUT_ARIA =
+  '/^(ActivityIndicator|Modal|RefreshControl|Switch|Svg|MapView|Marker|SafeAreaView|GestureHandlerRootView|ScreenList)$|(ScrollView|FlatList|FlashList|SectionList)$/';
+
 module.exports = {
   'no-restricted-globals': [
     'error',
@@ -81,6 +85,19 @@ module.exports = {
         "CallExpression[callee.object.name='Platform'] Property[key.name='web']",
       ].join(', '),
       message: 'The app has no web branch. Put browser code in dev/preview/stand-ins.',
+    },
+    {
+      selector:
+        'ImportDeclaration[source.value=/^(react-native-gesture-handler|@gorhom)/] > ' +
+        'ImportSpecifier[imported.name=/Pressable|Touchable|Button/]',
+      message: "Gesture Handler's pressables ignore aria-* props on a phone. Use our Touchable.",
+    },
+    {
+      selector:
+        `JSXOpeningElement:matches([name.name=${COMPONENTS_WITHOUT_ARIA}], [name.property.name=${COMPONENTS_WITHOUT_ARIA}]) > ` +
+        'JSXAttribute[name.name=/^aria-/]',
+      message:
+        'This component ignores aria-* props on a phone. Use an accessibility* prop, or wrap it in a View.',
     },
   ],
 };

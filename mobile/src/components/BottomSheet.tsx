@@ -16,7 +16,7 @@ export interface BottomSheetProps extends SheetPanelProps {
 
 /** A `Modal` gives the sheet the back button and confines screen readers to it. */
 export function BottomSheet({ onDismiss, ...panelProps }: BottomSheetProps): ReactElement {
-  const { isOpen, title, onClose } = panelProps;
+  const { isOpen, onClose } = panelProps;
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
@@ -26,7 +26,6 @@ export function BottomSheet({ onDismiss, ...panelProps }: BottomSheetProps): Rea
   return (
     <Modal
       visible={isOpen && isScreenFocused}
-      aria-label={title}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

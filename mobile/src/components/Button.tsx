@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { RADII, SPACING, useTheme } from '../theme';
 import { BUTTON_COLORS, type ButtonVariant } from './button-colors';
 import { Icon, type IconComponent } from './Icon';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -43,7 +44,7 @@ export function Button({
       style={[styles.button, styles[size], colorStyle, isFlexible && styles.flexible, style]}
       {...props}
     >
-      {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
+      {isBusy && <Spinner color={foreground} />}
       {icon && !isBusy && (
         <Icon icon={icon} color={foreground} size={size === 'compact' ? 16 : 18} />
       )}

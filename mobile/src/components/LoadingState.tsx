@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { SPACING, useTheme } from '../theme';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../theme';
+import { Spinner } from './Spinner';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
@@ -9,7 +10,6 @@ export interface LoadingStateProps {
 }
 
 export function LoadingState({ message }: LoadingStateProps): ReactElement {
-  const { colors } = useTheme();
   return (
     <Stack
       accessible
@@ -20,7 +20,7 @@ export function LoadingState({ message }: LoadingStateProps): ReactElement {
       justify="center"
       style={styles.container}
     >
-      <ActivityIndicator aria-hidden color={colors.accent} />
+      <Spinner />
       <Text variant="meta" align="center">
         {message}
       </Text>

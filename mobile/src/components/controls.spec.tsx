@@ -5,6 +5,7 @@ import { Checkbox } from './form/Checkbox';
 import { Stepper } from './form/Stepper';
 import { ProgressBar } from './ProgressBar';
 import { SwipeToDelete } from './SwipeToDelete';
+import { Touchable } from './Touchable';
 
 function renderSwipeRow(onDelete?: () => void) {
   render(
@@ -15,6 +16,24 @@ function renderSwipeRow(onDelete?: () => void) {
   );
   return screen.getByRole('checkbox', { name: 'Passport' });
 }
+
+describe('Touchable', () => {
+  // Queries also match `aria-*` props, which a native view ignores, so these read the props.
+  it('gives the native view its aria-label as accessibilityLabel', () => {
+    render(<Touchable aria-label="Close" onPress={jest.fn()} />);
+
+    expect(screen.getByRole('button').props.accessibilityLabel).toBe('Close');
+  });
+
+  it.each(['busy', 'checked', 'disabled', 'expanded', 'selected'])(
+    'gives the native view its aria-%s in accessibilityState',
+    (state) => {
+      render(<Touchable {...{ [`aria-${state}`]: true }} onPress={jest.fn()} />);
+
+      expect(screen.getByRole('button').props.accessibilityState).toMatchObject({ [state]: true });
+    },
+  );
+});
 
 describe('Button', () => {
   it('ignores a press while busy', () => {

@@ -19,6 +19,7 @@ export * from './LoadingState';
 export * from './ProgressBar';
 export * from './SectionHeader';
 export * from './SortableRows';
+export * from './Spinner';
 export * from './Stack';
 export * from './SwipeToDelete';
 export * from './Text';

@@ -2,7 +2,8 @@ import { Linter } from 'eslint';
 import rules from '../../eslint-hermes-rules';
 
 function listViolatedRules(code) {
-  return new Linter().verify(code, { rules }).map(({ ruleId }) => ruleId);
+  const languageOptions = { parserOptions: { ecmaFeatures: { jsx: true } } };
+  return new Linter().verify(code, { languageOptions, rules }).map(({ ruleId }) => ruleId);
 }
 
 it.each([
@@ -17,6 +18,10 @@ it.each([
   'new Date(2027, 5, 3)',
   "Platform.OS === 'web'",
   'Platform.select({ web: 1 })',
+  "import { Pressable } from 'react-native-gesture-handler'",
+  "import { TouchableOpacity } from '@gorhom/bottom-sheet'",
+  '<ActivityIndicator aria-hidden />',
+  '<Animated.ScrollView aria-label="Days" />',
 ])('rejects %s', (code) => {
   expect(listViolatedRules(code)).toEqual([expect.stringMatching(/^no-restricted-/)]);
 });
@@ -27,6 +32,10 @@ it.each([
   'new Intl.DateTimeFormat().formatToParts(0)',
   'date.getUTCHours()',
   "Platform.OS === 'ios'",
+  "import { Pressable } from 'react-native'",
+  "import { GestureDetector } from 'react-native-gesture-handler'",
+  '<Animated.View aria-hidden />',
+  '<ScrollView accessibilityLabel="Days" />',
 ])('accepts %s', (code) => {
   expect(listViolatedRules(code)).toEqual([]);
 });

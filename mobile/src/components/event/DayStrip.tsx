@@ -77,7 +77,7 @@ export const DayStrip = memo(function DayStrip(props: DayStripProps): ReactEleme
     <ScrollView
       ref={scrollRef}
       role="radiogroup"
-      aria-label="Days"
+      accessibilityLabel="Days"
       horizontal
       scrollsToTop={false}
       showsHorizontalScrollIndicator={false}

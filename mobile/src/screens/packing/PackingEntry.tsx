@@ -49,7 +49,7 @@ export function PackingEntry({ tripId }: PackingEntryProps): ReactElement {
     <>
       <ScrollView
         role="radiogroup"
-        aria-label="Category"
+        accessibilityLabel="Category"
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="always"

@@ -4,14 +4,13 @@ import Share from 'lucide-react-native/icons/share';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
-import { ActionMenu, IconButton, ListRow, type MenuAction } from '../../components';
+import { ActionMenu, IconButton, ListRow, Spinner, type MenuAction } from '../../components';
 import { useIsOnline } from '../../hooks/sync-hooks';
 import { describeUpload } from '../media/describe-upload';
 import type { MediaItem } from '../../media/media-items';
 import { useFileUri } from '../media/useFileUri';
 import { useMediaActions } from '../media/useMediaActions';
-import { useTheme, type Tone } from '../../theme';
+import type { Tone } from '../../theme';
 
 interface TicketRowProps {
   ticket: MediaItem;
@@ -27,7 +26,6 @@ function describeDownload(isStored: boolean, isOnline: boolean): { message: stri
 }
 
 export function TicketRow({ ticket, canEdit }: TicketRowProps): ReactElement {
-  const { colors } = useTheme();
   const isOnline = useIsOnline();
   const isStored = useFileUri(ticket, 'full') !== undefined;
   const { openItem, shareItem, retryUpload, deleteItem, isOpening } = useMediaActions();
@@ -58,7 +56,7 @@ export function TicketRow({ ticket, canEdit }: TicketRowProps): ReactElement {
         subtitle={message}
         icon={Ticket}
         tone={tone}
-        trailing={isOpening && <ActivityIndicator aria-hidden color={colors.accent} />}
+        trailing={isOpening && <Spinner />}
         action={
           <IconButton
             icon={Ellipsis}

@@ -2,8 +2,8 @@ import { useRecyclingState } from '@shopify/flash-list';
 import Flag from 'lucide-react-native/icons/flag';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { Icon, Row, Stack, Text, Touchable } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { Icon, Row, Spinner, Stack, Text, Touchable } from '../../../components';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { RADII, SPACING, useTheme } from '../../../theme';
 
@@ -63,11 +63,10 @@ export function AnswerRow({ text, onReport }: AnswerRowProps): ReactElement {
 }
 
 export function WaitingRow({ text }: { text: string }): ReactElement {
-  const { colors } = useTheme();
   useAnnouncement(text);
   return (
     <Row style={styles.waiting}>
-      <ActivityIndicator aria-hidden color={colors.accent} />
+      <Spinner />
       <Text color="textSecondary">{text}</Text>
     </Row>
   );
