@@ -10,7 +10,7 @@ const LAYERS = {
   'backend/src': `
     config database common html background push mail rate-limits storage anthropic health
     users access-journal auth trips retention sync media places climate destinations
-    booking-import guide links members account recovery backup`,
+    booking-import guide links members account reports privacy recovery backup`,
   'backend/src/places': 'names parsing hours storage search catalogue bundled import',
   'backend/src/destinations': 'storage loading comparison',
   'mobile/src': `
@@ -18,7 +18,7 @@ const LAYERS = {
     context hooks components screens navigation`,
   'mobile/src/components': 'toast screen map form event trip place',
   'mobile/src/screens': `
-    auth links people reminders media photos tickets notices packing todos budget export place map trips route trip-form
+    privacy reports auth links people reminders media photos tickets notices packing todos budget export place map trips route trip-form
     trip-check place-picker saved-places bookings itinerary event guide share today settings history`,
 };
 

@@ -12,8 +12,10 @@ import { LinksModule } from './links/links.module.ts';
 import { MediaModule } from './media/media.module.ts';
 import { MembersModule } from './members/members.module.ts';
 import { PlacesModule } from './places/places.module.ts';
+import { PrivacyModule } from './privacy/privacy.module.ts';
 import { PUSH_GATEWAY, type PushGateway } from './push/push-gateway.ts';
 import { RecoveryModule } from './recovery/recovery.module.ts';
+import { ReportsModule } from './reports/reports.module.ts';
 import { SyncModule } from './sync/sync.module.ts';
 import { TripsModule } from './trips/trips.module.ts';
 import { AccountModule } from './account/account.module.ts';
@@ -36,7 +38,9 @@ export interface Adapters {
     MediaModule,
     MembersModule,
     PlacesModule,
+    PrivacyModule,
     RecoveryModule,
+    ReportsModule,
     SyncModule,
     TripsModule,
     AccountModule,

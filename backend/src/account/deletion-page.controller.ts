@@ -3,6 +3,7 @@ import { ApiOperation } from '@nestjs/swagger';
 import { Public } from '../common/public.decorator.ts';
 import { APP_CONFIG, type AppConfig } from '../config/app-config.ts';
 import { renderHtml, type TextDocument } from '../html/render-document.ts';
+import { getContactAddress } from '../mail/contact-address.ts';
 import { DELETED_MEMBER_NAME } from './account-deletion.service.ts';
 
 function buildDeletionPage(contactAddress: string): TextDocument {
@@ -40,6 +41,6 @@ export class DeletionPageController {
   @Get()
   @ApiOperation({ summary: 'Show the web page that explains how to delete an account' })
   showDeletionPage(): string {
-    return renderHtml(buildDeletionPage(this.config.MAIL_FROM));
+    return renderHtml(buildDeletionPage(getContactAddress(this.config)));
   }
 }

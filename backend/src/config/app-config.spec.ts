@@ -21,6 +21,12 @@ describe('parseConfig', () => {
     expect(() => parseConfig({ ...ENVIRONMENT, JWT_SECRET: 'short' })).toThrow('JWT_SECRET');
   });
 
+  it('refuses a contact that is not an address', () => {
+    expect(() => parseConfig({ ...ENVIRONMENT, CONTACT_EMAIL: 'Support' })).toThrow(
+      'CONTACT_EMAIL',
+    );
+  });
+
   it('uses the default for an empty value', () => {
     expect(parseConfig({ ...ENVIRONMENT, PORT: ' ' }).PORT).toBe(3001);
   });

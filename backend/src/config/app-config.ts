@@ -35,6 +35,8 @@ const configSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   SMTP_TIMEOUT_MS: createCountSchema(10_000),
   MAIL_FROM: z.string(),
+  OPERATOR_NAME: z.string().trim().optional(),
+  CONTACT_EMAIL: z.string().trim().pipe(z.email('must be an address without a name')).optional(),
   AUTH_ATTEMPTS_PER_IP: createCountSchema(100),
   APPLE_ISSUER_URL: httpUrlSchema.default('https://appleid.apple.com'),
   APPLE_BUNDLE_ID: z.string().optional(),

@@ -3,6 +3,8 @@ import escapeHtml from 'escape-html';
 export type Block =
   | { kind: 'paragraph' | 'heading' | 'code'; text: string }
   | { kind: 'button' | 'link'; text: string; url: string }
+  /** `text` is the alternative text. */
+  | { kind: 'image'; text: string; url: string }
   /** A button that posts to the page's own URL. */
   | { kind: 'submit'; text: string };
 
@@ -21,6 +23,7 @@ const STYLES = {
   heading: 'margin:24px 0 0;font-size:18px',
   code: 'padding:12px;border-radius:12px;background:#e2f3ec;font:600 24px ui-monospace,monospace;text-align:center',
   link: 'color:#08785a;font-weight:600',
+  image: 'max-width:100%;border-radius:12px',
   submit: 'width:100%;border:0;font:inherit;cursor:pointer',
   button:
     'display:block;padding:12px 24px;border-radius:24px;background:#08785a;color:#ffffff;font-weight:600;text-align:center;text-decoration:none',
@@ -39,6 +42,8 @@ function renderBlock(block: Block): string {
       return `<p><a href="${escapeHtml(block.url)}" style="${STYLES.button}">${text}</a></p>`;
     case 'link':
       return `<p><a href="${escapeHtml(block.url)}" style="${STYLES.link}">${text}</a></p>`;
+    case 'image':
+      return `<img src="${escapeHtml(block.url)}" alt="${text}" style="${STYLES.image}">`;
     case 'submit':
       return `<form method="post"><button style="${STYLES.submit};${STYLES.button}">${text}</button></form>`;
   }

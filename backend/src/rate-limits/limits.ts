@@ -63,3 +63,6 @@ export const REDEEM_LIMIT: RateLimit = { name: 'redeem', maxAttempts: 10, window
 
 /** Per user. */
 export const ARCHIVE_LIMIT: RateLimit = { name: 'archive', maxAttempts: 5, windowMinutes: 15 };
+
+/** Per user, for comments and photos. Each report sends the operator an email. */
+export const REPORT_LIMIT: RateLimit = { name: 'report', maxAttempts: 30, windowMinutes: 60 };

@@ -20,7 +20,7 @@ import {
   pruneExpiredChangeSets,
 } from './retention-queries.ts';
 
-const ERASURE_INTERVAL_MS = 60 * 60_000;
+export const ERASURE_INTERVAL_MS = 60 * 60_000;
 
 /** A record without an author counts as the content of the user who last wrote or deleted it. */
 function getContentOwnerId(record: TripRecord): string {

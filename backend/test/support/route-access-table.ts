@@ -83,6 +83,8 @@ export const ROUTE_ACCESS_TABLE: RouteAccess[] = [
   buildGetRow('/health', 'signedOut'),
   buildGetRow('/invite', 'signedOut', { code: 'ABCDE-FGHJK' }),
   buildGetRow('/delete-account', 'signedOut'),
+  buildGetRow('/privacy', 'signedOut'),
+  buildGetRow('/contact', 'signedOut'),
   buildGetRow('/places', 'stranger', { q: 'Lisbon' }),
   buildGetRow('/places/credits', 'stranger'),
   buildGetRow('/climate', 'stranger', { lat: 38.7, lng: -9.1 }),
@@ -163,6 +165,17 @@ export const ROUTE_ACCESS_TABLE: RouteAccess[] = [
     status: 404,
     sendRequest: ({ http }) =>
       http.post(`/guide/messages/${createId()}/report`).send({ reason: 'other' }),
+  },
+  {
+    route: 'POST /trips/{id}/reports',
+    lastAdmitted: 'viewer',
+    status: 204,
+    sendRequest: async ({ http }, { owner, path }) => {
+      const { body: photo } = await uploadFile(owner, `${path}/photos`, image);
+      return http
+        .post(`${path}/reports`)
+        .send({ entity: 'photo', recordId: photo.id, reason: 'other' });
+    },
   },
   {
     route: 'POST /trips/{id}/photos',

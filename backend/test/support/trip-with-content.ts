@@ -46,6 +46,7 @@ export async function createTripWithContent(server: AccountsServer) {
     author,
     secret,
     photoId,
+    commentId,
     createOps,
     commitOps,
     deleteContent: (user: TestUser = author) =>

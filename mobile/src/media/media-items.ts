@@ -11,6 +11,8 @@ import { NOT_EDITOR_MESSAGE, type Upload, type UploadState } from './upload-valu
 
 /** A photo or a ticket as the screens show it. */
 export interface MediaItem extends MediaKey, Omit<Upload, 'state'> {
+  /** Null if it is unknown, or the item has no record. */
+  authorId: string | null;
   caption: string;
   /** `remote` means that another device has yet to upload the file. */
   state: UploadState | 'remote';
@@ -62,6 +64,7 @@ export function listMediaItems(
       ...upload,
       tripId,
       id,
+      authorId: null,
       caption: '',
       state: 'failed',
       refusalMessage: role === 'viewer' ? NOT_EDITOR_MESSAGE : "It wasn't added to the trip.",

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Banner, Card, Landscape, Screen, Stack, Text } from '../../components';
 import { useSession } from '../../hooks/session-hooks';
 import { SPACING } from '../../theme';
+import { PrivacyLink } from '../privacy/PrivacyLink';
 import { EmailForm } from './EmailForm';
 import { ProviderButtons } from './ProviderButtons';
 
@@ -40,6 +41,7 @@ export function SignInScreen({ hasInvite }: SignInScreenProps): ReactElement {
       )}
       <ProviderButtons />
       <EmailForm />
+      <PrivacyLink />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { BottomSheet, Button, Card, ListRow, Stack, Text } from '../../components';
+import { PrivacyLink } from '../privacy/PrivacyLink';
 import { useAiConsent } from './consent/useAiConsent';
 
 interface ConsentSheetProps {
@@ -41,6 +42,7 @@ export function ConsentSheet({ isOpen, onClose }: ConsentSheetProps): ReactEleme
         AI can be wrong, so nothing changes until you apply it. You can stop sharing at any time in
         Settings, and the rest of the app works without the guide.
       </Text>
+      <PrivacyLink />
       {hasConsent ? (
         <Button
           label="Stop sharing"

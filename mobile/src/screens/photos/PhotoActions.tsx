@@ -9,23 +9,29 @@ import type { ReactElement } from 'react';
 import { Button, IconButton, Row, useRunAction } from '../../components';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
 import { useCommitChangeSet } from '../../hooks/edit-hooks';
+import { useUser } from '../../hooks/session-hooks';
 import type { MediaItem } from '../../media/media-items';
 import { useMediaActions } from '../media/useMediaActions';
+import { ReportButton } from '../reports/ReportButton';
 
 interface PhotoActionsProps {
   photo: MediaItem;
   isCover: boolean;
 }
 
-export function SavePhotoButton({ photo }: { photo: MediaItem }): ReactElement {
+export function PhotoHeaderActions({ photo }: { photo: MediaItem }): ReactElement {
   const { saveItem, isOpening } = useMediaActions();
+  const isOwn = useUser().id === photo.authorId || !photo.hasRecord;
   return (
-    <IconButton
-      icon={Download}
-      label="Save a copy"
-      isDisabled={isOpening}
-      onPress={() => saveItem(photo)}
-    />
+    <Row>
+      {!isOwn && <ReportButton tripId={photo.tripId} entity="photo" recordId={photo.id} />}
+      <IconButton
+        icon={Download}
+        label="Save a copy"
+        isDisabled={isOpening}
+        onPress={() => saveItem(photo)}
+      />
+    </Row>
   );
 }
 

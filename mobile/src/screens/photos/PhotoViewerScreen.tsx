@@ -8,7 +8,7 @@ import { useFormatters } from '../../format';
 import { useTripPlan } from '../../hooks/open-trip-hooks';
 import type { RouteProps } from '../../routes/routes';
 import { SPACING } from '../../theme';
-import { PhotoActions, SavePhotoButton } from './PhotoActions';
+import { PhotoActions, PhotoHeaderActions } from './PhotoActions';
 import { PhotoCaption } from './PhotoCaption';
 import { PhotoPager } from './PhotoPager';
 import { TransferBanner } from './TransferBanner';
@@ -48,7 +48,7 @@ export function PhotoViewerScreen({ route, navigation }: RouteProps<'PhotoViewer
     <Screen
       title={`${index + 1} of ${photos.length}`}
       subtitle={`Added ${formatInstant(Date.parse(photo.createdAt))}`}
-      action={<SavePhotoButton photo={photo} />}
+      action={<PhotoHeaderActions photo={photo} />}
       body="fixed"
       footer={
         <>

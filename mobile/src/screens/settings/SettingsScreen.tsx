@@ -1,6 +1,5 @@
 import type { AuthProvider } from '@daybyday/core';
 import { useNavigation } from '@react-navigation/native';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import Download from 'lucide-react-native/icons/download';
 import FolderArchive from 'lucide-react-native/icons/folder-archive';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -24,6 +23,7 @@ import { useUnsyncedEditCount } from '../../hooks/sync-hooks';
 import { useIsEmailConfirmed, useUser } from '../../hooks/session-hooks';
 import { EmailBanner } from '../auth/EmailBanner';
 import { ConsentRow } from '../guide/ConsentRow';
+import { AboutSection } from './AboutSection';
 import { CredentialRows } from './CredentialRows';
 import { NameSheet } from './NameSheet';
 import { ReminderSettings } from './ReminderSettings';
@@ -109,16 +109,7 @@ export function SettingsScreen(): ReactElement {
           onPress={() => navigation.navigate('DeleteAccount')}
         />
       </Card>
-      <SectionHeader title="About" />
-      <Card padding="rows">
-        <ListRow
-          icon={BookOpen}
-          title="Data credits"
-          subtitle="Sources of places and weather"
-          hasChevron
-          onPress={() => navigation.navigate('Credits')}
-        />
-      </Card>
+      <AboutSection />
       <Button
         label="Sign out"
         icon={LogOut}

@@ -17,6 +17,7 @@ import { useCommitChangeSet } from '../../../hooks/edit-hooks';
 import { useLiveRecords } from '../../../hooks/open-trip-hooks';
 import { useUser } from '../../../hooks/session-hooks';
 import { getMemberName } from '../../people/member-text';
+import { ReportButton } from '../../reports/ReportButton';
 import type { EventProps } from './event-props';
 
 function CommentRow({ comment }: { comment: EventComment }): ReactElement {
@@ -44,6 +45,7 @@ function CommentRow({ comment }: { comment: EventComment }): ReactElement {
         <Text selectable>{text}</Text>
         <Text variant="meta">{formatInstant(Date.parse(createdAt))}</Text>
       </Stack>
+      {!isOwn && <ReportButton tripId={tripId} entity="comment" recordId={id} variant="plain" />}
       {isOwn && canEdit && (
         <IconButton
           icon={Trash}

@@ -19,7 +19,7 @@ import { DraftProgress } from './DraftProgress';
 import { ImportProgress } from './ImportProgress';
 import { AnswerRow, QuestionRow, WaitingRow } from './MessageRows';
 import { ProposalCardView } from '../cards/ProposalCardView';
-import { ReportMenu } from './ReportMenu';
+import { ReplyReportMenu } from './ReplyReportMenu';
 import { useChatScroll } from './useChatScroll';
 import { useDecideCards } from '../cards/useDecideCards';
 
@@ -135,7 +135,7 @@ export function ChatList({ tripId, rows, reviewer }: ChatListProps): ReactElemen
         initialScrollIndex={initialIndex}
         keyboardDismissMode="on-drag"
       />
-      <ReportMenu messageId={reportedMessageId} onClose={() => setReportedMessageId(null)} />
+      <ReplyReportMenu messageId={reportedMessageId} onClose={() => setReportedMessageId(null)} />
     </>
   );
 }

@@ -10,6 +10,14 @@ it('names the provider before the first request', async () => {
   expect(guide.listQuestions()).toEqual([]);
 });
 
+it('links to the privacy policy', async () => {
+  const { platform } = await renderGuide({ hasConsent: false, params: { shouldDraft: true } });
+
+  await pressControl('Privacy policy', 'link');
+
+  expect(platform.device.openedUrls).toEqual(['https://api.test/privacy']);
+});
+
 it('sends the held request once the user agrees', async () => {
   await renderGuide({ hasConsent: false });
   await sendMessage();
