@@ -59,6 +59,7 @@ it('says why a photo that is only in iCloud was skipped', async () => {
 it('adds the rest of a selection when a photo is skipped', async () => {
   const { platform, queuePickedFile } = await renderMediaScreen('Photos');
   platform.pickers.unavailableCount = 1;
+  platform.dialogs.pressButton('OK');
   queuePickedFile({});
 
   await pressControl('Add photos');
