@@ -42,60 +42,61 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootParamList>();
 
+/** Metro inlines imports, so `getComponent` loads a screen's code only when it first opens. */
 export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
       {isSignedIn ? (
         <>
-          <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Screen name="Itinerary" component={ItineraryScreen} />
-          <Stack.Screen name="EventDetail" component={EventDetailScreen} />
-          <Stack.Screen name="Guide" component={GuideScreen} />
-          <Stack.Screen name="Draft" component={DraftScreen} />
-          <Stack.Screen name="TripCheck" component={TripCheckScreen} />
-          <Stack.Screen name="TripMap" component={TripMapScreen} />
-          <Stack.Screen name="Notices" component={NoticesScreen} />
-          <Stack.Screen name="Packing" component={PackingScreen} />
-          <Stack.Screen name="PackingSuggestions" component={PackingSuggestionsScreen} />
-          <Stack.Screen name="PackingReuse" component={PackingReuseScreen} />
-          <Stack.Screen name="Todos" component={TodosScreen} />
-          <Stack.Screen name="Budget" component={BudgetScreen} />
-          <Stack.Screen name="Photos" component={PhotosScreen} />
-          <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
-          <Stack.Screen name="Bookings" component={BookingsScreen} />
-          <Stack.Screen name="SavedPlaces" component={SavedPlacesScreen} />
-          <Stack.Screen name="People" component={PeopleScreen} />
-          <Stack.Screen name="Export" component={ExportScreen} />
-          <Stack.Screen name="RecentChanges" component={RecentChangesScreen} />
+          <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
+          <Stack.Screen name="Itinerary" getComponent={() => ItineraryScreen} />
+          <Stack.Screen name="EventDetail" getComponent={() => EventDetailScreen} />
+          <Stack.Screen name="Guide" getComponent={() => GuideScreen} />
+          <Stack.Screen name="Draft" getComponent={() => DraftScreen} />
+          <Stack.Screen name="TripCheck" getComponent={() => TripCheckScreen} />
+          <Stack.Screen name="TripMap" getComponent={() => TripMapScreen} />
+          <Stack.Screen name="Notices" getComponent={() => NoticesScreen} />
+          <Stack.Screen name="Packing" getComponent={() => PackingScreen} />
+          <Stack.Screen name="PackingSuggestions" getComponent={() => PackingSuggestionsScreen} />
+          <Stack.Screen name="PackingReuse" getComponent={() => PackingReuseScreen} />
+          <Stack.Screen name="Todos" getComponent={() => TodosScreen} />
+          <Stack.Screen name="Budget" getComponent={() => BudgetScreen} />
+          <Stack.Screen name="Photos" getComponent={() => PhotosScreen} />
+          <Stack.Screen name="PhotoViewer" getComponent={() => PhotoViewerScreen} />
+          <Stack.Screen name="Bookings" getComponent={() => BookingsScreen} />
+          <Stack.Screen name="SavedPlaces" getComponent={() => SavedPlacesScreen} />
+          <Stack.Screen name="People" getComponent={() => PeopleScreen} />
+          <Stack.Screen name="Export" getComponent={() => ExportScreen} />
+          <Stack.Screen name="RecentChanges" getComponent={() => RecentChangesScreen} />
           <Stack.Screen
             name="DuplicateTrip"
-            component={DuplicateTripScreen}
+            getComponent={() => DuplicateTripScreen}
             layout={renderEditorLayout}
           />
-          <Stack.Screen name="NewTrip" component={NewTripScreen} />
-          <Stack.Screen name="NewTripRoute" component={NewTripRouteScreen} />
-          <Stack.Screen name="Route" component={RouteScreen} layout={renderEditorLayout} />
-          <Stack.Screen name="ShareTarget" component={ShareTargetScreen} />
-          <Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
-          <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
-          <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
-          <Stack.Screen name="ArchiveExport" component={ArchiveExportScreen} />
-          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-          <Stack.Screen name="Credits" component={CreditsScreen} />
+          <Stack.Screen name="NewTrip" getComponent={() => NewTripScreen} />
+          <Stack.Screen name="NewTripRoute" getComponent={() => NewTripRouteScreen} />
+          <Stack.Screen name="Route" getComponent={() => RouteScreen} layout={renderEditorLayout} />
+          <Stack.Screen name="ShareTarget" getComponent={() => ShareTargetScreen} />
+          <Stack.Screen name="ConfirmEmail" getComponent={() => ConfirmEmailScreen} />
+          <Stack.Screen name="ChangeEmail" getComponent={() => ChangeEmailScreen} />
+          <Stack.Screen name="ChangePassword" getComponent={() => ChangePasswordScreen} />
+          <Stack.Screen name="ArchiveExport" getComponent={() => ArchiveExportScreen} />
+          <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
+          <Stack.Screen name="Credits" getComponent={() => CreditsScreen} />
           <Stack.Group screenOptions={{ presentation: 'modal' }} screenLayout={renderEditorLayout}>
-            <Stack.Screen name="EditTrip" component={EditTripScreen} />
-            <Stack.Screen name="EventEditor" component={EventEditorScreen} />
-            <Stack.Screen name="ExpenseEditor" component={ExpenseEditorScreen} />
+            <Stack.Screen name="EditTrip" getComponent={() => EditTripScreen} />
+            <Stack.Screen name="EventEditor" getComponent={() => EventEditorScreen} />
+            <Stack.Screen name="ExpenseEditor" getComponent={() => ExpenseEditorScreen} />
           </Stack.Group>
         </>
       ) : (
         <>
-          <Stack.Screen name="SignIn" component={SignInScreen} />
-          <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+          <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+          <Stack.Screen name="ResetPassword" getComponent={() => ResetPasswordScreen} />
         </>
       )}
       {/* Registered in both states, so that an invite link outlives signing in. */}
-      <Stack.Screen name="JoinTrip" component={JoinTripScreen} />
+      <Stack.Screen name="JoinTrip" getComponent={() => JoinTripScreen} />
     </Stack.Navigator>
   );
 }

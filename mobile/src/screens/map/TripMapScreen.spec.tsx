@@ -142,6 +142,15 @@ describe('TripMapScreen', () => {
     expect(getSelectedPin()).toMatchObject({ title: 'Castle', color: getDayColor(1) });
   });
 
+  it('opens the place of the selected pin', async () => {
+    await renderMap();
+    await pressPin('Tower');
+
+    await pressPin('Tower');
+
+    expect(screen.getByText('Look up in Maps')).toBeOnTheScreen();
+  });
+
   it("opens a card's event", async () => {
     const { getOpenEvent } = await renderMap();
 

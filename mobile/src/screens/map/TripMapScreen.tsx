@@ -1,10 +1,4 @@
-import {
-  getDayTimeline,
-  listSavedPlaces,
-  type Place,
-  type PlanDay,
-  type TripPlan,
-} from '@daybyday/core';
+import { getDayTimeline, listSavedPlaces, type PlanDay, type TripPlan } from '@daybyday/core';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -18,7 +12,8 @@ import { joinDetails, useFormatters, type Formatters } from '../../format';
 import { describeDayDestination } from '../../format/describe-route';
 import { useOpenTrip, useTripPlan } from '../../hooks/open-trip-hooks';
 import type { RouteProps } from '../../routes/routes';
-import { buildPolylines } from './day-items';
+import { PlaceSheet } from '../place/PlaceSheet';
+import { buildPolylines, type PlaceItem } from './day-items';
 import { DestinationMap } from './DestinationMap';
 import { PlaceList } from './PlaceList';
 import { useMapContent } from './useMapContent';
@@ -47,6 +42,7 @@ export function TripMapScreen({ route, navigation }: RouteProps<'TripMap'>): Rea
   /** A day's id, `all` or `saved`. */
   const [filterId, setFilterId] = useState(route.params.dayId ?? 'all');
   const [prefersList, setPrefersList] = useState(false);
+  const [openItem, setOpenItem] = useState<Pick<PlaceItem, 'place' | 'event'> | null>(null);
   const day = plan.days.find(({ id }) => id === filterId);
   const filter = day ?? (filterId === 'saved' && hasSavedPlaces ? 'saved' : 'all');
   const { dayRoutes, savedPlaces, items, routeStops } = useMapContent(tripId, filter);
@@ -55,7 +51,6 @@ export function TripMapScreen({ route, navigation }: RouteProps<'TripMap'>): Rea
   const showsRoute = notice === null && routeStops.length > 0;
   const openEvent = (eventId: string): void =>
     navigation.navigate('EventDetail', { tripId, eventId });
-  const setOpenPlace = (_place: Place): void => navigation.navigate('SavedPlaces', { tripId });
 
   function renderBody(): ReactElement {
     if (showsList) {
@@ -66,7 +61,7 @@ export function TripMapScreen({ route, navigation }: RouteProps<'TripMap'>): Rea
           dayRoutes={dayRoutes}
           savedPlaces={savedPlaces}
           onOpenEvent={openEvent}
-          onOpenPlace={setOpenPlace}
+          onOpenPlace={(place) => setOpenItem({ place })}
         />
       );
     }
@@ -77,7 +72,8 @@ export function TripMapScreen({ route, navigation }: RouteProps<'TripMap'>): Rea
       <CardMap
         items={items}
         routes={buildPolylines(dayRoutes)}
-        onOpen={({ event, place }) => (event ? openEvent(event.id) : setOpenPlace(place))}
+        onOpen={(item) => (item.event ? openEvent(item.event.id) : setOpenItem(item))}
+        onOpenPlace={setOpenItem}
       />
     ) : (
       <EmptyState
@@ -128,6 +124,14 @@ export function TripMapScreen({ route, navigation }: RouteProps<'TripMap'>): Rea
       }
     >
       {renderBody()}
+      {openItem && (
+        <PlaceSheet
+          tripId={tripId}
+          place={openItem.place}
+          date={openItem.event?.date ?? day?.date}
+          onClose={() => setOpenItem(null)}
+        />
+      )}
     </Screen>
   );
 }
