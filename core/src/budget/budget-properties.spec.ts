@@ -10,12 +10,20 @@ import {
   getTotals,
   GROUP_STATE,
   KIM,
+  putMember,
   SAM,
   settleAllDebts,
   settleDebt,
 } from '../../test/budget-fixture.ts';
 import { commitOps } from '../../test/build-trip.ts';
-import { buildExpenseAmounts, buildTravellerOps, deriveId, pickValues } from '../index.ts';
+import {
+  buildExpenseAmounts,
+  buildTravellerOps,
+  deriveId,
+  listBalances,
+  pickValues,
+  resolveParticipantId,
+} from '../index.ts';
 
 const RUN_OPTIONS = { seed: 19, numRuns: 200 };
 const [CLAIMED_ID, ...NAMED_IDS] = ['claimed', 'first', 'second', 'third'].map(deriveId);
@@ -115,6 +123,34 @@ describe('any budget', () => {
   it('is settled by paying its debts', () => {
     assertForEveryTrip((state) => {
       expect(getDebts(settleAllDebts(state))).toEqual([]);
+    });
+  });
+
+  it('keeps the balance of everybody whom a new expense does not name', () => {
+    const property = fc.property(trip, expense, (state, newExpense) => {
+      const namedIds = [newExpense.paidByMemberId, ...newExpense.splitMemberIds].map((id) =>
+        resolveParticipantId(state, id),
+      );
+      const listOtherBalances = (currentState) =>
+        listBalances(currentState).filter((balance) => !namedIds.includes(balance.participantId));
+
+      const nextState = addExpenses(state, [newExpense]);
+
+      expect(listOtherBalances(nextState)).toEqual(listOtherBalances(state));
+    });
+
+    fc.assert(property, RUN_OPTIONS);
+  });
+
+  it('stays settled when somebody joins and takes over a name', () => {
+    const memberId = deriveId('newcomer');
+    assertForEveryTrip((state) => {
+      const joinedState = putMember(settleAllDebts(state), { id: memberId });
+      const claimOps = buildTravellerOps(joinedState, NAMED_IDS[0], {
+        claimedByMemberId: memberId,
+      });
+
+      expect(getDebts(commitOps(joinedState, claimOps).state)).toEqual([]);
     });
   });
 

@@ -55,6 +55,17 @@ export function isSplitOutdated(expense: ExpenseFields): boolean {
   return expense.splitMethod === 'exact' && totalWeight !== Math.abs(paidMinor);
 }
 
+/** Returns the first of `storedIds` that resolves to the participant `id`, or else `id` itself. */
+export function findStoredId(
+  state: ParticipantState,
+  id: string,
+  storedIds: readonly (string | null | undefined)[] = [],
+): string {
+  return (
+    storedIds.find((storedId) => storedId && resolveParticipantId(state, storedId) === id) ?? id
+  );
+}
+
 /**
  * Returns the fields that store `payerId` and `split`. Where `storedExpense` has a claimed name, it
  * keeps that name's id, so undoing the claim still returns the expense to the name.
@@ -64,9 +75,7 @@ export function buildSplitFields(
   { payerId, split }: { payerId: string | null; split: Split },
   storedExpense?: ExpenseFields,
 ): Partial<ExpenseFields> {
-  const findStoredId = (id: string, storedIds: (string | null | undefined)[] = []): string =>
-    storedIds.find((storedId) => storedId && resolveParticipantId(state, storedId) === id) ?? id;
-  const paidByMemberId = payerId && findStoredId(payerId, [storedExpense?.paidByMemberId]);
+  const paidByMemberId = payerId && findStoredId(state, payerId, [storedExpense?.paidByMemberId]);
   const isUnchanged =
     storedExpense &&
     !isSplitOutdated(storedExpense) &&
@@ -75,7 +84,7 @@ export function buildSplitFields(
     return { paidByMemberId };
   }
   const weights = Array.from(split.weightById, ([id, weight]) => ({
-    id: findStoredId(id, storedExpense?.splitMemberIds),
+    id: findStoredId(state, id, storedExpense?.splitMemberIds),
     weight,
   }));
   return {
