@@ -101,7 +101,7 @@ describe('a report', () => {
   it.each([
     [89, 1],
     [91, 0],
-  ])('leaves after %d days %d rows', async (dayCount, expectedCount) => {
+  ])('at an age of %d days has a row count of %d', async (dayCount, expectedCount) => {
     const trip = await createReportableTrip();
     await trip.sendReport();
     await server.orm

@@ -80,7 +80,7 @@ export function CardMap<Item extends MapItem>(props: CardMapProps<Item>): ReactE
       />
       <FlatList
         ref={stripRef}
-        aria-label="Places on the map"
+        accessibilityLabel="Places on the map"
         data={items}
         horizontal
         keyExtractor={({ id }) => id}
