@@ -10,7 +10,7 @@ const LAYERS = {
   'backend/src': `
     config database common html background push mail rate-limits storage anthropic health
     users access-journal auth trips retention sync media places climate destinations
-    booking-import guide links members account reports privacy recovery backup`,
+    booking-import place-imports guide links members account reports privacy recovery backup`,
   'backend/src/places': 'names parsing hours storage search catalogue bundled import',
   'backend/src/destinations': 'storage loading comparison',
   'mobile/src': `
@@ -19,7 +19,7 @@ const LAYERS = {
   'mobile/src/components': 'toast screen map form event trip place',
   'mobile/src/screens': `
     privacy reports auth links people reminders media photos tickets notices packing todos budget export place map trips route trip-form
-    trip-check place-picker saved-places bookings itinerary event guide share today settings history`,
+    trip-check place-picker place-import saved-places bookings itinerary event guide share today settings history`,
 };
 
 function listDirectoryNames(parentPath) {

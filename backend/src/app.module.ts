@@ -11,6 +11,7 @@ import { HealthModule } from './health/health.module.ts';
 import { LinksModule } from './links/links.module.ts';
 import { MediaModule } from './media/media.module.ts';
 import { MembersModule } from './members/members.module.ts';
+import { PlaceImportsModule } from './place-imports/place-imports.module.ts';
 import { PlacesModule } from './places/places.module.ts';
 import { PrivacyModule } from './privacy/privacy.module.ts';
 import { PUSH_GATEWAY, type PushGateway } from './push/push-gateway.ts';
@@ -37,6 +38,7 @@ export interface Adapters {
     LinksModule,
     MediaModule,
     MembersModule,
+    PlaceImportsModule,
     PlacesModule,
     PrivacyModule,
     RecoveryModule,

@@ -7,6 +7,13 @@ export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+/** Cuts `text` to `maxLength` UTF-16 code units, an ellipsis included, and splits no surrogate pair. */
+export function shortenText(text: string, maxLength: number): string {
+  return text.length > maxLength
+    ? `${text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '')}…`
+    : text;
+}
+
 /** "45 min", "1 h 30 min". */
 export function formatDuration(totalMinutes: number): string {
   const hours = Math.floor(totalMinutes / 60);

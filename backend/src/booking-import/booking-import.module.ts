@@ -8,6 +8,6 @@ import { UnpackPool } from './files/unpack-pool.ts';
 @Module({
   imports: [MediaModule, PlacesModule],
   providers: [BookingImportService, BookingResolver, UnpackPool],
-  exports: [BookingImportService],
+  exports: [BookingImportService, UnpackPool],
 })
 export class BookingImportModule {}

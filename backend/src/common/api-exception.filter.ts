@@ -3,7 +3,7 @@ import { Catch, HttpException, type ArgumentsHost, type ExceptionFilter } from '
 import type { Response } from 'express';
 import type { Logger } from 'pino';
 import { hasTransientCause } from '../database/database-errors.ts';
-import { ApiException } from './api-exception.ts';
+import { ApiException, RefusedFileException } from './api-exception.ts';
 import { describeError } from './describe-error.ts';
 
 const ERROR_CODE_BY_STATUS: Record<number, ApiErrorCode> = {
@@ -20,7 +20,8 @@ function createErrorBody(error: unknown): ApiErrorBody {
     const statusCode = error.getStatus();
     const errorCode =
       error instanceof ApiException ? error.errorCode : ERROR_CODE_BY_STATUS[statusCode];
-    return { statusCode, errorCode: errorCode ?? 'invalid_request', message: error.message };
+    const body = { statusCode, errorCode: errorCode ?? 'invalid_request', message: error.message };
+    return error instanceof RefusedFileException ? { ...body, problem: error.problem } : body;
   }
   if (hasTransientCause(error)) {
     return {

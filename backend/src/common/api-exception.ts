@@ -1,4 +1,4 @@
-import type { ApiErrorCode } from '@daybyday/core';
+import type { ApiErrorCode, FileProblem } from '@daybyday/core';
 import { HttpException } from '@nestjs/common';
 
 const STATUS_BY_ERROR_CODE: Record<ApiErrorCode, number> = {
@@ -38,5 +38,15 @@ export class ApiException extends HttpException {
   constructor(errorCode: ApiErrorCode, message: string, cause?: unknown) {
     super(message, STATUS_BY_ERROR_CODE[errorCode], { cause });
     this.errorCode = errorCode;
+  }
+}
+
+/** Adds `problem` to the error's body, so that the app can say what is wrong with the file. */
+export class RefusedFileException extends ApiException {
+  constructor(readonly problem: FileProblem) {
+    super(
+      problem.code === 'over_limit' ? 'too_large' : 'unsupported_file',
+      `The file was refused with the problem ${JSON.stringify(problem)}`,
+    );
   }
 }

@@ -189,6 +189,13 @@ export const ROUTE_ACCESS_TABLE: RouteAccess[] = [
     status: 200,
     sendRequest: (user, { path }) => uploadFile(user, `${path}/attachments`, 'Ticket'),
   },
+  {
+    route: 'POST /trips/{id}/place-imports',
+    lastAdmitted: 'editor',
+    status: 404,
+    sendRequest: ({ http }, { path }) =>
+      http.post(`${path}/place-imports`).send({ attachmentId: createId() }),
+  },
   buildLinkRow('/join/{token}', 'invite'),
   buildLinkRow('/plan/{token}', 'view'),
   buildLinkRow('/calendar/{token}.ics', 'calendar'),

@@ -1,13 +1,10 @@
-import { buildUpdateOps, listLiveRecords, type TripState } from '../change-sets/index.ts';
+import { buildUpdateOps, type TripState } from '../change-sets/index.ts';
 import type { Op, Place } from '../schemas/index.ts';
-import { getPlaceKey, listPlaceCopies } from './place-ops.ts';
+import { listPlaceCopies } from './place-ops.ts';
 
 /** Joins the different notes of the place's copies, which companions wrote while offline. */
 export function getPlaceNote(state: TripState, place: Place): string {
-  const key = getPlaceKey(place);
-  const notes = listLiveRecords(state.place)
-    .filter((copy) => copy.note !== '' && getPlaceKey(copy) === key)
-    .map(({ note }) => note);
+  const notes = listPlaceCopies(state, place).flatMap(({ note }) => note || []);
   return Array.from(new Set(notes)).sort().join('\n\n');
 }
 

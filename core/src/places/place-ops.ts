@@ -6,8 +6,10 @@ import {
 } from '../change-sets/index.ts';
 import { createId } from '../create-id.ts';
 import { listPlanEvents, type PlanDay, type PlanEvent, type TripPlan } from '../plan/index.ts';
+import { memoizeByIdentity } from '../plan/memoize-by-identity.ts';
 import type { Coordinates, Fields, GazetteerPlace, Op, Place } from '../schemas/index.ts';
 import { findNearestLocation, isSameRegion } from '../travel/index.ts';
+import { groupPlaces } from './group-places.ts';
 import type { PlaceInput } from './place-input.ts';
 
 export function convertGazetteerPlace(place: GazetteerPlace): Fields<'place'> {
@@ -39,10 +41,13 @@ export function getPlaceKey({ providerPlaceId, name, lat, lng, address = '' }: P
   return providerPlaceId ?? JSON.stringify([name.trim(), lat, lng, address.trim()]);
 }
 
+const groupPlacesByKey = memoizeByIdentity((places: TripState['place']) =>
+  groupPlaces(listLiveRecords(places), getPlaceKey),
+);
+
 /** Companions who are offline can each add a copy of one place. */
-export function listPlaceCopies(state: TripState, place: PlaceInput): Place[] {
-  const key = getPlaceKey(place);
-  return listLiveRecords(state.place).filter((copy) => getPlaceKey(copy) === key);
+export function listPlaceCopies(state: TripState, place: PlaceInput): readonly Place[] {
+  return groupPlacesByKey(state.place).get(getPlaceKey(place)) ?? [];
 }
 
 function removeCopies(places: Place[]): Place[] {

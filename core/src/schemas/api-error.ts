@@ -1,3 +1,5 @@
+import type { FileProblem } from './reply-sentence.ts';
+
 export type ApiErrorCode =
   | 'invalid_request'
   | 'unauthorized'
@@ -32,4 +34,6 @@ export interface ApiErrorBody {
   statusCode: number;
   errorCode: ApiErrorCode;
   message: string;
+  /** Why a place list was refused. */
+  problem?: FileProblem;
 }

@@ -12,6 +12,7 @@ export type LimitUnit =
   | 'nesting_levels'
   | 'pages'
   | 'parts'
+  | 'places'
   | 'repetitions'
   | 'rows'
   | 'unpacked_megabytes';

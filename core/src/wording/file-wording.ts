@@ -20,6 +20,7 @@ const UNIT_NAMES: Record<LimitUnit, string> = {
   nesting_levels: 'levels of attachments',
   pages: 'pages',
   parts: 'parts',
+  places: 'places',
   repetitions: 'repeats of one entry',
   rows: 'rows',
   unpacked_megabytes: 'MB of unpacked content',

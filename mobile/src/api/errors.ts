@@ -1,5 +1,6 @@
 import {
   ChangeSetRejection,
+  describeMessage,
   getInputError,
   UnknownTimezoneError,
   type ApiErrorBody,
@@ -99,12 +100,13 @@ export function getApiErrorCode(error: unknown): ApiErrorCode | undefined {
   return getErrorResponse(error)?.data?.errorCode;
 }
 
-function getRequestFailureMessage(errorCode: ApiErrorCode | undefined): string {
+function getRequestFailureMessage({ errorCode, problem }: Partial<ApiErrorBody>): string {
   if (!errorCode) {
     return UNREACHABLE_MESSAGE;
   }
   // A newer backend may send a code that this version of the app does not know.
-  return API_ERROR_MESSAGES[errorCode] ?? UNEXPECTED_ERROR_MESSAGE;
+  const text = API_ERROR_MESSAGES[errorCode] ?? UNEXPECTED_ERROR_MESSAGE;
+  return problem ? describeMessage({ text, sentences: [problem] }) : text;
 }
 
 /** Returns what to tell the user about any error. */
@@ -122,7 +124,7 @@ export function getErrorMessage(error: unknown): string {
     return describeInputError(getInputError(error.issues[0]));
   }
   if (isAxiosError(error) || error instanceof RequestError) {
-    return getRequestFailureMessage(getApiErrorCode(error));
+    return getRequestFailureMessage(getErrorResponse(error)?.data ?? {});
   }
   return UNEXPECTED_ERROR_MESSAGE;
 }

@@ -4,10 +4,13 @@ import type {
   GazetteerPlace,
   LocalDate,
   PlaceCategory,
+  PlaceImportResponse,
 } from '@daybyday/core';
 import type { AxiosInstance } from 'axios';
 
 const SEARCH_TIMEOUT_MS = 5_000;
+/** Longer than the time that the server gives a file. */
+const IMPORT_TIMEOUT_MS = 60_000;
 
 export interface PlaceSearch {
   query: string;
@@ -35,4 +38,18 @@ export async function searchPlaces(
 /** Returns the sources that the server's operator has imported. */
 export async function fetchImportCredits(apiClient: AxiosInstance): Promise<DataCredit[]> {
   return (await apiClient.get<DataCredit[]>('/places/credits')).data;
+}
+
+/** Reads an uploaded attachment as a list of places. */
+export async function requestPlaceImport(
+  apiClient: AxiosInstance,
+  tripId: string,
+  attachmentId: string,
+): Promise<PlaceImportResponse> {
+  const response = await apiClient.post<PlaceImportResponse>(
+    `/trips/${tripId}/place-imports`,
+    { attachmentId },
+    { timeout: IMPORT_TIMEOUT_MS },
+  );
+  return response.data;
 }

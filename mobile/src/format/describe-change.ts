@@ -41,6 +41,8 @@ interface ChangeParameters {
   comment_added: { name: string };
   comment_deleted: unknown;
   visit_added: { name: string; dayNumber: number };
+  places_imported: { count: number };
+  place_list_deleted: unknown;
   place_unsaved: { name: string };
   place_note_changed: { name: string; isRemoved: boolean };
   vote_changed: { name: string; isRemoved: boolean };
@@ -104,6 +106,8 @@ const CHANGE_WORDING: Wording<ChangeParameters> = {
   comment_added: ({ name }) => `Commented on ${name}`,
   comment_deleted: 'Deleted your comment',
   visit_added: ({ name, dayNumber }) => `Added ${name} to Day ${dayNumber}`,
+  places_imported: ({ count }) => `Imported ${formatCount(count, 'place')}`,
+  place_list_deleted: 'Deleted an uploaded list of places',
   place_unsaved: ({ name }) => `Removed ${name} from saved places`,
   place_note_changed: ({ name, isRemoved }) =>
     `${isRemoved ? 'Removed' : 'Saved'} the note for ${name}`,

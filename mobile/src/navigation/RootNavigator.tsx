@@ -24,6 +24,7 @@ import { JoinTripScreen } from '../screens/people/JoinTripScreen';
 import { PeopleScreen } from '../screens/people/PeopleScreen';
 import { PhotoViewerScreen } from '../screens/photos/PhotoViewerScreen';
 import { PhotosScreen } from '../screens/photos/PhotosScreen';
+import { PlaceImportScreen } from '../screens/place-import/PlaceImportScreen';
 import { NewTripRouteScreen } from '../screens/route/NewTripRouteScreen';
 import { RouteScreen } from '../screens/route/RouteScreen';
 import { BookingsScreen } from '../screens/bookings/BookingsScreen';
@@ -65,6 +66,11 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactEle
           <Stack.Screen name="PhotoViewer" getComponent={() => PhotoViewerScreen} />
           <Stack.Screen name="Bookings" getComponent={() => BookingsScreen} />
           <Stack.Screen name="SavedPlaces" getComponent={() => SavedPlacesScreen} />
+          <Stack.Screen
+            name="PlaceImport"
+            getComponent={() => PlaceImportScreen}
+            layout={renderEditorLayout}
+          />
           <Stack.Screen name="People" getComponent={() => PeopleScreen} />
           <Stack.Screen name="Export" getComponent={() => ExportScreen} />
           <Stack.Screen name="RecentChanges" getComponent={() => RecentChangesScreen} />

@@ -92,8 +92,8 @@ export interface PickerService {
   /** `document` is for tickets and bookings, and keeps a scrolling screenshot at its full size. */
   pickPhotos(maxCount: number, purpose?: 'photo' | 'document'): Promise<PickerResult>;
   takePhoto(): Promise<PickerResult>;
-  /** `ticket` offers images and PDFs; `booking` offers every file. */
-  pickDocument(purpose: 'ticket' | 'booking'): Promise<PickerResult>;
+  /** `ticket` offers images and PDFs; the other purposes offer every file. */
+  pickDocument(purpose: 'ticket' | 'booking' | 'places'): Promise<PickerResult>;
 }
 
 export type IncomingShare = { kind: 'text'; text: string } | { kind: 'file'; file: LocalFile };

@@ -75,6 +75,7 @@ export type RootParamList = {
   Photos: TripParams;
   PhotoViewer: TripParams & { photoId: string };
   SavedPlaces: TripParams;
+  PlaceImport: TripParams & { share?: IncomingShare };
   Export: TripParams;
   RecentChanges: TripParams;
   DuplicateTrip: TripParams;

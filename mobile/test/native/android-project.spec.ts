@@ -69,12 +69,16 @@ it('lets web pages open invite links, but not the internal share links', () => {
   expect(findIntentFilter('VIEW').data).toEqual({ scheme: 'daybyday' });
 });
 
-it.each(['text/plain', 'application/pdf', 'image/png', 'message/rfc822'])(
-  'accepts shared %s',
-  (mimeType) => {
-    expect(findIntentFilter('SEND').data).toContainEqual({ mimeType });
-  },
-);
+it.each([
+  'text/plain',
+  'application/pdf',
+  'image/png',
+  'message/rfc822',
+  'application/gpx+xml',
+  'application/vnd.google-earth.kmz',
+])('accepts shared %s', (mimeType) => {
+  expect(findIntentFilter('SEND').data).toContainEqual({ mimeType });
+});
 
 it('leaves cleartext traffic to the build type', () => {
   expect(manifest.application.usesCleartextTraffic).toBe('${usesCleartextTraffic}');

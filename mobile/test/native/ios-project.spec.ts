@@ -120,6 +120,18 @@ describe('app', () => {
     ]);
   });
 
+  it.each(['com.google.earth.kml', 'com.google.earth.kmz', 'com.topografix.gpx'])(
+    'declares and opens the type %s',
+    (type) => {
+      expect(info.UTImportedTypeDeclarations.map((entry) => entry.UTTypeIdentifier)).toContain(
+        type,
+      );
+      expect(info.CFBundleDocumentTypes.flatMap((entry) => entry.LSItemContentTypes)).toContain(
+        type,
+      );
+    },
+  );
+
   it('declares collected data and no tracking', () => {
     const privacyManifest = readPlist('PrivacyInfo.xcprivacy');
 

@@ -12,7 +12,7 @@ import { readCalendar } from '../structured/calendar/read-calendar.ts';
 import { readCsvItinerary, readWorkbookItinerary } from '../structured/table/read-itinerary.ts';
 import { normalizeCharacters } from '../text/normalize-text.ts';
 import { decodeMarkup } from './decode-markup.ts';
-import type { FileContent, FileFailure } from './file-content.ts';
+import { convertToFailure, type FileContent, type FileFailure } from './file-content.ts';
 import { findUnsupportedProblem } from './find-unsupported-problem.ts';
 import { readArchive } from './read-archive.ts';
 import {
@@ -100,11 +100,6 @@ export async function openFile(bytes: Buffer, trip: TripDates): Promise<FileCont
       sources: content.sources.map((source) => addLocalReading(source, trip)),
     };
   } catch (error) {
-    return error instanceof UnreadableFileError
-      ? { problem: error.problem }
-      : {
-          problem: { code: 'damaged_file' },
-          errorName: error instanceof Error ? error.name : typeof error,
-        };
+    return convertToFailure(error);
   }
 }

@@ -2,6 +2,7 @@
 import { Worker } from 'node:worker_threads';
 import workerpool from 'workerpool';
 import { MAX_WORKING_BYTES } from '../import-limits.ts';
+import { readPlaceList } from '../place-lists/read-place-list.ts';
 import { openFile } from './open-file.ts';
 import { releaseMemory } from './release-memory.ts';
 
@@ -16,4 +17,5 @@ new Worker(MEMORY_WATCHDOG_SCRIPT, { eval: true, env: {}, execArgv: [] }).unref(
 workerpool.worker({
   openFile: (...parameters: Parameters<typeof openFile>) =>
     openFile(...parameters).finally(releaseMemory),
+  readPlaceList: (bytes: Buffer) => readPlaceList(bytes).finally(releaseMemory),
 });

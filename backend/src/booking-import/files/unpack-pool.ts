@@ -3,6 +3,8 @@ import { Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
 import workerpool from 'workerpool';
 import type { TripDates } from '../booking-reader.ts';
 import { FILE_TIMEOUT_MS, UNPACK_TIMEOUT_MS } from '../import-limits.ts';
+import type { PlaceList } from '../place-lists/place-list.ts';
+import type { readPlaceList } from '../place-lists/read-place-list.ts';
 import type { FileContent, FileFailure } from './file-content.ts';
 import type { openFile } from './open-file.ts';
 import { unpackFile, type UnpackedFile } from './unpack-file.ts';
@@ -42,6 +44,14 @@ export class UnpackPool implements OnApplicationShutdown {
     });
   }
 
+  /** Never rejects. */
+  readPlaceList(bytes: Buffer): Promise<PlaceList | FileFailure> {
+    return this.awaitTask(
+      this.pool.exec<typeof readPlaceList>('readPlaceList', [bytes]),
+      FILE_TIMEOUT_MS,
+    );
+  }
+
   async onApplicationShutdown(): Promise<void> {
     await this.pool.terminate(true);
   }
@@ -54,6 +64,14 @@ export class UnpackPool implements OnApplicationShutdown {
   ): Promise<FileContent | FileFailure> {
     signal?.throwIfAborted();
     const task = this.pool.exec<typeof openFile>('openFile', [bytes, { startDate, endDate }]);
+    return this.awaitTask(task, timeoutMs, signal);
+  }
+
+  private async awaitTask<Content extends object>(
+    task: workerpool.Promise<Promise<Content | FileFailure>>,
+    timeoutMs: number,
+    signal?: AbortSignal,
+  ): Promise<Content | FileFailure> {
     const cancelTask = (): void => void task.cancel();
     signal?.addEventListener('abort', cancelTask);
     try {

@@ -2,7 +2,7 @@ import { getPlaceKey, groupDayIndexesByPlace, listSavedPlaces, type Place } from
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Search from 'lucide-react-native/icons/search';
 import { useMemo, useState, type ReactElement } from 'react';
-import { Button, EmptyState, Screen, ScreenList } from '../../components';
+import { Button, EmptyState, Row, Screen, ScreenList } from '../../components';
 import { formatCount } from '../../format';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
 import { useTripPlan, useTripState } from '../../hooks/open-trip-hooks';
@@ -16,7 +16,7 @@ function getSaveTime({ fieldUpdatedAt, createdAt }: Place): number {
   return Date.parse(fieldUpdatedAt.savedByUser ?? createdAt);
 }
 
-export function SavedPlacesScreen({ route }: RouteProps<'SavedPlaces'>): ReactElement {
+export function SavedPlacesScreen({ route, navigation }: RouteProps<'SavedPlaces'>): ReactElement {
   const { tripId } = route.params;
   const plan = useTripPlan(tripId);
   const state = useTripState(tripId);
@@ -32,8 +32,22 @@ export function SavedPlacesScreen({ route }: RouteProps<'SavedPlaces'>): ReactEl
   const plannedCount = places.filter((place) => dayIndexesByKey.has(getPlaceKey(place))).length;
   const isEmpty = places.length === 0;
 
-  const findButton = (
-    <Button label="Find a place" icon={Search} size="large" onPress={() => setIsSearchOpen(true)} />
+  const addButtons = (
+    <Row>
+      <Button
+        label="Import"
+        variant="surface"
+        size="large"
+        onPress={() => navigation.navigate('PlaceImport', { tripId })}
+      />
+      <Button
+        label="Find a place"
+        icon={Search}
+        size="large"
+        isFlexible
+        onPress={() => setIsSearchOpen(true)}
+      />
+    </Row>
   );
   return (
     <Screen
@@ -42,7 +56,7 @@ export function SavedPlacesScreen({ route }: RouteProps<'SavedPlaces'>): ReactEl
         isEmpty ? plan.title : `${formatCount(places.length, 'place')} · ${plannedCount} planned`
       }
       body={isEmpty ? 'scroll' : 'fixed'}
-      footer={canEdit && findButton}
+      footer={canEdit && addButtons}
     >
       {isEmpty ? (
         <EmptyState
@@ -50,7 +64,7 @@ export function SavedPlacesScreen({ route }: RouteProps<'SavedPlaces'>): ReactEl
           title="No saved places yet"
           message={
             canEdit
-              ? 'Collect ideas here, and put them on a day when you know where they fit.'
+              ? 'Collect ideas here or import a list, and put them on a day when you know where they fit.'
               : 'Places that your companions save show up here.'
           }
         />

@@ -17,6 +17,7 @@ import { useIsFirstSyncRunning } from '../../hooks/sync-hooks';
 import { useNow } from '../../hooks/useNow';
 import { useTripSummaries } from '../../hooks/trip-list-hooks';
 import type { RouteProps } from '../../routes/routes';
+import { isMapShare } from '../place-import/is-map-share';
 import { getTripTiming } from '../trips/trip-timing';
 
 const MAX_EXCERPT_LENGTH = 80;
@@ -31,6 +32,7 @@ function TripChoice({ route, navigation }: RouteProps<'ShareTarget'>): ReactElem
   const { formatDateRange } = useFormatters();
   const isFirstSyncRunning = useIsFirstSyncRunning();
   const now = useNow();
+  const targetName = isMapShare(route.params.share) ? 'PlaceImport' : 'Guide';
   const choices = useTripSummaries()
     .filter(({ role }) => role !== 'viewer')
     .map(({ trip }) => ({ trip, timing: getTripTiming(trip, now) }))
@@ -44,7 +46,7 @@ function TripChoice({ route, navigation }: RouteProps<'ShareTarget'>): ReactElem
       <EmptyState
         icon={Luggage}
         title="No trip to add it to"
-        message="Create the trip first, then share this booking again."
+        message="Create the trip first, then share this again."
       >
         <Button label="New trip" size="large" onPress={() => navigation.navigate('NewTrip')} />
       </EmptyState>
@@ -63,7 +65,7 @@ function TripChoice({ route, navigation }: RouteProps<'ShareTarget'>): ReactElem
             subtitle={trip.destination}
             meta={joinDetails(formatDateRange(trip.startDate, trip.endDate, timing), timing.label)}
             hasChevron
-            onPress={() => navigation.replace('Guide', { tripId: trip.id, ...route.params })}
+            onPress={() => navigation.replace(targetName, { tripId: trip.id, ...route.params })}
           />
         ))}
       </Card>
@@ -73,6 +75,7 @@ function TripChoice({ route, navigation }: RouteProps<'ShareTarget'>): ReactElem
 
 export function ShareTargetScreen(props: RouteProps<'ShareTarget'>): ReactElement {
   const { share } = props.route.params;
+  const isMap = isMapShare(share);
   const sizeError = share.kind === 'file' && findFileSizeError(share.file);
   if (sizeError) {
     return (
@@ -81,13 +84,16 @@ export function ShareTargetScreen(props: RouteProps<'ShareTarget'>): ReactElemen
           icon={FileX}
           tone="error"
           title="File too large"
-          message={`${sizeError} Try a screenshot of the booking.`}
+          message={`${sizeError} ${isMap ? 'Export the map without its tracks and photos.' : 'Try a screenshot of the booking.'}`}
         />
       </Screen>
     );
   }
   return (
-    <Screen title="Add to a trip" subtitle="The guide reads it, you decide">
+    <Screen
+      title="Add to a trip"
+      subtitle={isMap ? 'You choose which places to save' : 'The guide reads it, you decide'}
+    >
       <Card padding="rows">
         {share.kind === 'file' ? (
           <ListRow icon={FileText} title={share.file.name} />
