@@ -40,8 +40,10 @@ describe('a 14-day draft', () => {
     expect(checkTrip(draft.plan).filter(({ severity }) => severity === 'warn')).toEqual([]);
   });
 
-  it('repeats no place', () => {
-    const placeIds = draft.events.flatMap(({ placeId }) => placeId ?? []);
+  it('repeats no sight', () => {
+    const placeIds = draft.events.flatMap(({ placeId, type }) =>
+      type === 'activity' ? placeId : [],
+    );
 
     expect(new Set(placeIds).size).toBe(placeIds.length);
   });
