@@ -14,12 +14,12 @@ const LAYERS = {
   'backend/src/places': 'names parsing hours storage search catalogue bundled import',
   'backend/src/destinations': 'storage loading comparison',
   'mobile/src': `
-    theme platform timing routes format api database sync media guide export session reminders
+    theme platform timing routes format api database sync media guide explore export session reminders
     context hooks components screens navigation`,
-  'mobile/src/components': 'toast screen map form event trip place',
+  'mobile/src/components': 'landscape toast screen map form event trip place',
   'mobile/src/screens': `
     privacy reports auth links people reminders media photos tickets notices packing todos budget export place map trips route trip-form
-    trip-check place-picker place-import saved-places bookings itinerary event guide share today settings history`,
+    trip-check place-picker place-import saved-places explore bookings itinerary event guide share today settings history`,
 };
 
 function listDirectoryNames(parentPath) {

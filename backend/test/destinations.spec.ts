@@ -16,6 +16,7 @@ const STORED_PLACES = [
   { ...CITY, id: 'country:ES', name: 'Spain', countryCode: 'ES', lat: 39 },
   { ...CITY, id: 'airport:ALB', name: 'Alba Airport', category: 'airport', lat: 40.1 },
   { ...CITY, id: 'airport:CVO', name: 'Corvo Airport', category: 'airport', lat: 35.1 },
+  { ...CITY, id: 'osm:1', name: 'Village Bakery', category: 'cafe', lat: 39.51 },
 ];
 const CATALOGUE = {
   destinations: [
@@ -197,6 +198,27 @@ describe('GET /routes', () => {
         { fromDestinationId: 'alba', fromTerminal: { id: 'airport:ALB' } },
         { fromDestinationId: 'corvo', fromTerminal: { id: 'airport:CVO' } },
       ],
+    });
+  });
+});
+
+describe('GET /explore', () => {
+  it("returns a destination's most popular place first", async () => {
+    const { places } = await getBody('/explore', { lat: 40.01, lng: -8 });
+
+    expect(places[0].name).toBe('Keep');
+  });
+
+  it("returns the places of a destination's day trips", async () => {
+    const { dayTrips } = await getBody('/explore', { lat: 40.01, lng: -8 });
+
+    expect(dayTrips).toMatchObject([{ name: 'Brava', places: [{ name: 'Brava Station' }] }]);
+  });
+
+  it('gives a town outside the catalogue the places and the destinations near it', async () => {
+    expect(await getBody('/explore', { lat: 39.5, lng: -8 })).toMatchObject({
+      places: [{ name: 'Village Bakery' }],
+      dayTrips: [{ name: 'Alba' }],
     });
   });
 });

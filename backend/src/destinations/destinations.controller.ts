@@ -5,6 +5,7 @@ import {
   type Coordinates,
   type Destination,
   type DestinationDetails,
+  type TownPlaces,
 } from '@daybyday/core';
 import { Controller, Get, Param, Query } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
@@ -12,14 +13,19 @@ import { z } from 'zod';
 import { ApiException } from '../common/api-exception.ts';
 import { coordinatesTextSchema } from '../places/parsing/coordinate-schemas.ts';
 import { DestinationsService } from './destinations.service.ts';
+import { ExploreService } from './explore.service.ts';
 
 const idSchema = createTextSchema(200).min(1);
 const detailsQuerySchema = z.object({ date: dateSchema.optional() });
+const exploreQuerySchema = coordinatesTextSchema.extend(detailsQuerySchema.shape);
 const routesQuerySchema = z.object({ placeId: idSchema });
 
 @Controller()
 export class DestinationsController {
-  constructor(private readonly destinationsService: DestinationsService) {}
+  constructor(
+    private readonly destinationsService: DestinationsService,
+    private readonly exploreService: ExploreService,
+  ) {}
 
   @Get('destinations')
   @ApiOperation({ summary: 'List the destinations nearest to a point, within 200 km' })
@@ -40,6 +46,14 @@ export class DestinationsController {
       throw new ApiException('not_found', `No destination has the id ${id}`);
     }
     return destination;
+  }
+
+  @Get('explore')
+  @ApiOperation({ summary: 'List the places of the town at a point, and those of its day trips' })
+  getTownPlaces(
+    @Query({ schema: exploreQuerySchema }) { date, ...center }: z.infer<typeof exploreQuerySchema>,
+  ): Promise<TownPlaces> {
+    return this.exploreService.findTownPlaces(center, date);
   }
 
   @Get('routes')

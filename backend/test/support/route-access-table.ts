@@ -89,6 +89,7 @@ export const ROUTE_ACCESS_TABLE: RouteAccess[] = [
   buildGetRow('/places/credits', 'stranger'),
   buildGetRow('/climate', 'stranger', { lat: 38.7, lng: -9.1 }),
   buildGetRow('/destinations', 'stranger', { lat: 38.7, lng: -9.1 }),
+  buildGetRow('/explore', 'stranger', { lat: 38.7, lng: -9.1 }),
   buildGetRow('/destinations/{id}', 'stranger', {}, 404),
   buildGetRow('/routes', 'stranger', { placeId: 'country:PT' }),
   buildGetRow('/trips', 'stranger'),

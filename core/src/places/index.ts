@@ -1,3 +1,5 @@
+export * from './explore-areas.ts';
+export * from './explore-filters.ts';
 export * from './parse-coordinates.ts';
 export { isLink } from './parse-map-link.ts';
 export * from './parse-shared-place.ts';

@@ -34,12 +34,12 @@ export interface VisitDefaults {
   durationMin: number;
 }
 
-export function getPlaceCategory(place: PlaceInput): PlaceCategory {
+export function getPlaceCategory(place: Pick<PlaceInput, 'category'>): PlaceCategory {
   return PLACE_CATEGORIES.find((category) => category === place.category) ?? 'other';
 }
 
 /** False for a town, a terminal or a lodging, which the route, a journey or a stay plans. */
-export function isVisitable(place: PlaceInput): boolean {
+export function isVisitable(place: Pick<PlaceInput, 'category'>): boolean {
   return !UNVISITABLE_CATEGORIES.includes(getPlaceCategory(place));
 }
 

@@ -2,7 +2,7 @@ import type { PlanDay, TripPlan } from '../plan/index.ts';
 import { scheduleDay, type UnscheduledReason } from './schedule-day.ts';
 import { MEAL_WINDOWS, type StartLimits } from './stop.ts';
 import type { PlaceCategory } from '../schemas/index.ts';
-import { convertToWallClock, type Instant } from '../time/index.ts';
+import { convertToWallClock, MS_PER_MINUTE, type Instant } from '../time/index.ts';
 import type { NewEvent } from '../events/event-input.ts';
 import { suggestEventTitle } from '../events/suggest-title.ts';
 import type { PlaceInput } from '../places/place-input.ts';
@@ -16,6 +16,7 @@ export interface PlannedVisit {
 
 type StartRange = Required<StartLimits>;
 
+const MAX_WAIT_MS = 15 * MS_PER_MINUTE;
 const DAYTIME_RANGE: StartRange = { earliestStart: '09:00', latestStart: '18:00' };
 const EVENING_RANGE: StartRange = { earliestStart: '19:00', latestStart: '22:00' };
 
@@ -63,6 +64,32 @@ function listStartRanges(
     .filter(({ earliestStart, latestStart }) => earliestStart <= latestStart);
 }
 
+function planInFirstFreeRange(
+  plan: TripPlan,
+  day: PlanDay,
+  place: PlaceInput,
+  ranges: StartRange[],
+  eventId = '',
+): PlannedVisit {
+  const { type, durationMin } = getVisitDefaults(place);
+  const title = suggestEventTitle({ type, place });
+  const event = { dayId: day.id, title, type, durationMin, place };
+  if (type === 'lodging') {
+    return { event, unscheduledReason: null };
+  }
+  let unscheduledReason: UnscheduledReason = 'no_free_time';
+  for (const range of ranges) {
+    const stop = { id: eventId, place, durationMin, ...range };
+    const { scheduled, unscheduled } = scheduleDay(plan, day.index, [stop]);
+    if (scheduled.length > 0) {
+      const [{ startTime, timezone }] = scheduled;
+      return { event: { ...event, startTime, startTimezone: timezone }, unscheduledReason: null };
+    }
+    unscheduledReason = unscheduled[0].reason;
+  }
+  return { event, unscheduledReason };
+}
+
 /**
  * Returns an event at `place` in a free slot of `day` that suits the place; nothing else moves. The
  * slot of the event `eventId` counts as free.
@@ -74,21 +101,20 @@ export function planVisit(
   now: Instant,
   eventId = '',
 ): PlannedVisit {
-  const { type, durationMin } = getVisitDefaults(place);
-  const title = suggestEventTitle({ type, place });
-  const event = { dayId: day.id, title, type, durationMin, place };
-  if (type === 'lodging') {
-    return { event, unscheduledReason: null };
-  }
-  let unscheduledReason: UnscheduledReason = 'no_free_time';
-  for (const range of listStartRanges(plan, day, place, now)) {
-    const stop = { id: eventId, place, durationMin, ...range };
-    const { scheduled, unscheduled } = scheduleDay(plan, day.index, [stop]);
-    if (scheduled.length > 0) {
-      const [{ startTime, timezone }] = scheduled;
-      return { event: { ...event, startTime, startTimezone: timezone }, unscheduledReason: null };
-    }
-    unscheduledReason = unscheduled[0].reason;
-  }
-  return { event, unscheduledReason };
+  return planInFirstFreeRange(plan, day, place, listStartRanges(plan, day, place, now), eventId);
+}
+
+/** Returns an event that starts within 15 minutes of `arrival`, if that is free and suits `place`. */
+export function planImmediateVisit(
+  plan: TripPlan,
+  day: PlanDay,
+  place: PlaceInput,
+  arrival: Instant,
+): NewEvent | null {
+  const { date, time } = convertToWallClock(arrival + MAX_WAIT_MS, place.timezone ?? plan.timezone);
+  const ranges = listStartRanges(plan, day, place, arrival)
+    .filter(({ earliestStart }) => date === day.date && earliestStart <= time)
+    .map(({ earliestStart }) => ({ earliestStart, latestStart: time }));
+  const { event } = planInFirstFreeRange(plan, day, place, ranges);
+  return event.startTime ? event : null;
 }

@@ -1,4 +1,5 @@
 import type { Climate, GazetteerPlace } from './gazetteer.ts';
+import type { Coordinates } from './primitives.ts';
 
 export const DESTINATION_KINDS = ['city', 'town', 'island', 'coast', 'park', 'region'] as const;
 export type DestinationKind = (typeof DESTINATION_KINDS)[number];
@@ -71,4 +72,15 @@ export interface CatalogueRoute {
   stops: CatalogueRouteStop[];
   /** Those between any two of the stops, in both directions. A pair's first is the usual way. */
   connections: Connection[];
+}
+
+export interface DayTripPlaces extends Coordinates {
+  name: string;
+  places: GazetteerPlace[];
+}
+
+/** The `GET /explore` response. Each list of places is ordered by descending popularity. */
+export interface TownPlaces {
+  places: GazetteerPlace[];
+  dayTrips: DayTripPlaces[];
 }

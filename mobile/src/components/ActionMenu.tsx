@@ -1,8 +1,9 @@
 import { useRef, type ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { ActionGrid } from './ActionGrid';
 import { BottomSheet } from './BottomSheet';
 import { Card } from './Card';
-import type { IconComponent } from './Icon';
+import { Icon, type IconComponent } from './Icon';
 import { ListRow } from './ListRow';
 
 export interface MenuAction {
@@ -17,12 +18,14 @@ export interface MenuAction {
 export interface ActionMenuProps {
   isOpen: boolean;
   title: string;
+  /** Shown as tiles above `actions`, whose rows are then more compact. */
+  gridActions?: MenuAction[];
   actions: MenuAction[];
   onClose: () => void;
 }
 
 /** A sheet of actions. Keep it mounted while closed, because it runs the action after closing. */
-export function ActionMenu({ actions, ...sheetProps }: ActionMenuProps): ReactElement {
+export function ActionMenu({ gridActions, actions, ...sheetProps }: ActionMenuProps): ReactElement {
   const selectedAction = useRef<MenuAction | null>(null);
 
   function runSelectedAction(): void {
@@ -41,6 +44,7 @@ export function ActionMenu({ actions, ...sheetProps }: ActionMenuProps): ReactEl
 
   return (
     <BottomSheet {...sheetProps} onDismiss={runSelectedAction}>
+      {gridActions && <ActionGrid actions={gridActions} onSelect={selectAction} />}
       <Card padding="rows">
         {actions.map((action, index) => (
           <ListRow
@@ -49,7 +53,8 @@ export function ActionMenu({ actions, ...sheetProps }: ActionMenuProps): ReactEl
             accessibilityHint={action.description}
             title={action.label}
             subtitle={action.description}
-            icon={action.icon}
+            icon={gridActions ? undefined : action.icon}
+            leading={<Icon icon={action.icon} color="textSecondary" />}
             tone={action.isDestructive ? 'error' : 'accent'}
             isDisabled={action.isDisabled}
             onPress={() => selectAction(action)}

@@ -55,7 +55,7 @@ export function describeDistantPlace(
     : undefined;
 }
 
-/** "7.4 km from your stay". Returns undefined unless both locations are exact. */
+/** "7.4 km", from the nearest stay. Returns undefined unless both locations are exact. */
 export function describeStayDistance(
   place: PlaceInput,
   plan: TripPlan,
@@ -63,7 +63,7 @@ export function describeStayDistance(
 ): string | undefined {
   const stay = findNearestStay(plan, place);
   const distanceM = stay && !place.isApproximate ? computeRouteDistanceM(stay, place) : 0;
-  return distanceM > 0 ? `${formatDistance(distanceM)} from your stay` : undefined;
+  return distanceM > 0 ? formatDistance(distanceM) : undefined;
 }
 
 /** Returns undefined unless the place has a figure of its own. */
@@ -101,15 +101,22 @@ const TAG_LABELS = new Map<string, string>([
   ...SEASON_TAGS.map((season) => [season, `Best in ${season}`] as const),
 ]);
 
+export function getPriceLabel({ priceLevel = null }: PlaceInput): string | undefined {
+  return priceLevel === null ? undefined : PRICE_LABELS[priceLevel];
+}
+
+/** For a row without room for the link that a credited description must come with. */
+export function getUncreditedDescription(place: PlaceInput): string | undefined {
+  return place.descriptionCredit ? undefined : (place.description ?? undefined);
+}
+
 /** "Free", "Book ahead", "Best at sunset". */
-export function listPlaceLabels({
-  isApproximate,
-  priceLevel = null,
-  tags = [],
-}: PlaceInput): string[] {
+export function listPlaceLabels(place: PlaceInput): string[] {
+  const { isApproximate, tags = [] } = place;
+  const priceLabel = getPriceLabel(place);
   return [
     ...(isApproximate ? ['Approximate location'] : []),
-    ...(priceLevel === null ? [] : [PRICE_LABELS[priceLevel]]),
+    ...(priceLabel ? [priceLabel] : []),
     ...tags.map((tag) => TAG_LABELS.get(tag) ?? capitalizeText(tag.replace(/_/g, ' '))),
   ];
 }

@@ -9,6 +9,7 @@ import { BudgetScreen } from '../screens/budget/BudgetScreen';
 import { ExpenseEditorScreen } from '../screens/budget/ExpenseEditorScreen';
 import { EventDetailScreen } from '../screens/event/EventDetailScreen';
 import { EventEditorScreen } from '../screens/event/EventEditorScreen';
+import { ExploreScreen } from '../screens/explore/ExploreScreen';
 import { ExportScreen } from '../screens/export/ExportScreen';
 import { DraftScreen } from '../screens/guide/DraftScreen';
 import { GuideScreen } from '../screens/guide/GuideScreen';
@@ -65,6 +66,7 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactEle
           <Stack.Screen name="Photos" getComponent={() => PhotosScreen} />
           <Stack.Screen name="PhotoViewer" getComponent={() => PhotoViewerScreen} />
           <Stack.Screen name="Bookings" getComponent={() => BookingsScreen} />
+          <Stack.Screen name="Explore" getComponent={() => ExploreScreen} />
           <Stack.Screen name="SavedPlaces" getComponent={() => SavedPlacesScreen} />
           <Stack.Screen
             name="PlaceImport"

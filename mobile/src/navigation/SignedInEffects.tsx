@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { UndoToast } from '../components';
+import { useUpcomingPlaceDownloads } from '../hooks/explore-hooks';
 import { useIncomingShares } from './useIncomingShares';
 import { useReminderTaps } from './useReminderTaps';
 
@@ -13,5 +14,6 @@ export function SignedInEffects(): ReactElement {
   useEffect(() => () => queryClient.clear(), [queryClient]);
   useIncomingShares();
   useReminderTaps();
+  useUpcomingPlaceDownloads();
   return <UndoToast />;
 }

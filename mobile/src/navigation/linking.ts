@@ -20,6 +20,7 @@ export const LINKING: LinkingOptions<RootParamList> = {
       Budget: 'trips/:tripId/budget',
       Photos: 'trips/:tripId/photos',
       Bookings: 'trips/:tripId/bookings',
+      Explore: 'trips/:tripId/explore',
       SavedPlaces: 'trips/:tripId/places',
       Export: 'trips/:tripId/export',
       RecentChanges: 'trips/:tripId/changes',

@@ -74,6 +74,7 @@ export type RootParamList = {
   Bookings: TripParams;
   Photos: TripParams;
   PhotoViewer: TripParams & { photoId: string };
+  Explore: TripParams;
   SavedPlaces: TripParams;
   PlaceImport: TripParams & { share?: IncomingShare };
   Export: TripParams;

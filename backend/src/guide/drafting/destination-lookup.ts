@@ -2,28 +2,14 @@ import {
   computeStraightDistanceM,
   type Coordinates,
   type DayLocation,
-  type Destination,
   type DestinationDetails,
 } from '@daybyday/core';
 import type { DestinationsService } from '../../destinations/destinations.service.ts';
+import { isWithinDestination } from '../../destinations/is-within-destination.ts';
 import { rankByValue } from '../planning/candidate.ts';
 
-const SETTLEMENT_RADIUS_M = 25_000;
-const AREA_RADIUS_M = 90_000;
 /** An airport serves the famous city near it rather than the suburb beside it. */
 const TERMINAL_METERS_PER_POPULARITY_POINT = 1_500;
-
-function isWithinDestination(
-  location: Coordinates,
-  { kind, place }: Destination,
-  isTerminal: boolean,
-): boolean {
-  const isSettlement = kind === 'city' || kind === 'town';
-  return (
-    computeStraightDistanceM(location, place) <=
-    (isSettlement && !isTerminal ? SETTLEMENT_RADIUS_M : AREA_RADIUS_M)
-  );
-}
 
 /** Reads each catalogue destination once per draft. */
 export class DestinationLookup {

@@ -9,11 +9,12 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useFormatters } from '../../format';
-import { getDayColor, MIN_TOUCH_SIZE, SPACING } from '../../theme';
+import { getDayColor, MIN_TOUCH_SIZE } from '../../theme';
 import { Chip } from '../Chip';
+import { ChipStrip } from '../ChipStrip';
 
 export interface DayStripProps {
   startDate: LocalDate;
@@ -74,16 +75,7 @@ export const DayStrip = memo(function DayStrip(props: DayStripProps): ReactEleme
   useEffect(() => centerSelectedChip(!isMotionReduced), [centerSelectedChip, isMotionReduced]);
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      role="radiogroup"
-      accessibilityLabel="Days"
-      horizontal
-      scrollsToTop={false}
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.content}
-    >
+    <ChipStrip ref={scrollRef} accessibilityLabel="Days">
       {onSelectAll && (
         <Chip
           role="radio"
@@ -106,11 +98,6 @@ export const DayStrip = memo(function DayStrip(props: DayStripProps): ReactEleme
           <DayChip {...chipProps} date={date} index={index} isSelected={index === selectedIndex} />
         </View>
       ))}
-    </ScrollView>
+    </ChipStrip>
   );
-});
-
-const styles = StyleSheet.create({
-  strip: { marginHorizontal: -SPACING.lg, marginBottom: -SPACING.xs },
-  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
 });

@@ -17,6 +17,7 @@ export interface ScreenHeaderProps {
 
 /** The margins and the back button. */
 const RESERVED_WIDTH = 88;
+const MIN_ACTION_WIDTH = 56;
 const AVERAGE_TITLE_CHARACTER_WIDTH = 14;
 
 export function ScreenHeader({
@@ -26,7 +27,8 @@ export function ScreenHeader({
   hasBackButton,
 }: ScreenHeaderProps): ReactElement {
   const navigation = useNavigation();
-  const availableWidth = useWindowDimensions().width - RESERVED_WIDTH;
+  const availableWidth =
+    useWindowDimensions().width - RESERVED_WIDTH - (action ? MIN_ACTION_WIDTH : 0);
   const fitsOneLine = title.length * AVERAGE_TITLE_CHARACTER_WIDTH <= availableWidth;
 
   // An invite link that was opened before signing in has no screen below it.

@@ -18,7 +18,7 @@ export function SignInScreen({ hasInvite }: SignInScreenProps): ReactElement {
   return (
     <Screen>
       <Card padding="none" style={styles.illustration}>
-        <Landscape seed={0} />
+        <Landscape kind="coast" paletteIndex={1} seed={0} />
       </Card>
       <Stack gap="xs" style={styles.introduction}>
         <Text role="heading" variant="title">

@@ -12,6 +12,7 @@ async function deleteStay() {
 
 describe('HeaderActions', () => {
   it.each([
+    ['Explore', 'Explore'],
     ['Map', 'TripMap'],
     ['Guide', 'Guide'],
     ['Check', 'TripCheck'],

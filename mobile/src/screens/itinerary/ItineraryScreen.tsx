@@ -1,5 +1,6 @@
+import Compass from 'lucide-react-native/icons/compass';
 import type { ReactElement } from 'react';
-import { Screen, useSyncBadge } from '../../components';
+import { IconButton, Screen, useSyncBadge } from '../../components';
 import { DayStrip } from '../../components/event';
 import { joinDetails, useFormatters } from '../../format';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
@@ -11,7 +12,7 @@ import { DayList } from './DayList';
 import { HeaderActions } from './HeaderActions';
 import { useDayPosition } from './useDayPosition';
 
-export function ItineraryScreen({ route }: RouteProps<'Itinerary'>): ReactElement {
+export function ItineraryScreen({ route, navigation }: RouteProps<'Itinerary'>): ReactElement {
   const { tripId } = route.params;
   const plan = useTripPlan(tripId);
   const canEdit = useCanEdit(tripId);
@@ -22,6 +23,14 @@ export function ItineraryScreen({ route }: RouteProps<'Itinerary'>): ReactElemen
     <Screen
       title={plan.title}
       subtitle={joinDetails(dateRange, syncLabel, !canEdit && 'View only')}
+      action={
+        <IconButton
+          icon={Compass}
+          label="Explore"
+          variant="tonal"
+          onPress={() => navigation.navigate('Explore', { tripId })}
+        />
+      }
       body="fixed"
       toolbar={
         <>

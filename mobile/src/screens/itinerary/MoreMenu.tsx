@@ -1,4 +1,3 @@
-import { hasCompanions } from '@daybyday/core';
 import { useNavigation } from '@react-navigation/native';
 import Backpack from 'lucide-react-native/icons/backpack';
 import Bookmark from 'lucide-react-native/icons/bookmark';
@@ -16,7 +15,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { ActionMenu, useUndoLatestChange, type MenuAction } from '../../components';
 import { describeChange } from '../../format';
-import { useOpenTrip } from '../../hooks/open-trip-hooks';
+import { useHasCompanions } from '../../hooks/open-trip-hooks';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
 import { useUndo } from '../../hooks/edit-hooks';
 
@@ -26,7 +25,7 @@ export interface MoreMenuProps {
   onClose: () => void;
 }
 
-const LINKS = [
+const PAGES = [
   { label: 'Route', icon: Route, routeName: 'Route' },
   { label: 'Bookings', icon: Ticket, routeName: 'Bookings' },
   { label: 'To-dos', icon: ListChecks, routeName: 'Todos' },
@@ -35,18 +34,16 @@ const LINKS = [
   { label: 'Photos', icon: Images, routeName: 'Photos' },
   { label: 'Saved places', icon: Bookmark, routeName: 'SavedPlaces' },
   { label: 'People', icon: Users, routeName: 'People' },
-  { label: 'Export', icon: Share, routeName: 'Export' },
-  { label: 'Duplicate trip', icon: CopyPlus, routeName: 'DuplicateTrip' },
 ] as const;
 
 export function MoreMenu({ tripId, ...menuProps }: MoreMenuProps): ReactElement {
   const navigation = useNavigation();
   const canEdit = useCanEdit(tripId);
-  const isGroup = useOpenTrip(tripId, ({ state }) => hasCompanions(state));
+  const isGroup = useHasCompanions(tripId);
   const { undoableChange } = useUndo(tripId);
   const undoLatestChange = useUndoLatestChange(tripId);
-  const linkActions = LINKS.map(({ routeName, ...link }): MenuAction => ({
-    ...link,
+  const pageActions = PAGES.map(({ routeName, ...page }): MenuAction => ({
+    ...page,
     onPress: () => navigation.navigate(routeName, { tripId }),
   }));
   const undoAction: MenuAction = {
@@ -56,18 +53,24 @@ export function MoreMenu({ tripId, ...menuProps }: MoreMenuProps): ReactElement 
     isDisabled: !undoableChange,
     onPress: undoLatestChange,
   };
-  const changesAction: MenuAction = {
-    label: isGroup ? 'Recent changes' : 'Recently deleted',
-    icon: RotateCcwClock,
-    onPress: () => navigation.navigate('RecentChanges', { tripId }),
-  };
+  const viewerActions: MenuAction[] = [
+    {
+      label: isGroup ? 'Recent changes' : 'Recently deleted',
+      icon: RotateCcwClock,
+      onPress: () => navigation.navigate('RecentChanges', { tripId }),
+    },
+    { label: 'Export', icon: Share, onPress: () => navigation.navigate('Export', { tripId }) },
+    {
+      label: 'Duplicate trip',
+      icon: CopyPlus,
+      onPress: () => navigation.navigate('DuplicateTrip', { tripId }),
+    },
+  ];
   const editAction: MenuAction = {
     label: 'Edit trip',
     icon: Pencil,
     onPress: () => navigation.navigate('EditTrip', { tripId }),
   };
-  const actions = canEdit
-    ? [undoAction, ...linkActions, changesAction, editAction]
-    : [...linkActions, changesAction];
-  return <ActionMenu title="More" actions={actions} {...menuProps} />;
+  const actions = canEdit ? [undoAction, ...viewerActions, editAction] : viewerActions;
+  return <ActionMenu title="More" gridActions={pageActions} actions={actions} {...menuProps} />;
 }

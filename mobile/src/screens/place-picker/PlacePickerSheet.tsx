@@ -7,8 +7,10 @@ import {
   type TripPlan,
 } from '@daybyday/core';
 import { useState, type ReactElement } from 'react';
-import { BottomSheet, useConfirmedClose, useZodForm } from '../../components';
+import { BottomSheet, Button, useConfirmedClose, useZodForm } from '../../components';
 import { useTripPlan } from '../../hooks/open-trip-hooks';
+import { SaveButton } from '../place/PlaceButtons';
+import { PlaceOverview } from '../place/PlaceOverview';
 import { convertQueryToValues, customPlaceSchema } from './custom-place-schema';
 import { CustomPlaceForm } from './CustomPlaceForm';
 import { PlaceSearch } from './PlaceSearch';
@@ -50,6 +52,7 @@ export function PlacePickerSheet({
   const center = getSearchCenter(plan, scope);
   const [query, setQuery] = useState(initialQuery);
   const [isCustom, setIsCustom] = useState(false);
+  const [openPlace, setOpenPlace] = useState<PlaceInput | null>(null);
   const customForm = useZodForm(customPlaceSchema, convertQueryToValues('', null));
   const { isDirty } = customForm.formState;
   const closeCustomForm = useConfirmedClose(isDirty, () => setIsCustom(false));
@@ -73,6 +76,19 @@ export function PlacePickerSheet({
     onSelect({ category: scope.eventType && OWN_PLACE_CATEGORIES[scope.eventType], ...place });
   }
 
+  if (openPlace) {
+    return (
+      <BottomSheet isOpen title={openPlace.name} onClose={() => setOpenPlace(null)}>
+        <PlaceOverview tripId={plan.id} place={openPlace} date={scope.day?.date} />
+        {scope.day && <SaveButton tripId={plan.id} place={openPlace} />}
+        <Button
+          label={scope.day ? 'Use this place' : 'Save this place'}
+          size="large"
+          onPress={() => selectPlace(openPlace)}
+        />
+      </BottomSheet>
+    );
+  }
   return (
     <BottomSheet
       isOpen
@@ -96,6 +112,7 @@ export function PlacePickerSheet({
           ownPlaces={ownPlaces}
           onChangeQuery={setQuery}
           onSelect={selectPlace}
+          onOpenPlace={setOpenPlace}
           onAddCustomPlace={openCustomForm}
         />
       )}

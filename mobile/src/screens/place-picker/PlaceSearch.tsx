@@ -1,4 +1,4 @@
-import { getPlaceKey, type Coordinates, type PlaceInput } from '@daybyday/core';
+import { getPlaceKey, isVisitable, type Coordinates, type PlaceInput } from '@daybyday/core';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -11,7 +11,9 @@ import {
   describeDistantPlace,
   describeNearestStop,
   describePlaceHours,
+  getUncreditedDescription,
 } from '../../format/describe-place';
+import { AboutButton } from '../place/AboutButton';
 import { usePlaceOptions, type PlaceOptions, type PlaceScope } from './usePlaceOptions';
 
 export interface PlaceSearchProps {
@@ -23,12 +25,13 @@ export interface PlaceSearchProps {
   ownPlaces: PlaceInput[];
   onChangeQuery: (query: string) => void;
   onSelect: (place: PlaceInput) => void;
+  onOpenPlace: (place: PlaceInput) => void;
   onAddCustomPlace: () => void;
 }
 
 function getStatusText({ status, sections }: PlaceOptions): string | null {
   if (status === 'failed') {
-    return "Can't search right now. You can still pick one of this trip's places, or add your own.";
+    return "Can't search right now, except among the places on this phone. You can also add your own.";
   }
   if (sections.length > 0 || status === 'idle') {
     return null;
@@ -45,6 +48,7 @@ export function PlaceSearch({
   ownPlaces,
   onChangeQuery,
   onSelect,
+  onOpenPlace,
   onAddCustomPlace,
 }: PlaceSearchProps): ReactElement {
   const formatters = useFormatters();
@@ -95,10 +99,11 @@ export function PlaceSearch({
                   key={getPlaceKey(place)}
                   icon={getPlaceIcon(place)}
                   title={place.name}
-                  subtitle={[place.address, place.descriptionCredit ? null : place.description]
+                  subtitle={[place.address, getUncreditedDescription(place)]
                     .filter(Boolean)
                     .join('\n')}
                   meta={describeSurroundings(place)}
+                  action={isVisitable(place) && <AboutButton place={place} onOpen={onOpenPlace} />}
                   onPress={() => onSelect(place)}
                 />
               ))}

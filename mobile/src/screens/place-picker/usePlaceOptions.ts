@@ -10,14 +10,15 @@ import {
   listSavedPlaces,
   type Coordinates,
   type EventType,
-  type Place,
   type PlaceInput,
   type PlanDay,
 } from '@daybyday/core';
 import { useMemo } from 'react';
+import type { PlaceSearch } from '../../api/places';
 import { filterOptions, type SelectOption } from '../../components/form/filter-options';
 import { usePlaceSearch, type PlaceSearchResult } from '../../hooks/usePlaceSearch';
 import { useTripState } from '../../hooks/open-trip-hooks';
+import { useStoredPlaceSearch } from './useStoredPlaceSearch';
 
 export interface PlaceScope {
   tripId: string;
@@ -42,10 +43,10 @@ export interface PlaceOptions {
 const MAX_STORED_PLACES_PER_SECTION = 20;
 
 function listNearestFirst(
-  places: Place[],
+  places: PlaceInput[],
   center: Coordinates | null,
   isForFlight: boolean,
-): SelectOption<Place>[] {
+): SelectOption<PlaceInput>[] {
   return places
     .filter((place) => !isForFlight || ['airport', 'other'].includes(getPlaceCategory(place)))
     .map((place) => ({ place, distanceM: center ? computeStraightDistanceM(center, place) : 0 }))
@@ -68,7 +69,7 @@ function removeRepeatedPlaces(sections: PlaceSection[]): PlaceSection[] {
   });
 }
 
-/** Matches `text` against the trip's own places, which works offline, and the gazetteer. */
+/** Matches `text` against the trip's own places and the gazetteer, or offline its stored part. */
 export function usePlaceOptions(
   { tripId, day, eventType }: PlaceScope,
   center: Coordinates | null,
@@ -84,20 +85,26 @@ export function usePlaceOptions(
       ),
     [state, center, isForFlight],
   );
-  const { places, status } = usePlaceSearch(
-    isForFlight ? { query, category: 'airport' } : { query, near: center, date: day?.date },
-  );
+  const search: PlaceSearch = isForFlight
+    ? { query, category: 'airport' }
+    : { query, near: center && { lat: center.lat, lng: center.lng }, date: day?.date };
+  const { places, status } = usePlaceSearch(search);
 
-  function listMatches(options: SelectOption<Place>[]): Place[] {
+  function listMatches(options: SelectOption<PlaceInput>[]): PlaceInput[] {
     return filterOptions(day || query.trim() ? options : [], query)
       .slice(0, MAX_STORED_PLACES_PER_SECTION)
       .map(({ value }) => value);
   }
 
+  const needsFallback = status === 'failed' || (status === 'searching' && places.length === 0);
+  const storedPlaces = useStoredPlaceSearch(tripId, needsFallback ? search : null);
   const sections = removeRepeatedPlaces([
     { title: 'Saved', places: listMatches(savedOptions) },
     { title: 'In this trip', places: listMatches(plannedOptions) },
-    { title: 'Search results', places: places.map(convertGazetteerPlace) },
+    {
+      title: 'Search results',
+      places: (storedPlaces.length > 0 ? storedPlaces : places).map(convertGazetteerPlace),
+    },
   ]);
   return { sections, status };
 }

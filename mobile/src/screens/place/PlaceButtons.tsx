@@ -15,6 +15,13 @@ export interface PlaceButtonsProps {
   onAdd: () => void;
 }
 
+export function SaveButton({
+  tripId,
+  place,
+}: Pick<PlaceButtonsProps, 'tripId' | 'place'>): ReactElement {
+  return <Button {...useSaveToggle(tripId, place)} style={styles.save} />;
+}
+
 export function PlaceButtons({
   tripId,
   place,
@@ -24,11 +31,10 @@ export function PlaceButtons({
 }: PlaceButtonsProps): ReactElement {
   const { formatShortDay, formatTime } = useFormatters();
   const { addVisit } = usePlaceActions(tripId);
-  const saveProps = useSaveToggle(tripId, place);
   return (
     <>
       <Row shouldWrap align="stretch">
-        <Button {...saveProps} style={styles.save} />
+        <SaveButton tripId={tripId} place={place} />
         {visit ? (
           <Button
             label={`Add to ${formatShortDay(visit.day.date)} at ${formatTime(visit.startTime)}`}

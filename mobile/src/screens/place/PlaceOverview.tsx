@@ -1,4 +1,5 @@
 import {
+  findLikelyDay,
   getPlaceKey,
   groupDayIndexesByPlace,
   type LocalDate,
@@ -21,27 +22,33 @@ import {
   getCategoryLabel,
 } from '../../format/describe-place';
 import { useTripPlan } from '../../hooks/open-trip-hooks';
+import { useNow } from '../../hooks/useNow';
+import { SPACING } from '../../theme';
 import { PlaceDetails } from './PlaceDetails';
 
 export interface PlaceOverviewProps {
   tripId: string;
   place: PlaceInput;
-  /** The day whose opening hours are shown. */
-  date: LocalDate;
+  /** The day whose opening hours are shown; by default the next one spent near `place`. */
+  date?: LocalDate;
 }
 
 /** What a traveller needs to judge a place. */
-export function PlaceOverview({ tripId, place, date }: PlaceOverviewProps): ReactElement {
+export function PlaceOverview(props: PlaceOverviewProps): ReactElement {
+  const { tripId, place } = props;
   const plan = useTripPlan(tripId);
+  const now = useNow();
+  const date = props.date ?? findLikelyDay(plan, place, now).date;
   const formatters = useFormatters();
   const lookUpPlace = useLookUpPlace();
   const dayIndexesByKey = useMemo(() => groupDayIndexesByPlace(plan), [plan]);
   const dayIndexes = dayIndexesByKey.get(getPlaceKey(place));
   const hoursText = describePlaceHours(place, date, formatters);
+  const stayDistance = describeStayDistance(place, plan, formatters);
   const metaText = joinDetails(
     getCategoryLabel(place),
     place.address,
-    describeStayDistance(place, plan, formatters),
+    stayDistance && `${stayDistance} from your stay`,
   );
   return (
     <>
@@ -78,5 +85,5 @@ export function PlaceOverview({ tripId, place, date }: PlaceOverviewProps): Reac
 
 const styles = StyleSheet.create({
   hours: { flex: 1 },
-  link: { paddingHorizontal: 0 },
+  link: { paddingHorizontal: 0, marginVertical: -SPACING.xs },
 });

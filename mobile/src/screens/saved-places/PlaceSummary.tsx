@@ -1,12 +1,12 @@
 import type { LocalDate, Place } from '@daybyday/core';
-import Info from 'lucide-react-native/icons/info';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { IconButton, IconTile, Row, Stack, Text } from '../../components';
+import { IconTile, Row, Stack, Text } from '../../components';
 import { getPlaceIcon } from '../../components/event';
 import { EditPlaceButton } from '../place-picker/EditPlaceButton';
+import { AboutButton } from '../place/AboutButton';
 import { PlaceDetails } from '../place/PlaceDetails';
-import { PlaceSheet } from '../place/PlaceSheet';
+import { usePlaceSheet } from '../place/usePlaceSheet';
 
 export interface PlaceSummaryProps {
   place: Place;
@@ -18,8 +18,7 @@ export interface PlaceSummaryProps {
 
 /** The name and the address can be selected, to be pasted into a taxi app. */
 export function PlaceSummary({ place, meta, date }: PlaceSummaryProps): ReactElement {
-  // A list can recycle this component for another place while the sheet is open.
-  const [openPlace, setOpenPlace] = useState<Place | null>(null);
+  const { openPlace, placeSheet } = usePlaceSheet({ tripId: place.tripId, date });
   return (
     <>
       <Row gap="md">
@@ -36,17 +35,10 @@ export function PlaceSummary({ place, meta, date }: PlaceSummaryProps): ReactEle
           {meta ? <Text variant="meta">{meta}</Text> : null}
         </Stack>
         {place.providerPlaceId === null && <EditPlaceButton key={place.id} place={place} />}
-        <IconButton icon={Info} label={`About ${place.name}`} onPress={() => setOpenPlace(place)} />
+        <AboutButton place={place} onOpen={openPlace} />
       </Row>
       <PlaceDetails place={place} />
-      {openPlace && (
-        <PlaceSheet
-          tripId={place.tripId}
-          place={openPlace}
-          date={date}
-          onClose={() => setOpenPlace(null)}
-        />
-      )}
+      {placeSheet}
     </>
   );
 }

@@ -20,6 +20,7 @@ import {
   describeNightStop,
   type StopDescription,
 } from './describe-stop';
+import { FreeTimeCard } from './FreeTimeCard';
 import { StopCard } from './StopCard';
 import { TodosCard } from './TodosCard';
 
@@ -103,6 +104,7 @@ export const DayAgenda = memo(function DayAgenda({
           />
         </Card>
       )}
+      <FreeTimeCard plan={plan} agenda={agenda} now={now} />
       <ReminderBanner isDenialHidden />
       {day.note !== '' && (
         <Card padding="rows">

@@ -23,6 +23,7 @@ import { SPACING } from '../../../theme';
 import { getCardPhase, PHASE_BADGES } from './card-phase';
 import type { ProposalCardProps } from './card-props';
 import { CardControls } from './CardControls';
+import { CardPlaceButton } from './CardPlaceButton';
 import { describeCard, type CardField } from './describe-card';
 import { FieldText } from './FieldText';
 
@@ -92,7 +93,10 @@ export function ProposalCardView(props: ProposalCardProps): ReactElement {
         <FieldText fields={schedule} variant="meta" style={styles.shrinking} />
       </Row>
       <Stack gap="xs">
-        <FieldText role="heading" fields={[title]} variant="heading" />
+        <Row justify="space-between">
+          <FieldText role="heading" fields={[title]} variant="heading" style={styles.shrinking} />
+          <CardPlaceButton {...props} />
+        </Row>
         {place && <FieldText fields={[place]} variant="captionStrong" />}
         {(distance ?? hours) && (
           <Row shouldWrap gap={undefined} style={styles.facts}>

@@ -9,6 +9,7 @@ import { joinDetails, useFormatters } from '../../../format';
 import { SPACING, useTheme } from '../../../theme';
 import { getCardPhase, PHASE_BADGES } from '../cards/card-phase';
 import type { ProposalCardProps } from '../cards/card-props';
+import { CardPlaceButton } from '../cards/CardPlaceButton';
 import { describeCard } from '../cards/describe-card';
 
 /** Pressing a chosen button again withdraws the decision. */
@@ -60,8 +61,13 @@ export function DraftCardRow(props: ProposalCardProps): ReactElement {
           </>
         )}
       </Row>
-      <Text variant="caption">{describeReason(card.proposal)}</Text>
-      {facts !== '' && <Text variant="meta">{facts}</Text>}
+      <Row gap="xs">
+        <Stack gap="xs" isFlexible>
+          <Text variant="caption">{describeReason(card.proposal)}</Text>
+          {facts !== '' && <Text variant="meta">{facts}</Text>}
+        </Stack>
+        <CardPlaceButton {...props} />
+      </Row>
       {warnings.map((warning) => (
         <Badge key={warning} label={warning} tone="warning" icon={TriangleAlert} />
       ))}
