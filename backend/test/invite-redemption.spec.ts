@@ -94,6 +94,13 @@ describe('invite redemption', () => {
     expect((await redeemCode(user, code)).body.errorCode).toBe(errorCode);
   });
 
+  it('answers an expired code from version 1 with an errorCode that it knows', async () => {
+    const { user, memberId, code } = await createInvitedUser();
+    await ageCodes(memberId, 14);
+
+    expect((await redeemCode(user, code, 1)).body.errorCode).toBe('invalid_code');
+  });
+
   it("says on an expired code's page that the invite has expired", async () => {
     const { memberId, code } = await createInvitedUser();
     await ageCodes(memberId, 14);

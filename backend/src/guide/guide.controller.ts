@@ -1,20 +1,19 @@
 import {
   guideRequestSchema,
   idSchema,
-  IMPLICIT_SCHEMA_VERSION,
   reportRequestSchema,
-  SCHEMA_VERSION_HEADER,
   type GuideHistory,
   type GuideRequest,
   type GuideResponse,
   type ReportRequest,
 } from '@daybyday/core';
-import { Body, Controller, Get, Headers, HttpCode, Inject, Post, Query, Res } from '@nestjs/common';
+import { Body, Controller, Get, HttpCode, Inject, Post, Query, Res } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import type { Response } from 'express';
 import { z } from 'zod';
 import { UserId } from '../common/user-id.decorator.ts';
 import { IdParam } from '../common/id-param.decorator.ts';
+import { SchemaVersion } from '../common/schema-version.decorator.ts';
 import { APP_CONFIG, type AppConfig } from '../config/app-config.ts';
 import { ConversationService } from './conversation/conversation.service.ts';
 import { GuideService } from './guide.service.ts';
@@ -47,7 +46,7 @@ export class GuideController {
     @UserId() authorId: string,
     @Body({ schema: guideRequestSchema }) request: GuideRequest,
     @Res({ passthrough: true }) response: Response,
-    @Headers(SCHEMA_VERSION_HEADER) schemaVersion?: string,
+    @SchemaVersion() schemaVersion: number,
   ): Promise<GuideResponse> {
     const signal = createRequestSignal(response, this.config.GUIDE_TIMEOUT_MS);
     return this.guideService.answerRequest({
@@ -55,7 +54,7 @@ export class GuideController {
       authorId,
       signal,
       requestedAt: new Date(),
-      schemaVersion: Number(schemaVersion ?? IMPLICIT_SCHEMA_VERSION),
+      schemaVersion,
     });
   }
 

@@ -8,6 +8,7 @@ import { Body, Controller, Get, Header, HttpCode, Post, Query, UseGuards } from 
 import { ApiOperation } from '@nestjs/swagger';
 import { z } from 'zod';
 import { Public } from '../common/public.decorator.ts';
+import { SchemaVersion } from '../common/schema-version.decorator.ts';
 import { UserId } from '../common/user-id.decorator.ts';
 import { renderHtml } from '../html/render-document.ts';
 import { EXPIRED_INVITE_PAGE } from '../links/link-documents.ts';
@@ -32,8 +33,9 @@ export class InviteRedemptionController {
   redeemCode(
     @UserId() userId: string,
     @Body({ schema: inviteRedemptionSchema }) { code }: InviteRedemptionRequest,
+    @SchemaVersion() schemaVersion: number,
   ): Promise<InviteRedemptionResponse> {
-    return this.redemption.redeemCode(userId, code);
+    return this.redemption.redeemCode(userId, code, schemaVersion);
   }
 
   /** An unknown code gets the same page as a valid one, so the page cannot be used to test codes. */

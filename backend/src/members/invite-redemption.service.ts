@@ -34,6 +34,12 @@ function createCodeException(): ApiException {
   return new ApiException('invalid_code', 'code is unknown, revoked or already used');
 }
 
+/** Version 1 does not know `invite_expired`, and words `invalid_code` as "wrong or has expired". */
+function createExpiryException(schemaVersion: number): ApiException {
+  const errorCode = schemaVersion === 1 ? 'invalid_code' : 'invite_expired';
+  return new ApiException(errorCode, `code is older than ${INVITE_TTL_DAYS} days`);
+}
+
 /** A former member gets their earlier record back, because expenses name its id. */
 async function activateMember(
   trip: LockedTrip,
@@ -71,7 +77,11 @@ export class InviteRedemptionService {
   ) {}
 
   /** For an active member this changes nothing, so a retry succeeds and an owner can try a link. */
-  async redeemCode(userId: string, code: string): Promise<InviteRedemptionResponse> {
+  async redeemCode(
+    userId: string,
+    code: string,
+    schemaVersion: number,
+  ): Promise<InviteRedemptionResponse> {
     await this.rateLimits.consumeAttempt(REDEEM_LIMIT, userId);
     const invite =
       code.length === INVITE_CODE_LENGTH
@@ -83,9 +93,13 @@ export class InviteRedemptionService {
     await this.database.runInTransaction(async (transaction) => {
       const user = await lockUser(transaction, userId);
       const trip = await this.tripStore.lockTrip(transaction, invite.tripId);
-      if (!findMemberRole(trip.state, userId)) {
-        await this.joinTrip(trip, invite, user);
+      if (findMemberRole(trip.state, userId)) {
+        return;
       }
+      if (invite.isExpired) {
+        throw createExpiryException(schemaVersion);
+      }
+      await this.joinTrip(trip, invite, user);
     });
     return { tripId: invite.tripId };
   }
@@ -115,9 +129,6 @@ export class InviteRedemptionService {
   }
 
   private async joinTrip(trip: LockedTrip, invite: Invite, user: UserRow): Promise<void> {
-    if (invite.isExpired) {
-      throw new ApiException('invite_expired', `code is older than ${INVITE_TTL_DAYS} days`);
-    }
     const member = await invite.findMember(trip, user);
     const ownerId = findTrip(trip.state)?.ownerId;
     if (!ownerId || member?.status !== 'pending') {

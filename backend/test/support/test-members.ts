@@ -1,11 +1,20 @@
-import { listLiveRecords, type CompanionRole, type TripListResponse } from '@daybyday/core';
+import {
+  listLiveRecords,
+  SCHEMA_VERSION,
+  SCHEMA_VERSION_HEADER,
+  type CompanionRole,
+  type TripListResponse,
+} from '@daybyday/core';
 import type { AccountsServer } from './accounts-server.ts';
 import { createEmail } from './test-accounts.ts';
 import type { TestUser } from './test-server.ts';
 import { createTrip, pullState } from './test-trips.ts';
 
-export function redeemCode(user: TestUser, code: string) {
-  return user.http.post('/invites/redeem').send({ code });
+export function redeemCode(user: TestUser, code: string, schemaVersion = SCHEMA_VERSION) {
+  return user.http
+    .post('/invites/redeem')
+    .set(SCHEMA_VERSION_HEADER, String(schemaVersion))
+    .send({ code });
 }
 
 export async function listTrips(user: TestUser): Promise<TripListResponse['trips']> {
