@@ -9,11 +9,12 @@ import {
 /** A shorter code, such as a table number, could be part of any word or number. */
 const MIN_REDACTED_CODE_LENGTH = 4;
 
-/** A typed or imported title can repeat the booking's code. */
+/** A typed or imported title can repeat the booking's code, with other spaces or hyphens. */
 function redactTitle({ title, booking }: PlanEvent): string {
-  const code = booking?.confirmationCode ?? '';
-  const pattern = new RegExp(code.replace(/[^\p{L}\p{N}]/gu, '.'), 'giu');
-  return code.length < MIN_REDACTED_CODE_LENGTH ? title : title.replace(pattern, '…');
+  const characters = booking?.confirmationCode.match(/[^\s.-]/g) ?? [];
+  const escapedCharacters = characters.map((character) => character.replace(/\W/, '\\$&'));
+  const pattern = new RegExp(escapedCharacters.join('[\\s.-]*'), 'gi');
+  return characters.length < MIN_REDACTED_CODE_LENGTH ? title : title.replace(pattern, '…');
 }
 
 /** Of a booking, only the time of a check-out or of a hire car's return is part of the plan. */
