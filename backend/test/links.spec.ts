@@ -66,7 +66,7 @@ describe.each(LINK_KINDS)('a link of kind %s', (kind) => {
 });
 
 describe.each(['view', 'calendar'] as const)('the content of a %s link', (kind) => {
-  it('has no codes, seats, notes, comments, people or money', async () => {
+  it('has no codes, seats, notes, comments, lists, people or money', async () => {
     const owner = await server.createUser(SECRET);
     const booking = { confirmationCode: SECRET, seat: SECRET, provider: SECRET, phone: SECRET };
     const title = `Flight ${SECRET.toUpperCase()}`;
@@ -79,6 +79,9 @@ describe.each(['view', 'calendar'] as const)('the content of a %s link', (kind) 
       ...buildUpdateOps(state, 'day', dayId, { note: SECRET }),
       buildCreateOp(state, 'comment', createId(), { eventId, text: SECRET }),
       buildCreateOp(state, 'expense', createId(), { dayId, amountMinor: 100, note: SECRET }),
+      ...(['todo', 'packingItem', 'personalPackingItem'] as const).map((entity) =>
+        buildCreateOp(state, entity, createId(), { text: SECRET }),
+      ),
     ]);
 
     const { text } = await server.http.get((await createLink(owner, tripId, { kind })).path);

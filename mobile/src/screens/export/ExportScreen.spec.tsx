@@ -1,4 +1,4 @@
-import { buildDeleteEventOps, buildUpdateOps, createId } from '@daybyday/core';
+import { buildCreateOp, buildDeleteEventOps, buildUpdateOps, createId } from '@daybyday/core';
 import { act, screen } from '@testing-library/react-native';
 import { pressControl } from '../../../test/render-actions';
 import { renderScreen } from '../../../test/render-app';
@@ -81,6 +81,18 @@ it('explains that the phone has no writable calendar', async () => {
   await pressControl('Add to calendar');
 
   expect(screen.getByText(/^This phone has no calendar/)).toBeOnTheScreen();
+});
+
+it('leaves personal packing items out of the PDF', async () => {
+  const { platform } = await renderScreen('Export', {
+    buildOps: (state) => [
+      buildCreateOp(state, 'personalPackingItem', createId(), { text: 'Insulin' }),
+    ],
+  });
+
+  await pressControl('Export PDF');
+
+  expect(platform.shares.sharedFiles[0].content).not.toContain('Insulin');
 });
 
 it('offers the PDF to the share sheet', async () => {
