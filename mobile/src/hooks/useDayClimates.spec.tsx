@@ -1,5 +1,5 @@
 import { MADRID_HOTEL } from '@daybyday/core/test/places';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { FakeBackend } from '../../test/fake-backend';
 import { renderApp, renderScreen } from '../../test/render-app';
 
@@ -31,6 +31,15 @@ describe('useDayClimates', () => {
 
     expect(await screen.findByText('usually 27°')).toBeOnTheScreen();
     expect(backend.listRequests('GET /climate')).toHaveLength(1);
+  });
+
+  it('shows the highs that version 1 stored until it has downloaded the climate', async () => {
+    const { getUserData, tripId } = await renderScreen('Itinerary');
+    const write = { kindName: 'monthlyHighs', id: '38.75,-9.25', value: Array(12).fill(24) };
+
+    await act(() => getUserData().deviceValues.writeValues(tripId, [write]));
+
+    expect(await screen.findAllByText('usually 24°')).toHaveLength(3);
   });
 
   it('shows the stored climate after a restart offline', async () => {

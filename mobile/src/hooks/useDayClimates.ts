@@ -12,6 +12,8 @@ interface GridCell extends Coordinates {
 }
 
 const MONTHLY_CLIMATES: DeviceValueKind<MonthlyClimate[]> = { name: 'monthlyClimates' };
+/** Version 1 stored only the highs, in °C. Nothing writes these any more. */
+const VERSION_1_HIGHS: DeviceValueKind<number[]> = { name: 'monthlyHighs' };
 /** A cell is about 25 km wide, so that the days in one city share a request. */
 const CELLS_PER_DEGREE = 4;
 
@@ -19,6 +21,17 @@ function getGridCell(location: Coordinates): GridCell {
   const lat = Math.round(location.lat * CELLS_PER_DEGREE) / CELLS_PER_DEGREE;
   const lng = Math.round(location.lng * CELLS_PER_DEGREE) / CELLS_PER_DEGREE;
   return { id: `${lat},${lng}`, lat, lng };
+}
+
+/** Returns, per day index, the value of the day's month in the cell where the day is spent. */
+function listDayValues<Value>(
+  plan: TripPlan,
+  monthsByCellId: ReadonlyMap<string, Value[]> | undefined,
+): (Value | undefined)[] {
+  return plan.dayLocations.map(({ main }, dayIndex) => {
+    const monthIndex = Number(plan.days[dayIndex].date.slice(5, 7)) - 1;
+    return main ? monthsByCellId?.get(getGridCell(main).id)?.at(monthIndex) : undefined;
+  });
 }
 
 /**
@@ -46,8 +59,11 @@ export function useDayClimates(plan: TripPlan): (MonthlyClimate | undefined)[] {
     queryFn: missingCell ? () => downloadMonths(missingCell) : skipToken,
   });
 
-  return cells.map((cell, dayIndex) => {
-    const monthIndex = Number(plan.days[dayIndex].date.slice(5, 7)) - 1;
-    return cell ? monthsByCellId?.get(cell.id)?.at(monthIndex) : undefined;
-  });
+  return listDayValues(plan, monthsByCellId);
+}
+
+/** Returns the highs of `useDayClimates`. Those that version 1 stored stand in until it has them. */
+export function useAverageHighTemperatures(plan: TripPlan): (number | undefined)[] {
+  const version1Highs = listDayValues(plan, useDeviceValues(plan.id, VERSION_1_HIGHS));
+  return useDayClimates(plan).map((climate, dayIndex) => climate?.highC ?? version1Highs[dayIndex]);
 }

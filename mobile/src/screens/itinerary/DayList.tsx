@@ -6,7 +6,7 @@ import { ScreenList, Stack, Text, useBusyAction, useScreenContentStyle } from '.
 import { describeDayDestination } from '../../format/describe-route';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
 import { useUserData } from '../../hooks/session-hooks';
-import { useDayClimates } from '../../hooks/useDayClimates';
+import { useAverageHighTemperatures } from '../../hooks/useDayClimates';
 import { SPACING } from '../../theme';
 import { DaySection } from './DaySection';
 import { DaySheets, type DaySheetState } from './DaySheets';
@@ -38,7 +38,7 @@ export const DayList = memo(function DayList(props: DayListProps): ReactElement 
   const firstIndex = isLoaded ? 0 : Math.min(initialIndex, lastIndex);
   const days = useMemo(() => plan.days.slice(firstIndex), [plan.days, firstIndex]);
   const visibleRowCount = Math.ceil(useWindowDimensions().height / TYPICAL_ROW_HEIGHT);
-  const dayClimates = useDayClimates(plan);
+  const averageHighsC = useAverageHighTemperatures(plan);
   const [sheetState, setSheetState] = useState<DaySheetState | null>(null);
   const [editedLeg, setEditedLeg] = useState<EventLeg | null>(null);
   const [listHeight, setListHeight] = useState(0);
@@ -77,7 +77,7 @@ export const DayList = memo(function DayList(props: DayListProps): ReactElement 
               tripId={plan.id}
               tripTimezone={plan.timezone}
               destinationText={describeDayDestination(plan, day)}
-              averageHighC={dayClimates[day.index]?.highC}
+              averageHighC={averageHighsC[day.index]}
               scrollAtEdge={scrollAtEdge}
               onOpenSheet={setSheetState}
               onEditLeg={setEditedLeg}
