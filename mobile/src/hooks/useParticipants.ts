@@ -7,7 +7,7 @@ import {
 } from '@daybyday/core';
 import { useMemo } from 'react';
 import { capitalizeText } from '../format';
-import { describeParticipantStatus, formatParticipantName } from '../format/describe-participant';
+import { describeParticipantStatus, formatDistinctName } from '../format/describe-participant';
 import { useOpenTrip } from './open-trip-hooks';
 import { useUser } from './session-hooks';
 
@@ -33,7 +33,7 @@ export function useParticipants(tripId: string): TripParticipants {
 
     function getName(id: string | null): string {
       const participant = getParticipant(state, resolveParticipantId(state, id ?? ''));
-      return participant.id === ownMember?.id ? 'you' : formatParticipantName(participant);
+      return participant.id === ownMember?.id ? 'you' : formatDistinctName(state, participant);
     }
 
     function getLabel(id: string): string {

@@ -9,7 +9,7 @@ import {
 } from '@daybyday/core';
 import { dequal } from 'dequal';
 import { capitalizeText, formatTimezone, type Formatters } from '../../format';
-import { formatParticipantName } from '../../format/describe-participant';
+import { formatDistinctName } from '../../format/describe-participant';
 
 export interface ValueFormatters extends Formatters {
   formatMoney(amountMinor: number, currency: string): string;
@@ -27,7 +27,7 @@ interface DescriptionContext {
 type FormatValue = (value: never, context: DescriptionContext) => string | undefined;
 
 function getParticipantName(state: TripState, id: string): string {
-  return formatParticipantName(getParticipant(state, id));
+  return formatDistinctName(state, getParticipant(state, id));
 }
 
 const formatText: FormatValue = (text: string) => `“${text}”`;

@@ -1,4 +1,4 @@
-import { buildSettlementOps, listLiveRecords } from '@daybyday/core';
+import { buildCreateOp, buildSettlementOps, listLiveRecords } from '@daybyday/core';
 import { buildSplit } from '@daybyday/core/test/budget-fixture';
 import { screen } from '@testing-library/react-native';
 import {
@@ -6,6 +6,7 @@ import {
   buildRobinDinnerOps,
   buildRobinOps,
   EXPENSE_ID,
+  ROBIN_ID,
 } from '../../../test/budget/budget-ops';
 import { fillField, pressControl } from '../../../test/render-actions';
 import { renderScreen } from '../../../test/render-app';
@@ -50,6 +51,31 @@ describe('Budget', () => {
     await pressControl('Save');
 
     expect(getTrip().state.expense.get(EXPENSE_ID).amountMinor).toBe(14400);
+  });
+
+  it("lists the user's own debt before a larger one", async () => {
+    await renderScreen('Budget', {
+      role: 'editor',
+      buildOps: (state) => {
+        const [, memberId] = state.tripMember.keys();
+        const split = buildSplit('shares', { [ROBIN_ID]: 2, [memberId]: 1 });
+        return [...buildRobinOps(state), ...buildDinnerOps(state, split)];
+      },
+    });
+
+    expect(screen.getAllByText(/owes? Alex/)[0]).toHaveTextContent('You owe Alex €30');
+  });
+
+  it('adds the address of a member whose name somebody else has', async () => {
+    await renderScreen('Budget', {
+      role: 'editor',
+      buildOps: (state) => [
+        buildCreateOp(state, 'namedTraveller', ROBIN_ID, { name: 'Alex' }),
+        ...buildDinnerOps(state),
+      ],
+    });
+
+    expect(screen.getByText(/^You owe Alex \(.+@.+\) €45$/)).toBeOnTheScreen();
   });
 
   it('records a repayment with Settle up', async () => {

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { BottomSheet, Button, Card, ListRow, Row, Stack, Text } from '../../components';
 import { useDescribeDebt } from '../../hooks/debt-hooks';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
+import { useParticipants } from '../../hooks/useParticipants';
 import { SettleUpForm } from './SettleUpForm';
 
 export interface DebtsCardProps {
@@ -14,13 +15,18 @@ export interface DebtsCardProps {
 export function DebtsCard({ trip, debts }: DebtsCardProps): ReactElement {
   const canEdit = useCanEdit(trip.id);
   const describeDebt = useDescribeDebt(trip.id);
+  const { ownMemberId } = useParticipants(trip.id);
+  const ownDebts = debts.filter(
+    (debt) => debt.debtorId === ownMemberId || debt.creditorId === ownMemberId,
+  );
+  const otherDebts = debts.filter((debt) => !ownDebts.includes(debt));
   // The debt outlasts `isOpen`, so that the sheet keeps its content while it closes.
   const [sheet, setSheet] = useState<{ isOpen: boolean; debt?: Debt }>({ isOpen: false });
   const closeSheet = (): void => setSheet({ ...sheet, isOpen: false });
   return (
     <Card gap="sm" padding={debts.length === 0 ? 'rows' : 'regular'}>
       {debts.length === 0 && <ListRow icon={CircleCheck} title="Everyone is settled up" />}
-      {debts.map((debt) => (
+      {[...ownDebts, ...otherDebts].map((debt) => (
         <Row key={debt.debtorId + debt.creditorId} gap="md">
           <Stack isFlexible>
             <Text variant="bodyStrong">{describeDebt(debt)}</Text>

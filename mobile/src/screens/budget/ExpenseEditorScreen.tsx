@@ -7,6 +7,7 @@ import { useConfirm } from '../../hooks/useConfirm';
 import { useTripPlan } from '../../hooks/open-trip-hooks';
 import type { RouteProps } from '../../routes/routes';
 import { AmountFields } from './AmountFields';
+import { ExactSplitTotal } from './ExactSplitTotal';
 import { SpendingFields } from './SpendingFields';
 import { useDeleteExpense } from './useDeleteExpense';
 import { useExpenseForm } from './useExpenseForm';
@@ -19,6 +20,7 @@ export function ExpenseEditorScreen({ route }: RouteProps<'ExpenseEditor'>): Rea
     route.params,
   );
   const { errors } = useFormState({ control });
+  const hasOtherErrors = Object.keys(errors).some((name) => name !== 'split');
   const deleteExpense = useDeleteExpense(tripId);
   const confirmAction = useConfirm();
   const runAction = useRunAction();
@@ -35,7 +37,8 @@ export function ExpenseEditorScreen({ route }: RouteProps<'ExpenseEditor'>): Rea
   const footer = (
     <>
       {errorBanner}
-      <InvalidFieldHint errors={errors} />
+      <ExactSplitTotal control={control} isInvalid={errors.split !== undefined} />
+      {hasOtherErrors && <InvalidFieldHint errors={errors} />}
       <Button label="Save" size="large" isBusy={isSubmitting} onPress={submitForm} />
     </>
   );

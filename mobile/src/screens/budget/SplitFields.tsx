@@ -5,10 +5,10 @@ import { Field, SegmentedControl, Stack } from '../../components';
 import { useMoneyFormatter } from '../../format';
 import { describeInputError } from '../../format/describe-input-error';
 import { useParticipants } from '../../hooks/useParticipants';
-import { parsePaidAmount, type ExpenseFormControl } from './expense-form';
+import type { ExpenseFormControl } from './expense-form';
 import { ParticipantField } from './ParticipantField';
-import { readSplitValues } from './split-form';
 import { SplitRow } from './SplitRow';
+import { useSplitReading } from './useSplitReading';
 
 export interface SplitFieldsProps {
   tripId: string;
@@ -24,13 +24,11 @@ const METHOD_OPTIONS: { value: SplitMethod; label: string }[] = [
 /** Offers the trip's participants, and removed ones whom the expense names. A solo trip shows nothing. */
 export function SplitFields({ tripId, control }: SplitFieldsProps): ReactElement | null {
   const { participants, getLabel } = useParticipants(tripId);
-  const { decimalSeparator, formatMoney } = useMoneyFormatter();
+  const { formatMoney } = useMoneyFormatter();
   const payerField = useController({ control, name: 'payerId' }).field;
   const { field: splitField, fieldState } = useController({ control, name: 'split' });
-  const [amount, currency, isRefund] = useWatch({
-    control,
-    name: ['amount', 'currency', 'isRefund'],
-  });
+  const { split, errorById, amountMinor = 0, currency } = useSplitReading(control);
+  const isRefund = useWatch({ control, name: 'isRefund' });
   const values = splitField.value;
   const [initialIds] = useState(Object.keys(values.shareCountById).concat(payerField.value ?? []));
   const participantIds = Array.from(new Set([...participants.map(({ id }) => id), ...initialIds]));
@@ -38,30 +36,8 @@ export function SplitFields({ tripId, control }: SplitFieldsProps): ReactElement
     return null;
   }
 
-  const paid = parsePaidAmount({ amount, currency, isRefund }, decimalSeparator);
-  const amountMinor = paid.status === 'ok' ? paid.value : 0;
-  const { split, errorById, unassignedMinor } = readSplitValues(
-    values,
-    { amountMinor, currency },
-    decimalSeparator,
-  );
   const shareById = roundAmounts(computeShares(amountMinor, split), amountMinor);
-
-  function describeTotal(): string | undefined {
-    if (values.method !== 'exact') {
-      return shareById.size === 0 ? 'Nobody will owe anything for this.' : undefined;
-    }
-    if (paid.status === 'invalid') {
-      return 'Enter the whole amount above.';
-    }
-    if (unassignedMinor === 0) {
-      return `Adds up to ${formatMoney(Math.abs(amountMinor), currency)}.`;
-    }
-    const differenceText = formatMoney(Math.abs(unassignedMinor), currency);
-    return unassignedMinor > 0
-      ? `${differenceText} left to assign.`
-      : `${differenceText} more than the amount.`;
-  }
+  const isUnshared = split.method !== 'exact' && shareById.size === 0;
 
   function renderRow(id: string): ReactElement {
     const shareMinor = shareById.get(id);
@@ -97,8 +73,7 @@ export function SplitFields({ tripId, control }: SplitFieldsProps): ReactElement
       <Field
         label="Split"
         isLabelHidden
-        hint={describeTotal()}
-        error={fieldState.invalid && unassignedMinor !== 0 ? describeTotal() : undefined}
+        hint={isUnshared ? 'Nobody will owe anything for this.' : undefined}
       >
         <Stack>{participantIds.map(renderRow)}</Stack>
       </Field>
