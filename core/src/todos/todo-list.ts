@@ -1,6 +1,7 @@
 import { listLiveRecords, type TripState } from '../change-sets/index.ts';
 import type { Todo, TripMember } from '../schemas/index.ts';
 import type { LocalDate } from '../time/index.ts';
+import { collectBookedEventIds } from './booked-events.ts';
 
 export type DatedTodo = Todo & { dueDate: LocalDate };
 
@@ -16,6 +17,15 @@ export function listTodos(state: TripState): Todo[] {
     .map((todo) => ({ todo, sortKey: getSortKey(todo) }))
     .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
     .map(({ todo }) => todo);
+}
+
+/** Whether `todo` is to book an event, and so has its id, and that event has a booking or a ticket. */
+export function isTodoBooked(state: TripState, todo: Todo): boolean {
+  return collectBookedEventIds(state).has(todo.id);
+}
+
+export function isTodoDone(state: TripState, todo: Todo): boolean {
+  return todo.isDone || isTodoBooked(state, todo);
 }
 
 /** A to-do whose assignee has left the trip counts as unassigned. */
@@ -34,5 +44,5 @@ function isResponsible(state: TripState, todo: Todo, userId: string): boolean {
 export function listOwnDatedTodos(state: TripState, userId: string): DatedTodo[] {
   return listTodos(state)
     .filter((todo): todo is DatedTodo => todo.dueDate !== null)
-    .filter((todo) => !todo.isDone && isResponsible(state, todo, userId));
+    .filter((todo) => !isTodoDone(state, todo) && isResponsible(state, todo, userId));
 }

@@ -8,6 +8,7 @@ import {
 } from '../../test/build-trip.ts';
 import { buildCreateOp, buildUpdateOps, listLiveRecords } from '../change-sets/index.ts';
 import { createId } from '../create-id.ts';
+import { listOwnDatedTodos } from './todo-list.ts';
 import {
   buildAcceptSuggestionOps,
   buildDeleteTodoOps,
@@ -97,6 +98,20 @@ describe('a suggestion', () => {
 
     expect(state.todo.size).toBe(1);
   });
+
+  it.each(['booking', 'attachment'] as const)(
+    'is no longer due once its event has a %s',
+    (entity) => {
+      const acceptedState = commitOps(STATE, ACCEPT_OPS).state;
+      expect(listOwnDatedTodos(acceptedState, COMPANION.id)).toHaveLength(1);
+
+      const { state } = commitOps(acceptedState, [
+        buildCreateOp(STATE, entity, createId(), { eventId: PALACE.id }),
+      ]);
+
+      expect(listOwnDatedTodos(state, COMPANION.id)).toEqual([]);
+    },
+  );
 
   it('returns when accepting it is undone', () => {
     const commit = commitOps(STATE, ACCEPT_OPS);

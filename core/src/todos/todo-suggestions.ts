@@ -1,9 +1,10 @@
-import { listLiveEventTickets, listLiveRecords, type TripState } from '../change-sets/index.ts';
+import { listLiveRecords, type TripState } from '../change-sets/index.ts';
 import { deriveId } from '../create-id.ts';
 import { getTripPlan, listPlanEvents, type PlanEvent } from '../plan/index.ts';
 import { memoizeByIdentity } from '../plan/memoize-by-identity.ts';
 import { addDaysToDate, type LocalDate } from '../time/index.ts';
 import { isJourney } from '../travel/index.ts';
+import { collectBookedEventIds } from './booked-events.ts';
 
 const BOOKING_LEAD_DAYS = 14;
 /** The deadline's day may end hours earlier at the hotel than on the phone. */
@@ -30,7 +31,7 @@ function findSuggestion(event: PlanEvent): TodoSuggestion | undefined {
       dueDate: addDaysToDate(deadline, -CANCELLATION_LEAD_DAYS),
     };
   }
-  if (event.booking || isJourney(event) || !event.place?.tags.includes('book_ahead')) {
+  if (isJourney(event) || !event.place?.tags.includes('book_ahead')) {
     return undefined;
   }
   return {
@@ -50,14 +51,14 @@ const listEventSuggestions = memoizeByIdentity((event: PlanEvent): TodoSuggestio
 
 /** Returns, by deadline, the suggestions that nobody has accepted or dismissed. None is due before `today`. */
 export function listTodoSuggestions(state: TripState, today: LocalDate): TodoSuggestion[] {
-  const ticketEventIds = new Set(listLiveEventTickets(state).map(({ eventId }) => eventId));
+  const bookedEventIds = collectBookedEventIds(state);
   const decidedIds = new Set([
     ...listLiveRecords(state.todo).map(({ id }) => id),
     ...listLiveRecords(state.todoDismissal).map(({ todoId }) => todoId),
   ]);
   return listPlanEvents(getTripPlan(state))
     .flatMap((event) => listEventSuggestions(event))
-    .filter(({ kind, event }) => kind !== 'book_ahead' || !ticketEventIds.has(event.id))
+    .filter(({ kind, event }) => kind !== 'book_ahead' || !bookedEventIds.has(event.id))
     .filter(({ todoId, deadline }) => deadline >= today && !decidedIds.has(todoId))
     .map((suggestion) =>
       suggestion.dueDate < today ? { ...suggestion, dueDate: today } : suggestion,

@@ -1,4 +1,4 @@
-import { listOwnDatedTodos, listTodos, listTodoSuggestions } from '@daybyday/core';
+import { isTodoDone, listOwnDatedTodos, listTodos, listTodoSuggestions } from '@daybyday/core';
 import { useNavigation } from '@react-navigation/native';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useMemo, type ReactElement } from 'react';
@@ -29,7 +29,7 @@ export function TodosCard({ tripId, isDueOnly = false }: TodosCardProps): ReactE
   const { dueTodos, openCount, suggestionCount } = useMemo(
     () => ({
       dueTodos: listOwnDatedTodos(state, userId).filter(({ dueDate }) => dueDate <= today),
-      openCount: listTodos(state).filter(({ isDone }) => !isDone).length,
+      openCount: listTodos(state).filter((todo) => !isTodoDone(state, todo)).length,
       suggestionCount: canEdit ? listTodoSuggestions(state, today).length : 0,
     }),
     [state, userId, canEdit, today],

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { Chip, ChipGroup, Field, type FieldBinding } from '../../components';
 import { useLiveRecords } from '../../hooks/open-trip-hooks';
-import { useUser } from '../../hooks/session-hooks';
-import { describeAssignee } from './describe-todo';
+import { useParticipants } from '../../hooks/useParticipants';
 
 export interface AssigneeFieldProps extends FieldBinding<string | null | undefined> {
   tripId: string;
@@ -16,10 +15,10 @@ export function AssigneeField({
   error,
   onChange,
 }: AssigneeFieldProps): ReactElement {
-  const userId = useUser().id;
+  const { getLabel } = useParticipants(tripId);
   const memberOptions = useLiveRecords(tripId, 'tripMember')
     .filter(({ status }) => status !== 'removed')
-    .map((member) => ({ id: member.id, label: describeAssignee(member, userId) }));
+    .map((member) => ({ id: member.id, label: getLabel(member.id) }));
   return (
     <Field label={LABEL} error={error}>
       <ChipGroup role="radiogroup" aria-label={LABEL}>

@@ -1,12 +1,25 @@
-import { findAssignee, hasCompanions, type LocalDate, type Todo } from '@daybyday/core';
+import {
+  findAssignee,
+  hasCompanions,
+  isTodoBooked,
+  type LocalDate,
+  type Todo,
+} from '@daybyday/core';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
-import { Checkbox, IconButton, ListRow, SwipeToDelete, type ListRowProps } from '../../components';
+import {
+  Checkbox,
+  IconButton,
+  ListRow,
+  SwipeToDelete,
+  useShowToast,
+  type ListRowProps,
+} from '../../components';
 import { joinDetails, useFormatters } from '../../format';
 import { useOpenTrip } from '../../hooks/open-trip-hooks';
-import { useUser } from '../../hooks/session-hooks';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
-import { describeAssignee, describeDueDate } from './describe-todo';
+import { useParticipants } from '../../hooks/useParticipants';
+import { describeDueDate } from './describe-todo';
 import { useTodoActions } from './useTodoActions';
 
 export interface TodoRowProps {
@@ -17,24 +30,35 @@ export interface TodoRowProps {
 }
 
 export function TodoRow({ todo, today, onEdit }: TodoRowProps): ReactElement {
-  const { tripId, text, dueDate, isDone } = todo;
+  const { tripId, text, dueDate } = todo;
   const formatters = useFormatters();
-  const userId = useUser().id;
+  const { getLabel } = useParticipants(tripId);
+  const showToast = useShowToast();
   const canEdit = useCanEdit(tripId);
   const { setTodoDone, deleteTodo } = useTodoActions(tripId);
   const assignee = useOpenTrip(
     tripId,
     ({ state }) => hasCompanions(state) && findAssignee(state, todo),
   );
+  const isBooked = useOpenTrip(tripId, ({ state }) => isTodoBooked(state, todo));
+  const isDone = todo.isDone || isBooked;
   const isOverdue = !isDone && dueDate !== null && dueDate < today;
   const rowProps: Pick<ListRowProps, 'title' | 'subtitle' | 'tone'> = {
     title: text,
     tone: isOverdue ? 'error' : undefined,
     subtitle: joinDetails(
-      dueDate !== null && describeDueDate(dueDate, today, formatters),
-      assignee && describeAssignee(assignee, userId),
+      isBooked ? 'Booked' : dueDate !== null && describeDueDate(dueDate, today, formatters),
+      assignee && getLabel(assignee.id),
     ),
   };
+
+  function changeIsDone(value: boolean): void {
+    if (isBooked) {
+      showToast({ message: 'This stays ticked while its event has a booking or a ticket.' });
+    } else {
+      setTodoDone(todo, value);
+    }
+  }
 
   if (!canEdit) {
     return <ListRow {...rowProps} />;
@@ -46,7 +70,7 @@ export function TodoRow({ todo, today, onEdit }: TodoRowProps): ReactElement {
           {...accessibilityProps}
           {...rowProps}
           value={isDone}
-          onChange={(value) => setTodoDone(todo, value)}
+          onChange={changeIsDone}
           action={
             onEdit && (
               <IconButton icon={Pencil} label={`Edit ${text}`} variant="plain" onPress={onEdit} />

@@ -72,6 +72,16 @@ describe('To-dos', () => {
     expect(screen.getByRole('checkbox', { name: 'Book Palace' })).toHaveTextContent(/Due today/);
   });
 
+  it('ticks the to-do of an event that has been booked', async () => {
+    await renderWithTodo(
+      'Todos',
+      { text: 'Book Palace' },
+      { trip: { events: [{ id: TODO_ID, booking: {} }] } },
+    );
+
+    expect(screen.getByRole('checkbox', { name: 'Book Palace' })).toBeChecked();
+  });
+
   it('drops a dismissed suggestion', async () => {
     await renderScreen('Todos', { trip: PALACE_TRIP });
 

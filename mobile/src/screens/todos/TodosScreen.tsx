@@ -1,4 +1,11 @@
-import { listTodos, listTodoSuggestions, type Todo, type TodoSuggestion } from '@daybyday/core';
+import {
+  isTodoDone,
+  listTodos,
+  listTodoSuggestions,
+  type Todo,
+  type TodoSuggestion,
+  type TripState,
+} from '@daybyday/core';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -16,16 +23,16 @@ type ListItem =
   | { type: 'todo'; id: string; todo: Todo }
   | { type: 'suggestion'; id: string; suggestion: TodoSuggestion };
 
-function buildListItems(todos: Todo[], suggestions: TodoSuggestion[]): ListItem[] {
-  const todoItems = todos.map((todo) => ({ type: 'todo' as const, id: todo.id, todo }));
+function buildListItems(state: TripState, suggestions: TodoSuggestion[]): ListItem[] {
+  const todoItems = listTodos(state).map((todo) => ({ type: 'todo' as const, id: todo.id, todo }));
   const itemsByTitle: Record<string, ListItem[]> = {
-    'To do': todoItems.filter(({ todo }) => !todo.isDone),
+    'To do': todoItems.filter(({ todo }) => !isTodoDone(state, todo)),
     Suggested: suggestions.map((suggestion) => ({
       type: 'suggestion',
       id: suggestion.todoId,
       suggestion,
     })),
-    Done: todoItems.filter(({ todo }) => todo.isDone),
+    Done: todoItems.filter(({ todo }) => isTodoDone(state, todo)),
   };
   return Object.entries(itemsByTitle).flatMap(([title, items]): ListItem[] =>
     items.length > 0 ? [{ type: 'header', id: title, count: items.length }, ...items] : [],
@@ -40,7 +47,7 @@ export function TodosScreen({ route }: RouteProps<'Todos'>): ReactElement {
   const today = useDeviceDate();
   const [sheetProps, setSheetProps] = useState<{ todo?: Todo } | null>(null);
   const items = useMemo(
-    () => buildListItems(listTodos(state), canEdit ? listTodoSuggestions(state, today) : []),
+    () => buildListItems(state, canEdit ? listTodoSuggestions(state, today) : []),
     [state, canEdit, today],
   );
 

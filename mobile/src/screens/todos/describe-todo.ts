@@ -1,11 +1,5 @@
-import {
-  countDaysBetween,
-  type LocalDate,
-  type TodoSuggestion,
-  type TripMember,
-} from '@daybyday/core';
+import { countDaysBetween, type LocalDate, type TodoSuggestion } from '@daybyday/core';
 import type { Formatters } from '../../format';
-import { getMemberName } from '../people/member-text';
 
 export function describeDueDate(
   dueDate: LocalDate,
@@ -14,10 +8,6 @@ export function describeDueDate(
 ): string {
   const relativeDay = ['yesterday', 'today', 'tomorrow'][countDaysBetween(today, dueDate) + 1];
   return `${dueDate < today ? 'Was due' : 'Due'} ${relativeDay ?? formatters.formatDayAndDate(dueDate)}`;
-}
-
-export function describeAssignee(member: TripMember, userId: string): string {
-  return member.userId === userId ? 'You' : getMemberName(member);
 }
 
 /** `text` becomes the to-do's text. */
