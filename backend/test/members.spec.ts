@@ -1,4 +1,4 @@
-import { buildUpdateOps, createChangeSet, findTrip } from '@daybyday/core';
+import { buildUpdateOps, createChangeSet, findTrip, listRecentChanges } from '@daybyday/core';
 import { afterAll, describe, expect, it } from 'vitest';
 import { startAccountsServer } from './support/accounts-server.ts';
 import {
@@ -44,6 +44,18 @@ describe('role change', () => {
     await redeemCode(user, code);
 
     expect(await listTrips(user)).toMatchObject([{ role: 'viewer' }]);
+  });
+
+  it("is among the companion's recent changes", async () => {
+    const trip = await createSharedTrip(server);
+    const companion = await trip.addCompanion('editor');
+
+    await changeRole(trip, companion.memberId, 'viewer');
+
+    const state = await pullState(companion, trip.tripId);
+    expect(listRecentChanges(state, companion.id, Date.now())).toContainEqual(
+      expect.objectContaining({ fieldNames: ['role'], authorId: trip.owner.id }),
+    );
   });
 
   it('cannot demote the owner', async () => {

@@ -81,6 +81,20 @@ export function findUserMember(state: TripState, userId: string): TripMember | u
   return listLiveRecords(state.tripMember).find((member) => member.userId === userId);
 }
 
+/** Stamps the field `role` if `member` changes an active member's, so that Recent changes lists it. */
+function stampRoleChange(state: TripState, member: TripMember): TripMember {
+  const stored = state.tripMember.get(member.id);
+  if (stored?.status !== 'active' || stored.role === member.role) {
+    return member;
+  }
+  const revision = { id: member.revisionId, authorId: member.updatedBy };
+  return {
+    ...member,
+    fieldUpdatedAt: { ...member.fieldUpdatedAt, role: member.updatedAt },
+    fieldRevisions: { ...member.fieldRevisions, role: revision },
+  };
+}
+
 /** Stores `members` as a new revision by `actorId`. */
 export function saveMembers(
   trip: LockedTrip,
@@ -88,6 +102,8 @@ export function saveMembers(
   members: TripMember[],
 ): Promise<void> {
   const revision = createRevision(actorId);
-  const tripMember = members.map((member) => ({ ...member, ...revision }));
+  const tripMember = members.map((member) =>
+    stampRoleChange(trip.state, { ...member, ...revision }),
+  );
   return trip.saveState(upsertRecords(trip.state, { tripMember }));
 }

@@ -47,9 +47,10 @@ function createAndDelete(createOp: Op, deleter = COMPANION) {
 
 const ADD_PHOTO = buildCreateOp(STATE, 'photo', createId(), {});
 const ADD_TICKET = buildCreateOp(STATE, 'attachment', createId(), { eventId: CASTLE_ID });
+const ADD_ITEM = buildCreateOp(STATE, 'packingItem', createId(), { text: 'Ring' });
 
 describe('listRestorableDeletions', () => {
-  it.each([ADD_COMMENT, ADD_PHOTO, ADD_TICKET])(
+  it.each([ADD_COMMENT, ADD_PHOTO, ADD_TICKET, ADD_ITEM])(
     'offers a $entity that its author deleted only to them',
     (createOp) => {
       const state = createAndDelete(createOp);
@@ -59,9 +60,15 @@ describe('listRestorableDeletions', () => {
     },
   );
 
-  it('offers a photo that someone else deleted to every editor', () => {
-    expect(listDeletions(createAndDelete(ADD_PHOTO, OWNER))).toMatchObject([{ entity: 'photo' }]);
-  });
+  it.each([ADD_PHOTO, ADD_ITEM])(
+    'offers a $entity that someone else deleted to every editor',
+    (createOp) => {
+      const state = createAndDelete(createOp, OWNER);
+
+      expect(listDeletions(state, OWNER.id)).toHaveLength(1);
+      expect(listDeletions(state, COMPANION.id)).toHaveLength(1);
+    },
+  );
 
   it('offers no personal item', () => {
     const op = buildCreateOp(STATE, 'personalPackingItem', createId(), { text: 'Ring' });

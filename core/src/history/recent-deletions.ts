@@ -3,6 +3,7 @@ import {
   buildUpdateOps,
   canRestoreRecord,
   findParent,
+  getFieldAuthorId,
   listChildren,
   type TripState,
 } from '../change-sets/index.ts';
@@ -21,6 +22,19 @@ function isBlockedByParent(state: TripState, { entity, record }: HistoryChange):
   return parent.record.isDeleted || parts.some((part) => part.entity === entity);
 }
 
+/**
+ * Whether `change` is the deletion of a photo, a ticket or a packing item by whoever added it. Its
+ * name is then not shown. Making a packing item personal is such a deletion.
+ */
+export function isWithdrawal({ kind, entity, record, authorId }: HistoryChange): boolean {
+  if (kind !== 'deleted') {
+    return false;
+  }
+  return entity === 'packingItem'
+    ? getFieldAuthorId(record, 'text') === authorId
+    : 'storageKey' in record && record.authorId === authorId;
+}
+
 function isRestorableBy(state: TripState, deletion: HistoryChange, userId: string): boolean {
   const { entity, record } = deletion;
   const { isRestorable, canWrite } = getDeclaration(entity);
@@ -29,6 +43,7 @@ function isRestorableBy(state: TripState, deletion: HistoryChange, userId: strin
     (isRestorable?.(record) ?? true) &&
     (canWrite?.(record, userId, 'create') ?? true) &&
     canRestoreRecord(state, entity, record, userId) &&
+    (deletion.authorId === userId || !isWithdrawal(deletion)) &&
     !isBlockedByParent(state, deletion)
   );
 }

@@ -111,10 +111,13 @@ export function listRecordHistory(entity: Entity, record: TripRecord): HistoryCh
     : edits;
 }
 
-/** Returns when `member` joined, unless they created the trip, and when they left or were removed. */
+/**
+ * Returns when `member` joined, unless they created the trip, their latest change of role since then,
+ * and when they left or were removed.
+ */
 export function listMemberHistory(member: TripMember): HistoryChange[] {
   const { id, tripId, userId, joinedAt, status } = member;
-  const changes: HistoryChange[] = [];
+  const changes = listEdits('tripMember', member).filter(({ time }) => time >= (joinedAt ?? ''));
   if (userId && joinedAt && id !== tripId) {
     const write = { changeSetId: id, authorId: userId, time: joinedAt };
     changes.push(createChange('created', 'tripMember', member, write));

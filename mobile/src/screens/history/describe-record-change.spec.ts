@@ -82,6 +82,10 @@ describe('the wording of a change', () => {
   it.each([
     ['Deleted a photo', buildCreateOp(STATE, 'photo', createId(), { caption: 'Private' })],
     ['Deleted a comment on “Castle”', ADD_COMMENT],
+    [
+      'Removed a packing item from the packing list',
+      buildCreateOp(STATE, 'packingItem', createId(), { text: 'Ring' }),
+    ],
   ])('quotes nothing in "%s" by its author', (expectedText, op) => {
     const state = applyCompanionOps([op]);
 

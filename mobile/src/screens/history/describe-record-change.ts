@@ -1,6 +1,8 @@
 import {
+  getParticipant,
   getRecordLabel,
   isSettlement,
+  isWithdrawal,
   pickValues,
   type Entity,
   type RecordByEntity,
@@ -10,7 +12,9 @@ import {
 } from '@daybyday/core';
 import { describeLostValues, type ValueFormatters } from '../../components/trip/describe-values';
 import { joinDetails } from '../../format';
+import { formatDistinctName } from '../../format/describe-participant';
 import { describeRecord } from '../../format/describe-record';
+import { ROLE_NOUNS } from '../people/member-text';
 
 interface ChangeContext<E extends Entity> extends HistoryChange {
   record: RecordByEntity[E];
@@ -51,11 +55,16 @@ const ENTITY_WORDING: { [E in Entity]?: DescribeChange<E> } = {
     }
     return isAddition ? 'Created the trip' : undefined;
   },
-  tripMember({ isAddition, record, authorId }) {
+  tripMember({ kind, isAddition, record, authorId }) {
     if (isAddition) {
       return 'Joined the trip';
     }
-    return record.userId === authorId ? 'Left the trip' : `Removed ${record.displayName}`;
+    const isAuthor = record.userId === authorId;
+    if (kind === 'edited') {
+      const roleNoun = record.role === 'owner' ? 'the owner' : ROLE_NOUNS[record.role];
+      return isAuthor ? `Became ${roleNoun}` : `Made ${record.displayName} ${roleNoun}`;
+    }
+    return isAuthor ? 'Left the trip' : `Removed ${record.displayName}`;
   },
   day({ kind }) {
     if (kind === 'reordered') {
@@ -117,17 +126,14 @@ const ENTITY_WORDING: { [E in Entity]?: DescribeChange<E> } = {
 export function describeChangedRecord(state: TripState, { entity, record }: HistoryChange): string {
   const expense = entity === 'expense' ? state.expense.get(record.id) : undefined;
   return expense && isSettlement(expense)
-    ? 'a payment'
+    ? `a payment to ${formatDistinctName(state, getParticipant(state, expense.splitMemberIds[0]))}`
     : describeRecord(getRecordLabel(state, entity, record.id));
 }
 
 /** Returns a sentence without a subject, such as `Moved “Tram 28”`. */
 export function describeRecordChange(state: TripState, change: HistoryChange): string {
-  const { kind, entity, record, fieldNames } = change;
-  // A caption or a file name is part of what its author took back.
-  const isWithdrawn =
-    kind === 'deleted' && 'storageKey' in record && record.authorId === change.authorId;
-  const name = isWithdrawn
+  const { kind, entity, fieldNames } = change;
+  const name = isWithdrawal(change)
     ? describeRecord({ entity, name: '' })
     : describeChangedRecord(state, change);
   const describeChange = ENTITY_WORDING[entity] as DescribeChange<Entity> | undefined;
