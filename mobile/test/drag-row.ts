@@ -9,19 +9,23 @@ function createElementAt(top: number) {
   return { getBoundingClientRect: () => ({ top, bottom: top + ROW_HEIGHT }) };
 }
 
-/** Jest has no layout and no touches, so this gives the rows bounds and calls the gesture. */
-export async function dragRow({ listIndex = 0, fromIndex, toIndex }) {
+/**
+ * Jest has no layout and no touches, so this gives the rows bounds and calls the gesture. With
+ * `isQuick`, the release reaches the callbacks from before the lift, as it can on the UI thread.
+ */
+export async function dragRow({ listIndex = 0, fromIndex, toIndex, isQuick = false }) {
   const list = screen.UNSAFE_getAllByType(SortableRows)[listIndex];
   const getDetectorProps = () => list.findAllByType(GestureDetector)[0].props;
   getDetectorProps().children.props.ref.current = {
     ...createElementAt(0),
     children: list.props.items.map((_, index) => createElementAt(index * ROW_HEIGHT)),
   };
+  const initialConfig = getDetectorProps().gesture.config;
   await act(async () => {
-    getDetectorProps().gesture.config.onActivate({ y: fromIndex * ROW_HEIGHT });
+    initialConfig.onActivate({ y: fromIndex * ROW_HEIGHT });
     jest.runAllTicks();
   });
-  const { onUpdate, onDeactivate } = getDetectorProps().gesture.config;
+  const { onUpdate, onDeactivate } = isQuick ? initialConfig : getDetectorProps().gesture.config;
   await act(async () => {
     onUpdate({ translationY: (toIndex - fromIndex) * ROW_HEIGHT, absoluteY: 0 });
     onDeactivate({ canceled: false });

@@ -52,6 +52,7 @@ export function SortableRows<Item>(props: SortableRowsProps<Item>): ReactElement
 
   const { containerRef, gesture, drag, liftedStyle } = useRowDrag({
     ...dragOptions,
+    isEnabled: shownItems.some(canDrag),
     canDrag: (index) => frozenItems === null && canDrag(items[index]),
     onDrop: dropItem,
   });

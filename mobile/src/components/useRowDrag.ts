@@ -6,9 +6,12 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { usePlatform } from '../platform/PlatformContext';
 
 export const DRAG_ACTIVATION_DELAY_MS = 300;
+/** A finger that lands on a handle starts to move at once. */
+const HANDLE_ACTIVATION_DELAY_MS = 20;
 const LIFTED_SCALE = 1.03;
 
 export interface RowDragOptions {
+  isEnabled: boolean;
   /** Limits the area that lifts a row to this many points from its left edge. */
   handleWidth?: number;
   canDrag: (index: number) => boolean;
@@ -21,6 +24,13 @@ export interface RowDragOptions {
 interface RowBounds {
   top: number;
   bottom: number;
+}
+
+interface Lift {
+  rows: RowBounds[];
+  fromIndex: number;
+  /** Summed here, because JavaScript can read a shared value before its own last write reaches it. */
+  scrollDistance: number;
 }
 
 export interface ActiveDrag {
@@ -46,10 +56,10 @@ function measureRows(container: ComponentRef<typeof View>): RowBounds[] {
 }
 
 /** The lifted row passes another once its leading edge crosses that row's centre. */
-function findDropIndex(rows: RowBounds[], fromIndex: number, offsetY: number): number {
+function findDropIndex({ rows, fromIndex, scrollDistance }: Lift, offsetY: number): number {
   const { top, bottom } = rows[fromIndex];
   const rowsAbove = rows.filter((row, index) => {
-    const leadingEdge = (index < fromIndex ? top : bottom) + offsetY;
+    const leadingEdge = (index < fromIndex ? top : bottom) + offsetY + scrollDistance;
     return index !== fromIndex && (row.top + row.bottom) / 2 < leadingEdge;
   });
   return rowsAbove.length;
@@ -57,6 +67,7 @@ function findDropIndex(rows: RowBounds[], fromIndex: number, offsetY: number): n
 
 /** Hold-and-drag for a column of rows, with one gesture for all of them. */
 export function useRowDrag({
+  isEnabled,
   handleWidth,
   canDrag,
   scrollAtEdge,
@@ -64,8 +75,9 @@ export function useRowDrag({
 }: RowDragOptions): RowDrag {
   const { haptics } = usePlatform();
   const containerRef = useRef<ComponentRef<typeof View>>(null);
-  const [start, setStart] = useState<{ rows: RowBounds[]; fromIndex: number } | null>(null);
-  const [toIndex, setToIndex] = useState(0);
+  // The UI thread calls the functions of an earlier render if a release follows the lift closely.
+  const liftRef = useRef<Lift | null>(null);
+  const [drag, setDrag] = useState<ActiveDrag | null>(null);
   const translationY = useSharedValue(0);
   const pointerY = useSharedValue(0);
   const scrolledY = useSharedValue(0);
@@ -74,21 +86,25 @@ export function useRowDrag({
     const rows = containerRef.current ? measureRows(containerRef.current) : [];
     const fromIndex = rows.findIndex(({ bottom }) => touchY < bottom);
     if (fromIndex !== -1 && canDrag(fromIndex)) {
+      const { top, bottom } = rows[fromIndex];
       haptics.triggerFeedback('impact');
-      setStart({ rows, fromIndex });
-      setToIndex(fromIndex);
+      liftRef.current = { rows, fromIndex, scrollDistance: 0 };
+      setDrag({ fromIndex, toIndex: fromIndex, rowHeight: bottom - top });
     }
   }
 
-  function dropRow(offsetY: number): void {
-    setStart(null);
-    if (start) {
-      onDrop(start.fromIndex, findDropIndex(start.rows, start.fromIndex, offsetY));
+  function dropRow(offsetY: number, isCancelled: boolean): void {
+    const lift = liftRef.current;
+    liftRef.current = null;
+    setDrag(null);
+    if (lift) {
+      onDrop(lift.fromIndex, isCancelled ? lift.fromIndex : findDropIndex(lift, offsetY));
     }
   }
 
   const gesture = usePanGesture({
-    activateAfterLongPress: DRAG_ACTIVATION_DELAY_MS,
+    enabled: isEnabled,
+    activateAfterLongPress: handleWidth ? HANDLE_ACTIVATION_DELAY_MS : DRAG_ACTIVATION_DELAY_MS,
     hitSlop: handleWidth ? { left: 0, width: handleWidth } : 0,
     onActivate: ({ y }) => {
       'worklet';
@@ -103,39 +119,36 @@ export function useRowDrag({
     },
     onDeactivate: ({ canceled }) => {
       'worklet';
-      scheduleOnRN(dropRow, canceled ? 0 : translationY.get() + scrolledY.get());
+      scheduleOnRN(dropRow, translationY.get(), canceled);
     },
   });
 
   useEffect(() => {
-    if (!start) {
+    const lift = liftRef.current;
+    if (!drag || !lift) {
       return undefined;
     }
     let frameId = requestAnimationFrame(function trackDrag(): void {
+      if (liftRef.current !== lift) {
+        return;
+      }
       const direction = Math.sign(translationY.get());
-      const scrollDirection = start.rows[toIndex + direction] ? direction : 0;
-      scrolledY.set(scrolledY.get() + (scrollAtEdge?.(pointerY.get(), scrollDirection) ?? 0));
-      const index = findDropIndex(
-        start.rows,
-        start.fromIndex,
-        translationY.get() + scrolledY.get(),
-      );
-      if (index === toIndex) {
+      const scrollDirection = lift.rows[drag.toIndex + direction] ? direction : 0;
+      lift.scrollDistance += scrollAtEdge?.(pointerY.get(), scrollDirection) ?? 0;
+      scrolledY.set(lift.scrollDistance);
+      const toIndex = findDropIndex(lift, translationY.get());
+      if (toIndex === drag.toIndex) {
         frameId = requestAnimationFrame(trackDrag);
       } else {
         haptics.triggerFeedback('selection');
-        setToIndex(index);
+        setDrag({ ...drag, toIndex });
       }
     });
     return () => cancelAnimationFrame(frameId);
-  }, [start, toIndex, scrollAtEdge, haptics, pointerY, scrolledY, translationY]);
+  }, [drag, scrollAtEdge, haptics, pointerY, scrolledY, translationY]);
 
   const liftedStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: translationY.get() + scrolledY.get() }, { scale: LIFTED_SCALE }],
   }));
-  const liftedRow = start?.rows[start.fromIndex];
-  const drag = liftedRow
-    ? { fromIndex: start.fromIndex, toIndex, rowHeight: liftedRow.bottom - liftedRow.top }
-    : null;
   return { containerRef, gesture, drag, liftedStyle };
 }

@@ -74,6 +74,15 @@ describe('SortableEntries', () => {
     expect(screen.getAllByText(/^(Castle|Museum)$/)[0]).toHaveTextContent('Castle');
   });
 
+  it('shows later edits after a row is released as soon as it lifts', async () => {
+    await renderEvents([CASTLE, MUSEUM]);
+    await dragRow({ fromIndex: 0, toIndex: 0, isQuick: true });
+
+    await runAccessibilityAction('Castle', 'delete');
+
+    expect(screen.queryByText('Castle')).not.toBeOnTheScreen();
+  });
+
   it('offers a screen reader only the moves that stay within the day', async () => {
     await renderEvents([CASTLE, MUSEUM]);
 
