@@ -28,6 +28,16 @@ describe('POST /guide', () => {
     expect(await pullState(user, tripId)).toEqual(state);
   });
 
+  it.each([
+    ['101 events on one day', 101, 1],
+    ['1,201 events', 1_201, 20],
+  ])('refuses a trip with %s', async (_name, length, dayCount) => {
+    const events = Array.from({ length }, (_, index) => ({ dayIndex: index % dayCount }));
+    const { sendRequest } = await startConversation(server, { dayCount, events });
+
+    expect((await sendRequest()).body.errorCode).toBe('guide_trip_too_large');
+  });
+
   it('returns proposals of which any subset can be applied', async () => {
     const { askGuide, applyProposals } = await startConversation(server);
     const { proposals } = await askGuide();

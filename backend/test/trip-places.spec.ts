@@ -3,6 +3,7 @@ import {
   convertGazetteerPlace,
   createId,
   getTotalMinutes,
+  runSteps,
   validateProposals,
 } from '@daybyday/core';
 import { buildTrip, buildTripState } from '@daybyday/core/test/build-trip';
@@ -51,11 +52,13 @@ describe('an imported venue', () => {
   it('becomes an approvable approximate place in the town of its address', async () => {
     const inputs = await importStay({ name: 'Ryokan Aoi Tsuki', address });
 
-    const { proposals } = validateProposals(inputs, {
-      state: buildTripState(TOKYO_TRIP),
-      gazetteerMatches: new Map(),
-      messageId: createId(),
-    });
+    const { proposals } = runSteps(
+      validateProposals(inputs, {
+        state: buildTripState(TOKYO_TRIP),
+        gazetteerMatches: new Map(),
+        messageId: createId(),
+      }),
+    );
 
     expect(proposals).toMatchObject([
       { payload: { place: { ...KYOTO, isApproximate: true } }, warnings: [] },

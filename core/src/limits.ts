@@ -18,5 +18,8 @@ export const MAX_CONFLICT_CHARACTERS_PER_RESPONSE = 500_000;
 
 export const MAX_FILE_BYTES = 10 * 1024 * 1024;
 export const MAX_GUIDE_MESSAGE_LENGTH = 2_000;
+/** The guide refuses a trip above these, because each step of its planning reads every event. */
+export const MAX_GUIDE_EVENTS_PER_TRIP = 1_200;
+export const MAX_GUIDE_EVENTS_PER_DAY = 100;
 export const MAX_PROPOSALS_PER_REPLY = 10;
 export const MAX_ATTACHMENTS_PER_MESSAGE = 5;

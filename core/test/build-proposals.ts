@@ -3,6 +3,7 @@ import {
   createId,
   DEFAULT_PLACE_DETAILS,
   getReferenceKey,
+  runSteps,
   validateProposals,
   type CardChoices,
   type GazetteerPlace,
@@ -55,7 +56,9 @@ export function validateInputs(state: TripState, proposalInputs: ProposalInput[]
   const gazetteerMatches = new Map(
     TEST_GAZETTEER.map((place) => [getReferenceKey({ name: place.name }), place]),
   );
-  return validateProposals(proposalInputs, { state, gazetteerMatches, messageId: createId() });
+  return runSteps(
+    validateProposals(proposalInputs, { state, gazetteerMatches, messageId: createId() }),
+  );
 }
 
 /** Returns the cards of one reply. */

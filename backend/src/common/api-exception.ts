@@ -19,6 +19,7 @@ const STATUS_BY_ERROR_CODE: Record<ApiErrorCode, number> = {
   too_many_members: 409,
   too_large: 413,
   storage_quota_exceeded: 413,
+  guide_trip_too_large: 413,
   unsupported_file: 415,
   update_required: 426,
   rate_limited: 429,

@@ -16,6 +16,7 @@ import {
   type TripState,
   type ValidationResult,
 } from '@daybyday/core';
+import { runStepsWithPauses } from '../common/time-slicer.ts';
 import type { PlacesService } from '../places/places.service.ts';
 import { buildMoveInput } from './planning/build-move-input.ts';
 import { assessDayLoad, type DayLoad } from './planning/day-load.ts';
@@ -126,12 +127,14 @@ export class GuideTools {
   ): Promise<ValidationResult> {
     const { state } = this.gazetteer;
     const gazetteerMatches = await matchInputPlaces(this.places, this.gazetteer, proposalInputs);
-    return validateProposals(proposalInputs, {
-      state,
-      gazetteerMatches,
-      messageId,
-      groupId,
-      storedState,
-    });
+    return runStepsWithPauses(
+      validateProposals(proposalInputs, {
+        state,
+        gazetteerMatches,
+        messageId,
+        groupId,
+        storedState,
+      }),
+    );
   }
 }

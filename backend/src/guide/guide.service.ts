@@ -19,6 +19,7 @@ import { TimeSlicer } from '../common/time-slicer.ts';
 import { assertRole } from '../trips/assert-role.ts';
 import { TripStore } from '../trips/trip-store.ts';
 import { PLAIN_ANSWER, type Answer } from './answer.ts';
+import { assertTripSize } from './assert-trip-size.ts';
 import { ConversationService, type GroupProgress } from './conversation/conversation.service.ts';
 import { GuideContextService } from './guide-context.service.ts';
 import { GUIDE_MODEL, type GuideModel, type GuideModelRequest } from './guide-model.ts';
@@ -89,6 +90,7 @@ export class GuideService {
     const { tripId, authorId, draftFromDayIndex, importOffset } = request;
     const state = await this.tripStore.readState(tripId);
     assertRole(state, authorId, 'editor');
+    assertTripSize(state);
     await precomputeTripCheck(state);
     if (importOffset) {
       return this.replyService.continueImport(request, state, importOffset);

@@ -6,6 +6,9 @@ import { detectMime } from './detect-mime.ts';
 import type { encodePhoto } from './encode-photo.worker.ts';
 import { findExceededLimit, IMAGE_MIMES } from './images.ts';
 
+/** From the start of decoding. Without it, one photo could hold up every later upload. */
+const DECODE_TIMEOUT_MS = 60_000;
+
 function throwUnsupportedPhoto(): never {
   throw new ApiException('unsupported_file', `file must be a valid ${IMAGE_MIMES.join(', ')}`);
 }
@@ -28,7 +31,9 @@ export class PhotoConverter implements OnApplicationShutdown {
       const { limit, unit } = exceededLimit;
       throw new ApiException('too_large', `file must have at most ${limit} ${unit}`);
     }
-    const variants = await this.pool.exec<typeof encodePhoto>('encodePhoto', [bytes]);
+    const variants = await this.pool
+      .exec<typeof encodePhoto>('encodePhoto', [bytes])
+      .timeout(DECODE_TIMEOUT_MS);
     return variants ?? throwUnsupportedPhoto();
   }
 

@@ -1,6 +1,7 @@
 import type { TripState } from '../change-sets/index.ts';
 import type { TripPlan } from '../plan/index.ts';
 import type { CardNotice } from '../schemas/index.ts';
+import type { Steps } from '../steps.ts';
 import type { LocalDate } from '../time/index.ts';
 import { isJourney, isSameRegion } from '../travel/index.ts';
 import { describeBlockerNotice, describeIssue, type BlockerNotice } from '../wording/index.ts';
@@ -97,12 +98,13 @@ function listBlockerNotices(
 }
 
 /** Sets each proposal's distance and warnings as they would be with all `proposals` approved. */
-export function addWarnings(state: TripState, proposals: readonly Proposal[]): Proposal[] {
+export function* addWarnings(state: TripState, proposals: readonly Proposal[]): Steps<Proposal[]> {
   const cards = proposals.map((proposal): ProposalCard => ({ proposal, status: 'pending' }));
   const reviewer = new ProposalReviewer(state, cards);
-  return cards.map((card) => {
+  const reviewedProposals: Proposal[] = [];
+  for (const card of cards) {
     const { blocker, issues, previousStop } = reviewer.reviewCard(card);
-    return {
+    reviewedProposals.push({
       ...card.proposal,
       distanceM: previousStop?.travel.distanceM ?? null,
       warnings: [
@@ -110,6 +112,8 @@ export function addWarnings(state: TripState, proposals: readonly Proposal[]): P
         ...card.proposal.notices,
         ...issues.map((issue) => describeIssue(issue).shortMessage),
       ],
-    };
-  });
+    });
+    yield;
+  }
+  return reviewedProposals;
 }

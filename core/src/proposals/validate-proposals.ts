@@ -3,6 +3,7 @@ import type { TripState } from '../change-sets/index.ts';
 import { createId } from '../create-id.ts';
 import { MAX_PROPOSALS_PER_REPLY } from '../limits.ts';
 import { findPlanEvent, getTripPlan, listPlanEvents } from '../plan/index.ts';
+import type { Steps } from '../steps.ts';
 import { isJourney } from '../travel/index.ts';
 import { describeCardNotice, describeReason } from '../wording/index.ts';
 import {
@@ -156,21 +157,22 @@ function validateInput(
  * Turns proposal inputs into proposals and discards those that could never be applied. Places, distances and
  * warnings come from the trip, the gazetteer and the trip check, never from a proposal input.
  */
-export function validateProposals(
+export function* validateProposals(
   proposalInputs: readonly ProposalInput[],
   context: ValidationContext,
-): ValidationResult {
+): Steps<ValidationResult> {
   const proposals: Proposal[] = [];
   const discardedInputs: DiscardedInput[] = [];
-  proposalInputs.forEach((proposalInput, inputIndex) => {
+  for (const [inputIndex, proposalInput] of proposalInputs.entries()) {
     const result = validateInput(context, proposalInput, proposals);
     if ('cause' in result) {
       discardedInputs.push({ inputIndex, ...result });
     } else {
       proposals.push(result);
     }
-  });
-  return { proposals: addWarnings(context.state, proposals), discardedInputs };
+    yield;
+  }
+  return { proposals: yield* addWarnings(context.state, proposals), discardedInputs };
 }
 
 /** Returns `state` with valid additions applied, without checking them. `places` holds those they name. */

@@ -27,6 +27,7 @@ export type ApiErrorCode =
   | 'mail_failed'
   | 'unsupported_file'
   | 'guide_unavailable'
+  | 'guide_trip_too_large'
   | 'guide_quota_exceeded';
 
 /** The body of every error response. `message` is for developers; the app words `errorCode`. */

@@ -1,6 +1,8 @@
 import {
   ChangeSetRejection,
   describeMessage,
+  MAX_GUIDE_EVENTS_PER_DAY,
+  MAX_GUIDE_EVENTS_PER_TRIP,
   getInputError,
   UnknownTimezoneError,
   type ApiErrorBody,
@@ -72,6 +74,7 @@ const API_ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   mail_failed: "The email couldn't be sent. Check the address and try again.",
   unsupported_file: "That kind of file isn't supported.",
   guide_unavailable: 'Guide unavailable, try again',
+  guide_trip_too_large: `The guide can read up to ${MAX_GUIDE_EVENTS_PER_DAY} events a day, and ${MAX_GUIDE_EVENTS_PER_TRIP} in a trip. Move or delete some to use it.`,
   guide_quota_exceeded: "You've reached the guide's limit for now. Try again later.",
 };
 

@@ -1,6 +1,6 @@
-import { extname, join } from 'node:path';
 import { Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
 import workerpool from 'workerpool';
+import { createProcessPool } from '../../common/process-pool.ts';
 import type { TripDates } from '../booking-reader.ts';
 import { FILE_TIMEOUT_MS, UNPACK_TIMEOUT_MS } from '../import-limits.ts';
 import type { PlaceList } from '../place-lists/place-list.ts';
@@ -10,8 +10,6 @@ import type { openFile } from './open-file.ts';
 import { unpackFile, type UnpackedFile } from './unpack-file.ts';
 
 const MAX_PROCESS_COUNT = 2;
-/** The extension is `.js` in the build, and `.ts` in the source. */
-const SCRIPT_PATH = join(import.meta.dirname, `open-file.worker${extname(import.meta.filename)}`);
 const TIMEOUT_FAILURE: FileFailure = { problem: { code: 'file_timeout' } };
 
 /**
@@ -21,19 +19,11 @@ const TIMEOUT_FAILURE: FileFailure = { problem: { code: 'file_timeout' } };
 @Injectable()
 export class UnpackPool implements OnApplicationShutdown {
   private readonly logger = new Logger(UnpackPool.name);
-  private readonly pool = workerpool.pool(SCRIPT_PATH, {
-    workerType: 'process',
-    maxWorkers: MAX_PROCESS_COUNT,
-    workerTerminateTimeout: 10,
-    forkOpts: {
-      execArgv: ['--expose-gc'],
-      // With a fixed threshold, glibc returns large freed blocks to the system.
-      env: { NODE_OPTIONS: process.env.NODE_OPTIONS, MALLOC_MMAP_THRESHOLD_: '131072' },
-      serialization: 'advanced',
-      // A parser's output can quote its input.
-      stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
-    },
-  });
+  private readonly pool = createProcessPool(
+    import.meta.dirname,
+    'open-file.worker',
+    MAX_PROCESS_COUNT,
+  );
 
   /** Rejects only if `signal` aborts. */
   unpackFile(bytes: Buffer, trip: TripDates, signal?: AbortSignal): Promise<UnpackedFile> {
