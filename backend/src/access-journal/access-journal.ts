@@ -40,6 +40,10 @@ const SUBJECT_BY_KIND: Record<JournalEntry['kind'], string> = {
   journal_started: 'journal',
 };
 
+async function readEntry(path: string): Promise<JournalEntry> {
+  return JSON.parse(await readFile(path, 'utf8')) as JournalEntry;
+}
+
 /**
  * Keeps the latest change of access of each account and trip in `MEDIA_DIRECTORY`, where a restore
  * of the database does not take it back. `JournalReplayService` reads it.
@@ -90,19 +94,25 @@ export class AccessJournal {
     const fileNames = existsSync(this.directory) ? await readdir(this.directory) : [];
     const entries: JournalEntry[] = [];
     for (const fileName of fileNames.filter((name) => name.endsWith('.json'))) {
-      entries.push(
-        JSON.parse(await readFile(join(this.directory, fileName), 'utf8')) as JournalEntry,
-      );
+      entries.push(await readEntry(join(this.directory, fileName)));
     }
     return entries;
   }
 
+  async isAccountDeleted(id: string): Promise<boolean> {
+    const path = this.getPath({ kind: 'account_deleted', id });
+    return existsSync(path) && (await readEntry(path)).kind === 'account_deleted';
+  }
+
+  private getPath({ kind, id }: JournalEntry): string {
+    return join(this.directory, `${SUBJECT_BY_KIND[kind]}-${id}.json`);
+  }
+
   /** Logs a failure instead of throwing, because the change has already committed. */
   private async writeEntry(entry: JournalEntry): Promise<void> {
-    const fileName = `${SUBJECT_BY_KIND[entry.kind]}-${entry.id}.json`;
     try {
       await assertMediaDirectory(this.config.MEDIA_DIRECTORY);
-      await replaceFile(join(this.directory, fileName), JSON.stringify(entry));
+      await replaceFile(this.getPath(entry), JSON.stringify(entry));
     } catch (error) {
       this.logger.error('access journal write failed', error);
     }

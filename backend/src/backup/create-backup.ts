@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { chmod, mkdir, writeFile } from 'node:fs/promises';
 import { devNull } from 'node:os';
 import { join } from 'node:path';
 import type { StorageConfig } from '../config/app-config.ts';
@@ -64,6 +64,8 @@ export async function createBackup(
 ): Promise<BackupSummary> {
   await assertEmptyDirectory(backupDirectory);
   await mkdir(backupDirectory, { recursive: true, mode: 0o700 });
+  // The directory may have existed, and `pg_dump` writes a file that anyone can read.
+  await chmod(backupDirectory, 0o700);
   const createdAt = new Date().toISOString();
   const dumpPath = join(backupDirectory, DUMP_FILE_NAME);
   const { rowCountsByTable, mediaPaths } = await dumpDatabase(DATABASE_URL, dumpPath);

@@ -20,6 +20,7 @@ import { TripStore } from '../trips/trip-store.ts';
 import { trips } from '../trips/trips.table.ts';
 import { lockUser } from '../users/user-queries.ts';
 import { users } from '../users/users.table.ts';
+import { reconcileRemovals } from './recovery-queries.ts';
 
 /** Without the journal, any password may have been changed and any companion removed. */
 async function suspendAccess({ orm }: Transaction): Promise<void> {
@@ -88,9 +89,10 @@ export class JournalReplayService implements OnApplicationBootstrap {
   /** A transfer must precede its owner's deletion, and a deletion the reuse of its address. */
   private async replayEntries(entries: readonly JournalEntry[]): Promise<void> {
     for (const { id, members } of entries.filter((entry) => entry.kind === 'members')) {
-      await this.tripStore.runWithLock(id, (trip) =>
-        trip.saveState(replayMemberChanges(trip.state, members)),
-      );
+      await this.tripStore.runWithLock(id, async (trip) => {
+        await trip.saveState(replayMemberChanges(trip.state, members));
+        await reconcileRemovals(trip);
+      });
     }
     for (const { id } of entries.filter(({ kind }) => kind === 'trip_deleted')) {
       await this.repeatTripDeletion(id);

@@ -26,7 +26,7 @@ export const users = pgTable(
     passwordHash: text('password_hash'),
     /** Set by a restore that cannot tell whether the password was changed after the backup. */
     isPasswordExpired: boolean('is_password_expired').notNull().default(false),
-    /** When the password or address last changed. Null if they are those of the sign-up. */
+    /** When the password or address was last set. Null for Apple, Google and version 1. */
     credentialsChangedAt: timestamp('credentials_changed_at', { withTimezone: true }),
     createdAt: timestamp('created_at', { withTimezone: true }).notNull().defaultNow(),
   },

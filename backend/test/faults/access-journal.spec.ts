@@ -19,8 +19,8 @@ import { pushOps } from '../support/test-trips.ts';
 
 // A restore takes seconds, so all tests read the result of this one.
 const server = await startRestorableServer(afterAll);
-const [deleted, changed, reset, moved, disowned] = await Promise.all(
-  Array.from({ length: 5 }, () => createAccount(server)),
+const [deleted, changed, reset, moved, disowned, signedUpAgain] = await Promise.all(
+  Array.from({ length: 6 }, () => createAccount(server)),
 );
 await server.waitForTasks();
 const [trip, deletedTrip, transferredTrip, orphanedTrip] = await Promise.all(
@@ -48,6 +48,7 @@ async function transferAndDeleteOwner({ owner, path }, { memberId }) {
 const deletedEmail = createEmail();
 await changeEmail(deleted, deletedEmail);
 await deleted.http.delete('/users/me').expect(204);
+await signedUpAgain.http.delete('/users/me').expect(204);
 await changed.http
   .put('/users/me/password')
   .send({ currentPassword: PASSWORD, newPassword: NEW_PASSWORD })
@@ -105,6 +106,18 @@ describe('a restore with the access journal', () => {
     const { http } = await restored.authenticateUser(removed);
 
     await http.get(trip.path).expect(403);
+  });
+
+  it("tells a removed member's phones", async () => {
+    expect(await listRestoredTrips(removed)).toMatchObject([{ removalReason: 'member_removed' }]);
+  });
+
+  it("does not give a deleted account's id to a new one", async () => {
+    const { id, email, accessToken } = signedUpAgain;
+
+    const account = await createAccount(restored, { email, earlierAccessTokens: [accessToken] });
+
+    expect(account.id).not.toBe(id);
   });
 
   it('keeps a demoted editor a viewer', async () => {

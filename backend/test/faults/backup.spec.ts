@@ -1,4 +1,4 @@
-import { appendFile, mkdir, readdir, rm } from 'node:fs/promises';
+import { appendFile, chmod, mkdir, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { MARKER_FILE_NAME, prepareMediaDirectory } from '../../src/storage/media-directory.ts';
@@ -37,6 +37,16 @@ describe('the backup command', () => {
       code: 1,
       stderr: expect.stringContaining(expectedMessage),
     });
+  });
+
+  it('closes an existing directory to other users', async () => {
+    const { config } = await startRestorableServer();
+    const directory = await createTemporaryDirectory();
+    await chmod(directory, 0o755);
+
+    await runCommand('backup', directory, config);
+
+    expect((await stat(directory)).mode & 0o777).toBe(0o700);
   });
 
   it('names a missing file and exits with 2', async () => {

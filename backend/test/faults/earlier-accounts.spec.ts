@@ -2,7 +2,12 @@ import { JwtService } from '@nestjs/jwt';
 import { afterAll, describe, expect, it } from 'vitest';
 import { finishRestore } from '../../src/database/finish-restore.ts';
 import { startAccountsServer } from '../support/accounts-server.ts';
-import { createAccount, createEmail } from '../support/test-accounts.ts';
+import {
+  backUpServer,
+  startRestorableServer,
+  startRestoredServer,
+} from '../support/restorable-server.ts';
+import { createAccount, createEmail, PASSWORD, signIn } from '../support/test-accounts.ts';
 import { createTestDatabase } from '../support/test-database.ts';
 
 // The restored database has none of the accounts of `server`.
@@ -45,6 +50,22 @@ describe('an account that is created again after a restore', () => {
     });
 
     expect(body.user.id).toBe(auth.user.id);
+  });
+
+  it('keeps its password at the next restore', async () => {
+    const firstServer = await startRestorableServer();
+    const backupDirectory = await backUpServer(firstServer);
+    const { email, accessToken, http } = await createAccount(firstServer);
+    await http
+      .put('/users/me/password')
+      .send({ currentPassword: PASSWORD, newPassword: 'the earlier password' })
+      .expect(204);
+    const secondServer = await startRestoredServer(backupDirectory, firstServer);
+    await createAccount(secondServer, { email, earlierAccessTokens: [accessToken] });
+
+    const thirdServer = await startRestoredServer(await backUpServer(secondServer), secondServer);
+
+    await signIn(thirdServer, email).expect(200);
   });
 
   it.each([

@@ -30,7 +30,7 @@ function getRecord(state: TripState, entity: WritableEntity, id: string): TripRe
 }
 
 function addDayDate(state: TripState, op: Op): Op {
-  const day = op.entity === 'event' ? state.day.get(op.after?.dayId as string) : undefined;
+  const day = state.day.get(op.after?.dayId as string);
   return day ? { ...op, dayDate: day.date } : op;
 }
 

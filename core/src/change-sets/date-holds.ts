@@ -1,6 +1,7 @@
 import type { Day, Expense, Op, TripEvent } from '../schemas/index.ts';
 import { countDaysBetween, type LocalDate } from '../time/index.ts';
 import { isJourney } from '../travel/index.ts';
+import { hasValues } from './field-values.ts';
 import { listLiveDays, listLiveRecords, type TripState } from './trip-state.ts';
 
 type DatedRecord = { entity: 'event'; record: TripEvent } | { entity: 'expense'; record: Expense };
@@ -20,13 +21,13 @@ export function listFixedEvents(state: TripState, events: readonly TripEvent[]):
 }
 
 /** Leaves out an op whose `dayId` lost the merge that gave `state`. */
-export function mapOpDatesByEventId(
+export function mapOpDatesByRecordId(
   state: TripState,
   ops: readonly Op[],
 ): Map<string, LocalDate | undefined> {
   const datedOps = ops.filter(
-    ({ id, after, dayDate }) =>
-      dayDate && (after?.dayId === undefined || after.dayId === state.event.get(id)?.dayId),
+    ({ entity, id, after, dayDate }) =>
+      dayDate && hasValues(state[entity].get(id) ?? {}, { dayId: after?.dayId }),
   );
   return new Map(datedOps.map(({ id, dayDate }) => [id, dayDate]));
 }
@@ -59,7 +60,7 @@ export function listDateHolds(
     ...expenses.map((record) => ({ entity: 'expense' as const, record })),
   ];
   const days = listLiveDays(state);
-  const opDates = mapOpDatesByEventId(state, ops);
+  const opDates = mapOpDatesByRecordId(state, ops);
   return datedRecords.map((datedRecord) => {
     const { id, dayId } = datedRecord.record;
     const date = opDates.get(id) ?? earlierDates.get(dayId ?? '');

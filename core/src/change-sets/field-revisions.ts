@@ -30,11 +30,15 @@ export function getRestoreTime({ createdAt, fieldUpdatedAt }: TripRecord): strin
 
 /**
  * Returns the fields for which `op` was built from `record`. An update's other fields come from an
- * older state whose revisions are unknown. A create lists what it changes in the tombstone.
+ * older state whose revisions are unknown. A create lists what it changes in the tombstone. A delete
+ * lists only `dayId`, which a move leaves equal if the day has moved to the chosen date too.
  */
 function listBasedFields({ op, before, after }: Op, record: TripRecord): string[] {
   if (op === 'create') {
     return record.isDeleted ? listDifferentFields(record, after ?? {}) : [];
+  }
+  if (op === 'delete') {
+    return 'dayId' in record ? ['dayId'] : [];
   }
   const outdatedFields = listDifferentFields(record, before ?? {});
   return Object.keys(after ?? {}).filter((name) => !outdatedFields.includes(name));

@@ -22,15 +22,19 @@ function groupEditsByAuthor({ entity, record }: EntityRecord, fieldNames: string
   }));
 }
 
-/** Returns the values that differ from `seenValues`; all values if none were seen. */
+/** Returns the values that differ from `seenValues` or `seenRevisionIds`; all if none were seen. */
 function listUnseenEdits(
   { entity, record }: EntityRecord,
   seenValues?: FieldValues | null,
+  seenRevisionIds: Op['baseRevisionIds'] = {},
 ): UnseenEdit[] {
-  const fieldNames = seenValues
+  const changedFields = seenValues
     ? listDifferentFields(record, pickWritableValues(entity, seenValues))
     : Object.keys(pickWritableValues(entity, record));
-  return groupEditsByAuthor({ entity, record }, fieldNames);
+  const rewrittenFields = Object.keys(pickWritableValues(entity, seenRevisionIds)).filter(
+    (name) => (getFieldRevision(record, name)?.id ?? null) !== seenRevisionIds[name],
+  );
+  return groupEditsByAuthor({ entity, record }, [...changedFields, ...rewrittenFields]);
 }
 
 /** Version 1 sends no `childRevisionIds`, so its deletes report only new children. */
@@ -52,7 +56,7 @@ function listUnseenChildEdits(state: TripState, op: Op): UnseenEdit[] {
 export function findDiscardedEdits(state: TripState, op: Op, record: TripRecord): UnseenEdit[] {
   const before = op.before ?? {};
   return [
-    ...listUnseenEdits({ entity: op.entity, record }, before),
+    ...listUnseenEdits({ entity: op.entity, record }, before, op.baseRevisionIds),
     ...listUnseenChildEdits(state, op),
     ...listChildren(state, op, 'part').flatMap((part) =>
       listUnseenEdits(part, before[part.entity] as FieldValues | null | undefined),

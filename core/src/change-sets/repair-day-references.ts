@@ -38,6 +38,29 @@ export function repairDayReference(
   reportChangedDate(transaction, event, chosenDate, keptDay, opAuthorId);
 }
 
+/**
+ * Keeps an expense on its date, if that is in the trip, when its day was removed or has another date
+ * than the `opDate` that its author saw.
+ */
+export function repairExpenseDay(
+  transaction: MergeTransaction,
+  expenseId: string,
+  opDate: LocalDate | undefined,
+): void {
+  const { state } = transaction;
+  const expense = state.expense.get(expenseId);
+  const day = state.day.get(expense?.dayId ?? '');
+  if (!expense || expense.isDeleted || !day) {
+    return;
+  }
+  const chosenDate = opDate ?? day.date;
+  const isOutdated = day.isDeleted || (chosenDate !== day.date && !transaction.hasWritten('day'));
+  const keptDay = isOutdated && listLiveDays(state).find(({ date }) => date === chosenDate);
+  if (keptDay) {
+    transaction.reviseRecord('expense', expense, { dayId: keptDay.id });
+  }
+}
+
 /** Without `ops`, the set has restored whole records, and those stay as restored. */
 export function holdDatedRecords(transaction: MergeTransaction, ops: readonly Op[]): void {
   const { initialState, state, previousRecords } = transaction;

@@ -1,8 +1,8 @@
 import type { FieldValues, Op } from '../schemas/index.ts';
 import { ChangeSetRejection, type MergeTransaction } from './merge-transaction.ts';
 import type { RecordReference } from './relations.ts';
-import { mapOpDatesByEventId } from './date-holds.ts';
-import { holdDatedRecords, repairDayReference } from './repair-day-references.ts';
+import { mapOpDatesByRecordId } from './date-holds.ts';
+import { holdDatedRecords, repairDayReference, repairExpenseDay } from './repair-day-references.ts';
 import { listLiveRecords } from './trip-state.ts';
 
 function repairPlaceReference(
@@ -33,7 +33,7 @@ function hasDeletedRecord(transaction: MergeTransaction, entity: 'day' | 'place'
 }
 
 /**
- * Moves each live event on a removed or unknown day to the nearest live day, and restores each
+ * Corrects the day of each event and expense whose day was removed or moved, and restores each
  * deleted place that a live event or day uses. A reference to an erased place is cleared.
  */
 export function repairReferences(transaction: MergeTransaction, ops: readonly Op[]): void {
@@ -42,7 +42,7 @@ export function repairReferences(transaction: MergeTransaction, ops: readonly Op
   const eventIds = isAnyEventAffected
     ? Array.from(transaction.state.event.keys())
     : transaction.listWrittenIds('event');
-  const opDates = mapOpDatesByEventId(transaction.state, ops);
+  const opDates = mapOpDatesByRecordId(transaction.state, ops);
   holdDatedRecords(transaction, ops);
   for (const eventId of eventIds) {
     const event = transaction.state.event.get(eventId);
@@ -52,6 +52,10 @@ export function repairReferences(transaction: MergeTransaction, ops: readonly Op
       repairPlaceReference(transaction, { entity: 'event', id: eventId }, 'endPlaceId');
     }
   }
+  const expenseIds = hasDeletedRecord(transaction, 'day')
+    ? Array.from(transaction.state.expense.keys())
+    : transaction.listWrittenIds('expense');
+  expenseIds.forEach((id) => repairExpenseDay(transaction, id, opDates.get(id)));
   if (transaction.hasWritten('day') || transaction.hasWritten('place')) {
     for (const day of listLiveRecords(transaction.state.day)) {
       repairPlaceReference(transaction, { entity: 'day', id: day.id }, 'destinationPlaceId');

@@ -1,6 +1,14 @@
-import { listLiveRecords, pickWritableValues, type TripState } from '../change-sets/index.ts';
+import { getFieldAuthorId } from '../change-sets/field-revisions.ts';
+import {
+  findMemberRole,
+  listLiveRecords,
+  pickWritableValues,
+  type TripState,
+} from '../change-sets/index.ts';
 import { WRITABLE_ENTITIES, type Op, type TripRecord } from '../schemas/index.ts';
-import { findTombstone, groupConflicts, listLostFields } from './lost-fields.ts';
+import { findTombstone, groupConflicts, listLostFields, type LostField } from './lost-fields.ts';
+import { hasEqualWriteTime } from './merge-later-fields.ts';
+import { isDeletionReverted } from './recover-records.ts';
 
 function listMissingRecordOps(copy: TripState, state: TripState): Op[] {
   return WRITABLE_ENTITIES.flatMap((entity) =>
@@ -28,28 +36,61 @@ function listMissingLostValueOps(copy: TripState, state: TripState): Op[] {
     });
 }
 
+/** The server repeats no deletion of a shared record for a user who has since become a viewer. */
+function listMissingDeletionOps(copy: TripState, state: TripState, userId: string): Op[] {
+  if (findMemberRole(state, userId) !== 'viewer') {
+    return [];
+  }
+  return WRITABLE_ENTITIES.flatMap((entity) =>
+    listLiveRecords<TripRecord>(state[entity])
+      .filter((record) => {
+        const copied = copy[entity].get(record.id);
+        return (
+          copied?.isDeleted && copied.updatedBy === userId && !isDeletionReverted(copied, record)
+        );
+      })
+      .map(({ id }): Op => ({ op: 'delete', entity, id, before: null, after: null })),
+  );
+}
+
 /**
  * Returns, as ops, what a phone showed in `copy` and `recoveredState` lacks. Ordinary edits explain
  * most differences of a superseded copy. It lists only the user's own values that a companion
- * replaced, because the restore may have lost the `lostValue` that would have told them.
+ * replaced, because the restore may have lost the `lostValue` that would have told them, and those
+ * of their own records that lost a tie. The date of a day that holds their event counts as theirs.
  */
 export function listUnrecoveredOps(
   copy: TripState,
   recoveredState: TripState,
   { userId, isSuperseded }: { userId: string; isSuperseded: boolean },
 ): Op[] {
-  const replacedOps = groupConflicts(listLostFields(copy, recoveredState))
-    .filter(({ loserId, winnerId }) => !isSuperseded || (loserId === userId && winnerId !== userId))
-    .map(({ entity, id, keptValues, lostValues }): Op => ({
+  const chosenDayIds = new Set(
+    listLiveRecords(copy.event)
+      .filter((event) => getFieldAuthorId(event, 'dayId') === userId)
+      .map(({ dayId }) => dayId),
+  );
+
+  function isListed({ record, fieldName, conflict }: LostField): boolean {
+    const { entity, id, keptValues, loserId, winnerId } = conflict;
+    const keptRecord = keptValues && 'authorId' in record && recoveredState[entity].get(id);
+    const isTie = !!keptRecord && hasEqualWriteTime(record, keptRecord, fieldName);
+    const isOwnValue = loserId === userId || (fieldName === 'date' && chosenDayIds.has(id));
+    return !isSuperseded || (isOwnValue && (winnerId !== userId || isTie));
+  }
+
+  const replacedOps = groupConflicts(listLostFields(copy, recoveredState).filter(isListed)).map(
+    ({ entity, id, keptValues, lostValues }): Op => ({
       op: keptValues ? 'update' : 'create',
       entity,
       id,
       before: keptValues,
       after: lostValues,
-    }));
+    }),
+  );
   return [
     ...listMissingRecordOps(copy, recoveredState),
     ...replacedOps,
+    ...listMissingDeletionOps(copy, recoveredState, userId),
     ...listMissingLostValueOps(copy, recoveredState),
   ];
 }

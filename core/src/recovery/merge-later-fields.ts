@@ -11,6 +11,15 @@ export function hasRecentWrite(
   return fieldNames.some((name) => recentIds.has(getFieldRevision(record, name)?.id ?? ''));
 }
 
+/** Either of two such writes may be the later one. */
+export function hasEqualWriteTime(
+  first: TripRecord,
+  second: TripRecord,
+  fieldName: string,
+): boolean {
+  return getWriteTime(first, [fieldName]) === getWriteTime(second, [fieldName]);
+}
+
 /**
  * Returns the fields whose merge unit `offered` wrote later than `stored`. A recent stored write
  * wins a tie, because a merge raises a write's time to that of the value that it replaces. A recent

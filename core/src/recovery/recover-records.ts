@@ -1,17 +1,28 @@
 import { canRestoreRecord } from '../change-sets/authorize-restore.ts';
 import { getRestoreTime } from '../change-sets/field-revisions.ts';
-import { getParentReference, listLiveRecords, type TripState } from '../change-sets/index.ts';
+import {
+  findMemberRole,
+  getParentReference,
+  listLiveRecords,
+  type TripState,
+} from '../change-sets/index.ts';
 import type { MergeTransaction } from '../change-sets/merge-transaction.ts';
 import { getErasedValues } from '../retention/index.ts';
 import {
   ENTITIES,
   getDeclaration,
   isWritableEntity,
+  WRITABLE_ENTITIES,
   type Entity,
   type FieldValues,
   type TripRecord,
 } from '../schemas/index.ts';
-import { copyFields, copyRestoreTime, listLaterFields } from './merge-later-fields.ts';
+import {
+  copyFields,
+  copyRestoreTime,
+  hasEqualWriteTime,
+  listLaterFields,
+} from './merge-later-fields.ts';
 
 /** The entities that make up a trip's dates and people. A copy's first batch holds all of them. */
 export const FIRST_BATCH_ENTITIES: readonly Entity[] = ['trip', 'day', 'tripMember'];
@@ -54,7 +65,7 @@ function buildMissingRecord(
 }
 
 /** Whether `liveRecord` came back, by a restore or an undo, after the deletion that left `tombstone`. */
-function isDeletionReverted(tombstone: TripRecord, liveRecord: TripRecord): boolean {
+export function isDeletionReverted(tombstone: TripRecord, liveRecord: TripRecord): boolean {
   const restoreTime = getRestoreTime(liveRecord);
   return restoreTime > getRestoreTime(tombstone) && restoreTime >= tombstone.updatedAt;
 }
@@ -80,7 +91,7 @@ function mergeRecords(
   { state, revision }: MergeTransaction,
   entity: Entity,
   { stored, offered }: { stored: TripRecord; offered: TripRecord },
-  recentIds: ReadonlySet<string>,
+  { isSuperseded, recentIds }: OfferContext,
 ): TripRecord {
   const takesIsDeleted = shouldTakeIsDeleted(stored, offered, recentIds);
   if (
@@ -91,7 +102,9 @@ function mergeRecords(
   }
   const fieldNames =
     isWritableEntity(entity) && !offered.isErased
-      ? listLaterFields(entity, stored, offered, recentIds)
+      ? listLaterFields(entity, stored, offered, recentIds).filter(
+          (name) => !isSuperseded || !hasEqualWriteTime(stored, offered, name),
+        )
       : [];
   const record = copyRestoreTime(copyFields(stored, offered, fieldNames), offered);
   const { isDeleted, revisionId, updatedAt, updatedBy } = offered;
@@ -102,7 +115,7 @@ function recoverRecord(
   transaction: MergeTransaction,
   entity: Entity,
   offered: TripRecord,
-  { isSuperseded, recentIds }: OfferContext,
+  context: OfferContext,
 ): void {
   const userId = transaction.revision.author.id;
   const declaration = getDeclaration(entity);
@@ -115,18 +128,50 @@ function recoverRecord(
   // A later copy can have brought back everything but this user's own records. A stored `lostValue`
   // stays, because an undo may have restored it and it is the only copy of its value.
   const isOwnEdit = offered.updatedBy === userId && entity !== 'lostValue';
-  const isOutdated = isSuperseded && !(isOwn && (!stored || isOwnEdit));
+  const isOutdated = context.isSuperseded && !(isOwn && (!stored || isOwnEdit));
   if (!isAuthorized || isOutdated || !hasReferencedRecords(transaction.state, entity, offered)) {
     return;
   }
   const record = stored
-    ? mergeRecords(transaction, entity, { stored, offered }, recentIds)
+    ? mergeRecords(transaction, entity, { stored, offered }, context)
     : buildMissingRecord(entity, offered, userId);
   if (record && record !== stored) {
     transaction.putRecord(entity, {
       ...record,
       ...(declaration.isShared?.(record) && { wasShared: true }),
     });
+  }
+}
+
+/**
+ * Repeats what authors deleted of their own records before they lost the right to edit. A viewer's
+ * copy speaks for that viewer, and the owner's for former members.
+ */
+export function recoverAuthorDeletions(
+  transaction: MergeTransaction,
+  offer: TripState,
+  { recentIds }: OfferContext,
+): void {
+  const { state, revision } = transaction;
+  const role = findMemberRole(state, revision.author.id);
+  const isTrusted = (authorId: string): boolean =>
+    role === 'viewer'
+      ? authorId === revision.author.id
+      : role === 'owner' && !findMemberRole(state, authorId);
+  for (const entity of WRITABLE_ENTITIES) {
+    for (const offered of offer[entity].values()) {
+      const { id, isDeleted, revisionId, updatedAt, updatedBy } = offered;
+      const stored = state[entity].get(id);
+      if (
+        isDeleted &&
+        stored &&
+        isOwnRecord(stored, updatedBy) &&
+        isTrusted(updatedBy) &&
+        shouldTakeIsDeleted(stored, offered, recentIds)
+      ) {
+        transaction.putRecord(entity, { ...stored, isDeleted, revisionId, updatedAt, updatedBy });
+      }
+    }
   }
 }
 

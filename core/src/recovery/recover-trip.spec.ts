@@ -12,52 +12,28 @@ import {
   STATE,
   TRIP_ID,
 } from '../../test/merge-fixture.ts';
+import { offerCopy, setCompanion } from '../../test/offer-copy.ts';
 import { listAcceptedOps } from '../../test/plan-summary.ts';
 import {
   buildDateChangeOps,
   buildCreateOp,
   createId,
   EMPTY_TRIP_STATE,
-  ENTITIES,
   findMemberRole,
   findTrip,
   listLiveRecords,
   MAX_TRIP_BYTES,
   upsertRecords,
 } from '../index.ts';
-import { recoverTrip } from './recover-trip.ts';
-
-const MEMBER_ID = createId();
-
-function offerCopy(state, copy, author = OWNER, recentChangeSets = []) {
-  const records = Object.fromEntries(
-    ENTITIES.map((entity) => [entity, [...copy[entity].values()]]),
-  );
-  const request = { tripId: TRIP_ID, databaseEpoch: '', version: 9, isLastBatch: true, records };
-  return recoverTrip(state, request, {
-    author,
-    serverTime: '2027-06-01T00:00:00.000Z',
-    isSuperseded: false,
-    recentChangeSets,
-  });
-}
 
 /** Merges `ops` with a time before the backup's last writes, and then offers an unchanged copy. */
 function offerCopyAfterBackdatedOps(ops) {
   const { state, changeSet, previousRecords } = commitOps(STATE, ops, {
     time: '2020-01-01T00:00:00.000Z',
   });
-  return offerCopy(state, STATE, OWNER, [{ id: changeSet.id, previousRecords }]);
-}
-
-function setCompanion(values = {}, state = STATE) {
-  const member = {
-    ...STATE.tripMember.get(TRIP_ID),
-    id: MEMBER_ID,
-    userId: COMPANION.id,
-    role: 'editor',
-  };
-  return upsertRecords(state, { tripMember: [{ ...member, ...values }] });
+  return offerCopy(state, STATE, OWNER, {
+    recentChangeSets: [{ id: changeSet.id, previousRecords }],
+  });
 }
 
 describe('recoverTrip', () => {
@@ -108,7 +84,9 @@ describe('recoverTrip', () => {
     const previousRecords = [{ entity: 'event', id: CASTLE_ID, record: copy.event.get(CASTLE_ID) }];
     const undo = { id: createId(), undoneChangeSetId: changeSet.id, previousRecords };
 
-    expect(offerCopy(STATE, copy, OWNER, [undo]).event.get(CASTLE_ID).title).toBe('Castle');
+    expect(
+      offerCopy(STATE, copy, OWNER, { recentChangeSets: [undo] }).event.get(CASTLE_ID).title,
+    ).toBe('Castle');
   });
 
   it('keeps a day removal from after the restore if the times are equal', () => {
@@ -129,7 +107,9 @@ describe('recoverTrip', () => {
     const stored = upsertRecords(commit.state, { lostValue: [dismissed] });
     const recentChangeSet = { id: commit.changeSet.id, previousRecords: commit.previousRecords };
 
-    const state = offerCopy(stored, applyCompanionOps([DELETE_CASTLE]), OWNER, [recentChangeSet]);
+    const state = offerCopy(stored, applyCompanionOps([DELETE_CASTLE]), OWNER, {
+      recentChangeSets: [recentChangeSet],
+    });
 
     expect(listLiveRecords(state.lostValue)).toMatchObject([{ lostValues: { note: 'Early' } }]);
   });
@@ -147,7 +127,9 @@ describe('recoverTrip', () => {
       time: LATER_TIME,
     });
 
-    const { lostValue } = offerCopy(state, copy, OWNER, [{ id: changeSet.id, previousRecords }]);
+    const { lostValue } = offerCopy(state, copy, OWNER, {
+      recentChangeSets: [{ id: changeSet.id, previousRecords }],
+    });
 
     const lostDates = listLiveRecords(lostValue).filter(({ recordId }) => recordId === TRIP_ID);
     expect(lostDates).toMatchObject([{ authorId: OWNER.id }, { authorId: COMPANION.id }]);
@@ -222,6 +204,15 @@ describe('recoverTrip', () => {
     expect(offerCopy(setCompanion({ role: 'viewer' }), copy, COMPANION)).toBeNull();
   });
 
+  it("ends that wait once the owner's copy has not repeated the promotion", () => {
+    const copy = setCompanion({ updatedAt: LATER_TIME });
+    const context = { recoveredUserIds: [OWNER.id] };
+
+    const state = offerCopy(setCompanion({ role: 'viewer' }), copy, COMPANION, context);
+
+    expect(findMemberRole(state, COMPANION.id)).toBe('viewer');
+  });
+
   it.each([
     [OWNER, COMPANION.id],
     [COMPANION, OWNER.id],
@@ -259,9 +250,9 @@ describe('the recovery of a personal packing item', () => {
   it('gives no conflict to a companion who offers a record with its id', () => {
     const { state, changeSet, previousRecords } = addItem('Insulin');
 
-    const { lostValue } = offerCopy(state, addItem('Hat', COMPANION).state, COMPANION, [
-      { id: changeSet.id, previousRecords },
-    ]);
+    const { lostValue } = offerCopy(state, addItem('Hat', COMPANION).state, COMPANION, {
+      recentChangeSets: [{ id: changeSet.id, previousRecords }],
+    });
 
     expect(lostValue.size).toBe(0);
   });

@@ -8,7 +8,7 @@ import { growsBeyondSizeLimit } from '../sync/trip-size.ts';
 import { parseOfferedRecords } from './parse-offered-records.ts';
 import { recoverCalendar } from './recover-calendar.ts';
 import { isPromotionAwaited, recoverMembers, recoverOwnMembership } from './recover-members.ts';
-import { recoverRecords, type OfferContext } from './recover-records.ts';
+import { recoverAuthorDeletions, recoverRecords, type OfferContext } from './recover-records.ts';
 import type { RecoveryRequest } from './recovery-request.ts';
 import { reportLostValues, type RecentChangeSet } from './report-lost-values.ts';
 
@@ -74,7 +74,9 @@ export function recoverTrip(
   );
   let nextState = state;
   try {
-    runRecovery(transaction, offer, { isSuperseded, recentIds });
+    const context = { isSuperseded, recentIds };
+    runRecovery(transaction, offer, context);
+    recoverAuthorDeletions(transaction, offer, context);
     // The first transaction also holds conflicts for moved events, which a later batch corrects.
     const report = new MergeTransaction(transaction.state, revision);
     if (!isSuperseded && findMemberRole(report.state, author.id) !== 'viewer') {
@@ -90,5 +92,7 @@ export function recoverTrip(
     }
   }
   const isMember = findMemberRole(nextState, author.id) !== undefined;
-  return isMember && !isPromotionAwaited(nextState, offer, author.id) ? nextState : null;
+  const hasOwnerOffered = recoveredUserIds.includes(findTrip(nextState)?.ownerId ?? '');
+  const isWaiting = !hasOwnerOffered && isPromotionAwaited(nextState, offer, author.id);
+  return isMember && !isWaiting ? nextState : null;
 }

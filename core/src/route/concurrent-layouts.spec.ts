@@ -2,7 +2,12 @@ import { describe, expect, it } from 'vitest';
 import { commitOps, COMPANION, tryOps, tryUndo } from '../../test/build-trip.ts';
 import { getOps } from '../../test/plan-summary.ts';
 import { buildRouteState } from '../../test/routes.ts';
-import { buildCreateOp, buildUpdateOps } from '../change-sets/index.ts';
+import {
+  addBaseRevisionIds,
+  buildCreateOp,
+  buildDeleteOp,
+  buildUpdateOps,
+} from '../change-sets/index.ts';
 import { createId } from '../create-id.ts';
 import { findPlanEvent, getTripPlan } from '../plan/index.ts';
 import { createRemovalLayout, createSwapLayout } from './day-layouts.ts';
@@ -31,6 +36,22 @@ function getEventDate(result) {
   return findPlanEvent(getTripPlan(result.state), id).date;
 }
 
+function commitExpense(targetState, dayIndex = 0) {
+  const op = buildCreateOp(state, 'expense', id, { amountMinor: 450, dayId: days[dayIndex].id });
+  return commitOps(targetState, [op], { author: COMPANION });
+}
+
+function getExpenseDay(result) {
+  const { dayId } = result.state.expense.get(id);
+  return getTripPlan(result.state).days.find((day) => day.id === dayId);
+}
+
+function buildRemovalOps(source = state) {
+  return getOps(
+    buildLayoutOps(source, createRemovalLayout(getTripPlan(source), days[1].id, false)),
+  );
+}
+
 describe('a swap of two days', () => {
   it('writes no event that moves with its day', () => {
     expect(buildSwapOps().map(({ entity }) => entity)).toEqual(['day', 'day']);
@@ -57,11 +78,25 @@ describe('a swap of two days', () => {
   });
 
   it('keeps the date of an expense', () => {
-    const op = buildCreateOp(state, 'expense', id, { amountMinor: 450, dayId: days[0].id });
+    const result = commitOps(commitExpense(state).state, buildSwapOps());
 
-    const result = commitOps(commitOps(state, [op]).state, buildSwapOps());
+    expect(getExpenseDay(result)?.date).toBe(days[0].date);
+  });
 
-    expect(result.state.day.get(result.state.expense.get(id).dayId).date).toBe(days[0].date);
+  it('keeps the date of an expense that arrives after it', () => {
+    const result = commitExpense(commitOps(state, buildSwapOps()).state);
+
+    expect(getExpenseDay(result)?.date).toBe(days[0].date);
+  });
+
+  it('is rejected if it moves a train that a companion has moved', () => {
+    const trainState = commitEvent(state, 'transport').state;
+    const moveOps = buildUpdateOps(trainState, 'event', id, { dayId: days[3].id });
+    const swapOps = buildSwapOps(0, trainState, { movesFixedEvents: true });
+
+    const result = tryOps(commitOps(trainState, moveOps, { author: COMPANION }).state, swapOps);
+
+    expect(result.errorCode).toBe('date_change_conflict');
   });
 
   it('is rejected if a companion has moved one of its days', () => {
@@ -108,12 +143,46 @@ describe('a move of a train that loses to a later one', () => {
   });
 });
 
+describe('a move of a train to the date that its day has just taken', () => {
+  it('is reported when a deletion that had not seen it arrives', () => {
+    const trainState = commitEvent(state, 'transport').state;
+    const swap = commitOps(trainState, buildSwapOps(0, trainState, { movesFixedEvents: true }));
+    const moveOps = buildUpdateOps(trainState, 'event', id, { dayId: days[1].id });
+    const deleteOps = addBaseRevisionIds([buildDeleteOp(trainState, 'event', id)], trainState);
+
+    const result = commitOps(
+      commitOps(swap.state, moveOps, { author: COMPANION }).state,
+      deleteOps,
+    );
+
+    expect(result.conflicts).toMatchObject([{ kind: 'deleted', loserId: COMPANION.id }]);
+  });
+});
+
 describe('the removal of a day', () => {
   it('reports an unseen train whose date leaves the trip', () => {
-    const ops = getOps(buildLayoutOps(state, createRemovalLayout(plan, days[1].id, false)));
-
-    const result = commitOps(commitEvent(state, 'transport', 4).state, ops);
+    const result = commitOps(commitEvent(state, 'transport', 4).state, buildRemovalOps());
 
     expect(result.conflicts).toMatchObject([{ kind: 'moved', loserId: COMPANION.id }]);
+  });
+
+  it('keeps the date of its expense', () => {
+    const expenseState = commitExpense(state, 1).state;
+
+    const result = commitOps(expenseState, buildRemovalOps(expenseState));
+
+    expect(getExpenseDay(result)?.date).toBe(days[1].date);
+  });
+
+  it('keeps the date of an expense that its author had not seen', () => {
+    const result = commitOps(commitExpense(state, 1).state, buildRemovalOps());
+
+    expect(getExpenseDay(result)?.date).toBe(days[1].date);
+  });
+
+  it('keeps the date of an expense that arrives after it', () => {
+    const result = commitExpense(commitOps(state, buildRemovalOps()).state, 1);
+
+    expect(getExpenseDay(result)?.date).toBe(days[1].date);
   });
 });

@@ -31,10 +31,16 @@ function buildPlacementOps(
     return [buildDeleteOp(state, 'event', event.id)];
   }
   const { id: dayId, date: dayDate } = targetDays[slotIndex];
-  // A fixed event that moves with its day changes no field, but the merge needs its `dayDate`.
-  const emptyOp: Op = { op: 'update', entity: 'event', id: event.id, before: {}, after: {} };
-  const [op = emptyOp] = buildUpdateOps(state, 'event', event.id, { dayId, nightCount });
-  return [{ ...op, dayDate }, ...buildBookedDateOps(state, event, dayDate)];
+  // It names `dayId` even if the event moves with its day, so that a concurrent move rejects the set.
+  const op: Op = {
+    op: 'update',
+    entity: 'event',
+    id: event.id,
+    before: { dayId: event.dayId, nightCount: event.nightCount },
+    after: { dayId, nightCount },
+    dayDate,
+  };
+  return [op, ...buildBookedDateOps(state, event, dayDate)];
 }
 
 /**

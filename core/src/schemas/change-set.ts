@@ -24,7 +24,7 @@ export interface Op {
    */
   before: FieldValues | null;
   after: FieldValues | null;
-  /** The date that the author chose for an event. It counts if the day is removed or moves. */
+  /** The date that the author chose for `after.dayId`. It counts if the day is removed or moves. */
   dayDate?: LocalDate;
   /** If the op changes a day's date, the events that its author saw on that day. */
   seenEventIds?: string[];

@@ -56,7 +56,8 @@ export function buildDayDeletionOps(
   return [
     ...listLiveRecords(state.expense)
       .filter((expense) => expense.dayId === dayId)
-      .flatMap(({ id }) => buildUpdateOps(state, 'expense', id, { dayId: expenseDayId })),
+      .flatMap(({ id }) => buildUpdateOps(state, 'expense', id, { dayId: expenseDayId }))
+      .map((op) => ({ ...op, dayDate: state.day.get(dayId)?.date })),
     buildDeleteOp(state, 'day', dayId),
   ];
 }

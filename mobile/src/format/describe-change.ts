@@ -22,6 +22,7 @@ interface ChangeParameters {
   saved: { name: string };
   record_restored: { label: RecordLabel | StoredText };
   record_changed: { label: RecordLabel | StoredText };
+  record_deleted: { label: RecordLabel };
   trip_created: unknown;
   trip_edited: unknown;
   trip_deleted: unknown;
@@ -85,6 +86,7 @@ const CHANGE_WORDING: Wording<ChangeParameters> = {
   saved: ({ name }) => `Saved ${name}`,
   record_restored: ({ label }) => `Restored ${describeRecord(label)}`,
   record_changed: ({ label }) => `Changed ${describeRecord(label)}`,
+  record_deleted: ({ label }) => `Deleted ${describeRecord(label)}`,
   trip_created: 'Created the trip',
   trip_edited: 'Edited the trip',
   trip_deleted: 'Deleted the trip',

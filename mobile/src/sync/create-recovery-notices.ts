@@ -21,7 +21,10 @@ export function createRecoveryNotices(
   const edits = ops.map((op) =>
     createRefusedEdit({
       changeSet: { ...createChangeSet({ tripId, appliedAt: receivedAt }), ops: [op] },
-      description: { code: 'record_changed', label: getRecordLabel(pulledState, op.entity, op.id) },
+      description: {
+        code: op.op === 'delete' ? 'record_deleted' : 'record_changed',
+        label: getRecordLabel(pulledState, op.entity, op.id),
+      },
     }),
   );
   const tripTitle = pulledState.trip.get(tripId)?.title ?? '';

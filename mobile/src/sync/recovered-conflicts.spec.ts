@@ -1,4 +1,6 @@
 import { setUpBackup } from '../../test/sync/backed-up-trip';
+import { DROP_RESPONSE } from '../../test/sync/request-faults';
+import { FORWARD_ALL } from '../../test/sync/test-phone';
 
 /** The owner's note has lost to the companion's, and the server is restored before the owner pulls. */
 async function restoreAfterConflict() {
@@ -35,4 +37,25 @@ describe('a conflict that its loser had not pulled before a restore', () => {
 
     expect(phone.notices).toMatchObject([{ conflict: { lostValues: { note: 'Earlier' } } }]);
   });
+});
+
+it('keeps a recovered conflict if the undo of its winner changes nothing', async () => {
+  const { phone, companionPhone, restoreBackup, pollOnce } = await setUpBackup();
+  companionPhone.interceptRequest = DROP_RESPONSE;
+  await phone.updateEvent({ note: 'Earlier' });
+  await pollOnce();
+  await companionPhone.updateEvent({ note: 'Later' });
+  await pollOnce();
+  await companionPhone.setOnline(false);
+  await companionPhone.undoLatestChange();
+  restoreBackup();
+  await pollOnce();
+  await phone.updateEvent({ note: 'Latest' });
+  await pollOnce();
+
+  companionPhone.interceptRequest = FORWARD_ALL;
+  await companionPhone.setOnline(true);
+  await pollOnce();
+
+  expect(phone.notices).toMatchObject([{ conflict: { lostValues: { note: 'Earlier' } } }]);
 });

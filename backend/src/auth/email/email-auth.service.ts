@@ -51,6 +51,8 @@ export class EmailAuthService {
           emailStatus: 'unconfirmed',
           displayName: chooseDisplayName(displayName, email),
           passwordHash,
+          // With an earlier id, the journal may hold an earlier password.
+          credentialsChangedAt: new Date(),
         })
         .onConflictDoNothing()
         .returning();

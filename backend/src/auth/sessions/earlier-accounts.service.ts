@@ -1,6 +1,7 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { JwtService } from '@nestjs/jwt';
 import { eq } from 'drizzle-orm';
+import { AccessJournal } from '../../access-journal/access-journal.ts';
 import { APP_CONFIG, type AppConfig } from '../../config/app-config.ts';
 import { readDatabaseEpoch } from '../../database/database-epoch.ts';
 import type { Transaction } from '../../database/database.service.ts';
@@ -12,12 +13,13 @@ import { hashIdentity, type AccessTokenClaims, type Identity } from './access-to
 export class EarlierAccountsService {
   constructor(
     @Inject(APP_CONFIG) private readonly config: AppConfig,
+    private readonly accessJournal: AccessJournal,
     private readonly jwtService: JwtService,
   ) {}
 
   /**
    * Returns the id for a new account if one of `accessTokens` was signed for the same identity
-   * before a restore, and no account has its id. The token may have expired.
+   * before a restore, and its account was lost, not deleted. The token may have expired.
    */
   async findUserId(
     { client, orm }: Transaction,
@@ -34,7 +36,8 @@ export class EarlierAccountsService {
       if (
         claims?.identityHash === hashIdentity(this.config.JWT_SECRET, identity) &&
         claims.databaseEpoch !== (await readDatabaseEpoch(client)) &&
-        (await orm.$count(users, eq(users.id, claims.sub))) === 0
+        (await orm.$count(users, eq(users.id, claims.sub))) === 0 &&
+        !(await this.accessJournal.isAccountDeleted(claims.sub))
       ) {
         return claims.sub;
       }

@@ -2,6 +2,7 @@ import {
   applyDefaults,
   getDeclaration,
   getParentReference,
+  getRecordLabel,
   listDifferentFields,
   type Op,
   type ProcessedChangeSet,
@@ -94,7 +95,7 @@ function isReplacedBy(laterSet: SavedChangeSet, value: WrittenValue) {
 
 /** An event that is still on its day is lost too if that day has another date. */
 function isOnChosenDate(state: TripState, { op, fieldName }: WrittenValue) {
-  const isEventDay = op.dayDate && fieldName === 'dayId';
+  const isEventDay = op.entity === 'event' && op.dayDate && fieldName === 'dayId';
   return !isEventDay || state.day.get(state.event.get(op.id)?.dayId)?.date === op.dayDate;
 }
 
@@ -108,16 +109,16 @@ function isShiftedBy({ ops, state }: SavedChangeSet, value: WrittenValue) {
   );
 }
 
-/** An expense keeps its date when its day moves within the trip, so the merge gives it another day. */
+/** An expense keeps its date when its day moves or is removed, so the merge gives it another day. */
 function isExpenseOfMovedDay(
   { savedChangeSets }: SimulationHistory,
   { op, fieldName }: WrittenValue,
 ) {
-  const isMove = ({ id, after }: Op) => id === op.after?.dayId && after?.date && 'index' in after;
+  const isMove = ({ id, after }: Op) => id === op.after?.dayId && (!after || after.date);
   return (
     op.entity === 'expense' &&
     fieldName === 'dayId' &&
-    savedChangeSets.some(({ ops }) => ops.some((dayOp) => dayOp.op === 'update' && isMove(dayOp)))
+    savedChangeSets.some(({ ops }) => ops.some((dayOp) => dayOp.op !== 'create' && isMove(dayOp)))
   );
 }
 
@@ -199,6 +200,17 @@ function isDateChangeReported(history: SimulationHistory, savedSet: SavedChangeS
     .some((value) => isReportedToAuthor(history, value));
 }
 
+/** A restore's notice names the record of a deletion that the server did not repeat. */
+function isDeleteReported({ notices }: SimulationHistory, { state }: SavedChangeSet, op: Op) {
+  const { entity, name } = getRecordLabel(state, op.entity, op.id);
+  return notices
+    .flatMap((notice) => (notice.kind === 'conflict' ? [] : notice.edits))
+    .some(
+      ({ description: { code, label } }) =>
+        code === 'record_deleted' && label.entity === entity && label.name === name,
+    );
+}
+
 function listLostParts(
   history: SimulationHistory,
   savedSet: SavedChangeSet,
@@ -225,7 +237,11 @@ function listLostParts(
       const isReported =
         op.entity === 'day' &&
         [savedSet, ...laterSets].some((candidate) => isDateChangeReported(history, candidate));
-      return isReported || isDeleteAccountedFor(history, op, laterSets) ? [] : opName;
+      return isReported ||
+        isDeleteReported(history, savedSet, op) ||
+        isDeleteAccountedFor(history, op, laterSets)
+        ? []
+        : opName;
     }
     return listWrittenValues(savedSet, op)
       .filter((value) => !isAccountedFor(value))

@@ -1,6 +1,6 @@
 import { listLiveRecords, type ProcessedChangeSet } from '@daybyday/core';
 import { COMPANION, OWNER } from '@daybyday/core/test/build-trip';
-import type { SimulationHistory } from './find-lost-edits';
+import type { SavedChangeSet, SimulationHistory } from './find-lost-edits';
 import type { SeededRandom } from './seeded-random';
 import { Simulation } from './simulation';
 
@@ -8,15 +8,28 @@ function buildConflictNotice(readerId: string, conflict: object) {
   return { kind: 'conflict', readerId, conflict: { ...conflict, loser: 'submitted' } };
 }
 
+function buildSetNotices({ authorId, ops }: SavedChangeSet) {
+  return ops.map(({ entity, id, after }) =>
+    buildConflictNotice(authorId, { entity, id, lostValues: after }),
+  );
+}
+
 /** A restore's notice goes to whoever held the value, so it counts as a conflict for either user. */
 function convertRestoreNotices({ notices }: SimulationHistory) {
   return notices
     .filter(({ reason }) => reason === 'server_restored')
     .flatMap(({ edits }) => edits)
+    .filter(({ records }) => records.length > 0)
     .flatMap(({ description, records: [{ id, values }] }) => {
       const conflict = { entity: description.label.entity, id, lostValues: values };
       return [OWNER, COMPANION].map((user) => buildConflictNotice(user.id, conflict));
     });
+}
+
+/** A set that applied before the restore can be refused when it is sent again, with its values. */
+function convertRefusalNotices({ notices, savedChangeSets }: SimulationHistory) {
+  const refusedIds = notices.flatMap(({ edits = [] }) => edits.map((edit) => edit.changeSetId));
+  return savedChangeSets.filter(({ id }) => refusedIds.includes(id)).flatMap(buildSetNotices);
 }
 
 /** Also backs the server up at one random step, and restores that backup at a later one. */
@@ -60,6 +73,7 @@ export class RestoreSimulation extends Simulation {
       notices: [
         ...history.notices,
         ...convertRestoreNotices(history),
+        ...convertRefusalNotices(history),
         ...this.unpulledNotices,
         ...this.listUndoneNotices(history),
       ],
@@ -71,13 +85,7 @@ export class RestoreSimulation extends Simulation {
     const undoneIds = this.logBeforeRestore
       .filter(({ status }) => status === 'applied')
       .map(({ changeSet }) => changeSet?.undoneChangeSetId);
-    return savedChangeSets
-      .filter(({ id }) => undoneIds.includes(id))
-      .flatMap(({ authorId, ops }) =>
-        ops.map(({ entity, id, after }) =>
-          buildConflictNotice(authorId, { entity, id, lostValues: after }),
-        ),
-      );
+    return savedChangeSets.filter(({ id }) => undoneIds.includes(id)).flatMap(buildSetNotices);
   }
 
   /** No copy tells these conflicts from an edit made on purpose; see Limits in docs/recovery.md. */
