@@ -29,7 +29,7 @@ async function importReading(
   return (await importFiles(source)).proposalInputs[0];
 }
 
-describe("checking a reader's values", () => {
+describe("checking a reader's values", { timeout: 300_000 }, () => {
   it.each(['KT-4410', 'KT-44'])(
     'warns that the code %s is not in the text',
     async (confirmationCode) => {

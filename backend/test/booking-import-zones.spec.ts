@@ -2,7 +2,7 @@ import { MADRID_AIRPORT } from '@daybyday/core/test/places';
 import { afterAll, describe, expect, it } from 'vitest';
 import { buildCalendar, buildFlightReservation, buildHtml } from './support/booking-files.ts';
 import { createImporter } from './support/test-booking-import.ts';
-import { loadTestGazetteer } from './support/test-places.ts';
+import { insertTestPlaces, loadTestGazetteer } from './support/test-places.ts';
 import { startTestServer } from './support/test-server.ts';
 
 const server = await startTestServer();
@@ -125,4 +125,25 @@ describe('a stay', () => {
 
     expect(proposalInputs[0].event?.startTimezone).toBe('Europe/Madrid');
   });
+});
+
+it('ends a ferry in the namesake town that it can reach', async () => {
+  await insertTestPlaces([
+    { name: 'Fraserport', category: 'city', popularity: 80, lat: 49.25, lng: -123.12 },
+    { name: 'Albertine', category: 'city', popularity: 65, lat: 48.44, lng: -123.35 },
+    { name: 'Albertine', category: 'city', popularity: 90, lat: 22.29, lng: 114.14 },
+  ]);
+  const ferry = {
+    type: 'transport' as const,
+    start: { date: '2027-06-03', time: '09:00', locationName: 'Fraserport' },
+    end: { time: '10:35', locationName: 'Albertine' },
+  };
+  const trip = { destinationLat: null, destinationLng: null };
+  const importer = await createImporter(server, trip, [ferry]);
+
+  const { proposalInputs } = await importer.importFiles('text');
+
+  expect(proposalInputs).toMatchObject([
+    { event: { durationMin: 95, endTimezone: 'America/Vancouver' } },
+  ]);
 });

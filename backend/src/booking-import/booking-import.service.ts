@@ -94,7 +94,14 @@ export class BookingImportService {
         ),
       );
       bookings.push(...results.flat());
-      outcomes.push({ fileName, problems, notices, hasBookings: results.flat().length > 0 });
+      const sources = confirmations.flatMap((confirmation) => confirmation.sources);
+      outcomes.push({
+        fileName,
+        problems,
+        notices,
+        hasBookings: results.flat().length > 0,
+        hasOcrTimedOut: sources.some((source) => source.hasOcrTimedOut),
+      });
     }
     const result = buildProposalInputs(mergeBookings(bookings), plan, request.earlierProposals);
     return {

@@ -85,6 +85,7 @@ export interface SourceText {
   unclearWords?: string[];
   /** True if `text` lacks some scanned pages. */
   isTruncated?: boolean;
+  hasOcrTimedOut?: boolean;
   /** What the local reader found in `text`. */
   localReading?: ExtractedBooking[];
 }

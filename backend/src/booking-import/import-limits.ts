@@ -6,13 +6,12 @@ export const MAX_BARCODE_PAGES = 8;
 /** Pages of a PDF without text, from the first, that OCR reads. */
 export const MAX_SCANNED_PAGES = 4;
 export const MAX_PDF_IMAGE_PIXELS = 36_000_000;
-/** For one upload with everything in it. */
-export const UNPACK_TIMEOUT_MS = 45_000;
-/** For one file, without the files inside it. */
-export const FILE_TIMEOUT_MS = 30_000;
-export const OCR_TIMEOUT_MS = 25_000;
-/** The resident memory that a process may add, to open files, after it has loaded its code. */
-export const MAX_WORKING_BYTES = 384 * 1024 * 1024;
+/** The timeout of an upload with the files inside it, as a multiple of `IMPORT_TIMEOUT_MS`. */
+export const UPLOAD_TIMEOUT_FACTOR = 1.5;
+/** OCR stops after this share of a file's timeout. */
+export const OCR_TIMEOUT_SHARE = 5 / 6;
+/** The resident memory that a process may add after loading its code. Idle OCR workers hold a part. */
+export const MAX_WORKING_BYTES = 512 * 1024 * 1024;
 export const MAX_TEXT_LENGTH = 100_000;
 /** Applies to HTML, iCalendar, CSV and `pass.json`, whose markup is longer than their text. */
 export const MAX_MARKUP_LENGTH = 2_000_000;

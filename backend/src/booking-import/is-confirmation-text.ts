@@ -12,7 +12,7 @@ const MIN_DOCUMENT_LINES = 4;
 const SENTENCE_END = /(?<=[.!?]) |\n/;
 /** A question, or an instruction other than "add this". */
 const REQUEST =
-  /\?$|^(?:please |pls )?(?:has|have|is|are|was|were|do|does|did|can|could|will|would|should|what|when|where|which|why|how|move|cancel|remove|delete|change|update|set|swap|reschedule|plan|find|suggest)\b(?! you add)/i;
+  /\?$|^(?:please |pls )?(?:has|have|is|are|was|were|do|does|did|can|could|will|would|should|what|when|where|which|why|how|move|cancel|remove|delete|change|update|set|swap|reschedule|plan|find|suggest|tell|remind|check(?![ -](?:in|out)\b))\b(?! you add)/i;
 
 /** Returns a long text whole, and a short one without what it asks of the guide. */
 function removeRequests(text: string, isLong: boolean): string {

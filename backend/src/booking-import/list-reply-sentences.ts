@@ -7,6 +7,7 @@ import { countDaysOutside } from './proposals/resolve-dates.ts';
 export interface FileOutcome {
   fileName: string;
   hasBookings: boolean;
+  hasOcrTimedOut: boolean;
   problems: FileProblem[];
   notices: FileNotice[];
 }
@@ -32,7 +33,7 @@ function listFileSentences(file: FileOutcome, fileCount: number): ReplySentence[
   }
   return [
     { code: 'unreadable_booking', fileName: fileCount > 1 && fileName ? fileName : null },
-    explanation ?? problem ?? { code: 'no_booking_found' },
+    explanation ?? problem ?? { code: file.hasOcrTimedOut ? 'file_timeout' : 'no_booking_found' },
     ...notices,
   ];
 }

@@ -32,6 +32,7 @@ const configSchema = z.object({
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   MEDIA_DIRECTORY: z.string(),
   STORAGE_QUOTA_MB: createCountSchema(5_000),
+  IMPORT_TIMEOUT_MS: createCountSchema(30_000),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   SMTP_TIMEOUT_MS: createCountSchema(10_000),
   MAIL_FROM: z.string(),

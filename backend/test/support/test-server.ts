@@ -39,6 +39,8 @@ export async function startTestServer({ environment, adapters }: TestServerOptio
     SMTP_URL: 'smtp://mail.invalid',
     MAIL_FROM: 'Day By Day Trip <hello@example.com>',
     AUTH_ATTEMPTS_PER_IP: '1000000',
+    // So that no result depends on the machine's speed.
+    IMPORT_TIMEOUT_MS: '600000',
     ...environment,
   });
   const logLines: string[] = [];

@@ -4,7 +4,7 @@ import { findCharset } from '../../media/decode-text.ts';
 import { detectMime, PASS_MIME, XLSX_MIME } from '../../media/detect-mime.ts';
 import { IMAGE_MIMES } from '../../media/images.ts';
 import type { TripDates } from '../booking-reader.ts';
-import { assertBookingCount, assertFileCount, UnreadableFileError } from '../import-limits.ts';
+import { assertBookingCount, assertFileCount, OCR_TIMEOUT_SHARE, UnreadableFileError } from '../import-limits.ts';
 import { hasConfirmationProse } from '../local-reader/has-confirmation-prose.ts';
 import { addLocalReading } from '../local-reader/read-bookings-locally.ts';
 import { cleanBooking } from '../proposals/clean-booking.ts';
@@ -58,7 +58,7 @@ async function readEmail(bytes: Buffer, trip: TripDates): Promise<FileContent> {
   return { ...body, isEmail: true, innerFiles };
 }
 
-async function readContent(bytes: Buffer, trip: TripDates): Promise<FileContent> {
+async function readContent(bytes: Buffer, trip: TripDates, ocrDeadline?: number): Promise<FileContent> {
   const mime = await detectMime(bytes);
   const problem = findUnsupportedProblem(bytes, mime);
   if (problem) {
@@ -73,7 +73,7 @@ async function readContent(bytes: Buffer, trip: TripDates): Promise<FileContent>
     case XLSX_MIME:
       return { ...(await readWorkbookItinerary(bytes, trip)), sources: [] };
     case 'application/pdf':
-      return readPdfDocument(bytes, trip);
+      return readPdfDocument(bytes, trip, ocrDeadline);
     case 'text/calendar':
     case 'text/html':
     case 'text/plain':
@@ -82,17 +82,19 @@ async function readContent(bytes: Buffer, trip: TripDates): Promise<FileContent>
       if (!IMAGE_MIMES.includes(mime)) {
         throw new UnreadableFileError({ code: 'unsupported_file' });
       }
-      return readImageDocument(bytes, trip);
+      return readImageDocument(bytes, trip, ocrDeadline);
   }
 }
 
 /**
  * Reads one file, without the files inside it. Never rejects. A few bytes can make it use any amount
- * of time and memory, so the server calls it only through `UnpackPool`. Its result is bounded.
+ * of time and memory, so the server calls it only through `UnpackPool`, which kills it after
+ * `timeoutMs`. Its result is bounded.
  */
-export async function openFile(bytes: Buffer, trip: TripDates): Promise<FileContent | FileFailure> {
+export async function openFile(bytes: Buffer, trip: TripDates, timeoutMs = Infinity): Promise<FileContent | FileFailure> {
   try {
-    const content = await readContent(bytes, trip);
+    const ocrDeadline = performance.now() + OCR_TIMEOUT_SHARE * timeoutMs;
+    const content = await readContent(bytes, trip, ocrDeadline);
     assertBookingCount(content.bookings.length);
     return {
       ...content,

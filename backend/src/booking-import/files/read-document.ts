@@ -47,20 +47,20 @@ export function readHtmlDocument(html: string, trip: TripDates, heading = ''): C
   };
 }
 
-export async function readPdfDocument(bytes: Buffer, trip: TripDates): Promise<Confirmation> {
-  const { barcodes, ...content } = await readPdf(bytes);
+export async function readPdfDocument(bytes: Buffer, trip: TripDates, ocrDeadline = Infinity): Promise<Confirmation> {
+  const { barcodes, ...content } = await readPdf(bytes, ocrDeadline);
   return {
     bookings: readBoardingPassBarcodes(barcodes.join('\n'), trip),
     sources: [{ kind: 'pdf', bytes, ...content, text: limitText(content.text) }],
   };
 }
 
-export async function readImageDocument(bytes: Buffer, trip: TripDates): Promise<Confirmation> {
+export async function readImageDocument(bytes: Buffer, trip: TripDates, ocrDeadline = Infinity): Promise<Confirmation> {
   const exceededLimit = await findExceededLimit(bytes);
   if (exceededLimit) {
     const { limit, unit } = exceededLimit;
     throw createLimitError(limit, unit === 'megapixels' ? unit : 'edge_pixels');
   }
-  const { barcodes, sources } = await readImage(bytes);
+  const { barcodes, sources } = await readImage(bytes, ocrDeadline);
   return { bookings: readBoardingPassBarcodes(barcodes.join('\n'), trip), sources };
 }

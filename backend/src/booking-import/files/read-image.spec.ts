@@ -11,7 +11,7 @@ async function readScreenshot(image: ReturnType<typeof buildScreenshot>) {
   return readImageDocument(await image.png().toBuffer(), TRIP_DATES);
 }
 
-describe('OCR', { timeout: 120_000 }, () => {
+describe('OCR', { timeout: 300_000 }, () => {
   it.each([
     ['in dark mode', () => buildScreenshot(LINES, { isDark: true })],
     ['under a status bar', () => buildScreenshot(['14:07  5G 82%', ...LINES])],
@@ -25,6 +25,14 @@ describe('OCR', { timeout: 120_000 }, () => {
     const lines = ['Ihre Buchung ist bestätigt', 'Rückfahrt von München nach Köln'];
 
     expect((await readScreenshot(buildScreenshot(lines))).sources[0].text).toBe(lines.join('\n'));
+  });
+
+  it('returns an image without text when its deadline has passed', async () => {
+    const bytes = await buildScreenshot(LINES).png().toBuffer();
+
+    const { sources } = await readImageDocument(bytes, TRIP_DATES, 0);
+
+    expect(sources).toMatchObject([{ kind: 'image', text: '', hasOcrTimedOut: true }]);
   });
 
   it('reads a scanned PDF', async () => {

@@ -44,9 +44,11 @@ async function findBarcodes(
 
 export async function readImage(
   bytes: Buffer,
+  ocrDeadline: number,
 ): Promise<{ barcodes: string[]; sources: BookingSource[] }> {
   const size = (await sharp(bytes).metadata()).autoOrient;
-  const recognized = await recognizeText(size.width * size.height < MIN_OCR_PIXELS ? [] : [bytes]);
+  const pages = size.width * size.height < MIN_OCR_PIXELS ? [] : [bytes];
+  const recognized = await recognizeText(pages, ocrDeadline);
   await releaseMemory();
   const [firstSlice, ...otherSlices] = await sliceImage(bytes);
   return {

@@ -125,8 +125,8 @@ async function openPdf(bytes: Buffer): ReturnType<typeof readPages> {
   }
 }
 
-export async function readPdf(bytes: Buffer): Promise<PdfContent> {
+export async function readPdf(bytes: Buffer, ocrDeadline: number): Promise<PdfContent> {
   const { scans, ...content } = await openPdf(bytes);
-  const recognized = await recognizeText(scans);
+  const recognized = await recognizeText(scans, ocrDeadline);
   return { ...content, ...recognized, text: `${recognized.text}\n\n${content.text}` };
 }

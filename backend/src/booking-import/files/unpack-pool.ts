@@ -1,8 +1,9 @@
-import { Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
+import { Inject, Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
 import workerpool from 'workerpool';
 import { createProcessPool } from '../../common/process-pool.ts';
+import { APP_CONFIG, type AppConfig } from '../../config/app-config.ts';
 import type { TripDates } from '../booking-reader.ts';
-import { FILE_TIMEOUT_MS, UNPACK_TIMEOUT_MS } from '../import-limits.ts';
+import { UPLOAD_TIMEOUT_FACTOR } from '../import-limits.ts';
 import type { PlaceList } from '../place-lists/place-list.ts';
 import type { readPlaceList } from '../place-lists/read-place-list.ts';
 import type { FileContent, FileFailure } from './file-content.ts';
@@ -25,11 +26,14 @@ export class UnpackPool implements OnApplicationShutdown {
     MAX_PROCESS_COUNT,
   );
 
+  constructor(@Inject(APP_CONFIG) private readonly config: Pick<AppConfig, 'IMPORT_TIMEOUT_MS'>) {}
+
   /** Rejects only if `signal` aborts. */
   unpackFile(bytes: Buffer, trip: TripDates, signal?: AbortSignal): Promise<UnpackedFile> {
-    const deadline = performance.now() + UNPACK_TIMEOUT_MS;
+    const { IMPORT_TIMEOUT_MS } = this.config;
+    const deadline = performance.now() + UPLOAD_TIMEOUT_FACTOR * IMPORT_TIMEOUT_MS;
     return unpackFile(bytes, async (fileBytes) => {
-      const timeoutMs = Math.min(FILE_TIMEOUT_MS, deadline - performance.now());
+      const timeoutMs = Math.min(IMPORT_TIMEOUT_MS, deadline - performance.now());
       return timeoutMs > 0 ? this.openFile(fileBytes, trip, timeoutMs, signal) : TIMEOUT_FAILURE;
     });
   }
@@ -38,7 +42,7 @@ export class UnpackPool implements OnApplicationShutdown {
   readPlaceList(bytes: Buffer): Promise<PlaceList | FileFailure> {
     return this.awaitTask(
       this.pool.exec<typeof readPlaceList>('readPlaceList', [bytes]),
-      FILE_TIMEOUT_MS,
+      this.config.IMPORT_TIMEOUT_MS,
     );
   }
 
@@ -53,7 +57,7 @@ export class UnpackPool implements OnApplicationShutdown {
     signal: AbortSignal | undefined,
   ): Promise<FileContent | FileFailure> {
     signal?.throwIfAborted();
-    const task = this.pool.exec<typeof openFile>('openFile', [bytes, { startDate, endDate }]);
+    const task = this.pool.exec<typeof openFile>('openFile', [bytes, { startDate, endDate }, timeoutMs]);
     return this.awaitTask(task, timeoutMs, signal);
   }
 

@@ -23,10 +23,10 @@ function mayLackTime(booking: ExtractedBooking, text: string): boolean {
 /** Warns of each value of `booking` that OCR may have misread. */
 export function listOcrWarnings(
   booking: ExtractedBooking,
-  { text, unclearWords, isTruncated }: SourceText,
+  { text, unclearWords, isTruncated, hasOcrTimedOut }: SourceText,
 ): BookingWarning[] {
   if (!unclearWords) {
-    return isTruncated ? [{ code: 'unread_pages' }] : [];
+    return isTruncated || hasOcrTimedOut ? [{ code: 'unread_pages' }] : [];
   }
   const { confirmationCode, serviceNumber, seats = [], start, end } = booking;
   const unclearKeys = new Set(unclearWords.map(createComparisonKey).filter(Boolean));

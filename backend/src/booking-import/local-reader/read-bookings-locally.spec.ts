@@ -179,3 +179,29 @@ describe.each([
     expect(await readTexts(variant)).toMatchObject(expected);
   });
 });
+
+it("does not take a vessel's name for the end of a route", async () => {
+  const text = `Booking code: FH38QX
+Piraeus → Naxos
+Aegean Ferries, DELOS STAR
+Departure: 3 June 2027 07:25
+Arrival: 3 June 2027 12:40`;
+
+  expect(await readTexts(text)).toMatchObject([{ end: { locationName: 'Naxos' } }]);
+});
+
+it("does not take minutes for a train's number", async () => {
+  const text = `Localizador: T8NW4C
+Salida: Madrid 03/06/2027 09:00
+Llegada: Sevilla 03/06/2027 11:41
+Cierre del acceso al tren 2 minutos antes.`;
+
+  expect(await readTexts(text)).toMatchObject([{ serviceNumber: undefined }]);
+});
+
+it.each([
+  ['Hotel Adler', 'Gerne bestätigen wir Ihren Aufenthalt im Hotel Adler:\nAnreise: 03.06.2027\nAbreise: 05.06.2027'],
+  ['Hamilton', 'My tickets\nHamilton\n3 June 2027 19:30\nPalace Theatre, London\nOrder number 51927'],
+])('names a booking %s', async (name, text) => {
+  expect(await readTexts(text)).toMatchObject([{ name }]);
+});

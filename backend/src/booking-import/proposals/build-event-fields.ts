@@ -55,7 +55,8 @@ export function formatTitle(booking: ResolvedBooking): string {
     return cleanText(provider ? `Hire car from ${provider}` : name) ?? 'Hire car';
   }
   const route = formatRoute(booking);
-  const service = [type === 'flight' ? 'Flight' : provider, serviceNumber]
+  const needsNoun = type === 'flight' || (!provider && /^\d+$/.test(serviceNumber ?? ''));
+  const service = [needsNoun ? DEFAULT_TITLES[type] : provider, serviceNumber]
     .filter(Boolean)
     .join(' ');
   const title = route

@@ -1,6 +1,7 @@
 import {
   computeStraightDistanceM,
   convertToInstant,
+  MINUTES_PER_DAY,
   MS_PER_MINUTE,
   type Coordinates,
 } from '@daybyday/core';
@@ -16,6 +17,8 @@ type Endpoints = [start: ResolvedEndpoint, end: ResolvedEndpoint];
 
 const CITY_AIRPORT_RADIUS_M = 65_000;
 const MIN_AIRLINE_AIRPORT_POPULARITY = 50;
+/** How far the clocks at the two ends of a journey by land or sea may differ. */
+const MAX_GROUND_OFFSET_MINUTES = 180;
 /** 1,100 km/h and 300 km/h, in a straight line. */
 export const MAX_METERS_PER_MINUTE = { flight: 18_300, ground: 5_000 };
 
@@ -27,6 +30,17 @@ export function computeStatedMinutes({ start, end }: ExtractedBooking): number |
       : undefined,
   );
   return startMinute && endMinute && endMinute > startMinute ? endMinute - startMinute : undefined;
+}
+
+/** Returns the longest that a journey by land or sea can take, given its two local times. */
+function computeMaxGroundMinutes({ type, start, end }: ExtractedBooking): number | undefined {
+  if (type === 'flight' || !start.date || !start.time || !end.time) {
+    return undefined;
+  }
+  const startInstant = convertToInstant(start.date, start.time, 'UTC');
+  const endInstant = convertToInstant(end.date ?? start.date, end.time, 'UTC');
+  const minutes = (endInstant - startInstant) / MS_PER_MINUTE;
+  return (minutes < 0 ? MINUTES_PER_DAY : minutes) + MAX_GROUND_OFFSET_MINUTES;
 }
 
 function getLocation({ place, city }: ResolvedEndpoint): Coordinates | undefined {
@@ -170,7 +184,9 @@ export async function locateJourney(
     locateOrigin(places, booking, area),
     locateStop(places, end, area, booking),
   ]);
-  const minutes = computeStatedMinutes(booking);
+  const minutes =
+    computeStatedMinutes(booking) ??
+    (stops.every(getLocation) ? computeMaxGroundMinutes(booking) : undefined);
   // A calendar that gives both ends one zone may only name the clock of its owner.
   const isStatedZoneReliable = !isPlanEntry || Boolean(end.time && start.timezone !== end.timezone);
   return (minutes ? await locateByDuration(places, booking, stops, minutes) : stops).map(

@@ -1,5 +1,5 @@
 import type { ExtractedBooking } from '../../booking-reader.ts';
-import { hasConcept } from '../../vocabulary/find-terms.ts';
+import { hasConcept, type Term } from '../../vocabulary/find-terms.ts';
 import type { Concept } from '../../vocabulary/vocabulary.ts';
 import {
   findTokens,
@@ -84,10 +84,16 @@ function listHeadings(lines: readonly Line[], line: Line): Token[] {
   );
 }
 
+/** German capitalises the noun in "Aufenthalt im Hotel Adler", which is not part of the name. */
+function introducesVenue({ terms }: Line, term: Term): boolean {
+  const nextTerm = terms.find(({ index }) => index === term.endIndex + 1);
+  return hasConcept(term, 'stay', 'meal') && !hasConcept(term, 'title') && hasConcept(nextTerm, 'atVenue');
+}
+
 function listInlineNames(line: Line): Token[] {
   return findNames(
     line,
-    line.terms.filter((term) => hasConcept(term, ...BOILERPLATE, 'person')),
+    line.terms.filter((term) => hasConcept(term, ...BOILERPLATE, 'person') || introducesVenue(line, term)),
   );
 }
 
@@ -132,6 +138,7 @@ export function findTitle(lines: readonly Line[], kind: Concept): string | undef
       [token.value === lines[token.lineIndex].text && nextLine && isAddress(nextLine), 3],
       [text.split(token.value.toLowerCase()).length > 2, 0.5],
       [token.value.includes(' '), 1],
+      [kind === 'activity' && includesConcept(getPhrase(lines, token).terms, 'venue'), -1.5],
       [true, -0.1 * token.lineIndex],
     );
   })?.value;

@@ -10,6 +10,8 @@ export type StopPair = [start: Token, end: Token];
 
 const MAX_CANDIDATE_COUNT = 14;
 const MIN_ROUTE_SCORE = 1;
+/** For an arrow or "to" between two stops. */
+const EXPLICIT_ROUTE_SCORE = 7;
 const MAX_PENALIZED_DISTANCE_LINES = 5;
 
 /** Scores what joins two neighbouring stops on one line: an arrow, "to", a dash or a column gap. */
@@ -17,7 +19,7 @@ function scoreSeparator(line: Line, [start, end]: StopPair): number {
   const gap = slicePhrase(line, start.endIndex, end.index);
   const lastTerm = gap.terms.findLast((term) => !hasConcept(term, 'particle'));
   if (/[→>]/.test(gap.text) || hasConcept(lastTerm, 'to')) {
-    return 7;
+    return EXPLICIT_ROUTE_SCORE;
   }
   if (/[-–—/]/.test(gap.text)) {
     return 4.5;
@@ -36,6 +38,16 @@ function scoreAlignment([start, end]: StopPair, { first, last }: Leg): number {
   }
   const isAlternating = start.index < last.index && first.index < end.index;
   return offset === 0 && isAlternating ? 4 : 1;
+}
+
+/** Tells whether `stop` starts a heading such as "Piraeus → Naxos", which names its own end. */
+function startsRouteHeading(lines: readonly Line[], stop: Token, nextStop?: Token): boolean {
+  const line = lines[stop.lineIndex];
+  return (
+    nextStop?.lineIndex === stop.lineIndex &&
+    line.values.length === 0 &&
+    scoreSeparator(line, [stop, nextStop]) === EXPLICIT_ROUTE_SCORE
+  );
 }
 
 function scoreStop(
@@ -78,7 +90,8 @@ export function chooseRoute(
       const pair: StopPair = [start, end];
       const isNeighbor = start.lineIndex === end.lineIndex && endIndex === startIndex + 1;
       const score = sumWeights(
-        [true, startScores[startIndex] + endScores[endIndex] + scoreAlignment(pair, leg)],
+        [true, startScores[startIndex] + endScores[endIndex]],
+        [!startsRouteHeading(lines, start, candidates[startIndex + 1]), scoreAlignment(pair, leg)],
         [isNeighbor, isNeighbor ? scoreSeparator(lines[start.lineIndex], pair) : 0],
         [endIndex < startIndex, -6],
         [createComparisonKey(start.value) === createComparisonKey(end.value), -Infinity],

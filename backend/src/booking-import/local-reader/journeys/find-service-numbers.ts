@@ -14,6 +14,8 @@ const FLIGHT_NUMBER =
 const GROUND_NUMBER =
   /(?<![\p{L}\d/.-])(?:(?:[A-Z]{2,12} ){0,2}|\p{Lu}\p{Ll}{3,} )[A-Z]{0,3}\d{1,5}[A-Z]?(?![\p{L}\d]|[:.,/-]\d)/gu;
 const AIRCRAFT_OR_AMOUNT = /^(?:[ABE]\d{2,3}|[A-Z]\d\d|(?:EUR|GBP|USD|CHF) ?\d+)$/;
+/** In "board the train 2 minutes before departure", the number is not the train's. */
+const MINUTES_AFTER = /^ min(?:s|ut\w+)?\b/i;
 
 /** Returns undefined for a token that has no label, and else whether the label is a service's. */
 function hasServiceLabel(lines: readonly Line[], token: Token): boolean | undefined {
@@ -32,7 +34,8 @@ function hasServiceLabel(lines: readonly Line[], token: Token): boolean | undefi
 }
 
 function listLineNumbers(lines: readonly Line[], line: Line, isFlight: boolean): Token[] {
-  return findTokens(line, isFlight ? FLIGHT_NUMBER : GROUND_NUMBER).flatMap((token) => {
+  const tokens = findTokens(line, isFlight ? FLIGHT_NUMBER : GROUND_NUMBER).filter(({ endIndex }) => !MINUTES_AFTER.test(line.text.slice(endIndex)));
+  return tokens.flatMap((token) => {
     const terms = line.terms.filter((term) => isOverlapping(term, [token]));
     const isLabeled = hasServiceLabel(lines, token);
     if (!isFlight && terms.some((term) => hasConcept(term, 'service'))) {
