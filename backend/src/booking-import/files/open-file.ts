@@ -4,7 +4,12 @@ import { findCharset } from '../../media/decode-text.ts';
 import { detectMime, PASS_MIME, XLSX_MIME } from '../../media/detect-mime.ts';
 import { IMAGE_MIMES } from '../../media/images.ts';
 import type { TripDates } from '../booking-reader.ts';
-import { assertBookingCount, assertFileCount, OCR_TIMEOUT_SHARE, UnreadableFileError } from '../import-limits.ts';
+import {
+  assertBookingCount,
+  assertFileCount,
+  OCR_TIMEOUT_SHARE,
+  UnreadableFileError,
+} from '../import-limits.ts';
 import { hasConfirmationProse } from '../local-reader/has-confirmation-prose.ts';
 import { addLocalReading } from '../local-reader/read-bookings-locally.ts';
 import { cleanBooking } from '../proposals/clean-booking.ts';
@@ -58,7 +63,11 @@ async function readEmail(bytes: Buffer, trip: TripDates): Promise<FileContent> {
   return { ...body, isEmail: true, innerFiles };
 }
 
-async function readContent(bytes: Buffer, trip: TripDates, ocrDeadline?: number): Promise<FileContent> {
+async function readContent(
+  bytes: Buffer,
+  trip: TripDates,
+  ocrDeadline?: number,
+): Promise<FileContent> {
   const mime = await detectMime(bytes);
   const problem = findUnsupportedProblem(bytes, mime);
   if (problem) {
@@ -91,7 +100,11 @@ async function readContent(bytes: Buffer, trip: TripDates, ocrDeadline?: number)
  * of time and memory, so the server calls it only through `UnpackPool`, which kills it after
  * `timeoutMs`. Its result is bounded.
  */
-export async function openFile(bytes: Buffer, trip: TripDates, timeoutMs = Infinity): Promise<FileContent | FileFailure> {
+export async function openFile(
+  bytes: Buffer,
+  trip: TripDates,
+  timeoutMs = Infinity,
+): Promise<FileContent | FileFailure> {
   try {
     const ocrDeadline = performance.now() + OCR_TIMEOUT_SHARE * timeoutMs;
     const content = await readContent(bytes, trip, ocrDeadline);

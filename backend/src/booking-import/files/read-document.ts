@@ -47,7 +47,11 @@ export function readHtmlDocument(html: string, trip: TripDates, heading = ''): C
   };
 }
 
-export async function readPdfDocument(bytes: Buffer, trip: TripDates, ocrDeadline = Infinity): Promise<Confirmation> {
+export async function readPdfDocument(
+  bytes: Buffer,
+  trip: TripDates,
+  ocrDeadline = Infinity,
+): Promise<Confirmation> {
   const { barcodes, ...content } = await readPdf(bytes, ocrDeadline);
   return {
     bookings: readBoardingPassBarcodes(barcodes.join('\n'), trip),
@@ -55,7 +59,11 @@ export async function readPdfDocument(bytes: Buffer, trip: TripDates, ocrDeadlin
   };
 }
 
-export async function readImageDocument(bytes: Buffer, trip: TripDates, ocrDeadline = Infinity): Promise<Confirmation> {
+export async function readImageDocument(
+  bytes: Buffer,
+  trip: TripDates,
+  ocrDeadline = Infinity,
+): Promise<Confirmation> {
   const exceededLimit = await findExceededLimit(bytes);
   if (exceededLimit) {
     const { limit, unit } = exceededLimit;

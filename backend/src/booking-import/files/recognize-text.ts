@@ -82,7 +82,10 @@ async function readWords(pages: readonly Buffer[]): Promise<OcrWord[]> {
  * Returns no text if `performance.now()` reaches `deadline`, so that the barcodes and the model can
  * still be used.
  */
-export async function recognizeText(pages: readonly Buffer[], deadline: number): Promise<SourceText> {
+export async function recognizeText(
+  pages: readonly Buffer[],
+  deadline: number,
+): Promise<SourceText> {
   if (pages.length === 0) {
     return { text: '' };
   }

@@ -57,7 +57,11 @@ export class UnpackPool implements OnApplicationShutdown {
     signal: AbortSignal | undefined,
   ): Promise<FileContent | FileFailure> {
     signal?.throwIfAborted();
-    const task = this.pool.exec<typeof openFile>('openFile', [bytes, { startDate, endDate }, timeoutMs]);
+    const task = this.pool.exec<typeof openFile>('openFile', [
+      bytes,
+      { startDate, endDate },
+      timeoutMs,
+    ]);
     return this.awaitTask(task, timeoutMs, signal);
   }
 

@@ -200,8 +200,14 @@ Cierre del acceso al tren 2 minutos antes.`;
 });
 
 it.each([
-  ['Hotel Adler', 'Gerne bestätigen wir Ihren Aufenthalt im Hotel Adler:\nAnreise: 03.06.2027\nAbreise: 05.06.2027'],
-  ['Hamilton', 'My tickets\nHamilton\n3 June 2027 19:30\nPalace Theatre, London\nOrder number 51927'],
+  [
+    'Hotel Adler',
+    'Gerne bestätigen wir Ihren Aufenthalt im Hotel Adler:\nAnreise: 03.06.2027\nAbreise: 05.06.2027',
+  ],
+  [
+    'Hamilton',
+    'My tickets\nHamilton\n3 June 2027 19:30\nPalace Theatre, London\nOrder number 51927',
+  ],
 ])('names a booking %s', async (name, text) => {
   expect(await readTexts(text)).toMatchObject([{ name }]);
 });

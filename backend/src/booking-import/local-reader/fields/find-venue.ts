@@ -87,13 +87,19 @@ function listHeadings(lines: readonly Line[], line: Line): Token[] {
 /** German capitalises the noun in "Aufenthalt im Hotel Adler", which is not part of the name. */
 function introducesVenue({ terms }: Line, term: Term): boolean {
   const nextTerm = terms.find(({ index }) => index === term.endIndex + 1);
-  return hasConcept(term, 'stay', 'meal') && !hasConcept(term, 'title') && hasConcept(nextTerm, 'atVenue');
+  return (
+    hasConcept(term, 'stay', 'meal') &&
+    !hasConcept(term, 'title') &&
+    hasConcept(nextTerm, 'atVenue')
+  );
 }
 
 function listInlineNames(line: Line): Token[] {
   return findNames(
     line,
-    line.terms.filter((term) => hasConcept(term, ...BOILERPLATE, 'person') || introducesVenue(line, term)),
+    line.terms.filter(
+      (term) => hasConcept(term, ...BOILERPLATE, 'person') || introducesVenue(line, term),
+    ),
   );
 }
 

@@ -34,7 +34,9 @@ function hasServiceLabel(lines: readonly Line[], token: Token): boolean | undefi
 }
 
 function listLineNumbers(lines: readonly Line[], line: Line, isFlight: boolean): Token[] {
-  const tokens = findTokens(line, isFlight ? FLIGHT_NUMBER : GROUND_NUMBER).filter(({ endIndex }) => !MINUTES_AFTER.test(line.text.slice(endIndex)));
+  const tokens = findTokens(line, isFlight ? FLIGHT_NUMBER : GROUND_NUMBER).filter(
+    ({ endIndex }) => !MINUTES_AFTER.test(line.text.slice(endIndex)),
+  );
   return tokens.flatMap((token) => {
     const terms = line.terms.filter((term) => isOverlapping(term, [token]));
     const isLabeled = hasServiceLabel(lines, token);
