@@ -28,3 +28,4 @@ export * from './create-id.ts';
 export * from './format-text.ts';
 export * from './get-byte-length.ts';
 export * from './limits.ts';
+export * from './memoize-by-identity.ts';

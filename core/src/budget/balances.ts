@@ -1,4 +1,5 @@
 import { listLiveRecords, type TripState } from '../change-sets/index.ts';
+import { memoizeByIdentity } from '../memoize-by-identity.ts';
 import { getTripPlan } from '../plan/index.ts';
 import { isSettlement, listCategoryTotals, type CategoryTotal } from './budget-summary.ts';
 import { needsExchangeRate } from './expense-amounts.ts';
@@ -59,8 +60,7 @@ function sumAccounts(state: TripState): Map<string, Account> {
   return accountById;
 }
 
-/** Returns a balance for everybody whom an expense names. The balances add up to zero. */
-export function listBalances(state: TripState): Balance[] {
+function computeBalances(state: TripState): Balance[] {
   return Array.from(sumAccounts(state), ([participantId, account]) => {
     const { paidMinor, repaidMinor, shareByCategory } = account;
     const shareMinor = sumValues(shareByCategory);
@@ -73,3 +73,7 @@ export function listBalances(state: TripState): Balance[] {
     };
   });
 }
+
+/** Returns a balance for everybody whom an expense names. The balances add up to zero. */
+export const listBalances: (state: TripState) => readonly Balance[] =
+  memoizeByIdentity(computeBalances);

@@ -47,7 +47,7 @@ function buildConversionOps(state: TripState, currency: string, exchangeRate: nu
 }
 
 /** Avoids `previewOps`, which would validate and merge one op per expense. */
-function listConvertedBalances(state: TripState, conversionOps: Op[]): Balance[] {
+function listConvertedBalances(state: TripState, conversionOps: Op[]): readonly Balance[] {
   const opByKey = new Map(conversionOps.map((op) => [op.entity + op.id, op]));
 
   function convertRecords<E extends 'trip' | 'expense'>(entity: E): RecordByEntity[E][] {
@@ -66,7 +66,10 @@ function listConvertedBalances(state: TripState, conversionOps: Op[]): Balance[]
  * Returns the transfers that bring each balance that was settled back to zero. What they do not
  * cancel among themselves goes to the largest creditor.
  */
-function listExchangeDifferences(earlierBalances: Balance[], convertedBalances: Balance[]): Debt[] {
+function listExchangeDifferences(
+  earlierBalances: readonly Balance[],
+  convertedBalances: readonly Balance[],
+): Debt[] {
   const openIds = earlierBalances
     .filter(({ balanceMinor }) => balanceMinor !== 0)
     .sort((first, second) => second.balanceMinor - first.balanceMinor)

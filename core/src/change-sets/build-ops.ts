@@ -1,4 +1,5 @@
 import { createId } from '../create-id.ts';
+import { memoizeByIdentity } from '../memoize-by-identity.ts';
 import {
   changeSetSchema,
   listChildEntities,
@@ -34,12 +35,22 @@ function addDayDate(state: TripState, op: Op): Op {
   return day ? { ...op, dayDate: day.date } : op;
 }
 
+/** Cached, because one edit can change the date of every day. */
+const groupEventIdsByDayId = memoizeByIdentity((eventsById: TripState['event']) => {
+  const idsByDayId = new Map<string, string[]>();
+  for (const { id, dayId } of listLiveRecords(eventsById)) {
+    const ids = idsByDayId.get(dayId) ?? [];
+    ids.push(id);
+    idsByDayId.set(dayId, ids);
+  }
+  return idsByDayId;
+});
+
 function addSeenEventIds(state: TripState, op: Op): Op {
   if (op.entity !== 'day' || op.after?.date === op.before?.date) {
     return op;
   }
-  const events = listLiveRecords(state.event).filter(({ dayId }) => dayId === op.id);
-  return { ...op, seenEventIds: events.map(({ id }) => id) };
+  return { ...op, seenEventIds: groupEventIdsByDayId(state.event).get(op.id) ?? [] };
 }
 
 export function buildCreateOp<E extends WritableEntity>(

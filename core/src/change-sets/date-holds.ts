@@ -60,10 +60,11 @@ export function listDateHolds(
     ...expenses.map((record) => ({ entity: 'expense' as const, record })),
   ];
   const days = listLiveDays(state);
+  const dayByDate = new Map(days.map((day) => [day.date, day]));
   const opDates = mapOpDatesByRecordId(state, ops);
   return datedRecords.map((datedRecord) => {
     const { id, dayId } = datedRecord.record;
     const date = opDates.get(id) ?? earlierDates.get(dayId ?? '');
-    return { ...datedRecord, date, day: findNearestDay(days, date) };
+    return { date, day: dayByDate.get(date ?? '') ?? findNearestDay(days, date), ...datedRecord };
   });
 }

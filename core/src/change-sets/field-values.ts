@@ -20,7 +20,14 @@ export function pickWritableValues(entity: WritableEntity, source: object): Fiel
 
 /** Returns the names in `values` whose value differs from the one in `record`. */
 export function listDifferentFields(record: object, values: FieldValues): string[] {
-  return Object.keys(values).filter((name) => !dequal((record as FieldValues)[name], values[name]));
+  const names: string[] = [];
+  for (const name in values) {
+    const storedValue = (record as FieldValues)[name];
+    if (storedValue !== values[name] && !dequal(storedValue, values[name])) {
+      names.push(name);
+    }
+  }
+  return names;
 }
 
 export function hasValues(record: object, values: FieldValues): boolean {

@@ -43,7 +43,7 @@ export function compareByCreation(first: TripRecord, second: TripRecord): number
 }
 
 /** Returns the trip record, or undefined before the trip is created and after it is deleted. */
-export function findTrip(state: TripState): Trip | undefined {
+export function findTrip(state: Pick<TripState, 'trip'>): Trip | undefined {
   return listLiveRecords(state.trip)[0];
 }
 
@@ -69,6 +69,6 @@ export function countRecords(state: TripState): number {
 }
 
 /** Returns the live days in order. */
-export function listLiveDays(state: TripState): RecordByEntity['day'][] {
+export function listLiveDays(state: Pick<TripState, 'day'>): RecordByEntity['day'][] {
   return listLiveRecords(state.day).sort((first, second) => first.index - second.index);
 }

@@ -1,6 +1,6 @@
 import { listLiveRecords, type TripState } from '../change-sets/index.ts';
 import { MAX_NOTE_LENGTH } from '../limits.ts';
-import { memoizeByIdentity } from '../plan/memoize-by-identity.ts';
+import { memoizeByIdentity } from '../memoize-by-identity.ts';
 import { shortenText } from '../format-text.ts';
 import type { Op, Place } from '../schemas/index.ts';
 import { computeStraightDistanceM, isWithinApproximateTown } from '../travel/index.ts';

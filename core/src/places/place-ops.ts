@@ -6,7 +6,7 @@ import {
 } from '../change-sets/index.ts';
 import { createId } from '../create-id.ts';
 import { listPlanEvents, type PlanDay, type PlanEvent, type TripPlan } from '../plan/index.ts';
-import { memoizeByIdentity } from '../plan/memoize-by-identity.ts';
+import { memoizeByIdentity } from '../memoize-by-identity.ts';
 import type { Coordinates, Fields, GazetteerPlace, Op, Place } from '../schemas/index.ts';
 import { findNearestLocation, isSameRegion } from '../travel/index.ts';
 import { groupPlaces } from './group-places.ts';

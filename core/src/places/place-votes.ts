@@ -5,7 +5,7 @@ import {
   type TripState,
 } from '../change-sets/index.ts';
 import { deriveUnusedId } from '../create-id.ts';
-import { memoizeByIdentity } from '../plan/memoize-by-identity.ts';
+import { memoizeByIdentity } from '../memoize-by-identity.ts';
 import type { Op, PlaceVote, TripMember } from '../schemas/index.ts';
 import type { PlaceInput } from './place-input.ts';
 import { buildSavePlaceOps, findTripPlace, getPlaceKey } from './place-ops.ts';

@@ -7,7 +7,7 @@ export interface DayDestination {
 }
 
 /** Returns the live days in order. The last has no night, and repeats the destination before it. */
-export function listDayDestinations(state: TripState): DayDestination[] {
+export function listDayDestinations(state: Pick<TripState, 'day' | 'place'>): DayDestination[] {
   const days = listLiveDays(state);
   return days.map((day, index) => {
     const { destinationPlaceId } = days[Math.min(index, days.length - 2)] ?? day;

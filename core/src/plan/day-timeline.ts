@@ -3,7 +3,7 @@ import { convertToWallClock, countDaysBetween, type LocalTime } from '../time/in
 import { changesLocation, findLeg, getFinalPlace, isJourney, type Leg } from '../travel/index.ts';
 import { computePlannedMinutes } from './day-load.ts';
 import { listEventsInDisplayOrder } from './display-order.ts';
-import { memoizeByIdentity } from './memoize-by-identity.ts';
+import { memoizeByIdentity } from '../memoize-by-identity.ts';
 import { getNightCount } from './night-stays.ts';
 import { planCheckOut } from './plan-check-out.ts';
 import { getEventEnd, isBlockingEvent } from './plan-queries.ts';

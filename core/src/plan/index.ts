@@ -7,7 +7,6 @@ export * from './day-routes.ts';
 export * from './day-timeline.ts';
 export * from './display-order.ts';
 export { isLongJourney } from './long-journeys.ts';
-export * from './memoize-by-identity.ts';
 export * from './night-stays.ts';
 export * from './nights.ts';
 export * from './plan-queries.ts';

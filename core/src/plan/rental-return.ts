@@ -8,7 +8,7 @@ import {
 import { estimateTravelMinutes } from '../travel/index.ts';
 import { getArrivalLeadMinutes } from './arrival-lead.ts';
 import { isInRegion } from './long-journeys.ts';
-import { memoizeByIdentity } from './memoize-by-identity.ts';
+import { memoizeByIdentity } from '../memoize-by-identity.ts';
 import { isRental } from './rentals.ts';
 import {
   isTimedEvent,

@@ -54,6 +54,9 @@ export interface TripPlan extends Trip {
   issueDismissals: readonly RecordByEntity['issueDismissal'][];
 }
 
+const PLAN_ENTITIES = ['trip', 'day', 'event', 'place', 'booking', 'issueDismissal'] as const;
+type PlanState = Pick<TripState, (typeof PLAN_ENTITIES)[number]>;
+
 export function isTimedEvent(event: PlanEvent): event is TimedPlanEvent {
   return event.startInstant !== null;
 }
@@ -112,7 +115,7 @@ function sortEvents(events: PlanEvent[]): PlanEvent[] {
   return events.map((event) => (isTimedEvent(event) ? timedEvents[timedIndex++] : event));
 }
 
-function groupEventsByDayId(state: TripState, trip: Trip): Map<string, PlanEvent[]> {
+function groupEventsByDayId(state: PlanState, trip: Trip): Map<string, PlanEvent[]> {
   const bookingByEventId = new Map(
     listLiveRecords(state.booking).map((booking) => [booking.eventId, booking]),
   );
@@ -156,12 +159,7 @@ function isSamePlan(previousPlan: TripPlan, plan: TripPlan): boolean {
   );
 }
 
-/**
- * Builds the plan of the trip in `state`. Events that did not change keep their identity, and so
- * do the days of `previousPlan`, which lets the screens re-render only the days that an edit touches.
- * After an edit outside the plan, such as to the packing list, it returns `previousPlan` itself.
- */
-export function buildTripPlan(state: TripState, previousPlan?: TripPlan): TripPlan {
+function createTripPlan(state: PlanState, previousPlan?: TripPlan): TripPlan {
   const trip = findTrip(state);
   if (!trip) {
     throw new RangeError('state must contain a live trip record');
@@ -180,6 +178,21 @@ export function buildTripPlan(state: TripState, previousPlan?: TripPlan): TripPl
     issueDismissals: listLiveRecords(state.issueDismissal),
   };
   return previousPlan && isSamePlan(previousPlan, plan) ? previousPlan : plan;
+}
+
+const stateByPlan = new WeakMap<TripPlan, PlanState>();
+
+/**
+ * Builds the plan of the trip in `state`. Events that did not change keep their identity, and so
+ * do the days of `previousPlan`, which lets the screens re-render only the days that an edit touches.
+ * After an edit outside the plan, such as to the packing list, it returns `previousPlan` itself.
+ */
+export function buildTripPlan(state: TripState, previousPlan?: TripPlan): TripPlan {
+  const previousState = previousPlan && stateByPlan.get(previousPlan);
+  const isUnchanged = PLAN_ENTITIES.every((entity) => state[entity] === previousState?.[entity]);
+  const plan = previousPlan && isUnchanged ? previousPlan : createTripPlan(state, previousPlan);
+  stateByPlan.set(plan, state);
+  return plan;
 }
 
 export function listPlanEvents(plan: TripPlan): PlanEvent[] {

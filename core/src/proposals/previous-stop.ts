@@ -1,5 +1,5 @@
 import { getDayTimeline, listNightStays, type DayTimeline, type TripPlan } from '../plan/index.ts';
-import { memoizeByIdentity } from '../plan/memoize-by-identity.ts';
+import { memoizeByIdentity } from '../memoize-by-identity.ts';
 import {
   findLeg,
   getFinalPlace,

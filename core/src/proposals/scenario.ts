@@ -1,7 +1,7 @@
 import QuickLRU from 'quick-lru';
 import type { TripState } from '../change-sets/index.ts';
 import { getTripPlan, type TripPlan } from '../plan/index.ts';
-import { memoizeByIdentity } from '../plan/memoize-by-identity.ts';
+import { memoizeByIdentity } from '../memoize-by-identity.ts';
 import { isJourney } from '../travel/index.ts';
 import { checkTrip, listNewOrWorseIssues, type TripIssue } from '../trip-check/index.ts';
 import { getCardDate } from './card-dates.ts';

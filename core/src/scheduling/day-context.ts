@@ -11,7 +11,7 @@ import {
   type TimedPlanEvent,
   type TripPlan,
 } from '../plan/index.ts';
-import { memoizeByIdentity } from '../plan/memoize-by-identity.ts';
+import { memoizeByIdentity } from '../memoize-by-identity.ts';
 import type { Coordinates, TravelMode } from '../schemas/index.ts';
 import type { Stop } from './stop.ts';
 

@@ -1,5 +1,5 @@
 import { listLiveEventTickets, listLiveRecords, type TripState } from '../change-sets/index.ts';
-import { memoizeByIdentity } from '../plan/memoize-by-identity.ts';
+import { memoizeByIdentity } from '../memoize-by-identity.ts';
 
 /** Returns the ids of the events that have a booking or a ticket. */
 export const collectBookedEventIds = memoizeByIdentity(

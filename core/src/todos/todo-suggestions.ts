@@ -1,7 +1,7 @@
 import { listLiveRecords, type TripState } from '../change-sets/index.ts';
 import { deriveId } from '../create-id.ts';
 import { getTripPlan, listPlanEvents, type PlanEvent } from '../plan/index.ts';
-import { memoizeByIdentity } from '../plan/memoize-by-identity.ts';
+import { memoizeByIdentity } from '../memoize-by-identity.ts';
 import { addDaysToDate, type LocalDate } from '../time/index.ts';
 import { isJourney } from '../travel/index.ts';
 import { collectBookedEventIds } from './booked-events.ts';

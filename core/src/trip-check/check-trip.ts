@@ -1,5 +1,5 @@
 import type { TripPlan } from '../plan/index.ts';
-import { memoizeByIdentity } from '../plan/memoize-by-identity.ts';
+import { memoizeByIdentity } from '../memoize-by-identity.ts';
 import { findBookingMismatches } from './find-booking-mismatches.ts';
 import { findClosedPlaces } from './find-closed-places.ts';
 import { findDanglingFlights } from './find-dangling-flights.ts';

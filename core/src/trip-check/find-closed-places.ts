@@ -6,7 +6,7 @@ import {
   type PlanEvent,
   type TripPlan,
 } from '../plan/index.ts';
-import { memoizeByIdentity } from '../plan/memoize-by-identity.ts';
+import { memoizeByIdentity } from '../memoize-by-identity.ts';
 import { convertToWallClock } from '../time/index.ts';
 import type { ClosedPlaceIssue } from './trip-issue.ts';
 

@@ -18,7 +18,7 @@ export function createUndoPatches(
   previousRecords: readonly PreviousRecord[],
 ): UndoPatch[] {
   return previousRecords.map(({ entity, id, record }) => {
-    const mergedValues = { ...mergedState[entity].get(id) };
+    const mergedValues = mergedState[entity].get(id) ?? {};
     const values = record && pickValues(record, listDifferentFields(record, mergedValues));
     return { entity, id, values };
   });

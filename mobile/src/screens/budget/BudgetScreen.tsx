@@ -34,7 +34,7 @@ export function BudgetScreen({ route, navigation }: RouteProps<'Budget'>): React
   const { formatDayTitle } = useFormatters();
   const [view, setView] = useState('expenses');
   const summary = useMemo(() => summarizeBudget(plan, expenses), [plan, expenses]);
-  const balances = useMemo(() => listBalances(state), [state]);
+  const balances = listBalances(state);
   const isShared = balances.length > 1;
   const showsPeople = isShared && view === 'people';
   const outdatedSplitCount = expenses.filter(isSplitOutdated).length;

@@ -7,7 +7,7 @@ import { describeCategoryTotals } from './describe-categories';
 
 export interface PersonTotalsCardProps {
   trip: Trip;
-  balances: Balance[];
+  balances: readonly Balance[];
 }
 
 export function PersonTotalsCard({ trip, balances }: PersonTotalsCardProps): ReactElement {
