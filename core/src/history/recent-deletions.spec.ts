@@ -12,6 +12,7 @@ import {
   REMOVE_LAST_DAY,
   STATE,
 } from '../../test/merge-fixture.ts';
+import { listAcceptedOps } from '../../test/plan-summary.ts';
 import {
   buildCreateOp,
   buildDeleteOp,
@@ -25,6 +26,7 @@ import {
   listRestorableDeletions,
   listSavedPlaces,
   upsertRecords,
+  type Entity,
   type Op,
   type TripState,
 } from '../index.ts';
@@ -33,8 +35,9 @@ function listDeletions(state: TripState, userId = OWNER.id) {
   return listRestorableDeletions(state, userId, Date.parse(LATER_TIME));
 }
 
-function restoreAllDeletions(state: TripState) {
-  const ops = listDeletions(state).flatMap((deletion) => buildRestoreDeletionOps(state, deletion));
+function restoreDeletion(state: TripState, entity: Entity) {
+  const deletion = listDeletions(state).find((candidate) => candidate.entity === entity)!;
+  const ops = listAcceptedOps(buildRestoreDeletionOps(state, deletion));
   return commitOps(state, ops, { time: LATER_TIME }).state;
 }
 
@@ -103,7 +106,7 @@ describe('listRestorableDeletions', () => {
 
 describe('buildRestoreDeletionOps', () => {
   it('brings an event back with its booking', () => {
-    const state = restoreAllDeletions(applyCompanionOps([DELETE_CASTLE]));
+    const state = restoreDeletion(applyCompanionOps([DELETE_CASTLE]), 'event');
 
     expect(getTripPlan(state).days[0].events).toMatchObject([
       { title: 'Castle', startTime: '10:00', booking: { confirmationCode: 'ABC123' } },
@@ -111,7 +114,7 @@ describe('buildRestoreDeletionOps', () => {
   });
 
   it('puts the event of a removed day on the nearest day', () => {
-    const state = restoreAllDeletions(applyCompanionOps(REMOVE_LAST_DAY));
+    const state = restoreDeletion(applyCompanionOps(REMOVE_LAST_DAY), 'event');
 
     expect(listPlanEvents(getTripPlan(state))[1]).toMatchObject({
       title: 'Beach',
@@ -125,13 +128,15 @@ describe('buildRestoreDeletionOps', () => {
     );
     const state = applyCompanionOps(buildUnsavePlaceOps(savedState, PLACE_ID), savedState);
 
-    expect(listSavedPlaces(restoreAllDeletions(state))).toMatchObject([{ id: PLACE_ID }]);
+    expect(listSavedPlaces(restoreDeletion(state, 'place'))).toMatchObject([{ id: PLACE_ID }]);
   });
 
   it('returns no op if a companion has restored the record meanwhile', () => {
     const state = applyCompanionOps([DELETE_CASTLE]);
     const [deletion] = listDeletions(state);
 
-    expect(buildRestoreDeletionOps(restoreAllDeletions(state), deletion)).toEqual([]);
+    const result = buildRestoreDeletionOps(restoreDeletion(state, 'event'), deletion);
+
+    expect(result).toEqual({ status: 'ok', ops: [] });
   });
 });

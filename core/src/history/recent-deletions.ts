@@ -7,8 +7,10 @@ import {
   listChildren,
   type TripState,
 } from '../change-sets/index.ts';
+import type { EditResult } from '../events/index.ts';
 import { getDeclaration, isWritableEntity, type FieldsInput, type Op } from '../schemas/index.ts';
 import type { Instant } from '../time/index.ts';
+import { buildRestoreDaysOps, getDayRemoval, hasLostContent } from './day-removals.ts';
 import { compareNewestFirst, createRecencyFilter, listSharedHistory } from './recent-changes.ts';
 import { wasRemoved, type HistoryChange } from './record-history.ts';
 
@@ -35,6 +37,12 @@ export function isWithdrawal({ kind, entity, record, authorId }: HistoryChange):
     : 'storageKey' in record && record.authorId === authorId;
 }
 
+/** The days that one change set removed are offered once, and only if content went with them. */
+function representsDayRemoval(state: TripState, { changeSetId, record }: HistoryChange): boolean {
+  const removal = getDayRemoval(state, changeSetId);
+  return removal.days[0].id === record.id && hasLostContent(removal);
+}
+
 function isRestorableBy(state: TripState, deletion: HistoryChange, userId: string): boolean {
   const { entity, record } = deletion;
   const { isRestorable, canWrite } = getDeclaration(entity);
@@ -44,7 +52,8 @@ function isRestorableBy(state: TripState, deletion: HistoryChange, userId: strin
     (canWrite?.(record, userId, 'create') ?? true) &&
     canRestoreRecord(state, entity, record, userId) &&
     (deletion.authorId === userId || !isWithdrawal(deletion)) &&
-    !isBlockedByParent(state, deletion)
+    !isBlockedByParent(state, deletion) &&
+    (entity !== 'day' || representsDayRemoval(state, deletion))
   );
 }
 
@@ -60,8 +69,7 @@ export function listRestorableDeletions(
     .sort(compareNewestFirst);
 }
 
-/** Returns the ops that restore the record of `deletion`; none if it is back or has been erased. */
-export function buildRestoreDeletionOps(state: TripState, deletion: HistoryChange): Op[] {
+function buildRestoreRecordOps(state: TripState, deletion: HistoryChange): Op[] {
   const { entity } = deletion;
   const record = state[entity].get(deletion.record.id);
   if (!isWritableEntity(entity) || !record || record.isErased) {
@@ -74,4 +82,11 @@ export function buildRestoreDeletionOps(state: TripState, deletion: HistoryChang
   return softDeletion
     ? buildUpdateOps(state, entity, record.id, { [softDeletion.field]: !softDeletion.value })
     : [];
+}
+
+/** Restores what `deletion` removed. There are no ops if it is back or has been erased. */
+export function buildRestoreDeletionOps(state: TripState, deletion: HistoryChange): EditResult {
+  return deletion.entity === 'day'
+    ? buildRestoreDaysOps(state, getDayRemoval(state, deletion.changeSetId))
+    : { status: 'ok', ops: buildRestoreRecordOps(state, deletion) };
 }

@@ -89,7 +89,7 @@ export function buildLayoutOps(
     ...buildUpdateOps(state, 'trip', plan.id, { startDate, endDate }),
     ...places.createOps,
     ...targetDays.flatMap((day) =>
-      state.day.has(day.id)
+      state.day.get(day.id)?.isDeleted === false
         ? buildUpdateOps(state, 'day', day.id, day)
         : buildCreateOp(state, 'day', day.id, day),
     ),

@@ -36,6 +36,7 @@ interface ChangeParameters {
   day_moved: { dayNumber: number; otherDayNumber: number };
   day_inserted: { dayNumber: number };
   day_removed: { dayNumber: number };
+  days_restored: { count: number };
   route_changed: unknown;
   cards_applied: { count: number };
   booking_updated: { name: string };
@@ -102,6 +103,7 @@ const CHANGE_WORDING: Wording<ChangeParameters> = {
   day_moved: ({ dayNumber, otherDayNumber }) => `Moved Day ${dayNumber} to Day ${otherDayNumber}`,
   day_inserted: ({ dayNumber }) => `Added a new Day ${dayNumber}`,
   day_removed: ({ dayNumber }) => `Removed Day ${dayNumber}`,
+  days_restored: ({ count }) => `Restored ${formatCount(count, 'day')}`,
   route_changed: 'Changed the route',
   cards_applied: ({ count }) => `Applied ${formatCount(count, 'change')}`,
   booking_updated: ({ name }) => `Updated the booking for ${name}`,

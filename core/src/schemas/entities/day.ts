@@ -17,7 +17,5 @@ const dayFieldsSchema = z.object({
 export const day = declareEntity({
   fields: dayFieldsSchema,
   derivedFields: ['date', 'index'],
-  // Days change only together with the trip's dates.
-  isRestorable: () => false,
   getName: ({ index }) => String(index + 1),
 });

@@ -1,14 +1,17 @@
 import {
   buildRestoreDeletionOps,
+  getDayRemoval,
   getRecordLabel,
   type Entity,
   type HistoryChange,
+  type TripState,
 } from '@daybyday/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, Row, Stack, Text, useRunAction } from '../../components';
-import { capitalizeText, joinDetails } from '../../format';
+import { capitalizeText, joinDetails, type ChangeDescription } from '../../format';
 import { useCommitChangeSet } from '../../hooks/edit-hooks';
+import { getAcceptedOps } from '../../hooks/get-accepted-ops';
 import { useTripState } from '../../hooks/open-trip-hooks';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
 import { RADII, useTheme } from '../../theme';
@@ -30,6 +33,13 @@ const SCREEN_NAMES: Partial<Record<Entity, string>> = {
   photo: 'Photos',
 };
 
+function describeRestoration(state: TripState, deletion: HistoryChange): ChangeDescription {
+  const { entity, record, changeSetId } = deletion;
+  return entity === 'day'
+    ? { code: 'days_restored', count: getDayRemoval(state, changeSetId).days.length }
+    : { code: 'record_restored', label: getRecordLabel(state, entity, record.id) };
+}
+
 export function DeletionCard({ deletion, text }: DeletionCardProps): ReactElement {
   const { entity, record, authorId, time } = deletion;
   const { colors } = useTheme();
@@ -38,14 +48,12 @@ export function DeletionCard({ deletion, text }: DeletionCardProps): ReactElemen
   const commitChangeSet = useCommitChangeSet(record.tripId);
   const runAction = useRunAction();
   const author = text.getAuthor(authorId);
-  const name = text.describeRecord(deletion);
-  const values =
-    entity === 'comment' ? state.comment.get(record.id)?.text : text.describeValues(deletion);
+  const { name, values } = text.describeDeletion(deletion);
 
   function restoreRecord(): Promise<unknown> {
     return commitChangeSet({
-      description: { code: 'record_restored', label: getRecordLabel(state, entity, record.id) },
-      buildOps: (currentState) => buildRestoreDeletionOps(currentState, deletion),
+      description: describeRestoration(state, deletion),
+      buildOps: (currentState) => getAcceptedOps(buildRestoreDeletionOps(currentState, deletion)),
     });
   }
 

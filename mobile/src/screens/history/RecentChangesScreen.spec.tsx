@@ -1,4 +1,11 @@
-import { buildDeleteOp, listPlanEvents } from '@daybyday/core';
+import {
+  buildDeleteOp,
+  buildLayoutOps,
+  createRemovalLayout,
+  getTripPlan,
+  listPlanEvents,
+} from '@daybyday/core';
+import { listAcceptedOps } from '@daybyday/core/test/plan-summary';
 import { screen } from '@testing-library/react-native';
 import { pressControl } from '../../../test/render-actions';
 import { renderScreen } from '../../../test/render-app';
@@ -38,6 +45,23 @@ describe('RecentChangesScreen', () => {
     await pressControl('Restore “Castle”');
 
     expect(listPlanEvents(getTrip().plan)).toMatchObject([{ title: 'Castle' }]);
+  });
+
+  it('restores a removed day with its event', async () => {
+    const app = await renderScreen('RecentChanges', { trip: { events: [{ title: 'Castle' }] } });
+    app.backend.commitOps(app.tripId, (state) => {
+      const plan = getTripPlan(state);
+      return listAcceptedOps(
+        buildLayoutOps(state, createRemovalLayout(plan, plan.days[0].id, false)),
+      );
+    });
+    await app.syncTrips();
+
+    await pressControl('Restore a day');
+
+    expect(listPlanEvents(app.getTrip().plan)).toMatchObject([
+      { title: 'Castle', date: '2027-06-03' },
+    ]);
   });
 
   it('offers a viewer no Restore', async () => {

@@ -8,17 +8,14 @@ import { useState } from 'react';
 import { useFormatters, useMoneyFormatter } from '../../format';
 import { useUser } from '../../hooks/session-hooks';
 import { usePlatform } from '../../platform/PlatformContext';
-import {
-  describeChangedRecord,
-  describeChangedValues,
-  describeRecordChange,
-} from './describe-record-change';
+import { describeDeletion, type DeletionText } from './describe-deletion';
+import { describeChangedValues, describeRecordChange } from './describe-record-change';
 
 export interface ChangeText {
   getAuthor(authorId: string | null): { name: string; isUser: boolean };
   /** "Today, 15:00" or "3 Jun, 15:00". */
   describeTime(time: string): string;
-  describeRecord(change: HistoryChange): string;
+  describeDeletion(deletion: HistoryChange): DeletionText;
   describeAction(change: HistoryChange): string;
   describeValues(change: HistoryChange): string;
 }
@@ -42,7 +39,7 @@ export function useChangeText(state: TripState, now: number): ChangeText {
       const dayCount = countDaysBetween(date, convertToWallClock(now, timezone).date);
       return `${RELATIVE_DAY_NAMES[dayCount] ?? formatters.formatDate(date)}, ${formatters.formatTime(time)}`;
     },
-    describeRecord: (change) => describeChangedRecord(state, change),
+    describeDeletion: (deletion) => describeDeletion(state, deletion, formatters),
     describeAction: (change) => describeRecordChange(state, change),
     describeValues: (change) => describeChangedValues(state, change, formatters),
   };

@@ -8,9 +8,9 @@ import {
 } from '@daybyday/core';
 import { UserFacingError } from '../../api/errors';
 import { useFormatters, type ChangeDescription } from '../../format';
-import { describeInputError } from '../../format/describe-input-error';
 import { listEventLines } from '../../format/describe-route';
 import type { CommitRequest } from '../../database/trip-store';
+import { getAcceptedOps } from '../../hooks/get-accepted-ops';
 import { usePlatform } from '../../platform/PlatformContext';
 
 export interface LayoutRequest {
@@ -76,10 +76,7 @@ export function useCommitLayout(
         const result = buildLayoutOps(state, createLayout(currentPlan), {
           movesFixedEvents: answer === 'move',
         });
-        if (result.status === 'refused') {
-          throw new UserFacingError(describeInputError(result.error));
-        }
-        return [...result.ops, ...(buildExtraOps?.(state) ?? [])];
+        return [...getAcceptedOps(result), ...(buildExtraOps?.(state) ?? [])];
       },
     });
     return true;

@@ -7,21 +7,16 @@ import {
   type TripPlan,
   type TripState,
 } from '@daybyday/core';
-import { UserFacingError } from '../../api/errors';
 import { useFormatters } from '../../format';
 import { usePlatform } from '../../platform/PlatformContext';
 import { useCommitForm } from '../../hooks/edit-hooks';
+import { getAcceptedOps } from '../../hooks/get-accepted-ops';
 import { askDateChange, type DateChangeAnswers } from './ask-date-change';
 import type { TripFormValues } from './trip-form-schema';
 import { useResolveDestination } from './useResolveDestination';
-import { describeInputError } from '../../format/describe-input-error';
 
 function buildDateOps(state: TripState, { change, removedDayAction }: DateChangeAnswers): Op[] {
-  const result = buildDateChangeOps(state, change, removedDayAction);
-  if (result.status === 'refused') {
-    throw new UserFacingError(describeInputError(result.error));
-  }
-  return result.ops;
+  return getAcceptedOps(buildDateChangeOps(state, change, removedDayAction));
 }
 
 /**

@@ -200,14 +200,15 @@ function isDateChangeReported(history: SimulationHistory, savedSet: SavedChangeS
     .some((value) => isReportedToAuthor(history, value));
 }
 
-/** A restore's notice names the record of a deletion that the server did not repeat. */
-function isDeleteReported({ notices }: SimulationHistory, { state }: SavedChangeSet, op: Op) {
+/** After a restore, a notice names the record or the set of a deletion that was not repeated. */
+function isDeleteReported({ notices }: SimulationHistory, { id, state }: SavedChangeSet, op: Op) {
   const { entity, name } = getRecordLabel(state, op.entity, op.id);
   return notices
     .flatMap((notice) => (notice.kind === 'conflict' ? [] : notice.edits))
     .some(
-      ({ description: { code, label } }) =>
-        code === 'record_deleted' && label.entity === entity && label.name === name,
+      ({ changeSetId, description: { code, label } }) =>
+        changeSetId === id ||
+        (code === 'record_deleted' && label.entity === entity && label.name === name),
     );
 }
 

@@ -6,6 +6,7 @@ import {
   buildDeleteOp,
   buildLayoutOps,
   buildReorderOps,
+  buildRestoreDeletionOps,
   buildSavePlaceOps,
   buildUpdateEventOps,
   buildUpdateOps,
@@ -13,6 +14,7 @@ import {
   createMoveLayout,
   createRemovalLayout,
   getTripPlan,
+  listRestorableDeletions,
   type Op,
   type TripState,
   type WritableEntity,
@@ -72,6 +74,13 @@ const rearrangeDays: EditBuilder = (state, dayId, random) => {
   return listAcceptedOps(buildLayoutOps(state, layout, { movesFixedEvents }));
 };
 
+const restoreDays: EditBuilder = (state, _tripId, random) => {
+  const { ownerId, updatedAt } = getTripPlan(state);
+  const deletions = listRestorableDeletions(state, ownerId, Date.parse(updatedAt));
+  const deletion = random.pickItem(deletions.filter(({ entity }) => entity === 'day'));
+  return deletion ? listAcceptedOps(buildRestoreDeletionOps(state, deletion)) : [];
+};
+
 const editBooking: EditBuilder = (state, id, random) => {
   const fieldName = random.pickItem(['confirmationCode', 'seat']);
   return buildUpdateEventOps(state, id, { booking: { [fieldName]: random.createText() } });
@@ -100,6 +109,7 @@ const EDITS: [WritableEntity, EditBuilder][] = [
   ...Array(4).fill(['trip', (state, _id, random) => buildListOps(state, random)]),
   ['trip', changeDates],
   ['day', rearrangeDays],
+  ...Array(2).fill(['trip', restoreDays]),
   ['trip', addEvent],
   ['trip', (state, _id, random) => buildSavePlaceOps(state, createPlace(random))],
   [
