@@ -212,6 +212,7 @@ describe('AnthropicGuideModel', () => {
       { kind: 'free_time', date: DATE, startTime: '10:00' },
       'Event 2 overlaps Free time by 30 min',
     ],
+    ['propose_addition', { kind: 'free_time', startTime: '09:30' }, '"date":"2027-06-04"'],
     ['propose_change', { eventId: eventIds[1], date: '2027-06-04' }, '"action":"move"'],
     ['propose_removal', { eventIds: [eventIds[1]] }, '"action":"remove"'],
     [
@@ -239,6 +240,15 @@ describe('AnthropicGuideModel', () => {
     expect(JSON.parse(content).savedMinutes).toBeGreaterThan(60);
   });
 
+  it('finds an indoor visit with the tool replace_outdoor_visits', async () => {
+    const place = { name: 'Park', lat: 38.72, lng: -9.15, tags: ['outdoor'] };
+    const trip = { events: [{ startTime: '10:00', place }] };
+
+    const { content } = await runTool('replace_outdoor_visits', { date: DATE }, trip);
+
+    expect(JSON.parse(content).cards).toMatchObject([{ action: 'add' }, { action: 'remove' }]);
+  });
+
   it('tells the model what is wrong with a tool call', async () => {
     expect(await runTool('assess_day', { date: '2030-01-01' })).toMatchObject({
       is_error: true,
@@ -249,6 +259,11 @@ describe('AnthropicGuideModel', () => {
   it.each([
     ['an overload', { statusCode: 529, headers: { 'retry-after-ms': 1 } }],
     ['JSON of another shape', buildOutputResponse({ ...OUTPUT, cards: 'none' })],
+    ['an empty text', buildOutputResponse({ ...OUTPUT, text: ' ' })],
+    [
+      'a draft of dates outside the trip',
+      buildOutputResponse({ ...OUTPUT, draft: { fromDate: DATE, toDate: '2030-01-01' } }),
+    ],
   ])('tries again after %s', async (_, response) => {
     const { askGuide } = await startGuide([response, FINAL_RESPONSE]);
 

@@ -112,6 +112,83 @@ describe.each([
   });
 });
 
+describe('a draft around bookings', () => {
+  const AIRPORTS = {
+    LHR: { name: 'LHR', lat: 51.47, lng: -0.454, timezone: 'Europe/London' },
+    FCO: { name: 'FCO', lat: 41.8, lng: 12.239, timezone: 'Europe/Rome' },
+    VCE: { name: 'VCE', lat: 45.505, lng: 12.352, timezone: 'Europe/Rome' },
+  };
+
+  function buildFlight(title: string, dayIndex: number, startTime: string) {
+    const [place, endPlace] = title.split('-').map((code) => AIRPORTS[code]);
+    const times = { dayIndex, startTime, durationMin: 150, startTimezone: place.timezone };
+    return { type: 'flight' as const, title, place, endPlace, ...times };
+  }
+
+  async function listStops(destination: string, input: TripInput) {
+    const { plan } = await applyDraft(destination, input);
+    return listRouteStops(plan).map(({ place }) => place.name);
+  }
+
+  it('goes from the city of the first flight to that of the last', async () => {
+    const events = [buildFlight('LHR-VCE', 0, '08:00'), buildFlight('FCO-LHR', 8, '17:00')];
+
+    expect(await listStops('Italy', { dayCount: 9, events })).toEqual([
+      'Venice',
+      'Florence',
+      'Rome',
+    ]);
+  });
+
+  it('returns to the city of a round trip for the last night', async () => {
+    const events = [buildFlight('LHR-FCO', 0, '08:00'), buildFlight('FCO-LHR', 6, '17:00')];
+
+    expect(await listStops('Italy', { dayCount: 7, events })).toEqual(['Rome', 'Florence', 'Rome']);
+  });
+
+  it('goes on after the only booked stay', async () => {
+    const place = { name: 'Hotel', lat: 41.9, lng: 12.49 };
+    const events = [{ type: 'lodging' as const, nightCount: 3, place }];
+
+    expect(await listStops('Italy', { dayCount: 6, events })).toEqual(['Rome', 'Florence']);
+  });
+
+  it('connects the destination with an airport in another region', async () => {
+    const events = [buildFlight('LHR-FCO', 0, '08:00'), buildFlight('FCO-LHR', 2, '17:00')];
+
+    const { titles } = await applyDraft('Florence', { dayCount: 3, events });
+
+    expect(titles).toEqual(expect.arrayContaining(['Train to Florence', 'Train to Rome']));
+  });
+
+  it('names a flight home that is too early to reach', async () => {
+    const events = [buildFlight('LHR-FCO', 0, '08:00'), buildFlight('FCO-LHR', 2, '07:00')];
+
+    const { text } = await applyDraft('Florence', { dayCount: 3, events });
+
+    expect(text).toContain('no way between Florence and “FCO-LHR”');
+  });
+});
+
+describe('a draft beside a border', () => {
+  it.each([
+    ['Kanchanaburi', 'Asia/Bangkok'],
+    ['Dead Sea', 'Asia/Amman'],
+  ])('keeps %s in %s', async (destination, timezone) => {
+    const { events } = await applyDraft(destination, { dayCount: 2 });
+
+    expect(new Set(events.map(({ startZone }) => startZone))).toEqual(new Set([timezone]));
+  });
+});
+
+describe('a must-see', () => {
+  it('is found by a word that follows an apostrophe', async () => {
+    const { titles } = await applyDraft('Paris', { dayCount: 1 }, { mustSees: ['Orangerie'] });
+
+    expect(titles).toContainEqual(expect.stringContaining('Orangerie'));
+  });
+});
+
 describe('a draft', () => {
   it('keeps the places of a group on one day', async () => {
     const { events } = await applyDraft('Rome', { dayCount: 4 });

@@ -6,10 +6,12 @@ import {
   projectProposals,
   validateProposals,
   type Coordinates,
-  type DayLimits,
   type GazetteerPlace,
+  type LocalDate,
+  type LocalTime,
   type PlaceCategory,
   type PlaceReference,
+  type Proposal,
   type ProposalInput,
   type Stop,
   type TripPlan,
@@ -23,8 +25,9 @@ import { assessDayLoad, type DayLoad } from './planning/day-load.ts';
 import { findSlot, type SlotResult } from './planning/find-slot.ts';
 import { listRemovalProposals, listFixProposals } from './planning/fix-issue.ts';
 import { matchInputPlaces, matchPlace } from './planning/match-places.ts';
-import { rankDays } from './planning/rank-days.ts';
+import { listSightEvents, rankDays } from './planning/rank-days.ts';
 import {
+  SUGGESTION_COUNT,
   suggestStops,
   type SuggestionRequest,
   type Suggestions,
@@ -32,6 +35,8 @@ import {
 import { TripGazetteer } from './planning/trip-gazetteer.ts';
 
 const PLACES_PER_SEARCH = 10;
+const INDOOR_CATEGORIES: PlaceCategory[] = ['museum', 'sight', 'market'];
+const WHOLE_DAY = { earliestStart: '00:00', latestEnd: '00:00' };
 
 /** Everything that a guide model can do. The tools only read, and only one trip. */
 export class GuideTools {
@@ -70,8 +75,38 @@ export class GuideTools {
   }
 
   /** Without `dayIndex`, tries the days that suit the stop's place best. */
-  findSlot(stop: Stop, dayIndex?: number, limits?: DayLimits): SlotResult {
-    return findSlot(this.plan, rankDays(this.gazetteer, dayIndex, stop.place), stop, limits);
+  findSlot(stop: Stop, dayIndex?: number): SlotResult {
+    return findSlot(this.plan, rankDays(this.gazetteer, dayIndex, stop.place), stop);
+  }
+
+  /** Returns the best date on which `startTime` is free, else the best for the stop's place. */
+  findDate(stop: Stop, startTime: LocalTime, dayIndex?: number): LocalDate {
+    const days = rankDays(this.gazetteer, dayIndex, stop.place);
+    const fixedStop = { ...stop, earliestStart: startTime, latestStart: startTime };
+    return findSlot(this.plan, days, fixedStop, WHOLE_DAY).date;
+  }
+
+  /** Exchanges the day's unbooked outdoor visits for indoor ones. Empty if it has or finds none. */
+  async replaceOutdoorVisits(dayIndex: number): Promise<ProposalInput[]> {
+    const removals = listSightEvents(this.plan.days[dayIndex])
+      .filter(({ booking, place }) => !booking && place?.tags.includes('outdoor'))
+      .slice(0, MAX_PROPOSALS_PER_REPLY - SUGGESTION_COUNT)
+      .map(({ id }): ProposalInput => ({
+        action: 'remove',
+        eventId: id,
+        reason: 'It is outdoors.',
+      }));
+    if (removals.length === 0) {
+      return [];
+    }
+    const { proposals } = await this.validateProposals(removals);
+    const { stops } = await suggestStops(this.projectGazetteer(proposals), {
+      dayIndex,
+      categories: INDOOR_CATEGORIES,
+      tags: ['indoor'],
+      count: Math.min(removals.length, SUGGESTION_COUNT),
+    });
+    return stops.length === 0 ? [] : [...stops.map((stop) => stop.proposalInput), ...removals];
   }
 
   assessDayLoad(dayIndex: number): DayLoad {
@@ -112,8 +147,7 @@ export class GuideTools {
         openIssueIds.delete(issue.id);
       } else {
         proposalInputs.push(...stepInputs);
-        const state = projectProposals(this.gazetteer.state, result.proposals);
-        gazetteer = new TripGazetteer(this.places, state, gazetteer.rejectedPlaceIds);
+        gazetteer = this.projectGazetteer(result.proposals);
       }
     }
     return proposalInputs;
@@ -136,5 +170,10 @@ export class GuideTools {
         storedState,
       }),
     );
+  }
+
+  private projectGazetteer(proposals: Proposal[]): TripGazetteer {
+    const { state, rejectedPlaceIds } = this.gazetteer;
+    return new TripGazetteer(this.places, projectProposals(state, proposals), rejectedPlaceIds);
   }
 }

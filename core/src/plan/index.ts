@@ -6,7 +6,7 @@ export * from './day-locations.ts';
 export * from './day-routes.ts';
 export * from './day-timeline.ts';
 export * from './display-order.ts';
-export { isLongJourney } from './long-journeys.ts';
+export { findJourneyFromHome, findJourneyToHome, isLongJourney } from './long-journeys.ts';
 export * from './night-stays.ts';
 export * from './nights.ts';
 export * from './plan-queries.ts';

@@ -78,6 +78,7 @@ export const PLACE_TAGS = [
   ...SEASON_TAGS,
   'strenuous',
   'religious',
+  'spa',
   'vegetarian',
   'vegan',
   ...CUISINE_TAGS,

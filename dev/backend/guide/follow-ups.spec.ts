@@ -106,3 +106,55 @@ it('reads "day 2" as the answer to its question', async () => {
     { action: 'remove', payload: { before: { startTime: '13:00' } } },
   ]);
 });
+
+describe('a rainy day', () => {
+  const place = { ...COLOSSEUM, tags: ['outdoor'] };
+  const FULL_DAY_TRIP = { ...ROME_TRIP, events: [{ startTime: '09:00', durationMin: 570, place }] };
+
+  it('gets an indoor visit for its outdoor one, however full it is', async () => {
+    const { askGuide } = await startConversation(server, FULL_DAY_TRIP);
+
+    expect((await askGuide({ text: 'Indoor alternatives for day 1' })).proposals).toMatchObject([
+      {
+        action: 'add',
+        warnings: [],
+        payload: { place: { tags: expect.arrayContaining(['indoor']) } },
+      },
+      { action: 'remove' },
+    ]);
+  });
+
+  it.each([
+    'Rain is forecast. Swap day 1 and day 3',
+    'Rain on Thursday, can we switch days 1 and 2?',
+  ])('is swapped by "%s"', async (text) => {
+    const { askGuide } = await startConversation(server, FULL_DAY_TRIP);
+
+    expect((await askGuide({ text })).proposals).toMatchObject([
+      { payload: { dayMove: { kind: 'swap' } } },
+    ]);
+  });
+});
+
+describe('a diet', () => {
+  it("in the trip's description holds for a find", async () => {
+    const trip = { ...ROME_TRIP, description: 'We are vegetarian' };
+    const { askGuide } = await startConversation(server, trip);
+
+    const { proposals } = await askGuide({ text: 'Find dinner on day 1' });
+
+    expect(proposals.map(({ payload }) => payload.place?.tags?.includes('vegetarian'))).toEqual([
+      true,
+      true,
+      true,
+    ]);
+  });
+
+  it('that no tag records is reported as unchecked', async () => {
+    const { askGuide } = await startConversation(server, ROME_TRIP);
+
+    const { message } = await askGuide({ text: 'Halal dinner on day 1' });
+
+    expect(message.text).toContain("I can't tell which places are halal");
+  });
+});

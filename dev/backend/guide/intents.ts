@@ -15,7 +15,12 @@ import {
   resizeEvent,
 } from './replies/change-event.ts';
 import { draftDayTrip, startDraft } from './replies/draft-days.ts';
-import { findMorePlaces, findPlaces, MORE_REQUEST } from './replies/find-places.ts';
+import {
+  findIndoorAlternatives,
+  findMorePlaces,
+  findPlaces,
+  MORE_REQUEST,
+} from './replies/find-places.ts';
 import { moveEvent, swapEvents } from './replies/move-event.ts';
 import { fixAllIssues, assessDay, reduceDayLoad, optimizeDay } from './replies/review-plan.ts';
 
@@ -31,12 +36,21 @@ const COMMANDS: Intent[] = [
     answer: addNote,
   },
   { pattern: /^rename (.+) (?:to|as) (.+)/i, answer: renameEvent },
+  {
+    pattern: /\b(?:indoor|rainy[- ]day) (?:alternatives?|options?|plan)\b|\bindoors (?:for|on)\b/i,
+    answer: findIndoorAlternatives,
+  },
   { pattern: /^(?:replace|swap(?=.+ for )) (.+) (?:with|for) (.+)/i, answer: replacePlace },
   {
-    pattern: /^(?:(?:add|do|see|visit|go to|put) )?(.+) instead of (.+)/i,
+    pattern:
+      /^(?:(?:i|we)'d rather )?(?:(?:add|do|see|visit|go to|put) )?(.+?) (?:instead of|rather than|(?<=rather .+)than) (.+)/i,
     answer: (request, placeName, name) => replacePlace(request, name, placeName),
   },
-  { pattern: /(?:^|, (?:so )?)(?:swap|switch) (.+) (?:and|with) (.+)/i, answer: swapEvents },
+  {
+    pattern:
+      /(?:^|[,.] (?:so )?(?:(?:can|could) (?:we|you) |let's |please )?)(?:swap|switch) (.+) (?:and|with) (.+)/i,
+    answer: swapEvents,
+  },
   {
     pattern: /^lighten\b|^make .+ (?:lighter|easier|(?:less|more) (?:busy|full|packed|relaxed))$/i,
     answer: reduceDayLoad,

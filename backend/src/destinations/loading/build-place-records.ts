@@ -1,3 +1,4 @@
+import lookUpTimezone from '@photostructure/tz-lookup';
 import { listCountryNames } from '../../places/bundled/country-names.ts';
 import {
   isSettlement,
@@ -8,6 +9,9 @@ import type { CataloguePlace } from '../../places/catalogue/read-catalogue.ts';
 import { buildSlug } from '../../places/names/normalize-name.ts';
 import type { PlaceRecord } from '../../places/storage/place-record.ts';
 import type { GeonamesIndex, GeonamesPlace } from './geonames-index.ts';
+
+/** The destinations that GeoNames lacks and that the zone lookup puts across a border. */
+const TIMEZONE_BY_SLUG: Record<string, string | undefined> = { 'dead-sea': 'Asia/Amman' };
 
 /** Makes search return one place for both, under the id that trips already store. */
 function mergeWithGeonames(record: PlaceRecord, place: GeonamesPlace | undefined): PlaceRecord {
@@ -28,7 +32,8 @@ export function buildDestinationRecord(row: DestinationRow, geonames: GeonamesIn
     areaNames: countryNames,
     address: geonamesPlace?.address ?? countryNames[0],
     countryCode: row.country,
-    timezone: geonamesPlace?.timezone,
+    timezone:
+      geonamesPlace?.timezone ?? TIMEZONE_BY_SLUG[row.slug] ?? lookUpTimezone(row.lat, row.lng),
     popularity: row.popularity,
     description: row.summary,
     destinationId: row.slug,
@@ -69,10 +74,14 @@ export function buildAreaRecord(
   return mergeWithGeonames(record, geonamesPlace);
 }
 
-/** `places` are the rows of one destination's file, in order. */
+/**
+ * `places` are the rows of one destination's file, in order. They take its `timezone`, because a
+ * lookup by coordinates is too coarse near a border.
+ */
 export function buildPlaceRecords(
   destination: DestinationRow,
   places: CataloguePlace[],
+  timezone: string | undefined,
 ): PlaceRecord[] {
   const { slug, name, alternate_names, country } = destination;
   return places.map((place) => ({
@@ -83,6 +92,7 @@ export function buildPlaceRecords(
     category: place.category,
     lat: place.lat,
     lng: place.lng,
+    timezone,
     areaNames: [name, ...alternate_names, ...listCountryNames(country)],
     address: place.address,
     district: place.district,

@@ -52,6 +52,7 @@ async function writeCatalogue(client: pg.Client, catalogue: Catalogue): Promise<
     buildPlaceRecords(
       row,
       catalogue.places.filter((place) => place.destinationSlug === row.slug),
+      recordsBySlug.get(row.slug)?.timezone,
     ),
   );
   await replacePlaces(client, CATALOGUE_SOURCE, [

@@ -16,7 +16,7 @@ import { buildConstraintsMessage, buildMessages } from './build-messages.ts';
 import { CardRegistry } from './card-registry.ts';
 import { getDayIndex } from './define-tool.ts';
 import { CONSTRAINTS_SYSTEM_PROMPT, GUIDE_SYSTEM_PROMPT } from './guide-prompt.ts';
-import { modelReplySchema } from './model-schemas.ts';
+import { createReplySchema } from './model-schemas.ts';
 import { createModelTools } from './model-tools.ts';
 import { requestOutput } from './request-output.ts';
 
@@ -53,7 +53,7 @@ export class AnthropicGuideModel implements GuideModel {
       systemPrompt: GUIDE_SYSTEM_PROMPT,
       messages: buildMessages(request),
       tools: createModelTools(request, registry),
-      schema: modelReplySchema,
+      schema: createReplySchema(plan),
       signal,
     });
     return {

@@ -113,6 +113,21 @@ function getSlot(
   return slot;
 }
 
+/** A time that the traveller named is kept, even if it earns the card a warning. */
+function getPosition(
+  request: GuideModelRequest,
+  { kind, date = request.plan.startDate, startTime }: Addition,
+  stop: Stop,
+  dayIndex?: number,
+): { date: LocalDate; startTime?: LocalTime } {
+  if (kind === 'stay') {
+    return { date, startTime };
+  }
+  return startTime
+    ? { date: request.tools.findDate(stop, startTime, dayIndex), startTime }
+    : getSlot(request, stop, dayIndex);
+}
+
 /** A place that is not found stays on the card by name, which blocks its approval. */
 export async function buildAdditionInput(
   request: GuideModelRequest,
@@ -138,10 +153,7 @@ export async function buildAdditionInput(
     meal: MEALS.find((meal) => meal === kind),
     ...limits,
   };
-  const { date, startTime } =
-    addition.startTime || kind === 'stay'
-      ? { date: requestedDate, startTime: addition.startTime }
-      : getSlot(request, stop, dayIndex);
+  const { date, startTime } = getPosition(request, addition, stop, dayIndex);
   const title = writeTitle(request, { ...addition, place, endPlace });
   const event = { type: KIND_DETAILS[kind].type, title, startTime, durationMin, nightCount, note };
   return { action: 'add', date, event, place, endPlace, reason: DEFAULT_REASON };

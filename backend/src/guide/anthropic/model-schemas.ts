@@ -1,4 +1,4 @@
-import { PLACE_CATEGORIES, timeSchema } from '@daybyday/core';
+import { PLACE_CATEGORIES, timeSchema, type TripPlan } from '@daybyday/core';
 import { z } from 'zod';
 
 export const tripDateSchema = z.iso.date().describe('A date of the trip');
@@ -16,11 +16,20 @@ const acceptedCardSchema = z.object({
 
 export type AcceptedCard = z.infer<typeof acceptedCardSchema>;
 
-export const modelReplySchema = z.object({
+const replySchema = z.object({
   text: z.string(),
   cards: z.array(acceptedCardSchema),
   draft: z.object({ fromDate: tripDateSchema, toDate: tripDateSchema }).nullable(),
 });
+
+/** A reply that breaks a refinement is retried, like any other that breaks the schema. */
+export function createReplySchema({ startDate, endDate }: TripPlan): typeof replySchema {
+  return replySchema.refine(({ text, draft }) =>
+    draft
+      ? startDate <= draft.fromDate && draft.fromDate <= draft.toDate && draft.toDate <= endDate
+      : text.trim() !== '',
+  );
+}
 
 export const coordinatesSchema = z.object({
   lat: z.number().min(-90).max(90),

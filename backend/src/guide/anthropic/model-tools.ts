@@ -1,6 +1,7 @@
 import { INTERESTS, MEALS, PLACE_TAGS } from '@daybyday/core';
 import { z } from 'zod';
 import type { GuideContext, GuideModelRequest } from '../guide-model.ts';
+import { SUGGESTION_COUNT } from '../planning/suggest-stops.ts';
 import {
   additionSchema,
   buildAdditionInput,
@@ -102,15 +103,15 @@ function createPlanningTools({ plan, tools }: GuideContext, registry: CardRegist
           interest: z.enum(INTERESTS),
           tags: z.array(z.enum(PLACE_TAGS)).describe('Each place has all of these'),
           shouldIncludeSunset: z.boolean().describe('Times a viewpoint for the sunset'),
+          count: z.int().min(1).max(SUGGESTION_COUNT),
           ...startLimitsShape,
         })
         .partial(),
-      run: async ({ date, shouldIncludeSunset, ...request }) => {
+      run: async ({ date, ...request }) => {
         const dayIndex = date ? getDayIndex(plan, date) : undefined;
         const { stops, otherPlaces, nearestPlace } = await tools.suggestStops({
           ...request,
           dayIndex,
-          preferences: { shouldIncludeSunset },
         });
         const cards = await registry.registerInputs(
           stops.map(({ proposalInput }) => proposalInput),
@@ -121,6 +122,13 @@ function createPlanningTools({ plan, tools }: GuideContext, registry: CardRegist
           nearestPlace,
         };
       },
+    }),
+    defineTool({
+      name: 'replace_outdoor_visits',
+      description: "Makes the cards that exchange a day's unbooked outdoor visits for indoor ones.",
+      inputSchema: dateInputSchema,
+      run: async ({ date }) =>
+        registry.registerInputs(await tools.replaceOutdoorVisits(getDayIndex(plan, date))),
     }),
     defineTool({
       name: 'optimize_day',

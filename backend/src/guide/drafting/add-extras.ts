@@ -1,7 +1,6 @@
 import {
   computeNearestKm,
   isSight,
-  MUST_SEE_POPULARITY,
   rankNearby,
   scoreCandidate,
   type Candidate,
@@ -11,7 +10,8 @@ import { createVisitStop, listSunsetStops, type GuideStop } from '../planning/gu
 import { isEveningPlace } from '../planning/visit-times.ts';
 import type { Area } from './area.ts';
 import { getPossibleLimits } from './day-conditions.ts';
-import { isMajorSight, listVisits } from './visits.ts';
+import { listMealWindows } from './reserve-meals.ts';
+import { isMajorSight, isMustSee, listVisits } from './visits.ts';
 
 const SUNSET_PROXIMITY = { maxKm: 6, pointsPerKm: 5 };
 /** A viewpoint this close to one of the day's stops shows the same view again. */
@@ -38,8 +38,7 @@ export function addCafe(planner: DayPlanner, area: Area, sights: Candidate[]): v
   const { candidates, preferences } = area;
   const hasFoodInterest = preferences.interests?.includes('food');
   const cafes = candidates.filter(
-    ({ category, isSaved, popularity }) =>
-      category === 'cafe' && (hasFoodInterest || isSaved || popularity >= MUST_SEE_POPULARITY),
+    (place) => place.category === 'cafe' && (hasFoodInterest || isMustSee(place)),
   );
   const options = rankNearby(cafes, preferences, { ...CAFE_PROXIMITY, points: sights });
   planner.addFirstFitting(options.map((place) => createVisitStop(place, planner.day.date)));
@@ -79,6 +78,21 @@ export function listEveningHighlights(area: Area): (GuideStop & { place: Candida
   );
   return rankNearby(places, preferences, { ...EVENING_HIGHLIGHT_PROXIMITY, points: [center] }).map(
     (place) => createEveningStop(place, area),
+  );
+}
+
+/** Adds the first of `highlights` that fits, after an early dinner if it must. */
+export function addEveningHighlight(
+  planner: DayPlanner,
+  area: Area,
+  highlights: GuideStop[],
+): boolean {
+  const [, { earliestStart }] = listMealWindows('dinner', area);
+  const earlyDinners = planner.stops
+    .filter(({ meal }) => meal === 'dinner')
+    .map((stop) => ({ ...stop, earliestStart }));
+  return highlights.some(
+    (stop) => planner.tryStops([stop]) || planner.tryStops([stop, ...earlyDinners]),
   );
 }
 

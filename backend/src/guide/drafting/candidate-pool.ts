@@ -14,14 +14,15 @@ import {
 import type { TripGazetteer } from '../planning/trip-gazetteer.ts';
 import { isInSeason } from '../planning/visit-times.ts';
 import type { Area } from './area.ts';
-import { isClosedAllDay } from './day-conditions.ts';
+import { isClosedAllDay, shortenColdBeachVisit } from './day-conditions.ts';
 import { TIME_OF_DAY_TAGS } from './planning-constraints.ts';
-import { findMainPlace, getVisitKey, listVisits } from './visits.ts';
+import { findMainPlace, getVisitKey, isSpa, listVisits } from './visits.ts';
 import type { ResolvedPick, Wishes } from './wishes.ts';
 
 const SAVED_PLACE_RADIUS_KM = 70;
 const PICK_POINTS = { first: 40, last: 15 };
 const MAX_MEALS_PER_RESTAURANT = 3;
+const MIN_DAYS_BETWEEN_SPAS = 3;
 
 export interface Stopover {
   destination: DestinationDetails | null;
@@ -47,20 +48,30 @@ function applyPick(place: Candidate, picks: ResolvedPick[]): Candidate {
 export class CandidatePool {
   readonly usedPlaces: Candidate[] = [];
   private readonly candidatesByKey = new Map<string, Candidate[]>();
+  private lastSpa = { dayIndex: -Infinity, popularity: 0 };
 
   constructor(
     private readonly gazetteer: TripGazetteer,
     readonly wishes: Wishes,
   ) {}
 
-  async getArea(stopover: Stopover, { date }: PlanDay, remainingDayCount: number): Promise<Area> {
+  addUsedPlaces(places: Candidate[], dayIndex: number): void {
+    this.usedPlaces.push(...places);
+    const spa = places.find(isSpa);
+    if (spa) {
+      this.lastSpa = { dayIndex, popularity: spa.popularity };
+    }
+  }
+
+  async getArea(stopover: Stopover, day: PlanDay, remainingDayCount: number): Promise<Area> {
+    const { date } = day;
     const { destination, center } = stopover;
     const key = destination?.id ?? `${center.lat},${center.lng}`;
     const allCandidates = this.candidatesByKey.get(key) ?? (await this.loadCandidates(stopover));
     this.candidatesByKey.set(key, allCandidates);
-    const places = allCandidates.filter(
-      (place) => isSameRegion(place, center) && (place.isSaved || isInSeason(place, date)),
-    );
+    const places = allCandidates
+      .filter((place) => isSameRegion(place, center) && this.suitsDay(place, day))
+      .map((place) => shortenColdBeachVisit(place, date, destination));
     const unusedPlaces = places.filter((place) => !this.isUsed(place));
     const { preferences } = this.wishes;
     const isClosed = (place: Candidate): boolean => isClosedAllDay(place, date, destination);
@@ -84,6 +95,14 @@ export class CandidatePool {
       remainingDayCount,
       preferences,
     };
+  }
+
+  private suitsDay(place: Candidate, { date, index }: PlanDay): boolean {
+    const isRepeatedSpa =
+      isSpa(place) &&
+      place.popularity <= this.lastSpa.popularity &&
+      index - this.lastSpa.dayIndex < MIN_DAYS_BETWEEN_SPAS;
+    return place.isSaved || (isInSeason(place, date) && !isRepeatedSpa);
   }
 
   /** The lesser places that a shortened visit left of its group are not worth going back for. */

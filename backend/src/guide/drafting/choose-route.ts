@@ -1,14 +1,15 @@
 import {
-  convertCatalogueStop,
   convertGazetteerPlace,
-  fitRoute,
   getDestinationCoordinates,
   isSameRegion,
+  isVisit,
   listPlanEvents,
   listRouteStops,
   sumNights,
+  type Destination,
   type ProposedRoute,
   type RouteStop,
+  type TravelMode,
   type TripPlan,
 } from '@daybyday/core';
 import type { PlacesService } from '../../places/places.service.ts';
@@ -27,31 +28,6 @@ function hasOwnRoute(plan: TripPlan): boolean {
     listPlanEvents(plan).some(({ type, place }) => type === 'lodging' && place) ||
     regions.some((region) => !isSameRegion(region, regions[0]))
   );
-}
-
-/** Returns the catalogue's first route if the trip is to a country or region and has no route. */
-export async function findCatalogueRoute(
-  plan: TripPlan,
-  places: PlacesService,
-  lookup: DestinationLookup,
-): Promise<ProposedRoute | null> {
-  const near = getDestinationCoordinates(plan);
-  if (!near || plan.days.length < 2 || hasOwnRoute(plan)) {
-    return null;
-  }
-  const [area] = await places.searchPlaces({
-    query: plan.destination || plan.title,
-    near,
-    categories: ['city'],
-    limit: 1,
-  });
-  const isArea = area && area.destinationId === null && isSameRegion(area, near);
-  const route = isArea ? (await lookup.service.listRoutes(area.id)).at(0) : undefined;
-  if (!route) {
-    return null;
-  }
-  const travelMode = plan.travelMode === 'car' ? 'car' : route.travelMode;
-  return { stops: fitRoute(route, plan.days.length - 1).map(convertCatalogueStop), travelMode };
 }
 
 interface RequestedStop extends RouteStop {
@@ -111,4 +87,28 @@ export async function resolveRequestedRoute(
     route: { stops: stops.map(({ weight, ...stop }) => stop), travelMode: plan.travelMode },
     omittedNames,
   };
+}
+
+/** A trip whose traveller has planned visits keeps the mode that those were timed with. */
+export function getUsualTravelMode(
+  plan: TripPlan,
+  route: ProposedRoute | null,
+  destinations: Destination[],
+): TravelMode {
+  const hasOwnVisits = listPlanEvents(plan).some((event) => isVisit(event) && !event.booking);
+  const isCarUsual =
+    destinations.length > 0 && destinations.every((destination) => destination.isCarUsual);
+  return route?.travelMode === 'car' || (isCarUsual && !hasOwnVisits) ? 'car' : plan.travelMode;
+}
+
+/** A route without stops sets only the mode. The traveller's own route keeps its mode. */
+export function addTravelMode(
+  plan: TripPlan,
+  route: ProposedRoute | null,
+  travelMode: TravelMode,
+): ProposedRoute | null {
+  const isUnchanged = !route && travelMode === plan.travelMode;
+  return isUnchanged || listRouteStops(plan).length > 0
+    ? null
+    : { stops: route?.stops ?? [], travelMode };
 }

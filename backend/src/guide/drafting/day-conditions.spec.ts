@@ -68,3 +68,42 @@ describe('the time of a visit', () => {
     expect(findCard('Park')?.startTime).toMatch(pattern);
   });
 });
+
+describe('a holiday in the United States', () => {
+  it('closes the museums on Thanksgiving', async () => {
+    const destination = buildDestination([MUSEUM, PARK], { countryCode: 'US' });
+
+    const { titles } = await draftRoute([destination], { startDate: '2027-11-25' });
+
+    expect(titles).not.toContain('Museum');
+  });
+
+  it('leaves a famous theme park open at Christmas', async () => {
+    const themePark = buildPlace('Kingdom', {
+      category: 'entertainment',
+      interests: ['kids'],
+      popularity: 95,
+      priceLevel: 4,
+      visitMinutes: 420,
+    });
+    const destination = buildDestination([themePark], { countryCode: 'US' });
+
+    const { titles } = await draftRoute([destination], { startDate: '2027-12-25' });
+
+    expect(titles).toContain('Kingdom');
+  });
+});
+
+describe('a beach', () => {
+  it.each([
+    [17, 45],
+    [27, 150],
+  ])('at an average high of %i °C gets %i minutes', async (highC, durationMin) => {
+    const beach = buildPlace('Beach', { category: 'beach', visitMinutes: 150 });
+    const climate = { name: 'Town', months: Array(12).fill({ highC }) };
+
+    const { findCard } = await draftRoute([buildDestination([beach], { climate })]);
+
+    expect(findCard('Beach')).toMatchObject({ durationMin });
+  });
+});

@@ -8,7 +8,7 @@ import {
   type PlaceCategory,
   type StartLimits,
 } from '@daybyday/core';
-import { SIGHT_CATEGORIES } from '../planning/candidate.ts';
+import { SIGHT_CATEGORIES, type Candidate } from '../planning/candidate.ts';
 import { getEarlierTime } from '../planning/compare-times.ts';
 import { findSolarTime, getVisitLimits, isEveningPlace } from '../planning/visit-times.ts';
 
@@ -21,6 +21,10 @@ const CLOSING_HOLIDAYS: Record<string, { open: string[]; closed: string[] } | un
 const CHRISTMAS_EVE_CLOSING_TIME = '15:00';
 const RETAIL_CATEGORIES: PlaceCategory[] = ['market', 'shop'];
 
+/** A theme park this popular is open on every holiday. */
+const THEME_PARK = { minPopularity: 80, minVisitMinutes: 360 };
+
+const COLD_BEACH = { maxHighC: 19, visitMinutes: 45 };
 const LATEST_MORNING_START = '11:00';
 const LATEST_SUNSET_VISIT = { adults: '21:45', children: '19:00' };
 const HEAT = {
@@ -49,11 +53,41 @@ export function isClosingHoliday(date: LocalDate, destination: DestinationDetail
     : countries.closed.includes(destination.countryCode);
 }
 
-function needsStaff({ category, priceLevel, tags }: GazetteerPlace): boolean {
-  const isFreeToEnter = !priceLevel && (tags.includes('outdoor') || tags.includes('religious'));
+/** The fourth Thursday of November closes most museums of the United States. */
+function isThanksgiving(date: LocalDate, destination: DestinationDetails | null): boolean {
   return (
-    SIGHT_CATEGORIES.includes(category) && (RETAIL_CATEGORIES.includes(category) || !isFreeToEnter)
+    destination?.countryCode === 'US' && /-11-2[2-8]$/.test(date) && getWeekday(date) === 'thu'
   );
+}
+
+function closesOnHolidays(place: GazetteerPlace): boolean {
+  const { category, priceLevel, tags, popularity, visitMinutes } = place;
+  const isFreeToEnter = !priceLevel && (tags.includes('outdoor') || tags.includes('religious'));
+  const isThemePark =
+    category === 'entertainment' &&
+    place.interests.includes('kids') &&
+    popularity >= THEME_PARK.minPopularity &&
+    visitMinutes >= THEME_PARK.minVisitMinutes;
+  return (
+    RETAIL_CATEGORIES.includes(category) ||
+    (SIGHT_CATEGORIES.includes(category) && !isFreeToEnter && !isThemePark)
+  );
+}
+
+function findHighC(date: LocalDate, destination: DestinationDetails | null): number | undefined {
+  return destination?.climate?.months[Number(date.slice(5, 7)) - 1].highC;
+}
+
+/** In a month that is too cold for swimming, a beach is only a walk. */
+export function shortenColdBeachVisit(
+  place: Candidate,
+  date: LocalDate,
+  destination: DestinationDetails | null,
+): Candidate {
+  const isCold = (findHighC(date, destination) ?? Infinity) <= COLD_BEACH.maxHighC;
+  return isCold && place.category === 'beach'
+    ? { ...place, visitMinutes: Math.min(place.visitMinutes, COLD_BEACH.visitMinutes) }
+    : place;
 }
 
 export function isClosedAllDay(
@@ -63,7 +97,8 @@ export function isClosedAllDay(
 ): boolean {
   return (
     getOpeningHours(place, date)?.[getWeekday(date)] === 'closed' ||
-    (isClosingHoliday(date, destination) && needsStaff(place))
+    (isClosingHoliday(date, destination) && closesOnHolidays(place)) ||
+    (place.category === 'museum' && isThanksgiving(date, destination))
   );
 }
 
@@ -76,7 +111,7 @@ export function getPossibleLimits(
   const closesEarly =
     date.endsWith('12-24') &&
     isClosingHoliday(date.replace(/24$/, '25'), destination) &&
-    needsStaff(place);
+    closesOnHolidays(place);
   if (!closesEarly) {
     return limits;
   }
@@ -104,9 +139,8 @@ export function listBestLimits(place: GazetteerPlace, conditions: DayConditions)
   if (tags.includes('morning')) {
     return [limitStart(LATEST_MORNING_START)];
   }
-  const highC = destination?.climate?.months[Number(date.slice(5, 7)) - 1].highC ?? 0;
   const isInHeat =
-    highC >= HEAT.minHighC &&
+    (findHighC(date, destination) ?? 0) >= HEAT.minHighC &&
     visitMinutes >= HEAT.minVisitMinutes &&
     tags.includes('outdoor') &&
     !isEveningPlace(place);

@@ -14,7 +14,13 @@ import type { Candidate } from '../planning/candidate.ts';
 import { DayPlanner } from '../planning/day-planner.ts';
 import { listPlannedStops } from '../planning/planned-stop.ts';
 import { isEveningPlace } from '../planning/visit-times.ts';
-import { addCafe, addEveningStop, addSunset, listEveningHighlights } from './add-extras.ts';
+import {
+  addCafe,
+  addEveningHighlight,
+  addEveningStop,
+  addSunset,
+  listEveningHighlights,
+} from './add-extras.ts';
 import type { Area } from './area.ts';
 import type { CandidatePool } from './candidate-pool.ts';
 import { chooseRestaurants } from './choose-restaurants.ts';
@@ -103,7 +109,9 @@ export class DayDrafter {
     selector.addMainVisit();
     // A long visit may have displaced lunch, which can still follow it.
     reserveMeals(planner, area, meals);
-    const hasEveningStop = planner.addFirstFitting(
+    const hasEveningStop = addEveningHighlight(
+      planner,
+      area,
       eveningHighlights.filter(({ place }) => area.candidates.includes(place)),
     );
     selector.addOtherVisits();
@@ -126,16 +134,17 @@ export class DayDrafter {
     return planner;
   }
 
-  addSegment(planner: DayPlanner): void {
+  /** `firstStopNote` is added to the reason of the first stop. */
+  addSegment(planner: DayPlanner, firstStopNote?: string): void {
     const { preferences } = this.pool.wishes;
-    const stops = listPlannedStops(planner);
+    const inputs = listPlannedStops(planner).map((stop) => stop.proposalInput);
+    if (firstStopNote) {
+      inputs[0].reason += ` ${firstStopNote}`;
+    }
     preferences.shouldIncludeSunset &&= !planner.stops.some((stop) => stop.sunsetTime);
     this.sights.push(...planner.listSights().filter((place) => !isEveningPlace(place)));
-    this.pool.usedPlaces.push(...planner.listPlaces());
-    this.addInputs(
-      stops.map((stop) => stop.proposalInput),
-      planner.listPlaces(),
-    );
+    this.pool.addUsedPlaces(planner.listPlaces(), this.dayIndex);
+    this.addInputs(inputs, planner.listPlaces());
   }
 
   private addInputs(proposalInputs: ProposalInput[], places: GazetteerPlace[]): void {

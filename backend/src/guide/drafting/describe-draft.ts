@@ -45,7 +45,7 @@ function isPlanned({ name, place }: MustSee, { pool, plan, stopovers }: DraftOut
 
 function describeUnmetWishes(outcome: DraftOutcome): (string | false)[] {
   const { pool, constraints, omittedStopNames, days } = outcome;
-  const { diet, shouldIncludeSunset } = pool.wishes.preferences;
+  const { diet, hasLimitedMobility, shouldIncludeSunset } = pool.wishes.preferences;
   const missedSights = pool.wishes.mustSees.filter((mustSee) => !isPlanned(mustSee, outcome));
   const unfittedNames = missedSights.flatMap(({ place }) => place?.name ?? []);
   const unknownNames = missedSights.flatMap(({ name, place }) => (place ? [] : name));
@@ -61,6 +61,8 @@ function describeUnmetWishes(outcome: DraftOutcome): (string | false)[] {
       openMealCount > 0 &&
       `I know no ${diet} place for ${formatCount(openMealCount, 'meal')}, so I only kept the time.`,
     Boolean(shouldIncludeSunset) && "I couldn't fit in a sunset spot.",
+    Boolean(hasLimitedMobility) &&
+      "I left out climbs and rough ground, but I don't know which places are step-free, so check those that matter.",
     constraints.unmetWishes.length > 0 &&
       `I couldn't plan for ${quoteWishes(constraints.unmetWishes)}.`,
   ];
@@ -100,20 +102,35 @@ function describeHolidays({ days, stopovers }: DraftOutcome): string | false {
   );
 }
 
+function describeRoute({ plan, route, constraints, gateways }: DraftOutcome): (string | false)[] {
+  const { stops = [], travelMode = plan.travelMode } = route ?? {};
+  const stopTexts = stops.map(
+    ({ place, nightCount }) => `${place.name} (${formatCount(nightCount, 'night')})`,
+  );
+  return [
+    stops.length > 1 &&
+      `It goes${travelMode === 'car' ? ' by car' : ''} to ${LIST_FORMAT.format(stopTexts)}.`,
+    stops.length <= 1 &&
+      travelMode !== plan.travelMode &&
+      !constraints.travelMode &&
+      'It is timed for a car, which most visitors use here. Ask me to plan it without one if you prefer.',
+    (constraints.travelMode ?? travelMode) !== travelMode &&
+      `It is timed for ${travelMode === 'car' ? 'a car' : 'public transport'}, as your route says. Change that there, and ask me again.`,
+    ...gateways.unconnectedJourneys.map(
+      ({ title, destinationName }) =>
+        `I found no way between ${destinationName} and ${quoteWishes([title])} on the same day, so plan a night nearer to it.`,
+    ),
+  ];
+}
+
 /** Returns the guide's message about a whole draft: its route, and each wish that it does not meet. */
 export function describeDraft(outcome: DraftOutcome): string {
-  const { days, route } = outcome;
-  const dayCount = days.filter(({ proposalInputs }) => proposalInputs.length > 0).length;
-  const stopTexts =
-    route?.stops.map(
-      ({ place, nightCount }) => `${place.name} (${formatCount(nightCount, 'night')})`,
-    ) ?? [];
+  const dayCount = outcome.days.filter(({ proposalInputs }) => proposalInputs.length > 0).length;
   return [
     dayCount > 0
       ? `Here is a draft for ${formatCount(dayCount, 'day')}.`
       : 'I found nothing to add.',
-    stopTexts.length > 1 &&
-      `It goes${route?.travelMode === 'car' ? ' by car' : ''} to ${LIST_FORMAT.format(stopTexts)}.`,
+    ...describeRoute(outcome),
     describeCoverage(outcome),
     describeHolidays(outcome),
     ...describeUnmetWishes(outcome),

@@ -1,10 +1,12 @@
-import { PACE_LIMIT_MINUTES, shiftTime, type DestinationDetails } from '@daybyday/core';
-import { isSight } from '../planning/candidate.ts';
+import { PACE_LIMIT_MINUTES, shiftTime } from '@daybyday/core';
+import { isSight, MUST_SEE_POPULARITY } from '../planning/candidate.ts';
+import { getLaterTime } from '../planning/compare-times.ts';
 import type { Area } from './area.ts';
 import type { DayDrafter } from './day-drafter.ts';
 import { draftStayDay } from './draft-stay-day.ts';
 import { getSightBudget } from './sight-budget.ts';
-import { chooseTransfer, getEarliestDeparture } from './transfers.ts';
+import { chooseTransfer, getEarliestDeparture, getLatestDeparture } from './transfers.ts';
+import { findMainPlace, listVisits } from './visits.ts';
 
 const DEPARTURE_TIME = '09:00';
 const EARLY_DEPARTURE_TIME = '08:00';
@@ -16,15 +18,24 @@ const MEAL_MINUTES = 135;
 const MIN_SIGHT_MINUTES = 120;
 /** Both transfers and dinner. */
 const RESERVED_CARD_COUNT = 3;
+const MAJOR_VISITS_PER_DAY = 2;
 
-type CatalogueArea = Area & { destination: DestinationDetails };
+/** Tells whether the later days at `base` have room for its visits that are as good as the target's. */
+export function canSpareDay(base: Area, target: Area): boolean {
+  const targetPopularities = listVisits(target).map((visit) => findMainPlace(visit).popularity);
+  const minPopularity = Math.min(MUST_SEE_POPULARITY, Math.max(...targetPopularities));
+  const candidates = [...base.candidates, ...base.closedCandidates];
+  const betterPlaces = listVisits({ ...base, candidates })
+    .map(findMainPlace)
+    .filter(({ isSaved, popularity }) => isSaved || popularity >= minPopularity);
+  return betterPlaces.length <= (base.remainingDayCount - 1) * MAJOR_VISITS_PER_DAY;
+}
 
 /** Plans a day out in `target` and dinner back at `base`. Adds nothing and returns false if no sight fits. */
-export function draftDayTrip(
-  drafter: DayDrafter,
-  base: CatalogueArea,
-  target: CatalogueArea,
-): boolean {
+export function draftDayTrip(drafter: DayDrafter, base: Area, target: Area): boolean {
+  if (!base.destination || !target.destination) {
+    return false;
+  }
   const { travelMode, pace } = drafter.plan;
   const outbound = chooseTransfer(base.destination, target.destination, travelMode);
   const inbound = chooseTransfer(target.destination, base.destination, travelMode);
@@ -49,7 +60,7 @@ export function draftDayTrip(
     return false;
   }
   const returnTime = getEarliestDeparture(planner, inbound);
-  drafter.addTransfer(outbound, departureTime);
+  drafter.addTransfer(outbound, getLaterTime(departureTime, getLatestDeparture(planner, outbound)));
   drafter.addSegment(planner);
   drafter.addTransfer(inbound, returnTime);
   const restaurants = base.candidates.filter((place) => !isSight(place));

@@ -35,7 +35,10 @@ function listTripDays({ days }: TripPlan): StoredDraft['tripDays'] {
   }));
 }
 
-/** The first card and every transfer carry a route that the draft chose, so applying any of them sets it. */
+/**
+ * The first card of each day and every transfer carry a route that the draft chose, so applying any
+ * of them sets it.
+ */
 export function createStoredDraft(
   plan: TripPlan,
   draftedDays: DraftedDay[],
@@ -43,13 +46,12 @@ export function createStoredDraft(
   text: string,
 ): StoredDraft {
   const days = draftedDays.filter(({ proposalInputs }) => proposalInputs.length > 0);
-  days
-    .flatMap((day) => day.proposalInputs)
-    .forEach((input, index) => {
-      if (route && (index === 0 || input.endPlace)) {
-        input.route = route;
-      }
-    });
+  const routeInputs = days.flatMap(({ proposalInputs }) =>
+    proposalInputs.filter((input, index) => index === 0 || input.endPlace),
+  );
+  for (const input of routeInputs) {
+    input.route = route ?? undefined;
+  }
   return { text, days, tripDays: listTripDays(plan) };
 }
 

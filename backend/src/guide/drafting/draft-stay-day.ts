@@ -7,7 +7,6 @@ import {
   listBlockingEvents,
   MS_PER_MINUTE,
   shiftTime,
-  STATION_BUFFER_MINUTES,
   UNKNOWN_TRANSFER_MINUTES,
   type LocalTime,
   type TimedPlanEvent,
@@ -16,6 +15,7 @@ import {
 import { isSight, type Candidate } from '../planning/candidate.ts';
 import { computeNearestMinutes, type Area } from './area.ts';
 import type { DayDrafter, Segment } from './day-drafter.ts';
+import { getBufferMinutes } from './transfers.ts';
 import { filterWholeVisits, isMajorSight } from './visits.ts';
 
 const CHECK_IN_MINUTES = 30;
@@ -24,6 +24,7 @@ const LONG_FLIGHT_MINUTES = 6 * 60;
 const JET_LAG_BUDGET = { minutes: 150, maxMinutes: 150, count: 2 };
 const MAX_JET_LAG_VISIT_MINUTES = 90;
 const MAX_APPROACH_MINUTES_AFTER_ARRIVAL = 40;
+const MIN_DISTANT_VISIT_MINUTES = 60;
 
 export interface Arrival {
   /** When the luggage is at the hotel. */
@@ -37,23 +38,30 @@ export function createStatedArrival(time: LocalTime): Arrival {
   return { readyTime: shiftTime(time, minutes), isAfterLongFlight: false };
 }
 
+function isLongFlight({ type, startInstant, endInstant }: TimedPlanEvent): boolean {
+  return type === 'flight' && endInstant - startInstant >= LONG_FLIGHT_MINUTES * MS_PER_MINUTE;
+}
+
 export function createArrival(
   journey: TimedPlanEvent,
   drafter: DayDrafter,
   { center }: Area,
 ): Arrival {
-  const isFlight = journey.type === 'flight';
   const transferMinutes = journey.endPlace
     ? estimateTravelMinutes(journey.endPlace, center, drafter.plan.travelMode)
     : UNKNOWN_TRANSFER_MINUTES;
-  const bufferMinutes = (isFlight ? AIRPORT_BUFFER_MINUTES : STATION_BUFFER_MINUTES).after;
+  const bufferMinutes = getBufferMinutes(journey.type).after;
   return {
     readyTime: shiftTime(
       getEventEnd(journey).time,
       bufferMinutes + transferMinutes + CHECK_IN_MINUTES,
     ),
-    isAfterLongFlight:
-      isFlight && journey.endInstant - journey.startInstant >= LONG_FLIGHT_MINUTES * MS_PER_MINUTE,
+    isAfterLongFlight: listBlockingEvents(drafter.plan).some(
+      (event) =>
+        isLongFlight(event) &&
+        getEventEnd(event).date === drafter.day.date &&
+        event.endInstant <= journey.endInstant,
+    ),
   };
 }
 
@@ -70,14 +78,16 @@ export function findArrival(drafter: DayDrafter, area: Area): Arrival | undefine
   return journey && createArrival(journey, drafter, area);
 }
 
-/** On a short stay, a major sight or a group is worth twice the way. */
+/** On a short stay, a long major visit or a group is worth twice the way. */
 function suitsArrival(
   place: Candidate,
   area: Area,
   arrival: Arrival,
   travelMode: TravelMode,
 ): boolean {
-  const factor = area.remainingDayCount <= 2 && (isMajorSight(place) || place.placeGroupId) ? 2 : 1;
+  const isWorthWay =
+    place.placeGroupId || (isMajorSight(place) && place.visitMinutes >= MIN_DISTANT_VISIT_MINUTES);
+  const factor = area.remainingDayCount <= 2 && isWorthWay ? 2 : 1;
   const isDemanding =
     place.visitMinutes > MAX_JET_LAG_VISIT_MINUTES || place.tags.includes('book_ahead');
   return (

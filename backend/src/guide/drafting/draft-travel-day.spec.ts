@@ -94,3 +94,27 @@ describe('a drive', () => {
     expect(findCard('Drive to Port')?.startTime).toMatch(/^10:/);
   });
 });
+
+describe('a drive to a single night', () => {
+  it('includes a must-see beyond the town', async () => {
+    const geyser = buildPlace('Geyser', { northKm: PORT_KM + 32, popularity: 92 });
+    const connections = [{ ...DRIVE, toDestinationId: 'Port' } as Connection];
+    const route = ['Town', 'Port', 'Town'].map((name) => ({ name, nightCount: 1 }));
+
+    const { days } = await draftRoute(
+      [
+        buildDestination([], { connections }),
+        buildDestination([geyser], { place: buildPlace('Port', { northKm: PORT_KM }) }),
+      ],
+      { dayCount: 4, travelMode: 'car', constraints: { route } },
+    );
+
+    expect(days[0].title).toBe('Geyser · Drive to Port');
+  });
+
+  it('says when to set off for a distant first stop', async () => {
+    const { findCard } = await draftJourney(DRIVE, [buildUnseenPlace('Falls', { northKm: 80 })]);
+
+    expect(findCard('Falls')?.reason).toMatch(/set off by \d\d:\d\d/);
+  });
+});

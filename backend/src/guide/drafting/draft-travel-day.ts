@@ -8,7 +8,6 @@ import {
   type LocalTime,
   type PlanEvent,
 } from '@daybyday/core';
-import { MUST_SEE_POPULARITY } from '../planning/candidate.ts';
 import { getEarlierTime, getLaterTime } from '../planning/compare-times.ts';
 import type { DayPlanner } from '../planning/day-planner.ts';
 import { computeNearestMinutes, type Area } from './area.ts';
@@ -22,7 +21,7 @@ import {
   getEarliestDeparture,
   type Transfer,
 } from './transfers.ts';
-import { filterWholeVisits, isMajorSight, listVisits } from './visits.ts';
+import { filterWholeVisits, isMajorSight, isMustSee, listVisits } from './visits.ts';
 
 const HALF_DAY_MINUTES = 240;
 const MAX_AFTERNOON_FLIGHT_MINUTES = 120;
@@ -70,9 +69,7 @@ function planMorning(
 }
 
 function countMustSees(area: Area): number {
-  return listVisits(area).filter(({ places }) =>
-    places.some(({ isSaved, popularity }) => isSaved || popularity >= MUST_SEE_POPULARITY),
-  ).length;
+  return listVisits(area).filter(({ places }) => places.some(isMustSee)).length;
 }
 
 /** After a full stay, the next destination must be able to spare its first afternoon. */
@@ -113,7 +110,7 @@ function chooseMorningDeparture({ mode, minutes }: Transfer, { from, to }: Trave
   const needsAfternoon =
     mainVisit && mainVisit.minutes >= LONG_VISIT_MINUTES && mainVisit.places.some(isMajorSight);
   const { earliestStart = '00:00' } = from.preferences;
-  return minutes > HALF_DAY_MINUTES || needsAfternoon
+  return minutes >= HALF_DAY_MINUTES || needsAfternoon
     ? getLaterTime(early, earliestStart)
     : getLaterTime(usual, shiftTime(earliestStart, 45));
 }

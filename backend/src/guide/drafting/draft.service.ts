@@ -10,10 +10,13 @@ import { DestinationsService } from '../../destinations/destinations.service.ts'
 import { PlacesService } from '../../places/places.service.ts';
 import type { TripGazetteer } from '../planning/trip-gazetteer.ts';
 import { CandidatePool, type Stopover } from './candidate-pool.ts';
-import { findCatalogueRoute, resolveRequestedRoute } from './choose-route.ts';
+import { findCatalogueRoute } from './catalogue-route.ts';
+import { addTravelMode, getUsualTravelMode, resolveRequestedRoute } from './choose-route.ts';
 import { describeDraft } from './describe-draft.ts';
 import { DestinationLookup } from './destination-lookup.ts';
 import { createStoredDraft, type StoredDraft } from './draft-pages.ts';
+import { GatewayTransfers } from './gateway-transfers.ts';
+import { findHomeJourneys, getArrivalDate } from './open-nights.ts';
 import type { PlanningConstraints } from './planning-constraints.ts';
 import { TripDrafter } from './trip-drafter.ts';
 import { resolveWishes } from './wishes.ts';
@@ -35,8 +38,10 @@ async function listStopovers(
   lookup: DestinationLookup,
 ): Promise<(Stopover | null)[]> {
   const stopovers: (Stopover | null)[] = [];
-  for (const { regions } of getTripPlan(state).dayLocations) {
-    const location = regions.at(-1);
+  const plan = getTripPlan(state);
+  const arrivalDate = getArrivalDate(plan);
+  for (const { index, date } of plan.days) {
+    const location = date < arrivalDate ? undefined : plan.dayLocations[index].regions.at(-1);
     const destination = location ? await lookup.findAt(location) : null;
     const center = location?.isTerminal ? (destination?.place ?? location) : location;
     stopovers.push(center ? { destination, center } : null);
@@ -73,13 +78,16 @@ export class DraftService {
     );
     let constraints = await readConstraints(shownDestinations);
     const requested = await resolveRequestedRoute(plan, constraints.route, this.places, lookup);
-    const route = requested.route ?? catalogueRoute;
-    const state = applyRoute(route);
-    const stopovers = await listStopovers(state, lookup);
+    const chosenRoute = requested.route ?? catalogueRoute;
+    const stopovers = await listStopovers(applyRoute(chosenRoute), lookup);
     const destinations = listDestinations(stopovers);
     if (destinations.some((destination) => !shownDestinations.includes(destination))) {
       constraints = await readConstraints(destinations);
     }
+    const travelMode =
+      constraints.travelMode ?? getUsualTravelMode(plan, chosenRoute, destinations);
+    const route = addTravelMode(plan, chosenRoute, travelMode);
+    const state = applyRoute(route);
 
     const wishes = await resolveWishes(plan, constraints, {
       service: this.places,
@@ -98,6 +106,7 @@ export class DraftService {
       lookup,
       now,
       pool: new CandidatePool(gazetteer, wishes),
+      gateways: new GatewayTransfers(findHomeJourneys(getTripPlan(state)), lookup),
     };
     const days = await new TripDrafter(state, context).draftDays(
       firstIndex,

@@ -1,4 +1,4 @@
-import { INTERESTS, PLACE_CATEGORIES, PLACE_TAGS, timeSchema } from '@daybyday/core';
+import { INTERESTS, PLACE_CATEGORIES, PLACE_TAGS, timeSchema, TRAVEL_MODES } from '@daybyday/core';
 import { z } from 'zod';
 
 export const TIME_OF_DAY_TAGS = ['morning', 'sunset', 'evening'] as const;
@@ -9,6 +9,12 @@ export const planningConstraintsSchema = z.object({
   route: z
     .array(z.object({ name: z.string(), nightCount: z.int().nullable() }))
     .describe('Where the traveller says they will sleep, in order. Empty if they do not say'),
+  travelMode: z
+    .enum(TRAVEL_MODES)
+    .nullable()
+    .describe(
+      'car if they say that they have a car or a driver, transit if they say they have not',
+    ),
   arrivalTime: timeSchema.nullable().describe('HH:mm at which they arrive on the first day'),
   departureTime: timeSchema.nullable().describe('HH:mm at which they leave on the last day'),
   earliestStart: timeSchema.nullable().describe('HH:mm at which they set off each morning'),
@@ -42,6 +48,7 @@ export type PlanningConstraints = z.infer<typeof planningConstraintsSchema>;
 /** With these, a draft follows the trip's own fields alone: its route, pace and interests. */
 export const DEFAULT_CONSTRAINTS: PlanningConstraints = {
   route: [],
+  travelMode: null,
   arrivalTime: null,
   departureTime: null,
   earliestStart: null,

@@ -1,7 +1,7 @@
 import type { Pace } from '@daybyday/core';
 import type { Candidate } from '../planning/candidate.ts';
 import type { Area } from './area.ts';
-import { listVisits, sumVisitMinutes } from './visits.ts';
+import { isSpa, listVisits, sumVisitMinutes } from './visits.ts';
 
 export interface SightBudget {
   minutes: number;
@@ -21,6 +21,8 @@ const SLOW_TRAVELLER_FACTOR = 0.8;
 const MIN_DAY_MINUTES = 180;
 /** A shorter stop counts as a fraction of one. */
 const FULL_STOP_MINUTES = 45;
+/** Of all of a day's hikes and climbs together, if it has more than one. */
+const MAX_STRENUOUS_MINUTES = 300;
 
 /** With few sights left, each remaining day gets a share of them. */
 export function getSightBudget(area: Area, pace: Pace): SightBudget {
@@ -30,6 +32,14 @@ export function getSightBudget(area: Area, pace: Pace): SightBudget {
   const places = listVisits(area).flatMap((visit) => visit.places);
   const sharedMinutes = Math.max(MIN_DAY_MINUTES, sumVisitMinutes(places) / area.remainingDayCount);
   return { minutes: Math.min(minutes * factor, sharedMinutes), count: Math.floor(count * factor) };
+}
+
+export function isRepetitive(places: Candidate[]): boolean {
+  const hikes = places.filter(({ tags }) => tags.includes('strenuous'));
+  return (
+    places.filter(isSpa).length > 1 ||
+    (hikes.length > 1 && sumVisitMinutes(hikes) > MAX_STRENUOUS_MINUTES)
+  );
 }
 
 export function isWithinBudget(
@@ -42,6 +52,8 @@ export function isWithinBudget(
     0,
   );
   return (
-    stopCount <= count && sumVisitMinutes(places) <= Math.min(minutes + extraMinutes, maxMinutes)
+    stopCount <= count &&
+    sumVisitMinutes(places) <= Math.min(minutes + extraMinutes, maxMinutes) &&
+    !isRepetitive(places)
   );
 }

@@ -147,3 +147,49 @@ describe('a morning', () => {
     expect(findCard('Chapel')?.startTime).toBe('11:05');
   });
 });
+
+describe('the variety of a stay', () => {
+  const SPAS = [70, 60].map((popularity) =>
+    buildPlace(`Hammam ${popularity}`, { popularity, tags: ['spa'], district: 'Old Town' }),
+  );
+
+  it('puts a lesser spa three days after another', async () => {
+    const { findCard } = await draftStay(SPAS, { dayCount: 4 });
+
+    expect(findCard('Hammam 60')?.dayIndex).toBe(3);
+  });
+
+  it('has at most five hours of hikes on a day', async () => {
+    const hikes = ['Ridge', 'Pools', 'Peak'].map((name) =>
+      buildPlace(name, { visitMinutes: 120, tags: ['strenuous'], district: 'Hills' }),
+    );
+
+    expect((await draftStay(hikes)).titles).not.toContain('Peak');
+  });
+
+  it.each([
+    [['markets', 'nightlife'], true],
+    [['nightlife', 'markets'], false],
+  ] as const)('takes children to a street for %j: %s', async (interests, isPlanned) => {
+    const street = buildPlace('Street', { interests: [...interests], tags: ['outdoor'] });
+
+    const { titles } = await draftStay([street], { constraints: { hasChildren: true } });
+
+    expect(titles.includes('Street')).toBe(isPlanned);
+  });
+
+  it("cuts the last day's second major group to its main place", async () => {
+    const group = ['Cathedral', 'Crypt', 'Treasury'].map((name, placeGroupIndex) =>
+      buildPlace(name, {
+        placeGroupIndex,
+        placeGroupId: 'cathedral',
+        popularity: 90 - placeGroupIndex * 20,
+        visitMinutes: 130,
+      }),
+    );
+
+    expect((await draftStay([PALACE, ...group])).titles).toEqual(
+      expect.arrayContaining(['Palace', 'Cathedral']),
+    );
+  });
+});

@@ -9,7 +9,12 @@ import {
 } from './allocate-visits.ts';
 import { computeNearestMinutes, type Area } from './area.ts';
 import { findMorningGap } from './morning-gaps.ts';
-import { ESSENTIAL_EXTRA_MINUTES, isWithinBudget, type SightBudget } from './sight-budget.ts';
+import {
+  ESSENTIAL_EXTRA_MINUTES,
+  isRepetitive,
+  isWithinBudget,
+  type SightBudget,
+} from './sight-budget.ts';
 import { tryVisit, type VisitOptions } from './try-visit.ts';
 import {
   getVisitKey,
@@ -81,16 +86,16 @@ export class SightSelector {
     this.untriedVisits = new Set(this.visits);
   }
 
-  /** A drive has none. On its last possible day, an essential visit is shortened rather than missed. */
+  /** A drive has none. */
   addMainVisit(): void {
-    const { isCorridor, remainingDayCount } = this.area;
+    const { isCorridor } = this.area;
     const visits = new Set([
       ...this.allocatedVisits,
       ...rankByEffort(this.visits, this.area, this.travelMode),
     ]);
     [...visits].slice(0, isCorridor ? 0 : MAX_ATTEMPTS.mainVisit).some((visit) => {
       const isEssential = this.isEssential(visit);
-      const isLastChance = isEssential && remainingDayCount === 1;
+      const isLastChance = this.isLastChance(visit);
       const options = {
         isEssential,
         mayReplaceLunch: visit.minutes >= (isLastChance ? LONG_VISIT_MINUTES : ALL_DAY_MINUTES),
@@ -98,9 +103,8 @@ export class SightSelector {
           ? undefined
           : DETOUR.minMinutes + visit.minutes * DETOUR.perMainVisitMinute,
       };
-      return [visit, ...(isLastChance ? listShorterVisits(visit) : [])].some((option) =>
-        this.addVisit(option, options),
-      );
+      this.untriedVisits.delete(visit);
+      return this.listVariants(visit).some((variant) => this.addVisit(variant, options));
     });
   }
 
@@ -109,12 +113,7 @@ export class SightSelector {
     while (wasAdded) {
       wasAdded = this.rankNextVisits()
         .slice(0, MAX_ATTEMPTS.otherVisit)
-        .some((visit) =>
-          this.addVisit(visit, {
-            isEssential: this.isEssential(visit),
-            maxDetourMinutes: this.getMaxDetour(visit),
-          }),
-        );
+        .some((visit) => this.addOtherVisit(visit));
     }
   }
 
@@ -131,7 +130,10 @@ export class SightSelector {
     }
     const points = [...this.sights, this.area.center];
     const wasAdded = rankByValue(
-      unplannedVisits.filter(({ minutes }) => minutes <= gap.minutes),
+      unplannedVisits.filter(
+        ({ minutes, places }) =>
+          minutes <= gap.minutes && !isRepetitive([...this.sights, ...places]),
+      ),
       ({ score, places }) =>
         score + computeNearestMinutes(places[0], points, this.travelMode) * POINTS.perLegMinute * 2,
     )
@@ -147,8 +149,32 @@ export class SightSelector {
     }
   }
 
-  private addVisit(visit: Visit, options: VisitOptions): boolean {
+  private addOtherVisit(visit: Visit): boolean {
     this.untriedVisits.delete(visit);
+    const options = {
+      isEssential: this.isEssential(visit),
+      maxDetourMinutes: this.getMaxDetour(visit),
+    };
+    return this.listVariantsWithinBudget(visit).some((variant) => this.addVisit(variant, options));
+  }
+
+  /** On its last possible day, an essential visit is shortened rather than missed. */
+  private listVariants(visit: Visit): Visit[] {
+    return this.isLastChance(visit) ? [visit, ...listShorterVisits(visit)] : [visit];
+  }
+
+  private listVariantsWithinBudget(visit: Visit): Visit[] {
+    const extraMinutes = this.isEssential(visit) ? ESSENTIAL_EXTRA_MINUTES : 0;
+    return this.listVariants(visit).filter(({ places }) =>
+      isWithinBudget([...this.sights, ...places], this.budget, extraMinutes),
+    );
+  }
+
+  private isLastChance(visit: Visit): boolean {
+    return this.isEssential(visit) && this.area.remainingDayCount === 1;
+  }
+
+  private addVisit(visit: Visit, options: VisitOptions): boolean {
     if (!tryVisit(this.planner, visit, this.area, options)) {
       return false;
     }
@@ -159,12 +185,8 @@ export class SightSelector {
 
   private rankNextVisits(): Visit[] {
     const { isCorridor, preferences, remainingDayCount } = this.area;
-    const options = [...this.untriedVisits].filter((visit) =>
-      isWithinBudget(
-        [...this.sights, ...visit.places],
-        this.budget,
-        this.isEssential(visit) ? ESSENTIAL_EXTRA_MINUTES : 0,
-      ),
+    const options = [...this.untriedVisits].filter(
+      (visit) => this.listVariantsWithinBudget(visit).length > 0,
     );
     if (isCorridor) {
       return rankByValue(

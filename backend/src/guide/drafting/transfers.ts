@@ -10,6 +10,7 @@ import {
   type Connection,
   type ConnectionMode,
   type DestinationDetails,
+  type EventType,
   type GazetteerPlace,
   type LocalDate,
   type LocalTime,
@@ -21,7 +22,7 @@ import type { DayPlanner } from '../planning/day-planner.ts';
 const MAX_OVERLAND_DISTANCE_M = 500_000;
 const FLIGHT_METERS_PER_MINUTE = 12_500;
 const FLIGHT_OVERHEAD_MINUTES = 40;
-const DEPARTURE_STEP_MINUTES = 15;
+export const DEPARTURE_STEP_MINUTES = 15;
 const MODE_NAMES: Record<ConnectionMode, string> = {
   train: 'Train',
   bus: 'Bus',
@@ -38,6 +39,10 @@ export interface Transfer {
   origin: GazetteerPlace;
   terminus: GazetteerPlace;
   destinationName: string;
+}
+
+export function roundUpMinutes(minutes: number): number {
+  return Math.ceil(minutes / 5) * 5;
 }
 
 function findConnection(
@@ -81,6 +86,25 @@ export function chooseTransfer(
   return { ...ends, mode: travelMode === 'car' ? 'car' : null, minutes };
 }
 
+export function getBufferMinutes(
+  kind: ConnectionMode | EventType | null,
+): typeof AIRPORT_BUFFER_MINUTES {
+  return kind === 'flight' ? AIRPORT_BUFFER_MINUTES : STATION_BUFFER_MINUTES;
+}
+
+/** Returns the last quarter hour at which `transfer` can leave for the planner's first stop. */
+export function getLatestDeparture(
+  { scheduledStops: [{ stop, startTime }], plan }: DayPlanner,
+  { mode, minutes, terminus }: Transfer,
+): LocalTime {
+  const latestMinute =
+    convertTimeToMinutes(startTime) -
+    estimateTravelMinutes(terminus, stop.place, plan.travelMode) -
+    getBufferMinutes(mode).after -
+    roundUpMinutes(minutes);
+  return shiftTime('00:00', latestMinute - (latestMinute % DEPARTURE_STEP_MINUTES));
+}
+
 /** Returns the first quarter hour at which `transfer` can leave after the planner's last stop. */
 export function getEarliestDeparture(
   { scheduledStops, plan }: DayPlanner,
@@ -93,7 +117,7 @@ export function getEarliestDeparture(
     convertTimeToMinutes(startTime) +
     stop.durationMin +
     estimateTravelMinutes(lastPlace, origin, plan.travelMode) +
-    (mode === 'flight' ? AIRPORT_BUFFER_MINUTES : STATION_BUFFER_MINUTES).before;
+    getBufferMinutes(mode).before;
   return shiftTime(
     '00:00',
     Math.ceil(readyMinute / DEPARTURE_STEP_MINUTES) * DEPARTURE_STEP_MINUTES,
@@ -110,7 +134,7 @@ export function buildTransferInput(
   startTime: LocalTime,
 ): ProposalInput {
   const { mode, origin, terminus } = transfer;
-  const minutes = Math.ceil(transfer.minutes / 5) * 5;
+  const minutes = roundUpMinutes(transfer.minutes);
   const advice = mode === 'car' ? 'without stops' : 'but check the timetable for the exact time';
   return {
     action: 'add',

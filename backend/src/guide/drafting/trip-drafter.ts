@@ -8,6 +8,7 @@ import {
   UNKNOWN_TRANSFER_MINUTES,
   type Destination,
   type DraftDay,
+  type LocalTime,
   type ProposalInput,
   type TripState,
   type WallClock,
@@ -18,9 +19,10 @@ import type { CandidatePool, Stopover } from './candidate-pool.ts';
 import { DayDrafter } from './day-drafter.ts';
 import { formatDistricts } from './day-title.ts';
 import type { DestinationLookup } from './destination-lookup.ts';
-import { draftDayTrip } from './draft-day-trip.ts';
+import { canSpareDay, draftDayTrip } from './draft-day-trip.ts';
 import { createStatedArrival, draftStayDay, findArrival } from './draft-stay-day.ts';
 import { draftTravelDay } from './draft-travel-day.ts';
+import type { GatewayTransfers } from './gateway-transfers.ts';
 import type { PlanningConstraints } from './planning-constraints.ts';
 
 /** Planning a day is synchronous. One turn of the event loop would let another request run only one query. */
@@ -40,6 +42,7 @@ export interface DraftContext {
   constraints: PlanningConstraints;
   pool: CandidatePool;
   lookup: DestinationLookup;
+  gateways: GatewayTransfers;
   /** Null unless the trip is under way. */
   now: WallClock | null;
 }
@@ -89,7 +92,7 @@ export class TripDrafter {
     stopover: Stopover,
     lastIndex: number,
   ): Promise<string> {
-    const { stopovers, pool, constraints, now } = this.context;
+    const { stopovers, pool, constraints, gateways, now } = this.context;
     const { day, dayIndex } = drafter;
     const area = await pool.getArea(stopover, day, this.countStayDays(dayIndex, 1));
     const previousStopover = stopovers[dayIndex - 1];
@@ -100,6 +103,11 @@ export class TripDrafter {
         passedAreas: await this.listPassedAreas(drafter, previousStopover, stopover),
         isShortStay: dayIndex > 1 && this.countStayDays(dayIndex - 1, -1) === 1,
       });
+    }
+    let transferTime: LocalTime | undefined;
+    if (area.destination) {
+      await gateways.addArrivalTransfer(drafter, area.destination);
+      transferTime = await gateways.addDepartureTransfer(drafter, area.destination);
     }
     const statedTime = dayIndex === 0 ? constraints.arrivalTime : null;
     const arrival =
@@ -116,7 +124,7 @@ export class TripDrafter {
       const latestEnd = departureTime
         ? shiftTime(departureTime, -AIRPORT_BUFFER_MINUTES.before - UNKNOWN_TRANSFER_MINUTES)
         : undefined;
-      draftStayDay(drafter, area, arrival, { earliestStart, latestEnd });
+      draftStayDay(drafter, area, arrival, { earliestStart, latestEnd: transferTime ?? latestEnd });
     }
     return formatDistricts(drafter.sights);
   }
@@ -163,18 +171,17 @@ export class TripDrafter {
       (option) =>
         this.isUnvisited(option) && (isRequested(option) || (isSpareDay && isNear(option))),
     );
-    for (const { id } of rankByValue(options, (option) => Number(isRequested(option)))) {
-      const target = await lookup.findById(id);
-      const targetArea =
-        target &&
-        (await pool.getArea({ destination: target, center: target.place }, drafter.day, 1));
-      if (
-        destination &&
-        targetArea &&
-        draftDayTrip(drafter, { ...area, destination }, { ...targetArea, destination: target })
-      ) {
-        this.dayTripIds.add(id);
-        return target.place.name;
+    for (const option of rankByValue(options, (other) => Number(isRequested(other)))) {
+      const target = await lookup.findById(option.id);
+      const targetArea = await pool.getArea(
+        { destination: target, center: option.place },
+        drafter.day,
+        1,
+      );
+      const isWorthDay = isRequested(option) || canSpareDay(area, targetArea);
+      if (isWorthDay && draftDayTrip(drafter, area, targetArea)) {
+        this.dayTripIds.add(option.id);
+        return option.place.name;
       }
     }
     return undefined;

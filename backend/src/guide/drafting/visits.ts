@@ -1,6 +1,7 @@
 import {
   computeNearestKm,
   isSight,
+  MUST_SEE_POPULARITY,
   rankByValue,
   scoreCandidate,
   type Candidate,
@@ -27,6 +28,14 @@ export interface Visit {
 
 export function isMajorSight({ isSaved, popularity, pickPoints }: Candidate): boolean {
   return isSaved || Boolean(pickPoints) || popularity >= MAJOR_SIGHT_POPULARITY;
+}
+
+export function isMustSee({ isSaved, popularity }: Candidate): boolean {
+  return isSaved || popularity >= MUST_SEE_POPULARITY;
+}
+
+export function isSpa({ tags }: Candidate): boolean {
+  return tags.includes('spa');
 }
 
 function isDaytimeSight(place: Candidate): boolean {

@@ -80,7 +80,10 @@ export function findKeyword(place: GazetteerPlace, keywords: string[] = []): str
   if (keywords.length === 0) {
     return undefined;
   }
-  const words = ` ${normalizeName([place.name, place.district ?? place.address, ...place.tags].join(' '))}`;
+  const { name, district, address, tags } = place;
+  // A word may start after an apostrophe, as in "l'Orangerie".
+  const texts = [name, name.replace(/['’]/g, ' '), district ?? address, ...tags];
+  const words = ` ${normalizeName(texts.join(' '))}`;
   return keywords.find((keyword) => keyword.trim() && words.includes(` ${normalizeName(keyword)}`));
 }
 
@@ -96,8 +99,10 @@ export function isExcluded(place: Candidate, preferences: Preferences): boolean 
     hasLimitedMobility,
   } = preferences;
   const { category, tags, interests } = place;
-  const isForAdults =
-    category === 'bar' || (interests.includes('nightlife') && !interests.includes('kids'));
+  // A square or a beach that also has nightlife is fine for children.
+  const isNightSpot =
+    interests[0] === 'nightlife' || (interests.includes('nightlife') && tags.includes('indoor'));
+  const isForAdults = category === 'bar' || (isNightSpot && !interests.includes('kids'));
   const reasons = [
     excludedCategories.includes(category),
     tags.some((tag) => excludedTags.includes(tag)),

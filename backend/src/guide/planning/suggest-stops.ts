@@ -16,7 +16,6 @@ import {
   computeNearestKm,
   computeRepeatPenalty,
   rankByValue,
-  isExcluded,
   isSight,
   rankNearby,
   type Candidate,
@@ -30,7 +29,7 @@ import { listSightEvents, rankDays } from './rank-days.ts';
 import type { TripGazetteer } from './trip-gazetteer.ts';
 import { findMealEvent, servesMeal } from './meals.ts';
 
-const SUGGESTION_COUNT = 3;
+export const SUGGESTION_COUNT = 3;
 const OTHER_PLACE_COUNT = 2;
 const MAX_ATTEMPTS_PER_CHOICE = 80;
 /** "Near" a place is a short walk from it, or a short drive. */
@@ -58,7 +57,8 @@ export interface SuggestionRequest extends StartLimits {
   tags?: PlaceTag[];
   count?: number;
   excludedPlaceIds?: string[];
-  preferences?: Preferences;
+  /** Times a viewpoint for the sunset. */
+  shouldIncludeSunset?: boolean;
 }
 
 export interface Suggestions {
@@ -91,7 +91,8 @@ function getProximity(gazetteer: TripGazetteer, day: PlanDay, near?: Coordinates
 
 function isRequested(
   place: Candidate,
-  { meal, categories, interest, tags = [], preferences = {} }: SuggestionRequest,
+  { meal, categories, interest, tags = [] }: SuggestionRequest,
+  preferences: Preferences = {},
 ): boolean {
   if (!tags.every((tag) => place.tags.includes(tag))) {
     return false;
@@ -111,7 +112,7 @@ function rankOptions(planner: DayPlanner, search: Search): Candidate[] {
   const freeMinutes = PACE_LIMIT_MINUTES[planner.plan.pace] - computePlannedMinutes(planner.day);
   return rankNearby(
     search.candidates.filter(
-      (place) => isRequested(place, search) && !chosenPlaces.includes(place),
+      (place) => isRequested(place, search, search.preferences) && !chosenPlaces.includes(place),
     ),
     search.preferences,
     search.proximity,
@@ -166,16 +167,16 @@ function addMeal(planner: DayPlanner, search: Search, meal: Meal): void {
 }
 
 function suggestOnDay(gazetteer: TripGazetteer, day: PlanDay, search: Search): Suggestions {
-  const { meal, preferences, dayIndex } = search;
+  const { meal, dayIndex, shouldIncludeSunset } = search;
   const planner = new DayPlanner(gazetteer.plan, day, {
-    earliestStart: meal === 'breakfast' ? '08:00' : preferences.earliestStart,
-    latestEnd: preferences.latestEnd ?? '00:00',
+    earliestStart: meal === 'breakfast' ? '08:00' : undefined,
+    latestEnd: '00:00',
     maxAttemptsPerChoice: MAX_ATTEMPTS_PER_CHOICE,
     maxAddedTravelMinutes: dayIndex === undefined ? MAX_DETOUR_MINUTES : undefined,
   });
   if (meal) {
     addMeal(planner, search, meal);
-  } else if (preferences.shouldIncludeSunset) {
+  } else if (shouldIncludeSunset) {
     const places = rankOptions(planner, search);
     planner.addFirstFitting(places.flatMap((place) => listSunsetStops(place, day.date)));
   } else {
@@ -212,7 +213,7 @@ async function suggestTogether(
 ): Promise<Suggestions> {
   const { near } = request;
   const now = gazetteer.getCurrentWallClock();
-  const preferences = addTripInterests(gazetteer.plan, request.preferences ?? {});
+  const preferences = addTripInterests(gazetteer.plan, {});
   const excludedIds = new Set<string | undefined>(request.excludedPlaceIds);
   const stops: PlannedStop[] = [];
   let otherPlaces: Candidate[] = [];
@@ -220,9 +221,7 @@ async function suggestTogether(
     const proximity = getProximity(gazetteer, day, near);
     const center = proximity.points.at(0);
     const places = center ? await gazetteer.listCandidates(center, proximity.maxKm, day.index) : [];
-    const candidates = places.filter(
-      (place) => !excludedIds.has(place.id) && !isExcluded(place, preferences),
-    );
+    const candidates = places.filter((place) => !excludedIds.has(place.id));
     const search = { ...request, count: count - stops.length, preferences, proximity, candidates };
     const hasStarted = day.date === now.date && now.time > (request.earliestStart ?? '');
     const earliestStart = hasStarted ? now.time : request.earliestStart;

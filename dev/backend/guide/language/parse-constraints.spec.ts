@@ -17,6 +17,12 @@ describe('parseConstraints', () => {
     ['We love castles and seafood', { mustSees: ['seafood', 'castle'] }],
     ['We’d like to visit Lisbon and Sintra', { mustSees: ['Sintra'] }],
     ['Art, but no beaches', { interests: ['art'], excludedCategories: ['beach'] }],
+    ['Two kids, 5 and 8', { hasChildren: true, unmetWishes: [] }],
+    ['We are renting a car', { travelMode: 'car' }],
+    ['We won’t have a car', { travelMode: 'transit' }],
+    ['We’re not keen on churches', { excludedTags: ['religious'] }],
+    ['We’ve had enough of churches', { mustSees: [], unmetWishes: [expect.any(String)] }],
+    ['We’ve already seen Belém Tower', { excludedNames: ['Belém Tower'] }],
     ['Skip Belém', { excludedNames: ['Belém'] }],
     [
       'Don’t want to miss the Vatican Museums',

@@ -25,6 +25,7 @@ const COUNTED_STAY = new RegExp(
   'gu',
 );
 const STAY_SEQUENCE = new RegExp(String.raw`${NAME}(?:,? (?:and )?(?:then|→|->) ${NAME})+`, 'u');
+const NEGATION = /\b(?:not|never|less|fewer|enough|tired|sick)\b|n't/i;
 const DAYS_REQUEST = /^(?:re)?(?:plan|draft|fill|build|create|make|organi[sz]e|suggest|give me)\b/i;
 
 function parseTime(phrase: string, plan: TripPlan): LocalTime | null {
@@ -110,14 +111,23 @@ const CLAUSE_RULES: ClauseRule[] = [
     pattern: /\b(?:wheelchair|mobility|bad (?:knee|hip)|can(?:'t|not) walk|no (?:stairs|hik))/i,
     parse: () => ({ hasLimitedMobility: true }),
   },
+  {
+    pattern: /(?:\b(?:no|not|without)|n't) (?:\w+ ){0,2}(?:car|driv\w+)\b|\bpublic trans/i,
+    parse: () => ({ travelMode: 'transit' }),
+  },
+  {
+    pattern: /\b(?:(?:a|by|our|rental|hire) car|driving|road trip)\b/i,
+    parse: () => ({ travelMode: 'car' }),
+  },
   { pattern: /(?:n't|not|never)(?: want to)? miss (.+)/i, parse: parseRequest },
   {
     pattern:
-      /\b(?:no|avoid|skip|without|hate|dislike|not into|(?:don't|do not) (?:like|want|need)) (.+)/i,
+      /\b(?:no|avoid|skip|without|hate|dislike|not (?:into|keen on|interested in)|already (?:seen|visited|been to)|(?:don't|do not) (?:like|want|need)) (.+)/i,
     parse: parseRefusal,
   },
   {
-    pattern: /\b(?:kids?|child|children|toddlers?|baby|year[- ]olds?)\b/i,
+    pattern:
+      /\b(?:kids?|child|children|toddlers?|baby|year[- ]olds?)\b|^(?:age[ds] )?\d\d?(?: and \d\d?)?$/i,
     parse: () => ({ hasChildren: true }),
   },
   { pattern: /\bsunsets?\b/i, parse: () => ({ shouldIncludeSunset: true }) },
@@ -135,7 +145,7 @@ function parseClause(clause: string, plan: TripPlan): Constraints {
       return parse(match[1], plan);
     }
   }
-  return isKind(clause) ? parseTastes(clause) : { unmetWishes: [clause] };
+  return isKind(clause) && !NEGATION.test(clause) ? parseTastes(clause) : { unmetWishes: [clause] };
 }
 
 /** Reads "3 nights in Tokyo and 2 nights in Kyoto", or "Tokyo, then Kyoto". */

@@ -6,7 +6,6 @@ const NO_SLOT_NOTES: Record<UnscheduledReason, string> = {
   pace_limit: 'That day is already full.',
   no_free_time: "I couldn't find a free slot for it.",
 };
-const WHOLE_DAY = { earliestStart: '00:00', latestEnd: '00:00' };
 
 export interface Position {
   date: LocalDate;
@@ -23,8 +22,7 @@ export function choosePosition(
   time?: LocalTime,
 ): Position {
   if (time) {
-    const fixedStop = { ...stop, earliestStart: time, latestStart: time };
-    return { date: tools.findSlot(fixedStop, dayIndex, WHOLE_DAY).date, startTime: time };
+    return { date: tools.findDate(stop, time, dayIndex), startTime: time };
   }
   const slot = tools.findSlot(stop, dayIndex);
   return slot.status === 'found'

@@ -14,17 +14,24 @@ import { formatDay, formatList, joinSentences } from '../format-text.ts';
 
 export const MORE_REQUEST =
   /^(?:(?:show|give) me |any |some )?(?:(?:more|others?)(?: ideas| options| suggestions)?|(?:something|anything|what) else)$/i;
+const UNCHECKED_NEED =
+  /\b(?:halal|kosher|(?:gluten|dairy|lactose|nut|step)[- ]free|(?:wheelchair[- ])?accessible)\b/i;
 const COUNT_PHRASES = ['Here is one idea', 'Here are two ideas', 'Here are three ideas'];
 
-function parseRequestedKind({ rest, partOfDay, time }: When): SuggestionRequest {
+function parseRequestedKind(
+  { rest, partOfDay, time }: When,
+  { text: message, plan }: GuideModelRequest,
+): SuggestionRequest {
   const [text] = rest.split(RELATION);
   const { categories, interest } = listSubjects(text).at(0) ?? {};
   const isEvening = (time ?? partOfDay?.earliestStart ?? '') >= '17:00';
   const defaultMeal = isEvening ? 'dinner' : 'lunch';
   const meal = findMeal(text) ?? (categories?.[0] === 'restaurant' ? defaultMeal : undefined);
-  const preferences = { diet: findDiet(text), shouldIncludeSunset: /\bsunset/i.test(text) };
+  const diet = findDiet(message) ?? findDiet(plan.description);
   const tags = listTags(text);
-  return meal ? { meal, tags, preferences } : { categories, interest, tags, preferences };
+  return meal
+    ? { meal, tags: diet ? [...tags, diet] : tags }
+    : { categories, interest, tags, shouldIncludeSunset: /\bsunset/i.test(text) };
 }
 
 function describeSuggestions(
@@ -75,7 +82,8 @@ export async function findPlaces(
 ): Promise<GuideReply> {
   const when = parseWhen(request.text, request.plan);
   const anchor = await findAnchor(request, when);
-  const kind = parseRequestedKind(when);
+  const kind = parseRequestedKind(when, request);
+  const [uncheckedNeed] = UNCHECKED_NEED.exec(request.text.toLowerCase()) ?? [];
   const search = {
     ...kind,
     ...(when.time
@@ -90,8 +98,23 @@ export async function findPlaces(
     text: joinSentences([
       kind.meal && suggestions.stops.length === 0 && mentionPlannedMeal(request, kind.meal, search),
       describeSuggestions(suggestions, anchor),
+      uncheckedNeed && `I can't tell which places are ${uncheckedNeed}, so check before you go.`,
     ]),
     proposalInputs: suggestions.stops.map(({ proposalInput }) => proposalInput),
+  };
+}
+
+/** Without an outdoor visit to replace on the named day, this is an ordinary find. */
+export async function findIndoorAlternatives(request: GuideModelRequest): Promise<GuideReply> {
+  const { plan, text, tools } = request;
+  const day = parseWhen(text, plan).days.at(0);
+  const proposalInputs = day ? await tools.replaceOutdoorVisits(day.index) : [];
+  if (!day || proposalInputs.length === 0) {
+    return findPlaces(request);
+  }
+  return {
+    text: `This swaps the outdoor visits for indoor ones on ${formatDay(plan, day.date)}.`,
+    proposalInputs,
   };
 }
 
