@@ -17,10 +17,16 @@ import {
 } from '../../test/budget-fixture.ts';
 import { commitOps } from '../../test/build-trip.ts';
 import {
+  buildDeleteOp,
   buildExpenseAmounts,
   buildTravellerOps,
+  buildUpdateExpenseOps,
   deriveId,
+  getPaidMoney,
+  getTripPlan,
+  isExchangeDifference,
   listBalances,
+  listLiveRecords,
   pickValues,
   resolveParticipantId,
 } from '../index.ts';
@@ -63,6 +69,10 @@ function sumTotals(state, name) {
 function listSettledIds(state) {
   const balances = Object.entries(getTotals(state, 'balanceMinor'));
   return balances.flatMap(([id, balanceMinor]) => (balanceMinor === 0 ? id : []));
+}
+
+function listNamedIds(state, { paidByMemberId, splitMemberIds }) {
+  return [paidByMemberId, ...splitMemberIds].map((id) => resolveParticipantId(state, id));
 }
 
 function assertForEveryTrip(assertState) {
@@ -128,9 +138,7 @@ describe('any budget', () => {
 
   it('keeps the balance of everybody whom a new expense does not name', () => {
     const property = fc.property(trip, expense, (state, newExpense) => {
-      const namedIds = [newExpense.paidByMemberId, ...newExpense.splitMemberIds].map((id) =>
-        resolveParticipantId(state, id),
-      );
+      const namedIds = listNamedIds(state, newExpense);
       const listOtherBalances = (currentState) =>
         listBalances(currentState).filter((balance) => !namedIds.includes(balance.participantId));
 
@@ -163,6 +171,60 @@ describe('any budget', () => {
       );
 
       expect(listSettledIds(convertedState)).toEqual(expect.arrayContaining(listSettledIds(state)));
+    });
+
+    fc.assert(property, RUN_OPTIONS);
+  });
+});
+
+describe('a settled balance', () => {
+  /** Commits `buildOps` for one of the expenses that do not name Kim. */
+  function editOtherExpense(state, selector, buildOps) {
+    const expenses = listLiveRecords(state.expense).filter(
+      (stored) => !isExchangeDifference(stored) && !listNamedIds(state, stored).includes(KIM),
+    );
+    const stored = expenses.at(-1 - (selector % expenses.length));
+    return stored ? commitOps(state, buildOps(stored)).state : state;
+  }
+
+  // Repeated larger rates would exceed `MAX_AMOUNT_MINOR`.
+  const stepRate = fc.integer({ min: 500, max: 2000 }).map((thousandths) => thousandths / 1000);
+  const otherExpense = expense.filter((fields) => !listNamedIds(STATE, fields).includes(KIM));
+  /** An added expense is in EUR, so after a currency change it is one that was added offline. */
+  const step = fc.oneof(
+    otherExpense.map((fields) => (state) => addExpenses(state, [fields])),
+    fc.tuple(currency, stepRate).map((change) => (state) => changeCurrency(state, ...change)),
+    fc
+      .nat(3)
+      .map(
+        (selector) => (state) =>
+          editOtherExpense(state, selector, ({ id }) => [buildDeleteOp(state, 'expense', id)]),
+      ),
+    fc.tuple(fc.nat(1), stepRate).map(
+      ([selector, exchangeRate]) =>
+        (state) =>
+          editOtherExpense(state, selector, (stored) => {
+            const tripCurrency = getTripPlan(state).currency;
+            const paidMoney = getPaidMoney(stored, tripCurrency);
+            const amounts = buildExpenseAmounts(paidMoney, tripCurrency, exchangeRate);
+            return buildUpdateExpenseOps(state, stored, amounts);
+          }),
+    ),
+    fc.constant((state) => getDebts(state).slice(0, 1).reduce(settleDebt, state)),
+  );
+
+  it("stays settled through any sequence of currency changes and other people's expenses", () => {
+    const steps = fc.array(step, { minLength: 5 });
+    const property = fc.property(trip, step, steps, (tripState, applyFirstStep, laterSteps) => {
+      const openState = applyFirstStep(tripState);
+      const ownDebts = getDebts(openState).filter((debt) => Object.values(debt).includes(KIM));
+      let state = ownDebts.reduce(settleDebt, openState);
+
+      for (const applyStep of laterSteps) {
+        state = applyStep(state);
+
+        expect(getTotals(state, 'balanceMinor')[KIM] ?? 0).toBe(0);
+      }
     });
 
     fc.assert(property, RUN_OPTIONS);

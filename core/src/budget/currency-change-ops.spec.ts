@@ -14,7 +14,7 @@ import {
 } from '../../test/budget-fixture.ts';
 import { buildTripState, commitOps } from '../../test/build-trip.ts';
 import { applyCompanionOps } from '../../test/merge-fixture.ts';
-import { buildUpdateOps, listLiveRecords } from '../change-sets/index.ts';
+import { buildUpdateOps, listLiveRecords, type TripState } from '../change-sets/index.ts';
 import { getTripPlan } from '../plan/index.ts';
 import {
   buildCurrencyChangeOps,
@@ -111,15 +111,40 @@ describe('a dinner of GBP 60 that counted as EUR 72, when the trip changes to GB
 });
 
 describe('a payment in EUR that arrives after the trip has changed to JPY', () => {
-  it('settles its debt once it has a rate, even another than that of the change', () => {
-    const state = addExpenses(GROUP_STATE, [{ ...DINNER, splitMemberIds: [ALEX, SAM] }]);
-    const paymentOps = buildSettlementOps(state, getDebts(state)[0]);
-    const mergedState = applyCompanionOps(paymentOps, changeCurrency(state, 'JPY', 163.7));
+  const state = addExpenses(GROUP_STATE, [{ ...DINNER, splitMemberIds: [ALEX, SAM] }]);
+  const paymentOps = buildSettlementOps(state, getDebts(state)[0]);
+
+  function addPaymentWithRate(convertedState: TripState, exchangeRate: number) {
+    const mergedState = applyCompanionOps(paymentOps, convertedState);
     const payment = mergedState.expense.get(paymentOps[0].id);
-    const amounts = buildExpenseAmounts({ amountMinor: 4500, currency: 'EUR' }, 'JPY', 160);
+    const amounts = buildExpenseAmounts(
+      { amountMinor: 4500, currency: 'EUR' },
+      'JPY',
+      exchangeRate,
+    );
+    return applyCompanionOps(buildUpdateExpenseOps(mergedState, payment, amounts), mergedState);
+  }
 
-    const ops = buildUpdateExpenseOps(mergedState, payment, amounts);
+  it('settles its debt once it has a rate, even another than that of the change', () => {
+    expect(getDebts(addPaymentWithRate(changeCurrency(state, 'JPY', 163.7), 160))).toEqual([]);
+  });
 
-    expect(getDebts(applyCompanionOps(ops, mergedState))).toEqual([]);
+  it('gives no exchange difference to a third person who was repaid in JPY', () => {
+    const lunch = { ...DINNER, paidByMemberId: KIM, splitMemberIds: [ALEX, KIM] };
+    const convertedState = changeCurrency(addExpenses(state, [lunch]), 'JPY', 160);
+    const repayment = { debtorId: ALEX, creditorId: KIM, amountMinor: 7200 };
+
+    expect(getDebts(addPaymentWithRate(settleDebt(convertedState, repayment), 180))).toEqual([]);
+  });
+});
+
+describe('a dinner in EUR that arrives after the trip has changed to JPY', () => {
+  it('is owed once the trip changes back to EUR', () => {
+    const dinner = { ...DINNER, amountCurrency: 'EUR' };
+    const state = addExpenses(changeCurrency(GROUP_STATE, 'JPY', 160), [dinner]);
+
+    const debts = getDebts(changeCurrency(state, 'EUR', 1 / 160));
+
+    expect(debts).toMatchObject([{ amountMinor: 3000 }, { amountMinor: 3000 }]);
   });
 });

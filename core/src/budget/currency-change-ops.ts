@@ -8,7 +8,7 @@ import {
   type TripState,
 } from '../change-sets/index.ts';
 import { getTripPlan } from '../plan/index.ts';
-import type { Expense, Fields, Op, RecordByEntity } from '../schemas/index.ts';
+import type { Expense, Fields, Op } from '../schemas/index.ts';
 import { listBalances, type Balance } from './balances.ts';
 import { isExchangeDifference } from './budget-summary.ts';
 import { listDebts, type Debt } from './debts.ts';
@@ -18,6 +18,7 @@ import {
   getPaidMoney,
   needsExchangeRate,
 } from './expense-amounts.ts';
+import { resolveParticipantId } from './participants.ts';
 import { buildSettlementFields, deriveExpenseId } from './settlement-ops.ts';
 
 /** Also deletes the exchange differences, which hold for one currency only. */
@@ -46,20 +47,23 @@ function buildConversionOps(state: TripState, currency: string, exchangeRate: nu
   return [...buildUpdateOps(state, 'trip', trip.id, { currency, budgetLimitMinor }), ...expenseOps];
 }
 
-/** Avoids `previewOps`, which would validate and merge one op per expense. */
+/**
+ * Converts the balances of `state`, so an expense that needs a rate there is left out here too. Avoids
+ * `previewOps`, which would validate and merge one op per expense.
+ */
 function listConvertedBalances(state: TripState, conversionOps: Op[]): readonly Balance[] {
-  const opByKey = new Map(conversionOps.map((op) => [op.entity + op.id, op]));
-
-  function convertRecords<E extends 'trip' | 'expense'>(entity: E): RecordByEntity[E][] {
-    return listLiveRecords<RecordByEntity[E]>(state[entity]).map((record) => {
-      const op = opByKey.get(entity + record.id);
-      return { ...record, ...op?.after, isDeleted: op?.op === 'delete' };
-    });
-  }
-
-  return listBalances(
-    upsertRecords(state, { trip: convertRecords('trip'), expense: convertRecords('expense') }),
-  );
+  const { currency } = getTripPlan(state);
+  const valuesByKey = new Map(conversionOps.map((op) => [`${op.entity}/${op.id}`, op.after]));
+  const trips = listLiveRecords(state.trip).map((trip) => ({
+    ...trip,
+    ...valuesByKey.get(`trip/${trip.id}`),
+  }));
+  const expenses = listLiveRecords(state.expense).map((expense) => ({
+    ...expense,
+    ...valuesByKey.get(`expense/${expense.id}`),
+    isDeleted: isExchangeDifference(expense) || needsExchangeRate(expense, currency),
+  }));
+  return listBalances(upsertRecords(state, { trip: trips, expense: expenses }));
 }
 
 /**
@@ -116,7 +120,7 @@ export function buildCurrencyChangeOps(
 
 /**
  * Writes `values` to `expense`. If they give a rate to an expense that a concurrent currency change
- * missed, a balance that is settled in the earlier currency is settled in the new one too.
+ * missed, somebody whom it names and who is settled in the earlier currency is settled in the new one.
  */
 export function buildUpdateExpenseOps(
   state: TripState,
@@ -133,7 +137,15 @@ export function buildUpdateExpenseOps(
   }
   const updatedState = previewOps(state, trip, updateOps);
   const reversionOps = buildConversionOps(updatedState, originalCurrency, 1 / exchangeRate);
-  const earlierBalances = listConvertedBalances(updatedState, reversionOps);
+  const { paidByMemberId, splitMemberIds } = { ...expense, ...values };
+  const isNamed = ({ participantId }: Balance): boolean =>
+    [paidByMemberId, ...splitMemberIds].some(
+      (id) => id !== null && resolveParticipantId(state, id) === participantId,
+    );
+  const earlierBalances = [
+    ...listConvertedBalances(updatedState, reversionOps).filter(isNamed),
+    ...listBalances(state).filter((balance) => !isNamed(balance)),
+  ];
   const differences = listExchangeDifferences(earlierBalances, listBalances(updatedState));
   return [...updateOps, ...buildExchangeDifferenceOps(state, differences, trip.currency)];
 }

@@ -69,13 +69,19 @@ function removeCurrencyAffix(text: string, currency: string): string {
     .trim();
 }
 
+/** A dash for no cents, as in `100,-` or `100.–`. */
+const ZERO_FRACTION = /[.,][-–]+$/;
+
 /** Parses a typed amount into minor units of `currency`. */
 export function parseAmount(
   text: string,
   currency: string,
   deviceSeparator: DecimalSeparator,
 ): ParsedNumber {
-  const numberText = removeCurrencyAffix(normalizeDigits(text), currency);
+  const numberText = removeCurrencyAffix(normalizeDigits(text), currency).replace(
+    ZERO_FRACTION,
+    '',
+  );
   if (/^[-−]/.test(numberText)) {
     return createInvalidResult({ code: 'number_not_positive' });
   }
