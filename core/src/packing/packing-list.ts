@@ -12,6 +12,7 @@ export const PACKING_CATEGORIES = [
 ];
 
 type PackingEntity = 'packingItem' | 'personalPackingItem';
+type PackingState = Pick<TripState, PackingEntity>;
 
 export interface PackingGroup<Item = PackingItem> {
   category: string;
@@ -38,12 +39,34 @@ export function getPackingEntity(item: PackingItem): PackingEntity {
   return isPersonalItem(item) ? 'personalPackingItem' : 'packingItem';
 }
 
+function getCopyKey({ category, text }: PackingItem): string {
+  return `${category}\n${text}`;
+}
+
+/** Returns the records that the row of `item` stands for. Each offline phone adds its own personal copy. */
+export function listItemCopies(state: PackingState, item: PackingItem): PackingItem[] {
+  return isPersonalItem(item)
+    ? listLiveRecords(state.personalPackingItem).filter(
+        (copy) => getCopyKey(copy) === getCopyKey(item),
+      )
+    : [item];
+}
+
+/** Returns the oldest copy of each personal item, which is packed if any copy is. */
+function listPersonalItems(state: PackingState): PackingItem[] {
+  const itemByKey = new Map<string, PackingItem>();
+  for (const copy of listLiveRecords(state.personalPackingItem).sort(compareByCreation)) {
+    const item = itemByKey.get(getCopyKey(copy)) ?? copy;
+    itemByKey.set(getCopyKey(copy), { ...item, checked: item.checked || copy.checked });
+  }
+  return Array.from(itemByKey.values());
+}
+
 /** Returns the items of a phone's `state`, oldest first. The server's has everybody's personal items. */
-export function listPackingItems(state: Pick<TripState, PackingEntity>): PackingItem[] {
-  return [
-    ...listLiveRecords(state.packingItem),
-    ...listLiveRecords(state.personalPackingItem),
-  ].sort(compareByCreation);
+export function listPackingItems(state: PackingState): PackingItem[] {
+  return [...listLiveRecords(state.packingItem), ...listPersonalItems(state)].sort(
+    compareByCreation,
+  );
 }
 
 /** Groups by category: those of `PACKING_CATEGORIES` in its order, then any others. */

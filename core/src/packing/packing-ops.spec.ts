@@ -6,6 +6,8 @@ import { isPersonalItem, listPackingItems } from './packing-list.ts';
 import {
   buildAddItemOps,
   buildAddMissingItemOps,
+  buildDeleteItemOps,
+  buildSetPackedOps,
   buildToggleSharingOps,
   listMissingItems,
   listReusableItems,
@@ -84,6 +86,38 @@ describe('buildAddMissingItemOps', () => {
       buildAddMissingItemOps(GROUP_STATE, [buildItem('Pills', { isPersonal: true })])[0];
 
     expect(buildOp().id).not.toBe(buildOp().id);
+  });
+});
+
+describe('a personal item that two offline phones add, and one of them packs', () => {
+  const [firstOps, secondOps] = [1, 2].map(() =>
+    buildAddMissingItemOps(GROUP_STATE, [buildItem('Pills', { isPersonal: true })]),
+  );
+  const addedState = commitOps(commitOps(GROUP_STATE, firstOps).state, secondOps).state;
+  const packOps = buildUpdateOps(addedState, 'personalPackingItem', secondOps[0].id, {
+    checked: true,
+  });
+  const { state } = commitOps(addedState, packOps);
+  const [item] = listPackingItems(state);
+
+  it('is listed once, as packed', () => {
+    expect(listPackingItems(state)).toMatchObject([{ text: 'Pills', checked: true }]);
+  });
+
+  it('can be unpacked', () => {
+    const ops = buildSetPackedOps(state, item, false);
+
+    expect(listPackingItems(commitOps(state, ops).state)).toMatchObject([{ checked: false }]);
+  });
+
+  it('leaves no copy when it is deleted', () => {
+    expect(listPackingItems(commitOps(state, buildDeleteItemOps(state, item)).state)).toEqual([]);
+  });
+
+  it('leaves no personal copy when it is shared', () => {
+    const items = listPackingItems(commitOps(state, buildToggleSharingOps(state, item)).state);
+
+    expect(items.map(isPersonalItem)).toEqual([false]);
   });
 });
 

@@ -1,13 +1,19 @@
 import {
   buildCreateOp,
   buildDeleteOp,
+  buildUpdateOps,
   hasCompanions,
   type TripState,
 } from '../change-sets/index.ts';
 import { createId, createSortedIds, deriveId } from '../create-id.ts';
 import type { Op, PackingItem } from '../schemas/index.ts';
 import { getPackingKey, listCoveredKeys } from './packing-keys.ts';
-import { getPackingEntity, isPersonalItem, listPackingItems } from './packing-list.ts';
+import {
+  getPackingEntity,
+  isPersonalItem,
+  listItemCopies,
+  listPackingItems,
+} from './packing-list.ts';
 
 export interface NewPackingItem {
   text: string;
@@ -44,7 +50,8 @@ export function listMissingItems<Item extends NewPackingItem>(
 
 /**
  * Adds each item that the list lacks. A shared one is added once, also if a companion does the same
- * offline. A personal one gets a random id, since a derived id would let others test for its text.
+ * offline. A personal one gets a random id, since a derived id would let others test for its text;
+ * `listPackingItems` shows its copies as one.
  */
 export function buildAddMissingItemOps(state: TripState, items: readonly NewPackingItem[]): Op[] {
   const missingItems = listMissingItems(state, items);
@@ -67,10 +74,22 @@ export function listReusableItems(sourceState: TripState): NewPackingItem[] {
   }));
 }
 
+export function buildSetPackedOps(state: TripState, item: PackingItem, checked: boolean): Op[] {
+  return listItemCopies(state, item).flatMap(({ id }) =>
+    buildUpdateOps(state, getPackingEntity(item), id, { checked }),
+  );
+}
+
+export function buildDeleteItemOps(state: TripState, item: PackingItem): Op[] {
+  return listItemCopies(state, item).map(({ id }) =>
+    buildDeleteOp(state, getPackingEntity(item), id),
+  );
+}
+
 /** Makes a shared item personal, or a personal item shared. */
 export function buildToggleSharingOps(state: TripState, item: PackingItem): Op[] {
   return [
-    buildDeleteOp(state, getPackingEntity(item), item.id),
+    ...buildDeleteItemOps(state, item),
     buildCreateItemOp(state, createId(), { ...item, isPersonal: !isPersonalItem(item) }),
   ];
 }

@@ -1,7 +1,8 @@
 import { listLiveRecords, type TripState } from '../change-sets/index.ts';
 import type { Todo, TripMember } from '../schemas/index.ts';
-import type { LocalDate } from '../time/index.ts';
+import { addDaysToDate, type LocalDate } from '../time/index.ts';
 import { collectBookedEventIds } from './booked-events.ts';
+import { BOOKING_LEAD_DAYS } from './todo-suggestions.ts';
 
 export type DatedTodo = Todo & { dueDate: LocalDate };
 
@@ -11,9 +12,19 @@ function getSortKey({ dueDate, createdAt, id }: Todo): string {
   return (dueDate ?? LAST_DATE) + createdAt + id;
 }
 
+/** A to-do to book an event has that event's id. It follows a visit that moves before its due date. */
+function limitDueDate(state: TripState, todo: Todo): Todo {
+  const event = state.event.get(todo.id);
+  const visitDate = event?.isDeleted === false && state.day.get(event.dayId)?.date;
+  return visitDate && todo.dueDate && visitDate < todo.dueDate
+    ? { ...todo, dueDate: addDaysToDate(visitDate, -BOOKING_LEAD_DAYS) }
+    : todo;
+}
+
 /** Returns the to-dos by due date, then those without one; oldest first within each. */
 export function listTodos(state: TripState): Todo[] {
   return listLiveRecords(state.todo)
+    .map((todo) => limitDueDate(state, todo))
     .map((todo) => ({ todo, sortKey: getSortKey(todo) }))
     .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
     .map(({ todo }) => todo);

@@ -6,8 +6,10 @@ import {
   tryUndo,
   type EventInput,
 } from '../../test/build-trip.ts';
+import { listAcceptedOps } from '../../test/plan-summary.ts';
 import { buildCreateOp, buildUpdateOps, listLiveRecords } from '../change-sets/index.ts';
 import { createId } from '../create-id.ts';
+import { buildDateChangeOps } from '../trip-dates/index.ts';
 import { listOwnDatedTodos } from './todo-list.ts';
 import {
   buildAcceptSuggestionOps,
@@ -112,6 +114,18 @@ describe('a suggestion', () => {
       expect(listOwnDatedTodos(state, COMPANION.id)).toEqual([]);
     },
   );
+
+  it('is still due before its visit when the trip moves a month earlier', () => {
+    const acceptedState = commitOps(STATE, ACCEPT_OPS).state;
+    const change = { startDate: '2027-05-03', endDate: '2027-05-05', mode: 'move_plan' } as const;
+
+    const { state } = commitOps(
+      acceptedState,
+      listAcceptedOps(buildDateChangeOps(acceptedState, change)),
+    );
+
+    expect(listOwnDatedTodos(state, COMPANION.id)).toMatchObject([{ dueDate: '2027-04-19' }]);
+  });
 
   it('returns when accepting it is undone', () => {
     const commit = commitOps(STATE, ACCEPT_OPS);

@@ -6,7 +6,7 @@ import { addDaysToDate, type LocalDate } from '../time/index.ts';
 import { isJourney } from '../travel/index.ts';
 import { collectBookedEventIds } from './booked-events.ts';
 
-const BOOKING_LEAD_DAYS = 14;
+export const BOOKING_LEAD_DAYS = 14;
 /** The deadline's day may end hours earlier at the hotel than on the phone. */
 const CANCELLATION_LEAD_DAYS = 1;
 

@@ -1,10 +1,9 @@
 import {
   buildAddItemOps,
   buildAddMissingItemOps,
-  buildDeleteOp,
+  buildDeleteItemOps,
+  buildSetPackedOps,
   buildToggleSharingOps,
-  buildUpdateOps,
-  getPackingEntity,
   isPersonalItem,
   type NewPackingItem,
   type PackingItem,
@@ -42,8 +41,7 @@ export function usePackingActions(tripId: string): PackingActions {
     setItemPacked: (item, isPacked) =>
       commitChangeSet({
         description: { code: 'item_packed', name: item.text, isPacked },
-        buildOps: (state) =>
-          buildUpdateOps(state, getPackingEntity(item), item.id, { checked: isPacked }),
+        buildOps: (state) => buildSetPackedOps(state, item, isPacked),
       }),
     toggleSharing: (item) =>
       commitChangeSet({
@@ -57,7 +55,7 @@ export function usePackingActions(tripId: string): PackingActions {
     deleteItem: (item) =>
       commitChangeSet({
         description: { code: 'deleted', name: item.text },
-        buildOps: (state) => [buildDeleteOp(state, getPackingEntity(item), item.id)],
+        buildOps: (state) => buildDeleteItemOps(state, item),
       }),
   };
 }

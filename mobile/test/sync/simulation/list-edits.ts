@@ -1,10 +1,10 @@
 import {
   buildCreateOp,
   buildDeleteTodoOps,
+  buildSetPackedOps,
   buildToggleSharingOps,
   buildUpdateOps,
   createId,
-  getPackingEntity,
   listPackingItems,
   listTodos,
   type Op,
@@ -38,7 +38,7 @@ function buildPackingOps(state: TripState, random: SeededRandom): Op[] {
   }
   return random.pickItem([
     buildToggleSharingOps(state, item),
-    buildUpdateOps(state, getPackingEntity(item), item.id, { checked: !item.checked }),
+    buildSetPackedOps(state, item, !item.checked),
   ]);
 }
 
