@@ -11,5 +11,6 @@ export * from './night-stays.ts';
 export * from './nights.ts';
 export * from './plan-queries.ts';
 export * from './trip-plan.ts';
+export * from './redact-title.ts';
 export * from './rental-return.ts';
 export * from './rentals.ts';

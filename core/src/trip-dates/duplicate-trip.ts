@@ -6,7 +6,14 @@ import {
   type TripState,
 } from '../change-sets/index.ts';
 import { createSortedIds } from '../create-id.ts';
-import { getTripPlan, isRental, listPlanEvents, type PlanEvent } from '../plan/index.ts';
+import { convertToTimestamp } from '../events/booking-ops.ts';
+import {
+  findReturnEvent,
+  getTripPlan,
+  listPlanEvents,
+  redactTitle,
+  type PlanEvent,
+} from '../plan/index.ts';
 import type {
   Fields,
   FieldsInput,
@@ -43,13 +50,23 @@ function copyEventFields(event: PlanEvent, idMap: IdMap): Fields<'event'> {
   });
   return {
     ...event,
+    title: redactTitle(event),
     dayId: idMap.get(event.dayId) ?? event.dayId,
     placeId: idMap.get(event.placeId) ?? null,
     endPlaceId: idMap.get(event.endPlaceId) ?? null,
     legOverrides,
-    // Without its booking, a hire car's pick-up would be read as a journey to the return place.
-    ...(isRental(event) && { type: 'other', endPlaceId: null, endTimezone: null }),
   };
+}
+
+/** A hire car's return time is a field of its booking, so the copy gets a booking with only that. */
+function buildReturnTimeOps(event: PlanEvent, eventId: string, dayOffset: number): Op[] {
+  const returnEvent = findReturnEvent(event);
+  if (!returnEvent) {
+    return [];
+  }
+  const { date, startTime, startZone } = returnEvent;
+  const checkOutTime = convertToTimestamp(addDaysToDate(date, dayOffset), startTime, startZone);
+  return [buildCreateOp(EMPTY_TRIP_STATE, 'booking', eventId, { eventId, checkOutTime })];
 }
 
 /** Copies the live records of a list that is shown in the order of creation. */
@@ -111,6 +128,9 @@ export function buildDuplicateTripOps(state: TripState, copy: TripCopy): Op[] {
     ),
     ...otherPlaces.map((place) => buildCopyOp('place', place.id, place)),
     ...events.map((event) => buildCopyOp('event', event.id, copyEventFields(event, idMap))),
+    ...events.flatMap((event) =>
+      buildReturnTimeOps(event, idMap.get(event.id) ?? event.id, dayOffset),
+    ),
     ...buildListOps(state, 'packingItem', (item) => ({ ...item, checked: false })),
     ...buildListOps(state, 'personalPackingItem', (item) => ({ ...item, checked: false })),
     // A to-do that an event suggested concerns its booking, and the copy suggests its own.

@@ -1,6 +1,7 @@
 import {
   describeEntrySubtitle,
   describeEntryZones,
+  findConfirmedBooking,
   hasBookingDateMismatch,
   type PlanEvent,
   type TimelineEntry,
@@ -16,12 +17,13 @@ export interface EntryText {
   bookedDateWarning: string;
 }
 
-function describeBooking({ booking, title }: PlanEvent): string {
+function describeBooking(event: PlanEvent): string {
+  const booking = findConfirmedBooking(event);
   if (!booking) {
     return '';
   }
   const { serviceNumber, confirmationCode, coach, seat } = booking;
-  const service = !title.includes(serviceNumber ?? '') && serviceNumber;
+  const service = !event.title.includes(serviceNumber ?? '') && serviceNumber;
   return joinDetails(service, confirmationCode, coach && `Coach ${coach}`, seat) || 'Booked';
 }
 

@@ -1,4 +1,4 @@
-import { listEventsInDisplayOrder } from '@daybyday/core';
+import { findConfirmedBooking, listEventsInDisplayOrder } from '@daybyday/core';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { EmptyState, Screen, ScreenList } from '../../components';
@@ -11,9 +11,10 @@ import { BookedEventCard } from './BookedEventCard';
 export function BookingsScreen({ route }: RouteProps<'Bookings'>): ReactElement {
   const plan = useTripPlan(route.params.tripId);
   const canEdit = useCanEdit(plan.id);
-  const bookedEvents = plan.days
-    .flatMap(listEventsInDisplayOrder)
-    .flatMap((event) => (event.booking ? { event, booking: event.booking } : []));
+  const bookedEvents = plan.days.flatMap(listEventsInDisplayOrder).flatMap((event) => {
+    const booking = findConfirmedBooking(event);
+    return booking ? { event, booking } : [];
+  });
   const isEmpty = bookedEvents.length === 0;
   return (
     <Screen

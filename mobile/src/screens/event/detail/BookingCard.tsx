@@ -1,3 +1,4 @@
+import { findConfirmedBooking } from '@daybyday/core';
 import type { ReactElement } from 'react';
 import { Card, Row } from '../../../components';
 import { BookingDetails } from '../../bookings/BookingDetails';
@@ -5,7 +6,7 @@ import { CallButton } from '../../bookings/CallButton';
 import type { EventProps } from './event-props';
 
 export function BookingCard({ event }: EventProps): ReactElement | null {
-  const { booking } = event;
+  const booking = findConfirmedBooking(event);
   return (
     booking && (
       <Card gap="md">
