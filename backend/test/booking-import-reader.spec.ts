@@ -107,10 +107,45 @@ describe("checking a reader's values", { timeout: 300_000 }, () => {
     ).toMatchObject({ date: undefined, sourceWarnings: warnings });
   });
 
+  it("keeps a hire car's unknown locations in the note", async () => {
+    const proposalInput = await importReading({
+      type: 'transport',
+      isRental: true,
+      start: { date: '2027-06-03', locationName: 'Zyx Depot' },
+      end: { date: '2027-06-05', locationName: 'Qwv Garage' },
+    });
+
+    expect(proposalInput.event.note).toContain('Zyx Depot → Qwv Garage');
+  });
+
   it('attaches a venue that the gazetteer has', async () => {
     const [id] = await insertTestPlaces([{ name: 'Teatro das Marés', lat: 38.71, lng: -9.14 }]);
 
     expect((await importReading({ venueName: 'TEATRO DAS MARES' })).place?.id).toBe(id);
+  });
+});
+
+describe('locating a town', async () => {
+  await insertTestPlaces([
+    { name: 'Vale Sereno', category: 'city', lat: 39.2, lng: -8.7 },
+    { name: 'Vale Sereno Station', category: 'station', lat: 39.21, lng: -8.69 },
+  ]);
+
+  it.each([
+    ['Train 61', 'Vale Sereno Station'],
+    ['Bus 61', 'Vale Sereno'],
+  ])('ends %s at %s', async (serviceNumber, expectedName) => {
+    const end = { locationName: 'Vale Sereno' };
+
+    const proposalInput = await importReading({ type: 'transport', serviceNumber, end });
+
+    expect(proposalInput.endPlace.name).toBe(expectedName);
+  });
+
+  it('ignores the province code in an address', async () => {
+    const address = 'Rua Nova 8, 53037 Vale Sereno (SI)';
+
+    expect((await importReading({ type: 'lodging', address })).sourceWarnings).toEqual([]);
   });
 });
 
@@ -178,6 +213,15 @@ describe('calling the reader', () => {
     readBookings.mockRejectedValue(new Error('timeout'));
 
     await expect(importFiles('text')).rejects.toMatchObject({ errorCode: 'guide_unavailable' });
+  });
+
+  it('uses the local reading when the reader fails', async () => {
+    const { importFiles, readBookings } = await createImporter(server);
+    readBookings.mockRejectedValue(new Error('timeout'));
+
+    const result = await importFiles('Table for 2 at Luca on 4 June at 19:30. Booking ref R7745.');
+
+    expect(result.proposalInputs).toMatchObject([{ booking: { confirmationCode: 'R7745' } }]);
   });
 
   it("keeps a barcode's flight when the reader fails", async () => {

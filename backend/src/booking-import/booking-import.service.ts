@@ -6,7 +6,7 @@ import {
   type TripPlan,
   type TripState,
 } from '@daybyday/core';
-import { Inject, Injectable } from '@nestjs/common';
+import { Inject, Injectable, Logger } from '@nestjs/common';
 import { ApiException } from '../common/api-exception.ts';
 import { KeyedQueue } from '../common/keyed-queue.ts';
 import { MediaService, type MediaFile } from '../media/media.service.ts';
@@ -21,6 +21,7 @@ import { UnpackPool } from './files/unpack-pool.ts';
 import { extractRequest } from './extract-request.ts';
 import { isConfirmationText } from './is-confirmation-text.ts';
 import { listReplySentences, type FileOutcome } from './list-reply-sentences.ts';
+import { readBookingsLocally } from './local-reader/read-bookings-locally.ts';
 import { isPastedTable } from './structured/table/read-itinerary.ts';
 
 export interface BookingImportRequest {
@@ -53,6 +54,7 @@ function isComplete({ type, start, confirmationCode, isCancelled }: ResolvedBook
 
 @Injectable()
 export class BookingImportService {
+  private readonly logger = new Logger(BookingImportService.name);
   private readonly userQueue = new KeyedQueue();
 
   constructor(
@@ -127,7 +129,7 @@ export class BookingImportService {
       : attachments;
   }
 
-  /** Asks the reader only for what the structured data leaves open. */
+  /** Asks the reader only for what the structured data leaves open. If it fails, the local reading is used. */
   private async readConfirmation(
     { bookings, sources }: Confirmation,
     trip: TripPlan,
@@ -138,12 +140,17 @@ export class BookingImportService {
     if (sources.length === 0 || (structuredLegs.length > 0 && structuredLegs.every(isComplete))) {
       return structuredLegs;
     }
-    const readBookings = await this.reader.readBookings({ sources, signal }).catch((error) => {
-      if (structuredLegs.length === 0) {
-        throw new ApiException('guide_unavailable', 'The booking reader failed', error);
-      }
-      return [];
-    });
+    const readBookings = await this.reader
+      .readBookings({ sources, signal })
+      .catch(async (error) => {
+        signal?.throwIfAborted();
+        const localBookings = await readBookingsLocally({ sources });
+        if (structuredLegs.length === 0 && localBookings.length === 0) {
+          throw new ApiException('guide_unavailable', 'The booking reader failed', error);
+        }
+        this.logger.error('booking reader failed', error);
+        return localBookings;
+      });
     const readLegs = await this.resolveLegs(
       checkAgainstSources(readBookings, sources),
       trip,

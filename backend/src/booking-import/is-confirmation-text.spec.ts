@@ -9,6 +9,7 @@ it.each([
   'Grazie!\nCodice PNR XK4T9B\nFrecciarossa 9412\nCarrozza 7',
   'Your table for 2 at Luca is confirmed for 4 June at 8pm. Running late?',
   'Can you add this? Flight TP1351 on 3 June at 07:25, booking ref XK4T9B',
+  'Your booking code is XK4T9B. We wish you good weather.',
 ])('takes %j for a confirmation', (text) => {
   expect(isConfirmationText(text, TRIP_DATES)).toBe(true);
 });
@@ -17,6 +18,8 @@ it.each([
   'Has booking XK4T9B been cancelled?',
   'has booking XK4T9B been cancelled',
   'Booking XK4T9B is on 4 June, right?',
+  'Hi,\none question.\nHas booking XK4T9B been cancelled?\nThanks',
+  'Not sure if booking XK4T9B on 4 June got cancelled.',
   'Cancel booking XK4T9B on 4 June',
   'check booking XK4T9B on 4 June and add dinner after it',
   'Please move reservation 55120 to 5 June at 20:00',

@@ -35,6 +35,13 @@ describe('OCR', { timeout: 300_000 }, () => {
     expect(sources).toMatchObject([{ kind: 'image', text: '', hasOcrTimedOut: true }]);
   });
 
+  it('reads the next image after a timeout has stopped a running worker', async () => {
+    await readScreenshot(buildScreenshot(LINES));
+    await readImageDocument(await buildScreenshot(LINES).png().toBuffer(), TRIP_DATES, 0);
+
+    expect((await readScreenshot(buildScreenshot(LINES))).sources[0].text).toBe(TEXT);
+  });
+
   it('reads a scanned PDF', async () => {
     const pixels = await buildScreenshot(LINES, { height: 300 })
       .flatten()

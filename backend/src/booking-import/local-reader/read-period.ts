@@ -10,7 +10,8 @@ import {
   type ScheduleValue,
 } from './document/document.ts';
 import { findFieldValues, getPhrase, includesConcept } from './document/labels.ts';
-import { findTitle, findVenue } from './fields/find-venue.ts';
+import { findRentalCompany } from './fields/find-rental-company.ts';
+import { findVenue } from './fields/find-venue.ts';
 import { findStops } from './journeys/find-stops.ts';
 import { createEndpoint, isSameValue, listScheduleWarnings } from './reading.ts';
 
@@ -194,7 +195,7 @@ export function readRental(document: BookingDocument): ExtractedBooking[] {
     {
       type: 'transport',
       isRental: true,
-      provider: findTitle(document.lines, 'car'),
+      provider: findRentalCompany(document.lines),
       start: {
         ...start,
         locationName: findRentalLocation(document, RENTAL_LABELS.start) ?? stations.at(0),

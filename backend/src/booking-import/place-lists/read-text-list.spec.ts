@@ -86,3 +86,21 @@ it('reads a heading with only prose below it as a place with a note', () => {
     { name: 'Tasca Azul', note: 'We ate here twice, and the cod was the best of the trip.' },
   ]);
 });
+
+it.each([
+  'Tasca Azul, Kiosk, Old Mill',
+  'Tasca Azul; Kiosk; Old Mill\n',
+  'Porto: Tasca Azul, Kiosk and Old Mill.',
+])('reads each name of the one-line list %j', (text) => {
+  expect(readTextList(text).entries.map(({ name }) => name)).toEqual([
+    'Tasca Azul',
+    'Kiosk',
+    'Old Mill',
+  ]);
+});
+
+it('reads one line with a street address as one place', () => {
+  expect(readTextList('Tasca Azul, Rua Nova 1, Porto').entries).toMatchObject([
+    { name: 'Tasca Azul', address: 'Rua Nova 1, Porto' },
+  ]);
+});

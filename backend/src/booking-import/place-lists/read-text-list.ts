@@ -18,6 +18,9 @@ const MAX_HEADING_COUNT = 4;
 const MIN_SENTENCE_WORD_COUNT = 6;
 /** Lines for each place that the limit on places allows: a name, an address, a note and a link. */
 const MAX_LINES_PER_PLACE = 4;
+/** Two names are a place and its town. */
+const MIN_INLINE_NAME_COUNT = 3;
+const INLINE_SEPARATOR = /[,;] ?(?:and )?| and (?=[^,;]{1,120}$)/;
 
 interface Line {
   /** Without its indentation, markers and bold marks. */
@@ -49,8 +52,18 @@ function isSentence({ text, hasMarker }: Line): boolean {
   return !hasMarker && isLong && /[.!]$/.test(text) && !NOTE_SEPARATOR.test(text);
 }
 
-function splitLines(text: string): Line[] {
-  const rawLines = text.replaceAll('**', '').split('\n');
+/** Splits a whole list on one line, such as "Rome: Pantheon, Colosseum and Trevi Fountain". */
+function splitInlineList(text: string): string[] | undefined {
+  const [, heading = '', body] = /^([^\n:,]+: )?([^\n:()]+)$/.exec(text.trim()) ?? [];
+  const names = body?.replace(/\.$/, '').split(INLINE_SEPARATOR) ?? [];
+  // A remark starts in lower case, and an address has a number.
+  const hasOnlyNames = names.every((name) => /^(?:the )?\p{Lu}\D*$/u.test(name));
+  return hasOnlyNames && names.length >= MIN_INLINE_NAME_COUNT ? [heading, ...names] : undefined;
+}
+
+function splitLines(markedText: string): Line[] {
+  const text = markedText.replaceAll('**', '');
+  const rawLines = splitInlineList(text) ?? text.split('\n');
   assertPlaceCount(rawLines.filter(hasContent).length / MAX_LINES_PER_PLACE);
   return rawLines
     .map((rawLine, index) => ({

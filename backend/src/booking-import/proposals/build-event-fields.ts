@@ -100,6 +100,9 @@ function formatVenue(booking: ResolvedBooking): string {
   const { venueName, address = '', start, note } = booking;
   const venue = venueName && address.includes(venueName) ? undefined : venueName;
   const reference = createPlaceReference(booking, 'start');
+  if (!reference && booking.isRental && !booking.isPlanEntry && !address) {
+    return [...new Set([start.locationName, booking.end.locationName])].filter(Boolean).join(' → ');
+  }
   if (!reference) {
     return address && note?.includes(address) ? '' : [venue, address].filter(Boolean).join(', ');
   }

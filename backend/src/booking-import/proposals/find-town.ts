@@ -48,7 +48,7 @@ function splitWords(name: string): string[] {
   return name.split(/[\s,-]+/);
 }
 
-/** An address ends with its town and its country, and the town may carry a postal code. */
+/** An address ends with its town and its country, and the town may carry a postal or a province code. */
 export function findAddressTown(
   places: PlacesService,
   address: string,
@@ -59,7 +59,7 @@ export function findAddressTown(
   const names = parts
     .slice(startsWithStreet ? 1 : 0)
     .slice(-4)
-    .map((part) => part.replace(/\S*\d\S*/g, ''));
+    .map((part) => part.replace(/\S*\d\S*|(?<=\p{Ll}) \(?[A-Z]{2}\)?$/gu, ''));
   return findFirstTown(places, [
     ...names.flatMap((name) =>
       [NEARBY_RADIUS_M, REGIONAL_RADIUS_M].map((radiusM) => ({ names: [name], near, radiusM })),

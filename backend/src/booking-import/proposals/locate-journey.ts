@@ -19,6 +19,8 @@ const CITY_AIRPORT_RADIUS_M = 65_000;
 const MIN_AIRLINE_AIRPORT_POPULARITY = 50;
 /** How far the clocks at the two ends of a journey by land or sea may differ. */
 const MAX_GROUND_OFFSET_MINUTES = 180;
+const ROAD_OR_SEA_VEHICLE =
+  /(?<!\p{L})(?:(?:auto|fern)?b[uú]s|autocar(?:ro)?|drive|taxi|ferry|ferries|fähre|traghetto|boat)(?!\p{L})|[🚌🚐🚕🚗⛴🚢]/iu;
 /** 1,100 km/h and 300 km/h, in a straight line. */
 export const MAX_METERS_PER_MINUTE = { flight: 18_300, ground: 5_000 };
 
@@ -91,11 +93,16 @@ async function locateStation(
   places: PlacesService,
   endpoint: BookingEndpoint,
   area: DayArea,
-  { isPlanEntry }: ExtractedBooking,
+  { isPlanEntry, name, provider, serviceNumber }: ExtractedBooking,
 ): Promise<ResolvedEndpoint> {
   const { locationName = '', timezone, utcOffsetMinutes } = endpoint;
   const near = area.end ?? undefined;
   const town = await findStationTown(places, locationName, near);
+  // A bus or a ferry to a town need not stop at its railway station.
+  const isRoadOrSea = ROAD_OR_SEA_VEHICLE.test([name, provider, serviceNumber].join(' '));
+  if (town && isRoadOrSea && (await isTownName(places, locationName, town))) {
+    return { ...endpoint, town, city: town };
+  }
   const centers = [area.start, area.end, town];
   const place = await findVenue(places, { type: 'transport', names: [locationName], centers });
   // "Victoria Coach Station" does not start with its city, so a stop is looked up worldwide only if

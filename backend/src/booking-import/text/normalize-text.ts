@@ -1,7 +1,12 @@
+/** NFKC would turn "1½" into "11⁄2", and "10:30²" into "10:302". */
+const FRACTION_OR_SUPERSCRIPT = /(\p{No})/u;
+
 /** Unifies line ends, spaces and full-width forms, and drops invisible characters other than an emoji's. */
 export function normalizeCharacters(text: string): string {
   return text
-    .normalize('NFKC')
+    .split(FRACTION_OR_SUPERSCRIPT)
+    .map((part) => (FRACTION_OR_SUPERSCRIPT.test(part) ? part : part.normalize('NFKC')))
+    .join('')
     .replace(/\r\n?|[\u2028\u2029\f]/g, '\n')
     .replace(/(?![\n\t]|\u200d\p{Extended_Pictographic})[\p{Cc}\p{Cf}\p{Cs}]/gu, '');
 }

@@ -76,6 +76,7 @@ export const DUTCH: Vocabulary = {
   offer: 'aanbieding*, boek nu',
   stop: 'luchthaven, centraal, haven, busstation',
   street: 'straat, laan, plein, gracht, kade, *straat, *laan, *plein, *gracht, *kade',
+  carModel: 'of vergelijkbaar, of gelijkwaardig',
   particle: 'aan, aan de, aan den, den, de, het, op, van',
   salutation: 'uw, je, jouw, u, bedankt, beste, geachte',
   nonName: 'reis, enkele reis, overstap, rechtstreeks, uur, wij, mijn, overtocht',

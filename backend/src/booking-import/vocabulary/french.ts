@@ -79,6 +79,7 @@ export const FRENCH: Vocabulary = {
   offer: 'offres, promotion*, réservez, soldes',
   stop: 'aéroport, gare, gare routière, gare maritime',
   street: 'rue, chemin, quai, impasse, cours, bd, av, place',
+  carModel: 'ou similaire',
   particle: 'de, du, des, d, la, le, les, l, sur, en',
   salutation: 'votre, vos, vous, merci, cher, chère, bonjour, veuillez',
   nonName: `voyage, correspondance, aller simple, aller-retour, seconde, première, nous, traversée,

@@ -76,6 +76,7 @@ export const ITALIAN: Vocabulary = {
   offer: 'offerte, prenota ora, prenota subito, sconti',
   stop: 'aeroporto, stazione, autostazione, centrale, molo',
   street: 'via, viale, piazza, corso, vicolo, largo, piazzale, lungomare',
+  carModel: 'o similare, o simile',
   particle: 'di, del, della, dei, degli, delle, la, il, sul',
   salutation: 'tua, tuo, tuoi, sua, suo, vostra, ti, grazie, gentile, buongiorno',
   nonName: 'viaggio, diretto, andata e ritorno, sola andata, base, ore, dettagli, riepilogo, miei',

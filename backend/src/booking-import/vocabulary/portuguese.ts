@@ -74,6 +74,7 @@ export const PORTUGUESE: Vocabulary = {
   offer: 'ofertas, promoção, promoções, reserve já',
   stop: 'aeroporto, estação, rodoviária, terminal rodoviário',
   street: 'rua, avenida, av, praça, largo, travessa, estrada, calçada',
+  carModel: 'ou similar, ou semelhante',
   particle: 'de, do, da, dos, das',
   salutation: 'sua, seu, seus, tua, obrigad*, caro, cara, prezad*, olá',
   nonName: `viagem, direto, ida e volta, turística, conforto, económica, meus, minha, detalhes,

@@ -77,6 +77,7 @@ export const SPANISH: Vocabulary = {
   offer: 'ofertas, reserva ya, reserva ahora, rebajas',
   stop: 'aeropuerto, estación, estación de autobuses, puerto',
   street: 'calle, avenida, avda, paseo, carrer, plaza, carretera, passeig',
+  carModel: 'o similar',
   particle: 'de, del, la, las, los, el',
   salutation: 'su, sus, tu, tus, te, gracias, estimad*, hola',
   nonName: 'viaje, turista, directo, ida y vuelta, básico, mis, mi, horas',

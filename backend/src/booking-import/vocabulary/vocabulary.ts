@@ -97,6 +97,8 @@ export interface Vocabulary {
   /** Part of the name of a station, a port or an airport. */
   stop: string;
   street: string;
+  /** Follows the model of a hire car. */
+  carModel: string;
   /** Stands in lower case inside a name. */
   particle: string;
   /** Addresses the customer. */

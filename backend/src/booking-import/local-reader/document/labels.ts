@@ -81,6 +81,11 @@ export function findLineAbove(lines: readonly Line[], lineIndex: number): Line |
   return lines.slice(Math.max(lineIndex - 2, 0), lineIndex).findLast(({ text }) => text);
 }
 
+/** Returns the line below `lineIndex`, over one empty line. */
+export function findLineBelow(lines: readonly Line[], lineIndex: number): Line | undefined {
+  return lines.slice(lineIndex + 1, lineIndex + 3).find(({ text }) => text);
+}
+
 /** Returns the terms that label `token`, the nearest first: those before it, or the label above it. */
 export function listLabelTerms(lines: readonly Line[], { lineIndex, index }: Token): Term[] {
   const line = lines[lineIndex];

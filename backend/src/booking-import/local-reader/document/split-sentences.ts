@@ -1,5 +1,5 @@
 import { findDates } from '../../text/find-dates.ts';
-import { findTerms, hasConcept, type Language } from '../../vocabulary/find-terms.ts';
+import { findTerms, hasConcept, isParticle, type Language } from '../../vocabulary/find-terms.ts';
 import { isOverlapping } from './document.ts';
 import { FUNCTION_WORDS } from './labels.ts';
 
@@ -24,8 +24,17 @@ function splitLine(line: string): string[] {
   );
 }
 
+/** Matches the first line of a wrapped name, such as "Paris Gare du". */
+function endsInsideName(line: string, nextLine = ''): boolean {
+  const lastWord = /\p{Lu}\p{L}+ (\p{Ll}+)$/u.exec(line.slice(-CONTEXT_LENGTH))?.[1];
+  return lastWord !== undefined && isParticle(lastWord) && /^\p{Lu}[^:]*$/u.test(nextLine);
+}
+
 /** Tells whether a mail program or a narrow screen has broken one sentence between the lines. */
 function isWrapped(line: string, nextLine: string, language: Language): boolean {
+  if (endsInsideName(line, nextLine)) {
+    return true;
+  }
   if (!UNFINISHED_PROSE.test(line) || !nextLine || nextLine.includes('  ')) {
     return false;
   }

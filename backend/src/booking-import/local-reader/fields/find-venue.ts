@@ -11,6 +11,7 @@ import {
 import {
   findFieldValues,
   findLineAbove,
+  findLineBelow,
   getPhrase,
   hasOnlyTerms,
   includesConcept,
@@ -30,7 +31,10 @@ const BOILERPLATE: readonly Concept[] = [
 const SEGMENT = /(?<=^|: | {2}| [-–—·•] )(?! )(?:(?!: | {2}| [-–—·•] ).)+/g;
 const HEADING = /^(?=.*\p{Lu})[\p{L}"“«](?:[^\s!?]+ ){0,9}[^\s!?]*[^\s.,:!?]$/u;
 const POSTAL_CODE = /\b\d{4,5}(?:-\d{3}| ?[A-Z]{2})? \p{Lu}|\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}\b/u;
-const HOUSE_NUMBER = /^\d{1,5}\w?,? \p{L}|\p{L}\.?,? \d{1,4}\w?(?:,|$)/u;
+const HOUSE_NUMBER = /^\d{1,5}\w?,? \p{L}|\p{L}\.?,? \d{1,4}\w?(?:,(?!\d)|$)/u;
+/** One word with an inner capital or a domain ending, as the name of a booking site is. */
+const SITE_NAME = /^\p{L}+(?:\p{Ll}\p{Lu}\p{L}+|(?:\.\p{Ll}{2,})+)$/u;
+const AMOUNT_OR_NUMBER = /\d{3}|\d[.,]\d|\d\p{L}|\p{Sc}|\b(?:EUR|GBP|USD|CHF)\b/u;
 const MAX_SEARCHED_LINES = 60;
 const MAX_ADDRESS_LENGTH = 120;
 
@@ -41,25 +45,29 @@ function isAddress({ text, terms }: Phrase): boolean {
     !includesConcept(terms, ...BOILERPLATE, 'nights', 'person', 'coach') &&
     (includesConcept(terms, 'street') ||
       POSTAL_CODE.test(text) ||
-      /^[\p{L} .-]+ \d+\w?, \p{Lu}\D+$/u.test(text))
+      /^[\p{L} .-]+ \d+\w?, \p{Lu}\D+(?:\d{4,5})?$/u.test(text))
   );
 }
 
-/** Finds a labelled address, or a line that looks like one, with its town from the next line. */
+/** Finds a labelled address, or a line that looks like one, with the town that follows it. */
 function findAddress(lines: readonly Line[]): string | undefined {
   const token =
     findFieldValues(lines, 'address').find(({ value }) => /\p{L}{3}/u.test(value)) ??
     lines
       .flatMap((line) => findTokens(line, SEGMENT))
       .find((segment) => isAddress(getPhrase(lines, segment)));
-  const nextLine = token && lines.at(token.lineIndex + 1);
-  const hasTownBelow =
-    nextLine &&
-    !nextLine.text.includes(':') &&
-    POSTAL_CODE.test(nextLine.text) &&
-    nextLine.values.length === 0;
-  const address = token?.value.replace(/\.$/, '').replaceAll('  ', ', ');
-  return hasTownBelow ? `${address}, ${nextLine.text}` : address;
+  if (!token) {
+    return undefined;
+  }
+  const nextSegment = findTokens(lines[token.lineIndex], SEGMENT).find(
+    ({ index }) => index > token.endIndex,
+  );
+  const nextLine = lines.at(token.lineIndex + 1);
+  const town = [nextSegment?.value, nextLine?.values.length === 0 ? nextLine.text : undefined].find(
+    (text) => text && !text.includes(':') && POSTAL_CODE.test(text),
+  );
+  const address = token.value.replace(/\.$/, '').replaceAll('  ', ', ');
+  return town ? `${address}, ${town}` : address;
 }
 
 function listHeadings(lines: readonly Line[], line: Line): Token[] {
@@ -73,7 +81,7 @@ function listHeadings(lines: readonly Line[], line: Line): Token[] {
       return (
         !isFieldValue &&
         HEADING.test(segment.value) &&
-        !/\d{3}|\d[.,]\d|\d\p{L}|\p{Sc}/u.test(segment.value) &&
+        !AMOUNT_OR_NUMBER.test(segment.value) &&
         !hasOnlyTerms({ ...phrase, text: phrase.text.replace(/\d/g, ' ') }) &&
         !isAddress(phrase) &&
         !phrase.terms.some(({ index, endIndex }) => index === 0 && phrase.text[endIndex] === ':') &&
@@ -103,15 +111,14 @@ function listInlineNames(line: Line): Token[] {
   );
 }
 
-/** Finds the name of the hotel, restaurant, tour or company. `kind` is the concept of such names. */
-export function findTitle(lines: readonly Line[], kind: Concept): string | undefined {
-  const field = findFieldValues(lines, kind === 'car' ? 'provider' : 'title').find(
+/** Finds the name of the hotel, restaurant or tour. `kind` is the concept of such names. */
+function findTitle(lines: readonly Line[], kind: Concept): string | undefined {
+  const field = findFieldValues(lines, 'title').find(
     (token) =>
       !isOverlapping(token, lines[token.lineIndex].values) &&
       /^[^\d]/.test(token.value) &&
-      !includesConcept(listLabelTerms(lines, token), 'address', 'pickUp', 'venue') &&
-      (kind === 'car' ||
-        !includesConcept(listLabelTerms(lines, token), kind === 'stay' ? 'meal' : 'stay')),
+      !includesConcept(listLabelTerms(lines, token), 'address', 'pickUp', 'venue', 'nonName') &&
+      !includesConcept(listLabelTerms(lines, token), kind === 'stay' ? 'meal' : 'stay'),
   );
   if (field) {
     return field.value.split(/ {2}|, (?=.*\d)/)[0];
@@ -136,12 +143,14 @@ export function findTitle(lines: readonly Line[], kind: Concept): string | undef
     .filter((token) => !hasOnlyTerms(getPhrase(lines, token)))
     .filter((token) => isIntroduced(token) || hasKindTerm(token) || isSubject(lines, token));
   return findBest([...headings, ...names], (token) => {
-    const nextLine = lines.at(token.lineIndex + 1);
+    const isWholeLine = token.value === lines[token.lineIndex].text;
+    const lineBelow = isWholeLine ? findLineBelow(lines, token.lineIndex) : undefined;
     return sumWeights(
       [hasKindTerm(token), 3],
-      [isIntroduced(token) || isSubject(lines, token), 4],
+      [isIntroduced(token) || isSubject(lines, token), isIntroduced(token) ? 4 : 3],
       [headings.includes(token), token.lineIndex === 0 ? 2.5 : 1],
-      [token.value === lines[token.lineIndex].text && nextLine && isAddress(nextLine), 3],
+      [lineBelow && isAddress(lineBelow), 3],
+      [SITE_NAME.test(token.value), -2],
       [text.split(token.value.toLowerCase()).length > 2, 0.5],
       [token.value.includes(' '), 1],
       [kind === 'activity' && includesConcept(getPhrase(lines, token).terms, 'venue'), -1.5],
@@ -168,7 +177,7 @@ export function findVenue(
   const address = findAddress(lines);
   return {
     name: findTitle(lines, kind),
-    venueName: kind === 'activity' ? venue?.split(',')[0] : undefined,
+    venueName: kind === 'activity' ? venue?.split(/,|\.$/)[0] : undefined,
     address: venue?.includes(',') ? venue : address,
   };
 }

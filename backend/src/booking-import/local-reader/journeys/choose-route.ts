@@ -40,14 +40,17 @@ function scoreAlignment([start, end]: StopPair, { first, last }: Leg): number {
   return offset === 0 && isAlternating ? 4 : 1;
 }
 
-/** Tells whether `stop` starts a heading such as "Piraeus → Naxos", which names its own end. */
-function startsRouteHeading(lines: readonly Line[], stop: Token, nextStop?: Token): boolean {
-  const line = lines[stop.lineIndex];
-  return (
-    nextStop?.lineIndex === stop.lineIndex &&
-    line.values.length === 0 &&
-    scoreSeparator(line, [stop, nextStop]) === EXPLICIT_ROUTE_SCORE
-  );
+/** Lists the stops of headings such as "Piraeus → Naxos", which pair with no stop of another line. */
+function listHeadingStops(lines: readonly Line[], stops: readonly Token[]): Token[] {
+  return stops.slice(1).flatMap((end, index) => {
+    const start = stops[index];
+    const line = lines[start.lineIndex];
+    const isHeading =
+      end.lineIndex === start.lineIndex &&
+      line.values.length === 0 &&
+      scoreSeparator(line, [start, end]) === EXPLICIT_ROUTE_SCORE;
+    return isHeading ? [start, end] : [];
+  });
 }
 
 function scoreStop(
@@ -60,11 +63,14 @@ function scoreStop(
   const stopRole = findStopRole(lines, stop);
   const distance = Math.abs(stop.lineIndex - time.lineIndex);
   const { terms } = slicePhrase(line, stop.index, stop.endIndex);
+  // As in "London (LHR)" and "London LHR".
+  const followsName =
+    line.text[stop.endIndex] === ')' || /\p{Lu}\p{Ll}+ $/u.test(line.text.slice(0, stop.index));
   return sumWeights(
     [stopRole === role, 4],
     [stopRole && stopRole !== role, -3],
     [includesConcept(terms, 'stop'), 1],
-    [/^[A-Z]{3}$/.test(stop.value), line.text[stop.endIndex] === ')' ? 3 : 1.5],
+    [/^[A-Z]{3}$/.test(stop.value), followsName ? 3 : 1.5],
     [line.text[stop.endIndex] === ':', stop.index > 0 ? -6 : -2],
     [stop.value.length === line.text.length, 1],
     [true, -0.4 * Math.min(distance, MAX_PENALIZED_DISTANCE_LINES)],
@@ -85,13 +91,14 @@ export function chooseRoute(
     .sort(compareTokens);
   const startScores = candidates.map((stop) => scoreStop(lines, stop, 'start', leg.first));
   const endScores = candidates.map((stop) => scoreStop(lines, stop, 'end', leg.last));
+  const headingStops = listHeadingStops(lines, candidates);
   const routes = candidates.flatMap((start, startIndex) =>
     candidates.map((end, endIndex) => {
       const pair: StopPair = [start, end];
       const isNeighbor = start.lineIndex === end.lineIndex && endIndex === startIndex + 1;
       const score = sumWeights(
         [true, startScores[startIndex] + endScores[endIndex]],
-        [!startsRouteHeading(lines, start, candidates[startIndex + 1]), scoreAlignment(pair, leg)],
+        [!headingStops.includes(start), scoreAlignment(pair, leg)],
         [isNeighbor, isNeighbor ? scoreSeparator(lines[start.lineIndex], pair) : 0],
         [endIndex < startIndex, -6],
         [createComparisonKey(start.value) === createComparisonKey(end.value), -Infinity],

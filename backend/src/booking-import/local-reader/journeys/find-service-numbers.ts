@@ -6,6 +6,7 @@ import {
   FUNCTION_WORDS,
   isLabel,
   listLabelTerms,
+  listPrecedingTerms,
 } from '../document/labels.ts';
 
 const FLIGHT_NUMBER =
@@ -33,6 +34,14 @@ function hasServiceLabel(lines: readonly Line[], token: Token): boolean | undefi
   return isOtherLabel ? false : undefined;
 }
 
+/** A number alone names no vehicle, so "Bus: 50" gives "Bus 50". */
+function addVehicleName(line: Line, token: Token): Token {
+  const label = listPrecedingTerms(line, token.index).at(0);
+  return label && hasConcept(label, 'ground') && /^\d+$/.test(token.value)
+    ? { ...token, value: `${line.text.slice(label.index, label.endIndex)} ${token.value}` }
+    : token;
+}
+
 function listLineNumbers(lines: readonly Line[], line: Line, isFlight: boolean): Token[] {
   const tokens = findTokens(line, isFlight ? FLIGHT_NUMBER : GROUND_NUMBER).filter(
     ({ endIndex }) => !MINUTES_AFTER.test(line.text.slice(endIndex)),
@@ -53,7 +62,7 @@ function listLineNumbers(lines: readonly Line[], line: Line, isFlight: boolean):
       : /^[A-Z]{2}.*\d\d/.test(token.value) ||
         terms.some((term) => hasConcept(term, 'ground') && !hasConcept(term, 'stop'));
     return !isOtherField && (isLabeled ?? (isDistinctive && !AIRCRAFT_OR_AMOUNT.test(token.value)))
-      ? [token]
+      ? [addVehicleName(line, token)]
       : [];
   });
 }

@@ -20,6 +20,9 @@ const STAY_AS_LOCATION =
 /** A check-in that is not a stay's. */
 const OTHER_CHECK_IN =
   /\b(?:flight|online|airline|airport check|at (?:the )?airport$|opens|bag drop|conference|registration|race|cruise|with|call|weekly|daily)\b|[✈🛫]/iu;
+/** "Kayak tour check-in" is not a stay's either, whereas "Novotel Tour Eiffel check-in" is. */
+const OTHER_CHECK_IN_NAME =
+  /(?:athon|\b(?:tour|ferry|boat|ship|train|bus|event|festival|workshop|class|course|dive|rental))$/i;
 /** In "Pack for the flight" and "Buy train tickets", nobody travels yet. */
 const VEHICLE_AS_TOPIC =
   /^(?:buy|book|pack|print|confirm|collect|prepare|wake|get ready|leave for)\b|\b(?:tasting|simulator)\b/i;
@@ -32,7 +35,8 @@ const TRAIN_NUMBER = /^(?:IC|EC|EN|ES|IR|NJ|RB|RE|RJ|RV|AP) /;
 /** "Check out the market" is a visit. */
 function inferStayTitleType({ kind, name }: StayTitle, title: string): EventType {
   if (kind === 'checkIn') {
-    return OTHER_CHECK_IN.test(title) || findFlightNumber(title) ? 'other' : 'lodging';
+    const isOtherCheckIn = OTHER_CHECK_IN.test(title) || OTHER_CHECK_IN_NAME.test(name ?? '');
+    return isOtherCheckIn || findFlightNumber(title) ? 'other' : 'lodging';
   }
   const isVisit =
     name && /check out (?!of |from )/i.test(title) && inferEventType(name) !== 'lodging';
