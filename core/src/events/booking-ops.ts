@@ -41,7 +41,7 @@ export function buildRebookOps(state: TripState, eventId: string): Op[] {
 }
 
 /** Keeps the check-in and check-out of `event` on the same wall clock in `timezone`. */
-export function buildSameClockOps(state: TripState, event: PlanEvent, timezone: string): Op[] {
+function buildSameClockOps(state: TripState, event: PlanEvent, timezone: string): Op[] {
   const { booking, startZone } = event;
   const replaceZone = (timestamp: string): string => {
     const { date, time } = convertToWallClock(Date.parse(timestamp), startZone);
@@ -53,6 +53,14 @@ export function buildSameClockOps(state: TripState, event: PlanEvent, timezone: 
         checkOutTime: booking.checkOutTime && replaceZone(booking.checkOutTime),
       })
     : [];
+}
+
+/** Moves `event` to `timezone`, and keeps its clock times. */
+export function buildZoneChangeOps(state: TripState, event: PlanEvent, timezone: string): Op[] {
+  return [
+    ...buildUpdateOps(state, 'event', event.id, { startTimezone: timezone }),
+    ...buildSameClockOps(state, event, timezone),
+  ];
 }
 
 /**

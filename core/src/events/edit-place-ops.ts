@@ -7,7 +7,7 @@ import {
 import { listPlaceCopies, type PlaceInput } from '../places/index.ts';
 import { getTripPlan, listPlanEvents } from '../plan/index.ts';
 import type { Op, Place } from '../schemas/index.ts';
-import { buildSameClockOps } from './booking-ops.ts';
+import { buildZoneChangeOps } from './booking-ops.ts';
 
 /**
  * Writes to every copy of `place` those `values` that differ from it, so a form passes the place as
@@ -23,9 +23,6 @@ export function buildEditPlaceOps(state: TripState, place: Place, values: PlaceI
   }
   const zoneOps = listPlanEvents(getTripPlan(state))
     .filter(({ placeId }) => copyIds.includes(placeId ?? ''))
-    .flatMap((event) => [
-      ...buildUpdateOps(state, 'event', event.id, { startTimezone: timezone }),
-      ...buildSameClockOps(state, event, timezone),
-    ]);
+    .flatMap((event) => buildZoneChangeOps(state, event, timezone));
   return [...placeOps, ...zoneOps];
 }

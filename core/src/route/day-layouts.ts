@@ -16,6 +16,8 @@ export interface DayLayout {
   startDate: LocalDate;
   /** One per date, from `startDate`. */
   slots: DaySlot[];
+  /** Whether it only puts the trip's days in another order. */
+  isReordering?: boolean;
 }
 
 function listSlots({ days }: TripPlan): DaySlot[] {
@@ -26,12 +28,21 @@ function listSlots({ days }: TripPlan): DaySlot[] {
   }));
 }
 
+/** Returns the reordering `layout` with each night's destination and stay on its present date. */
+export function holdNights(plan: TripPlan, layout: DayLayout): DayLayout {
+  const slots = listSlots(plan).map((slot, index) => ({
+    ...slot,
+    sourceDays: layout.slots[index].sourceDays,
+  }));
+  return { ...layout, slots };
+}
+
 export function createSwapLayout(plan: TripPlan, dayId: string, otherDayId: string): DayLayout {
   const { index } = getPlanDay(plan, dayId);
   const otherIndex = getPlanDay(plan, otherDayId).index;
   const slots = listSlots(plan);
   [slots[index], slots[otherIndex]] = [slots[otherIndex], slots[index]];
-  return { startDate: plan.startDate, slots };
+  return { startDate: plan.startDate, slots, isReordering: true };
 }
 
 /** Puts a day on the date of `targetDayId`. The days between the two shift by one. */
@@ -39,7 +50,7 @@ export function createMoveLayout(plan: TripPlan, dayId: string, targetDayId: str
   const slots = listSlots(plan);
   const movedSlots = slots.splice(getPlanDay(plan, dayId).index, 1);
   slots.splice(getPlanDay(plan, targetDayId).index, 0, ...movedSlots);
-  return { startDate: plan.startDate, slots };
+  return { startDate: plan.startDate, slots, isReordering: true };
 }
 
 /**

@@ -2,6 +2,7 @@ import {
   getNightCount,
   hasFixedTime,
   getPlanDay,
+  isVisit,
   type PlanEvent,
   type TripPlan,
 } from '../plan/index.ts';
@@ -89,4 +90,12 @@ export function previewLayout(plan: TripPlan, layout: DayLayout): LayoutPreview 
     movedEvents: events.filter((event) => !hasFixedTime(event)),
     deletedEvents: placements.flatMap(({ event, slotIndex }) => (slotIndex === -1 ? event : [])),
   };
+}
+
+/** Whether `layout` holds a journey or a check-in on the first day at a destination. */
+export function hasHeldArrival(plan: TripPlan, layout: DayLayout): boolean {
+  return previewLayout(plan, layout).heldEvents.some((event) => {
+    const { index, destination } = getPlanDay(plan, event.dayId);
+    return !isVisit(event) && destination && destination !== plan.days[index - 1]?.destination;
+  });
 }

@@ -141,3 +141,21 @@ describe.each<[string, EventInput]>([
     });
   });
 });
+
+describe('a swap of the day with the evening train to Kyoto and the day before it', () => {
+  const train = { title: 'Train', type: 'transport', startTime: '19:00', dayIndex: 2 } as const;
+  const state = buildState([...LETTERED_EVENTS, train]);
+  const swapDays = (plan) => createSwapLayout(plan, plan.days[1].id, plan.days[2].id);
+
+  it('keeps the route if the train keeps its date', () => {
+    const plan = applyLayout(state, swapDays);
+
+    expect([summarizeDay(plan.days[1]), summarizeRoute(plan)]).toEqual([['C'], 'Tokyo 2, Kyoto 2']);
+  });
+
+  it('changes the route if the train moves too', () => {
+    const plan = applyLayout(state, swapDays, { movesFixedEvents: true });
+
+    expect(plan.days[1].destination.name).toBe('Kyoto');
+  });
+});

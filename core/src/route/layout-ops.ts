@@ -17,8 +17,14 @@ import {
   findNoteRefusal,
   joinDayNotes,
 } from '../trip-dates/day-ops.ts';
-import type { DayLayout } from './day-layouts.ts';
-import { isOutsideLayout, listPlacements, type EventPlacement } from './event-placements.ts';
+import { holdNights, type DayLayout } from './day-layouts.ts';
+import { buildDestinationZoneOps } from './destination-zone-ops.ts';
+import {
+  hasHeldArrival,
+  isOutsideLayout,
+  listPlacements,
+  type EventPlacement,
+} from './event-placements.ts';
 
 type TargetDay = Fields<'day'> & { id: string };
 
@@ -50,10 +56,13 @@ function buildPlacementOps(
  */
 export function buildLayoutOps(
   state: TripState,
-  layout: DayLayout,
+  requestedLayout: DayLayout,
   { movesFixedEvents = false } = {},
 ): EditResult {
   const plan = getTripPlan(state);
+  const keepsRoute =
+    requestedLayout.isReordering && !movesFixedEvents && hasHeldArrival(plan, requestedLayout);
+  const layout = keepsRoute ? holdNights(plan, requestedLayout) : requestedLayout;
   const { startDate, slots } = layout;
   const endDate = addDaysToDate(startDate, slots.length - 1);
   const places = new PlaceResolver(state);
@@ -96,6 +105,7 @@ export function buildLayoutOps(
     ...placements
       .filter(needsOp)
       .flatMap((placement) => buildPlacementOps(state, placement, targetDays)),
+    ...buildDestinationZoneOps(state, slots),
     ...plan.days
       .filter(({ id }) => !targetIds.has(id))
       .flatMap(({ id, date }) => {

@@ -8,6 +8,7 @@ import type { PlaceInput } from '../places/index.ts';
 import { PlaceResolver } from '../places/place-resolver.ts';
 import { getTripPlan } from '../plan/index.ts';
 import type { FieldsInput, Op } from '../schemas/index.ts';
+import { buildDestinationZoneOps } from './destination-zone-ops.ts';
 import { getArrivalDayIndex, type RouteStop } from './route-stops.ts';
 
 /** Returns the destination of a day. The last stop takes any day after the nights of `stops`. */
@@ -16,15 +17,20 @@ function findStopPlace(stops: readonly RouteStop[], dayIndex: number): PlaceInpu
   return (stop ?? stops.at(-1))?.place ?? null;
 }
 
-/** Sets each day's destination, and changes neither dates nor events. No stops clear the route. */
+/** Sets each day's destination, and moves neither days nor events. No stops clear the route. */
 export function buildRouteOps(state: TripState, stops: readonly RouteStop[]): Op[] {
   const places = new PlaceResolver(state);
-  const dayOps = getTripPlan(state).days.flatMap(({ id, index, destinationPlaceId }) =>
+  const { days } = getTripPlan(state);
+  const slots = days.map((day) => ({
+    sourceDays: [day],
+    destination: findStopPlace(stops, day.index),
+  }));
+  const dayOps = days.flatMap(({ id, index, destinationPlaceId }) =>
     buildUpdateOps(state, 'day', id, {
-      destinationPlaceId: places.resolvePlaceId(findStopPlace(stops, index), destinationPlaceId),
+      destinationPlaceId: places.resolvePlaceId(slots[index].destination, destinationPlaceId),
     }),
   );
-  return [...places.createOps, ...dayOps];
+  return [...places.createOps, ...dayOps, ...buildDestinationZoneOps(state, slots)];
 }
 
 /** Like `buildCreateTripOps`, with `stops` as the trip's route. */
