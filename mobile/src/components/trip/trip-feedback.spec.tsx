@@ -1,4 +1,11 @@
-import { buildCreateOp, buildDeleteOp, buildUpdateOps, createId } from '@daybyday/core';
+import {
+  buildCreateOp,
+  buildDeleteOp,
+  buildLayoutOps,
+  buildUpdateOps,
+  createId,
+  createRemovalLayout,
+} from '@daybyday/core';
 import { COMPANION } from '@daybyday/core/test/build-trip';
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
@@ -118,6 +125,23 @@ describe('SyncNoticeBanner', () => {
     expect(platform.clipboard.text).toBe(
       'Edited Lunch\nStart: 13:30\nNote: “Bring cash”\nAdded Taxi\nAmount: €18.50',
     );
+  });
+
+  it('names a refused removal of a day without the values that it wrote', async () => {
+    const { backend, platform, tripId, getUserData, syncTrips } = await setUpTrip();
+    await act(() =>
+      getUserData().trips.commitChangeSet(tripId, {
+        description: { code: 'day_removed', dayNumber: 1 },
+        buildOps: (state, plan) =>
+          buildLayoutOps(state, createRemovalLayout(plan, plan.days[0].id, true)).ops,
+      }),
+    );
+    backend.server.setMember(tripId, COMPANION, 'viewer');
+    await syncTrips();
+
+    await pressControl('Copy my changes');
+
+    expect(platform.clipboard.text).toBe('Removed Day 1');
   });
 
   it('tells a removed member why the trip is gone', async () => {

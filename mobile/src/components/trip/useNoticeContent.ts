@@ -1,6 +1,11 @@
 import { EMPTY_TRIP_STATE, pickValues, type TripState } from '@daybyday/core';
 import { useNavigation } from '@react-navigation/native';
-import { describeChange, useFormatters, useMoneyFormatter } from '../../format';
+import {
+  describeChange,
+  useFormatters,
+  useMoneyFormatter,
+  type ChangeDescription,
+} from '../../format';
 import { useTrip } from '../../hooks/open-trip-hooks';
 import { useUserData } from '../../hooks/session-hooks';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
@@ -27,6 +32,14 @@ export interface NoticeContent extends NoticeText {
   actions: NoticeAction[];
   dismissNotice: () => void;
 }
+
+/** The user typed none of the values that these edits write. */
+const DAY_ACTION_CODES: readonly ChangeDescription['code'][] = [
+  'days_swapped',
+  'day_moved',
+  'day_inserted',
+  'day_removed',
+];
 
 function listConflictSections(
   { conflict }: ConflictNotice,
@@ -58,6 +71,9 @@ function describeRefusedEdit(
   formatters: ValueFormatters,
 ): string[] {
   const sentence = describeChange(description);
+  if (DAY_ACTION_CODES.includes(description.code)) {
+    return [sentence];
+  }
   const valueLines = records.flatMap(({ id, values }) =>
     describeLostValues({ id, lostValues: values, keptValues: {} }, state, formatters),
   );
