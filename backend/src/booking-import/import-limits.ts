@@ -10,8 +10,11 @@ export const MAX_PDF_IMAGE_PIXELS = 36_000_000;
 export const UPLOAD_TIMEOUT_FACTOR = 1.5;
 /** OCR stops after this share of a file's timeout. */
 export const OCR_TIMEOUT_SHARE = 5 / 6;
-/** The resident memory that a process may add after loading its code. Idle OCR workers hold a part. */
-export const MAX_WORKING_BYTES = 512 * 1024 * 1024;
+/**
+ * The resident memory that a process may add to the 165 MB of its code, so that it stays under 600 MB.
+ * Idle OCR workers hold a part.
+ */
+export const MAX_WORKING_BYTES = 420 * 1024 * 1024;
 export const MAX_TEXT_LENGTH = 100_000;
 /** Applies to HTML, iCalendar, CSV and `pass.json`, whose markup is longer than their text. */
 export const MAX_MARKUP_LENGTH = 2_000_000;

@@ -21,6 +21,7 @@ import {
 } from '../import-limits.ts';
 import { arrangeText } from './arrange-text.ts';
 import { assertStreamSizes } from './assert-stream-sizes.ts';
+import { stopOcrWorkers } from './ocr-worker.ts';
 import { recognizeText } from './recognize-text.ts';
 import { releaseMemory } from './release-memory.ts';
 import { scanBarcodes } from './scan-barcodes.ts';
@@ -88,6 +89,10 @@ async function readPages(pdf: PDFDocumentProxy): Promise<PdfContent & { scans: B
     content.text += `${text}\n\n`;
     if (isScan && !canRecognize) {
       content.isTruncated = true;
+    }
+    if (isScan) {
+      // Decoding a large scan needs the memory that idle workers hold.
+      await stopOcrWorkers();
     }
     if (isRendered) {
       // The text of a page that cannot be drawn is still worth reading.
