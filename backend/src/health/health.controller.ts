@@ -17,8 +17,7 @@ export class HealthController {
     summary: 'Readiness: 200 while the database and the media directory are there, else 503',
   })
   async checkReadiness(): Promise<{ status: 'ok' }> {
-    await this.database.pool.query('SELECT 1');
-    await this.mediaStorage.assertAvailable();
+    await Promise.all([this.database.pool.query('SELECT 1'), this.mediaStorage.assertAvailable()]);
     return { status: 'ok' };
   }
 }

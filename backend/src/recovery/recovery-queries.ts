@@ -1,4 +1,9 @@
-import { listLiveRecords, type RecentChangeSet, type RecoveredVersion } from '@daybyday/core';
+import {
+  listLiveRecords,
+  MAX_TRIP_BYTES,
+  type RecentChangeSet,
+  type RecoveredVersion,
+} from '@daybyday/core';
 import { and, eq, inArray } from 'drizzle-orm';
 import { DATABASE_EPOCH_SQL } from '../database/database-epoch.ts';
 import { recoveredVersions } from '../database/restores.table.ts';
@@ -16,13 +21,18 @@ const INSERT_REMOVALS_SQL = `
   ON CONFLICT DO NOTHING
   RETURNING user_id AS "userId"`;
 
-// The limit bounds the work for a phone that returns long after the restore.
+// The limits on count and size bound the work for a phone that returns long after the restore.
 const RECENT_CHANGE_SETS_SQL = `
   SELECT id, undone_change_set_id AS "undoneChangeSetId", previous_records AS "previousRecords"
-  FROM change_sets
-  WHERE trip_id = $1 AND received_at > ${DATABASE_EPOCH_SQL}::timestamptz
-    AND previous_records IS NOT NULL
-  ORDER BY received_at DESC LIMIT 1000`;
+  FROM (
+    SELECT *, sum(octet_length(previous_records::text))
+      OVER (ORDER BY received_at DESC ROWS UNBOUNDED PRECEDING) AS byte_count
+    FROM change_sets
+    WHERE trip_id = $1 AND received_at > ${DATABASE_EPOCH_SQL}::timestamptz
+      AND previous_records IS NOT NULL
+    ORDER BY received_at DESC LIMIT 1000
+  ) recent_sets
+  WHERE byte_count <= ${MAX_TRIP_BYTES}`;
 
 export async function listRecentChangeSets({
   id,

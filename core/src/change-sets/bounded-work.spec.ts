@@ -93,3 +93,17 @@ describe('beside 5,000 comments', () => {
     expect(results).toMatchObject([{ errorCode: 'too_many_records' }]);
   });
 });
+
+it('100 events for an outdated date read the booking of another event once', () => {
+  const readEventId = vi.fn(() => CASTLE_ID);
+  const booking = Object.defineProperty({ id: CASTLE_ID }, 'eventId', { get: readEventId });
+  const state = { ...STATE, booking: new Map([[booking.id, booking]]) };
+  const ops = createSortedIds(100).map((id) => ({
+    ...buildCreateOp(STATE, 'event', id, STATE.event.get(BEACH_ID)),
+    dayDate: '2027-01-01',
+  }));
+
+  commitOps(state, ops);
+
+  expect(readEventId).toHaveBeenCalledOnce();
+});

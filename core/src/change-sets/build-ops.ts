@@ -1,4 +1,5 @@
 import { createId } from '../create-id.ts';
+import { groupItems } from '../group-items.ts';
 import { memoizeByIdentity } from '../memoize-by-identity.ts';
 import {
   changeSetSchema,
@@ -36,21 +37,16 @@ function addDayDate(state: TripState, op: Op): Op {
 }
 
 /** Cached, because one edit can change the date of every day. */
-const groupEventIdsByDayId = memoizeByIdentity((eventsById: TripState['event']) => {
-  const idsByDayId = new Map<string, string[]>();
-  for (const { id, dayId } of listLiveRecords(eventsById)) {
-    const ids = idsByDayId.get(dayId) ?? [];
-    ids.push(id);
-    idsByDayId.set(dayId, ids);
-  }
-  return idsByDayId;
-});
+const groupLiveEventsByDayId = memoizeByIdentity((eventsById: TripState['event']) =>
+  groupItems(listLiveRecords(eventsById), ({ dayId }) => dayId),
+);
 
 function addSeenEventIds(state: TripState, op: Op): Op {
   if (op.entity !== 'day' || op.after?.date === op.before?.date) {
     return op;
   }
-  return { ...op, seenEventIds: groupEventIdsByDayId(state.event).get(op.id) ?? [] };
+  const events = groupLiveEventsByDayId(state.event).get(op.id) ?? [];
+  return { ...op, seenEventIds: events.map(({ id }) => id) };
 }
 
 export function buildCreateOp<E extends WritableEntity>(

@@ -2,6 +2,7 @@ import type { Day, Expense, Op, TripEvent } from '../schemas/index.ts';
 import { countDaysBetween, type LocalDate } from '../time/index.ts';
 import { isJourney } from '../travel/index.ts';
 import { hasValues } from './field-values.ts';
+import { listChildren } from './relations.ts';
 import { listLiveDays, listLiveRecords, type TripState } from './trip-state.ts';
 
 type DatedRecord = { entity: 'event'; record: TripEvent } | { entity: 'expense'; record: Expense };
@@ -14,10 +15,11 @@ export function findNearestDay(days: readonly Day[], date: LocalDate = days[0].d
   return days[Math.min(Math.max(countDaysBetween(days[0].date, date), 0), days.length - 1)];
 }
 
-/** Returns those of `events` for which `hasFixedTime` holds. */
-export function listFixedEvents(state: TripState, events: readonly TripEvent[]): TripEvent[] {
-  const bookedIds = new Set(listLiveRecords(state.booking).map(({ eventId }) => eventId));
-  return events.filter((event) => bookedIds.has(event.id) || isJourney(event));
+/** Is `hasFixedTime` for a record. */
+export function isFixedEvent(state: TripState, event: TripEvent): boolean {
+  return (
+    isJourney(event) || listChildren(state, { entity: 'event', id: event.id }, 'part').length > 0
+  );
 }
 
 /** Leaves out an op whose `dayId` lost the merge that gave `state`. */
@@ -53,7 +55,9 @@ export function listDateHolds(
   const movedDays = listLiveDays(earlierState).filter((day) => hasMoved(day, state));
   const earlierDates = new Map(movedDays.map(({ id, date }) => [id, date]));
   const isOnMovedDay = ({ dayId }: TripEvent | Expense): boolean => earlierDates.has(dayId ?? '');
-  const events = listFixedEvents(state, listLiveRecords(state.event).filter(isOnMovedDay));
+  const events = listLiveRecords(state.event).filter(
+    (event) => isOnMovedDay(event) && isFixedEvent(state, event),
+  );
   const expenses = listLiveRecords(state.expense).filter(isOnMovedDay);
   const datedRecords: DatedRecord[] = [
     ...events.map((record) => ({ entity: 'event' as const, record })),

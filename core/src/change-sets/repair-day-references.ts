@@ -1,9 +1,8 @@
 import type { Day, Op, TripEvent } from '../schemas/index.ts';
 import type { LocalDate } from '../time/index.ts';
-import { findNearestDay, listDateHolds, listFixedEvents } from './date-holds.ts';
+import { findNearestDay, isFixedEvent, listDateHolds } from './date-holds.ts';
 import type { MergeTransaction } from './merge-transaction.ts';
 import { reportChangedDate } from './report-moved-events.ts';
-import { listLiveDays } from './trip-state.ts';
 
 /**
  * Moves an event from a removed day to the nearest one. If its day has another date than the
@@ -13,13 +12,14 @@ export function repairDayReference(
   transaction: MergeTransaction,
   event: TripEvent,
   opDate: LocalDate | undefined,
+  liveDays: readonly Day[],
 ): void {
   const { state } = transaction;
   const day = state.day.get(event.dayId);
   const chosenDate = opDate ?? day?.date;
   let keptDay: Day;
   if (day?.isDeleted !== false) {
-    keptDay = findNearestDay(listLiveDays(state), chosenDate);
+    keptDay = findNearestDay(liveDays, chosenDate);
   } else if (
     chosenDate === day.date ||
     transaction.initialState.day.get(day.id)?.date !== day.date
@@ -28,8 +28,8 @@ export function repairDayReference(
     return;
   } else {
     const hasNewDay = transaction.initialState.event.get(event.id)?.dayId !== event.dayId;
-    const isFixed = hasNewDay && listFixedEvents(state, [event]).length > 0;
-    keptDay = (isFixed && listLiveDays(state).find(({ date }) => date === chosenDate)) || day;
+    const isFixed = hasNewDay && isFixedEvent(state, event);
+    keptDay = (isFixed && liveDays.find(({ date }) => date === chosenDate)) || day;
   }
   if (keptDay !== day) {
     transaction.reviseRecord('event', event, { dayId: keptDay.id });
@@ -46,6 +46,7 @@ export function repairExpenseDay(
   transaction: MergeTransaction,
   expenseId: string,
   opDate: LocalDate | undefined,
+  liveDays: readonly Day[],
 ): void {
   const { state } = transaction;
   const expense = state.expense.get(expenseId);
@@ -55,7 +56,7 @@ export function repairExpenseDay(
   }
   const chosenDate = opDate ?? day.date;
   const isOutdated = day.isDeleted || (chosenDate !== day.date && !transaction.hasWritten('day'));
-  const keptDay = isOutdated && listLiveDays(state).find(({ date }) => date === chosenDate);
+  const keptDay = isOutdated && liveDays.find(({ date }) => date === chosenDate);
   if (keptDay) {
     transaction.reviseRecord('expense', expense, { dayId: keptDay.id });
   }

@@ -3,7 +3,7 @@ import { ChangeSetRejection, type MergeTransaction } from './merge-transaction.t
 import type { RecordReference } from './relations.ts';
 import { mapOpDatesByRecordId } from './date-holds.ts';
 import { holdDatedRecords, repairDayReference, repairExpenseDay } from './repair-day-references.ts';
-import { listLiveRecords } from './trip-state.ts';
+import { listLiveDays } from './trip-state.ts';
 
 function repairPlaceReference(
   transaction: MergeTransaction,
@@ -43,11 +43,12 @@ export function repairReferences(transaction: MergeTransaction, ops: readonly Op
     ? Array.from(transaction.state.event.keys())
     : transaction.listWrittenIds('event');
   const opDates = mapOpDatesByRecordId(transaction.state, ops);
+  const liveDays = listLiveDays(transaction.state);
   holdDatedRecords(transaction, ops);
   for (const eventId of eventIds) {
     const event = transaction.state.event.get(eventId);
     if (event && !event.isDeleted) {
-      repairDayReference(transaction, event, opDates.get(eventId));
+      repairDayReference(transaction, event, opDates.get(eventId), liveDays);
       repairPlaceReference(transaction, { entity: 'event', id: eventId }, 'placeId');
       repairPlaceReference(transaction, { entity: 'event', id: eventId }, 'endPlaceId');
     }
@@ -55,9 +56,9 @@ export function repairReferences(transaction: MergeTransaction, ops: readonly Op
   const expenseIds = hasDeletedRecord(transaction, 'day')
     ? Array.from(transaction.state.expense.keys())
     : transaction.listWrittenIds('expense');
-  expenseIds.forEach((id) => repairExpenseDay(transaction, id, opDates.get(id)));
+  expenseIds.forEach((id) => repairExpenseDay(transaction, id, opDates.get(id), liveDays));
   if (transaction.hasWritten('day') || transaction.hasWritten('place')) {
-    for (const day of listLiveRecords(transaction.state.day)) {
+    for (const day of liveDays) {
       repairPlaceReference(transaction, { entity: 'day', id: day.id }, 'destinationPlaceId');
     }
   }

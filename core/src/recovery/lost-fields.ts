@@ -46,6 +46,9 @@ function listLostRecordFields(
     return [];
   }
   const tombstone = findTombstone(state, entity, keptRecord);
+  if (keptRecord === record && !tombstone) {
+    return [];
+  }
   const values = pickWritableValues(entity, record);
   return (tombstone ? Object.keys(values) : listDifferentFields(keptRecord, values)).map(
     (fieldName) => ({

@@ -10,6 +10,7 @@ import {
 import type { MergeTransaction } from '../change-sets/merge-transaction.ts';
 import { reportShiftedEvents } from '../change-sets/report-moved-events.ts';
 import { storeConflict } from '../change-sets/store-lost-values.ts';
+import { groupItems } from '../group-items.ts';
 import type { Conflict, TripRecord } from '../schemas/index.ts';
 import { groupConflicts, isCalendarField, listLostFields, type LostField } from './lost-fields.ts';
 
@@ -44,15 +45,18 @@ export function reportLostValues(
   const recentIds = new Set<string | undefined>(recentChangeSets.map(({ id }) => id));
   const isRecent = ({ record, fieldName }: Pick<LostField, 'record' | 'fieldName'>): boolean =>
     recentIds.has(getFieldRevision(record, fieldName)?.id);
-  const mergedRecords = recentChangeSets.flatMap(({ previousRecords }) => previousRecords);
+  const mergedRecordsById = groupItems(
+    recentChangeSets.flatMap(({ previousRecords }) => previousRecords),
+    ({ id }) => id,
+  );
+  const lostValuesByRecordId = groupItems(state.lostValue.values(), ({ recordId }) => recordId);
   const wasMergedWithRecentSet = (lostField: LostField): boolean =>
-    mergedRecords.some(({ record }) => record && hasSameWrite(record, lostField));
+    (mergedRecordsById.get(lostField.record.id) ?? []).some(
+      ({ record }) => record && hasSameWrite(record, lostField),
+    );
   const isReported = ({ id, loserId, lostValues }: Conflict): boolean =>
-    Array.from(state.lostValue.values()).some(
-      (lostValue) =>
-        lostValue.recordId === id &&
-        lostValue.authorId === loserId &&
-        hasValues(lostValue.lostValues, lostValues),
+    (lostValuesByRecordId.get(id) ?? []).some(
+      (lostValue) => lostValue.authorId === loserId && hasValues(lostValue.lostValues, lostValues),
     );
 
   // The restore may have lost the `lostValue` for this, and its author's phone can no longer list it.
