@@ -1,4 +1,4 @@
-import { getFieldAuthorId } from '../change-sets/field-revisions.ts';
+import { getFieldAuthorId, getFieldRevision } from '../change-sets/field-revisions.ts';
 import {
   findMemberRole,
   listLiveRecords,
@@ -9,6 +9,13 @@ import { WRITABLE_ENTITIES, type Op, type TripRecord } from '../schemas/index.ts
 import { findTombstone, groupConflicts, listLostFields, type LostField } from './lost-fields.ts';
 import { hasEqualWriteTime } from './merge-later-fields.ts';
 import { isDeletionReverted } from './recover-records.ts';
+
+interface CopyContext {
+  userId: string;
+  isSuperseded: boolean;
+  /** The ids of the change sets that were committed on the copy's phone. */
+  localIds?: ReadonlySet<string | undefined>;
+}
 
 function listMissingRecordOps(copy: TripState, state: TripState): Op[] {
   return WRITABLE_ENTITIES.flatMap((entity) =>
@@ -56,13 +63,14 @@ function listMissingDeletionOps(copy: TripState, state: TripState, userId: strin
 /**
  * Returns, as ops, what a phone showed in `copy` and `recoveredState` lacks. Ordinary edits explain
  * most differences of a superseded copy. It lists only the user's own values that a companion
- * replaced, because the restore may have lost the `lostValue` that would have told them, and those
- * of their own records that lost a tie. The date of a day that holds their event counts as theirs.
+ * or their other phone replaced, because the restore may have lost the `lostValue` that would have
+ * told them, and those of their own records that lost a tie. The date of a day that holds their
+ * event counts as theirs.
  */
 export function listUnrecoveredOps(
   copy: TripState,
   recoveredState: TripState,
-  { userId, isSuperseded }: { userId: string; isSuperseded: boolean },
+  { userId, isSuperseded, localIds = new Set() }: CopyContext,
 ): Op[] {
   const chosenDayIds = new Set(
     listLiveRecords(copy.event)
@@ -70,12 +78,14 @@ export function listUnrecoveredOps(
       .map(({ dayId }) => dayId),
   );
 
-  function isListed({ record, fieldName, conflict }: LostField): boolean {
+  function isListed({ record, fieldName, winningId, conflict }: LostField): boolean {
     const { entity, id, keptValues, loserId, winnerId } = conflict;
     const keptRecord = keptValues && 'authorId' in record && recoveredState[entity].get(id);
     const isTie = !!keptRecord && hasEqualWriteTime(record, keptRecord, fieldName);
     const isOwnValue = loserId === userId || (fieldName === 'date' && chosenDayIds.has(id));
-    return !isSuperseded || (isOwnValue && (winnerId !== userId || isTie));
+    const isReplacedRemotely =
+      localIds.has(getFieldRevision(record, fieldName)?.id) && !localIds.has(winningId);
+    return !isSuperseded || (isOwnValue && (winnerId !== userId || isReplacedRemotely || isTie));
   }
 
   const replacedOps = groupConflicts(listLostFields(copy, recoveredState).filter(isListed)).map(

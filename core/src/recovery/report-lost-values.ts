@@ -60,13 +60,13 @@ export function reportLostValues(
     );
 
   // The restore may have lost the `lostValue` for this, and its author's phone can no longer list it.
-  const isReplacedByCompanion = ({ winnerId, loserId }: Conflict): boolean =>
-    recoveredUserIds.includes(loserId) && ![winnerId, revision.author.id].includes(loserId);
+  const hasLoserRecovered = ({ loserId }: Conflict): boolean =>
+    recoveredUserIds.includes(loserId) && loserId !== revision.author.id;
 
   const storedLosses = listLostFields(stored, state).filter(
     (lostField) =>
       isRecent(lostField) ||
-      (isReplacedByCompanion(lostField.conflict) &&
+      (hasLoserRecovered(lostField.conflict) &&
         !isCalendarField(lostField) &&
         !isReported(lostField.conflict)),
   );

@@ -11,9 +11,10 @@ export function createRecoveryNotices(
   { recovery, receivedAt }: Pull,
   userId: string,
 ): SyncNotice[] {
-  const { tripId, pulledState } = copy;
+  const { tripId, pulledState, history } = copy;
+  const localIds = new Set(history.map(({ id }) => id));
   const ops = recovery
-    ? listUnrecoveredOps(pulledState, recoveredTrip.pulledState, { ...recovery, userId })
+    ? listUnrecoveredOps(pulledState, recoveredTrip.pulledState, { ...recovery, userId, localIds })
     : [];
   if (ops.length === 0) {
     return [];

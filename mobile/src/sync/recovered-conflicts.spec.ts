@@ -1,3 +1,4 @@
+import { OWNER } from '@daybyday/core/test/build-trip';
 import { setUpBackup } from '../../test/sync/backed-up-trip';
 import { DROP_RESPONSE } from '../../test/sync/request-faults';
 import { FORWARD_ALL } from '../../test/sync/test-phone';
@@ -36,6 +37,43 @@ describe('a conflict that its loser had not pulled before a restore', () => {
     await pollOnce();
 
     expect(phone.notices).toMatchObject([{ conflict: { lostValues: { note: 'Earlier' } } }]);
+  });
+});
+
+/** The owner's other phone has overwritten their note, and only the companion has pulled that. */
+async function restoreAfterOwnConflict() {
+  const { phone, companionPhone, addPhone, restoreBackup, pollOnce } = await setUpBackup();
+  const otherPhone = await addPhone(OWNER);
+  otherPhone.interceptRequest = DROP_RESPONSE;
+  await phone.updateEvent({ note: 'Earlier' });
+  await pollOnce();
+  await phone.setOnline(false);
+  await otherPhone.updateEvent({ note: 'Later' });
+  await pollOnce();
+  await otherPhone.setOnline(false);
+  await companionPhone.setOnline(false);
+  restoreBackup();
+  return { phone, companionPhone, pollOnce };
+}
+
+describe("an unpulled conflict between one user's phones before a restore", () => {
+  it('is listed if the losing phone syncs after a companion', async () => {
+    const { phone, companionPhone } = await restoreAfterOwnConflict();
+
+    await companionPhone.setOnline(true);
+    await phone.setOnline(true);
+
+    expect(phone.notices[0].edits[0].records[0].values.note).toBe('Earlier');
+  });
+
+  it('is a conflict again if the losing phone syncs first', async () => {
+    const { phone, companionPhone, pollOnce } = await restoreAfterOwnConflict();
+
+    await phone.setOnline(true);
+    await companionPhone.setOnline(true);
+    await pollOnce();
+
+    expect(phone.notices[0].conflict.lostValues).toEqual({ note: 'Earlier' });
   });
 });
 
