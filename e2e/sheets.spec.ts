@@ -38,3 +38,14 @@ test('a dragged sheet returns with its text if the user keeps editing', async ({
 
   await expect(page.getByRole('textbox')).toBeInViewport({ ratio: 1 });
 });
+
+test('a sheet moves to the top when the keyboard leaves less space than it needs', async ({
+  page,
+}) => {
+  await openDayMenu(page);
+  await getButton(page, 'Close').tap({ trial: true });
+
+  await page.setViewportSize({ width: 390, height: 250 });
+
+  await expect(getButton(page, 'Close')).toBeInViewport({ ratio: 1 });
+});

@@ -58,6 +58,8 @@ export function SheetPanel(props: SheetPanelProps): ReactElement {
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<DraggableSheet>(null);
   const [dismissalCount, setDismissalCount] = useState(0);
+  const [containerHeight, setContainerHeight] = useState<number>();
+  const topInset = insets.top + SPACING.xl;
   const isFull = height === 'full';
   const bodyStyle = [styles.body, { paddingBottom: insets.bottom + SPACING.lg }];
 
@@ -69,47 +71,56 @@ export function SheetPanel(props: SheetPanelProps): ReactElement {
 
   return (
     <HeaderContext value={{ title, onClose }}>
-      <DraggableSheet
-        ref={sheetRef}
-        accessible={false}
-        accessibilityLabel={null}
-        accessibilityRole={null}
-        topInset={insets.top + SPACING.xl}
-        snapPoints={isFull ? FULL_SNAP_POINTS : undefined}
-        enableDynamicSizing={!isFull}
-        enableContentPanningGesture={!isFull}
-        enableOverDrag={false}
-        enablePanDownToClose
-        activeOffsetY={DRAG_THRESHOLDS}
-        failOffsetX={DRAG_THRESHOLDS}
-        animationConfigs={ANIMATION_CONFIG}
-        handleComponent={SheetHeader}
-        backgroundComponent={null}
-        style={[styles.sheet, { backgroundColor: colors.background }]}
-        onClose={() => {
-          onClose();
-          setDismissalCount((count) => count + 1);
-        }}
+      <View
+        style={styles.container}
+        onLayout={({ nativeEvent }) => setContainerHeight(nativeEvent.layout.height)}
       >
-        {isFull ? (
-          <Stack isFlexible style={bodyStyle}>
-            {children}
-          </Stack>
-        ) : (
-          <BottomSheetScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={bodyStyle}
-          >
-            {children}
-          </BottomSheetScrollView>
-        )}
-      </DraggableSheet>
+        <DraggableSheet
+          ref={sheetRef}
+          accessible={false}
+          accessibilityLabel={null}
+          accessibilityRole={null}
+          topInset={topInset}
+          // The library's `setToPosition` ignores position 0, so a sheet that filled the space above
+          // the keyboard would stay behind the keyboard.
+          maxDynamicContentSize={containerHeight && containerHeight - topInset - 1}
+          snapPoints={isFull ? FULL_SNAP_POINTS : undefined}
+          enableDynamicSizing={!isFull}
+          enableContentPanningGesture={!isFull}
+          enableOverDrag={false}
+          enablePanDownToClose
+          activeOffsetY={DRAG_THRESHOLDS}
+          failOffsetX={DRAG_THRESHOLDS}
+          animationConfigs={ANIMATION_CONFIG}
+          handleComponent={SheetHeader}
+          backgroundComponent={null}
+          style={[styles.sheet, { backgroundColor: colors.background }]}
+          onClose={() => {
+            onClose();
+            setDismissalCount((count) => count + 1);
+          }}
+        >
+          {isFull ? (
+            <Stack isFlexible style={bodyStyle}>
+              {children}
+            </Stack>
+          ) : (
+            <BottomSheetScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={bodyStyle}
+            >
+              {children}
+            </BottomSheetScrollView>
+          )}
+        </DraggableSheet>
+      </View>
     </HeaderContext>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flex: 1, pointerEvents: 'box-none' },
   sheet: { borderTopLeftRadius: RADII.lg, borderTopRightRadius: RADII.lg },
   grabber: {
     alignSelf: 'center',
@@ -120,6 +131,6 @@ const styles = StyleSheet.create({
     opacity: 0.4,
   },
   header: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
-  title: { flex: 1, minWidth: 0, paddingLeft: SPACING.xs },
+  title: { flex: 1, minWidth: 0 },
   body: { rowGap: SPACING.md, paddingHorizontal: SPACING.lg },
 });

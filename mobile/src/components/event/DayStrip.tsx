@@ -66,7 +66,8 @@ export const DayStrip = memo(function DayStrip(props: DayStripProps): ReactEleme
 
   const centerSelectedChip = useCallback(
     (animated: boolean) => {
-      const center = chipCenters.current[selectedIndex ?? 0] ?? 0;
+      const center =
+        typeof selectedIndex === 'number' ? (chipCenters.current[selectedIndex] ?? 0) : 0;
       scrollRef.current?.scrollTo({ x: Math.max(center - width / 2, 0), animated });
     },
     [selectedIndex, width],

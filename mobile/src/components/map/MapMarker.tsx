@@ -12,7 +12,7 @@ interface MapMarkerProps {
 }
 
 /** A marker looks the same in both themes, and its border sets it off from either map. */
-const { surface, textPrimary } = LIGHT_COLORS;
+const { accent, surface, textPrimary } = LIGHT_COLORS;
 
 export function getMarkerColor(marker: MapItem['marker']): string {
   if ('color' in marker) {
@@ -22,7 +22,8 @@ export function getMarkerColor(marker: MapItem['marker']): string {
 }
 
 export function MapMarker({ marker, label, isSelected }: MapMarkerProps): ReactElement {
-  const backgroundColor = getMarkerColor(marker);
+  const markerColor = getMarkerColor(marker);
+  const backgroundColor = isSelected && markerColor === surface ? accent : markerColor;
   const isLight = backgroundColor === surface;
   const color = isLight ? textPrimary : surface;
   const size = isSelected ? 40 : 30;
@@ -32,7 +33,7 @@ export function MapMarker({ marker, label, isSelected }: MapMarkerProps): ReactE
       style={[
         styles.marker,
         { minWidth: size, height: size, backgroundColor, borderColor: color },
-        isLight && !isSelected && styles.thinBorder,
+        isLight && styles.thinBorder,
       ]}
     >
       {'icon' in marker ? (

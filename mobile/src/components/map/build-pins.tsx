@@ -22,6 +22,7 @@ function buildPin(items: MapItem[], selectedItem: MapItem | undefined, hasMarker
     )
     .slice(0, MAX_NUMBERS_PER_PIN)
     .join(', ');
+  const iconName = 'icon' in marker ? marker.icon.displayName : '';
   const markerProps = { marker, label, isSelected };
   return {
     id: getPinId(shownItem),
@@ -34,7 +35,7 @@ function buildPin(items: MapItem[], selectedItem: MapItem | undefined, hasMarker
     isDistant: items.every(({ isDistant }) => isDistant),
     marker:
       hasMarker || isSelected ? (
-        <MapMarker key={[color, label, isSelected].join()} {...markerProps} />
+        <MapMarker key={[color, label, iconName, isSelected].join()} {...markerProps} />
       ) : undefined,
   };
 }

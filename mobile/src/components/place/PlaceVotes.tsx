@@ -83,5 +83,5 @@ export function PlaceVotes({ tripId, place }: PlaceVotesProps): ReactElement | n
 }
 
 const styles = StyleSheet.create({
-  voters: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  voters: { flexShrink: 1 },
 });

@@ -46,6 +46,16 @@ it('leaves a distant pin out of the fit', () => {
   expect(longitudes).not.toContain(TOWER.lng);
 });
 
+it('leaves space for the pins in a map that is shorter than its bottom inset', () => {
+  const { map, fitToCoordinates } = renderMap({ bottomInset: 180 });
+  fireEvent(map, 'layout', { nativeEvent: { layout: { height: 150 } } });
+
+  fireEvent(map, 'mapReady');
+
+  const { top, bottom } = fitToCoordinates.mock.lastCall[1].edgePadding;
+  expect(top + bottom + map.props.mapPadding.bottom).toBeLessThan(150);
+});
+
 it('never fits an empty list, which crashes on Android', () => {
   const { map, fitToCoordinates } = renderMap({ pins: [] });
 

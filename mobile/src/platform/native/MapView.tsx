@@ -11,6 +11,10 @@ import GoogleMap, {
 import type { MapPin, MapViewProps } from '../platform-components';
 
 const EDGE_PADDING = { top: 64, right: 40, bottom: 40, left: 40 };
+
+/** In split screen, `EDGE_PADDING` and `bottomInset` could leave no height to fit the pins into. */
+const MIN_PADDED_HEIGHT = 200;
+const SHORT_EDGE_PADDING = { ...EDGE_PADDING, top: 0, bottom: 0 };
 /** About 450 m. Fitting a single point would zoom in to the maximum. */
 const MIN_RADIUS_DEGREES = 0.004;
 
@@ -57,7 +61,9 @@ export function MapView({
 }: MapViewProps): ReactElement {
   const mapRef = useRef<GoogleMap>(null);
   const [isReady, setIsReady] = useState(false);
-  const [hasSize, setHasSize] = useState(false);
+  const [height, setHeight] = useState(0);
+  const hasSize = height > 0;
+  const bottomPadding = Math.min(bottomInset, height / 2);
   const fittedPins = pins.filter(({ isDistant }) => !isDistant);
   const anchor = fittedPins.at(0) ?? initialCenter;
   const cameraKey = JSON.stringify(
@@ -75,7 +81,9 @@ export function MapView({
       const north = { lat: anchor.lat + MIN_RADIUS_DEGREES, lng: anchor.lng };
       const south = { lat: anchor.lat - MIN_RADIUS_DEGREES, lng: anchor.lng };
       const points = [...fittedPins, north, south].map(convertToLatLng);
-      mapRef.current?.fitToCoordinates(points, { edgePadding: EDGE_PADDING, animated: false });
+      const edgePadding =
+        height - bottomPadding < MIN_PADDED_HEIGHT ? SHORT_EDGE_PADDING : EDGE_PADDING;
+      mapRef.current?.fitToCoordinates(points, { edgePadding, animated: false });
     }
   });
 
@@ -99,7 +107,7 @@ export function MapView({
   return (
     <View
       style={StyleSheet.absoluteFill}
-      onLayout={({ nativeEvent }) => setHasSize(nativeEvent.layout.height > 0)}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
       <GoogleMap
         ref={mapRef}
@@ -107,7 +115,7 @@ export function MapView({
         style={StyleSheet.absoluteFill}
         provider={PROVIDER_GOOGLE}
         // It also lifts Google's logo above the covered area. Android needs a ready map for it.
-        mapPadding={isReady ? { top: 0, right: 0, bottom: bottomInset, left: 0 } : undefined}
+        mapPadding={isReady ? { top: 0, right: 0, bottom: bottomPadding, left: 0 } : undefined}
         toolbarEnabled={false}
         moveOnMarkerPress={false}
         onMapReady={() => setIsReady(true)}

@@ -96,7 +96,7 @@ export function AreaExplorer({
         query === null && (
           <IconButton
             icon={isMapChosen ? List : MapIcon}
-            label={isMapChosen ? 'Show as list' : 'Show on map'}
+            label={isMapChosen ? 'Show as a list' : 'Show the map'}
             onPress={() => setIsMapChosen(!isMapChosen)}
           />
         )

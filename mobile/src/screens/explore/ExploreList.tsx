@@ -37,7 +37,7 @@ export const ExploreList = memo(function ExploreList(props: ExplorePlacesProps):
         <ExploreRow
           tripId={tripId}
           place={place}
-          facts={describeFacts(place)}
+          {...describeFacts(place)}
           savedPlace={savedPlaceByKey.get(getPlaceKey(place))}
           onOpen={onOpen}
         />

@@ -1,5 +1,6 @@
 import { computeStraightDistanceM, getPlaceKey, type Coordinates } from '@daybyday/core';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import Check from 'lucide-react-native/icons/check';
 import { memo, useMemo, type ReactElement } from 'react';
 import { getPlaceIcon } from '../../components/event';
 import { CardMap } from '../../components/map/CardMap';
@@ -33,14 +34,16 @@ export const ExploreMap = memo(function ExploreMap(props: ExplorePlacesProps): R
       places.slice(0, MAX_PIN_COUNT).map((place) => {
         const id = getPlaceKey(place);
         const isSaved = savedPlaceByKey.has(id);
+        const { facts, plannedText } = describeFacts(place);
+        const unplannedIcon = isSaved ? Bookmark : getPlaceIcon(place);
         return {
           id,
           place,
-          marker: { icon: isSaved ? Bookmark : getPlaceIcon(place), tone: 'plain' as const },
+          marker: { icon: plannedText ? Check : unplannedIcon, tone: 'plain' as const },
           isDistant: computeStraightDistanceM(center, place) > fittedRadiusM,
-          meta: joinDetails(getCategoryLabel(place), isSaved && 'Saved'),
+          meta: joinDetails(getCategoryLabel(place), plannedText ?? (isSaved && 'Saved')),
           description: getUncreditedDescription(place),
-          footer: describeFacts(place),
+          footer: facts,
         };
       }),
     [places, center, fittedRadiusM, savedPlaceByKey, describeFacts],

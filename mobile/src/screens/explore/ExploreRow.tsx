@@ -12,13 +12,14 @@ export interface ExploreRowProps {
   tripId: string;
   place: PlaceInput;
   facts: string;
+  plannedText: string | undefined;
   /** The trip's copy of `place`, if that is saved. */
   savedPlace: Place | undefined;
   onOpen: (place: PlaceInput) => void;
 }
 
 export const ExploreRow = memo(function ExploreRow(props: ExploreRowProps): ReactElement {
-  const { tripId, place, facts, savedPlace, onOpen } = props;
+  const { tripId, place, facts, plannedText, savedPlace, onOpen } = props;
   const canEdit = useCanEdit(tripId);
   const saveProps = useSaveButtonProps(tripId, place, savedPlace);
   const caption = getUncreditedDescription(place) ?? place.address;
@@ -27,23 +28,30 @@ export const ExploreRow = memo(function ExploreRow(props: ExploreRowProps): Reac
       <Touchable style={styles.main} onPress={() => onOpen(place)}>
         <IconTile icon={getPlaceIcon(place)} />
         <Stack isFlexible style={styles.text}>
-          <Text variant="bodyStrong">{place.name}</Text>
+          <Text variant="bodyStrong" style={styles.name}>
+            {place.name}
+          </Text>
           {caption ? <Text variant="caption">{caption}</Text> : null}
           {facts !== '' && <Text variant="meta">{facts}</Text>}
+          {plannedText && (
+            <Text variant="meta" color="accent">
+              {plannedText}
+            </Text>
+          )}
         </Stack>
       </Touchable>
-      {canEdit && <IconButton {...saveProps} variant={savedPlace ? 'tonal' : 'plain'} />}
+      {canEdit && (
+        <IconButton {...saveProps} variant={savedPlace ? 'text' : 'plain'} style={styles.save} />
+      )}
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    paddingLeft: SPACING.md,
-    paddingRight: SPACING.sm,
-  },
+  card: { paddingHorizontal: SPACING.md },
   main: { flex: 1, flexDirection: 'row', gap: SPACING.md, paddingVertical: SPACING.xs },
   text: { rowGap: 2 },
+  // Only the name gives way to the Save button, so that the lines below it have the card's width.
+  name: { paddingRight: SPACING.xxl },
+  save: { position: 'absolute', top: 0, right: SPACING.xs },
 });

@@ -35,6 +35,18 @@ describe('Explore', () => {
     expect(listSavedPlaces(getTrip().state)).toMatchObject([{ name: 'Castle' }]);
   });
 
+  it('gives a marker a new key when its place is saved, so that a phone redraws it', async () => {
+    const getMarkerKey = () => screen.getByTestId('map-view').props.pins[0].marker.key;
+    await renderWithPlaces('Explore');
+    await pressControl('Show the map');
+    const unsavedKey = getMarkerKey();
+
+    await pressControl(/^Castle/);
+    await pressControl('Save Castle', 'checkbox');
+
+    expect(getMarkerKey()).not.toBe(unsavedKey);
+  });
+
   it('leads from a town without places to its day trips', async () => {
     await renderWithPlaces('Explore', { places: [] });
 

@@ -15,25 +15,30 @@ import {
 } from '../../format/describe-place';
 import { useTripPlan } from '../../hooks/open-trip-hooks';
 
-/** Returns a function that gives "2 h · Free · 1.2 km from your stay", or the days of a planned place. */
+interface PlaceFacts {
+  /** "2 h · Free · 1.2 km". The distance is from the nearest stay. */
+  facts: string;
+  /** "Planned for Day 2". */
+  plannedText: string | undefined;
+}
+
 export function useDescribeFacts(
   tripId: string,
   center: Coordinates,
-): (place: PlaceInput) => string {
+): (place: PlaceInput) => PlaceFacts {
   const plan = useTripPlan(tripId);
   const formatters = useFormatters();
   return useMemo(() => {
     const dayIndexesByKey = groupDayIndexesByPlace(plan);
     return (place) => {
       const dayIndexes = dayIndexesByKey.get(getPlaceKey(place));
-      return joinDetails(
+      const facts = joinDetails(
         describeVisitLength(place, formatters),
         getPriceLabel(place),
-        dayIndexes
-          ? describePlannedDays(dayIndexes)
-          : (describeDistantPlace(place, center, formatters) ??
-              describeStayDistance(place, plan, formatters)),
+        describeDistantPlace(place, center, formatters) ??
+          describeStayDistance(place, plan, formatters),
       );
+      return { facts, plannedText: dayIndexes && describePlannedDays(dayIndexes) };
     };
   }, [plan, center, formatters]);
 }

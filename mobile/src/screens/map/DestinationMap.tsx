@@ -10,6 +10,9 @@ interface DestinationMapProps {
   onOpenDay: (dayId: string) => void;
 }
 
+/** One colour, since the day strip above the map gives the other colours to days. */
+const ROUTE_COLOR = getDayColor(0);
+
 /** The destinations of a route, numbered and joined in order. A card opens its first day. */
 export function DestinationMap({ plan, stops, onOpenDay }: DestinationMapProps): ReactElement {
   const { formatDateRange } = useFormatters();
@@ -21,13 +24,13 @@ export function DestinationMap({ plan, stops, onOpenDay }: DestinationMapProps):
         return {
           id: firstDay.id,
           place,
-          marker: { number: index + 1, color: getDayColor(index) },
+          marker: { number: index + 1, color: ROUTE_COLOR },
           meta: joinDetails(`${index + 1} of ${stops.length}`, formatCount(nightCount, 'night')),
           description: formatDateRange(firstDay.date, lastDay.date),
         };
       }),
     [plan, stops, formatDateRange],
   );
-  const route = { id: 'route', color: getDayColor(0), points: stops.map(({ place }) => place) };
+  const route = { id: 'route', color: ROUTE_COLOR, points: stops.map(({ place }) => place) };
   return <CardMap items={items} routes={[route]} onOpen={({ id }) => onOpenDay(id)} />;
 }

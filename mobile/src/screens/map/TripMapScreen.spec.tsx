@@ -71,6 +71,17 @@ describe('TripMapScreen', () => {
     ]);
   });
 
+  it('starts the line of a day at its stay', async () => {
+    const stay = { type: 'lodging', place: TOWER, nightCount: 2 };
+    await renderMap({
+      trip: { events: [stay, { dayIndex: 1, startTime: '10:00', place: CASTLE }] },
+    });
+
+    expect(getMap().props.routes).toMatchObject([
+      { points: [{ lat: TOWER.lat }, { lat: CASTLE.lat }, { lat: TOWER.lat }] },
+    ]);
+  });
+
   it('filters by day', async () => {
     await renderMap();
 
@@ -163,6 +174,12 @@ describe('TripMapScreen', () => {
     await renderRoute();
 
     expect(getMap().props.pins).toMatchObject([{ title: 'Tokyo' }, { title: 'Kyoto' }]);
+  });
+
+  it('gives both numbers to the city where a round trip starts and ends', async () => {
+    await renderMap(buildRouteTrip('Tokyo 1, Kyoto 1, Tokyo 1'));
+
+    expect(getMap().props.pins[0].marker.props.label).toBe('1, 3');
   });
 
   it("opens a destination's first day from its card", async () => {

@@ -11,6 +11,7 @@ import {
 import { getEventIcon } from '../../components/event';
 import type { MapItem } from '../../components/map/map-item';
 import { joinDetails, type Formatters } from '../../format';
+import { getUncreditedDescription } from '../../format/describe-place';
 import type { MapRoute } from '../../platform/platform-components';
 import { getDayColor } from '../../theme';
 
@@ -23,11 +24,6 @@ export interface PlaceItem extends MapItem {
 export function getPointTime({ entry: { event, time }, place }: RoutePoint): LocalTime | null {
   const isJourneyEnd = place !== event.place;
   return isJourneyEnd && isTimedEvent(event) ? getEventEnd(event).time : time;
-}
-
-/** A description that needs a credit shows only in the place's sheet, which has room for it. */
-export function getUncreditedDescription({ description, descriptionCredit }: Place): string {
-  return descriptionCredit ? '' : (description ?? '');
 }
 
 function isStay({ entry }: RoutePoint): boolean {
@@ -71,12 +67,17 @@ export function listDayItems(
   return [...stops, ...stays.values()].map(createItem);
 }
 
+/** A day that leaves from its stay and returns there is drawn as a loop. */
+function buildPolyline({ day, points }: DayRoute): MapRoute {
+  const places = points.map(({ place }) => place);
+  const origin = places.find((place) => place === points[0].entry.travel?.origin);
+  return {
+    id: day.id,
+    color: getDayColor(day.index),
+    points: origin ? [origin, ...places] : places,
+  };
+}
+
 export function buildPolylines(dayRoutes: DayRoute[]): MapRoute[] {
-  return dayRoutes
-    .filter(({ points }) => points.length > 1)
-    .map(({ day, points }) => ({
-      id: day.id,
-      color: getDayColor(day.index),
-      points: points.map(({ place }) => place),
-    }));
+  return dayRoutes.map(buildPolyline).filter(({ points }) => points.length > 1);
 }

@@ -1,6 +1,7 @@
 import { getPlaceKey, isSameRegion, type Coordinates, type Place } from '@daybyday/core';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import { getUncreditedDescription, type PlaceItem } from './day-items';
+import { getUncreditedDescription } from '../../format/describe-place';
+import type { PlaceItem } from './day-items';
 
 /** Returns the saved places that `items` lack. With `regions`, only those in one of them. */
 export function listOtherSavedPlaces(

@@ -1,4 +1,6 @@
 import {
+  findLikelyDay,
+  findNearestLocation,
   planVisit,
   type PlaceInput,
   type PlanDay,
@@ -12,6 +14,7 @@ import { joinDetails, useFormatters } from '../../format';
 import { useNow } from '../../hooks/useNow';
 import { useTripPlan } from '../../hooks/open-trip-hooks';
 import { describeDistantPlace, describeNearestStop } from '../../format/describe-place';
+import { describeDayDestination } from '../../format/describe-route';
 import { usePlaceActions } from './usePlaceActions';
 
 export interface DayPickerProps {
@@ -44,12 +47,17 @@ function DayRow({ tripId, place, day, onClose }: DayRowProps): ReactElement {
   );
 
   const dayText =
-    day.events.length === 0
-      ? (describeDistantPlace(place, plan.dayLocations[day.index].main, formatters) ??
-        'Nothing planned yet')
-      : describeNearestStop(place, day, formatters);
+    day.events.length === 0 ? 'Nothing planned yet' : describeNearestStop(place, day, formatters);
+  const slotText = unscheduledReason ? UNSCHEDULED_TEXTS[unscheduledReason] : dayText;
+  const nearestLocation = findNearestLocation(place, [
+    ...plan.dayLocations[day.index].regions,
+    ...day.events.flatMap((event) => event.place ?? []),
+  ]);
   const title = formatters.formatDayTitle(day);
-  const subtitle = unscheduledReason ? UNSCHEDULED_TEXTS[unscheduledReason] : dayText;
+  const subtitle = joinDetails(
+    describeDayDestination(plan, day),
+    describeDistantPlace(place, nearestLocation ?? null, formatters) ?? slotText,
+  );
   const timeText = event.startTime ? formatters.formatTime(event.startTime) : 'No time';
   return (
     <ListRow
@@ -69,9 +77,11 @@ function DayRow({ tripId, place, day, onClose }: DayRowProps): ReactElement {
   );
 }
 
-/** Lists each day with the time at which `place` fits into it. */
+/** Lists each day with the time at which `place` fits into it. A long list opens near `place`. */
 export function DayPicker(props: DayPickerProps): ReactElement {
-  const { days } = useTripPlan(props.tripId);
+  const plan = useTripPlan(props.tripId);
+  const now = useNow();
+  const { days } = plan;
   const isLong = days.length > MAX_DAYS_WITHOUT_LIST;
 
   function renderDay(day: PlanDay): ReactElement {
@@ -81,7 +91,11 @@ export function DayPicker(props: DayPickerProps): ReactElement {
   return (
     <Card padding="rows" isFlexible={isLong}>
       {isLong ? (
-        <FlashList data={days} renderItem={({ item }) => renderDay(item)} />
+        <FlashList
+          data={days}
+          initialScrollIndex={findLikelyDay(plan, props.place, now).index}
+          renderItem={({ item }) => renderDay(item)}
+        />
       ) : (
         days.map(renderDay)
       )}

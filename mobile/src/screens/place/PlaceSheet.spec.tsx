@@ -1,5 +1,6 @@
 import { buildSavePlaceOps, listPlanEvents, listSavedPlaces } from '@daybyday/core';
 import { CASTLE, CATHEDRAL } from '@daybyday/core/test/places';
+import { buildRouteTrip } from '@daybyday/core/test/routes';
 import { screen } from '@testing-library/react-native';
 import { pressControl } from '../../../test/render-actions';
 import { renderScreen } from '../../../test/render-app';
@@ -34,6 +35,20 @@ it('adds the place to another day', async () => {
   await pressControl(/^Day 3 .*15:00$/);
 
   expect(getTrip().plan.days[2].events).toMatchObject([{ title: 'Castle', startTime: '15:00' }]);
+});
+
+it('says that a day is spent far from the place', async () => {
+  const route = buildRouteTrip('Tokyo 1, Kyoto 1');
+  const place = { name: 'Castle', lat: 35.01, lng: 135.75, savedByUser: true };
+  await renderScreen('SavedPlaces', {
+    ...route,
+    trip: { ...route.trip, events: [{ dayIndex: 2, place }] },
+  });
+
+  await pressControl('About Castle');
+  await pressControl('Choose a day');
+
+  expect(screen.getByRole('button', { name: /^Day 1 .* Tokyo · \d+ km away/ })).toBeOnTheScreen();
 });
 
 it("shows the hours of the slot's day", async () => {
