@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -14,8 +14,20 @@ export interface BottomSheetProps extends SheetPanelProps {
   onDismiss?: () => void;
 }
 
+/** A sheet that is closing keeps its last content, and costs the next screen no render. */
+const SheetContent = memo(
+  function SheetContent({ children }: Pick<SheetPanelProps, 'isOpen' | 'children'>): ReactNode {
+    return children;
+  },
+  (_previousProps, { isOpen }) => !isOpen,
+);
+
 /** A `Modal` gives the sheet the back button and confines screen readers to it. */
-export function BottomSheet({ onDismiss, ...panelProps }: BottomSheetProps): ReactElement {
+export function BottomSheet({
+  onDismiss,
+  children,
+  ...panelProps
+}: BottomSheetProps): ReactElement {
   const { isOpen, onClose } = panelProps;
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -41,7 +53,9 @@ export function BottomSheet({ onDismiss, ...panelProps }: BottomSheetProps): Rea
         {/* On Android a modal is a window of its own, outside the app's gesture root. */}
         <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>
           <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-          <SheetPanel key={panelProps.height ?? 'content'} {...panelProps} />
+          <SheetPanel key={panelProps.height ?? 'content'} {...panelProps}>
+            <SheetContent isOpen={isOpen}>{children}</SheetContent>
+          </SheetPanel>
         </GestureHandlerRootView>
       </KeyboardAvoidingView>
       <DoubleTapGuard />

@@ -1,5 +1,5 @@
 import type { LucideProps } from 'lucide-react-native';
-import type { ComponentType, ReactElement } from 'react';
+import { memo, type ComponentType, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTheme, type ColorName } from '../theme';
 
@@ -12,11 +12,15 @@ export interface IconProps {
 }
 
 /** A decorative icon, which screen readers skip. */
-export function Icon({ icon: Glyph, color = 'textPrimary', size = 20 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'textPrimary',
+  size = 20,
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={size} />
     </View>
   );
-}
+});

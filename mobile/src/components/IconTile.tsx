@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADII, TONE_COLORS, useTheme, type Tone } from '../theme';
 import { Icon, type IconComponent } from './Icon';
@@ -9,7 +9,11 @@ export interface IconTileProps {
   size?: 'regular' | 'large';
 }
 
-export function IconTile({ icon, tone = 'accent', size = 'regular' }: IconTileProps): ReactElement {
+export const IconTile = memo(function IconTile({
+  icon,
+  tone = 'accent',
+  size = 'regular',
+}: IconTileProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
   return (
@@ -17,7 +21,7 @@ export function IconTile({ icon, tone = 'accent', size = 'regular' }: IconTilePr
       <Icon icon={icon} color={foreground} size={size === 'large' ? 44 : 20} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center' },

@@ -5,6 +5,7 @@ export * from './Banner';
 export * from './BottomSheet';
 export * from './Button';
 export * from './Card';
+export * from './CardSegment';
 export * from './Chip';
 export * from './ChipStrip';
 export * from './Columns';

@@ -52,8 +52,15 @@ export class ReplicaStore {
     return this.store.getState().openTripsById.get(tripId);
   }
 
-  /** Writes `statements`, which must store the difference to `replica`, then publishes it. */
-  async saveReplica(replica: TripReplica, statements: SqlStatement[]): Promise<void> {
+  /**
+   * Writes `statements`, which must store the difference to `replica`, then publishes it. `onPublish`
+   * runs in the same tick, so React renders its store updates together with the trip.
+   */
+  async saveReplica(
+    replica: TripReplica,
+    statements: SqlStatement[],
+    onPublish?: () => void,
+  ): Promise<void> {
     const summary = createTripSummary(replica, this.author.id);
     await this.database.executeBatch([...statements, buildSummaryUpsert(summary)]);
     if (this.openReplicasById.has(summary.id)) {
@@ -61,6 +68,7 @@ export class ReplicaStore {
     } else {
       this.store.setState((state) => replaceTrip(state, summary.id, { summary }));
     }
+    onPublish?.();
   }
 
   /** Deletes every row of the trip, in one batch with `statements`. */

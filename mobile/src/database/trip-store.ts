@@ -212,15 +212,18 @@ export class TripStore {
 
     const historyEntry = { id, description, isUndoable };
     const deviceWrites = buildDeviceWrites?.(id) ?? [];
-    await replicas.saveReplica({ ...replica, history: [...replica.history, historyEntry] }, [
+    const history = [...replica.history, historyEntry];
+    const statements = [
       buildPendingOpInsert(pendingOp),
       buildHistoryInsert(tripId, historyEntry),
       ...deviceWrites.map((write) => buildDeviceWriteStatement(tripId, write)),
-    ]);
-    deviceValues.publishWrites(tripId, deviceWrites);
-    if (isUndoable && !isSilent) {
-      this.store.setState({ lastChange: { tripId, id, description } });
-    }
+    ];
+    await replicas.saveReplica({ ...replica, history }, statements, () => {
+      deviceValues.publishWrites(tripId, deviceWrites);
+      if (isUndoable && !isSilent) {
+        this.store.setState({ lastChange: { tripId, id, description } });
+      }
+    });
     onOpQueued(tripId);
     return id;
   }

@@ -1,7 +1,7 @@
 import { listBoundaryLines, type Booking, type PlanEvent } from '@daybyday/core';
 import { useNavigation } from '@react-navigation/native';
 import Ticket from 'lucide-react-native/icons/ticket';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Card, ListRow, Row } from '../../components';
 import { CardButton, getEventIcon } from '../../components/event';
 import { useFormatters } from '../../format';
@@ -14,7 +14,10 @@ export interface BookedEventCardProps {
   booking: Booking;
 }
 
-export function BookedEventCard({ event, booking }: BookedEventCardProps): ReactElement {
+export const BookedEventCard = memo(function BookedEventCard({
+  event,
+  booking,
+}: BookedEventCardProps): ReactElement {
   const { tripId, id: eventId, title } = event;
   const navigation = useNavigation();
   const formatters = useFormatters();
@@ -47,4 +50,4 @@ export function BookedEventCard({ event, booking }: BookedEventCardProps): React
       )}
     </Card>
   );
-}
+});

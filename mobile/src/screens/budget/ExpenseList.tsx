@@ -1,10 +1,10 @@
 import type { Expense, Trip } from '@daybyday/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ScreenList, SectionHeader } from '../../components';
+import { CardSegment, ScreenList, SectionHeader } from '../../components';
 import { useMoneyFormatter } from '../../format';
 import { useParticipants } from '../../hooks/useParticipants';
-import { RADII, SPACING, useTheme } from '../../theme';
+import { SPACING } from '../../theme';
 import { ExpenseRow } from './ExpenseRow';
 
 export interface ExpenseSection {
@@ -28,7 +28,6 @@ interface ListItem {
 /** Each expense is an item of its own, because one section can hold all of a trip's expenses. */
 export function ExpenseList({ trip, sections, header }: ExpenseListProps): ReactElement {
   const { currency } = trip;
-  const { colors } = useTheme();
   const formatter = useMoneyFormatter();
   const people = useParticipants(trip.id);
   const items = sections.flatMap((section): ListItem[] => [
@@ -48,16 +47,9 @@ export function ExpenseList({ trip, sections, header }: ExpenseListProps): React
       );
     }
     return (
-      <View
-        style={[
-          styles.row,
-          { backgroundColor: colors.surface },
-          expense === expenses[0] && styles.firstRow,
-          expense === expenses.at(-1) && styles.lastRow,
-        ]}
-      >
+      <CardSegment isFirst={expense === expenses[0]} isLast={expense === expenses.at(-1)}>
         <ExpenseRow expense={expense} currency={currency} people={people} formatter={formatter} />
-      </View>
+      </CardSegment>
     );
   }
 
@@ -76,15 +68,4 @@ export function ExpenseList({ trip, sections, header }: ExpenseListProps): React
 
 const styles = StyleSheet.create({
   heading: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
-  row: { paddingHorizontal: SPACING.lg },
-  firstRow: {
-    paddingTop: SPACING.sm,
-    borderTopLeftRadius: RADII.lg,
-    borderTopRightRadius: RADII.lg,
-  },
-  lastRow: {
-    paddingBottom: SPACING.sm,
-    borderBottomLeftRadius: RADII.lg,
-    borderBottomRightRadius: RADII.lg,
-  },
 });

@@ -11,7 +11,7 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ListRow, SwipeToDelete, useRunAction, type ListRowProps } from '../../components';
 import { capitalizeText, joinDetails, type MoneyFormatter } from '../../format';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
@@ -65,7 +65,7 @@ function describeSpending({
   };
 }
 
-export function ExpenseRow(props: ExpenseRowProps): ReactElement {
+export const ExpenseRow = memo(function ExpenseRow(props: ExpenseRowProps): ReactElement {
   const { expense, currency, formatter } = props;
   const { tripId } = expense;
   const navigation = useNavigation();
@@ -101,4 +101,4 @@ export function ExpenseRow(props: ExpenseRowProps): ReactElement {
       )}
     </SwipeToDelete>
   );
-}
+});

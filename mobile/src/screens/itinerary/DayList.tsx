@@ -21,8 +21,8 @@ export interface DayListProps {
   onVisibleIndexChange: (dayIndex: number) => void;
 }
 
-/** An event with its travel line. The first frame has only the rows of a day that fill the window. */
-const TYPICAL_ROW_HEIGHT = 110;
+/** The header, the toolbar and a day's heading. The first frame has only the rows that fit below. */
+const MIN_HEIGHT_ABOVE_ROWS = 210;
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 10, minimumViewTime: 50 };
 /** One day can fill the screen, and the list would mount two before it shows any. */
 const OVERRIDE_PROPS = { initialDrawBatchSize: 1 };
@@ -37,7 +37,7 @@ export const DayList = memo(function DayList(props: DayListProps): ReactElement 
   // The earlier days are prepended after the first frame, and the list keeps its position.
   const firstIndex = isLoaded ? 0 : Math.min(initialIndex, lastIndex);
   const days = useMemo(() => plan.days.slice(firstIndex), [plan.days, firstIndex]);
-  const visibleRowCount = Math.ceil(useWindowDimensions().height / TYPICAL_ROW_HEIGHT);
+  const visibleHeight = useWindowDimensions().height - MIN_HEIGHT_ABOVE_ROWS;
   const averageHighsC = useAverageHighTemperatures(plan);
   const [sheetState, setSheetState] = useState<DaySheetState | null>(null);
   const [editedLeg, setEditedLeg] = useState<EventLeg | null>(null);
@@ -73,7 +73,7 @@ export const DayList = memo(function DayList(props: DayListProps): ReactElement 
           <View style={day.index === lastIndex && lastDayStyle}>
             <DaySection
               timeline={getDayTimeline(plan, day.index)}
-              maxRowCount={isLoaded ? Infinity : visibleRowCount}
+              renderedHeight={isLoaded ? Infinity : visibleHeight}
               tripId={plan.id}
               tripTimezone={plan.timezone}
               destinationText={describeDayDestination(plan, day)}

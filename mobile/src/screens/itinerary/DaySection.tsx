@@ -8,6 +8,7 @@ import { Button, Card, IconButton, Row, SectionHeader, Stack, Text } from '../..
 import { joinDetails, useFormatters } from '../../format';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme';
+import { countVisibleEntries } from './count-visible-entries';
 import { DayNote } from './DayNote';
 import type { DaySheetState } from './DaySheets';
 import type { EventLeg } from './LegSheet';
@@ -18,7 +19,8 @@ import { TravelLine } from './TravelLine';
 /** Each prop keeps its identity across an edit of another day. */
 export interface DaySectionProps extends Pick<SortableEntriesProps, 'scrollAtEdge'> {
   timeline: DayTimeline;
-  maxRowCount: number;
+  /** Rows that start lower than this many points are left out. */
+  renderedHeight: number;
   tripId: string;
   tripTimezone: string;
   destinationText: string;
@@ -60,13 +62,13 @@ export const DaySection = memo(function DaySection(props: DaySectionProps): Reac
     tripTimezone,
     destinationText,
     averageHighC,
-    maxRowCount,
+    renderedHeight,
     scrollAtEdge,
     onOpenSheet,
     onEditLeg,
   } = props;
   const { day, plannedMinutes, drivingMinutes } = timeline;
-  const entries = timeline.entries.slice(0, maxRowCount);
+  const entries = timeline.entries.slice(0, countVisibleEntries(timeline.entries, renderedHeight));
   const { formatDayTitle, formatDuration, formatTemperature } = useFormatters();
   const canEdit = useCanEdit(tripId);
   const detail = joinDetails(
@@ -102,7 +104,11 @@ export const DaySection = memo(function DaySection(props: DaySectionProps): Reac
           entries.map((entry, index) => (
             <Stack key={getEntryKey(entry)}>
               {entry.travel && (
-                <TravelLine travel={entry.travel} previousEntry={entries[index - 1]} />
+                <TravelLine
+                  event={entry.event}
+                  travel={entry.travel}
+                  previousEntry={entries[index - 1]}
+                />
               )}
               <TimelineRow entry={entry} tripId={tripId} tripTimezone={tripTimezone} />
             </Stack>

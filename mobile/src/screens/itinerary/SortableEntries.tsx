@@ -35,10 +35,11 @@ export function SortableEntries(props: SortableEntriesProps): ReactElement {
       <>
         {leg && (
           <TravelLine
+            event={event}
             travel={leg}
             previousEntry={entries[entries.indexOf(entry) - 1]}
             isHidden={isSorting}
-            onPress={() => onEditLeg({ event, leg })}
+            onEdit={onEditLeg}
           />
         )}
         {entry.kind === 'event' ? (

@@ -1,19 +1,29 @@
-import { getFinalPlace, type Leg, type LegMode, type TimelineEntry } from '@daybyday/core';
+import {
+  getFinalPlace,
+  type Leg,
+  type LegMode,
+  type PlanEvent,
+  type TimelineEntry,
+} from '@daybyday/core';
+import { dequal } from 'dequal';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable } from '../../components';
 import { TRAVEL_MODE_ICONS, useTimeColumnWidth } from '../../components/event';
 import { joinDetails, useFormatters } from '../../format';
 import { SPACING } from '../../theme';
+import type { EventLeg } from './LegSheet';
 
 export interface TravelLineProps {
+  /** The event to which `travel` leads. */
+  event: PlanEvent;
   travel: Leg;
   /** The row above. The line names its origin unless that row shows it. */
   previousEntry: TimelineEntry | undefined;
   /** Hides the line and keeps its space. */
   isHidden?: boolean;
-  onPress?: () => void;
+  onEdit?: (eventLeg: EventLeg) => void;
 }
 
 const MODE_LABELS: Record<LegMode, string> = {
@@ -22,11 +32,13 @@ const MODE_LABELS: Record<LegMode, string> = {
   drive: 'by car',
 };
 
-export function TravelLine({
+/** Its props are compared by value, because an edit or a sync rebuilds every entry of the day. */
+export const TravelLine = memo(function TravelLine({
+  event,
   travel,
   previousEntry,
   isHidden,
-  onPress,
+  onEdit,
 }: TravelLineProps): ReactElement {
   const { formatDistance, formatDuration } = useFormatters();
   const duration = formatDuration(travel.minutes);
@@ -49,7 +61,7 @@ export function TravelLine({
       </Text>
     </>
   );
-  if (!onPress) {
+  if (!onEdit) {
     return (
       <View accessible aria-label={label} style={style}>
         {content}
@@ -61,13 +73,13 @@ export function TravelLine({
       aria-label={label}
       accessibilityHint="Changes how you travel, or how long it takes"
       style={[style, styles.button]}
-      onPress={onPress}
+      onPress={() => onEdit({ event, leg: travel })}
     >
       {content}
       <Icon icon={ChevronDown} color="textSecondary" size={16} />
     </Touchable>
   );
-}
+}, dequal);
 
 const styles = StyleSheet.create({
   line: {

@@ -3,7 +3,7 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { Banner, Chip, EmptyState, IconButton, Screen } from '../../components';
 import { DayStrip } from '../../components/event';
 import { CardMap } from '../../components/map/CardMap';
@@ -49,6 +49,7 @@ export function TripMapScreen({ route, navigation }: RouteProps<'TripMap'>): Rea
   const hasPlaces = items.length > 0;
   const showsList = hasPlaces && (notice !== null || prefersList);
   const showsRoute = notice === null && routeStops.length > 0;
+  const selectDay = useCallback((index: number) => setFilterId(plan.days[index].id), [plan.days]);
   const openEvent = (eventId: string): void =>
     navigation.navigate('EventDetail', { tripId, eventId });
 
@@ -107,7 +108,7 @@ export function TripMapScreen({ route, navigation }: RouteProps<'TripMap'>): Rea
             endDate={plan.endDate}
             selectedIndex={filter === 'all' ? null : day?.index}
             hasDayColors
-            onSelect={(index) => setFilterId(plan.days[index].id)}
+            onSelect={selectDay}
             onSelectAll={() => setFilterId('all')}
           >
             {hasSavedPlaces && (

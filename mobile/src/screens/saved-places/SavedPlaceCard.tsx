@@ -1,9 +1,10 @@
 import type { Place } from '@daybyday/core';
+import { dequal } from 'dequal';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Check from 'lucide-react-native/icons/check';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Badge, Button, Card, IconButton, Row } from '../../components';
 import { PlaceNote } from '../../components/place/PlaceNote';
 import { PlaceVotes } from '../../components/place/PlaceVotes';
@@ -17,10 +18,11 @@ export interface SavedPlaceCardProps {
   place: Place;
   /** The days with an event at `place`; undefined if there is none. */
   dayIndexes: ReadonlySet<number> | undefined;
-  onChooseDay: () => void;
+  onChooseDay: (place: Place) => void;
 }
 
-export function SavedPlaceCard({
+/** Its props are compared by value, because each new plan rebuilds `dayIndexes`. */
+export const SavedPlaceCard = memo(function SavedPlaceCard({
   place,
   dayIndexes,
   onChooseDay,
@@ -44,7 +46,7 @@ export function SavedPlaceCard({
             icon={CalendarPlus}
             variant={dayIndexes ? 'outline' : 'tonal'}
             isFlexible
-            onPress={onChooseDay}
+            onPress={() => onChooseDay(place)}
           />
           <IconButton label={directionsLabel} {...directionsProps} />
           <IconButton
@@ -63,4 +65,4 @@ export function SavedPlaceCard({
       )}
     </Card>
   );
-}
+}, dequal);

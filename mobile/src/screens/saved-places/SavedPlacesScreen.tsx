@@ -77,7 +77,7 @@ export function SavedPlacesScreen({ route, navigation }: RouteProps<'SavedPlaces
             <SavedPlaceCard
               place={place}
               dayIndexes={dayIndexesByKey.get(getPlaceKey(place))}
-              onChooseDay={() => setPlaceToPlan(place)}
+              onChooseDay={setPlaceToPlan}
             />
           )}
         />

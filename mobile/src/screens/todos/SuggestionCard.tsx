@@ -2,7 +2,7 @@ import type { TodoSuggestion } from '@daybyday/core';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Plus from 'lucide-react-native/icons/plus';
 import Ticket from 'lucide-react-native/icons/ticket';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Button, Card, ListRow, Row } from '../../components';
 import { useFormatters } from '../../format';
 import { describeSuggestion } from './describe-todo';
@@ -14,7 +14,9 @@ export interface SuggestionCardProps {
 
 const ICONS = { book_ahead: Ticket, free_cancellation: CalendarClock };
 
-export function SuggestionCard({ suggestion }: SuggestionCardProps): ReactElement {
+export const SuggestionCard = memo(function SuggestionCard({
+  suggestion,
+}: SuggestionCardProps): ReactElement {
   const { acceptSuggestion, dismissSuggestion } = useTodoActions(suggestion.event.tripId);
   const { text, reason } = describeSuggestion(suggestion, useFormatters());
   return (
@@ -39,4 +41,4 @@ export function SuggestionCard({ suggestion }: SuggestionCardProps): ReactElemen
       </Row>
     </Card>
   );
-}
+});

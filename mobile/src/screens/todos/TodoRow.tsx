@@ -6,7 +6,7 @@ import {
   type Todo,
 } from '@daybyday/core';
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import {
   Checkbox,
   IconButton,
@@ -26,10 +26,10 @@ export interface TodoRowProps {
   todo: Todo;
   today: LocalDate;
   /** Without it, the row can only be ticked. */
-  onEdit?: () => void;
+  onEdit?: (todo: Todo) => void;
 }
 
-export function TodoRow({ todo, today, onEdit }: TodoRowProps): ReactElement {
+export const TodoRow = memo(function TodoRow({ todo, today, onEdit }: TodoRowProps): ReactElement {
   const { tripId, text, dueDate } = todo;
   const formatters = useFormatters();
   const { getLabel } = useParticipants(tripId);
@@ -73,11 +73,16 @@ export function TodoRow({ todo, today, onEdit }: TodoRowProps): ReactElement {
           onChange={changeIsDone}
           action={
             onEdit && (
-              <IconButton icon={Pencil} label={`Edit ${text}`} variant="plain" onPress={onEdit} />
+              <IconButton
+                icon={Pencil}
+                label={`Edit ${text}`}
+                variant="plain"
+                onPress={() => onEdit(todo)}
+              />
             )
           }
         />
       )}
     </SwipeToDelete>
   );
-}
+});

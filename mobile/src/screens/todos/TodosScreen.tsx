@@ -8,7 +8,7 @@ import {
 } from '@daybyday/core';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { Button, Card, EmptyState, Screen, ScreenList, SectionHeader } from '../../components';
 import { useTripPlan, useTripState } from '../../hooks/open-trip-hooks';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
@@ -46,6 +46,7 @@ export function TodosScreen({ route }: RouteProps<'Todos'>): ReactElement {
   const canEdit = useCanEdit(tripId);
   const today = useDeviceDate();
   const [sheetProps, setSheetProps] = useState<{ todo?: Todo } | null>(null);
+  const editTodo = useCallback((todo: Todo) => setSheetProps({ todo }), []);
   const items = useMemo(
     () => buildListItems(state, canEdit ? listTodoSuggestions(state, today) : []),
     [state, canEdit, today],
@@ -60,11 +61,7 @@ export function TodosScreen({ route }: RouteProps<'Todos'>): ReactElement {
       case 'todo':
         return (
           <Card padding="rows">
-            <TodoRow
-              todo={item.todo}
-              today={today}
-              onEdit={() => setSheetProps({ todo: item.todo })}
-            />
+            <TodoRow todo={item.todo} today={today} onEdit={editTodo} />
           </Card>
         );
     }

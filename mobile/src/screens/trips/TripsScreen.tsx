@@ -93,13 +93,19 @@ function EmptyTripList(): ReactElement {
 }
 
 function TripList({ cards }: { cards: TripCardProps[] }): ReactElement {
-  const { sync } = useUserData();
+  const { sync, trips } = useUserData();
   const { runAction, isBusy: isRefreshing } = useBusyAction();
   const isEmailConfirmed = useIsEmailConfirmed();
   const upcomingCards = cards.filter(({ timing }) => !timing.isPast);
   const pastCards = cards.filter(({ timing }) => timing.isPast).reverse();
   const items: TripListItem[] =
     pastCards.length > 0 ? [...upcomingCards, 'Past', ...pastCards] : upcomingCards;
+
+  /** Reads the trip that is most likely opened next. Its own screen reports a failure. */
+  function preloadNextTrip(): void {
+    Promise.allSettled(upcomingCards.slice(0, 1).map(({ trip }) => trips.loadTrip(trip.id)));
+  }
+
   return (
     <Screen
       title="Trips"
@@ -118,6 +124,7 @@ function TripList({ cards }: { cards: TripCardProps[] }): ReactElement {
         ListHeaderComponent={isEmailConfirmed ? null : EmailBanner}
         ListHeaderComponentStyle={styles.listHeader}
         ListFooterComponent={JoinButton}
+        onLoad={preloadNextTrip}
         refreshing={isRefreshing}
         onRefresh={() => runAction(() => sync.syncAllTrips())}
       />

@@ -1,10 +1,13 @@
 import type { CardReview, ProposalCard, TripPlan } from '@daybyday/core';
 import type { CardDecision } from '../../../guide/guide-values';
 
-/** The props of a card and of each of its parts. */
-export interface ProposalCardProps {
+export interface CardContentProps {
   plan: TripPlan;
   card: ProposalCard;
   review: CardReview;
+}
+
+/** The props of a card and of each of its controls. */
+export interface ProposalCardProps extends CardContentProps {
   onDecide: (decision: CardDecision) => void;
 }

@@ -21,7 +21,7 @@ import {
   joinDetails,
   type Formatters,
 } from '../../../format';
-import type { ProposalCardProps } from './card-props';
+import type { CardContentProps } from './card-props';
 
 /** One value of a card's event. */
 export interface CardField {
@@ -157,7 +157,7 @@ function describePlace(
 }
 
 export function describeCard(
-  { plan, card, review }: ProposalCardProps,
+  { plan, card, review }: CardContentProps,
   formatters: Formatters,
 ): CardText {
   const context = { ...formatters, plan };

@@ -1,20 +1,26 @@
 import { describeBlockerNotice, describeReason } from '@daybyday/core';
+import { dequal } from 'dequal';
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge, IconButton, Row, Stack, Text } from '../../../components';
 import { joinDetails, useFormatters } from '../../../format';
 import { SPACING, useTheme } from '../../../theme';
 import { getCardPhase, PHASE_BADGES } from '../cards/card-phase';
-import type { ProposalCardProps } from '../cards/card-props';
+import type { CardContentProps } from '../cards/card-props';
 import { CardPlaceButton } from '../cards/CardPlaceButton';
 import { describeCard } from '../cards/describe-card';
+import { useDecideCards } from '../cards/useDecideCards';
 
-/** Pressing a chosen button again withdraws the decision. */
-export function DraftCardRow(props: ProposalCardProps): ReactElement {
-  const { card, review, onDecide } = props;
+/**
+ * Pressing a chosen button again withdraws the decision. The props are compared by value, because
+ * each decision rebuilds every card and review.
+ */
+export const DraftCardRow = memo(function DraftCardRow(props: CardContentProps): ReactElement {
+  const { plan, card, review } = props;
+  const decideCards = useDecideCards(plan.id);
   const { colors } = useTheme();
   const { title, schedule, distance, hours, warnings } = describeCard(props, useFormatters());
   const phase = getCardPhase(card, review);
@@ -25,8 +31,8 @@ export function DraftCardRow(props: ProposalCardProps): ReactElement {
     hours,
     review.after?.place?.tags.includes('book_ahead') && 'Book ahead',
   );
-  const toggleStatus = (status: 'approved' | 'rejected'): void =>
-    onDecide({ status: phase === status ? 'pending' : status });
+  const toggleStatus = (status: 'approved' | 'rejected'): Promise<void> =>
+    decideCards([card], { status: phase === status ? 'pending' : status });
   return (
     <Stack
       role="group"
@@ -77,7 +83,7 @@ export function DraftCardRow(props: ProposalCardProps): ReactElement {
       {phaseBadge && <Badge {...phaseBadge} />}
     </Stack>
   );
-}
+}, dequal);
 
 const styles = StyleSheet.create({
   row: { paddingTop: SPACING.sm, borderTopWidth: StyleSheet.hairlineWidth },

@@ -76,7 +76,6 @@ export function DraftDayCard({
             plan={plan}
             card={card}
             review={reviewer.reviewCard(card)}
-            onDecide={(decision) => decideCards([card], decision)}
           />
         ))}
       {isExpanded && approvableCards.length > 0 && (
