@@ -1,8 +1,8 @@
 import type { CompanionRole, TripMember } from '@daybyday/core';
 
 export const ROLE_DESCRIPTIONS: Record<CompanionRole, string> = {
-  editor: 'Can change the plan, use the guide, comment and add photos.',
-  viewer: "Can see the plan, map, bookings and comments, but can't change them.",
+  editor: 'Can change the plan, use the guide, vote, and add expenses, lists and photos.',
+  viewer: "Can see the plan, map, bookings and comments, but can't edit, vote or add expenses.",
 };
 
 export const ROLE_NOUNS: Record<CompanionRole, string> = {
