@@ -9,7 +9,8 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ANIMATION_DURATION_MS, RADII, SPACING, useTheme } from '../theme';
 import { IconButton } from './IconButton';
@@ -27,7 +28,8 @@ export interface SheetPanelProps {
   children: ReactNode;
 }
 
-const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
+/** The default easing starts slowly, and keeps the sheet out of sight for three frames. */
+const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS, easing: Easing.out(Easing.exp) };
 const FULL_SNAP_POINTS = ['100%'];
 /** A shorter movement is a press, and a sideways one belongs to the content. */
 const DRAG_THRESHOLDS: [number, number] = [-10, 10];
@@ -61,6 +63,8 @@ export function SheetPanel(props: SheetPanelProps): ReactElement {
   const [containerHeight, setContainerHeight] = useState<number>();
   const topInset = insets.top + SPACING.xl;
   const isFull = height === 'full';
+  // Until the library has measured the sheet, an unbounded list would mount all of its rows.
+  const maxHeight = useWindowDimensions().height;
   const bodyStyle = [styles.body, { paddingBottom: insets.bottom + SPACING.lg }];
 
   useEffect(() => {
@@ -101,7 +105,7 @@ export function SheetPanel(props: SheetPanelProps): ReactElement {
           }}
         >
           {isFull ? (
-            <Stack isFlexible style={bodyStyle}>
+            <Stack isFlexible style={[bodyStyle, { maxHeight }]}>
               {children}
             </Stack>
           ) : (

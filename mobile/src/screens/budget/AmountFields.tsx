@@ -5,7 +5,7 @@ import {
   removeMinusSign,
   type Trip,
 } from '@daybyday/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { FormTextField, SwitchRow, TextField } from '../../components';
 import { useMoneyFormatter } from '../../format';
@@ -19,7 +19,7 @@ export interface AmountFieldsProps {
   canBeRefund: boolean;
 }
 
-export function AmountFields({ trip, control, canBeRefund }: AmountFieldsProps): ReactElement {
+export const AmountFields = memo(function AmountFields({ trip, control, canBeRefund }: AmountFieldsProps): ReactElement {
   const formatter = useMoneyFormatter();
   const expenses = useLiveRecords(trip.id, 'expense');
   // Exact parts must add up to the amount, so a new amount validates the split again.
@@ -101,4 +101,4 @@ export function AmountFields({ trip, control, canBeRefund }: AmountFieldsProps):
       )}
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { EXPENSE_CATEGORIES, type TripPlan } from '@daybyday/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Chip, ChipGroup, Field, FormField, FormTextField, SelectField } from '../../components';
 import { capitalizeText, useFormatters } from '../../format';
 import { CATEGORY_ICONS } from './category-icons';
@@ -12,7 +12,7 @@ export interface SpendingFieldsProps {
 }
 
 /** The fields that an expense has and a repayment does not. */
-export function SpendingFields({ plan, control }: SpendingFieldsProps): ReactElement {
+export const SpendingFields = memo(function SpendingFields({ plan, control }: SpendingFieldsProps): ReactElement {
   const { formatDayTitle } = useFormatters();
   const dayOptions = [
     { value: null, label: 'Whole trip' },
@@ -49,4 +49,4 @@ export function SpendingFields({ plan, control }: SpendingFieldsProps): ReactEle
       <SplitFields tripId={plan.id} control={control} />
     </>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { commentFieldsSchema, findPlanEvent, getPlanDay, type PlanEvent } from '@daybyday/core';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Button, IconButton, Screen, useDiscardPrompt, useZodForm } from '../../components';
 import { getEventLabels } from '../../format';
@@ -24,6 +24,18 @@ import { MissingEventScreen } from './MissingEventScreen';
 const MIN_WIDTH_WITH_EDIT_LABEL = 300;
 
 const commentFormSchema = commentFieldsSchema.pick({ text: true });
+
+const EventCards = memo(function EventCards({ event }: { event: PlanEvent }): ReactElement {
+ return (<>
+      <SummaryCard event={event} />
+      <BookingCard event={event} />
+      <EventIssues event={event} />
+      <PlaceCards event={event} />
+      {event.note !== '' && <NoteCard label="Note" text={event.note} />}
+      <EventTickets tripId={event.tripId} eventId={event.id} />
+      <CommentList event={event} />
+</>);
+});
 
 export function EventDetailScreen({ route, navigation }: RouteProps<'EventDetail'>): ReactElement {
   const { tripId, eventId } = route.params;
@@ -77,13 +89,7 @@ export function EventDetailScreen({ route, navigation }: RouteProps<'EventDetail
       subtitle={`Day ${getPlanDay(plan, event.dayId).index + 1} of ${plan.days.length}`}
       action={canEdit && editButton}
     >
-      <SummaryCard event={event} />
-      <BookingCard event={event} />
-      <EventIssues event={event} />
-      <PlaceCards event={event} />
-      {event.note !== '' && <NoteCard label="Note" text={event.note} />}
-      <EventTickets tripId={tripId} eventId={eventId} />
-      <CommentList event={event} />
+<EventCards event={event} />
       {(canEdit || commentForm.formState.isDirty) && (
         <CommentComposer event={event} form={commentForm} />
       )}
