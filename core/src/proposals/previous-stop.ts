@@ -43,6 +43,11 @@ export function findPreviousStop(
   const origin = previousEntry
     ? getFinalPlace(previousEntry.event)
     : getNightStays(plan)[day.index - 1]?.place;
-  const travel = findLeg<TravelLocation>(origin ?? null, event, plan.travelMode);
-  return origin && travel ? { title: origin.name, travel } : null;
+  const leg = findLeg<TravelLocation>(origin ?? null, event, plan.travelMode);
+  if (!origin || !leg) {
+    return null;
+  }
+  // Without `leg.origin`, whose id is new in each scenario, two reviews can be compared by value.
+  const { mode, minutes, distanceM } = leg;
+  return { title: origin.name, travel: { mode, minutes, distanceM } };
 }

@@ -50,6 +50,25 @@ describe('commitChangeSet', () => {
     expect(phone.summaries[0].pendingCount).toBe(0);
   });
 
+  it.each([0, 1])('calls onCommit after a commit of %i ops', async (opCount) => {
+    const phone = await setUpOfflinePhone();
+    const onCommit = jest.fn();
+
+    await phone.commitOps(buildEventOps(opCount), { onCommit });
+
+    expect(onCommit).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not call onCommit if the write fails', async () => {
+    const phone = await setUpOfflinePhone();
+    const onCommit = jest.fn();
+    phone.platform.database.failNextWrite();
+
+    await expect(phone.commitOps(buildEventOps(1), { onCommit })).rejects.toThrow();
+
+    expect(onCommit).not.toHaveBeenCalled();
+  });
+
   it('reports a failed device write and leaves the trip unchanged', async () => {
     const phone = await setUpOfflinePhone();
     phone.platform.database.failNextWrite();

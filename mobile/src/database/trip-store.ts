@@ -43,6 +43,11 @@ interface CommitOptions {
   dismissedIds?: readonly string[];
   /** Returns device-only values to store in the same batch as the change set. */
   buildDeviceWrites?: (changeSetId: string) => readonly DeviceWrite[];
+  /**
+   * Runs on success, with or without ops. It precedes React's render of the change, so a screen that
+   * it closes is not rendered again.
+   */
+  onCommit?: () => void;
 }
 
 export interface CommitRequest extends CommitOptions {
@@ -79,7 +84,11 @@ export class TripStore {
   ): Promise<string | null> {
     return this.editTrip(tripId, async ({ state, plan }) => {
       const ops = addBaseRevisionIds(buildOps(state, plan), state, baseState);
-      return ops.length === 0 ? null : this.commitOps(tripId, ops, options);
+      if (ops.length > 0) {
+        return this.commitOps(tripId, ops, options);
+      }
+      options.onCommit?.();
+      return null;
     });
   }
 
@@ -185,6 +194,7 @@ export class TripStore {
       isUndoable = true,
       dismissedIds,
       buildDeviceWrites,
+      onCommit,
     }: CommitOptions,
   ): Promise<string> {
     const { replicas, deviceValues, clock, onOpQueued } = this.dependencies;
@@ -223,8 +233,9 @@ export class TripStore {
       if (isUndoable && !isSilent) {
         this.store.setState({ lastChange: { tripId, id, description } });
       }
+      onOpQueued(tripId);
+      onCommit?.();
     });
-    onOpQueued(tripId);
     return id;
   }
 }

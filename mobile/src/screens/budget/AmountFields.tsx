@@ -19,7 +19,11 @@ export interface AmountFieldsProps {
   canBeRefund: boolean;
 }
 
-export const AmountFields = memo(function AmountFields({ trip, control, canBeRefund }: AmountFieldsProps): ReactElement {
+export const AmountFields = memo(function AmountFields({
+  trip,
+  control,
+  canBeRefund,
+}: AmountFieldsProps): ReactElement {
   const formatter = useMoneyFormatter();
   const expenses = useLiveRecords(trip.id, 'expense');
   // Exact parts must add up to the amount, so a new amount validates the split again.

@@ -12,7 +12,10 @@ export interface SpendingFieldsProps {
 }
 
 /** The fields that an expense has and a repayment does not. */
-export const SpendingFields = memo(function SpendingFields({ plan, control }: SpendingFieldsProps): ReactElement {
+export const SpendingFields = memo(function SpendingFields({
+  plan,
+  control,
+}: SpendingFieldsProps): ReactElement {
   const { formatDayTitle } = useFormatters();
   const dayOptions = [
     { value: null, label: 'Whole trip' },

@@ -26,7 +26,8 @@ const MIN_WIDTH_WITH_EDIT_LABEL = 300;
 const commentFormSchema = commentFieldsSchema.pick({ text: true });
 
 const EventCards = memo(function EventCards({ event }: { event: PlanEvent }): ReactElement {
- return (<>
+  return (
+    <>
       <SummaryCard event={event} />
       <BookingCard event={event} />
       <EventIssues event={event} />
@@ -34,7 +35,8 @@ const EventCards = memo(function EventCards({ event }: { event: PlanEvent }): Re
       {event.note !== '' && <NoteCard label="Note" text={event.note} />}
       <EventTickets tripId={event.tripId} eventId={event.id} />
       <CommentList event={event} />
-</>);
+    </>
+  );
 });
 
 export function EventDetailScreen({ route, navigation }: RouteProps<'EventDetail'>): ReactElement {
@@ -89,7 +91,7 @@ export function EventDetailScreen({ route, navigation }: RouteProps<'EventDetail
       subtitle={`Day ${getPlanDay(plan, event.dayId).index + 1} of ${plan.days.length}`}
       action={canEdit && editButton}
     >
-<EventCards event={event} />
+      <EventCards event={event} />
       {(canEdit || commentForm.formState.isDirty) && (
         <CommentComposer event={event} form={commentForm} />
       )}

@@ -40,6 +40,17 @@ describe('Packing', () => {
     expect(screen.getByLabelText('Add items')).toHaveDisplayValue('Passport');
   });
 
+  it('mounts only the first rows of a long category', async () => {
+    await renderScreen('Packing', {
+      buildOps: (state) =>
+        Array.from({ length: 200 }, (_, index) =>
+          buildCreateOp(state, 'packingItem', createId(), { text: `Item ${index}` }),
+        ),
+    });
+
+    expect(screen.getAllByText(/^Item/).length).toBeLessThan(50);
+  });
+
   it('counts a checked item in the progress', async () => {
     await renderScreen('Packing', { buildOps: buildItemOps });
 

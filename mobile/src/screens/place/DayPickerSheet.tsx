@@ -29,6 +29,8 @@ interface DayRowProps extends DayPickerProps {
 
 /** A longer trip gets a list that schedules only the days in view. */
 const MAX_DAYS_WITHOUT_LIST = 8;
+/** Less than the list's default, because each row schedules its day. */
+const DRAW_DISTANCE = 80;
 
 const UNSCHEDULED_TEXTS: Record<UnscheduledReason, string> = {
   closed: 'Closed that day',
@@ -93,6 +95,7 @@ export function DayPicker(props: DayPickerProps): ReactElement {
       {isLong ? (
         <FlashList
           data={days}
+          drawDistance={DRAW_DISTANCE}
           initialScrollIndex={findLikelyDay(plan, props.place, now).index}
           renderItem={({ item }) => renderDay(item)}
         />

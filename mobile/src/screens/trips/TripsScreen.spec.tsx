@@ -1,5 +1,5 @@
 import { buildCreateOp, createId, upsertRecords } from '@daybyday/core';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FakeBackend, HttpError } from '../../../test/fake-backend';
 import { pressControl } from '../../../test/render-actions';
 import { renderApp, renderScreen } from '../../../test/render-app';
@@ -16,6 +16,17 @@ describe('TripsScreen', () => {
     await renderApp({ backend });
 
     expect(await screen.findByText('Atlantis')).toBeOnTheScreen();
+  });
+
+  it('loads the next trip before it is opened', async () => {
+    const backend = new FakeBackend();
+    const nextTripId = backend.addTrip({ startDate: '2027-07-01' });
+
+    const { getUserData } = await renderApp({ backend });
+
+    await waitFor(() =>
+      expect([...getUserData().trips.store.getState().openTripsById.keys()]).toEqual([nextTripId]),
+    );
   });
 
   it('says why nothing syncs while the server is outdated', async () => {

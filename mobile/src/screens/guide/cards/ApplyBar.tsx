@@ -47,6 +47,14 @@ export function ApplyBar({ tripId, chat, shownCards }: ApplyBarProps): ReactElem
   const changeCount = applicableCards.length;
   const cardCount = changeCount + approvableCards.length;
 
+  function showFirstChangedDay(): void {
+    haptics.triggerFeedback('success');
+    const changedDates = new Set(applicableCards.map(getCardDate));
+    const trip = trips.store.getState().openTripsById.get(tripId);
+    const firstDay = trip?.plan.days.find(({ date }) => changedDates.has(date));
+    navigation.dispatch(StackActions.popTo('Itinerary', { tripId, dayId: firstDay?.id }));
+  }
+
   async function applyCards(): Promise<void> {
     // A companion may just have edited one of the events. Without a connection, Apply still works.
     if (isOnline && applicableCards.some(({ proposal }) => proposal.action !== 'add')) {
@@ -54,12 +62,10 @@ export function ApplyBar({ tripId, chat, shownCards }: ApplyBarProps): ReactElem
         pTimeout(sync.syncTrip(tripId), { milliseconds: SYNC_TIMEOUT_MS }),
       ]);
     }
-    await trips.commitChangeSet(tripId, buildApplyRequest(applicableCards));
-    haptics.triggerFeedback('success');
-    const changedDates = new Set(applicableCards.map(getCardDate));
-    const trip = await trips.loadTrip(tripId);
-    const firstDay = trip?.plan.days.find(({ date }) => changedDates.has(date));
-    navigation.dispatch(StackActions.popTo('Itinerary', { tripId, dayId: firstDay?.id }));
+    await trips.commitChangeSet(tripId, {
+      ...buildApplyRequest(applicableCards),
+      onCommit: showFirstChangedDay,
+    });
   }
 
   // A small phone has no room above the keyboard for both this bar and a long message.
