@@ -201,7 +201,12 @@ export class InMemoryServer {
     return () => {
       this.tripsById.clear();
       for (const [tripId, trip] of backupTrips) {
-        this.tripsById.set(tripId, { ...trip, restoredChangeSetCount: trip.changeSets.length });
+        const changeSets = trip.changeSets.filter(({ status }) => status !== 'applied');
+        this.tripsById.set(tripId, {
+          ...trip,
+          changeSets,
+          restoredChangeSetCount: changeSets.length,
+        });
         this.saveRecoveredVersion(tripId, backupEpoch, {
           version: trip.version,
           offeredBy: null,

@@ -45,6 +45,15 @@ describe('a create', () => {
     expect(state.event.get(CASTLE_ID)).toMatchObject({ title: 'Tram', isDeleted: false });
   });
 
+  it('of a booking that its deleted event hides reports its values', () => {
+    const fields = { eventId: CASTLE_ID, confirmationCode: 'ABC123' };
+    const op = buildCreateOp(STATE, 'booking', CASTLE_ID, fields);
+
+    const { conflicts } = commitOps(applyCompanionOps([DELETE_CASTLE]), [op]);
+
+    expect(conflicts).toMatchObject([{ kind: 'deleted', lostValues: fields }]);
+  });
+
   it('is rejected if its event is unknown', () => {
     const op = buildCreateOp(STATE, 'booking', createId(), { eventId: createId() });
 

@@ -15,7 +15,7 @@ import {
   pickWritableValues,
 } from './field-values.ts';
 import type { MergeTransaction } from './merge-transaction.ts';
-import { getParentReference, listChildren } from './relations.ts';
+import { findParent, getParentReference, listChildren } from './relations.ts';
 import type { TripState } from './trip-state.ts';
 
 /** The first owner's member id is the trip's id, so an expense can name it before any sync. */
@@ -69,7 +69,13 @@ export function resolveRepeatedCreate(state: TripState, op: Op): Op {
   if (part) {
     const defaults = applyDefaults(op.entity, {});
     const filledValues = pickValues(values, listDifferentFields(defaults, values));
-    const after = pickMergeUnits(op.entity, values, listDifferentFields(part.record, filledValues));
+    // A deleted parent hides its part, so a value that equals the stored one is lost too.
+    const visibleValues = findParent(state, op.entity, values)?.record.isDeleted ? {} : part.record;
+    const after = pickMergeUnits(
+      op.entity,
+      values,
+      listDifferentFields(visibleValues, filledValues),
+    );
     return { op: 'update', entity: op.entity, id: part.record.id, before: defaults, after };
   }
   if (op.baseRevisionIds && state[op.entity].get(op.id)?.isDeleted === false) {

@@ -34,11 +34,12 @@ function listMissingRecordOps(copy: TripState, state: TripState): Op[] {
 /** The server takes no `lostValue` from a viewer, and its conflict notice goes with the record. */
 function listMissingLostValueOps(copy: TripState, state: TripState): Op[] {
   return listLiveRecords(copy.lostValue)
-    .filter(({ id, kind }) => kind !== 'moved' && !state.lostValue.has(id))
+    .filter(({ id }) => !state.lostValue.has(id))
     .flatMap(({ recordEntity, recordId, keptValues, lostValues }): Op[] => {
       const entity = WRITABLE_ENTITIES.find((name) => name === recordEntity);
+      const dayDate = lostValues.dayDate as Op['dayDate'];
       return entity
-        ? [{ op: 'update', entity, id: recordId, before: keptValues, after: lostValues }]
+        ? [{ op: 'update', entity, id: recordId, before: keptValues, after: lostValues, dayDate }]
         : [];
     });
 }

@@ -15,6 +15,7 @@ import {
   createSwapLayout,
   getTripPlan,
   listUnrecoveredOps,
+  upsertRecords,
 } from '../index.ts';
 
 function isDeletionRepeated({ author, offeredBy, companion }) {
@@ -70,6 +71,16 @@ describe('listUnrecoveredOps', () => {
     const ops = listUnrecoveredOps(copy, state, { userId: COMPANION.id, isSuperseded: false });
 
     expect(ops).toMatchObject([{ op: 'delete', id: CASTLE_ID }]);
+  });
+
+  it('lists the chosen date of a conflict that the server did not take', () => {
+    const lostValues = { dayId: STATE.event.get(CASTLE_ID).dayId, dayDate: '2027-06-09' };
+    const lostValue = { id: 'lost', kind: 'moved', recordEntity: 'event', lostValues };
+    const copy = upsertRecords(STATE, { lostValue: [{ ...lostValue, recordId: CASTLE_ID }] });
+
+    const ops = listUnrecoveredOps(copy, STATE, { userId: OWNER.id, isSuperseded: true });
+
+    expect(ops).toMatchObject([{ id: CASTLE_ID, dayDate: '2027-06-09' }]);
   });
 
   it("lists the date of the user's event after a companion moved its day", () => {

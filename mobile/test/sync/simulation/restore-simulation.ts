@@ -39,6 +39,7 @@ export class RestoreSimulation extends Simulation {
   private stepIndex = 0;
   private restoreBackup = () => {};
   private logBeforeRestore: readonly ProcessedChangeSet[] = [];
+  private backupLogLength = 0;
   private pulledRecordsJson = '';
   private unpulledNotices: SimulationHistory['notices'] = [];
 
@@ -51,6 +52,7 @@ export class RestoreSimulation extends Simulation {
   override async runStep() {
     if (this.stepIndex === this.backupStepIndex) {
       this.restoreBackup = this.backend.server.createBackup();
+      this.backupLogLength = this.backend.server.getTrip(this.tripId).changeSets.length;
     }
     if (this.stepIndex === this.restoreStepIndex) {
       await this.restoreServer();
@@ -63,9 +65,12 @@ export class RestoreSimulation extends Simulation {
     const history = super.getHistory();
     const { restoredChangeSetCount } = this.backend.server.getTrip(this.tripId);
     const laterLog = history.serverLog.slice(restoredChangeSetCount);
-    // A set that no phone had pulled was sent again, and only its second result counts.
+    // Of a repeated set that neither the backup nor a copy holds, only the second result counts.
     const earlierLog = this.logBeforeRestore.filter(
-      ({ id }) => this.pulledRecordsJson.includes(id) || !laterLog.some((set) => set.id === id),
+      ({ id }, index) =>
+        index < this.backupLogLength ||
+        this.pulledRecordsJson.includes(id) ||
+        !laterLog.some((set) => set.id === id),
     );
     return {
       ...history,
