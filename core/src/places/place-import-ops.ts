@@ -1,10 +1,10 @@
 import { listLiveRecords, type TripState } from '../change-sets/index.ts';
 import { MAX_NOTE_LENGTH } from '../limits.ts';
+import { groupItems } from '../group-items.ts';
 import { memoizeByIdentity } from '../memoize-by-identity.ts';
 import { shortenText } from '../format-text.ts';
 import type { Op, Place } from '../schemas/index.ts';
 import { computeStraightDistanceM, isWithinApproximateTown } from '../travel/index.ts';
-import { groupPlaces } from './group-places.ts';
 import type { PlaceInput } from './place-input.ts';
 import { buildPlaceNoteOps, getPlaceNote } from './place-notes.ts';
 import { buildSavePlaceOps, findTripPlace, getPlaceKey } from './place-ops.ts';
@@ -17,7 +17,7 @@ function getNameKey({ name }: PlaceInput): string {
 }
 
 const groupPlacesByName = memoizeByIdentity((places: TripState['place']) =>
-  groupPlaces(listLiveRecords(places), getNameKey),
+  groupItems(listLiveRecords(places), getNameKey),
 );
 
 /** Joins `notes` as paragraphs, without those that an earlier one contains. */
@@ -40,7 +40,7 @@ function mergeCopies(copies: PlaceInput[]): PlaceInput {
 
 /** Returns each place once, with the notes of all its repetitions. */
 export function mergeRepeatedPlaces(places: readonly PlaceInput[]): PlaceInput[] {
-  return Array.from(groupPlaces(places, getPlaceKey).values(), mergeCopies);
+  return Array.from(groupItems(places, getPlaceKey).values(), mergeCopies);
 }
 
 /** Like `findTripPlace`, and also finds a saved namesake at nearly the same position. */

@@ -6,10 +6,10 @@ import {
 } from '../change-sets/index.ts';
 import { createId } from '../create-id.ts';
 import { listPlanEvents, type PlanDay, type PlanEvent, type TripPlan } from '../plan/index.ts';
+import { groupItems } from '../group-items.ts';
 import { memoizeByIdentity } from '../memoize-by-identity.ts';
 import type { Coordinates, Fields, GazetteerPlace, Op, Place } from '../schemas/index.ts';
 import { findNearestLocation, isSameRegion } from '../travel/index.ts';
-import { groupPlaces } from './group-places.ts';
 import type { PlaceInput } from './place-input.ts';
 
 export function convertGazetteerPlace(place: GazetteerPlace): Fields<'place'> {
@@ -42,7 +42,7 @@ export function getPlaceKey({ providerPlaceId, name, lat, lng, address = '' }: P
 }
 
 const groupPlacesByKey = memoizeByIdentity((places: TripState['place']) =>
-  groupPlaces(listLiveRecords(places), getPlaceKey),
+  groupItems(listLiveRecords(places), getPlaceKey),
 );
 
 /** Companions who are offline can each add a copy of one place. */
