@@ -210,6 +210,8 @@ it.each([
   ],
   ['Casa Sol', `Casa Sol\n\nRua Nova 4, Lisboa\n${STAY_FIELDS}Hotel parking costs EUR\n12.30.`],
   ['Casa Sol', `Casa Sol\n${STAY_FIELDS}Hotel Policies\nNo pets.`],
+  ['Casa Sol', `Casa Sol\n${STAY_FIELDS}Hotel Terms & Conditions\nHotel breakfast is served daily`],
+  ['Hotel Sol', `Dear Alex,\n${STAY_FIELDS}Kind regards\nHotel Sol`],
   ['Casa Sol', `Sleepwell.com\nCasa Sol\n${STAY_FIELDS}`],
   ['Apartamento Mirador del Carmen', `Apartamento Mirador del\nCarmen\n${STAY_FIELDS}`],
   ['The Larder', 'TableNow\n\nThe Larder\nTable for 4 on 4 June at 19:45\nBooking ref R7745'],

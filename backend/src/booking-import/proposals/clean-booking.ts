@@ -34,7 +34,9 @@ export function cleanNote(note = ''): string | undefined {
 
 function cleanEndpoint(endpoint: BookingEndpoint, isFlight: boolean): BookingEndpoint {
   const { timezone, locationName } = endpoint;
-  const airportCode = endpoint.airportCode || locationName;
+  // "Goa" is a name, whereas GOA is the code of Genoa.
+  const isProperName = /^\p{Lu}\p{Ll}/u.test(locationName ?? '');
+  const airportCode = endpoint.airportCode || (isProperName ? undefined : locationName);
   return {
     ...endpoint,
     time: timeSchema.safeParse(endpoint.time?.padStart(5, '0')).data,

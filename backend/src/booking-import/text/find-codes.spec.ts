@@ -9,6 +9,8 @@ describe('findConfirmationCodes', () => {
     ['Record locator: GHTYUI', 'GHTYUI'],
     ['Booking ref: TP/K7P2QX', 'K7P2QX'],
     ['Buchungscode: K7P2QX', 'K7P2QX'],
+    ['Bestätigungsnummer: 99120331', '99120331'],
+    ['Numero di conferma: 99120331', '99120331'],
   ])('reads "%s"', (text, expectedCode) => {
     expect(findConfirmationCodes(text)).toEqual([expectedCode]);
   });

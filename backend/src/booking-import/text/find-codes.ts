@@ -5,8 +5,8 @@ const QUALIFIER = String.raw`(?:reference|ref|number|no|nr|code|id)\b\.?`;
 const SPECIFIC_LABELS = [
   String.raw`(?:${NOUN})(?:[ _-]?${QUALIFIER}){1,2}|confirmation(?= ?[#:])`,
   String.raw`(?:record ?)?locator|pnr|ticket code|localizador`,
-  String.raw`(?:buchungs|auftrags|reservierungs|bestell|boekings|reserverings)-?(?:code|nummer|nr\.?|referenz)`,
-  String.raw`(?:référence|numéro|code|código|número|codice|numero|n\.?[o°]) (?:d[aeio] )?(?:réservation|dossier|reserva|prenotazione)`,
+  String.raw`(?:buchungs|auftrags|reservierungs|bestätigungs|bestell|boekings|bevestigings|reserverings)-?(?:code|nummer|nr\.?|referenz)`,
+  String.raw`(?:référence|numéro|code|código|número|codice|numero|n\.?[o°]) (?:d[aeio] )?(?:réservation|dossier|reserva|prenotazione|confirmación|confirmação|conferma)`,
 ].join('|');
 const GENERAL_LABELS = String.raw`${NOUN}|reference|ref\.?|conf\.?|dossier|reserva|réservation`;
 

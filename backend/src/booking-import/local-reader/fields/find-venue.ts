@@ -18,6 +18,7 @@ import {
   isLabel,
   listLabelTerms,
   listPrecedingTerms,
+  UNRELATED_LABELS,
 } from '../document/labels.ts';
 import { findBest, sumWeights } from '../find-best.ts';
 import { findNames } from './find-names.ts';
@@ -142,11 +143,17 @@ function findTitle(lines: readonly Line[], kind: Concept): string | undefined {
     .flatMap(listInlineNames)
     .filter((token) => !hasOnlyTerms(getPhrase(lines, token)))
     .filter((token) => isIntroduced(token) || hasKindTerm(token) || isSubject(lines, token));
+  // Below the dates, "Hotel" more often starts the small print than a name.
+  const lastDateLineIndex = lines.findLastIndex(({ values }) =>
+    values.some(
+      ({ isNearTrip, label }) => isNearTrip && !(label && UNRELATED_LABELS.includes(label)),
+    ),
+  );
   return findBest([...headings, ...names], (token) => {
     const isWholeLine = token.value === lines[token.lineIndex].text;
     const lineBelow = isWholeLine ? findLineBelow(lines, token.lineIndex) : undefined;
     return sumWeights(
-      [hasKindTerm(token), 3],
+      [hasKindTerm(token), token.lineIndex > lastDateLineIndex && lastDateLineIndex >= 0 ? 0.5 : 3],
       [isIntroduced(token) || isSubject(lines, token), isIntroduced(token) ? 4 : 3],
       [headings.includes(token), token.lineIndex === 0 ? 2.5 : 1],
       [lineBelow && isAddress(lineBelow), 3],

@@ -23,6 +23,7 @@ const CODE_PAIR = /\b([A-Z]{3}) ?[-–—/] ?([A-Z]{3})\b(?! ?\d)/;
 /** In order of precedence. */
 const END_SEPARATORS = [
   /(?:^|,? )(?:back )?(?:to|nach|naar) /i,
+  /(?<=^(?:vol|vuelo|volo|voo|train|treno?|comboio)) (?:pour|vers|a|per|para) /i,
   / [-–—] |[–—]/,
   /(?<=^[^-]*\p{Ll})-(?=\p{Lu}[^-]*$)/u,
 ];

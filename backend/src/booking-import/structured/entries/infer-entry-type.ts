@@ -2,6 +2,7 @@ import type { EventType } from '@daybyday/core';
 import { findFlightNumber } from '../../text/find-codes.ts';
 import { findLabeledRoute } from '../../text/find-route.ts';
 import { inferEventType } from '../../text/infer-event-type.ts';
+import { findCoach } from '../find-seats.ts';
 import { removeSymbols } from './clean-title.ts';
 import { findEntryRoute, FLIGHT_PREFIX, hasArrow, VEHICLE_PREFIX } from './find-entry-route.ts';
 import { parseStayTitle, type StayTitle } from './parse-stay-title.ts';
@@ -62,7 +63,7 @@ function inferJourneyType({ title, description }: PlanEntry): EventType | undefi
   }
   // A description also says how to get to a venue, so its words count only beside a whole route.
   const descriptionType = route[0].locationName && inferEventType(description);
-  if (VEHICLE_SYMBOL.test(title)) {
+  if (VEHICLE_SYMBOL.test(title) || (!flightNumber && findCoach(description))) {
     return 'transport';
   }
   if (flightNumber && route[0].airportCode) {

@@ -32,11 +32,15 @@ export function parseStayTitle(title: string): StayTitle | undefined {
   }
   const hasClauseBefore = TRAILING_CONJUNCTION.test(textBefore);
   const hasClauseAfter = LEADING_CONJUNCTION.test(textAfter);
+  const nameBefore = hasClauseBefore ? '' : textBefore;
+  const nameAfter = hasClauseAfter ? '' : textAfter;
+  // In "Casa Azul check-in (ring twice)", the parentheses hold a remark.
+  const names = nameAfter.startsWith(' (')
+    ? [nameBefore, nameBefore.trim() + nameAfter]
+    : [nameAfter, nameBefore];
   return {
     kind: isCheckIn ? 'checkIn' : 'checkOut',
-    name:
-      extractName(hasClauseAfter ? '' : textAfter) ??
-      extractName(hasClauseBefore ? '' : textBefore),
+    name: names.map(extractName).find(Boolean),
     isCompound: hasClauseBefore || hasClauseAfter,
   };
 }

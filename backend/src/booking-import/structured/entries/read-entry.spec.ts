@@ -42,6 +42,10 @@ describe("an entry's type", () => {
     expect(readTitle(title, { description: 'Checkout is at 10:30.' }).type).toBe(expectedType);
   });
 
+  it('of a route with a coach number is transport', () => {
+    expect(readTitle('Veloz to Milan', { description: 'Car 5, seat 11' }).type).toBe('transport');
+  });
+
   it('of a match is an activity, although its title has two towns and its description a bus', () => {
     const description = 'Row F, Seat 12. Take bus 750';
 
@@ -103,6 +107,19 @@ describe("an entry's details", () => {
       name: 'Casa Azul',
       nightCount: 2,
     });
+  });
+
+  it.each([
+    ['Casa Azul check-in (ring twice)', 'Casa Azul'],
+    ['Airbnb check-in (Alfama)', 'Airbnb (Alfama)'],
+    ['Aufenthalt: Hotel Azul', 'Hotel Azul'],
+    ['Séjour à Hôtel Azul', 'Hôtel Azul'],
+  ])('of "%s" include the venue %s', (title, venueName) => {
+    expect(readTitle(title)).toMatchObject({ venueName });
+  });
+
+  it.each(['Vol pour Paris (AF 1267)', 'Vuelo a Paris'])('of "%s" include its end', (title) => {
+    expect(readTitle(title).end.locationName).toBe('Paris');
   });
 });
 

@@ -22,6 +22,8 @@ const LABELED_LOCATION =
   /(?:^|[.;·|] )(?:address|venue|location|where|meeting (?:point|place)):\s+([^\n;·|]+)/im;
 /** Abbreviations that only count as labels before a code in capitals. */
 const ABBREVIATED_CODE = /\b(?:[Cc]onf|[Rr]ef|[Cc]onfirmation|[Bb]ooking)\b[.:# ]+([A-Z]{6})\b/;
+const STAY_NAME =
+  /\b(?:stay(?:ing)?|aufenthalt|séjour|estancia|soggiorno|estadia|verblijf)(?: at| im| à| au| en| presso| em| bij| ?:) (.+)/i;
 const TERMINAL = /\b(?:terminal|platform|track|gleis|voie|binario):? (\d{1,2}[A-Z]?|[A-Z])\b/i;
 
 function findCode({ title, description }: PlanEntry): string | undefined {
@@ -79,7 +81,7 @@ function readStay(entry: PlanEntry, booking: ExtractedBooking): ExtractedBooking
   const { date: startDate } = entry.start;
   const endDate = startDate && completeDate(printed.end.date, { startDate, endDate: startDate });
   const stayTitle = parseStayTitle(entry.title);
-  const titleName = stayTitle?.name ?? /\bstay(?:ing)?(?: at|:) (.+)/i.exec(entry.title)?.[1];
+  const titleName = stayTitle?.name ?? STAY_NAME.exec(entry.title)?.[1];
   return {
     ...booking,
     name: stayTitle ? (stayTitle.name ?? booking.venueName) : entry.title,

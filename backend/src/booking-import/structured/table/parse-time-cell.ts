@@ -17,7 +17,7 @@ interface ClockReading {
 
 /** 9, 9:30, 9:30:00, 9.30, 9h30 and 0930, each with or without am or pm. A spreadsheet turns 9.30 into 9.3. */
 const CLOCK = String.raw`(2[0-4]|[01]?\d)(?:[:.,h] ?([0-5]\d?)(?::\d\d(?:\.\d+)?)?|([0-5]\d))?(?: ?([ap])\.?(?: ?m\b\.?|\b)| ?(?:uhr|uur|hrs?|h)\b)?`;
-const APPROXIMATION = String.raw`(?:[~≈@']|(?:ca?|approx)\.?|about|around|from|at|by|ab|um|vers)? ?`;
+const APPROXIMATION = String.raw`(?:[~≈@']|(?:ca?|approx)\.?|about|around|from|at|by|ab|um|om|vers|às?|(?:alle )?ore|alle|a las)? ?`;
 const TIME_RANGE = new RegExp(
   String.raw`^${APPROXIMATION}${CLOCK}(?: ?(?:[-–—~]|to|until|till|bis|à) ?${APPROXIMATION}${CLOCK})?(?<rest>.*)`,
   'is',

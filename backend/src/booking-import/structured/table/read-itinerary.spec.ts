@@ -26,7 +26,7 @@ describe('the layout of a CSV itinerary', () => {
     ],
     [
       'numbered days',
-      'Day,Start,Activity\nDay 1,9h30,Castle\nDay 1,14h,Tram 28 ride\nDay 2,10h,Beach',
+      'Day,Start,Activity\nDay 1,9h30,Castle\nDay 1,à 14h,Tram 28 ride\nDay 2,ore 10,Beach',
     ],
     ['weekdays', 'Day,Time,Activity\nThursday,9:30,Castle\n,14:00,Tram 28 ride\nFri,10:00,Beach'],
     [
