@@ -12,6 +12,8 @@ export interface Answer extends DraftPage, GroupContent {
   replacedProposalIds: string[];
   nextImportOffset?: number | null;
   groupId?: string;
+  /** The group of the cards that these replace, with which they are then reviewed. */
+  cardGroupId?: string;
 }
 
 export const PLAIN_ANSWER: Answer = {

@@ -34,7 +34,7 @@ import {
   resolveDecisions,
   type CardDecisions,
 } from './conversation/open-cards.ts';
-import { getDraftPage } from './drafting/draft-pages.ts';
+import { getDraftPage, omitDistantVisits } from './drafting/draft-pages.ts';
 import { DraftService, type DayRange } from './drafting/draft.service.ts';
 
 /** A request with what the server has stored for it. */
@@ -110,6 +110,7 @@ export class GuideService {
         ...PLAIN_ANSWER,
         ...progress,
         ...page,
+        earlierProposals: omitDistantVisits(progress.earlierProposals, page),
       });
     }
     return this.quota.runWithinQuota(authorId, async () => {

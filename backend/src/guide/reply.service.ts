@@ -42,6 +42,7 @@ export class ReplyService {
     const id = createId();
     const {
       groupId = id,
+      cardGroupId = groupId,
       days,
       nextDayIndex,
       nextImportOffset = null,
@@ -52,7 +53,7 @@ export class ReplyService {
     const tools = await this.contextService.createTools(
       projectProposals(routedState, answer.earlierProposals),
     );
-    const validation = await tools.validateProposals(answer.proposalInputs, id, groupId, state);
+    const validation = await tools.validateProposals(answer.proposalInputs, id, cardGroupId, state);
     if (signal.aborted) {
       throw new ApiException('guide_unavailable', 'The request was aborted', signal.reason);
     }

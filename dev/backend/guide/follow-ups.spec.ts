@@ -43,6 +43,28 @@ describe('a message before Apply', () => {
     });
   });
 
+  it('has its replacement reviewed with the rest of the draft', async () => {
+    const { askGuide } = await startConversation(server);
+    const { proposals } = await askGuide({ text: 'Plan day 1' });
+
+    const reply = await askGuide({
+      text: `Lisbon Oceanarium instead of ${proposals[0].payload.event.title}`,
+      openProposalIds: proposals.map(({ id }) => id),
+    });
+
+    expect(reply.proposals).toMatchObject([{ groupId: proposals[0].groupId }]);
+  });
+
+  it('keeps the place of a withdrawn card out of the next draft', async () => {
+    const { askGuide } = await startConversation(server);
+    const [{ id, payload }] = (await askGuide({ text: 'Plan day 1' })).proposals;
+    await askGuide({ text: `Skip ${payload.event.title}`, openProposalIds: [id] });
+
+    const { proposals } = await askGuide({ text: 'Plan day 1' });
+
+    expect(proposals.map((card) => card.payload.event.title)).not.toContain(payload.event.title);
+  });
+
   it('withdraws the pending card that it removes', async () => {
     const { askGuide } = await startConversation(server);
     const [{ id }] = (await askGuide({ text: 'Add Belém Tower' })).proposals;

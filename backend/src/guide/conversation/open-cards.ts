@@ -18,6 +18,19 @@ export function listUnreplacedProposals(replies: GuideResponse[]): Proposal[] {
   return replies.flatMap((reply) => reply.proposals).filter(({ id }) => !replacedIds.has(id));
 }
 
+/** "B instead of A" and "Skip A" reject A, without a tap on its card. */
+function listWithdrawnProposals(replies: GuideResponse[]): Proposal[] {
+  const proposals = replies.flatMap((reply) => reply.proposals);
+  return replies.flatMap(({ replacedProposalIds = [], proposals: newProposals, days = [] }) => {
+    const newPlaceIds = newProposals.map(({ payload }) => payload.place?.providerPlaceId);
+    const replacesOneCard = replacedProposalIds.length === 1 && days.length === 0;
+    return (replacesOneCard ? proposals : []).filter(
+      ({ id, payload }) =>
+        id === replacedProposalIds[0] && !newPlaceIds.includes(payload.place?.providerPlaceId),
+    );
+  });
+}
+
 export function resolveDecisions(replies: GuideResponse[], request: GuideRequest): CardDecisions {
   const proposals = replies.flatMap((reply) => reply.proposals);
   const [openIds, rejectedIds] = [
@@ -28,6 +41,7 @@ export function resolveDecisions(replies: GuideResponse[], request: GuideRequest
     openProposals: proposals.filter(({ id }) => openIds.has(id)),
     rejectedPlaceIds: listUnreplacedProposals(replies)
       .filter(({ id }) => rejectedIds.has(id))
+      .concat(listWithdrawnProposals(replies))
       .flatMap(({ payload }) => payload.place?.providerPlaceId ?? []),
   };
 }
@@ -67,7 +81,7 @@ function mergeIntoProposal(
 export function replaceOpenCards(
   inputs: readonly ProposalInput[],
   openProposals: readonly Proposal[],
-): { proposalInputs: ProposalInput[]; replacedProposalIds: string[] } {
+): { proposalInputs: ProposalInput[]; replacedProposalIds: string[]; cardGroupId?: string } {
   const replacedProposals = openProposals.filter(({ payload }) =>
     inputs.some(({ eventId }) => eventId === payload.eventId),
   );
@@ -75,5 +89,11 @@ export function replaceOpenCards(
     const proposal = replacedProposals.findLast(({ payload }) => payload.eventId === input.eventId);
     return (proposal ? mergeIntoProposal(input, proposal) : input) ?? [];
   });
-  return { proposalInputs, replacedProposalIds: replacedProposals.map(({ id }) => id) };
+  // Alternatives need a group of their own, which is what makes them exclude each other.
+  const hasAlternatives = inputs.some(({ isAlternative }) => isAlternative);
+  return {
+    proposalInputs,
+    replacedProposalIds: replacedProposals.map(({ id }) => id),
+    cardGroupId: hasAlternatives ? undefined : replacedProposals.at(0)?.groupId,
+  };
 }

@@ -19,6 +19,11 @@ export interface Area extends DayConditions {
   isCorridor?: boolean;
 }
 
+export function omitPlaces(area: Area, places: readonly Candidate[]): Area {
+  const omittedIds = new Set(places.map(({ id }) => id));
+  return { ...area, candidates: area.candidates.filter(({ id }) => !omittedIds.has(id)) };
+}
+
 /** Returns the travel time to `place` from the nearest of `points`; Infinity if there is none. */
 export function computeNearestMinutes(
   place: Coordinates,

@@ -8,10 +8,9 @@ import {
   CITY_RADIUS_KM,
   computeNearestKm,
   isExcluded,
-  isSight,
   type Candidate,
 } from '../planning/candidate.ts';
-import type { TripGazetteer } from '../planning/trip-gazetteer.ts';
+import { FOOD_CATEGORY_GROUPS, type TripGazetteer } from '../planning/trip-gazetteer.ts';
 import { isInSeason } from '../planning/visit-times.ts';
 import type { Area } from './area.ts';
 import { isClosedAllDay, shortenColdBeachVisit } from './day-conditions.ts';
@@ -134,14 +133,17 @@ export class CandidatePool {
     const requestedPlaces = mustSees.flatMap(({ place }) =>
       place && place.category !== 'city' ? place : [],
     );
-    const nearbyPlaces = await this.gazetteer.listCandidates(center, CITY_RADIUS_KM, 0);
+    const nearbyPlaces = await this.gazetteer.listCandidates(
+      center,
+      CITY_RADIUS_KM,
+      0,
+      destination ? FOOD_CATEGORY_GROUPS : undefined,
+    );
     const isLocal = (place: Coordinates & { destinationId: string | null }): boolean =>
       place.destinationId === null && computeNearestKm(place, [center]) <= SAVED_PLACE_RADIUS_KM;
     const candidates = this.gazetteer.createCandidates([
       ...(destination?.places.filter(({ isSuggestible }) => isSuggestible) ?? []),
-      ...nearbyPlaces.filter(
-        (place) => !destination || (place.destinationId === null && !isSight(place)),
-      ),
+      ...nearbyPlaces.filter((place) => !destination || place.destinationId === null),
       ...[
         ...requestedPlaces,
         ...picks.map(({ place }) => place),

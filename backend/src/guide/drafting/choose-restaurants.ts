@@ -108,15 +108,20 @@ function chooseRestaurant(
   const maxDetourMinutes = meal === 'lunch' ? MAX_LUNCH_DETOUR_MINUTES : undefined;
   // A restaurant is no reason to leave the morning empty.
   const latestFirstStart = shiftTime(planner.scheduledStops[0].startTime, MAX_START_DELAY_MINUTES);
-  const wasChosen = listRestaurantTiers(planner, area, meal, startTime).some((places) =>
-    listMealWindows(meal, area).some((window) =>
-      places.some((place) => {
+  const options = listRestaurantTiers(planner, area, meal, startTime).flatMap((places) =>
+    listMealWindows(meal, area).flatMap((window) =>
+      places.map((place) => {
         const durationMin = getMealMinutes(place, meal, reservation.durationMin);
-        const stop = { ...reservation, ...window, place, durationMin };
-        return planner.tryStops([stop], { maxDetourMinutes, latestFirstStart });
+        return { ...reservation, ...window, place, durationMin };
       }),
     ),
   );
+  const tryOptions = (otherStops: GuideStop[]): boolean =>
+    options.some((stop) =>
+      planner.tryStops([...otherStops, stop], { maxDetourMinutes, latestFirstStart }),
+    );
+  // With a restaurant, the shortest order may double back. The present order does not.
+  const wasChosen = tryOptions([]) || tryOptions(planner.listPinnedStops());
   if (!wasChosen) {
     const durationMin = Math.min(MEAL_MINUTES[meal], reservation.durationMin);
     planner.tryStops([{ ...reservation, durationMin }]);

@@ -1,6 +1,5 @@
 import {
   computeStraightDistanceM,
-  type Coordinates,
   type DayLocation,
   type DestinationDetails,
 } from '@daybyday/core';
@@ -13,35 +12,34 @@ const TERMINAL_METERS_PER_POPULARITY_POINT = 1_500;
 
 /** Reads each catalogue destination once per draft. */
 export class DestinationLookup {
-  private readonly detailsById = new Map<string, DestinationDetails | null>();
-  private readonly idByLocationKey = new Map<string, string | undefined>();
+  private readonly detailsById = new Map<string, Promise<DestinationDetails | null>>();
+  private readonly detailsByLocationKey = new Map<string, Promise<DestinationDetails | null>>();
 
   constructor(readonly service: DestinationsService) {}
 
-  async findById(id: string): Promise<DestinationDetails | null> {
-    if (!this.detailsById.has(id)) {
-      this.detailsById.set(id, await this.service.findDestinationDetails(id));
-    }
-    return this.detailsById.get(id) ?? null;
+  findById(id: string): Promise<DestinationDetails | null> {
+    const details = this.detailsById.get(id) ?? this.service.findDestinationDetails(id);
+    this.detailsById.set(id, details);
+    return details;
   }
 
   /** Returns the destination that `location` lies in, or null if the catalogue has none there. */
-  async findAt(location: Coordinates & Partial<DayLocation>): Promise<DestinationDetails | null> {
+  findAt(location: DayLocation): Promise<DestinationDetails | null> {
     const key = `${location.lat},${location.lng}`;
-    const { isTerminal = false } = location;
-    if (!this.idByLocationKey.has(key)) {
-      const destinations = await this.service.findNearestDestinations(location);
-      const rankedDestinations = rankByValue(
-        destinations.filter((destination) =>
-          isWithinDestination(location, destination, isTerminal),
-        ),
-        ({ place }) =>
-          (isTerminal ? place.popularity * TERMINAL_METERS_PER_POPULARITY_POINT : 0) -
-          computeStraightDistanceM(location, place),
-      );
-      this.idByLocationKey.set(key, rankedDestinations.at(0)?.id);
-    }
-    const id = this.idByLocationKey.get(key);
-    return id === undefined ? null : this.findById(id);
+    const details = this.detailsByLocationKey.get(key) ?? this.readAt(location);
+    this.detailsByLocationKey.set(key, details);
+    return details;
+  }
+
+  private async readAt(location: DayLocation): Promise<DestinationDetails | null> {
+    const { isTerminal } = location;
+    const destinations = await this.service.findNearestDestinations(location);
+    const destination = rankByValue(
+      destinations.filter((other) => isWithinDestination(location, other, isTerminal)),
+      ({ place }) =>
+        (isTerminal ? place.popularity * TERMINAL_METERS_PER_POPULARITY_POINT : 0) -
+        computeStraightDistanceM(location, place),
+    ).at(0);
+    return destination ? this.findById(destination.id) : null;
   }
 }

@@ -32,7 +32,11 @@ export function canSpareDay(base: Area, target: Area): boolean {
 }
 
 /** Plans a day out in `target` and dinner back at `base`. Adds nothing and returns false if no sight fits. */
-export function draftDayTrip(drafter: DayDrafter, base: Area, target: Area): boolean {
+export async function draftDayTrip(
+  drafter: DayDrafter,
+  base: Area,
+  target: Area,
+): Promise<boolean> {
   if (!base.destination || !target.destination) {
     return false;
   }
@@ -47,7 +51,7 @@ export function draftDayTrip(drafter: DayDrafter, base: Area, target: Area): boo
     return false;
   }
   const budget = getSightBudget(target, pace);
-  const planner = drafter.planSegment(target, {
+  const planner = await drafter.planSegment(target, {
     budget: { ...budget, minutes: Math.min(budget.minutes, freeMinutes), maxMinutes: freeMinutes },
     meals: ['lunch'],
     earliestStart: shiftTime(departureTime, outbound.minutes + BOARDING_MINUTES),
@@ -64,7 +68,7 @@ export function draftDayTrip(drafter: DayDrafter, base: Area, target: Area): boo
   drafter.addSegment(planner);
   drafter.addTransfer(inbound, returnTime);
   const restaurants = base.candidates.filter((place) => !isSight(place));
-  draftStayDay(drafter, { ...base, candidates: restaurants }, undefined, {
+  await draftStayDay(drafter, { ...base, candidates: restaurants }, undefined, {
     meals: ['dinner'],
     earliestStart: shiftTime(returnTime, inbound.minutes),
   });

@@ -109,11 +109,11 @@ function describeFirstLeg({ scheduledStops }: DayPlanner, origin: Coordinates): 
 }
 
 /** Plans the sights beside the road, then the rest of the drive. Returns false if there are none. */
-export function addDriveWithStops(
+export async function addDriveWithStops(
   drafter: DayDrafter,
   transfer: Transfer,
   travelDay: TravelDay,
-): boolean {
+): Promise<boolean> {
   const { from, to } = travelDay;
   const directMinutes = getDriveMinutes(from.center, to.center);
   if (transfer.minutes > Math.min(DRIVE.maxMinutes, directMinutes * MAX_WINDING_FACTOR)) {
@@ -125,7 +125,7 @@ export function addDriveWithStops(
     PACE_LIMIT_MINUTES[drafter.plan.pace] - DRIVE.mealMinutes,
   );
   const sightMinutes = Math.max(dayMinutes - transfer.minutes, MIN_ROADSIDE_MINUTES);
-  const planner = drafter.planSegment(
+  const planner = await drafter.planSegment(
     { ...from, candidates: listRoadsidePlaces(travelDay), remainingDayCount: 1, isCorridor: true },
     {
       meals: ['lunch'],

@@ -1,9 +1,11 @@
 import {
+  addDaysToDate,
   getPlaceKey,
   listPlanEvents,
   MAX_PROPOSALS_PER_REPLY,
   type DraftDay,
   type LocalDate,
+  type Proposal,
   type ProposalInput,
   type ProposedRoute,
   type TripPlan,
@@ -36,8 +38,8 @@ function listTripDays({ days }: TripPlan): StoredDraft['tripDays'] {
 }
 
 /**
- * The first card of each day and every transfer carry a route that the draft chose, so applying any
- * of them sets it.
+ * The first card and every transfer carry a route that the draft chose, so applying any of them sets
+ * it. A route that is only a travel mode has no transfers, and is small enough for every card.
  */
 export function createStoredDraft(
   plan: TripPlan,
@@ -46,9 +48,9 @@ export function createStoredDraft(
   text: string,
 ): StoredDraft {
   const days = draftedDays.filter(({ proposalInputs }) => proposalInputs.length > 0);
-  const routeInputs = days.flatMap(({ proposalInputs }) =>
-    proposalInputs.filter((input, index) => index === 0 || input.endPlace),
-  );
+  const routeInputs = days
+    .flatMap((day) => day.proposalInputs)
+    .filter((input, index) => index === 0 || input.endPlace || route?.stops.length === 0);
   for (const input of routeInputs) {
     input.route = route ?? undefined;
   }
@@ -77,6 +79,15 @@ function isPlanned({ date, event, place, endPlace }: ProposalInput, plan: TripPl
         other.place?.providerPlaceId === place.id &&
         (event?.type !== 'meal' || other.date === date),
     )
+  );
+}
+
+/** Leaves out the visits that are too early to affect `page`, so that each page costs the same. */
+export function omitDistantVisits(proposals: Proposal[], { days }: DraftPage): Proposal[] {
+  const previousDate = days.length > 0 ? addDaysToDate(days[0].date, -1) : '';
+  return proposals.filter(
+    ({ payload: { date, event, route } }) =>
+      route || (event.type !== 'activity' && event.type !== 'meal') || (date ?? '') >= previousDate,
   );
 }
 

@@ -14,7 +14,8 @@ import {
 } from '@daybyday/core';
 import { isSight, type Candidate } from '../planning/candidate.ts';
 import { computeNearestMinutes, type Area } from './area.ts';
-import type { DayDrafter, Segment } from './day-drafter.ts';
+import type { DayDrafter } from './day-drafter.ts';
+import type { Segment } from './plan-segment.ts';
 import { getBufferMinutes } from './transfers.ts';
 import { filterWholeVisits, isMajorSight } from './visits.ts';
 
@@ -97,12 +98,12 @@ function suitsArrival(
 }
 
 /** Plans a day in one area. After an arrival it starts at the hotel and stays near it. */
-export function draftStayDay(
+export async function draftStayDay(
   drafter: DayDrafter,
   area: Area,
   arrival?: Arrival,
   segment: Segment = {},
-): void {
+): Promise<void> {
   const earliestStart = [
     arrival?.readyTime ?? '',
     segment.earliestStart ?? '',
@@ -117,7 +118,7 @@ export function draftStayDay(
       !arrival || !isSight(place) || suitsArrival(place, area, arrival, drafter.plan.travelMode),
   );
   const budget = arrival?.isAfterLongFlight ? JET_LAG_BUDGET : segment.budget;
-  const planner = drafter.planSegment(
+  const planner = await drafter.planSegment(
     { ...area, candidates },
     { ...segment, earliestStart, budget },
   );

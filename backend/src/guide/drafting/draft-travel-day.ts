@@ -11,10 +11,11 @@ import {
 import { getEarlierTime, getLaterTime } from '../planning/compare-times.ts';
 import type { DayPlanner } from '../planning/day-planner.ts';
 import { computeNearestMinutes, type Area } from './area.ts';
-import { DayDrafter, type Segment } from './day-drafter.ts';
+import { DayDrafter } from './day-drafter.ts';
 import { formatTravelDayTitle } from './day-title.ts';
 import { addDriveWithStops, type TravelDay } from './draft-drive.ts';
 import { createArrival, draftStayDay } from './draft-stay-day.ts';
+import type { Segment } from './plan-segment.ts';
 import {
   chooseTransfer,
   formatTransferTitle,
@@ -59,7 +60,7 @@ function planMorning(
   drafter: DayDrafter,
   area: Area,
   departure: Pick<Segment, 'endLocation'> & { latestEnd: LocalTime },
-): DayPlanner {
+): Promise<DayPlanner> {
   return drafter.planSegment(getMorningArea(drafter, area), {
     ...departure,
     budget: departure.latestEnd < '17:00' ? MORNING_BUDGET : undefined,
@@ -87,11 +88,15 @@ function isWorthMorning(
 }
 
 /** Plans a last morning, and the transfer as soon as it is over. Returns false if no sight fits. */
-function addMorningAndTransfer(drafter: DayDrafter, transfer: Transfer, area: Area): boolean {
+async function addMorningAndTransfer(
+  drafter: DayDrafter,
+  transfer: Transfer,
+  area: Area,
+): Promise<boolean> {
   const { latest } = DEPARTURE_TIMES[transfer.mode === 'flight' ? 'flight' : 'overland'];
   const trialDrafter = new DayDrafter(drafter.state, drafter.dayIndex, drafter.pool);
   trialDrafter.addTransfer(transfer, latest);
-  const planner = planMorning(trialDrafter, area, {
+  const planner = await planMorning(trialDrafter, area, {
     latestEnd: latest,
     endLocation: transfer.origin,
   });
@@ -115,39 +120,43 @@ function chooseMorningDeparture({ mode, minutes }: Transfer, { from, to }: Trave
     : getLaterTime(usual, shiftTime(earliestStart, 45));
 }
 
-function addTransferWithStops(drafter: DayDrafter, transfer: Transfer, travelDay: TravelDay): void {
+async function addTransferWithStops(
+  drafter: DayDrafter,
+  transfer: Transfer,
+  travelDay: TravelDay,
+): Promise<void> {
   const hasStops =
-    (transfer.mode === 'car' && addDriveWithStops(drafter, transfer, travelDay)) ||
+    (transfer.mode === 'car' && (await addDriveWithStops(drafter, transfer, travelDay))) ||
     (isWorthMorning(drafter, transfer, travelDay) &&
-      addMorningAndTransfer(drafter, transfer, travelDay.from));
+      (await addMorningAndTransfer(drafter, transfer, travelDay.from)));
   if (!hasStops) {
     drafter.addTransfer(transfer, chooseMorningDeparture(transfer, travelDay));
   }
 }
 
 /** Plans a day that ends in another area, and returns its title. */
-export function draftTravelDay(drafter: DayDrafter, travelDay: TravelDay): string {
+export async function draftTravelDay(drafter: DayDrafter, travelDay: TravelDay): Promise<string> {
   const { from, to } = travelDay;
   const ownJourney = findJourney(drafter, travelDay);
   let journeyTitle: string | undefined;
   if (!ownJourney && from.destination && to.destination) {
     const transfer = chooseTransfer(from.destination, to.destination, drafter.plan.travelMode);
     journeyTitle = formatTransferTitle(transfer);
-    addTransferWithStops(drafter, transfer, travelDay);
+    await addTransferWithStops(drafter, transfer, travelDay);
   } else if (ownJourney?.startTime && ownJourney.startTime >= EARLIEST_AFTERNOON_DEPARTURE) {
     const { startTime: latestEnd, place } = ownJourney;
     if ((from.preferences.earliestStart ?? '') < latestEnd) {
       drafter.addSegment(
-        planMorning(drafter, from, { latestEnd, endLocation: place ?? undefined }),
+        await planMorning(drafter, from, { latestEnd, endLocation: place ?? undefined }),
       );
     }
   }
   const earlierSights = [...drafter.sights];
   const journey = findJourney(drafter, travelDay);
   if (!journey || !isTimedEvent(journey)) {
-    draftStayDay(drafter, to, undefined, { startLocation: from.center });
+    await draftStayDay(drafter, to, undefined, { startLocation: from.center });
   } else if (getEventEnd(journey).date === drafter.day.date) {
-    draftStayDay(drafter, to, createArrival(journey, drafter, to));
+    await draftStayDay(drafter, to, createArrival(journey, drafter, to));
   }
   const laterSights = drafter.sights.slice(earlierSights.length);
   return formatTravelDayTitle(earlierSights, journeyTitle, laterSights);

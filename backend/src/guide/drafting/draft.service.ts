@@ -33,20 +33,22 @@ export interface DraftRequest extends DayRange {
   readConstraints: (destinations: DestinationDetails[]) => Promise<PlanningConstraints>;
 }
 
-async function listStopovers(
-  state: TripState,
-  lookup: DestinationLookup,
-): Promise<(Stopover | null)[]> {
-  const stopovers: (Stopover | null)[] = [];
+function listStopovers(state: TripState, lookup: DestinationLookup): Promise<(Stopover | null)[]> {
   const plan = getTripPlan(state);
   const arrivalDate = getArrivalDate(plan);
-  for (const { index, date } of plan.days) {
-    const location = date < arrivalDate ? undefined : plan.dayLocations[index].regions.at(-1);
-    const destination = location ? await lookup.findAt(location) : null;
-    const center = location?.isTerminal ? (destination?.place ?? location) : location;
-    stopovers.push(center ? { destination, center } : null);
-  }
-  return stopovers;
+  return Promise.all(
+    plan.days.map(async ({ index, date }) => {
+      const location = plan.dayLocations[index].regions.at(-1);
+      if (!location || date < arrivalDate) {
+        return null;
+      }
+      const destination = await lookup.findAt(location);
+      return {
+        destination,
+        center: location.isTerminal ? (destination?.place ?? location) : location,
+      };
+    }),
+  );
 }
 
 function listDestinations(stopovers: (Stopover | null)[]): DestinationDetails[] {

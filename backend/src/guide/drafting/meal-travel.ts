@@ -18,8 +18,9 @@ export function measureDinnerTravel(
   const { travelMode } = planner.plan;
   const { previous, next } = planner.findNeighbors(time);
   const isInTown =
-    previous?.isVisit && estimateTravelMinutes(previous, center, travelMode) <= IN_TOWN_MINUTES;
-  const points = next?.isVisit ? [next] : [center, ...(isInTown ? [previous] : [])];
+    previous?.isVisit &&
+    estimateTravelMinutes(previous.place, center, travelMode) <= IN_TOWN_MINUTES;
+  const points = next?.isVisit ? [next.place] : [center, ...(isInTown ? [previous.place] : [])];
   return (place) => computeNearestMinutes(place, points, travelMode);
 }
 
@@ -34,14 +35,16 @@ export function measureLunchDetour(planner: DayPlanner, area: Area, time: LocalT
     return [previous, next].map((point) => (point?.isVisit ? point : undefined));
   };
   const [previous, next] = findVisitsAround(time);
-  const legs = [{ from: previous ?? startLocation, to: next ?? endLocation, penalty: 0 }];
+  const legs = [
+    { from: previous?.place ?? startLocation, to: next?.place ?? endLocation, penalty: 0 },
+  ];
   if (previous && previous.startTime >= earliestStart) {
-    const from = findVisitsAround(previous.startTime)[0] ?? startLocation;
-    legs.push({ from, to: previous, penalty: REORDER_PENALTY_MINUTES });
+    const from = findVisitsAround(previous.startTime)[0]?.place ?? startLocation;
+    legs.push({ from, to: previous.place, penalty: REORDER_PENALTY_MINUTES });
   }
   if (next && next.startTime <= latestStart) {
-    const to = findVisitsAround(next.startTime)[1] ?? endLocation;
-    legs.push({ from: next, to, penalty: REORDER_PENALTY_MINUTES });
+    const to = findVisitsAround(next.startTime)[1]?.place ?? endLocation;
+    legs.push({ from: next.place, to, penalty: REORDER_PENALTY_MINUTES });
   }
   // Of two restaurants on a long leg, the one that is reached sooner is better.
   return (place) =>

@@ -38,7 +38,7 @@ function listMorningGaps(planner: DayPlanner): Gap[] {
         .filter((period) => period.startTime < startTime)
         .map((period) => convertTimeToMinutes(period.startTime) + period.durationMin),
     );
-    const origin = planner.findNeighbors(startTime).previous ?? limits.startLocation ?? null;
+    const origin = planner.findNeighbors(startTime).previous?.place ?? limits.startLocation ?? null;
     const travelMinutes = estimateTravelMinutes(origin, stop.place, plan.travelMode);
     const minutes = convertTimeToMinutes(startTime) - freeMinute - travelMinutes;
     return freeMinute < NOON_MINUTE ? { minutes, endTime: startTime } : [];
@@ -77,17 +77,8 @@ export function removeAwaitedLunch(planner: DayPlanner): void {
 /** Starts the day later, in the same order, rather than make the traveller wait between two stops. */
 export function closeMorningGaps(planner: DayPlanner): void {
   for (const gap of listMorningGaps(planner).slice(1)) {
-    const tryDelay = (delayMinutes: number): boolean =>
-      planner.tryStops(
-        planner.scheduledStops.map(({ stop, startTime }) => {
-          const start = shiftTime(startTime, startTime < gap.endTime ? delayMinutes : 0);
-          return {
-            ...stop,
-            earliestStart: start,
-            latestStart: getEarlierTime(start, stop.latestStart),
-          };
-        }),
-      );
+    const tryDelay = (minutes: number): boolean =>
+      planner.tryStops(planner.listPinnedStops({ minutes, until: gap.endTime }));
     let stepCount = Math.floor((gap.minutes - SLACK_MINUTES) / DELAY_STEP_MINUTES);
     while (stepCount > 0 && !tryDelay(stepCount * DELAY_STEP_MINUTES)) {
       stepCount--;

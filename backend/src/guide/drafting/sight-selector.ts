@@ -108,13 +108,11 @@ export class SightSelector {
     });
   }
 
-  addOtherVisits(): void {
-    let wasAdded = true;
-    while (wasAdded) {
-      wasAdded = this.rankNextVisits()
-        .slice(0, MAX_ATTEMPTS.otherVisit)
-        .some((visit) => this.addOtherVisit(visit));
-    }
+  /** Returns false if no other visit fits. */
+  addNextVisit(): boolean {
+    return this.rankNextVisits()
+      .slice(0, MAX_ATTEMPTS.otherVisit)
+      .some((visit) => this.addOtherVisit(visit));
   }
 
   /** Adds visits on the way, beyond the budget, while the morning has an hour with nothing to do. */

@@ -25,8 +25,8 @@ import { draftTravelDay } from './draft-travel-day.ts';
 import type { GatewayTransfers } from './gateway-transfers.ts';
 import type { PlanningConstraints } from './planning-constraints.ts';
 
-/** Planning a day is synchronous. One turn of the event loop would let another request run only one query. */
-const PAUSE_BETWEEN_DAYS_MS = 3;
+/** A quick day has no pause of its own, and many of them in a row would block other requests. */
+const PAUSE_BETWEEN_DAYS_MS = 1;
 const MIN_FULL_DAYS_AT_BASE = 2;
 const MAX_DAY_TRIP_MINUTES = 150;
 const MAX_PASSED_DETOUR_FACTOR = 1.25;
@@ -124,7 +124,10 @@ export class TripDrafter {
       const latestEnd = departureTime
         ? shiftTime(departureTime, -AIRPORT_BUFFER_MINUTES.before - UNKNOWN_TRANSFER_MINUTES)
         : undefined;
-      draftStayDay(drafter, area, arrival, { earliestStart, latestEnd: transferTime ?? latestEnd });
+      await draftStayDay(drafter, area, arrival, {
+        earliestStart,
+        latestEnd: transferTime ?? latestEnd,
+      });
     }
     return formatDistricts(drafter.sights);
   }
@@ -179,7 +182,7 @@ export class TripDrafter {
         1,
       );
       const isWorthDay = isRequested(option) || canSpareDay(area, targetArea);
-      if (isWorthDay && draftDayTrip(drafter, area, targetArea)) {
+      if (isWorthDay && (await draftDayTrip(drafter, area, targetArea))) {
         this.dayTripIds.add(option.id);
         return option.place.name;
       }

@@ -4,14 +4,16 @@ import {
   isVisit,
   MAX_PROPOSALS_PER_REPLY,
   scheduleDay,
-  type Coordinates,
+  shiftTime,
   type DayLimits,
   type LocalTime,
+  type Place,
   type PlanDay,
   type ScheduledStop,
   type TripPlan,
 } from '@daybyday/core';
 import { computeNearestKm, isSight, type Candidate } from './candidate.ts';
+import { getEarlierTime } from './compare-times.ts';
 import type { GuideStop } from './guide-stop.ts';
 import { isEveningPlace } from './visit-times.ts';
 
@@ -29,8 +31,8 @@ export interface PlannerLimits extends DayLimits {
   shouldAvoidBacktracking?: boolean;
 }
 
-export interface RoutePoint extends Coordinates {
-  name: string;
+export interface RoutePoint {
+  place: Place | Candidate;
   startTime: LocalTime;
   /** False for the end of a journey. */
   isVisit: boolean;
@@ -115,6 +117,18 @@ export class DayPlanner {
     return this.scheduledStops.flatMap(({ stop }) => stop.place ?? []).filter(isSight);
   }
 
+  /** Returns the stops held to their starts, with `delay.minutes` added to those before `delay.until`. */
+  listPinnedStops(delay = { minutes: 0, until: '00:00' }): GuideStop[] {
+    return this.scheduledStops.map(({ stop, startTime }) => {
+      const start = shiftTime(startTime, startTime < delay.until ? delay.minutes : 0);
+      return {
+        ...stop,
+        earliestStart: start,
+        latestStart: getEarlierTime(start, stop.latestStart),
+      };
+    });
+  }
+
   /** Accepts the first of `options` that fits. It replaces an accepted stop with the same id. */
   addFirstFitting(options: readonly GuideStop[]): GuideStop | undefined {
     return options.slice(0, this.limits.maxAttemptsPerChoice).find((stop) => this.tryStops([stop]));
@@ -125,10 +139,10 @@ export class DayPlanner {
     const route = [
       ...this.day.events.filter(isBlockingEvent).flatMap((event) => {
         const place = this.stops.some(({ id }) => id === event.id) ? null : getFinalPlace(event);
-        return place ? { ...place, startTime: event.startTime, isVisit: isVisit(event) } : [];
+        return place ? { place, startTime: event.startTime, isVisit: isVisit(event) } : [];
       }),
       ...this.scheduledStops.flatMap(({ stop, startTime }) =>
-        stop.place ? { ...stop.place, startTime, isVisit: true } : [],
+        stop.place ? { place: stop.place, startTime, isVisit: true } : [],
       ),
     ].sort((first, second) => first.startTime.localeCompare(second.startTime));
     return {

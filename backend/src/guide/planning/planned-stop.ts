@@ -31,7 +31,7 @@ function formatTitle(planner: DayPlanner, { stop, startTime }: ScheduledStop<Gui
   const { previous } = planner.findNeighbors(startTime);
   // By dinner time the traveller has long left the last sight.
   const isOnRoute = previous?.isVisit && stop.meal === 'lunch';
-  return isOnRoute ? `${titlePrefix} near ${previous.name}` : `${titlePrefix}`;
+  return isOnRoute ? `${titlePrefix} near ${previous.place.name}` : `${titlePrefix}`;
 }
 
 function describeInterest({ voteCount = 0, note = '' }: Candidate): string {

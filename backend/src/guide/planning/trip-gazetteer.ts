@@ -30,8 +30,9 @@ import {
   type Candidate,
 } from './candidate.ts';
 
+export const FOOD_CATEGORY_GROUPS: PlaceCategory[][] = [['restaurant'], ['cafe', 'bar']];
 /** Each group is read on its own, so that sights do not crowd out places to eat. */
-const CATEGORY_GROUPS: PlaceCategory[][] = [SIGHT_CATEGORIES, ['restaurant'], ['cafe', 'bar']];
+const CATEGORY_GROUPS = [SIGHT_CATEGORIES, ...FOOD_CATEGORY_GROUPS];
 const PLACES_PER_GROUP = 200;
 const DAYS_PER_WEEK = 7;
 
@@ -79,10 +80,16 @@ export class TripGazetteer {
   }
 
   /** Returns the places around `near` that the plan lacks, with their hours in that day's week. */
-  listCandidates(near: Coordinates, radiusKm: number, dayIndex: number): Promise<Candidate[]> {
+  listCandidates(
+    near: Coordinates,
+    radiusKm: number,
+    dayIndex: number,
+    categoryGroups = CATEGORY_GROUPS,
+  ): Promise<Candidate[]> {
     const { date } = this.plan.days[dayIndex - (dayIndex % DAYS_PER_WEEK)];
-    const key = [near.lat, near.lng, radiusKm, date].join();
-    const candidates = this.candidatesByQuery.get(key) ?? this.readCandidates(near, radiusKm, date);
+    const key = [near.lat, near.lng, radiusKm, date, categoryGroups].join();
+    const candidates =
+      this.candidatesByQuery.get(key) ?? this.readCandidates(near, radiusKm, date, categoryGroups);
     this.candidatesByQuery.set(key, candidates);
     return candidates;
   }
@@ -99,12 +106,13 @@ export class TripGazetteer {
     near: Coordinates,
     radiusKm: number,
     date: LocalDate,
+    categoryGroups: PlaceCategory[][],
   ): Promise<Candidate[]> {
     const { interests } = addTripInterests(this.plan, {});
     const query = { near, radiusM: radiusKm * 1_000, interests, date, limit: PLACES_PER_GROUP };
     const placeLists = await Promise.all([
       this.listSavedRecords(date),
-      ...CATEGORY_GROUPS.map((categories) => this.places.findTopPlaces({ ...query, categories })),
+      ...categoryGroups.map((categories) => this.places.findTopPlaces({ ...query, categories })),
     ]);
     const places = placeLists.flat().filter((place) => computeNearestKm(place, [near]) <= radiusKm);
     return this.createCandidates(places);

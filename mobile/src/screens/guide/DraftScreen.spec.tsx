@@ -4,6 +4,7 @@ import { FakeGuide } from '../../../test/guide/fake-guide';
 import { renderGuide, sendMessage } from '../../../test/guide/render-guide';
 import { pressControl } from '../../../test/render-actions';
 
+const UNMET_WISH_TEXT = "I couldn't plan for “a balloon ride”.";
 const DAYS = [
   { date: '2027-06-03', title: 'Alfama', destinationName: 'Lisbon' },
   { date: '2027-06-04', title: 'Belém', destinationName: 'Lisbon' },
@@ -12,6 +13,7 @@ const DAYS = [
 
 async function renderDraft() {
   const pages = DAYS.map((day, index) => ({
+    text: index === 0 ? UNMET_WISH_TEXT : day.title,
     days: [day],
     proposalInputs: [
       buildAddInput(
@@ -30,6 +32,12 @@ it('groups the days by destination', async () => {
   await renderDraft();
 
   expect(screen.getByText('Days 1–2')).toBeOnTheScreen();
+});
+
+it('names the wishes that the draft does not meet', async () => {
+  await renderDraft();
+
+  expect(screen.getByText(UNMET_WISH_TEXT)).toBeOnTheScreen();
 });
 
 it("shows a day's cards once it is opened", async () => {

@@ -24,6 +24,7 @@ export function DraftScreen({ route, navigation }: RouteProps<'Draft'>): ReactEl
   const [selectedDate, setSelectedDate] = useState<LocalDate>();
   const days = useMemo(() => listDraftDays(chat?.turns ?? [], messageId), [chat, messageId]);
   const cards = useMemo(() => days.flatMap((day) => day.cards), [days]);
+  const firstReply = chat?.turns.flat().find(({ message }) => message.id === messageId);
   const dayIndex = plan.days.find(({ date }) => date === selectedDate)?.index ?? null;
   const showsMap = hasMap && prefersMap;
 
@@ -77,6 +78,7 @@ export function DraftScreen({ route, navigation }: RouteProps<'Draft'>): ReactEl
       {chat && !showsMap && (
         <DraftDayList
           plan={plan}
+          text={firstReply?.message.text ?? ''}
           days={days}
           reviewer={chat.reviewer}
           expandedDate={selectedDate}

@@ -6,12 +6,16 @@ import {
 } from '@daybyday/core';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { ScreenList, SectionHeader, Stack } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { ScreenList, SectionHeader, Stack, Text } from '../../../components';
 import type { DraftDayCards } from '../../../guide/drafts';
+import { SPACING } from '../../../theme';
 import { DraftDayCard } from './DraftDayCard';
 
 interface DraftDayListProps {
   plan: TripPlan;
+  /** The guide's message, which names the wishes that the draft does not meet. */
+  text: string;
   days: readonly DraftDayCards[];
   reviewer: ProposalReviewer;
   expandedDate: LocalDate | undefined;
@@ -38,6 +42,7 @@ function describeStayDays(
 
 export function DraftDayList({
   plan,
+  text,
   days,
   reviewer,
   expandedDate,
@@ -57,6 +62,11 @@ export function DraftDayList({
       ref={listRef}
       data={days}
       keyExtractor={({ date }) => date}
+      ListHeaderComponent={
+        <Text variant="caption" style={styles.message}>
+          {text}
+        </Text>
+      }
       renderItem={({ item: day, index }) => (
         <Stack gap="xs">
           {day.destinationName !== (days[index - 1]?.destinationName ?? '') && (
@@ -78,3 +88,5 @@ export function DraftDayList({
     />
   );
 }
+
+const styles = StyleSheet.create({ message: { paddingBottom: SPACING.sm } });
