@@ -67,7 +67,9 @@ export function EventRow({ entry, tripTimezone, ...props }: EventRowProps): Reac
         {!hasTimeColumn && (time || duration) && (
           <Text variant="mono">{joinDetails(time, duration)}</Text>
         )}
-        <Text variant="bodyStrong">{event.title}</Text>
+        <Text variant="bodyStrong" numberOfLines={3}>
+          {event.title}
+        </Text>
         <EntryDetails {...text} />
       </Stack>
     </Touchable>

@@ -1,5 +1,6 @@
 import {
   isRental,
+  type ConnectionMode,
   type EventKind,
   type EventType,
   type PlaceCategory,
@@ -8,6 +9,7 @@ import {
 } from '@daybyday/core';
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import Binoculars from 'lucide-react-native/icons/binoculars';
+import BusFront from 'lucide-react-native/icons/bus-front';
 import CarFront from 'lucide-react-native/icons/car-front';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Coffee from 'lucide-react-native/icons/coffee';
@@ -18,6 +20,7 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Palette from 'lucide-react-native/icons/palette';
 import Plane from 'lucide-react-native/icons/plane';
+import Ship from 'lucide-react-native/icons/ship';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Store from 'lucide-react-native/icons/store';
 import TrainFront from 'lucide-react-native/icons/train-front';
@@ -61,6 +64,21 @@ export const TRAVEL_MODE_ICONS: Record<LegMode, IconComponent> = {
   drive: CarFront,
 };
 
+export const CONNECTION_MODE_ICONS: Record<ConnectionMode, IconComponent> = {
+  train: TrainFront,
+  bus: BusFront,
+  car: CarFront,
+  ferry: Ship,
+  flight: Plane,
+};
+
+/** A journey stores no vehicle, but its title often starts with one, as in "Ferry to Hvar". */
+const VEHICLE_ICONS = [
+  { pattern: /^(drive|car|taxi)\b/i, icon: CarFront },
+  { pattern: /^(bus|coach|shuttle)\b/i, icon: BusFront },
+  { pattern: /^(ferry|boat|cruise)\b/i, icon: Ship },
+];
+
 interface CategorizedPlace {
   category?: string | null;
 }
@@ -69,12 +87,16 @@ export function getPlaceIcon({ category }: CategorizedPlace): IconComponent {
   return PLACE_CATEGORY_ICONS.get(category) ?? MapPin;
 }
 
-/** An activity takes the icon of its place's category; any other event takes its type's. */
+/** An activity takes the icon of its place's category, a journey its vehicle's, else its type's. */
 export function getEventIcon(event: {
   type: EventType;
+  title: string;
   place?: CategorizedPlace | null;
   booking?: ProposedBooking | null;
 }): IconComponent {
   const placeIcon = event.type === 'activity' && PLACE_CATEGORY_ICONS.get(event.place?.category);
-  return placeIcon || EVENT_KIND_ICONS[isRental(event) ? 'rental' : event.type];
+  const vehicleIcon =
+    event.type === 'transport' &&
+    VEHICLE_ICONS.find(({ pattern }) => pattern.test(event.title))?.icon;
+  return placeIcon || vehicleIcon || EVENT_KIND_ICONS[isRental(event) ? 'rental' : event.type];
 }

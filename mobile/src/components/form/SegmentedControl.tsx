@@ -11,9 +11,6 @@ export interface SegmentedControlProps<Value> extends FieldProps {
   onChange: (value: Value) => void;
 }
 
-/** At the default text size. Options wrap to another line rather than break a word. */
-const MIN_OPTION_WIDTH = 80;
-
 /** Picks one of two or three options. The selected option's description is the default hint. */
 export function SegmentedControl<Value>({
   options,
@@ -22,7 +19,8 @@ export function SegmentedControl<Value>({
   ...fieldProps
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  // With large text, an option is as wide as its label, and wraps to another line if it must.
+  const flexBasis = useWindowDimensions().fontScale > 1 ? 'auto' : 0;
   return (
     <Field hint={options.find((option) => option.value === value)?.description} {...fieldProps}>
       <View
@@ -39,7 +37,7 @@ export function SegmentedControl<Value>({
             variant={option.value === value ? 'tonal' : 'surface'}
             style={[
               styles.option,
-              { flexBasis: MIN_OPTION_WIDTH * fontScale },
+              { flexBasis },
               option.value === value && { borderColor: colors.accent },
             ]}
             onPress={() => onChange(option.value)}

@@ -40,7 +40,12 @@ export function CardMap<Item extends MapItem>(props: CardMapProps<Item>): ReactE
   const marginBottom = useContext(BodyInsetContext);
   const { width, fontScale } = useWindowDimensions();
   const stripRef = useRef<FlatList<Item>>(null);
-  const [scrolledIndex, setScrolledIndex] = useState(0);
+  // The first item can be outside the fitted area; for example the airport at home.
+  const initialIndex = Math.max(
+    items.findIndex(({ isDistant }) => !isDistant),
+    0,
+  );
+  const [scrolledIndex, setScrolledIndex] = useState(initialIndex);
   const selectedItem = items.at(Math.min(scrolledIndex, items.length - 1));
   // The screen opens before its pins are drawn.
   const pinnedItems = useDeferredValue<readonly Item[]>(items, NO_ITEMS);
@@ -53,9 +58,9 @@ export function CardMap<Item extends MapItem>(props: CardMapProps<Item>): ReactE
     stripRef.current?.scrollToOffset({ offset: index * interval, animated: false });
   }
 
-  const selectFirstItem = useEffectEvent(() => selectIndex(0));
+  const selectInitialItem = useEffectEvent(() => selectIndex(initialIndex));
   const firstItemId = items.at(0)?.id;
-  useEffect(() => selectFirstItem(), [firstItemId]);
+  useEffect(() => selectInitialItem(), [firstItemId]);
 
   /** Repeated presses go through the items that share a pin. */
   function selectPin(pinId: string): void {
@@ -79,6 +84,7 @@ export function CardMap<Item extends MapItem>(props: CardMapProps<Item>): ReactE
         onPinPress={selectPin}
       />
       <FlatList
+        key={firstItemId}
         ref={stripRef}
         accessibilityLabel="Places on the map"
         data={items}
@@ -95,6 +101,7 @@ export function CardMap<Item extends MapItem>(props: CardMapProps<Item>): ReactE
             />
           </View>
         )}
+        initialScrollIndex={initialIndex}
         initialNumToRender={2}
         windowSize={5}
         snapToInterval={interval}

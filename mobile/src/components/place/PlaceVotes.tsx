@@ -59,7 +59,7 @@ export function PlaceVotes({ tripId, place }: PlaceVotesProps): ReactElement | n
   }
 
   return (
-    <Row shouldWrap={canEdit}>
+    <Row shouldWrap={canEdit} style={styles.row}>
       {canEdit ? (
         <Button
           label="Want to go"
@@ -83,5 +83,6 @@ export function PlaceVotes({ tripId, place }: PlaceVotesProps): ReactElement | n
 }
 
 const styles = StyleSheet.create({
+  row: { maxWidth: '100%' },
   voters: { flexShrink: 1 },
 });

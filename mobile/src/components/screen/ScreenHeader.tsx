@@ -6,7 +6,7 @@ import { resetToTabs } from '../../routes/actions';
 import { SPACING } from '../../theme';
 import { IconButton } from '../IconButton';
 import { Row, Stack } from '../Stack';
-import { Text } from '../Text';
+import { MAX_PINNED_TEXT_SCALE, MaxTextScaleContext, Text } from '../Text';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -27,9 +27,10 @@ export function ScreenHeader({
   hasBackButton,
 }: ScreenHeaderProps): ReactElement {
   const navigation = useNavigation();
-  const availableWidth =
-    useWindowDimensions().width - RESERVED_WIDTH - (action ? MIN_ACTION_WIDTH : 0);
-  const fitsOneLine = title.length * AVERAGE_TITLE_CHARACTER_WIDTH <= availableWidth;
+  const { width, fontScale } = useWindowDimensions();
+  const characterWidth = AVERAGE_TITLE_CHARACTER_WIDTH * Math.min(fontScale, MAX_PINNED_TEXT_SCALE);
+  const availableWidth = width - RESERVED_WIDTH - (action ? MIN_ACTION_WIDTH : 0);
+  const fitsOneLine = title.length * characterWidth <= availableWidth;
 
   // An invite link that was opened before signing in has no screen below it.
   function goBack(): void {
@@ -37,20 +38,22 @@ export function ScreenHeader({
   }
 
   return (
-    <Row gap="md" style={styles.header}>
-      {hasBackButton && <IconButton icon={ArrowLeft} label="Back" onPress={goBack} />}
-      <Stack isFlexible>
-        <Text role="heading" variant={fitsOneLine ? 'title' : 'heading'} numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="meta" numberOfLines={2}>
-            {subtitle}
+    <MaxTextScaleContext value={MAX_PINNED_TEXT_SCALE}>
+      <Row gap="md" style={styles.header}>
+        {hasBackButton && <IconButton icon={ArrowLeft} label="Back" onPress={goBack} />}
+        <Stack isFlexible>
+          <Text role="heading" variant={fitsOneLine ? 'title' : 'heading'} numberOfLines={2}>
+            {title}
           </Text>
-        ) : null}
-      </Stack>
-      {action}
-    </Row>
+          {subtitle ? (
+            <Text variant="meta" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </Stack>
+        {action}
+      </Row>
+    </MaxTextScaleContext>
   );
 }
 

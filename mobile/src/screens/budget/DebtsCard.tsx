@@ -1,6 +1,7 @@
 import type { Debt, Trip } from '@daybyday/core';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { BottomSheet, Button, Card, ListRow, Row, Stack, Text } from '../../components';
 import { useDescribeDebt } from '../../hooks/debt-hooks';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
@@ -12,10 +13,15 @@ export interface DebtsCardProps {
   debts: Debt[];
 }
 
+/** At the default text size. With less, the button wraps so that no name or amount breaks. */
+const MIN_TEXT_WIDTH = 132;
+
 export function DebtsCard({ trip, debts }: DebtsCardProps): ReactElement {
   const canEdit = useCanEdit(trip.id);
   const describeDebt = useDescribeDebt(trip.id);
   const { ownMemberId } = useParticipants(trip.id);
+  const { fontScale } = useWindowDimensions();
+  const textStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH * fontScale };
   const ownDebts = debts.filter(
     (debt) => debt.debtorId === ownMemberId || debt.creditorId === ownMemberId,
   );
@@ -27,8 +33,8 @@ export function DebtsCard({ trip, debts }: DebtsCardProps): ReactElement {
     <Card gap="sm" padding={debts.length === 0 ? 'rows' : 'regular'}>
       {debts.length === 0 && <ListRow icon={CircleCheck} title="Everyone is settled up" />}
       {[...ownDebts, ...otherDebts].map((debt) => (
-        <Row key={debt.debtorId + debt.creditorId} gap="md">
-          <Stack isFlexible>
+        <Row key={debt.debtorId + debt.creditorId} shouldWrap>
+          <Stack style={textStyle}>
             <Text variant="bodyStrong">{describeDebt(debt)}</Text>
           </Stack>
           {canEdit && (

@@ -2,13 +2,14 @@ import { commentFieldsSchema, findPlanEvent, getPlanDay, type PlanEvent } from '
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, IconButton, Screen, useDiscardPrompt, useZodForm } from '../../components';
 import { getEventLabels } from '../../format';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useTripPlan } from '../../hooks/open-trip-hooks';
 import type { RouteProps } from '../../routes/routes';
+import { SPACING } from '../../theme';
 import { useEventActions } from '../itinerary/useEventActions';
 import { EventTickets } from '../tickets/EventTickets';
 import { BookingCard } from './detail/BookingCard';
@@ -100,9 +101,14 @@ export function EventDetailScreen({ route, navigation }: RouteProps<'EventDetail
           label="Delete event"
           icon={Trash}
           variant="destructive"
+          style={styles.deleteButton}
           onPress={() => confirmDeletion(event)}
         />
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  deleteButton: { marginTop: SPACING.xl },
+});

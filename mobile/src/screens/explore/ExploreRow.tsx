@@ -52,6 +52,6 @@ const styles = StyleSheet.create({
   main: { flex: 1, flexDirection: 'row', gap: SPACING.md, paddingVertical: SPACING.xs },
   text: { rowGap: 2 },
   // Only the name gives way to the Save button, so that the lines below it have the card's width.
-  name: { paddingRight: SPACING.xxl },
+  name: { paddingRight: SPACING.xxl, paddingBottom: 2 },
   save: { position: 'absolute', top: 0, right: SPACING.xs },
 });

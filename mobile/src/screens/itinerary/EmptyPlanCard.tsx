@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Compass from 'lucide-react-native/icons/compass';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -28,6 +29,12 @@ export function EmptyPlanCard({ tripId }: { tripId: string }): ReactElement {
           onPress={() => navigation.navigate('Guide', { tripId, shouldDraft: true })}
         />
       )}
+      <Button
+        label="Explore places"
+        icon={Compass}
+        variant="surface"
+        onPress={() => navigation.navigate('Explore', { tripId })}
+      />
     </Card>
   );
 }

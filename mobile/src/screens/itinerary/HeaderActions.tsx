@@ -6,7 +6,14 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { checkTrip, countBadgeIssues, type TripPlan } from '@daybyday/core';
 import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Badge, Button, Row, type ButtonProps } from '../../components';
+import {
+  Badge,
+  Button,
+  MAX_PINNED_TEXT_SCALE,
+  MaxTextScaleContext,
+  Row,
+  type ButtonProps,
+} from '../../components';
 import { formatCount } from '../../format';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
 import { useTripPlan } from '../../hooks/open-trip-hooks';
@@ -56,22 +63,24 @@ export const HeaderActions = memo(function HeaderActions({ tripId }: TripProps):
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   return (
     <>
-      <Row shouldWrap gap="xs">
-        <Pill
-          label="Map"
-          icon={MapIcon}
-          onPress={() => navigation.navigate('TripMap', { tripId })}
-        />
-        {canEdit && (
+      <MaxTextScaleContext value={MAX_PINNED_TEXT_SCALE}>
+        <Row shouldWrap gap="xs">
           <Pill
-            label="Guide"
-            icon={Sparkles}
-            onPress={() => navigation.navigate('Guide', { tripId })}
+            label="Map"
+            icon={MapIcon}
+            onPress={() => navigation.navigate('TripMap', { tripId })}
           />
-        )}
-        <CheckPill tripId={tripId} />
-        <Pill label="More" icon={Ellipsis} onPress={() => setIsMenuOpen(true)} />
-      </Row>
+          {canEdit && (
+            <Pill
+              label="Guide"
+              icon={Sparkles}
+              onPress={() => navigation.navigate('Guide', { tripId })}
+            />
+          )}
+          <CheckPill tripId={tripId} />
+          <Pill label="More" icon={Ellipsis} onPress={() => setIsMenuOpen(true)} />
+        </Row>
+      </MaxTextScaleContext>
       <MoreMenu tripId={tripId} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
     </>
   );

@@ -102,6 +102,12 @@ describe('TripMapScreen', () => {
     expect(getMap().props.pins).toMatchObject([{ isDistant: true }, { isDistant: false }]);
   });
 
+  it('starts with a pin of the fitted area selected', async () => {
+    await renderMap({ trip: { events: [FLIGHT] } });
+
+    expect(getSelectedPin().title).toBe(LISBON_AIRPORT.name);
+  });
+
   it('fits all pins when none is at the destination', async () => {
     await renderMap({ trip: { destinationLat: null, destinationLng: null, events: [FLIGHT] } });
 

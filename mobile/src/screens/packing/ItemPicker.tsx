@@ -2,6 +2,7 @@ import { listMissingItems } from '@daybyday/core';
 import { useNavigation } from '@react-navigation/native';
 import Backpack from 'lucide-react-native/icons/backpack';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
   Badge,
   Button,
@@ -20,6 +21,7 @@ import {
 } from '../../components';
 import { formatCount } from '../../format';
 import { useHasCompanions, useTripState } from '../../hooks/open-trip-hooks';
+import { SPACING } from '../../theme';
 import type { ItemOption } from './suggested-items';
 import { usePackingActions } from './usePackingActions';
 
@@ -28,9 +30,13 @@ export interface ItemPickerProps extends Pick<ScreenProps, 'title' | 'subtitle' 
   options: readonly ItemOption[];
 }
 
+/** At the default text size. */
+const MIN_HINT_WIDTH = 140;
+
 /** A screen that adds the ticked `options` to the packing list. It omits those that the list has. */
 export function ItemPicker({ tripId, options, ...screenProps }: ItemPickerProps): ReactElement {
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const hasCompanions = useHasCompanions(tripId);
   const { addMissingItems } = usePackingActions(tripId);
   const { runAction, isBusy } = useBusyAction();
@@ -96,12 +102,15 @@ export function ItemPicker({ tripId, options, ...screenProps }: ItemPickerProps)
         keyExtractor={(title) => title}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
-          <Row>
-            <Stack isFlexible>
-              {hasCompanions && (
-                <Text variant="caption">Only you will see these, unless marked Shared.</Text>
-              )}
-            </Stack>
+          <Row shouldWrap justify="flex-end" style={styles.header}>
+            {hasCompanions && (
+              <Text
+                variant="caption"
+                style={[styles.hint, { flexBasis: MIN_HINT_WIDTH * fontScale }]}
+              >
+                Only you will see these, unless marked Shared.
+              </Text>
+            )}
             <Button
               label={hasSelection ? 'Select none' : 'Select all'}
               variant="surface"
@@ -121,3 +130,8 @@ export function ItemPicker({ tripId, options, ...screenProps }: ItemPickerProps)
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { marginBottom: SPACING.sm },
+  hint: { flexGrow: 1, flexShrink: 1 },
+});

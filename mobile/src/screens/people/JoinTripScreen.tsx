@@ -53,7 +53,7 @@ function JoinForm({ initialCode }: { initialCode: string }): ReactElement {
         {initialCode === ''
           ? 'Paste your invite link, or enter the code from your invite email.'
           : "You've been invited to a trip."}{' '}
-        Everyone on it will see your name and email address.
+        Everyone on the trip will see your name and email address.
       </Text>
       <FormTextField
         control={form.control}

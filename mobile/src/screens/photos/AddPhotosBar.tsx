@@ -1,8 +1,10 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button, Row } from '../../components';
 import { numberImages } from '../../media/number-images';
+import { SPACING } from '../../theme';
 import { useAddFiles } from '../media/useAddFiles';
 import type { OpenPicker } from '../media/usePickFiles';
 
@@ -16,12 +18,12 @@ export function AddPhotosBar({ tripId }: { tripId: string }): ReactElement {
   }
 
   return (
-    <Row>
+    <Row shouldWrap>
       <Button
         label="Add photos"
         icon={Plus}
         size="large"
-        isFlexible
+        style={styles.button}
         isBusy={isAdding}
         onPress={() => addPhotos((pickers) => pickers.pickPhotos(MAX_PHOTOS_PER_PICK))}
       />
@@ -30,9 +32,14 @@ export function AddPhotosBar({ tripId }: { tripId: string }): ReactElement {
         icon={Camera}
         size="large"
         variant="outline"
+        style={styles.button}
         isDisabled={isAdding}
         onPress={() => addPhotos((pickers) => pickers.takePhoto())}
       />
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, paddingHorizontal: SPACING.md },
+});

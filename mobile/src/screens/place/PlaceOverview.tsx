@@ -67,7 +67,7 @@ export function PlaceOverview(props: PlaceOverviewProps): ReactElement {
         </Row>
       ) : null}
       {dayIndexes && <Badge icon={Check} label={describePlannedDays(dayIndexes)} />}
-      <Row>
+      <Row shouldWrap style={styles.actions}>
         <Button
           label="Look up in Maps"
           role="link"
@@ -77,13 +77,14 @@ export function PlaceOverview(props: PlaceOverviewProps): ReactElement {
           style={styles.link}
           onPress={() => lookUpPlace(place)}
         />
+        <PlaceVotes tripId={tripId} place={place} />
       </Row>
-      <PlaceVotes tripId={tripId} place={place} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   hours: { flex: 1 },
+  actions: { columnGap: SPACING.lg },
   link: { paddingHorizontal: 0, marginVertical: -SPACING.xs },
 });

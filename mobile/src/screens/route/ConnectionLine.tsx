@@ -1,19 +1,14 @@
 import {
   computeStraightDistanceM,
   estimateTravel,
-  type ConnectionMode,
   type PlaceInput,
   type TravelMode,
 } from '@daybyday/core';
-import BusFront from 'lucide-react-native/icons/bus-front';
-import CarFront from 'lucide-react-native/icons/car-front';
 import MoveDown from 'lucide-react-native/icons/move-down';
-import Plane from 'lucide-react-native/icons/plane';
-import Ship from 'lucide-react-native/icons/ship';
-import TrainFront from 'lucide-react-native/icons/train-front';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon, Row, Text, type IconComponent } from '../../components';
+import { Icon, Row, Text } from '../../components';
+import { CONNECTION_MODE_ICONS } from '../../components/event';
 import { capitalizeText, joinDetails, useFormatters } from '../../format';
 import { SPACING, useTheme } from '../../theme';
 import { findConnection, type RouteCatalogue } from './route-catalogue';
@@ -28,13 +23,6 @@ export interface ConnectionLineProps {
   isHidden: boolean;
 }
 
-const MODE_ICONS: Record<ConnectionMode, IconComponent> = {
-  train: TrainFront,
-  bus: BusFront,
-  car: CarFront,
-  ferry: Ship,
-  flight: Plane,
-};
 const ROUNDING_MINUTES = 5;
 
 /** By car, an estimated drive replaces a train, a bus or an unknown connection. */
@@ -66,7 +54,7 @@ export function ConnectionLine(props: ConnectionLineProps): ReactElement {
       style={[styles.line, { borderColor: colors.border }, props.isHidden && styles.hidden]}
     >
       <Icon
-        icon={connection ? MODE_ICONS[connection.mode] : MoveDown}
+        icon={connection ? CONNECTION_MODE_ICONS[connection.mode] : MoveDown}
         color="textSecondary"
         size={14}
       />

@@ -59,12 +59,7 @@ export function StopRow({
   }
 
   return (
-    <Row
-      shouldWrap
-      gap={undefined}
-      justify="flex-end"
-      style={[styles.row, { backgroundColor: colors.surface }]}
-    >
+    <Row shouldWrap gap={undefined} style={[styles.row, { backgroundColor: colors.surface }]}>
       <View style={styles.handle}>
         {canEdit && <Icon icon={GripVertical} color="textSecondary" size={18} />}
         <View style={[styles.dot, { backgroundColor: color }]} />
@@ -82,7 +77,7 @@ export function StopRow({
           {nameAndDates}
         </View>
       )}
-      <Row gap={undefined}>
+      <Row gap={undefined} style={styles.stepper}>
         {canEdit &&
           (nightCount > 1 ? (
             <StepButton
@@ -124,7 +119,9 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.sm,
   },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: RADII.pill },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 96, justifyContent: 'center' },
+  // The stepper wraps to its own line before a name has to break.
+  name: { flexGrow: 1, maxWidth: '80%', justifyContent: 'center' },
+  stepper: { marginLeft: 'auto' },
   nights: { minWidth: 66 },
   stepTarget: { alignItems: 'center', justifyContent: 'center', width: MIN_TOUCH_SIZE },
   stepCircle: { padding: SPACING.sm, borderWidth: 1, borderRadius: RADII.pill },

@@ -1,8 +1,9 @@
 import type { LocalDate, Place } from '@daybyday/core';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { IconTile, Row, Stack, Text } from '../../components';
 import { getPlaceIcon } from '../../components/event';
+import { SPACING } from '../../theme';
 import { EditPlaceButton } from '../place-picker/EditPlaceButton';
 import { AboutButton } from '../place/AboutButton';
 import { PlaceDetails } from '../place/PlaceDetails';
@@ -16,9 +17,14 @@ export interface PlaceSummaryProps {
   date?: LocalDate;
 }
 
+/** In a narrower window, two buttons side by side leave too little width for the name. */
+const MIN_WIDTH_FOR_BUTTON_ROW = 360;
+
 /** The name and the address can be selected, to be pasted into a taxi app. */
 export function PlaceSummary({ place, meta, date }: PlaceSummaryProps): ReactElement {
   const { openPlace, placeSheet } = usePlaceSheet({ tripId: place.tripId, date });
+  const { width, fontScale } = useWindowDimensions();
+  const flexDirection = width / fontScale >= MIN_WIDTH_FOR_BUTTON_ROW ? 'row' : 'column';
   return (
     <>
       <Row gap="md">
@@ -34,8 +40,10 @@ export function PlaceSummary({ place, meta, date }: PlaceSummaryProps): ReactEle
           )}
           {meta ? <Text variant="meta">{meta}</Text> : null}
         </Stack>
-        {place.providerPlaceId === null && <EditPlaceButton key={place.id} place={place} />}
-        <AboutButton place={place} onOpen={openPlace} />
+        <Stack style={[styles.buttons, { flexDirection }]}>
+          {place.providerPlaceId === null && <EditPlaceButton key={place.id} place={place} />}
+          <AboutButton place={place} onOpen={openPlace} />
+        </Stack>
       </Row>
       <PlaceDetails place={place} />
       {placeSheet}
@@ -45,4 +53,5 @@ export function PlaceSummary({ place, meta, date }: PlaceSummaryProps): ReactEle
 
 const styles = StyleSheet.create({
   text: { rowGap: 2 },
+  buttons: { marginHorizontal: -SPACING.sm },
 });

@@ -62,7 +62,7 @@ function TripChoice({ route, navigation }: RouteProps<'ShareTarget'>): ReactElem
             icon={Luggage}
             tone={timing.isPast ? 'neutral' : 'accent'}
             title={trip.title}
-            subtitle={trip.destination}
+            subtitle={trip.destination === trip.title ? undefined : trip.destination}
             meta={joinDetails(formatDateRange(trip.startDate, trip.endDate, timing), timing.label)}
             hasChevron
             onPress={() => navigation.replace(targetName, { tripId: trip.id, ...route.params })}

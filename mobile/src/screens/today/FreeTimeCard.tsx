@@ -12,7 +12,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, type ReactElement } from 'react';
 import { Button, Card, IconButton, ListRow, SectionHeader } from '../../components';
 import { getPlaceIcon } from '../../components/event';
-import { joinDetails, useFormatters } from '../../format';
+import { useFormatters } from '../../format';
 import { describePlaceHours, describeVisitLength } from '../../format/describe-place';
 import { useExploreAreas } from '../../hooks/explore-hooks';
 import { useTripState } from '../../hooks/open-trip-hooks';
@@ -45,16 +45,15 @@ export function FreeTimeCard({ plan, agenda, now }: FreeTimeCardProps): ReactEle
 
   function renderVisit({ place, travel, event }: NearbyVisit): ReactElement {
     const distanceText = formatters.formatDistance(travel.distanceM);
+    const lengthText = describeVisitLength(place, formatters);
+    const hoursText = describePlaceHours(place, agenda.date, formatters);
     return (
       <ListRow
         key={getPlaceKey(place)}
         icon={getPlaceIcon(place)}
         title={place.name}
         subtitle={`${distanceText} from ${offer?.originName ?? 'the centre'}`}
-        meta={joinDetails(
-          describeVisitLength(place, formatters),
-          describePlaceHours(place, agenda.date, formatters),
-        )}
+        meta={[lengthText && `Takes ${lengthText}`, hoursText].filter(Boolean).join('\n')}
         action={
           canEdit && (
             <IconButton

@@ -17,6 +17,9 @@ import {
 import { useReminderPreferences } from '../../../hooks/session-hooks';
 import type { EventProps } from './event-props';
 
+/** A longer title would push the times and the code below the first screen. */
+const MAX_LARGE_TITLE_LENGTH = 40;
+
 /** "AM" and "PM" are small, so that two times fit side by side. */
 function LargeTime({ time }: { time: LocalTime }): ReactElement {
   const { formatTime } = useFormatters();
@@ -74,7 +77,11 @@ export function SummaryCard({ event }: EventProps): ReactElement {
   const lengthText = describeLength(event, useFormatters());
   return (
     <Card isTinted gap="md">
-      <Text role="heading" variant="title" selectable>
+      <Text
+        role="heading"
+        variant={event.title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+        selectable
+      >
         {event.title}
       </Text>
       <Columns>
