@@ -258,6 +258,14 @@ describe('TripMapScreen', () => {
     expect(getOpenEvent().title).toBe('Organ recital');
   });
 
+  it('leads from an empty map to Explore', async () => {
+    const { navigation } = await renderMap({ trip: {} });
+
+    await pressControl('Explore places');
+
+    expect(navigation.getCurrentRoute().name).toBe('Explore');
+  });
+
   it('says how to fill an empty map', async () => {
     await renderMap({ trip: {} });
 

@@ -4,7 +4,7 @@ import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useCallback, useState, type ReactElement } from 'react';
-import { Banner, Chip, EmptyState, IconButton, Screen } from '../../components';
+import { Banner, Button, Chip, EmptyState, IconButton, Screen } from '../../components';
 import { DayStrip } from '../../components/event';
 import { CardMap } from '../../components/map/CardMap';
 import { useMapUnavailableNotice } from '../../components/map/useMapUnavailableNotice';
@@ -81,7 +81,13 @@ export function TripMapScreen({ route, navigation }: RouteProps<'TripMap'>): Rea
         icon={MapPin}
         title={day ? 'No places this day' : 'No places yet'}
         message="An event shows here once it has a place."
-      />
+      >
+        <Button
+          label="Explore places"
+          variant="tonal"
+          onPress={() => navigation.navigate('Explore', { tripId })}
+        />
+      </EmptyState>
     );
   }
 

@@ -54,20 +54,22 @@ export function DraftDayCard({
   return (
     <Card gap="sm" isHighlighted={isAccepted}>
       <Touchable aria-expanded={isExpanded} onPress={onToggle}>
-        <Row>
-          <Stack gap="xs" isFlexible>
-            <Text variant="meta">{dayName}</Text>
-            <Text variant="bodyStrong">{day.title || day.destinationName}</Text>
-            {!isExpanded && <Text variant="caption">{joinDetails(...sightTitles)}</Text>}
-            {!isExpanded && hasWarning && (
-              <Badge label="Has a warning" tone="warning" icon={TriangleAlert} />
-            )}
-          </Stack>
-          <Badge
-            label={acceptedCount > 0 ? `${acceptedCount} of ${cards.length}` : 'Review'}
-            icon={isAccepted ? Check : undefined}
-          />
-        </Row>
+        <Stack gap="xs">
+          <Row>
+            <Stack gap="xs" isFlexible>
+              <Text variant="meta">{dayName}</Text>
+              <Text variant="bodyStrong">{day.title || day.destinationName}</Text>
+            </Stack>
+            <Badge
+              label={acceptedCount > 0 ? `${acceptedCount} of ${cards.length}` : 'Review'}
+              icon={isAccepted ? Check : undefined}
+            />
+          </Row>
+          {!isExpanded && <Text variant="caption">{joinDetails(...sightTitles)}</Text>}
+          {!isExpanded && hasWarning && (
+            <Badge label="Has a warning" tone="warning" icon={TriangleAlert} />
+          )}
+        </Stack>
       </Touchable>
       {isExpanded &&
         cards.map((card) => (
