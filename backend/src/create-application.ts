@@ -13,6 +13,7 @@ import { z } from 'zod';
 import { AppModule, type Adapters } from './app.module.ts';
 import { ApiExceptionFilter } from './common/api-exception.filter.ts';
 import { ApiException } from './common/api-exception.ts';
+import { assertJsonValueCount } from './common/assert-json-value-count.ts';
 import { checkSchemaVersion } from './common/check-schema-version.ts';
 import { createNestLogger, createRequestLogger } from './common/logging.ts';
 import type { AppConfig } from './config/app-config.ts';
@@ -74,7 +75,13 @@ export async function createApplication(
   }
   application.use(checkSchemaVersion);
   application.use(compression(FAST_COMPRESSION));
-  application.use('/sync', express.json({ limit: MAX_SYNC_REQUEST_BYTES }));
+  application.use(
+    '/sync',
+    express.json({
+      limit: MAX_SYNC_REQUEST_BYTES,
+      verify: (_request, _response, body) => assertJsonValueCount(body),
+    }),
+  );
   application.use(express.json({ limit: MAX_JSON_BODY_BYTES }));
   application.useGlobalPipes(createValidationPipe());
   application.useGlobalFilters(new ApiExceptionFilter(logger));

@@ -15,7 +15,13 @@ export function createSparseObjectSchema(
     }
     const output: Record<string, unknown> = {};
     for (const [key, value] of Object.entries(input)) {
-      const result = schemaByKey.get(key)?.safeParse(value);
+      const schema = schemaByKey.get(key);
+      // `validate` stops at the first issue, whereas `safeParse` collects one per invalid item.
+      if (Array.isArray(value) && schema?.validate(value) === false) {
+        context.addIssue({ code: 'custom', path: [key], message: `${key} is not a valid list` });
+        return z.NEVER;
+      }
+      const result = schema?.safeParse(value);
       if (result?.success) {
         output[key] = result.data;
       } else {
