@@ -5,9 +5,8 @@ export default defineConfig({
   test: {
     include: ['{src,test}/**/*.spec.ts'],
     globalSetup: 'test/support/global-setup.ts',
-    setupFiles: 'test/support/child-process-setup.ts',
     isolate: false,
-    testTimeout: 60_000,
+    testTimeout: 180_000,
     hookTimeout: 180_000,
   },
 });

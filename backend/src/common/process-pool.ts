@@ -1,10 +1,12 @@
-import { extname, join } from 'node:path';
+import { join } from 'node:path';
 import workerpool, { type Pool } from 'workerpool';
 
-/** Returns a pool of child processes that run the script `scriptName` of `directory`. */
-export function createProcessPool(directory: string, scriptName: string, maxWorkers: number): Pool {
-  // The extension is `.js` in the build, and `.ts` in the source.
-  return workerpool.pool(join(directory, scriptName + extname(import.meta.filename)), {
+/** A child process runs the build, even if its parent runs from the source, as in tests. */
+const BUILD_DIRECTORY = join(import.meta.dirname, '../../dist');
+
+/** Returns a pool of child processes that run `scriptPath`, which is relative to the build. */
+export function createProcessPool(scriptPath: string, maxWorkers: number): Pool {
+  return workerpool.pool(join(BUILD_DIRECTORY, scriptPath), {
     workerType: 'process',
     maxWorkers,
     workerTerminateTimeout: 10,

@@ -19,7 +19,7 @@ function throwUnsupportedPhoto(): never {
  */
 @Injectable()
 export class PhotoConverter implements OnApplicationShutdown {
-  private readonly pool = createProcessPool(import.meta.dirname, 'encode-photo.worker', 1);
+  private readonly pool = createProcessPool('media/encode-photo.worker.js', 1);
 
   /** Re-encodes an uploaded photo as upright JPEGs without its location or any other metadata. */
   async convertPhoto(bytes: Buffer): Promise<Record<MediaVariant, Buffer>> {

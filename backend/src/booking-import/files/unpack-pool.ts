@@ -21,8 +21,7 @@ const TIMEOUT_FAILURE: FileFailure = { problem: { code: 'file_timeout' } };
 export class UnpackPool implements OnApplicationShutdown {
   private readonly logger = new Logger(UnpackPool.name);
   private readonly pool = createProcessPool(
-    import.meta.dirname,
-    'open-file.worker',
+    'booking-import/files/open-file.worker.js',
     MAX_PROCESS_COUNT,
   );
 

@@ -1,2 +1,0 @@
-// The child processes that open booking files run from their TypeScript source in tests.
-process.env.NODE_OPTIONS = '--import tsx --conditions=daybyday-source';
