@@ -16,7 +16,19 @@ module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver.js',
   testMatch: ['<rootDir>/{src,test}/**/*.spec.{ts,tsx}'],
-  testTimeout: 60_000,
+  testTimeout: 180_000,
+  // Reading a global through Jest's sandbox is slow.
+  sandboxInjectedGlobals: [
+    'Array',
+    'Error',
+    'JSON',
+    'Map',
+    'Math',
+    'Number',
+    'Object',
+    'Set',
+    'String',
+  ],
   setupFiles: [
     'react-native-gesture-handler/jestSetup.js',
     '@shopify/flash-list/jestSetup.js',

@@ -1,3 +1,6 @@
+// React records a stack for each element in development, and Jest raises the depth to 100.
+Error.stackTraceLimit = 10;
+
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );

@@ -93,6 +93,7 @@ describe('the event', () => {
       'Copy confirmation code K7Q2XM',
       'About Castle',
       'Directions to Castle',
+      'Report comment',
     ]);
   });
 });
