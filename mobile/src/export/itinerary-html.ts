@@ -82,7 +82,7 @@ export function renderItineraryHtml(plan: TripPlan, formatters: Formatters): str
   const summary = joinDetails(
     plan.destination !== plan.title && plan.destination,
     formatters.formatDateRange(plan.startDate, plan.endDate, { hasYear: true }),
-    formatCount(plan.travellers, 'traveller'),
+    plan.travellers > 1 && formatCount(plan.travellers, 'traveller'),
   );
   const days = buildDayTimelines(plan).map((day) => renderDay(day, plan, formatters));
   return `<!doctype html>

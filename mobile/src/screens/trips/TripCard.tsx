@@ -44,7 +44,8 @@ export function TripCard({ trip, timing }: TripCardProps): ReactElement {
             {joinDetails(
               formatDateRange(trip.startDate, trip.endDate, timing),
               timing.label,
-              formatCount(trip.travellers, 'traveller').replace(' ', NO_BREAK_SPACE),
+              // The default of 1 would be wrong once companions have joined.
+              trip.travellers > 1 && formatCount(trip.travellers, 'traveller').replace(' ', NO_BREAK_SPACE),
             )}
           </Text>
         </Stack>

@@ -70,6 +70,12 @@ describe('TripsScreen', () => {
     expect(screen.getByText('3–5 Jun · in 12 days · 2 travellers')).toBeOnTheScreen();
   });
 
+  it('leaves out the default of one traveller', async () => {
+    await renderScreen('Trips', { trip: { travellers: 1 } });
+
+    expect(screen.getByText('3–5 Jun · in 12 days')).toBeOnTheScreen();
+  });
+
   it('lists upcoming trips soonest first, then past trips latest first', async () => {
     const backend = new FakeBackend();
     for (const month of ['01', '09', '03', '07']) {
