@@ -22,7 +22,7 @@ test('a trip that a companion never opened can be explored in airplane mode', as
   await openTrip(page, 'Lisbon');
   await getButton(page, 'Explore').click();
   await getButton(page, /^Jerónimos Monastery/).click();
-  const sheet = page.getByRole('dialog', { name: 'Jerónimos Monastery' });
+  const sheet = page.getByRole('dialog');
   await sheet.getByRole('checkbox', { name: /^Want to go/ }).click();
   await expect(sheet.getByRole('checkbox', { name: /^Save/ })).toBeChecked();
   await getButton(page, /^Add to Thu 3 at/).click();

@@ -1,7 +1,13 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell draws no browser window, so it needs the least CPU.
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 function findChromiumPath() {
   const path =

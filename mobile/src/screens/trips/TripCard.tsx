@@ -45,7 +45,8 @@ export function TripCard({ trip, timing }: TripCardProps): ReactElement {
               formatDateRange(trip.startDate, trip.endDate, timing),
               timing.label,
               // The default of 1 would be wrong once companions have joined.
-              trip.travellers > 1 && formatCount(trip.travellers, 'traveller').replace(' ', NO_BREAK_SPACE),
+              trip.travellers > 1 &&
+                formatCount(trip.travellers, 'traveller').replace(' ', NO_BREAK_SPACE),
             )}
           </Text>
         </Stack>
