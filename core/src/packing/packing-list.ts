@@ -57,7 +57,10 @@ function listPersonalItems(state: PackingState): PackingItem[] {
   const itemByKey = new Map<string, PackingItem>();
   for (const copy of listLiveRecords(state.personalPackingItem).sort(compareByCreation)) {
     const item = itemByKey.get(getCopyKey(copy)) ?? copy;
-    itemByKey.set(getCopyKey(copy), { ...item, checked: item.checked || copy.checked });
+    itemByKey.set(
+      getCopyKey(copy),
+      copy.checked && !item.checked ? { ...item, checked: true } : item,
+    );
   }
   return Array.from(itemByKey.values());
 }

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { buildTrip } from '../../test/build-trip.ts';
 import { CASTLE, CATHEDRAL, MADRID_HOTEL, TOWER } from '../../test/places.ts';
+import { convertMinutesToTime } from '../time/index.ts';
 import { findBestVisit } from './find-best-visit.ts';
 
 const LISBON = { destinationLat: 38.7223, destinationLng: -9.1393 };
@@ -46,6 +47,20 @@ it('waits until the place is open', () => {
 
 it('skips a full day', () => {
   expect(findVisit({ events: [{ place: CATHEDRAL, durationMin: 600 }] }).dayIndex).toBe(1);
+});
+
+it.each([
+  [8, { dayIndex: 0, startTime: '16:15' }],
+  [10, { dayIndex: 1, startTime: '09:00' }],
+])('finds the first gap that is long enough after %i hourly calls', (callCount, expectedVisit) => {
+  const events = Array.from({ length: callCount }, (_, index) => ({
+    startTime: convertMinutesToTime((9 + index) * 60),
+    durationMin: 15,
+  }));
+
+  const visit = findVisit({ events, place: { timezone: 'Europe/Lisbon' }, date: '2027-06-03' });
+
+  expect(visit).toEqual(expectedVisit);
 });
 
 it('skips the days and the hours that have passed', () => {

@@ -16,7 +16,7 @@ import {
   getFinalPlace,
   isSameRegion,
 } from '../travel/index.ts';
-import { planVisit } from './plan-visit.ts';
+import { isDayOccupied, planVisit } from './plan-visit.ts';
 
 export interface BestVisit {
   day: PlanDay;
@@ -74,6 +74,7 @@ function listCandidateDays(plan: TripPlan, place: PlaceInput, now: Instant): Can
   const maxPlannedMinutes = PACE_LIMIT_MINUTES[plan.pace] - getVisitDefaults(place).durationMin;
   return plan.days
     .filter((day) => day.date >= today && computePlannedMinutes(day) <= maxPlannedMinutes)
+    .filter((day) => !isDayOccupied(plan, day, place, now))
     .flatMap((day) => {
       const base = findLocalBase(plan, day, place);
       if (!base) {

@@ -1,8 +1,13 @@
-import type { PlanDay, TripPlan } from '../plan/index.ts';
+import { isBlockingEvent, type PlanDay, type TripPlan } from '../plan/index.ts';
 import { scheduleDay, type UnscheduledReason } from './schedule-day.ts';
 import { MEAL_WINDOWS, type StartLimits } from './stop.ts';
 import type { PlaceCategory } from '../schemas/index.ts';
-import { convertToWallClock, MS_PER_MINUTE, type Instant } from '../time/index.ts';
+import {
+  convertToInstant,
+  convertToWallClock,
+  MS_PER_MINUTE,
+  type Instant,
+} from '../time/index.ts';
 import type { NewEvent } from '../events/event-input.ts';
 import { suggestEventTitle } from '../events/suggest-title.ts';
 import type { PlaceInput } from '../places/place-input.ts';
@@ -62,6 +67,30 @@ function listStartRanges(
       date === day.date && time > range.earliestStart ? { ...range, earliestStart: time } : range,
     )
     .filter(({ earliestStart, latestStart }) => earliestStart <= latestStart);
+}
+
+/** A quick test that ignores travel and opening hours: if it holds, `planVisit` finds no slot. */
+export function isDayOccupied(
+  plan: TripPlan,
+  day: PlanDay,
+  place: PlaceInput,
+  now: Instant,
+): boolean {
+  const { timezone } = place;
+  if (!timezone) {
+    return false;
+  }
+  const durationMs = getVisitDefaults(place).durationMin * MS_PER_MINUTE;
+  const events = day.events.filter(isBlockingEvent);
+  return listStartRanges(plan, day, place, now).every(({ earliestStart, latestStart }) => {
+    let start = convertToInstant(day.date, earliestStart, timezone);
+    for (const { startInstant, endInstant } of events) {
+      if (startInstant < start + durationMs) {
+        start = Math.max(start, endInstant);
+      }
+    }
+    return start > convertToInstant(day.date, latestStart, timezone);
+  });
 }
 
 function planInFirstFreeRange(

@@ -8,6 +8,9 @@ export interface ScreenListProps<Item> extends FlashListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
 }
 
+/** `overrideProps` for short rows. By default, a list mounts two items per layout pass. */
+export const SHORT_ROW_PROPS = { initialDrawBatchSize: 16 };
+
 function Separator(): ReactElement {
   return <View style={styles.separator} />;
 }

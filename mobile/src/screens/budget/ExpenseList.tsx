@@ -1,7 +1,7 @@
 import type { Expense, Trip } from '@daybyday/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CardSegment, ScreenList, SectionHeader } from '../../components';
+import { CardSegment, ScreenList, SectionHeader, SHORT_ROW_PROPS } from '../../components';
 import { useMoneyFormatter } from '../../format';
 import { useParticipants } from '../../hooks/useParticipants';
 import { SPACING } from '../../theme';
@@ -56,6 +56,7 @@ export function ExpenseList({ trip, sections, header }: ExpenseListProps): React
   return (
     <ScreenList
       data={items}
+      overrideProps={SHORT_ROW_PROPS}
       keyExtractor={({ section, expense }) => expense?.id ?? section.title}
       getItemType={({ expense }) => (expense ? 'row' : 'heading')}
       renderItem={({ item }) => renderItem(item)}

@@ -1,7 +1,7 @@
 import { getPlaceKey, type Coordinates, type PlaceInput } from '@daybyday/core';
 import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useLayoutEffect, useRef, type ReactElement } from 'react';
-import { ScreenList } from '../../components';
+import { ScreenList, SHORT_ROW_PROPS } from '../../components';
 import { useTripState } from '../../hooks/open-trip-hooks';
 import { useSavedPlaces } from '../place/useSavedPlaces';
 import { ExploreRow } from './ExploreRow';
@@ -31,6 +31,7 @@ export const ExploreList = memo(function ExploreList(props: ExplorePlacesProps):
     <ScreenList
       ref={listRef}
       data={places}
+      overrideProps={SHORT_ROW_PROPS}
       keyExtractor={getPlaceKey}
       maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item: place }) => (

@@ -7,7 +7,15 @@ import {
 import Backpack from 'lucide-react-native/icons/backpack';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, CardSegment, EmptyState, Screen, ScreenList, SectionHeader } from '../../components';
+import {
+  Card,
+  CardSegment,
+  EmptyState,
+  Screen,
+  ScreenList,
+  SectionHeader,
+  SHORT_ROW_PROPS,
+} from '../../components';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
 import { useTripPlan } from '../../hooks/open-trip-hooks';
 import type { RouteProps } from '../../routes/routes';
@@ -69,6 +77,7 @@ export function PackingScreen({ route }: RouteProps<'Packing'>): ReactElement {
     >
       <ScreenList
         data={listItems}
+        overrideProps={SHORT_ROW_PROPS}
         keyExtractor={({ group, item }) => item?.id ?? group.category}
         getItemType={({ item }) => (item ? 'row' : 'heading')}
         renderItem={({ item }) => renderItem(item)}

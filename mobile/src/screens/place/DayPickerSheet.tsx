@@ -9,7 +9,14 @@ import {
 } from '@daybyday/core';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
-import { BottomSheet, Card, ListRow, Text, type BottomSheetProps } from '../../components';
+import {
+  BottomSheet,
+  Card,
+  ListRow,
+  SHORT_ROW_PROPS,
+  Text,
+  type BottomSheetProps,
+} from '../../components';
 import { joinDetails, useFormatters } from '../../format';
 import { useNow } from '../../hooks/useNow';
 import { useTripPlan } from '../../hooks/open-trip-hooks';
@@ -95,6 +102,7 @@ export function DayPicker(props: DayPickerProps): ReactElement {
       {isLong ? (
         <FlashList
           data={days}
+          overrideProps={SHORT_ROW_PROPS}
           drawDistance={DRAW_DISTANCE}
           initialScrollIndex={findLikelyDay(plan, props.place, now).index}
           renderItem={({ item }) => renderDay(item)}

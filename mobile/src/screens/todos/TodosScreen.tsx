@@ -9,7 +9,15 @@ import {
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { Button, Card, EmptyState, Screen, ScreenList, SectionHeader } from '../../components';
+import {
+  Button,
+  Card,
+  EmptyState,
+  Screen,
+  ScreenList,
+  SectionHeader,
+  SHORT_ROW_PROPS,
+} from '../../components';
 import { useTripPlan, useTripState } from '../../hooks/open-trip-hooks';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
 import { useDeviceDate } from '../../hooks/useDeviceDate';
@@ -80,6 +88,7 @@ export function TodosScreen({ route }: RouteProps<'Todos'>): ReactElement {
     >
       <ScreenList
         data={items}
+        overrideProps={SHORT_ROW_PROPS}
         keyExtractor={({ type, id }) => `${type}/${id}`}
         getItemType={({ type }) => type}
         renderItem={renderItem}
