@@ -201,12 +201,7 @@ export class InMemoryServer {
     return () => {
       this.tripsById.clear();
       for (const [tripId, trip] of backupTrips) {
-        const changeSets = trip.changeSets.filter(({ status }) => status !== 'applied');
-        this.tripsById.set(tripId, {
-          ...trip,
-          changeSets,
-          restoredChangeSetCount: changeSets.length,
-        });
+        this.tripsById.set(tripId, { ...trip, restoredChangeSetCount: trip.changeSets.length });
         this.saveRecoveredVersion(tripId, backupEpoch, {
           version: trip.version,
           offeredBy: null,

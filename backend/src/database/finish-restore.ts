@@ -27,12 +27,6 @@ const REVOKE_CREDENTIALS_SQL = `
   DELETE FROM trip_links`;
 
 /**
- * A set that is still in a phone's queue is merged again. Its stored result would hide that a later
- * write replaced its values, if the restore lost that conflict.
- */
-const DELETE_APPLIED_SETS_SQL = "DELETE FROM change_sets WHERE status = 'applied'";
-
-/**
  * Starts a new `databaseEpoch`, which makes each phone offer its copies and then replace them, and
  * revokes every sign-in, code and link. Returns the number of trips.
  */
@@ -43,7 +37,6 @@ export async function finishRestore(databaseUrl: string): Promise<number> {
     await client.query(STORE_BACKUP_VERSIONS_SQL);
     await client.query('INSERT INTO restores (epoch) VALUES ($1)', [new Date().toISOString()]);
     await client.query(REVOKE_CREDENTIALS_SQL);
-    await client.query(DELETE_APPLIED_SETS_SQL);
     const { rowCount } = await client.query(ADVANCE_VERSIONS_SQL);
     await client.query('COMMIT');
     return rowCount ?? 0;

@@ -1,5 +1,5 @@
 import { MAX_RECORDS_PER_TRIP } from '../limits.ts';
-import type { Op, Trip } from '../schemas/index.ts';
+import type { ChangeSet, Op, Trip } from '../schemas/index.ts';
 import { addDaysToDate, countDaysBetween } from '../time/index.ts';
 import { hasValues } from './field-values.ts';
 import { findDiscardedEdits } from './merge-delete.ts';
@@ -31,8 +31,14 @@ function isOpOutdated(state: TripState, op: Op): boolean {
 }
 
 /** New dates for the trip or its days cannot merge per field, so a concurrent edit rejects them. */
-export function assertDateChangeIsCurrent(state: TripState, ops: readonly Op[]): void {
-  if (ops.some(isDateChange) && ops.some((op) => isOpOutdated(state, op))) {
+export function assertDateChangeIsCurrent(state: TripState, { id, ops }: ChangeSet): void {
+  // After a restore of the server, a companion's copy can have returned this set's own writes.
+  const isRecovered = (op: Op): boolean => state[op.entity].get(op.id)?.revisionId === id;
+  if (
+    ops.some(isDateChange) &&
+    !ops.some(isRecovered) &&
+    ops.some((op) => isOpOutdated(state, op))
+  ) {
     throw new ChangeSetRejection('date_change_conflict');
   }
 }

@@ -47,7 +47,7 @@ function* runMerge(
     throw new ChangeSetRejection('unknown_trip');
   }
   if (changeSet.undoneChangeSetId === null) {
-    assertDateChangeIsCurrent(transaction.state, changeSet.ops);
+    assertDateChangeIsCurrent(transaction.state, changeSet);
     for (const op of changeSet.ops) {
       mergeOp(transaction, op);
       yield;

@@ -22,12 +22,13 @@ export function mergeDismissals(transaction: MergeTransaction, ids: readonly str
  * server, a set that is sent again can lose to a later write, and its undo then changes nothing.
  */
 function isStillOverwritten({ state, revision }: MergeTransaction, lostValue: LostValue): boolean {
-  const { kind, recordEntity, recordId, winnerId, lostValues, keptValues } = lostValue;
+  const { kind, recordEntity, recordId, authorId, winnerId, lostValues, keptValues } = lostValue;
   if (kind !== 'overwritten' || winnerId !== revision.author.id) {
     return false;
   }
   const record = state[recordEntity as WritableEntity].get(recordId) ?? {};
-  return !hasValues(record, lostValues) && !hasValues(record, keptValues ?? {});
+  const isUndoneValue = authorId === winnerId && hasValues(record, keptValues ?? {});
+  return !hasValues(record, lostValues) && !isUndoneValue;
 }
 
 /** Withdraws the lost values that the undone set caused, and restores those that it removed. */

@@ -15,6 +15,8 @@ interface CopyContext {
   isSuperseded: boolean;
   /** The ids of the change sets that were committed on the copy's phone. */
   localIds?: ReadonlySet<string | undefined>;
+  /** The copy with the phone's queue applied. */
+  shownState?: TripState;
 }
 
 function listMissingRecordOps(copy: TripState, state: TripState): Op[] {
@@ -71,7 +73,7 @@ function listMissingDeletionOps(copy: TripState, state: TripState, userId: strin
 export function listUnrecoveredOps(
   copy: TripState,
   recoveredState: TripState,
-  { userId, isSuperseded, localIds = new Set() }: CopyContext,
+  { userId, isSuperseded, localIds = new Set(), shownState = copy }: CopyContext,
 ): Op[] {
   const chosenDayIds = new Set(
     listLiveRecords(copy.event)
@@ -89,7 +91,19 @@ export function listUnrecoveredOps(
     return !isSuperseded || (isOwnValue && (winnerId !== userId || isReplacedRemotely || isTie));
   }
 
-  const replacedOps = groupConflicts(listLostFields(copy, recoveredState).filter(isListed)).map(
+  /** If the backup had applied a queued set, sending it again reports no later write. */
+  function isReplacedQueuedValue({ record, fieldName, winningId, conflict }: LostField): boolean {
+    const copied = copy[conflict.entity].get(record.id);
+    const copiedId = copied && getFieldRevision(copied, fieldName)?.id;
+    const isQueued = getFieldRevision(record, fieldName)?.id !== copiedId;
+    return isQueued && winningId !== copiedId && !localIds.has(winningId);
+  }
+
+  const lostFields = [
+    ...listLostFields(copy, recoveredState).filter(isListed),
+    ...listLostFields(shownState, recoveredState).filter(isReplacedQueuedValue),
+  ];
+  const replacedOps = groupConflicts(lostFields).map(
     ({ entity, id, keptValues, lostValues }): Op => ({
       op: keptValues ? 'update' : 'create',
       entity,

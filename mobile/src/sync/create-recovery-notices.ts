@@ -1,20 +1,25 @@
 import { createChangeSet, createId, getRecordLabel, listUnrecoveredOps } from '@daybyday/core';
-import type { StoredTrip } from '../database/trip-types';
+import type { StoredTrip, TripReplica } from '../database/trip-types';
 import type { Pull } from './apply-pull';
 import { createRefusedEdit } from './create-notices';
 import type { SyncNotice } from './notice-types';
 
 /** Lists what `copy` held and `recoveredTrip` lacks, if `pull` followed a restore of the server. */
 export function createRecoveryNotices(
-  copy: StoredTrip,
+  copy: TripReplica,
   recoveredTrip: StoredTrip,
   { recovery, receivedAt }: Pull,
   userId: string,
 ): SyncNotice[] {
-  const { tripId, pulledState, history } = copy;
+  const { tripId, pulledState, history, state: shownState } = copy;
   const localIds = new Set(history.map(({ id }) => id));
   const ops = recovery
-    ? listUnrecoveredOps(pulledState, recoveredTrip.pulledState, { ...recovery, userId, localIds })
+    ? listUnrecoveredOps(pulledState, recoveredTrip.pulledState, {
+        ...recovery,
+        userId,
+        localIds,
+        shownState,
+      })
     : [];
   if (ops.length === 0) {
     return [];

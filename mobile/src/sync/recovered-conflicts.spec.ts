@@ -77,6 +77,25 @@ describe("an unpulled conflict between one user's phones before a restore", () =
   });
 });
 
+it('lists a queued value that the backup had applied and a companion replaced', async () => {
+  const { backend, phone, companionPhone, pollOnce } = await setUpBackup();
+  await phone.setOnline(false);
+  companionPhone.interceptRequest = DROP_RESPONSE;
+  await companionPhone.updateEvent({ note: 'Earlier' });
+  await pollOnce();
+  await companionPhone.setOnline(false);
+  const restoreBackup = backend.server.createBackup();
+  await phone.updateEvent({ note: 'Later' });
+  await phone.setOnline(true);
+  restoreBackup();
+  await pollOnce();
+
+  companionPhone.interceptRequest = FORWARD_ALL;
+  await companionPhone.setOnline(true);
+
+  expect(companionPhone.notices[0].edits[0].records[0].values.note).toBe('Earlier');
+});
+
 it('keeps a recovered conflict if the undo of its winner changes nothing', async () => {
   const { phone, companionPhone, restoreBackup, pollOnce } = await setUpBackup();
   companionPhone.interceptRequest = DROP_RESPONSE;

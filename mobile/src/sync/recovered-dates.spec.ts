@@ -1,7 +1,10 @@
 import { buildDateChangeOps, buildUpdateOps } from '@daybyday/core';
 import { COMPANION } from '@daybyday/core/test/build-trip';
 import { listAcceptedOps } from '@daybyday/core/test/plan-summary';
+import { setUpBackup } from '../../test/sync/backed-up-trip';
+import { DROP_RESPONSE } from '../../test/sync/request-faults';
 import { setUpSharedTrip, TRIP_ID } from '../../test/sync/shared-trip';
+import { FORWARD_ALL } from '../../test/sync/test-phone';
 
 /** The trip runs from 2027-06-03 to 2027-06-05. */
 function changeDates(startDate, endDate, mode = 'keep_dates') {
@@ -88,4 +91,20 @@ describe('a date change that loses after a restore of the server', () => {
 
     expect(conflicts.map(({ lostValues }) => lostValues)).toContainEqual({ title: 'Sintra' });
   });
+});
+
+it("undoes a queued date change that a companion's copy has returned", async () => {
+  const { backend, phone, restoreBackup, pollOnce } = await setUpBackup();
+  phone.interceptRequest = DROP_RESPONSE;
+  await phone.commitOps(changeDates('2027-06-03', '2027-06-04'));
+  await pollOnce();
+  await phone.setOnline(false);
+  await phone.undoLatestChange();
+  restoreBackup();
+  await pollOnce();
+
+  phone.interceptRequest = FORWARD_ALL;
+  await phone.setOnline(true);
+
+  expect(backend.getState(TRIP_ID).trip.get(TRIP_ID).endDate).toBe('2027-06-05');
 });

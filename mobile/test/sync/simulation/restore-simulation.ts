@@ -39,7 +39,6 @@ export class RestoreSimulation extends Simulation {
   private stepIndex = 0;
   private restoreBackup = () => {};
   private logBeforeRestore: readonly ProcessedChangeSet[] = [];
-  private backupLogLength = 0;
   private pulledRecordsJson = '';
   private unpulledNotices: SimulationHistory['notices'] = [];
 
@@ -52,7 +51,6 @@ export class RestoreSimulation extends Simulation {
   override async runStep() {
     if (this.stepIndex === this.backupStepIndex) {
       this.restoreBackup = this.backend.server.createBackup();
-      this.backupLogLength = this.backend.server.getTrip(this.tripId).changeSets.length;
     }
     if (this.stepIndex === this.restoreStepIndex) {
       await this.restoreServer();
@@ -65,12 +63,9 @@ export class RestoreSimulation extends Simulation {
     const history = super.getHistory();
     const { restoredChangeSetCount } = this.backend.server.getTrip(this.tripId);
     const laterLog = history.serverLog.slice(restoredChangeSetCount);
-    // Of a repeated set that neither the backup nor a copy holds, only the second result counts.
+    // A set that no phone had pulled was sent again, and only its second result counts.
     const earlierLog = this.logBeforeRestore.filter(
-      ({ id }, index) =>
-        index < this.backupLogLength ||
-        this.pulledRecordsJson.includes(id) ||
-        !laterLog.some((set) => set.id === id),
+      ({ id }) => this.pulledRecordsJson.includes(id) || !laterLog.some((set) => set.id === id),
     );
     return {
       ...history,
