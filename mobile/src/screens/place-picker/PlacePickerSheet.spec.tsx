@@ -10,6 +10,14 @@ import {
 import { fillField, pressControl } from '../../../test/render-actions';
 
 describe('the place search', () => {
+  it('takes the focus when it opens', async () => {
+    await renderNewEvent();
+
+    await openField('Place');
+
+    expect(screen.getByLabelText('Search places')).toHaveProp('autoFocus', true);
+  });
+
   it("fills an empty title and the place's typical duration", async () => {
     const { getEvent } = await renderNewEvent();
 
