@@ -37,20 +37,28 @@ function createTravelCache(travelMode: TravelMode): GetTravelMinutes {
   };
 }
 
-export function createRouteEvaluator(context: DayContext): RouteEvaluator {
+/** The traveller is at the morning's lodging at `readyInstant`, wherever an earlier event ended. */
+export function createRouteEvaluator(
+  context: DayContext,
+  readyInstant: Instant = -Infinity,
+): RouteEvaluator {
   const { day, fixedEvents, longJourneys, morningLodging, nightLodging } = context;
   const getTravelMinutes = createTravelCache(context.travelMode);
-  const otherDayEventIds = new Set(
-    fixedEvents.filter((event) => event.dayId !== day.id).map((event) => event.id),
+  const ignoredEventIds = new Set(
+    fixedEvents
+      .filter((event) => event.dayId !== day.id || event.endInstant <= readyInstant)
+      .map((event) => event.id),
   );
-  const overnightJourney = longJourneys.find((journey) => journey.date < day.date);
+  const overnightJourney = longJourneys.find(
+    (journey) => journey.date < day.date && journey.endInstant > readyInstant,
+  );
   const origin = overnightJourney ? overnightJourney.endPlace : morningLodging;
   return {
     computeTravelMinutes(order) {
       let location: Coordinates | null = origin;
       let minutes = 0;
       for (const { id, startLocation, endLocation, legOverrides } of order) {
-        if (!otherDayEventIds.has(id)) {
+        if (!ignoredEventIds.has(id)) {
           minutes += getTravelMinutes(location, startLocation, legOverrides);
           location = endLocation === 'previous' ? location : endLocation;
         }

@@ -215,3 +215,17 @@ describe('scheduleDay with one stop', () => {
     ).toBe('09:00');
   });
 });
+
+describe('a day with a startLocation', () => {
+  it('counts its travel from there, and not from the end of an earlier journey', () => {
+    const train = { type: 'transport', startTime: '07:00', place: PORTO_STATION, endPlace: TOWER };
+    const limits = { earliestStart: '12:00', startLocation: CASTLE, endLocation: CASTLE };
+    const stops = [buildStop('tower', { place: TOWER })];
+
+    const [afterTrain, withoutTrain] = [[train], []].map((events) =>
+      scheduleDay(buildTrip({ events }), 0, stops, limits),
+    );
+
+    expect(afterTrain.addedTravelMinutes).toBe(withoutTrain.addedTravelMinutes);
+  });
+});

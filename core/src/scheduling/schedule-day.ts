@@ -162,7 +162,7 @@ export function scheduleDay<S extends Stop>(
     latest: Math.max(...spans.map(({ latest }) => latest)),
   };
   const fixedItems = listFixedItems(context, span);
-  const evaluator = createRouteEvaluator(context);
+  const evaluator = createRouteEvaluator(context, limits.startLocation && span.earliest);
   const computeCost = createCostFunction(evaluator, stops, span);
   const localOrder = buildOrder(fixedItems, items, context.freeMinutes, computeCost);
   const order = isExhaustive ? findOptimalOrder(localOrder, computeCost) : localOrder;

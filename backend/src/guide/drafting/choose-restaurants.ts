@@ -116,12 +116,9 @@ function chooseRestaurant(
       }),
     ),
   );
-  const tryOptions = (otherStops: GuideStop[]): boolean =>
-    options.some((stop) =>
-      planner.tryStops([...otherStops, stop], { maxDetourMinutes, latestFirstStart }),
-    );
-  // With a restaurant, the shortest order may double back. The present order does not.
-  const wasChosen = tryOptions([]) || tryOptions(planner.listPinnedStops());
+  const wasChosen = options.some((stop) =>
+    planner.tryStops([stop], { maxDetourMinutes, latestFirstStart, mayLoop: meal === 'dinner' }),
+  );
   if (!wasChosen) {
     const durationMin = Math.min(MEAL_MINUTES[meal], reservation.durationMin);
     planner.tryStops([{ ...reservation, durationMin }]);

@@ -107,3 +107,17 @@ describe('a beach', () => {
     expect(findCard('Beach')).toMatchObject({ durationMin });
   });
 });
+
+describe('a sunset spot', () => {
+  it('keeps the length of a mountain railway', async () => {
+    const railway = buildPlace('Railway', {
+      category: 'viewpoint',
+      hours: '08:00-23:00',
+      visitMinutes: 150,
+    });
+
+    const { findCard } = await draftStay([railway], { constraints: { shouldIncludeSunset: true } });
+
+    expect(findCard('Sunset at Railway')).toMatchObject({ durationMin: 150 });
+  });
+});

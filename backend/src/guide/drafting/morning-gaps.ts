@@ -78,7 +78,7 @@ export function removeAwaitedLunch(planner: DayPlanner): void {
 export function closeMorningGaps(planner: DayPlanner): void {
   for (const gap of listMorningGaps(planner).slice(1)) {
     const tryDelay = (minutes: number): boolean =>
-      planner.tryStops(planner.listPinnedStops({ minutes, until: gap.endTime }));
+      planner.tryStops(planner.listDelayedStops(minutes, gap.endTime));
     let stepCount = Math.floor((gap.minutes - SLACK_MINUTES) / DELAY_STEP_MINUTES);
     while (stepCount > 0 && !tryDelay(stepCount * DELAY_STEP_MINUTES)) {
       stepCount--;

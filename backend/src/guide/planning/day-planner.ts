@@ -88,6 +88,8 @@ interface AttemptOptions {
   maxDetourMinutes?: number;
   latestFirstStart?: LocalTime;
   isExhaustive?: boolean;
+  /** For an attempt that adds no sight, whose shortest order may be a loop back to the first district. */
+  mayLoop?: boolean;
 }
 
 /** Collects new stops for one day, and accepts a stop only if all of them can still be scheduled. */
@@ -117,10 +119,10 @@ export class DayPlanner {
     return this.scheduledStops.flatMap(({ stop }) => stop.place ?? []).filter(isSight);
   }
 
-  /** Returns the stops held to their starts, with `delay.minutes` added to those before `delay.until`. */
-  listPinnedStops(delay = { minutes: 0, until: '00:00' }): GuideStop[] {
+  /** Returns the stops held to their starts, with `delayMinutes` added to those before `time`. */
+  listDelayedStops(delayMinutes: number, time: LocalTime): GuideStop[] {
     return this.scheduledStops.map(({ stop, startTime }) => {
-      const start = shiftTime(startTime, startTime < delay.until ? delay.minutes : 0);
+      const start = shiftTime(startTime, startTime < time ? delayMinutes : 0);
       return {
         ...stop,
         earliestStart: start,
@@ -159,6 +161,7 @@ export class DayPlanner {
       maxDetourMinutes = Infinity,
       latestFirstStart = '24:00',
       isExhaustive,
+      mayLoop,
     }: AttemptOptions = {},
   ): boolean {
     const stopsById = new Map([...this.stops, ...newStops].map((stop) => [stop.id, stop]));
@@ -184,8 +187,10 @@ export class DayPlanner {
     ) {
       return false;
     }
-    const { shouldAvoidBacktracking } = this.limits;
-    if (shouldAvoidBacktracking && (hasBacktracking(scheduled) || leavesGroupForMeal(scheduled))) {
+    if (
+      this.limits.shouldAvoidBacktracking &&
+      ((!mayLoop && hasBacktracking(scheduled)) || leavesGroupForMeal(scheduled))
+    ) {
       return false;
     }
     this.stops = stops;
@@ -197,6 +202,6 @@ export class DayPlanner {
 
   /** Replaces the order that local search found with the best of all. */
   optimizeOrder(): void {
-    this.isOptimal ||= this.tryStops([], { isExhaustive: true });
+    this.isOptimal ||= this.tryStops([], { isExhaustive: true, mayLoop: true });
   }
 }

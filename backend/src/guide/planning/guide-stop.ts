@@ -2,7 +2,10 @@ import { shiftTime, type LocalDate, type LocalTime, type Stop } from '@daybyday/
 import type { Candidate } from './candidate.ts';
 import { findSolarTime, getVisitLimits } from './visit-times.ts';
 
-const SUNSET_VISIT = { durationMin: 40, earliestOffsetMin: -35, latestOffsetMin: -15 };
+/** The offsets are those of the visit's end from the sunset. */
+const SUNSET_VISIT = { durationMin: 40, earliestOffsetMin: 5, latestOffsetMin: 25 };
+/** A longer visit, other than to a beach, is a ride or a climb and cannot be cut short. */
+const MAX_FLEXIBLE_VISIT_MINUTES = 75;
 
 export interface GuideStop extends Stop {
   place: Candidate | null;
@@ -22,8 +25,9 @@ export function listSunsetStops(place: Candidate, date: LocalDate): GuideStop[] 
   if (!sunsetTime) {
     return [];
   }
-  const { durationMin, earliestOffsetMin, latestOffsetMin } = SUNSET_VISIT;
-  const earliestStart = shiftTime(sunsetTime, earliestOffsetMin);
-  const latestStart = shiftTime(sunsetTime, latestOffsetMin);
+  const isFlexible = place.category === 'beach' || place.visitMinutes <= MAX_FLEXIBLE_VISIT_MINUTES;
+  const durationMin = isFlexible ? SUNSET_VISIT.durationMin : place.visitMinutes;
+  const earliestStart = shiftTime(sunsetTime, SUNSET_VISIT.earliestOffsetMin - durationMin);
+  const latestStart = shiftTime(sunsetTime, SUNSET_VISIT.latestOffsetMin - durationMin);
   return [{ id: place.id, place, durationMin, sunsetTime, earliestStart, latestStart }];
 }
