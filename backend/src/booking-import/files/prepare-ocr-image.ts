@@ -16,6 +16,8 @@ const PAGE_PIXELS = 3_500_000;
 const PAGE_ASPECT_RATIO = 2.2;
 const MAX_PIXELS = 8 * PAGE_PIXELS;
 const MAX_SCALE = 3;
+/** A smaller enlargement, which most screenshots would get, only costs time. */
+const MIN_UPSCALE = 1.25;
 const MAX_WIDTH_PIXELS = 4_000;
 export const STRIP_PIXELS = 3_000;
 /** So that a line of text that one strip cuts is whole in the next. */
@@ -32,12 +34,13 @@ const MAX_TEXT_SHARE = 0.3;
 
 function computeScale(width: number, height: number): number {
   const pageHeight = Math.min(height, width * PAGE_ASPECT_RATIO);
-  return Math.min(
+  const scale = Math.min(
     Math.sqrt(PAGE_PIXELS / (width * pageHeight)),
     Math.sqrt(MAX_PIXELS / (width * height)),
     MAX_WIDTH_PIXELS / width,
     MAX_SCALE,
   );
+  return scale < MIN_UPSCALE ? Math.min(scale, 1) : scale;
 }
 
 function wrapPixels(pixels: Uint8Array | Uint8ClampedArray, width: number): Sharp {
@@ -77,8 +80,9 @@ async function removeBackground(pixels: Buffer, width: number): Promise<Uint8Cla
 
 function mayHaveText(pixels: Uint8ClampedArray): boolean {
   let darkCount = 0;
-  for (const level of pixels) {
-    darkCount += level < MAX_TEXT_LEVEL ? 1 : 0;
+  // An iterator takes eight times as long.
+  for (let index = 0; index < pixels.length; index++) {
+    darkCount += pixels[index] < MAX_TEXT_LEVEL ? 1 : 0;
   }
   return darkCount > 0 && darkCount < MAX_TEXT_SHARE * pixels.length;
 }

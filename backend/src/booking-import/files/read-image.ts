@@ -14,6 +14,8 @@ const MAX_BARCODE_PIXELS = 16_000_000;
 const BARCODE_MARGIN_PIXELS = 16;
 /** A smaller image is a logo or an icon, of which an email can have dozens. */
 const MIN_OCR_PIXELS = 40_000;
+/** A larger image is decoded for one purpose at a time, to stay within the memory limit. */
+const MAX_CONCURRENT_PIXELS = 5_000_000;
 
 /** A phone's status bar has the time of day, beside a signal, a battery level or only icons. */
 function removeStatusBar(text: string): string {
@@ -47,12 +49,20 @@ export async function readImage(
   ocrDeadline: number,
 ): Promise<{ barcodes: string[]; sources: BookingSource[] }> {
   const size = (await sharp(bytes).metadata()).autoOrient;
-  const pages = size.width * size.height < MIN_OCR_PIXELS ? [] : [bytes];
-  const recognized = await recognizeText(pages, ocrDeadline);
-  await releaseMemory();
-  const [firstSlice, ...otherSlices] = await sliceImage(bytes);
+  const pixelCount = size.width * size.height;
+  const textTask = recognizeText(pixelCount < MIN_OCR_PIXELS ? [] : [bytes], ocrDeadline);
+  if (pixelCount > MAX_CONCURRENT_PIXELS) {
+    await textTask;
+    await releaseMemory();
+  }
+  const sliceTask = sliceImage(bytes);
+  const barcodeTask = sliceTask.then(() => findBarcodes(bytes, size));
+  // If one task fails, the others must still end before the process takes its next file.
+  await Promise.allSettled([textTask, barcodeTask]);
+  const recognized = await textTask;
+  const [firstSlice, ...otherSlices] = await sliceTask;
   return {
-    barcodes: await findBarcodes(bytes, size),
+    barcodes: await barcodeTask,
     sources: [
       {
         kind: 'image',

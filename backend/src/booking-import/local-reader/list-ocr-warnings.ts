@@ -5,9 +5,8 @@ import { createComparisonKey } from '../text/normalize-text.ts';
 import { detectLanguage, findTerms } from '../vocabulary/find-terms.ts';
 import { includesConcept } from './document/labels.ts';
 
-/** Where a code mixes letters and digits, OCR cannot tell 0 from O, or 1 from I. */
-const CONFUSABLE_CHARACTER =
-  /[OI](?=.*\d)|\d.*[OI]|[A-Z][01]|[01][A-Z]|^(?=.{5,8}$)(?=.*[A-Z]).*[01OI]/;
+/** In a code with letters, both passes can confidently read 7 as T, or 0 as O. */
+const CONFUSABLE_CODE = /[A-Z]/;
 /** Resembles a time, perhaps with a letter for a digit. */
 const TIME_SHAPE = /^\W?[\dOIl]{1,2}[:.h][\dOIlSB]{2}(?!\d)/;
 
@@ -37,7 +36,7 @@ export function listOcrWarnings(
     .map(({ index, endIndex }) => text.slice(index, endIndex));
   const warnings: (BookingWarning | false | undefined | '')[] = [
     confirmationCode &&
-      (isUnclear(confirmationCode) || CONFUSABLE_CHARACTER.test(confirmationCode)) && {
+      (isUnclear(confirmationCode) || CONFUSABLE_CODE.test(confirmationCode)) && {
         code: 'unclear_confirmation_code',
         confirmationCode,
       },
