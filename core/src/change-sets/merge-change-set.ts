@@ -63,13 +63,14 @@ function* runMerge(
   }
   assertInvariants(transaction, trip);
   repairReferences(transaction, changeSet.ops);
+  yield;
   reportShiftedEvents(transaction, transaction.initialState, createUnseenEventTest(changeSet));
   if (context.shouldStoreLostValues) {
     storeLostValues(transaction, changeSet.ops);
   }
 }
 
-/** Is `mergeChangeSet` with one step per op. */
+/** Is `mergeChangeSet` with one step per op, and one for the repairs. */
 export function* mergeInSteps(
   state: TripState,
   changeSet: ChangeSet,
