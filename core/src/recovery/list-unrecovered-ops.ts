@@ -99,19 +99,17 @@ export function listUnrecoveredOps(
     return isQueued && winningId !== copiedId && !localIds.has(winningId);
   }
 
-  const lostFields = [
-    ...listLostFields(copy, recoveredState).filter(isListed),
-    ...listLostFields(shownState, recoveredState).filter(isReplacedQueuedValue),
+  const conflicts = [
+    ...groupConflicts(listLostFields(copy, recoveredState).filter(isListed)),
+    ...groupConflicts(listLostFields(shownState, recoveredState).filter(isReplacedQueuedValue)),
   ];
-  const replacedOps = groupConflicts(lostFields).map(
-    ({ entity, id, keptValues, lostValues }): Op => ({
-      op: keptValues ? 'update' : 'create',
-      entity,
-      id,
-      before: keptValues,
-      after: lostValues,
-    }),
-  );
+  const replacedOps = conflicts.map(({ entity, id, keptValues, lostValues }): Op => ({
+    op: keptValues ? 'update' : 'create',
+    entity,
+    id,
+    before: keptValues,
+    after: lostValues,
+  }));
   return [
     ...listMissingRecordOps(copy, recoveredState),
     ...replacedOps,

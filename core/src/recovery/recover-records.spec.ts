@@ -73,6 +73,21 @@ describe('listUnrecoveredOps', () => {
     expect(ops).toMatchObject([{ op: 'delete', id: CASTLE_ID }]);
   });
 
+  it('lists a lost value beside the queued value that replaces it', () => {
+    const writeNote = (state, note) =>
+      commitOps(state, buildUpdateOps(state, 'event', CASTLE_ID, { note })).state;
+    const copy = writeNote(STATE, 'Synced');
+    const shownState = writeNote(copy, 'Queued');
+
+    const ops = listUnrecoveredOps(copy, STATE, {
+      userId: OWNER.id,
+      isSuperseded: false,
+      shownState,
+    });
+
+    expect(ops.map(({ after }) => after.note)).toEqual(['Synced', 'Queued']);
+  });
+
   it('lists the chosen date of a conflict that the server did not take', () => {
     const lostValues = { dayId: STATE.event.get(CASTLE_ID).dayId, dayDate: '2027-06-09' };
     const lostValue = { id: 'lost', kind: 'moved', recordEntity: 'event', lostValues };
