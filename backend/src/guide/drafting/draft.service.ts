@@ -13,7 +13,11 @@ import { CandidatePool, type Stopover } from './candidate-pool.ts';
 import { findCatalogueRoute } from './catalogue-route.ts';
 import { addTravelMode, getUsualTravelMode, resolveRequestedRoute } from './choose-route.ts';
 import { describeDraft } from './describe-draft.ts';
-import { DestinationLookup } from './destination-lookup.ts';
+import {
+  createDestinationCache,
+  DestinationLookup,
+  type DestinationCache,
+} from './destination-lookup.ts';
 import { createStoredDraft, type StoredDraft } from './draft-pages.ts';
 import { GatewayTransfers } from './gateway-transfers.ts';
 import { findHomeJourneys, getArrivalDate } from './open-nights.ts';
@@ -58,10 +62,14 @@ function listDestinations(stopovers: (Stopover | null)[]): DestinationDetails[] 
 /** Plans a whole trip once: the model chooses, and this code schedules. */
 @Injectable()
 export class DraftService {
+  private readonly destinationCache: DestinationCache;
+
   constructor(
     private readonly destinations: DestinationsService,
     private readonly places: PlacesService,
-  ) {}
+  ) {
+    this.destinationCache = createDestinationCache(destinations);
+  }
 
   async createDraft({
     gazetteer,
@@ -70,7 +78,7 @@ export class DraftService {
     lastIndex,
   }: DraftRequest): Promise<StoredDraft> {
     const { plan } = gazetteer;
-    const lookup = new DestinationLookup(this.destinations);
+    const lookup = new DestinationLookup(this.destinations, this.destinationCache);
     const applyRoute = (route: ProposedRoute | null): TripState =>
       route ? projectRoute(gazetteer.state, route) : gazetteer.state;
 
