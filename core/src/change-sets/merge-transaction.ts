@@ -6,6 +6,7 @@ import type {
   RejectionCode,
   TripRecord,
 } from '../schemas/index.ts';
+import type { LocalDate } from '../time/index.ts';
 import { hasReportableValues } from './field-values.ts';
 import { updateChildIndex } from './relations.ts';
 import type { TripState } from './trip-state.ts';
@@ -21,6 +22,8 @@ export interface PreviousRecord {
   entity: Entity;
   id: string;
   record: TripRecord | null;
+  /** For an event, the date that its day had. */
+  dayDate?: LocalDate;
 }
 
 /** Aborts a merge. `mergeChangeSet` turns it into a rejected result. */
@@ -98,7 +101,9 @@ export class MergeTransaction {
     const initialRecord = this.initialState[entity].get(record.id);
     // A dismissal must not block an undo, so `undoLostValues` handles that entity.
     if (entity !== 'lostValue' && recordsById.get(record.id) === initialRecord) {
-      this.previousRecords.push({ entity, id: record.id, record: initialRecord ?? null });
+      const event = entity === 'event' ? this.initialState.event.get(record.id) : undefined;
+      const dayDate = event && this.initialState.day.get(event.dayId)?.date;
+      this.previousRecords.push({ entity, id: record.id, record: initialRecord ?? null, dayDate });
     }
     recordsById.set(record.id, record);
     updateChildIndex(recordsById, entity, record);

@@ -8,6 +8,7 @@ import {
   type PreviousRecord,
 } from './merge-transaction.ts';
 import { findParent, listChildren, type EntityRecord } from './relations.ts';
+import { reportReturnedEvents } from './report-moved-events.ts';
 import type { TripState } from './trip-state.ts';
 
 /** Undoing a record's creation would hide the children that were added to it later. */
@@ -126,4 +127,5 @@ export function mergeUndo(
       transaction.reviseRecord(entity, storedRecord, { isDeleted: true });
     }
   }
+  reportReturnedEvents(transaction, previousRecords);
 }

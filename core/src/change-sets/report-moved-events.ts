@@ -1,7 +1,7 @@
 import type { ChangeSet, Day, TripEvent } from '../schemas/index.ts';
 import type { LocalDate } from '../time/index.ts';
 import { getFieldAuthorId, getWriteTime } from './field-revisions.ts';
-import type { MergeTransaction } from './merge-transaction.ts';
+import type { MergeTransaction, PreviousRecord } from './merge-transaction.ts';
 import { listLiveRecords, type TripState } from './trip-state.ts';
 
 /** Tells `loserId`, who chose `chosenDate`, if the event is now on another date. */
@@ -57,6 +57,23 @@ export function reportShiftedEvents(
     const isOnSameDay = previousState.event.get(event.id)?.dayId === event.dayId;
     if (isOnSameDay && day && keptDay && isUnseen(event, day)) {
       reportChangedDate(transaction, event, day.date, keptDay);
+    }
+  }
+}
+
+/** Reports each event that an undo has returned to a day whose date has changed since it left. */
+export function reportReturnedEvents(
+  transaction: MergeTransaction,
+  previousRecords: readonly PreviousRecord[],
+): void {
+  const { initialState, state } = transaction;
+  for (const { id, dayDate } of previousRecords) {
+    const event = state.event.get(id);
+    const undoneEvent = initialState.event.get(id);
+    const day = event && state.day.get(event.dayId);
+    const hasReturned = undoneEvent?.isDeleted || undoneEvent?.dayId !== event?.dayId;
+    if (hasReturned && event?.isDeleted === false && day?.isDeleted === false) {
+      reportChangedDate(transaction, event, dayDate, day);
     }
   }
 }

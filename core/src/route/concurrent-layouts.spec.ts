@@ -186,3 +186,15 @@ describe('the removal of a day', () => {
     expect(getExpenseDay(result)?.date).toBe(days[1].date);
   });
 });
+
+describe("the undo of an event's deletion", () => {
+  it("tells the event's author that its day has moved since", () => {
+    const eventState = commitEvent(state, 'activity').state;
+    const deletion = commitOps(eventState, [buildDeleteOp(eventState, 'event', id)]);
+    const swap = commitOps(deletion.state, buildSwapOps(0, deletion.state));
+
+    expect(tryUndo(swap.state, deletion).conflicts).toMatchObject([
+      { kind: 'moved', loserId: COMPANION.id, keptValues: { dayDate: days[1].date } },
+    ]);
+  });
+});
