@@ -29,6 +29,15 @@ const STYLES = {
     'display:block;padding:12px 24px;border-radius:24px;background:#08785a;color:#ffffff;font-weight:600;text-align:center;text-decoration:none',
 };
 
+/** `!important` overrides the inline styles. */
+const DARK_STYLE_SHEET = `@media screen and (prefers-color-scheme: dark) {
+  body { background: #121618 !important; color: #edf1ef !important; }
+  .card { background: #1c2225 !important; }
+  .brand, a { color: #4fd1a1 !important; }
+  .code { background: #15372b !important; }
+  .button { background: #4fd1a1 !important; color: #06281d !important; }
+}`;
+
 function renderBlock(block: Block): string {
   const text = escapeHtml(block.text);
   switch (block.kind) {
@@ -37,15 +46,15 @@ function renderBlock(block: Block): string {
     case 'heading':
       return `<h2 style="${STYLES.heading}">${text}</h2>`;
     case 'code':
-      return `<p style="${STYLES.code}">${text}</p>`;
+      return `<p class="code" style="${STYLES.code}">${text}</p>`;
     case 'button':
-      return `<p><a href="${escapeHtml(block.url)}" style="${STYLES.button}">${text}</a></p>`;
+      return `<p><a href="${escapeHtml(block.url)}" class="button" style="${STYLES.button}">${text}</a></p>`;
     case 'link':
       return `<p><a href="${escapeHtml(block.url)}" style="${STYLES.link}">${text}</a></p>`;
     case 'image':
       return `<img src="${escapeHtml(block.url)}" alt="${text}" style="${STYLES.image}">`;
     case 'submit':
-      return `<form method="post"><button style="${STYLES.submit};${STYLES.button}">${text}</button></form>`;
+      return `<form method="post"><button class="button" style="${STYLES.submit};${STYLES.button}">${text}</button></form>`;
   }
 }
 
@@ -56,10 +65,11 @@ export function renderHtml({ title, blocks }: TextDocument): string {
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <title>${escapeHtml(title)}</title>
+    <style>${DARK_STYLE_SHEET}</style>
   </head>
   <body style="${STYLES.body}">
-    <div role="main" style="${STYLES.card}">
-      <p style="${STYLES.brand}">Day By Day Trip</p>
+    <div role="main" class="card" style="${STYLES.card}">
+      <p class="brand" style="${STYLES.brand}">Day By Day Trip</p>
       <h1 style="${STYLES.title}">${escapeHtml(title)}</h1>
       ${blocks.map(renderBlock).join('\n')}
     </div>

@@ -3,6 +3,7 @@ import { data as iso4217Currencies } from 'currency-codes';
 export interface Currency {
   code: string;
   name: string;
+  countryNames: string[];
 }
 
 /** Funds, metals and test codes, which nobody pays with. */
@@ -13,7 +14,7 @@ const exponentByCode = new Map(iso4217Currencies.map(({ code, digits }) => [code
 export function listCurrencies(): Currency[] {
   return iso4217Currencies
     .filter(({ code }) => !NON_CIRCULATING_CODE.test(code))
-    .map(({ code, currency }) => ({ code, name: currency }));
+    .map(({ code, currency, countries }) => ({ code, name: currency, countryNames: countries }));
 }
 
 /** Returns the ISO 4217 number of decimals: 2 for EUR, 0 for JPY. */

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../theme';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
+import { MAX_TEXT_SCALE, MaxTextScaleContext } from './Text';
 
 export interface BottomSheetProps extends SheetPanelProps {
   /** iOS only: the sheet has left the screen. */
@@ -17,7 +18,8 @@ export interface BottomSheetProps extends SheetPanelProps {
 /** A sheet that is closing keeps its last content, and costs the next screen no render. */
 const SheetContent = memo(
   function SheetContent({ children }: Pick<SheetPanelProps, 'isOpen' | 'children'>): ReactNode {
-    return children;
+    // A sheet scrolls, so it does not inherit the lower text scale of a pinned bar that opens it.
+    return <MaxTextScaleContext value={MAX_TEXT_SCALE}>{children}</MaxTextScaleContext>;
   },
   (_previousProps, { isOpen }) => !isOpen,
 );

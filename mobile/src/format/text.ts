@@ -27,6 +27,11 @@ export function listSearchWords(text: string): string[] {
     .filter(Boolean);
 }
 
+/** For display only. Zero-width spaces let it wrap before "@" and before each dot but the last. */
+export function formatEmail(email: string): string {
+  return email.replace(/@|\.(?=.*\.)/g, '\u200b$&');
+}
+
 /** "840 kB" or "126 MB". */
 export function formatFileSize(byteCount: number): string {
   return byteCount < 1e6 ? `${Math.ceil(byteCount / 1e3)} kB` : `${Math.round(byteCount / 1e6)} MB`;

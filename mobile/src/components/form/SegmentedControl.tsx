@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADII, SPACING, useTheme } from '../../theme';
 import { Button } from '../Button';
+import { MAX_TEXT_SCALE } from '../Text';
 import { Field, type FieldProps } from './Field';
 import type { SelectOption } from './filter-options';
 
@@ -9,6 +10,21 @@ export interface SegmentedControlProps<Value> extends FieldProps {
   options: readonly SelectOption<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+}
+
+const AVERAGE_CHARACTER_WIDTH = 8.8;
+/** An option's padding and border. */
+const OPTION_INSET = 2 * (SPACING.sm + 1);
+/** The screen's margins and the track's padding. */
+const TRACK_INSET = 2 * (SPACING.lg + SPACING.xs);
+
+/** Returns the window width, in points, that `options` need to fit on one line. */
+function estimateRowWidth(options: readonly { label: string }[], fontScale: number): number {
+  const characterWidth = AVERAGE_CHARACTER_WIDTH * Math.min(fontScale, MAX_TEXT_SCALE);
+  return options.reduce(
+    (width, { label }) => width + label.length * characterWidth + OPTION_INSET,
+    TRACK_INSET,
+  );
 }
 
 /** Picks one of two or three options. The selected option's description is the default hint. */
@@ -19,14 +35,17 @@ export function SegmentedControl<Value>({
   ...fieldProps
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
-  // With large text, an option is as wide as its label, and wraps to another line if it must.
-  const flexBasis = useWindowDimensions().fontScale > 1 ? 'auto' : 0;
+  const { width, fontScale } = useWindowDimensions();
+  // With large text, an option is as wide as its label. Options that exceed one line get a line each.
+  const isTextLarge = fontScale > 1;
+  const flexBasis = isTextLarge ? 'auto' : 0;
+  const isStacked = isTextLarge && estimateRowWidth(options, fontScale) > width;
   return (
     <Field hint={options.find((option) => option.value === value)?.description} {...fieldProps}>
       <View
         role="radiogroup"
         aria-label={fieldProps.label}
-        style={[styles.track, { backgroundColor: colors.surface }]}
+        style={[styles.track, !isStacked && styles.row, { backgroundColor: colors.surface }]}
       >
         {options.map((option) => (
           <Button
@@ -49,11 +68,7 @@ export function SegmentedControl<Value>({
 }
 
 const styles = StyleSheet.create({
-  track: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    padding: SPACING.xs,
-    borderRadius: RADII.lg + SPACING.xs,
-  },
+  track: { padding: SPACING.xs, borderRadius: RADII.lg + SPACING.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
   option: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.sm },
 });

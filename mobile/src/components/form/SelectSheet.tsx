@@ -21,13 +21,18 @@ export interface SelectSheetProps<Value> {
 
 interface SearchableListProps<Value> {
   options: readonly SelectOption<Value>[];
+  selectedIndex: number;
   renderOption: (option: SelectOption<Value>) => ReactElement;
 }
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 12;
+/** The options that show above the selected one. */
+const LEADING_OPTION_COUNT = 2;
 
+/** Opens at the selected option. Each search starts at its best match. */
 function SearchableList<Value>({
   options,
+  selectedIndex,
   renderOption,
 }: SearchableListProps<Value>): ReactElement {
   const [query, setQuery] = useState('');
@@ -36,7 +41,13 @@ function SearchableList<Value>({
       <SearchInput label="Search" value={query} onChange={setQuery} />
       <Card role="radiogroup" padding="rows" isFlexible>
         <FlashList
+          key={query}
           data={filterOptions(options, query)}
+          initialScrollIndex={
+            query === '' && selectedIndex > LEADING_OPTION_COUNT
+              ? selectedIndex - LEADING_OPTION_COUNT
+              : undefined
+          }
           keyExtractor={(option) => String(option.value)}
           renderItem={({ item }) => renderOption(item)}
           keyboardShouldPersistTaps="handled"
@@ -79,7 +90,11 @@ export function SelectSheet<Value>({
   return (
     <BottomSheet height={isSearchable ? 'full' : 'content'} {...sheetProps}>
       {isSearchable ? (
-        <SearchableList options={options} renderOption={renderOption} />
+        <SearchableList
+          options={options}
+          selectedIndex={options.findIndex((option) => option.value === value)}
+          renderOption={renderOption}
+        />
       ) : (
         <Card role="radiogroup" padding="rows">
           {options.map(renderOption)}

@@ -105,6 +105,14 @@ it('moves to a newly selected pin without changing the zoom', () => {
   expect(animateCamera.mock.calls).toEqual([[{ center: { latitude: 38.69, longitude: -9.21 } }]]);
 });
 
+it('draws the selected pin above the others', () => {
+  renderMap({ pins: [{ ...CASTLE, isSelected: true }, TOWER] });
+
+  const [selectedMarker, otherMarker] = screen.UNSAFE_getAllByType('Marker');
+
+  expect(selectedMarker.props.zIndex).toBeGreaterThan(otherMarker.props.zIndex);
+});
+
 it('stops redrawing a marker soon after it appears', () => {
   jest.useFakeTimers();
   renderMap({ pins: [{ ...CASTLE, marker: <></> }] });

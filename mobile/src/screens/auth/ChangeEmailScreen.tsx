@@ -13,6 +13,7 @@ import {
   useZodForm,
 } from '../../components';
 import { useAppServices } from '../../context/AppServicesContext';
+import { formatEmail } from '../../format';
 import { useUser } from '../../hooks/session-hooks';
 import type { RouteProps } from '../../routes/routes';
 import { EmailCodeForm } from './EmailCodeForm';
@@ -50,8 +51,8 @@ export function ChangeEmailScreen({ navigation }: RouteProps<'ChangeEmail'>): Re
   return (
     <Screen title="Change address">
       <Text color="textSecondary">
-        We'll send a code to the new address. Until you enter it, you sign in with{' '}
-        <Text variant="bodyStrong">{user.email}</Text>.
+        We'll send a code to the new address. Until you enter it, you sign in with{'\n'}
+        <Text variant="bodyStrong">{formatEmail(user.email)}</Text>
       </Text>
       <FormTextField
         control={form.control}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { Banner, Button, Row } from '../../components';
+import { formatEmail } from '../../format';
 import { useUser } from '../../hooks/session-hooks';
 import { useUserRefresh } from '../../hooks/useUserRefresh';
 
@@ -15,7 +16,7 @@ export function EmailBanner(): ReactElement {
     return (
       <Banner
         title="Your account needs another address"
-        message={`The owner of ${email} says it isn't yours. Until you change it, you can't reset your password.`}
+        message={`The owner of ${formatEmail(email)} says it isn't yours. Until you change it, you can't reset your password.`}
         action={{ label: 'Change address', onPress: changeAddress }}
       />
     );
@@ -25,7 +26,7 @@ export function EmailBanner(): ReactElement {
       tone="accent"
       icon={Mail}
       title="Confirm your address"
-      message={`We sent a code to ${email}.`}
+      message={`We sent a code to\n${formatEmail(email)}`}
     >
       <Row gap="xs" shouldWrap>
         <Button

@@ -10,6 +10,7 @@ import {
   useZodForm,
 } from '../../components';
 import { useAppServices } from '../../context/AppServicesContext';
+import { formatEmail } from '../../format';
 import { ResendCodeButton } from './ResendCodeButton';
 
 interface EmailCodeFormProps {
@@ -37,13 +38,14 @@ export function EmailCodeForm({
   return (
     <>
       <Text color="textSecondary">
-        Enter the code we sent to <Text variant="bodyStrong">{email}</Text>. If it hasn't arrived,
-        check your spam folder.
+        Enter the code we sent to{'\n'}
+        <Text variant="bodyStrong">{formatEmail(email)}</Text>
       </Text>
       <FormTextField
         control={form.control}
         name="code"
         label="Code"
+        hint="If it hasn't arrived, check your spam folder."
         autoComplete="one-time-code"
         {...CODE_INPUT_PROPS}
         enterKeyHint="go"

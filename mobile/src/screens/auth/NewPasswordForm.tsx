@@ -11,6 +11,7 @@ import {
   useZodForm,
 } from '../../components';
 import { useAppServices } from '../../context/AppServicesContext';
+import { formatEmail } from '../../format';
 import { ResendCodeButton } from './ResendCodeButton';
 import { usePasswordInputProps } from './usePasswordInputProps';
 
@@ -24,8 +25,8 @@ export function NewPasswordForm({ email }: { email: string }): ReactElement {
   return (
     <>
       <Text color="textSecondary">
-        If <Text variant="bodyStrong">{email}</Text> has an account with a password, a code is on
-        its way.
+        A code is on its way, if this address has an account with a password:{'\n'}
+        <Text variant="bodyStrong">{formatEmail(email)}</Text>
       </Text>
       <FormTextField
         control={form.control}

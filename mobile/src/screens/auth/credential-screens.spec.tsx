@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { FakeBackend, HttpError, PASSWORD } from '../../../test/fake-backend';
 import { fillField, pressControl } from '../../../test/render-actions';
 import { renderApp } from '../../../test/render-app';
+import { formatEmail } from '../../format';
 
 const CODE = 'ABCDEF';
 const NEW_EMAIL = 'new@example.com';
@@ -53,7 +54,7 @@ async function submitNewEmail(password = PASSWORD) {
 describe('the address banner', () => {
   it('shows the address until it is confirmed', async () => {
     await renderUnconfirmed();
-    expect(screen.getByText(`We sent a code to ${OWNER.email}.`)).toBeOnTheScreen();
+    expect(screen.getByText(`We sent a code to ${formatEmail(OWNER.email)}`)).toBeOnTheScreen();
 
     await pressControl('Enter code');
     await submitCode();
@@ -115,7 +116,7 @@ describe('Settings', () => {
     await submitNewEmail();
     await submitCode();
 
-    expect(await screen.findByRole('button', { name: /new@example\.com/ })).toBeOnTheScreen();
+    expect(await screen.findByText(formatEmail('new@example.com'))).toBeOnTheScreen();
   });
 
   it('keeps the typed address after a wrong password', async () => {

@@ -6,7 +6,12 @@ export type CurrencyFieldProps = Omit<SelectFieldProps<string>, 'options' | 'lab
 
 export function CurrencyField(props: CurrencyFieldProps): ReactElement {
   const options = useMemo(
-    () => listCurrencies().map(({ code, name }) => ({ value: code, label: `${code} · ${name}` })),
+    () =>
+      listCurrencies().map(({ code, name, countryNames }) => ({
+        value: code,
+        label: `${code} · ${name}`,
+        keywords: countryNames.join(' '),
+      })),
     [],
   );
   return <SelectField label="Currency" options={options} {...props} />;

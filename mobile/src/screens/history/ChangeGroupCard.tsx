@@ -2,6 +2,7 @@ import type { ChangeGroup, HistoryChange } from '@daybyday/core';
 import { useRecyclingState } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { Avatar, Button, Card, Row, Stack, Text } from '../../components';
+import { formatCount } from '../../format';
 import type { ChangeText } from './useChangeText';
 
 export interface ChangeGroupCardProps {
@@ -12,12 +13,24 @@ export interface ChangeGroupCardProps {
 const INITIAL_CHANGE_COUNT = 4;
 const PAGE_SIZE = 30;
 
+function isPhotoAddition({ entity, kind }: HistoryChange): boolean {
+  return entity === 'photo' && kind === 'created';
+}
+
+/** Shows one line per change, and one for all the added photos. */
 export function ChangeGroupCard({ group, text }: ChangeGroupCardProps): ReactElement {
   const [shownCount, setShownCount] = useRecyclingState(INITIAL_CHANGE_COUNT, [group.id]);
   const author = text.getAuthor(group.authorId);
-  const hiddenCount = group.changes.length - shownCount;
+  const photoAdditions = group.changes.filter(isPhotoAddition);
+  const changes = group.changes.filter(
+    (change) => !isPhotoAddition(change) || change === photoAdditions[0],
+  );
+  const hiddenCount = changes.length - shownCount;
 
   function renderChange(change: HistoryChange, index: number): ReactElement {
+    if (isPhotoAddition(change) && photoAdditions.length > 1) {
+      return <Text key={index}>Added {formatCount(photoAdditions.length, 'photo')}</Text>;
+    }
     const values = text.describeValues(change);
     return (
       <Stack key={index} accessible>
@@ -40,7 +53,7 @@ export function ChangeGroupCard({ group, text }: ChangeGroupCardProps): ReactEle
           <Text variant="meta">{text.describeTime(group.time)}</Text>
         </Stack>
       </Row>
-      {group.changes.slice(0, shownCount).map(renderChange)}
+      {changes.slice(0, shownCount).map(renderChange)}
       {hiddenCount > 0 && (
         <Button
           label={

@@ -1,6 +1,8 @@
 import {
+  buildCreateOp,
   buildDeleteOp,
   buildLayoutOps,
+  createId,
   createRemovalLayout,
   getTripPlan,
   listPlanEvents,
@@ -35,6 +37,19 @@ describe('RecentChangesScreen', () => {
     await pressControl(/^Show \d more/);
 
     expect(screen.getAllByText('Deleted “Castle”')).toHaveLength(7);
+  });
+
+  it('counts added photos in one line', async () => {
+    const { backend, tripId, syncTrips } = await renderScreen('RecentChanges', { role: 'editor' });
+
+    for (const caption of ['', '', 'Tram']) {
+      backend.commitOps(tripId, (state) => [
+        buildCreateOp(state, 'photo', createId(), { caption }),
+      ]);
+    }
+    await syncTrips();
+
+    expect(screen.getByText(/photo|Tram/)).toHaveTextContent('Added 3 photos');
   });
 
   it("restores a companion's deletion offline", async () => {

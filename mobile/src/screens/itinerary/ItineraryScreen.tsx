@@ -1,6 +1,12 @@
 import Compass from 'lucide-react-native/icons/compass';
 import type { ReactElement } from 'react';
-import { IconButton, Screen, useSyncBadge } from '../../components';
+import {
+  IconButton,
+  MAX_PINNED_TEXT_SCALE,
+  MaxTextScaleContext,
+  Screen,
+  useSyncBadge,
+} from '../../components';
 import { DayStrip } from '../../components/event';
 import { joinDetails, useFormatters } from '../../format';
 import { useCanEdit } from '../../hooks/trip-list-hooks';
@@ -34,8 +40,10 @@ export function ItineraryScreen({ route, navigation }: RouteProps<'Itinerary'>):
       body="fixed"
       toolbar={
         <>
-          {canEdit && <DestinationBanner plan={plan} />}
-          <ClaimNameBanner tripId={tripId} />
+          <MaxTextScaleContext value={MAX_PINNED_TEXT_SCALE}>
+            {canEdit && <DestinationBanner plan={plan} />}
+            <ClaimNameBanner tripId={tripId} />
+          </MaxTextScaleContext>
           <HeaderActions tripId={tripId} />
           <DayStrip
             startDate={plan.startDate}

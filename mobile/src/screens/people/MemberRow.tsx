@@ -1,7 +1,7 @@
 import type { TripMember } from '@daybyday/core';
 import { useState, type ReactElement } from 'react';
 import { ActionMenu, Avatar, ListRow, useBusyAction } from '../../components';
-import { capitalizeText, joinDetails } from '../../format';
+import { capitalizeText, formatEmail, joinDetails } from '../../format';
 import { useMentionDebts } from '../../hooks/debt-hooks';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useUser } from '../../hooks/session-hooks';
@@ -42,7 +42,7 @@ export function MemberRow({ member, canManageMembers }: MemberRowProps): ReactEl
     <>
       <ListRow
         title={isCurrentUser ? `${name} (you)` : name}
-        subtitle={isPending ? undefined : member.inviteEmail}
+        subtitle={isPending ? undefined : formatEmail(member.inviteEmail)}
         meta={joinDetails(capitalizeText(member.role), isPending && 'Invite pending')}
         leading={<Avatar name={name} tone={isPending ? 'neutral' : 'accent'} />}
         hasChevron={hasMenu}

@@ -96,7 +96,7 @@ describe('PeopleScreen', () => {
       const requests = recordRoute(backend, 'DELETE /trips/:id/members/:memberId');
       platform.dialogs.pressButton(answer);
 
-      await pressControl(/companion@example.com/);
+      await pressControl(/companion\u200b@example.com/);
       await pressControl(action);
 
       expect(requests).toHaveLength(requestCount);

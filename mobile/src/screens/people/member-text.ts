@@ -1,4 +1,5 @@
 import type { CompanionRole, TripMember } from '@daybyday/core';
+import { formatEmail } from '../../format';
 
 export const ROLE_DESCRIPTIONS: Record<CompanionRole, string> = {
   editor: 'Can change the plan, use the guide, vote, and add expenses, lists and photos.',
@@ -12,5 +13,5 @@ export const ROLE_NOUNS: Record<CompanionRole, string> = {
 
 /** A pending member has only an address. */
 export function getMemberName(member: TripMember): string {
-  return member.displayName || member.inviteEmail;
+  return member.displayName || formatEmail(member.inviteEmail);
 }

@@ -2,6 +2,7 @@ import { listLiveRecords, type Trip } from '@daybyday/core';
 import { useState, type ReactElement } from 'react';
 import { transferOwnership } from '../../api/members';
 import { ActionMenu, Button, ListRow, useBusyAction } from '../../components';
+import { formatEmail } from '../../format';
 import Crown from 'lucide-react-native/icons/crown';
 import { useTrip } from '../../hooks/open-trip-hooks';
 import { getMemberName } from '../people/member-text';
@@ -24,7 +25,7 @@ export function OwnedTripRow({ trip }: { trip: Trip }): ReactElement {
   }
   const actions = companions.map((member) => ({
     label: getMemberName(member),
-    description: member.inviteEmail,
+    description: formatEmail(member.inviteEmail),
     icon: Crown,
     onPress: () =>
       runAction(() =>

@@ -17,7 +17,7 @@ import {
   useBusyAction,
 } from '../../components';
 import { useAppServices } from '../../context/AppServicesContext';
-import { formatCount } from '../../format';
+import { formatCount, formatEmail } from '../../format';
 import { useConfirm, type Confirmation } from '../../hooks/useConfirm';
 import { useUnsyncedEditCount } from '../../hooks/sync-hooks';
 import { useIsEmailConfirmed, useUser } from '../../hooks/session-hooks';
@@ -75,7 +75,7 @@ export function SettingsScreen(): ReactElement {
       <Card padding="rows">
         <ListRow
           title={user.displayName}
-          subtitle={user.email}
+          subtitle={formatEmail(user.email)}
           accessibilityHint="Changes your name"
           leading={<Avatar name={user.displayName} />}
           trailing={<Icon icon={Pencil} color="textSecondary" size={18} />}

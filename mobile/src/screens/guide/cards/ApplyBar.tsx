@@ -4,8 +4,13 @@ import pTimeout from 'p-timeout';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Button, Row, useBusyAction } from '../../../components';
-import { MAX_TEXT_SCALE } from '../../../components/Text';
+import {
+  Button,
+  MAX_PINNED_TEXT_SCALE,
+  MaxTextScaleContext,
+  Row,
+  useBusyAction,
+} from '../../../components';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { formatCount } from '../../../format';
 import { buildApplyRequest, listApprovableCards } from '../../../guide/card-actions';
@@ -24,8 +29,8 @@ interface ApplyBarProps {
   shownCards?: readonly ProposalCard[];
 }
 
-/** Fits "Approve" at the default text size. */
-const MIN_BULK_ACTION_WIDTH = 72;
+/** Fits "Approve all" at the default text size. */
+const MIN_BULK_ACTION_WIDTH = 102;
 const SYNC_TIMEOUT_MS = 3_000;
 
 /** Apply takes the approved cards of the whole chat. */
@@ -38,7 +43,7 @@ export function ApplyBar({ tripId, chat, shownCards }: ApplyBarProps): ReactElem
   const decideCards = useDecideCards(tripId);
   const { runAction, isBusy } = useBusyAction();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const textScale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
+  const textScale = Math.min(useWindowDimensions().fontScale, MAX_PINNED_TEXT_SCALE);
   const { applicableCards } = chat.reviewer;
   const allCards = listCards(chat.turns.flat());
   const groupId = allCards.at(-1)?.proposal.groupId;
@@ -80,23 +85,25 @@ export function ApplyBar({ tripId, chat, shownCards }: ApplyBarProps): ReactElem
         }
       : { label: 'Clear all', onPress: () => decideCards(applicableCards, { status: 'pending' }) };
   return (
-    <Row align="stretch">
-      {cardCount > 1 && (
+    <MaxTextScaleContext value={MAX_PINNED_TEXT_SCALE}>
+      <Row align="stretch">
+        {cardCount > 1 && (
+          <Button
+            {...bulkAction}
+            variant="outline"
+            style={[styles.bulkAction, { minWidth: MIN_BULK_ACTION_WIDTH * textScale }]}
+          />
+        )}
         <Button
-          {...bulkAction}
-          variant="outline"
-          style={[styles.bulkAction, { minWidth: MIN_BULK_ACTION_WIDTH * textScale }]}
+          label={changeCount > 0 ? `Apply ${formatCount(changeCount, 'change')}` : 'Apply'}
+          size="large"
+          isFlexible
+          isBusy={isBusy}
+          isDisabled={changeCount === 0}
+          onPress={() => runAction(applyCards)}
         />
-      )}
-      <Button
-        label={changeCount > 0 ? `Apply ${formatCount(changeCount, 'change')}` : 'Apply'}
-        size="large"
-        isFlexible
-        isBusy={isBusy}
-        isDisabled={changeCount === 0}
-        onPress={() => runAction(applyCards)}
-      />
-    </Row>
+      </Row>
+    </MaxTextScaleContext>
   );
 }
 
