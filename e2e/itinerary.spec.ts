@@ -97,6 +97,15 @@ test('the day strip jumps to any day of a 60-day trip', async ({ page }) => {
   }
 });
 
+test('a jump in an empty trip puts the day at the top', async ({ page }) => {
+  await openItinerary(page, { dayCount: 11 });
+
+  await page.getByRole('radio', { name: 'Day 7,' }).click();
+
+  await expect(getHeading(page, /^Day 6 /)).toBeAttached();
+  await expect(getHeading(page, /^Day 6 /)).not.toBeInViewport();
+});
+
 test('the days before a jump can be scrolled to', async ({ page }) => {
   await openItinerary(page, { dayCount: 12, events: [CASTLE] });
   await getDayChip(page, 8).tap();

@@ -12,6 +12,7 @@ import { Text } from '../Text';
 import { Touchable, type TouchableProps } from '../Touchable';
 import { describeEntry, type EntryText } from '../../format/describe-entry';
 import { getEventIcon } from './event-icons';
+import { NoteExcerpt } from './NoteExcerpt';
 import { useTimeColumnWidth } from './useTimeColumnWidth';
 
 export interface EventRowProps extends Omit<TouchableProps, 'children' | 'style'> {
@@ -25,11 +26,7 @@ function EntryDetails(text: EntryText): ReactElement {
     <>
       {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
       {zoneLabel ? <Text variant="meta">{zoneLabel}</Text> : null}
-      {note ? (
-        <Text variant="caption" numberOfLines={2}>
-          {note}
-        </Text>
-      ) : null}
+      {note ? <NoteExcerpt note={note} /> : null}
       {bookingLabel ? (
         <Row shouldWrap gap="xs" style={styles.badges}>
           <Badge label={bookingLabel} icon={Ticket} />

@@ -1,6 +1,14 @@
 import { getDayTimeline, type PlanDay, type TripPlan } from '@daybyday/core';
 import type { ViewToken } from '@shopify/flash-list';
-import { memo, startTransition, useCallback, useMemo, useState, type ReactElement } from 'react';
+import {
+  memo,
+  startTransition,
+  useCallback,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ScreenList, Stack, Text, useBusyAction, useScreenContentStyle } from '../../components';
 import { describeDayDestination } from '../../format/describe-route';
@@ -48,10 +56,12 @@ export const DayList = memo(function DayList(props: DayListProps): ReactElement 
   // The last day fills the list, so that it too can be scrolled to the top.
   const lastDayStyle = { minHeight: listHeight, paddingBottom };
 
+  // Between the prepending and its scroll event, the list reports the first day as visible.
+  const hasScrolled = useRef(false);
   const reportVisibleDay = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken<PlanDay>[] }) => {
       const day = viewableItems.at(0)?.item;
-      if (day) {
+      if (day && hasScrolled.current) {
         onVisibleIndexChange(day.index);
       }
     },
@@ -71,6 +81,7 @@ export const DayList = memo(function DayList(props: DayListProps): ReactElement 
         keyExtractor={(day) => day.id}
         renderItem={({ item: day }) => (
           <View style={day.index === lastIndex && lastDayStyle}>
+            {day.index === 0 && isPlanEmpty && <EmptyPlanCard tripId={plan.id} />}
             <DaySection
               timeline={getDayTimeline(plan, day.index)}
               renderedHeight={isLoaded ? Infinity : visibleHeight}
@@ -89,10 +100,10 @@ export const DayList = memo(function DayList(props: DayListProps): ReactElement 
             )}
           </View>
         )}
-        ListHeaderComponent={isPlanEmpty ? <EmptyPlanCard tripId={plan.id} /> : null}
         overrideProps={OVERRIDE_PROPS}
         drawDistance={isLoaded ? undefined : 0}
         onLoad={() => startTransition(() => setIsLoaded(true))}
+        onScroll={() => (hasScrolled.current = true)}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={reportVisibleDay}
         refreshing={isRefreshing}

@@ -25,6 +25,12 @@ async function renameEvent(app, eventId) {
 afterEach(() => jest.restoreAllMocks());
 
 describe('ItineraryScreen', () => {
+  it("leaves the blank lines out of an event's note", async () => {
+    await renderScreen('Itinerary', { trip: { events: [{ note: 'Cash only\n\nGo early' }] } });
+
+    expect(screen.getByText(/^Cash only/).props.children).toBe('Cash only\nGo early');
+  });
+
   it('shows every day of an empty trip', async () => {
     await renderScreen('Itinerary');
 

@@ -16,6 +16,7 @@ import {
 } from '../../components';
 import { describeEntry } from '../../format/describe-entry';
 import { describeBoardingDetails, joinDetails, useFormatters } from '../../format';
+import { NoteExcerpt } from '../../components/event/NoteExcerpt';
 import { useOpenDirections } from '../../components/event/useOpenDirections';
 import { useEventTicket } from '../tickets/useEventTicket';
 import type { StopDescription } from './describe-stop';
@@ -92,11 +93,7 @@ export function StopCard(props: StopCardProps): ReactElement {
           {timing ? <Text>{timing}</Text> : null}
           {location ? <Text variant="caption">{location}</Text> : null}
           {text.zoneLabel ? <Text variant="meta">{text.zoneLabel}</Text> : null}
-          {note ? (
-            <Text variant="caption" numberOfLines={2}>
-              {note}
-            </Text>
-          ) : null}
+          {note ? <NoteExcerpt note={note} /> : null}
           {boardingDetails ? <Text variant="bodyStrong">{boardingDetails}</Text> : null}
         </Stack>
       </Touchable>
