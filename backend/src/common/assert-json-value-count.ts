@@ -1,7 +1,7 @@
 import { ApiException } from './api-exception.ts';
 
-/** One per 8 bytes of the largest body. The app's requests have far fewer. */
-const MAX_JSON_VALUES = 500_000;
+/** One per 6 bytes of the largest change set that the app sends. */
+const MAX_JSON_VALUES = 250_000;
 const [QUOTE, BACKSLASH, COMMA, BRACE, BRACKET] = Buffer.from('"\\,{[');
 
 /** Throws before `json` is parsed, because a million tiny values block the server for a second. */
