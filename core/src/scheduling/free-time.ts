@@ -5,7 +5,7 @@ import {
   isVisitable,
   type PlaceInput,
 } from '../places/index.ts';
-import { listNightStays, type TripPlan } from '../plan/index.ts';
+import { listNightStays, listPlanEvents, type TripPlan } from '../plan/index.ts';
 import type { Coordinates, GazetteerPlace } from '../schemas/index.ts';
 import { convertToInstant, MS_PER_MINUTE, type Instant, type LocalTime } from '../time/index.ts';
 import type { Agenda } from '../today/index.ts';
@@ -94,8 +94,13 @@ export function findFreeTimeOffer(
     return null;
   }
   const plannedKeys = groupDayIndexesByPlace(plan);
+  // The traveller may have typed a place themselves, which gives it another key.
+  const plannedNames = new Set(
+    listPlanEvents(plan).map(({ place, title }) => (place?.name ?? title).toLowerCase()),
+  );
   const candidates = places
     .filter((place) => acceptsWalkIns(place) && !plannedKeys.has(place.id))
+    .filter(({ name }) => !plannedNames.has(name.toLowerCase()))
     .flatMap((place) => {
       const travel = estimateTravel(origin, place, plan.travelMode);
       const score =
