@@ -13,6 +13,7 @@ import {
 } from '@daybyday/core/test/places';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { RuleBasedGuideModel } from './rule-based-guide-model.ts';
+import { startClock } from '../../../backend/test/support/start-clock.ts';
 
 const [THURSDAY, FRIDAY, SATURDAY] = ['2027-06-03', '2027-06-04', '2027-06-05'];
 const castle = {
@@ -41,7 +42,7 @@ const PLANNED_TRIP: TripInput = {
   ],
 };
 
-vi.setSystemTime('2027-06-02T12:00:00Z');
+startClock('2027-06-02T12:00:00Z');
 const server = await startTestServer({ adapters: { guideModel: new RuleBasedGuideModel() } });
 beforeAll(loadTestGazetteer);
 afterAll(server.stopServer);
