@@ -55,8 +55,9 @@ export function listDateHolds(
   const movedDays = listLiveDays(earlierState).filter((day) => hasMoved(day, state));
   const earlierDates = new Map(movedDays.map(({ id, date }) => [id, date]));
   const isOnMovedDay = ({ dayId }: TripEvent | Expense): boolean => earlierDates.has(dayId ?? '');
+  const bookedIds = new Set(listLiveRecords(state.booking).map(({ eventId }) => eventId));
   const events = listLiveRecords(state.event).filter(
-    (event) => isOnMovedDay(event) && isFixedEvent(state, event),
+    (event) => (isJourney(event) || bookedIds.has(event.id)) && isOnMovedDay(event),
   );
   const expenses = listLiveRecords(state.expense).filter(isOnMovedDay);
   const datedRecords: DatedRecord[] = [

@@ -5,7 +5,7 @@ import {
   findJourneyFromHome,
   findJourneyToHome,
   isInRegion,
-  isLongJourney,
+  listLongJourneys,
 } from './long-journeys.ts';
 import { listNightStays } from './night-stays.ts';
 import type { PlanDay, PlanEvent } from './trip-plan.ts';
@@ -79,10 +79,14 @@ function listRegions(
 }
 
 function findLongestVisitPlace(day: PlanDay): Coordinates | undefined {
-  const place = day.events
-    .filter((event) => event.place && event.type !== 'lodging' && !isJourney(event))
-    .sort((first, second) => second.durationMin - first.durationMin)
-    .at(0)?.place;
+  let longestVisit: PlanEvent | undefined;
+  for (const event of day.events) {
+    const isLonger = event.durationMin > (longestVisit?.durationMin ?? -1);
+    if (isLonger && event.place && event.type !== 'lodging' && !isJourney(event)) {
+      longestVisit = event;
+    }
+  }
+  const place = longestVisit?.place;
   return place ? { lat: place.lat, lng: place.lng } : undefined;
 }
 
@@ -105,9 +109,7 @@ export function deriveDayLocations(trip: Trip, days: readonly PlanDay[]): DayLoc
   const inboundJourney = findJourneyFromHome(days, destinations);
   const homeJourney = findJourneyToHome(days, destinations, inboundJourney);
   const stays = listNightStays({ days });
-  const longJourneys = days.flatMap(({ events }) =>
-    events.filter((event) => isLongJourney(event) && event !== homeJourney),
-  );
+  const longJourneys = listLongJourneys(days).filter((journey) => journey !== homeJourney);
   let end = destinations.length > 0 ? createLocation(destinations[0]) : null;
   return days.map((day) => {
     const start = day.date === inboundJourney?.date ? null : end;

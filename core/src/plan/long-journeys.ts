@@ -15,6 +15,14 @@ export function isLongJourney(event: PlanEvent): boolean {
     : getTotalMinutes(event) >= LONG_JOURNEY_MINUTES;
 }
 
+export function listLongJourneys(days: readonly PlanDay[]): PlanEvent[] {
+  return days.flatMap(({ events }) => events.filter(isJourney)).filter(isLongJourney);
+}
+
+function hasCheckIn({ events }: PlanDay): boolean {
+  return events.some(({ type }) => type === 'lodging');
+}
+
 export function isInRegion(
   point: Coordinates | null | undefined,
   region: Coordinates | null,
@@ -31,9 +39,8 @@ export function findJourneyFromHome(
   days: readonly PlanDay[],
   destinations: readonly Coordinates[],
 ): PlanEvent | null {
-  const events = days.flatMap((day) => day.events);
-  const journey = events.find(isLongJourney);
-  if (!journey || events.some(({ type, date }) => type === 'lodging' && date < journey.date)) {
+  const journey = listLongJourneys(days).at(0);
+  if (!journey || days.some((day) => day.date < journey.date && hasCheckIn(day))) {
     return null;
   }
   const isInbound = journey.place
@@ -48,13 +55,12 @@ export function findJourneyToHome(
   destinations: readonly Coordinates[],
   inboundJourney: PlanEvent | null,
 ): PlanEvent | null {
-  const events = days.flatMap((day) => day.events);
-  const journey = events.filter(isLongJourney).at(-1);
+  const journey = listLongJourneys(days).at(-1);
   if (
     !journey ||
     journey === inboundJourney ||
     isNearAny(journey.endPlace, destinations) ||
-    events.some(({ type, date }) => type === 'lodging' && date >= journey.date)
+    days.some((day) => day.date >= journey.date && hasCheckIn(day))
   ) {
     return null;
   }

@@ -10,7 +10,7 @@ import {
   type WritableEntity,
 } from './entities/index.ts';
 import { createSparseObjectSchema } from './sparse-object.ts';
-import { dateSchema, idSchema, timestampSchema } from './primitives.ts';
+import { dateSchema, idSchema, seenIdsSchema, timestampSchema } from './primitives.ts';
 import type { FieldValues } from './records.ts';
 
 export interface Op {
@@ -69,7 +69,7 @@ function createOpSchema(entity: WritableEntity): z.ZodDiscriminatedUnion<z.ZodOb
     entity: z.literal(entity),
     id: idSchema,
     dayDate: dateSchema.optional(),
-    ...(entity === 'day' && { seenEventIds: z.array(idSchema).optional() }),
+    ...(entity === 'day' && { seenEventIds: seenIdsSchema.optional() }),
     baseRevisionIds: createSparseObjectSchema(Object.fromEntries(revisionIds)).optional(),
   };
   const noValues = z.null().catch(null).default(null);
@@ -84,8 +84,8 @@ function createOpSchema(entity: WritableEntity): z.ZodDiscriminatedUnion<z.ZodOb
   const deletedValues = createSparseObjectSchema({
     ...fieldSchemas,
     ...Object.fromEntries(partSchemas),
-    childIds: z.array(idSchema).optional(),
-    childRevisionIds: z.array(idSchema).optional(),
+    childIds: seenIdsSchema.optional(),
+    childRevisionIds: seenIdsSchema.optional(),
   });
   return z.discriminatedUnion('op', [
     z.object({

@@ -29,6 +29,11 @@ export const noteSchema = createTextSchema(MAX_NOTE_LENGTH).default('');
 
 /** Lower-cased, so that an id equals the value that PostgreSQL returns for it. */
 export const idSchema = z.guid().toLowerCase();
+const ID_PATTERN = /^[\da-f-]{36}$/;
+/** Ids that are only compared with stored ones. It parses far faster than `z.array(idSchema)`. */
+export const seenIdsSchema = z.custom<string[]>(
+  (ids) => Array.isArray(ids) && ids.every((id) => typeof id === 'string' && ID_PATTERN.test(id)),
+);
 export const optionalIdSchema = idSchema.nullable().default(null);
 
 export const dateSchema = z.iso

@@ -112,8 +112,8 @@ function buildRemovalOps(
   targetDays: TargetDay[],
   action: RemovedDayAction,
 ): Op[] {
-  const keptEvents = new Set(targetDays.flatMap(listSourceEvents));
   return removedMappings.flatMap(({ day, index }) => {
+    const keptEvents = new Set(listSourceEvents(targetDays[index]));
     const dayId = action === 'move' ? targetDays[index].id : null;
     const deletedEvents = day.events.filter((event) => !keptEvents.has(event));
     return [
