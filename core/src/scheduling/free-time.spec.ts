@@ -50,10 +50,13 @@ it.each([
   ['must be booked', { tags: ['book_ahead'] }],
   ['is far away', TOWER],
   ['is already planned', { id: CATHEDRAL.providerPlaceId }],
-  ['is already planned under its name alone', { name: 'cathedral' }],
   ['is a restaurant outside meal times', { category: 'restaurant' }],
 ])('leaves out a place that %s', (_, fields) => {
   expect(findOffer({ places: [buildGazetteerPlace('Castle', fields)] })).toBeNull();
+});
+
+it('leaves out a place that is planned under its name alone', () => {
+  expect(findOffer({ events: [{ title: 'castle', dayIndex: 2 }] })).toBeNull();
 });
 
 it.each([
