@@ -37,8 +37,11 @@ function addressesCustomer({ text, terms }: Line): boolean {
 
 function hasConfirmationContent(text: string, trip: TripDates): boolean {
   const isLong = text.split(/\n+/).length >= MIN_DOCUMENT_LINES;
-  const { lines } = parseDocument(removeRequests(text, isLong), {
-    language: detectLanguage(text),
+  const statements = removeRequests(text, isLong);
+  if (statements.trim() === '') {
+    return false;
+  }
+  const { lines } = parseDocument(statements, {    language: detectLanguage(text),
     trip,
   });
   const terms = lines.flatMap((line) => line.terms);

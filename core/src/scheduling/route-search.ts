@@ -14,7 +14,9 @@ function insertAt(
   item: ScheduleItem,
   index: number,
 ): ScheduleItem[] {
-  return order.slice(0, index).concat(item, order.slice(index));
+  const newOrder = order.slice();
+  newOrder.splice(index, 0, item);
+  return newOrder;
 }
 
 function findCheapestOrder(

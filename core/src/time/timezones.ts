@@ -1,4 +1,4 @@
-import { convertTimeToMinutes, MS_PER_DAY, MS_PER_MINUTE, type LocalTime } from './clock-times.ts';
+import { convertTimeToMinutes, MINUTES_PER_DAY, MS_PER_DAY, MS_PER_MINUTE, type LocalTime } from './clock-times.ts';
 import type { LocalDate } from './dates.ts';
 import { EQUIVALENT_TIMEZONES } from './equivalent-timezones.ts';
 
@@ -12,7 +12,7 @@ export interface WallClock {
 
 interface TimezoneCache {
   formatter: Intl.DateTimeFormat;
-  offsetMsByEpochDay: Map<number, number>;
+  offsetMsByEpochMinute: Map<number, number>;
 }
 
 /** Exceeds the IANA zone count; bounds memory against variations in letter case. */
@@ -50,7 +50,7 @@ function getTimezoneCache(timezone: string): TimezoneCache {
   if (cacheByTimezone.size >= MAX_CACHED_TIMEZONES) {
     cacheByTimezone.clear();
   }
-  const cache = { formatter, offsetMsByEpochDay: new Map<number, number>() };
+  const cache = { formatter, offsetMsByEpochMinute: new Map<number, number>() };
   cacheByTimezone.set(timezone, cache);
   return cache;
 }
@@ -66,22 +66,22 @@ function computeOffsetMs(cache: TimezoneCache, instant: Instant): number {
   return wallClockMs - Math.floor(instant / MS_PER_MINUTE) * MS_PER_MINUTE;
 }
 
-function getOffsetMsAtUtcMidnight(cache: TimezoneCache, epochDay: number): number {
-  let offsetMs = cache.offsetMsByEpochDay.get(epochDay);
+function getCachedOffsetMs(cache: TimezoneCache, epochMinute: number): number {
+  let offsetMs = cache.offsetMsByEpochMinute.get(epochMinute);
   if (offsetMs === undefined) {
-    offsetMs = computeOffsetMs(cache, epochDay * MS_PER_DAY);
-    cache.offsetMsByEpochDay.set(epochDay, offsetMs);
+    offsetMs = computeOffsetMs(cache, epochMinute * MS_PER_MINUTE);
+    cache.offsetMsByEpochMinute.set(epochMinute, offsetMs);
   }
   return offsetMs;
 }
 
-/** Intl is slow on Hermes, so it is called per instant only on a day with an offset change. */
+/** Intl is slow on Hermes, so it is called per minute only on a day with an offset change. */
 function getOffsetMs(timezone: string, instant: Instant): number {
   const cache = getTimezoneCache(timezone);
-  const epochDay = Math.floor(instant / MS_PER_DAY);
-  const offsetMs = getOffsetMsAtUtcMidnight(cache, epochDay);
-  const isConstantAllDay = offsetMs === getOffsetMsAtUtcMidnight(cache, epochDay + 1);
-  return isConstantAllDay ? offsetMs : computeOffsetMs(cache, instant);
+  const midnightMinute = Math.floor(instant / MS_PER_DAY) * MINUTES_PER_DAY;
+  const offsetMs = getCachedOffsetMs(cache, midnightMinute);
+  const isConstantAllDay = offsetMs === getCachedOffsetMs(cache, midnightMinute + MINUTES_PER_DAY);
+  return isConstantAllDay ? offsetMs : getCachedOffsetMs(cache, Math.floor(instant / MS_PER_MINUTE));
 }
 
 /** Accepts IANA names and their aliases. Rejects bare offsets, which Hermes does not support. */

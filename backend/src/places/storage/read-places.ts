@@ -3,6 +3,7 @@ import lookUpTimezone from '@photostructure/tz-lookup';
 import countryToCurrency from 'country-to-currency';
 import { getTableColumns, sql } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { TimeSlicer } from '../../common/time-slicer.ts';
 import { buildHoursRules } from '../hours/build-hours-rules.ts';
 import { evaluateOpeningHours } from '../hours/evaluate-opening-hours.ts';
 import { FORMAT_CREDITS } from './format-credits.ts';
@@ -101,5 +102,11 @@ export async function readPlaces(
   for (const row of groupIds.length > 0 ? await selectGroupRows(orm, groupIds) : []) {
     rowsByGroupId.set(row.groupId, [...(rowsByGroupId.get(row.groupId) ?? []), row]);
   }
-  return new Map([...rowsByGroupId].map(([groupId, rows]) => [groupId, mergeRows(rows, date)]));
+  // Evaluating one place's opening hours can take milliseconds.
+  const slicer = new TimeSlicer();
+  const placesByGroupId = new Map<string, GazetteerPlace>();
+  for (const [groupId, rows] of rowsByGroupId) {
+    placesByGroupId.set(groupId, await slicer.runStep(() => mergeRows(rows, date)));
+  }
+  return placesByGroupId;
 }
