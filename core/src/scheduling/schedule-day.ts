@@ -87,10 +87,11 @@ function createCostFunction(
   const sightIds = new Set(
     stops.filter((stop) => !stop.meal && (stop.earliestStart ?? '') < NOON).map((stop) => stop.id),
   );
+  const hasSequence = stops.some((stop) => stop.previousStopId);
   return (order, costLimit) => {
     const travelMinutes = evaluator.computeTravelMinutes(order);
     const starts =
-      travelMinutes < costLimit && keepsSequences(order, stops)
+      travelMinutes < costLimit && (!hasSequence || keepsSequences(order, stops))
         ? evaluator.computeStarts(order)
         : null;
     if (!starts) {
