@@ -41,9 +41,7 @@ function hasConfirmationContent(text: string, trip: TripDates): boolean {
   if (statements.trim() === '') {
     return false;
   }
-  const { lines } = parseDocument(statements, {    language: detectLanguage(text),
-    trip,
-  });
+  const { lines } = parseDocument(statements, { language: detectLanguage(text), trip });
   const terms = lines.flatMap((line) => line.terms);
   const valueCount = lines.flatMap(({ values }) => values).length;
   const codes = findCodes(lines);

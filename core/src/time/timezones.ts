@@ -1,4 +1,10 @@
-import { convertTimeToMinutes, MINUTES_PER_DAY, MS_PER_DAY, MS_PER_MINUTE, type LocalTime } from './clock-times.ts';
+import {
+  convertTimeToMinutes,
+  MINUTES_PER_DAY,
+  MS_PER_DAY,
+  MS_PER_MINUTE,
+  type LocalTime,
+} from './clock-times.ts';
 import type { LocalDate } from './dates.ts';
 import { EQUIVALENT_TIMEZONES } from './equivalent-timezones.ts';
 
@@ -81,7 +87,9 @@ function getOffsetMs(timezone: string, instant: Instant): number {
   const midnightMinute = Math.floor(instant / MS_PER_DAY) * MINUTES_PER_DAY;
   const offsetMs = getCachedOffsetMs(cache, midnightMinute);
   const isConstantAllDay = offsetMs === getCachedOffsetMs(cache, midnightMinute + MINUTES_PER_DAY);
-  return isConstantAllDay ? offsetMs : getCachedOffsetMs(cache, Math.floor(instant / MS_PER_MINUTE));
+  return isConstantAllDay
+    ? offsetMs
+    : getCachedOffsetMs(cache, Math.floor(instant / MS_PER_MINUTE));
 }
 
 /** Accepts IANA names and their aliases. Rejects bare offsets, which Hermes does not support. */
