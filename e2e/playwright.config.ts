@@ -23,6 +23,8 @@ export default defineConfig({
   globalSetup: './support/global-setup.ts',
   reporter: 'list',
   forbidOnly: true,
+  // The report lists a test that passes on a retry as flaky.
+  retries: process.env.CI ? 2 : 0,
   fullyParallel: true,
   timeout: 180_000,
   expect: { timeout: 20_000 },

@@ -2,6 +2,8 @@ import type { Locator } from '@playwright/test';
 
 const STEP_COUNT = 12;
 const STEP_DURATION_MS = 30;
+/** A finger that lifts while it moves starts a fling, and Chromium ignores the tap that stops one. */
+const REST_DURATION_MS = 200;
 const LONG_PRESS_MS = 1_000;
 
 interface TouchMove {
@@ -30,6 +32,7 @@ export async function moveTouch(
     });
     await page.waitForTimeout(STEP_DURATION_MS + (step === 0 ? holdMs : 0));
   }
+  await page.waitForTimeout(REST_DURATION_MS);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }
