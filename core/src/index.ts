@@ -27,5 +27,6 @@ export * from './wording/index.ts';
 export * from './create-id.ts';
 export * from './format-text.ts';
 export * from './get-byte-length.ts';
+export * from './group-items.ts';
 export * from './limits.ts';
 export * from './memoize-by-identity.ts';

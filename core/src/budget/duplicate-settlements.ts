@@ -1,3 +1,4 @@
+import { groupItems } from '../group-items.ts';
 import type { Expense } from '../schemas/index.ts';
 
 /**
@@ -5,10 +6,10 @@ import type { Expense } from '../schemas/index.ts';
  * other's. They probably record one payment.
  */
 export function findDuplicateSettlements(expenses: readonly Expense[]): Expense[][] {
-  const groupsByKey = new Map<string, Expense[]>();
-  for (const expense of expenses.filter(({ settlementIndex }) => settlementIndex !== null)) {
-    const key = [expense.paidByMemberId, expense.splitMemberIds, expense.settlementIndex].join('/');
-    groupsByKey.set(key, [...(groupsByKey.get(key) ?? []), expense]);
-  }
+  const groupsByKey = groupItems(
+    expenses.filter(({ settlementIndex }) => settlementIndex !== null),
+    (expense) =>
+      [expense.paidByMemberId, expense.splitMemberIds, expense.settlementIndex].join('/'),
+  );
   return Array.from(groupsByKey.values()).filter((group) => group.length > 1);
 }

@@ -54,10 +54,10 @@ function listDetours(plan: TripPlan, day: PlanDay, place: PlaceInput, base: Coor
   const penaltyMinutes =
     start && end && !isSameRegion(start, end) ? TRANSFER_DAY_PENALTY_MINUTES : 0;
   const events = day.events.filter(changesLocation);
-  const localize = (location: Coordinates | null): Coordinates =>
+  const getLocationInRegion = (location: Coordinates | null): Coordinates =>
     location && isSameRegion(location, place) ? location : base;
-  const origins = [start, ...events.map(getFinalPlace)].map(localize);
-  const destinations = [...events.map((event) => event.place), end].map(localize);
+  const origins = [start, ...events.map(getFinalPlace)].map(getLocationInRegion);
+  const destinations = [...events.map((event) => event.place), end].map(getLocationInRegion);
   return origins.map((origin, index) => ({
     minutes:
       estimateTravelMinutes(origin, place, plan.travelMode) +

@@ -7,7 +7,7 @@ import {
   type Candidate,
 } from '../planning/candidate.ts';
 import { isEveningPlace } from '../planning/visit-times.ts';
-import type { TravelMode } from '@daybyday/core';
+import { groupItems, type TravelMode } from '@daybyday/core';
 import type { Area } from './area.ts';
 
 /** Each further place of a group adds this to the score of its best one. */
@@ -61,11 +61,7 @@ export function listVisits({
   candidates,
   preferences,
 }: Pick<Area, 'candidates' | 'preferences'>): Visit[] {
-  const placesByKey = new Map<string, Candidate[]>();
-  for (const place of candidates.filter(isDaytimeSight)) {
-    const key = getVisitKey(place);
-    placesByKey.set(key, [...(placesByKey.get(key) ?? []), place]);
-  }
+  const placesByKey = groupItems(candidates.filter(isDaytimeSight), getVisitKey);
   const visits = Array.from(placesByKey.values(), (places) => ({
     places: rankByValue(places, (place) => -(place.placeGroupIndex ?? 0)),
     score:

@@ -1,4 +1,9 @@
-import { convertToWallClock, type GazetteerPlace, type LocalDate } from '@daybyday/core';
+import {
+  convertToWallClock,
+  groupItems,
+  type GazetteerPlace,
+  type LocalDate,
+} from '@daybyday/core';
 import lookUpTimezone from '@photostructure/tz-lookup';
 import countryToCurrency from 'country-to-currency';
 import { getTableColumns, sql } from 'drizzle-orm';
@@ -98,10 +103,8 @@ export async function readPlaces(
   groupIds: string[],
   date: LocalDate | undefined,
 ): Promise<Map<string, GazetteerPlace>> {
-  const rowsByGroupId = new Map<string, PlaceRow[]>();
-  for (const row of groupIds.length > 0 ? await selectGroupRows(orm, groupIds) : []) {
-    rowsByGroupId.set(row.groupId, [...(rowsByGroupId.get(row.groupId) ?? []), row]);
-  }
+  const placeRows = groupIds.length > 0 ? await selectGroupRows(orm, groupIds) : [];
+  const rowsByGroupId = groupItems(placeRows, ({ groupId }) => groupId);
   // Evaluating one place's opening hours can take milliseconds.
   const slicer = new TimeSlicer();
   const placesByGroupId = new Map<string, GazetteerPlace>();

@@ -1,3 +1,4 @@
+import { groupItems } from '@daybyday/core';
 import type { MapPin } from '../../platform/platform-components';
 import type { MapItem } from './map-item';
 import { getMarkerColor, MapMarker } from './MapMarker';
@@ -42,11 +43,7 @@ function buildPin(items: MapItem[], selectedItem: MapItem | undefined, hasMarker
 
 /** Returns one pin per location. It looks like its selected item, else like its first. */
 export function buildPins(items: readonly MapItem[], selectedItem: MapItem | undefined): MapPin[] {
-  const itemsByPinId = new Map<string, MapItem[]>();
-  for (const item of items) {
-    const pinId = getPinId(item);
-    itemsByPinId.set(pinId, [...(itemsByPinId.get(pinId) ?? []), item]);
-  }
+  const itemsByPinId = groupItems(items, getPinId);
   const pins = Array.from(itemsByPinId.values(), (pinItems) =>
     buildPin(pinItems, selectedItem, itemsByPinId.size <= MAX_MARKER_COUNT),
   );
